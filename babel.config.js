@@ -1,0 +1,10 @@
+const aliases = require('./aliases');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module-resolver', {alias: aliases}],
+  ],
+};

@@ -1,0 +1,82 @@
+import Big from 'big.js';
+import _ from 'lodash';
+import {
+  calculatePercentage,
+  roundMoney,
+  subtractMoney,
+  sumMoney,
+  sumMoneyBy,
+  ZERO,
+} from '../money.js';
+import {allocateDiscount} from './discount.js';
+
+/** Returns `none` (no GSTIN), `intra_state` (CGST and SGST) or `inter_state` (IGST). */
+export function getTaxTreatment(seller, placeOfSupply) {
+  if (!seller.gstin) {
+    return 'none';
+  }
+  return seller.stateCode === placeOfSupply ? 'intra_state' : 'inter_state';
+}
+
+/** Calculates a line's amount before discount and tax. */
+export const calculateLineAmount = line =>
+  roundMoney(Big(line.qty).times(line.unitPrice));
+
+function summariseRate(lines, taxTreatment) {
+  const tax = sumMoneyBy(lines, 'tax');
+  // The tax portal requires equal halves, so roundOff absorbs an odd paisa.
+  const half =
+    taxTreatment === 'intra_state' ? calculatePercentage(tax, 50) : ZERO;
+  return {
+    gstRate: lines[0].gstRate,
+    taxable: sumMoneyBy(lines, 'taxable'),
+    cgst: half,
+    sgst: half,
+    igst: taxTreatment === 'inter_state' ? tax : ZERO,
+  };
+}
+
+function summariseTax(lines, taxTreatment) {
+  if (taxTreatment === 'none') {
+    return [];
+  }
+  const rows = Object.values(_.groupBy(lines, 'gstRate')).map(rateLines =>
+    summariseRate(rateLines, taxTreatment),
+  );
+  return _.sortBy(rows, row => Number(row.gstRate));
+}
+
+/** Calculates every amount of a document. The form, server and PDF all use it. */
+export function calculateTotals({lines, discount, taxTreatment}) {
+  const amounts = lines.map(calculateLineAmount);
+  const discountShares = allocateDiscount(amounts, discount);
+  const taxedLines = lines.map((line, index) => {
+    const taxable = subtractMoney(amounts[index], discountShares[index]);
+    const tax =
+      taxTreatment === 'none'
+        ? ZERO
+        : calculatePercentage(taxable, line.gstRate);
+    return {...line, taxable, tax};
+  });
+
+  const taxSummary = summariseTax(taxedLines, taxTreatment);
+  const subtotal = sumMoneyBy(taxedLines, 'taxable');
+  const cgst = sumMoneyBy(taxSummary, 'cgst');
+  const sgst = sumMoneyBy(taxSummary, 'sgst');
+  const igst = sumMoneyBy(taxSummary, 'igst');
+  const total = roundMoney(
+    Big(subtotal).plus(sumMoneyBy(taxedLines, 'tax')).round(0),
+  );
+  const roundOff = subtractMoney(total, sumMoney([subtotal, cgst, sgst, igst]));
+
+  return {
+    lines: taxedLines,
+    taxSummary,
+    subtotal,
+    cgst,
+    sgst,
+    igst,
+    roundOff,
+    total,
+  };
+}

@@ -1,0 +1,30 @@
+import _ from 'lodash';
+import {STATE_CODES} from './states.js';
+
+const RADIX = 36;
+
+export const GSTIN_PATTERN = /^\d{2}[0-9A-Z]{13}$/;
+
+export const normaliseGstin = text => text.toUpperCase().replace(/[\s-]/g, '');
+
+/** Returns the state code that `text` starts with, or null. */
+export function getGstinStateCode(text) {
+  const prefix = normaliseGstin(text).slice(0, 2);
+  return STATE_CODES.includes(prefix) ? prefix : null;
+}
+
+/** Calculates the 15th character from the first 14 (Luhn mod 36). */
+export function calculateCheckCharacter(gstin) {
+  const products = [...gstin.slice(0, 14)].map(
+    (character, index) =>
+      parseInt(character, RADIX) * (index % 2 === 0 ? 1 : 2),
+  );
+  const sum = _.sumBy(
+    products,
+    product => Math.floor(product / RADIX) + (product % RADIX),
+  );
+  return ((RADIX - (sum % RADIX)) % RADIX).toString(RADIX).toUpperCase();
+}
+
+export const hasValidCheckCharacter = gstin =>
+  gstin[14] === calculateCheckCharacter(gstin);

@@ -1,0 +1,13 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const MAX_NAME_LENGTH = 200;
+export const MAX_ADDRESS_LENGTH = 1000;
+export const MAX_NOTE_LENGTH = 10000;
+export const MAX_LINE_COUNT = 500;
+export const MAX_PAGE_SIZE = 200;
+export const MAX_JSON_BYTES = MEGABYTE;
+export const MAX_IMAGE_BYTES = 2 * MEGABYTE;
+export const MAX_UPLOAD_BYTES = 10 * MEGABYTE;
+
+// ₹1,000 crore.
+export const MAX_AMOUNT = '10000000000';
