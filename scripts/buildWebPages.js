@@ -1,0 +1,4 @@
+// Run by the Gradle and Xcode builds before they package the app's assets.
+import {buildWebPages} from './webPages.js';
+
+await buildWebPages();

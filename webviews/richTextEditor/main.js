@@ -1,0 +1,50 @@
+import Squire from 'squire-rte';
+import {connectToApp, postToApp} from '../bridge.js';
+import {getActiveFormats, toggleFormat} from './formats.js';
+import {sanitizeToFragment, sanitizeToHtml} from './sanitize.js';
+
+const root = document.getElementById('editor');
+const editor = new Squire(root, {
+  blockTag: 'P',
+  sanitizeToDOMFragment: sanitizeToFragment,
+});
+
+// Squire holds the caret in an empty element with a zero-width space.
+const hasText = () => /[^\s\u200b]/.test(root.textContent);
+
+function updatePlaceholder() {
+  root.classList.toggle('empty', !hasText() && !root.querySelector('li'));
+}
+
+function reportChange() {
+  updatePlaceholder();
+  postToApp({
+    type: 'changed',
+    html: hasText() ? sanitizeToHtml(editor.getHTML()) : '',
+  });
+}
+
+function reportSelection() {
+  postToApp({type: 'selection', formats: getActiveFormats(editor)});
+}
+
+function loadContent({html, label, placeholder, colors}) {
+  root.setAttribute('aria-label', label);
+  root.setAttribute('aria-placeholder', placeholder ?? '');
+  for (const [name, color] of Object.entries(colors)) {
+    document.body.style.setProperty(`--${name}`, color);
+  }
+  editor.setHTML(html ?? '');
+  updatePlaceholder();
+}
+
+function applyFormat({format, url}) {
+  toggleFormat(editor, format, url);
+  reportSelection();
+}
+
+editor.addEventListener('input', reportChange);
+editor.addEventListener('pathChange', reportSelection);
+editor.addEventListener('select', reportSelection);
+
+connectToApp({load: loadContent, format: applyFormat});
