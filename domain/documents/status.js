@@ -1,0 +1,48 @@
+import {formatDate} from '../dateFormats.js';
+import {formatRupees, isPositive} from '../money.js';
+import {Refusal} from '../refusals/index.js';
+
+export const DOCUMENT_TYPES = ['invoice', 'quote'];
+
+/** Statuses of an invoice that counts towards revenue and balances. */
+export const ISSUED_STATUSES = ['issued', 'partially_paid', 'paid'];
+
+export const DOCUMENT_STATUSES = [
+  'draft',
+  ...ISSUED_STATUSES,
+  'cancelled',
+  'sent',
+  'accepted',
+  'declined',
+  'expired',
+];
+
+export const isDraft = document => document.status === 'draft';
+
+export const isOverdue = (document, today) =>
+  isPositive(document.balance) && document.dueDate < today;
+
+export function assertDraft(document) {
+  if (!isDraft(document)) {
+    throw new Refusal('document_not_draft', {number: document.number});
+  }
+}
+
+export function assertIssued(invoice) {
+  if (isDraft(invoice)) {
+    throw new Refusal('invoice_not_issued');
+  }
+  if (invoice.status === 'cancelled') {
+    throw new Refusal('invoice_cancelled', {number: invoice.number});
+  }
+}
+
+/** `expectedTotal` is the total that the user saw, or null to skip that check. */
+export function assertReadyToNumber(draft, {expectedTotal, today}) {
+  if (draft.date > today) {
+    throw new Refusal('document_future_dated', {date: formatDate(draft.date)});
+  }
+  if (expectedTotal && expectedTotal !== draft.total) {
+    throw new Refusal('document_changed', {total: formatRupees(draft.total)});
+  }
+}

@@ -1,0 +1,19 @@
+import {isPositive} from '../money.js';
+import {matchesFields, matchesRange, matchesSearch} from './listing.js';
+
+export const documentListing = {
+  sortFields: ['date', 'id'],
+  sortOrder: 'desc',
+  matchesFilter: (document, filter) =>
+    matchesFields(document, filter, [
+      'type',
+      'status',
+      'clientId',
+      'overdue',
+    ]) &&
+    (filter.unpaid === undefined ||
+      filter.unpaid === isPositive(document.balance)) &&
+    matchesRange(document.date, filter.from, filter.to) &&
+    matchesRange(document.dueDate, filter.dueFrom, filter.dueTo) &&
+    matchesSearch([document.number, document.clientName], filter.q),
+};

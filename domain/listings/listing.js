@@ -1,0 +1,42 @@
+import _ from 'lodash';
+
+/*
+ * A listing says how a resource is filtered and ordered:
+ * `{sortFields, sortOrder, matchesFilter(record, filter)}`.
+ * The server pages by its sort fields, and the app applies it to its cache, so
+ * that a list reads the same offline. `id` is always the last sort field.
+ */
+
+/** True when `record` equals `filter` in each of `fieldNames` that is set. */
+export const matchesFields = (record, filter, fieldNames) =>
+  fieldNames.every(
+    name => filter[name] === undefined || filter[name] === record[name],
+  );
+
+export const matchesSearch = (texts, searchText) =>
+  !searchText ||
+  texts.some(text => text?.toLowerCase().includes(searchText.toLowerCase()));
+
+/** True when `date` is within the inclusive bounds that are set. */
+export const matchesRange = (date, from, to) =>
+  (!from || date >= from) && (!to || date <= to);
+
+const toSortValue = value =>
+  typeof value === 'string' ? value.toLowerCase() : value;
+
+export function compareRecords({sortFields, sortOrder}, left, right) {
+  for (const field of sortFields) {
+    const leftValue = toSortValue(left[field]);
+    const rightValue = toSortValue(right[field]);
+    if (leftValue !== rightValue) {
+      const ascending = leftValue < rightValue ? -1 : 1;
+      return sortOrder === 'asc' ? ascending : -ascending;
+    }
+  }
+  return 0;
+}
+
+export const filterAndSort = (listing, records, filter) =>
+  _.filter(records, record => listing.matchesFilter(record, filter)).sort(
+    (left, right) => compareRecords(listing, left, right),
+  );

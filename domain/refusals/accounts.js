@@ -1,0 +1,26 @@
+export const ACCOUNT_REFUSALS = {
+  unauthenticated: {status: 401, message: 'Sign in to continue.'},
+  invalid_credentials: {
+    status: 401,
+    message: 'That e-mail and password do not match.',
+  },
+  account_deactivated: {
+    status: 401,
+    message: 'This account has been deactivated. Ask your admin.',
+  },
+  invalid_code: {
+    status: 422,
+    field: 'code',
+    message:
+      'That code is wrong or has expired. Check it, or ask for a new one.',
+  },
+  member_email_taken: {
+    status: 409,
+    field: 'email',
+    message: 'Someone already uses this e-mail.',
+  },
+  last_admin: {
+    status: 409,
+    message: 'Make someone else an admin first. There must always be one.',
+  },
+};

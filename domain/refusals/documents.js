@@ -1,0 +1,44 @@
+export const DOCUMENT_REFUSALS = {
+  unknown_client: {
+    status: 422,
+    field: 'clientId',
+    message: 'Choose one of your clients.',
+  },
+  unknown_item: {
+    status: 422,
+    field: 'lines',
+    message: 'A line refers to an item that is not in your catalogue.',
+  },
+  unknown_pdf: {status: 422, field: 'pdfUrl', message: 'Upload the PDF first.'},
+  document_too_large: {
+    status: 422,
+    field: 'lines',
+    message: 'A document can total at most ₹1,000 crore.',
+  },
+  document_not_draft: {
+    status: 409,
+    message:
+      '{{number}} is no longer a draft, so it cannot be changed or deleted.',
+  },
+  document_changed: {
+    status: 409,
+    message:
+      'This draft has changed and now totals {{total}}. Check it and try again.',
+  },
+  document_future_dated: {
+    status: 422,
+    field: 'date',
+    message: 'This is dated {{date}}. Change the date, or wait until that day.',
+  },
+  number_too_long: {
+    status: 422,
+    message:
+      '{{number}} is longer than the 16 characters that GST allows. Choose a shorter prefix in Settings.',
+  },
+  invoice_not_issued: {status: 409, message: 'Issue this invoice first.'},
+  invoice_cancelled: {status: 409, message: '{{number}} has been cancelled.'},
+  invoice_has_payments: {
+    status: 409,
+    message: 'Void the payments on {{number}} before cancelling it.',
+  },
+};

@@ -1,0 +1,48 @@
+export const GENERAL_REFUSALS = {
+  unreadable_request: {status: 400, message: 'The request could not be read.'},
+  forbidden: {status: 403, message: 'Your role does not allow this.'},
+  not_found: {
+    status: 404,
+    message: 'This record was deleted, or you no longer have access to it.',
+  },
+  duplicate_record: {
+    status: 409,
+    message: 'This was already saved. Go back to see it.',
+  },
+  idempotency_key_reused: {
+    status: 409,
+    message: 'This Idempotency-Key was already used for a different request.',
+  },
+  request_too_large: {
+    status: 413,
+    message: 'This is too large to send. The limit is {{megabytes}} MB.',
+  },
+  invalid_input: {status: 422, message: '{{summary}}'},
+  invalid_cursor: {
+    status: 422,
+    field: 'after',
+    message: 'Use the "next" value of the previous page.',
+  },
+  unsupported_media: {
+    status: 422,
+    field: 'file',
+    message: 'Choose a PNG or JPEG picture, or a PDF.',
+  },
+  unreadable_image: {
+    status: 422,
+    field: 'file',
+    message: 'This picture is damaged or has too many pixels. Choose another.',
+  },
+  too_many_attempts: {
+    status: 429,
+    message: 'Too many attempts. Try again in {{minutes}} min.',
+  },
+  internal_error: {
+    status: 500,
+    message: 'Something went wrong on the server. Nothing was saved.',
+  },
+  service_unavailable: {
+    status: 503,
+    message: 'The server is unavailable. Try again in a moment.',
+  },
+};

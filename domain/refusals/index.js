@@ -1,0 +1,35 @@
+import {ACCOUNT_REFUSALS} from './accounts.js';
+import {DOCUMENT_REFUSALS} from './documents.js';
+import {GENERAL_REFUSALS} from './general.js';
+import {ORGANISATION_REFUSALS} from './organisation.js';
+import {PAYMENT_REFUSALS} from './payments.js';
+
+/** Maps each stable code to its HTTP status, its message and the field at fault. */
+export const REFUSALS = {
+  ...GENERAL_REFUSALS,
+  ...ACCOUNT_REFUSALS,
+  ...ORGANISATION_REFUSALS,
+  ...DOCUMENT_REFUSALS,
+  ...PAYMENT_REFUSALS,
+};
+
+/** An expected rejection of a request, with a message for the user. */
+export class Refusal extends Error {
+  constructor(code, params = {}, {fields, cause} = {}) {
+    const {status, message, field} = REFUSALS[code];
+    const detail = message.replace(/{{(\w+)}}/g, (match, name) => params[name]);
+    super(detail, {cause});
+    this.name = 'Refusal';
+    this.code = code;
+    this.status = status;
+    this.detail = detail;
+    this.params = params;
+    this.fields = field ? {[field]: detail} : fields;
+  }
+
+  /** Returns the plain object that the API sends and the app displays. */
+  toProblem() {
+    const {status, code, detail, params, fields} = this;
+    return {status, code, detail, params, fields};
+  }
+}

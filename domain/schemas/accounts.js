@@ -1,0 +1,39 @@
+import {z} from 'zod';
+import {allowBlank, emailField, shortTextField} from './fields.js';
+
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
+
+export const passwordField = z
+  .string('Enter your password.')
+  .min(1, {error: 'Enter your password.', abort: true})
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+
+export const newPasswordField = passwordField.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
+
+export const codeField = z
+  .string('Enter the 8-digit code.')
+  .transform(text => text.replace(/[\s-]/g, ''))
+  .refine(code => /^\d{8}$/.test(code), 'Enter the 8-digit code.');
+
+export const deviceNameField = allowBlank(shortTextField);
+
+export const codeRequestSchema = z.object({email: emailField});
+
+export const signInSchema = z.object({
+  email: emailField,
+  password: passwordField,
+  deviceName: deviceNameField,
+});
+
+export const setPasswordSchema = z.object({
+  email: emailField,
+  code: codeField,
+  password: newPasswordField,
+  deviceName: deviceNameField,
+});
+
+export const refreshSchema = z.object({refreshToken: shortTextField});

@@ -1,0 +1,30 @@
+import {z} from 'zod';
+import {
+  addressField,
+  allowBlank,
+  booleanField,
+  emailField,
+  gstinField,
+  idField,
+  nameField,
+  phoneField,
+  stateCodeField,
+} from './fields.js';
+import {gstinMatchesState} from './gstinRule.js';
+import {createChangesSchema} from './parsing.js';
+
+export const clientSchema = z
+  .object({
+    id: idField.optional(),
+    name: nameField,
+    contactName: allowBlank(nameField),
+    email: allowBlank(emailField),
+    phone: allowBlank(phoneField),
+    gstin: allowBlank(gstinField),
+    stateCode: stateCodeField,
+    billingAddress: allowBlank(addressField),
+    archived: booleanField.default(false),
+  })
+  .check(gstinMatchesState);
+
+export const clientChangesSchema = createChangesSchema(clientSchema);

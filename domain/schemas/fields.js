@@ -1,0 +1,106 @@
+import {parsePhoneNumberFromString} from 'libphonenumber-js';
+import {z} from 'zod';
+import {GSTIN_PATTERN, normaliseGstin} from '../gst/gstin.js';
+import {STATE_CODES} from '../gst/states.js';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '../limits.js';
+
+// NUL and unpaired surrogates, which PostgreSQL cannot store.
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+const MAX_EMAIL_LENGTH = 254;
+
+const isBlank = value => typeof value === 'string' && value.trim() === '';
+
+/** Accepts a missing, null or blank value, and parses it as `fallback`. */
+export const allowBlank = (schema, fallback = null) =>
+  z
+    .preprocess(value => (isBlank(value) ? null : value), schema.nullable())
+    .transform(value => value ?? fallback)
+    .default(fallback);
+
+export const createTextField = (maxLength, requiredMessage = 'Fill this in.') =>
+  z
+    .string(requiredMessage)
+    .trim()
+    .min(1, {error: requiredMessage, abort: true})
+    .max(maxLength, {
+      error: `Use at most ${maxLength} characters.`,
+      abort: true,
+    })
+    .refine(
+      text => !UNSTORABLE_CHARACTER.test(text),
+      'Remove the unreadable characters.',
+    );
+
+export const createIdField = message => z.guid(message).toLowerCase();
+
+export const idField = createIdField('Use a UUID.');
+
+export const nameField = createTextField(MAX_NAME_LENGTH, 'Enter a name.');
+
+export const shortTextField = createTextField(MAX_NAME_LENGTH);
+
+export const addressField = createTextField(
+  MAX_ADDRESS_LENGTH,
+  'Enter an address.',
+);
+
+export const noteField = createTextField(MAX_NOTE_LENGTH);
+
+export const reasonField = createTextField(MAX_NOTE_LENGTH, 'Give a reason.');
+
+export const booleanField = z.boolean('Use true or false.');
+
+export const dateField = z.iso
+  .date({error: 'Choose a date.', abort: true})
+  .regex(/^20/, 'Choose a date between the years 2000 and 2099.');
+
+export const instantField = z.iso
+  .datetime({offset: true, error: 'Use an ISO 8601 timestamp.', abort: true})
+  .regex(/^20/, 'Choose a time between the years 2000 and 2099.')
+  .transform(text => new Date(text).toISOString());
+
+export const emailField = createTextField(
+  MAX_EMAIL_LENGTH,
+  'Enter an e-mail address.',
+)
+  .toLowerCase()
+  .pipe(z.email('Enter an e-mail address like name@company.in.'));
+
+export const phoneField = shortTextField
+  .transform(text =>
+    parsePhoneNumberFromString(text, {defaultCountry: 'IN', extract: false}),
+  )
+  .refine(
+    phone => phone?.isValid(),
+    'Enter one phone number, like 98765 43210.',
+  )
+  .transform(phone => phone.number);
+
+export const stateCodeField = z.enum(STATE_CODES, 'Choose a state.');
+
+export const gstinField = shortTextField
+  .transform(normaliseGstin)
+  .refine(
+    gstin => GSTIN_PATTERN.test(gstin),
+    'A GSTIN has 15 letters and digits, and starts with the state code.',
+  );
+
+export const hsnSacField = shortTextField
+  .transform(text => text.replace(/[\s.]/g, ''))
+  .refine(
+    code => /^\d{2,8}$/.test(code),
+    'An HSN or SAC code has 2 to 8 digits.',
+  );
+
+export const unitField = createTextField(20, 'Enter a unit.');
+
+export const mediaUrlField = z
+  .string('Upload the file first.')
+  .regex(
+    /^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+    'Upload the file first.',
+  );

@@ -1,0 +1,22 @@
+import {z} from 'zod';
+import {ALL_ROLES} from '../roles.js';
+import {
+  allowBlank,
+  booleanField,
+  emailField,
+  idField,
+  nameField,
+} from './fields.js';
+import {amountField} from './numberFields.js';
+import {createChangesSchema} from './parsing.js';
+
+export const memberSchema = z.object({
+  id: idField.optional(),
+  name: nameField,
+  email: emailField,
+  role: z.enum(ALL_ROLES, 'Choose a role.'),
+  hourlyCost: allowBlank(amountField),
+  active: booleanField.default(true),
+});
+
+export const memberChangesSchema = createChangesSchema(memberSchema, ['email']);

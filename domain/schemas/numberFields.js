@@ -1,0 +1,60 @@
+import {z} from 'zod';
+import {MAX_AMOUNT} from '../limits.js';
+import {isPositive, parseDecimal, roundMoney} from '../money.js';
+
+const MAX_QUANTITY = '1000000000';
+
+/** Parses a string or number into a Big from 0 to `max`. It never rounds. */
+export const createDecimalField = ({scale, max, formatMessage, rangeMessage}) =>
+  z
+    .union([z.string(), z.number()], formatMessage)
+    .transform(parseDecimal)
+    .refine(decimal => decimal !== null, {error: formatMessage, abort: true})
+    .refine(decimal => decimal.gte(0), 'This cannot be negative.')
+    .refine(decimal => decimal.lte(max), rangeMessage)
+    .refine(
+      decimal => decimal.round(scale).eq(decimal),
+      scale === 0
+        ? 'Enter a whole number.'
+        : `Use at most ${scale} decimal places.`,
+    );
+
+export function createIntegerField(min, max) {
+  const message = `Enter a number from ${min} to ${max}.`;
+  return createDecimalField({
+    scale: 0,
+    max,
+    formatMessage: message,
+    rangeMessage: message,
+  })
+    .transform(decimal => decimal.toNumber())
+    .refine(integer => integer >= min, message);
+}
+
+export const amountField = createDecimalField({
+  scale: 2,
+  max: MAX_AMOUNT,
+  formatMessage: 'Enter an amount like 1,250.50.',
+  rangeMessage: 'The most that fits is ₹1,000 crore.',
+}).transform(roundMoney);
+
+export const positiveAmountField = amountField.refine(
+  isPositive,
+  'Enter an amount above zero.',
+);
+
+export const quantityField = createDecimalField({
+  scale: 3,
+  max: MAX_QUANTITY,
+  formatMessage: 'Enter a quantity like 2 or 1.5.',
+  rangeMessage: 'A quantity can be at most 100 crore.',
+})
+  .transform(decimal => decimal.toFixed())
+  .refine(isPositive, 'Enter a quantity above zero.');
+
+export const percentField = createDecimalField({
+  scale: 2,
+  max: 100,
+  formatMessage: 'Enter a percentage like 18.',
+  rangeMessage: 'A percentage can be at most 100.',
+}).transform(decimal => decimal.toFixed());

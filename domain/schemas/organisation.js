@@ -1,0 +1,110 @@
+import _ from 'lodash';
+import {z} from 'zod';
+import {CREDIT_NOTE_PREFIX} from '../documents/numbering.js';
+import {DEFAULT_GST_RATES} from '../gst/rates.js';
+import {
+  addressField,
+  allowBlank,
+  createTextField,
+  emailField,
+  gstinField,
+  mediaUrlField,
+  nameField,
+  noteField,
+  phoneField,
+  shortTextField,
+  stateCodeField,
+} from './fields.js';
+import {gstinMatchesState} from './gstinRule.js';
+import {createIntegerField, percentField} from './numberFields.js';
+import {
+  createChangesSchema,
+  createListField,
+  requireValidFields,
+} from './parsing.js';
+
+const prefixField = createTextField(5, 'Enter a prefix.')
+  .toUpperCase()
+  .regex(
+    /^[A-Z][A-Z0-9-]*$/,
+    'Start with a letter, then use letters, digits or hyphens.',
+  )
+  .refine(
+    prefix => prefix !== CREDIT_NOTE_PREFIX,
+    `${CREDIT_NOTE_PREFIX} is kept for credit notes.`,
+  );
+
+const upiIdField = shortTextField.regex(
+  /^[\w.-]+@[a-z][a-z0-9.]+$/i,
+  'Enter a UPI ID like company@okhdfcbank.',
+);
+
+const accountNumberField = shortTextField
+  .transform(text => text.replace(/[\s-]/g, ''))
+  .refine(
+    text => /^[0-9A-Za-z]{6,20}$/.test(text),
+    'An account number has 6 to 20 digits.',
+  );
+
+const ifscField = shortTextField
+  .toUpperCase()
+  .regex(/^[A-Z]{4}0[A-Z0-9]{6}$/, 'Enter an IFSC like HDFC0001234.');
+
+const taxRatesField = createListField(percentField, {
+  max: 30,
+  emptyMessage: 'Keep at least one rate.',
+  maxMessage: 'Keep at most 30 rates.',
+}).transform(rates => _.sortBy(_.uniq(rates), Number));
+
+export const sequenceField = createIntegerField(1, 99999999);
+
+const sequencesField = z.record(
+  z.string().regex(/^(\d\d-\d\d|20\d\d)$/),
+  sequenceField,
+  'Use financial years like 26-27.',
+);
+
+export const organisationSchema = z
+  .object({
+    name: nameField,
+    gstin: allowBlank(gstinField),
+    stateCode: stateCodeField,
+    address: addressField,
+    email: allowBlank(emailField),
+    phone: allowBlank(phoneField),
+    logoUrl: allowBlank(mediaUrlField),
+    fyStartMonth: createIntegerField(1, 12).default(4),
+    invoicePrefix: prefixField.default('INV'),
+    quotePrefix: prefixField.default('QT'),
+    termsDays: createIntegerField(0, 365).default(30),
+    defaultTerms: allowBlank(noteField),
+    signatoryName: allowBlank(nameField),
+    upiId: allowBlank(upiIdField),
+    bankName: allowBlank(nameField),
+    bankAccountName: allowBlank(nameField),
+    bankAccountNumber: allowBlank(accountNumberField),
+    bankIfsc: allowBlank(ifscField),
+    taxRates: taxRatesField.default(DEFAULT_GST_RATES),
+  })
+  .check(gstinMatchesState)
+  .refine(({invoicePrefix, quotePrefix}) => invoicePrefix !== quotePrefix, {
+    path: ['quotePrefix'],
+    error: 'Use a different prefix from invoices.',
+    ...requireValidFields('invoicePrefix', 'quotePrefix'),
+  })
+  .refine(({bankAccountNumber, bankIfsc}) => !bankAccountNumber || bankIfsc, {
+    path: ['bankIfsc'],
+    error: 'Clients need the IFSC to pay into this account.',
+    ...requireValidFields('bankAccountNumber', 'bankIfsc'),
+  });
+
+export const organisationSetupSchema = organisationSchema.safeExtend({
+  adminName: allowBlank(nameField),
+});
+
+export const organisationChangesSchema = createChangesSchema(
+  organisationSchema,
+).extend({
+  nextInvoiceSeq: sequencesField.optional(),
+  nextQuoteSeq: sequencesField.optional(),
+});
