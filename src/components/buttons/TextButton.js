@@ -1,0 +1,38 @@
+import {StyleSheet} from 'react-native';
+import {useAsyncPress} from '~hooks/useAsyncPress';
+import {opacities, sizes, spacing} from '~theme';
+import {AppText} from '../content/AppText';
+import {Icon} from '../content/Icon';
+import {Touchable} from './Touchable';
+
+/** A link-sized button with a full touch target, for headings and notices. */
+export const TextButton = ({label, icon, tone, onPress, style, ...props}) => {
+  const {handlePress, isPending} = useAsyncPress(onPress);
+
+  return (
+    <Touchable
+      aria-busy={isPending}
+      onPress={handlePress}
+      style={[styles.button, isPending && styles.pending, style]}
+      {...props}>
+      {icon && (
+        <Icon icon={icon} size={sizes.iconSmall} color="primary" tone={tone} />
+      )}
+      <AppText variant="strong" color="primary" tone={tone}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  pending: {opacity: opacities.disabled},
+});

@@ -1,0 +1,49 @@
+import {isValidElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {sizes, spacing} from '~theme';
+import {Touchable} from '../buttons/Touchable';
+import {AppText} from './AppText';
+
+/** Renders nothing when `value` is empty. */
+export const DetailRow = ({label, value, isStrong, tone, onPress}) => {
+  if ((value ?? '') === '') {
+    return null;
+  }
+  return (
+    <Touchable
+      accessible
+      onPress={onPress}
+      style={[styles.row, onPress && styles.pressable]}>
+      <AppText
+        variant={isStrong ? 'button' : 'body'}
+        color={isStrong ? 'text' : 'textSecondary'}
+        style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.value}>
+        {isValidElement(value) ? (
+          value
+        ) : (
+          <AppText
+            variant={isStrong ? 'button' : 'bodyMedium'}
+            color={onPress ? 'primary' : 'text'}
+            tone={tone}
+            align="right"
+            selectable={!onPress}
+            style={[styles.text, onPress && styles.link]}>
+            {value}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.lg},
+  pressable: {alignItems: 'center', minHeight: sizes.touchTarget},
+  label: {maxWidth: '50%'},
+  value: {flex: 1, alignItems: 'flex-end'},
+  text: {maxWidth: '100%'},
+  link: {textDecorationLine: 'underline'},
+});

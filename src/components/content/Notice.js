@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '~context/ThemeContext';
+import {radii, spacing} from '~theme';
+import {TextButton} from '../buttons/TextButton';
+import {AppText} from './AppText';
+import {Icon, TONE_ICONS} from './Icon';
+
+export const Notice = ({title, message, tone = 'info', icon, action}) => {
+  const {tones} = useTheme();
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, {backgroundColor: tones[tone].tint}]}>
+      <Icon icon={icon ?? TONE_ICONS[tone]} tone={tone} />
+      <View style={styles.texts}>
+        {title ? (
+          <AppText variant="strong" tone={tone}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? <AppText tone={tone}>{message}</AppText> : null}
+        {action && <TextButton {...action} tone={tone} style={styles.action} />}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  texts: {flex: 1},
+  action: {
+    alignSelf: 'flex-start',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+});

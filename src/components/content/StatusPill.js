@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '~context/ThemeContext';
+import {radii, spacing} from '~theme';
+import {AppText} from './AppText';
+
+export const StatusPill = ({label, tone = 'neutral'}) => {
+  const {tones} = useTheme();
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.pill, {backgroundColor: tones[tone].tint}]}>
+        <AppText variant="captionMedium" tone={tone} numberOfLines={1}>
+          {label}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Keeps the pill at its text's width inside a column.
+  container: {flexDirection: 'row', alignItems: 'center'},
+  pill: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.round,
+  },
+});

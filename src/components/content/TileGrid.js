@@ -1,0 +1,37 @@
+import chunk from 'lodash/chunk';
+import {Children, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {spacing} from '~theme';
+import {FigureSizeContext} from './FigureTile';
+import {calculateTileLayout, TILE_GAP} from './tileLayout';
+
+/** Lays out its direct FigureTile children so that the longest value fits. */
+export const TileGrid = ({children}) => {
+  const {width, fontScale} = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const tiles = Children.toArray(children);
+  const {columnCount, fontSize} = calculateTileLayout({
+    values: tiles.map(tile => tile.props.value),
+    gridWidth: measuredWidth || width - 2 * spacing.lg,
+    fontScale,
+  });
+
+  return (
+    <FigureSizeContext value={fontSize}>
+      <View
+        style={styles.grid}
+        onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
+        {chunk(tiles, columnCount).map((row, index) => (
+          <View key={index} style={styles.row}>
+            {row}
+          </View>
+        ))}
+      </View>
+    </FigureSizeContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: {gap: TILE_GAP},
+  row: {flexDirection: 'row', gap: TILE_GAP},
+});

@@ -1,0 +1,33 @@
+import isEmpty from 'lodash/isEmpty';
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {useFormContext} from '~context/FormContext';
+import {useErrorMessage, useFieldMessage} from '~hooks/useErrorMessage';
+import {Notice} from '../content/Notice';
+
+/** Shows a failed submit, or else the first error that no mounted field shows. */
+export const FormError = () => {
+  const {errors, submitError, fieldRefs} = useFormContext();
+  const getErrorMessage = useErrorMessage();
+  const getFieldMessage = useFieldMessage();
+  const [unboundError, setUnboundError] = useState();
+
+  // An effect, because fields that mount in this render register after it.
+  useEffect(() => {
+    const name = Object.keys(errors).find(path => !fieldRefs.has(path));
+    setUnboundError(errors[name]);
+  }, [errors, fieldRefs]);
+
+  const message =
+    submitError && isEmpty(submitError.fields)
+      ? getErrorMessage(submitError)
+      : unboundError && getFieldMessage(unboundError);
+
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return message ? <Notice tone="danger" message={message} /> : null;
+};

@@ -1,0 +1,39 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {FormContext} from '~context/FormContext';
+import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
+import {useScrollToError} from '~hooks/useScrollToError';
+import {Page} from '../frame/Page';
+import {FieldColumn} from './Form';
+import {FormFooter} from './FormFooter';
+
+export const FormPage = ({
+  form,
+  submitLabel,
+  footer,
+  confirmsDiscard = true,
+  children,
+  ...pageProps
+}) => {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const {scrollRef, contentRef} = useScrollToError(form);
+
+  usePreventRemove(confirmsDiscard && form.isDirty, async ({data}) => {
+    // `onSubmit` navigates away after saving, which needs no question.
+    if (form.submissionRef.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (
+    <FormContext value={form}>
+      <Page
+        isCompact
+        {...pageProps}
+        scrollRef={scrollRef}
+        footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
+        <FieldColumn ref={contentRef}>{children}</FieldColumn>
+      </Page>
+    </FormContext>
+  );
+};

@@ -1,0 +1,36 @@
+import {FormContext} from '~context/FormContext';
+import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
+import {useScrollToError} from '~hooks/useScrollToError';
+import {BottomSheet} from '../overlays/BottomSheet';
+import {FieldColumn} from './Form';
+import {FormFooter} from './FormFooter';
+
+export const FormSheet = ({
+  form,
+  submitLabel,
+  footer,
+  onClose,
+  children,
+  ...sheetProps
+}) => {
+  const confirmDiscard = useConfirmDiscard();
+  const {scrollRef, contentRef} = useScrollToError(form);
+
+  async function requestClose() {
+    if (!form.isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <FormContext value={form}>
+      <BottomSheet
+        {...sheetProps}
+        scrollRef={scrollRef}
+        onClose={requestClose}
+        footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
+        <FieldColumn ref={contentRef}>{children}</FieldColumn>
+      </BottomSheet>
+    </FormContext>
+  );
+};

@@ -1,0 +1,46 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {estimateTextWidth, sizes, spacing, textVariants} from '~theme';
+import {AppText} from '../content/AppText';
+
+// The header does not scroll, so larger text would leave no room for content.
+const MAX_HEADER_FONT_SCALE = 1.3;
+
+/** Uses a smaller size when `title` would not fit beside `buttonCount` buttons. */
+export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
+  const {width, fontScale} = useWindowDimensions();
+  const availableWidth = width - buttonCount * sizes.touchTarget - spacing.xl;
+  const titleWidth = estimateTextWidth(
+    title ?? '',
+    textVariants.title.fontSize * fontScale,
+  );
+
+  return (
+    <View style={styles.titles}>
+      {title ? (
+        <AppText
+          role="heading"
+          variant={
+            isCompact || titleWidth > availableWidth ? 'section' : 'title'
+          }
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {title}
+        </AppText>
+      ) : null}
+      {subtitle ? (
+        <AppText
+          variant="caption"
+          color="onHeaderSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  titles: {justifyContent: 'center'},
+});

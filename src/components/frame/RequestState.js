@@ -1,0 +1,68 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useTheme} from '~context/ThemeContext';
+import {useErrorMessage} from '~hooks/useErrorMessage';
+import {spacing} from '~theme';
+import {EmptyState} from '../content/EmptyState';
+import {Notice} from '../content/Notice';
+
+export const LoadingState = ({size = 'large'}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size={size}
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
+};
+
+/** The loading, offline or error state of a request that has no data. */
+export const RequestState = ({request: {isLoading, error, reload}}) => {
+  const {t} = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const action = {label: t('common.retry'), onPress: reload};
+
+  if (isLoading || !error) {
+    return <LoadingState />;
+  }
+  return error.code === 'offline' ? (
+    <EmptyState
+      icon={WifiOff}
+      message={t('common.notCached')}
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      icon={CircleAlert}
+      tone="danger"
+      message={getErrorMessage(error)}
+      action={action}
+    />
+  );
+};
+
+/** Reports a failed refresh of cached data. The frame's banner reports being offline. */
+export const RefreshNotice = ({request}) => {
+  const {t} = useTranslation();
+
+  if (!request?.hasData || !request.error || request.error.code === 'offline') {
+    return null;
+  }
+  return (
+    <Notice
+      tone="neutral"
+      message={t('common.refreshFailed')}
+      action={{label: t('common.retry'), onPress: request.reload}}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  spinner: {flexGrow: 1, padding: spacing.xl},
+});

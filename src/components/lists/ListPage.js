@@ -1,0 +1,68 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '~theme';
+import {EmptyState} from '../content/EmptyState';
+import {Page} from '../frame/Page';
+import {FilterChips} from './FilterChips';
+import {RecordList} from './RecordList';
+import {SearchBox} from './SearchBox';
+
+/** The first of `filter.options` counts as unfiltered. */
+export const ListPage = ({
+  list,
+  renderRow,
+  getKey,
+  header,
+  search,
+  filter,
+  empty,
+  children,
+  ...pageProps
+}) => {
+  const {t} = useTranslation();
+  const defaultFilter = filter?.options[0].value;
+  const isFiltered = Boolean(search?.value) || filter?.value !== defaultFilter;
+
+  function clearFilters() {
+    search?.onChange('');
+    filter?.onChange(defaultFilter);
+  }
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon={SearchX}
+      message={t('common.noResults')}
+      secondaryAction={{label: t('common.clearFilters'), onPress: clearFilters}}
+    />
+  ) : (
+    <EmptyState {...empty} />
+  );
+
+  return (
+    <Page {...pageProps} isScrollable={false}>
+      <RecordList
+        list={list}
+        renderRow={renderRow}
+        getKey={getKey}
+        emptyState={emptyState}
+        header={
+          <>
+            {header}
+            {(search || filter) && (
+              <View style={styles.filters}>
+                {search && <SearchBox {...search} />}
+                {filter && <FilterChips {...filter} />}
+              </View>
+            )}
+          </>
+        }
+      />
+      {children}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  filters: {gap: spacing.sm},
+});

@@ -1,0 +1,108 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet, View} from 'react-native';
+import {sizes, spacing} from '~theme';
+import {Touchable} from '../buttons/Touchable';
+import {Amount} from '../content/Amount';
+import {AppText} from '../content/AppText';
+import {Avatar} from '../content/Avatar';
+import {Icon} from '../content/Icon';
+import {IconBadge} from '../content/IconBadge';
+import {StatusPill} from '../content/StatusPill';
+
+/** `trailing` stands outside the pressable area, so it can be a button. */
+export const ListRow = ({
+  title,
+  subtitle,
+  pill,
+  amount,
+  value,
+  valueTone,
+  caption,
+  captionTone,
+  avatarName,
+  icon,
+  iconTone,
+  trailing,
+  showsChevron,
+  onPress,
+}) => (
+  <View style={styles.container}>
+    <Touchable
+      accessible
+      onPress={onPress}
+      style={[styles.row, trailing && styles.besideTrailing]}>
+      {avatarName ? <Avatar name={avatarName} /> : null}
+      {icon && <IconBadge icon={icon} tone={iconTone} />}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText variant="bodyMedium" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {amount ? (
+            <Amount value={amount} tone={valueTone} style={styles.figure} />
+          ) : null}
+          {value ? (
+            <AppText
+              variant="strong"
+              tone={valueTone}
+              align="right"
+              style={styles.figure}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
+        {pill || subtitle || caption ? (
+          <View style={styles.details}>
+            {pill && <StatusPill {...pill} />}
+            {subtitle ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={2}
+                style={styles.subtitle}>
+                {subtitle}
+              </AppText>
+            ) : null}
+            {caption ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                tone={captionTone}>
+                {caption}
+              </AppText>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
+      {showsChevron && <Icon icon={ChevronRight} />}
+    </Touchable>
+    {trailing && <View style={styles.trailing}>{trailing}</View>}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {flexDirection: 'row', alignItems: 'center'},
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  besideTrailing: {paddingRight: spacing.xs},
+  lines: {flex: 1, gap: spacing.xs},
+  line: {flexDirection: 'row', gap: spacing.md},
+  title: {flex: 1},
+  figure: {maxWidth: '65%'},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  subtitle: {flexGrow: 1, flexShrink: 1},
+  trailing: {paddingRight: spacing.sm},
+});

@@ -1,0 +1,76 @@
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useTheme} from '~context/ThemeContext';
+import {radii, sizes, spacing} from '~theme';
+import {PullToRefresh} from '../frame/PullToRefresh';
+import {RefreshNotice, RequestState} from '../frame/RequestState';
+import {getPagingProps} from './paging';
+
+const getRecordId = record => record.id;
+
+/** A virtualised, paged list whose rows appear as one card. */
+export const RecordList = ({
+  list,
+  renderRow,
+  getKey = getRecordId,
+  header,
+  emptyState,
+}) => {
+  const {colors} = useTheme();
+  const {request} = list;
+  const records = request.hasData ? list.records : [];
+
+  const renderItem = ({item, index}) => (
+    <View
+      style={[
+        styles.cell,
+        index === 0 && styles.firstCell,
+        index === records.length - 1 && styles.lastCell,
+        {backgroundColor: colors.card, borderColor: colors.hairline},
+      ]}>
+      {renderRow(item, index)}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={records}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<PullToRefresh reload={request.reload} />}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <RefreshNotice request={request} />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={
+        request.hasData ? emptyState : <RequestState request={request} />
+      }
+      {...getPagingProps(list)}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.content,
+    padding: spacing.lg,
+  },
+  header: {gap: spacing.lg, marginBottom: spacing.md},
+  cell: {borderWidth: sizes.border, borderTopWidth: 0},
+  firstCell: {
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastCell: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

@@ -1,0 +1,88 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '~context/ThemeContext';
+import {radii, sizes, spacing} from '~theme';
+import {Button} from '../buttons/Button';
+import {ButtonRow} from '../buttons/ButtonRow';
+import {AppText} from '../content/AppText';
+import {Overlay} from './Overlay';
+
+export const ConfirmDialog = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isAlert,
+  onResolve,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const {colors, shadows} = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay placement="center" label={title} onClose={() => onResolve(false)}>
+      <View
+        style={[
+          styles.container,
+          {marginTop: insets.top, marginBottom: insets.bottom},
+        ]}>
+        <View
+          style={[
+            styles.card,
+            {backgroundColor: colors.card, boxShadow: shadows.floating},
+          ]}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            <AppText variant="section" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            {message ? (
+              <AppText color="textSecondary">{message}</AppText>
+            ) : null}
+            {children}
+          </ScrollView>
+          <ButtonRow>
+            {!isAlert && (
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => onResolve(false)}
+              />
+            )}
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={
+                confirmLabel ?? t(isAlert ? 'common.ok' : 'common.confirm')
+              }
+              onPress={() => onResolve(true)}
+            />
+          </ButtonRow>
+        </View>
+      </View>
+    </Overlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    flexShrink: 1,
+    gap: spacing.xl,
+    width: '100%',
+    maxWidth: sizes.dialog,
+    padding: spacing.xl,
+    borderRadius: radii.header,
+  },
+  content: {gap: spacing.sm},
+});

@@ -1,0 +1,72 @@
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import {
+  useCallback,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useSyncExternalStore,
+} from 'react';
+import {Keyboard} from 'react-native';
+import {FormContext, useFormContext} from '~context/FormContext';
+import {useOverlayHost} from '~context/OverlayContext';
+
+// Unlike useIsFocused, this also works outside a navigator, where dialogs live.
+function useIsOwnerFocused(navigation) {
+  const subscribe = useCallback(
+    listener => {
+      const removers = ['focus', 'blur'].map(event =>
+        navigation?.addListener(event, listener),
+      );
+      return () => removers.forEach(removeListener => removeListener?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+const Portal = ({label, placement, onClose, children}) => {
+  const id = useId();
+  const {renderLayer, closeLayer} = useOverlayHost();
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      closeLayer(id);
+    };
+  }, [closeLayer, id]);
+
+  useLayoutEffect(() => {
+    renderLayer({id, label, placement, onClose, content: children});
+  }, [children, id, label, onClose, placement, renderLayer]);
+
+  return null;
+};
+
+/**
+ * Shows `children` in the OverlayHost, with the owner's navigation and form
+ * contexts, while the owner's screen is focused. `placement` is `bottom`,
+ * `left` or `center`.
+ */
+export const Overlay = ({children, ...layerProps}) => {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const form = useFormContext();
+  const isOwnerFocused = useIsOwnerFocused(navigation);
+
+  if (!isOwnerFocused) {
+    return null;
+  }
+  return (
+    <Portal {...layerProps}>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <FormContext value={form}>{children}</FormContext>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+};

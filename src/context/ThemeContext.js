@@ -1,0 +1,7 @@
+import {createContext, useContext} from 'react';
+import {lightTheme} from '~theme';
+
+export const ThemeContext = createContext(lightTheme);
+
+/** Returns `{isDark, colors, tones, chartColors, shadows}`. */
+export const useTheme = () => useContext(ThemeContext);

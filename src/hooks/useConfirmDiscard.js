@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+
+/** Returns a function that resolves to true if the user discards their changes. */
+export function useConfirmDiscard() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+
+  return () =>
+    dialogs.confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+}

@@ -1,0 +1,98 @@
+import {getIn, useFormik} from 'formik';
+import pickBy from 'lodash/pickBy';
+import {useMemo, useRef, useState} from 'react';
+
+/** Returns the first message of each invalid field, keyed by dotted path. */
+function collectSchemaErrors(schema, values) {
+  const errors = {};
+  for (const issue of schema.safeParse(values).error?.issues ?? []) {
+    errors[issue.path.join('.')] ??= issue.message;
+  }
+  return errors;
+}
+
+/** Returns the rejection's field errors whose values have not changed since. */
+const collectRejectionErrors = (rejection, values) =>
+  pickBy(
+    rejection?.error.fields,
+    (_, path) => getIn(values, path) === getIn(rejection.values, path),
+  );
+
+/**
+ * Holds a form's state. `submit(intent)` validates with `schema`, then calls
+ * `onSubmit(parsedValues, {intent, reset, markSaved})`. Errors appear after
+ * the first submit and then follow each change.
+ */
+export function useForm({schema, initialValues, onSubmit}) {
+  const [rejection, setRejection] = useState(null);
+  const [lastIntent, setLastIntent] = useState();
+  const [fieldRefs] = useState(() => new Map());
+  const submissionRef = useRef(null);
+
+  const formik = useFormik({
+    initialValues,
+    validate: values => collectSchemaErrors(schema, values),
+    validateOnBlur: false,
+    validateOnChange: false,
+    onSubmit: submitValues,
+  });
+
+  function reset(values) {
+    setRejection(null);
+    formik.resetForm({values});
+  }
+
+  async function submitValues(values) {
+    try {
+      await onSubmit(schema.parse(values), {
+        intent: submissionRef.current.intent,
+        reset,
+        markSaved: () => reset(values),
+      });
+    } catch (error) {
+      setRejection({error, values});
+      // An error without a code is a bug, which must reach the error log.
+      if (!error.code && !error.fields) {
+        throw error;
+      }
+    }
+  }
+
+  async function submit(intent) {
+    if (submissionRef.current) {
+      return;
+    }
+    submissionRef.current = {intent};
+    setLastIntent(intent);
+    setRejection(null);
+    try {
+      await formik.submitForm();
+    } finally {
+      submissionRef.current = null;
+    }
+  }
+
+  const errors = useMemo(
+    () => ({
+      ...collectRejectionErrors(rejection, formik.values),
+      ...(formik.submitCount > 0 && collectSchemaErrors(schema, formik.values)),
+    }),
+    [formik.submitCount, formik.values, rejection, schema],
+  );
+
+  return {
+    values: formik.values,
+    errors,
+    submitError: rejection?.error ?? null,
+    submitCount: formik.submitCount,
+    intent: lastIntent,
+    isDirty: formik.dirty,
+    isSubmitting: formik.isSubmitting,
+    setValue: formik.setFieldValue,
+    setValues: formik.setValues,
+    submit,
+    reset,
+    fieldRefs,
+    submissionRef,
+  };
+}

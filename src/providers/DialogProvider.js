@@ -1,0 +1,57 @@
+import uniqueId from 'lodash/uniqueId';
+import {useCallback, useMemo, useState} from 'react';
+import {ActionSheet} from '~components/overlays/ActionSheet';
+import {ConfirmDialog} from '~components/overlays/ConfirmDialog';
+import {OverlayHost} from '~components/overlays/OverlayHost';
+import {PromptDialog} from '~components/overlays/PromptDialog';
+import {Toast} from '~components/overlays/Toast';
+import {DialogContext} from '~context/DialogContext';
+
+/**
+ * Hosts dialogs, sheets and toasts. Their content renders here, so mount it
+ * inside every provider that the content reads, and around the navigator.
+ */
+export const DialogProvider = ({children}) => {
+  const [openDialogs, setOpenDialogs] = useState([]);
+  const [toast, setToast] = useState(null);
+  const hideToast = useCallback(() => setToast(null), []);
+
+  const dialogs = useMemo(() => {
+    const openDialog = (Dialog, options) =>
+      new Promise(resolve => {
+        const id = uniqueId();
+        const onResolve = result => {
+          setOpenDialogs(current => current.filter(dialog => dialog.id !== id));
+          resolve(result);
+        };
+        setOpenDialogs(current => [
+          ...current,
+          {id, Dialog, options, onResolve},
+        ]);
+      });
+
+    return {
+      confirm: options => openDialog(ConfirmDialog, options),
+      prompt: options => openDialog(PromptDialog, options),
+      alert: options => openDialog(ConfirmDialog, {...options, isAlert: true}),
+      chooseAction: async options => {
+        const action = await openDialog(ActionSheet, options);
+        await action?.onPress?.();
+        return action?.value ?? null;
+      },
+      showToast: options => setToast({id: uniqueId(), options}),
+    };
+  }, []);
+
+  return (
+    <DialogContext value={dialogs}>
+      <OverlayHost>
+        {children}
+        {openDialogs.map(({id, Dialog, options, onResolve}) => (
+          <Dialog key={id} {...options} onResolve={onResolve} />
+        ))}
+      </OverlayHost>
+      {toast && <Toast key={toast.id} {...toast.options} onHide={hideToast} />}
+    </DialogContext>
+  );
+};

@@ -1,0 +1,3 @@
+export {opacities, radii, sizes, spacing} from './metrics';
+export {darkTheme, lightTheme} from './palettes';
+export {estimateTextWidth, fonts, textVariants} from './typography';
