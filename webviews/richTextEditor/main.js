@@ -1,3 +1,4 @@
+import './fonts.js';
 import Squire from 'squire-rte';
 import {connectToApp, postToApp} from '../bridge.js';
 import {getActiveFormats, toggleFormat} from './formats.js';

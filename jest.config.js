@@ -1,0 +1,21 @@
+// The phone tests run once per platform, since src/native branches on it.
+const createProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  // Jest applies the library mocks in test/phone/__mocks__ to every test.
+  roots: ['<rootDir>/test/phone'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  // Metro compiles every dependency, and many of them ship only ES modules.
+  transformIgnorePatterns: [
+    '/node_modules/(@babel|lodash|react|react-test-renderer)/',
+  ],
+  clearMocks: true,
+});
+
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  // The first render compiles React Native's lazily loaded modules.
+  testTimeout: 60_000,
+};

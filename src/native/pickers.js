@@ -1,0 +1,61 @@
+import {errorCodes, pick} from '@react-native-documents/picker';
+import {launchImageLibrary} from 'react-native-image-picker';
+
+// At this size even an incompressible PNG is under the 2 MB upload limit.
+const MAX_IMAGE_SIDE = 700;
+
+const IMAGE_OPTIONS = {
+  mediaType: 'photo',
+  maxWidth: MAX_IMAGE_SIDE,
+  maxHeight: MAX_IMAGE_SIDE,
+  // Without these two, iOS can return HEIC bytes labelled as JPEG.
+  quality: 0.9,
+  assetRepresentationMode: 'compatible',
+};
+
+function toPickedResult({uri, name, type}) {
+  // Content providers may omit both, and Android cannot upload without a type.
+  const file = {
+    uri,
+    name: name ?? 'file',
+    type: type ?? 'application/octet-stream',
+  };
+  return {status: 'picked', file};
+}
+
+async function pickImage() {
+  const {assets, didCancel, errorCode, errorMessage} =
+    await launchImageLibrary(IMAGE_OPTIONS);
+  if (didCancel) {
+    return {status: 'cancelled'};
+  }
+  if (errorCode === 'permission') {
+    return {status: 'denied'};
+  }
+  if (errorCode) {
+    throw new Error(
+      `launchImageLibrary failed with ${errorCode}: ${errorMessage}`,
+    );
+  }
+  const [{uri, fileName, type}] = assets;
+  return toPickedResult({
+    uri,
+    name: fileName,
+    type: type === 'image/jpg' ? 'image/jpeg' : type,
+  });
+}
+
+async function pickDocument() {
+  try {
+    // No type filter: Android providers label CSV files inconsistently.
+    const [document] = await pick({mode: 'import'});
+    return toPickedResult(document);
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return {status: 'cancelled'};
+    }
+    throw error;
+  }
+}
+
+export const pickers = {pickImage, pickDocument};

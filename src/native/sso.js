@@ -1,0 +1,33 @@
+import * as appAuth from 'react-native-app-auth';
+
+// The scheme is registered in android/app/build.gradle and Info.plist.
+const REDIRECT_URL = 'com.kaambahi.app://oauth/redirect/';
+
+// Google accepts a custom scheme only with a single slash after it.
+const GOOGLE_REDIRECT_URL = 'com.kaambahi.app:/oauth/redirect';
+const GOOGLE_ISSUER = 'https://accounts.google.com';
+
+// The library has no error code for cancellation, so these are the messages of
+// AppAuth for Android and iOS. iOS localises the text around its error number.
+const CANCELLATION_MESSAGE =
+  /User cancelled flow|org\.openid\.appauth\.general\D+-3\b/;
+
+async function authorize({issuer, clientId}) {
+  try {
+    const {idToken} = await appAuth.authorize({
+      issuer,
+      clientId,
+      redirectUrl:
+        issuer === GOOGLE_ISSUER ? GOOGLE_REDIRECT_URL : REDIRECT_URL,
+      scopes: ['openid', 'email', 'profile'],
+    });
+    return idToken;
+  } catch (error) {
+    if (CANCELLATION_MESSAGE.test(error.message)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export const sso = {authorize};

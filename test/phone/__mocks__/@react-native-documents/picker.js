@@ -1,0 +1,3 @@
+export const errorCodes = {OPERATION_CANCELED: 'OPERATION_CANCELED'};
+
+export const pick = jest.fn();
