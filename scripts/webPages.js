@@ -23,25 +23,25 @@ async function bundleScript(entryPath) {
   return output[0].code;
 }
 
-async function buildWebPage(pageName) {
+/** Returns a page of webviews/ as HTML with its code and libraries inlined. */
+export async function bundleWebPage(pageName) {
   const sourceDirectory = path.join(PROJECT_DIRECTORY, 'webviews', pageName);
   const template = await readFile(
     path.join(sourceDirectory, 'index.html'),
     'utf8',
   );
   const code = await bundleScript(path.join(sourceDirectory, 'main.js'));
-  await writeFile(
-    path.join(WEB_PAGES_DIRECTORY, `${pageName}.html`),
-    // A replacer function, because `$&` in a replacement string is a pattern.
-    template.replace(
-      SCRIPT_TAG,
-      () => `<script type="module">${code}</script>`,
-    ),
+  // A replacer function, because `$&` in a replacement string is a pattern.
+  return template.replace(
+    SCRIPT_TAG,
+    () => `<script type="module">${code}</script>`,
   );
 }
 
-/** Builds each page in webviews/ into one self-contained HTML file. */
 export async function buildWebPages() {
   await mkdir(WEB_PAGES_DIRECTORY, {recursive: true});
-  await Promise.all(PAGE_NAMES.map(buildWebPage));
+  for (const pageName of PAGE_NAMES) {
+    const outputPath = path.join(WEB_PAGES_DIRECTORY, `${pageName}.html`);
+    await writeFile(outputPath, await bundleWebPage(pageName));
+  }
 }

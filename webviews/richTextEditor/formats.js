@@ -2,7 +2,7 @@ import {LINK_PATTERN, renameElement} from './sanitize.js';
 
 function setBlockTag(editor, tagName) {
   editor.modifyBlocks(fragment => {
-    for (const block of fragment.querySelectorAll('p, h2')) {
+    for (const block of fragment.querySelectorAll('p, h2, div')) {
       renameElement(block, tagName);
     }
     return fragment;

@@ -33,6 +33,7 @@
         pointer-events: none;
       }
 
+      #editor div,
       p,
       h2,
       ul,
@@ -47,6 +48,11 @@
       ul,
       ol {
         padding-left: 24px;
+      }
+
+      /* The iOS text menu offers underline, which is not saved. */
+      u {
+        text-decoration: none;
       }
 
       a {

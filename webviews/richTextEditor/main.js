@@ -2,7 +2,7 @@ import './fonts.js';
 import Squire from 'squire-rte';
 import {connectToApp, postToApp} from '../bridge.js';
 import {getActiveFormats, toggleFormat} from './formats.js';
-import {sanitizeToFragment, sanitizeToHtml} from './sanitize.js';
+import {sanitizeToFragment} from './sanitize.js';
 
 const root = document.getElementById('editor');
 const editor = new Squire(root, {
@@ -13,6 +13,17 @@ const editor = new Squire(root, {
 // Squire holds the caret in an empty element with a zero-width space.
 const hasText = () => /[^\s\u200b]/.test(root.textContent);
 
+/** Drops what editing leaves behind: non-breaking spaces and blank lines at the end. */
+function getContentHtml() {
+  const fragment = sanitizeToFragment(editor.getHTML());
+  while (fragment.lastChild?.textContent.trim() === '') {
+    fragment.lastChild.remove();
+  }
+  const container = document.createElement('div');
+  container.append(fragment);
+  return container.innerHTML.replaceAll('&nbsp;', ' ');
+}
+
 function updatePlaceholder() {
   root.classList.toggle('empty', !hasText() && !root.querySelector('li'));
 }
@@ -21,7 +32,7 @@ function reportChange() {
   updatePlaceholder();
   postToApp({
     type: 'changed',
-    html: hasText() ? sanitizeToHtml(editor.getHTML()) : '',
+    html: hasText() ? getContentHtml() : '',
   });
 }
 

@@ -10,8 +10,13 @@ const ALLOWLIST = {
   ALLOW_DATA_ATTR: false,
 };
 
-const EQUIVALENT_TAGS = {b: 'strong', i: 'em', h2: 'h1, h3, h4, h5, h6'};
-const OTHER_BLOCKS = 'div, blockquote, pre, tr, dt, dd, section, article';
+const EQUIVALENT_TAGS = {
+  b: 'strong',
+  i: 'em',
+  h2: 'h1, h3, h4, h5, h6',
+  div: 'table, caption, thead, tbody, tfoot, tr, blockquote, pre, dt, dd',
+  span: 'td, th',
+};
 
 export function renameElement(element, tagName) {
   const replacement = element.ownerDocument.createElement(tagName);
@@ -45,14 +50,16 @@ function convertInlineStyles(body) {
 function normalizeMarkup(html) {
   const body = DOMPurify.sanitize(html, {RETURN_DOM: true});
   convertInlineStyles(body);
+  body
+    .querySelectorAll(':is(td, th):not(:last-child)')
+    .forEach(cell => cell.append(' '));
   for (const [tagName, selector] of Object.entries(EQUIVALENT_TAGS)) {
     body
       .querySelectorAll(selector)
       .forEach(element => renameElement(element, tagName));
   }
-  body.querySelectorAll('td, th').forEach(cell => cell.append(' '));
-  for (const block of body.querySelectorAll(OTHER_BLOCKS)) {
-    if (!block.querySelector(`p, h2, ul, ol, ${OTHER_BLOCKS}`)) {
+  for (const block of body.querySelectorAll('div')) {
+    if (!block.querySelector('p, h2, ul, ol, div')) {
       renameElement(block, 'p');
     }
   }
@@ -62,10 +69,6 @@ function normalizeMarkup(html) {
     }
   }
   return body.innerHTML;
-}
-
-export function sanitizeToHtml(html) {
-  return DOMPurify.sanitize(normalizeMarkup(html), ALLOWLIST);
 }
 
 export function sanitizeToFragment(html) {
