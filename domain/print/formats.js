@@ -1,0 +1,34 @@
+import Big from 'big.js';
+import {formatIncompletePhoneNumber} from 'libphonenumber-js';
+import {toWords} from 'to-words/en-IN';
+
+const CRORE = 1e7;
+
+/** Spells a whole-rupee total. 100 crore is One Hundred Crore, not One Arab. */
+export function formatTotalInWords(total) {
+  const croreCount = Math.floor(total / CRORE);
+  const remainder = total % CRORE;
+  const parts = [
+    croreCount > 0 && `${toWords(croreCount)} Crore`,
+    (remainder > 0 || croreCount === 0) && toWords(remainder),
+    Number(total) === 1 ? 'Rupee Only' : 'Rupees\u00A0Only',
+  ];
+  return parts.filter(Boolean).join(' ');
+}
+
+/** Formats `+919845012345` as `+91 98450 12345`, with non-breaking spaces. */
+export const formatPhone = phone =>
+  formatIncompletePhoneNumber(phone).replace(/ /g, '\u00A0');
+
+/** Formats `18.00` as `18%`. */
+export const formatPercent = rate => `${Big(rate).toFixed()}%`;
+
+/** Formats 80 minutes as `1:20`. */
+export const formatHours = minutes =>
+  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+
+/** Formats a line's quantity as `2.5 kg`, or as `1:20 hours` for billed time. */
+export const formatQuantity = ({qty, unit, minutes}) =>
+  minutes
+    ? `${formatHours(minutes)} hours`
+    : `${Big(qty).toFixed()} ${unit ?? ''}`.trim();

@@ -1,0 +1,65 @@
+import _ from 'lodash';
+import {formatState} from '../../gst/states.js';
+import {formatPhone} from '../formats.js';
+import {layoutCard, layoutColumns} from '../layout/blocks.js';
+import {layoutFacts, layoutText} from '../layout/text.js';
+import {
+  COLORS,
+  CONTENT_WIDTH,
+  INSET,
+  MAIN_WIDTH,
+  SIDE_LEFT,
+  SIDE_WIDTH,
+  TEXT,
+} from '../theme.js';
+
+const SEPARATOR = ' · ';
+
+function formatAddress(address) {
+  const lines = _.split(address, '\n').map(line => _.trim(line, ' ,\r'));
+  return _.compact(lines).join(', ');
+}
+
+function listRegistrationSpans({gstin, stateCode}) {
+  const createLabel = text => ({text, color: COLORS.secondary});
+  const stateSpans = [createLabel('State '), {text: formatState(stateCode)}];
+  return gstin
+    ? [
+        createLabel('GSTIN '),
+        {text: gstin},
+        createLabel(SEPARATOR),
+        ...stateSpans,
+      ]
+    : stateSpans;
+}
+
+/** Lays out what follows a party's name: address, contacts, GSTIN and state. */
+export function layoutPartyDetails(pdf, party, width) {
+  const contacts = _.compact([
+    party.contactName,
+    party.email,
+    party.phone && formatPhone(party.phone),
+  ]);
+  return [
+    formatAddress(party.address ?? party.billingAddress),
+    contacts.join(SEPARATOR),
+    listRegistrationSpans(party),
+  ].flatMap(content => layoutText(pdf, content, width));
+}
+
+/** Lays out a card with the client on the left and `facts` on the right. */
+export function layoutRecipient(pdf, {label, buyer, facts}) {
+  const factsWidth = SIDE_WIDTH - 2 * INSET;
+  const content = layoutColumns([
+    {
+      left: 0,
+      blocks: [
+        ...layoutText(pdf, label, MAIN_WIDTH, TEXT.secondary),
+        ...layoutText(pdf, buyer.name, MAIN_WIDTH, TEXT.name),
+        ...layoutPartyDetails(pdf, buyer, MAIN_WIDTH),
+      ],
+    },
+    {left: SIDE_LEFT, blocks: layoutFacts(pdf, facts, factsWidth)},
+  ]);
+  return [layoutCard(pdf, content, {width: CONTENT_WIDTH})];
+}

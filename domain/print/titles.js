@@ -1,0 +1,15 @@
+const TYPE_TITLES = {
+  invoice: 'Invoice',
+  quote: 'Proposal',
+  credit_note: 'Credit Note',
+};
+
+export const isTaxed = document => document.taxTreatment !== 'none';
+
+export const isTaxInvoice = document =>
+  document.type === 'invoice' && isTaxed(document);
+
+export const getTypeTitle = document => TYPE_TITLES[document.type];
+
+export const getDocumentTitle = document =>
+  isTaxInvoice(document) ? 'Tax Invoice' : getTypeTitle(document);
