@@ -13,6 +13,10 @@ export const GENERAL_REFUSALS = {
     status: 409,
     message: 'This Idempotency-Key was already used for a different request.',
   },
+  invalid_idempotency_key: {
+    status: 400,
+    message: 'Idempotency-Key can have at most {{maxLength}} characters.',
+  },
   request_too_large: {
     status: 413,
     message: 'This is too large to send. The limit is {{megabytes}} MB.',
@@ -23,6 +27,7 @@ export const GENERAL_REFUSALS = {
     field: 'after',
     message: 'Use the "next" value of the previous page.',
   },
+  file_required: {status: 422, field: 'file', message: 'Choose a file.'},
   unsupported_media: {
     status: 422,
     field: 'file',

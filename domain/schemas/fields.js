@@ -25,7 +25,7 @@ export const createTextField = (maxLength, requiredMessage = 'Fill this in.') =>
   z
     .string(requiredMessage)
     .trim()
-    .min(1, {error: requiredMessage, abort: true})
+    .min(1, requiredMessage)
     .max(maxLength, {
       error: `Use at most ${maxLength} characters.`,
       abort: true,

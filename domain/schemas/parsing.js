@@ -54,3 +54,7 @@ export const requireValidFields = (...fieldNames) => ({
       ({path = []}) => path.length === 0 || fieldNames.includes(path[0]),
     ),
 });
+
+/** Returns the `fields` that differ from `record`, so that an edit overwrites nothing else. */
+export const pickChanges = (record, fields) =>
+  _.pickBy(fields, (value, name) => !_.isEqual(value, record[name]));

@@ -1,0 +1,28 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import express from 'express';
+import helmet from 'helmet';
+import {createHandler} from './http/endpoint.js';
+import {createErrorHandler} from './http/problems.js';
+
+export function createApp(parts, routes) {
+  const app = express();
+  app.set('etag', false);
+  app.use(helmet());
+  app.use((request, response, next) => {
+    // Android would otherwise keep responses in its HTTP disk cache.
+    response.set('Cache-Control', 'no-store');
+    // Lets the app tell this server's responses from a proxy's or a captive portal's.
+    response.set('Kaambahi-Api', '1');
+    next();
+  });
+
+  routes.forEach(route =>
+    app[route.method](route.path, createHandler(parts, route)),
+  );
+
+  app.use(() => {
+    throw new Refusal('not_found');
+  });
+  app.use(createErrorHandler(parts.logger));
+  return app;
+}

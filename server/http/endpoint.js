@@ -1,0 +1,30 @@
+import {createContext, runInTransaction} from '../operations/context.js';
+import {authoriseRequest, PUBLIC} from './access.js';
+import {runOnce} from './idempotency.js';
+import {readInput} from './input.js';
+import {sendJson} from './responses.js';
+
+/**
+ * Builds the Express handler of a route:
+ * `{method, path, roles, run, params?, query?, body?, bodyFormat?, status?, send?, isTransactional?}`.
+ * By default, a signed-in write runs in one transaction and a public one opens its own.
+ */
+export function createHandler(parts, route) {
+  const {
+    status = 200,
+    send = sendJson,
+    isTransactional = route.method !== 'get' && route.roles !== PUBLIC,
+  } = route;
+
+  return async (request, response) => {
+    const caller = await authoriseRequest(parts, route, request);
+    const input = await readInput(route, request, response);
+    const context = createContext(parts, caller);
+    const result = isTransactional
+      ? await runInTransaction(context, transaction =>
+          runOnce(transaction, {route, request, input}),
+        )
+      : await route.run(context, input);
+    await send(response.status(status), result);
+  };
+}

@@ -1,0 +1,42 @@
+import {STATUS_CODES} from 'node:http';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+
+function toRefusal(error) {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  // Express throws URIError for a path with invalid percent-encoding.
+  return new Refusal(
+    error instanceof URIError ? 'unreadable_request' : 'internal_error',
+    {},
+    {cause: error},
+  );
+}
+
+/** Builds the middleware that answers every error as RFC 9457 problem JSON. */
+export const createErrorHandler =
+  logger => (error, request, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const refusal = toRefusal(error);
+    if (refusal.status >= 500) {
+      // The route pattern and the stack only: URLs and pg's details can hold secrets.
+      logger.error(
+        {stack: refusal.cause.stack},
+        `${request.method} ${request.route?.path} failed`,
+      );
+    }
+    if (refusal.status === 429) {
+      response.set('Retry-After', String(refusal.params.minutes * 60));
+    }
+    response
+      .status(refusal.status)
+      .type('application/problem+json')
+      .json({
+        type: 'about:blank',
+        title: STATUS_CODES[refusal.status],
+        ...refusal.toProblem(),
+      });
+  };

@@ -1,0 +1,27 @@
+import {removeExpiredKeys} from '../http/idempotency.js';
+import {removeIdleSessions} from '../operations/accounts/sessions.js';
+import {createContext} from '../operations/context.js';
+
+// Each task opens its own transactions, and is safe to repeat and to run on two servers at once.
+const ORGANISATION_TASKS = [];
+const SERVER_TASKS = [removeIdleSessions, removeExpiredKeys];
+
+/** Runs every task, even after one fails, then throws if any failed. */
+export async function runDailyJob(parts) {
+  const errors = [];
+  const runTasks = async (tasks, actor) => {
+    for (const task of tasks) {
+      await task(createContext(parts, actor)).catch(error =>
+        errors.push(error),
+      );
+    }
+  };
+
+  for (const {id} of await parts.store.organisations.listAll()) {
+    await runTasks(ORGANISATION_TASKS, {orgId: id});
+  }
+  await runTasks(SERVER_TASKS);
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} daily task(s) failed`);
+  }
+}

@@ -1,0 +1,23 @@
+import {createContext} from '../operations/context.js';
+import {deliverMail} from '../operations/mail/delivery.js';
+import {runDailyJob} from './daily.js';
+
+/** A job that throws is retried `retryLimit` times; the delay doubles each time. */
+export const defineJobs = parts => [
+  {
+    name: 'mail',
+    // 14 doublings from 5 seconds span at least 22 hours, and 34 on average.
+    retryLimit: 14,
+    retryDelaySeconds: 5,
+    run: ({orgId, id}, {isLastAttempt}) =>
+      deliverMail(createContext(parts, {orgId}), {id, isLastAttempt}),
+  },
+  {
+    name: 'daily',
+    // In India's time. A scheduled job also runs at start, to catch up.
+    cron: '5 0 * * *',
+    retryLimit: 5,
+    retryDelaySeconds: 60,
+    run: () => runDailyJob(parts),
+  },
+];

@@ -1,0 +1,42 @@
+import _ from 'lodash';
+
+const NAVY = '#10375C';
+const AMBER = '#F2A154';
+
+const toHtmlText = text => _.escape(text).replace(/\r?\n/g, '<br>');
+
+/**
+ * Builds a mail's subject, text and HTML. A block is a paragraph (a string),
+ * `{highlight}` or `{label, url}`. All of them are escaped.
+ */
+export const composeMail = ({heading, subject, blocks}) => ({
+  subject,
+  text: blocks.map(renderTextBlock).join('\n\n'),
+  html: `<!doctype html>
+<html lang="en">
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${_.escape(subject)}</title></head>
+<body style="margin:0;padding:24px 12px;background:#F7F9FC;color:${NAVY};font:15px/1.6 Poppins,'Segoe UI',Roboto,Arial,sans-serif">
+<div style="max-width:520px;margin:auto;border:1px solid #E5E7EB;border-radius:14px;overflow:hidden;background:#FFFFFF;overflow-wrap:anywhere">
+<div style="padding:18px 24px;background:${NAVY};color:#FFFFFF;font-size:18px;font-weight:600">${_.escape(heading)}</div>
+<div style="padding:8px 24px">${blocks.map(renderHtmlBlock).join('\n')}</div>
+</div>
+</body>
+</html>`,
+});
+
+function renderTextBlock(block) {
+  if (typeof block === 'string') {
+    return block;
+  }
+  return block.highlight ?? `${block.label}: ${block.url}`;
+}
+
+function renderHtmlBlock(block) {
+  if (typeof block === 'string') {
+    return `<p>${toHtmlText(block)}</p>`;
+  }
+  if (block.highlight) {
+    return `<p style="padding:14px;border-radius:10px;background:#F7F9FC;font-size:26px;font-weight:700;letter-spacing:2px;text-align:center">${toHtmlText(block.highlight)}</p>`;
+  }
+  return `<p><a href="${_.escape(block.url)}" style="display:inline-block;padding:12px 22px;border-radius:10px;background:${AMBER};color:${NAVY};font-weight:600;text-decoration:none">${_.escape(block.label)}</a></p>`;
+}

@@ -1,0 +1,37 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import argon2 from '@node-rs/argon2';
+import _ from 'lodash';
+import {runInTransaction} from '../context.js';
+import {generateSecret} from '../secrets.js';
+import {redeemCode} from './codes.js';
+import {consumeAttempt, resetAttempts} from './rateLimits.js';
+import {revokeUserSessions, startSession} from './sessions.js';
+
+// Verified in place of a missing hash, so that response time does not reveal the account.
+const getDummyHash = _.once(() => argon2.hash(generateSecret()));
+
+export async function signIn(context, {email, password, deviceName}) {
+  const {store, rateLimiters} = context;
+  await consumeAttempt(rateLimiters.passwordAttempts, email);
+  const user = await store.users.findByEmail(email);
+  const passwordHash = user?.passwordHash ?? (await getDummyHash());
+  if (!(await argon2.verify(passwordHash, password))) {
+    throw new Refusal('invalid_credentials');
+  }
+  await resetAttempts(rateLimiters.passwordAttempts, email);
+  return startSession(context, {userId: user.id, deviceName});
+}
+
+export async function setPassword(
+  context,
+  {email, code, password, deviceName},
+) {
+  const user = await redeemCode(context, {email, code});
+  const passwordHash = await argon2.hash(password);
+  await resetAttempts(context.rateLimiters.passwordAttempts, email);
+  return runInTransaction(context, async transaction => {
+    await transaction.store.users.savePasswordHash(user.id, passwordHash);
+    await revokeUserSessions(transaction, user.id);
+    return startSession(transaction, {userId: user.id, deviceName});
+  });
+}

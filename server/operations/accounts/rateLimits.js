@@ -1,0 +1,42 @@
+import {MINUTE_MS} from '@kaambahi/domain/calendar';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {calculateHash} from '../secrets.js';
+
+const WINDOW_SECONDS = 15 * 60;
+
+/** `createLimiter(options)` returns a rate-limiter-flexible limiter. */
+export const createRateLimiters = createLimiter => ({
+  passwordAttempts: createLimiter({
+    keyPrefix: 'password',
+    points: 10,
+    duration: WINDOW_SECONDS,
+  }),
+  codeRequests: createLimiter({
+    keyPrefix: 'code',
+    points: 5,
+    duration: WINDOW_SECONDS,
+  }),
+  paymentReports: createLimiter({
+    keyPrefix: 'report',
+    points: 10,
+    duration: WINDOW_SECONDS,
+  }),
+});
+
+/** Subjects are hashed so that the limiter stores no address or token. */
+export async function consumeAttempt(limiter, subject) {
+  try {
+    await limiter.consume(calculateHash(subject));
+  } catch (rejection) {
+    // The limiter rejects with an Error when its store fails, and with its state at the limit.
+    if (rejection instanceof Error) {
+      throw new Refusal('service_unavailable', {}, {cause: rejection});
+    }
+    throw new Refusal('too_many_attempts', {
+      minutes: Math.ceil(rejection.msBeforeNext / MINUTE_MS),
+    });
+  }
+}
+
+export const resetAttempts = (limiter, subject) =>
+  limiter.delete(calculateHash(subject));

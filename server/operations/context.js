@@ -1,0 +1,24 @@
+import {getIndiaDate} from '@kaambahi/domain/calendar';
+
+/**
+ * Builds the first argument of every operation: the server's parts, the time,
+ * and the actor. A job's actor has an `orgId` but no `member`.
+ */
+export function createContext(
+  parts,
+  {session = null, member = null, orgId = member?.orgId} = {},
+) {
+  const now = parts.clock.getTime().toISOString();
+  return {...parts, session, member, orgId, now, today: getIndiaDate(now)};
+}
+
+/** Runs `work` with a transactional `store` and an `afterCommit(callback)`. */
+export async function runInTransaction(context, work) {
+  const callbacks = [];
+  const afterCommit = callback => callbacks.push(callback);
+  const result = await context.store.runTransaction(store =>
+    work({...context, store, afterCommit}),
+  );
+  callbacks.forEach(callback => callback());
+  return result;
+}

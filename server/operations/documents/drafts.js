@@ -1,0 +1,111 @@
+import {
+  completeDraft,
+  copyDocumentFields,
+  NEW_DRAFT_STATE,
+  recalculateDraft,
+} from '@kaambahi/domain/documents/draft';
+import {assertDraft} from '@kaambahi/domain/documents/status';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {documentSchema} from '@kaambahi/domain/schemas/documents';
+import {applyChanges} from '@kaambahi/domain/schemas/parsing';
+import _ from 'lodash';
+import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {recordHistory} from '../history.js';
+import {findMediaByUrl, PDF_TYPE} from '../media.js';
+import {buildRecord, requireRecord} from '../records.js';
+import {getDocument, lockDocument, presentDocument} from './reading.js';
+
+async function assertOwnItems({store, orgId}, lines) {
+  const itemIds = _.uniq(_.compact(_.map(lines, 'itemId')));
+  const items =
+    itemIds.length > 0 ? await store.items.listByIds(orgId, itemIds) : [];
+  if (items.length < itemIds.length) {
+    throw new Refusal('unknown_item');
+  }
+}
+
+async function prepareDraft(context, draft) {
+  const {store, orgId} = context;
+  const organisation = await store.organisations.find(orgId);
+  const client = requireRecord(
+    await store.clients.find(orgId, draft.clientId),
+    'unknown_client',
+  );
+  await assertOwnItems(context, draft.lines);
+  return completeDraft(draft, {organisation, client});
+}
+
+export async function createDraft(context, fields) {
+  const draft = await prepareDraft(
+    context,
+    buildRecord(context, {...NEW_DRAFT_STATE, ...fields}),
+  );
+  await context.store.documents.insert(draft);
+  await recordHistory(context, draft.id, 'created');
+  announceChange(context, 'documents', FINANCE_TEAM);
+  return presentDocument(draft, context.today);
+}
+
+// A place of supply that was the previous client's state follows the new client.
+async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
+  if (!clientId || clientId === draft.clientId) {
+    return draft;
+  }
+  const previousClient = await store.clients.find(orgId, draft.clientId);
+  return draft.placeOfSupply === previousClient.stateCode
+    ? {...draft, placeOfSupply: null}
+    : draft;
+}
+
+async function editDraft(context, current, changes) {
+  assertDraft(current);
+  const base = await resetInheritedPlaceOfSupply(context, current, changes);
+  const draft = await prepareDraft(
+    context,
+    applyChanges(documentSchema, base, changes),
+  );
+  await context.store.documents.updateDraft(draft);
+  announceChange(context, 'documents', FINANCE_TEAM);
+  return draft;
+}
+
+async function attachPdf(context, current, pdfUrl) {
+  const media = await findMediaByUrl(context, pdfUrl);
+  if (media?.contentType !== PDF_TYPE) {
+    throw new Refusal('unknown_pdf');
+  }
+  const document = {...current, pdfUrl};
+  await context.store.documents.updateState(document);
+  return document;
+}
+
+export async function updateDocument(context, {id, pdfUrl, ...changes}) {
+  let document = await lockDocument(context, id);
+  if (!_.isEmpty(changes)) {
+    document = await editDraft(context, document, changes);
+  }
+  if (pdfUrl) {
+    document = await attachPdf(context, document, pdfUrl);
+  }
+  return presentDocument(document, context.today);
+}
+
+export async function deleteDraft(context, {id}) {
+  assertDraft(await lockDocument(context, id));
+  await context.store.documents.remove(context.orgId, id);
+  announceChange(context, 'documents', FINANCE_TEAM);
+}
+
+export async function duplicateDocument(context, {id}) {
+  const original = await getDocument(context, {id});
+  return createDraft(context, copyDocumentFields(original, context.today));
+}
+
+/** Applies a change of the organisation's GSTIN or state to every draft. */
+export async function recalculateDrafts(context, organisation) {
+  const {store, orgId} = context;
+  for (const draft of await store.documents.lockDrafts(orgId)) {
+    await store.documents.updateDraft(recalculateDraft(draft, organisation));
+  }
+  announceChange(context, 'documents', FINANCE_TEAM);
+}

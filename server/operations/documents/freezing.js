@@ -1,0 +1,23 @@
+import {recalculateDraft} from '@kaambahi/domain/documents/draft';
+import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {
+  assertDraft,
+  assertReadyToNumber,
+} from '@kaambahi/domain/documents/status';
+import {takeDocumentNumber} from '../numbering.js';
+import {lockDocument} from './reading.js';
+
+/** Returns the draft with its number and both parties. The caller sets its status and saves it. */
+export async function freezeDraft(context, {id, type, expectedTotal}) {
+  const {store, orgId, today} = context;
+  // The organisation is locked first, in the same order as updateOrganisation, to avoid a deadlock.
+  const organisation = await store.organisations.lockShared(orgId);
+  const stored = await lockDocument(context, id, type);
+  assertDraft(stored);
+  const draft = recalculateDraft(stored, organisation);
+  assertReadyToNumber(draft, {expectedTotal, today});
+
+  const client = await store.clients.find(orgId, draft.clientId);
+  const number = await takeDocumentNumber(context, organisation, draft);
+  return {...draft, ...snapshotParties(organisation, client), number};
+}

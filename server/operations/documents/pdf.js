@@ -1,0 +1,26 @@
+import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {isDraft} from '@kaambahi/domain/documents/status';
+import {renderDocumentPdf} from '@kaambahi/domain/print/document';
+import {getDocumentFileName} from '@kaambahi/domain/print/fileName';
+import {findMediaByUrl, PDF_TYPE} from '../media.js';
+import {getDocument} from './reading.js';
+
+async function addCurrentParties({store, orgId}, draft) {
+  const organisation = await store.organisations.find(orgId);
+  const client = await store.clients.find(orgId, draft.clientId);
+  return {...draft, ...snapshotParties(organisation, client)};
+}
+
+export async function getDocumentPdf(context, {id}) {
+  const stored = await getDocument(context, {id});
+  const document = isDraft(stored)
+    ? await addCurrentParties(context, stored)
+    : stored;
+  const {logoUrl} = document.seller;
+  const logo = logoUrl && (await findMediaByUrl(context, logoUrl)).bytes;
+  return {
+    name: getDocumentFileName(document),
+    contentType: PDF_TYPE,
+    bytes: await renderDocumentPdf({document, logo, fonts: context.fonts}),
+  };
+}

@@ -1,0 +1,4 @@
+export async function checkHealth({store}) {
+  await store.checkConnection();
+  return {status: 'ok'};
+}

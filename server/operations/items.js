@@ -1,0 +1,30 @@
+import {itemListing} from '@kaambahi/domain/listings/items';
+import {itemSchema} from '@kaambahi/domain/schemas/items';
+import {applyChanges} from '@kaambahi/domain/schemas/parsing';
+import {announceChange, FINANCE_TEAM} from './changes.js';
+import {fetchPage} from './paging.js';
+import {buildRecord, requireRecord} from './records.js';
+
+export const listItems = ({store, orgId}, query) =>
+  fetchPage(itemListing, query, filter => store.items.list(orgId, filter));
+
+export const countItems = ({store, orgId}) => store.items.count(orgId);
+
+export const getItem = async ({store, orgId}, {id}) =>
+  requireRecord(await store.items.find(orgId, id));
+
+export async function createItem(context, fields) {
+  const item = buildRecord(context, fields);
+  await context.store.items.insert(item);
+  announceChange(context, 'items', FINANCE_TEAM);
+  return item;
+}
+
+export async function updateItem(context, {id, ...changes}) {
+  const {store, orgId} = context;
+  const current = requireRecord(await store.items.lock(orgId, id));
+  const item = applyChanges(itemSchema, current, changes);
+  await store.items.update(item);
+  announceChange(context, 'items', FINANCE_TEAM);
+  return item;
+}

@@ -1,0 +1,62 @@
+import {getFinancialYear} from '@kaambahi/domain/calendar';
+import {
+  assertNumberFits,
+  formatDocumentNumber,
+  getNumberPrefix,
+} from '@kaambahi/domain/documents/numbering';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import _ from 'lodash';
+
+/** Takes the next number in the series of the document's type and date. */
+export async function takeDocumentNumber(
+  {store, orgId},
+  organisation,
+  {type, date},
+) {
+  const financialYear = getFinancialYear(date, organisation.fyStartMonth).label;
+  const sequence = await store.counters.takeSequence({
+    orgId,
+    type,
+    financialYear,
+  });
+  const number = formatDocumentNumber({
+    prefix: getNumberPrefix(organisation, type),
+    financialYear,
+    sequence,
+  });
+  assertNumberFits(number);
+  return number;
+}
+
+/** `sequences` maps financial years to next sequences. Lock the organisation first. */
+export async function setOpeningSequences({store, orgId}, type, sequences) {
+  const counters = await store.counters.list(orgId);
+  for (const [financialYear, nextSequence] of Object.entries(sequences)) {
+    const counter = _.find(counters, {type, financialYear});
+    if (counter?.hasStarted && counter.nextSequence !== nextSequence) {
+      throw new Refusal('series_started', {financialYear});
+    }
+    await store.counters.saveNextSequence({
+      orgId,
+      type,
+      financialYear,
+      nextSequence,
+    });
+  }
+}
+
+export async function getNumbering({store, orgId}) {
+  const counters = await store.counters.list(orgId);
+  const getNextSequences = type =>
+    _.mapValues(
+      _.keyBy(_.filter(counters, {type}), 'financialYear'),
+      'nextSequence',
+    );
+  return {
+    nextInvoiceSeq: getNextSequences('invoice'),
+    nextQuoteSeq: getNextSequences('quote'),
+    startedSeries: _.filter(counters, 'hasStarted').map(counter =>
+      _.pick(counter, ['type', 'financialYear']),
+    ),
+  };
+}

@@ -1,0 +1,105 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {hasFinanceRole} from '@kaambahi/domain/roles';
+import {organisationSchema} from '@kaambahi/domain/schemas/organisation';
+import {applyChanges} from '@kaambahi/domain/schemas/parsing';
+import _ from 'lodash';
+import {announceChange, EVERYONE} from './changes.js';
+import {recalculateDrafts} from './documents/drafts.js';
+import {findMediaByUrl, IMAGE_TYPES} from './media.js';
+import {getNumbering, setOpeningSequences} from './numbering.js';
+import {buildRecord, createId} from './records.js';
+
+const MEMBER_VISIBLE_FIELDS = [
+  'id',
+  'name',
+  'gstin',
+  'stateCode',
+  'address',
+  'logoUrl',
+  'fyStartMonth',
+];
+
+async function assertGstinAvailable({store}, {id, gstin}) {
+  const holder = gstin && (await store.organisations.findByGstin(gstin));
+  if (holder && holder.id !== id) {
+    throw new Refusal('gstin_taken');
+  }
+}
+
+async function assertOwnLogo(context, logoUrl) {
+  if (
+    logoUrl &&
+    !IMAGE_TYPES.includes((await findMediaByUrl(context, logoUrl))?.contentType)
+  ) {
+    throw new Refusal('unknown_logo');
+  }
+}
+
+export async function getOrganisation(context) {
+  const organisation = await context.store.organisations.find(context.orgId);
+  if (!hasFinanceRole(context.member)) {
+    return _.pick(organisation, MEMBER_VISIBLE_FIELDS);
+  }
+  return {...organisation, ...(await getNumbering(context))};
+}
+
+export async function createOrganisation(context, {adminName, ...fields}) {
+  const {store, session, settings} = context;
+  if (context.member) {
+    throw new Refusal('organisation_exists');
+  }
+  const {email} = await store.users.find(session.userId);
+  if (!settings.ownerEmails.includes(email)) {
+    throw new Refusal('forbidden');
+  }
+
+  const orgId = createId();
+  const organisation = {...fields, id: orgId};
+  const member = buildRecord(
+    {orgId},
+    {
+      userId: session.userId,
+      name: adminName ?? _.startCase(email.split('@')[0]),
+      email,
+      role: 'admin',
+      active: true,
+      hourlyCost: null,
+    },
+  );
+  const adminContext = {...context, orgId, member};
+  await assertGstinAvailable(adminContext, organisation);
+  await assertOwnLogo(adminContext, organisation.logoUrl);
+  await store.organisations.insert(organisation);
+  await store.members.insert(member);
+  return getOrganisation(adminContext);
+}
+
+export async function updateOrganisation(
+  context,
+  {nextInvoiceSeq = {}, nextQuoteSeq = {}, ...changes},
+) {
+  const {store, orgId} = context;
+  const current = await store.organisations.lock(orgId);
+  const organisation = applyChanges(organisationSchema, current, changes);
+  await assertGstinAvailable(context, organisation);
+  await assertOwnLogo(context, changes.logoUrl);
+  const {startedSeries} = await getNumbering(context);
+  if (
+    organisation.fyStartMonth !== current.fyStartMonth &&
+    startedSeries.length > 0
+  ) {
+    throw new Refusal('financial_year_fixed');
+  }
+
+  await store.organisations.update(organisation);
+  await setOpeningSequences(context, 'invoice', nextInvoiceSeq);
+  await setOpeningSequences(context, 'quote', nextQuoteSeq);
+  if (
+    organisation.gstin !== current.gstin ||
+    organisation.stateCode !== current.stateCode
+  ) {
+    await recalculateDrafts(context, organisation);
+  }
+  announceChange(context, 'organisation', EVERYONE);
+  return getOrganisation(context);
+}

@@ -1,0 +1,54 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {
+  dateField,
+  idField,
+  instantField,
+  noteField,
+} from '@kaambahi/domain/schemas/fields';
+import _ from 'lodash';
+import {z} from 'zod';
+
+// Every field that a listing may sort by.
+const SORT_FIELDS = {
+  id: idField,
+  name: noteField,
+  date: dateField,
+  createdAt: instantField,
+  order: z.number(),
+  balanceDue: z.string().regex(/^\d{1,20}\.\d\d$/),
+};
+
+const encodeCursor = (record, sortFields) =>
+  Buffer.from(JSON.stringify(_.pick(record, sortFields))).toString('base64url');
+
+function decodeCursor(text, sortFields) {
+  const cursor = _.attempt(
+    JSON.parse,
+    Buffer.from(text, 'base64url').toString(),
+  );
+  const isValid =
+    !_.isError(cursor) &&
+    sortFields.every(
+      field => SORT_FIELDS[field].safeParse(cursor?.[field]).success,
+    );
+  if (!isValid) {
+    throw new Refusal('invalid_cursor');
+  }
+  return cursor;
+}
+
+/**
+ * Returns `{items, next}`. `listRecords` receives `query`, with `after` decoded
+ * to the sort fields of the previous page's last record.
+ */
+export async function fetchPage({sortFields}, query, listRecords) {
+  const after = query.after && decodeCursor(query.after, sortFields);
+  // One extra record shows whether another page follows.
+  const records = await listRecords({...query, after, limit: query.limit + 1});
+  const items = records.slice(0, query.limit);
+  const next =
+    records.length > query.limit
+      ? encodeCursor(items.at(-1), sortFields)
+      : null;
+  return {items, next};
+}

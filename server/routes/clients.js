@@ -1,0 +1,47 @@
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {
+  clientChangesSchema,
+  clientSchema,
+} from '@kaambahi/domain/schemas/clients';
+import {
+  countClients,
+  createClient,
+  getClient,
+  listClients,
+  updateClient,
+} from '../operations/clients.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+const clientQuery = createListQuery({archived: booleanParameter});
+
+export const clientRoutes = [
+  {
+    method: 'get',
+    path: '/clients',
+    roles: FINANCE_ROLES,
+    query: clientQuery,
+    run: listClients,
+  },
+  {
+    method: 'post',
+    path: '/clients',
+    roles: FINANCE_ROLES,
+    body: clientSchema,
+    run: createClient,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/clients/counts',
+    roles: FINANCE_ROLES,
+    run: countClients,
+  },
+  {method: 'get', path: '/clients/:id', roles: FINANCE_ROLES, run: getClient},
+  {
+    method: 'patch',
+    path: '/clients/:id',
+    roles: FINANCE_ROLES,
+    body: clientChangesSchema,
+    run: updateClient,
+  },
+];

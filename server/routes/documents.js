@@ -1,0 +1,105 @@
+import {
+  DOCUMENT_STATUSES,
+  DOCUMENT_TYPES,
+} from '@kaambahi/domain/documents/status';
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {
+  documentChangesSchema,
+  documentSchema,
+} from '@kaambahi/domain/schemas/documents';
+import {dateField, idField} from '@kaambahi/domain/schemas/fields';
+import {z} from 'zod';
+import {sendFile} from '../http/responses.js';
+import {
+  createDraft,
+  deleteDraft,
+  duplicateDocument,
+  updateDocument,
+} from '../operations/documents/drafts.js';
+import {getDocumentPdf} from '../operations/documents/pdf.js';
+import {
+  countDocuments,
+  getDocument,
+  listDocumentHistory,
+  listDocuments,
+} from '../operations/documents/reading.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+const countQuery = z.object({type: z.enum(DOCUMENT_TYPES)});
+
+const documentQuery = createListQuery({
+  type: z.enum(DOCUMENT_TYPES),
+  status: z.enum(DOCUMENT_STATUSES),
+  clientId: idField,
+  unpaid: booleanParameter,
+  overdue: booleanParameter,
+  from: dateField,
+  to: dateField,
+  dueFrom: dateField,
+  dueTo: dateField,
+  detailed: booleanParameter,
+});
+
+export const documentRoutes = [
+  {
+    method: 'get',
+    path: '/documents',
+    roles: FINANCE_ROLES,
+    query: documentQuery,
+    run: listDocuments,
+  },
+  {
+    method: 'post',
+    path: '/documents',
+    roles: FINANCE_ROLES,
+    body: documentSchema,
+    run: createDraft,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/documents/counts',
+    roles: FINANCE_ROLES,
+    query: countQuery,
+    run: countDocuments,
+  },
+  {
+    method: 'get',
+    path: '/documents/:id',
+    roles: FINANCE_ROLES,
+    run: getDocument,
+  },
+  {
+    method: 'patch',
+    path: '/documents/:id',
+    roles: FINANCE_ROLES,
+    body: documentChangesSchema,
+    run: updateDocument,
+  },
+  {
+    method: 'delete',
+    path: '/documents/:id',
+    roles: FINANCE_ROLES,
+    run: deleteDraft,
+  },
+  {
+    method: 'post',
+    path: '/documents/:id/duplicate',
+    roles: FINANCE_ROLES,
+    run: duplicateDocument,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/documents/:id/history',
+    roles: FINANCE_ROLES,
+    run: listDocumentHistory,
+  },
+  {
+    method: 'get',
+    path: '/documents/:id/pdf',
+    roles: FINANCE_ROLES,
+    run: getDocumentPdf,
+    send: sendFile,
+  },
+];

@@ -1,0 +1,43 @@
+import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
+import {
+  memberChangesSchema,
+  memberSchema,
+} from '@kaambahi/domain/schemas/members';
+import {
+  getMember,
+  inviteMember,
+  listMembers,
+  updateMember,
+} from '../operations/members.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+const memberQuery = createListQuery({
+  active: booleanParameter,
+  role: memberSchema.shape.role,
+});
+
+export const memberRoutes = [
+  {
+    method: 'get',
+    path: '/members',
+    roles: ALL_ROLES,
+    query: memberQuery,
+    run: listMembers,
+  },
+  {
+    method: 'post',
+    path: '/members',
+    roles: ADMIN_ROLES,
+    body: memberSchema,
+    run: inviteMember,
+    status: 201,
+  },
+  {method: 'get', path: '/members/:id', roles: ALL_ROLES, run: getMember},
+  {
+    method: 'patch',
+    path: '/members/:id',
+    roles: ADMIN_ROLES,
+    body: memberChangesSchema,
+    run: updateMember,
+  },
+];

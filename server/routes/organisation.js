@@ -1,0 +1,35 @@
+import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
+import {
+  organisationChangesSchema,
+  organisationSetupSchema,
+} from '@kaambahi/domain/schemas/organisation';
+import {SIGNED_IN} from '../http/access.js';
+import {
+  createOrganisation,
+  getOrganisation,
+  updateOrganisation,
+} from '../operations/organisation.js';
+
+export const organisationRoutes = [
+  {
+    method: 'post',
+    path: '/organisation',
+    roles: SIGNED_IN,
+    body: organisationSetupSchema,
+    run: createOrganisation,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/organisation',
+    roles: ALL_ROLES,
+    run: getOrganisation,
+  },
+  {
+    method: 'patch',
+    path: '/organisation',
+    roles: ADMIN_ROLES,
+    body: organisationChangesSchema,
+    run: updateOrganisation,
+  },
+];

@@ -1,0 +1,45 @@
+import {existsSync} from 'node:fs';
+import {emailField} from '@kaambahi/domain/schemas/fields';
+import {createIntegerField} from '@kaambahi/domain/schemas/numberFields';
+import _ from 'lodash';
+import {z} from 'zod';
+
+const ENV_FILE = new URL('.env', import.meta.url);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string('Required')
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'Expected postgres://user:password@host:5432/database',
+    ),
+  OWNER_EMAILS: z
+    .string('Required')
+    .transform(text => _.compact(text.split(/[\s,]+/)))
+    .pipe(z.array(emailField).min(1)),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'Expected smtp://host:587 or smtps://host:465',
+  }),
+  MAIL_FROM: z.string('Required').includes('@', 'Expected an e-mail address'),
+  PUBLIC_URL: z
+    .url({protocol: /^https?$/, error: 'Expected an http(s) URL'})
+    .transform(url => _.trimEnd(url, '/')),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: createIntegerField(0, 65535).default(4000),
+});
+
+/** Returns the settings with camelCase keys, or exits after listing what is wrong. */
+export function loadSettings() {
+  if (existsSync(ENV_FILE)) {
+    process.loadEnvFile(ENV_FILE);
+  }
+  const result = environmentSchema.safeParse(_.pickBy(process.env));
+  if (!result.success) {
+    process.stderr.write(
+      `Invalid settings (see server/.env.example):\n${z.prettifyError(result.error)}\n`,
+    );
+    process.exit(1);
+  }
+  return _.mapKeys(result.data, (value, name) => _.camelCase(name));
+}

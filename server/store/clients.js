@@ -1,0 +1,68 @@
+import {toContainsPattern} from './database.js';
+
+const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gstin,
+  c.state_code, c.billing_address, c.archived,
+  (SELECT coalesce(sum(d.balance), 0.00) FROM documents d
+   WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.balance > 0) AS balance_due`;
+
+const toValues = client => [
+  client.orgId,
+  client.id,
+  client.name,
+  client.contactName,
+  client.email,
+  client.phone,
+  client.gstin,
+  client.stateCode,
+  client.billingAddress,
+  client.archived,
+];
+
+export const createClientStore = db => ({
+  find: (orgId, id) =>
+    db.queryRow(
+      `SELECT ${COLUMNS} FROM clients c WHERE c.org_id = $1 AND c.id = $2`,
+      [orgId, id],
+    ),
+
+  lock: (orgId, id) =>
+    db.queryRow(
+      `SELECT ${COLUMNS} FROM clients c WHERE c.org_id = $1 AND c.id = $2 FOR NO KEY UPDATE`,
+      [orgId, id],
+    ),
+
+  list: (orgId, {archived, q, after, limit}) =>
+    db.queryRows(
+      `SELECT ${COLUMNS} FROM clients c
+       WHERE c.org_id = $1
+         AND ($2::boolean IS NULL OR c.archived = $2)
+         AND ($3::text IS NULL OR c.search_text LIKE lower($3))
+         AND ($4::text IS NULL OR (lower(c.name) COLLATE "C", c.id) > (lower($4), $5))
+       ORDER BY lower(c.name) COLLATE "C", c.id LIMIT $6`,
+      [orgId, archived, toContainsPattern(q), after?.name, after?.id, limit],
+    ),
+
+  count: orgId =>
+    db.queryRow(
+      `SELECT count(*) FILTER (WHERE NOT archived) AS active,
+         count(*) FILTER (WHERE archived) AS archived
+       FROM clients WHERE org_id = $1`,
+      [orgId],
+    ),
+
+  insert: client =>
+    db.execute(
+      `INSERT INTO clients (org_id, id, name, contact_name, email, phone, gstin, state_code,
+         billing_address, archived)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+      toValues(client),
+    ),
+
+  update: client =>
+    db.execute(
+      `UPDATE clients SET name = $3, contact_name = $4, email = $5, phone = $6, gstin = $7,
+         state_code = $8, billing_address = $9, archived = $10
+       WHERE org_id = $1 AND id = $2`,
+      toValues(client),
+    ),
+});

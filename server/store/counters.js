@@ -1,0 +1,25 @@
+export const createCounterStore = db => ({
+  list: orgId =>
+    db.queryRows('SELECT * FROM document_counters WHERE org_id = $1', [orgId]),
+
+  /** The row stays locked until commit, and a rollback returns the number. */
+  async takeSequence({orgId, type, financialYear}) {
+    const {sequence} = await db.queryRow(
+      `INSERT INTO document_counters AS c (org_id, type, financial_year, next_sequence, has_started)
+       VALUES ($1, $2, $3, 2, true)
+       ON CONFLICT (org_id, type, financial_year)
+         DO UPDATE SET next_sequence = c.next_sequence + 1, has_started = true
+       RETURNING next_sequence - 1 AS sequence`,
+      [orgId, type, financialYear],
+    );
+    return sequence;
+  },
+
+  saveNextSequence: ({orgId, type, financialYear, nextSequence}) =>
+    db.execute(
+      `INSERT INTO document_counters (org_id, type, financial_year, next_sequence, has_started)
+       VALUES ($1, $2, $3, $4, false)
+       ON CONFLICT (org_id, type, financial_year) DO UPDATE SET next_sequence = $4`,
+      [orgId, type, financialYear, nextSequence],
+    ),
+});

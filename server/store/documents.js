@@ -1,0 +1,144 @@
+import {toContainsPattern} from './database.js';
+
+const SELECT_DOCUMENT = `
+  SELECT d.*, (SELECT name FROM clients WHERE id = d.client_id) AS client_name
+  FROM documents d`;
+
+const toValues = document => [
+  document.orgId,
+  document.id,
+  document.type,
+  document.status,
+  document.number,
+  document.clientId,
+  document.date,
+  document.dueDate,
+  document.placeOfSupply,
+  document.taxTreatment,
+  document.discount,
+  document.subtotal,
+  document.cgst,
+  document.sgst,
+  document.igst,
+  document.roundOff,
+  document.total,
+  document.amountPaid,
+  document.balance,
+  document.pdfUrl,
+  document.terms,
+  JSON.stringify(document.taxSummary),
+  JSON.stringify(document.lines),
+  document.seller,
+  document.buyer,
+];
+
+export const createDocumentStore = db => ({
+  find: (orgId, id) =>
+    db.queryRow(`${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = $2`, [
+      orgId,
+      id,
+    ]),
+
+  lock: (orgId, id) =>
+    db.queryRow(
+      `${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = $2 FOR NO KEY UPDATE`,
+      [orgId, id],
+    ),
+
+  lockDrafts: orgId =>
+    db.queryRows(
+      `${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.status = 'draft' ORDER BY d.id FOR NO KEY UPDATE`,
+      [orgId],
+    ),
+
+  listByIds: (orgId, ids) =>
+    db.queryRows(
+      `${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = ANY($2) ORDER BY d.date DESC, d.id DESC`,
+      [orgId, ids],
+    ),
+
+  /** Returns summaries, without lines, terms or parties. */
+  list: (orgId, filter, today) =>
+    db.queryRows(
+      `SELECT d.id, d.org_id, d.type, d.status, d.number, d.client_id, d.date, d.due_date,
+         d.subtotal, d.total, d.amount_paid, d.balance,
+         (SELECT name FROM clients WHERE id = d.client_id) AS client_name
+       FROM documents d
+       WHERE d.org_id = $1
+         AND ($2::text IS NULL OR d.type = $2)
+         AND ($3::text IS NULL OR d.status = $3)
+         AND ($4::uuid IS NULL OR d.client_id = $4)
+         AND ($5::boolean IS NULL OR (d.balance > 0) = $5)
+         AND ($6::boolean IS NULL OR (d.balance > 0 AND d.due_date < $7) = $6)
+         AND ($8::date IS NULL OR d.date >= $8)
+         AND ($9::date IS NULL OR d.date <= $9)
+         AND ($10::date IS NULL OR d.due_date >= $10)
+         AND ($11::date IS NULL OR d.due_date <= $11)
+         AND ($12::text IS NULL OR d.number ILIKE $12
+           OR d.client_id IN (SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $12))
+         AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
+       ORDER BY d.date DESC, d.id DESC LIMIT $15`,
+      [
+        orgId,
+        filter.type,
+        filter.status,
+        filter.clientId,
+        filter.unpaid,
+        filter.overdue,
+        today,
+        filter.from,
+        filter.to,
+        filter.dueFrom,
+        filter.dueTo,
+        toContainsPattern(filter.q),
+        filter.after?.date,
+        filter.after?.id,
+        filter.limit,
+      ],
+    ),
+
+  countByStatus: (orgId, type, today) =>
+    db.queryRows(
+      `SELECT status, count(*) AS document_count,
+         count(*) FILTER (WHERE balance > 0) AS unpaid_count,
+         count(*) FILTER (WHERE balance > 0 AND due_date < $3) AS overdue_count
+       FROM documents WHERE org_id = $1 AND type = $2 GROUP BY status`,
+      [orgId, type, today],
+    ),
+
+  insert: document =>
+    db.execute(
+      `INSERT INTO documents (org_id, id, type, status, number, client_id, date, due_date,
+         place_of_supply, tax_treatment, discount, subtotal, cgst, sgst, igst, round_off, total,
+         amount_paid, balance, pdf_url, terms, tax_summary, lines, seller, buyer)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18,
+         $19, $20, $21, $22, $23, $24, $25)`,
+      toValues(document),
+    ),
+
+  /** A trigger rejects this once the stored row has a number. */
+  updateDraft: document =>
+    db.execute(
+      `UPDATE documents SET type = $3, status = $4, number = $5, client_id = $6, date = $7,
+         due_date = $8, place_of_supply = $9, tax_treatment = $10, discount = $11, subtotal = $12,
+         cgst = $13, sgst = $14, igst = $15, round_off = $16, total = $17, amount_paid = $18,
+         balance = $19, pdf_url = $20, terms = $21, tax_summary = $22, lines = $23, seller = $24,
+         buyer = $25
+       WHERE org_id = $1 AND id = $2`,
+      toValues(document),
+    ),
+
+  /** Saves the fields that may still change after numbering. */
+  updateState: ({orgId, id, status, amountPaid, balance, pdfUrl}) =>
+    db.execute(
+      `UPDATE documents SET status = $3, amount_paid = $4, balance = $5, pdf_url = $6
+       WHERE org_id = $1 AND id = $2`,
+      [orgId, id, status, amountPaid, balance, pdfUrl],
+    ),
+
+  remove: (orgId, id) =>
+    db.execute('DELETE FROM documents WHERE org_id = $1 AND id = $2', [
+      orgId,
+      id,
+    ]),
+});

@@ -1,0 +1,33 @@
+export const createMailStore = db => ({
+  find: (orgId, id) =>
+    db.queryRow('SELECT * FROM mails WHERE org_id = $1 AND id = $2', [
+      orgId,
+      id,
+    ]),
+
+  insert: mail =>
+    db.execute(
+      `INSERT INTO mails (org_id, id, sender_id, recipient, subject, text, html, document_ids,
+         status, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+      [
+        mail.orgId,
+        mail.id,
+        mail.senderId,
+        mail.recipient,
+        mail.subject,
+        mail.text,
+        mail.html,
+        mail.documentIds,
+        mail.status,
+        mail.createdAt,
+      ],
+    ),
+
+  saveStatus: (orgId, id, status) =>
+    db.execute('UPDATE mails SET status = $3 WHERE org_id = $1 AND id = $2', [
+      orgId,
+      id,
+      status,
+    ]),
+});

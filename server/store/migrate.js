@@ -1,0 +1,16 @@
+import {fileURLToPath} from 'node:url';
+import {runner} from 'node-pg-migrate';
+
+/** Applies pending migrations: all of them, or only the first `count`. */
+export const migrateDatabase = (databaseUrl, logger, count = Infinity) =>
+  runner({
+    databaseUrl,
+    count,
+    dir: fileURLToPath(new URL('../migrations', import.meta.url)),
+    direction: 'up',
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    // Servers that start together take turns.
+    advisoryLockMode: 'wait',
+    log: message => logger.debug(message),
+  });
