@@ -1,0 +1,19 @@
+import {
+  createContext,
+  runInTransaction,
+} from '../../server/operations/context.js';
+import {seedCatalogues} from './catalogues.js';
+import {seedCompany} from './company.js';
+import {seedInvoices} from './invoices.js';
+
+// Each step receives `{team, today}` and what the earlier steps returned.
+const SEED_STEPS = [seedCatalogues, seedInvoices];
+
+export const seedDemoCompany = parts =>
+  runInTransaction(createContext(parts), async context => {
+    const demo = {team: await seedCompany(context), today: context.today};
+    for (const runStep of SEED_STEPS) {
+      Object.assign(demo, await runStep(demo));
+    }
+    return demo;
+  });

@@ -1,0 +1,30 @@
+const password = 'kaambahi-demo';
+
+export const LOGINS = {
+  admin: {
+    name: 'Asha Rao',
+    email: 'asha@tarang.example',
+    password,
+    description: 'Admin',
+  },
+  manager: {
+    name: 'Vikram Shetty',
+    email: 'vikram@tarang.example',
+    password,
+    description: 'Manager',
+  },
+  member: {
+    name: 'Meera Nair',
+    email: 'meera@tarang.example',
+    password,
+    description: 'Member',
+  },
+  newOwner: {
+    name: 'Nikhil Jain',
+    email: 'nikhil@newfirm.example',
+    password,
+    description: 'Owner with no organisation yet',
+  },
+};
+
+export const OWNER_EMAILS = [LOGINS.admin.email, LOGINS.newOwner.email];

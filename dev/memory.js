@@ -1,0 +1,4 @@
+import {startDevEnvironment} from './environment.js';
+import {createMemoryParts} from './memoryParts.js';
+
+await startDevEnvironment(createMemoryParts);

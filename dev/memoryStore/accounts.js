@@ -1,0 +1,68 @@
+import _ from 'lodash';
+
+export function createAccountStores(getTable) {
+  const users = getTable('users');
+  const codes = getTable('signInCodes');
+  const sessions = getTable('sessions');
+  const keys = getTable('idempotencyKeys');
+
+  return {
+    users: {
+      find: id => users.find({id}),
+      findByEmail: email => users.find({email}),
+      findOrInsert: ({id, email}) =>
+        users.find({email}) ?? users.insert({id, email, passwordHash: null}),
+      savePasswordHash: (id, passwordHash) =>
+        users.update({id}, {passwordHash}),
+    },
+
+    signInCodes: {
+      replace: code =>
+        codes.replace({userId: code.userId}, {...code, attemptCount: 0}),
+      countAttempt(userId) {
+        const code = codes.find({userId});
+        if (code) {
+          codes.update({userId}, {attemptCount: code.attemptCount + 1});
+        }
+        return codes.find({userId});
+      },
+      remove: (userId, codeHash) => codes.remove({userId, codeHash}),
+    },
+
+    sessions: {
+      findByAccessHash(accessHash) {
+        const session = sessions.find({accessHash});
+        const member =
+          session && getTable('members').find({userId: session.userId});
+        return (
+          session && {
+            ...session,
+            member: member && _.omit(member, 'hourlyCost'),
+          }
+        );
+      },
+      lockByFamilyHash: familyHash => sessions.find({familyHash}),
+      insert: sessions.insert,
+      saveTokens: session => sessions.update({id: session.id}, session),
+      remove: id => sessions.remove({id}),
+      removeByUser: userId => sessions.remove({userId}),
+      removeIdleSince: instant =>
+        sessions.remove(session => session.refreshedAt < instant),
+    },
+
+    idempotencyKeys: {
+      claim(row) {
+        const isNew = !keys.find(_.pick(row, ['userId', 'key']));
+        if (isNew) {
+          keys.insert(row);
+        }
+        return isNew;
+      },
+      find: (userId, key) => keys.find({userId, key}),
+      saveResponse: (userId, key, response) =>
+        keys.update({userId, key}, {response}),
+      removeCreatedBefore: instant =>
+        keys.remove(row => row.createdAt < instant),
+    },
+  };
+}

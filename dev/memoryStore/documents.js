@@ -1,0 +1,69 @@
+import {isOverdue} from '@kaambahi/domain/documents/status';
+import {documentListing} from '@kaambahi/domain/listings/documents';
+import {isPositive} from '@kaambahi/domain/money';
+import _ from 'lodash';
+import {selectPage} from './table.js';
+
+export function createDocumentStores(getTable) {
+  const documents = getTable('documents');
+  const counters = getTable('counters');
+
+  const listDocuments = match =>
+    documents.list(match).map(document => ({
+      ...document,
+      clientName: getTable('clients').find({id: document.clientId}).name,
+    }));
+  const listSummaries = (match, today) =>
+    listDocuments(match).map(document => ({
+      ..._.omit(document, ['lines', 'taxSummary', 'terms', 'seller', 'buyer']),
+      overdue: isOverdue(document, today),
+    }));
+  const findDocument = (orgId, id) => listDocuments({orgId, id})[0] ?? null;
+  const updateDocument = document =>
+    documents.update({id: document.id}, document);
+
+  return {
+    documents: {
+      find: findDocument,
+      lock: findDocument,
+      listByIds: (orgId, ids) => ids.flatMap(id => listDocuments({orgId, id})),
+      lockDrafts: orgId => listDocuments({orgId, status: 'draft'}),
+      list: (orgId, filter, today) =>
+        selectPage(documentListing, listSummaries({orgId}, today), filter),
+      countByStatus: (orgId, type, today) =>
+        _.map(
+          _.groupBy(listSummaries({orgId, type}, today), 'status'),
+          (rows, status) => ({
+            status,
+            documentCount: rows.length,
+            unpaidCount: rows.filter(row => isPositive(row.balance)).length,
+            overdueCount: _.filter(rows, 'overdue').length,
+          }),
+        ),
+      insert: documents.insert,
+      updateDraft: updateDocument,
+      updateState: updateDocument,
+      remove: (orgId, id) => documents.remove({orgId, id}),
+    },
+
+    counters: {
+      list: orgId => counters.list({orgId}),
+      takeSequence(series) {
+        const sequence = counters.find(series)?.nextSequence ?? 1;
+        counters.replace(series, {
+          ...series,
+          nextSequence: sequence + 1,
+          hasStarted: true,
+        });
+        return sequence;
+      },
+      saveNextSequence: ({nextSequence, ...series}) =>
+        counters.replace(series, {
+          ...series,
+          hasStarted: false,
+          ...counters.find(series),
+          nextSequence,
+        }),
+    },
+  };
+}

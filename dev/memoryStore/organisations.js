@@ -1,0 +1,54 @@
+import {memberListing} from '@kaambahi/domain/listings/members';
+import _ from 'lodash';
+import {selectPage} from './table.js';
+
+export function createOrganisationStores(getTable) {
+  const organisations = getTable('organisations');
+  const members = getTable('members');
+  const media = getTable('media');
+  const mails = getTable('mails');
+  const history = getTable('history');
+  const findOrganisation = id => organisations.find({id});
+
+  return {
+    organisations: {
+      find: findOrganisation,
+      lock: findOrganisation,
+      lockShared: findOrganisation,
+      findByGstin: gstin => organisations.find({gstin}),
+      listAll: () => organisations.list(),
+      insert: organisations.insert,
+      update: organisation =>
+        organisations.update({id: organisation.id}, organisation),
+    },
+
+    members: {
+      find: (orgId, id) => members.find({orgId, id}),
+      findByUser: userId => members.find({userId}),
+      list: (orgId, filter) =>
+        selectPage(memberListing, members.list({orgId}), filter),
+      insert: members.insert,
+      update: member => members.update({id: member.id}, member),
+    },
+
+    media: {
+      find: (orgId, id) => media.find({orgId, id}),
+      insert: media.insert,
+    },
+
+    mails: {
+      find: (orgId, id) => mails.find({orgId, id}),
+      insert: mails.insert,
+      saveStatus: (orgId, id, status) => mails.update({orgId, id}, {status}),
+    },
+
+    history: {
+      listByRecord: (orgId, recordId) =>
+        _.sortBy(history.list({orgId, recordId}), 'createdAt').map(event => ({
+          ...event,
+          memberName: members.find({id: event.memberId})?.name ?? null,
+        })),
+      insert: history.insert,
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import {compareRecords, filterAndSort} from '@kaambahi/domain/listings/listing';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import _ from 'lodash';
+
+/**
+ * A table in `snapshot`. Writes replace the row array instead of mutating it,
+ * so other snapshots are unaffected. A `match` is any lodash predicate.
+ */
+export function createTable(snapshot, name) {
+  const getRows = () => snapshot[name] ?? [];
+
+  return {
+    list: match => _.filter(getRows(), match),
+
+    find: match => _.find(getRows(), match) ?? null,
+
+    insert(row) {
+      if (row.id && _.some(getRows(), {id: row.id})) {
+        throw new Refusal('duplicate_record');
+      }
+      snapshot[name] = [...getRows(), row];
+      return row;
+    },
+
+    update(match, changes) {
+      const isMatch = _.iteratee(match);
+      snapshot[name] = getRows().map(row =>
+        isMatch(row) ? {...row, ...changes} : row,
+      );
+    },
+
+    replace(match, row) {
+      snapshot[name] = [..._.reject(getRows(), match), row];
+    },
+
+    remove(match) {
+      const [removedRows, keptRows] = _.partition(getRows(), match);
+      snapshot[name] = keptRows;
+      return removedRows.length;
+    },
+  };
+}
+
+export const selectPage = (listing, rows, {after, limit, ...filter}) =>
+  filterAndSort(listing, rows, filter)
+    .filter(row => !after || compareRecords(listing, row, after) > 0)
+    .slice(0, limit);

@@ -1,0 +1,21 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium} from '../support/chromium.js';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.js',
+  outputDir: '../../build/journeys',
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  use: {
+    launchOptions: {executablePath: findChromium()},
+    contextOptions: {reducedMotion: 'reduce'},
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    // Far from India, so that a use of the device's zone shows up as a wrong date.
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,30 @@
+import {test as base, expect} from '@playwright/test';
+import {servePreviewBuild} from '../../../dev/preview/server.js';
+import {START_TIME, startTestServer} from '../../support/server.js';
+import {createAppDriver} from './appDriver.js';
+
+export {expect};
+
+export const test = base.extend({
+  storeKind: ['postgres', {scope: 'worker', option: true}],
+
+  server: [
+    async ({storeKind}, provide) => {
+      const server = await startTestServer({storeKind});
+      const preview = await servePreviewBuild({port: 0, apiUrl: server.url});
+      await provide({...server, previewUrl: preview.url});
+      await preview.close();
+      await server.stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  app: async ({page, server}, provide) => {
+    const pageErrors = [];
+    page.on('pageerror', error => pageErrors.push(error.stack));
+    const app = createAppDriver(page, server);
+    await app.setTime(START_TIME);
+    await provide(app);
+    expect(pageErrors).toEqual([]);
+  },
+});
