@@ -39,6 +39,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: {es2022: true},
+  globals: {TextEncoder: 'readonly'},
   ignorePatterns: ['build/', 'android/', 'ios/', '!.*.js'],
   settings: {
     'import/resolver': {'babel-module': {}},

@@ -1,0 +1,44 @@
+import _ from 'lodash';
+import {useEffect, useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {DeviceContext} from '~context/DeviceContext';
+import {DialogProvider} from '~providers/DialogProvider';
+import {ThemeProvider} from '~providers/ThemeProvider';
+import {loadStore} from '~redux/store';
+import {RootNavigator} from '~routes/RootNavigator';
+import '~translations';
+
+// Android mounts the app again when it recreates the activity, and two stores must not share storage.
+const getStore = _.memoize(loadStore);
+
+/** `device` holds the parts that the entry point hands in. */
+export const App = ({device}) => {
+  const [store, setStore] = useState(null);
+
+  useEffect(() => {
+    getStore(device).then(setStore);
+  }, [device]);
+
+  // The splash covers the app until the navigator is ready.
+  if (!store) {
+    return null;
+  }
+
+  return (
+    <DeviceContext value={device}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <ThemeProvider appearance="system">
+              <DialogProvider>
+                <RootNavigator />
+              </DialogProvider>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </DeviceContext>
+  );
+};

@@ -1,0 +1,17 @@
+import {useCallback} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {useRequest} from './useRequest';
+import {useStableValue} from './useStableValue';
+
+/** Returns a query's cached result at once, and refreshes it. */
+export function useQuery(query, params) {
+  const dispatch = useDispatch();
+  const stableParams = useStableValue(params);
+  const data = useSelector(state => query.selectData(state, stableParams));
+  const load = useCallback(
+    () => dispatch(query.fetchData(stableParams)),
+    [dispatch, query, stableParams],
+  );
+  const request = useRequest(load, query.revisionNames);
+  return {data, request: {...request, hasData: data !== undefined}};
+}

@@ -1,0 +1,46 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
+import {useStore} from 'react-redux';
+import {selectRevision} from '~redux/slices/syncSlice';
+
+/**
+ * Runs `load` when the screen gains focus, and whenever one of `resourceNames`
+ * changes while it has focus. Both arguments must be stable.
+ */
+export function useRequest(load, resourceNames) {
+  const store = useStore();
+  const [outcome, setOutcome] = useState(null);
+  const latestAttemptRef = useRef(0);
+
+  const reload = useCallback(async () => {
+    const attempt = ++latestAttemptRef.current;
+    const error = await load().then(
+      () => null,
+      cause => cause,
+    );
+    if (attempt === latestAttemptRef.current) {
+      setOutcome(previous =>
+        previous?.load === load && previous.error === error
+          ? previous
+          : {load, error},
+      );
+    }
+  }, [load]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const getRevision = () => selectRevision(store.getState(), resourceNames);
+      let loadedRevision = getRevision();
+      reload();
+      return store.subscribe(() => {
+        if (getRevision() !== loadedRevision) {
+          loadedRevision = getRevision();
+          reload();
+        }
+      });
+    }, [store, resourceNames, reload]),
+  );
+
+  const isLoading = outcome?.load !== load;
+  return {isLoading, error: isLoading ? null : outcome.error, reload};
+}

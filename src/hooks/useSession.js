@@ -1,0 +1,16 @@
+import {useSelector} from 'react-redux';
+import {sessionActions} from '~redux/sessionActions';
+import {
+  selectMember,
+  selectOrganisation,
+  selectSession,
+} from '~redux/slices/sessionSlice';
+import {useActions} from './data/useActions';
+
+export const useSession = () => useSelector(selectSession);
+
+export const useCurrentMember = () => useSelector(selectMember);
+
+export const useOrganisation = () => useSelector(selectOrganisation);
+
+export const useSessionActions = () => useActions(sessionActions);

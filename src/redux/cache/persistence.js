@@ -1,0 +1,41 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import {createTransform, persistReducer} from 'redux-persist';
+
+// Android fails to read large AsyncStorage rows. This stays under 512 KB after
+// redux-persist has encoded the JSON a second time.
+const MAX_ROW_BYTES = 360 * 1024;
+const WRITE_THROTTLE_MS = 300;
+
+// Raise it when a cached record's shape changes: the stored cache is then discarded.
+const CACHE_VERSION = 1;
+
+const encoder = new TextEncoder();
+
+/** Returns the `values` that fit one storage row, preferring earlier ones. */
+export function takeWithinRowSize(values) {
+  let remainingBytes = MAX_ROW_BYTES;
+  return values.filter(value => {
+    const byteCount = encoder.encode(JSON.stringify(value)).length;
+    const fits = byteCount <= remainingBytes;
+    remainingBytes -= fits ? byteCount : 0;
+    return fits;
+  });
+}
+
+/**
+ * Stores a slice in its own row. The slice sits under `cache`, because a
+ * transform sees one top-level key at a time.
+ */
+export const persistCache = (storage, {name, reducer, trimForStorage}) =>
+  persistReducer(
+    {
+      key: name,
+      storage,
+      version: CACHE_VERSION,
+      throttle: WRITE_THROTTLE_MS,
+      transforms: [createTransform(trimForStorage)],
+      migrate: async stored =>
+        stored?._persist?.version === CACHE_VERSION ? stored : undefined,
+    },
+    combineReducers({cache: reducer}),
+  );

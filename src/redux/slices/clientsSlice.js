@@ -1,0 +1,25 @@
+import {clientListing} from '@kaambahi/domain/listings/clients';
+import {hasFinanceRole} from '@kaambahi/domain/roles';
+import {createQuery} from '../cache/queries';
+import {createResource} from '../cache/resource';
+
+export const clients = createResource({
+  name: 'clients',
+  listing: clientListing,
+  cacheLimit: 500,
+  dependsOn: ['documents', 'payments'],
+  getWorkingSetFilters: member =>
+    hasFinanceRole(member) ? [{archived: false}] : [],
+});
+
+export const clientCounts = createQuery({
+  name: 'clientCounts',
+  dependsOn: ['clients'],
+  request: services => services.clients.count(),
+});
+
+export const clientActions = {
+  createClient: fields => clients.saveRecord(service => service.create(fields)),
+  updateClient: (id, changes) =>
+    clients.saveRecord(service => service.update(id, changes)),
+};

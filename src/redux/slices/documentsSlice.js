@@ -1,0 +1,55 @@
+import {documentListing} from '@kaambahi/domain/listings/documents';
+import {hasFinanceRole} from '@kaambahi/domain/roles';
+import {createQuery} from '../cache/queries';
+import {createResource} from '../cache/resource';
+
+const WORKING_SET_FILTERS = [
+  {type: 'invoice', detailed: true, limit: 50},
+  {type: 'invoice', unpaid: true, detailed: true, limit: 100},
+];
+
+// A list row has no lines. The cached ones are kept unless the row shows that they are outdated.
+function mergeListedRecord(cached, listed) {
+  const isSameVersion =
+    cached.number === listed.number && cached.total === listed.total;
+  return isSameVersion ? {...cached, ...listed} : listed;
+}
+
+export const documents = createResource({
+  name: 'documents',
+  listing: documentListing,
+  cacheLimit: 200,
+  dependsOn: ['payments', 'clients', 'organisation'],
+  getWorkingSetFilters: member =>
+    hasFinanceRole(member) ? WORKING_SET_FILTERS : [],
+  mergeListedRecord,
+  hasDetails: document => document.lines !== undefined,
+});
+
+export const documentCounts = createQuery({
+  name: 'documentCounts',
+  dependsOn: ['documents', 'payments'],
+  request: (services, query) => services.documents.count(query),
+});
+
+export const documentHistory = createQuery({
+  name: 'documentHistory',
+  dependsOn: ['documents', 'payments'],
+  request: (services, id) => services.documents.getHistory(id),
+});
+
+export const documentActions = {
+  createDraft: fields =>
+    documents.saveRecord(service => service.create(fields)),
+  updateDocument: (id, changes) =>
+    documents.saveRecord(service => service.update(id, changes)),
+  deleteDraft: documents.deleteRecord,
+  duplicateDocument: id =>
+    documents.saveRecord(service => service.duplicate(id)),
+  issueInvoice: (id, expectedTotal) =>
+    documents.saveRecord(service => service.issue(id, expectedTotal)),
+  cancelInvoice: (id, reason) =>
+    documents.saveRecord(service => service.cancel(id, reason)),
+  reviseInvoice: (id, reason) =>
+    documents.saveRecord(service => service.revise(id, reason)),
+};

@@ -1,0 +1,21 @@
+export function createAuthService(http, device) {
+  /** Stores the tokens and returns the member, which is null before setup. */
+  async function startSession(url, fields) {
+    const {member, ...tokens} = await http.postPublic(url, {
+      ...fields,
+      deviceName: device.name,
+    });
+    await http.credentials.saveTokens(tokens);
+    return member;
+  }
+
+  return {
+    requestCode: email => http.postPublic('/auth/code', {email}),
+    signIn: fields => startSession('/auth/login', fields),
+    setPassword: fields => startSession('/auth/password', fields),
+    getSession: () => http.get('/auth/session'),
+    signOut: () => http.post('/auth/logout'),
+    restoreTokens: http.credentials.restoreTokens,
+    clearTokens: http.credentials.clearTokens,
+  };
+}

@@ -1,0 +1,35 @@
+import {MINUTE_MS} from '@kaambahi/domain/calendar';
+import _ from 'lodash';
+import {v4 as uuidv4} from 'uuid';
+import {isConnectionError} from './ApiError';
+
+// After this long, an equal request is taken as a new action and not as a retry.
+const RETRY_WINDOW_MS = 30 * MINUTE_MS;
+
+/**
+ * Wraps `sendRequest` so that every write carries an Idempotency-Key, and the
+ * retry of a write whose outcome is unknown reuses it.
+ */
+export function addIdempotencyKeys(sendRequest) {
+  const unconfirmedWrites = new Map();
+
+  return async function sendWrite(config) {
+    const previous = unconfirmedWrites.get(config.url);
+    const isRetry =
+      _.isEqual(previous?.config, config) &&
+      Date.now() - previous.sentAt < RETRY_WINDOW_MS;
+    const key = isRetry ? previous.key : uuidv4();
+    unconfirmedWrites.delete(config.url);
+    try {
+      return await sendRequest({
+        ...config,
+        headers: {'Idempotency-Key': key, ...config.headers},
+      });
+    } catch (error) {
+      if (isConnectionError(error)) {
+        unconfirmedWrites.set(config.url, {config, key, sentAt: Date.now()});
+      }
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,54 @@
+import {ApiError, isConnectionError} from './ApiError';
+import {createCredentials} from './credentials';
+import {addIdempotencyKeys} from './idempotency';
+import {createTransport} from './transport';
+
+function throwAsLedgerError(error) {
+  if (!isConnectionError(error)) {
+    throw error;
+  }
+  throw new ApiError({
+    code: error.code === 'offline' ? 'ledger_offline' : 'ledger_unconfirmed',
+  });
+}
+
+export function createHttpClient({device, isOnline, onSessionExpired}) {
+  const sendRequest = createTransport({apiUrl: device.apiUrl, isOnline});
+  const credentials = createCredentials({
+    keychain: device.keychain,
+    sendRequest,
+    onSessionExpired,
+  });
+  const sendWrite = addIdempotencyKeys(credentials.sendAuthorised);
+  const post = (url, data, config) =>
+    sendWrite({method: 'post', url, data, ...config});
+
+  return {
+    credentials,
+    post,
+    get: (url, params) => credentials.sendAuthorised({url, params}),
+    patch: (url, data, config) =>
+      sendWrite({method: 'patch', url, data, ...config}),
+    delete: (url, config) => sendWrite({method: 'delete', url, ...config}),
+    getPublic: url => sendRequest({url}),
+    postPublic: (url, data) => sendRequest({method: 'post', url, data}),
+
+    /** For writes that number a document or move money. Without a connection they say "Connect to issue". */
+    postToLedger: (url, data) => post(url, data).catch(throwAsLedgerError),
+
+    getBytes: async (url, params) =>
+      new Uint8Array(
+        await credentials.sendAuthorised({
+          url,
+          params,
+          responseType: 'arraybuffer',
+        }),
+      ),
+
+    async postFile(url, file, config) {
+      const form = new FormData();
+      form.append('file', await device.files.toFormPart(file));
+      return post(url, form, config);
+    },
+  };
+}

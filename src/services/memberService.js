@@ -1,0 +1,4 @@
+import {createResourceService} from './resourceService';
+
+export const createMemberService = http =>
+  createResourceService(http, '/members');

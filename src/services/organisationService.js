@@ -1,0 +1,5 @@
+export const createOrganisationService = http => ({
+  get: () => http.get('/organisation'),
+  create: fields => http.post('/organisation', fields),
+  update: changes => http.patch('/organisation', changes),
+});
