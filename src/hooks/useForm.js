@@ -1,4 +1,5 @@
 import {getIn, useFormik} from 'formik';
+import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import {useMemo, useRef, useState} from 'react';
 
@@ -25,6 +26,7 @@ const collectRejectionErrors = (rejection, values) =>
  */
 export function useForm({schema, initialValues, onSubmit}) {
   const [rejection, setRejection] = useState(null);
+  const [savedValues, setSavedValues] = useState(initialValues);
   const [lastIntent, setLastIntent] = useState();
   const [fieldRefs] = useState(() => new Map());
   const submissionRef = useRef(null);
@@ -37,8 +39,9 @@ export function useForm({schema, initialValues, onSubmit}) {
     onSubmit: submitValues,
   });
 
-  function reset(values) {
+  function reset(values = savedValues) {
     setRejection(null);
+    setSavedValues(values);
     formik.resetForm({values});
   }
 
@@ -47,7 +50,7 @@ export function useForm({schema, initialValues, onSubmit}) {
       await onSubmit(schema.parse(values), {
         intent: submissionRef.current.intent,
         reset,
-        markSaved: () => reset(values),
+        markSaved: () => setSavedValues(values),
       });
     } catch (error) {
       setRejection({error, values});
@@ -86,7 +89,7 @@ export function useForm({schema, initialValues, onSubmit}) {
     submitError: rejection?.error ?? null,
     submitCount: formik.submitCount,
     intent: lastIntent,
-    isDirty: formik.dirty,
+    isDirty: !isEqual(formik.values, savedValues),
     isSubmitting: formik.isSubmitting,
     setValue: formik.setFieldValue,
     setValues: formik.setValues,

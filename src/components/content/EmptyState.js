@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  compact: {flexGrow: 0, gap: spacing.md, paddingVertical: spacing.lg},
+  compact: {flexGrow: 0, gap: spacing.sm, paddingVertical: spacing.md},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -27,7 +27,7 @@ export const SwitchControl = memo(
             ) : null}
           </Pressable>
           <Switch
-            aria-label={label}
+            accessibilityLabel={label}
             accessibilityHint={hint}
             value={Boolean(value)}
             disabled={isDisabled}

@@ -20,6 +20,11 @@ export const FieldRow = ({minFieldWidth = sizes.field, children}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.lg,
+  },
   cell: {flexGrow: 1, flexShrink: 1},
 });

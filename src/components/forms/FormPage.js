@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {FormContext} from '~context/FormContext';
 import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
 import {useScrollToError} from '~hooks/useScrollToError';
+import {useScrollToFocusedInput} from '~hooks/useScrollToFocusedInput';
 import {Page} from '../frame/Page';
 import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';
@@ -17,6 +18,7 @@ export const FormPage = ({
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const {scrollRef, contentRef} = useScrollToError(form);
+  useScrollToFocusedInput(scrollRef, contentRef);
 
   usePreventRemove(confirmsDiscard && form.isDirty, async ({data}) => {
     // `onSubmit` navigates away after saving, which needs no question.

@@ -1,6 +1,7 @@
 import {FormContext} from '~context/FormContext';
 import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
 import {useScrollToError} from '~hooks/useScrollToError';
+import {useScrollToFocusedInput} from '~hooks/useScrollToFocusedInput';
 import {BottomSheet} from '../overlays/BottomSheet';
 import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';
@@ -15,6 +16,7 @@ export const FormSheet = ({
 }) => {
   const confirmDiscard = useConfirmDiscard();
   const {scrollRef, contentRef} = useScrollToError(form);
+  useScrollToFocusedInput(scrollRef, contentRef);
 
   async function requestClose() {
     if (!form.isDirty || (await confirmDiscard())) {

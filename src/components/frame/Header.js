@@ -68,7 +68,10 @@ export const Header = ({
       style={[
         styles.header,
         isCompact && styles.compact,
-        {backgroundColor: colors.header, paddingTop: insets.top + spacing.sm},
+        {
+          backgroundColor: colors.header,
+          paddingTop: insets.top + (isCompact ? spacing.sm : spacing.md),
+        },
       ]}>
       <View style={styles.bar}>
         {leadingAction && <IconButton color="onHeader" {...leadingAction} />}
@@ -97,6 +100,7 @@ export const Header = ({
 
 const styles = StyleSheet.create({
   header: {
+    zIndex: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.lg,

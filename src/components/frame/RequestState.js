@@ -14,7 +14,7 @@ export const LoadingState = ({size = 'large'}) => {
 
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       size={size}
       color={colors.primary}
       style={styles.spinner}

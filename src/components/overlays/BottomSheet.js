@@ -30,7 +30,7 @@ export const BottomSheet = ({
   }
   return (
     <Overlay placement="bottom" label={title} onClose={onClose}>
-      <View style={[styles.container, {paddingTop: insets.top + spacing.xl}]}>
+      <View style={[styles.container, {paddingTop: insets.top + spacing.lg}]}>
         <View
           style={[
             styles.sheet,

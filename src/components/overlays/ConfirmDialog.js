@@ -44,7 +44,7 @@ export const ConfirmDialog = ({
             {message ? (
               <AppText color="textSecondary">{message}</AppText>
             ) : null}
-            {children}
+            {children && <View style={styles.input}>{children}</View>}
           </ScrollView>
           <ButtonRow>
             {!isAlert && (
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     borderRadius: radii.header,
   },
+  input: {marginTop: spacing.sm},
   content: {gap: spacing.sm},
 });

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {
   Animated,
   BackHandler,
@@ -35,6 +35,10 @@ export const OverlayLayer = ({layer, isTop, isAnimated, onClosed}) => {
   const {colors} = useTheme();
   const {height} = useWindowDimensions();
   const [progress] = useState(() => new Animated.Value(0));
+  const transitionStyle = useMemo(
+    () => getTransitionStyle(placement, progress, height),
+    [height, placement, progress],
+  );
 
   useEffect(() => {
     const animation = Animated.timing(progress, {
@@ -84,11 +88,7 @@ export const OverlayLayer = ({layer, isTop, isAnimated, onClosed}) => {
         )}
       </Animated.View>
       <KeyboardSafeView style={styles.passThrough}>
-        <Animated.View
-          style={[
-            styles.passThrough,
-            getTransitionStyle(placement, progress, height),
-          ]}>
+        <Animated.View style={[styles.passThrough, transitionStyle]}>
           {content}
         </Animated.View>
       </KeyboardSafeView>
@@ -98,7 +98,8 @@ export const OverlayLayer = ({layer, isTop, isAnimated, onClosed}) => {
 
 const styles = StyleSheet.create({
   layer: {position: 'absolute', inset: 0, overflow: 'hidden'},
-  closing: {pointerEvents: 'none'},
+  // Absorbs the second tap of a double tap, which would reach the screen below.
+  closing: {pointerEvents: 'box-only'},
   scrim: {flex: 1},
   passThrough: {flex: 1, pointerEvents: 'box-none'},
 });
