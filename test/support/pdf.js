@@ -5,6 +5,11 @@ import {
   VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+// pdf.js detaches the buffer that it is given, so it gets a copy.
+export const openPdf = bytes =>
+  getDocument({data: new Uint8Array(bytes), verbosity: VerbosityLevel.ERRORS})
+    .promise;
+
 async function readPage(page) {
   const {items} = await page.getTextContent();
   const {fnArray} = await page.getOperatorList();
@@ -33,11 +38,7 @@ async function readPage(page) {
  * spaces; `items` are the pieces of text with their positions and fonts.
  */
 export async function readPdf(bytes) {
-  // pdf.js detaches the buffer that it is given, so it gets a copy.
-  const pdf = await getDocument({
-    data: new Uint8Array(bytes),
-    verbosity: VerbosityLevel.ERRORS,
-  }).promise;
+  const pdf = await openPdf(bytes);
   const pages = await Promise.all(
     _.times(pdf.numPages, index => pdf.getPage(index + 1).then(readPage)),
   );

@@ -60,23 +60,29 @@ export function mergeRuns(runs) {
   return mergedRuns;
 }
 
-export function drawRun(pdf, run, x, baseline) {
-  const {text, script, style} = run;
-  if (script.isComplex) {
-    // Shaping reorders glyphs, so search and copy need the original text.
-    pdf.markContent('Span', {actual: text});
-  }
+function drawGlyphs(pdf, run, x, baseline) {
+  const {color, isItalic, link} = run.style;
   selectFont(pdf, run)
-    .fillColor(style.color)
-    .text(text, x, baseline, {
+    .fillColor(color)
+    .text(run.text, x, baseline, {
       lineBreak: false,
       baseline: 'alphabetic',
-      oblique: style.isItalic && ITALIC_DEGREES,
-      link: style.link,
-      underline: Boolean(style.link),
+      oblique: isItalic && ITALIC_DEGREES,
+      link,
+      underline: Boolean(link),
       underlineOffset: -1,
     });
-  if (script.isComplex) {
-    pdf.endMarkedContent();
+}
+
+export function drawRun(pdf, run, x, baseline) {
+  if (!run.script.isComplex || run.script.isRightToLeft) {
+    drawGlyphs(pdf, run, x, baseline);
+    return;
   }
+  // Indic shaping reorders glyphs, so search and copy need the original text.
+  pdf.save().markContent('Span', {actual: run.text});
+  drawGlyphs(pdf, run, x, baseline);
+  // Poppler places that text by the matrix at the span's end, so it must be the
+  // flipped one in which pdfkit draws glyphs.
+  pdf.transform(1, 0, 0, -1, 0, pdf.page.height).endMarkedContent().restore();
 }

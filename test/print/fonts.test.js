@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import {mock, test} from 'node:test';
+import {renderDocumentPdf} from '@kaambahi/domain/print/document';
+import {createFontLibrary} from '@kaambahi/domain/print/fonts';
+import _ from 'lodash';
+import {buildDocument, readFont} from './fixtures.js';
+import {assertIncludes, printDocument} from './helpers.js';
+
+const renderWithFonts = (fonts, overrides) =>
+  renderDocumentPdf({document: buildDocument(overrides), logo: null, fonts});
+
+for (const [family, name] of [
+  ['Poppins', 'कमल'],
+  ['NotoSansBengali', 'কমল'],
+  ['NotoSansGujarati', 'કમલ'],
+  ['NotoSansGurmukhi', 'ਕਮਲ'],
+  ['NotoSansKannada', 'ಕಮಲ'],
+  ['NotoSansMalayalam', 'കമല'],
+  ['NotoSansOriya', 'କମଳ'],
+  ['NotoSansTamil', 'கமல'],
+  ['NotoSansTelugu', 'కమల'],
+  ['NotoSansArabic', 'کمل'],
+]) {
+  test(`${name} prints in ${family}`, async () => {
+    const {items} = await printDocument({buyer: {name: `M/s ${name} & Co`}});
+    const nameItem = items.find(item => item.text.includes(name));
+    assert.equal(nameItem.fontName, `${family}-SemiBold`);
+  });
+}
+
+test('Devanagari is shaped inside a Latin word', async () => {
+  const {text} = await printDocument({terms: 'GST-कि'});
+  // pdf.js reads glyphs in drawing order, where this vowel sign comes first.
+  assertIncludes(text, 'GST-\u093F\u0915');
+});
+
+test('Urdu words run right to left around a number', async () => {
+  const {items} = await printDocument({terms: 'کمل 987 محل'});
+  const getLeft = word => items.find(item => item.text.includes(word)).left;
+  assert.deepEqual(_.sortBy(['کمل', '987', 'محل'], getLeft), [
+    'محل',
+    '987',
+    'کمل',
+  ]);
+});
+
+test('emoji are dropped and trade marks kept', async () => {
+  const {text} = await printDocument({terms: 'Go 🚀👨‍👩‍👧🇮🇳 Saral™ ©'});
+  assertIncludes(text, 'Go Saral™ ©');
+});
+
+test('pasted tabs, hyphens and arrows print', async () => {
+  const {text} = await printDocument({terms: 'e\u2011way\tbill\r\nPune → Goa'});
+  assertIncludes(text, 'e-way bill Pune -> Goa');
+});
+
+test('only the fonts in use are read, each once', async () => {
+  const read = mock.fn(readFont);
+  const fonts = createFontLibrary(read);
+  await Promise.all([
+    renderWithFonts(fonts),
+    renderWithFonts(fonts, {terms: 'கமல'}),
+  ]);
+  assert.deepEqual(
+    read.mock.calls.map(call => call.arguments[0]),
+    [
+      'Poppins-Regular.ttf',
+      'Poppins-SemiBold.ttf',
+      'NotoSansTamil-Regular.ttf',
+      'NotoSansTamil-SemiBold.ttf',
+    ],
+  );
+});
+
+test('a failed font read is retried by the next render', async () => {
+  const read = mock.fn(readFont);
+  read.mock.mockImplementationOnce(() => Promise.reject(new Error('EIO')));
+  const fonts = createFontLibrary(read);
+  await assert.rejects(renderWithFonts(fonts), /EIO/);
+  await assert.doesNotReject(renderWithFonts(fonts));
+});
