@@ -6,13 +6,17 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useDevice} from '~context/DeviceContext';
+import {FrameContext} from '~context/FrameContext';
+import {ScreenListContext} from '~context/ScreenListContext';
 import {useTheme} from '~context/ThemeContext';
 import {useSession} from '~hooks/useSession';
 import {useSync} from '~hooks/useSync';
+import {OfflineBanner} from '~screens/home/components/OfflineBanner';
 import {getAvailableScreens} from './screens';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false};
+const FRAME = {banner: <OfflineBanner />};
 
 function useNavigationTheme() {
   const {colors, isDark} = useTheme();
@@ -24,17 +28,21 @@ function useNavigationTheme() {
 
 export const RootNavigator = () => {
   const {hideSplash} = useDevice();
-  const session = useSession();
+  const screens = getAvailableScreens(useSession());
   const theme = useNavigationTheme();
   useSync();
 
   return (
-    <NavigationContainer theme={theme} onReady={hideSplash}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {getAvailableScreens(session).map(({name, component}) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <ScreenListContext value={screens}>
+      <FrameContext value={FRAME}>
+        <NavigationContainer theme={theme} onReady={hideSplash}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            {screens.map(({name, component}) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </FrameContext>
+    </ScreenListContext>
   );
 };

@@ -5,7 +5,8 @@ import {homeScreens} from '~screens/home';
 import {itemScreens} from '~screens/items';
 import {setupScreens} from '~screens/organisation';
 
-// Each is `{name, component, roles}`. The first one opens first.
+// Each is `{name, component, roles}`, and the first one opens first. One with
+// `menu: {labelKey, icon, group}` is also listed in the menu, in this order.
 export const MEMBER_SCREENS = [
   ...homeScreens,
   ...clientScreens,

@@ -1,1 +1,3 @@
-export const setupScreens = [];
+import {SetupScreen} from './SetupScreen';
+
+export const setupScreens = [{name: 'Setup', component: SetupScreen}];

@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {TextField} from '~components';
+
+/** A company's `email` and `phone`. Autofill is off because it would offer the user's own. */
+export const EmailPhoneFields = () => {
+  const {t} = useTranslation();
+
+  return (
+    <>
+      <TextField
+        isOptional
+        name="email"
+        label={t('clients.fields.email')}
+        preset="email"
+        autoComplete="off"
+      />
+      <TextField
+        isOptional
+        name="phone"
+        label={t('clients.fields.phone')}
+        preset="phone"
+        autoComplete="off"
+      />
+    </>
+  );
+};

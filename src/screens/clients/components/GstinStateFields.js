@@ -1,0 +1,36 @@
+import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
+import {useTranslation} from 'react-i18next';
+import {TextField} from '~components';
+import {useFormContext} from '~context/FormContext';
+import {StateField} from './StateField';
+
+/** Binds `gstin` and `stateCode`. The form's `onSubmit` should call useConfirmGstin. */
+export const GstinStateFields = ({gstinHint, stateHint}) => {
+  const {t} = useTranslation();
+  const {setValue} = useFormContext();
+
+  function fillState(gstin) {
+    const stateCode = getGstinStateCode(gstin);
+    if (stateCode) {
+      setValue('stateCode', stateCode);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        isOptional
+        name="gstin"
+        label={t('clients.fields.gstin')}
+        hint={gstinHint}
+        preset="uppercase"
+        onChange={fillState}
+      />
+      <StateField
+        name="stateCode"
+        label={t('clients.fields.state')}
+        hint={stateHint}
+      />
+    </>
+  );
+};

@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {FormSheet} from '~components';
+import {useClientForm} from '~hooks/useClientForm';
+import {ClientBillingFields} from './ClientBillingFields';
+import {ClientContactFields} from './ClientContactFields';
+
+export const NewClientSheet = ({initialName, onSaved, onClose}) => {
+  const {t} = useTranslation();
+  const form = useClientForm({initialName, onSaved});
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('clients.new')}
+      submitLabel={t('clients.save')}
+      onClose={onClose}>
+      <ClientBillingFields />
+      <ClientContactFields />
+    </FormSheet>
+  );
+};

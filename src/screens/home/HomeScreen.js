@@ -1,0 +1,28 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Page} from '~components';
+import {useSession} from '~hooks/useSession';
+import {useToday} from '~hooks/useToday';
+import {MainMenu} from './components/MainMenu';
+import {MyTasksSection} from './components/MyTasksSection';
+import {TodayHoursSection} from './components/TodayHoursSection';
+
+export const HomeScreen = () => {
+  const {t} = useTranslation();
+  const {member, organisation} = useSession();
+  const today = useToday();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <Page
+      showsWordmark
+      title={t('home.greeting', {name: member.name})}
+      subtitle={`${formatDate(today)} · ${organisation.name}`}
+      onMenu={() => setIsMenuOpen(true)}>
+      <TodayHoursSection />
+      <MyTasksSection />
+      {isMenuOpen && <MainMenu onClose={() => setIsMenuOpen(false)} />}
+    </Page>
+  );
+};

@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import {useTranslation} from 'react-i18next';
+import {SideMenu} from '~components';
+import {useScreenList} from '~context/ScreenListContext';
+import {useSession} from '~hooks/useSession';
+import {useSignOut} from '~hooks/useSignOut';
+
+const MENU_GROUPS = ['work', 'billing', 'catalogues', 'insights', 'company'];
+
+export const MainMenu = ({onClose}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {member, organisation} = useSession();
+  const screens = useScreenList();
+  const signOut = useSignOut();
+
+  const groups = MENU_GROUPS.map(group => ({
+    title: t(`menu.groups.${group}`),
+    entries: screens
+      .filter(({menu}) => menu?.group === group)
+      .map(({name, menu}) => ({
+        label: t(menu.labelKey),
+        icon: menu.icon,
+        onPress: () => navigation.navigate(name),
+      })),
+  }));
+
+  return (
+    <SideMenu
+      profile={{
+        name: member.name,
+        subtitle: `${t(`menu.roles.${member.role}`)} · ${organisation.name}`,
+      }}
+      groups={groups}
+      footerEntry={{
+        label: t('auth.signOut.action'),
+        icon: LogOut,
+        onPress: signOut,
+      }}
+      onClose={onClose}
+    />
+  );
+};

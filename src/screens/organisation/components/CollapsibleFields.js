@@ -1,0 +1,52 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Card, Icon, IconBadge, Touchable} from '~components';
+import {useFormContext} from '~context/FormContext';
+import {sizes, spacing} from '~theme';
+
+/** A card that starts collapsed, and expands when one of `fieldNames` has an error. */
+export const CollapsibleFields = ({
+  icon,
+  title,
+  subtitle,
+  fieldNames,
+  children,
+}) => {
+  const {errors} = useFormContext();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (!isExpanded && fieldNames.some(name => errors[name])) {
+    setIsExpanded(true);
+  }
+
+  return (
+    <Card>
+      <Touchable
+        aria-expanded={isExpanded}
+        style={styles.heading}
+        onPress={() => setIsExpanded(!isExpanded)}>
+        <IconBadge icon={icon} />
+        <View style={styles.titles}>
+          <AppText variant="bodyMedium">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </View>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
+      </Touchable>
+      {isExpanded && children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  titles: {flex: 1},
+});

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {TextField} from '~components';
+import {GstinStateFields} from '~screens/clients/components/GstinStateFields';
+
+export const CompanyFields = () => {
+  const {t} = useTranslation();
+
+  return (
+    <>
+      <TextField
+        name="name"
+        label={t('organisation.fields.name')}
+        preset="name"
+      />
+      <GstinStateFields gstinHint={t('organisation.hints.gstin')} />
+      <TextField
+        name="address"
+        label={t('organisation.fields.address')}
+        preset="multiline"
+      />
+    </>
+  );
+};
