@@ -1,1 +1,16 @@
-export const clientScreens = [];
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import Users from 'lucide-react-native/icons/users';
+import {ClientEditorScreen} from './ClientEditorScreen';
+import {ClientScreen} from './ClientScreen';
+import {ClientsScreen} from './ClientsScreen';
+
+export const clientScreens = [
+  {
+    name: 'Clients',
+    component: ClientsScreen,
+    roles: FINANCE_ROLES,
+    menu: {labelKey: 'clients.title', icon: Users, group: 'catalogues'},
+  },
+  {name: 'Client', component: ClientScreen, roles: FINANCE_ROLES},
+  {name: 'ClientEditor', component: ClientEditorScreen, roles: FINANCE_ROLES},
+];

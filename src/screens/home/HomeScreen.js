@@ -1,4 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
@@ -6,6 +7,7 @@ import {useSession} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
 import {MainMenu} from './components/MainMenu';
 import {MyTasksSection} from './components/MyTasksSection';
+import {OverdueInvoicesSection} from './components/OverdueInvoicesSection';
 import {TodayHoursSection} from './components/TodayHoursSection';
 
 export const HomeScreen = () => {
@@ -20,6 +22,7 @@ export const HomeScreen = () => {
       title={t('home.greeting', {name: member.name})}
       subtitle={`${formatDate(today)} · ${organisation.name}`}
       onMenu={() => setIsMenuOpen(true)}>
+      {hasFinanceRole(member) && <OverdueInvoicesSection />}
       <TodayHoursSection />
       <MyTasksSection />
       {isMenuOpen && <MainMenu onClose={() => setIsMenuOpen(false)} />}

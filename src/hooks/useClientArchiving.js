@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useClientActions} from './useClients';
+
+export function useClientArchiving(client) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {updateClient} = useClientActions();
+
+  async function archiveClient() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('clients.archive.title'),
+      message: t('clients.archive.message', {name: client.name}),
+      confirmLabel: t('clients.archive.confirm'),
+    });
+    if (isConfirmed) {
+      await updateClient(client.id, {archived: true});
+      dialogs.showToast({message: t('clients.archive.done')});
+    }
+  }
+
+  async function restoreClient() {
+    await updateClient(client.id, {archived: false});
+    dialogs.showToast({message: t('clients.restore.done')});
+  }
+
+  return {archiveClient, restoreClient};
+}

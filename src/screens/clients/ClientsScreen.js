@@ -1,0 +1,48 @@
+import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListPage} from '~components';
+import {useClientCounts, useClientList} from '~hooks/useClients';
+import {ClientRow} from './components/ClientRow';
+
+const FILTERS = {active: {archived: false}, archived: {archived: true}};
+
+export const ClientsScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const [filterKey, setFilterKey] = useState('active');
+  const list = useClientList({...FILTERS[filterKey], q: query});
+  const counts = useClientCounts();
+  const openEditor = () => navigation.navigate('ClientEditor');
+  const filterOptions = Object.keys(FILTERS).map(key => ({
+    value: key,
+    label: t(`clients.${key}`),
+    count: counts?.[key],
+  }));
+
+  return (
+    <ListPage
+      title={t('clients.title')}
+      subtitle={t('clients.subtitle')}
+      createLabel={t('clients.new')}
+      onCreate={openEditor}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('clients.search'),
+      }}
+      filter={{
+        options: filterOptions,
+        value: filterKey,
+        onChange: setFilterKey,
+      }}
+      list={list}
+      renderRow={client => <ClientRow client={client} />}
+      empty={{
+        icon: Users,
+        message: t('clients.empty'),
+        action: {label: t('clients.add'), onPress: openEditor},
+      }}
+    />
+  );
+};

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {Button} from '~components';
+import {useClientArchiving} from '~hooks/useClientArchiving';
+
+export const ClientFooter = ({client}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {restoreClient} = useClientArchiving(client);
+  const openInvoiceEditor = () =>
+    navigation.navigate('DocumentEditor', {
+      type: 'invoice',
+      clientId: client.id,
+    });
+
+  return client.archived ? (
+    <Button
+      variant="secondary"
+      icon={ArchiveRestore}
+      label={t('clients.restore.action')}
+      onPress={restoreClient}
+    />
+  ) : (
+    <Button
+      variant="main"
+      icon={Plus}
+      label={t('clients.newInvoice')}
+      onPress={openInvoiceEditor}
+    />
+  );
+};

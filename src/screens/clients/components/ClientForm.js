@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {FormPage, Section} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useClientForm} from '~hooks/useClientForm';
+import {ClientBillingFields} from './ClientBillingFields';
+import {ClientContactFields} from './ClientContactFields';
+
+export const ClientForm = ({title, client}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const form = useClientForm({
+    client,
+    onSaved({id}) {
+      dialogs.showToast({message: t('clients.saved')});
+      if (client) {
+        navigation.goBack();
+      } else {
+        navigation.replace('Client', {id});
+      }
+    },
+  });
+
+  return (
+    <FormPage form={form} title={title} submitLabel={t('clients.save')}>
+      <Section title={t('clients.sections.billing')}>
+        <ClientBillingFields />
+      </Section>
+      <Section title={t('clients.sections.contact')}>
+        <ClientContactFields />
+      </Section>
+    </FormPage>
+  );
+};

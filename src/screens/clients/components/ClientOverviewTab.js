@@ -1,0 +1,43 @@
+import {formatState} from '@kaambahi/domain/gst/states';
+import {formatRupees} from '@kaambahi/domain/money';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useTranslation} from 'react-i18next';
+import {
+  DetailRow,
+  FigureTile,
+  ScrollArea,
+  Section,
+  TileGrid,
+} from '~components';
+import {ClientContactSection} from './ClientContactSection';
+
+export const ClientOverviewTab = ({client}) => {
+  const {t} = useTranslation();
+
+  return (
+    <ScrollArea>
+      <TileGrid>
+        <FigureTile
+          icon={Wallet}
+          label={t('clients.balanceDue')}
+          value={formatRupees(client.balanceDue)}
+        />
+      </TileGrid>
+      <ClientContactSection client={client} />
+      <Section title={t('clients.sections.billing')}>
+        <DetailRow
+          label={t('clients.fields.gstin')}
+          value={client.gstin ?? t('clients.unregistered')}
+        />
+        <DetailRow
+          label={t('clients.fields.state')}
+          value={formatState(client.stateCode)}
+        />
+        <DetailRow
+          label={t('clients.fields.address')}
+          value={client.billingAddress}
+        />
+      </Section>
+    </ScrollArea>
+  );
+};

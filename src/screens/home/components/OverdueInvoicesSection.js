@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, RequestState, Section} from '~components';
+import {useDocumentList} from '~hooks/useDocuments';
+import {DocumentRow} from '~screens/documents/components/DocumentRow';
+
+const MAX_ROW_COUNT = 3;
+
+export const OverdueInvoicesSection = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {records, request} = useDocumentList({type: 'invoice', overdue: true});
+  const seeAllAction = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.navigate('Invoices', {filterKey: 'overdue'}),
+  };
+  const createAction = {
+    label: t('home.overdue.newInvoice'),
+    onPress: () => navigation.navigate('DocumentEditor', {type: 'invoice'}),
+  };
+
+  return (
+    <Section
+      isList
+      title={t('home.overdue.title')}
+      action={records.length > 0 && seeAllAction}>
+      {!request.hasData && <RequestState request={request} />}
+      {request.hasData && records.length === 0 && (
+        <EmptyState
+          isCompact
+          icon={ReceiptIndianRupee}
+          message={t('home.overdue.empty')}
+          action={createAction}
+        />
+      )}
+      {records.slice(0, MAX_ROW_COUNT).map(invoice => (
+        <DocumentRow key={invoice.id} document={invoice} />
+      ))}
+    </Section>
+  );
+};
