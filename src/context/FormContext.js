@@ -1,6 +1,21 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useSyncExternalStore} from 'react';
 
-export const FormContext = createContext(null);
+/** Returns a store whose form never changes. */
+export const createFixedFormStore = form => ({
+  getForm: () => form,
+  subscribe: () => () => {},
+});
+
+// Holds a store rather than the form, so that a key press renders only the
+// fields whose values changed.
+export const FormStoreContext = createContext(createFixedFormStore(null));
+
+/** Returns `select(form)` for the enclosing form, and renders when that changes. */
+export function useFormSelector(select) {
+  const store = useContext(FormStoreContext);
+
+  return useSyncExternalStore(store.subscribe, () => select(store.getForm()));
+}
 
 /** Returns the `useForm` result of the enclosing form. */
-export const useFormContext = () => useContext(FormContext);
+export const useFormContext = () => useFormSelector(form => form);

@@ -1,6 +1,5 @@
 import {getIn, useFormik} from 'formik';
-import isEqual from 'lodash/isEqual';
-import pickBy from 'lodash/pickBy';
+import _ from 'lodash';
 import {useMemo, useRef, useState} from 'react';
 
 /** Returns the first message of each invalid field, keyed by dotted path. */
@@ -14,9 +13,9 @@ function collectSchemaErrors(schema, values) {
 
 /** Returns the rejection's field errors whose values have not changed since. */
 const collectRejectionErrors = (rejection, values) =>
-  pickBy(
+  _.pickBy(
     rejection?.error.fields,
-    (_, path) => getIn(values, path) === getIn(rejection.values, path),
+    (message, path) => getIn(values, path) === getIn(rejection.values, path),
   );
 
 /**
@@ -89,7 +88,7 @@ export function useForm({schema, initialValues, onSubmit}) {
     submitError: rejection?.error ?? null,
     submitCount: formik.submitCount,
     intent: lastIntent,
-    isDirty: !isEqual(formik.values, savedValues),
+    isDirty: !_.isEqual(formik.values, savedValues),
     isSubmitting: formik.isSubmitting,
     setValue: formik.setFieldValue,
     setValues: formik.setValues,

@@ -1,14 +1,16 @@
 import {getIn} from 'formik';
 import {useCallback, useLayoutEffect, useRef} from 'react';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 
 /**
  * Binds the field at the dotted path `name` and returns a control's props.
- * They stay identical while other fields change, so a memoised control skips
- * those renders. `afterChange` runs after each change by the user.
+ * `afterChange` runs after each change by the user.
  */
 export function useFormField(name, afterChange) {
-  const {values, errors, setValue, fieldRefs} = useFormContext();
+  const value = useFormSelector(form => getIn(form.values, name));
+  const error = useFormSelector(form => form.errors[name]);
+  const setValue = useFormSelector(form => form.setValue);
+  const fieldRefs = useFormSelector(form => form.fieldRefs);
   const containerRef = useRef(null);
 
   useLayoutEffect(() => {
@@ -17,17 +19,12 @@ export function useFormField(name, afterChange) {
   }, [fieldRefs, name]);
 
   const onChange = useCallback(
-    (value, selection) => {
-      setValue(name, value);
-      afterChange?.(value, selection);
+    (nextValue, selection) => {
+      setValue(name, nextValue);
+      afterChange?.(nextValue, selection);
     },
     [afterChange, name, setValue],
   );
 
-  return {
-    value: getIn(values, name),
-    error: errors[name],
-    onChange,
-    containerRef,
-  };
+  return {value, error, onChange, containerRef};
 }

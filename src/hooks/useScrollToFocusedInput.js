@@ -1,4 +1,4 @@
-import noop from 'lodash/noop';
+import _ from 'lodash';
 import {useEffect} from 'react';
 import {Keyboard, TextInput} from 'react-native';
 import {sizes} from '~theme';
@@ -32,8 +32,8 @@ export function useScrollToFocusedInput(scrollRef, contentRef) {
         // The measurement fails for an input that belongs to another form.
         input.measureLayout(
           contentRef.current,
-          (_, top) => revealInput(scrollRef.current, input, top),
-          noop,
+          (left, top) => revealInput(scrollRef.current, input, top),
+          _.noop,
         );
       }
     });

@@ -1,4 +1,4 @@
-import uniqueId from 'lodash/uniqueId';
+import _ from 'lodash';
 import {useCallback, useMemo, useState} from 'react';
 import {ActionSheet} from '~components/overlays/ActionSheet';
 import {ConfirmDialog} from '~components/overlays/ConfirmDialog';
@@ -19,7 +19,7 @@ export const DialogProvider = ({children}) => {
   const dialogs = useMemo(() => {
     const openDialog = (Dialog, options) =>
       new Promise(resolve => {
-        const id = uniqueId();
+        const id = _.uniqueId();
         const onResolve = result => {
           setOpenDialogs(current => current.filter(dialog => dialog.id !== id));
           resolve(result);
@@ -39,7 +39,7 @@ export const DialogProvider = ({children}) => {
         await action?.onPress?.();
         return action?.value ?? null;
       },
-      showToast: options => setToast({id: uniqueId(), options}),
+      showToast: options => setToast({id: _.uniqueId(), options}),
     };
   }, []);
 

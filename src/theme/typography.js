@@ -1,4 +1,4 @@
-import clamp from 'lodash/clamp';
+import _ from 'lodash';
 import {RFValue} from 'react-native-responsive-fontsize';
 
 const REFERENCE_SCREEN_HEIGHT = 844;
@@ -13,7 +13,7 @@ export const fonts = {
 };
 
 function createVariant(fontFamily, baseSize) {
-  const fontSize = clamp(
+  const fontSize = _.clamp(
     RFValue(baseSize, REFERENCE_SCREEN_HEIGHT),
     baseSize,
     Math.round(baseSize * MAX_SCREEN_SCALE),

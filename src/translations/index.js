@@ -1,6 +1,6 @@
 import {REFUSALS} from '@kaambahi/domain/refusals/index';
 import {createInstance} from 'i18next';
-import mapValues from 'lodash/mapValues';
+import _ from 'lodash';
 import {initReactI18next} from 'react-i18next';
 import auth from './en/auth.json';
 import clients from './en/clients.json';
@@ -22,7 +22,7 @@ const english = {
   menu,
   organisation,
   payments,
-  refusals: mapValues(REFUSALS, 'message'),
+  refusals: _.mapValues(REFUSALS, 'message'),
 };
 
 export const i18n = createInstance();

@@ -1,4 +1,4 @@
-import sumBy from 'lodash/sumBy';
+import _ from 'lodash';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {radii, sizes} from '~theme';
@@ -20,7 +20,7 @@ const getInitials = name =>
     .join('');
 
 function selectTone(name) {
-  const hash = sumBy(Array.from(name), character => character.codePointAt(0));
+  const hash = _.sumBy(Array.from(name), character => character.codePointAt(0));
   return AVATAR_TONES[hash % AVATAR_TONES.length];
 }
 

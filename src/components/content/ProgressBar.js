@@ -1,4 +1,4 @@
-import clamp from 'lodash/clamp';
+import _ from 'lodash';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {radii, sizes} from '~theme';
@@ -6,7 +6,7 @@ import {radii, sizes} from '~theme';
 /** `fraction` runs from 0 to 1. `label` is read by screen readers only. */
 export const ProgressBar = ({fraction, label, tone, fillColor}) => {
   const {colors, tones} = useTheme();
-  const percent = Math.round(clamp(fraction || 0, 0, 1) * 100);
+  const percent = Math.round(_.clamp(fraction || 0, 0, 1) * 100);
   const toneColor = tone ? tones[tone].text : colors.primary;
 
   return (

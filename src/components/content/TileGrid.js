@@ -1,4 +1,4 @@
-import chunk from 'lodash/chunk';
+import _ from 'lodash';
 import {Children, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '~theme';
@@ -21,7 +21,7 @@ export const TileGrid = ({children}) => {
       <View
         style={styles.grid}
         onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
-        {chunk(tiles, columnCount).map((row, index) => (
+        {_.chunk(tiles, columnCount).map((row, index) => (
           <View key={index} style={styles.row}>
             {row}
           </View>

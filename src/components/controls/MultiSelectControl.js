@@ -1,4 +1,4 @@
-import xor from 'lodash/xor';
+import _ from 'lodash';
 import {memo, useState} from 'react';
 import {PickerButton} from './PickerButton';
 import {PickerSheet} from './PickerSheet';
@@ -31,7 +31,7 @@ export const MultiSelectControl = memo(
             options={options}
             emptyMessage={emptyMessage}
             selectedValues={selectedValues}
-            onSelect={value => onChange(xor(selectedValues, [value]))}
+            onSelect={value => onChange(_.xor(selectedValues, [value]))}
             onClose={() => setIsOpen(false)}
           />
         )}

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {FormContext} from '~context/FormContext';
 import {spacing} from '~theme';
+import {FormProvider} from './FormProvider';
 
 export const FieldColumn = props => (
   <View collapsable={false} style={styles.column} {...props} />
@@ -8,9 +8,9 @@ export const FieldColumn = props => (
 
 /** A form inside other content. The caller adds FormError and SubmitButton. */
 export const Form = ({form, children}) => (
-  <FormContext value={form}>
+  <FormProvider form={form}>
     <FieldColumn>{children}</FieldColumn>
-  </FormContext>
+  </FormProvider>
 );
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import isEmpty from 'lodash/isEmpty';
+import _ from 'lodash';
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useFormContext} from '~context/FormContext';
@@ -19,7 +19,7 @@ export const FormError = () => {
   }, [errors, fieldRefs]);
 
   const message =
-    submitError && isEmpty(submitError.fields)
+    submitError && _.isEmpty(submitError.fields)
       ? getErrorMessage(submitError)
       : unboundError && getFieldMessage(unboundError);
 

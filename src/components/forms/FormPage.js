@@ -1,11 +1,11 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {FormContext} from '~context/FormContext';
 import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
 import {useScrollToError} from '~hooks/useScrollToError';
 import {useScrollToFocusedInput} from '~hooks/useScrollToFocusedInput';
 import {Page} from '../frame/Page';
 import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';
+import {FormProvider} from './FormProvider';
 
 export const FormPage = ({
   form,
@@ -28,7 +28,7 @@ export const FormPage = ({
   });
 
   return (
-    <FormContext value={form}>
+    <FormProvider form={form}>
       <Page
         isCompact
         {...pageProps}
@@ -36,6 +36,6 @@ export const FormPage = ({
         footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
         <FieldColumn ref={contentRef}>{children}</FieldColumn>
       </Page>
-    </FormContext>
+    </FormProvider>
   );
 };

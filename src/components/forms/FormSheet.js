@@ -1,10 +1,10 @@
-import {FormContext} from '~context/FormContext';
 import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
 import {useScrollToError} from '~hooks/useScrollToError';
 import {useScrollToFocusedInput} from '~hooks/useScrollToFocusedInput';
 import {BottomSheet} from '../overlays/BottomSheet';
 import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';
+import {FormProvider} from './FormProvider';
 
 export const FormSheet = ({
   form,
@@ -25,7 +25,7 @@ export const FormSheet = ({
   }
 
   return (
-    <FormContext value={form}>
+    <FormProvider form={form}>
       <BottomSheet
         {...sheetProps}
         scrollRef={scrollRef}
@@ -33,6 +33,6 @@ export const FormSheet = ({
         footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
         <FieldColumn ref={contentRef}>{children}</FieldColumn>
       </BottomSheet>
-    </FormContext>
+    </FormProvider>
   );
 };

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useFormField} from '~hooks/useFormField';
 import {ControlFrame} from '../controls/ControlFrame';
 import {DateControl} from '../controls/DateControl';
@@ -9,11 +10,11 @@ import {TextControl} from '../controls/TextControl';
 
 /** Returns a component that binds `Control` to the form value at `name`. */
 function createField(Control) {
-  return function Field({name, onChange, ...controlProps}) {
+  return memo(function Field({name, onChange, ...controlProps}) {
     const binding = useFormField(name, onChange);
 
     return <Control {...controlProps} {...binding} />;
-  };
+  });
 }
 
 export const TextField = createField(TextControl);

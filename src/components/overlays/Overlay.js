@@ -10,7 +10,11 @@ import {
   useSyncExternalStore,
 } from 'react';
 import {Keyboard} from 'react-native';
-import {FormContext, useFormContext} from '~context/FormContext';
+import {
+  createFixedFormStore,
+  FormStoreContext,
+  useFormContext,
+} from '~context/FormContext';
 import {useOverlayHost} from '~context/OverlayContext';
 
 // Unlike useIsFocused, this also works outside a navigator, where dialogs live.
@@ -54,7 +58,8 @@ const Portal = ({label, placement, onClose, children}) => {
 export const Overlay = ({children, ...layerProps}) => {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const form = useFormContext();
+  // Fixed, so that a closing sheet keeps the values that it last showed.
+  const formStore = createFixedFormStore(useFormContext());
   const isOwnerFocused = useIsOwnerFocused(navigation);
 
   if (!isOwnerFocused) {
@@ -64,7 +69,7 @@ export const Overlay = ({children, ...layerProps}) => {
     <Portal {...layerProps}>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <FormContext value={form}>{children}</FormContext>
+          <FormStoreContext value={formStore}>{children}</FormStoreContext>
         </NavigationRouteContext>
       </NavigationContext>
     </Portal>
