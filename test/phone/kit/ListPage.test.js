@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {ListPage, ListRow} from '~components';
 import {fillField, pressButton, renderScreen} from './renderScreen';
 
@@ -56,10 +56,10 @@ test('a failed refresh keeps the cached rows and says so', async () => {
   expect(screen.getByText(/Could not refresh/)).toBeOnTheScreen();
 });
 
-test('the next page can be requested by button', async () => {
+test('reaching the end loads the next page', async () => {
   const loadMore = jest.fn();
   await renderList({hasMore: true, loadMore});
-  await pressButton('Show more');
+  fireEvent(screen.getByText('Nimbus Labs'), 'endReached');
 
   expect(loadMore).toHaveBeenCalledTimes(1);
 });
