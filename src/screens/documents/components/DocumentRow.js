@@ -25,7 +25,7 @@ export const DocumentRow = memo(({document}) => {
       subtitle={document.number}
       caption={caption}
       captionTone={dueTone}
-      onPress={() => navigation.push(detailScreen, {id: document.id})}
+      onPress={() => navigation.navigate(detailScreen, {id: document.id})}
     />
   );
 });

@@ -1,22 +1,15 @@
-import {formatDate} from '@kaambahi/domain/dateFormats';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ListRow} from '~components';
+import {PaymentSummary} from './PaymentSummary';
 
 export const PaymentRow = memo(({payment}) => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
 
   return (
-    <ListRow
-      title={t(`payments.methods.${payment.method}`)}
-      amount={payment.amount}
-      valueTone={payment.voidedAt ? 'neutral' : 'success'}
-      pill={payment.voidedAt && {label: t('payments.voided'), tone: 'neutral'}}
+    <PaymentSummary
+      payment={payment}
       subtitle={payment.invoiceNumber}
-      caption={formatDate(payment.date)}
-      onPress={() => navigation.push('Invoice', {id: payment.invoiceId})}
+      onPress={() => navigation.navigate('Invoice', {id: payment.invoiceId})}
     />
   );
 });

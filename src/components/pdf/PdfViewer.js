@@ -1,0 +1,70 @@
+import {toBase64} from '@exodus/bytes/base64.js';
+import FileX from 'lucide-react-native/icons/file-x';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useDevice} from '~context/DeviceContext';
+import {useTheme} from '~context/ThemeContext';
+import {EmptyState} from '../content/EmptyState';
+import {LoadingState} from '../frame/RequestState';
+
+/** Draws the PDF in `bytes`, filling its parent. Use it in a Page with `isScrollable={false}`. */
+export const PdfViewer = ({bytes}) => {
+  const {t} = useTranslation();
+  const {files, WebFrame} = useDevice();
+  const backgroundColor = useTheme().colors.background;
+  const frameRef = useRef(null);
+  const [html, setHtml] = useState(null);
+  // The type of the page's last message: ready, rendered or failed.
+  const [status, setStatus] = useState(null);
+  // The page reports `ready` again after the system restarts its process.
+  const [readyCount, setReadyCount] = useState(0);
+
+  useEffect(() => {
+    files.readWebPage('pdfViewer').then(setHtml, () => setStatus('failed'));
+  }, [files]);
+
+  useEffect(() => {
+    if (readyCount > 0) {
+      frameRef.current.postMessage({
+        type: 'show',
+        base64: toBase64(bytes),
+        backgroundColor,
+      });
+    }
+  }, [backgroundColor, bytes, readyCount]);
+
+  function handleMessage({type}) {
+    setStatus(type);
+    if (type === 'ready') {
+      setReadyCount(count => count + 1);
+    }
+  }
+
+  return (
+    <View style={styles.fill}>
+      {html && (
+        <WebFrame
+          ref={frameRef}
+          html={html}
+          accessibilityLabel={t('documents.pdf.label')}
+          onMessage={handleMessage}
+          style={styles.fill}
+        />
+      )}
+      {status !== 'rendered' && (
+        <View style={[StyleSheet.absoluteFill, {backgroundColor}]}>
+          {status === 'failed' ? (
+            <EmptyState icon={FileX} message={t('documents.pdf.failed')} />
+          ) : (
+            <LoadingState />
+          )}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});

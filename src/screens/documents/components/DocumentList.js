@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListPage} from '~components';
+import {useDocumentCounts, useDocumentList} from '~hooks/useDocuments';
+import {DocumentRow} from './DocumentRow';
+
+const renderRow = document => <DocumentRow document={document} />;
+
+/**
+ * `statusFilters` maps each chip's key to its API filter. A list narrowed by
+ * `filter` has no chips, because their counts cover every document.
+ */
+export const DocumentList = ({
+  type,
+  icon,
+  statusFilters,
+  filterKey = 'all',
+  filter,
+  title,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const [statusKey, setStatusKey] = useState(filterKey);
+  const list = useDocumentList({
+    type,
+    ...statusFilters[statusKey],
+    ...filter,
+    q: query,
+  });
+  const counts = useDocumentCounts(type);
+
+  const typeTitle = t(`documents.types.${type}.title`);
+  const createAction = {
+    label: t(`documents.types.${type}.new`),
+    onPress: () =>
+      navigation.navigate('DocumentEditor', {type, clientId: filter?.clientId}),
+  };
+  const chips = {
+    value: statusKey,
+    onChange: setStatusKey,
+    options: Object.keys(statusFilters).map(key => ({
+      value: key,
+      label: t(`documents.status.${key}`),
+      count: counts?.[key],
+    })),
+  };
+
+  return (
+    <ListPage
+      title={title ?? typeTitle}
+      subtitle={title && typeTitle}
+      createLabel={createAction.label}
+      onCreate={createAction.onPress}
+      list={list}
+      renderRow={renderRow}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('documents.list.search'),
+      }}
+      filter={filter ? undefined : chips}
+      empty={
+        filter
+          ? {icon, message: t('documents.list.noneInGroup')}
+          : {
+              icon,
+              message: t(`documents.types.${type}.empty`),
+              action: createAction,
+            }
+      }
+    />
+  );
+};

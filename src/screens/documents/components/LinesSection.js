@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, Card, SectionTitle} from '~components';
+import {spacing} from '~theme';
+
+const INITIAL_HEAD_COUNT = 10;
+const TAIL_COUNT = 10;
+const REVEAL_COUNT = 50;
+
+/**
+ * A document's lines, above `children`. A long list mounts only its first and
+ * last lines, and any that `isPinned`, until the user asks for more.
+ */
+export const LinesSection = ({lines, renderLine, isPinned, children}) => {
+  const {t} = useTranslation();
+  const [headCount, setHeadCount] = useState(INITIAL_HEAD_COUNT);
+
+  const rows = lines.flatMap((line, index) =>
+    index < headCount || index >= lines.length - TAIL_COUNT || isPinned?.(line)
+      ? [renderLine(line, index)]
+      : [],
+  );
+  const hiddenCount = lines.length - rows.length;
+  if (hiddenCount > 0) {
+    rows.splice(
+      headCount,
+      0,
+      <Button
+        key="showMore"
+        variant="quiet"
+        label={t('documents.lines.showMore', {
+          count: Math.min(hiddenCount, REVEAL_COUNT),
+        })}
+        onPress={() => setHeadCount(headCount + REVEAL_COUNT)}
+      />,
+    );
+  }
+
+  return (
+    <View style={styles.section}>
+      <SectionTitle title={t('documents.lines.title')} />
+      {rows.length > 0 && <Card isList>{rows}</Card>}
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm, marginTop: spacing.xs},
+});

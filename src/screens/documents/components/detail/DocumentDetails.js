@@ -1,0 +1,50 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatState} from '@kaambahi/domain/gst/states';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {DetailRow, Divider, Section} from '~components';
+import {useClient} from '~hooks/useClients';
+import {useOrganisation} from '~hooks/useSession';
+import {DOCUMENT_TYPES} from '../../documentTypes';
+import {Party} from './Party';
+
+/** The parties and dates, then `children`. A draft has no frozen parties, so it shows the current ones. */
+export const DocumentDetails = ({document, children}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const organisation = useOrganisation();
+  const {type, clientId} = document;
+  const {client} = useClient(document.buyer ? undefined : clientId);
+  const buyer = document.buyer ?? client ?? {name: document.clientName};
+  const deadline = document[DOCUMENT_TYPES[type].deadlineField];
+
+  return (
+    <Section title={t('documents.details.title')}>
+      <Party
+        label={t(`documents.types.${type}.recipient`)}
+        party={buyer}
+        onPress={() => navigation.navigate('Client', {id: clientId})}
+      />
+      <Party
+        label={t('documents.details.seller')}
+        party={document.seller ?? organisation}
+      />
+      <Divider />
+      <DetailRow
+        label={t(`documents.types.${type}.date`)}
+        value={formatDate(document.date)}
+      />
+      <DetailRow
+        label={t(`documents.types.${type}.deadline`)}
+        value={deadline && formatDate(deadline)}
+      />
+      {document.taxTreatment !== 'none' && (
+        <DetailRow
+          label={t('documents.editor.placeOfSupply')}
+          value={formatState(document.placeOfSupply)}
+        />
+      )}
+      {children}
+    </Section>
+  );
+};

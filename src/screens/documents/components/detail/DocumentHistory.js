@@ -1,0 +1,38 @@
+import {formatInstant} from '@kaambahi/domain/dateFormats';
+import {formatRupees} from '@kaambahi/domain/money';
+import {useTranslation} from 'react-i18next';
+import {Section, Timeline} from '~components';
+import {useDocumentHistory} from '~hooks/useDocuments';
+
+const ACTION_TONES = {
+  issued: 'info',
+  cancelled: 'danger',
+  payment_recorded: 'success',
+  payment_voided: 'warning',
+};
+
+export const DocumentHistory = ({documentId}) => {
+  const {t} = useTranslation();
+  const entries = useDocumentHistory(documentId);
+
+  const toEvent = ({action, details, memberName, createdAt}) => ({
+    title: t(`documents.history.actions.${action}`, {
+      replace: {
+        ...details,
+        amount: details.amount && formatRupees(details.amount),
+      },
+    }),
+    caption: [
+      memberName ?? t('documents.history.automatic'),
+      formatInstant(createdAt),
+    ].join(' · '),
+    note: details.reason,
+    tone: ACTION_TONES[action] ?? 'neutral',
+  });
+
+  return entries?.length > 0 ? (
+    <Section title={t('documents.history.title')}>
+      <Timeline events={entries.map(toEvent).reverse()} />
+    </Section>
+  ) : null;
+};

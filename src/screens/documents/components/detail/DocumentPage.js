@@ -1,0 +1,80 @@
+import {isDraft} from '@kaambahi/domain/documents/status';
+import {useNavigation} from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {Page} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useDocumentActions} from '~hooks/useDocuments';
+
+/** The frame of a document's screen. Its menu has Duplicate, `menuActions`, and Delete for a draft. */
+export const DocumentPage = ({
+  typeName,
+  document,
+  menuActions,
+  ...pageProps
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const {duplicateDocument, deleteDraft} = useDocumentActions();
+  const title = document
+    ? (document.number ?? t(`documents.types.${document.type}.draft`))
+    : typeName;
+
+  async function editCopy() {
+    const {id, type} = await duplicateDocument(document.id);
+    dialogs.showToast({message: t('documents.actions.duplicated')});
+    navigation.navigate('DocumentEditor', {id, type});
+  }
+
+  async function confirmAndDelete() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('documents.actions.deleteTitle'),
+      message: t('documents.actions.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteDraft(document.id);
+      dialogs.showToast({message: t('documents.actions.deleted')});
+      navigation.goBack();
+    }
+  }
+
+  const openMenu = () =>
+    dialogs.chooseAction({
+      title,
+      actions: [
+        {
+          label: t('documents.actions.duplicate'),
+          icon: Copy,
+          onPress: editCopy,
+        },
+        ...menuActions,
+        isDraft(document) && {
+          label: t('documents.actions.deleteDraft'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmAndDelete,
+        },
+      ],
+    });
+
+  return (
+    <Page
+      isCompact
+      title={title}
+      subtitle={document?.clientName}
+      actions={[
+        document && {
+          icon: EllipsisVertical,
+          label: t('common.moreActions'),
+          onPress: openMenu,
+        },
+      ]}
+      {...pageProps}
+    />
+  );
+};

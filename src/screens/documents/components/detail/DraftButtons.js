@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '~components';
+
+export const DraftButtons = ({draft: {id, type, total}, issueStep}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  async function confirmAndIssue() {
+    if (await issueStep.confirmIssue(total)) {
+      await issueStep.issueDraft(id, total);
+    }
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon={Pencil}
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('DocumentEditor', {id, type})}
+      />
+      <Button
+        variant="main"
+        label={issueStep.label}
+        onPress={confirmAndIssue}
+      />
+    </ButtonRow>
+  );
+};

@@ -1,0 +1,51 @@
+import {
+  buildBlankLine,
+  buildItemLine,
+} from '@kaambahi/domain/documents/formLines';
+import {MAX_LINE_COUNT} from '@kaambahi/domain/limits';
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow, Notice} from '~components';
+import {useOrganisation} from '~hooks/useSession';
+import {CatalogueSheet} from './CatalogueSheet';
+
+export const AddLineButtons = memo(({isFull, onAdd}) => {
+  const {t} = useTranslation();
+  const organisation = useOrganisation();
+  const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
+
+  if (isFull) {
+    return (
+      <Notice
+        tone="neutral"
+        message={t('documents.lines.limit', {count: MAX_LINE_COUNT})}
+      />
+    );
+  }
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('documents.lines.new')}
+          onPress={() => onAdd(buildBlankLine(organisation))}
+        />
+        <Button
+          variant="secondary"
+          icon={Package}
+          label={t('documents.lines.fromCatalogue')}
+          onPress={() => setIsCatalogueOpen(true)}
+        />
+      </ButtonRow>
+      {isCatalogueOpen && (
+        <CatalogueSheet
+          onSelect={item => onAdd(buildItemLine(item))}
+          onClose={() => setIsCatalogueOpen(false)}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,32 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PickerSheet} from '~components';
+import {useItemList} from '~hooks/useItems';
+
+export const CatalogueSheet = ({onSelect, onClose}) => {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const list = useItemList({active: true, q: query});
+
+  const toOption = item => ({
+    value: item.id,
+    label: item.name,
+    description: t('documents.lines.itemPrice', {
+      price: formatRupees(item.unitPrice),
+      unit: item.unit,
+    }),
+  });
+
+  return (
+    <PickerSheet
+      title={t('documents.lines.catalogue')}
+      list={list}
+      toOption={toOption}
+      emptyMessage={t('documents.lines.emptyCatalogue')}
+      onSearch={setQuery}
+      onSelect={(id, item) => onSelect(item)}
+      onClose={onClose}
+    />
+  );
+};

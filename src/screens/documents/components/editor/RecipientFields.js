@@ -1,0 +1,47 @@
+import {getStateTaxLabel} from '@kaambahi/domain/gst/states';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormContext} from '~context/FormContext';
+import {useClient} from '~hooks/useClients';
+import {ClientField} from '~screens/clients/components/ClientField';
+import {StateField} from '~screens/clients/components/StateField';
+
+/** The place of supply follows the client until the user sets it. */
+export const RecipientFields = ({savedClientName, taxTreatment}) => {
+  const {t} = useTranslation();
+  const {
+    values: {clientId, placeOfSupply},
+    setValue,
+  } = useFormContext();
+  const {client} = useClient(clientId);
+  const [hasChosenPlace, setHasChosenPlace] = useState(false);
+  const followsClient =
+    !hasChosenPlace && (!client || client.stateCode === placeOfSupply);
+
+  const markPlaceChosen = useCallback(() => setHasChosenPlace(true), []);
+  const followClient = useCallback(
+    (id, {stateCode}) => setValue('placeOfSupply', stateCode),
+    [setValue],
+  );
+
+  return (
+    <>
+      <ClientField
+        name="clientId"
+        label={t('documents.editor.client')}
+        selectedLabel={client?.name ?? savedClientName}
+        onChange={followsClient ? followClient : undefined}
+      />
+      {taxTreatment !== 'none' && clientId && (
+        <StateField
+          name="placeOfSupply"
+          label={t('documents.editor.placeOfSupply')}
+          hint={t(`documents.editor.taxHint.${taxTreatment}`, {
+            stateTax: getStateTaxLabel(placeOfSupply),
+          })}
+          onChange={markPlaceChosen}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,82 @@
+import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
+import {isPositive} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useDocumentActions} from '~hooks/useDocuments';
+import {useReasonPrompt} from '~hooks/useReasonPrompt';
+
+/** Returns the menu actions that cancel `invoice`, or none unless it is issued. */
+export function useCancelActions(invoice) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const promptForReason = useReasonPrompt();
+  const {cancelInvoice, reviseInvoice} = useDocumentActions();
+
+  if (!ISSUED_STATUSES.includes(invoice?.status)) {
+    return [];
+  }
+  const {id, number} = invoice;
+
+  function confirmCancellation(options, submitReason) {
+    if (isPositive(invoice.amountPaid)) {
+      return dialogs.alert({
+        title: t('documents.cancel.blocked'),
+        message: t('refusals.invoice_has_payments', {number}),
+      });
+    }
+    return promptForReason(
+      {
+        title: t('documents.cancel.title', {number}),
+        label: t('documents.cancel.reason'),
+        placeholder: t('common.form.optional'),
+        cancelLabel: t('documents.cancel.keep'),
+        ...options,
+      },
+      submitReason,
+    );
+  }
+
+  async function submitCancellation(reason) {
+    await cancelInvoice(id, reason);
+    dialogs.showToast({message: t('documents.cancel.done', {number})});
+  }
+
+  async function submitRevision(reason) {
+    const draft = await reviseInvoice(id, reason);
+    dialogs.showToast({message: t('documents.cancel.done', {number})});
+    navigation.navigate('DocumentEditor', {id: draft.id, type: draft.type});
+  }
+
+  return [
+    {
+      label: t('documents.revise.action'),
+      description: t('documents.revise.description'),
+      icon: FilePen,
+      onPress: () =>
+        confirmCancellation(
+          {
+            message: t('documents.revise.message'),
+            confirmLabel: t('documents.revise.action'),
+          },
+          submitRevision,
+        ),
+    },
+    {
+      label: t('documents.cancel.action'),
+      icon: Ban,
+      isDestructive: true,
+      onPress: () =>
+        confirmCancellation(
+          {
+            message: t('documents.cancel.message'),
+            confirmLabel: t('documents.cancel.action'),
+          },
+          submitCancellation,
+        ),
+    },
+  ];
+}

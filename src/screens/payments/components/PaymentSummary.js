@@ -1,0 +1,20 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+
+/** A payment as a ListRow. `subtitle` follows its date. */
+export const PaymentSummary = ({payment, subtitle, ...rowProps}) => {
+  const {t} = useTranslation();
+
+  return (
+    <ListRow
+      title={t(`payments.methods.${payment.method}`)}
+      subtitle={_.compact([formatDate(payment.date), subtitle]).join(' · ')}
+      amount={payment.amount}
+      valueTone={payment.voidedAt ? 'neutral' : 'success'}
+      pill={payment.voidedAt && {label: t('payments.voided'), tone: 'neutral'}}
+      {...rowProps}
+    />
+  );
+};
