@@ -3,10 +3,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {useConfirmGstin} from './useConfirmGstin';
-import {useErrorMessage} from './useErrorMessage';
 import {useForm} from './useForm';
 import {useOrganisationActions} from './useOrganisationActions';
-import {usePickImage} from './usePickImage';
+import {useSaveFirstLogo} from './useSaveFirstLogo';
 
 const INITIAL_VALUES = {
   adminName: '',
@@ -29,43 +28,9 @@ const INITIAL_VALUES = {
   signatoryName: '',
 };
 
-/** Returns a function that uploads the logo, and resolves once it is saved or the user has skipped it. */
-function useSaveFirstLogo() {
+export function useSetupForm() {
   const {t} = useTranslation();
   const dialogs = useDialogs();
-  const getErrorMessage = useErrorMessage();
-  const pickImage = usePickImage();
-  const {uploadLogo} = useOrganisationActions();
-
-  async function chooseNextFile(failedFile, error) {
-    const choice = await dialogs.chooseAction({
-      title: t('organisation.logo.failed'),
-      message: getErrorMessage(error),
-      actions: [
-        {label: t('common.retry'), value: 'retry'},
-        {label: t('organisation.logo.chooseAnother'), value: 'replace'},
-        {label: t('organisation.logo.skip'), value: 'skip'},
-      ],
-    });
-    if (choice === 'replace') {
-      return pickImage();
-    }
-    return choice === 'retry' ? failedFile : null;
-  }
-
-  return async function saveLogo(file) {
-    try {
-      await uploadLogo(file);
-    } catch (error) {
-      const nextFile = await chooseNextFile(file, error);
-      if (nextFile) {
-        await saveLogo(nextFile);
-      }
-    }
-  };
-}
-
-export function useSetupForm() {
   const {createOrganisation, finishSetup} = useOrganisationActions();
   const confirmGstin = useConfirmGstin();
   const saveLogo = useSaveFirstLogo();
@@ -83,6 +48,10 @@ export function useSetupForm() {
       if (error.code !== 'organisation_exists') {
         throw error;
       }
+      await dialogs.alert({
+        title: t('organisation.setup.alreadySaved'),
+        message: t('organisation.setup.alreadySavedDetail'),
+      });
     }
   }
 

@@ -20,6 +20,16 @@ export function createAppDriver(page, server) {
 
     tapButton: name => app.getButton(name).click(),
 
+    tapDialogButton: name =>
+      page.getByRole('dialog').getByRole('button', {name, exact: true}).click(),
+
+    tapTab: name => page.getByRole('tab', {name}).click(),
+
+    tapFilter: name =>
+      page.getByRole('radio', {name: startsWith(name)}).click(),
+
+    searchList: query => page.getByRole('searchbox').fill(query),
+
     tapText: text => app.getText(text).first().click(),
 
     fillField: (label, value) => app.getField(label).fill(value),

@@ -1,4 +1,4 @@
-import {formatPhone} from '@kaambahi/domain/print/formats';
+import {formatPhone} from '@kaambahi/domain/phone';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';

@@ -11,7 +11,7 @@ export const ClientInvoicesTab = ({client}) => {
   return (
     <RecordList
       list={list}
-      renderRow={invoice => <DocumentRow document={invoice} />}
+      renderRow={invoice => <DocumentRow hidesClient document={invoice} />}
       emptyState={
         <EmptyState
           icon={ReceiptIndianRupee}

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useErrorMessage} from './useErrorMessage';
+import {useOrganisationActions} from './useOrganisationActions';
+import {usePickImage} from './usePickImage';
+
+/** Returns a function that uploads the logo, and resolves once it is saved or the user has skipped it. */
+export function useSaveFirstLogo() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const getErrorMessage = useErrorMessage();
+  const pickImage = usePickImage();
+  const {uploadLogo} = useOrganisationActions();
+
+  async function chooseNextFile(failedFile, error) {
+    const choice = await dialogs.chooseAction({
+      title: t('organisation.logo.failed'),
+      message: getErrorMessage(error),
+      actions: [
+        {label: t('common.retry'), value: 'retry'},
+        {label: t('organisation.logo.chooseAnother'), value: 'replace'},
+        {label: t('organisation.logo.skip'), value: 'skip'},
+      ],
+    });
+    if (choice === 'replace') {
+      return pickImage();
+    }
+    return choice === 'retry' ? failedFile : null;
+  }
+
+  return async function saveLogo(file) {
+    try {
+      await uploadLogo(file);
+    } catch (error) {
+      const nextFile = await chooseNextFile(file, error);
+      if (nextFile) {
+        await saveLogo(nextFile);
+      }
+    }
+  };
+}

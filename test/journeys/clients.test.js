@@ -1,0 +1,116 @@
+import {createAdmin} from '../support/accounts.js';
+import {
+  createClient,
+  createInvoice,
+  recordPayment,
+} from '../support/billing.js';
+import {expect, test} from './support/fixtures.js';
+
+async function openClient(app, admin, client) {
+  await app.signIn(admin);
+  await app.openMenuEntry('Clients');
+  await app.tapFilter(client.archived ? 'Archived' : 'Active');
+  await app.tapText(client.name);
+}
+
+test('search narrows the client list', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  await createClient(admin, {name: 'Kaveri Organics'});
+  await createClient(admin, {
+    name: 'Marina Clinics',
+    contactName: 'Lata Menon',
+  });
+  await app.signIn(admin);
+  await app.openMenuEntry('Clients');
+  await app.expectText('Kaveri Organics');
+
+  await app.searchList('lata');
+
+  await expect(app.getText('Kaveri Organics')).toBeHidden();
+  await app.expectText('Marina Clinics');
+  await app.expectAccessible();
+});
+
+test('a client shows their own balance, invoices and payments', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const client = await createClient(admin, {name: 'Marina Clinics'});
+  const invoice = await createInvoice(admin, {clientId: client.id});
+  const otherInvoice = await createInvoice(admin);
+  await recordPayment(admin, invoice, {amount: '1000'});
+  await recordPayment(admin, otherInvoice, {amount: '700'});
+
+  await openClient(app, admin, client);
+  await app.expectText('Balance due');
+  await app.expectText('₹1,360.00');
+  await app.expectAccessible();
+
+  await app.tapTab('Invoices');
+  await app.expectText(invoice.number);
+  await expect(app.getText(otherInvoice.number)).toBeHidden();
+
+  await app.tapTab('Payments');
+  await app.expectText('₹1,000.00');
+  await expect(app.getText('₹700.00')).toBeHidden();
+});
+
+test('contact rows open the dialler and the mail app', async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const client = await createClient(admin, {
+    phone: '98450 12345',
+    email: 'lata@marina.example',
+  });
+  const openedUrls = [];
+  await page.exposeFunction('recordUrl', url => openedUrls.push(url));
+  await openClient(app, admin, client);
+  await page.evaluate(() => {
+    window.open = window.recordUrl;
+    window.navigation.addEventListener('navigate', event => {
+      event.preventDefault();
+      window.recordUrl(event.destination.url);
+    });
+  });
+
+  await app.tapText('Tap to call');
+  await app.tapText('Tap to e-mail');
+
+  await expect
+    .poll(() => openedUrls)
+    .toEqual(['tel:+919845012345', 'mailto:lata@marina.example']);
+});
+
+test('an archived client moves to the Archived filter', async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const client = await createClient(admin);
+  await openClient(app, admin, client);
+
+  await app.tapButton('Archive client');
+  await app.tapDialogButton('Archive');
+  await app.expectText('Client archived');
+  await app.tapButton('Back');
+
+  await expect(page.getByRole('radio')).toHaveText([
+    /Active\s*0/,
+    /Archived\s*1/,
+  ]);
+  await expect(app.getText(client.name)).toBeHidden();
+});
+
+test('a restored client can be invoiced again', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  await openClient(app, admin, await createClient(admin, {archived: true}));
+
+  await app.tapButton('Restore client');
+
+  await expect(app.getButton('New invoice')).toBeVisible();
+});

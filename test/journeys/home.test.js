@@ -1,0 +1,41 @@
+import {addMember, createAdmin} from '../support/accounts.js';
+import {createInvoice, recordPayment} from '../support/billing.js';
+import {expect, test} from './support/fixtures.js';
+
+const OVERDUE_DATES = {date: '2026-11-01', dueDate: '2026-12-01'};
+
+test('Home lists only overdue invoices', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  const overdueInvoice = await createInvoice(admin, OVERDUE_DATES);
+  const currentInvoice = await createInvoice(admin);
+
+  await app.signIn(admin);
+
+  await app.expectText(overdueInvoice.number);
+  await expect(app.getText(currentInvoice.number)).toBeHidden();
+});
+
+test('an invoice paid on another device leaves Home', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  const invoice = await createInvoice(admin, OVERDUE_DATES);
+  await app.signIn(admin);
+  await app.expectText(invoice.number);
+
+  await recordPayment(admin, invoice);
+
+  await app.expectText('No invoices are overdue.');
+});
+
+test('a member sees no billing on Home or in the menu', async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await app.signIn(await addMember(server, admin, 'member'));
+
+  await app.tapButton('Open menu');
+
+  await expect(app.getButton('Sign out')).toBeVisible();
+  await expect(page.getByText(/invoices|items/i)).toHaveCount(0);
+});
