@@ -1,13 +1,13 @@
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {useTranslation} from 'react-i18next';
 import {TextField} from '~components';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 import {StateField} from './StateField';
 
 /** Binds `gstin` and `stateCode`. The form's `onSubmit` should call useConfirmGstin. */
 export const GstinStateFields = ({gstinHint, stateHint}) => {
   const {t} = useTranslation();
-  const {setValue} = useFormContext();
+  const setValue = useFormSelector(form => form.setValue);
 
   function fillState(gstin) {
     const stateCode = getGstinStateCode(gstin);

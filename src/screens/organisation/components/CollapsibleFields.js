@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card, Icon, IconBadge, Touchable} from '~components';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 import {sizes, spacing} from '~theme';
 
 /** A card that starts collapsed, and expands when one of `fieldNames` has an error. */
@@ -14,10 +14,12 @@ export const CollapsibleFields = ({
   fieldNames,
   children,
 }) => {
-  const {errors} = useFormContext();
+  const hasError = useFormSelector(({errors}) =>
+    fieldNames.some(name => errors[name]),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
 
-  if (!isExpanded && fieldNames.some(name => errors[name])) {
+  if (hasError && !isExpanded) {
     setIsExpanded(true);
   }
 
