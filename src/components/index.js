@@ -51,6 +51,7 @@ export {SubmitButton} from './forms/SubmitButton';
 
 export {Banner} from './frame/Banner';
 export {Header} from './frame/Header';
+export {KeyboardSafeView} from './frame/KeyboardSafeView';
 export {Page} from './frame/Page';
 export {LoadingState, RequestState} from './frame/RequestState';
 export {ScrollArea} from './frame/ScrollArea';

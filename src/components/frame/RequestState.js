@@ -47,11 +47,16 @@ export const RequestState = ({request: {isLoading, error, reload}}) => {
   );
 };
 
+export const hasRefreshFailed = request =>
+  Boolean(
+    request?.hasData && request.error && request.error.code !== 'offline',
+  );
+
 /** Reports a failed refresh of cached data. The frame's banner reports being offline. */
 export const RefreshNotice = ({request}) => {
   const {t} = useTranslation();
 
-  if (!request?.hasData || !request.error || request.error.code === 'offline') {
+  if (!hasRefreshFailed(request)) {
     return null;
   }
   return (

@@ -2,7 +2,11 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
 import {PullToRefresh} from '../frame/PullToRefresh';
-import {RefreshNotice, RequestState} from '../frame/RequestState';
+import {
+  hasRefreshFailed,
+  RefreshNotice,
+  RequestState,
+} from '../frame/RequestState';
 import {getPagingProps} from './paging';
 
 const getRecordId = record => record.id;
@@ -41,7 +45,7 @@ export const RecordList = ({
       refreshControl={<PullToRefresh reload={request.reload} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={(header || hasRefreshFailed(request)) && styles.header}>
           <RefreshNotice request={request} />
           {header}
         </View>
