@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import {formatIncompletePhoneNumber} from 'libphonenumber-js';
 import {toWords} from 'to-words/en-IN';
 
 const CRORE = 1e7;
@@ -15,10 +14,6 @@ export function formatTotalInWords(total) {
   ];
   return parts.filter(Boolean).join(' ');
 }
-
-/** Formats `+919845012345` as `+91 98450 12345`, with non-breaking spaces. */
-export const formatPhone = phone =>
-  formatIncompletePhoneNumber(phone).replace(/ /g, '\u00A0');
 
 /** Formats `18.00` as `18%`. */
 export const formatPercent = rate => `${Big(rate).toFixed()}%`;

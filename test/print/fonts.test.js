@@ -64,8 +64,8 @@ test('only the fonts in use are read, each once', async () => {
   assert.deepEqual(
     read.mock.calls.map(call => call.arguments[0]),
     [
-      'Poppins-Regular.ttf',
-      'Poppins-SemiBold.ttf',
+      'PoppinsLatin-Regular.ttf',
+      'PoppinsLatin-SemiBold.ttf',
       'NotoSansTamil-Regular.ttf',
       'NotoSansTamil-SemiBold.ttf',
     ],

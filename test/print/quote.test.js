@@ -23,9 +23,9 @@ test('an intro keeps headings, bold and italic', async () => {
     '<h2>Scope</h2><p>plain <b>bold</b></p><p><i>italic</i></p>',
   );
   const {Scope, plain, bold, italic} = _.keyBy(items, 'text');
-  assert.equal(Scope.fontName, 'Poppins-SemiBold');
-  assert.equal(plain.fontName, 'Poppins-Regular');
-  assert.equal(bold.fontName, 'Poppins-SemiBold');
+  assert.equal(Scope.fontName, 'PoppinsLatin-SemiBold');
+  assert.equal(plain.fontName, 'PoppinsLatin-Regular');
+  assert.equal(bold.fontName, 'PoppinsLatin-SemiBold');
   assert.deepEqual([plain.isSlanted, italic.isSlanted], [false, true]);
 });
 

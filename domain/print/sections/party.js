@@ -1,6 +1,6 @@
 import _ from 'lodash';
 import {formatState} from '../../gst/states.js';
-import {formatPhone} from '../formats.js';
+import {formatPhone} from '../../phone.js';
 import {layoutCard, layoutColumns} from '../layout/blocks.js';
 import {layoutFacts, layoutText} from '../layout/text.js';
 import {

@@ -75,11 +75,11 @@ function drawGlyphs(pdf, run, x, baseline) {
 }
 
 export function drawRun(pdf, run, x, baseline) {
-  if (!run.script.isComplex || run.script.isRightToLeft) {
+  if (!run.script.isComplex) {
     drawGlyphs(pdf, run, x, baseline);
     return;
   }
-  // Indic shaping reorders glyphs, so search and copy need the original text.
+  // Shaping reorders glyphs, so search and copy need the original text.
   pdf.save().markContent('Span', {actual: run.text});
   drawGlyphs(pdf, run, x, baseline);
   // Poppler places that text by the matrix at the span's end, so it must be the

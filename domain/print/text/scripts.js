@@ -1,10 +1,9 @@
 import {isPrintableAscii} from './characters.js';
 
-const LATIN = {family: 'Poppins', scale: 1};
+// A subset without Poppins' Devanagari shaping tables, which slow every word.
+const LATIN = {family: 'PoppinsLatin', scale: 1};
 
-// Devanagari shares Latin's font but is a script of its own here, because
-// fontkit picks one shaper for each string that it is given. `scale` makes a
-// small face look as large as Poppins.
+// `scale` makes a small face look as large as Poppins.
 const SCRIPTS = [
   {family: 'Poppins', range: '\u0900-\u0963\u0966-\u097F'},
   {family: 'NotoSansBengali', range: '\u0980-\u09FF', scale: 1.1},
