@@ -1,10 +1,10 @@
-import {createAdapter} from '@socket.io/postgres-adapter';
 import {RateLimiterPostgres} from 'rate-limiter-flexible';
 import {createPgBossRunner} from './jobs/pgBoss.js';
 import {createRateLimiters} from './operations/accounts/rateLimits.js';
 import {createPostgresStore} from './store/index.js';
 import {migrateDatabase} from './store/migrate.js';
 import {createPool} from './store/pool.js';
+import {createSocketAdapter} from './store/socketAdapter.js';
 
 /** Migrates the database, then builds every part that lives in it. */
 export async function createPostgresParts(databaseUrl, logger) {
@@ -23,8 +23,6 @@ export async function createPostgresParts(databaseUrl, logger) {
           tableCreated: true,
         }),
     ),
-    socketAdapter: createAdapter(pool, {
-      errorHandler: error => logger.warn(`Live update error: ${error.message}`),
-    }),
+    socketAdapter: createSocketAdapter(pool, logger),
   };
 }

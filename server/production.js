@@ -4,12 +4,24 @@ import {createPostgresParts} from './postgresParts.js';
 import {createRuntime} from './runtime.js';
 import {loadSettings} from './settings.js';
 
+async function connectDatabase({databaseUrl}, logger) {
+  try {
+    return await createPostgresParts(databaseUrl, logger);
+  } catch (error) {
+    // Only the message: the error object can hold the URL with its password.
+    logger.fatal(
+      `Could not use the database at DATABASE_URL: ${error.message || error.code}`,
+    );
+    process.exit(1);
+  }
+}
+
 /** Assembles the server from its settings and the real parts. */
 export async function createProductionRuntime() {
   const settings = loadSettings();
   const logger = pino();
   return createRuntime({
-    ...(await createPostgresParts(settings.databaseUrl, logger)),
+    ...(await connectDatabase(settings, logger)),
     mailer: createSmtpMailer(settings),
     clock: {getTime: () => new Date()},
     logger,
