@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {removeInvisibleCharacters} from './text.js';
 
 export const ZERO = '0.00';
 
@@ -42,24 +43,28 @@ export const formatAmount = amount => formatSigned(amount, '');
 export const formatRupees = amount => formatSigned(amount, '₹');
 
 const MAX_DECIMAL_LENGTH = 40;
-const UNIT_PREFIX = /^(-?)\s*(?:₹|INR|Rs\.?)\s*/i;
-const UNIT_SUFFIX = /\s*(?:%|\/-|₹|INR)$/i;
+const UNIT_REMOVERS = {
+  none: text => text,
+  percent: text => text.replace(/\s*%$/, ''),
+  rupees: text =>
+    text
+      .replace(/^(-?)\s*(?:₹|INR|Rs\.?)\s*/i, '$1')
+      .replace(/\s*(?:\/-|₹|INR|Rs\.?)$/i, ''),
+};
 const PLAIN_DECIMAL = /^-?(\d+\.?\d*|\.\d+)$/;
 const GROUPED_DECIMAL = /^-?[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?$/;
 
 /**
- * Parses a number as people type it: `1,23,456.50`, `₹ 500/-`, `18%`.
- * Returns a Big, or null for other text, including the ambiguous `5323,54`.
+ * Parses a number as people type it: `1,23,456.50`, `₹ 500/-`, `18%`. `unit` is
+ * `rupees`, `percent` or `none`. Returns a Big, or null for other text, including
+ * another unit's symbol and the ambiguous `5323,54`.
  */
-export function parseDecimal(value) {
-  const text = String(value).trim();
+export function parseDecimal(value, unit = 'rupees') {
+  const text = removeInvisibleCharacters(String(value));
   if (text.length > MAX_DECIMAL_LENGTH) {
     return null;
   }
-  const digits = text
-    .replace('−', '-')
-    .replace(UNIT_PREFIX, '$1')
-    .replace(UNIT_SUFFIX, '');
+  const digits = UNIT_REMOVERS[unit](text.replace('−', '-'));
   const isDecimal = PLAIN_DECIMAL.test(digits) || GROUPED_DECIMAL.test(digits);
   return isDecimal ? Big(digits.replace(/,/g, '')) : null;
 }

@@ -4,6 +4,22 @@ import {isPositive} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {selectPage} from './table.js';
 
+const SUMMARY_FIELDS = [
+  'id',
+  'orgId',
+  'type',
+  'status',
+  'number',
+  'clientId',
+  'clientName',
+  'date',
+  'dueDate',
+  'subtotal',
+  'total',
+  'amountPaid',
+  'balance',
+];
+
 export function createDocumentStores(getTable) {
   const documents = getTable('documents');
   const counters = getTable('counters');
@@ -11,11 +27,13 @@ export function createDocumentStores(getTable) {
   const listDocuments = match =>
     documents.list(match).map(document => ({
       ...document,
-      clientName: getTable('clients').find({id: document.clientId}).name,
+      clientName:
+        document.buyer?.name ??
+        getTable('clients').find({id: document.clientId}).name,
     }));
   const listSummaries = (match, today) =>
     listDocuments(match).map(document => ({
-      ..._.omit(document, ['lines', 'taxSummary', 'terms', 'seller', 'buyer']),
+      ..._.pick(document, SUMMARY_FIELDS),
       overdue: isOverdue(document, today),
     }));
   const findDocument = (orgId, id) => listDocuments({orgId, id})[0] ?? null;

@@ -1,3 +1,4 @@
+import {getFinancialYear} from '../calendar.js';
 import {Refusal} from '../refusals/index.js';
 
 // Rule 46 of the CGST Rules.
@@ -17,6 +18,18 @@ export function getNumberPrefix(organisation, type) {
 /** Formats a number such as `INV/26-27/0042`. */
 export const formatDocumentNumber = ({prefix, financialYear, sequence}) =>
   `${prefix}/${financialYear}/${String(sequence).padStart(4, '0')}`;
+
+/** Rejects a label that no date has, such as `26-28`, or `2026` with an April start. */
+export function assertFinancialYear(financialYear, fyStartMonth) {
+  const startYear = `20${financialYear.split('-')[0].slice(-2)}`;
+  const {label} = getFinancialYear(`${startYear}-12-31`, fyStartMonth);
+  if (label !== financialYear) {
+    throw new Refusal('unknown_financial_year', {
+      financialYear,
+      example: label,
+    });
+  }
+}
 
 export function assertNumberFits(number) {
   if (number.length > MAX_NUMBER_LENGTH) {

@@ -1,11 +1,12 @@
 import _ from 'lodash';
+import {removeSeparators} from '../text.js';
 import {STATE_CODES} from './states.js';
 
 const RADIX = 36;
 
 export const GSTIN_PATTERN = /^\d{2}[0-9A-Z]{13}$/;
 
-export const normaliseGstin = text => text.toUpperCase().replace(/[\s-]/g, '');
+export const normaliseGstin = text => removeSeparators(text).toUpperCase();
 
 /** Returns the state code that `text` starts with, or null. */
 export function getGstinStateCode(text) {

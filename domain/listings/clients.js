@@ -1,18 +1,25 @@
 import {matchesFields, matchesSearch} from './listing.js';
 
+/** Returns the digits of a phone number typed with spaces or a leading zero. Other text is unchanged. */
+export const compactPhoneSearch = text =>
+  /^[\d\s()+-]{7,}$/.test(text)
+    ? text.replace(/\D/g, '').replace(/^0/, '') || text
+    : text;
+
+const listSearchTexts = ({name, contactName, email, phone, gstin}) => [
+  name,
+  contactName,
+  email,
+  phone,
+  gstin,
+];
+
 export const clientListing = {
   sortFields: ['name', 'id'],
   sortOrder: 'asc',
   matchesFilter: (client, filter) =>
     matchesFields(client, filter, ['archived']) &&
-    matchesSearch(
-      [
-        client.name,
-        client.contactName,
-        client.email,
-        client.phone,
-        client.gstin,
-      ],
-      filter.q,
+    [filter.q, compactPhoneSearch(filter.q)].some(searchText =>
+      matchesSearch(listSearchTexts(client), searchText),
     ),
 };

@@ -35,6 +35,11 @@ export const DOCUMENT_REFUSALS = {
     message:
       '{{number}} is longer than the 16 characters that GST allows. Choose a shorter prefix in Settings.',
   },
+  number_taken: {
+    status: 409,
+    message:
+      'Another document already has this number. Choose a different prefix in Settings.',
+  },
   invoice_not_issued: {status: 409, message: 'Issue this invoice first.'},
   invoice_cancelled: {status: 409, message: '{{number}} has been cancelled.'},
   invoice_has_payments: {

@@ -23,6 +23,11 @@ export const ORGANISATION_REFUSALS = {
     message:
       'The financial year cannot change once a document has been numbered.',
   },
+  unknown_financial_year: {
+    status: 422,
+    message:
+      '{{financialYear}} is not one of your financial years. Write it like {{example}}.',
+  },
   series_started: {
     status: 409,
     message:

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {removeSeparators} from '../text.js';
 import {allowBlank, emailField, shortTextField} from './fields.js';
 
 const MIN_PASSWORD_LENGTH = 8;
@@ -16,7 +17,7 @@ export const newPasswordField = passwordField.min(
 
 export const codeField = z
   .string('Enter the 8-digit code.')
-  .transform(text => text.replace(/[\s-]/g, ''))
+  .transform(removeSeparators)
   .refine(code => /^\d{8}$/.test(code), 'Enter the 8-digit code.');
 
 export const deviceNameField = allowBlank(shortTextField);

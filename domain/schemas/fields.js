@@ -7,6 +7,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
 } from '../limits.js';
+import {removeInvisibleCharacters, removeSeparators} from '../text.js';
 
 // NUL and unpaired surrogates, which PostgreSQL cannot store.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
@@ -67,10 +68,12 @@ export const emailField = createTextField(
   MAX_EMAIL_LENGTH,
   'Enter an e-mail address.',
 )
+  .overwrite(removeInvisibleCharacters)
   .toLowerCase()
   .pipe(z.email('Enter an e-mail address like name@company.in.'));
 
 export const phoneField = shortTextField
+  .overwrite(removeInvisibleCharacters)
   .transform(text =>
     parsePhoneNumberFromString(text, {defaultCountry: 'IN', extract: false}),
   )
@@ -90,7 +93,7 @@ export const gstinField = shortTextField
   );
 
 export const hsnSacField = shortTextField
-  .transform(text => text.replace(/[\s.]/g, ''))
+  .transform(text => removeSeparators(text).replace(/\./g, ''))
   .refine(
     code => /^\d{2,8}$/.test(code),
     'An HSN or SAC code has 2 to 8 digits.',

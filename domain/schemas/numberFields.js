@@ -5,10 +5,16 @@ import {isPositive, parseDecimal, roundMoney} from '../money.js';
 const MAX_QUANTITY = '1000000000';
 
 /** Parses a string or number into a Big from 0 to `max`. It never rounds. */
-export const createDecimalField = ({scale, max, formatMessage, rangeMessage}) =>
+export const createDecimalField = ({
+  unit = 'none',
+  scale,
+  max,
+  formatMessage,
+  rangeMessage,
+}) =>
   z
     .union([z.string(), z.number()], formatMessage)
-    .transform(parseDecimal)
+    .transform(value => parseDecimal(value, unit))
     .refine(decimal => decimal !== null, {error: formatMessage, abort: true})
     .refine(decimal => decimal.gte(0), 'This cannot be negative.')
     .refine(decimal => decimal.lte(max), rangeMessage)
@@ -32,6 +38,7 @@ export function createIntegerField(min, max) {
 }
 
 export const amountField = createDecimalField({
+  unit: 'rupees',
   scale: 2,
   max: MAX_AMOUNT,
   formatMessage: 'Enter an amount like 1,250.50.',
@@ -53,6 +60,7 @@ export const quantityField = createDecimalField({
   .refine(isPositive, 'Enter a quantity above zero.');
 
 export const percentField = createDecimalField({
+  unit: 'percent',
   scale: 2,
   max: 100,
   formatMessage: 'Enter a percentage like 18.',

@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {z} from 'zod';
 import {CREDIT_NOTE_PREFIX} from '../documents/numbering.js';
 import {DEFAULT_GST_RATES} from '../gst/rates.js';
+import {removeInvisibleCharacters, removeSeparators} from '../text.js';
 import {
   addressField,
   allowBlank,
@@ -34,19 +35,22 @@ const prefixField = createTextField(5, 'Enter a prefix.')
     `${CREDIT_NOTE_PREFIX} is kept for credit notes.`,
   );
 
-const upiIdField = shortTextField.regex(
-  /^[\w.-]+@[a-z][a-z0-9.]+$/i,
-  'Enter a UPI ID like company@okhdfcbank.',
-);
+const upiIdField = shortTextField
+  .overwrite(removeInvisibleCharacters)
+  .regex(
+    /^[\w.-]+@[a-z][a-z0-9.]+$/i,
+    'Enter a UPI ID like company@okhdfcbank.',
+  );
 
 const accountNumberField = shortTextField
-  .transform(text => text.replace(/[\s-]/g, ''))
+  .transform(removeSeparators)
   .refine(
     text => /^[0-9A-Za-z]{6,20}$/.test(text),
     'An account number has 6 to 20 digits.',
   );
 
 const ifscField = shortTextField
+  .overwrite(removeSeparators)
   .toUpperCase()
   .regex(/^[A-Z]{4}0[A-Z0-9]{6}$/, 'Enter an IFSC like HDFC0001234.');
 
@@ -63,6 +67,11 @@ const sequencesField = z.record(
   sequenceField,
   'Use financial years like 26-27.',
 );
+
+const openingSequenceFields = {
+  nextInvoiceSeq: sequencesField.optional(),
+  nextQuoteSeq: sequencesField.optional(),
+};
 
 export const organisationSchema = z
   .object({
@@ -100,11 +109,9 @@ export const organisationSchema = z
 
 export const organisationSetupSchema = organisationSchema.safeExtend({
   adminName: allowBlank(nameField),
+  ...openingSequenceFields,
 });
 
 export const organisationChangesSchema = createChangesSchema(
   organisationSchema,
-).extend({
-  nextInvoiceSeq: sequencesField.optional(),
-  nextQuoteSeq: sequencesField.optional(),
-});
+).extend(openingSequenceFields);

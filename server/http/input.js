@@ -18,7 +18,7 @@ const uuidParams = z.record(z.string(), idField);
 const BODY_FORMATS = {
   json: {
     maxBytes: MAX_JSON_BYTES,
-    parse: promisify(express.json({limit: MAX_JSON_BYTES, type: '*/*'})),
+    parse: promisify(express.json({limit: MAX_JSON_BYTES, type: () => true})),
   },
   form: {
     maxBytes: MAX_JSON_BYTES,

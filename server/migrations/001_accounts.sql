@@ -108,6 +108,10 @@ $$;
 CREATE TRIGGER history_is_append_only BEFORE UPDATE OR DELETE ON history
   FOR EACH ROW EXECUTE FUNCTION reject_change();
 
+-- Numbered documents refer to their logo by its id.
+CREATE TRIGGER media_is_immutable BEFORE UPDATE ON media
+  FOR EACH ROW EXECUTE FUNCTION reject_change();
+
 -- Required by @socket.io/postgres-adapter.
 CREATE TABLE socket_io_attachments (
   id bigserial UNIQUE,

@@ -90,6 +90,10 @@ CREATE TRIGGER numbered_document_is_frozen
     tax_summary, lines, seller, buyer ON documents
   FOR EACH ROW WHEN (OLD.number IS NOT NULL) EXECUTE FUNCTION reject_change();
 
+CREATE TRIGGER cancellation_is_final BEFORE UPDATE OF status ON documents
+  FOR EACH ROW WHEN (OLD.status = 'cancelled' AND NEW.status <> 'cancelled')
+  EXECUTE FUNCTION reject_change();
+
 CREATE TABLE payments (
   id uuid PRIMARY KEY,
   org_id uuid NOT NULL,
@@ -108,5 +112,10 @@ CREATE INDEX payments_by_date ON payments (org_id, date, id);
 CREATE INDEX payments_by_invoice ON payments (invoice_id);
 CREATE INDEX payments_by_client ON payments (client_id, date, id);
 
-CREATE TRIGGER payment_is_kept BEFORE DELETE OR UPDATE OF invoice_id, amount, date ON payments
+CREATE TRIGGER payment_is_kept
+  BEFORE DELETE OR UPDATE OF id, org_id, invoice_id, client_id, amount, date, method, reference,
+    gateway_link_id ON payments
   FOR EACH ROW EXECUTE FUNCTION reject_change();
+
+CREATE TRIGGER void_is_final BEFORE UPDATE OF voided_at, void_reason ON payments
+  FOR EACH ROW WHEN (OLD.voided_at IS NOT NULL) EXECUTE FUNCTION reject_change();

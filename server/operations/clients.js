@@ -3,6 +3,7 @@ import {ZERO} from '@kaambahi/domain/money';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import {announceChange, FINANCE_TEAM} from './changes.js';
+import {moveClientDrafts} from './documents/drafts.js';
 import {fetchPage} from './paging.js';
 import {buildRecord, requireRecord} from './records.js';
 
@@ -27,6 +28,9 @@ export async function updateClient(context, {id, ...changes}) {
   const current = requireRecord(await store.clients.lock(orgId, id));
   const client = applyChanges(clientSchema, current, changes);
   await store.clients.update(client);
+  if (client.stateCode !== current.stateCode) {
+    await moveClientDrafts(context, client, current.stateCode);
+  }
   announceChange(context, 'clients', FINANCE_TEAM);
   return client;
 }

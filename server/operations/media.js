@@ -1,5 +1,6 @@
 import {MAX_IMAGE_BYTES, MEGABYTE} from '@kaambahi/domain/limits';
 import {isPrintableImage} from '@kaambahi/domain/print/image';
+import {optimiseLogo} from '@kaambahi/domain/print/logo';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {filetypemime} from 'magic-bytes.js';
@@ -10,7 +11,7 @@ const URL_PREFIX = '/media/';
 export const PDF_TYPE = 'application/pdf';
 export const IMAGE_TYPES = ['image/png', 'image/jpeg'];
 
-async function assertUsableImage(bytes) {
+async function prepareLogo(bytes) {
   if (bytes.length > MAX_IMAGE_BYTES) {
     throw new Refusal('request_too_large', {
       megabytes: MAX_IMAGE_BYTES / MEGABYTE,
@@ -19,18 +20,18 @@ async function assertUsableImage(bytes) {
   if (!(await isPrintableImage(bytes))) {
     throw new Refusal('unreadable_image');
   }
+  return Buffer.from(await optimiseLogo(bytes));
 }
 
 export async function uploadMedia(context, {file: {bytes}}) {
   const [contentType] = filetypemime(bytes);
-  if (IMAGE_TYPES.includes(contentType)) {
-    await assertUsableImage(bytes);
-  } else if (contentType !== PDF_TYPE) {
+  const isImage = IMAGE_TYPES.includes(contentType);
+  if (!isImage && contentType !== PDF_TYPE) {
     throw new Refusal('unsupported_media');
   }
   const media = buildRecord(context, {
     contentType,
-    bytes,
+    bytes: isImage ? await prepareLogo(bytes) : bytes,
     createdAt: context.now,
   });
   await context.store.media.insert(media);

@@ -1,5 +1,6 @@
 import {getFinancialYear} from '@kaambahi/domain/calendar';
 import {
+  assertFinancialYear,
   assertNumberFits,
   formatDocumentNumber,
   getNumberPrefix,
@@ -28,10 +29,16 @@ export async function takeDocumentNumber(
   return number;
 }
 
-/** `sequences` maps financial years to next sequences. Lock the organisation first. */
-export async function setOpeningSequences({store, orgId}, type, sequences) {
+/** `sequences` maps financial years to next sequences. Lock and save the organisation first. */
+export async function setOpeningSequences(
+  {store, orgId},
+  type,
+  sequences = {},
+) {
+  const {fyStartMonth} = await store.organisations.find(orgId);
   const counters = await store.counters.list(orgId);
   for (const [financialYear, nextSequence] of Object.entries(sequences)) {
+    assertFinancialYear(financialYear, fyStartMonth);
     const counter = _.find(counters, {type, financialYear});
     if (counter?.hasStarted && counter.nextSequence !== nextSequence) {
       throw new Refusal('series_started', {financialYear});

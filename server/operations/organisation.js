@@ -43,7 +43,10 @@ export async function getOrganisation(context) {
   return {...organisation, ...(await getNumbering(context))};
 }
 
-export async function createOrganisation(context, {adminName, ...fields}) {
+export async function createOrganisation(
+  context,
+  {adminName, nextInvoiceSeq, nextQuoteSeq, ...fields},
+) {
   const {store, session, settings} = context;
   if (context.member) {
     throw new Refusal('organisation_exists');
@@ -71,12 +74,14 @@ export async function createOrganisation(context, {adminName, ...fields}) {
   await assertOwnLogo(adminContext, organisation.logoUrl);
   await store.organisations.insert(organisation);
   await store.members.insert(member);
+  await setOpeningSequences(adminContext, 'invoice', nextInvoiceSeq);
+  await setOpeningSequences(adminContext, 'quote', nextQuoteSeq);
   return getOrganisation(adminContext);
 }
 
 export async function updateOrganisation(
   context,
-  {nextInvoiceSeq = {}, nextQuoteSeq = {}, ...changes},
+  {nextInvoiceSeq, nextQuoteSeq, ...changes},
 ) {
   const {store, orgId} = context;
   const current = await store.organisations.lock(orgId);

@@ -1,3 +1,4 @@
+import {compactPhoneSearch} from '@kaambahi/domain/listings/clients';
 import {toContainsPattern} from './database.js';
 
 const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gstin,
@@ -36,10 +37,18 @@ export const createClientStore = db => ({
       `SELECT ${COLUMNS} FROM clients c
        WHERE c.org_id = $1
          AND ($2::boolean IS NULL OR c.archived = $2)
-         AND ($3::text IS NULL OR c.search_text LIKE lower($3))
+         AND ($3::text IS NULL OR c.search_text LIKE lower($3) OR c.search_text LIKE lower($7))
          AND ($4::text IS NULL OR (lower(c.name) COLLATE "C", c.id) > (lower($4), $5))
        ORDER BY lower(c.name) COLLATE "C", c.id LIMIT $6`,
-      [orgId, archived, toContainsPattern(q), after?.name, after?.id, limit],
+      [
+        orgId,
+        archived,
+        toContainsPattern(q),
+        after?.name,
+        after?.id,
+        limit,
+        toContainsPattern(compactPhoneSearch(q)),
+      ],
     ),
 
   count: orgId =>

@@ -3,6 +3,10 @@ import _ from 'lodash';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const REFUSAL_CODES_BY_CONSTRAINT = {
+  documents_number_is_unique: 'number_taken',
+  organisations_gstin_key: 'gstin_taken',
+};
 // Connection, deadlock, resource, lock and shutdown errors: a retry may succeed.
 const TRANSIENT_SQLSTATE = /^(08|40|53|55|57)/;
 
@@ -15,7 +19,9 @@ function throwTranslated(error) {
     throw new Refusal('service_unavailable', {}, {cause: error});
   }
   if (error.code === UNIQUE_VIOLATION) {
-    throw new Refusal('duplicate_record', {}, {cause: error});
+    const code =
+      REFUSAL_CODES_BY_CONSTRAINT[error.constraint] ?? 'duplicate_record';
+    throw new Refusal(code, {}, {cause: error});
   }
   throw error;
 }

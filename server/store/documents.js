@@ -1,7 +1,11 @@
 import {toContainsPattern} from './database.js';
 
+// A numbered document keeps the name that it was printed with.
+const CLIENT_NAME =
+  "coalesce(d.buyer ->> 'name', (SELECT name FROM clients WHERE id = d.client_id))";
+
 const SELECT_DOCUMENT = `
-  SELECT d.*, (SELECT name FROM clients WHERE id = d.client_id) AS client_name
+  SELECT d.*, ${CLIENT_NAME} AS client_name
   FROM documents d`;
 
 const toValues = document => [
@@ -62,7 +66,7 @@ export const createDocumentStore = db => ({
     db.queryRows(
       `SELECT d.id, d.org_id, d.type, d.status, d.number, d.client_id, d.date, d.due_date,
          d.subtotal, d.total, d.amount_paid, d.balance,
-         (SELECT name FROM clients WHERE id = d.client_id) AS client_name
+         ${CLIENT_NAME} AS client_name
        FROM documents d
        WHERE d.org_id = $1
          AND ($2::text IS NULL OR d.type = $2)
@@ -74,8 +78,7 @@ export const createDocumentStore = db => ({
          AND ($9::date IS NULL OR d.date <= $9)
          AND ($10::date IS NULL OR d.due_date >= $10)
          AND ($11::date IS NULL OR d.due_date <= $11)
-         AND ($12::text IS NULL OR d.number ILIKE $12
-           OR d.client_id IN (SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $12))
+         AND ($12::text IS NULL OR d.number ILIKE $12 OR ${CLIENT_NAME} ILIKE $12)
          AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
        ORDER BY d.date DESC, d.id DESC LIMIT $15`,
       [

@@ -101,6 +101,17 @@ export async function duplicateDocument(context, {id}) {
   return createDraft(context, copyDocumentFields(original, context.today));
 }
 
+/** Moves the drafts whose place of supply was the client's previous state. */
+export async function moveClientDrafts(context, client, previousStateCode) {
+  const drafts = _.filter(
+    await context.store.documents.lockDrafts(context.orgId),
+    {clientId: client.id, placeOfSupply: previousStateCode},
+  );
+  for (const draft of drafts) {
+    await editDraft(context, draft, {placeOfSupply: client.stateCode});
+  }
+}
+
 /** Applies a change of the organisation's GSTIN or state to every draft. */
 export async function recalculateDrafts(context, organisation) {
   const {store, orgId} = context;
