@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import _ from 'lodash';
 
 async function readResponse(response) {
   const isJson = response.headers.get('Content-Type')?.includes('json');
@@ -54,6 +55,10 @@ export function buildUpload(bytes, fileName) {
   form.append('file', new Blob([bytes]), fileName);
   return form;
 }
+
+/** Asserts the fields that `expected` names, and ignores the others. */
+export const assertFields = (record, expected) =>
+  assert.deepEqual(_.pick(record, Object.keys(expected)), expected);
 
 /** Asserts a 422 whose only message is at `fieldPath`. */
 export const assertFieldError = (call, fieldPath) =>

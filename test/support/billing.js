@@ -13,6 +13,17 @@ export const buildLine = (fields = {}) => ({
 export const createClient = (api, fields = {}) =>
   api.post('/clients', {name: 'Kaveri Organics', stateCode: '29', ...fields});
 
+export const createItem = (api, fields = {}) =>
+  api.post('/items', {
+    name: 'Design',
+    kind: 'service',
+    unit: 'hour',
+    unitPrice: 1000,
+    hsnSac: '998314',
+    gstRate: 18,
+    ...fields,
+  });
+
 export async function createDraft(api, fields = {}) {
   const clientId = fields.clientId ?? (await createClient(api)).id;
   return api.post('/documents', {

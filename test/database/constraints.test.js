@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import {before, it} from 'node:test';
+import {createAdmin} from '../support/accounts.js';
+import {createDraft, createInvoice, recordPayment} from '../support/billing.js';
+import {runSql} from '../support/database.js';
+import {PNG_BYTES, uploadFile} from '../support/media.js';
+import {describePostgres} from '../support/suites.js';
+
+const IMMUTABLE = {code: '23000', message: /is immutable/};
+
+describePostgres('constraints and triggers', server => {
+  let admin;
+  let invoice;
+
+  before(async () => {
+    admin = await createAdmin(server);
+    invoice = await createInvoice(admin);
+    await recordPayment(admin, invoice, {amount: 1000});
+    await uploadFile(admin, PNG_BYTES);
+  });
+
+  const updateDocument = ({id}, assignments) =>
+    runSql(server, `UPDATE documents SET ${assignments} WHERE id = $1`, [id]);
+
+  for (const assignments of [
+    "number = 'INV/26-27/0099'",
+    "number = NULL, status = 'draft'",
+    "date = '2027-01-01'",
+    "due_date = '2027-12-31'",
+    "place_of_supply = '27'",
+    'subtotal = subtotal + 1, total = total + 1',
+    "lines = '[]'",
+    "terms = 'Changed'",
+    "seller = '{}'",
+    "buyer = '{}'",
+  ]) {
+    it(`rejects SET ${assignments} on an issued invoice`, () =>
+      assert.rejects(updateDocument(invoice, assignments), IMMUTABLE));
+  }
+
+  for (const statement of [
+    'DELETE FROM documents WHERE number IS NOT NULL',
+    "UPDATE history SET action = 'changed'",
+    'DELETE FROM history',
+    'UPDATE payments SET amount = 1',
+    "UPDATE payments SET method = 'cash'",
+    "UPDATE payments SET reference = 'Changed'",
+    'DELETE FROM payments',
+    "UPDATE media SET bytes = ''",
+  ]) {
+    it(`rejects ${statement}`, () =>
+      assert.rejects(runSql(server, statement), IMMUTABLE));
+  }
+
+  it('rejects reopening a cancelled invoice', async () => {
+    const cancelled = await createInvoice(admin);
+    await admin.post(`/invoices/${cancelled.id}/cancel`);
+
+    await assert.rejects(
+      updateDocument(cancelled, "status = 'issued'"),
+      IMMUTABLE,
+    );
+  });
+
+  it('rejects restoring a voided payment', async () => {
+    const {id} = await recordPayment(admin, invoice, {amount: 1});
+    await admin.post(`/payments/${id}/void`, {reason: 'Mistake'});
+
+    await assert.rejects(
+      runSql(server, 'UPDATE payments SET voided_at = NULL WHERE id = $1', [
+        id,
+      ]),
+      IMMUTABLE,
+    );
+  });
+
+  it('rejects an amount paid above the total', () =>
+    assert.rejects(
+      updateDocument(invoice, 'amount_paid = total + 0.01, balance = 0'),
+      {code: '23514'},
+    ));
+
+  it('rejects a duplicate number', async () => {
+    const draft = await createDraft(admin);
+
+    await assert.rejects(
+      updateDocument(draft, "status = 'issued', number = 'INV/26-27/0001'"),
+      {
+        constraint: 'documents_number_is_unique',
+      },
+    );
+  });
+});
