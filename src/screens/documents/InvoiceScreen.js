@@ -10,6 +10,7 @@ import {DocumentDetails} from './components/detail/DocumentDetails';
 import {DocumentHistory} from './components/detail/DocumentHistory';
 import {DocumentLines} from './components/detail/DocumentLines';
 import {DocumentPage} from './components/detail/DocumentPage';
+import {DocumentTerms} from './components/detail/DocumentTerms';
 import {DraftButtons} from './components/detail/DraftButtons';
 import {StatusCard} from './components/detail/StatusCard';
 import {useCancelActions} from './useCancelActions';
@@ -44,6 +45,7 @@ export const InvoiceScreen = ({route}) => {
       <InvoicePayments invoiceId={route.params.id} />
       <DocumentDetails document={invoice} />
       <DocumentLines document={invoice} />
+      <DocumentTerms document={invoice} />
       <DocumentHistory documentId={route.params.id} />
       {isPaymentOpen && (
         <PaymentSheet

@@ -7,23 +7,26 @@ import {ListRow} from '~components';
 import {DOCUMENT_TYPES} from '../documentTypes';
 import {useDocumentStatus} from '../useDocumentStatus';
 
-export const DocumentRow = memo(({document}) => {
+/** With `hidesClient`, for one client's list, the number is the title. */
+export const DocumentRow = memo(({document, hidesClient}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {pill, dueText, dueTone} = useDocumentStatus(document);
   const {detailScreen} = DOCUMENT_TYPES[document.type];
-  const caption =
+  const date = formatDate(document.date);
+  const name = document.number ?? t(`documents.types.${document.type}.draft`);
+  const balanceText =
     document.status === 'partially_paid'
       ? t('documents.due.amount', {amount: formatRupees(document.balance)})
-      : (dueText ?? formatDate(document.date));
+      : dueText;
 
   return (
     <ListRow
-      title={document.clientName}
+      title={hidesClient ? name : document.clientName}
       amount={document.total}
       pill={pill}
-      subtitle={document.number}
-      caption={caption}
+      subtitle={hidesClient ? date : document.number}
+      caption={hidesClient ? balanceText : (balanceText ?? date)}
       captionTone={dueTone}
       onPress={() => navigation.navigate(detailScreen, {id: document.id})}
     />

@@ -37,9 +37,10 @@ export const DocumentPage = ({
       isDestructive: true,
     });
     if (isConfirmed) {
+      // Leaves first, so that this screen does not refetch a deleted draft.
+      navigation.goBack();
       await deleteDraft(document.id);
       dialogs.showToast({message: t('documents.actions.deleted')});
-      navigation.goBack();
     }
   }
 
@@ -66,7 +67,7 @@ export const DocumentPage = ({
     <Page
       isCompact
       title={title}
-      subtitle={document?.clientName}
+      subtitle={document?.buyer?.name ?? document?.clientName}
       actions={[
         document && {
           icon: EllipsisVertical,
