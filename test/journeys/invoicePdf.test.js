@@ -4,7 +4,6 @@ import {buildUpload} from '../support/apiClient.js';
 import {createDraft, createInvoice} from '../support/billing.js';
 import {expect, test} from './support/fixtures.js';
 import {
-  confirmIssue,
   listDocuments,
   openInvoice,
   readSharedPdf,

@@ -1,24 +1,30 @@
 import {getDefaultDueDate} from '@kaambahi/domain/documents/form';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, FieldRow} from '~components';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 import {useOrganisation} from '~hooks/useSession';
 import {DOCUMENT_TYPES} from '../../documentTypes';
 
 /** The due date follows the date by the payment terms until the user sets it. */
-export const DocumentDateFields = ({type}) => {
+export const DocumentDateFields = memo(({type}) => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
-  const {values, setValue} = useFormContext();
+  const date = useFormSelector(form => form.values.date);
+  const dueDate = useFormSelector(form => form.values.dueDate);
+  const setValue = useFormSelector(form => form.setValue);
   const [hasChosenDeadline, setHasChosenDeadline] = useState(false);
   const followsTerms =
     !hasChosenDeadline &&
-    values.dueDate === getDefaultDueDate(organisation, values);
+    dueDate === getDefaultDueDate(organisation, {type, date});
 
   const markDeadlineChosen = useCallback(() => setHasChosenDeadline(true), []);
   const followTerms = useCallback(
-    date => setValue('dueDate', getDefaultDueDate(organisation, {type, date})),
+    nextDate =>
+      setValue(
+        'dueDate',
+        getDefaultDueDate(organisation, {type, date: nextDate}),
+      ),
     [organisation, setValue, type],
   );
 
@@ -32,9 +38,9 @@ export const DocumentDateFields = ({type}) => {
       <DateField
         name={DOCUMENT_TYPES[type].deadlineField}
         label={t(`documents.types.${type}.deadline`)}
-        minimumDate={values.date}
+        minimumDate={date}
         onChange={markDeadlineChosen}
       />
     </FieldRow>
   );
-};
+});

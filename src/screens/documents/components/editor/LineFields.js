@@ -1,7 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {FieldRow, TextField} from '~components';
 import {GstRateField} from '~screens/items/components/GstRateField';
+import {sizes} from '~theme';
 
 // Keeps two fields side by side in a card on a 320-point screen.
 const MIN_FIELD_WIDTH = 112;
@@ -16,6 +18,7 @@ export const LineFields = memo(({path, isTaxed, autoFocus}) => {
         preset="multiline"
         label={t('documents.lines.description')}
         autoFocus={autoFocus}
+        style={styles.description}
       />
       <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
         <TextField
@@ -25,29 +28,33 @@ export const LineFields = memo(({path, isTaxed, autoFocus}) => {
           label={t('documents.lines.quantity')}
         />
         <TextField
-          selectTextOnFocus
-          name={`${path}.unitPrice`}
-          preset="decimal"
-          prefix="₹"
-          label={t('documents.lines.price')}
-        />
-      </FieldRow>
-      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
-        <TextField
+          isOptional
           name={`${path}.unit`}
           preset="verbatim"
           label={t('documents.lines.unit')}
-          placeholder={t('common.form.optional')}
         />
-        {isTaxed && (
+      </FieldRow>
+      <TextField
+        selectTextOnFocus
+        name={`${path}.unitPrice`}
+        preset="decimal"
+        prefix="₹"
+        label={t('documents.lines.price')}
+      />
+      {isTaxed && (
+        <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
           <TextField
             name={`${path}.hsnSac`}
             preset="integer"
             label={t('documents.lines.hsnSac')}
           />
-        )}
-        {isTaxed && <GstRateField name={`${path}.gstRate`} />}
-      </FieldRow>
+          <GstRateField name={`${path}.gstRate`} />
+        </FieldRow>
+      )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  description: {minHeight: sizes.control},
 });

@@ -10,8 +10,8 @@ import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Amount, AppText, TextButton} from '~components';
-import {FormContext, useFormContext} from '~context/FormContext';
+import {Amount, AppText, Form, TextButton} from '~components';
+import {useFormContext} from '~context/FormContext';
 import {spacing} from '~theme';
 import {LineFields} from './LineFields';
 import {LineTools} from './LineTools';
@@ -45,14 +45,13 @@ export const OpenLine = ({line, index, lineCount, isTaxed, actions}) => {
         </AppText>
         <Amount value={calculateLineAmount(parseFormLine(line))} />
       </View>
-      <FormContext
-        value={showsErrors ? addLineErrors(form, line, index) : form}>
+      <Form form={showsErrors ? addLineErrors(form, line, index) : form}>
         <LineFields
           path={`lines.${index}`}
           isTaxed={isTaxed}
           autoFocus={isNew}
         />
-      </FormContext>
+      </Form>
       <View style={styles.row}>
         <LineTools
           lineKey={line.key}

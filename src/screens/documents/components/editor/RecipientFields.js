@@ -1,18 +1,17 @@
 import {getStateTaxLabel} from '@kaambahi/domain/gst/states';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 import {useClient} from '~hooks/useClients';
 import {ClientField} from '~screens/clients/components/ClientField';
 import {StateField} from '~screens/clients/components/StateField';
 
 /** The place of supply follows the client until the user sets it. */
-export const RecipientFields = ({savedClientName, taxTreatment}) => {
+export const RecipientFields = memo(({savedClientName, taxTreatment}) => {
   const {t} = useTranslation();
-  const {
-    values: {clientId, placeOfSupply},
-    setValue,
-  } = useFormContext();
+  const clientId = useFormSelector(form => form.values.clientId);
+  const placeOfSupply = useFormSelector(form => form.values.placeOfSupply);
+  const setValue = useFormSelector(form => form.setValue);
   const {client} = useClient(clientId);
   const [hasChosenPlace, setHasChosenPlace] = useState(false);
   const followsClient =
@@ -44,4 +43,4 @@ export const RecipientFields = ({savedClientName, taxTreatment}) => {
       )}
     </>
   );
-};
+});

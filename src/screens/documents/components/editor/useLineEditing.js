@@ -5,7 +5,7 @@ import {
 } from '@kaambahi/domain/documents/formLines';
 import _ from 'lodash';
 import {useLayoutEffect, useMemo, useRef, useState} from 'react';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 
 /**
  * Tracks which lines show their fields. Opening one closes the others, except
@@ -13,10 +13,8 @@ import {useFormContext} from '~context/FormContext';
  * closed lines do not render on a key press.
  */
 export function useLineEditing() {
-  const {
-    values: {lines},
-    setValue,
-  } = useFormContext();
+  const lines = useFormSelector(form => form.values.lines);
+  const setValue = useFormSelector(form => form.setValue);
   const [openKeys, setOpenKeys] = useState([]);
   const linesRef = useRef(lines);
 
