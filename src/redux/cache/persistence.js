@@ -33,7 +33,9 @@ export const persistCache = (storage, {name, reducer, trimForStorage}) =>
       storage,
       version: CACHE_VERSION,
       throttle: WRITE_THROTTLE_MS,
-      transforms: [createTransform(trimForStorage)],
+      transforms: [
+        createTransform(trimForStorage, null, {whitelist: ['cache']}),
+      ],
       migrate: async stored =>
         stored?._persist?.version === CACHE_VERSION ? stored : undefined,
     },

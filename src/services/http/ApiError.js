@@ -18,3 +18,13 @@ export class ApiError extends Error {
 
 export const isConnectionError = error =>
   ['offline', 'unreachable', 'service_unavailable'].includes(error?.code);
+
+/** Rethrows a connection error as one that reads "Connect to issue". */
+export function throwAsLedgerError(error) {
+  if (!isConnectionError(error)) {
+    throw error;
+  }
+  throw new ApiError({
+    code: error.code === 'offline' ? 'ledger_offline' : 'ledger_unconfirmed',
+  });
+}

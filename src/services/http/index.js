@@ -1,16 +1,7 @@
-import {ApiError, isConnectionError} from './ApiError';
+import {throwAsLedgerError} from './ApiError';
 import {createCredentials} from './credentials';
 import {addIdempotencyKeys} from './idempotency';
 import {createTransport} from './transport';
-
-function throwAsLedgerError(error) {
-  if (!isConnectionError(error)) {
-    throw error;
-  }
-  throw new ApiError({
-    code: error.code === 'offline' ? 'ledger_offline' : 'ledger_unconfirmed',
-  });
-}
 
 export function createHttpClient({device, isOnline, onSessionExpired}) {
   const sendRequest = createTransport({apiUrl: device.apiUrl, isOnline});
