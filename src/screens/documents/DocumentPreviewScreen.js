@@ -16,7 +16,7 @@ export const DocumentPreviewScreen = ({route}) => {
       isCompact
       isScrollable={false}
       title={document?.number ?? t('documents.actions.preview')}
-      subtitle={document?.buyer?.name ?? document?.clientName}
+      subtitle={document?.clientName}
       request={document ? pdfRequest : documentRequest}
       footer={
         <Button

@@ -67,7 +67,7 @@ export const DocumentPage = ({
     <Page
       isCompact
       title={title}
-      subtitle={document?.buyer?.name ?? document?.clientName}
+      subtitle={document?.clientName}
       actions={[
         document && {
           icon: EllipsisVertical,

@@ -1,9 +1,25 @@
 import {sumTax} from '@kaambahi/domain/documents/breakdown';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, ButtonRow, SubmitButton} from '~components';
 import {spacing} from '~theme';
+
+const SubmitButtons = memo(({issueLabel}) => {
+  const {t} = useTranslation();
+
+  return (
+    <ButtonRow>
+      <SubmitButton
+        intent="draft"
+        variant="secondary"
+        label={t('documents.editor.saveDraft')}
+      />
+      <SubmitButton intent="issue" label={issueLabel} />
+    </ButtonRow>
+  );
+});
 
 export const EditorFooter = ({totals, issueLabel}) => {
   const {t} = useTranslation();
@@ -12,26 +28,26 @@ export const EditorFooter = ({totals, issueLabel}) => {
   return (
     <>
       <View accessible style={styles.total}>
-        <AppText variant="label" color="textSecondary" style={styles.label}>
-          {isPositive(tax)
-            ? t('documents.editor.totalWithTax', {amount: formatRupees(tax)})
-            : t('documents.totals.total')}
-        </AppText>
+        <View style={styles.label}>
+          <AppText variant="label">{t('documents.totals.total')}</AppText>
+          {isPositive(tax) && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit>
+              {t('documents.editor.includedTax', {amount: formatRupees(tax)})}
+            </AppText>
+          )}
+        </View>
         <Amount variant="section" value={totals.total} />
       </View>
-      <ButtonRow>
-        <SubmitButton
-          intent="draft"
-          variant="secondary"
-          label={t('documents.editor.saveDraft')}
-        />
-        <SubmitButton intent="issue" label={issueLabel} />
-      </ButtonRow>
+      <SubmitButtons issueLabel={issueLabel} />
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  total: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  total: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   label: {flex: 1},
 });

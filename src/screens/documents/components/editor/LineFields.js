@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {FieldRow, TextField} from '~components';
 import {GstRateField} from '~screens/items/components/GstRateField';
-import {sizes} from '~theme';
+import {sizes, spacing} from '~theme';
 
 // Keeps two fields side by side in a card on a 320-point screen.
 const MIN_FIELD_WIDTH = 112;
@@ -56,5 +56,5 @@ export const LineFields = memo(({path, isTaxed, autoFocus}) => {
 });
 
 const styles = StyleSheet.create({
-  description: {minHeight: sizes.control},
+  description: {minHeight: sizes.control + spacing.xl},
 });
