@@ -65,3 +65,5 @@ export {SearchBox} from './lists/SearchBox';
 
 export {BottomSheet} from './overlays/BottomSheet';
 export {SideMenu} from './overlays/SideMenu';
+
+export {PdfViewer} from './pdf/PdfViewer';

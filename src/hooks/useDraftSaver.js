@@ -4,7 +4,7 @@ import {
 } from '@kaambahi/domain/documents/form';
 import _ from 'lodash';
 import {useState} from 'react';
-import {ApiError, isConnectionError} from '~services/http/ApiError';
+import {throwAsLedgerError} from '~services/http/ApiError';
 import {useRecordId} from './data/useRecordId';
 import {useDocumentActions} from './useDocuments';
 
@@ -40,11 +40,7 @@ function createDraftSaver({id, draft, createDraft, updateDocument}) {
   }
 
   const saveDraftToIssue = fields =>
-    saveDraft(fields).catch(error => {
-      throw isConnectionError(error)
-        ? new ApiError({code: 'ledger_unconfirmed'})
-        : error;
-    });
+    saveDraft(fields).catch(throwAsLedgerError);
 
   return {saveDraft, saveDraftToIssue};
 }

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: sizes.touchTarget,
   },
-  center: {flex: 1, paddingHorizontal: spacing.xs},
+  center: {flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.md},
   inset: {paddingHorizontal: spacing.md},
   create: {marginLeft: spacing.xs, marginRight: spacing.md},
 });

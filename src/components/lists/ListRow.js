@@ -67,7 +67,8 @@ export const ListRow = ({
               <AppText
                 variant="caption"
                 color="textSecondary"
-                tone={captionTone}>
+                tone={captionTone}
+                style={styles.caption}>
                 {caption}
               </AppText>
             ) : null}
@@ -104,5 +105,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
   },
   subtitle: {flexGrow: 1, flexShrink: 1},
+  caption: {marginLeft: 'auto'},
   trailing: {paddingRight: spacing.sm},
 });

@@ -1,7 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
-import {Button, Page} from '~components';
-import {PdfViewer} from '~components/pdf/PdfViewer';
+import {Button, Page, PdfViewer} from '~components';
 import {useDocumentPdf, useShareDocument} from '~hooks/useDocumentPdf';
 import {useDocument} from '~hooks/useDocuments';
 
