@@ -4,7 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {DeviceContext} from '~context/DeviceContext';
-import {DialogProvider} from '~providers/DialogProvider';
+import {SessionDialogProvider} from '~providers/SessionDialogProvider';
 import {ThemeProvider} from '~providers/ThemeProvider';
 import {loadStore} from '~redux/store';
 import {RootNavigator} from '~routes/RootNavigator';
@@ -32,9 +32,9 @@ export const App = ({device}) => {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <ThemeProvider appearance="system">
-              <DialogProvider>
+              <SessionDialogProvider>
                 <RootNavigator />
-              </DialogProvider>
+              </SessionDialogProvider>
             </ThemeProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,3 +1,6 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {useErrorMessage} from './useErrorMessage';
@@ -17,9 +20,13 @@ export function useSaveFirstLogo() {
       title: t('organisation.logo.failed'),
       message: getErrorMessage(error),
       actions: [
-        {label: t('common.retry'), value: 'retry'},
-        {label: t('organisation.logo.chooseAnother'), value: 'replace'},
-        {label: t('organisation.logo.skip'), value: 'skip'},
+        {label: t('common.retry'), icon: RotateCw, value: 'retry'},
+        {
+          label: t('organisation.logo.chooseAnother'),
+          icon: ImagePlus,
+          value: 'replace',
+        },
+        {label: t('organisation.logo.skip'), icon: ArrowRight, value: 'skip'},
       ],
     });
     if (choice === 'replace') {

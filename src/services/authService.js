@@ -1,3 +1,6 @@
+// The user waits for this request, and is signed out even if it fails.
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
 export function createAuthService(http, device) {
   /** Stores the tokens and returns the member, which is null before setup. */
   async function startSession(url, fields) {
@@ -14,7 +17,8 @@ export function createAuthService(http, device) {
     signIn: fields => startSession('/auth/login', fields),
     setPassword: fields => startSession('/auth/password', fields),
     getSession: () => http.get('/auth/session'),
-    signOut: () => http.post('/auth/logout'),
+    signOut: () =>
+      http.post('/auth/logout', undefined, {timeout: SIGN_OUT_TIMEOUT_MS}),
     restoreTokens: http.credentials.restoreTokens,
     clearTokens: http.credentials.clearTokens,
   };

@@ -1,3 +1,4 @@
+import _ from 'lodash';
 import {createAdmin} from '../support/accounts.js';
 import {
   createClient,
@@ -113,4 +114,32 @@ test('a restored client can be invoiced again', async ({app, server}) => {
   await app.tapButton('Restore client');
 
   await expect(app.getButton('New invoice')).toBeVisible();
+});
+
+test('New invoice starts with the open client', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  const client = await createClient(admin);
+  await openClient(app, admin, client);
+
+  await app.tapButton('New invoice');
+
+  await expect(app.getButton(`Client: ${client.name}`)).toBeVisible();
+});
+
+test('scrolling loads the next page of clients', async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const names = _.range(100, 160).map(number => `Client ${number}`);
+  await Promise.all(names.map(name => createClient(admin, {name})));
+  await app.signIn(admin);
+  await app.openMenuEntry('Clients');
+  await app.getText(names[0]).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    expect(await app.getText(_.last(names)).count()).toBe(1);
+  }).toPass({intervals: [100]});
 });

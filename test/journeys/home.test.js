@@ -39,3 +39,13 @@ test('a member sees no billing on Home or in the menu', async ({
   await expect(app.getButton('Sign out')).toBeVisible();
   await expect(page.getByText(/invoices|items/i)).toHaveCount(0);
 });
+
+test('See all opens the Overdue filter', async ({app, page, server}) => {
+  const admin = await createAdmin(server);
+  await createInvoice(admin, OVERDUE_DATES);
+  await app.signIn(admin);
+
+  await app.tapButton('See all');
+
+  await expect(page.getByRole('radio', {name: /^Overdue/})).toBeChecked();
+});

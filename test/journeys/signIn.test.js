@@ -109,3 +109,38 @@ test('signing out removes tokens and records from the device', async ({
     .poll(() => readDeviceStorage(page))
     .not.toMatch(/Token|Kaveri|Tarang|firm\.example/);
 });
+
+test('signing out does not wait for an unresponsive server', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.signIn(await createAdmin(server));
+  await page.route('**/api/auth/logout', () => {});
+
+  await app.openMenuEntry('Sign out');
+  await app.expectText('Sign out?');
+  await app.tapDialogButton('Sign out');
+
+  await expect(app.getButton('Sign in')).toBeVisible();
+});
+
+test('an open dialog closes when the session is revoked', async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const manager = await addMember(server, admin, 'manager');
+  const client = await createClient(admin);
+  await app.signIn(manager);
+  await app.openMenuEntry('Clients');
+  await app.tapText(client.name);
+  await app.tapButton('Archive client');
+  await app.expectText('Archive this client?');
+
+  await admin.patch(`/members/${manager.member.id}`, {active: false});
+
+  await expect(app.getButton('Sign in')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -1,18 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {AppText, Card, ScrollArea, Wordmark} from '~components';
-import {KeyboardSafeView} from '~components/frame/KeyboardSafeView';
+import {
+  AppText,
+  Card,
+  KeyboardSafeView,
+  ScrollArea,
+  Wordmark,
+} from '~components';
 import {useTheme} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
 
 /** The brand above one card. */
 export const WelcomePage = ({children}) => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
+  const backgroundColor = isDark ? colors.background : colors.header;
 
   return (
-    <KeyboardSafeView style={[styles.fill, {backgroundColor: colors.header}]}>
+    <KeyboardSafeView style={[styles.fill, {backgroundColor}]}>
       <SafeAreaView style={styles.fill}>
         <ScrollArea contentContainerStyle={styles.content}>
           <View style={styles.brand}>
@@ -33,7 +39,7 @@ const styles = StyleSheet.create({
   content: {justifyContent: 'center', gap: spacing.xxl, maxWidth: sizes.dialog},
   brand: {alignItems: 'center', gap: spacing.md},
   card: {
-    padding: spacing.xl,
+    paddingTop: spacing.xl,
     paddingBottom: spacing.md,
     borderRadius: radii.header,
   },

@@ -3,16 +3,22 @@ import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {ListRow} from '~components';
+
+// On a narrower screen the name needs the avatar's space.
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 export const ClientRow = memo(({client}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
   const hasBalance = isPositive(client.balanceDue);
 
   return (
     <ListRow
-      avatarName={client.name}
+      avatarName={hasAvatar && client.name}
       title={client.name}
       subtitle={STATE_NAMES[client.stateCode]}
       amount={hasBalance && client.balanceDue}
