@@ -3,11 +3,26 @@ import {
   runInTransaction,
 } from '../../server/operations/context.js';
 import {seedCatalogues} from './catalogues.js';
+import {seedComments} from './comments.js';
 import {seedCompany} from './company.js';
 import {seedInvoices} from './invoices.js';
+import {seedPaymentLinks} from './paymentLinks.js';
+import {seedProjects} from './projects.js';
+import {seedQuotes} from './quotes.js';
+import {seedRecurringRules} from './recurringRules.js';
+import {seedTime} from './time.js';
 
 // Each step receives `{team, today}` and what the earlier steps returned.
-const SEED_STEPS = [seedCatalogues, seedInvoices];
+const SEED_STEPS = [
+  seedCatalogues,
+  seedInvoices,
+  seedProjects,
+  seedTime,
+  seedQuotes,
+  seedRecurringRules,
+  seedPaymentLinks,
+  seedComments,
+];
 
 export const seedDemoCompany = parts =>
   runInTransaction(createContext(parts), async context => {

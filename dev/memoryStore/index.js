@@ -1,21 +1,45 @@
 import _ from 'lodash';
 import {createAccountStores} from './accounts.js';
 import {createClientStores} from './clients.js';
+import {createCommentStores} from './comments.js';
+import {createDeletionRequestStores} from './deletionRequests.js';
 import {createDocumentStores} from './documents.js';
 import {createItemStores} from './items.js';
+import {createNotificationStores} from './notifications.js';
 import {createOrganisationStores} from './organisations.js';
+import {createPaymentLinkStores} from './paymentLinks.js';
+import {createPaymentReportStores} from './paymentReports.js';
 import {createPaymentStores} from './payments.js';
+import {createProjectStores} from './projects.js';
+import {createReceivableStores} from './receivables.js';
+import {createRecurringRuleStores} from './recurringRules.js';
+import {createReportStores} from './reports.js';
 import {createTable} from './table.js';
+import {createTaskStores} from './tasks.js';
+import {createTimeEntryStores} from './timeEntries.js';
+import {createTimesheetWeekStores} from './timesheetWeeks.js';
 
 function createSubjectStores(snapshot) {
   const getTable = name => createTable(snapshot, name);
   return {
     ...createAccountStores(getTable),
     ...createClientStores(getTable),
+    ...createCommentStores(getTable),
+    ...createDeletionRequestStores(getTable),
     ...createDocumentStores(getTable),
     ...createItemStores(getTable),
+    ...createNotificationStores(getTable),
     ...createOrganisationStores(getTable),
+    ...createPaymentLinkStores(getTable),
+    ...createPaymentReportStores(getTable),
     ...createPaymentStores(getTable),
+    ...createProjectStores(getTable),
+    ...createReceivableStores(getTable),
+    ...createRecurringRuleStores(getTable),
+    ...createReportStores(getTable),
+    ...createTaskStores(getTable),
+    ...createTimeEntryStores(getTable),
+    ...createTimesheetWeekStores(getTable),
   };
 }
 

@@ -1,16 +1,30 @@
 import {ACCOUNT_REFUSALS} from './accounts.js';
+import {COMMENT_REFUSALS} from './comments.js';
+import {DELETION_REQUEST_REFUSALS} from './deletionRequests.js';
 import {DOCUMENT_REFUSALS} from './documents.js';
 import {GENERAL_REFUSALS} from './general.js';
 import {ORGANISATION_REFUSALS} from './organisation.js';
+import {PAYMENT_LINK_REFUSALS} from './paymentLinks.js';
 import {PAYMENT_REFUSALS} from './payments.js';
+import {PROJECT_REFUSALS} from './projects.js';
+import {QUOTE_REFUSALS} from './quotes.js';
+import {RECURRING_RULE_REFUSALS} from './recurringRules.js';
+import {TIME_REFUSALS} from './time.js';
 
 /** Maps each stable code to its HTTP status, its message and the field at fault. */
 export const REFUSALS = {
-  ...GENERAL_REFUSALS,
   ...ACCOUNT_REFUSALS,
-  ...ORGANISATION_REFUSALS,
+  ...COMMENT_REFUSALS,
+  ...DELETION_REQUEST_REFUSALS,
   ...DOCUMENT_REFUSALS,
+  ...GENERAL_REFUSALS,
+  ...ORGANISATION_REFUSALS,
+  ...PAYMENT_LINK_REFUSALS,
   ...PAYMENT_REFUSALS,
+  ...PROJECT_REFUSALS,
+  ...QUOTE_REFUSALS,
+  ...RECURRING_RULE_REFUSALS,
+  ...TIME_REFUSALS,
 };
 
 /** An expected rejection of a request, with a message for the user. */

@@ -1,9 +1,12 @@
 import {removeExpiredKeys} from '../http/idempotency.js';
 import {removeIdleSessions} from '../operations/accounts/sessions.js';
 import {createContext} from '../operations/context.js';
+import {eraseDueMembers} from '../operations/deletion/erasure.js';
+import {expireQuotes} from '../operations/documents/quoteExpiry.js';
+import {runRecurringRules} from '../operations/recurring/runs.js';
 
 // Each task opens its own transactions, and is safe to repeat and to run on two servers at once.
-const ORGANISATION_TASKS = [];
+const ORGANISATION_TASKS = [expireQuotes, runRecurringRules, eraseDueMembers];
 const SERVER_TASKS = [removeIdleSessions, removeExpiredKeys];
 
 /** Runs every task, even after one fails, then throws if any failed. */

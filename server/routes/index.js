@@ -1,23 +1,51 @@
 import {accountRoutes} from './accounts.js';
 import {clientRoutes} from './clients.js';
+import {commentRoutes} from './comments.js';
+import {deletionRequestRoutes} from './deletionRequests.js';
 import {documentRoutes} from './documents.js';
+import {emailRoutes} from './emails.js';
 import {invoiceRoutes} from './invoices.js';
 import {itemRoutes} from './items.js';
 import {mediaRoutes} from './media.js';
 import {memberRoutes} from './members.js';
+import {notificationRoutes} from './notifications.js';
 import {organisationRoutes} from './organisation.js';
+import {paymentLinkRoutes} from './paymentLinks.js';
 import {paymentRoutes} from './payments.js';
+import {profileRoutes} from './profile.js';
+import {projectRoutes} from './projects.js';
+import {quoteRoutes} from './quotes.js';
+import {receivableRoutes} from './receivables.js';
+import {recurringRuleRoutes} from './recurringRules.js';
+import {reportRoutes} from './reports.js';
 import {systemRoutes} from './system.js';
+import {taskRoutes} from './tasks.js';
+import {timeEntryRoutes} from './timeEntries.js';
+import {timesheetWeekRoutes} from './timesheetWeeks.js';
 
 export const ROUTES = [
   ...accountRoutes,
   ...clientRoutes,
+  ...commentRoutes,
+  ...deletionRequestRoutes,
   ...documentRoutes,
+  ...emailRoutes,
   ...invoiceRoutes,
   ...itemRoutes,
   ...mediaRoutes,
   ...memberRoutes,
+  ...notificationRoutes,
   ...organisationRoutes,
+  ...paymentLinkRoutes,
   ...paymentRoutes,
+  ...profileRoutes,
+  ...projectRoutes,
+  ...quoteRoutes,
+  ...receivableRoutes,
+  ...recurringRuleRoutes,
+  ...reportRoutes,
   ...systemRoutes,
+  ...taskRoutes,
+  ...timeEntryRoutes,
+  ...timesheetWeekRoutes,
 ];

@@ -1,6 +1,8 @@
 import {createClientStore} from './clients.js';
+import {createCommentStore} from './comments.js';
 import {createCounterStore} from './counters.js';
 import {createDatabase, runTransaction} from './database.js';
+import {createDeletionRequestStore} from './deletionRequests.js';
 import {createDocumentStore} from './documents.js';
 import {createHistoryStore} from './history.js';
 import {createIdempotencyKeyStore} from './idempotencyKeys.js';
@@ -8,17 +10,29 @@ import {createItemStore} from './items.js';
 import {createMailStore} from './mails.js';
 import {createMediaStore} from './media.js';
 import {createMemberStore} from './members.js';
+import {createNotificationStore} from './notifications.js';
 import {createOrganisationStore} from './organisations.js';
+import {createPaymentLinkStore} from './paymentLinks.js';
+import {createPaymentReportStore} from './paymentReports.js';
 import {createPaymentStore} from './payments.js';
+import {createProjectStore} from './projects.js';
+import {createReceivableStore} from './receivables.js';
+import {createRecurringRuleStore} from './recurringRules.js';
+import {createReportStore} from './reports.js';
 import {createSessionStore} from './sessions.js';
 import {createSignInCodeStore} from './signInCodes.js';
+import {createTaskStore} from './tasks.js';
+import {createTimeEntryStore} from './timeEntries.js';
+import {createTimesheetWeekStore} from './timesheetWeeks.js';
 import {createUserStore} from './users.js';
 
 const createSubjectStores = db => ({
   // Lets the job queue insert within the caller's transaction.
   connection: db.connection,
   clients: createClientStore(db),
+  comments: createCommentStore(db),
   counters: createCounterStore(db),
+  deletionRequests: createDeletionRequestStore(db),
   documents: createDocumentStore(db),
   history: createHistoryStore(db),
   idempotencyKeys: createIdempotencyKeyStore(db),
@@ -26,10 +40,20 @@ const createSubjectStores = db => ({
   mails: createMailStore(db),
   media: createMediaStore(db),
   members: createMemberStore(db),
+  notifications: createNotificationStore(db),
   organisations: createOrganisationStore(db),
+  paymentLinks: createPaymentLinkStore(db),
+  paymentReports: createPaymentReportStore(db),
   payments: createPaymentStore(db),
+  projects: createProjectStore(db),
+  receivables: createReceivableStore(db),
+  recurringRules: createRecurringRuleStore(db),
+  reports: createReportStore(db),
   sessions: createSessionStore(db),
   signInCodes: createSignInCodeStore(db),
+  tasks: createTaskStore(db),
+  timeEntries: createTimeEntryStore(db),
+  timesheetWeeks: createTimesheetWeekStore(db),
   users: createUserStore(db),
 });
 

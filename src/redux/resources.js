@@ -1,7 +1,29 @@
 import {clients} from './slices/clientsSlice';
+import {comments} from './slices/commentsSlice';
 import {documents} from './slices/documentsSlice';
 import {items} from './slices/itemsSlice';
 import {members} from './slices/membersSlice';
+import {notifications} from './slices/notificationsSlice';
+import {paymentReports} from './slices/paymentReportsSlice';
 import {payments} from './slices/paymentsSlice';
+import {projects} from './slices/projectsSlice';
+import {recurringRules} from './slices/recurringRulesSlice';
+import {tasks} from './slices/tasksSlice';
+import {timeEntries} from './slices/timeEntriesSlice';
+import {timesheetWeeks} from './slices/timesheetWeeksSlice';
 
-export const RESOURCES = [clients, documents, items, members, payments];
+export const RESOURCES = [
+  clients,
+  documents,
+  items,
+  members,
+  payments,
+  projects,
+  tasks,
+  timeEntries,
+  timesheetWeeks,
+  recurringRules,
+  paymentReports,
+  comments,
+  notifications,
+];

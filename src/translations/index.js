@@ -2,27 +2,61 @@ import {REFUSALS} from '@kaambahi/domain/refusals/index';
 import {createInstance} from 'i18next';
 import _ from 'lodash';
 import {initReactI18next} from 'react-i18next';
+import approvals from './en/approvals.json';
 import auth from './en/auth.json';
 import clients from './en/clients.json';
+import comments from './en/comments.json';
 import common from './en/common.json';
+import deletionRequests from './en/deletionRequests.json';
 import documents from './en/documents.json';
+import emails from './en/emails.json';
 import home from './en/home.json';
 import items from './en/items.json';
+import members from './en/members.json';
 import menu from './en/menu.json';
+import notifications from './en/notifications.json';
 import organisation from './en/organisation.json';
+import paymentLinks from './en/paymentLinks.json';
 import payments from './en/payments.json';
+import projects from './en/projects.json';
+import proposals from './en/proposals.json';
+import receivables from './en/receivables.json';
+import recurring from './en/recurring.json';
+import reports from './en/reports.json';
+import settings from './en/settings.json';
+import tasks from './en/tasks.json';
+import time from './en/time.json';
+import timesheet from './en/timesheet.json';
+import unsent from './en/unsent.json';
 
 const english = {
+  approvals,
   auth,
   clients,
+  comments,
   common,
+  deletionRequests,
   documents,
+  emails,
   home,
   items,
+  members,
   menu,
+  notifications,
   organisation,
+  paymentLinks,
   payments,
+  projects,
+  proposals,
+  receivables,
+  recurring,
   refusals: _.mapValues(REFUSALS, 'message'),
+  reports,
+  settings,
+  tasks,
+  time,
+  timesheet,
+  unsent,
 };
 
 export const i18n = createInstance();

@@ -1,0 +1,1 @@
+export const RECURRING_RULE_REFUSALS = {};

@@ -1,0 +1,3 @@
+import {createResource} from '../cache/resource';
+
+export const notifications = createResource({name: 'notifications'});

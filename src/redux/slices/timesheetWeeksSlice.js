@@ -1,0 +1,3 @@
+import {createResource} from '../cache/resource';
+
+export const timesheetWeeks = createResource({name: 'timesheetWeeks'});
