@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '~theme';
 import {TextButton} from '../buttons/TextButton';
 import {AppText} from './AppText';
 import {Card} from './Card';
 
-export const SectionTitle = ({title, action}) => (
+export const SectionTitle = memo(({title, action}) => (
   <View style={styles.heading}>
     <AppText
       variant="section"
@@ -15,7 +16,7 @@ export const SectionTitle = ({title, action}) => (
     </AppText>
     {action && <TextButton {...action} style={styles.action} />}
   </View>
-);
+));
 
 /** A title and an optional action above a Card. */
 export const Section = ({title, action, ...cardProps}) => (

@@ -6,6 +6,7 @@ import {
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -37,66 +38,68 @@ function useLeadingAction({onMenu, onBack}) {
   };
 }
 
-export const Header = ({
-  title,
-  subtitle,
-  actions = [],
-  onCreate,
-  createLabel,
-  onMenu,
-  onBack,
-  showsWordmark,
-  isCompact,
-}) => {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  const {headerAccessory} = useFrame();
-  const insets = useSafeAreaInsets();
-  const leadingAction = useLeadingAction({onMenu, onBack});
-  const buttons = [leadingAction, ...actions, headerAccessory, onCreate];
-  const titles = (
-    <HeaderTitle
-      title={title}
-      subtitle={subtitle}
-      isCompact={isCompact}
-      buttonCount={showsWordmark ? 0 : buttons.filter(Boolean).length}
-    />
-  );
+export const Header = memo(
+  ({
+    title,
+    subtitle,
+    actions = [],
+    onCreate,
+    createLabel,
+    onMenu,
+    onBack,
+    showsWordmark,
+    isCompact,
+  }) => {
+    const {t} = useTranslation();
+    const {colors} = useTheme();
+    const {headerAccessory} = useFrame();
+    const insets = useSafeAreaInsets();
+    const leadingAction = useLeadingAction({onMenu, onBack});
+    const buttons = [leadingAction, ...actions, headerAccessory, onCreate];
+    const titles = (
+      <HeaderTitle
+        title={title}
+        subtitle={subtitle}
+        isCompact={isCompact}
+        buttonCount={showsWordmark ? 0 : buttons.filter(Boolean).length}
+      />
+    );
 
-  return (
-    <View
-      style={[
-        styles.header,
-        isCompact && styles.compact,
-        {
-          backgroundColor: colors.header,
-          paddingTop: insets.top + (isCompact ? spacing.sm : spacing.md),
-        },
-      ]}>
-      <View style={styles.bar}>
-        {leadingAction && <IconButton color="onHeader" {...leadingAction} />}
-        <View style={[styles.center, !leadingAction && styles.inset]}>
-          {showsWordmark ? <Wordmark /> : titles}
-        </View>
-        {actions.filter(Boolean).map(action => (
-          <IconButton key={action.label} color="onHeader" {...action} />
-        ))}
-        {headerAccessory}
-        {onCreate && (
-          <View style={styles.create}>
-            <IconButton
-              isMain
-              icon={Plus}
-              label={createLabel ?? t('common.create')}
-              onPress={onCreate}
-            />
+    return (
+      <View
+        style={[
+          styles.header,
+          isCompact && styles.compact,
+          {
+            backgroundColor: colors.header,
+            paddingTop: insets.top + (isCompact ? spacing.sm : spacing.md),
+          },
+        ]}>
+        <View style={styles.bar}>
+          {leadingAction && <IconButton color="onHeader" {...leadingAction} />}
+          <View style={[styles.center, !leadingAction && styles.inset]}>
+            {showsWordmark ? <Wordmark /> : titles}
           </View>
-        )}
+          {actions.filter(Boolean).map(action => (
+            <IconButton key={action.label} color="onHeader" {...action} />
+          ))}
+          {headerAccessory}
+          {onCreate && (
+            <View style={styles.create}>
+              <IconButton
+                isMain
+                icon={Plus}
+                label={createLabel ?? t('common.create')}
+                onPress={onCreate}
+              />
+            </View>
+          )}
+        </View>
+        {showsWordmark && <View style={styles.inset}>{titles}</View>}
       </View>
-      {showsWordmark && <View style={styles.inset}>{titles}</View>}
-    </View>
-  );
-};
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   header: {
