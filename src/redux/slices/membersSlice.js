@@ -1,4 +1,6 @@
+import {filterAndSort} from '@kaambahi/domain/listings/listing';
 import {memberListing} from '@kaambahi/domain/listings/members';
+import {createSelector} from '@reduxjs/toolkit';
 import {createResource} from '../cache/resource';
 
 export const members = createResource({
@@ -7,3 +9,8 @@ export const members = createResource({
   cacheLimit: 500,
   getWorkingSetFilters: () => [{}],
 });
+
+export const selectActiveMembers = createSelector(
+  members.selectEntities,
+  entities => filterAndSort(memberListing, entities, {active: true}),
+);
