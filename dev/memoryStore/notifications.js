@@ -1,1 +1,34 @@
-export const createNotificationStores = () => ({notifications: {}});
+import {notificationListing} from '@kaambahi/domain/listings/notifications';
+import _ from 'lodash';
+import {selectPage} from './table.js';
+
+const matchKinds = (kinds, fields) => notification =>
+  kinds.includes(notification.kind) && _.isMatch(notification, fields);
+
+export function createNotificationStores(getTable) {
+  const notifications = getTable('notifications');
+
+  return {
+    notifications: {
+      list: (memberId, {kinds, ...filter}) =>
+        selectPage(
+          notificationListing,
+          notifications.list(matchKinds(kinds, {memberId})),
+          filter,
+        ),
+      count: (memberId, kinds) => ({
+        unread: notifications.list(matchKinds(kinds, {memberId, read: false}))
+          .length,
+      }),
+      insert: notifications.insert,
+      markRead(memberId, kinds, id) {
+        const match = matchKinds(kinds, {memberId, id});
+        notifications.update(match, {read: true});
+        return notifications.find(match);
+      },
+      markAllRead: memberId => notifications.update({memberId}, {read: true}),
+      removeByMember: (orgId, memberId) =>
+        notifications.remove({orgId, memberId}),
+    },
+  };
+}

@@ -1,1 +1,36 @@
-export const notificationRoutes = [];
+import {ALL_ROLES} from '@kaambahi/domain/roles';
+import {
+  countNotifications,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '../operations/notifications.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+export const notificationRoutes = [
+  {
+    method: 'get',
+    path: '/notifications',
+    roles: ALL_ROLES,
+    query: createListQuery({read: booleanParameter}),
+    run: listNotifications,
+  },
+  {
+    method: 'get',
+    path: '/notifications/counts',
+    roles: ALL_ROLES,
+    run: countNotifications,
+  },
+  {
+    method: 'post',
+    path: '/notifications/read',
+    roles: ALL_ROLES,
+    run: markAllNotificationsRead,
+  },
+  {
+    method: 'post',
+    path: '/notifications/:id/read',
+    roles: ALL_ROLES,
+    run: markNotificationRead,
+  },
+];

@@ -1,0 +1,20 @@
+import {hasFinanceRole} from './roles.js';
+
+const WORK_KINDS = [
+  'task_assigned',
+  'task_commented',
+  'week_approved',
+  'week_rejected',
+  'week_reopened',
+];
+const FINANCE_KINDS = [
+  'week_submitted',
+  'payment_reported',
+  'recurring_run_failed',
+];
+
+export const NOTIFICATION_KINDS = [...WORK_KINDS, ...FINANCE_KINDS];
+
+/** A demoted manager no longer sees the notifications of the former role. */
+export const getVisibleKinds = member =>
+  hasFinanceRole(member) ? NOTIFICATION_KINDS : WORK_KINDS;

@@ -1,0 +1,66 @@
+import {notificationListing} from '@kaambahi/domain/listings/notifications';
+import {getVisibleKinds} from '@kaambahi/domain/notifications';
+import _ from 'lodash';
+import {announceChange} from './changes.js';
+import {fetchPage} from './paging.js';
+import {buildRecord, requireRecord} from './records.js';
+
+const announceToMember = (context, memberId) =>
+  announceChange(context, 'notifications', {memberIds: [memberId]});
+
+/**
+ * Notifies each of `memberIds` once, in the caller's transaction, skipping the
+ * actor, inactive members and null ids. `params` must hold no member's name,
+ * because erasure does not rewrite it.
+ */
+export async function notifyMembers(
+  context,
+  {memberIds, kind, recordId, params = {}},
+) {
+  const {store, orgId, member, now} = context;
+  const actorId = member?.id ?? null;
+
+  for (const memberId of _.without(_.uniq(_.compact(memberIds)), actorId)) {
+    const recipient = await store.members.find(orgId, memberId);
+    if (recipient?.active) {
+      await store.notifications.insert(
+        buildRecord(context, {
+          memberId,
+          actorId,
+          kind,
+          recordId,
+          params,
+          read: false,
+          createdAt: now,
+        }),
+      );
+      announceToMember(context, memberId);
+    }
+  }
+}
+
+export const listNotifications = ({store, member}, query) =>
+  fetchPage(notificationListing, query, filter =>
+    store.notifications.list(member.id, {
+      ...filter,
+      kinds: getVisibleKinds(member),
+    }),
+  );
+
+export const countNotifications = ({store, member}) =>
+  store.notifications.count(member.id, getVisibleKinds(member));
+
+export async function markNotificationRead(context, {id}) {
+  const {store, member} = context;
+  const notification = requireRecord(
+    await store.notifications.markRead(member.id, getVisibleKinds(member), id),
+  );
+  announceToMember(context, member.id);
+  return notification;
+}
+
+export async function markAllNotificationsRead(context) {
+  await context.store.notifications.markAllRead(context.member.id);
+  announceToMember(context, context.member.id);
+  return countNotifications(context);
+}
