@@ -1,6 +1,7 @@
 import pino from 'pino';
 import {ROUTES} from '../server/routes/index.js';
 import {createRuntime} from '../server/runtime.js';
+import {cannedIdentityProvider} from './cannedSignOn.js';
 import {seedDemoCompany} from './demo/index.js';
 import {OWNER_EMAILS} from './demo/logins.js';
 import {createMailbox} from './mailbox.js';
@@ -17,6 +18,7 @@ export async function startDevEnvironment(createStoreParts) {
   const parts = {
     ...(await createStoreParts(logger)),
     mailer: createMailbox(),
+    identityProvider: cannedIdentityProvider,
     clock: {getTime: () => new Date()},
     logger,
     settings: {

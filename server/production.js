@@ -1,5 +1,6 @@
 import pino from 'pino';
 import {createSmtpMailer} from './mail/smtp.js';
+import {createOidcProvider} from './oidc.js';
 import {createPostgresParts} from './postgresParts.js';
 import {createRuntime} from './runtime.js';
 import {loadSettings} from './settings.js';
@@ -23,6 +24,12 @@ export async function createProductionRuntime() {
   return createRuntime({
     ...(await connectDatabase(settings, logger)),
     mailer: createSmtpMailer(settings),
+    identityProvider: settings.oidcIssuer
+      ? createOidcProvider({
+          issuer: settings.oidcIssuer,
+          clientId: settings.oidcClientId,
+        })
+      : null,
     clock: {getTime: () => new Date()},
     logger,
     settings,

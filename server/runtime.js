@@ -11,7 +11,8 @@ const FONT_DIRECTORY = new URL('../assets/fonts/', import.meta.url);
 
 /**
  * Assembles a server from the parts that an entry point hands in: `store`,
- * `jobs`, `rateLimiters`, `socketAdapter`, `mailer`, `clock`, `logger`, `settings`.
+ * `jobs`, `rateLimiters`, `socketAdapter`, `mailer`, `clock`, `logger`, `settings`
+ * and, for single sign-on, `identityProvider`.
  */
 export async function createRuntime(handedInParts, routes = ROUTES) {
   const parts = {

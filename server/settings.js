@@ -4,30 +4,43 @@ import {createIntegerField} from '@kaambahi/domain/schemas/numberFields';
 import _ from 'lodash';
 import {z} from 'zod';
 
+const HTTPS_OR_LOOPBACK =
+  /^https:|^http:\/\/(localhost|127\.0\.0\.1):\d+(\/|$)/;
 const ENV_FILE = new URL('.env', import.meta.url);
 
-const environmentSchema = z.object({
-  DATABASE_URL: z
-    .string('Required')
-    .regex(
-      /^postgres(ql)?:\/\//,
-      'Expected postgres://user:password@host:5432/database',
-    ),
-  OWNER_EMAILS: z
-    .string('Required')
-    .transform(text => _.compact(text.split(/[\s,]+/)))
-    .pipe(z.array(emailField).min(1)),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: 'Expected smtp://host:587 or smtps://host:465',
-  }),
-  MAIL_FROM: z.string('Required').includes('@', 'Expected an e-mail address'),
-  PUBLIC_URL: z
-    .url({protocol: /^https?$/, error: 'Expected an http(s) URL'})
-    .transform(url => _.trimEnd(url, '/')),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: createIntegerField(0, 65535).default(4000),
-});
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z
+      .string('Required')
+      .regex(
+        /^postgres(ql)?:\/\//,
+        'Expected postgres://user:password@host:5432/database',
+      ),
+    OWNER_EMAILS: z
+      .string('Required')
+      .transform(text => _.compact(text.split(/[\s,]+/)))
+      .pipe(z.array(emailField).min(1)),
+    SMTP_URL: z.url({
+      protocol: /^smtps?$/,
+      error: 'Expected smtp://host:587 or smtps://host:465',
+    }),
+    MAIL_FROM: z.string('Required').includes('@', 'Expected an e-mail address'),
+    PUBLIC_URL: z
+      .url({protocol: /^https?$/, error: 'Expected an http(s) URL'})
+      .transform(url => _.trimEnd(url, '/')),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: createIntegerField(0, 65535).default(4000),
+    OIDC_ISSUER: z
+      .url()
+      .regex(HTTPS_OR_LOOPBACK, 'Expected an https URL')
+      .optional(),
+    OIDC_CLIENT_ID: z.string().optional(),
+  })
+  .refine(
+    ({OIDC_ISSUER, OIDC_CLIENT_ID}) =>
+      Boolean(OIDC_ISSUER) === Boolean(OIDC_CLIENT_ID),
+    'Set both OIDC_ISSUER and OIDC_CLIENT_ID, or neither',
+  );
 
 /** Returns the settings with camelCase keys, or exits after listing what is wrong. */
 export function loadSettings() {

@@ -14,6 +14,7 @@ import {createProjectStores} from './projects.js';
 import {createReceivableStores} from './receivables.js';
 import {createRecurringRuleStores} from './recurringRules.js';
 import {createReportStores} from './reports.js';
+import {createSsoStores} from './sso.js';
 import {createTable} from './table.js';
 import {createTaskStores} from './tasks.js';
 import {createTimeEntryStores} from './timeEntries.js';
@@ -37,6 +38,7 @@ function createSubjectStores(snapshot) {
     ...createReceivableStores(getTable),
     ...createRecurringRuleStores(getTable),
     ...createReportStores(getTable),
+    ...createSsoStores(getTable),
     ...createTaskStores(getTable),
     ...createTimeEntryStores(getTable),
     ...createTimesheetWeekStores(getTable),

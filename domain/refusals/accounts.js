@@ -14,6 +14,20 @@ export const ACCOUNT_REFUSALS = {
     message:
       'That code is wrong or has expired. Check it, or ask for a new one.',
   },
+  sso_not_configured: {status: 401, message: 'Company sign-in is not set up.'},
+  invalid_id_token: {
+    status: 401,
+    message: 'Company sign-in could not be confirmed. Start it again.',
+  },
+  sso_unknown_user: {
+    status: 403,
+    message: 'You have no access to Kaambahi yet. Ask an admin to invite you.',
+  },
+  sso_code_required: {
+    status: 403,
+    message:
+      'Enter the code mailed to {{email}}. If none arrives, ask an admin to invite you.',
+  },
   member_email_taken: {
     status: 409,
     field: 'email',

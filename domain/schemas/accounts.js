@@ -1,9 +1,15 @@
 import {z} from 'zod';
 import {removeSeparators} from '../text.js';
-import {allowBlank, emailField, shortTextField} from './fields.js';
+import {
+  allowBlank,
+  createTextField,
+  emailField,
+  shortTextField,
+} from './fields.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
+const MAX_ID_TOKEN_LENGTH = 32000;
 
 export const passwordField = z
   .string('Enter your password.')
@@ -38,3 +44,11 @@ export const setPasswordSchema = z.object({
 });
 
 export const refreshSchema = z.object({refreshToken: shortTextField});
+
+export const ssoSchema = z.object({
+  idToken: createTextField(MAX_ID_TOKEN_LENGTH),
+  code: codeField.optional(),
+  deviceName: deviceNameField,
+});
+
+export const ssoCodeSchema = ssoSchema.extend({code: codeField});

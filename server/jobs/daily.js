@@ -1,5 +1,6 @@
 import {removeExpiredKeys} from '../http/idempotency.js';
 import {removeIdleSessions} from '../operations/accounts/sessions.js';
+import {removeExpiredIdTokens} from '../operations/accounts/sso.js';
 import {createContext} from '../operations/context.js';
 import {eraseDueMembers} from '../operations/deletion/erasure.js';
 import {expireQuotes} from '../operations/documents/quoteExpiry.js';
@@ -7,7 +8,11 @@ import {runRecurringRules} from '../operations/recurring/runs.js';
 
 // Each task opens its own transactions, and is safe to repeat and to run on two servers at once.
 const ORGANISATION_TASKS = [expireQuotes, runRecurringRules, eraseDueMembers];
-const SERVER_TASKS = [removeIdleSessions, removeExpiredKeys];
+const SERVER_TASKS = [
+  removeIdleSessions,
+  removeExpiredKeys,
+  removeExpiredIdTokens,
+];
 
 /** Runs every task, even after one fails, then throws if any failed. */
 export async function runDailyJob(parts) {

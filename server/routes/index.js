@@ -18,6 +18,7 @@ import {quoteRoutes} from './quotes.js';
 import {receivableRoutes} from './receivables.js';
 import {recurringRuleRoutes} from './recurringRules.js';
 import {reportRoutes} from './reports.js';
+import {ssoRoutes} from './sso.js';
 import {systemRoutes} from './system.js';
 import {taskRoutes} from './tasks.js';
 import {timeEntryRoutes} from './timeEntries.js';
@@ -44,6 +45,7 @@ export const ROUTES = [
   ...receivableRoutes,
   ...recurringRuleRoutes,
   ...reportRoutes,
+  ...ssoRoutes,
   ...systemRoutes,
   ...taskRoutes,
   ...timeEntryRoutes,

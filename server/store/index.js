@@ -21,6 +21,7 @@ import {createRecurringRuleStore} from './recurringRules.js';
 import {createReportStore} from './reports.js';
 import {createSessionStore} from './sessions.js';
 import {createSignInCodeStore} from './signInCodes.js';
+import {createSsoStore} from './sso.js';
 import {createTaskStore} from './tasks.js';
 import {createTimeEntryStore} from './timeEntries.js';
 import {createTimesheetWeekStore} from './timesheetWeeks.js';
@@ -51,6 +52,7 @@ const createSubjectStores = db => ({
   reports: createReportStore(db),
   sessions: createSessionStore(db),
   signInCodes: createSignInCodeStore(db),
+  sso: createSsoStore(db),
   tasks: createTaskStore(db),
   timeEntries: createTimeEntryStore(db),
   timesheetWeeks: createTimesheetWeekStore(db),

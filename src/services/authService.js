@@ -16,6 +16,8 @@ export function createAuthService(http, device) {
     requestCode: email => http.postPublic('/auth/code', {email}),
     signIn: fields => startSession('/auth/login', fields),
     setPassword: fields => startSession('/auth/password', fields),
+    getConfig: () => http.getPublic('/auth/config'),
+    signInWithSso: fields => startSession('/auth/sso', fields),
     getSession: () => http.get('/auth/session'),
     signOut: () =>
       http.post('/auth/logout', undefined, {timeout: SIGN_OUT_TIMEOUT_MS}),

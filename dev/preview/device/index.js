@@ -4,6 +4,7 @@ import {files} from './files.js';
 import {pickers} from './pickers.js';
 import {openSettings} from './settings.js';
 import {share} from './share.js';
+import {sso} from './sso.js';
 import {keychain, storage} from './storage.js';
 import {WebFrame} from './WebFrame.js';
 
@@ -20,6 +21,7 @@ export const device = {
   DatePicker,
   isDatePickerInline: true,
   WebFrame,
+  sso,
   openSettings,
   hideSplash: () => document.getElementById('splash')?.remove(),
 };

@@ -5,6 +5,7 @@ import {Form, FormError, Notice, SubmitButton, TextField} from '~components';
 import {useForm} from '~hooks/useForm';
 import {useSession, useSessionActions} from '~hooks/useSession';
 import {PasswordLinks} from './components/PasswordLinks';
+import {SsoButton} from './components/SsoButton';
 import {WelcomePage} from './components/WelcomePage';
 
 export const SignInScreen = () => {
@@ -41,6 +42,7 @@ export const SignInScreen = () => {
         <FormError />
         <SubmitButton label={t('auth.signIn')} />
       </Form>
+      <SsoButton />
       <PasswordLinks email={form.values.email} />
     </WelcomePage>
   );
