@@ -42,6 +42,8 @@ export function createAccountStores(getTable) {
         );
       },
       lockByFamilyHash: familyHash => sessions.find({familyHash}),
+      listByUser: userId =>
+        _.sortBy(sessions.list({userId}), ['refreshedAt', 'id']).reverse(),
       insert: sessions.insert,
       saveTokens: session => sessions.update({id: session.id}, session),
       remove: id => sessions.remove({id}),

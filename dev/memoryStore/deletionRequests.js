@@ -1,1 +1,22 @@
-export const createDeletionRequestStores = () => ({deletionRequests: {}});
+import {deletionRequestListing} from '@kaambahi/domain/listings/deletionRequests';
+import {selectPage} from './table.js';
+
+export function createDeletionRequestStores(getTable) {
+  const deletionRequests = getTable('deletionRequests');
+
+  return {
+    deletionRequests: {
+      find: (orgId, id) => deletionRequests.find({orgId, id}),
+      list: (orgId, filter) =>
+        selectPage(
+          deletionRequestListing,
+          deletionRequests.list({orgId}),
+          filter,
+        ),
+      insert: deletionRequests.insert,
+      saveStatus: (orgId, id, status) =>
+        deletionRequests.update({orgId, id}, {status}),
+      remove: (orgId, id) => deletionRequests.remove({orgId, id}),
+    },
+  };
+}

@@ -27,6 +27,12 @@ export function createOrganisationStores(getTable) {
       findByUser: userId => members.find({userId}),
       list: (orgId, filter) =>
         selectPage(memberListing, members.list({orgId}), filter),
+      listInvited: orgId =>
+        members
+          .list({orgId})
+          .filter(({userId}) =>
+            getTable('users').find({id: userId, passwordHash: null}),
+          ),
       insert: members.insert,
       update: member => members.update({id: member.id}, member),
     },
@@ -34,6 +40,13 @@ export function createOrganisationStores(getTable) {
     media: {
       find: (orgId, id) => media.find({orgId, id}),
       insert: media.insert,
+      removeUnusedPdfs: createdBefore =>
+        media.remove(
+          ({id, contentType, createdAt}) =>
+            contentType === 'application/pdf' &&
+            createdAt < createdBefore &&
+            !getTable('documents').find({pdfUrl: `/media/${id}`}),
+        ),
     },
 
     mails: {

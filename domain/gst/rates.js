@@ -1,1 +1,18 @@
 export const DEFAULT_GST_RATES = ['0', '5', '12', '18', '28'];
+
+/** Every rate that GSTR-1 accepts, with the general slabs first. */
+export const LAWFUL_GST_RATES = [
+  '40',
+  '18',
+  '5',
+  '0',
+  '12',
+  '28',
+  '0.1',
+  '0.25',
+  '1',
+  '1.5',
+  '3',
+  '6',
+  '7.5',
+];

@@ -33,4 +33,24 @@ export const ORGANISATION_REFUSALS = {
     message:
       'Numbering for {{financialYear}} has started, so its next number cannot change.',
   },
+  invitation_not_pending: {
+    status: 409,
+    message: 'This person has already joined, or has been deactivated.',
+  },
+  invalid_task_recipient: {
+    status: 422,
+    field: 'assigneeId',
+    message: 'Choose another active member to take the tasks.',
+  },
+  // Not 401, which the app takes for an expired session.
+  wrong_current_password: {
+    status: 422,
+    field: 'currentPassword',
+    message: 'That is not your current password.',
+  },
+  password_not_set: {
+    status: 409,
+    message:
+      'You have no password yet. Sign out, then tap "Set a password" to get one.',
+  },
 };

@@ -3,6 +3,7 @@ import {ALL_ROLES} from '../roles.js';
 import {
   allowBlank,
   booleanField,
+  createIdField,
   emailField,
   idField,
   nameField,
@@ -20,3 +21,7 @@ export const memberSchema = z.object({
 });
 
 export const memberChangesSchema = createChangesSchema(memberSchema, ['email']);
+
+export const taskReassignmentSchema = z.object({
+  assigneeId: createIdField('Choose who takes the tasks.'),
+});

@@ -10,20 +10,44 @@ import {queueMail} from './mail/queue.js';
 import {fetchPage} from './paging.js';
 import {buildRecord, createId, requireRecord} from './records.js';
 
-const presentMember = (viewer, member) =>
-  isAdmin(viewer) ? member : _.omit(member, 'hourlyCost');
+/** Only admins see `hourlyCost` and `isInvited`. */
+async function presentMembers({store, orgId, member: viewer}, members) {
+  if (!isAdmin(viewer)) {
+    return members.map(member => _.omit(member, 'hourlyCost'));
+  }
+  const invitedIds = new Set(
+    _.map(await store.members.listInvited(orgId), 'id'),
+  );
+  return members.map(member => ({
+    ...member,
+    isInvited: member.active && invitedIds.has(member.id),
+  }));
+}
 
-export const listMembers = ({store, orgId, member: viewer}, query) =>
-  fetchPage(memberListing, query, async filter => {
-    const members = await store.members.list(orgId, filter);
-    return members.map(member => presentMember(viewer, member));
+export const listMembers = (context, query) =>
+  fetchPage(memberListing, query, async filter =>
+    presentMembers(
+      context,
+      await context.store.members.list(context.orgId, filter),
+    ),
+  );
+
+export async function getMember(context, {id}) {
+  const {store, orgId} = context;
+  const member = requireRecord(await store.members.find(orgId, id));
+  return _.first(await presentMembers(context, [member]));
+}
+
+async function queueInvitation(context, member) {
+  const organisation = await context.store.organisations.find(context.orgId);
+  await queueMail(context, {
+    recipient: member.email,
+    ...composeInvitationMail({member, organisation}),
   });
-
-export const getMember = async ({store, orgId, member: viewer}, {id}) =>
-  presentMember(viewer, requireRecord(await store.members.find(orgId, id)));
+}
 
 export async function inviteMember(context, fields) {
-  const {store, orgId} = context;
+  const {store} = context;
   const user = await store.users.findOrInsert({
     id: createId(),
     email: fields.email,
@@ -37,13 +61,29 @@ export async function inviteMember(context, fields) {
   await recordHistory(context, member.id, 'member_invited', {
     role: member.role,
   });
-  const organisation = await store.organisations.find(orgId);
-  await queueMail(context, {
-    recipient: member.email,
-    ...composeInvitationMail({member, organisation}),
-  });
+  await queueInvitation(context, member);
   announceChange(context, 'members', EVERYONE);
+  return getMember(context, member);
+}
+
+export async function resendInvitation(context, {id}) {
+  const member = await getMember(context, {id});
+  if (!member.isInvited) {
+    throw new Refusal('invitation_not_pending');
+  }
+  await queueInvitation(context, member);
   return member;
+}
+
+async function assertNoDeletionRequest({store, orgId}, memberId) {
+  const [deletionRequest] = await store.deletionRequests.list(orgId, {
+    memberId,
+  });
+  if (deletionRequest) {
+    throw new Refusal(
+      deletionRequest.status === 'done' ? 'member_erased' : 'deletion_pending',
+    );
+  }
 }
 
 export async function updateMember(context, {id, ...changes}) {
@@ -51,6 +91,7 @@ export async function updateMember(context, {id, ...changes}) {
   // Locked so that two admins cannot demote each other at once.
   await store.organisations.lock(orgId);
   const current = requireRecord(await store.members.find(orgId, id));
+  await assertNoDeletionRequest(context, id);
   const member = {...current, ...changes};
   await store.members.update(member);
 
@@ -78,5 +119,8 @@ export async function updateMember(context, {id, ...changes}) {
     await revokeUserSessions(context, member.userId);
   }
   announceChange(context, 'members', EVERYONE);
-  return member;
+  return getMember(context, member);
 }
+
+export const updateProfile = (context, {name}) =>
+  updateMember(context, {id: context.member.id, name});

@@ -1,1 +1,47 @@
-export const deletionRequestRoutes = [];
+import {DELETION_STATUSES} from '@kaambahi/domain/members/erasure';
+import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
+import {deletionRequestSchema} from '@kaambahi/domain/schemas/deletionRequests';
+import {idField} from '@kaambahi/domain/schemas/fields';
+import {z} from 'zod';
+import {
+  getDeletionRequest,
+  listDeletionRequests,
+  requestDeletion,
+  withdrawDeletionRequest,
+} from '../operations/deletion/requests.js';
+import {createListQuery} from './listQuery.js';
+
+const deletionRequestQuery = createListQuery({
+  status: z.enum(DELETION_STATUSES, 'Use pending or done.'),
+  memberId: idField,
+});
+
+export const deletionRequestRoutes = [
+  {
+    method: 'get',
+    path: '/deletion-requests',
+    roles: ADMIN_ROLES,
+    query: deletionRequestQuery,
+    run: listDeletionRequests,
+  },
+  {
+    method: 'post',
+    path: '/deletion-requests',
+    roles: ALL_ROLES,
+    body: deletionRequestSchema,
+    run: requestDeletion,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/deletion-requests/:id',
+    roles: ADMIN_ROLES,
+    run: getDeletionRequest,
+  },
+  {
+    method: 'delete',
+    path: '/deletion-requests/:id',
+    roles: ADMIN_ROLES,
+    run: withdrawDeletionRequest,
+  },
+];

@@ -11,4 +11,12 @@ export const createMediaStore = db => ({
        VALUES ($1, $2, $3, $4, $5)`,
       [orgId, id, contentType, bytes, createdAt],
     ),
+
+  removeUnusedPdfs: createdBefore =>
+    db.execute(
+      `DELETE FROM media m
+       WHERE content_type = 'application/pdf' AND created_at < $1
+         AND NOT EXISTS (SELECT FROM documents d WHERE d.pdf_url = '/media/' || m.id)`,
+      [createdBefore],
+    ),
 });

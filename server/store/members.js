@@ -41,6 +41,14 @@ export const createMemberStore = db => ({
       ],
     ),
 
+  /** Returns the members who have never signed in. */
+  listInvited: orgId =>
+    db.queryRows(
+      `SELECT m.* FROM members m JOIN users u ON u.id = m.user_id
+       WHERE m.org_id = $1 AND u.password_hash IS NULL`,
+      [orgId],
+    ),
+
   insert: member =>
     db.execute(
       `INSERT INTO members (org_id, id, user_id, name, email, role, active, hourly_cost)

@@ -24,6 +24,12 @@ export const createSessionStore = db => ({
       familyHash,
     ]),
 
+  listByUser: userId =>
+    db.queryRows(
+      'SELECT * FROM sessions WHERE user_id = $1 ORDER BY refreshed_at DESC, id DESC',
+      [userId],
+    ),
+
   insert: session =>
     db.execute(
       `INSERT INTO sessions (id, access_hash, access_expires_at, refresh_hash,

@@ -1,0 +1,84 @@
+import {addMinutes} from '@kaambahi/domain/calendar';
+import {deletionRequestListing} from '@kaambahi/domain/listings/deletionRequests';
+import {WITHDRAWAL_DAYS} from '@kaambahi/domain/members/erasure';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {ADMIN_ROLES, isAdmin} from '@kaambahi/domain/roles';
+import _ from 'lodash';
+import {
+  composeDeletionAlertMail,
+  composeDeletionReceiptMail,
+} from '../../mail/deletionMails.js';
+import {announceChange} from '../changes.js';
+import {recordHistory} from '../history.js';
+import {queueMail} from '../mail/queue.js';
+import {updateMember} from '../members.js';
+import {fetchPage} from '../paging.js';
+import {buildRecord, requireRecord} from '../records.js';
+
+const WITHDRAWAL_MINUTES = WITHDRAWAL_DAYS * 24 * 60;
+
+export const announceDeletionChange = context =>
+  announceChange(context, 'deletionRequests', {roles: ADMIN_ROLES});
+
+export const listDeletionRequests = ({store, orgId}, query) =>
+  fetchPage(deletionRequestListing, query, filter =>
+    store.deletionRequests.list(orgId, filter),
+  );
+
+export const getDeletionRequest = async ({store, orgId}, {id}) =>
+  requireRecord(await store.deletionRequests.find(orgId, id));
+
+async function queueDeletionMails(context, member, eraseAfter) {
+  const {store, orgId, member: requester} = context;
+  const organisation = await store.organisations.find(orgId);
+  await queueMail(context, {
+    recipient: member.email,
+    ...composeDeletionReceiptMail({organisation, eraseAfter}),
+  });
+  const admins = await store.members.list(orgId, {role: 'admin', active: true});
+  for (const admin of _.reject(admins, {id: requester.id})) {
+    await queueMail(context, {
+      recipient: admin.email,
+      ...composeDeletionAlertMail({organisation, eraseAfter}),
+    });
+  }
+}
+
+export async function requestDeletion(context, {memberId = context.member.id}) {
+  const {store, orgId, member: requester, now} = context;
+  if (memberId !== requester.id && !isAdmin(requester)) {
+    throw new Refusal('forbidden');
+  }
+  // Every change to a member or a request holds this lock.
+  await store.organisations.lock(orgId);
+  const member = requireRecord(await store.members.find(orgId, memberId));
+  await updateMember(context, {id: memberId, active: false});
+
+  const deletionRequest = buildRecord(context, {
+    memberId,
+    userId: member.userId,
+    requesterId: requester.id,
+    wasActive: member.active,
+    status: 'pending',
+    requestedAt: now,
+    eraseAfter: addMinutes(now, WITHDRAWAL_MINUTES),
+  });
+  await store.deletionRequests.insert(deletionRequest);
+  await recordHistory(context, memberId, 'deletion_requested');
+  await queueDeletionMails(context, member, deletionRequest.eraseAfter);
+  announceDeletionChange(context);
+  return deletionRequest;
+}
+
+export async function withdrawDeletionRequest(context, {id}) {
+  const {store, orgId} = context;
+  await store.organisations.lock(orgId);
+  const {memberId, status, wasActive} = await getDeletionRequest(context, {id});
+  if (status === 'done') {
+    throw new Refusal('member_erased');
+  }
+  await store.deletionRequests.remove(orgId, id);
+  await recordHistory(context, memberId, 'deletion_withdrawn');
+  await updateMember(context, {id: memberId, active: wasActive});
+  announceDeletionChange(context);
+}
