@@ -1,1 +1,12 @@
-export const createPaymentLinkStores = () => ({paymentLinks: {}});
+export function createPaymentLinkStores(getTable) {
+  const links = getTable('paymentLinks');
+
+  return {
+    paymentLinks: {
+      find: (orgId, id) => links.find({orgId, id}),
+      findByInvoice: (orgId, invoiceId) => links.find({orgId, invoiceId}),
+      findByToken: token => links.find({token}),
+      insert: links.insert,
+    },
+  };
+}

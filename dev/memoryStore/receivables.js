@@ -1,1 +1,55 @@
-export const createReceivableStores = () => ({receivables: {}});
+import {countDaysBetween} from '@kaambahi/domain/calendar';
+import {isOverdue} from '@kaambahi/domain/documents/status';
+import {matchesRange, matchesSearch} from '@kaambahi/domain/listings/listing';
+import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
+import _ from 'lodash';
+
+const compareBalances = (left, right) =>
+  right.balanceDue - left.balanceDue || right.id.localeCompare(left.id);
+
+export function createReceivableStores(getTable) {
+  const groupUnpaidInvoices = (orgId, getKey) =>
+    _.groupBy(
+      getTable('documents')
+        .list({orgId})
+        .filter(({balance}) => isPositive(balance)),
+      getKey,
+    );
+
+  function sumBalancesByAge(orgId, today, thresholds) {
+    const getBucketIndex = ({dueDate}) =>
+      _.sortedLastIndex(thresholds, countDaysBetween(dueDate, today));
+    return _.map(groupUnpaidInvoices(orgId, getBucketIndex), invoices => ({
+      bucketIndex: getBucketIndex(invoices[0]),
+      balance: sumMoneyBy(invoices, 'balance'),
+      invoiceCount: invoices.length,
+    }));
+  }
+
+  function sumPayments(orgId, {from, to}) {
+    const payments = getTable('payments')
+      .list({orgId, voidedAt: null})
+      .filter(({date}) => matchesRange(date, from, to));
+    return {
+      amount: sumMoneyBy(payments, 'amount'),
+      paymentCount: payments.length,
+    };
+  }
+
+  const listClientBalances = (orgId, {q, after, limit}, today) =>
+    _.map(groupUnpaidInvoices(orgId, 'clientId'), (invoices, id) => ({
+      ..._.pick(getTable('clients').find({id}), ['id', 'name', 'archived']),
+      balanceDue: sumMoneyBy(invoices, 'balance'),
+      overdue: sumMoneyBy(
+        invoices.filter(invoice => isOverdue(invoice, today)),
+        'balance',
+      ),
+      invoiceCount: invoices.length,
+    }))
+      .filter(client => matchesSearch([client.name], q))
+      .filter(client => !after || compareBalances(client, after) > 0)
+      .sort(compareBalances)
+      .slice(0, limit);
+
+  return {receivables: {sumBalancesByAge, sumPayments, listClientBalances}};
+}

@@ -1,1 +1,32 @@
-export const PAYMENT_LINK_REFUSALS = {};
+export const PAYMENT_LINK_REFUSALS = {
+  invoice_has_no_balance: {
+    status: 409,
+    message: '{{number}} has nothing left to pay.',
+  },
+  payment_details_missing: {
+    status: 409,
+    message:
+      'A payment link needs a UPI ID, or a bank account number and IFSC. An admin can add them in Settings.',
+  },
+  payment_reference_recorded: {
+    status: 409,
+    field: 'reference',
+    message:
+      'A payment of {{amount}} with this reference is already recorded on this invoice.',
+  },
+  payment_reference_reported: {
+    status: 409,
+    field: 'reference',
+    message:
+      'This reference is already reported, for {{amount}} on {{date}}, and is waiting to be confirmed.',
+  },
+  payment_report_resolved: {
+    status: 409,
+    message: 'This payment has already been {{status}}.',
+  },
+  too_many_payment_reports: {
+    status: 409,
+    message:
+      '{{maxCount}} payments are already waiting to be confirmed. Report this one after they have been checked.',
+  },
+};

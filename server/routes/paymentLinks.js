@@ -1,1 +1,66 @@
-export const paymentLinkRoutes = [];
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {idField} from '@kaambahi/domain/schemas/fields';
+import {
+  linkPaymentSchema,
+  PAYMENT_REPORT_STATUSES,
+} from '@kaambahi/domain/schemas/paymentLinks';
+import {z} from 'zod';
+import {getOrCreatePaymentLink} from '../operations/paymentLinks/links.js';
+import {
+  getPaymentReport,
+  listPaymentReports,
+} from '../operations/paymentLinks/reports.js';
+import {
+  confirmPaymentReport,
+  dismissPaymentReport,
+  settlePaymentLink,
+} from '../operations/paymentLinks/settlement.js';
+import {createListQuery} from './listQuery.js';
+
+const reportQuery = createListQuery({
+  status: z.enum(PAYMENT_REPORT_STATUSES),
+  invoiceId: idField,
+});
+
+export const paymentLinkRoutes = [
+  {
+    method: 'post',
+    path: '/invoices/:id/payment-link',
+    roles: FINANCE_ROLES,
+    run: getOrCreatePaymentLink,
+  },
+  {
+    method: 'post',
+    path: '/payment-links/:linkId/settle',
+    roles: FINANCE_ROLES,
+    body: linkPaymentSchema,
+    run: settlePaymentLink,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/payment-reports',
+    roles: FINANCE_ROLES,
+    query: reportQuery,
+    run: listPaymentReports,
+  },
+  {
+    method: 'get',
+    path: '/payment-reports/:id',
+    roles: FINANCE_ROLES,
+    run: getPaymentReport,
+  },
+  {
+    method: 'post',
+    path: '/payment-reports/:id/confirm',
+    roles: FINANCE_ROLES,
+    body: linkPaymentSchema.partial(),
+    run: confirmPaymentReport,
+  },
+  {
+    method: 'post',
+    path: '/payment-reports/:id/dismiss',
+    roles: FINANCE_ROLES,
+    run: dismissPaymentReport,
+  },
+];

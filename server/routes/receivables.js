@@ -1,1 +1,19 @@
-export const receivableRoutes = [];
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {getReceivables, listClientBalances} from '../operations/receivables.js';
+import {createListQuery} from './listQuery.js';
+
+export const receivableRoutes = [
+  {
+    method: 'get',
+    path: '/receivables',
+    roles: FINANCE_ROLES,
+    run: getReceivables,
+  },
+  {
+    method: 'get',
+    path: '/receivables/clients',
+    roles: FINANCE_ROLES,
+    query: createListQuery({}),
+    run: listClientBalances,
+  },
+];

@@ -1,1 +1,37 @@
-export const createReceivableStore = () => ({});
+import {toContainsPattern} from './database.js';
+
+export const createReceivableStore = db => ({
+  /** `bucketIndex` is the number of `thresholds` that the days past due have reached. */
+  sumBalancesByAge: (orgId, today, thresholds) =>
+    db.queryRows(
+      `SELECT width_bucket($2::date - due_date, $3::integer[]) AS bucket_index,
+         sum(balance) AS balance, count(*) AS invoice_count
+       FROM documents WHERE org_id = $1 AND balance > 0
+       GROUP BY bucket_index`,
+      [orgId, today, thresholds],
+    ),
+
+  sumPayments: (orgId, {from, to}) =>
+    db.queryRow(
+      `SELECT coalesce(sum(amount), 0.00) AS amount, count(*) AS payment_count
+       FROM payments
+       WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND voided_at IS NULL`,
+      [orgId, from, to],
+    ),
+
+  listClientBalances: (orgId, {q, after, limit}, today) =>
+    db.queryRows(
+      `SELECT c.id, c.name, c.archived, b.balance_due, b.overdue, b.invoice_count
+       FROM (
+         SELECT client_id, sum(balance) AS balance_due, count(*) AS invoice_count,
+           coalesce(sum(balance) FILTER (WHERE due_date < $2), 0.00) AS overdue
+         FROM documents WHERE org_id = $1 AND balance > 0
+         GROUP BY client_id
+       ) b
+       JOIN clients c ON c.org_id = $1 AND c.id = b.client_id
+       WHERE ($3::text IS NULL OR c.name ILIKE $3)
+         AND ($4::numeric IS NULL OR (b.balance_due, c.id) < ($4, $5))
+       ORDER BY b.balance_due DESC, c.id DESC LIMIT $6`,
+      [orgId, today, toContainsPattern(q), after?.balanceDue, after?.id, limit],
+    ),
+});

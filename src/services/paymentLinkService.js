@@ -1,1 +1,3 @@
-export const createPaymentLinkService = () => ({});
+export const createPaymentLinkService = http => ({
+  getOrCreate: invoiceId => http.post(`/invoices/${invoiceId}/payment-link`),
+});

@@ -1,1 +1,4 @@
-export const createReceivableService = () => ({});
+export const createReceivableService = http => ({
+  getSummary: () => http.get('/receivables'),
+  listClients: query => http.get('/receivables/clients', query),
+});

@@ -1,1 +1,10 @@
-export const paymentLinkScreens = [];
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {PaymentReportsScreen} from './PaymentReportsScreen';
+
+export const paymentLinkScreens = [
+  {
+    name: 'PaymentReports',
+    component: PaymentReportsScreen,
+    roles: FINANCE_ROLES,
+  },
+];

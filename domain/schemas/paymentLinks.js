@@ -1,0 +1,18 @@
+import {z} from 'zod';
+import {MAX_NAME_LENGTH} from '../limits.js';
+import {removeInvisibleCharacters, removeSeparators} from '../text.js';
+import {createTextField, dateField} from './fields.js';
+import {positiveAmountField} from './numberFields.js';
+
+const REFERENCE_MESSAGE = 'Enter the UTR or transaction ID.';
+
+export const PAYMENT_REPORT_STATUSES = ['waiting', 'confirmed', 'dismissed'];
+
+/** What a payer reports, and what a manager confirms. */
+export const linkPaymentSchema = z.object({
+  amount: positiveAmountField,
+  date: dateField,
+  reference: createTextField(MAX_NAME_LENGTH, REFERENCE_MESSAGE)
+    .overwrite(removeInvisibleCharacters)
+    .refine(text => removeSeparators(text) !== '', REFERENCE_MESSAGE),
+});

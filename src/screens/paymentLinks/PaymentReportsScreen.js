@@ -1,0 +1,38 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListPage} from '~components';
+import {useWaitingReports} from '~hooks/paymentLinks/usePaymentLinks';
+import {PaymentReportRow} from './components/PaymentReportRow';
+import {PaymentReportSheet} from './components/PaymentReportSheet';
+
+/** Params: `{invoiceId?}`. */
+export const PaymentReportsScreen = ({route}) => {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const [openReport, setOpenReport] = useState(null);
+  const list = useWaitingReports({...route.params, q: query});
+
+  return (
+    <ListPage
+      title={t('paymentLinks.reports.title')}
+      subtitle={t('paymentLinks.reports.subtitle')}
+      list={list}
+      renderRow={report => (
+        <PaymentReportRow report={report} onOpen={setOpenReport} />
+      )}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('paymentLinks.reports.search'),
+      }}
+      empty={{icon: CircleCheck, message: t('paymentLinks.reports.empty')}}>
+      {openReport && (
+        <PaymentReportSheet
+          report={openReport}
+          onClose={() => setOpenReport(null)}
+        />
+      )}
+    </ListPage>
+  );
+};

@@ -1,0 +1,20 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+
+/** With `hidesInvoice`, for one invoice's list, the reference is the title. */
+export const PaymentReportRow = memo(({report, hidesInvoice, onOpen}) => {
+  const {t} = useTranslation();
+
+  return (
+    <ListRow
+      title={hidesInvoice ? report.reference : report.clientName}
+      amount={report.amount}
+      pill={{label: t('paymentLinks.reports.pill'), tone: 'warning'}}
+      subtitle={hidesInvoice ? undefined : report.invoiceNumber}
+      caption={formatDate(report.date)}
+      onPress={() => onOpen(report)}
+    />
+  );
+});

@@ -1,0 +1,63 @@
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  DateField,
+  FieldRow,
+  FormSheet,
+  Notice,
+  SubmitButton,
+  TextField,
+} from '~components';
+import {useReportReview} from '~hooks/paymentLinks/useReportReview';
+import {useToday} from '~hooks/useToday';
+
+export const PaymentReportSheet = ({report, onClose}) => {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {form, confirmDismissal} = useReportReview(report, onClose);
+  const hasBalance = isPositive(report.invoiceBalance);
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('paymentLinks.review.title')}
+      subtitle={`${report.clientName} · ${report.invoiceNumber}`}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('paymentLinks.dismiss.action')}
+            onPress={confirmDismissal}
+          />
+          {hasBalance && <SubmitButton label={t('common.confirm')} />}
+        </ButtonRow>
+      }>
+      {hasBalance ? (
+        <Notice
+          message={t('paymentLinks.review.advice', {
+            balance: formatRupees(report.invoiceBalance),
+          })}
+        />
+      ) : (
+        <Notice tone="warning" message={t('paymentLinks.review.noBalance')} />
+      )}
+      <TextField
+        name="reference"
+        preset="verbatim"
+        label={t('payments.reference')}
+      />
+      <FieldRow>
+        <TextField
+          name="amount"
+          preset="decimal"
+          prefix="₹"
+          label={t('payments.amount')}
+        />
+        <DateField name="date" label={t('payments.date')} maximumDate={today} />
+      </FieldRow>
+    </FormSheet>
+  );
+};
