@@ -13,8 +13,6 @@ const FINANCE_KINDS = [
   'recurring_run_failed',
 ];
 
-export const NOTIFICATION_KINDS = [...WORK_KINDS, ...FINANCE_KINDS];
-
 /** A demoted manager no longer sees the notifications of the former role. */
 export const getVisibleKinds = member =>
-  hasFinanceRole(member) ? NOTIFICATION_KINDS : WORK_KINDS;
+  hasFinanceRole(member) ? [...WORK_KINDS, ...FINANCE_KINDS] : WORK_KINDS;

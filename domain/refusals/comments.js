@@ -1,1 +1,19 @@
-export const COMMENT_REFUSALS = {};
+export const COMMENT_REFUSALS = {
+  comment_not_own: {
+    status: 403,
+    message: 'Only its author can change or delete this.',
+  },
+  email_immutable: {
+    status: 409,
+    message: 'A logged e-mail cannot be changed or deleted.',
+  },
+  email_not_failed: {
+    status: 409,
+    message: 'Only an e-mail that failed can be sent again.',
+  },
+  email_requires_number: {
+    status: 409,
+    message:
+      'A draft cannot be e-mailed. Issue the invoice, or mark the proposal as sent, first.',
+  },
+};

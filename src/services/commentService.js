@@ -1,1 +1,4 @@
-export const createCommentService = () => ({});
+import {createResourceService} from './resourceService';
+
+export const createCommentService = http =>
+  createResourceService(http, '/comments');

@@ -1,0 +1,17 @@
+import {z} from 'zod';
+import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../limits.js';
+import {allowBlank, createTextField, emailField, noteField} from './fields.js';
+
+export const documentEmailSchema = z.object({
+  to: emailField,
+  message: allowBlank(noteField),
+});
+
+export const clientEmailSchema = z.object({
+  to: emailField,
+  subject: createTextField(MAX_NAME_LENGTH, 'Enter a subject.'),
+  message: createTextField(MAX_NOTE_LENGTH, 'Write a message.'),
+});
+
+/** Without `to`, the e-mail goes to the same address again. */
+export const emailRetrySchema = z.object({to: emailField.optional()});

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {emailActions} from '~redux/emailActions';
+import {useActions} from '../data/useActions';
+import {useForm} from '../useForm';
+
+export const useEmailActions = () => useActions(emailActions);
+
+/** `sendEmail(fields)` resolves to the logged e-mail. */
+export function useEmailForm({schema, initialValues, sendEmail, onQueued}) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+
+  return useForm({
+    schema,
+    initialValues,
+    async onSubmit(fields) {
+      const {email} = await sendEmail(fields);
+      dialogs.showToast({message: t('emails.queued', {to: email.to})});
+      onQueued();
+    },
+  });
+}

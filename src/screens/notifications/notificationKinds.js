@@ -1,0 +1,60 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+const toRecordRoute =
+  name =>
+  ({recordId}) => ({name, params: {id: recordId}});
+
+const getTimesheetRoute = ({params}) => ({
+  name: 'Timesheet',
+  params: {date: params.weekStart},
+});
+
+const getFailedRunRoute = ({recordId, params}) =>
+  params.documentId
+    ? {name: 'Invoice', params: {id: params.documentId}}
+    : {name: 'RecurringRule', params: {id: recordId}};
+
+export const NOTIFICATION_KINDS = {
+  task_assigned: {
+    icon: ListTodo,
+    tone: 'info',
+    getRoute: toRecordRoute('Task'),
+  },
+  task_commented: {
+    icon: MessageSquare,
+    tone: 'info',
+    getRoute: toRecordRoute('Task'),
+  },
+  week_submitted: {
+    icon: CalendarClock,
+    tone: 'warning',
+    getRoute: toRecordRoute('ApprovalWeek'),
+  },
+  week_approved: {
+    icon: CalendarCheck,
+    tone: 'success',
+    getRoute: getTimesheetRoute,
+  },
+  week_rejected: {icon: CalendarX, tone: 'danger', getRoute: getTimesheetRoute},
+  week_reopened: {
+    icon: CalendarClock,
+    tone: 'warning',
+    getRoute: getTimesheetRoute,
+  },
+  payment_reported: {
+    icon: Wallet,
+    tone: 'success',
+    getRoute: toRecordRoute('Invoice'),
+  },
+  recurring_run_failed: {
+    icon: Repeat,
+    tone: 'warning',
+    getRoute: getFailedRunRoute,
+  },
+};

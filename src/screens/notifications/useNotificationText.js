@@ -1,0 +1,21 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatRupees} from '@kaambahi/domain/money';
+import {useTranslation} from 'react-i18next';
+import {useMemberName} from '~hooks/members/useMembers';
+
+/** Returns a function from a notification to its sentence. */
+export function useNotificationText() {
+  const {t} = useTranslation();
+  const getMemberName = useMemberName();
+
+  return ({kind, actorId, params}) =>
+    t(`notifications.kinds.${kind}`, {
+      replace: {
+        ...params,
+        actor: getMemberName(actorId) || t('comments.unknownAuthor'),
+        amount: params.amount && formatRupees(params.amount),
+        date: params.date && formatDate(params.date),
+        weekStart: params.weekStart && formatDate(params.weekStart),
+      },
+    });
+}
