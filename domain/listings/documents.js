@@ -9,6 +9,9 @@ export const documentListing = {
       'type',
       'status',
       'clientId',
+      'projectId',
+      'recurringId',
+      'sourceQuoteId',
       'overdue',
     ]) &&
     (filter.unpaid === undefined ||
