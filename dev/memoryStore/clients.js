@@ -1,5 +1,7 @@
 import {clientListing} from '@kaambahi/domain/listings/clients';
 import {sumMoneyBy} from '@kaambahi/domain/money';
+import _ from 'lodash';
+import {matchViewer} from './projects.js';
 import {selectPage} from './table.js';
 
 export function createClientStores(getTable) {
@@ -13,17 +15,31 @@ export function createClientStores(getTable) {
       ),
     }));
   const findClient = (orgId, id) => listClients({orgId, id})[0] ?? null;
+  const matchVisible = (orgId, viewerId) => client =>
+    client.orgId === orgId &&
+    (!viewerId ||
+      getTable('projects').find({
+        clientId: client.id,
+        ...matchViewer(viewerId),
+      }));
 
   return {
     clients: {
       find: findClient,
       lock: findClient,
-      list: (orgId, filter) =>
-        selectPage(clientListing, listClients({orgId}), filter),
-      count: orgId => ({
-        active: clients.list({orgId, archived: false}).length,
-        archived: clients.list({orgId, archived: true}).length,
-      }),
+      list: (orgId, {viewerId, ...filter}) =>
+        selectPage(
+          clientListing,
+          listClients(matchVisible(orgId, viewerId)),
+          filter,
+        ),
+      count(orgId, {viewerId}) {
+        const [archived, active] = _.partition(
+          clients.list(matchVisible(orgId, viewerId)),
+          'archived',
+        );
+        return {active: active.length, archived: archived.length};
+      },
       insert: clients.insert,
       update: client => clients.update({id: client.id}, client),
     },

@@ -1,1 +1,43 @@
-export const createTaskStores = () => ({tasks: {}});
+import {taskListing} from '@kaambahi/domain/listings/tasks';
+import _ from 'lodash';
+import {matchViewer} from './projects.js';
+import {selectPage} from './table.js';
+
+export function createTaskStores(getTable) {
+  const tasks = getTable('tasks');
+  const listTasks = (match, viewerId) =>
+    tasks.list(match).flatMap(task =>
+      getTable('projects')
+        .list({id: task.projectId, ...matchViewer(viewerId)})
+        .map(project => ({
+          ...task,
+          projectName: project.name,
+          projectStatus: project.status,
+        })),
+    );
+  const findTask = (orgId, id) => listTasks({orgId, id})[0] ?? null;
+
+  return {
+    tasks: {
+      find: findTask,
+      lock: findTask,
+      list: (orgId, {viewerId, ...filter}) =>
+        selectPage(taskListing, listTasks({orgId}, viewerId), filter),
+      findLastInColumn: (orgId, {projectId, status}) =>
+        _.maxBy(listTasks({orgId, projectId, status}), 'order') ?? null,
+      hasTimeEntries: (orgId, taskId) =>
+        getTable('timeEntries').find({orgId, taskId}) !== null,
+      insert: tasks.insert,
+      update: task => tasks.update({id: task.id}, task),
+      unassignUnfinished: (orgId, projectId, assigneeIds) =>
+        tasks.update(
+          task =>
+            task.projectId === projectId &&
+            task.status !== 'done' &&
+            assigneeIds.includes(task.assigneeId),
+          {assigneeId: null},
+        ),
+      remove: (orgId, id) => tasks.remove({orgId, id}),
+    },
+  };
+}

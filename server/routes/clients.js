@@ -1,4 +1,4 @@
-import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {ALL_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   clientChangesSchema,
   clientSchema,
@@ -18,7 +18,7 @@ export const clientRoutes = [
   {
     method: 'get',
     path: '/clients',
-    roles: FINANCE_ROLES,
+    roles: ALL_ROLES,
     query: clientQuery,
     run: listClients,
   },
@@ -33,10 +33,10 @@ export const clientRoutes = [
   {
     method: 'get',
     path: '/clients/counts',
-    roles: FINANCE_ROLES,
+    roles: ALL_ROLES,
     run: countClients,
   },
-  {method: 'get', path: '/clients/:id', roles: FINANCE_ROLES, run: getClient},
+  {method: 'get', path: '/clients/:id', roles: ALL_ROLES, run: getClient},
   {
     method: 'patch',
     path: '/clients/:id',

@@ -1,1 +1,52 @@
-export const projectRoutes = [];
+import {ALL_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {idField} from '@kaambahi/domain/schemas/fields';
+import {
+  projectChangesSchema,
+  projectSchema,
+} from '@kaambahi/domain/schemas/projects';
+import {
+  countProjects,
+  getProject,
+  listProjects,
+} from '../operations/projects/reading.js';
+import {createProject, updateProject} from '../operations/projects/writing.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+const projectQuery = createListQuery({
+  status: projectChangesSchema.shape.status,
+  open: booleanParameter,
+  clientId: idField,
+  memberId: idField,
+});
+
+export const projectRoutes = [
+  {
+    method: 'get',
+    path: '/projects',
+    roles: ALL_ROLES,
+    query: projectQuery,
+    run: listProjects,
+  },
+  {
+    method: 'post',
+    path: '/projects',
+    roles: FINANCE_ROLES,
+    body: projectSchema,
+    run: createProject,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/projects/counts',
+    roles: ALL_ROLES,
+    run: countProjects,
+  },
+  {method: 'get', path: '/projects/:id', roles: ALL_ROLES, run: getProject},
+  {
+    method: 'patch',
+    path: '/projects/:id',
+    roles: FINANCE_ROLES,
+    body: projectChangesSchema,
+    run: updateProject,
+  },
+];

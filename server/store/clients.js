@@ -32,13 +32,15 @@ export const createClientStore = db => ({
       [orgId, id],
     ),
 
-  list: (orgId, {archived, q, after, limit}) =>
+  list: (orgId, {archived, viewerId, q, after, limit}) =>
     db.queryRows(
       `SELECT ${COLUMNS} FROM clients c
        WHERE c.org_id = $1
          AND ($2::boolean IS NULL OR c.archived = $2)
          AND ($3::text IS NULL OR c.search_text LIKE lower($3) OR c.search_text LIKE lower($7))
          AND ($4::text IS NULL OR (lower(c.name) COLLATE "C", c.id) > (lower($4), $5))
+         AND ($8::uuid IS NULL OR c.id IN (
+           SELECT client_id FROM projects WHERE org_id = $1 AND $8 = ANY(member_ids)))
        ORDER BY lower(c.name) COLLATE "C", c.id LIMIT $6`,
       [
         orgId,
@@ -48,15 +50,18 @@ export const createClientStore = db => ({
         after?.id,
         limit,
         toContainsPattern(compactPhoneSearch(q)),
+        viewerId,
       ],
     ),
 
-  count: orgId =>
+  count: (orgId, {viewerId}) =>
     db.queryRow(
       `SELECT count(*) FILTER (WHERE NOT archived) AS active,
          count(*) FILTER (WHERE archived) AS archived
-       FROM clients WHERE org_id = $1`,
-      [orgId],
+       FROM clients
+       WHERE org_id = $1 AND ($2::uuid IS NULL OR id IN (
+         SELECT client_id FROM projects WHERE org_id = $1 AND $2 = ANY(member_ids)))`,
+      [orgId, viewerId],
     ),
 
   insert: client =>

@@ -1,1 +1,97 @@
-export const createProjectStore = () => ({});
+import {OPEN_PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
+import {toContainsPattern} from './database.js';
+
+const SELECT_PROJECTS = `SELECT p.*, c.name AS client_name
+  FROM projects p LEFT JOIN clients c ON c.id = p.client_id`;
+const SELECT_PROJECT = `${SELECT_PROJECTS} WHERE p.org_id = $1 AND p.id = $2`;
+
+const toValues = project => [
+  project.orgId,
+  project.id,
+  project.clientId,
+  project.name,
+  project.status,
+  project.memberIds,
+  project.budgetHours,
+  project.hourlyRate,
+  project.startDate,
+  project.endDate,
+];
+
+export const createProjectStore = db => ({
+  find: (orgId, id) => db.queryRow(SELECT_PROJECT, [orgId, id]),
+
+  lock: (orgId, id) =>
+    db.queryRow(
+      'SELECT * FROM projects WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE',
+      [orgId, id],
+    ),
+
+  lockShared: (orgId, id) =>
+    db.queryRow(
+      'SELECT * FROM projects WHERE org_id = $1 AND id = $2 FOR SHARE',
+      [orgId, id],
+    ),
+
+  list: (
+    orgId,
+    {status, open, clientId, memberId, viewerId, q, after, limit},
+  ) =>
+    db.queryRows(
+      `${SELECT_PROJECTS}
+       WHERE p.org_id = $1
+         AND ($2::text IS NULL OR p.status = $2)
+         AND ($3::boolean IS NULL OR (p.status = ANY($4)) = $3)
+         AND ($5::uuid IS NULL OR p.client_id = $5)
+         AND ($6::uuid IS NULL OR $6 = ANY(p.member_ids))
+         AND ($7::uuid IS NULL OR $7 = ANY(p.member_ids))
+         AND ($8::text IS NULL OR p.name ILIKE $8 OR c.name ILIKE $8)
+         AND ($9::text IS NULL OR (lower(p.name) COLLATE "C", p.id) > (lower($9), $10))
+       ORDER BY lower(p.name) COLLATE "C", p.id LIMIT $11`,
+      [
+        orgId,
+        status,
+        open,
+        OPEN_PROJECT_STATUSES,
+        clientId,
+        memberId,
+        viewerId,
+        toContainsPattern(q),
+        after?.name,
+        after?.id,
+        limit,
+      ],
+    ),
+
+  countByStatus: (orgId, {viewerId}) =>
+    db.queryRows(
+      `SELECT status, count(*) FROM projects
+       WHERE org_id = $1 AND ($2::uuid IS NULL OR $2 = ANY(member_ids))
+       GROUP BY status`,
+      [orgId, viewerId],
+    ),
+
+  sumLoggedMinutes: (orgId, ids) =>
+    db.queryRows(
+      `SELECT project_id, sum(minutes) AS minutes FROM time_entries
+       WHERE org_id = $1 AND project_id = ANY($2)
+       GROUP BY project_id`,
+      [orgId, ids],
+    ),
+
+  insert: project =>
+    db.execute(
+      `INSERT INTO projects (org_id, id, client_id, name, status, member_ids, budget_hours,
+         hourly_rate, start_date, end_date)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+      toValues(project),
+    ),
+
+  update: project =>
+    db.execute(
+      `UPDATE projects SET client_id = $3, name = $4, status = $5, member_ids = $6,
+         budget_hours = $7, hourly_rate = $8, start_date = $9, end_date = $10
+       WHERE org_id = $1 AND id = $2`,
+      toValues(project),
+    ),
+});

@@ -1,1 +1,6 @@
-export const createProjectService = () => ({});
+import {createResourceService} from './resourceService';
+
+export const createProjectService = http => ({
+  ...createResourceService(http, '/projects'),
+  count: () => http.get('/projects/counts'),
+});

@@ -1,1 +1,3 @@
-export const createTaskService = () => ({});
+import {createResourceService} from './resourceService';
+
+export const createTaskService = http => createResourceService(http, '/tasks');

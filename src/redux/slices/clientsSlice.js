@@ -1,5 +1,4 @@
 import {clientListing} from '@kaambahi/domain/listings/clients';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {createQuery} from '../cache/queries';
 import {createResource} from '../cache/resource';
 
@@ -8,8 +7,7 @@ export const clients = createResource({
   listing: clientListing,
   cacheLimit: 500,
   dependsOn: ['documents', 'payments'],
-  getWorkingSetFilters: member =>
-    hasFinanceRole(member) ? [{archived: false}] : [],
+  getWorkingSetFilters: () => [{archived: false}],
 });
 
 export const clientCounts = createQuery({

@@ -1,0 +1,53 @@
+import _ from 'lodash';
+import {z} from 'zod';
+import {isPositive} from '../money.js';
+import {PROJECT_STATUSES} from '../projects/status.js';
+import {
+  allowBlank,
+  createIdField,
+  dateField,
+  idField,
+  nameField,
+} from './fields.js';
+import {amountField, createDecimalField} from './numberFields.js';
+import {
+  createChangesSchema,
+  createListField,
+  requireValidFields,
+} from './parsing.js';
+
+const MAX_MEMBER_COUNT = 200;
+
+const budgetHoursField = createDecimalField({
+  scale: 2,
+  max: 1000000,
+  formatMessage: 'Enter hours like 120 or 37.5.',
+  rangeMessage: 'A budget can be at most 10,00,000 hours.',
+})
+  .transform(decimal => decimal.toFixed())
+  .refine(isPositive, 'Enter hours above zero, or leave this empty.');
+
+const memberIdsField = createListField(createIdField('Choose a member.'), {
+  max: MAX_MEMBER_COUNT,
+  maxMessage: `A project can have at most ${MAX_MEMBER_COUNT} members.`,
+}).transform(ids => _.uniq(ids));
+
+export const projectSchema = z
+  .object({
+    id: idField.optional(),
+    name: nameField,
+    clientId: allowBlank(createIdField('Choose a client.')),
+    status: z.enum(PROJECT_STATUSES, 'Choose a status.').default('active'),
+    memberIds: memberIdsField.default([]),
+    budgetHours: allowBlank(budgetHoursField),
+    hourlyRate: allowBlank(amountField),
+    startDate: dateField,
+    endDate: allowBlank(dateField),
+  })
+  .refine(({startDate, endDate}) => !endDate || endDate >= startDate, {
+    path: ['endDate'],
+    error: 'The end date cannot be before the start date.',
+    ...requireValidFields('startDate', 'endDate'),
+  });
+
+export const projectChangesSchema = createChangesSchema(projectSchema);

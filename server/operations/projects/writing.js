@@ -1,0 +1,67 @@
+import {canManageProject} from '@kaambahi/domain/projects/access';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {applyChanges} from '@kaambahi/domain/schemas/parsing';
+import {projectSchema} from '@kaambahi/domain/schemas/projects';
+import _ from 'lodash';
+import {announceChange} from '../changes.js';
+import {buildRecord, requireRecord} from '../records.js';
+import {getProjectAudience} from './access.js';
+import {getProject} from './reading.js';
+
+async function requireActiveClient({store, orgId}, clientId) {
+  const client = requireRecord(
+    await store.clients.find(orgId, clientId),
+    'project_client_unknown',
+  );
+  if (client.archived) {
+    throw new Refusal('project_client_archived');
+  }
+  return client;
+}
+
+async function requireActiveMembers({store, orgId}, memberIds) {
+  const activeMembers = await store.members.list(orgId, {active: true});
+  if (_.difference(memberIds, _.map(activeMembers, 'id')).length > 0) {
+    throw new Refusal('project_member_inactive');
+  }
+}
+
+function announceProjectChange(context, memberIds) {
+  announceChange(context, 'projects', getProjectAudience({memberIds}));
+  // A member's clients are those of their projects.
+  announceChange(context, 'clients', {memberIds});
+}
+
+/** `fields` is the output of `projectSchema`. The creator joins the project. */
+export async function createProject(context, fields) {
+  const memberIds = _.union(fields.memberIds, [context.member.id]);
+  const client =
+    fields.clientId && (await requireActiveClient(context, fields.clientId));
+  await requireActiveMembers(context, memberIds);
+
+  const project = buildRecord(context, {...fields, memberIds});
+  await context.store.projects.insert(project);
+  announceProjectChange(context, memberIds);
+  return {...project, clientName: client?.name ?? null, loggedMinutes: 0};
+}
+
+export async function updateProject(context, {id, ...changes}) {
+  const {store, orgId, member} = context;
+  // Task writes share this lock, so none can assign a member who is being removed.
+  const current = requireRecord(await store.projects.lock(orgId, id));
+  if (!canManageProject(member, current)) {
+    throw new Refusal('project_manager_required');
+  }
+  const project = applyChanges(projectSchema, current, changes);
+  if (project.clientId && project.clientId !== current.clientId) {
+    await requireActiveClient(context, project.clientId);
+  }
+  const addedIds = _.difference(project.memberIds, current.memberIds);
+  const removedIds = _.difference(current.memberIds, project.memberIds);
+  await requireActiveMembers(context, addedIds);
+
+  await store.projects.update(project);
+  await store.tasks.unassignUnfinished(orgId, id, removedIds);
+  announceProjectChange(context, [...project.memberIds, ...removedIds]);
+  return getProject(context, {id});
+}

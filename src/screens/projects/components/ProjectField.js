@@ -1,0 +1,46 @@
+import {isAdmin} from '@kaambahi/domain/roles';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SelectControl} from '~components';
+import {useCachedProject, useProjectList} from '~hooks/projects/useProjects';
+import {useFormField} from '~hooks/useFormField';
+import {useCurrentMember} from '~hooks/useSession';
+
+const toProjectOption = project => ({
+  value: project.id,
+  label: project.name,
+  description: project.clientName,
+});
+
+/** Picks one of the open projects that the member can work on. */
+export const ProjectField = ({
+  name,
+  onChange,
+  selectedLabel,
+  ...controlProps
+}) => {
+  const {t} = useTranslation();
+  const member = useCurrentMember();
+  const field = useFormField(name, onChange);
+  const [query, setQuery] = useState('');
+  const list = useProjectList({
+    open: true,
+    memberId: isAdmin(member) ? undefined : member.id,
+    q: query,
+  });
+  const selectedProject = useCachedProject(field.value);
+
+  return (
+    <SelectControl
+      label={t('projects.project')}
+      isClearable={controlProps.isOptional}
+      {...controlProps}
+      {...field}
+      list={list}
+      toOption={toProjectOption}
+      selectedLabel={field.value && (selectedProject?.name ?? selectedLabel)}
+      emptyMessage={t('projects.noneOpen')}
+      onSearch={setQuery}
+    />
+  );
+};
