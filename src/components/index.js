@@ -21,6 +21,7 @@ export {StatusPill} from './content/StatusPill';
 export {Tabs} from './content/Tabs';
 export {TileGrid} from './content/TileGrid';
 export {Timeline} from './content/Timeline';
+export {UnsentMarker} from './content/UnsentMarker';
 
 export {ControlFrame} from './controls/ControlFrame';
 export {DateControl} from './controls/DateControl';

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {cacheCleared} from './cache/actions';
+import {clearMemberQueue} from './queue/queueActions';
 import {
   selectMember,
   selectSession,
@@ -28,9 +29,10 @@ const endSession = endAction => async (dispatch, getState, services) => {
   const cleanups = [services.auth.clearTokens(), services.media.clearFiles()];
   dispatch(endAction);
   dispatch(cacheCleared());
-  await Promise.allSettled(cleanups);
+  await Promise.allSettled([...cleanups, services.persistence.flush()]);
 };
 
+/** The member's queue stays, and is sent after their next sign-in. */
 export const expireSession = () => endSession(sessionExpired());
 
 /** Runs once at start, after the stored state has loaded. */
@@ -57,8 +59,11 @@ export const sessionActions = {
     dispatch(enterSession(await services.auth.setPassword(fields))),
 
   signOut: () => async (dispatch, getState, services) => {
+    const memberId = selectMember(getState())?.id;
     // Signing out must work offline; the server's session then expires unused.
     await services.auth.signOut().catch(_.noop);
+    // A queue that cannot be read is never overwritten.
+    await dispatch(clearMemberQueue(memberId)).catch(_.noop);
     await dispatch(endSession(signedOut()));
   },
 };

@@ -1,14 +1,19 @@
 import {configureStore} from '@reduxjs/toolkit';
+import _ from 'lodash';
 import {persistReducer, persistStore} from 'redux-persist';
 import {createServices} from '~services';
 import {persistCache} from './cache/persistence';
 import {queryCache} from './cache/queries';
+import {createMutex} from './queue/mutex';
+import {loadQueue, persistQueue} from './queue/persistence';
+import {createQueueStorage} from './queue/queueStorage';
+import {startQueueSender} from './queue/sender';
 import {RESOURCES} from './resources';
 import {expireSession, restoreSession} from './sessionActions';
 import {sessionSlice} from './slices/sessionSlice';
 import {selectIsOnline, syncSlice} from './slices/syncSlice';
 
-function createReducers(storage) {
+function createReducers(storage, queueStorage) {
   const cacheReducers = [...RESOURCES, queryCache].map(cache => [
     cache.name,
     persistCache(storage, cache),
@@ -19,6 +24,7 @@ function createReducers(storage) {
       {key: 'session', storage, timeout: 0},
       sessionSlice.reducer,
     ),
+    queue: persistQueue(queueStorage),
     sync: syncSlice.reducer,
   };
 }
@@ -30,18 +36,29 @@ export async function loadStore(device) {
     isOnline: () => selectIsOnline(store.getState()),
     onSessionExpired: () => store.dispatch(expireSession()),
   });
+  const persistence = {
+    queueStorage: createQueueStorage(device.storage),
+    runExclusively: createMutex(),
+    flush: () => persistor.flush(),
+  };
   const store = configureStore({
-    reducer: createReducers(device.storage),
+    reducer: createReducers(device.storage, persistence.queueStorage),
     // Both checks walk the whole cache on every action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument: services},
+        thunk: {extraArgument: {...services, persistence}},
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
 
-  await new Promise(resolve => persistStore(store, null, resolve));
+  let persistor;
+  await new Promise(resolve => {
+    persistor = persistStore(store, null, resolve);
+  });
+  // The banner reports a failed read, and the next save repeats it.
+  await store.dispatch(loadQueue()).catch(_.noop);
   await store.dispatch(restoreSession());
+  startQueueSender(store, services);
   return store;
 }

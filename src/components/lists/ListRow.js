@@ -8,6 +8,7 @@ import {Avatar} from '../content/Avatar';
 import {Icon} from '../content/Icon';
 import {IconBadge} from '../content/IconBadge';
 import {StatusPill} from '../content/StatusPill';
+import {UnsentMarker} from '../content/UnsentMarker';
 
 /** `trailing` stands outside the pressable area, so it can be a button. */
 export const ListRow = ({
@@ -24,6 +25,7 @@ export const ListRow = ({
   iconTone,
   trailing,
   showsChevron,
+  isUnsent,
   onPress,
 }) => (
   <View style={styles.container}>
@@ -51,7 +53,7 @@ export const ListRow = ({
             </AppText>
           ) : null}
         </View>
-        {pill || subtitle || caption ? (
+        {pill || subtitle || caption || isUnsent ? (
           <View style={styles.details}>
             {pill && <StatusPill {...pill} />}
             {subtitle ? (
@@ -63,6 +65,7 @@ export const ListRow = ({
                 {subtitle}
               </AppText>
             ) : null}
+            {isUnsent && <UnsentMarker record={{isUnsent}} />}
             {caption ? (
               <AppText
                 variant="caption"

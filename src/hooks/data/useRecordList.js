@@ -37,6 +37,7 @@ export function useRecordList(
       filterAndSort(resource.listing, entities, stableFilter).filter(
         record =>
           !lastRecord ||
+          record.isUnsent ||
           compareRecords(resource.listing, record, lastRecord) <= 0,
       ),
     [resource, entities, stableFilter, lastRecord],

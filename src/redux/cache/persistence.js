@@ -32,6 +32,8 @@ export const persistCache = (storage, {name, reducer, trimForStorage}) =>
       key: name,
       storage,
       version: CACHE_VERSION,
+      // By default, a read slower than five seconds discards the cache.
+      timeout: 0,
       throttle: WRITE_THROTTLE_MS,
       transforms: [
         createTransform(trimForStorage, null, {whitelist: ['cache']}),

@@ -1,0 +1,42 @@
+import _ from 'lodash';
+import {allResourcesChanged} from '../slices/syncSlice';
+import {describeCreate, isCreate, mergeChanges} from './operations';
+import {applyQueueChange, commitQueueChange, loadQueue} from './persistence';
+import {findResource} from './replay';
+import {replaceOperation, requeueOperation} from './transitions';
+
+function reviseOperation(operation, changes, state) {
+  const revised = mergeChanges(operation, changes);
+  return isCreate(revised)
+    ? {
+        ...revised,
+        ...describeCreate(findResource(revised), revised.fields, state),
+      }
+    : revised;
+}
+
+export const clearMemberQueue = memberId =>
+  applyQueueChange(operations => _.reject(operations, {memberId}));
+
+export const queueActions = {
+  loadQueue,
+
+  /** Ends the sender's backoff, as a reconnection does. */
+  sendNow: () => allResourcesChanged(),
+
+  retryOperation: key =>
+    commitQueueChange(operations => requeueOperation(operations, key)),
+
+  editOperation: (key, changes) => (dispatch, getState) =>
+    dispatch(
+      commitQueueChange(operations =>
+        requeueOperation(operations, key, operation =>
+          reviseOperation(operation, changes, getState()),
+        ),
+      ),
+    ),
+
+  /** Its dependents stay, so that discarding a task does not discard the time logged on it. */
+  discardOperation: key =>
+    commitQueueChange(operations => replaceOperation(operations, key, [])),
+};

@@ -1,0 +1,112 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {createSelector} from '@reduxjs/toolkit';
+import _ from 'lodash';
+import {createResource} from '../cache/resource';
+import {selectMember} from '../slices/sessionSlice';
+import {buildOperation, describeCreate, getReferencedIds} from './operations';
+import {overlayOperations} from './overlay';
+import {commitQueueChange} from './persistence';
+import {createOperationSelector, selectUnsentIds} from './queueSlice';
+
+const enqueueOperation = properties => async (dispatch, getState) => {
+  const member = selectMember(getState());
+  if (!member) {
+    throw new Refusal('unauthenticated');
+  }
+  const operation = buildOperation(member.id, properties);
+  await dispatch(commitQueueChange(operations => [...operations, operation]));
+};
+
+function createOverlaidReads(resource) {
+  const selectOperations = createOperationSelector(
+    operation => operation.resource === resource.name && !operation.problem,
+  );
+  const inputSelectors = [resource.selectEntities, selectOperations];
+
+  return {
+    selectEntities: createSelector(inputSelectors, overlayOperations),
+
+    /** The records that unsent operations affect, both before and after. */
+    selectAffectedRecords: createSelector(
+      inputSelectors,
+      (serverEntities, operations) =>
+        operations.flatMap(({recordId, record, results}) =>
+          _.compact([
+            serverEntities[recordId],
+            record,
+            ..._.map(results, 'record'),
+          ]),
+        ),
+    ),
+
+    // The server would answer 404 for an unsent record, and for a list of its children.
+    fetchRecord: id => async (dispatch, getState) =>
+      selectUnsentIds(getState()).has(id)
+        ? overlayOperations({}, selectOperations(getState()))[id]
+        : dispatch(resource.fetchRecord(id)),
+
+    fetchPage: (filter, previous) => async (dispatch, getState) =>
+      getReferencedIds(filter).some(id => selectUnsentIds(getState()).has(id))
+        ? {next: null}
+        : dispatch(resource.fetchPage(filter, previous)),
+  };
+}
+
+function createQueuedWrites(resource) {
+  const selectRecord = (state, id) =>
+    resource.selectEntities(state)[id] ?? {id};
+  const describeChange = (state, method, recordId) => ({
+    resource: resource.name,
+    method,
+    recordId,
+    record: selectRecord(state, recordId),
+  });
+
+  return {
+    queueCreate: fields => async (dispatch, getState) => {
+      const properties = describeCreate(resource, fields, getState());
+      await dispatch(enqueueOperation(properties));
+      return properties.record;
+    },
+
+    queueUpdate: (id, fields, localChanges) => async (dispatch, getState) => {
+      const properties = describeChange(getState(), 'update', id);
+      const record = {...properties.record, ...fields, ...localChanges};
+      if (!_.isEmpty(fields)) {
+        await dispatch(
+          enqueueOperation({...properties, record, fields, localChanges}),
+        );
+      }
+      return record;
+    },
+
+    queueRemove: id => (dispatch, getState) =>
+      dispatch(enqueueOperation(describeChange(getState(), 'remove', id))),
+
+    /** `results` holds a create body for each record that replaces `recordId`. */
+    queueAction:
+      ({method, recordId, fields, results: bodies}) =>
+      async (dispatch, getState) => {
+        const properties = describeChange(getState(), method, recordId);
+        const results = bodies.map(body =>
+          describeCreate(resource, body, getState()),
+        );
+        await dispatch(enqueueOperation({...properties, fields, results}));
+        return _.map(results, 'record');
+      },
+  };
+}
+
+/**
+ * Builds a resource whose writes go through the offline queue, and resolve once on disk.
+ * `buildUnsentRecord(fields, state)` predicts the record that a create's body will make.
+ */
+export function createQueuedResource({buildUnsentRecord, ...options}) {
+  const serverResource = createResource(options);
+  const resource = {
+    ...serverResource,
+    ...createOverlaidReads(serverResource),
+    buildUnsentRecord,
+  };
+  return {...resource, ...createQueuedWrites(resource)};
+}

@@ -1,0 +1,90 @@
+import _ from 'lodash';
+import {RESOURCES} from '../resources';
+import {resourcesChanged, writeConfirmed} from '../slices/syncSlice';
+import {buildOperation, describeCreate} from './operations';
+import {applyQueueChange} from './persistence';
+import {refuseOperation, replaceOperation} from './transitions';
+
+const MAX_SERVER_ERROR_COUNT = 5;
+// A 401 has already ended the session, and the operation waits for the next sign-in.
+const RETRYABLE_STATUSES = [401, 408, 429, 502, 503, 504];
+
+export const findResource = operation =>
+  _.find(RESOURCES, {name: operation.resource});
+
+function callService(services, {key, resource, method, recordId, fields}) {
+  const service = services[resource];
+  const config = {headers: {'Idempotency-Key': key}};
+  if (method === 'create') {
+    return service.create(fields, config);
+  }
+  return method === 'remove'
+    ? service.remove(recordId, config)
+    : service[method](recordId, fields, config);
+}
+
+function parseResponse(operation, response) {
+  if (operation.method === 'remove') {
+    return {records: [], leftovers: []};
+  }
+  const {leftovers = [], ...body} = response;
+  return {records: operation.results ? body.items : [body], leftovers};
+}
+
+const handleSuccess = (operation, response) => async (dispatch, getState) => {
+  const resource = findResource(operation);
+  const {records, leftovers} = parseResponse(operation, response);
+  if (!_.some(records, {id: operation.recordId})) {
+    dispatch(resource.actions.recordRemoved(operation.recordId));
+  }
+  records.forEach(record => dispatch(resource.actions.recordReceived(record)));
+
+  const refusedCreates = leftovers.map(({fields, problem}) =>
+    buildOperation(operation.memberId, {
+      ...describeCreate(resource, _.omit(fields, 'id'), getState()),
+      problem,
+    }),
+  );
+  // Invalidates reads in flight now. Screens refetch once the operation has left the queue.
+  dispatch(writeConfirmed([]));
+  await dispatch(
+    applyQueueChange(operations =>
+      replaceOperation(operations, operation.key, refusedCreates),
+    ),
+  );
+};
+
+/** Rethrows `error` when the operation stays at the head of the queue. */
+const handleFailure = (operation, error) => async dispatch => {
+  const {key, method} = operation;
+  if (!error.status || RETRYABLE_STATUSES.includes(error.status)) {
+    throw error;
+  }
+  if (method === 'remove' && error.status === 404) {
+    await dispatch(handleSuccess(operation));
+    return;
+  }
+  const serverErrorCount = (operation.serverErrorCount ?? 0) + 1;
+  if (error.status >= 500 && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
+    await dispatch(
+      applyQueueChange(operations =>
+        replaceOperation(operations, key, [{...operation, serverErrorCount}]),
+      ),
+    );
+    throw error;
+  }
+  const problem = _.pick(error, ['status', 'code', 'detail', 'params']);
+  await dispatch(
+    applyQueueChange(operations => refuseOperation(operations, key, problem)),
+  );
+};
+
+/** Resolves once the server has applied or refused `operation`. Rejects if it must be sent again. */
+export const replayOperation =
+  operation => async (dispatch, getState, services) => {
+    await callService(services, operation).then(
+      response => dispatch(handleSuccess(operation, response)),
+      error => dispatch(handleFailure(operation, error)),
+    );
+    dispatch(resourcesChanged([operation.resource]));
+  };
