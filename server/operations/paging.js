@@ -13,6 +13,8 @@ const SORT_FIELDS = {
   id: idField,
   name: noteField,
   date: dateField,
+  startDate: dateField,
+  memberId: idField,
   createdAt: instantField,
   order: z.number(),
   balanceDue: z.string().regex(/^\d{1,20}\.\d\d$/),
