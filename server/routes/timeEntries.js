@@ -1,1 +1,84 @@
-export const timeEntryRoutes = [];
+import {ALL_ROLES} from '@kaambahi/domain/roles';
+import {dateField, idField} from '@kaambahi/domain/schemas/fields';
+import {
+  timeEntryChangesSchema,
+  timeEntrySchema,
+  timerStopSchema,
+} from '@kaambahi/domain/schemas/timeEntries';
+import {weekIdField} from '@kaambahi/domain/schemas/timesheetWeeks';
+import {z} from 'zod';
+import {
+  createTimeEntry,
+  deleteTimeEntry,
+  getTimeEntry,
+  getTimeSummary,
+  listTimeEntries,
+  updateTimeEntry,
+} from '../operations/time/entries.js';
+import {stopTimer} from '../operations/time/timer.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+const entryQuery = createListQuery({
+  memberId: idField,
+  projectId: idField,
+  taskId: idField,
+  weekId: weekIdField,
+  date: dateField,
+  from: dateField,
+  to: dateField,
+  billable: booleanParameter,
+  running: booleanParameter,
+});
+
+const summaryQuery = z.object({projectId: idField});
+
+export const timeEntryRoutes = [
+  {
+    method: 'get',
+    path: '/time-entries',
+    roles: ALL_ROLES,
+    query: entryQuery,
+    run: listTimeEntries,
+  },
+  {
+    method: 'post',
+    path: '/time-entries',
+    roles: ALL_ROLES,
+    body: timeEntrySchema,
+    run: createTimeEntry,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/time-entries/summary',
+    roles: ALL_ROLES,
+    query: summaryQuery,
+    run: getTimeSummary,
+  },
+  {
+    method: 'get',
+    path: '/time-entries/:id',
+    roles: ALL_ROLES,
+    run: getTimeEntry,
+  },
+  {
+    method: 'patch',
+    path: '/time-entries/:id',
+    roles: ALL_ROLES,
+    body: timeEntryChangesSchema,
+    run: updateTimeEntry,
+  },
+  {
+    method: 'delete',
+    path: '/time-entries/:id',
+    roles: ALL_ROLES,
+    run: deleteTimeEntry,
+  },
+  {
+    method: 'post',
+    path: '/time-entries/:id/stop',
+    roles: ALL_ROLES,
+    body: timerStopSchema,
+    run: stopTimer,
+  },
+];

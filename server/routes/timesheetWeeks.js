@@ -1,1 +1,84 @@
-export const timesheetWeekRoutes = [];
+import {ADMIN_ROLES, ALL_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {dateField, idField} from '@kaambahi/domain/schemas/fields';
+import {
+  weekIdField,
+  weekReasonSchema,
+} from '@kaambahi/domain/schemas/timesheetWeeks';
+import {WEEK_STATUSES} from '@kaambahi/domain/time/weeks';
+import {z} from 'zod';
+import {
+  approveWeek,
+  rejectWeek,
+  reopenWeek,
+  submitWeek,
+} from '../operations/time/approvals.js';
+import {
+  getWeek,
+  listUnsubmittedWeeks,
+  listWeeks,
+} from '../operations/time/weeks.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+const params = z.object({id: weekIdField});
+
+const weekQuery = createListQuery({
+  memberId: idField,
+  status: z.enum(WEEK_STATUSES, 'Choose a status.'),
+  from: dateField,
+  to: dateField,
+  canApprove: booleanParameter.refine(Boolean, 'Use true, or leave this out.'),
+});
+
+export const timesheetWeekRoutes = [
+  {
+    method: 'get',
+    path: '/timesheet-weeks',
+    roles: ALL_ROLES,
+    query: weekQuery,
+    run: listWeeks,
+  },
+  {
+    method: 'get',
+    path: '/timesheet-weeks/unsubmitted',
+    roles: FINANCE_ROLES,
+    query: z.object({date: dateField.optional()}),
+    run: listUnsubmittedWeeks,
+  },
+  {
+    method: 'get',
+    path: '/timesheet-weeks/:id',
+    roles: ALL_ROLES,
+    params,
+    run: getWeek,
+  },
+  {
+    method: 'post',
+    path: '/timesheet-weeks/:id/submit',
+    roles: ALL_ROLES,
+    params,
+    run: submitWeek,
+  },
+  {
+    method: 'post',
+    path: '/timesheet-weeks/:id/approve',
+    roles: FINANCE_ROLES,
+    params,
+    run: approveWeek,
+  },
+  {
+    method: 'post',
+    path: '/timesheet-weeks/:id/reject',
+    roles: FINANCE_ROLES,
+    params,
+    body: weekReasonSchema,
+    run: rejectWeek,
+  },
+  {
+    method: 'post',
+    path: '/timesheet-weeks/:id/reopen',
+    roles: ADMIN_ROLES,
+    params,
+    body: weekReasonSchema,
+    run: reopenWeek,
+  },
+];

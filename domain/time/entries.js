@@ -1,0 +1,53 @@
+import _ from 'lodash';
+import {formatDate} from '../dateFormats.js';
+import {Refusal} from '../refusals/index.js';
+import {formatDuration, MINUTES_PER_DAY} from './durations.js';
+import {isWeekLocked} from './weeks.js';
+
+// A "day" is `{week, loggedMinutes}`: what one member already has on one date.
+
+export const ACTIVITY_FIELDS = ['projectId', 'taskId', 'note', 'billable'];
+export const ENTRY_FIELDS = [...ACTIVITY_FIELDS, 'date', 'minutes'];
+
+export const isTimerRunning = entry => entry.minutes === null;
+
+export const sumMinutes = entries =>
+  _.sumBy(entries, entry => entry.minutes ?? 0);
+
+export const getAvailableMinutes = ({week, loggedMinutes}) =>
+  isWeekLocked(week) ? 0 : Math.max(0, MINUTES_PER_DAY - loggedMinutes);
+
+const createLockRefusal = ({status}) => new Refusal('week_locked', {status});
+
+/** Returns the reason why `day` cannot take more time on `date`. */
+export const createDayRefusal = (date, day) =>
+  isWeekLocked(day.week)
+    ? createLockRefusal(day.week)
+    : new Refusal('day_limit_exceeded', {
+        date: formatDate(date),
+        logged: formatDuration(day.loggedMinutes),
+      });
+
+export function assertWeekUnlocked(week) {
+  if (isWeekLocked(week)) {
+    throw createLockRefusal(week);
+  }
+}
+
+/** `day.loggedMinutes` must exclude `entry` itself. */
+export function assertEntryFits(entry, day) {
+  assertWeekUnlocked(day.week);
+  if (entry.minutes > getAvailableMinutes(day)) {
+    throw createDayRefusal(entry.date, day);
+  }
+}
+
+/** `task` is null for time on the project as a whole. */
+export function assertAcceptsTime(project, task) {
+  if (project.status === 'archived') {
+    throw new Refusal('time_project_archived');
+  }
+  if (task && task.projectId !== project.id) {
+    throw new Refusal('time_task_mismatch');
+  }
+}

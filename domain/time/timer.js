@@ -1,0 +1,92 @@
+import {v5 as uuidv5} from 'uuid';
+import {addDays, getIndiaDate, MINUTE_MS} from '../calendar.js';
+import {MINUTES_PER_DAY, MINUTES_PER_HOUR} from './durations.js';
+import {createDayRefusal, getAvailableMinutes} from './entries.js';
+import {getWeekId} from './weeks.js';
+
+const CONFIRMATION_THRESHOLD_MINUTES = 12 * MINUTES_PER_HOUR;
+export const MAX_TIMER_DAYS = 31;
+export const MAX_TIMER_MINUTES = MAX_TIMER_DAYS * MINUTES_PER_DAY;
+
+const countMinutesBetween = (from, to) =>
+  (new Date(to) - new Date(from)) / MINUTE_MS;
+
+const getIndiaMidnight = date => `${date}T00:00:00+05:30`;
+
+export const deriveEntryId = (timerId, date) =>
+  uuidv5(`${timerId}/${date}`, uuidv5.URL);
+
+/** Returns the fields that make an entry a running timer. */
+export const getTimerFields = timerStartedAt => ({
+  timerStartedAt,
+  date: getIndiaDate(timerStartedAt),
+  minutes: null,
+});
+
+/** Rounds to the nearest minute, and returns at least 1. */
+export const getTimerMinutes = ({timerStartedAt}, stoppedAt) =>
+  Math.max(1, Math.round(countMinutesBetween(timerStartedAt, stoppedAt)));
+
+export const needsConfirmation = ({timerStartedAt}, stoppedAt) =>
+  countMinutesBetween(timerStartedAt, stoppedAt) >
+  CONFIRMATION_THRESHOLD_MINUTES;
+
+/**
+ * Returns an entry for each date in India that the timer ran on, for up to
+ * MAX_TIMER_DAYS. The first keeps the timer's id and the others derive theirs
+ * from it, so that every device and the server produce the same entries.
+ */
+export function splitTimer(timer, stoppedAt) {
+  const totalMinutes = Math.min(
+    getTimerMinutes(timer, stoppedAt),
+    MAX_TIMER_MINUTES,
+  );
+  const entries = [];
+  let date = getIndiaDate(timer.timerStartedAt);
+  let allocatedMinutes = 0;
+
+  while (allocatedMinutes < totalMinutes) {
+    const nextDate = addDays(date, 1);
+    const minutesUntilMidnight = Math.round(
+      countMinutesBetween(timer.timerStartedAt, getIndiaMidnight(nextDate)),
+    );
+    const minutes =
+      Math.min(minutesUntilMidnight, totalMinutes) - allocatedMinutes;
+    if (minutes > 0) {
+      entries.push({
+        ...timer,
+        id: entries.length === 0 ? timer.id : deriveEntryId(timer.id, date),
+        date,
+        minutes,
+        weekId: getWeekId(timer.memberId, date),
+        timerStartedAt: null,
+      });
+    }
+    allocatedMinutes += minutes;
+    date = nextDate;
+  }
+  return entries;
+}
+
+/**
+ * Divides a stopped timer's entry into the part that `day` can take, `placed`,
+ * and the rest, `unplaced`, with its `refusal`. An absent part is undefined.
+ */
+export function placeEntry(entry, day) {
+  const availableMinutes = getAvailableMinutes(day);
+  if (entry.minutes <= availableMinutes) {
+    return {placed: entry};
+  }
+  const refusal = createDayRefusal(entry.date, {
+    ...day,
+    loggedMinutes: day.loggedMinutes + availableMinutes,
+  });
+  if (availableMinutes === 0) {
+    return {unplaced: entry, refusal};
+  }
+  return {
+    placed: {...entry, minutes: availableMinutes},
+    unplaced: {...entry, minutes: entry.minutes - availableMinutes},
+    refusal,
+  };
+}

@@ -1,0 +1,94 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {
+  applyApproval,
+  applyRejection,
+  applyReopening,
+  applySubmission,
+} from '@kaambahi/domain/time/approval';
+import {parseWeekId} from '@kaambahi/domain/time/weeks';
+import _ from 'lodash';
+import {announceChange} from '../changes.js';
+import {recordHistory} from '../history.js';
+import {notifyMembers} from '../notifications.js';
+import {presentWeek, requireVisibleWeek} from './weeks.js';
+
+async function lockWeek(context, id) {
+  await context.store.timeEntries.lockMember(parseWeekId(id).memberId);
+  return requireVisibleWeek(context, id);
+}
+
+const listApproverIds = ({store, orgId}, week) =>
+  store.timesheetWeeks.listApproverIds(orgId, _.map(week.projects, 'id'));
+
+const notifyOfWeek = (context, week, kind, memberIds = [week.memberId]) =>
+  notifyMembers(context, {
+    memberIds,
+    kind,
+    recordId: week.id,
+    params: {weekStart: week.startDate},
+  });
+
+async function saveWeek(context, week, action, details) {
+  const {store, member} = context;
+  await store.timesheetWeeks.save(week);
+  await recordHistory(context, week.id, action, details);
+  announceChange(context, 'timesheetWeeks', {
+    memberIds: [week.memberId, ...(await listApproverIds(context, week))],
+  });
+  const approverName = week.approverId ? member.name : null;
+  return presentWeek({...week, approverName}, member);
+}
+
+export async function submitWeek(context, {id}) {
+  const {store, member} = context;
+  const current = await lockWeek(context, id);
+  if (current.memberId !== member.id) {
+    throw new Refusal('week_not_own');
+  }
+  const week = applySubmission(
+    current,
+    await store.timeEntries.findRunning(member.id),
+  );
+  await notifyOfWeek(
+    context,
+    week,
+    'week_submitted',
+    await listApproverIds(context, week),
+  );
+  return saveWeek(context, week, 'week_submitted');
+}
+
+export async function approveWeek(context, {id}) {
+  const current = await lockWeek(context, id);
+  const week = applyApproval(current, context.member);
+  if (week.status === 'approved') {
+    await notifyOfWeek(context, week, 'week_approved');
+  }
+  return saveWeek(context, week, 'week_approved', {
+    projectIds: _.difference(
+      week.approvedProjectIds,
+      current.approvedProjectIds,
+    ),
+  });
+}
+
+// A reason is free text about a person, so it stays out of the immutable history.
+export async function rejectWeek(context, {id, reason}) {
+  const week = applyRejection(
+    await lockWeek(context, id),
+    context.member,
+    reason,
+  );
+  await notifyOfWeek(context, week, 'week_rejected');
+  return saveWeek(context, week, 'week_rejected');
+}
+
+export async function reopenWeek(context, {id, reason}) {
+  const week = applyReopening(
+    await lockWeek(context, id),
+    context.member,
+    reason,
+  );
+  await notifyOfWeek(context, week, 'week_reopened');
+  return saveWeek(context, week, 'week_reopened');
+}

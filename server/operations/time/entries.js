@@ -1,0 +1,102 @@
+import {timeEntryListing} from '@kaambahi/domain/listings/timeEntries';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {hasFinanceRole} from '@kaambahi/domain/roles';
+import {
+  assertEntryFits,
+  assertWeekUnlocked,
+  isTimerRunning,
+} from '@kaambahi/domain/time/entries';
+import {getTimerFields} from '@kaambahi/domain/time/timer';
+import _ from 'lodash';
+import {fetchPage} from '../paging.js';
+import {requireVisibleProject} from '../projects/access.js';
+import {
+  announceEntryChange,
+  announceTimeChange,
+  getViewerScope,
+  requireActivity,
+  requireOwnEntry,
+  requireVisibleEntry,
+} from './access.js';
+import {buildEntry, loadDay} from './days.js';
+import {startTimer} from './timer.js';
+
+export const listTimeEntries = ({store, orgId, member}, query) =>
+  fetchPage(timeEntryListing, query, filter =>
+    store.timeEntries.list(orgId, {...filter, ...getViewerScope(member)}),
+  );
+
+export const getTimeEntry = async (context, {id}) =>
+  requireVisibleEntry(
+    context,
+    await context.store.timeEntries.find(context.orgId, id),
+  );
+
+/** Totals a project's time. A member sees no other person's share. */
+export async function getTimeSummary(context, {projectId}) {
+  const {store, orgId, member} = context;
+  await requireVisibleProject(context, projectId);
+  const shares = await store.timeEntries.sumByMember(orgId, projectId);
+  return {
+    minutes: _.sumBy(shares, 'minutes'),
+    billableMinutes: _.sumBy(shares, 'billableMinutes'),
+    members: _.orderBy(shares, ['minutes', 'memberId'], 'desc').filter(
+      ({memberId}) => hasFinanceRole(member) || memberId === member.id,
+    ),
+  };
+}
+
+export async function createTimeEntry(context, fields) {
+  const {store, member} = context;
+  const {project, names} = await requireActivity(context, fields);
+  const entry = buildEntry(context, {
+    ...fields,
+    ...names,
+    ...(fields.timerStartedAt && getTimerFields(fields.timerStartedAt)),
+  });
+
+  await store.timeEntries.lockMember(member.id);
+  assertEntryFits(entry, await loadDay(context, entry));
+  await announceTimeChange(context, project);
+  if (isTimerRunning(entry)) {
+    return startTimer(context, entry);
+  }
+  await store.timeEntries.insert(entry);
+  return entry;
+}
+
+async function lockEditableEntry(context, id) {
+  const {store, orgId, member} = context;
+  await store.timeEntries.lockMember(member.id);
+  const entry = await requireOwnEntry(
+    context,
+    await store.timeEntries.find(orgId, id),
+  );
+  assertWeekUnlocked(await store.timesheetWeeks.findStatus(entry.weekId));
+  return entry;
+}
+
+export async function updateTimeEntry(context, {id, ...changes}) {
+  const current = await lockEditableEntry(context, id);
+  const entry = buildEntry(context, {...current, ...changes});
+  const hasChanged = fieldName => entry[fieldName] !== current[fieldName];
+
+  if (isTimerRunning(current) && ['date', 'minutes'].some(hasChanged)) {
+    throw new Refusal('timer_running');
+  }
+  if (['projectId', 'taskId'].some(hasChanged)) {
+    const {project, names} = await requireActivity(context, entry);
+    Object.assign(entry, names);
+    await announceTimeChange(context, project);
+  }
+  assertEntryFits(entry, await loadDay(context, entry));
+  await context.store.timeEntries.update(entry);
+  await announceEntryChange(context, current);
+  return entry;
+}
+
+export async function deleteTimeEntry(context, {id}) {
+  const entry = await lockEditableEntry(context, id);
+  await context.store.timeEntries.remove(entry);
+  await announceEntryChange(context, entry);
+}
