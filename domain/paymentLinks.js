@@ -7,11 +7,8 @@ import {removeSeparators} from './text.js';
 /** For each invoice. */
 export const MAX_WAITING_REPORT_COUNT = 10;
 
-export const hasBankDetails = ({bankAccountNumber, bankIfsc}) =>
-  Boolean(bankAccountNumber && bankIfsc);
-
-export const hasPaymentDetails = organisation =>
-  Boolean(organisation.upiId) || hasBankDetails(organisation);
+export const hasPaymentDetails = ({upiId, bankAccountNumber}) =>
+  Boolean(upiId || bankAccountNumber);
 
 export function assertPayable(invoice) {
   assertIssued(invoice);

@@ -6,7 +6,7 @@ export const PAYMENT_LINK_REFUSALS = {
   payment_details_missing: {
     status: 409,
     message:
-      'A payment link needs a UPI ID, or a bank account number and IFSC. An admin can add them in Settings.',
+      'A payment link needs the company’s UPI ID or bank details. An admin can add them in Settings.',
   },
   payment_reference_recorded: {
     status: 409,

@@ -16,6 +16,7 @@ import {
   settlePaymentLink,
 } from '../operations/paymentLinks/settlement.js';
 import {createListQuery} from './listQuery.js';
+import {paymentPageRoutes} from './paymentPage.js';
 
 const reportQuery = createListQuery({
   status: z.enum(PAYMENT_REPORT_STATUSES),
@@ -63,4 +64,5 @@ export const paymentLinkRoutes = [
     roles: FINANCE_ROLES,
     run: dismissPaymentReport,
   },
+  ...paymentPageRoutes,
 ];

@@ -1,1 +1,14 @@
-export const receivableScreens = [];
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import {CollectedScreen} from './CollectedScreen';
+import {ReceivablesScreen} from './ReceivablesScreen';
+
+export const receivableScreens = [
+  {
+    name: 'Receivables',
+    component: ReceivablesScreen,
+    roles: FINANCE_ROLES,
+    menu: {labelKey: 'receivables.title', icon: HandCoins, group: 'billing'},
+  },
+  {name: 'Collected', component: CollectedScreen, roles: FINANCE_ROLES},
+];

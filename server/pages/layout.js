@@ -1,0 +1,53 @@
+import {html} from './html.js';
+
+const PAGE_HEADERS = {
+  'Content-Security-Policy': [
+    "default-src 'none'",
+    "style-src 'self'",
+    "font-src 'self'",
+    "img-src 'self' data:",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
+  // A page's URL is its only credential.
+  'Referrer-Policy': 'no-referrer',
+  'X-Robots-Tag': 'noindex, nofollow',
+};
+
+/** Prefixes `path` with the path of PUBLIC_URL, which a reverse proxy may add. */
+export const getPublicPath = ({settings}, path) =>
+  new URL(`${settings.publicUrl}${path}`).pathname;
+
+export const renderLayout = (context, {title, header, content}) =>
+  html`<!doctype html>
+    <html lang="en-IN">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="format-detection" content="telephone=no" />
+        <title>${title}</title>
+        <link rel="icon" href="data:," />
+        <link
+          rel="stylesheet"
+          href="${getPublicPath(context, '/page-assets/base.css')}" />
+        <link
+          rel="stylesheet"
+          href="${getPublicPath(context, '/page-assets/components.css')}" />
+      </head>
+      <body>
+        <header>${header}</header>
+        <main>${content}</main>
+        <footer class="caption">Invoiced with Kaambahi</footer>
+      </body>
+    </html>`;
+
+/** A route's `send` for `{status, markup}` or `{redirectPath}`. */
+export function sendPage(response, {status = 200, markup, redirectPath}) {
+  response.set(PAGE_HEADERS);
+  if (redirectPath) {
+    response.redirect(303, redirectPath);
+  } else {
+    response.status(status).type('html').send(markup.source);
+  }
+}

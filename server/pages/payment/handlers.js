@@ -1,0 +1,46 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {parseInput} from '@kaambahi/domain/schemas/parsing';
+import {linkPaymentSchema} from '@kaambahi/domain/schemas/paymentLinks';
+import {
+  getLinkDetails,
+  reportPayment,
+} from '../../operations/paymentLinks/payer.js';
+import {getPublicPath} from '../layout.js';
+import {renderPaymentPage, renderUnknownLinkPage} from './page.js';
+
+const getPagePath = (context, token) => getPublicPath(context, `/pay/${token}`);
+
+/** `submission` is `{values, refusal}` after a refused report. */
+export async function showPaymentPage(context, {token, submission}) {
+  try {
+    const details = await getLinkDetails(context, {token});
+    const pagePath = getPagePath(context, token);
+    return {
+      status: submission?.refusal.status,
+      markup: await renderPaymentPage(context, {
+        ...details,
+        pagePath,
+        submission,
+      }),
+    };
+  } catch (error) {
+    if (error.code !== 'not_found') {
+      throw error;
+    }
+    return {status: 404, markup: renderUnknownLinkPage(context)};
+  }
+}
+
+export async function submitPaymentForm(context, {token, ...values}) {
+  try {
+    const fields = parseInput(linkPaymentSchema, values);
+    await reportPayment(context, {token, ...fields});
+    // Redirected, so that reloading the page does not submit the form again.
+    return {redirectPath: `${getPagePath(context, token)}#top`};
+  } catch (refusal) {
+    if (!(refusal instanceof Refusal) || refusal.status >= 500) {
+      throw refusal;
+    }
+    return showPaymentPage(context, {token, submission: {values, refusal}});
+  }
+}

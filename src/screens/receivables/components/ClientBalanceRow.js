@@ -1,0 +1,31 @@
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+import {useOpenUnpaidInvoices} from '~hooks/receivables/useOpenUnpaidInvoices';
+
+export const ClientBalanceRow = memo(({client}) => {
+  const {t} = useTranslation();
+  const openUnpaidInvoices = useOpenUnpaidInvoices();
+  const overdueText =
+    client.overdue === client.balanceDue
+      ? t('receivables.clients.allOverdue')
+      : t('receivables.overdueAmount', {amount: formatRupees(client.overdue)});
+
+  return (
+    <ListRow
+      title={client.name}
+      amount={client.balanceDue}
+      pill={
+        client.archived && {
+          label: t('receivables.clients.archived'),
+          tone: 'neutral',
+        }
+      }
+      subtitle={t('receivables.invoiceCount', {count: client.invoiceCount})}
+      caption={isPositive(client.overdue) && overdueText}
+      captionTone="danger"
+      onPress={() => openUnpaidInvoices(client.name, {clientId: client.id})}
+    />
+  );
+});
