@@ -60,6 +60,8 @@ const taxRatesField = createListField(percentField, {
   maxMessage: 'Keep at most 30 rates.',
 }).transform(rates => _.sortBy(_.uniq(rates), Number));
 
+export const newTaxRateSchema = z.object({rate: percentField});
+
 export const sequenceField = createIntegerField(1, 99999999);
 
 const sequencesField = z.record(

@@ -1,4 +1,4 @@
-import {sendWrite} from './cache/requests';
+import {sendRead, sendWrite} from './cache/requests';
 import {fetchSession} from './sessionActions';
 import {organisationReceived} from './slices/sessionSlice';
 
@@ -18,6 +18,16 @@ export const organisationActions = {
   finishSetup: fetchSession,
 
   updateOrganisation,
+
+  fetchOrganisation: () => async dispatch => {
+    const organisation = await dispatch(
+      sendRead(services => services.organisation.get()),
+    );
+    dispatch(organisationReceived(organisation));
+  },
+
+  fetchLogoBytes: logoUrl => (dispatch, getState, services) =>
+    services.media.getBytes(logoUrl),
 
   /** The old logo stays unless both requests succeed. */
   uploadLogo: file => async (dispatch, getState, services) => {

@@ -1,1 +1,7 @@
-export const createProfileService = () => ({});
+export const createProfileService = http => ({
+  update: fields => http.patch('/profile', fields),
+  changePassword: fields => http.patch('/auth/password', fields),
+  listDevices: () => http.get('/auth/devices'),
+  signOutDevice: id => http.delete(`/auth/devices/${id}`),
+  signOutOtherDevices: () => http.delete('/auth/devices'),
+});

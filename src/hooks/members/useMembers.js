@@ -1,6 +1,14 @@
 import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
-import {members, selectActiveMembers} from '~redux/slices/membersSlice';
+import {
+  memberActions,
+  members,
+  openTaskCount,
+  selectActiveMembers,
+} from '~redux/slices/membersSlice';
+import {useActions} from '../data/useActions';
+import {useQuery} from '../data/useQuery';
+import {useRecord} from '../data/useRecord';
 
 /** Returns the cached active members, ordered by name. */
 export const useActiveMembers = () => useSelector(selectActiveMembers);
@@ -10,3 +18,12 @@ export function useMemberName() {
   const entities = useSelector(members.selectEntities);
   return useCallback(id => entities[id]?.name ?? '', [entities]);
 }
+
+export function useMember(id) {
+  const {record, request} = useRecord(members, id);
+  return {member: record, request};
+}
+
+export const useOpenTaskCount = id => useQuery(openTaskCount, id).data;
+
+export const useMemberActions = () => useActions(memberActions);

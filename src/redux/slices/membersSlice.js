@@ -1,6 +1,8 @@
 import {filterAndSort} from '@kaambahi/domain/listings/listing';
 import {memberListing} from '@kaambahi/domain/listings/members';
 import {createSelector} from '@reduxjs/toolkit';
+import {createQuery} from '../cache/queries';
+import {sendWrite} from '../cache/requests';
 import {createResource} from '../cache/resource';
 
 export const members = createResource({
@@ -14,3 +16,22 @@ export const selectActiveMembers = createSelector(
   members.selectEntities,
   entities => filterAndSort(memberListing, entities, {active: true}),
 );
+
+export const openTaskCount = createQuery({
+  name: 'openTaskCount',
+  dependsOn: ['tasks'],
+  request: async (services, id) =>
+    (await services.members.countOpenTasks(id)).count,
+});
+
+export const memberActions = {
+  inviteMember: fields => members.saveRecord(service => service.create(fields)),
+  updateMember: (id, changes) =>
+    members.saveRecord(service => service.update(id, changes)),
+  resendInvitation: id =>
+    members.saveRecord(service => service.resendInvitation(id)),
+  reassignOpenTasks: (id, fields) =>
+    sendWrite(['tasks', 'projects'], services =>
+      services.members.reassignOpenTasks(id, fields),
+    ),
+};

@@ -1,1 +1,26 @@
-export const settingsScreens = [];
+import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
+import Settings from 'lucide-react-native/icons/settings';
+import {BankSettingsScreen} from './BankSettingsScreen';
+import {CompanySettingsScreen} from './CompanySettingsScreen';
+import {NumberingScreen} from './NumberingScreen';
+import {SettingsScreen} from './SettingsScreen';
+import {TaxRatesScreen} from './TaxRatesScreen';
+import {TermsSettingsScreen} from './TermsSettingsScreen';
+
+export const settingsScreens = [
+  {
+    name: 'Settings',
+    component: SettingsScreen,
+    roles: ALL_ROLES,
+    menu: {labelKey: 'settings.title', icon: Settings, group: 'company'},
+  },
+  {
+    name: 'CompanySettings',
+    component: CompanySettingsScreen,
+    roles: ADMIN_ROLES,
+  },
+  {name: 'BankSettings', component: BankSettingsScreen, roles: ADMIN_ROLES},
+  {name: 'TermsSettings', component: TermsSettingsScreen, roles: ADMIN_ROLES},
+  {name: 'Numbering', component: NumberingScreen, roles: ADMIN_ROLES},
+  {name: 'TaxRates', component: TaxRatesScreen, roles: ADMIN_ROLES},
+];

@@ -1,0 +1,102 @@
+import _ from 'lodash';
+import {getFinancialYear} from '../calendar.js';
+import {
+  assertNumberFits,
+  formatDocumentNumber,
+} from '../documents/numbering.js';
+import {dateField} from '../schemas/fields.js';
+import {organisationSchema, sequenceField} from '../schemas/organisation.js';
+import {pickChanges} from '../schemas/parsing.js';
+
+/** The form's fields for each document type, and the organisation's map from year to sequence. */
+export const NUMBER_SERIES = [
+  {
+    type: 'invoice',
+    prefixName: 'invoicePrefix',
+    sequenceName: 'invoiceSequence',
+    mapName: 'nextInvoiceSeq',
+  },
+  {
+    type: 'quote',
+    prefixName: 'quotePrefix',
+    sequenceName: 'quoteSequence',
+    mapName: 'nextQuoteSeq',
+  },
+];
+
+const FIELD_NAMES = Object.keys(organisationSchema.shape);
+
+export const getYearLabel = ({today, fyStartMonth}) =>
+  getFinancialYear(today, fyStartMonth).label;
+
+const getNextSequence = (organisation, series, financialYear) =>
+  organisation[series.mapName][financialYear] ?? 1;
+
+export const hasSeriesStarted = (organisation, {type}, financialYear) =>
+  _.some(organisation.startedSeries, {type, financialYear});
+
+export function toOrganisationFormValues(organisation, today) {
+  const financialYear = getYearLabel({...organisation, today});
+  const sequences = NUMBER_SERIES.map(series => [
+    series.sequenceName,
+    String(getNextSequence(organisation, series, financialYear)),
+  ]);
+  return {
+    ..._.mapValues(_.pick(organisation, FIELD_NAMES), value => value ?? ''),
+    ...Object.fromEntries(sequences),
+    termsDays: String(organisation.termsDays),
+    today,
+  };
+}
+
+/** Returns the series' next number, or null while its prefix or sequence is invalid. */
+export function previewNextNumber(values, {prefixName, sequenceName}) {
+  const prefix = organisationSchema.shape[prefixName].safeParse(
+    values[prefixName],
+  ).data;
+  const sequence = sequenceField.safeParse(values[sequenceName]).data;
+  if (!prefix || !sequence) {
+    return null;
+  }
+  return formatDocumentNumber({
+    prefix,
+    sequence,
+    financialYear: getYearLabel(values),
+  });
+}
+
+function checkNumberLengths(values, context) {
+  for (const series of NUMBER_SERIES) {
+    const number = previewNextNumber(values, series);
+    if (number && _.isError(_.attempt(assertNumberFits, number))) {
+      context.addIssue({
+        code: 'custom',
+        path: [series.prefixName],
+        message: 'Shorten it. GST allows 16 characters in a number.',
+      });
+    }
+  }
+}
+
+export const numberingFormSchema = organisationSchema
+  .safeExtend({
+    today: dateField,
+    invoiceSequence: sequenceField,
+    quoteSequence: sequenceField,
+  })
+  .superRefine(checkNumberLengths);
+
+/** Returns the PATCH body that takes `organisation` to the form's parsed `fields`. */
+export function toOrganisationChanges(organisation, fields) {
+  const changes = pickChanges(organisation, _.pick(fields, FIELD_NAMES));
+  for (const series of NUMBER_SERIES.filter(
+    ({sequenceName}) => sequenceName in fields,
+  )) {
+    const financialYear = getYearLabel(fields);
+    const sequence = fields[series.sequenceName];
+    if (sequence !== getNextSequence(organisation, series, financialYear)) {
+      changes[series.mapName] = {[financialYear]: sequence};
+    }
+  }
+  return changes;
+}

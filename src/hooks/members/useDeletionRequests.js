@@ -1,0 +1,63 @@
+import {WITHDRAWAL_DAYS} from '@kaambahi/domain/members/erasure';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {deletionActions, pendingDeletionRequests} from '~redux/deletionActions';
+import {useActions} from '../data/useActions';
+import {useQuery} from '../data/useQuery';
+import {useSessionActions} from '../useSession';
+
+export function usePendingDeletionRequests() {
+  const {data, request} = useQuery(pendingDeletionRequests);
+  return {deletionRequests: data ?? [], request};
+}
+
+/** `subject` is 'own' or 'other'. Requesting one's own deletion signs out instead of calling `onRequested`. */
+export function useRequestDeletion({member, subject, onRequested}) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {requestDeletion} = useActions(deletionActions);
+  const {signOut} = useSessionActions();
+
+  return async () => {
+    const isConfirmed = await dialogs.confirm({
+      title: t(`deletionRequests.${subject}.question`, {name: member.name}),
+      message: t(`deletionRequests.${subject}.warning`, {
+        days: WITHDRAWAL_DAYS,
+      }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    await requestDeletion(member.id);
+    if (subject === 'own') {
+      await signOut();
+    } else {
+      dialogs.showToast({message: t('deletionRequests.requested')});
+      onRequested();
+    }
+  };
+}
+
+export function useWithdrawDeletionRequest() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {withdrawDeletionRequest} = useActions(deletionActions);
+
+  return async ({id, wasActive}) => {
+    const isConfirmed = await dialogs.confirm({
+      title: t('deletionRequests.withdrawal.title'),
+      message: t(
+        wasActive
+          ? 'deletionRequests.withdrawal.reactivates'
+          : 'deletionRequests.withdrawal.staysDeactivated',
+      ),
+      confirmLabel: t('deletionRequests.withdrawal.confirm'),
+    });
+    if (isConfirmed) {
+      await withdrawDeletionRequest(id);
+      dialogs.showToast({message: t('deletionRequests.withdrawal.done')});
+    }
+  };
+}

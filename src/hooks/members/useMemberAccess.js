@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useMemberActions} from './useMembers';
+
+/** Returns the actions that give or end `member`'s access, each with its dialog and toast. */
+export function useMemberAccess(member) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const actions = useMemberActions();
+  const {id, name, email} = member;
+
+  return {
+    async resendInvitation() {
+      await actions.resendInvitation(id);
+      dialogs.showToast({message: t('members.invitation.sent', {email})});
+    },
+
+    /** Resolves to false if the user cancels. */
+    async deactivateMember() {
+      const isConfirmed = await dialogs.confirm({
+        title: t('members.deactivation.title', {name}),
+        message: t('members.deactivation.message'),
+        confirmLabel: t('members.deactivation.action'),
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await actions.updateMember(id, {active: false});
+        dialogs.showToast({message: t('members.deactivation.done', {name})});
+      }
+      return isConfirmed;
+    },
+
+    async reactivateMember() {
+      await actions.updateMember(id, {active: true});
+      dialogs.showToast({message: t('members.reactivation.done', {name})});
+    },
+  };
+}

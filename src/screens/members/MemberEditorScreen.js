@@ -1,0 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {Page} from '~components';
+import {useMember} from '~hooks/members/useMembers';
+import {MemberForm} from './components/MemberForm';
+
+export const MemberEditorScreen = ({route: {params}}) => {
+  const {t} = useTranslation();
+  const {member, request} = useMember(params?.id);
+
+  return request.hasData ? (
+    <MemberForm member={member} />
+  ) : (
+    <Page isCompact title={t('members.edit')} request={request} />
+  );
+};

@@ -1,0 +1,63 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Button, Card, DetailRow, Divider, Section} from '~components';
+import {useOpenTaskCount} from '~hooks/members/useMembers';
+import {AccessSection} from './AccessSection';
+import {MemberIdentity} from './MemberIdentity';
+import {MemberNotice} from './MemberNotice';
+import {ReassignmentSheet} from './ReassignmentSheet';
+
+export const MemberDetails = ({member, deletionRequest, isEditable}) => {
+  const {t} = useTranslation();
+  const openTaskCount = useOpenTaskCount(member.id);
+  const [isReassigning, setIsReassigning] = useState(false);
+  const hasOpenTasks = openTaskCount > 0;
+
+  return (
+    <>
+      <MemberNotice member={member} deletionRequest={deletionRequest} />
+      <Card>
+        <MemberIdentity member={member} />
+        <Divider />
+        <DetailRow
+          label={t('members.fields.hourlyCost')}
+          value={
+            member.hourlyCost
+              ? formatRupees(member.hourlyCost)
+              : t('members.notSet')
+          }
+        />
+      </Card>
+      {hasOpenTasks && (
+        <Section title={t('members.tasks.count', {count: openTaskCount})}>
+          <AppText color="textSecondary">
+            {t(
+              member.active
+                ? 'members.tasks.activeHint'
+                : 'members.tasks.inactiveHint',
+            )}
+          </AppText>
+          <Button
+            variant={member.active ? 'secondary' : 'main'}
+            label={t('members.tasks.action')}
+            onPress={() => setIsReassigning(true)}
+          />
+        </Section>
+      )}
+      {isEditable && (
+        <AccessSection
+          member={member}
+          onDeactivated={() => setIsReassigning(hasOpenTasks)}
+        />
+      )}
+      {isReassigning && (
+        <ReassignmentSheet
+          member={member}
+          openTaskCount={openTaskCount}
+          onClose={() => setIsReassigning(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Card, FormPage, SegmentedField, TextField} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useMemberForm} from '~hooks/members/useMemberForm';
+
+const ROLES_BY_ACCESS = ['member', 'manager', 'admin'];
+
+export const MemberForm = ({member}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const form = useMemberForm({
+    member,
+    onSaved({email}) {
+      dialogs.showToast({
+        message: t(member ? 'members.saved' : 'members.invitation.sent', {
+          email,
+        }),
+      });
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormPage
+      form={form}
+      title={t(member ? 'members.edit' : 'members.invite')}
+      submitLabel={t(member ? 'common.save' : 'members.invitation.send')}>
+      <Card>
+        <TextField name="name" label={t('members.fields.name')} preset="name" />
+        <TextField
+          name="email"
+          label={t('members.fields.email')}
+          hint={t(member ? 'members.hints.fixedEmail' : 'members.hints.email')}
+          preset="email"
+          autoComplete="off"
+          isDisabled={Boolean(member)}
+        />
+      </Card>
+      <Card>
+        <SegmentedField
+          name="role"
+          label={t('members.fields.role')}
+          hint={t(`members.roleDescriptions.${form.values.role}`)}
+          options={ROLES_BY_ACCESS.map(value => ({
+            value,
+            label: t(`menu.roles.${value}`),
+          }))}
+        />
+        <TextField
+          isOptional
+          name="hourlyCost"
+          label={t('members.fields.hourlyCost')}
+          hint={t('members.hints.hourlyCost')}
+          preset="decimal"
+          prefix="₹"
+        />
+      </Card>
+    </FormPage>
+  );
+};

@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+import {ROLE_TONES} from './MemberIdentity';
+
+export const MemberRow = memo(({member}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      avatarName={member.name}
+      title={member.name}
+      pill={{
+        label: t(`menu.roles.${member.role}`),
+        tone: ROLE_TONES[member.role],
+      }}
+      subtitle={member.isInvited && t('members.statuses.invited')}
+      amount={member.hourlyCost}
+      caption={member.hourlyCost && t('members.perHour')}
+      onPress={() => navigation.navigate('Member', {id: member.id})}
+    />
+  );
+});

@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {Card, Notice} from '~components';
+import {CompanyFields} from '~screens/organisation/components/CompanyFields';
+import {OrganisationFormPage} from './components/OrganisationFormPage';
+
+export const CompanySettingsScreen = () => {
+  const {t} = useTranslation();
+
+  return (
+    <OrganisationFormPage title={t('settings.company.title')}>
+      <Card>
+        <CompanyFields />
+      </Card>
+      <Notice message={t('settings.company.effect')} />
+    </OrganisationFormPage>
+  );
+};

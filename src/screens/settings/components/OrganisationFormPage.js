@@ -1,0 +1,24 @@
+import {organisationSchema} from '@kaambahi/domain/schemas/organisation';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {FormPage} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useOrganisationForm} from '~hooks/settings/useOrganisationForm';
+
+export const OrganisationFormPage = ({
+  schema = organisationSchema,
+  ...pageProps
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const form = useOrganisationForm({
+    schema,
+    onSaved() {
+      dialogs.showToast({message: t('settings.saved')});
+      navigation.goBack();
+    },
+  });
+
+  return <FormPage form={form} {...pageProps} />;
+};

@@ -1,0 +1,77 @@
+import {
+  NUMBER_SERIES,
+  previewNextNumber,
+  toOrganisationFormValues,
+} from '@kaambahi/domain/organisation/form';
+import Building from 'lucide-react-native/icons/building';
+import Hash from 'lucide-react-native/icons/hash';
+import Landmark from 'lucide-react-native/icons/landmark';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Percent from 'lucide-react-native/icons/percent';
+import {useTranslation} from 'react-i18next';
+import {Card} from '~components';
+import {useOrganisationRequest} from '~hooks/settings/useOrganisationRequest';
+import {useOrganisation} from '~hooks/useSession';
+import {useToday} from '~hooks/useToday';
+import {LogoCard} from './LogoCard';
+import {SettingsLink} from './SettingsLink';
+import {TeamSection} from './TeamSection';
+
+const [INVOICE_SERIES] = NUMBER_SERIES;
+
+export const OrganisationTab = () => {
+  const {t} = useTranslation();
+  const organisation = useOrganisation();
+  const today = useToday();
+  useOrganisationRequest();
+  const {gstin, upiId, bankName, bankAccountNumber, termsDays, taxRates} =
+    organisation;
+  const number = previewNextNumber(
+    toOrganisationFormValues(organisation, today),
+    INVOICE_SERIES,
+  );
+
+  return (
+    <>
+      <LogoCard />
+      <Card isList>
+        <SettingsLink
+          screen="CompanySettings"
+          icon={Building}
+          title={t('settings.company.title')}
+          subtitle={gstin ?? t('settings.company.noGstin')}
+        />
+        <SettingsLink
+          screen="BankSettings"
+          icon={Landmark}
+          title={t('organisation.sections.bank')}
+          subtitle={
+            upiId ??
+            bankName ??
+            bankAccountNumber ??
+            t('organisation.hints.bank')
+          }
+        />
+        <SettingsLink
+          screen="TermsSettings"
+          icon={PenLine}
+          title={t('organisation.sections.letterhead')}
+          subtitle={t('settings.terms.summary', {count: termsDays})}
+        />
+        <SettingsLink
+          screen="Numbering"
+          icon={Hash}
+          title={t('settings.numbering.title')}
+          subtitle={t('settings.numbering.summary', {number})}
+        />
+        <SettingsLink
+          screen="TaxRates"
+          icon={Percent}
+          title={t('settings.taxRates.title')}
+          subtitle={taxRates.map(rate => `${rate}%`).join(', ')}
+        />
+      </Card>
+      <TeamSection />
+    </>
+  );
+};

@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserX from 'lucide-react-native/icons/user-x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, ListRow, Section} from '~components';
+import {useCurrentMember} from '~hooks/useSession';
+import {MemberIdentity} from '~screens/members/components/MemberIdentity';
+import {AppearanceSection} from './AppearanceSection';
+import {NameSheet} from './NameSheet';
+import {PasswordSheet} from './PasswordSheet';
+
+export const ProfileTab = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const member = useCurrentMember();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <Card>
+        <MemberIdentity member={member} />
+      </Card>
+      <Card isList>
+        <ListRow
+          showsChevron
+          icon={Pencil}
+          title={t('settings.name.title')}
+          onPress={() => setOpenSheet('name')}
+        />
+        <ListRow
+          showsChevron
+          icon={KeyRound}
+          title={t('settings.password.title')}
+          onPress={() => setOpenSheet('password')}
+        />
+      </Card>
+      <AppearanceSection />
+      <Section isList title={t('settings.privacy')}>
+        <ListRow
+          showsChevron
+          icon={UserX}
+          iconTone="danger"
+          title={t('deletionRequests.own.action')}
+          subtitle={t('deletionRequests.subtitle')}
+          onPress={() =>
+            navigation.navigate('DataDeletion', {memberId: member.id})
+          }
+        />
+      </Section>
+      {openSheet === 'name' && (
+        <NameSheet name={member.name} onClose={closeSheet} />
+      )}
+      {openSheet === 'password' && <PasswordSheet onClose={closeSheet} />}
+    </>
+  );
+};
