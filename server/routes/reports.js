@@ -1,1 +1,24 @@
-export const reportRoutes = [];
+import {REPORT_ROLES} from '@kaambahi/domain/reports';
+import {dateRangeSchema} from '@kaambahi/domain/schemas/dateRange';
+import {sendFile} from '../http/responses.js';
+import {exportReport, getReport} from '../operations/reports/index.js';
+
+export const reportRoutes = Object.entries(REPORT_ROLES).flatMap(
+  ([reportName, roles]) => [
+    {
+      method: 'get',
+      path: `/reports/${reportName}`,
+      roles,
+      query: dateRangeSchema,
+      run: (context, range) => getReport(context, reportName, range),
+    },
+    {
+      method: 'get',
+      path: `/reports/${reportName}/csv`,
+      roles,
+      query: dateRangeSchema,
+      run: (context, range) => exportReport(context, reportName, range),
+      send: sendFile,
+    },
+  ],
+);

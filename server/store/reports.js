@@ -1,1 +1,76 @@
-export const createReportStore = () => ({});
+import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
+
+// The documents that count towards revenue and tax. `sign` multiplies their amounts.
+const COUNTED_DOCUMENTS = `
+  SELECT id, type, date, subtotal, total, tax_summary, 1 AS sign
+  FROM documents
+  WHERE org_id = $1 AND date BETWEEN $2 AND $3
+    AND type = 'invoice' AND status = ANY($4)`;
+
+export const createReportStore = db => ({
+  // Sums by day first, so that to_char runs once per day and not once per document.
+  sumRevenueByMonth: (orgId, {from, to}) =>
+    db.queryRows(
+      `SELECT to_char(date, 'YYYY-MM') AS month, sum(invoice_count)::integer AS invoice_count,
+         sum(sign * subtotal) AS revenue, sum(sign * total) AS billed
+       FROM (
+         SELECT date, sign, sum(subtotal) AS subtotal, sum(total) AS total,
+           count(*) FILTER (WHERE type = 'invoice') AS invoice_count
+         FROM (${COUNTED_DOCUMENTS}) d GROUP BY date, sign
+       ) days
+       GROUP BY month`,
+      [orgId, from, to, ISSUED_STATUSES],
+    ),
+
+  sumTaxByRate: (orgId, {from, to}) =>
+    db.queryRows(
+      `SELECT t."gstRate" AS gst_rate, sum(sign * taxable) AS taxable, sum(sign * cgst) AS cgst,
+         sum(sign * sgst) AS sgst, sum(sign * igst) AS igst
+       FROM (${COUNTED_DOCUMENTS}) d, jsonb_to_recordset(d.tax_summary)
+         AS t("gstRate" numeric, taxable numeric, cgst numeric, sgst numeric, igst numeric)
+       GROUP BY 1 ORDER BY 1`,
+      [orgId, from, to, ISSUED_STATUSES],
+    ),
+
+  /** Returns a row per member and project. A null `memberId` means every member. */
+  sumMinutes: (orgId, {from, to, memberId}) =>
+    db.queryRows(
+      `SELECT e.*, m.name AS member_name, p.name AS project_name
+       FROM (
+         SELECT member_id, project_id, sum(minutes) AS minutes,
+           coalesce(sum(minutes) FILTER (WHERE billable), 0) AS billable_minutes
+         FROM time_entries
+         WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND minutes IS NOT NULL
+           AND ($4::uuid IS NULL OR member_id = $4)
+         GROUP BY member_id, project_id
+       ) e
+       JOIN members m ON m.id = e.member_id
+       JOIN projects p ON p.id = e.project_id`,
+      [orgId, from, to, memberId],
+    ),
+
+  /**
+   * Counts, per assignee and project, the tasks completed in the range and those
+   * due and still open at its end. An open task with no due date counts from `today`.
+   */
+  countTasks: (orgId, {from, to, memberId}, today) =>
+    db.queryRows(
+      `SELECT t.*, m.name AS member_name, p.name AS project_name
+       FROM (
+         SELECT assignee_id AS member_id, project_id,
+           count(*) FILTER (WHERE completed_on <= $3) AS completed_count,
+           count(*) FILTER (WHERE completed_on > $3 OR completed_on IS NULL) AS open_count,
+           count(*) FILTER (WHERE completed_on <= $3 AND completed_on <= due_date) AS on_time_count,
+           count(*) FILTER (WHERE completed_on <= $3 AND completed_on > due_date) AS late_count
+         FROM tasks,
+           LATERAL (SELECT (completed_at AT TIME ZONE 'Asia/Kolkata')::date AS completed_on) c
+         WHERE org_id = $1 AND ($4::uuid IS NULL OR assignee_id = $4)
+           AND (completed_on BETWEEN $2 AND $3
+             OR (coalesce(completed_on > $3, true) AND coalesce(due_date, $5) <= $3))
+         GROUP BY assignee_id, project_id
+       ) t
+       LEFT JOIN members m ON m.id = t.member_id
+       JOIN projects p ON p.id = t.project_id`,
+      [orgId, from, to, memberId, today],
+    ),
+});

@@ -1,0 +1,12 @@
+import {ALL_ROLES, FINANCE_ROLES} from './roles.js';
+
+/** Who may read each report. The key is the report's path segment. */
+export const REPORT_ROLES = {
+  revenue: FINANCE_ROLES,
+  tax: FINANCE_ROLES,
+  hours: ALL_ROLES,
+  tasks: ALL_ROLES,
+};
+
+export const getReportFileName = (reportName, {from, to}) =>
+  `${reportName}-report-${from}-to-${to}.csv`;

@@ -1,0 +1,27 @@
+import {getReportFileName} from '@kaambahi/domain/reports';
+import {buildCsvFile} from '../csv.js';
+import {hoursReport, tasksReport} from './performance.js';
+import {revenueReport} from './revenue.js';
+import {taxReport} from './tax.js';
+
+// Keyed as REPORT_ROLES is. Each is `{getFigures, listCsvRows, csvColumns}`.
+const REPORTS = {
+  revenue: revenueReport,
+  tax: taxReport,
+  hours: hoursReport,
+  tasks: tasksReport,
+};
+
+export const getReport = async (context, reportName, range) => ({
+  ...range,
+  ...(await REPORTS[reportName].getFigures(context, range)),
+});
+
+export async function exportReport(context, reportName, range) {
+  const {getFigures, listCsvRows, csvColumns} = REPORTS[reportName];
+  return buildCsvFile({
+    name: getReportFileName(reportName, range),
+    columns: csvColumns,
+    rows: listCsvRows(await getFigures(context, range)),
+  });
+}

@@ -1,0 +1,11 @@
+import {downloadReportCsv, reportQueries} from '~redux/reportQueries';
+import {useQuery} from '../data/useQuery';
+import {useShareDownload} from '../useShareDownload';
+
+export function useReport(reportName, {from, to}) {
+  const {data, request} = useQuery(reportQueries[reportName], {from, to});
+  return {report: data, request};
+}
+
+/** Returns `shareReport(reportName, range)`. */
+export const useShareReport = () => useShareDownload(downloadReportCsv);
