@@ -12,7 +12,7 @@ import {seedQuotes} from './quotes.js';
 import {seedRecurringRules} from './recurringRules.js';
 import {seedTime} from './time.js';
 
-// Each step receives `{team, today}` and what the earlier steps returned.
+// Each step receives `{context, team, today}` and what the earlier steps returned.
 const SEED_STEPS = [
   seedCatalogues,
   seedInvoices,
@@ -28,7 +28,7 @@ export const seedDemoCompany = parts =>
   runInTransaction(createContext(parts), async context => {
     const demo = {team: await seedCompany(context), today: context.today};
     for (const runStep of SEED_STEPS) {
-      Object.assign(demo, await runStep(demo));
+      Object.assign(demo, await runStep({...demo, context}));
     }
     return demo;
   });

@@ -5,6 +5,7 @@ import {createContext} from '../operations/context.js';
 import {eraseDueMembers} from '../operations/deletion/erasure.js';
 import {expireQuotes} from '../operations/documents/quoteExpiry.js';
 import {runRecurringRules} from '../operations/recurring/runs.js';
+import {removeUnusedPdfs} from '../operations/unusedPdfs.js';
 
 // Each task opens its own transactions, and is safe to repeat and to run on two servers at once.
 const ORGANISATION_TASKS = [expireQuotes, runRecurringRules, eraseDueMembers];
@@ -12,6 +13,7 @@ const SERVER_TASKS = [
   removeIdleSessions,
   removeExpiredKeys,
   removeExpiredIdTokens,
+  removeUnusedPdfs,
 ];
 
 /** Runs every task, even after one fails, then throws if any failed. */
