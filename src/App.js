@@ -4,8 +4,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {DeviceContext} from '~context/DeviceContext';
+import {PreferredThemeProvider} from '~providers/PreferredThemeProvider';
 import {SessionDialogProvider} from '~providers/SessionDialogProvider';
-import {ThemeProvider} from '~providers/ThemeProvider';
 import {loadStore} from '~redux/store';
 import {RootNavigator} from '~routes/RootNavigator';
 import '~translations';
@@ -31,11 +31,11 @@ export const App = ({device}) => {
       <Provider store={store}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <ThemeProvider appearance="system">
+            <PreferredThemeProvider>
               <SessionDialogProvider>
                 <RootNavigator />
               </SessionDialogProvider>
-            </ThemeProvider>
+            </PreferredThemeProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </Provider>

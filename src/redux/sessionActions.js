@@ -58,12 +58,16 @@ export const sessionActions = {
   setPassword: fields => async (dispatch, getState, services) =>
     dispatch(enterSession(await services.auth.setPassword(fields))),
 
-  signOut: () => async (dispatch, getState, services) => {
-    const memberId = selectMember(getState())?.id;
-    // Signing out must work offline; the server's session then expires unused.
-    await services.auth.signOut().catch(_.noop);
-    // A queue that cannot be read is never overwritten.
-    await dispatch(clearMemberQueue(memberId)).catch(_.noop);
-    await dispatch(endSession(signedOut()));
-  },
+  /** The queue is kept unless the member has agreed to `discardsQueue`. */
+  signOut:
+    ({discardsQueue = false} = {}) =>
+    async (dispatch, getState, services) => {
+      const memberId = selectMember(getState())?.id;
+      // Signing out must work offline; the server's session then expires unused.
+      await services.auth.signOut().catch(_.noop);
+      if (discardsQueue) {
+        await dispatch(clearMemberQueue(memberId));
+      }
+      await dispatch(endSession(signedOut()));
+    },
 };

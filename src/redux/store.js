@@ -10,20 +10,21 @@ import {createQueueStorage} from './queue/queueStorage';
 import {startQueueSender} from './queue/sender';
 import {RESOURCES} from './resources';
 import {expireSession, restoreSession} from './sessionActions';
+import {preferencesSlice} from './slices/preferencesSlice';
 import {sessionSlice} from './slices/sessionSlice';
 import {selectIsOnline, syncSlice} from './slices/syncSlice';
 
 function createReducers(storage, queueStorage) {
+  const persistSlice = ({name, reducer}) =>
+    persistReducer({key: name, storage, timeout: 0}, reducer);
   const cacheReducers = [...RESOURCES, queryCache].map(cache => [
     cache.name,
     persistCache(storage, cache),
   ]);
   return {
     ...Object.fromEntries(cacheReducers),
-    session: persistReducer(
-      {key: 'session', storage, timeout: 0},
-      sessionSlice.reducer,
-    ),
+    session: persistSlice(sessionSlice),
+    preferences: persistSlice(preferencesSlice),
     queue: persistQueue(queueStorage),
     sync: syncSlice.reducer,
   };

@@ -1,20 +1,28 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {RESOURCES} from './resources';
 import {fetchSession} from './sessionActions';
+import {members} from './slices/membersSlice';
 import {selectSession} from './slices/sessionSlice';
 import {allResourcesChanged, resourcesChanged} from './slices/syncSlice';
 
 const SESSION_RESOURCES = ['members', 'organisation'];
 
+const fetchResourceSets = resources => async (dispatch, getState) => {
+  const {member} = selectSession(getState());
+  const today = getIndiaDate(new Date());
+  await Promise.all(
+    resources.map(resource =>
+      dispatch(resource.fetchWorkingSet(member, today)),
+    ),
+  );
+};
+
 /** Replaces the cache with what the member needs offline. */
 export const fetchWorkingSet = () => async (dispatch, getState, services) => {
   await dispatch(fetchSession());
-  const {member, organisation} = selectSession(getState());
-  const today = getIndiaDate(new Date());
+  const {organisation} = selectSession(getState());
   await Promise.all([
-    ...RESOURCES.map(resource =>
-      dispatch(resource.fetchWorkingSet(member, today)),
-    ),
+    dispatch(fetchResourceSets(RESOURCES)),
     organisation.logoUrl && services.media.getBytes(organisation.logoUrl),
   ]);
 };
@@ -27,14 +35,16 @@ export const startLiveUpdates = () => (dispatch, getState, services) => {
       () => true,
       () => false,
     );
-  let hasWorkingSet = runInBackground(fetchWorkingSet());
+  const initialFetch = runInBackground(fetchWorkingSet());
+  let connectionCount = 0;
 
   return services.liveUpdates.connect({
     async onConnected() {
       // Changes made while disconnected were not announced.
       dispatch(allResourcesChanged());
-      if (!(await hasWorkingSet)) {
-        hasWorkingSet = runInBackground(fetchWorkingSet());
+      connectionCount += 1;
+      if (connectionCount > 1 || !(await initialFetch)) {
+        runInBackground(fetchWorkingSet());
       }
     },
     onRejected: () => runInBackground(fetchSession()),
@@ -42,6 +52,10 @@ export const startLiveUpdates = () => (dispatch, getState, services) => {
       dispatch(resourcesChanged(resourceNames));
       if (resourceNames.some(name => SESSION_RESOURCES.includes(name))) {
         runInBackground(fetchSession());
+      }
+      // Screens read members' names from the cache, with no request of their own.
+      if (resourceNames.includes('members')) {
+        runInBackground(fetchResourceSets([members]));
       }
     },
   });

@@ -11,12 +11,21 @@ import {ScreenListContext} from '~context/ScreenListContext';
 import {useTheme} from '~context/ThemeContext';
 import {useSession} from '~hooks/useSession';
 import {useSync} from '~hooks/useSync';
-import {OfflineBanner} from '~screens/home/components/OfflineBanner';
+import {Bell} from '~screens/notifications/components/Bell';
+import {NotificationListener} from '~screens/notifications/components/NotificationListener';
+import {
+  OfflineBanner,
+  QueueBanner,
+} from '~screens/unsent/components/QueueBanner';
 import {getAvailableScreens} from './screens';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false};
-const FRAME = {banner: <OfflineBanner />};
+const VISITOR_FRAME = {banner: <OfflineBanner />};
+const MEMBER_FRAME = {
+  headerAccessory: <Bell />,
+  banner: <QueueBanner />,
+};
 
 function useNavigationTheme() {
   const {colors, isDark} = useTheme();
@@ -28,19 +37,21 @@ function useNavigationTheme() {
 
 export const RootNavigator = () => {
   const {hideSplash} = useDevice();
-  const screens = getAvailableScreens(useSession());
+  const session = useSession();
+  const screens = getAvailableScreens(session);
   const theme = useNavigationTheme();
   useSync();
 
   return (
     <ScreenListContext value={screens}>
-      <FrameContext value={FRAME}>
+      <FrameContext value={session.member ? MEMBER_FRAME : VISITOR_FRAME}>
         <NavigationContainer theme={theme} onReady={hideSplash}>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             {screens.map(({name, component}) => (
               <Stack.Screen key={name} name={name} component={component} />
             ))}
           </Stack.Navigator>
+          {session.member && <NotificationListener />}
         </NavigationContainer>
       </FrameContext>
     </ScreenListContext>

@@ -4,6 +4,7 @@ import {sizes, spacing} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from './AppText';
 import {Divider} from './Divider';
+import {Icon} from './Icon';
 
 export const Tabs = ({options, value, onChange}) => {
   const {colors} = useTheme();
@@ -18,6 +19,7 @@ export const Tabs = ({options, value, onChange}) => {
         contentContainerStyle={styles.tabs}>
         {options.map(option => {
           const isSelected = option.value === value;
+          const color = isSelected ? 'primary' : 'textSecondary';
           return (
             <Touchable
               key={option.label}
@@ -26,15 +28,17 @@ export const Tabs = ({options, value, onChange}) => {
               onPress={() => onChange(option.value)}
               style={[
                 styles.tab,
+                option.icon && styles.iconTab,
                 {
                   borderBottomColor: isSelected
                     ? colors.primary
                     : colors.transparent,
                 },
               ]}>
+              {option.icon && <Icon icon={option.icon} color={color} />}
               <AppText
-                variant="bodyMedium"
-                color={isSelected ? 'primary' : 'textSecondary'}>
+                variant={option.icon ? 'captionMedium' : 'bodyMedium'}
+                color={color}>
                 {option.label}
               </AppText>
             </Touchable>
@@ -55,5 +59,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     borderBottomWidth: sizes.indicator,
+  },
+  iconTab: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
 });

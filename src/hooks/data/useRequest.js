@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
 import {selectRevision} from '~redux/slices/syncSlice';
+import {coalesceCalls} from './coalesceCalls';
 
 /**
  * Runs `load` when the screen gains focus, and whenever one of `resourceNames`
@@ -31,13 +32,20 @@ export function useRequest(load, resourceNames) {
     useCallback(() => {
       const getRevision = () => selectRevision(store.getState(), resourceNames);
       let loadedRevision = getRevision();
-      reload();
-      return store.subscribe(() => {
+      let isFocused = true;
+      // Replaying a long queue changes the revision once for each operation.
+      const requestReload = coalesceCalls(() => isFocused && reload());
+      requestReload();
+      const unsubscribe = store.subscribe(() => {
         if (getRevision() !== loadedRevision) {
           loadedRevision = getRevision();
-          reload();
+          requestReload();
         }
       });
+      return () => {
+        isFocused = false;
+        unsubscribe();
+      };
     }, [store, resourceNames, reload]),
   );
 

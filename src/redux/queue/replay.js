@@ -6,7 +6,7 @@ import {applyQueueChange} from './persistence';
 import {refuseOperation, replaceOperation} from './transitions';
 
 const MAX_SERVER_ERROR_COUNT = 5;
-// A 401 has already ended the session, and the operation waits for the next sign-in.
+// After a 401 that a refresh could not mend, the operation waits for the next sign-in.
 const RETRYABLE_STATUSES = [401, 408, 429, 502, 503, 504];
 
 export const findResource = operation =>

@@ -14,6 +14,10 @@ export function addIdempotencyKeys(sendRequest) {
   const unconfirmedWrites = new Map();
 
   return async function sendWrite(config) {
+    // A queued operation brings its own key.
+    if (config.headers?.['Idempotency-Key']) {
+      return sendRequest(config);
+    }
     const previous = unconfirmedWrites.get(config.url);
     const isRetry =
       _.isEqual(previous?.config, config) &&
@@ -26,7 +30,8 @@ export function addIdempotencyKeys(sendRequest) {
         headers: {'Idempotency-Key': key, ...config.headers},
       });
     } catch (error) {
-      if (isConnectionError(error)) {
+      // A retry that fails for any reason says nothing about the first attempt.
+      if (isRetry || isConnectionError(error)) {
         unconfirmedWrites.set(config.url, {config, key, sentAt: Date.now()});
       }
       throw error;

@@ -1,0 +1,56 @@
+import {formatDate, formatInstant} from '@kaambahi/domain/dateFormats';
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {clients} from '~redux/slices/clientsSlice';
+import {projects} from '~redux/slices/projectsSlice';
+import {tasks} from '~redux/slices/tasksSlice';
+
+// The record's own copy of a name outlives the member's access to the project.
+const selectParentNames = (state, record) =>
+  _.compact([
+    projects.selectEntities(state)[record.projectId]?.name ??
+      record.projectName,
+    tasks.selectEntities(state)[record.taskId ?? record.parentId]?.title ??
+      record.taskTitle,
+    clients.selectEntities(state)[record.parentId]?.name,
+  ]).join(' · ');
+
+const SUMMARISERS = {
+  tasks: ({record, fields}, t) => ({
+    title: record.title,
+    detail:
+      fields?.status &&
+      t('unsent.taskStatus', {status: t(`tasks.statuses.${fields.status}`)}),
+    typedText: fields?.description,
+  }),
+
+  comments: ({record}) => ({typedText: record.body}),
+
+  timeEntries: ({record}, t) => ({
+    title: record.minutes
+      ? t('unsent.entryTitle', {
+          duration: formatDuration(record.minutes),
+          date: formatDate(record.date),
+        })
+      : record.timerStartedAt &&
+        t('unsent.timerTitle', {time: formatInstant(record.timerStartedAt)}),
+    typedText: record.note,
+  }),
+};
+
+/** Describes a queued operation as `{label, title, subtitle, typedText}`. */
+export function useOperationSummary(operation) {
+  const {t} = useTranslation();
+  const {resource, method, record} = operation;
+  const parentNames = useSelector(state => selectParentNames(state, record));
+  const {title, detail, typedText} = SUMMARISERS[resource](operation, t);
+
+  return {
+    label: t(`unsent.labels.${resource}.${method}`),
+    title,
+    subtitle: _.compact([parentNames, detail]).join(' · '),
+    typedText,
+  };
+}

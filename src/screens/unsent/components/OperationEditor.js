@@ -1,0 +1,20 @@
+import {useQueueActions} from '~hooks/queue/useQueue';
+import {RefusedCommentSheet} from './RefusedCommentSheet';
+
+const SHEETS = {
+  comments: RefusedCommentSheet,
+};
+
+/** Edits what a refused operation holds, and queues it again. */
+export const OperationEditor = ({operation, onClose}) => {
+  const {editOperation} = useQueueActions();
+  const Sheet = SHEETS[operation.resource];
+
+  return (
+    <Sheet
+      record={operation.record}
+      onSave={changes => editOperation(operation.key, changes)}
+      onClose={onClose}
+    />
+  );
+};

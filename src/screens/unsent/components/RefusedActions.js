@@ -1,0 +1,56 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {TextButton} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useQueueActions} from '~hooks/queue/useQueue';
+import {spacing} from '~theme';
+
+const EDITABLE_METHODS = ['create', 'update'];
+
+export const RefusedActions = ({operation, onEdit}) => {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {retryOperation, discardOperation} = useQueueActions();
+
+  async function confirmDiscard() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('unsent.discard.title'),
+      message: t('unsent.discard.message'),
+      confirmLabel: t('unsent.discard.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await discardOperation(operation.key);
+    }
+  }
+
+  return (
+    <View style={styles.actions}>
+      {EDITABLE_METHODS.includes(operation.method) && (
+        <TextButton
+          label={t('common.edit')}
+          icon={Pencil}
+          onPress={() => onEdit(operation)}
+        />
+      )}
+      <TextButton
+        label={t('unsent.retry')}
+        icon={RotateCw}
+        onPress={() => retryOperation(operation.key)}
+      />
+      <TextButton
+        label={t('unsent.discard.action')}
+        tone="danger"
+        onPress={confirmDiscard}
+        style={styles.discard}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl},
+  discard: {marginLeft: 'auto'},
+});

@@ -1,0 +1,29 @@
+import {commentChangesSchema} from '@kaambahi/domain/schemas/comments';
+import {useTranslation} from 'react-i18next';
+import {FormSheet, TextField} from '~components';
+import {useRecordForm} from '~hooks/useRecordForm';
+
+export const RefusedCommentSheet = ({record, onSave, onClose}) => {
+  const {t} = useTranslation();
+  const form = useRecordForm({
+    record,
+    schema: commentChangesSchema,
+    defaultValues: {body: ''},
+    updateRecord: (id, changes) => onSave(changes),
+    onSaved: onClose,
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('unsent.editComment')}
+      submitLabel={t('common.save')}
+      onClose={onClose}>
+      <TextField
+        name="body"
+        label={t('unsent.commentLabel')}
+        preset="multiline"
+      />
+    </FormSheet>
+  );
+};
