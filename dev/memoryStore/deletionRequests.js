@@ -1,4 +1,5 @@
 import {deletionRequestListing} from '@kaambahi/domain/listings/deletionRequests';
+import {createErasureMethods} from './erasure.js';
 import {selectPage} from './table.js';
 
 export function createDeletionRequestStores(getTable) {
@@ -6,6 +7,7 @@ export function createDeletionRequestStores(getTable) {
 
   return {
     deletionRequests: {
+      ...createErasureMethods(getTable),
       find: (orgId, id) => deletionRequests.find({orgId, id}),
       list: (orgId, filter) =>
         selectPage(

@@ -30,8 +30,10 @@ export function createOrganisationStores(getTable) {
       listInvited: orgId =>
         members
           .list({orgId})
-          .filter(({userId}) =>
-            getTable('users').find({id: userId, passwordHash: null}),
+          .filter(
+            ({userId}) =>
+              getTable('users').find({id: userId, passwordHash: null}) &&
+              !getTable('ssoLinks').find({userId}),
           ),
       insert: members.insert,
       update: member => members.update({id: member.id}, member),

@@ -22,7 +22,7 @@ function getRedactedFields(record, memberId) {
   const fields = {
     ...Object.fromEntries(nameFields),
     ...(record.id === memberId && ERASED_MEMBER_FIELDS),
-    ...(record.memberId === memberId && {note: ''}),
+    ...(record.memberId === memberId && {note: null}),
   };
   return _.pick(fields, Object.keys(record));
 }

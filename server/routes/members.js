@@ -2,13 +2,19 @@ import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
 import {
   memberChangesSchema,
   memberSchema,
+  taskReassignmentSchema,
 } from '@kaambahi/domain/schemas/members';
 import {
   getMember,
   inviteMember,
   listMembers,
+  resendInvitation,
   updateMember,
 } from '../operations/members.js';
+import {
+  countOpenTasks,
+  reassignOpenTasks,
+} from '../operations/taskReassignment.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
 
 const memberQuery = createListQuery({
@@ -39,5 +45,24 @@ export const memberRoutes = [
     roles: ADMIN_ROLES,
     body: memberChangesSchema,
     run: updateMember,
+  },
+  {
+    method: 'post',
+    path: '/members/:id/invitation',
+    roles: ADMIN_ROLES,
+    run: resendInvitation,
+  },
+  {
+    method: 'get',
+    path: '/members/:id/open-tasks',
+    roles: ADMIN_ROLES,
+    run: countOpenTasks,
+  },
+  {
+    method: 'patch',
+    path: '/members/:id/open-tasks',
+    roles: ADMIN_ROLES,
+    body: taskReassignmentSchema,
+    run: reassignOpenTasks,
   },
 ];

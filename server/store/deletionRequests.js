@@ -1,4 +1,8 @@
+import {createErasureMethods} from './erasure.js';
+
 export const createDeletionRequestStore = db => ({
+  ...createErasureMethods(db),
+
   find: (orgId, id) =>
     db.queryRow(
       'SELECT * FROM deletion_requests WHERE org_id = $1 AND id = $2',

@@ -45,7 +45,8 @@ export const createMemberStore = db => ({
   listInvited: orgId =>
     db.queryRows(
       `SELECT m.* FROM members m JOIN users u ON u.id = m.user_id
-       WHERE m.org_id = $1 AND u.password_hash IS NULL`,
+       WHERE m.org_id = $1 AND u.password_hash IS NULL
+         AND NOT EXISTS (SELECT FROM sso_links l WHERE l.user_id = u.id)`,
       [orgId],
     ),
 

@@ -1,0 +1,25 @@
+// The tables that cascade from users in PostgreSQL.
+const USER_TABLE_NAMES = [
+  'sessions',
+  'signInCodes',
+  'ssoLinks',
+  'idempotencyKeys',
+];
+
+export const createErasureMethods = getTable => ({
+  eraseUser(userId) {
+    USER_TABLE_NAMES.forEach(name => getTable(name).remove({userId}));
+    getTable('deletionRequests').update({userId}, {userId: null});
+    getTable('users').remove({id: userId});
+  },
+  eraseMails: (orgId, recipient) =>
+    getTable('mails').remove({orgId, recipient}),
+  eraseTimeEntryNotes: (orgId, memberId) =>
+    getTable('timeEntries').update({orgId, memberId}, {note: null}),
+  listStoredResponses: (orgId, memberId) =>
+    getTable('idempotencyKeys').list(
+      ({userId, response}) =>
+        getTable('members').find({orgId, userId}) &&
+        JSON.stringify(response)?.includes(memberId),
+    ),
+});

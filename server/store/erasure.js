@@ -1,0 +1,25 @@
+export const createErasureMethods = db => ({
+  /** Cascades to the user's sessions, codes, sign-on links and stored responses. */
+  eraseUser: userId => db.execute('DELETE FROM users WHERE id = $1', [userId]),
+
+  eraseMails: (orgId, recipient) =>
+    db.execute('DELETE FROM mails WHERE org_id = $1 AND recipient = $2', [
+      orgId,
+      recipient,
+    ]),
+
+  eraseTimeEntryNotes: (orgId, memberId) =>
+    db.execute(
+      `UPDATE time_entries SET note = NULL
+       WHERE org_id = $1 AND member_id = $2 AND note IS NOT NULL`,
+      [orgId, memberId],
+    ),
+
+  /** Returns the idempotency keys whose stored response contains `memberId`. */
+  listStoredResponses: (orgId, memberId) =>
+    db.queryRows(
+      `SELECT k.* FROM idempotency_keys k JOIN members m USING (user_id)
+       WHERE m.org_id = $1 AND strpos(k.response::text, $2) > 0`,
+      [orgId, memberId],
+    ),
+});
