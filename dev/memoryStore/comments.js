@@ -1,1 +1,63 @@
-export const createCommentStores = () => ({comments: {}});
+import {commentListing} from '@kaambahi/domain/listings/comments';
+import _ from 'lodash';
+import {selectPage} from './table.js';
+
+export function createCommentStores(getTable) {
+  const comments = getTable('comments');
+  const tasks = getTable('tasks');
+
+  function findEmail(mailId) {
+    const mail = getTable('mails').find({id: mailId});
+    if (!mail) {
+      return null;
+    }
+    const document = getTable('documents').find({id: mail.documentIds[0]});
+    return {
+      to: mail.recipient,
+      subject: mail.subject,
+      status: mail.status,
+      document: document && _.pick(document, ['id', 'type', 'number']),
+    };
+  }
+
+  // Stands in for ON DELETE CASCADE.
+  const hasParent = ({parentType, parentId}) =>
+    parentType === 'client' || tasks.find({id: parentId});
+
+  const listComments = match =>
+    comments
+      .list(match)
+      .filter(hasParent)
+      .map(comment => ({...comment, email: findEmail(comment.mailId)}));
+
+  function listViewerNotes(viewerId) {
+    const projects = getTable('projects').list({memberIds: [viewerId]});
+    const parentIds = projects.flatMap(({id, clientId}) => [
+      clientId,
+      ..._.map(tasks.list({projectId: id}), 'id'),
+    ]);
+    return listComments(
+      ({kind, parentId}) => kind === 'note' && parentIds.includes(parentId),
+    );
+  }
+
+  return {
+    comments: {
+      find: (orgId, id) => listComments({orgId, id})[0] ?? null,
+      lock: _.noop,
+      list: (orgId, {viewerId, ...filter}) =>
+        selectPage(
+          commentListing,
+          viewerId ? listViewerNotes(viewerId) : listComments({orgId}),
+          filter,
+        ),
+      listAuthors: (orgId, parentId) =>
+        getTable('members').list(({id}) =>
+          comments.find({orgId, parentId, authorId: id}),
+        ),
+      insert: comments.insert,
+      update: comment => comments.update({id: comment.id}, comment),
+      remove: (orgId, id) => comments.remove({orgId, id}),
+    },
+  };
+}

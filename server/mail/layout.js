@@ -2,12 +2,14 @@ import _ from 'lodash';
 
 const NAVY = '#10375C';
 const AMBER = '#F2A154';
+const GREY = '#64748B';
 
 const toHtmlText = text => _.escape(text).replace(/\r?\n/g, '<br>');
 
 /**
  * Builds a mail's subject, text and HTML. A block is a paragraph (a string),
- * `{highlight}` or `{label, url}`. All of them are escaped.
+ * `{highlight}`, `{facts: [[label, value]]}`, `{footer}` or `{label, url}`. All
+ * of them are escaped.
  */
 export const composeMail = ({heading, subject, blocks}) => ({
   subject,
@@ -28,8 +30,14 @@ function renderTextBlock(block) {
   if (typeof block === 'string') {
     return block;
   }
-  return block.highlight ?? `${block.label}: ${block.url}`;
+  if (block.facts) {
+    return block.facts.map(fact => fact.join(': ')).join('\n');
+  }
+  return block.highlight ?? block.footer ?? `${block.label}: ${block.url}`;
 }
+
+const renderFactRow = ([label, value]) =>
+  `<tr><td style="padding:3px 0;color:${GREY}">${_.escape(label)}</td><td style="padding:3px 0;font-weight:600;text-align:right;white-space:nowrap">${_.escape(value)}</td></tr>`;
 
 function renderHtmlBlock(block) {
   if (typeof block === 'string') {
@@ -37,6 +45,12 @@ function renderHtmlBlock(block) {
   }
   if (block.highlight) {
     return `<p style="padding:14px;border-radius:10px;background:#F7F9FC;font-size:26px;font-weight:700;letter-spacing:2px;text-align:center">${toHtmlText(block.highlight)}</p>`;
+  }
+  if (block.facts) {
+    return `<table style="width:100%;padding:10px 14px;border-radius:10px;background:#F7F9FC;font-size:14px">${block.facts.map(renderFactRow).join('\n')}</table>`;
+  }
+  if (block.footer) {
+    return `<p style="padding-top:14px;border-top:1px solid #E5E7EB;color:${GREY};font-size:13px">${toHtmlText(block.footer)}</p>`;
   }
   return `<p><a href="${_.escape(block.url)}" style="display:inline-block;padding:12px 22px;border-radius:10px;background:${AMBER};color:${NAVY};font-weight:600;text-decoration:none">${_.escape(block.label)}</a></p>`;
 }

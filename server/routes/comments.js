@@ -1,1 +1,53 @@
-export const commentRoutes = [];
+import {ALL_ROLES} from '@kaambahi/domain/roles';
+import {
+  commentChangesSchema,
+  commentSchema,
+} from '@kaambahi/domain/schemas/comments';
+import {idField} from '@kaambahi/domain/schemas/fields';
+import {z} from 'zod';
+import {
+  createComment,
+  deleteComment,
+  getComment,
+  listComments,
+  updateComment,
+} from '../operations/comments.js';
+import {createListQuery} from './listQuery.js';
+
+const commentQuery = createListQuery({
+  parentType: commentSchema.shape.parentType,
+  parentId: idField,
+  kind: z.enum(['note', 'email_logged'], 'Use note or email_logged.'),
+});
+
+export const commentRoutes = [
+  {
+    method: 'get',
+    path: '/comments',
+    roles: ALL_ROLES,
+    query: commentQuery,
+    run: listComments,
+  },
+  {
+    method: 'post',
+    path: '/comments',
+    roles: ALL_ROLES,
+    body: commentSchema,
+    run: createComment,
+    status: 201,
+  },
+  {method: 'get', path: '/comments/:id', roles: ALL_ROLES, run: getComment},
+  {
+    method: 'patch',
+    path: '/comments/:id',
+    roles: ALL_ROLES,
+    body: commentChangesSchema,
+    run: updateComment,
+  },
+  {
+    method: 'delete',
+    path: '/comments/:id',
+    roles: ALL_ROLES,
+    run: deleteComment,
+  },
+];

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, it} from 'node:test';
 import _ from 'lodash';
-import pino from 'pino';
 import {createSmtpMailer} from '../../server/mail/smtp.js';
-import {createMailbox} from '../../dev/mailbox.js';
-import {createAdmin, generateEmail} from '../support/accounts.js';
+import {generateEmail} from '../support/accounts.js';
 import {runSql} from '../support/database.js';
-import {startTestServer} from '../support/server.js';
-import {startSmtpServer, UNKNOWN_MAILBOX} from '../support/smtpServer.js';
+import {UNKNOWN_MAILBOX} from '../support/smtpServer.js';
+import {
+  MAIL_FROM,
+  skipRetryDelay,
+  startServerWithSmtp,
+} from '../support/smtpSetup.js';
 import {waitUntil} from '../support/waitUntil.js';
-
-const mailFrom = 'Accounts <accounts@firm.example>';
 
 describe('mail through pg-boss and SMTP', () => {
   let smtp;
@@ -18,16 +18,7 @@ describe('mail through pg-boss and SMTP', () => {
   let admin;
 
   before(async () => {
-    smtp = await startSmtpServer();
-    const mailer = createMailbox();
-    server = await startTestServer({mailer, logger: pino({level: 'silent'})});
-    admin = await createAdmin(server);
-    // createAdmin reads its code from the mailbox. Later mail goes through SMTP.
-    const transport = createSmtpMailer({
-      smtpUrl: `smtp://127.0.0.1:${smtp.port}`,
-      mailFrom,
-    });
-    mailer.sendMail = message => transport.sendMail(message);
+    ({smtp, server, admin} = await startServerWithSmtp());
   });
 
   after(async () => {
@@ -48,15 +39,6 @@ describe('mail through pg-boss and SMTP', () => {
       return mail?.status;
     });
 
-  const skipRetryDelay = () =>
-    waitUntil(async () => {
-      const jobs = await runSql(
-        server,
-        "UPDATE pgboss.job SET start_after = now() WHERE state = 'retry' RETURNING id",
-      );
-      return jobs.length > 0;
-    });
-
   it('sends from MAIL_FROM', async () => {
     const {email} = await inviteMember();
 
@@ -68,7 +50,7 @@ describe('mail through pg-boss and SMTP', () => {
   it('delivers once after the SMTP server comes back', async () => {
     await smtp.stop();
     const {email} = await inviteMember();
-    await skipRetryDelay();
+    await skipRetryDelay(server);
     await smtp.start();
 
     assert.equal(await waitForFinalStatus(email), 'sent');
@@ -97,7 +79,7 @@ describe('mail through pg-boss and SMTP', () => {
   ]) {
     it(`sends no password without TLS, with query="${query}"`, async () => {
       const smtpUrl = `smtp://user:secret@127.0.0.1:${smtp.port}${query}`;
-      const mailer = createSmtpMailer({smtpUrl, mailFrom});
+      const mailer = createSmtpMailer({smtpUrl, mailFrom: MAIL_FROM});
 
       await assert.rejects(
         mailer.sendMail({to: 'a@firm.example', text: 'Hello'}),

@@ -1,0 +1,47 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatPhone} from '@kaambahi/domain/phone';
+import {getTypeTitle} from '@kaambahi/domain/print/titles';
+import _ from 'lodash';
+import {composeMail} from './layout.js';
+
+const formatFooter = ({name, address, phone}) =>
+  _.compact([name, address, phone && formatPhone(phone)]).join('\n');
+
+function listDocumentFacts(document) {
+  const {type, number, date, dueDate, validUntil, total, balance} = document;
+  return _.compact([
+    [getTypeTitle(document), number],
+    ['Date', formatDate(date)],
+    validUntil && ['Valid until', formatDate(validUntil)],
+    isPositive(balance) && ['Due by', formatDate(dueDate)],
+    ['Total', formatRupees(total)],
+    type === 'invoice' &&
+      balance !== total && ['Balance due', formatRupees(balance)],
+  ]);
+}
+
+/** A `message` replaces the default greeting. */
+export function composeDocumentMail({document, message, paymentUrl}) {
+  const {seller, buyer, number} = document;
+  const title = getTypeTitle(document);
+  const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\nOur ${title.toLowerCase()} is attached. If you have a question about it, reply to this e-mail.`;
+
+  return composeMail({
+    heading: seller.name,
+    subject: `${title} ${number} from ${seller.name}`,
+    blocks: _.compact([
+      message || greeting,
+      {facts: listDocumentFacts(document)},
+      paymentUrl && {label: 'View and pay', url: paymentUrl},
+      {footer: formatFooter(seller)},
+    ]),
+  });
+}
+
+export const composeMessageMail = ({organisation, subject, message}) =>
+  composeMail({
+    heading: organisation.name,
+    subject,
+    blocks: [message, {footer: formatFooter(organisation)}],
+  });

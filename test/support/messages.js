@@ -1,0 +1,44 @@
+import {addMember, createAdmin} from './accounts.js';
+import {createClient} from './billing.js';
+import {waitUntil} from './waitUntil.js';
+import {createProject, createTask} from './work.js';
+
+/** Creates a client's project with one task, assigned to the project's one member. */
+export async function createProjectTeam(server) {
+  const admin = await createAdmin(server, {adminName: 'Asha Rao'});
+  const assignee = await addMember(server, admin, 'member', {
+    name: 'Meera Nair',
+  });
+  const client = await createClient(admin);
+  const project = await createProject(admin, {
+    clientId: client.id,
+    memberIds: [assignee.member.id],
+  });
+  const task = await createTask(assignee, {
+    projectId: project.id,
+    assigneeId: assignee.member.id,
+  });
+  return {admin, assignee, client, project, task};
+}
+
+export const addComment = (api, task, body = 'Any news?') =>
+  api.post('/comments', {parentType: 'task', parentId: task.id, body});
+
+export const addNote = (api, client, body = 'Call after 3 pm') =>
+  api.post('/comments', {parentType: 'client', parentId: client.id, body});
+
+export const sendMessage = (api, client, fields = {}) =>
+  api.post(`/clients/${client.id}/email`, {
+    to: 'lakshmi@firm.example',
+    subject: 'Next steps',
+    message: 'Shall we meet on Monday?',
+    ...fields,
+  });
+
+export const listComments = async (api, filter = {}) =>
+  (await api.get(`/comments?${new URLSearchParams(filter)}`)).items;
+
+export const waitForEmailStatus = (api, {id}, status) =>
+  waitUntil(
+    async () => (await api.get(`/comments/${id}`)).email.status === status,
+  );
