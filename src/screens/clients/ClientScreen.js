@@ -1,28 +1,34 @@
+import {hasFinanceRole} from '@kaambahi/domain/roles';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page, Tabs} from '~components';
+import {Page} from '~components';
 import {useClientArchiving} from '~hooks/useClientArchiving';
 import {useClient} from '~hooks/useClients';
+import {useCurrentMember} from '~hooks/useSession';
 import {ClientFooter} from './components/ClientFooter';
-import {ClientInvoicesTab} from './components/ClientInvoicesTab';
-import {ClientOverviewTab} from './components/ClientOverviewTab';
-import {ClientPaymentsTab} from './components/ClientPaymentsTab';
-
-const TABS = {
-  overview: ClientOverviewTab,
-  invoices: ClientInvoicesTab,
-  payments: ClientPaymentsTab,
-};
+import {ClientTabs} from './components/ClientTabs';
 
 export const ClientScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const {client, request} = useClient(id);
   const {archiveClient} = useClientArchiving(client);
-  const [tabKey, setTabKey] = useState('overview');
-  const SelectedTab = TABS[tabKey];
+  const hasFinanceAccess = hasFinanceRole(useCurrentMember());
+  const [tab, setTab] = useState('overview');
+  const editActions = [
+    client?.archived === false && {
+      icon: Archive,
+      label: t('clients.archive.action'),
+      onPress: archiveClient,
+    },
+    client && {
+      icon: Pencil,
+      label: t('clients.edit'),
+      onPress: () => navigation.navigate('ClientEditor', {id}),
+    },
+  ];
 
   return (
     <Page
@@ -30,28 +36,22 @@ export const ClientScreen = ({navigation, route}) => {
       subtitle={client?.archived && t('clients.archived')}
       request={request}
       isScrollable={false}
-      actions={[
-        client?.archived === false && {
-          icon: Archive,
-          label: t('clients.archive.action'),
-          onPress: archiveClient,
-        },
-        client && {
-          icon: Pencil,
-          label: t('clients.edit'),
-          onPress: () => navigation.navigate('ClientEditor', {id}),
-        },
-      ]}
-      footer={<ClientFooter client={client} />}>
-      <Tabs
-        options={Object.keys(TABS).map(key => ({
-          value: key,
-          label: t(`clients.tabs.${key}`),
-        }))}
-        value={tabKey}
-        onChange={setTabKey}
+      actions={hasFinanceAccess ? editActions : []}
+      footer={
+        hasFinanceAccess &&
+        tab !== 'messages' && (
+          <ClientFooter
+            client={client}
+            documentType={tab === 'proposals' ? 'quote' : 'invoice'}
+          />
+        )
+      }>
+      <ClientTabs
+        client={client}
+        hasFinanceAccess={hasFinanceAccess}
+        tab={tab}
+        onChange={setTab}
       />
-      <SelectedTab client={client} />
     </Page>
   );
 };

@@ -5,13 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '~components';
 import {useClientArchiving} from '~hooks/useClientArchiving';
 
-export const ClientFooter = ({client}) => {
+export const ClientFooter = ({client, documentType}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {restoreClient} = useClientArchiving(client);
-  const openInvoiceEditor = () =>
+  const openEditor = () =>
     navigation.navigate('DocumentEditor', {
-      type: 'invoice',
+      type: documentType,
       clientId: client.id,
     });
 
@@ -26,8 +26,8 @@ export const ClientFooter = ({client}) => {
     <Button
       variant="main"
       icon={Plus}
-      label={t('clients.newInvoice')}
-      onPress={openInvoiceEditor}
+      label={t(`documents.types.${documentType}.new`)}
+      onPress={openEditor}
     />
   );
 };

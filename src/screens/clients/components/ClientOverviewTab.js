@@ -16,13 +16,15 @@ export const ClientOverviewTab = ({client}) => {
 
   return (
     <ScrollArea>
-      <TileGrid>
-        <FigureTile
-          icon={Wallet}
-          label={t('clients.balanceDue')}
-          value={formatRupees(client.balanceDue)}
-        />
-      </TileGrid>
+      {client.balanceDue && (
+        <TileGrid>
+          <FigureTile
+            icon={Wallet}
+            label={t('clients.balanceDue')}
+            value={formatRupees(client.balanceDue)}
+          />
+        </TileGrid>
+      )}
       <ClientContactSection client={client} />
       <Section title={t('clients.sections.billing')}>
         <DetailRow

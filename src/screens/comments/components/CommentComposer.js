@@ -1,0 +1,68 @@
+import {commentSchema} from '@kaambahi/domain/schemas/comments';
+import {parseInput} from '@kaambahi/domain/schemas/parsing';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {IconButton, TextBox} from '~components';
+import {Footer} from '~components/frame/Footer';
+import {useCommentActions} from '~hooks/comments/useComments';
+import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
+import {sizes, spacing} from '~theme';
+
+export const CommentComposer = ({parentType, parentId, action, onSaved}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const {createComment} = useCommentActions();
+  const [body, setBody] = useState('');
+  const hasText = body.trim() !== '';
+  const placeholder = t(`comments.${parentType}.placeholder`);
+
+  usePreventRemove(hasText, async ({data}) => {
+    if (await confirmDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  async function saveComment() {
+    await createComment(
+      parseInput(commentSchema, {parentType, parentId, body}),
+    );
+    // Text typed while the comment was being saved stays in the box.
+    setBody(current => current.replace(body, ''));
+    onSaved();
+  }
+
+  return (
+    <Footer>
+      <View style={styles.row}>
+        {action && <IconButton color="primary" {...action} />}
+        <View style={styles.box}>
+          <TextBox
+            multiline
+            aria-label={placeholder}
+            placeholder={placeholder}
+            value={body}
+            onChange={setBody}
+            style={styles.input}
+          />
+        </View>
+        <IconButton
+          isMain
+          icon={SendHorizontal}
+          label={t(`comments.${parentType}.send`)}
+          isDisabled={!hasText}
+          onPress={saveComment}
+        />
+      </View>
+    </Footer>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  box: {flex: 1},
+  input: {minHeight: sizes.touchTarget, maxHeight: sizes.multilineInput},
+});

@@ -1,0 +1,68 @@
+import {formatTime} from '@kaambahi/domain/timeFormat';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Avatar, Card, UnsentMarker} from '~components';
+import {useMemberName} from '~hooks/members/useMembers';
+import {useCurrentMember} from '~hooks/useSession';
+import {LoggedEmail} from '~screens/emails/components/LoggedEmail';
+import {spacing} from '~theme';
+import {CommentMenuButton} from './CommentMenuButton';
+
+export const CommentRow = memo(({comment, onEdit, onRetry}) => {
+  const {t} = useTranslation();
+  const member = useCurrentMember();
+  const getMemberName = useMemberName();
+  const {kind, authorId, body, email, createdAt, editedAt} = comment;
+  const authorName = getMemberName(authorId) || t('comments.unknownAuthor');
+  const time = formatTime(createdAt);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Avatar name={authorName} size="small" />
+        <View style={styles.byline}>
+          <AppText variant="strong" numberOfLines={1} style={styles.author}>
+            {authorName}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {editedAt ? t('comments.editedAt', {time}) : time}
+          </AppText>
+        </View>
+        {kind === 'note' && authorId === member?.id && (
+          <View style={styles.menu}>
+            <CommentMenuButton
+              comment={comment}
+              onEdit={() => onEdit(comment)}
+            />
+          </View>
+        )}
+      </View>
+      {email ? (
+        <LoggedEmail
+          email={email}
+          message={body}
+          onRetry={() => onRetry(comment)}
+        />
+      ) : (
+        <AppText selectable>{body}</AppText>
+      )}
+      <UnsentMarker record={comment} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm, paddingVertical: spacing.md},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  byline: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  author: {flexShrink: 1},
+  // The touch target overhangs, so every heading keeps one height.
+  menu: {marginVertical: -spacing.sm, marginRight: -spacing.md},
+});
