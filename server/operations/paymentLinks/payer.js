@@ -70,7 +70,11 @@ async function notifyFinanceTeam(context, invoice, amount) {
   });
 }
 
-async function saveReport(context, {id: linkId, invoiceId}, fields) {
+export async function savePaymentReport(
+  context,
+  {id: linkId, invoiceId},
+  fields,
+) {
   const {store, orgId, now, today} = context;
   const invoice = await lockDocument(context, invoiceId);
   assertPayable(invoice);
@@ -109,6 +113,6 @@ export async function reportPayment(publicContext, {token, ...fields}) {
   const {link, context} = await resolveToken(publicContext, token);
   await consumeAttempt(context.rateLimiters.paymentReports, link.id);
   await runInTransaction(context, transaction =>
-    saveReport(transaction, link, fields),
+    savePaymentReport(transaction, link, fields),
   );
 }

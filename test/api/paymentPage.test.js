@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+import {beforeEach, it} from 'node:test';
+import {createAdmin} from '../support/accounts.js';
+import {buildLine, createInvoice, recordPayment} from '../support/billing.js';
+import {
+  createLink,
+  fetchPage,
+  PAYMENT_DETAILS,
+  submitReport,
+} from '../support/paymentLinks.js';
+import {describeApi} from '../support/suites.js';
+
+describeApi('the payment page', server => {
+  let admin;
+  let invoice;
+  let link;
+
+  beforeEach(async () => {
+    admin = await createAdmin(server, PAYMENT_DETAILS);
+    invoice = await createInvoice(admin);
+    link = await createLink(admin, invoice);
+  });
+
+  const fetchHtml = async () => (await fetchPage(link.url)).html;
+
+  it('asks the UPI app for the current balance', async () => {
+    await recordPayment(admin, invoice, {amount: 1000});
+
+    assert.match(
+      await fetchHtml(),
+      /upi:\/\/pay\?pa=studio@examplebank[^"]*am=1360\.00/,
+    );
+  });
+
+  it('shows the current bank account', async () => {
+    await admin.patch('/organisation', {bankAccountNumber: '999900001111'});
+
+    assert.match(await fetchHtml(), /999900001111/);
+  });
+
+  it('shows a paid invoice without ways to pay', async () => {
+    await recordPayment(admin, invoice);
+
+    const html = await fetchHtml();
+
+    assert.match(html, /settled in full/);
+    assert.doesNotMatch(html, /upi:|<form|HDFC0001234/);
+  });
+
+  it('shows a cancelled invoice without ways to pay', async () => {
+    await admin.post(`/invoices/${invoice.id}/cancel`);
+
+    const html = await fetchHtml();
+
+    assert.match(html, /was cancelled/);
+    assert.doesNotMatch(html, /upi:|<form|HDFC0001234/);
+  });
+
+  for (const token of ['truncated', '%00']) {
+    it(`answers the unknown token ${token} with a page`, async () => {
+      const {status, html} = await fetchPage(`${server.url}/pay/${token}`);
+
+      assert.equal(status, 404);
+      assert.match(html, /<h1>Payment link not found/);
+    });
+  }
+
+  it('serves the PDF without a session', async () => {
+    const response = await fetch(`${link.url}/pdf`);
+
+    assert.match(await response.text(), /^%PDF-/);
+  });
+
+  it('keeps markup in a line as text', async () => {
+    const lines = [buildLine({description: '<b>R&D</b>'})];
+    link = await createLink(admin, await createInvoice(admin, {lines}));
+
+    assert.match(await fetchHtml(), /&lt;b&gt;R&amp;D&lt;\/b&gt;/);
+  });
+
+  it('hides the reference of a manually recorded payment', async () => {
+    await recordPayment(admin, invoice, {amount: 1, reference: 'Slow payer'});
+
+    assert.doesNotMatch(await fetchHtml(), /Slow payer/);
+  });
+
+  it('forbids referrers and caching', async () => {
+    const {headers} = await fetchPage(link.url);
+
+    assert.equal(headers.get('Referrer-Policy'), 'no-referrer');
+    assert.equal(headers.get('Cache-Control'), 'no-store');
+  });
+
+  it('logs a failure without the token', async ({mock}) => {
+    const {logger, store} = server.parts;
+    const logError = mock.method(logger, 'error', () => {});
+    mock.method(store.paymentLinks, 'findByToken', () =>
+      Promise.reject(new Error('Query failed')),
+    );
+
+    await fetchPage(link.url);
+
+    const logText = JSON.stringify(logError.mock.calls[0].arguments);
+    assert.match(logText, /Query failed/);
+    assert.ok(!logText.includes(link.url.split('/').at(-1)));
+  });
+
+  const INVALID_VALUES = [
+    ['amount', '5323,54', 'Enter an amount like'],
+    ['amount', '2,400', 'This is more than the balance of ₹2,360.00'],
+    ['date', '2027-01-08', 'A payment cannot be dated in the future'],
+    ['reference', '-', 'Enter the UTR'],
+  ];
+
+  for (const [name, value, message] of INVALID_VALUES) {
+    it(`keeps the ${name} ${value} and shows its error at the field`, async () => {
+      const {status, html} = await submitReport(link, {[name]: value});
+
+      assert.equal(status, 422);
+      assert.ok(html.includes(`value="${value}"`));
+      assert.ok(html.includes(`id="${name}-error" class="error">${message}`));
+    });
+  }
+
+  it('escapes typed text when it shows the form again', async () => {
+    const {html} = await submitReport(link, {amount: '"1000"'});
+
+    assert.match(html, /value="&quot;1000&quot;"/);
+  });
+
+  it('says that a report on a cancelled invoice was not sent', async () => {
+    await admin.post(`/invoices/${invoice.id}/cancel`);
+
+    assert.match((await submitReport(link)).html, /was not sent.*UTR1001/);
+  });
+
+  it('limits the rate of reports', async () => {
+    for (let attempt = 0; attempt < 10; attempt++) {
+      await submitReport(link);
+    }
+
+    const {status, html} = await submitReport(link);
+
+    assert.equal(status, 429);
+    assert.match(html, /Too many attempts/);
+  });
+});
