@@ -10,22 +10,15 @@ function getQuarterRange(date, fyStartMonth) {
 const getYearRange = (date, fyStartMonth) =>
   _.pick(getFinancialYear(date, fyStartMonth), ['from', 'to']);
 
-const RANGE_GETTERS = {
-  thisMonth: today => getMonthRange(today),
-  lastMonth: today => getMonthRange(today, -1),
-  thisQuarter: getQuarterRange,
-  lastQuarter: (today, fyStartMonth) =>
-    getQuarterRange(getMonthRange(today, -3).from, fyStartMonth),
-  thisYear: getYearRange,
-  lastYear: (today, fyStartMonth) =>
-    getYearRange(getMonthRange(today, -12).from, fyStartMonth),
-};
-
-export const RANGE_PRESETS = Object.keys(RANGE_GETTERS);
-
 /** Quarters and years are financial ones, counted from `fyStartMonth`. */
-export const getPresetRange = (preset, today, fyStartMonth) =>
-  RANGE_GETTERS[preset](today, fyStartMonth);
+export const getPresetRanges = (today, fyStartMonth) => ({
+  thisMonth: getMonthRange(today),
+  lastMonth: getMonthRange(today, -1),
+  thisQuarter: getQuarterRange(today, fyStartMonth),
+  lastQuarter: getQuarterRange(getMonthRange(today, -3).from, fyStartMonth),
+  thisYear: getYearRange(today, fyStartMonth),
+  lastYear: getYearRange(getMonthRange(today, -12).from, fyStartMonth),
+});
 
 /** Lists every month that the range touches, as `YYYY-MM`. */
 export function listMonths({from, to}) {

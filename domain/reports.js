@@ -8,5 +8,10 @@ export const REPORT_ROLES = {
   tasks: ALL_ROLES,
 };
 
+export const listReportNames = member =>
+  Object.keys(REPORT_ROLES).filter(reportName =>
+    REPORT_ROLES[reportName].includes(member.role),
+  );
+
 export const getReportFileName = (reportName, {from, to}) =>
   `${reportName}-report-${from}-to-${to}.csv`;

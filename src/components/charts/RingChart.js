@@ -1,0 +1,57 @@
+import {formatRate} from '@kaambahi/domain/figureFormats';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Circle} from 'react-native-svg';
+import {useTheme} from '~context/ThemeContext';
+import {AppText} from '../content/AppText';
+
+const SIZE = 104;
+const STROKE_WIDTH = 12;
+const CENTER = SIZE / 2;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const MAX_FONT_SCALE = 1.3;
+
+const Ring = props => (
+  <Circle
+    cx={CENTER}
+    cy={CENTER}
+    r={RADIUS}
+    strokeWidth={STROKE_WIDTH}
+    fill="none"
+    {...props}
+  />
+);
+
+/** Draws `rate`, a fraction or null, as the first series and its remainder as the second. */
+export const RingChart = ({label, rate}) => {
+  const {colors, chartColors} = useTheme();
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.chart}>
+      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+        {rate !== 1 && (
+          <Ring stroke={rate === null ? colors.track : chartColors[1]} />
+        )}
+        {rate > 0 && (
+          <Ring
+            stroke={chartColors[0]}
+            strokeDasharray={[rate * CIRCUMFERENCE, CIRCUMFERENCE]}
+            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+          />
+        )}
+      </Svg>
+      <AppText variant="section" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {formatRate(rate)}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chart: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,71 @@
+import {listReportNames} from '@kaambahi/domain/reports';
+import {hasFinanceRole} from '@kaambahi/domain/roles';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Page, RequestState, Tabs} from '~components';
+import {DateRangeControl} from '~components/dateRange/DateRangeControl';
+import {useReport, useShareReport} from '~hooks/reports/useReports';
+import {useDateRange} from '~hooks/useDateRange';
+import {useSession} from '~hooks/useSession';
+import {HoursReport} from './components/HoursReport';
+import {RevenueReport} from './components/RevenueReport';
+import {TasksReport} from './components/TasksReport';
+import {TaxReport} from './components/TaxReport';
+
+const REPORT_VIEWS = {
+  revenue: RevenueReport,
+  tax: TaxReport,
+  hours: HoursReport,
+  tasks: TasksReport,
+};
+
+export const ReportsScreen = ({route: {params}}) => {
+  const {t} = useTranslation();
+  const {member, organisation} = useSession();
+  const reportNames = listReportNames(member);
+  const [reportName, setReportName] = useState(
+    params?.report ?? reportNames[0],
+  );
+  const defaultPreset = hasFinanceRole(member) ? 'thisYear' : 'thisMonth';
+  const dateRange = useDateRange(params?.preset ?? defaultPreset);
+  const {report, request} = useReport(reportName, dateRange.range);
+  const shareReport = useShareReport();
+  const ReportView = REPORT_VIEWS[reportName];
+  // The tabs and the period stay usable while a report loads or has failed.
+  const pageRequest = report
+    ? request
+    : {hasData: true, reload: request.reload};
+
+  return (
+    <Page
+      title={t('reports.title')}
+      subtitle={
+        hasFinanceRole(member) ? organisation.name : t('reports.ownWork')
+      }
+      request={pageRequest}
+      footer={
+        <Button
+          variant="main"
+          icon={Share2}
+          label={t('reports.export')}
+          onPress={() => shareReport(reportName, dateRange.range)}
+        />
+      }>
+      <Tabs
+        options={reportNames.map(value => ({
+          value,
+          label: t(`reports.${value}.tab`),
+        }))}
+        value={reportName}
+        onChange={setReportName}
+      />
+      <DateRangeControl {...dateRange} />
+      {report ? (
+        <ReportView report={report} />
+      ) : (
+        <RequestState request={request} />
+      )}
+    </Page>
+  );
+};

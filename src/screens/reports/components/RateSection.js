@@ -1,0 +1,39 @@
+import {formatRate} from '@kaambahi/domain/figureFormats';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Section} from '~components';
+import {LegendEntry} from '~components/charts/Legend';
+import {RingChart} from '~components/charts/RingChart';
+import {spacing} from '~theme';
+import {Footnote} from './Footnote';
+
+/** `figures` are the `{label, value}` of the rate's numerator and of the remainder. */
+export const RateSection = ({title, rate, figures, definition}) => {
+  const {t} = useTranslation();
+  const chartLabel = t('common.form.labelledValue', {
+    label: title,
+    value: rate === null ? t('reports.noRate') : formatRate(rate),
+  });
+
+  return (
+    <Section title={title}>
+      <View style={styles.row}>
+        <RingChart label={chartLabel} rate={rate} />
+        <View style={styles.figures}>
+          {figures.map(({label, value}, index) => (
+            <View key={label} accessible>
+              <LegendEntry label={label} seriesIndex={index} />
+              <AppText variant="section">{value}</AppText>
+            </View>
+          ))}
+        </View>
+      </View>
+      <Footnote>{definition}</Footnote>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xl},
+  figures: {flex: 1, gap: spacing.sm},
+});

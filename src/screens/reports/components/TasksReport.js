@@ -1,0 +1,52 @@
+import {formatRate} from '@kaambahi/domain/figureFormats';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '~components';
+import {BreakdownSections} from './BreakdownSections';
+import {RateSection} from './RateSection';
+
+const COMPLETION_FIELDS = ['completedCount', 'openCount'];
+const ON_TIME_FIELDS = ['onTimeCount', 'lateCount'];
+
+export const TasksReport = ({report}) => {
+  const {t} = useTranslation();
+  const {totals} = report;
+  const getLabel = field => t(`reports.tasks.${field}`);
+  const getFigure = field => ({label: getLabel(field), value: totals[field]});
+  const toBar = row => ({
+    figure: t('reports.tasks.barFigure', {
+      completed: row.completedCount,
+      total: row.taskCount,
+    }),
+    values: COMPLETION_FIELDS.map(field => row[field]),
+    caption: t('reports.tasks.barCaption', {
+      completionRate: formatRate(row.completionRate),
+      onTimeRate: formatRate(row.onTimeRate),
+    }),
+  });
+
+  if (totals.taskCount === 0) {
+    return <EmptyState icon={ListChecks} message={t('reports.tasks.empty')} />;
+  }
+  return (
+    <>
+      <RateSection
+        title={t('reports.tasks.completionRate')}
+        rate={totals.completionRate}
+        figures={COMPLETION_FIELDS.map(getFigure)}
+        definition={t('reports.tasks.completionDefinition')}
+      />
+      <RateSection
+        title={t('reports.tasks.onTimeRate')}
+        rate={totals.onTimeRate}
+        figures={ON_TIME_FIELDS.map(getFigure)}
+        definition={t('reports.tasks.onTimeDefinition')}
+      />
+      <BreakdownSections
+        report={report}
+        seriesLabels={COMPLETION_FIELDS.map(getLabel)}
+        toBar={toBar}
+      />
+    </>
+  );
+};

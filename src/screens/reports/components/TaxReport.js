@@ -1,0 +1,87 @@
+import {formatCompactRupees} from '@kaambahi/domain/figureFormats';
+import {formatRupees} from '@kaambahi/domain/money';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import Percent from 'lucide-react-native/icons/percent';
+import {useTranslation} from 'react-i18next';
+import {
+  Card,
+  DetailRow,
+  Divider,
+  EmptyState,
+  FigureTile,
+  Section,
+  TileGrid,
+} from '~components';
+import {ColumnChart} from '~components/charts/ColumnChart';
+import {Legend} from '~components/charts/Legend';
+import {Footnote} from './Footnote';
+
+const TAX_FIELDS = ['cgst', 'sgst', 'igst'];
+
+const toColumn = row => ({
+  label: `${row.gstRate}%`,
+  values: TAX_FIELDS.map(field => Number(row[field])),
+});
+
+const TaxFigures = ({title, amounts}) => {
+  const {t} = useTranslation();
+
+  return (
+    <Card>
+      <DetailRow isStrong label={title} value={formatRupees(amounts.tax)} />
+      <Divider />
+      {['taxable', ...TAX_FIELDS].map(field => (
+        <DetailRow
+          key={field}
+          label={t(`reports.tax.${field}`)}
+          value={formatRupees(amounts[field])}
+        />
+      ))}
+    </Card>
+  );
+};
+
+export const TaxReport = ({report: {totals, rates}}) => {
+  const {t} = useTranslation();
+
+  if (rates.length === 0) {
+    return <EmptyState icon={Percent} message={t('reports.tax.empty')} />;
+  }
+  return (
+    <>
+      <TileGrid>
+        <FigureTile
+          label={t('reports.tax.total')}
+          value={formatRupees(totals.tax)}
+          icon={Percent}
+          tone="info"
+        />
+        <FigureTile
+          label={t('reports.tax.taxable')}
+          value={formatRupees(totals.taxable)}
+          icon={IndianRupee}
+          tone="success"
+        />
+      </TileGrid>
+      <Section title={t('reports.tax.title')}>
+        <Legend labels={TAX_FIELDS.map(field => t(`reports.tax.${field}`))} />
+        <ColumnChart
+          label={t('reports.tax.chart')}
+          columns={rates.map(toColumn)}
+          formatValue={formatCompactRupees}
+        />
+        <Footnote>{t('reports.tax.definition')}</Footnote>
+      </Section>
+      {rates.map(row => (
+        <TaxFigures
+          key={row.gstRate}
+          title={t('reports.tax.atRate', {rate: row.gstRate})}
+          amounts={row}
+        />
+      ))}
+      {rates.length > 1 && (
+        <TaxFigures title={t('reports.tax.allRates')} amounts={totals} />
+      )}
+    </>
+  );
+};
