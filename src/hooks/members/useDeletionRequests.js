@@ -32,7 +32,7 @@ export function useRequestDeletion({member, subject, onRequested}) {
     }
     await requestDeletion(member.id);
     if (subject === 'own') {
-      await signOut();
+      await signOut({discardsQueue: true});
     } else {
       dialogs.showToast({message: t('deletionRequests.requested')});
       onRequested();

@@ -1,0 +1,135 @@
+import {addMember, createAdmin, PASSWORD, signIn} from '../support/accounts.js';
+import {createInvoice} from '../support/billing.js';
+import {PNG_BYTES, uploadFile} from '../support/media.js';
+import {expect, test} from './support/fixtures.js';
+import {
+  openOrganisationSetting,
+  openSettings,
+} from './support/settingsSteps.js';
+
+test('a member has no Organisation tab', async ({app, page, server}) => {
+  const member = await addMember(server, await createAdmin(server), 'member');
+
+  await openSettings(app, member, 'Profile');
+
+  await expect(page.getByRole('tab')).toHaveText(['Profile', 'Devices']);
+  await app.expectAccessible();
+});
+
+test('a wrong current password can be corrected without signing in again', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const password = 'a brand new password';
+  await openSettings(app, admin, 'Profile');
+  await app.tapText('Change password');
+  await app.fillField('Current password', 'wrong');
+  await app.fillField('New password', password);
+  await app.tapButton('Save password');
+  await app.expectText('That is not your current password.');
+
+  await app.fillField('Current password', PASSWORD);
+  await app.tapButton('Save password');
+
+  await app.expectText('Password changed');
+  expect((await signIn(server, {...admin, password})).member.id).toBe(
+    admin.member.id,
+  );
+});
+
+test('the dark theme survives a restart', async ({app, server}) => {
+  await openSettings(app, await createAdmin(server), 'Profile');
+  await app.tapFilter('Dark');
+  await app.expectAccessible();
+
+  await app.openApp();
+
+  await expect(app.getText('My tasks')).toHaveCSS(
+    'color',
+    'rgb(248, 250, 252)',
+  );
+});
+
+test('another device can be signed out', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  await openSettings(app, admin, 'Devices');
+
+  await app.tapButton('Sign out Unknown device');
+  await app.tapDialogButton('Sign out');
+
+  await app.expectText('You are not signed in anywhere else.');
+  expect((await admin.send('GET', '/members')).status).toBe(401);
+  await app.expectAccessible();
+});
+
+test('a failed upload keeps the old logo', async ({app, page, server}) => {
+  const admin = await createAdmin(server);
+  const logoUrl = await uploadFile(admin, PNG_BYTES);
+  await admin.patch('/organisation', {logoUrl});
+  await openSettings(app, admin, 'Organisation');
+  await page.route('**/api/media', route => route.abort());
+
+  const chooserOpened = page.waitForEvent('filechooser');
+  await app.tapButton('Change');
+  await (
+    await chooserOpened
+  ).setFiles({name: 'new.png', mimeType: 'image/png', buffer: PNG_BYTES});
+
+  await expect(page.getByText('The server did not answer')).toBeVisible();
+  await expect(page.getByRole('img', {name: 'Company logo'})).toBeVisible();
+  expect((await admin.get('/organisation')).logoUrl).toBe(logoUrl);
+  await app.expectAccessible();
+});
+
+test('the next invoice takes the previewed opening number', async ({
+  app,
+  server,
+}) => {
+  const admin = await openOrganisationSetting(app, server, 'Numbering');
+
+  await app.fillField('Invoice prefix', 'td');
+  await app.fillField('Next invoice no.', '42');
+  await app.expectText('TD/26-27/0042');
+  await app.expectAccessible();
+  await app.tapButton('Save');
+
+  await app.expectText('Next: TD/26-27/0042');
+  expect((await createInvoice(admin)).number).toBe('TD/26-27/0042');
+});
+
+test("saving a UPI ID keeps another admin's edit", async ({app, server}) => {
+  const admin = await openOrganisationSetting(app, server, 'Bank and UPI');
+  await app.fillField('UPI ID', 'studio@okbank');
+  await app.expectAccessible();
+  await admin.patch('/organisation', {termsDays: 15});
+
+  await app.tapButton('Save');
+
+  await app.expectText('Settings saved');
+  expect(await admin.get('/organisation')).toMatchObject({
+    upiId: 'studio@okbank',
+    termsDays: 15,
+  });
+});
+
+test('the 40% rate is offered first and added in one tap', async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await openOrganisationSetting(app, server, 'Tax rates');
+
+  await page.getByRole('button', {name: /^Add /}).first().click();
+
+  await app.expectText('GST 40%');
+  expect((await admin.get('/organisation')).taxRates).toEqual([
+    '0',
+    '5',
+    '12',
+    '18',
+    '28',
+    '40',
+  ]);
+  await app.expectAccessible();
+});

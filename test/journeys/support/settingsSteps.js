@@ -1,0 +1,21 @@
+import {createAdmin} from '../../support/accounts.js';
+
+export async function openSettings(app, api, tabName) {
+  await app.signIn(api);
+  await app.openMenuEntry('Settings');
+  await app.tapTab(tabName);
+}
+
+/** Opens `title` under Organisation as a new admin, and returns their API client. */
+export async function openOrganisationSetting(app, server, title) {
+  const admin = await createAdmin(server);
+  await openSettings(app, admin, 'Organisation');
+  await app.tapText(title);
+  return admin;
+}
+
+export async function openMember(app, admin, name) {
+  await app.signIn(admin);
+  await app.openMenuEntry('Members');
+  await app.tapText(name);
+}
