@@ -1,44 +1,50 @@
-import _ from 'lodash';
-import {useEffect, useState} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {DeviceContext} from '~context/DeviceContext';
+import {useLoadedStore} from '~hooks/useLoadedStore';
+import {DialogProvider} from '~providers/DialogProvider';
 import {PreferredThemeProvider} from '~providers/PreferredThemeProvider';
 import {SessionDialogProvider} from '~providers/SessionDialogProvider';
-import {loadStore} from '~redux/store';
+import {ThemeProvider} from '~providers/ThemeProvider';
 import {RootNavigator} from '~routes/RootNavigator';
+import {StorageErrorScreen} from '~screens/unsent/StorageErrorScreen';
 import '~translations';
 
-// Android mounts the app again when it recreates the activity, and two stores must not share storage.
-const getStore = _.memoize(loadStore);
+const AppContent = ({device}) => {
+  const {store, error, reload} = useLoadedStore(device);
 
-/** `device` holds the parts that the entry point hands in. */
-export const App = ({device}) => {
-  const [store, setStore] = useState(null);
-
-  useEffect(() => {
-    getStore(device).then(setStore);
-  }, [device]);
-
+  if (error) {
+    return (
+      <ThemeProvider>
+        <DialogProvider>
+          <StorageErrorScreen onRetry={reload} />
+        </DialogProvider>
+      </ThemeProvider>
+    );
+  }
   // The splash covers the app until the navigator is ready.
   if (!store) {
     return null;
   }
-
   return (
-    <DeviceContext value={device}>
-      <Provider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <PreferredThemeProvider>
-              <SessionDialogProvider>
-                <RootNavigator />
-              </SessionDialogProvider>
-            </PreferredThemeProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </Provider>
-    </DeviceContext>
+    <Provider store={store}>
+      <PreferredThemeProvider>
+        <SessionDialogProvider>
+          <RootNavigator />
+        </SessionDialogProvider>
+      </PreferredThemeProvider>
+    </Provider>
   );
 };
+
+/** `device` holds the parts that the entry point hands in. */
+export const App = ({device}) => (
+  <DeviceContext value={device}>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <AppContent device={device} />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  </DeviceContext>
+);

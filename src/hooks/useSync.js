@@ -1,12 +1,7 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {useDevice} from '~context/DeviceContext';
-import {
-  allResourcesChanged,
-  connectivityChanged,
-  selectIsOnline,
-} from '~redux/slices/syncSlice';
+import {allResourcesChanged, selectIsOnline} from '~redux/slices/syncSlice';
 import {startLiveUpdates} from '~redux/syncActions';
 import {useCurrentMember} from './useSession';
 
@@ -17,18 +12,12 @@ function subscribeToAppState(onChange) {
 
 const isAppVisible = () => AppState.currentState !== 'background';
 
-/** Tracks connectivity, and keeps the cache current while the app is online and visible. */
+/** Keeps the cache current while the app is online and visible. */
 export function useSync() {
   const dispatch = useDispatch();
-  const {connectivity} = useDevice();
   const {id: memberId, role} = useCurrentMember() ?? {};
   const isOnline = useSelector(selectIsOnline);
   const isVisible = useSyncExternalStore(subscribeToAppState, isAppVisible);
-
-  useEffect(
-    () => connectivity.subscribe(value => dispatch(connectivityChanged(value))),
-    [connectivity, dispatch],
-  );
 
   useEffect(() => {
     if (!memberId || !isOnline || !isVisible) {

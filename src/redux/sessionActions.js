@@ -42,7 +42,7 @@ export const restoreSession = () => async (dispatch, getState, services) => {
     dispatch(cacheCleared());
     return;
   }
-  const hasTokens = await services.auth.restoreTokens().catch(() => false);
+  const hasTokens = await services.auth.restoreTokens();
   if (!hasTokens) {
     await dispatch(expireSession());
   }

@@ -1,6 +1,6 @@
 import {configureStore} from '@reduxjs/toolkit';
 import _ from 'lodash';
-import {persistReducer, persistStore} from 'redux-persist';
+import {KEY_PREFIX, persistReducer, persistStore} from 'redux-persist';
 import {createServices} from '~services';
 import {persistCache} from './cache/persistence';
 import {queryCache} from './cache/queries';
@@ -12,25 +12,36 @@ import {RESOURCES} from './resources';
 import {expireSession, restoreSession} from './sessionActions';
 import {preferencesSlice} from './slices/preferencesSlice';
 import {sessionSlice} from './slices/sessionSlice';
-import {selectIsOnline, syncSlice} from './slices/syncSlice';
+import {
+  connectivityChanged,
+  selectIsOnline,
+  syncSlice,
+} from './slices/syncSlice';
 
-function createReducers(storage, queueStorage) {
-  const persistSlice = ({name, reducer}) =>
-    persistReducer({key: name, storage, timeout: 0}, reducer);
+const persistSlice = (storage, {name, reducer}) =>
+  persistReducer({key: name, storage, timeout: 0}, reducer);
+
+/** Rejects on a failed read, which redux-persist would store as a sign-out. */
+async function persistSession(storage) {
+  const json = await storage.getItem(`${KEY_PREFIX}${sessionSlice.name}`);
+  return persistSlice({...storage, getItem: async () => json}, sessionSlice);
+}
+
+async function createReducers(storage, queueStorage) {
   const cacheReducers = [...RESOURCES, queryCache].map(cache => [
     cache.name,
     persistCache(storage, cache),
   ]);
   return {
     ...Object.fromEntries(cacheReducers),
-    session: persistSlice(sessionSlice),
-    preferences: persistSlice(preferencesSlice),
+    session: await persistSession(storage),
+    preferences: persistSlice(storage, preferencesSlice),
     queue: persistQueue(queueStorage),
     sync: syncSlice.reducer,
   };
 }
 
-/** Resolves with the store once the device's stored state has loaded. */
+/** Resolves with the store once the device's stored state has loaded. Rejects if the session cannot be read. */
 export async function loadStore(device) {
   const services = createServices({
     device,
@@ -43,7 +54,7 @@ export async function loadStore(device) {
     flush: () => persistor.flush(),
   };
   const store = configureStore({
-    reducer: createReducers(device.storage, persistence.queueStorage),
+    reducer: await createReducers(device.storage, persistence.queueStorage),
     // Both checks walk the whole cache on every action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -60,6 +71,9 @@ export async function loadStore(device) {
   // The banner reports a failed read, and the next save repeats it.
   await store.dispatch(loadQueue()).catch(_.noop);
   await store.dispatch(restoreSession());
+  device.connectivity.subscribe(isOnline =>
+    store.dispatch(connectivityChanged(isOnline)),
+  );
   startQueueSender(store, services);
   return store;
 }

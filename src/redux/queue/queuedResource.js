@@ -3,10 +3,16 @@ import {createSelector} from '@reduxjs/toolkit';
 import _ from 'lodash';
 import {createResource} from '../cache/resource';
 import {selectMember} from '../slices/sessionSlice';
-import {buildOperation, describeCreate, getReferencedIds} from './operations';
+import {
+  buildOperation,
+  describeCreate,
+  getReferencedIds,
+  isCreate,
+} from './operations';
 import {overlayOperations} from './overlay';
 import {commitQueueChange} from './persistence';
 import {createOperationSelector, selectUnsentIds} from './queueSlice';
+import {appendOperation} from './transitions';
 
 const enqueueOperation = properties => async (dispatch, getState) => {
   const member = selectMember(getState());
@@ -14,12 +20,17 @@ const enqueueOperation = properties => async (dispatch, getState) => {
     throw new Refusal('unauthenticated');
   }
   const operation = buildOperation(member.id, properties);
-  await dispatch(commitQueueChange(operations => [...operations, operation]));
+  await dispatch(
+    commitQueueChange(operations => appendOperation(operations, operation)),
+  );
 };
 
-function createOverlaidReads(resource) {
+function createOverlaidReads(resource, isShownWhenRefused) {
   const selectOperations = createOperationSelector(
-    operation => operation.resource === resource.name && !operation.problem,
+    operation =>
+      operation.resource === resource.name &&
+      (!operation.problem ||
+        (isCreate(operation) && isShownWhenRefused(operation.record))),
   );
   const inputSelectors = [resource.selectEntities, selectOperations];
 
@@ -100,12 +111,17 @@ function createQueuedWrites(resource) {
 /**
  * Builds a resource whose writes go through the offline queue, and resolve once on disk.
  * `buildUnsentRecord(fields, state)` predicts the record that a create's body will make.
+ * `isShownWhenRefused(record)` keeps a refused new record among the records, as a running timer needs.
  */
-export function createQueuedResource({buildUnsentRecord, ...options}) {
+export function createQueuedResource({
+  buildUnsentRecord,
+  isShownWhenRefused = () => false,
+  ...options
+}) {
   const serverResource = createResource(options);
   const resource = {
     ...serverResource,
-    ...createOverlaidReads(serverResource),
+    ...createOverlaidReads(serverResource, isShownWhenRefused),
     buildUnsentRecord,
   };
   return {...resource, ...createQueuedWrites(resource)};

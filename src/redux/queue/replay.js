@@ -28,7 +28,7 @@ function parseResponse(operation, response) {
     return {records: [], leftovers: []};
   }
   const {leftovers = [], ...body} = response;
-  return {records: operation.results ? body.items : [body], leftovers};
+  return {records: body.items ?? [body], leftovers};
 }
 
 const handleSuccess = (operation, response) => async (dispatch, getState) => {

@@ -74,6 +74,24 @@ function mergeByRecord(refusedOperations) {
   return [...createsById.values(), ...others];
 }
 
+/** Appends `operation`, or merges it into the refused create of its record. */
+export function appendOperation(operations, operation) {
+  const refusedCreate = operations.find(
+    other =>
+      other.problem &&
+      isCreate(other) &&
+      other.recordId === operation.recordId &&
+      other.memberId === operation.memberId,
+  );
+  return refusedCreate
+    ? replaceOperation(
+        operations,
+        refusedCreate.key,
+        mergeIntoCreate(refusedCreate, operation),
+      )
+    : [...operations, operation];
+}
+
 /** Marks the operation at `key`, and its dependents, as refused. */
 export function refuseOperation(operations, key, problem) {
   const refused = _.find(operations, {key});

@@ -7,7 +7,9 @@ import {useDialogs} from '~context/DialogContext';
 import {useQueueActions} from '~hooks/queue/useQueue';
 import {spacing} from '~theme';
 
-const EDITABLE_METHODS = ['create', 'update'];
+// A running timer has no duration to edit until it is stopped.
+const isEditable = ({method, record}) =>
+  ['create', 'update'].includes(method) && !record.timerStartedAt;
 
 export const RefusedActions = ({operation, onEdit}) => {
   const {t} = useTranslation();
@@ -28,7 +30,7 @@ export const RefusedActions = ({operation, onEdit}) => {
 
   return (
     <View style={styles.actions}>
-      {EDITABLE_METHODS.includes(operation.method) && (
+      {isEditable(operation) && (
         <TextButton
           label={t('common.edit')}
           icon={Pencil}
