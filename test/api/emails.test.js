@@ -11,10 +11,12 @@ import {
 } from '../support/billing.js';
 import {
   listComments,
+  rejectUnknownMailbox,
   sendMessage,
   waitForEmailStatus,
 } from '../support/messages.js';
 import {readPdf} from '../support/pdf.js';
+import {UNKNOWN_MAILBOX} from '../support/smtpServer.js';
 import {describeApi} from '../support/suites.js';
 
 describeApi('e-mail to clients', server => {
@@ -185,19 +187,12 @@ describeApi('e-mail to clients', server => {
     await assert.rejects(admin.delete(`/comments/${id}`), expected);
   });
 
-  it('retries a failed e-mail at a corrected address, in the same log entry', async t => {
-    const rejection = Object.assign(new Error('No such user'), {
-      command: 'RCPT TO',
-      responseCode: 550,
-    });
-    const sendMail = t.mock.method(server.mailbox, 'sendMail', () =>
-      Promise.reject(rejection),
-    );
+  it('retries a failed e-mail at a corrected address, in the same log entry', async () => {
+    rejectUnknownMailbox(server);
     const failed = await emailDocument(await createInvoice(admin), {
-      to: 'typo@firm.example',
+      to: UNKNOWN_MAILBOX,
     });
     await waitForEmailStatus(admin, failed, 'failed');
-    sendMail.mock.restore();
 
     const mail = await receiveMail(
       await admin.post(`/comments/${failed.id}/retry`, {to}),

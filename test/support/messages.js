@@ -1,5 +1,6 @@
 import {addMember, createAdmin} from './accounts.js';
 import {createClient} from './billing.js';
+import {UNKNOWN_MAILBOX} from './smtpServer.js';
 import {waitUntil} from './waitUntil.js';
 import {createProject, createTask} from './work.js';
 
@@ -42,3 +43,14 @@ export const waitForEmailStatus = (api, {id}, status) =>
   waitUntil(
     async () => (await api.get(`/comments/${id}`)).email.status === status,
   );
+
+/** Makes the stand-in mailbox refuse UNKNOWN_MAILBOX with nodemailer's error. */
+export function rejectUnknownMailbox({mailbox}) {
+  const {sendMail} = mailbox;
+  const error = Object.assign(new Error('No such user'), {
+    command: 'RCPT TO',
+    responseCode: 550,
+  });
+  mailbox.sendMail = message =>
+    message.to === UNKNOWN_MAILBOX ? Promise.reject(error) : sendMail(message);
+}
