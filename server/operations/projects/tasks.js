@@ -7,6 +7,7 @@ import {getOrderAfter} from '@kaambahi/domain/projects/order';
 import {resolveCompletedAt} from '@kaambahi/domain/projects/status';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {announceChange} from '../changes.js';
+import {notifyMembers} from '../notifications.js';
 import {fetchPage} from '../paging.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {
@@ -47,6 +48,12 @@ async function handleAssignment(context, project, task) {
   if (!assignee?.active || !isProjectMember(assignee, project)) {
     throw new Refusal('task_assignee_unavailable');
   }
+  await notifyMembers(context, {
+    memberIds: [assignee.id],
+    kind: 'task_assigned',
+    recordId: task.id,
+    params: {title: task.title},
+  });
 }
 
 export const listTasks = ({store, orgId, member}, query) =>

@@ -26,7 +26,10 @@ async function requireActiveMembers({store, orgId}, memberIds) {
   }
 }
 
-function announceProjectChange(context, memberIds) {
+/** `affectedIds` joined or left the project, so their devices replace what they hold offline. */
+function announceProjectChange(context, project, affectedIds) {
+  const memberIds = _.union(project.memberIds, affectedIds);
+  announceChange(context, 'access', {memberIds: affectedIds});
   announceChange(context, 'projects', getProjectAudience({memberIds}));
   // A member's clients are those of their projects.
   announceChange(context, 'clients', {memberIds});
@@ -41,7 +44,11 @@ export async function createProject(context, fields) {
 
   const project = buildRecord(context, {...fields, memberIds});
   await context.store.projects.insert(project);
-  announceProjectChange(context, memberIds);
+  announceProjectChange(
+    context,
+    project,
+    _.without(memberIds, context.member.id),
+  );
   return {...project, clientName: client?.name ?? null, loggedMinutes: 0};
 }
 
@@ -62,6 +69,6 @@ export async function updateProject(context, {id, ...changes}) {
 
   await store.projects.update(project);
   await store.tasks.unassignUnfinished(orgId, id, removedIds);
-  announceProjectChange(context, [...project.memberIds, ...removedIds]);
+  announceProjectChange(context, project, [...addedIds, ...removedIds]);
   return getProject(context, {id});
 }
