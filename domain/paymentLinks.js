@@ -1,6 +1,6 @@
 import {formatDate} from './dateFormats.js';
 import {assertIssued} from './documents/status.js';
-import {formatRupees, isPositive} from './money.js';
+import {formatRupees, isPositive, subtractMoney, sumMoneyBy} from './money.js';
 import {Refusal} from './refusals/index.js';
 import {removeSeparators} from './text.js';
 
@@ -16,6 +16,10 @@ export function assertPayable(invoice) {
     throw new Refusal('invoice_has_no_balance', {number: invoice.number});
   }
 }
+
+/** Zero or negative when `waitingReports` cover the whole balance. */
+export const calculateUnreportedBalance = (invoice, waitingReports) =>
+  subtractMoney(invoice.balance, sumMoneyBy(waitingReports, 'amount'));
 
 const normaliseReference = reference =>
   removeSeparators(reference ?? '').toUpperCase();

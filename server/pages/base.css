@@ -134,7 +134,12 @@ dt {
   color: var(--text-secondary);
 }
 
+dl > div {
+  flex-wrap: wrap;
+}
+
 dd {
+  margin-left: auto;
   text-align: right;
 }
 
@@ -154,7 +159,8 @@ figure img {
   border-radius: 12px;
 }
 
-address a {
+address a,
+summary {
   padding: 12px;
   color: var(--primary);
   font-weight: 600;

@@ -9,11 +9,15 @@
   scroll-margin-top: 16px;
 }
 
+details .card {
+  margin-top: 16px;
+}
+
 .row {
   display: flex;
   align-items: baseline;
   justify-content: space-between;
-  gap: 16px;
+  column-gap: 16px;
 }
 
 .caption {

@@ -3,6 +3,7 @@ import {PUBLIC} from '../http/access.js';
 import {sendFile} from '../http/responses.js';
 import {getLinkLogo, getLinkPdf} from '../operations/paymentLinks/payer.js';
 import {ASSET_NAMES, readAsset, sendAsset} from '../pages/assets.js';
+import {withErrorPages} from '../pages/errorPages.js';
 import {sendPage} from '../pages/layout.js';
 import {showPaymentPage, submitPaymentForm} from '../pages/payment/handlers.js';
 
@@ -21,7 +22,7 @@ export const paymentPageRoutes = [
     path: '/pay/:token',
     roles: PUBLIC,
     params: tokenParams,
-    run: showPaymentPage,
+    run: withErrorPages(showPaymentPage),
     send: sendPage,
   },
   {
@@ -31,7 +32,7 @@ export const paymentPageRoutes = [
     params: tokenParams,
     body: typedValues,
     bodyFormat: 'form',
-    run: submitPaymentForm,
+    run: withErrorPages(submitPaymentForm),
     send: sendPage,
   },
   {

@@ -23,6 +23,15 @@ describeApi('the payment page', server => {
 
   const fetchHtml = async () => (await fetchPage(link.url)).html;
 
+  /** Returns the mock of `logger.error`. */
+  function mockStoreFailure(mock) {
+    const {logger, store} = server.parts;
+    mock.method(store.paymentLinks, 'findByToken', () =>
+      Promise.reject(new Error('Query failed')),
+    );
+    return mock.method(logger, 'error', () => {});
+  }
+
   it('asks the UPI app for the current balance', async () => {
     await recordPayment(admin, invoice, {amount: 1000});
 
@@ -30,6 +39,29 @@ describeApi('the payment page', server => {
       await fetchHtml(),
       /upi:\/\/pay\?pa=studio@examplebank[^"]*am=1360\.00/,
     );
+  });
+
+  it('deducts a waiting report from the UPI amount', async () => {
+    assert.match(
+      (await submitReport(link, {amount: '360'})).html,
+      /am=2000\.00/,
+    );
+  });
+
+  it('collapses the ways to pay once the whole balance is reported', async () => {
+    assert.match(
+      (await submitReport(link, {amount: '2360'})).html,
+      /<details ?>.*upi:/,
+    );
+  });
+
+  it('answers a server failure with a page', async ({mock}) => {
+    mockStoreFailure(mock);
+
+    const {status, html} = await fetchPage(link.url);
+
+    assert.equal(status, 500);
+    assert.match(html, /<h1>Something went wrong/);
   });
 
   it('shows the current bank account', async () => {
@@ -92,11 +124,7 @@ describeApi('the payment page', server => {
   });
 
   it('logs a failure without the token', async ({mock}) => {
-    const {logger, store} = server.parts;
-    const logError = mock.method(logger, 'error', () => {});
-    mock.method(store.paymentLinks, 'findByToken', () =>
-      Promise.reject(new Error('Query failed')),
-    );
+    const logError = mockStoreFailure(mock);
 
     await fetchPage(link.url);
 

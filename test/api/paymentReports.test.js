@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import _ from 'lodash';
+import {resetAttempts} from '../../server/operations/accounts/rateLimits.js';
 import {createAdmin} from '../support/accounts.js';
 import {assertFields} from '../support/apiClient.js';
 import {createInvoice, recordPayment} from '../support/billing.js';
@@ -62,6 +63,17 @@ describeApi('reported payments', server => {
     const {html} = await submitReport(link, {amount: '500'});
 
     assert.match(html, /already reported, for ₹1,000\.00/);
+  });
+
+  it('refuses an eleventh waiting report', async () => {
+    await Promise.all(
+      _.times(9, index => submitReport(link, {reference: `UTR${index}`})),
+    );
+    await resetAttempts(server.parts.rateLimiters.paymentReports, link.linkId);
+
+    const {html} = await submitReport(link, {reference: 'UTR1011'});
+
+    assert.match(html, /10 payments are already waiting/);
   });
 
   it('pages oldest first', async () => {

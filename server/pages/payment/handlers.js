@@ -6,29 +6,18 @@ import {
   reportPayment,
 } from '../../operations/paymentLinks/payer.js';
 import {getPublicPath} from '../layout.js';
-import {renderPaymentPage, renderUnknownLinkPage} from './page.js';
+import {renderPaymentPage} from './page.js';
 
 const getPagePath = (context, token) => getPublicPath(context, `/pay/${token}`);
 
 /** `submission` is `{values, refusal}` after a refused report. */
 export async function showPaymentPage(context, {token, submission}) {
-  try {
-    const details = await getLinkDetails(context, {token});
-    const pagePath = getPagePath(context, token);
-    return {
-      status: submission?.refusal.status,
-      markup: await renderPaymentPage(context, {
-        ...details,
-        pagePath,
-        submission,
-      }),
-    };
-  } catch (error) {
-    if (error.code !== 'not_found') {
-      throw error;
-    }
-    return {status: 404, markup: renderUnknownLinkPage(context)};
-  }
+  const details = await getLinkDetails(context, {token});
+  const view = {...details, pagePath: getPagePath(context, token), submission};
+  return {
+    status: submission?.refusal.status,
+    markup: await renderPaymentPage(context, view),
+  };
 }
 
 export async function submitPaymentForm(context, {token, ...values}) {

@@ -1,27 +1,34 @@
+import {formatRupees, isGreater} from '@kaambahi/domain/money';
 import {buildUpiLink} from '@kaambahi/domain/print/upiLink';
 import QRCode from 'qrcode';
 import {html} from '../html.js';
 import {renderFacts} from './facts.js';
+
+const USUAL_UPI_LIMIT = '100000';
 
 async function createQrImageUrl(text) {
   const svg = await QRCode.toString(text, {type: 'svg'});
   return `data:image/svg+xml;base64,${Buffer.from(svg).toString('base64')}`;
 }
 
-export async function renderUpi({invoice, organisation: {upiId, name}}) {
+export async function renderUpi(
+  {invoice, organisation: {upiId, name}},
+  amount,
+) {
   if (!upiId) {
     return null;
   }
   const upiLink = buildUpiLink({
     upiId,
     payeeName: name,
-    amount: invoice.balance,
+    amount,
     note: invoice.number,
   });
 
   return html`<section class="card">
     <h2>Pay by UPI</h2>
-    <a class="button main" href="${upiLink}">Open a UPI app</a>
+    <a class="button main" href="${upiLink}">Pay ${formatRupees(amount)}</a>
+    ${isGreater(amount, USUAL_UPI_LIMIT) && html`<p class="caption">Your bank may refuse a UPI payment above ₹1 lakh.</p>`}
     <figure>
       <img src="${await createQrImageUrl(upiLink)}" alt="UPI QR code" />
       <figcaption class="caption">Or scan with any UPI app</figcaption>

@@ -1,4 +1,5 @@
 import {isPositive} from '@kaambahi/domain/money';
+import {calculateUnreportedBalance} from '@kaambahi/domain/paymentLinks';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {getDocumentTitle} from '@kaambahi/domain/print/titles';
 import {html} from '../html.js';
@@ -24,11 +25,24 @@ const renderContact = ({email, phone}) =>
     ${phone && html`<a href="tel:${phone}">${formatPhone(phone)}</a>`}
   </address>`;
 
-const renderPaymentSteps = async view => [
-  await renderUpi(view),
+const renderSteps = async (view, amount) => [
+  await renderUpi(view, amount),
   renderBankTransfer(view),
-  renderReportForm(view),
+  renderReportForm(view, amount),
 ];
+
+/** Asks only for what has not been reported yet, so that nothing is paid twice. */
+async function renderPaymentSteps(view) {
+  const {invoice, waitingReports, submission} = view;
+  const amount = calculateUnreportedBalance(invoice, waitingReports);
+  if (isPositive(amount)) {
+    return renderSteps(view, amount);
+  }
+  return html`<details ${submission && 'open'}>
+    <summary>Did your payment fail?</summary>
+    ${await renderSteps(view, invoice.balance)}
+  </details>`;
+}
 
 /** `view` is the result of `getLinkDetails`, with `pagePath` and `submission`. */
 export async function renderPaymentPage(context, view) {
@@ -50,16 +64,3 @@ export async function renderPaymentPage(context, view) {
     ],
   });
 }
-
-export const renderUnknownLinkPage = context =>
-  renderLayout(context, {
-    title: 'Payment link not found',
-    header: html`<h1>Payment link not found</h1>`,
-    content: html`<section class="card">
-      <h2>This link opens no invoice</h2>
-      <p>
-        Part of the address may be missing. Open the link straight from the
-        message that you received, or ask the sender to share it again.
-      </p>
-    </section>`,
-  });

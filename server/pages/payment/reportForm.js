@@ -31,9 +31,8 @@ const renderAlert = message =>
     Your report was not sent. ${message}
   </p>`;
 
-export function renderReportForm({invoice, today, pagePath, submission}) {
-  const {values = {amount: invoice.balance, date: today}, refusal} =
-    submission ?? {};
+export function renderReportForm({today, pagePath, submission}, amount) {
+  const {values = {amount, date: today}, refusal} = submission ?? {};
   const fields = FIELDS.map(field =>
     renderField(field, values[field.name], refusal?.fields?.[field.name]),
   );

@@ -2,19 +2,21 @@ import {AGEING_BUCKETS, getBucketDueRange} from '@kaambahi/domain/ageing';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, ProgressBar, Section, Touchable} from '~components';
+import {useTheme} from '~context/ThemeContext';
 import {useOpenUnpaidInvoices} from '~hooks/receivables/useOpenUnpaidInvoices';
 import {spacing} from '~theme';
 
-const BUCKET_TONES = {
+const BUCKET_COLOR_NAMES = {
   notDue: 'info',
-  days0to30: 'warning',
-  days31to60: 'warning',
+  days0to30: 'accent',
+  days31to60: 'accent',
   days61to90: 'danger',
   over90: 'danger',
 };
 
 const AgeingBar = ({summary, bucket}) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const openUnpaidInvoices = useOpenUnpaidInvoices();
   const balance = summary.ageing[bucket];
   const label = t(`receivables.figures.${bucket}`);
@@ -34,7 +36,7 @@ const AgeingBar = ({summary, bucket}) => {
       </View>
       <ProgressBar
         fraction={Number(balance) / Number(summary.outstanding)}
-        tone={BUCKET_TONES[bucket]}
+        fillColor={colors[BUCKET_COLOR_NAMES[bucket]]}
         label={t('receivables.ageing.share')}
       />
     </Touchable>

@@ -1,0 +1,39 @@
+import {html} from './html.js';
+import {renderLayout} from './layout.js';
+
+const NOT_FOUND_TEXTS = {
+  title: 'Payment link not found',
+  message:
+    'Part of the address may be missing. Open the link straight from the message that you received, or ask the sender to share it again.',
+};
+
+const FAILURE_TEXTS = {
+  title: 'Something went wrong',
+  message:
+    'Reload this page in a moment. If you were reporting a payment, sending it again will not count it twice.',
+};
+
+const renderErrorPage = (context, {title, message}) =>
+  renderLayout(context, {
+    title,
+    header: html`<h1>${title}</h1>`,
+    content: html`<p class="card">${message}</p>`,
+  });
+
+/** Wraps a page's handler, so that a visitor gets a page instead of problem JSON. */
+export const withErrorPages = handlePage => async (context, input) => {
+  try {
+    return await handlePage(context, input);
+  } catch (error) {
+    if (error.code === 'not_found') {
+      return {status: 404, markup: renderErrorPage(context, NOT_FOUND_TEXTS)};
+    }
+    // The stack only: `input` and pg's details can hold the token.
+    const {stack} = error.cause ?? error;
+    context.logger.error({stack}, `${handlePage.name} failed`);
+    return {
+      status: error.status ?? 500,
+      markup: renderErrorPage(context, FAILURE_TEXTS),
+    };
+  }
+};
