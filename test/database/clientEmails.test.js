@@ -68,6 +68,19 @@ describe('e-mail to clients through pg-boss and SMTP', () => {
     assert.deepEqual(_.map(await readMails(to), 'subject'), ['Next steps']);
   });
 
+  it('does not deliver an invoice that was cancelled while it waited', async () => {
+    const to = generateEmail('client');
+    const {id} = await createInvoice(admin);
+    await smtp.stop();
+    const comment = await admin.post(`/documents/${id}/email`, {to});
+    await skipRetryDelay(server);
+    await admin.post(`/invoices/${id}/cancel`);
+    await smtp.start();
+
+    await waitForEmailStatus(admin, comment, 'failed');
+    assert.deepEqual(await readMails(to), []);
+  });
+
   it('accepts one of ten simultaneous retries', async () => {
     const to = generateEmail('client');
     const comment = await sendMessage(admin, client, {to: UNKNOWN_MAILBOX});

@@ -43,6 +43,11 @@ const saveStatus = (context, {id, documentIds}, status) =>
     }
   });
 
+async function hasCancelledDocument({store, orgId}, {documentIds}) {
+  const documents = await store.documents.listByIds(orgId, documentIds);
+  return documents.some(({status}) => status === 'cancelled');
+}
+
 /** Sends a queued mail. Throws when the job runner should try again. */
 export async function deliverMail(jobContext, {id, isLastAttempt}) {
   const {store, mailer, orgId} = jobContext;
@@ -53,6 +58,11 @@ export async function deliverMail(jobContext, {id, isLastAttempt}) {
   const sender =
     mail.senderId && (await store.members.find(orgId, mail.senderId));
   const context = {...jobContext, member: sender};
+  // The invoice may have been cancelled while its request for payment waited.
+  if (await hasCancelledDocument(context, mail)) {
+    await saveStatus(context, mail, 'failed');
+    return;
+  }
 
   try {
     await mailer.sendMail(await buildMessage(context, mail));
