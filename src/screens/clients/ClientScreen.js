@@ -1,10 +1,8 @@
 import {hasFinanceRole} from '@kaambahi/domain/roles';
-import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
-import {useClientArchiving} from '~hooks/useClientArchiving';
 import {useClient} from '~hooks/useClients';
 import {useCurrentMember} from '~hooks/useSession';
 import {ClientFooter} from './components/ClientFooter';
@@ -14,21 +12,13 @@ export const ClientScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const {client, request} = useClient(id);
-  const {archiveClient} = useClientArchiving(client);
   const hasFinanceAccess = hasFinanceRole(useCurrentMember());
   const [tab, setTab] = useState('overview');
-  const editActions = [
-    client?.archived === false && {
-      icon: Archive,
-      label: t('clients.archive.action'),
-      onPress: archiveClient,
-    },
-    client && {
-      icon: Pencil,
-      label: t('clients.edit'),
-      onPress: () => navigation.navigate('ClientEditor', {id}),
-    },
-  ];
+  const editAction = {
+    icon: Pencil,
+    label: t('clients.edit'),
+    onPress: () => navigation.navigate('ClientEditor', {id}),
+  };
 
   return (
     <Page
@@ -36,7 +26,7 @@ export const ClientScreen = ({navigation, route}) => {
       subtitle={client?.archived && t('clients.archived')}
       request={request}
       isScrollable={false}
-      actions={hasFinanceAccess ? editActions : []}
+      actions={[hasFinanceAccess && client && editAction]}
       footer={
         hasFinanceAccess &&
         tab !== 'messages' && (

@@ -1,22 +1,26 @@
 import {formatState} from '@kaambahi/domain/gst/states';
 import {formatRupees} from '@kaambahi/domain/money';
+import Archive from 'lucide-react-native/icons/archive';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {
+  Button,
   DetailRow,
   FigureTile,
   ScrollArea,
   Section,
   TileGrid,
 } from '~components';
+import {useClientArchiving} from '~hooks/useClientArchiving';
 import {ClientContactSection} from './ClientContactSection';
 
-export const ClientOverviewTab = ({client}) => {
+export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
   const {t} = useTranslation();
+  const {archiveClient} = useClientArchiving(client);
 
   return (
     <ScrollArea>
-      {client.balanceDue && (
+      {hasFinanceAccess && client.balanceDue && (
         <TileGrid>
           <FigureTile
             icon={Wallet}
@@ -40,6 +44,14 @@ export const ClientOverviewTab = ({client}) => {
           value={client.billingAddress}
         />
       </Section>
+      {hasFinanceAccess && !client.archived && (
+        <Button
+          variant="quiet"
+          icon={Archive}
+          label={t('clients.archive.action')}
+          onPress={archiveClient}
+        />
+      )}
     </ScrollArea>
   );
 };

@@ -22,16 +22,22 @@ const TAB_ICONS = {
 const FINANCE_TABS = Object.keys(TAB_ICONS);
 const MEMBER_TABS = ['overview', 'messages'];
 
-export const ClientTabs = ({client, hasFinanceAccess, tab, onChange}) => {
+export const ClientTabs = ({
+  client,
+  hasFinanceAccess,
+  selectedTab,
+  onChange,
+}) => {
   const {t} = useTranslation();
   const [hasOpenedMessages, setHasOpenedMessages] = useState(false);
-  const options = (hasFinanceAccess ? FINANCE_TABS : MEMBER_TABS).map(
-    value => ({
-      value,
-      label: t(`clients.tabs.${value}`),
-      icon: TAB_ICONS[value],
-    }),
-  );
+  const tabs = hasFinanceAccess ? FINANCE_TABS : MEMBER_TABS;
+  // A demotion can remove the selected tab.
+  const tab = tabs.includes(selectedTab) ? selectedTab : 'overview';
+  const options = tabs.map(value => ({
+    value,
+    label: t(`clients.tabs.${value}`),
+    icon: TAB_ICONS[value],
+  }));
 
   function selectTab(nextTab) {
     Keyboard.dismiss();
@@ -42,7 +48,12 @@ export const ClientTabs = ({client, hasFinanceAccess, tab, onChange}) => {
   return (
     <>
       <Tabs options={options} value={tab} onChange={selectTab} />
-      {tab === 'overview' && <ClientOverviewTab client={client} />}
+      {tab === 'overview' && (
+        <ClientOverviewTab
+          client={client}
+          hasFinanceAccess={hasFinanceAccess}
+        />
+      )}
       {tab === 'proposals' && (
         <ClientDocumentsTab
           client={client}
