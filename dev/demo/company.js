@@ -5,7 +5,7 @@ import {createOrganisation} from '../../server/operations/organisation.js';
 import {createId} from '../../server/operations/records.js';
 import {createActor} from './actor.js';
 import {completeGstin} from './gstin.js';
-import {LOGINS} from './logins.js';
+import {DEMO_PASSWORD, LOGINS} from './logins.js';
 
 const ORGANISATION = {
   name: 'Tarang Design Studio LLP',
@@ -42,16 +42,22 @@ const STAFF = {
   },
 };
 
-async function createLogin({store}, {email, password}) {
+const INVITEE = {
+  name: 'Rohan Das',
+  email: 'rohan@tarang.example',
+  role: 'member',
+};
+
+async function createLogin({store}, {email}) {
   const user = await store.users.findOrInsert({id: createId(), email});
-  await store.users.savePasswordHash(user.id, await argon2.hash(password));
+  await store.users.savePasswordHash(user.id, await argon2.hash(DEMO_PASSWORD));
   return user;
 }
 
 /** Returns the team as actors: admin, manager, member, developer and writer. */
 export async function seedCompany(context) {
   const owner = await createLogin(context, LOGINS.admin);
-  for (const login of [LOGINS.manager, LOGINS.member, LOGINS.newOwner]) {
+  for (const login of [...Object.values(STAFF), LOGINS.newOwner]) {
     await createLogin(context, login);
   }
   await createOrganisation(
@@ -74,5 +80,6 @@ export async function seedCompany(context) {
       await admin.callRoute('post /members', fields),
     );
   }
+  await admin.callRoute('post /members', INVITEE);
   return team;
 }

@@ -1,28 +1,28 @@
-const password = 'kaambahi-demo';
+export const DEMO_PASSWORD = 'kaambahi-demo';
 
 export const LOGINS = {
   admin: {
     name: 'Asha Rao',
     email: 'asha@tarang.example',
-    password,
+    password: DEMO_PASSWORD,
     description: 'Admin',
   },
   manager: {
     name: 'Vikram Shetty',
     email: 'vikram@tarang.example',
-    password,
+    password: DEMO_PASSWORD,
     description: 'Manager',
   },
   member: {
     name: 'Meera Nair',
     email: 'meera@tarang.example',
-    password,
+    password: DEMO_PASSWORD,
     description: 'Member',
   },
   newOwner: {
     name: 'Nikhil Jain',
     email: 'nikhil@newfirm.example',
-    password,
+    password: DEMO_PASSWORD,
     description: 'Owner with no organisation yet',
   },
 };
