@@ -26,7 +26,7 @@ export const createDurationField = (maxMinutes, maxMessage) =>
         .max(maxMinutes, maxMessage),
     );
 
-const activitySchema = z.object({
+export const activitySchema = z.object({
   projectId: createIdField('Choose a project.'),
   taskId: allowBlank(idField),
   note: allowBlank(noteField),
@@ -62,8 +62,8 @@ export const timeEntryChangesSchema = createChangesSchema(
   activitySchema.extend({date: dateField, minutes: minutesField}),
 );
 
-/** `timer` is the timer as the device knew it, for a stop that arrives late. */
+/** `timerStartedAt` lets a late stop correct a timer that was stopped automatically. */
 export const timerStopSchema = z.object({
   stoppedAt: instantField.optional(),
-  timer: activitySchema.extend({timerStartedAt: instantField}).optional(),
+  timerStartedAt: instantField.optional(),
 });

@@ -44,11 +44,15 @@ function assertDecidable(week, member) {
 }
 
 /** `timer` is the member's running timer, if any. One from an earlier week may run into this one. */
-export function applySubmission(week, timer) {
+export function assertSubmittable(week, timer) {
   assertWeekUnlocked(week);
   if (timer && timer.date <= getWeekRange(week.startDate).to) {
     throw new Refusal('week_has_running_timer');
   }
+}
+
+export function applySubmission(week, timer) {
+  assertSubmittable(week, timer);
   return {...week, status: 'submitted', approverId: null, reason: null};
 }
 

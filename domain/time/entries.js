@@ -11,6 +11,8 @@ export const ENTRY_FIELDS = [...ACTIVITY_FIELDS, 'date', 'minutes'];
 
 export const isTimerRunning = entry => entry.minutes === null;
 
+export const isBillableByDefault = project => project.clientId !== null;
+
 export const sumMinutes = entries =>
   _.sumBy(entries, entry => entry.minutes ?? 0);
 

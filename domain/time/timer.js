@@ -1,3 +1,4 @@
+import _ from 'lodash';
 import {v5 as uuidv5} from 'uuid';
 import {addDays, getIndiaDate, MINUTE_MS} from '../calendar.js';
 import {MINUTES_PER_DAY, MINUTES_PER_HOUR} from './durations.js';
@@ -5,8 +6,7 @@ import {createDayRefusal, getAvailableMinutes} from './entries.js';
 import {getWeekId} from './weeks.js';
 
 const CONFIRMATION_THRESHOLD_MINUTES = 12 * MINUTES_PER_HOUR;
-export const MAX_TIMER_DAYS = 31;
-export const MAX_TIMER_MINUTES = MAX_TIMER_DAYS * MINUTES_PER_DAY;
+const MAX_TIMER_MINUTES = 31 * MINUTES_PER_DAY;
 
 const countMinutesBetween = (from, to) =>
   (new Date(to) - new Date(from)) / MINUTE_MS;
@@ -23,24 +23,25 @@ export const getTimerFields = timerStartedAt => ({
   minutes: null,
 });
 
-/** Rounds to the nearest minute, and returns at least 1. */
+/** Rounds to the nearest minute, from 1 minute to 31 days. */
 export const getTimerMinutes = ({timerStartedAt}, stoppedAt) =>
-  Math.max(1, Math.round(countMinutesBetween(timerStartedAt, stoppedAt)));
+  _.clamp(
+    Math.round(countMinutesBetween(timerStartedAt, stoppedAt)),
+    1,
+    MAX_TIMER_MINUTES,
+  );
 
 export const needsConfirmation = ({timerStartedAt}, stoppedAt) =>
   countMinutesBetween(timerStartedAt, stoppedAt) >
   CONFIRMATION_THRESHOLD_MINUTES;
 
 /**
- * Returns an entry for each date in India that the timer ran on, for up to
- * MAX_TIMER_DAYS. The first keeps the timer's id and the others derive theirs
- * from it, so that every device and the server produce the same entries.
+ * Returns an entry for each date in India that the timer ran on. The first
+ * keeps the timer's id and the others derive theirs from it, so that every
+ * device and the server produce the same entries.
  */
 export function splitTimer(timer, stoppedAt) {
-  const totalMinutes = Math.min(
-    getTimerMinutes(timer, stoppedAt),
-    MAX_TIMER_MINUTES,
-  );
+  const totalMinutes = getTimerMinutes(timer, stoppedAt);
   const entries = [];
   let date = getIndiaDate(timer.timerStartedAt);
   let allocatedMinutes = 0;

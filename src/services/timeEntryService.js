@@ -1,1 +1,8 @@
-export const createTimeEntryService = () => ({});
+import {createResourceService} from './resourceService';
+
+export const createTimeEntryService = http => ({
+  ...createResourceService(http, '/time-entries'),
+  stop: (id, fields, config) =>
+    http.post(`/time-entries/${id}/stop`, fields, config),
+  getSummary: projectId => http.get('/time-entries/summary', {projectId}),
+});

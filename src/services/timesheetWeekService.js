@@ -1,1 +1,9 @@
-export const createTimesheetWeekService = () => ({});
+export const createTimesheetWeekService = http => ({
+  list: query => http.get('/timesheet-weeks', query),
+  listUnsubmitted: date => http.get('/timesheet-weeks/unsubmitted', {date}),
+  get: id => http.get(`/timesheet-weeks/${id}`),
+  submit: id => http.post(`/timesheet-weeks/${id}/submit`),
+  approve: id => http.post(`/timesheet-weeks/${id}/approve`),
+  reject: (id, reason) => http.post(`/timesheet-weeks/${id}/reject`, {reason}),
+  reopen: (id, reason) => http.post(`/timesheet-weeks/${id}/reopen`, {reason}),
+});

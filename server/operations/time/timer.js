@@ -101,10 +101,11 @@ async function areReplaceable({store}, entries) {
  * A repeated stop changes nothing, with one exception: a stop tapped offline,
  * before another device's start stopped the timer automatically, corrects it.
  */
-async function applyLateStop(context, entry, {stoppedAt, timer}) {
+async function applyLateStop(context, entry, {stoppedAt, timerStartedAt}) {
   const items = await listTimerEntries(context, entry);
   const isEarlier =
-    timer && getTimerMinutes(timer, stoppedAt) < sumMinutes(items);
+    timerStartedAt &&
+    getTimerMinutes({timerStartedAt}, stoppedAt) < sumMinutes(items);
   if (!isEarlier || !(await areReplaceable(context, items))) {
     return {items, leftovers: []};
   }
@@ -113,12 +114,15 @@ async function applyLateStop(context, entry, {stoppedAt, timer}) {
   }
   const restoredTimer = buildEntry(context, {
     ...entry,
-    ...getTimerFields(timer.timerStartedAt),
+    ...getTimerFields(timerStartedAt),
   });
   return finishTimer(context, restoredTimer, stoppedAt);
 }
 
-export async function stopTimer(context, {id, stoppedAt = context.now, timer}) {
+export async function stopTimer(
+  context,
+  {id, stoppedAt = context.now, timerStartedAt},
+) {
   const {store, orgId, member} = context;
   await store.timeEntries.lockMember(member.id);
   const entry = await requireOwnEntry(
@@ -127,5 +131,5 @@ export async function stopTimer(context, {id, stoppedAt = context.now, timer}) {
   );
   return isTimerRunning(entry)
     ? finishTimer(context, entry, stoppedAt)
-    : applyLateStop(context, entry, {stoppedAt, timer});
+    : applyLateStop(context, entry, {stoppedAt, timerStartedAt});
 }

@@ -1,13 +1,85 @@
-import Clock from 'lucide-react-native/icons/clock';
+import {isTimerRunning} from '@kaambahi/domain/time/entries';
+import {isWeekLocked} from '@kaambahi/domain/time/weeks';
+import {useNavigation} from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Send from 'lucide-react-native/icons/send';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Section} from '~components';
+import {IconButton, Section} from '~components';
+import {useSubmitWeek} from '~hooks/time/useSubmitWeek';
+import {useTimer} from '~hooks/time/useTimer';
+import {useOwnWeek} from '~hooks/time/useWeeks';
+import {useToday} from '~hooks/useToday';
+import {CardActions} from '~screens/timesheet/components/CardActions';
+import {EntryRow} from '~screens/timesheet/components/EntryRow';
+import {TodaySummary} from '~screens/timesheet/components/TodaySummary';
+import {WeekReminder} from '~screens/timesheet/components/WeekReminder';
+import {useEntrySheet} from '~screens/timesheet/useEntrySheet';
+
+const VISIBLE_ENTRY_COUNT = 3;
+
+const canSubmit = week => !isWeekLocked(week) && week.minutes > 0;
 
 export const TodayHoursSection = () => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const {week, previousWeek} = useOwnWeek(today);
+  const {startTimer} = useTimer();
+  const submitWeek = useSubmitWeek();
+  const {entrySheet, openEntry} = useEntrySheet();
+  const isEditable = !isWeekLocked(week);
+  const recentEntries = week.entries
+    .filter(entry => entry.date === today && !isTimerRunning(entry))
+    .slice(0, VISIBLE_ENTRY_COUNT);
+
+  const openTimesheet = () => navigation.navigate('Timesheet');
+  const renderEntry = entry => (
+    <EntryRow
+      key={entry.id}
+      entry={entry}
+      onPress={() => openEntry(entry)}
+      trailing={
+        <IconButton
+          icon={Play}
+          color="primary"
+          label={t('time.timer.resume', {
+            name: entry.taskTitle ?? entry.projectName,
+          })}
+          onPress={() => startTimer(entry)}
+        />
+      }
+    />
+  );
 
   return (
-    <Section isList title={t('home.hours.title')}>
-      <EmptyState isCompact icon={Clock} message={t('home.hours.empty')} />
-    </Section>
+    <>
+      <Section
+        isList
+        title={t('time.today.title')}
+        action={{label: t('time.today.seeWeek'), onPress: openTimesheet}}>
+        <TodaySummary week={week} today={today} onPress={openTimesheet} />
+        {canSubmit(previousWeek) && <WeekReminder week={previousWeek} />}
+        {week.status === 'rejected' && <WeekReminder week={week} />}
+        {isEditable && recentEntries.map(renderEntry)}
+        {isEditable && (
+          <CardActions
+            actions={[
+              {
+                label: t('time.log'),
+                icon: Plus,
+                onPress: () => openEntry({date: today}),
+              },
+              canSubmit(week) && {
+                label: t('timesheet.submit.action'),
+                icon: Send,
+                onPress: () => submitWeek(week),
+              },
+            ]}
+          />
+        )}
+      </Section>
+      {entrySheet}
+    </>
   );
 };

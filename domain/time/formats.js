@@ -1,0 +1,16 @@
+import dayjs from 'dayjs';
+import {formatDate} from '../dateFormats.js';
+import {getWeekRange} from './weeks.js';
+
+/** Formats `2027-01-07` as `Thu`. */
+export const formatWeekday = date => dayjs(date).format('ddd');
+
+/** Formats `2027-01-07` as `Thursday, 7 Jan`. */
+export const formatDay = date => dayjs(date).format('dddd, D MMM');
+
+/** Formats the week of `date` as `4 – 10 Jan 2027` or `28 Dec – 3 Jan 2027`. */
+export function formatWeek(date) {
+  const {from, to} = getWeekRange(date);
+  const startFormat = dayjs(from).isSame(to, 'month') ? 'D' : 'D MMM';
+  return `${dayjs(from).format(startFormat)} – ${formatDate(to)}`;
+}

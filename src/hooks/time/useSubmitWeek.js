@@ -1,0 +1,28 @@
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import {formatWeek} from '@kaambahi/domain/time/formats';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useTimeActions} from './useTimeEntries';
+
+export function useSubmitWeek() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {checkSubmission, submitWeek} = useTimeActions();
+
+  return async function confirmAndSubmit(week) {
+    checkSubmission(week);
+    const isConfirmed = await dialogs.confirm({
+      title: t('timesheet.submit.title', {
+        duration: formatDuration(week.minutes),
+      }),
+      message: t('timesheet.submit.message', {
+        week: formatWeek(week.startDate),
+      }),
+      confirmLabel: t('timesheet.submit.confirm'),
+    });
+    if (isConfirmed) {
+      await submitWeek(week.id);
+      dialogs.showToast({message: t('timesheet.submit.done')});
+    }
+  };
+}

@@ -1,0 +1,46 @@
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import {ACTIVITY_FIELDS, sumMinutes} from '@kaambahi/domain/time/entries';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {useDialogs} from '~context/DialogContext';
+import {selectRunningTimer} from '~redux/timeActions';
+import {useConfirmStopTime} from './useConfirmStopTime';
+import {useTimeActions} from './useTimeEntries';
+
+/** Both actions resolve with false if the member leaves a long timer running. */
+export function useTimer() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const actions = useTimeActions();
+  const confirmStopTime = useConfirmStopTime();
+  const timer = useSelector(selectRunningTimer);
+
+  async function stopTimer(tappedAt = new Date().toISOString()) {
+    const stoppedAt = await confirmStopTime(timer, tappedAt);
+    if (!stoppedAt) {
+      return false;
+    }
+    const entries = await actions.stopTimer(timer, stoppedAt);
+    dialogs.showToast({
+      message: t('time.logged', {
+        duration: formatDuration(sumMinutes(entries)),
+      }),
+    });
+    return true;
+  }
+
+  async function startTimer(activity) {
+    const timerStartedAt = new Date().toISOString();
+    if (timer && !(await stopTimer(timerStartedAt))) {
+      return false;
+    }
+    await actions.createEntry({
+      ..._.pick(activity, ACTIVITY_FIELDS),
+      timerStartedAt,
+    });
+    return true;
+  }
+
+  return {timer, startTimer, stopTimer};
+}

@@ -1,0 +1,70 @@
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import {sumMinutes} from '@kaambahi/domain/time/entries';
+import {formatDay, formatWeek} from '@kaambahi/domain/time/formats';
+import {useTranslation} from 'react-i18next';
+import {Notice, Page} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useWeek} from '~hooks/time/useWeeks';
+import {joinDetails} from '~screens/timesheet/components/EntryRow';
+import {WeekEntries} from '~screens/timesheet/components/WeekEntries';
+import {WeekNotice} from '~screens/timesheet/components/WeekNotice';
+import {WeekSummary} from '~screens/timesheet/components/WeekSummary';
+import {useDecisionButtons} from './useDecisionButtons';
+
+const WeekReview = ({week, entries}) => {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const hiddenProjects = week.projects.filter(
+    ({id}) => !entries.some(entry => entry.projectId === id),
+  );
+  const isUnreviewed = week.canApprove && week.approvedProjectIds.length === 0;
+
+  const showEntry = entry =>
+    dialogs.alert({
+      title: entry.taskTitle ?? entry.projectName,
+      message: [
+        joinDetails([
+          formatDay(entry.date),
+          entry.minutes && formatDuration(entry.minutes),
+          t(entry.billable ? 'time.billable' : 'time.nonBillable'),
+        ]),
+        entry.note ?? t('approvals.noNote'),
+      ].join('\n\n'),
+    });
+
+  return (
+    <>
+      <WeekSummary week={week} />
+      {!isUnreviewed && <WeekNotice week={week} />}
+      {hiddenProjects.length > 0 && (
+        <Notice
+          tone="neutral"
+          message={t('approvals.otherProjects', {
+            duration: formatDuration(sumMinutes(hiddenProjects)),
+          })}
+        />
+      )}
+      <WeekEntries
+        startDate={week.startDate}
+        entries={entries}
+        onOpen={showEntry}
+      />
+    </>
+  );
+};
+
+export const ApprovalWeekScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {week, entries, request} = useWeek(route.params.id);
+  const decisionButtons = useDecisionButtons(week);
+
+  return (
+    <Page
+      title={week?.memberName ?? t('timesheet.title')}
+      subtitle={week && formatWeek(week.startDate)}
+      request={request}
+      footer={decisionButtons}>
+      <WeekReview week={week} entries={entries} />
+    </Page>
+  );
+};

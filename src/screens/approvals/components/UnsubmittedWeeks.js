@@ -1,0 +1,47 @@
+import {isAdmin} from '@kaambahi/domain/roles';
+import {addWeeks, getWeekStart} from '@kaambahi/domain/time/weeks';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, EmptyState, RecordList} from '~components';
+import {useUnsubmittedWeekList} from '~hooks/time/useWeeks';
+import {useCurrentMember} from '~hooks/useSession';
+import {useToday} from '~hooks/useToday';
+import {WeekPicker} from '~screens/timesheet/components/WeekPicker';
+import {WeekRow} from './WeekRow';
+
+export const UnsubmittedWeeks = () => {
+  const {t} = useTranslation();
+  const today = useToday();
+  const [date, setDate] = useState(addWeeks(getWeekStart(today), -1));
+  const list = useUnsubmittedWeekList(date);
+  // A manager may not open a week that has no time on their projects.
+  const rowProps = isAdmin(useCurrentMember()) ? {} : {onPress: undefined};
+
+  return (
+    <RecordList
+      list={list}
+      header={
+        <Card isList>
+          <WeekPicker date={date} onChange={setDate} />
+        </Card>
+      }
+      renderRow={week => (
+        <WeekRow
+          week={week}
+          subtitle={t(
+            `approvals.unsubmitted.${week.minutes === 0 ? 'empty' : week.status}`,
+          )}
+          {...rowProps}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          message={t('approvals.empty.unsubmitted')}
+        />
+      }
+    />
+  );
+};

@@ -1,0 +1,46 @@
+import {
+  isBillableByDefault,
+  isTimerRunning,
+} from '@kaambahi/domain/time/entries';
+import {useTranslation} from 'react-i18next';
+import {DateField, SwitchField, TextField} from '~components';
+import {useFormContext} from '~context/FormContext';
+import {ProjectField} from '~screens/projects/components/ProjectField';
+import {TaskField} from '~screens/tasks/components/TaskField';
+import {DurationField} from './DurationField';
+
+export const EntryFields = ({entry}) => {
+  const {t} = useTranslation();
+  const {values, setValues} = useFormContext();
+  const isFinished = !isTimerRunning(entry);
+
+  function applyProjectDefaults(projectId, project) {
+    if (projectId !== values.projectId) {
+      setValues({
+        ...values,
+        projectId,
+        taskId: null,
+        billable: isBillableByDefault(project),
+      });
+    }
+  }
+
+  return (
+    <>
+      {isFinished && <DurationField />}
+      <ProjectField
+        name="projectId"
+        selectedLabel={entry.projectName}
+        onChange={applyProjectDefaults}
+      />
+      <TaskField
+        name="taskId"
+        projectId={values.projectId}
+        selectedLabel={values.taskId && entry.taskTitle}
+      />
+      {isFinished && <DateField name="date" label={t('time.fields.date')} />}
+      <TextField isOptional name="note" label={t('time.fields.note')} />
+      <SwitchField name="billable" label={t('time.billable')} />
+    </>
+  );
+};

@@ -1,0 +1,26 @@
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import {isTimerRunning} from '@kaambahi/domain/time/entries';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+
+export const joinDetails = details => _.compact(details).join(' · ');
+
+export const EntryRow = ({entry, ...rowProps}) => {
+  const {t} = useTranslation();
+  const isRunning = isTimerRunning(entry);
+
+  return (
+    <ListRow
+      title={entry.taskTitle ?? entry.projectName}
+      subtitle={joinDetails([entry.taskTitle && entry.projectName, entry.note])}
+      value={
+        isRunning ? t('time.timer.running') : formatDuration(entry.minutes)
+      }
+      valueTone={isRunning ? 'warning' : undefined}
+      caption={entry.billable ? undefined : t('time.nonBillable')}
+      isUnsent={entry.isUnsent}
+      {...rowProps}
+    />
+  );
+};

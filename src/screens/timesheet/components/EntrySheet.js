@@ -1,0 +1,101 @@
+import {formatInstant} from '@kaambahi/domain/dateFormats';
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import {isTimerRunning} from '@kaambahi/domain/time/entries';
+import {formatDay} from '@kaambahi/domain/time/formats';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow, FormSheet, SubmitButton} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useRecordId} from '~hooks/data/useRecordId';
+import {useEntryForm} from '~hooks/time/useEntryForm';
+import {useTimeActions} from '~hooks/time/useTimeEntries';
+import {useTimer} from '~hooks/time/useTimer';
+import {useToday} from '~hooks/useToday';
+import {EntryFields} from './EntryFields';
+
+function getEntryKind(entry) {
+  if (!entry.id) {
+    return 'new';
+  }
+  return isTimerRunning(entry) ? 'timer' : 'saved';
+}
+
+export const EntrySheet = ({entry, onClose}) => {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const today = useToday();
+  const newId = useRecordId();
+  const {createEntry, updateEntry, deleteEntry} = useTimeActions();
+  const {startTimer} = useTimer();
+  const kind = getEntryKind(entry);
+
+  const form = useEntryForm(entry, async ({fields, changes}) => {
+    if (kind === 'new') {
+      await createEntry({...fields, id: newId});
+      dialogs.showToast({
+        message: t('time.logged', {duration: formatDuration(fields.minutes)}),
+      });
+    } else {
+      await updateEntry(entry, changes);
+    }
+    onClose();
+  });
+  const {projectId, date, minutes} = form.values;
+  const canStartTimer =
+    kind === 'new' && projectId !== null && date === today && minutes === '';
+
+  async function startAndClose() {
+    if (await startTimer(form.values)) {
+      onClose();
+    }
+  }
+
+  async function confirmAndDelete() {
+    const isConfirmed = await dialogs.confirm({
+      title: t(`time.sheet.${kind}.deleteTitle`),
+      message: t(`time.sheet.${kind}.deleteMessage`),
+      confirmLabel: t(`time.sheet.${kind}.deleteConfirm`),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteEntry(entry);
+      onClose();
+    }
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(`time.sheet.${kind}.title`)}
+      subtitle={
+        kind === 'timer'
+          ? t('time.timer.started', {
+              startedAt: formatInstant(entry.timerStartedAt),
+            })
+          : formatDay(date)
+      }
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          {canStartTimer && (
+            <Button
+              variant="secondary"
+              label={t('time.timer.start')}
+              onPress={startAndClose}
+            />
+          )}
+          {kind !== 'new' && (
+            <Button
+              variant="secondary"
+              label={t(`time.sheet.${kind}.delete`)}
+              onPress={confirmAndDelete}
+            />
+          )}
+          <SubmitButton
+            label={t(kind === 'timer' ? 'common.save' : 'time.save')}
+          />
+        </ButtonRow>
+      }>
+      <EntryFields entry={entry} />
+    </FormSheet>
+  );
+};

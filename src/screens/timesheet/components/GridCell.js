@@ -1,0 +1,74 @@
+import {
+  formatCompactDuration,
+  formatDuration,
+} from '@kaambahi/domain/time/durations';
+import {isTimerRunning} from '@kaambahi/domain/time/entries';
+import {formatDay, formatWeekday} from '@kaambahi/domain/time/formats';
+import Timer from 'lucide-react-native/icons/timer';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Touchable} from '~components';
+import {useTheme} from '~context/ThemeContext';
+import {radii, sizes, spacing} from '~theme';
+import {GridText} from './GridText';
+
+const CellContent = ({day, tone}) => {
+  if (day.minutes > 0) {
+    return (
+      <GridText tone={tone}>{formatCompactDuration(day.minutes)}</GridText>
+    );
+  }
+  // An empty cell names its day, because the column headings scroll away.
+  return day.entries.length > 0 ? (
+    <Icon icon={Timer} size={sizes.iconSmall} tone={tone} />
+  ) : (
+    <GridText variant="caption" color="textSecondary">
+      {formatWeekday(day.date).charAt(0)}
+    </GridText>
+  );
+};
+
+export const GridCell = ({title, day, isToday, onPress}) => {
+  const {t} = useTranslation();
+  const {colors, tones} = useTheme();
+  const tone = day.entries.some(isTimerRunning) ? 'warning' : 'info';
+  const boxColors =
+    day.entries.length > 0
+      ? {backgroundColor: tones[tone].tint, borderColor: tones[tone].tint}
+      : {borderColor: isToday ? colors.outline : colors.hairline};
+
+  if (!onPress) {
+    return (
+      <View aria-hidden style={[styles.target, styles.centred]}>
+        <GridText variant="caption" color="textSecondary">
+          –
+        </GridText>
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={t('timesheet.cell', {
+        title,
+        day: formatDay(day.date),
+        duration: formatDuration(day.minutes),
+      })}
+      onPress={onPress}
+      style={styles.target}>
+      <View style={[styles.box, styles.centred, boxColors]}>
+        <CellContent day={day} tone={tone} />
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {
+    flex: 1,
+    height: sizes.touchTarget,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.xs,
+  },
+  centred: {alignItems: 'center', justifyContent: 'center'},
+  box: {flex: 1, borderRadius: radii.sm, borderWidth: sizes.border},
+});

@@ -1,0 +1,72 @@
+import {canManageProject} from '@kaambahi/domain/projects/access';
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {DetailRow, ListRow} from '~components';
+import {useMemberName} from '~hooks/members/useMembers';
+import {useProjectTimeSummary} from '~hooks/time/useTimeEntries';
+import {useCurrentMember} from '~hooks/useSession';
+import {spacing} from '~theme';
+import {useEntrySheet} from '../useEntrySheet';
+import {TimeSection} from './TimeSection';
+
+const BillableTotals = ({summary: {minutes, billableMinutes}}) => {
+  const {t} = useTranslation();
+
+  return (
+    <View style={styles.totals}>
+      <DetailRow
+        label={t('time.billable')}
+        value={formatDuration(billableMinutes)}
+      />
+      <DetailRow
+        label={t('time.nonBillable')}
+        value={formatDuration(minutes - billableMinutes)}
+      />
+      <DetailRow
+        isStrong
+        label={t('time.total')}
+        value={formatDuration(minutes)}
+      />
+    </View>
+  );
+};
+
+export const ProjectTimeSection = ({project}) => {
+  const {t} = useTranslation();
+  const member = useCurrentMember();
+  const getMemberName = useMemberName();
+  const {summary, request} = useProjectTimeSummary(project.id);
+  const {entrySheet, openEntry} = useEntrySheet();
+  const shares = summary?.members ?? [];
+
+  return (
+    <>
+      <TimeSection
+        title={t('time.title')}
+        scope={{projectId: project.id, subtitle: project.name}}
+        request={request}
+        isEmpty={summary?.minutes === 0}
+        hasMore={shares.some(
+          ({memberId}) =>
+            memberId === member.id || canManageProject(member, project),
+        )}
+        onAdd={openEntry}>
+        <BillableTotals summary={summary} />
+        {shares.map(({memberId, minutes}) => (
+          <ListRow
+            key={memberId}
+            avatarName={getMemberName(memberId)}
+            title={getMemberName(memberId)}
+            value={formatDuration(minutes)}
+          />
+        ))}
+      </TimeSection>
+      {entrySheet}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  totals: {gap: spacing.sm, padding: spacing.lg},
+});

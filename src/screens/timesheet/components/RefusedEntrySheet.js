@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {FormSheet} from '~components';
+import {useEntryForm} from '~hooks/time/useEntryForm';
+import {EntryFields} from './EntryFields';
+
+export const RefusedEntrySheet = ({record, onSave, onClose}) => {
+  const {t} = useTranslation();
+  const form = useEntryForm(record, async ({changes}) => {
+    await onSave(changes);
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('time.sheet.saved.title')}
+      submitLabel={t('time.save')}
+      onClose={onClose}>
+      <EntryFields entry={record} />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, RequestState, Section} from '~components';
+import {useProjectActivity} from '~hooks/time/useProjectActivity';
+import {CardActions} from './CardActions';
+
+/** The frame of a project's or task's time. `scope` holds the params of the TimeEntries route. */
+export const TimeSection = ({
+  title,
+  scope,
+  request,
+  isEmpty,
+  hasMore,
+  onAdd,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const activity = useProjectActivity(scope.projectId, scope.taskId);
+  const seeAllAction = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.push('TimeEntries', scope),
+  };
+  const content = isEmpty ? (
+    <EmptyState isCompact icon={Clock} message={t('time.empty')} />
+  ) : (
+    children
+  );
+
+  return (
+    <Section isList title={title} action={hasMore ? seeAllAction : undefined}>
+      {request.hasData ? content : <RequestState request={request} />}
+      {activity && (
+        <CardActions
+          actions={[
+            {label: t('time.log'), icon: Plus, onPress: () => onAdd(activity)},
+          ]}
+        />
+      )}
+    </Section>
+  );
+};

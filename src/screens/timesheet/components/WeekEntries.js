@@ -1,0 +1,50 @@
+import Clock from 'lucide-react-native/icons/clock';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, Tabs} from '~components';
+import {DayList} from './DayList';
+import {WeekGrid} from './WeekGrid';
+
+const LAYOUTS = {byTask: WeekGrid, byDay: DayList};
+
+/** A week's time as a grid or as a list. Without `onAdd`, no time can be added. */
+export const WeekEntries = ({
+  entries,
+  carriedOverRows = [],
+  emptyAction,
+  ...layoutProps
+}) => {
+  const {t} = useTranslation();
+  const [layout, setLayout] = useState('byTask');
+  const Layout = LAYOUTS[layout];
+  const hasRows = entries.length + carriedOverRows.length > 0;
+  const isEmpty = layout === 'byTask' ? !hasRows : entries.length === 0;
+
+  return (
+    <>
+      {hasRows && (
+        <Tabs
+          options={Object.keys(LAYOUTS).map(value => ({
+            value,
+            label: t(`timesheet.${value}`),
+          }))}
+          value={layout}
+          onChange={setLayout}
+        />
+      )}
+      {isEmpty ? (
+        <EmptyState
+          icon={Clock}
+          message={t('timesheet.empty')}
+          action={emptyAction}
+        />
+      ) : (
+        <Layout
+          entries={entries}
+          carriedOverRows={carriedOverRows}
+          {...layoutProps}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,87 @@
+import {splitDate} from '@kaambahi/domain/calendar';
+import {
+  formatCompactDuration,
+  formatDuration,
+} from '@kaambahi/domain/time/durations';
+import {formatDay, formatWeekday} from '@kaambahi/domain/time/formats';
+import {buildGridRows, groupByDay} from '@kaambahi/domain/time/grid';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card, Section} from '~components';
+import {useTheme} from '~context/ThemeContext';
+import {useToday} from '~hooks/useToday';
+import {radii, spacing} from '~theme';
+import {GridRow} from './GridRow';
+import {GridText} from './GridText';
+
+const DayTotal = ({day: {date, minutes}, isToday}) => {
+  const {colors} = useTheme();
+  const color = isToday ? 'onPrimary' : 'text';
+  const secondaryColor = isToday ? 'onPrimary' : 'textSecondary';
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${formatDay(date)}: ${formatDuration(minutes)}`}
+      style={[styles.day, isToday && {backgroundColor: colors.primary}]}>
+      <GridText variant="caption" color={secondaryColor}>
+        {formatWeekday(date)}
+      </GridText>
+      <GridText variant="caption" color={secondaryColor}>
+        {splitDate(date).day}
+      </GridText>
+      <GridText variant="strong" color={minutes ? color : secondaryColor}>
+        {minutes ? formatCompactDuration(minutes) : '–'}
+      </GridText>
+    </View>
+  );
+};
+
+export const WeekGrid = ({
+  startDate,
+  entries,
+  carriedOverRows,
+  onOpen,
+  onAdd,
+}) => {
+  const {t} = useTranslation();
+  const today = useToday();
+  const renderRow = row => (
+    <GridRow
+      key={row.key}
+      row={row}
+      today={today}
+      onOpen={onOpen}
+      onAdd={onAdd}
+    />
+  );
+
+  return (
+    <>
+      <Card isList>
+        <View style={styles.days}>
+          {groupByDay(entries, startDate).map(day => (
+            <DayTotal key={day.date} day={day} isToday={day.date === today} />
+          ))}
+        </View>
+        {buildGridRows(entries, startDate).map(renderRow)}
+      </Card>
+      {carriedOverRows.length > 0 && (
+        <Section isList title={t('timesheet.carriedOver')}>
+          {carriedOverRows.map(renderRow)}
+        </Section>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  days: {flexDirection: 'row', padding: spacing.sm},
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+  },
+});
