@@ -97,3 +97,20 @@ test('an admin withdraws a pending request', async ({app, server}) => {
   await app.expectText('Request withdrawn');
   expect((await signIn(server, leaver)).member.active).toBe(true);
 });
+
+test('an admin who steps down loses the admin screens at once', async ({
+  app,
+  page,
+}) => {
+  await admin.patch(`/members/${leaver.member.id}`, {role: 'admin'});
+  await openSettings(app, leaver, 'Organisation');
+  await app.tapText('Members and roles');
+  await app.tapText('Meera Nair');
+  await app.tapButton('Edit member');
+
+  await app.tapFilter('Member');
+  await app.tapButton('Save');
+  await app.tapDialogButton('Change my role');
+
+  await expect(page.getByRole('tab')).toHaveText(['Profile', 'Devices']);
+});

@@ -133,3 +133,13 @@ test('the 40% rate is offered first and added in one tap', async ({
   ]);
   await app.expectAccessible();
 });
+
+test('a new name shows on the profile', async ({app, server}) => {
+  await openSettings(app, await createAdmin(server), 'Profile');
+  await app.tapText('Change name');
+
+  await app.fillField('Your name', 'Asha Rao');
+  await app.tapButton('Save');
+
+  await app.expectText('Asha Rao');
+});

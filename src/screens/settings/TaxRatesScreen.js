@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -44,8 +43,7 @@ export const TaxRatesScreen = () => {
               <Button
                 key={rate}
                 variant="secondary"
-                icon={Plus}
-                label={`${rate}%`}
+                label={`+ ${rate}%`}
                 aria-label={t('settings.taxRates.add', {rate})}
                 isDisabled={isSaving}
                 style={styles.suggestion}
@@ -65,5 +63,5 @@ export const TaxRatesScreen = () => {
 
 const styles = StyleSheet.create({
   suggestions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  suggestion: {minWidth: '31%', paddingHorizontal: spacing.xs},
+  suggestion: {minWidth: '30%', paddingHorizontal: spacing.xs},
 });

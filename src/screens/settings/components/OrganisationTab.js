@@ -46,8 +46,8 @@ export const OrganisationTab = () => {
           icon={Landmark}
           title={t('organisation.sections.bank')}
           subtitle={
-            upiId ??
             bankName ??
+            upiId ??
             bankAccountNumber ??
             t('organisation.hints.bank')
           }
