@@ -1,8 +1,9 @@
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 
 // The documents that count towards revenue and tax. `sign` multiplies their amounts.
+// Keep every column used here in the documents_for_reports index.
 const COUNTED_DOCUMENTS = `
-  SELECT id, type, date, subtotal, total, tax_summary, 1 AS sign
+  SELECT id, type, date, subtotal, total, 1 AS sign
   FROM documents
   WHERE org_id = $1 AND date BETWEEN $2 AND $3
     AND type = 'invoice' AND status = ANY($4)`;
@@ -24,28 +25,34 @@ export const createReportStore = db => ({
 
   sumTaxByRate: (orgId, {from, to}) =>
     db.queryRows(
-      `SELECT t."gstRate" AS gst_rate, sum(sign * taxable) AS taxable, sum(sign * cgst) AS cgst,
+      `SELECT gst_rate, sum(sign * taxable) AS taxable, sum(sign * cgst) AS cgst,
          sum(sign * sgst) AS sgst, sum(sign * igst) AS igst
-       FROM (${COUNTED_DOCUMENTS}) d, jsonb_to_recordset(d.tax_summary)
-         AS t("gstRate" numeric, taxable numeric, cgst numeric, sgst numeric, igst numeric)
-       GROUP BY 1 ORDER BY 1`,
+       FROM (
+         SELECT gst_rate, sign, sum(taxable) AS taxable, sum(cgst) AS cgst,
+           sum(sgst) AS sgst, sum(igst) AS igst
+         FROM (${COUNTED_DOCUMENTS}) d
+         JOIN document_taxes t ON t.document_id = d.id
+         WHERE t.org_id = $1 AND t.date BETWEEN $2 AND $3
+         GROUP BY gst_rate, sign
+       ) rates
+       GROUP BY gst_rate ORDER BY gst_rate`,
       [orgId, from, to, ISSUED_STATUSES],
     ),
 
   /** Returns a row per member and project. A null `memberId` means every member. */
   sumMinutes: (orgId, {from, to, memberId}) =>
     db.queryRows(
-      `SELECT e.*, m.name AS member_name, p.name AS project_name
-       FROM (
-         SELECT member_id, project_id, sum(minutes) AS minutes,
+      `SELECT m.id AS member_id, m.name AS member_name, p.name AS project_name, e.*
+       FROM members m
+       CROSS JOIN LATERAL (
+         SELECT project_id, sum(minutes) AS minutes,
            coalesce(sum(minutes) FILTER (WHERE billable), 0) AS billable_minutes
          FROM time_entries
-         WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND minutes IS NOT NULL
-           AND ($4::uuid IS NULL OR member_id = $4)
-         GROUP BY member_id, project_id
+         WHERE member_id = m.id AND date BETWEEN $2 AND $3 AND minutes IS NOT NULL
+         GROUP BY project_id
        ) e
-       JOIN members m ON m.id = e.member_id
-       JOIN projects p ON p.id = e.project_id`,
+       JOIN projects p ON p.id = e.project_id
+       WHERE m.org_id = $1 AND ($4::uuid IS NULL OR m.id = $4)`,
       [orgId, from, to, memberId],
     ),
 
