@@ -1,27 +1,20 @@
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
 import {AppText} from '../content/AppText';
 
-export const LegendEntry = ({label, seriesIndex}) => {
-  const {chartColors} = useTheme();
+export const LegendEntry = ({label, color}) => (
+  <View style={styles.entry}>
+    <View style={[styles.swatch, {backgroundColor: color}]} />
+    <AppText variant="caption" color="textSecondary" style={styles.label}>
+      {label}
+    </AppText>
+  </View>
+);
 
-  return (
-    <View style={styles.entry}>
-      <View
-        style={[styles.swatch, {backgroundColor: chartColors[seriesIndex]}]}
-      />
-      <AppText variant="caption" color="textSecondary" style={styles.label}>
-        {label}
-      </AppText>
-    </View>
-  );
-};
-
-export const Legend = ({labels}) => (
+export const Legend = ({labels, seriesColors}) => (
   <View style={styles.legend}>
     {labels.map((label, index) => (
-      <LegendEntry key={label} label={label} seriesIndex={index} />
+      <LegendEntry key={label} label={label} color={seriesColors[index]} />
     ))}
   </View>
 );

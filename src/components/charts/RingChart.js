@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {useTheme} from '~context/ThemeContext';
 import {AppText} from '../content/AppText';
+import {useRateColors} from './useRateColors';
 
 const SIZE = 104;
 const STROKE_WIDTH = 12;
@@ -22,19 +23,20 @@ const Ring = props => (
   />
 );
 
-/** Draws `rate`, a fraction or null, as the first series and its remainder as the second. */
+/** `rate` is a fraction or null. `label` is for screen readers. */
 export const RingChart = ({label, rate}) => {
-  const {colors, chartColors} = useTheme();
+  const {colors} = useTheme();
+  const [rateColor, remainderColor] = useRateColors();
 
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
         {rate !== 1 && (
-          <Ring stroke={rate === null ? colors.track : chartColors[1]} />
+          <Ring stroke={rate === null ? colors.track : remainderColor} />
         )}
         {rate > 0 && (
           <Ring
-            stroke={chartColors[0]}
+            stroke={rateColor}
             strokeDasharray={[rate * CIRCUMFERENCE, CIRCUMFERENCE]}
             transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />

@@ -1,21 +1,13 @@
 import Svg, {Rect} from 'react-native-svg';
-import {useTheme} from '~context/ThemeContext';
 import {sizes, spacing} from '~theme';
 import {stackValues} from './geometry';
 
 /** A horizontal bar with one segment per value. `maxValue` fills the width. */
-export const StackedBar = ({values, maxValue}) => {
-  const {colors, chartColors} = useTheme();
+export const StackedBar = ({values, maxValue, seriesColors}) => {
   const toPercent = value => `${((100 * value) / maxValue).toFixed(2)}%`;
 
   return (
     <Svg width="100%" height={sizes.bar}>
-      <Rect
-        width="100%"
-        height={sizes.bar}
-        rx={spacing.xxs}
-        fill={colors.track}
-      />
       {stackValues(values).map(({min, max}, index) => (
         <Rect
           key={index}
@@ -23,7 +15,7 @@ export const StackedBar = ({values, maxValue}) => {
           width={toPercent(max - min)}
           height={sizes.bar}
           rx={spacing.xxs}
-          fill={chartColors[index]}
+          fill={seriesColors[index]}
         />
       ))}
     </Svg>

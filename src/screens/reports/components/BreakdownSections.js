@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Section, TextButton} from '~components';
 import {Legend} from '~components/charts/Legend';
 import {StackedBar} from '~components/charts/StackedBar';
+import {useRateColors} from '~components/charts/useRateColors';
 import {useCurrentMember} from '~hooks/useSession';
 import {spacing} from '~theme';
 import {Footnote} from './Footnote';
@@ -13,7 +14,7 @@ import {Footnote} from './Footnote';
 const INITIAL_ROW_COUNT = 8;
 const PAGE_SIZE = 25;
 
-const BarRow = ({name, figure, caption, values, maxValue}) => (
+const BarRow = ({name, figure, caption, ...barProps}) => (
   <View accessible style={styles.row}>
     <View style={styles.heading}>
       <AppText variant="bodyMedium" numberOfLines={2} style={styles.name}>
@@ -21,25 +22,27 @@ const BarRow = ({name, figure, caption, values, maxValue}) => (
       </AppText>
       <AppText variant="strong">{figure}</AppText>
     </View>
-    <StackedBar values={values} maxValue={maxValue} />
+    <StackedBar {...barProps} />
     <Footnote>{caption}</Footnote>
   </View>
 );
 
 const BarSection = ({title, rows, seriesLabels, toBar}) => {
   const {t} = useTranslation();
+  const rateColors = useRateColors();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   // The server lists the largest row first.
   const maxValue = _.sum(toBar(rows[0]).values);
 
   return (
     <Section title={title}>
-      <Legend labels={seriesLabels} />
+      <Legend labels={seriesLabels} seriesColors={rateColors} />
       {rows.slice(0, rowCount).map(row => (
         <BarRow
           key={String(row.id)}
           name={row.name ?? t('reports.unassigned')}
           maxValue={maxValue}
+          seriesColors={rateColors}
           {...toBar(row)}
         />
       ))}

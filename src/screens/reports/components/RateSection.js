@@ -4,12 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Section} from '~components';
 import {LegendEntry} from '~components/charts/Legend';
 import {RingChart} from '~components/charts/RingChart';
+import {useRateColors} from '~components/charts/useRateColors';
 import {spacing} from '~theme';
 import {Footnote} from './Footnote';
 
 /** `figures` are the `{label, value}` of the rate's numerator and of the remainder. */
 export const RateSection = ({title, rate, figures, definition}) => {
   const {t} = useTranslation();
+  const rateColors = useRateColors();
   const chartLabel = t('common.form.labelledValue', {
     label: title,
     value: rate === null ? t('reports.noRate') : formatRate(rate),
@@ -22,7 +24,7 @@ export const RateSection = ({title, rate, figures, definition}) => {
         <View style={styles.figures}>
           {figures.map(({label, value}, index) => (
             <View key={label} accessible>
-              <LegendEntry label={label} seriesIndex={index} />
+              <LegendEntry label={label} color={rateColors[index]} />
               <AppText variant="section">{value}</AppText>
             </View>
           ))}

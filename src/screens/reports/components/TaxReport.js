@@ -14,6 +14,7 @@ import {
 } from '~components';
 import {ColumnChart} from '~components/charts/ColumnChart';
 import {Legend} from '~components/charts/Legend';
+import {useTheme} from '~context/ThemeContext';
 import {Footnote} from './Footnote';
 
 const TAX_FIELDS = ['cgst', 'sgst', 'igst'];
@@ -43,6 +44,7 @@ const TaxFigures = ({title, amounts}) => {
 
 export const TaxReport = ({report: {totals, rates}}) => {
   const {t} = useTranslation();
+  const {chartColors} = useTheme();
 
   if (rates.length === 0) {
     return <EmptyState icon={Percent} message={t('reports.tax.empty')} />;
@@ -64,7 +66,10 @@ export const TaxReport = ({report: {totals, rates}}) => {
         />
       </TileGrid>
       <Section title={t('reports.tax.title')}>
-        <Legend labels={TAX_FIELDS.map(field => t(`reports.tax.${field}`))} />
+        <Legend
+          seriesColors={chartColors}
+          labels={TAX_FIELDS.map(field => t(`reports.tax.${field}`))}
+        />
         <ColumnChart
           label={t('reports.tax.chart')}
           columns={rates.map(toColumn)}
