@@ -1,3 +1,4 @@
+import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import {isOverdue} from '@kaambahi/domain/documents/status';
 import {documentListing} from '@kaambahi/domain/listings/documents';
 import {isPositive} from '@kaambahi/domain/money';
@@ -18,6 +19,10 @@ const SUMMARY_FIELDS = [
   'total',
   'amountPaid',
   'balance',
+  'projectId',
+  'validUntil',
+  'recurringId',
+  'sourceQuoteId',
 ];
 
 export function createDocumentStores(getTable) {
@@ -46,6 +51,14 @@ export function createDocumentStores(getTable) {
       lock: findDocument,
       listByIds: (orgId, ids) => ids.flatMap(id => listDocuments({orgId, id})),
       lockDrafts: orgId => listDocuments({orgId, status: 'draft'}),
+      lockLapsedQuotes: (orgId, today) =>
+        listDocuments({orgId, status: 'sent'}).filter(
+          quote => getQuoteStatus(quote, today) === 'expired',
+        ),
+      lockInvoiceOfQuote: (orgId, sourceQuoteId) =>
+        listDocuments({orgId, sourceQuoteId}).find(
+          invoice => invoice.status !== 'cancelled',
+        ) ?? null,
       list: (orgId, filter, today) =>
         selectPage(documentListing, listSummaries({orgId}, today), filter),
       countByStatus: (orgId, type, today) =>
@@ -61,7 +74,13 @@ export function createDocumentStores(getTable) {
       insert: documents.insert,
       updateDraft: updateDocument,
       updateState: updateDocument,
-      remove: (orgId, id) => documents.remove({orgId, id}),
+      remove(orgId, id) {
+        getTable('recurringRules').update(
+          {templateDocId: id},
+          {templateDocId: null},
+        );
+        return documents.remove({orgId, id});
+      },
     },
 
     counters: {

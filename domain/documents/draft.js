@@ -12,6 +12,11 @@ export const NEW_DRAFT_STATE = {
   balance: ZERO,
   seller: null,
   buyer: null,
+  projectId: null,
+  validUntil: null,
+  introHtml: null,
+  recurringId: null,
+  sourceQuoteId: null,
 };
 
 /** Recalculates the amounts, and drops the uploaded PDF that showed the old ones. */
@@ -24,32 +29,43 @@ export function recalculateDraft(draft, organisation) {
   return {...draft, ...totals, taxTreatment, pdfUrl: null};
 }
 
+/** Defaults an invoice's due date, and clears the fields that the draft's type lacks. */
+function getTypeFields(draft, {termsDays}) {
+  const dueDate = draft.dueDate ?? addDays(draft.date, termsDays);
+  return {
+    dueDate: draft.type === 'invoice' ? dueDate : null,
+    validUntil: draft.type === 'quote' ? draft.validUntil : null,
+    introHtml: draft.type === 'quote' ? draft.introHtml : null,
+  };
+}
+
 /** Fills in the fields that were left blank, then calculates the amounts. */
-export function completeDraft(draft, {organisation, client}) {
-  const dueDate = draft.dueDate ?? addDays(draft.date, organisation.termsDays);
-  return recalculateDraft(
+export const completeDraft = (draft, {organisation, client}) =>
+  recalculateDraft(
     {
       ...draft,
+      ...getTypeFields(draft, organisation),
       clientName: client.name,
       placeOfSupply: draft.placeOfSupply ?? client.stateCode,
-      dueDate: draft.type === 'invoice' ? dueDate : null,
     },
     organisation,
   );
-}
 
-/** Returns the fields of a new draft like `document`, with the same days to pay. */
-export const copyDocumentFields = (document, date) => ({
-  ..._.pick(document, [
-    'type',
-    'clientId',
-    'placeOfSupply',
-    'lines',
-    'discount',
-    'terms',
-  ]),
-  date,
-  dueDate:
-    document.dueDate &&
-    addDays(date, countDaysBetween(document.date, document.dueDate)),
-});
+export const pickCopiedFields = document =>
+  _.pick(document, ['clientId', 'placeOfSupply', 'lines', 'discount', 'terms']);
+
+/** Returns the fields of a new draft like `document`, with as many days to pay or accept. */
+export function copyDocumentFields(document, date) {
+  const {type, introHtml, projectId, dueDate, validUntil} = document;
+  const dayOffset = countDaysBetween(document.date, date);
+  return {
+    ...pickCopiedFields(document),
+    type,
+    introHtml,
+    // A quote's project is the result of converting it, which a copy has yet to do.
+    projectId: type === 'quote' ? null : projectId,
+    date,
+    dueDate: dueDate && addDays(dueDate, dayOffset),
+    validUntil: validUntil && addDays(validUntil, dayOffset),
+  };
+}

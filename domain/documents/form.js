@@ -9,33 +9,48 @@ import {pickChanges} from '../schemas/parsing.js';
 import {toFormLine} from './formLines.js';
 import {calculateFormDiscount} from './formTotals.js';
 
+const DEFAULT_VALIDITY_DAYS = 30;
+
 export const DISCOUNT_UNITS = ['rupees', 'percent'];
 
-/** Parses the editor's values into a document's fields, with the discount in rupees. */
-export const documentFormSchema = z
-  .discriminatedUnion('discountUnit', [
-    z.looseObject({discountUnit: z.literal('rupees')}),
-    z.looseObject({
-      discountUnit: z.literal('percent'),
-      discount: allowBlank(percentField),
-    }),
-  ])
-  .transform(values =>
-    values.discountUnit === 'percent'
-      ? {...values, discount: calculateFormDiscount(values)}
-      : values,
-  )
-  .pipe(documentSchema);
+/** Parses the editor's values into the fields of `schema`, with the discount in rupees. */
+export const createChargesFormSchema = schema =>
+  z
+    .discriminatedUnion('discountUnit', [
+      z.looseObject({discountUnit: z.literal('rupees')}),
+      z.looseObject({
+        discountUnit: z.literal('percent'),
+        discount: allowBlank(percentField),
+      }),
+    ])
+    .transform(values =>
+      values.discountUnit === 'percent'
+        ? {...values, discount: calculateFormDiscount(values)}
+        : values,
+    )
+    .pipe(schema);
 
-export const getDefaultDueDate = (organisation, {type, date}) =>
-  type === 'invoice' ? addDays(date, organisation.termsDays) : null;
+export const documentFormSchema = createChargesFormSchema(documentSchema);
 
-export const buildNewFormValues = ({type, organisation, client, today}) => ({
+export const getDefaultDeadlines = ({termsDays}, {type, date}) => ({
+  dueDate: type === 'invoice' ? addDays(date, termsDays) : null,
+  validUntil: type === 'quote' ? addDays(date, DEFAULT_VALIDITY_DAYS) : null,
+});
+
+export const buildNewFormValues = ({
+  type,
+  organisation,
+  client,
+  projectId = null,
+  today,
+}) => ({
   type,
   clientId: client?.id ?? null,
+  projectId,
   placeOfSupply: client?.stateCode ?? null,
   date: today,
-  dueDate: getDefaultDueDate(organisation, {type, date: today}),
+  ...getDefaultDeadlines(organisation, {type, date: today}),
+  introHtml: null,
   lines: [],
   discount: '',
   discountUnit: 'rupees',
@@ -46,12 +61,16 @@ export const buildNewFormValues = ({type, organisation, client, today}) => ({
 export const pickEditableFields = draft =>
   documentSchema.parse(_.omit(draft, 'id'));
 
+export const toChargeValues = ({lines, discount, terms}) => ({
+  lines: lines.map(toFormLine),
+  discount: isZero(discount) ? '' : discount,
+  discountUnit: 'rupees',
+  terms: terms ?? '',
+});
+
 export const toFormValues = draft => ({
   ...pickEditableFields(draft),
-  lines: draft.lines.map(toFormLine),
-  discount: isZero(draft.discount) ? '' : draft.discount,
-  discountUnit: 'rupees',
-  terms: draft.terms ?? '',
+  ...toChargeValues(draft),
 });
 
 export function pickDraftChanges(savedFields, fields) {

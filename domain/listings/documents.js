@@ -12,6 +12,7 @@ export const documentListing = {
       'projectId',
       'recurringId',
       'sourceQuoteId',
+      'validUntil',
       'overdue',
     ]) &&
     (filter.unpaid === undefined ||

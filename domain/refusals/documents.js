@@ -4,6 +4,11 @@ export const DOCUMENT_REFUSALS = {
     field: 'clientId',
     message: 'Choose one of your clients.',
   },
+  unknown_project: {
+    status: 422,
+    field: 'projectId',
+    message: 'Choose one of your projects.',
+  },
   unknown_item: {
     status: 422,
     field: 'lines',

@@ -10,6 +10,7 @@ import {
   hsnSacField,
   idField,
   mediaUrlField,
+  nameField,
   noteField,
   reasonField,
   stateCodeField,
@@ -21,6 +22,8 @@ import {
   createListField,
   requireValidFields,
 } from './parsing.js';
+
+const MAX_INTRO_LENGTH = 50000;
 
 export const lineSchema = z.object({
   itemId: allowBlank(idField),
@@ -38,32 +41,47 @@ export const linesField = createListField(lineSchema, {
   maxMessage: `A document can have at most ${MAX_LINE_COUNT} lines.`,
 });
 
+/** The fields that a document shares with a recurring rule's template. */
+export const chargesShape = {
+  lines: linesField,
+  discount: allowBlank(amountField, ZERO),
+  terms: allowBlank(noteField),
+};
+
+export const discountCheck = z.refine(
+  ({lines, discount}) =>
+    !isGreater(discount, sumMoney(lines.map(calculateLineAmount))),
+  {
+    path: ['discount'],
+    error: 'The discount cannot be more than the lines add up to.',
+    ...requireValidFields('lines', 'discount'),
+  },
+);
+
 export const documentSchema = z
   .object({
     id: idField.optional(),
     type: z.enum(['invoice', 'quote'], 'Choose invoice or quote.'),
     clientId: createIdField('Choose a client.'),
+    projectId: allowBlank(idField),
     date: dateField,
     dueDate: allowBlank(dateField),
+    validUntil: allowBlank(dateField),
     placeOfSupply: allowBlank(stateCodeField),
-    lines: linesField,
-    discount: allowBlank(amountField, ZERO),
-    terms: allowBlank(noteField),
+    introHtml: allowBlank(createTextField(MAX_INTRO_LENGTH)),
+    ...chargesShape,
   })
   .refine(({date, dueDate}) => dueDate === null || dueDate >= date, {
     path: ['dueDate'],
     error: 'The due date cannot be before the invoice date.',
     ...requireValidFields('date', 'dueDate'),
   })
-  .refine(
-    ({lines, discount}) =>
-      !isGreater(discount, sumMoney(lines.map(calculateLineAmount))),
-    {
-      path: ['discount'],
-      error: 'The discount cannot be more than the lines add up to.',
-      ...requireValidFields('lines', 'discount'),
-    },
-  );
+  .refine(({date, validUntil}) => validUntil === null || validUntil >= date, {
+    path: ['validUntil'],
+    error: 'This cannot be before the proposal date.',
+    ...requireValidFields('date', 'validUntil'),
+  })
+  .check(discountCheck);
 
 export const documentChangesSchema = createChangesSchema(documentSchema, [
   'type',
@@ -72,3 +90,9 @@ export const documentChangesSchema = createChangesSchema(documentSchema, [
 export const issueSchema = z.object({expectedTotal: allowBlank(amountField)});
 
 export const cancellationSchema = z.object({reason: allowBlank(reasonField)});
+
+/** `name` names the project, and is ignored for an invoice. */
+export const conversionSchema = z.object({
+  to: z.enum(['invoice', 'project'], 'Choose invoice or project.'),
+  name: allowBlank(nameField),
+});

@@ -1,1 +1,67 @@
-export const recurringRuleRoutes = [];
+import {RULE_STATUSES} from '@kaambahi/domain/recurring/rules';
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {idField} from '@kaambahi/domain/schemas/fields';
+import {
+  ruleChangesSchema,
+  ruleSchema,
+} from '@kaambahi/domain/schemas/recurringRules';
+import {z} from 'zod';
+import {
+  countRules,
+  createRule,
+  endRule,
+  getRule,
+  listRules,
+  updateRule,
+} from '../operations/recurring/rules.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+const ruleQuery = createListQuery({
+  status: z.enum(RULE_STATUSES),
+  active: booleanParameter,
+  clientId: idField,
+  templateDocId: idField,
+});
+
+export const recurringRuleRoutes = [
+  {
+    method: 'get',
+    path: '/recurring-rules',
+    roles: FINANCE_ROLES,
+    query: ruleQuery,
+    run: listRules,
+  },
+  {
+    method: 'post',
+    path: '/recurring-rules',
+    roles: FINANCE_ROLES,
+    body: ruleSchema,
+    run: createRule,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/recurring-rules/counts',
+    roles: FINANCE_ROLES,
+    run: countRules,
+  },
+  {
+    method: 'get',
+    path: '/recurring-rules/:id',
+    roles: FINANCE_ROLES,
+    run: getRule,
+  },
+  {
+    method: 'patch',
+    path: '/recurring-rules/:id',
+    roles: FINANCE_ROLES,
+    body: ruleChangesSchema,
+    run: updateRule,
+  },
+  {
+    method: 'post',
+    path: '/recurring-rules/:id/end',
+    roles: FINANCE_ROLES,
+    run: endRule,
+  },
+];

@@ -34,6 +34,11 @@ const toValues = document => [
   JSON.stringify(document.lines),
   document.seller,
   document.buyer,
+  document.projectId,
+  document.validUntil,
+  document.introHtml,
+  document.recurringId,
+  document.sourceQuoteId,
 ];
 
 export const createDocumentStore = db => ({
@@ -55,17 +60,35 @@ export const createDocumentStore = db => ({
       [orgId],
     ),
 
+  lockLapsedQuotes: (orgId, today) =>
+    db.queryRows(
+      `${SELECT_DOCUMENT}
+       WHERE d.org_id = $1 AND d.type = 'quote' AND d.status = 'sent' AND d.valid_until < $2
+       ORDER BY d.id FOR NO KEY UPDATE`,
+      [orgId, today],
+    ),
+
+  /** Ignores cancelled invoices. */
+  lockInvoiceOfQuote: (orgId, quoteId) =>
+    db.queryRow(
+      `${SELECT_DOCUMENT}
+       WHERE d.org_id = $1 AND d.source_quote_id = $2 AND d.status <> 'cancelled'
+       FOR NO KEY UPDATE`,
+      [orgId, quoteId],
+    ),
+
   listByIds: (orgId, ids) =>
     db.queryRows(
       `${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = ANY($2) ORDER BY d.date DESC, d.id DESC`,
       [orgId, ids],
     ),
 
-  /** Returns summaries, without lines, terms or parties. */
+  /** Returns summaries, without lines, intro, terms or parties. */
   list: (orgId, filter, today) =>
     db.queryRows(
       `SELECT d.id, d.org_id, d.type, d.status, d.number, d.client_id, d.date, d.due_date,
          d.subtotal, d.total, d.amount_paid, d.balance,
+         d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
          ${CLIENT_NAME} AS client_name
        FROM documents d
        WHERE d.org_id = $1
@@ -80,7 +103,11 @@ export const createDocumentStore = db => ({
          AND ($11::date IS NULL OR d.due_date <= $11)
          AND ($12::text IS NULL OR d.number ILIKE $12 OR ${CLIENT_NAME} ILIKE $12)
          AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
-       ORDER BY d.date DESC, d.id DESC LIMIT $15`,
+         AND ($15::uuid IS NULL OR d.project_id = $15)
+         AND ($16::uuid IS NULL OR d.recurring_id = $16)
+         AND ($17::uuid IS NULL OR d.source_quote_id = $17)
+         AND ($18::date IS NULL OR d.valid_until = $18)
+       ORDER BY d.date DESC, d.id DESC LIMIT $19`,
       [
         orgId,
         filter.type,
@@ -96,6 +123,10 @@ export const createDocumentStore = db => ({
         toContainsPattern(filter.q),
         filter.after?.date,
         filter.after?.id,
+        filter.projectId,
+        filter.recurringId,
+        filter.sourceQuoteId,
+        filter.validUntil,
         filter.limit,
       ],
     ),
@@ -113,9 +144,10 @@ export const createDocumentStore = db => ({
     db.execute(
       `INSERT INTO documents (org_id, id, type, status, number, client_id, date, due_date,
          place_of_supply, tax_treatment, discount, subtotal, cgst, sgst, igst, round_off, total,
-         amount_paid, balance, pdf_url, terms, tax_summary, lines, seller, buyer)
+         amount_paid, balance, pdf_url, terms, tax_summary, lines, seller, buyer, project_id,
+         valid_until, intro_html, recurring_id, source_quote_id)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18,
-         $19, $20, $21, $22, $23, $24, $25)`,
+         $19, $20, $21, $22, $23, $24, $25, $26, $27, $28, $29, $30)`,
       toValues(document),
     ),
 
@@ -126,17 +158,19 @@ export const createDocumentStore = db => ({
          due_date = $8, place_of_supply = $9, tax_treatment = $10, discount = $11, subtotal = $12,
          cgst = $13, sgst = $14, igst = $15, round_off = $16, total = $17, amount_paid = $18,
          balance = $19, pdf_url = $20, terms = $21, tax_summary = $22, lines = $23, seller = $24,
-         buyer = $25
+         buyer = $25, project_id = $26, valid_until = $27, intro_html = $28, recurring_id = $29,
+         source_quote_id = $30
        WHERE org_id = $1 AND id = $2`,
       toValues(document),
     ),
 
   /** Saves the fields that may still change after numbering. */
-  updateState: ({orgId, id, status, amountPaid, balance, pdfUrl}) =>
+  updateState: ({orgId, id, status, amountPaid, balance, pdfUrl, projectId}) =>
     db.execute(
-      `UPDATE documents SET status = $3, amount_paid = $4, balance = $5, pdf_url = $6
+      `UPDATE documents SET status = $3, amount_paid = $4, balance = $5, pdf_url = $6,
+         project_id = $7
        WHERE org_id = $1 AND id = $2`,
-      [orgId, id, status, amountPaid, balance, pdfUrl],
+      [orgId, id, status, amountPaid, balance, pdfUrl, projectId],
     ),
 
   remove: (orgId, id) =>

@@ -13,6 +13,7 @@ import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
 import {findMediaByUrl, PDF_TYPE} from '../media.js';
 import {buildRecord, requireRecord} from '../records.js';
+import {sanitizeIntro} from './intro.js';
 import {getDocument, lockDocument, presentDocument} from './reading.js';
 
 async function assertOwnItems({store, orgId}, lines) {
@@ -24,7 +25,8 @@ async function assertOwnItems({store, orgId}, lines) {
   }
 }
 
-async function prepareDraft(context, draft) {
+/** Checks the draft's references, and returns it with its defaults and amounts. */
+export async function prepareDraft(context, draft) {
   const {store, orgId} = context;
   const organisation = await store.organisations.find(orgId);
   const client = requireRecord(
@@ -32,7 +34,14 @@ async function prepareDraft(context, draft) {
     'unknown_client',
   );
   await assertOwnItems(context, draft.lines);
-  return completeDraft(draft, {organisation, client});
+  if (draft.projectId) {
+    requireRecord(
+      await store.projects.find(orgId, draft.projectId),
+      'unknown_project',
+    );
+  }
+  const introHtml = sanitizeIntro(draft.introHtml);
+  return completeDraft({...draft, introHtml}, {organisation, client});
 }
 
 export async function createDraft(context, fields) {

@@ -2,9 +2,10 @@ import {
   applyCancellation,
   recalculateBalance,
 } from '@kaambahi/domain/documents/balance';
+import {copyDocumentFields} from '@kaambahi/domain/documents/draft';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
-import {duplicateDocument} from './drafts.js';
+import {createDraft} from './drafts.js';
 import {freezeDraft} from './freezing.js';
 import {lockDocument, presentDocument} from './reading.js';
 
@@ -29,8 +30,12 @@ export async function cancelInvoice(context, {id, reason}) {
   return presentDocument(invoice, context.today);
 }
 
-/** Cancels the invoice and returns a draft copy of it. */
+/** Cancels the invoice and returns a draft copy, which replaces it for its quote or rule. */
 export async function reviseInvoice(context, {id, reason}) {
-  await cancelInvoice(context, {id, reason});
-  return duplicateDocument(context, {id});
+  const invoice = await cancelInvoice(context, {id, reason});
+  return createDraft(context, {
+    ...copyDocumentFields(invoice, context.today),
+    recurringId: invoice.recurringId,
+    sourceQuoteId: invoice.sourceQuoteId,
+  });
 }

@@ -1,1 +1,98 @@
-export async function runRecurringRules() {}
+import {advanceRule} from '@kaambahi/domain/recurring/rules';
+import {buildRunFields} from '@kaambahi/domain/recurring/template';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {hasFinanceRole} from '@kaambahi/domain/roles';
+import _ from 'lodash';
+import {runInTransaction} from '../context.js';
+import {createDraft} from '../documents/drafts.js';
+import {issueInvoice} from '../documents/invoices.js';
+import {notifyMembers} from '../notifications.js';
+import {lockRule, saveRule} from './rules.js';
+
+// A 5xx refusal is an outage, which the job's retry handles.
+const isBusinessRefusal = error =>
+  error instanceof Refusal && error.status < 500;
+
+async function notifyRunFailed(context, rule, documentId) {
+  const members = await context.store.members.list(context.orgId, {});
+  await notifyMembers(context, {
+    memberIds: _.map(members.filter(hasFinanceRole), 'id'),
+    kind: 'recurring_run_failed',
+    recordId: rule.id,
+    params: {clientName: rule.clientName, date: rule.nextRunDate, documentId},
+  });
+}
+
+async function createRunDraft(context, rule) {
+  await saveRule(context, advanceRule(rule));
+  return createDraft(context, buildRunFields(rule));
+}
+
+async function createRun(context, rule) {
+  const {id} = await createRunDraft(context, rule);
+  if (rule.autoIssue) {
+    await issueInvoice(context, {id});
+  }
+}
+
+async function createUnissuedRun(context, rule) {
+  const {id} = await createRunDraft(context, rule);
+  await notifyRunFailed(context, rule, id);
+}
+
+/**
+ * Calls `work` in a transaction that locks the rule, unless another server or
+ * an edit has already settled this run. Returns false if `work` was refused.
+ */
+async function attemptRun(context, {id, nextRunDate}, work) {
+  try {
+    await runInTransaction(context, async transaction => {
+      const rule = await lockRule(transaction, id);
+      if (rule.active && rule.nextRunDate === nextRunDate) {
+        await work(transaction, rule);
+      }
+    });
+    return true;
+  } catch (error) {
+    if (isBusinessRefusal(error)) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+/** Returns false if even the draft was refused. That run stays due. */
+async function runRule(context, rule) {
+  const hasRun =
+    (await attemptRun(context, rule, createRun)) ||
+    (await attemptRun(context, rule, createUnissuedRun));
+  if (!hasRun) {
+    await attemptRun(context, rule, notifyRunFailed);
+  }
+  return hasRun;
+}
+
+/** Makes every due run. The oldest of all rules goes first, so that numbers follow dates. */
+export async function runRecurringRules(context) {
+  const {store, orgId, today} = context;
+  const failedRuleIds = [];
+  const errors = [];
+  const findDueRule = () =>
+    store.recurringRules.findOldestDue(orgId, today, failedRuleIds);
+
+  for (let rule = await findDueRule(); rule; rule = await findDueRule()) {
+    const hasRun = await runRule(context, rule).catch(error => {
+      errors.push(error);
+      return false;
+    });
+    if (!hasRun) {
+      failedRuleIds.push(rule.id);
+    }
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(
+      errors,
+      `${errors.length} recurring rule(s) failed`,
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import Big from 'big.js';
+import _ from 'lodash';
+import {Refusal} from '../refusals/index.js';
+import {pickCopiedFields} from './draft.js';
+
+const MAX_SUGGESTED_NAME_LENGTH = 80;
+const HOUR_UNIT = /^(h|hrs?|hours?)\.?$/i;
+
+/** A sent quote is expired from the day after `validUntil`, even before that is stored. */
+export const getQuoteStatus = ({status, validUntil}, today) =>
+  status === 'sent' && validUntil && validUntil < today ? 'expired' : status;
+
+/** `answer` is `accepted` or `declined`. */
+export function applyAnswer(quote, answer, today) {
+  const {number} = quote;
+  const status = getQuoteStatus(quote, today);
+  if (status === 'draft') {
+    throw new Refusal('quote_not_sent');
+  }
+  if (status === 'expired') {
+    throw new Refusal('quote_expired', {number});
+  }
+  if (status !== 'sent') {
+    throw new Refusal('quote_already_answered', {number, status});
+  }
+  return {...quote, status: answer};
+}
+
+export function assertAccepted(quote) {
+  if (quote.status !== 'accepted') {
+    throw new Refusal('quote_not_accepted');
+  }
+}
+
+export const buildInvoiceFields = (quote, today) => ({
+  ...pickCopiedFields(quote),
+  type: 'invoice',
+  date: today,
+  projectId: quote.projectId,
+  sourceQuoteId: quote.id,
+});
+
+export const suggestProjectName = ({lines: [{description}]}) =>
+  _.truncate(description.split('\n')[0], {
+    length: MAX_SUGGESTED_NAME_LENGTH,
+    omission: '…',
+  });
+
+/** Adds up the lines that are priced by the hour. Returns null if there are none. */
+export function sumQuotedHours({lines}) {
+  const hours = lines
+    .filter(({unit}) => HOUR_UNIT.test(unit ?? ''))
+    .reduce((sum, {qty}) => sum.plus(qty), Big(0))
+    .round(2);
+  return hours.gt(0) ? hours.toFixed() : null;
+}
