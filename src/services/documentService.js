@@ -11,6 +11,11 @@ export const createDocumentService = (http, {files}) => ({
     http.postToLedger(`/invoices/${id}/issue`, {expectedTotal}),
   cancel: (id, reason) => http.post(`/invoices/${id}/cancel`, {reason}),
   revise: (id, reason) => http.post(`/invoices/${id}/revise`, {reason}),
+  send: (id, expectedTotal) =>
+    http.postToLedger(`/quotes/${id}/send`, {expectedTotal}),
+  accept: id => http.post(`/quotes/${id}/accept`),
+  decline: id => http.post(`/quotes/${id}/decline`),
+  convert: (id, target) => http.post(`/quotes/${id}/convert`, target),
 
   /** Renders on the device, so it works offline. pdfkit loads on the first call. */
   async renderPdf(document, logo) {

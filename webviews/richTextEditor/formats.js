@@ -1,4 +1,5 @@
-import {LINK_PATTERN, renameElement} from './sanitize.js';
+import {RICH_TEXT_LINK_PATTERN} from '@kaambahi/domain/documents/richText';
+import {renameElement} from './sanitize.js';
 
 function setBlockTag(editor, tagName) {
   editor.modifyBlocks(fragment => {
@@ -38,7 +39,8 @@ const FORMATS = {
   },
   link: {
     tagName: 'A',
-    add: (editor, url) => LINK_PATTERN.test(url) && editor.makeLink(url),
+    add: (editor, url) =>
+      RICH_TEXT_LINK_PATTERN.test(url) && editor.makeLink(url),
     remove: editor => editor.removeLink(),
   },
 };

@@ -33,6 +33,14 @@
         pointer-events: none;
       }
 
+      #viewer {
+        overflow-wrap: anywhere;
+      }
+
+      #viewer > :last-child {
+        margin-bottom: 0;
+      }
+
       #editor div,
       p,
       h2,
@@ -42,7 +50,7 @@
       }
 
       h2 {
-        font-size: 19px;
+        font-size: 1.15em;
       }
 
       ul,
@@ -62,6 +70,7 @@
   </head>
   <body>
     <div id="editor" role="textbox" aria-multiline="true"></div>
+    <div id="viewer" hidden></div>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

@@ -3,6 +3,7 @@ import Squire from 'squire-rte';
 import {connectToApp, postToApp} from '../bridge.js';
 import {getActiveFormats, toggleFormat} from './formats.js';
 import {sanitizeToFragment} from './sanitize.js';
+import {showContent} from './viewer.js';
 
 const root = document.getElementById('editor');
 const editor = new Squire(root, {
@@ -40,15 +41,28 @@ function reportSelection() {
   postToApp({type: 'selection', formats: getActiveFormats(editor)});
 }
 
-function loadContent({html, label, placeholder, colors}) {
-  root.setAttribute('aria-label', label);
-  root.setAttribute('aria-placeholder', placeholder ?? '');
+function applyColors(colors) {
   for (const [name, color] of Object.entries(colors)) {
     document.body.style.setProperty(`--${name}`, color);
   }
+}
+
+function loadContent({html, label, placeholder, colors}) {
+  root.setAttribute('aria-label', label);
+  root.setAttribute('aria-placeholder', placeholder ?? '');
+  applyColors(colors);
   editor.setHTML(html ?? '');
   updatePlaceholder();
 }
+
+/** Replaces the editor with a read-only view. */
+function showReadOnly({colors, ...content}) {
+  root.hidden = true;
+  applyColors(colors);
+  showContent(content);
+}
+
+const focusEditor = () => editor.focus().moveCursorToEnd();
 
 function applyFormat({format, url}) {
   toggleFormat(editor, format, url);
@@ -59,4 +73,9 @@ editor.addEventListener('input', reportChange);
 editor.addEventListener('pathChange', reportSelection);
 editor.addEventListener('select', reportSelection);
 
-connectToApp({load: loadContent, format: applyFormat});
+connectToApp({
+  load: loadContent,
+  format: applyFormat,
+  focus: focusEditor,
+  show: showReadOnly,
+});

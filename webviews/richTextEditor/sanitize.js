@@ -1,11 +1,13 @@
+import {
+  RICH_TEXT_LINK_PATTERN,
+  RICH_TEXT_TAGS,
+} from '@kaambahi/domain/documents/richText';
 import DOMPurify from 'dompurify';
 
-export const LINK_PATTERN = /^(https?:\/\/|mailto:)/i;
-
 const ALLOWLIST = {
-  ALLOWED_TAGS: ['p', 'br', 'b', 'i', 'h2', 'ul', 'ol', 'li', 'a'],
+  ALLOWED_TAGS: RICH_TEXT_TAGS,
   ALLOWED_ATTR: ['href'],
-  ALLOWED_URI_REGEXP: LINK_PATTERN,
+  ALLOWED_URI_REGEXP: RICH_TEXT_LINK_PATTERN,
   ALLOW_ARIA_ATTR: false,
   ALLOW_DATA_ATTR: false,
 };
@@ -64,7 +66,7 @@ function normalizeMarkup(html) {
     }
   }
   for (const link of body.querySelectorAll('a')) {
-    if (!LINK_PATTERN.test(link.getAttribute('href'))) {
+    if (!RICH_TEXT_LINK_PATTERN.test(link.getAttribute('href'))) {
       renameElement(link, 'span');
     }
   }

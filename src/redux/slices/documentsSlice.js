@@ -6,6 +6,7 @@ import {createResource} from '../cache/resource';
 const WORKING_SET_FILTERS = [
   {type: 'invoice', detailed: true, limit: 50},
   {type: 'invoice', unpaid: true, detailed: true, limit: 100},
+  {type: 'quote', detailed: true, limit: 30},
 ];
 
 // A list row has no lines. The cached ones are kept unless the row shows that they are outdated.

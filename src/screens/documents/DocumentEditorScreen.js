@@ -2,14 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useClient} from '~hooks/useClients';
 import {useDocument} from '~hooks/useDocuments';
+import {ProposalForm} from '~screens/proposals/components/ProposalForm';
 import {InvoiceForm} from './components/editor/InvoiceForm';
 
-const FORMS_BY_TYPE = {invoice: InvoiceForm};
+const FORMS_BY_TYPE = {invoice: InvoiceForm, quote: ProposalForm};
 
-/** Params: `{type, id?, clientId?}`. */
+/** Params: `{type, id?, clientId?, projectId?}`. */
 export const DocumentEditorScreen = ({route}) => {
   const {t} = useTranslation();
-  const {type, id, clientId} = route.params;
+  const {type, id, clientId, projectId} = route.params;
   const {document, request: documentRequest} = useDocument(id);
   const {client, request: clientRequest} = useClient(clientId);
   const request = id ? documentRequest : clientRequest;
@@ -17,7 +18,12 @@ export const DocumentEditorScreen = ({route}) => {
   const TypeForm = FORMS_BY_TYPE[type];
 
   return request.hasData ? (
-    <TypeForm title={title} draft={document} initialClient={client} />
+    <TypeForm
+      title={title}
+      draft={document}
+      initialClient={client}
+      initialProjectId={projectId}
+    />
   ) : (
     <Page isCompact title={title} request={request} />
   );

@@ -4,4 +4,5 @@
  */
 export const DOCUMENT_TYPES = {
   invoice: {detailScreen: 'Invoice', deadlineField: 'dueDate'},
+  quote: {detailScreen: 'Proposal', deadlineField: 'validUntil'},
 };

@@ -1,4 +1,5 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
+import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import {isOverdue} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +12,10 @@ const STATUS_TONES = {
   paid: 'success',
   overdue: 'danger',
   cancelled: 'neutral',
+  sent: 'info',
+  accepted: 'success',
+  declined: 'danger',
+  expired: 'warning',
 };
 
 function describeDueDate(t, dayCount) {
@@ -22,18 +27,37 @@ function describeDueDate(t, dayCount) {
     : t('documents.due.daysLate', {count: -dayCount});
 }
 
-/** `dueText` is null for a document without a balance. */
+const describeInvoice = (t, invoice, today) => ({
+  status: isOverdue(invoice, today) ? 'overdue' : invoice.status,
+  dueText: isPositive(invoice.balance)
+    ? describeDueDate(t, countDaysBetween(today, invoice.dueDate))
+    : null,
+});
+
+function describeQuote(t, quote, today) {
+  const status = getQuoteStatus(quote, today);
+  return {
+    status,
+    dueText:
+      status === 'sent' && quote.validUntil
+        ? t('proposals.expires', {
+            count: countDaysBetween(today, quote.validUntil),
+          })
+        : null,
+  };
+}
+
+/** `dueText` is null unless a payment or an answer is awaited. */
 export function useDocumentStatus(document) {
   const {t} = useTranslation();
   const today = useToday();
-  const hasPassedDueDate = isOverdue(document, today);
-  const status = hasPassedDueDate ? 'overdue' : document.status;
+  const describeDocument =
+    document.type === 'quote' ? describeQuote : describeInvoice;
+  const {status, dueText} = describeDocument(t, document, today);
 
   return {
     pill: {label: t(`documents.status.${status}`), tone: STATUS_TONES[status]},
-    dueText: isPositive(document.balance)
-      ? describeDueDate(t, countDaysBetween(today, document.dueDate))
-      : null,
-    dueTone: hasPassedDueDate ? 'danger' : undefined,
+    dueText,
+    dueTone: status === 'overdue' ? 'danger' : undefined,
   };
 }

@@ -11,7 +11,7 @@ export function useIssueStep() {
   const assertConnected = useLedgerConnection();
   const {issueInvoice} = useDocumentActions();
 
-  async function confirmIssue(total) {
+  async function confirmIssue({total}) {
     assertConnected();
     return dialogs.confirm({
       title: t('documents.issue.title', {total: formatRupees(total)}),

@@ -9,6 +9,12 @@ const ACTION_TONES = {
   cancelled: 'danger',
   payment_recorded: 'success',
   payment_voided: 'warning',
+  sent: 'info',
+  accepted: 'success',
+  declined: 'danger',
+  expired: 'warning',
+  emailed: 'info',
+  email_failed: 'danger',
 };
 
 export const DocumentHistory = ({documentId}) => {

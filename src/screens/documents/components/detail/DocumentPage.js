@@ -1,33 +1,35 @@
 import {isDraft} from '@kaambahi/domain/documents/status';
+import {canEmailDocument} from '@kaambahi/domain/emails';
 import {useNavigation} from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useDocumentActions} from '~hooks/useDocuments';
+import {EmailSheet} from '~screens/emails/components/EmailSheet';
+import {useEditCopy} from '../../useEditCopy';
 
-/** The frame of a document's screen. Its menu has Duplicate, `menuActions`, and Delete for a draft. */
+/** The frame of a document's screen. Its menu has E-mail, Duplicate, `menuActions`, and Delete for a draft. */
 export const DocumentPage = ({
   typeName,
   document,
-  menuActions,
+  menuActions = [],
+  children,
   ...pageProps
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const {duplicateDocument, deleteDraft} = useDocumentActions();
+  const {deleteDraft} = useDocumentActions();
+  const editCopy = useEditCopy();
+  const [isEmailOpen, setIsEmailOpen] = useState(false);
   const title = document
     ? (document.number ?? t(`documents.types.${document.type}.draft`))
     : typeName;
-
-  async function editCopy() {
-    const {id, type} = await duplicateDocument(document.id);
-    dialogs.showToast({message: t('documents.actions.duplicated')});
-    navigation.navigate('DocumentEditor', {id, type});
-  }
 
   async function confirmAndDelete() {
     const isConfirmed = await dialogs.confirm({
@@ -48,10 +50,15 @@ export const DocumentPage = ({
     dialogs.chooseAction({
       title,
       actions: [
+        canEmailDocument(document) && {
+          label: t('emails.action'),
+          icon: Mail,
+          onPress: () => setIsEmailOpen(true),
+        },
         {
           label: t('documents.actions.duplicate'),
           icon: Copy,
-          onPress: editCopy,
+          onPress: () => editCopy(document.id),
         },
         ...menuActions,
         isDraft(document) && {
@@ -75,7 +82,15 @@ export const DocumentPage = ({
           onPress: openMenu,
         },
       ]}
-      {...pageProps}
-    />
+      {...pageProps}>
+      {children}
+      {isEmailOpen && (
+        <EmailSheet
+          document={document}
+          clientId={document.clientId}
+          onClose={() => setIsEmailOpen(false)}
+        />
+      )}
+    </Page>
   );
 };

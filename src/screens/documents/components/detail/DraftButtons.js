@@ -3,12 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
 
-export const DraftButtons = ({draft: {id, type, total}, issueStep}) => {
+export const DraftButtons = ({draft, issueStep}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {id, type, total} = draft;
 
   async function confirmAndIssue() {
-    if (await issueStep.confirmIssue(total)) {
+    if (await issueStep.confirmIssue(draft)) {
       await issueStep.issueDraft(id, total);
     }
   }

@@ -1,45 +1,42 @@
-import {getDefaultDueDate} from '@kaambahi/domain/documents/form';
-import {memo, useCallback, useState} from 'react';
+import {getDefaultDeadlines} from '@kaambahi/domain/documents/form';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, FieldRow} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useOrganisation} from '~hooks/useSession';
 import {DOCUMENT_TYPES} from '../../documentTypes';
 
-/** The due date follows the date by the payment terms until the user sets it. */
+/** The due date or validity follows the date until the user sets it. */
 export const DocumentDateFields = memo(({type}) => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
+  const {deadlineField} = DOCUMENT_TYPES[type];
   const date = useFormSelector(form => form.values.date);
-  const dueDate = useFormSelector(form => form.values.dueDate);
+  const deadline = useFormSelector(form => form.values[deadlineField]);
   const setValue = useFormSelector(form => form.setValue);
   const [hasChosenDeadline, setHasChosenDeadline] = useState(false);
-  const followsTerms =
-    !hasChosenDeadline &&
-    dueDate === getDefaultDueDate(organisation, {type, date});
 
-  const markDeadlineChosen = useCallback(() => setHasChosenDeadline(true), []);
-  const followTerms = useCallback(
-    nextDate =>
-      setValue(
-        'dueDate',
-        getDefaultDueDate(organisation, {type, date: nextDate}),
-      ),
-    [organisation, setValue, type],
-  );
+  const getDefaultDeadline = documentDate =>
+    getDefaultDeadlines(organisation, {type, date: documentDate})[
+      deadlineField
+    ];
+  const followsDate =
+    !hasChosenDeadline && deadline === getDefaultDeadline(date);
+  const followDate = nextDate =>
+    setValue(deadlineField, getDefaultDeadline(nextDate));
 
   return (
     <FieldRow>
       <DateField
         name="date"
         label={t(`documents.types.${type}.date`)}
-        onChange={followsTerms ? followTerms : undefined}
+        onChange={followsDate ? followDate : undefined}
       />
       <DateField
-        name={DOCUMENT_TYPES[type].deadlineField}
+        name={deadlineField}
         label={t(`documents.types.${type}.deadline`)}
         minimumDate={date}
-        onChange={markDeadlineChosen}
+        onChange={() => setHasChosenDeadline(true)}
       />
     </FieldRow>
   );

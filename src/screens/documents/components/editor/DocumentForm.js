@@ -1,30 +1,30 @@
-import {useTranslation} from 'react-i18next';
-import {Card, Divider, FormPage, Section, TextField} from '~components';
-import {TotalRows} from '../TotalRows';
-import {DiscountFields} from './DiscountFields';
+import {Card, FormPage} from '~components';
+import {ChargeSections} from './ChargeSections';
 import {DocumentDateFields} from './DocumentDateFields';
 import {EditorFooter} from './EditorFooter';
-import {LinesEditor} from './LinesEditor';
 import {RecipientFields} from './RecipientFields';
 import {useDocumentForm} from './useDocumentForm';
 
 /**
- * The editor of every document type. `issueStep` has the shape that
- * useIssueStep returns, and `children` are the type's own fields.
+ * The editor of every document type. `issueStep` has the shape that useIssueStep
+ * returns. A type adds its own parts as `afterDates`, `beforeLines` and `afterTerms`.
  */
 export const DocumentForm = ({
   type,
   title,
   draft,
   initialClient,
+  initialProjectId,
   issueStep,
-  children,
+  afterDates,
+  beforeLines,
+  afterTerms,
 }) => {
-  const {t} = useTranslation();
   const {form, totals} = useDocumentForm({
     type,
     draft,
     initialClient,
+    initialProjectId,
     issueStep,
   });
 
@@ -39,22 +39,11 @@ export const DocumentForm = ({
           taxTreatment={totals.taxTreatment}
         />
         <DocumentDateFields type={type} />
+        {afterDates}
       </Card>
-      {children}
-      <LinesEditor isTaxed={totals.taxTreatment !== 'none'} />
-      <Section title={t('documents.totals.title')}>
-        <DiscountFields unit={form.values.discountUnit} />
-        <Divider />
-        <TotalRows totals={totals} />
-      </Section>
-      <Card>
-        <TextField
-          isOptional
-          name="terms"
-          preset="multiline"
-          label={t('documents.editor.terms')}
-        />
-      </Card>
+      {beforeLines}
+      <ChargeSections totals={totals} />
+      {afterTerms}
     </FormPage>
   );
 };

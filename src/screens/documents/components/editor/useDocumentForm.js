@@ -3,11 +3,10 @@ import {
   documentFormSchema,
   toFormValues,
 } from '@kaambahi/domain/documents/form';
-import {calculateFormTotals} from '@kaambahi/domain/documents/formTotals';
 import {isDraft} from '@kaambahi/domain/documents/status';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {useDraftSaver} from '~hooks/useDraftSaver';
@@ -16,6 +15,7 @@ import {useForm} from '~hooks/useForm';
 import {useOrganisation} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
 import {DOCUMENT_TYPES} from '../../documentTypes';
+import {useFormTotals} from './useFormTotals';
 
 function showDocument(navigation, {id, type}) {
   const previousRoute = _.nth(navigation.getState().routes, -2);
@@ -26,21 +26,14 @@ function showDocument(navigation, {id, type}) {
   }
 }
 
-function useFormTotals({lines, discount, discountUnit, placeOfSupply}) {
-  const organisation = useOrganisation();
-
-  return useMemo(
-    () =>
-      calculateFormTotals(
-        {lines, discount, discountUnit, placeOfSupply},
-        organisation,
-      ),
-    [lines, discount, discountUnit, placeOfSupply, organisation],
-  );
-}
-
-/** Holds the editor's values and live totals. It submits with the intent `draft` or `issue`. */
-export function useDocumentForm({type, draft, initialClient, issueStep}) {
+/** Holds the editor's values and live totals. It submits with the intent `draft`, `issue` or `recurring`. */
+export function useDocumentForm({
+  type,
+  draft,
+  initialClient,
+  initialProjectId,
+  issueStep,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
@@ -51,26 +44,38 @@ export function useDocumentForm({type, draft, initialClient, issueStep}) {
   const [initialValues] = useState(() =>
     draft
       ? toFormValues(draft)
-      : buildNewFormValues({type, organisation, today, client: initialClient}),
+      : buildNewFormValues({
+          type,
+          organisation,
+          today,
+          client: initialClient,
+          projectId: initialProjectId,
+        }),
   );
   const form = useForm({
     schema: documentFormSchema,
     initialValues,
     onSubmit: (fields, {intent, markSaved}) =>
-      intent === 'issue' ? submitIssue(fields, markSaved) : submitDraft(fields),
+      intent === 'issue'
+        ? submitIssue(fields, markSaved)
+        : submitDraft(fields, intent),
   });
   const totals = useFormTotals(form.values);
 
-  async function submitDraft(fields) {
+  async function submitDraft(fields, intent) {
     const saved = await saveDraft(fields);
     if (isDraft(saved)) {
       dialogs.showToast({message: t('documents.editor.draftSaved')});
     }
-    showDocument(navigation, saved);
+    if (intent === 'recurring') {
+      navigation.replace('RecurringSetup', {invoiceId: saved.id});
+    } else {
+      showDocument(navigation, saved);
+    }
   }
 
   async function submitIssue(fields, markSaved) {
-    if (!(await issueStep.confirmIssue(totals.total))) {
+    if (!(await issueStep.confirmIssue({...fields, total: totals.total}))) {
       return;
     }
     const saved = await saveDraftToIssue(fields);

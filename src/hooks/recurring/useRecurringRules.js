@@ -1,0 +1,32 @@
+import {calculateRuleTotals} from '@kaambahi/domain/recurring/template';
+import {useMemo} from 'react';
+import {
+  recurringRuleActions,
+  recurringRuleCounts,
+  recurringRules,
+} from '~redux/slices/recurringRulesSlice';
+import {useActions} from '../data/useActions';
+import {useQuery} from '../data/useQuery';
+import {useRecord} from '../data/useRecord';
+import {useRecordList} from '../data/useRecordList';
+import {useOrganisation} from '../useSession';
+
+export const useRecurringRuleList = filter =>
+  useRecordList(recurringRules, filter);
+
+export const useRecurringRuleCounts = () => useQuery(recurringRuleCounts).data;
+
+export function useRecurringRule(id) {
+  const {record, request} = useRecord(recurringRules, id);
+  return {rule: record, request};
+}
+
+export const useRecurringRuleActions = () => useActions(recurringRuleActions);
+
+export function useRuleTotals(rule) {
+  const organisation = useOrganisation();
+  return useMemo(
+    () => calculateRuleTotals(rule, organisation),
+    [rule, organisation],
+  );
+}

@@ -1,0 +1,19 @@
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import {useTranslation} from 'react-i18next';
+import {useProject} from '~hooks/projects/useProjects';
+import {LinkRow} from './LinkRow';
+
+export const ProjectLinkRow = ({id}) => {
+  const {t} = useTranslation();
+  const {project} = useProject(id);
+
+  return (
+    <LinkRow
+      screen="Project"
+      id={id}
+      icon={FolderKanban}
+      kind={t('documents.links.project')}
+      name={project?.name}
+    />
+  );
+};

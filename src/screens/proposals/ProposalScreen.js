@@ -1,0 +1,75 @@
+import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
+import Copy from 'lucide-react-native/icons/copy';
+import {useTranslation} from 'react-i18next';
+import {Button, Section} from '~components';
+import {useInvoiceOfQuote} from '~hooks/proposals/useQuotes';
+import {useDocument} from '~hooks/useDocuments';
+import {useToday} from '~hooks/useToday';
+import {DocumentDetails} from '~screens/documents/components/detail/DocumentDetails';
+import {DocumentHistory} from '~screens/documents/components/detail/DocumentHistory';
+import {DocumentLines} from '~screens/documents/components/detail/DocumentLines';
+import {DocumentPage} from '~screens/documents/components/detail/DocumentPage';
+import {DocumentTerms} from '~screens/documents/components/detail/DocumentTerms';
+import {DraftButtons} from '~screens/documents/components/detail/DraftButtons';
+import {StatusCard} from '~screens/documents/components/detail/StatusCard';
+import {useEditCopy} from '~screens/documents/useEditCopy';
+import {AnswerButtons} from './components/AnswerButtons';
+import {ConvertButtons} from './components/ConvertButtons';
+import {ProposalLinks} from './components/ProposalLinks';
+import {RichTextView} from './components/RichTextView';
+import {useSendStep} from './useSendStep';
+
+export const ProposalScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const {document: quote, request} = useDocument(id);
+  const invoice = useInvoiceOfQuote(id);
+  const today = useToday();
+  const sendStep = useSendStep();
+  const editCopy = useEditCopy();
+
+  function renderFooter() {
+    switch (getQuoteStatus(quote, today)) {
+      case 'draft':
+        return <DraftButtons draft={quote} issueStep={sendStep} />;
+      case 'sent':
+        return <AnswerButtons quote={quote} />;
+      case 'accepted':
+        return invoice && quote.projectId ? null : (
+          <ConvertButtons quote={quote} hasInvoice={Boolean(invoice)} />
+        );
+      default:
+        return (
+          <Button
+            variant="main"
+            icon={Copy}
+            label={t('proposals.revive')}
+            onPress={() => editCopy(id)}
+          />
+        );
+    }
+  }
+
+  return (
+    <DocumentPage
+      typeName={t('documents.types.quote.name')}
+      document={quote}
+      request={request}
+      footer={quote && renderFooter()}>
+      <StatusCard document={quote} />
+      <ProposalLinks invoice={invoice} projectId={quote?.projectId} />
+      {quote?.introHtml && (
+        <Section title={t('proposals.intro.title')}>
+          <RichTextView
+            html={quote.introHtml}
+            label={t('proposals.intro.title')}
+          />
+        </Section>
+      )}
+      <DocumentDetails document={quote} />
+      <DocumentLines document={quote} />
+      <DocumentTerms document={quote} />
+      <DocumentHistory documentId={id} />
+    </DocumentPage>
+  );
+};

@@ -1,0 +1,56 @@
+import {suggestProjectName} from '@kaambahi/domain/documents/quotes';
+import {MAX_NAME_LENGTH} from '@kaambahi/domain/limits';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useQuoteActions} from '~hooks/proposals/useQuotes';
+
+export const ConvertButtons = ({quote, hasInvoice}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const {convertToInvoice, convertToProject} = useQuoteActions();
+
+  async function createInvoice() {
+    const {id} = await convertToInvoice(quote.id);
+    dialogs.showToast({message: t('proposals.convert.invoiceDone')});
+    navigation.navigate('Invoice', {id});
+  }
+
+  async function createProject() {
+    const name = await dialogs.prompt({
+      title: t('proposals.convert.toProject'),
+      message: t('proposals.convert.projectMessage'),
+      label: t('proposals.convert.projectName'),
+      confirmLabel: t('proposals.convert.createProject'),
+      initialValue: suggestProjectName(quote),
+      maxLength: MAX_NAME_LENGTH,
+      isRequired: true,
+    });
+    if (name) {
+      const {id} = await convertToProject(quote.id, name);
+      dialogs.showToast({message: t('proposals.convert.projectDone')});
+      navigation.navigate('Project', {id});
+    }
+  }
+
+  return (
+    <ButtonRow>
+      {!quote.projectId && (
+        <Button
+          variant="secondary"
+          label={t('proposals.convert.toProject')}
+          onPress={createProject}
+        />
+      )}
+      {!hasInvoice && (
+        <Button
+          variant="main"
+          label={t('proposals.convert.toInvoice')}
+          onPress={createInvoice}
+        />
+      )}
+    </ButtonRow>
+  );
+};

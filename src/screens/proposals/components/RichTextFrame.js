@@ -1,0 +1,33 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Notice} from '~components';
+import {useDevice} from '~context/DeviceContext';
+
+export const toPageColors = colors => ({
+  background: colors.card,
+  text: colors.text,
+  placeholder: colors.textSecondary,
+  link: colors.primary,
+});
+
+/** Hosts the page in webviews/richTextEditor. It takes WebFrame's props. */
+export const RichTextFrame = frameProps => {
+  const {t} = useTranslation();
+  const {files, WebFrame} = useDevice();
+  const [html, setHtml] = useState(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    files.readWebPage('richTextEditor').then(setHtml, () => setHasFailed(true));
+  }, [files]);
+
+  if (hasFailed) {
+    return <Notice tone="danger" message={t('proposals.richText.failed')} />;
+  }
+  return html ? (
+    <WebFrame {...frameProps} html={html} />
+  ) : (
+    <View style={frameProps.style} />
+  );
+};

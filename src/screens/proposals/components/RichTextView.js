@@ -1,0 +1,52 @@
+import {memo, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {useDialogs} from '~context/DialogContext';
+import {useTheme} from '~context/ThemeContext';
+import {textVariants} from '~theme';
+import {RichTextFrame, toPageColors} from './RichTextFrame';
+
+/** Displays rich text at the height of its content. */
+export const RichTextView = memo(({html, label}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const dialogs = useDialogs();
+  const frameRef = useRef(null);
+  const [height, setHeight] = useState(textVariants.body.lineHeight);
+  // The page reports `ready` again after the system restarts its process.
+  const [readyCount, setReadyCount] = useState(0);
+
+  useEffect(() => {
+    if (readyCount > 0) {
+      frameRef.current.postMessage({
+        type: 'show',
+        html,
+        colors: toPageColors(colors),
+        fontSize: textVariants.body.fontSize,
+      });
+    }
+  }, [colors, html, readyCount]);
+
+  const openLink = ({url}) =>
+    Linking.openURL(url).catch(() =>
+      dialogs.showToast({
+        message: t('proposals.richText.linkFailed'),
+        tone: 'danger',
+      }),
+    );
+
+  const handlers = {
+    ready: () => setReadyCount(count => count + 1),
+    resized: message => setHeight(message.height),
+    linkPressed: openLink,
+  };
+
+  return (
+    <RichTextFrame
+      ref={frameRef}
+      accessibilityLabel={label}
+      onMessage={message => handlers[message.type]?.(message)}
+      style={{height}}
+    />
+  );
+});

@@ -1,0 +1,39 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
+import {formatRupees} from '@kaambahi/domain/money';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useQuoteActions} from '~hooks/proposals/useQuotes';
+import {useLedgerConnection} from '~hooks/useLedgerConnection';
+import {useToday} from '~hooks/useToday';
+
+/** The step that numbers a draft proposal. It has the shape that useIssueStep returns. */
+export function useSendStep() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const today = useToday();
+  const assertConnected = useLedgerConnection();
+  const {sendQuote} = useQuoteActions();
+
+  async function confirmIssue({total, validUntil}) {
+    assertConnected();
+    const hasLapsed =
+      getQuoteStatus({status: 'sent', validUntil}, today) === 'expired';
+    return dialogs.confirm({
+      title: t('proposals.send.title', {total: formatRupees(total)}),
+      message: hasLapsed
+        ? t('proposals.send.lapsedMessage', {date: formatDate(validUntil)})
+        : t('proposals.send.message'),
+      confirmLabel: t('proposals.send.confirm'),
+      cancelLabel: t('documents.issue.cancel'),
+      isDestructive: hasLapsed,
+    });
+  }
+
+  async function issueDraft(id, total) {
+    const {number} = await sendQuote(id, total);
+    dialogs.showToast({message: t('proposals.send.done', {number})});
+  }
+
+  return {label: t('proposals.send.action'), confirmIssue, issueDraft};
+}

@@ -1,0 +1,35 @@
+import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
+import {useTranslation} from 'react-i18next';
+import {Page} from '~components';
+import {useRecurringRule} from '~hooks/recurring/useRecurringRules';
+import {LatestInvoicesSection} from '~screens/documents/components/LatestInvoicesSection';
+import {RuleButtons} from './components/RuleButtons';
+import {RuleCharges} from './components/RuleCharges';
+import {RuleSummary} from './components/RuleSummary';
+import {UpcomingRuns} from './components/UpcomingRuns';
+
+export const RecurringRuleScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const {rule, request} = useRecurringRule(id);
+  const isEditable = rule && getRuleStatus(rule) !== 'ended';
+
+  return (
+    <Page
+      isCompact
+      title={t('recurring.name')}
+      subtitle={rule?.clientName}
+      request={request}
+      footer={isEditable && <RuleButtons rule={rule} />}>
+      <RuleSummary rule={rule} />
+      {rule?.active && <UpcomingRuns rule={rule} />}
+      <LatestInvoicesSection
+        title={t('recurring.invoices.title')}
+        filter={{recurringId: id}}
+        listTitle={rule?.clientName}
+        emptyMessage={t('recurring.invoices.empty')}
+      />
+      <RuleCharges rule={rule} />
+    </Page>
+  );
+};

@@ -1,0 +1,62 @@
+import {RULE_STATUSES} from '@kaambahi/domain/recurring/rules';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListPage} from '~components';
+import {
+  useRecurringRuleCounts,
+  useRecurringRuleList,
+} from '~hooks/recurring/useRecurringRules';
+import {InvoicePickerSheet} from './components/InvoicePickerSheet';
+import {RuleRow} from './components/RuleRow';
+
+const renderRow = rule => <RuleRow rule={rule} />;
+
+export const RecurringRulesScreen = () => {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const [filterKey, setFilterKey] = useState('all');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const list = useRecurringRuleList({
+    status: filterKey === 'all' ? undefined : filterKey,
+    q: query,
+  });
+  const counts = useRecurringRuleCounts();
+  const createAction = {
+    label: t('recurring.new'),
+    onPress: () => setIsPickerOpen(true),
+  };
+  const filterOptions = ['all', ...RULE_STATUSES].map(key => ({
+    value: key,
+    label: t(`recurring.status.${key}`),
+    count: counts?.[key],
+  }));
+
+  return (
+    <ListPage
+      title={t('recurring.title')}
+      createLabel={createAction.label}
+      onCreate={createAction.onPress}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('recurring.search'),
+      }}
+      filter={{
+        options: filterOptions,
+        value: filterKey,
+        onChange: setFilterKey,
+      }}
+      list={list}
+      renderRow={renderRow}
+      empty={{
+        icon: Repeat,
+        message: t('recurring.empty'),
+        action: createAction,
+      }}>
+      {isPickerOpen && (
+        <InvoicePickerSheet onClose={() => setIsPickerOpen(false)} />
+      )}
+    </ListPage>
+  );
+};

@@ -1,0 +1,36 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PickerSheet} from '~components';
+import {useDocumentList} from '~hooks/useDocuments';
+
+/** Asks which invoice to repeat, then opens the setup. */
+export const InvoicePickerSheet = ({onClose}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const list = useDocumentList({type: 'invoice', q: query});
+
+  const toOption = ({id, clientName, number, total}) => ({
+    value: id,
+    label: clientName,
+    description: `${number ?? t('documents.status.draft')} · ${formatRupees(total)}`,
+  });
+
+  return (
+    <PickerSheet
+      title={t('recurring.picker.title')}
+      emptyMessage={t('recurring.picker.empty')}
+      list={list}
+      toOption={toOption}
+      onSearch={setQuery}
+      createAction={{
+        label: t('documents.types.invoice.new'),
+        onPress: () => navigation.navigate('DocumentEditor', {type: 'invoice'}),
+      }}
+      onSelect={invoiceId => navigation.navigate('RecurringSetup', {invoiceId})}
+      onClose={onClose}
+    />
+  );
+};

@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+import {useRuleTotals} from '~hooks/recurring/useRecurringRules';
+import {useRuleStatus} from '../useRuleStatus';
+
+export const RuleRow = memo(({rule}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {total} = useRuleTotals(rule);
+  const {pill, nextRunText} = useRuleStatus(rule);
+
+  return (
+    <ListRow
+      title={rule.clientName}
+      amount={total}
+      pill={pill}
+      subtitle={t(`recurring.frequencies.${rule.frequency}`)}
+      caption={nextRunText}
+      onPress={() => navigation.navigate('RecurringRule', {id: rule.id})}
+    />
+  );
+});

@@ -1,0 +1,65 @@
+import {RULE_ENDINGS} from '@kaambahi/domain/recurring/form';
+import {
+  FREQUENCIES,
+  proposeStartDate,
+} from '@kaambahi/domain/recurring/schedule';
+import {useTranslation} from 'react-i18next';
+import {
+  DateField,
+  FieldRow,
+  SegmentedField,
+  SelectField,
+  TextField,
+} from '~components';
+import {useFormContext} from '~context/FormContext';
+
+/** `invoiceDate` is given for a new rule, whose start follows the frequency until the user sets it. */
+export const ScheduleFields = ({invoiceDate}) => {
+  const {t} = useTranslation();
+  const {values, setValue} = useFormContext();
+  const {frequency, startDate, ending} = values;
+  const hasProposedStart =
+    invoiceDate && startDate === proposeStartDate(invoiceDate, frequency);
+  const proposeStart = nextFrequency =>
+    setValue('startDate', proposeStartDate(invoiceDate, nextFrequency));
+
+  return (
+    <>
+      <FieldRow>
+        <SelectField
+          name="frequency"
+          label={t('recurring.setup.frequency')}
+          options={FREQUENCIES.map(value => ({
+            value,
+            label: t(`recurring.frequencies.${value}`),
+          }))}
+          onChange={hasProposedStart ? proposeStart : undefined}
+        />
+        <DateField name="startDate" label={t('recurring.setup.startDate')} />
+      </FieldRow>
+      <SegmentedField
+        name="ending"
+        label={t('recurring.setup.ending')}
+        options={RULE_ENDINGS.map(value => ({
+          value,
+          label: t(`recurring.setup.endings.${value}`),
+        }))}
+      />
+      {ending === 'date' && (
+        <DateField
+          name="endDate"
+          label={t('recurring.setup.endDate')}
+          hint={t('recurring.setup.endDateHint')}
+          minimumDate={startDate}
+        />
+      )}
+      {ending === 'count' && (
+        <TextField
+          name="remainingCount"
+          preset="integer"
+          label={t('recurring.setup.remainingCount')}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {FormPage, Notice} from '~components';
+import {useTemplateForm} from '~hooks/recurring/useTemplateForm';
+import {ChargeSections} from '~screens/documents/components/editor/ChargeSections';
+import {useFormTotals} from '~screens/documents/components/editor/useFormTotals';
+
+export const TemplateForm = ({title, rule, onSaved}) => {
+  const {t} = useTranslation();
+  const form = useTemplateForm({rule, onSaved});
+  const totals = useFormTotals(form.values);
+
+  return (
+    <FormPage form={form} title={title} subtitle={rule.clientName}>
+      <Notice message={t('recurring.linesNotice')} />
+      <ChargeSections totals={totals} />
+    </FormPage>
+  );
+};
