@@ -7,6 +7,17 @@ import {
   openSettings,
 } from './support/settingsSteps.js';
 
+async function pickLogo(app, buttonLabel) {
+  const chooserOpened = app.page.waitForEvent('filechooser');
+  await app.tapButton(buttonLabel);
+  const chooser = await chooserOpened;
+  await chooser.setFiles({
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: PNG_BYTES,
+  });
+}
+
 test('a member has no Organisation tab', async ({app, page, server}) => {
   const member = await addMember(server, await createAdmin(server), 'member');
 
@@ -63,6 +74,16 @@ test('another device can be signed out', async ({app, server}) => {
   await app.expectAccessible();
 });
 
+test('a picked logo is saved and shown', async ({app, page, server}) => {
+  const admin = await createAdmin(server);
+  await openSettings(app, admin, 'Organisation');
+
+  await pickLogo(app, 'Add logo');
+
+  await expect(page.getByRole('img', {name: 'Company logo'})).toBeVisible();
+  expect((await admin.get('/organisation')).logoUrl).toMatch(/^\/media\//);
+});
+
 test('a failed upload keeps the old logo', async ({app, page, server}) => {
   const admin = await createAdmin(server);
   const logoUrl = await uploadFile(admin, PNG_BYTES);
@@ -70,11 +91,7 @@ test('a failed upload keeps the old logo', async ({app, page, server}) => {
   await openSettings(app, admin, 'Organisation');
   await page.route('**/api/media', route => route.abort());
 
-  const chooserOpened = page.waitForEvent('filechooser');
-  await app.tapButton('Change');
-  await (
-    await chooserOpened
-  ).setFiles({name: 'new.png', mimeType: 'image/png', buffer: PNG_BYTES});
+  await pickLogo(app, 'Change');
 
   await expect(page.getByText('The server did not answer')).toBeVisible();
   await expect(page.getByRole('img', {name: 'Company logo'})).toBeVisible();

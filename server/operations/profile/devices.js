@@ -10,6 +10,8 @@ export async function listDevices({store, session: currentSession}) {
     ..._.pick(session, ['id', 'deviceName', 'createdAt', 'refreshedAt']),
     isCurrent: session.id === currentSession.id,
   }));
+  // A session revoked during this request must not see or revoke the others.
+  requireRecord(_.find(items, 'isCurrent'), 'unauthenticated');
   return {items, next: null};
 }
 
@@ -27,7 +29,5 @@ export async function signOutDevice(context, {id}) {
 
 export async function signOutOtherDevices(context) {
   const {items} = await listDevices(context);
-  // A session revoked during this request must not revoke the one that replaced it.
-  requireRecord(_.find(items, 'isCurrent'), 'unauthenticated');
   await revokeDevices(context, _.reject(items, 'isCurrent'));
 }
