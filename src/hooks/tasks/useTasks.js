@@ -1,7 +1,11 @@
 import {MAX_PAGE_SIZE} from '@kaambahi/domain/limits';
-import {tasks} from '~redux/slices/tasksSlice';
+import {sortByUrgency} from '@kaambahi/domain/projects/tasks';
+import {useMemo} from 'react';
+import {taskActions, tasks} from '~redux/slices/tasksSlice';
+import {useActions} from '../data/useActions';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
+import {useCurrentMember} from '../useSession';
 
 /** Returns every task that matches `filter`, which must name a project or an assignee. */
 export const useTaskList = filter =>
@@ -15,3 +19,12 @@ export function useTask(id) {
   const {record, request} = useRecord(tasks, id);
   return {task: record, request};
 }
+
+/** Returns the member's open tasks, most urgent first. */
+export function useMyTaskList() {
+  const list = useTaskList({open: true, assigneeId: useCurrentMember().id});
+  const records = useMemo(() => sortByUrgency(list.records), [list.records]);
+  return {...list, records};
+}
+
+export const useTaskActions = () => useActions(taskActions);

@@ -1,14 +1,17 @@
+import {hasFinanceRole} from '@kaambahi/domain/roles';
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
 import {useClientCounts, useClientList} from '~hooks/useClients';
+import {useCurrentMember} from '~hooks/useSession';
 import {ClientRow} from './components/ClientRow';
 
 const FILTERS = {active: {archived: false}, archived: {archived: true}};
 
 export const ClientsScreen = ({navigation}) => {
   const {t} = useTranslation();
+  const canEdit = hasFinanceRole(useCurrentMember());
   const [query, setQuery] = useState('');
   const [filterKey, setFilterKey] = useState('active');
   const list = useClientList({...FILTERS[filterKey], q: query});
@@ -23,9 +26,9 @@ export const ClientsScreen = ({navigation}) => {
   return (
     <ListPage
       title={t('clients.title')}
-      subtitle={t('clients.subtitle')}
+      subtitle={t(canEdit ? 'clients.subtitle' : 'projects.clients.subtitle')}
       createLabel={t('clients.new')}
-      onCreate={openEditor}
+      onCreate={canEdit ? openEditor : undefined}
       search={{
         value: query,
         onChange: setQuery,
@@ -40,8 +43,8 @@ export const ClientsScreen = ({navigation}) => {
       renderRow={client => <ClientRow client={client} />}
       empty={{
         icon: Users,
-        message: t('clients.empty'),
-        action: {label: t('clients.add'), onPress: openEditor},
+        message: t(canEdit ? 'clients.empty' : 'projects.clients.empty'),
+        action: canEdit && {label: t('clients.add'), onPress: openEditor},
       }}
     />
   );

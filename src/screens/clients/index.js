@@ -1,4 +1,4 @@
-import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {ALL_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import Users from 'lucide-react-native/icons/users';
 import {ClientEditorScreen} from './ClientEditorScreen';
 import {ClientScreen} from './ClientScreen';
@@ -8,9 +8,9 @@ export const clientScreens = [
   {
     name: 'Clients',
     component: ClientsScreen,
-    roles: FINANCE_ROLES,
+    roles: ALL_ROLES,
     menu: {labelKey: 'clients.title', icon: Users, group: 'catalogues'},
   },
-  {name: 'Client', component: ClientScreen, roles: FINANCE_ROLES},
+  {name: 'Client', component: ClientScreen, roles: ALL_ROLES},
   {name: 'ClientEditor', component: ClientEditorScreen, roles: FINANCE_ROLES},
 ];

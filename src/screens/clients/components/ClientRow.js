@@ -14,7 +14,9 @@ export const ClientRow = memo(({client}) => {
   const navigation = useNavigation();
   const {width, fontScale} = useWindowDimensions();
   const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
-  const hasBalance = isPositive(client.balanceDue);
+  // The server omits `balanceDue` for members.
+  const showsBalance = client.balanceDue !== undefined;
+  const hasBalance = showsBalance && isPositive(client.balanceDue);
 
   return (
     <ListRow
@@ -22,7 +24,9 @@ export const ClientRow = memo(({client}) => {
       title={client.name}
       subtitle={STATE_NAMES[client.stateCode]}
       amount={hasBalance && client.balanceDue}
-      caption={t(hasBalance ? 'clients.due' : 'clients.nothingDue')}
+      caption={
+        showsBalance && t(hasBalance ? 'clients.due' : 'clients.nothingDue')
+      }
       onPress={() => navigation.navigate('Client', {id: client.id})}
     />
   );

@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useProjectActions} from './useProjects';
+
+export function useProjectArchiving(project) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {updateProject} = useProjectActions();
+
+  async function saveStatus(status, messageKey) {
+    await updateProject(project.id, {status});
+    dialogs.showToast({message: t(messageKey)});
+  }
+
+  return {
+    async archiveProject() {
+      const isConfirmed = await dialogs.confirm({
+        title: t('projects.archive.title'),
+        message: t('projects.archive.message', {name: project.name}),
+        confirmLabel: t('projects.archive.confirm'),
+      });
+      if (isConfirmed) {
+        await saveStatus('archived', 'projects.archive.done');
+      }
+    },
+    restoreProject: () => saveStatus('active', 'projects.restore.done'),
+  };
+}

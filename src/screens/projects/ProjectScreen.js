@@ -1,0 +1,64 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Page, ScrollArea, Tabs} from '~components';
+import {useProjectAccess} from '~hooks/projects/useProjectAccess';
+import {useProject} from '~hooks/projects/useProjects';
+import {ProjectTimeSection} from '~screens/timesheet/components/ProjectTimeSection';
+import {ProjectBoardTab} from './components/ProjectBoardTab';
+import {ProjectOverviewTab} from './components/ProjectOverviewTab';
+
+const TAB_KEYS = ['board', 'overview', 'time'];
+
+export const ProjectScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const {project, request} = useProject(id);
+  const {canEditTasks} = useProjectAccess(project);
+  const [tabKey, setTabKey] = useState('board');
+  const [status, setStatus] = useState('todo');
+  const openTaskEditor = () =>
+    navigation.navigate('TaskEditor', {projectId: id, status});
+
+  // From iOS 26 a swipe to the right anywhere goes back, but here it advances a card.
+  useEffect(() => {
+    navigation.setOptions({fullScreenGestureEnabled: false});
+  }, [navigation]);
+
+  return (
+    <Page
+      isCompact
+      isScrollable={false}
+      title={project?.name ?? t('projects.project')}
+      subtitle={
+        project &&
+        `${t(`projects.statuses.${project.status}`)} · ${project.clientName ?? t('projects.internal')}`
+      }
+      request={request}
+      createLabel={t('tasks.new')}
+      onCreate={canEditTasks ? openTaskEditor : undefined}>
+      <Tabs
+        options={TAB_KEYS.map(value => ({
+          value,
+          label: t(`projects.tabs.${value}`),
+        }))}
+        value={tabKey}
+        onChange={setTabKey}
+      />
+      {tabKey === 'board' && (
+        <ProjectBoardTab
+          projectId={id}
+          isEditable={canEditTasks}
+          status={status}
+          onStatusChange={setStatus}
+          onCreate={openTaskEditor}
+        />
+      )}
+      {tabKey === 'overview' && <ProjectOverviewTab project={project} />}
+      {tabKey === 'time' && (
+        <ScrollArea>
+          <ProjectTimeSection project={project} />
+        </ScrollArea>
+      )}
+    </Page>
+  );
+};

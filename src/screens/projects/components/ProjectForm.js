@@ -1,0 +1,96 @@
+import {PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {
+  Card,
+  DateField,
+  FieldRow,
+  FormPage,
+  MultiSelectField,
+  Section,
+  SelectField,
+  TextField,
+} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useActiveMembers} from '~hooks/members/useMembers';
+import {useProjectForm} from '~hooks/projects/useProjectForm';
+import {ClientField} from '~screens/clients/components/ClientField';
+
+export const ProjectForm = ({title, project}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const members = useActiveMembers();
+  const form = useProjectForm({
+    project,
+    onSaved({id}) {
+      dialogs.showToast({message: t('projects.saved')});
+      if (project) {
+        navigation.goBack();
+      } else {
+        navigation.replace('Project', {id});
+      }
+    },
+  });
+
+  return (
+    <FormPage form={form} title={title} submitLabel={t('projects.save')}>
+      <Card>
+        <TextField name="name" label={t('projects.fields.name')} />
+        <ClientField
+          isOptional
+          name="clientId"
+          label={t('projects.fields.client')}
+          selectedLabel={project?.clientName}
+        />
+        <MultiSelectField
+          name="memberIds"
+          label={t('projects.fields.members')}
+          hint={t(
+            project ? 'projects.hints.removal' : 'projects.hints.members',
+          )}
+          options={members.map(({id, name, role}) => ({
+            value: id,
+            label: name,
+            description: t(`menu.roles.${role}`),
+          }))}
+        />
+        <SelectField
+          name="status"
+          label={t('projects.fields.status')}
+          options={PROJECT_STATUSES.map(value => ({
+            value,
+            label: t(`projects.statuses.${value}`),
+          }))}
+        />
+      </Card>
+      <Section title={t('projects.sections.plan')}>
+        <DateField name="startDate" label={t('projects.fields.startDate')} />
+        <DateField
+          isOptional
+          isClearable
+          name="endDate"
+          label={t('projects.fields.endDate')}
+          minimumDate={form.values.startDate}
+        />
+        <FieldRow>
+          <TextField
+            isOptional
+            name="budgetHours"
+            label={t('projects.fields.budgetHours')}
+            preset="decimal"
+            suffix={t('projects.hoursSuffix')}
+          />
+          <TextField
+            isOptional
+            name="hourlyRate"
+            label={t('projects.fields.hourlyRate')}
+            hint={t('projects.hints.hourlyRate')}
+            preset="decimal"
+            prefix="₹"
+          />
+        </FieldRow>
+      </Section>
+    </FormPage>
+  );
+};

@@ -1,0 +1,79 @@
+import {TASK_STATUSES} from '@kaambahi/domain/projects/status';
+import {useState} from 'react';
+import {Animated, ScrollView, StyleSheet} from 'react-native';
+import {useTaskMoves} from '~hooks/tasks/useTaskMoves';
+import {BoardColumn} from './BoardColumn';
+import {BOARD_GAP, BOARD_GUTTER} from './boardLayout';
+import {CardGrip} from './CardGrip';
+import {TaskCard} from './TaskCard';
+import {useBoardDrag} from './useBoardDrag';
+import {useColumnPaging} from './useColumnPaging';
+
+export const BoardColumns = ({
+  columns,
+  layout,
+  status,
+  onStatusChange,
+  isEditable,
+}) => {
+  // Each column adds its `{getOffset, scrollBy}` under its status.
+  const [scrollers] = useState({});
+  const {firstColumnIndex, pagerProps} = useColumnPaging(layout, status);
+  const moves = useTaskMoves();
+  const showColumn = index => onStatusChange(TASK_STATUSES[index] ?? status);
+  const {drag, position, dragHandlers} = useBoardDrag(
+    {layout, columns, scrollers, firstColumnIndex, showColumn},
+    moves.moveTask,
+  );
+
+  return (
+    <>
+      {/* A sideways swipe advances a card, so only the tabs and a drag scroll the board. */}
+      <ScrollView
+        {...pagerProps}
+        horizontal
+        scrollEnabled={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.columns}>
+        {TASK_STATUSES.map(columnStatus => (
+          <BoardColumn
+            key={columnStatus}
+            ref={scroller => {
+              scrollers[columnStatus] = scroller;
+            }}
+            status={columnStatus}
+            tasks={columns[columnStatus]}
+            layout={layout}
+            drag={drag}
+            isSelected={columnStatus === status}
+            isEditable={isEditable}
+            moves={moves}
+            dragHandlers={dragHandlers}
+          />
+        ))}
+      </ScrollView>
+      {drag && (
+        <Animated.View
+          aria-hidden
+          style={[
+            styles.liftedCard,
+            {
+              width: layout.cardWidth,
+              height: layout.cardHeight,
+              transform: [
+                ...position.getTranslateTransform(),
+                {rotate: '1.5deg'},
+              ],
+            },
+          ]}>
+          <TaskCard isLifted task={drag.task} grip={<CardGrip />} />
+        </Animated.View>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  columns: {gap: BOARD_GAP, paddingHorizontal: BOARD_GUTTER},
+  liftedCard: {position: 'absolute', top: 0, left: 0, pointerEvents: 'none'},
+});

@@ -1,0 +1,94 @@
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Avatar,
+  StatusPill,
+  Touchable,
+  UnsentMarker,
+} from '~components';
+import {useTheme} from '~context/ThemeContext';
+import {useMemberName} from '~hooks/members/useMembers';
+import {useDueLabel} from '~hooks/tasks/useDueLabel';
+import {radii, sizes, spacing} from '~theme';
+import {TITLE_LINE_COUNT} from './boardLayout';
+
+const PRIORITY_TONES = {high: 'danger', low: 'neutral'};
+
+export const TaskCard = ({task, grip, isLifted, onPress}) => {
+  const {t} = useTranslation();
+  const {colors, shadows} = useTheme();
+  const getMemberName = useMemberName();
+  const due = useDueLabel(task);
+  const assigneeName = task.assigneeId
+    ? getMemberName(task.assigneeId)
+    : t('tasks.unassigned');
+  const priorityTone = task.status !== 'done' && PRIORITY_TONES[task.priority];
+  const accessibilityLabel = _.compact([
+    task.title,
+    assigneeName,
+    due.label,
+    priorityTone && t(`tasks.priorityLabels.${task.priority}`),
+    task.isUnsent && t('common.unsent'),
+  ]).join(', ');
+
+  return (
+    <View
+      style={[
+        styles.card,
+        {
+          backgroundColor: colors.card,
+          borderColor: isLifted ? colors.primary : colors.hairline,
+          boxShadow: isLifted ? shadows.floating : shadows.card,
+        },
+      ]}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        onPress={onPress}
+        style={[styles.content, grip && styles.besideGrip]}>
+        <AppText variant="bodyMedium" numberOfLines={TITLE_LINE_COUNT}>
+          {task.title}
+        </AppText>
+        <View style={styles.details}>
+          {task.assigneeId && <Avatar name={assigneeName} size="small" />}
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            tone={due.tone}
+            numberOfLines={1}
+            style={styles.caption}>
+            {due.label ?? assigneeName}
+          </AppText>
+          {priorityTone && (
+            <StatusPill
+              label={t(`tasks.priorities.${task.priority}`)}
+              tone={priorityTone}
+            />
+          )}
+          <UnsentMarker record={task} />
+        </View>
+      </Touchable>
+      {grip}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.control,
+    borderWidth: sizes.border,
+  },
+  content: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    padding: spacing.md,
+  },
+  besideGrip: {paddingRight: 0},
+  details: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  caption: {flexShrink: 1},
+});

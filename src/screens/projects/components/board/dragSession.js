@@ -1,0 +1,89 @@
+import {TASK_STATUSES} from '@kaambahi/domain/projects/status';
+import _ from 'lodash';
+import {
+  findNearestRow,
+  findVisibleColumn,
+  getCardLeft,
+  getEdgeDirection,
+  getRowTop,
+  getScrollVelocity,
+} from './boardLayout';
+
+const EDGE_DELAY_MS = 300;
+const EDGE_REPEAT_MS = 900;
+// The grip is near the right edge, so a drag must travel sideways before that edge counts.
+const MIN_EDGE_TRAVEL = 16;
+
+/**
+ * Tracks one drag. `getBoard()` returns the current
+ * `{layout, columns, scrollers, firstColumnIndex, showColumn}`.
+ */
+export function createDragSession(task, getBoard) {
+  const origin = findCardOrigin(task, getBoard());
+  let pointer;
+  let edgeWaitMs = EDGE_DELAY_MS;
+
+  function findTarget() {
+    const {layout, columns, scrollers, firstColumnIndex} = getBoard();
+    const status =
+      TASK_STATUSES[firstColumnIndex + findVisibleColumn(layout, pointer.x)];
+    const contentTop =
+      origin.y + pointer.translationY + scrollers[status].getOffset();
+    const otherTasks = _.reject(columns[status], {id: task.id});
+    return {
+      status,
+      index: findNearestRow(layout, contentTop, otherTasks.length),
+    };
+  }
+
+  function scrollColumn(elapsedMs) {
+    const {layout, scrollers} = getBoard();
+    const velocity = getScrollVelocity(layout, origin.y + pointer.translationY);
+    // A card that starts partly out of view must not scroll until it is dragged that way.
+    if (velocity * pointer.translationY > 0) {
+      scrollers[findTarget().status].scrollBy(velocity * elapsedMs);
+    }
+  }
+
+  function scrollBoard(elapsedMs) {
+    const {layout, showColumn} = getBoard();
+    const direction = getEdgeDirection(layout, pointer.x);
+    const isAtEdge = direction * pointer.translationX >= MIN_EDGE_TRAVEL;
+    edgeWaitMs = isAtEdge ? edgeWaitMs - elapsedMs : EDGE_DELAY_MS;
+    if (edgeWaitMs <= 0) {
+      edgeWaitMs = EDGE_REPEAT_MS;
+      showColumn(TASK_STATUSES.indexOf(findTarget().status) + direction);
+    }
+  }
+
+  return {
+    task,
+    findTarget,
+
+    /** Takes `{x, translationX, translationY}`, and returns the card's position on the board. */
+    movePointer(nextPointer) {
+      pointer = nextPointer;
+      return {
+        x: origin.x + pointer.translationX,
+        y: origin.y + pointer.translationY,
+      };
+    },
+
+    scrollAtEdges(elapsedMs) {
+      scrollColumn(elapsedMs);
+      scrollBoard(elapsedMs);
+    },
+  };
+}
+
+function findCardOrigin(
+  {id, status},
+  {layout, columns, scrollers, firstColumnIndex},
+) {
+  return {
+    x: getCardLeft(layout, TASK_STATUSES.indexOf(status) - firstColumnIndex),
+    y:
+      getRowTop(layout, _.findIndex(columns[status], {id})) -
+      scrollers[status].getOffset(),
+  };
+}

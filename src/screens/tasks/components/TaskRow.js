@@ -1,0 +1,28 @@
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+import {useDueLabel} from '~hooks/tasks/useDueLabel';
+import {StartTimerButton} from '~screens/timesheet/components/StartTimerButton';
+
+export const TaskRow = memo(({task}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const due = useDueLabel(task);
+  const details = [
+    task.priority === 'high' && t('tasks.priorityLabels.high'),
+    task.projectName,
+  ];
+
+  return (
+    <ListRow
+      title={task.title}
+      pill={due.label && due}
+      subtitle={_.compact(details).join(' · ')}
+      isUnsent={task.isUnsent}
+      trailing={<StartTimerButton isCompact task={task} />}
+      onPress={() => navigation.navigate('Task', {id: task.id})}
+    />
+  );
+});

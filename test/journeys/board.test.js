@@ -1,0 +1,111 @@
+import _ from 'lodash';
+import {createProjectTeam} from '../support/projectTeam.js';
+import {
+  expectColumnCount,
+  getCard,
+  openProject,
+  startTouch,
+} from './support/boardSteps.js';
+import {expect, test} from './support/fixtures.js';
+
+const TITLES = ['Sitemap', 'Wireframes', 'Checkout'];
+const ROW_HEIGHT = 104;
+
+async function openBoard(app, server, titles = TITLES) {
+  const team = await createProjectTeam(server);
+  for (const title of titles) {
+    await team.addTask({title});
+  }
+  await openProject(app, team.member);
+  await expectColumnCount(app.page, 'To do', titles.length);
+  return team;
+}
+
+const expectTitles = (team, status, titles) =>
+  expect.poll(() => team.listTitles(status)).toEqual(titles);
+
+test('dragging by the grip reorders a column', async ({app, page, server}) => {
+  const team = await openBoard(app, server);
+
+  const touch = await startTouch(page, app.getButton('Move Sitemap'));
+  await touch.moveBy({y: ROW_HEIGHT});
+  await touch.release();
+
+  await expectTitles(team, 'todo', ['Wireframes', 'Sitemap', 'Checkout']);
+  await app.expectAccessible();
+});
+
+test('a held card dragged to the edge lands in the next column', async ({
+  app,
+  page,
+  server,
+}) => {
+  const team = await openBoard(app, server);
+  await team.addTask({title: 'Logo', status: 'review'});
+  await team.addTask({title: 'Research', status: 'done'});
+  await expectColumnCount(page, 'Done', 1);
+  await app.tapTab('Review');
+  await expect(getCard(page, 'Logo')).toBeInViewport({ratio: 1});
+
+  const touch = await startTouch(page, getCard(page, 'Logo'));
+  // The second is the lifted copy.
+  await expect(app.getText('Logo')).toHaveCount(2);
+  await touch.moveBy({x: 205, y: ROW_HEIGHT});
+  await expect(getCard(page, 'Research')).toBeInViewport({ratio: 1});
+  await touch.release();
+
+  await expectTitles(team, 'done', ['Research', 'Logo']);
+});
+
+test('dragging to the bottom scrolls a long column', async ({
+  app,
+  page,
+  server,
+}) => {
+  const titles = _.times(40, index => `Page ${index + 1}`);
+  const team = await openBoard(app, server, titles);
+
+  const touch = await startTouch(page, app.getButton('Move Page 1'));
+  await touch.moveBy({y: 590});
+  await expect(getCard(page, 'Page 40')).toBeInViewport({ratio: 1});
+  await touch.release();
+
+  await expectTitles(team, 'todo', [...titles.slice(1), 'Page 1']);
+});
+
+test('a swipe advances a card', async ({app, page, server}) => {
+  const team = await openBoard(app, server);
+
+  const touch = await startTouch(page, getCard(page, 'Wireframes'));
+  await touch.moveBy({x: 180});
+  await touch.release();
+
+  await expectTitles(team, 'in_progress', ['Wireframes']);
+});
+
+test('undoing "Move to" restores the position', async ({app, server}) => {
+  const team = await openBoard(app, server);
+  await app.tapButton('Move Wireframes');
+  await app.tapDialogButton('Done');
+  await expectTitles(team, 'done', ['Wireframes']);
+
+  await app.tapText('Moved to Done. Tap to undo.');
+
+  await expectTitles(team, 'todo', TITLES);
+});
+
+test('a card reordered offline is sent on reconnecting', async ({
+  app,
+  page,
+  server,
+}) => {
+  const team = await openBoard(app, server);
+  await app.setOffline(true);
+  await app.tapButton('Move Checkout');
+  await app.tapDialogButton('One place up');
+  await expect(getCard(page, 'Checkout')).toContainText('Not sent');
+
+  await app.setOffline(false);
+
+  await expectTitles(team, 'todo', ['Sitemap', 'Checkout', 'Wireframes']);
+});
