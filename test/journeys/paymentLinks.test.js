@@ -68,6 +68,18 @@ test('dismissing a report keeps the balance', async ({app}) => {
   expect(await getBalance(admin, invoice)).toBe('2360.00');
 });
 
+test('See all lists every waiting report', async ({app}) => {
+  for (const amount of ['101', '102', '103', '104']) {
+    await submitReport(link, {amount, reference: `UTR${amount}`});
+  }
+  await app.signIn(admin);
+
+  await app.tapButton('See all');
+
+  await app.expectText('₹104.00');
+  await app.expectAccessible();
+});
+
 test('the payment page is accessible', async ({app, page}) => {
   await page.goto(link.url);
 

@@ -6,6 +6,7 @@ import {Page} from '~components';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
 import {useSession} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
+import {ApprovalsSection} from '~screens/approvals/components/ApprovalsSection';
 import {WaitingReportsSection} from '~screens/paymentLinks/components/WaitingReportsSection';
 import {MainMenu} from './components/MainMenu';
 import {MoneyTiles} from './components/MoneyTiles';
@@ -31,6 +32,7 @@ export const HomeScreen = () => {
         <>
           <MoneyTiles />
           <WaitingReportsSection />
+          <ApprovalsSection />
           <OverdueInvoicesSection />
         </>
       )}
