@@ -1,12 +1,13 @@
 import {getMonthRange} from '@kaambahi/domain/calendar';
 import {buildLines} from './catalogues.js';
 
-// Client, quantities by item, settings.
+// Client, months until the start, quantities by item, settings.
 const RULES = [
-  ['filterCoffee', {brochure: 500}, {frequency: 'quarterly', active: false}],
-  ['marina', {hosting: 3}, {frequency: 'quarterly', remainingCount: 4}],
+  ['filterCoffee', 1, {brochure: 500}, {frequency: 'quarterly', active: false}],
+  ['marina', 0, {hosting: 3}, {frequency: 'quarterly', remainingCount: 4}],
   [
     'kaveri',
+    1,
     {hosting: 1, development: 10},
     {frequency: 'monthly', autoIssue: true},
   ],
@@ -18,7 +19,7 @@ export async function seedRecurringRules({
   items,
   today,
 }) {
-  for (const [clientKey, quantities, settings] of RULES) {
+  for (const [clientKey, monthOffset, quantities, settings] of RULES) {
     const {id} = await manager.callRoute('post /documents', {
       type: 'invoice',
       clientId: clients[clientKey].id,
@@ -28,7 +29,7 @@ export async function seedRecurringRules({
     await manager.callRoute('post /recurring-rules', {
       ...settings,
       templateDocId: id,
-      startDate: getMonthRange(today, 1).from,
+      startDate: getMonthRange(today, monthOffset).from,
     });
     await manager.callRoute('delete /documents/:id', {id});
   }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import _ from 'lodash';
+import {parseRichText} from '../print/text/html.js';
 import {Refusal} from '../refusals/index.js';
 import {pickCopiedFields} from './draft.js';
 
@@ -40,11 +41,17 @@ export const buildInvoiceFields = (quote, today) => ({
   sourceQuoteId: quote.id,
 });
 
-export const suggestProjectName = ({lines: [{description}]}) =>
-  _.truncate(description.split('\n')[0], {
+/** Uses the intro's opening heading, or else the first line's description. */
+export function suggestProjectName({introHtml, lines}) {
+  const [paragraph] = parseRichText(introHtml ?? '');
+  const text = paragraph?.isHeading
+    ? _.map(paragraph.spans, 'text').join('')
+    : lines[0].description;
+  return _.truncate(text.split('\n')[0].trim(), {
     length: MAX_SUGGESTED_NAME_LENGTH,
     omission: '…',
   });
+}
 
 /** Adds up the lines that are priced by the hour. Returns null if there are none. */
 export function sumQuotedHours({lines}) {

@@ -96,6 +96,14 @@ describeApi('quote conversion', server => {
     });
   });
 
+  it("names the project after the intro's opening heading", async () => {
+    quote = await createAcceptedQuote(admin, {
+      introHtml: '<h2>R&amp;D <i>portal</i></h2><p>Hello</p>',
+    });
+
+    assertFields(await convertTo('project'), {name: 'R&D portal'});
+  });
+
   it('budgets the quoted hours', async () => {
     quote = await createAcceptedQuote(admin, {
       lines: [

@@ -44,6 +44,7 @@ export const RichTextView = memo(({html, label}) => {
   return (
     <RichTextFrame
       ref={frameRef}
+      isScrollable={false}
       accessibilityLabel={label}
       onMessage={message => handlers[message.type]?.(message)}
       style={{height}}
