@@ -53,6 +53,10 @@ export const startLiveUpdates = () => (dispatch, getState, services) => {
       if (resourceNames.some(name => SESSION_RESOURCES.includes(name))) {
         runInBackground(fetchSession());
       }
+      // The member has joined or left a project.
+      if (resourceNames.includes('access')) {
+        runInBackground(fetchWorkingSet());
+      }
       // Screens read members' names from the cache, with no request of their own.
       if (resourceNames.includes('members')) {
         runInBackground(fetchResourceSets([members]));

@@ -13,6 +13,7 @@ import {useSession} from '~hooks/useSession';
 import {useSync} from '~hooks/useSync';
 import {Bell} from '~screens/notifications/components/Bell';
 import {NotificationListener} from '~screens/notifications/components/NotificationListener';
+import {TimerBar} from '~screens/timesheet/components/TimerBar';
 import {
   OfflineBanner,
   QueueBanner,
@@ -25,6 +26,7 @@ const VISITOR_FRAME = {banner: <OfflineBanner />};
 const MEMBER_FRAME = {
   headerAccessory: <Bell />,
   banner: <QueueBanner />,
+  footer: <TimerBar />,
 };
 
 function useNavigationTheme() {

@@ -64,6 +64,10 @@ const handleFailure = (operation, error) => async dispatch => {
     await dispatch(handleSuccess(operation));
     return;
   }
+  // Otherwise a timer that was deleted elsewhere would reappear, still running.
+  if (operation.results && error.status === 404) {
+    dispatch(findResource(operation).actions.recordRemoved(operation.recordId));
+  }
   const serverErrorCount = (operation.serverErrorCount ?? 0) + 1;
   if (error.status >= 500 && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
     await dispatch(

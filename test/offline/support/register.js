@@ -1,0 +1,3 @@
+import {register} from 'node:module';
+
+register('./sourceResolver.js', import.meta.url);
