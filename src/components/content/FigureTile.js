@@ -6,7 +6,10 @@ import {Card} from './Card';
 import {IconBadge} from './IconBadge';
 import {TILE_PADDING} from './tileLayout';
 
-export const FigureSizeContext = createContext(textVariants.figure.fontSize);
+export const TileLayoutContext = createContext({
+  fontSize: textVariants.figure.fontSize,
+  showsIcons: true,
+});
 
 export const FigureTile = ({
   label,
@@ -17,7 +20,7 @@ export const FigureTile = ({
   captionTone,
   onPress,
 }) => {
-  const fontSize = useContext(FigureSizeContext);
+  const {fontSize, showsIcons} = useContext(TileLayoutContext);
 
   return (
     <Card accessible onPress={onPress} style={styles.tile}>
@@ -28,7 +31,9 @@ export const FigureTile = ({
           style={styles.label}>
           {label}
         </AppText>
-        {icon && <IconBadge icon={icon} tone={tone} size={sizes.avatarSmall} />}
+        {icon && showsIcons && (
+          <IconBadge icon={icon} tone={tone} size={sizes.avatarSmall} />
+        )}
       </View>
       <AppText
         variant="figure"

@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {Children, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '~theme';
-import {FigureSizeContext} from './FigureTile';
+import {TileLayoutContext} from './FigureTile';
 import {calculateTileLayout, TILE_GAP} from './tileLayout';
 
 /** Lays out its direct FigureTile children so that the longest value fits. */
@@ -10,24 +10,24 @@ export const TileGrid = ({children}) => {
   const {width, fontScale} = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const tiles = Children.toArray(children);
-  const {columnCount, fontSize} = calculateTileLayout({
+  const layout = calculateTileLayout({
     values: tiles.map(tile => tile.props.value),
     gridWidth: measuredWidth || width - 2 * spacing.lg,
     fontScale,
   });
 
   return (
-    <FigureSizeContext value={fontSize}>
+    <TileLayoutContext value={layout}>
       <View
         style={styles.grid}
         onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
-        {_.chunk(tiles, columnCount).map((row, index) => (
+        {_.chunk(tiles, layout.columnCount).map((row, index) => (
           <View key={index} style={styles.row}>
             {row}
           </View>
         ))}
       </View>
-    </FigureSizeContext>
+    </TileLayoutContext>
   );
 };
 

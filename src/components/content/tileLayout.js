@@ -4,6 +4,8 @@ export const TILE_GAP = spacing.md;
 export const TILE_PADDING = spacing.md;
 
 const TILE_INSET = 2 * (TILE_PADDING + sizes.border);
+// In a narrower tile, the icon would break a label such as "Outstanding" mid-word.
+const MIN_ICON_TILE_WIDTH = 150;
 
 /**
  * Returns one font size at which all `values` fit their tiles, with two
@@ -20,8 +22,10 @@ export function calculateTileLayout({values, gridWidth, fontScale}) {
       Math.floor((tileWidth - TILE_INSET) / widthPerPoint),
     );
 
-  const fontSize = fitFontSize((gridWidth - TILE_GAP) / 2);
+  const halfWidth = (gridWidth - TILE_GAP) / 2;
+  const fontSize = fitFontSize(halfWidth);
+  const showsIcons = halfWidth >= MIN_ICON_TILE_WIDTH * fontScale;
   return fontSize >= textVariants.body.fontSize
-    ? {columnCount: 2, fontSize}
-    : {columnCount: 1, fontSize: fitFontSize(gridWidth)};
+    ? {columnCount: 2, fontSize, showsIcons}
+    : {columnCount: 1, fontSize: fitFontSize(gridWidth), showsIcons: true};
 }
