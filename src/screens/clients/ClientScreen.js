@@ -39,7 +39,7 @@ export const ClientScreen = ({navigation, route}) => {
       <ClientTabs
         client={client}
         hasFinanceAccess={hasFinanceAccess}
-        tab={tab}
+        selectedTab={tab}
         onChange={setTab}
       />
     </Page>
