@@ -18,7 +18,7 @@ const ROUTINES = {
     ],
     ['logo', 'signage', 'Sketches and colour trials', [0, 120, 240, 0, 60]],
     ['depotVisit', 'deliveryProof', null, [180, 120, 210, 180, 0]],
-    ['hiring', 'hiring', 'Portfolio reviews', [45, 0, 0, 0, 0]],
+    ['hiring', 'hiring', 'Portfolio reviews', [60, 0, 0, 0, 0]],
   ],
   developer: [
     ['catalogue', 'pinCodes', 'Build and test', [180, 120, 240, 120, 180]],

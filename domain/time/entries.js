@@ -5,6 +5,7 @@ import {formatDuration, MINUTES_PER_DAY} from './durations.js';
 import {isWeekLocked} from './weeks.js';
 
 // A "day" is `{week, loggedMinutes}`: what one member already has on one date.
+// An "activity" is the project and task that time is logged on.
 
 export const ACTIVITY_FIELDS = ['projectId', 'taskId', 'note', 'billable'];
 export const ENTRY_FIELDS = [...ACTIVITY_FIELDS, 'date', 'minutes'];
@@ -12,6 +13,8 @@ export const ENTRY_FIELDS = [...ACTIVITY_FIELDS, 'date', 'minutes'];
 export const isTimerRunning = entry => entry.minutes === null;
 
 export const isBillableByDefault = project => project.clientId !== null;
+
+export const getActivityName = entry => entry.taskTitle ?? entry.projectName;
 
 export const sumMinutes = entries =>
   _.sumBy(entries, entry => entry.minutes ?? 0);

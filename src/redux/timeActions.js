@@ -25,7 +25,7 @@ import {timesheetWeeks} from './slices/timesheetWeeksSlice';
 
 const selectEntry = (state, id) => timeEntries.selectEntities(state)[id];
 
-const selectOwnEntries = createSelector(
+export const selectOwnEntries = createSelector(
   [timeEntries.selectEntities, selectMember],
   (entities, member) => _.filter(entities, {memberId: member?.id}),
 );

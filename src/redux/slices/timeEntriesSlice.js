@@ -1,4 +1,5 @@
 import {timeEntryListing} from '@kaambahi/domain/listings/timeEntries';
+import {isTimerRunning} from '@kaambahi/domain/time/entries';
 import {getTimerFields} from '@kaambahi/domain/time/timer';
 import {addWeeks, getWeekId, getWeekStart} from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
@@ -54,6 +55,8 @@ export const timeEntries = createQueuedResource({
     },
   ],
   buildUnsentRecord,
+  // A timer whose start is refused keeps running, so that its stop can keep the hours.
+  isShownWhenRefused: isTimerRunning,
 });
 
 export const projectTimeSummary = createQuery({

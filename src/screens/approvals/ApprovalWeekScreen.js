@@ -1,5 +1,5 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {sumMinutes} from '@kaambahi/domain/time/entries';
+import {getActivityName, sumMinutes} from '@kaambahi/domain/time/entries';
 import {formatDay, formatWeek} from '@kaambahi/domain/time/formats';
 import {useTranslation} from 'react-i18next';
 import {Notice, Page} from '~components';
@@ -21,7 +21,7 @@ const WeekReview = ({week, entries}) => {
 
   const showEntry = entry =>
     dialogs.alert({
-      title: entry.taskTitle ?? entry.projectName,
+      title: getActivityName(entry),
       message: [
         joinDetails([
           formatDay(entry.date),

@@ -1,4 +1,4 @@
-import {isTimerRunning} from '@kaambahi/domain/time/entries';
+import {getActivityName, isTimerRunning} from '@kaambahi/domain/time/entries';
 import {isWeekLocked} from '@kaambahi/domain/time/weeks';
 import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
@@ -44,7 +44,7 @@ export const TodayHoursSection = () => {
           icon={Play}
           color="primary"
           label={t('time.timer.resume', {
-            name: entry.taskTitle ?? entry.projectName,
+            name: getActivityName(entry),
           })}
           onPress={() => startTimer(entry)}
         />

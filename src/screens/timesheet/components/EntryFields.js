@@ -8,6 +8,7 @@ import {useFormContext} from '~context/FormContext';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TaskField} from '~screens/tasks/components/TaskField';
 import {DurationField} from './DurationField';
+import {RecentActivityChips} from './RecentActivityChips';
 
 export const EntryFields = ({entry}) => {
   const {t} = useTranslation();
@@ -28,6 +29,7 @@ export const EntryFields = ({entry}) => {
   return (
     <>
       {isFinished && <DurationField />}
+      {!entry.projectId && <RecentActivityChips />}
       <ProjectField
         name="projectId"
         selectedLabel={entry.projectName}

@@ -1,5 +1,5 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {isTimerRunning} from '@kaambahi/domain/time/entries';
+import {getActivityName, isTimerRunning} from '@kaambahi/domain/time/entries';
 import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
@@ -12,7 +12,7 @@ export const EntryRow = ({entry, ...rowProps}) => {
 
   return (
     <ListRow
-      title={entry.taskTitle ?? entry.projectName}
+      title={getActivityName(entry)}
       subtitle={joinDetails([entry.taskTitle && entry.projectName, entry.note])}
       value={
         isRunning ? t('time.timer.running') : formatDuration(entry.minutes)

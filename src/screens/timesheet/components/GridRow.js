@@ -1,5 +1,5 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {isTimerRunning} from '@kaambahi/domain/time/entries';
+import {getActivityName, isTimerRunning} from '@kaambahi/domain/time/entries';
 import {formatDay} from '@kaambahi/domain/time/formats';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
@@ -15,7 +15,7 @@ export const GridRow = ({row, today, onOpen, onAdd}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {activity, days, minutes} = row;
-  const title = activity.taskTitle ?? activity.projectName;
+  const title = getActivityName(activity);
   const unsentEntry = _.find(_.flatMap(days, 'entries'), 'isUnsent');
 
   function openDay({date, entries}) {

@@ -1,3 +1,4 @@
+import {getActivityName} from '@kaambahi/domain/time/entries';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, IconButton, Touchable} from '~components';
@@ -25,7 +26,7 @@ const RunningTimerBar = ({timer, onStop}) => {
           style={styles.details}>
           <View style={styles.texts}>
             <AppText variant="bodyMedium" color="onHeader" numberOfLines={1}>
-              {timer.taskTitle ?? timer.projectName}
+              {getActivityName(timer)}
             </AppText>
             {caption ? (
               <AppText

@@ -1,0 +1,30 @@
+import {getActivityName} from '@kaambahi/domain/time/entries';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText, FilterChips} from '~components';
+import {useFormContext} from '~context/FormContext';
+import {useRecentActivities} from '~hooks/time/useRecentActivities';
+
+/** Fills in the project and task in one tap. */
+export const RecentActivityChips = () => {
+  const {t} = useTranslation();
+  const {values, setValues} = useFormContext();
+  const activities = useRecentActivities();
+
+  return activities.length === 0 ? null : (
+    <View>
+      <AppText variant="label">{t('time.recent')}</AppText>
+      <FilterChips
+        options={activities.map(value => ({
+          value,
+          label: getActivityName(value),
+        }))}
+        value={_.find(activities, _.pick(values, ['projectId', 'taskId']))}
+        onChange={({projectId, taskId, billable}) =>
+          setValues({...values, projectId, taskId, billable})
+        }
+      />
+    </View>
+  );
+};

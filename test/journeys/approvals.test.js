@@ -1,0 +1,72 @@
+import {
+  createTimeTeam,
+  getWeekPath,
+  logTime,
+  readWeekStatus,
+  submitWeek,
+} from '../support/time.js';
+import {expect, test} from './support/fixtures.js';
+
+let manager, member, project, task;
+
+async function submitWeekOf(date) {
+  await logTime(member, project, {taskId: task.id, date});
+  await submitWeek(member, date);
+}
+
+test.beforeEach(async ({app, server}) => {
+  ({manager, member, project, task} = await createTimeTeam(server));
+  await submitWeekOf('2027-01-07');
+  await app.signIn(manager);
+});
+
+test('approves a week from Home in two taps', async ({app}) => {
+  await app.tapText('Test member');
+  await app.expectText(task.title);
+  await app.expectAccessible();
+  await app.tapButton('Approve');
+
+  await app.expectText('Week approved');
+  expect(await readWeekStatus(member)).toBe('approved');
+});
+
+test('rejects a week with a reason', async ({app}) => {
+  await app.tapText('Test member');
+  await app.tapButton('Reject');
+  await app.fillField('Reason', 'Monday is missing');
+  await app.tapDialogButton('Reject week');
+
+  await app.expectText('Week rejected');
+  expect(await member.get(getWeekPath(member))).toMatchObject({
+    status: 'rejected',
+    reason: 'Monday is missing',
+  });
+});
+
+test('approves only the selected weeks', async ({app, page}) => {
+  await submitWeekOf('2026-12-30');
+  await submitWeekOf('2026-12-23');
+  await app.openMenuEntry('Approvals');
+
+  await page.getByRole('checkbox', {name: '28 Dec'}).click();
+  await page.getByRole('checkbox', {name: '27 Dec'}).click();
+  await app.expectAccessible();
+  await app.tapButton('Approve 2 weeks');
+
+  await app.expectText('2 weeks approved');
+  const {items} = await member.get('/timesheet-weeks');
+  expect(items.map(week => week.status)).toEqual([
+    'submitted',
+    'approved',
+    'approved',
+  ]);
+});
+
+test('shows who has not submitted last week', async ({app}) => {
+  await logTime(member, project, {date: '2026-12-30'});
+  await app.openMenuEntry('Approvals');
+
+  await app.tapFilter('Not submitted');
+
+  await app.expectText('Logged, not submitted');
+});

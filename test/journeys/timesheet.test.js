@@ -1,0 +1,162 @@
+import {
+  createTimeTeam,
+  getWeekPath,
+  listMinutes,
+  logTime,
+  readWeekStatus,
+  submitWeek,
+} from '../support/time.js';
+import {expect, test} from './support/fixtures.js';
+
+let manager, member, project, task;
+
+test.beforeEach(async ({app, server}) => {
+  ({manager, member, project, task} = await createTimeTeam(server));
+  await app.signIn(member);
+});
+
+const getCell = (app, day, duration) =>
+  app.getButton(`${task.title}, ${day}: ${duration}`);
+
+const readLoggedMinutes = async () =>
+  (await member.get(`/projects/${project.id}`)).loggedMinutes;
+
+async function goOfflineOnceCached(app) {
+  await app.page.waitForFunction(
+    ids =>
+      Object.entries(ids).every(([name, id]) =>
+        localStorage.getItem(`persist:${name}`)?.includes(id),
+      ),
+    {projects: project.id, tasks: task.id},
+  );
+  await app.setOffline(true);
+}
+
+async function logTimeFromHome(app, duration) {
+  await app.tapButton('Log time');
+  await app.fillField('Duration', duration);
+  await app.chooseOption('Project', project.name);
+  await app.chooseOption('Task', task.title);
+  await app.tapButton('Save time');
+}
+
+test('acceptance 8: a submitted week is locked until it is rejected', async ({
+  app,
+}) => {
+  await logTime(member, project, {taskId: task.id});
+  await submitWeek(member);
+  await app.openMenuEntry('Timesheet');
+  await app.expectText('Submitted');
+  await getCell(app, 'Thursday, 7 Jan', '1h').click();
+  await app.expectText('This week is locked');
+  await app.tapDialogButton('OK');
+
+  await manager.post(`${getWeekPath(member)}/reject`, {
+    reason: 'The call took longer',
+  });
+  await app.expectText('Rejected by Test manager');
+  await app.expectText('The call took longer');
+  await getCell(app, 'Thursday, 7 Jan', '1h').click();
+  await app.fillField('Duration', '1:30');
+  await app.expectAccessible();
+  await app.tapButton('Save time');
+
+  await expect.poll(() => listMinutes(member)).toEqual([90]);
+});
+
+test('acceptance 9: time logged offline reaches the server on reconnect', async ({
+  app,
+}) => {
+  await goOfflineOnceCached(app);
+  await logTimeFromHome(app, '90m');
+  await app.expectText('Not sent');
+  expect(await readLoggedMinutes()).toBe(0);
+
+  await app.setOffline(false);
+
+  await expect.poll(readLoggedMinutes).toBe(90);
+  await expect(app.getText('Not sent')).toHaveCount(0);
+});
+
+test('acceptance 9: time logged offline survives a restart', async ({
+  app,
+  page,
+}) => {
+  await goOfflineOnceCached(app);
+  await logTimeFromHome(app, '1.5');
+  await app.expectText('1h 30m logged');
+
+  await page.reload();
+  await app.openMenuEntry('Timesheet');
+  await expect(getCell(app, 'Thursday, 7 Jan', '1h 30m')).toBeVisible();
+  await app.expectText(project.name);
+  await app.setOffline(false);
+
+  await expect.poll(readLoggedMinutes).toBe(90);
+});
+
+test('refuses a day over 24 hours while offline', async ({app}) => {
+  await logTime(member, project, {minutes: 1400});
+  await app.expectText('23h 20m');
+  await goOfflineOnceCached(app);
+
+  await logTimeFromHome(app, '1');
+
+  await app.expectText(
+    'A day holds at most 24 hours, and 7 Jan 2027 already has 23h 20m.',
+  );
+});
+
+test("logs time on one of last week's rows in three taps", async ({app}) => {
+  await logTime(member, project, {taskId: task.id, date: '2026-12-30'});
+  await app.openMenuEntry('Timesheet');
+
+  await getCell(app, 'Tuesday, 5 Jan', '0h').click();
+  await app.tapFilter('2h');
+  await app.tapButton('Save time');
+
+  await expect
+    .poll(() => listMinutes(member, `?date=2027-01-05&taskId=${task.id}`))
+    .toEqual([120]);
+  await app.expectAccessible();
+});
+
+test('logs time on recent work from Home in four taps', async ({app}) => {
+  await logTime(member, project, {taskId: task.id, date: '2027-01-05'});
+
+  await app.tapButton('Log time');
+  await app.tapFilter('30m');
+  await app.tapFilter(task.title);
+  await app.tapButton('Save time');
+
+  await expect
+    .poll(() => listMinutes(member, `?taskId=${task.id}`))
+    .toEqual([30, 60]);
+});
+
+test('deletes one of two entries in a cell', async ({app, page}) => {
+  await logTime(member, project, {taskId: task.id, minutes: 20});
+  await logTime(member, project, {
+    taskId: task.id,
+    minutes: 40,
+    note: 'Logged twice',
+  });
+  await app.openMenuEntry('Timesheet');
+
+  await getCell(app, 'Thursday, 7 Jan', '1h').click();
+  await page.getByRole('button', {name: 'Logged twice'}).click();
+  await app.tapButton('Delete');
+  await app.tapButton('Delete entry');
+
+  await expect.poll(() => listMinutes(member)).toEqual([20]);
+});
+
+test('submits the open week from Home in two taps', async ({app}) => {
+  await logTime(member, project);
+
+  await app.tapButton('Submit week');
+  await app.tapDialogButton('Submit');
+
+  await app.expectText('1h this week, submitted');
+  expect(await readWeekStatus(member)).toBe('submitted');
+});
