@@ -69,7 +69,7 @@ export function useCarriedOverRows(week, previousWeek) {
     buildGridRows(week.entries, week.startDate),
     'key',
   ).filter(
-    ({projectId}) =>
+    ({activity: {projectId}}) =>
       projectsById[projectId] && isProjectOpen(projectsById[projectId]),
   );
 }
