@@ -2,8 +2,10 @@ import _ from 'lodash';
 import {createAccountStores} from './accounts.js';
 import {createClientStores} from './clients.js';
 import {createCommentStores} from './comments.js';
+import {createDataExportStores} from './dataExport.js';
 import {createDeletionRequestStores} from './deletionRequests.js';
 import {createDocumentStores} from './documents.js';
+import {createImportStores} from './imports.js';
 import {createItemStores} from './items.js';
 import {createNotificationStores} from './notifications.js';
 import {createOrganisationStores} from './organisations.js';
@@ -26,8 +28,10 @@ function createSubjectStores(snapshot) {
     ...createAccountStores(getTable),
     ...createClientStores(getTable),
     ...createCommentStores(getTable),
+    ...createDataExportStores(getTable),
     ...createDeletionRequestStores(getTable),
     ...createDocumentStores(getTable),
+    ...createImportStores(getTable),
     ...createItemStores(getTable),
     ...createNotificationStores(getTable),
     ...createOrganisationStores(getTable),

@@ -3,6 +3,7 @@ import {COMMENT_REFUSALS} from './comments.js';
 import {DELETION_REQUEST_REFUSALS} from './deletionRequests.js';
 import {DOCUMENT_REFUSALS} from './documents.js';
 import {GENERAL_REFUSALS} from './general.js';
+import {IMPORT_REFUSALS} from './imports.js';
 import {ORGANISATION_REFUSALS} from './organisation.js';
 import {PAYMENT_LINK_REFUSALS} from './paymentLinks.js';
 import {PAYMENT_REFUSALS} from './payments.js';
@@ -18,6 +19,7 @@ export const REFUSALS = {
   ...DELETION_REQUEST_REFUSALS,
   ...DOCUMENT_REFUSALS,
   ...GENERAL_REFUSALS,
+  ...IMPORT_REFUSALS,
   ...ORGANISATION_REFUSALS,
   ...PAYMENT_LINK_REFUSALS,
   ...PAYMENT_REFUSALS,

@@ -1,9 +1,11 @@
 import {accountRoutes} from './accounts.js';
 import {clientRoutes} from './clients.js';
 import {commentRoutes} from './comments.js';
+import {dataExportRoutes} from './dataExport.js';
 import {deletionRequestRoutes} from './deletionRequests.js';
 import {documentRoutes} from './documents.js';
 import {emailRoutes} from './emails.js';
+import {importRoutes} from './imports.js';
 import {invoiceRoutes} from './invoices.js';
 import {itemRoutes} from './items.js';
 import {mediaRoutes} from './media.js';
@@ -28,9 +30,11 @@ export const ROUTES = [
   ...accountRoutes,
   ...clientRoutes,
   ...commentRoutes,
+  ...dataExportRoutes,
   ...deletionRequestRoutes,
   ...documentRoutes,
   ...emailRoutes,
+  ...importRoutes,
   ...invoiceRoutes,
   ...itemRoutes,
   ...mediaRoutes,

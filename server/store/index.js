@@ -2,10 +2,12 @@ import {createClientStore} from './clients.js';
 import {createCommentStore} from './comments.js';
 import {createCounterStore} from './counters.js';
 import {createDatabase, runTransaction} from './database.js';
+import {createDataExportStore} from './dataExport.js';
 import {createDeletionRequestStore} from './deletionRequests.js';
 import {createDocumentStore} from './documents.js';
 import {createHistoryStore} from './history.js';
 import {createIdempotencyKeyStore} from './idempotencyKeys.js';
+import {createImportStore} from './imports.js';
 import {createItemStore} from './items.js';
 import {createMailStore} from './mails.js';
 import {createMediaStore} from './media.js';
@@ -33,10 +35,12 @@ const createSubjectStores = db => ({
   clients: createClientStore(db),
   comments: createCommentStore(db),
   counters: createCounterStore(db),
+  dataExport: createDataExportStore(db),
   deletionRequests: createDeletionRequestStore(db),
   documents: createDocumentStore(db),
   history: createHistoryStore(db),
   idempotencyKeys: createIdempotencyKeyStore(db),
+  imports: createImportStore(db),
   items: createItemStore(db),
   mails: createMailStore(db),
   media: createMediaStore(db),

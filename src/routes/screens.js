@@ -3,6 +3,7 @@ import {authScreens} from '~screens/auth';
 import {clientScreens} from '~screens/clients';
 import {documentScreens} from '~screens/documents';
 import {homeScreens} from '~screens/home';
+import {importScreens} from '~screens/imports';
 import {itemScreens} from '~screens/items';
 import {memberScreens} from '~screens/members';
 import {notificationScreens} from '~screens/notifications';
@@ -38,6 +39,7 @@ export const MEMBER_SCREENS = [
   ...reportScreens,
   ...memberScreens,
   ...settingsScreens,
+  ...importScreens,
 ];
 
 export function getAvailableScreens({isSignedIn, member}) {

@@ -6,6 +6,7 @@ import {createDeletionRequestService} from './deletionRequestService';
 import {createDocumentService} from './documentService';
 import {createEmailService} from './emailService';
 import {createHttpClient} from './http';
+import {createImportService} from './importService';
 import {createItemService} from './itemService';
 import {createLiveUpdateService} from './liveUpdateService';
 import {createMediaService} from './mediaService';
@@ -31,6 +32,7 @@ const SERVICE_FACTORIES = {
   deletionRequests: createDeletionRequestService,
   documents: createDocumentService,
   emails: createEmailService,
+  imports: createImportService,
   items: createItemService,
   liveUpdates: createLiveUpdateService,
   media: createMediaService,

@@ -11,6 +11,7 @@ import deletionRequests from './en/deletionRequests.json';
 import documents from './en/documents.json';
 import emails from './en/emails.json';
 import home from './en/home.json';
+import imports from './en/imports.json';
 import items from './en/items.json';
 import members from './en/members.json';
 import menu from './en/menu.json';
@@ -39,6 +40,7 @@ const english = {
   documents,
   emails,
   home,
+  imports,
   items,
   members,
   menu,
