@@ -53,6 +53,10 @@ details .card {
   border-radius: 12px;
 }
 
+.notice li + li {
+  margin-top: 8px;
+}
+
 .notice h2 {
   font-size: inherit;
 }
