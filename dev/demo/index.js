@@ -2,15 +2,19 @@ import {
   createContext,
   runInTransaction,
 } from '../../server/operations/context.js';
+import {seedBankLines} from './bankLines.js';
 import {seedCatalogues} from './catalogues.js';
 import {seedComments} from './comments.js';
 import {seedCompany} from './company.js';
+import {seedCreditNotes} from './creditNotes.js';
 import {seedInvoices} from './invoices.js';
 import {seedPaymentLinks} from './paymentLinks.js';
 import {seedProjects} from './projects.js';
 import {seedQuotes} from './quotes.js';
+import {seedReceipts} from './receipts.js';
 import {seedRecurringRules} from './recurringRules.js';
 import {seedTime} from './time.js';
+import {seedTimeBilling} from './timeBilling.js';
 
 // Each step receives `{context, team, today}` and what the earlier steps returned.
 const SEED_STEPS = [
@@ -22,6 +26,10 @@ const SEED_STEPS = [
   seedRecurringRules,
   seedPaymentLinks,
   seedComments,
+  seedReceipts,
+  seedCreditNotes,
+  seedTimeBilling,
+  seedBankLines,
 ];
 
 export const seedDemoCompany = parts =>

@@ -1,10 +1,13 @@
 import _ from 'lodash';
 import {createAccountStores} from './accounts.js';
+import {createAdjustmentStores} from './adjustments.js';
+import {createBankLineStores} from './bankLines.js';
 import {createClientStores} from './clients.js';
 import {createCommentStores} from './comments.js';
 import {createDataExportStores} from './dataExport.js';
 import {createDeletionRequestStores} from './deletionRequests.js';
 import {createDocumentStores} from './documents.js';
+import {createGstReturnStores} from './gstReturns.js';
 import {createImportStores} from './imports.js';
 import {createItemStores} from './items.js';
 import {createNotificationStores} from './notifications.js';
@@ -15,10 +18,14 @@ import {createPaymentStores} from './payments.js';
 import {createProjectStores} from './projects.js';
 import {createReceivableStores} from './receivables.js';
 import {createRecurringRuleStores} from './recurringRules.js';
+import {createReminderStores} from './reminders.js';
 import {createReportStores} from './reports.js';
 import {createSsoStores} from './sso.js';
+import {createStatementStores} from './statements.js';
 import {createTable} from './table.js';
 import {createTaskStores} from './tasks.js';
+import {createTdsStores} from './tds.js';
+import {createTimeBillingStores} from './timeBilling.js';
 import {createTimeEntryStores} from './timeEntries.js';
 import {createTimesheetWeekStores} from './timesheetWeeks.js';
 
@@ -26,11 +33,14 @@ function createSubjectStores(snapshot) {
   const getTable = name => createTable(snapshot, name);
   return {
     ...createAccountStores(getTable),
+    ...createAdjustmentStores(getTable),
+    ...createBankLineStores(getTable),
     ...createClientStores(getTable),
     ...createCommentStores(getTable),
     ...createDataExportStores(getTable),
     ...createDeletionRequestStores(getTable),
     ...createDocumentStores(getTable),
+    ...createGstReturnStores(getTable),
     ...createImportStores(getTable),
     ...createItemStores(getTable),
     ...createNotificationStores(getTable),
@@ -41,9 +51,13 @@ function createSubjectStores(snapshot) {
     ...createProjectStores(getTable),
     ...createReceivableStores(getTable),
     ...createRecurringRuleStores(getTable),
+    ...createReminderStores(getTable),
     ...createReportStores(getTable),
     ...createSsoStores(getTable),
+    ...createStatementStores(getTable),
     ...createTaskStores(getTable),
+    ...createTdsStores(getTable),
+    ...createTimeBillingStores(getTable),
     ...createTimeEntryStores(getTable),
     ...createTimesheetWeekStores(getTable),
   };

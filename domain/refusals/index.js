@@ -1,31 +1,43 @@
 import {ACCOUNT_REFUSALS} from './accounts.js';
+import {BANK_LINE_REFUSALS} from './bankLines.js';
 import {COMMENT_REFUSALS} from './comments.js';
+import {CREDIT_NOTE_REFUSALS} from './creditNotes.js';
 import {DELETION_REQUEST_REFUSALS} from './deletionRequests.js';
 import {DOCUMENT_REFUSALS} from './documents.js';
 import {GENERAL_REFUSALS} from './general.js';
+import {GST_RETURN_REFUSALS} from './gstReturns.js';
 import {IMPORT_REFUSALS} from './imports.js';
 import {ORGANISATION_REFUSALS} from './organisation.js';
 import {PAYMENT_LINK_REFUSALS} from './paymentLinks.js';
 import {PAYMENT_REFUSALS} from './payments.js';
 import {PROJECT_REFUSALS} from './projects.js';
 import {QUOTE_REFUSALS} from './quotes.js';
+import {RECEIPT_REFUSALS} from './receipts.js';
 import {RECURRING_RULE_REFUSALS} from './recurringRules.js';
+import {REMINDER_REFUSALS} from './reminders.js';
 import {TIME_REFUSALS} from './time.js';
+import {TIME_BILLING_REFUSALS} from './timeBilling.js';
 
 /** Maps each stable code to its HTTP status, its message and the field at fault. */
 export const REFUSALS = {
   ...ACCOUNT_REFUSALS,
+  ...BANK_LINE_REFUSALS,
   ...COMMENT_REFUSALS,
+  ...CREDIT_NOTE_REFUSALS,
   ...DELETION_REQUEST_REFUSALS,
   ...DOCUMENT_REFUSALS,
   ...GENERAL_REFUSALS,
+  ...GST_RETURN_REFUSALS,
   ...IMPORT_REFUSALS,
   ...ORGANISATION_REFUSALS,
   ...PAYMENT_LINK_REFUSALS,
   ...PAYMENT_REFUSALS,
   ...PROJECT_REFUSALS,
   ...QUOTE_REFUSALS,
+  ...RECEIPT_REFUSALS,
   ...RECURRING_RULE_REFUSALS,
+  ...REMINDER_REFUSALS,
+  ...TIME_BILLING_REFUSALS,
   ...TIME_REFUSALS,
 };
 

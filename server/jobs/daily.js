@@ -5,10 +5,16 @@ import {createContext} from '../operations/context.js';
 import {eraseDueMembers} from '../operations/deletion/erasure.js';
 import {expireQuotes} from '../operations/documents/quoteExpiry.js';
 import {runRecurringRules} from '../operations/recurring/runs.js';
+import {sendScheduledReminders} from '../operations/reminders/schedule.js';
 import {removeUnusedPdfs} from '../operations/unusedPdfs.js';
 
 // Each task opens its own transactions, and is safe to repeat and to run on two servers at once.
-const ORGANISATION_TASKS = [expireQuotes, runRecurringRules, eraseDueMembers];
+const ORGANISATION_TASKS = [
+  expireQuotes,
+  runRecurringRules,
+  eraseDueMembers,
+  sendScheduledReminders,
+];
 const SERVER_TASKS = [
   removeIdleSessions,
   removeExpiredKeys,

@@ -1,10 +1,14 @@
 import {accountRoutes} from './accounts.js';
+import {adjustmentRoutes} from './adjustments.js';
+import {bankLineRoutes} from './bankLines.js';
 import {clientRoutes} from './clients.js';
 import {commentRoutes} from './comments.js';
+import {creditNoteRoutes} from './creditNotes.js';
 import {dataExportRoutes} from './dataExport.js';
 import {deletionRequestRoutes} from './deletionRequests.js';
 import {documentRoutes} from './documents.js';
 import {emailRoutes} from './emails.js';
+import {gstReturnRoutes} from './gstReturns.js';
 import {importRoutes} from './imports.js';
 import {invoiceRoutes} from './invoices.js';
 import {itemRoutes} from './items.js';
@@ -17,23 +21,31 @@ import {paymentRoutes} from './payments.js';
 import {profileRoutes} from './profile.js';
 import {projectRoutes} from './projects.js';
 import {quoteRoutes} from './quotes.js';
+import {receiptRoutes} from './receipts.js';
 import {receivableRoutes} from './receivables.js';
 import {recurringRuleRoutes} from './recurringRules.js';
+import {reminderRoutes} from './reminders.js';
 import {reportRoutes} from './reports.js';
 import {ssoRoutes} from './sso.js';
+import {statementRoutes} from './statements.js';
 import {systemRoutes} from './system.js';
 import {taskRoutes} from './tasks.js';
+import {timeBillingRoutes} from './timeBilling.js';
 import {timeEntryRoutes} from './timeEntries.js';
 import {timesheetWeekRoutes} from './timesheetWeeks.js';
 
 export const ROUTES = [
   ...accountRoutes,
+  ...adjustmentRoutes,
+  ...bankLineRoutes,
   ...clientRoutes,
   ...commentRoutes,
+  ...creditNoteRoutes,
   ...dataExportRoutes,
   ...deletionRequestRoutes,
   ...documentRoutes,
   ...emailRoutes,
+  ...gstReturnRoutes,
   ...importRoutes,
   ...invoiceRoutes,
   ...itemRoutes,
@@ -46,12 +58,16 @@ export const ROUTES = [
   ...profileRoutes,
   ...projectRoutes,
   ...quoteRoutes,
+  ...receiptRoutes,
   ...receivableRoutes,
   ...recurringRuleRoutes,
+  ...reminderRoutes,
   ...reportRoutes,
   ...ssoRoutes,
+  ...statementRoutes,
   ...systemRoutes,
   ...taskRoutes,
+  ...timeBillingRoutes,
   ...timeEntryRoutes,
   ...timesheetWeekRoutes,
 ];

@@ -1,3 +1,5 @@
+import {createAdjustmentStore} from './adjustments.js';
+import {createBankLineStore} from './bankLines.js';
 import {createClientStore} from './clients.js';
 import {createCommentStore} from './comments.js';
 import {createCounterStore} from './counters.js';
@@ -5,6 +7,7 @@ import {createDatabase, runTransaction} from './database.js';
 import {createDataExportStore} from './dataExport.js';
 import {createDeletionRequestStore} from './deletionRequests.js';
 import {createDocumentStore} from './documents.js';
+import {createGstReturnStore} from './gstReturns.js';
 import {createHistoryStore} from './history.js';
 import {createIdempotencyKeyStore} from './idempotencyKeys.js';
 import {createImportStore} from './imports.js';
@@ -20,11 +23,15 @@ import {createPaymentStore} from './payments.js';
 import {createProjectStore} from './projects.js';
 import {createReceivableStore} from './receivables.js';
 import {createRecurringRuleStore} from './recurringRules.js';
+import {createReminderStore} from './reminders.js';
 import {createReportStore} from './reports.js';
 import {createSessionStore} from './sessions.js';
 import {createSignInCodeStore} from './signInCodes.js';
 import {createSsoStore} from './sso.js';
+import {createStatementStore} from './statements.js';
 import {createTaskStore} from './tasks.js';
+import {createTdsStore} from './tds.js';
+import {createTimeBillingStore} from './timeBilling.js';
 import {createTimeEntryStore} from './timeEntries.js';
 import {createTimesheetWeekStore} from './timesheetWeeks.js';
 import {createUserStore} from './users.js';
@@ -32,12 +39,15 @@ import {createUserStore} from './users.js';
 const createSubjectStores = db => ({
   // Lets the job queue insert within the caller's transaction.
   connection: db.connection,
+  adjustments: createAdjustmentStore(db),
+  bankLines: createBankLineStore(db),
   clients: createClientStore(db),
   comments: createCommentStore(db),
   counters: createCounterStore(db),
   dataExport: createDataExportStore(db),
   deletionRequests: createDeletionRequestStore(db),
   documents: createDocumentStore(db),
+  gstReturns: createGstReturnStore(db),
   history: createHistoryStore(db),
   idempotencyKeys: createIdempotencyKeyStore(db),
   imports: createImportStore(db),
@@ -53,11 +63,15 @@ const createSubjectStores = db => ({
   projects: createProjectStore(db),
   receivables: createReceivableStore(db),
   recurringRules: createRecurringRuleStore(db),
+  reminders: createReminderStore(db),
   reports: createReportStore(db),
   sessions: createSessionStore(db),
   signInCodes: createSignInCodeStore(db),
   sso: createSsoStore(db),
+  statements: createStatementStore(db),
   tasks: createTaskStore(db),
+  tds: createTdsStore(db),
+  timeBilling: createTimeBillingStore(db),
   timeEntries: createTimeEntryStore(db),
   timesheetWeeks: createTimesheetWeekStore(db),
   users: createUserStore(db),

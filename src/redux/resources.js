@@ -1,3 +1,4 @@
+import {bankLines} from './slices/bankLinesSlice';
 import {clients} from './slices/clientsSlice';
 import {comments} from './slices/commentsSlice';
 import {documents} from './slices/documentsSlice';
@@ -26,4 +27,5 @@ export const RESOURCES = [
   paymentReports,
   comments,
   notifications,
+  bankLines,
 ];

@@ -1,7 +1,10 @@
 import {approvalScreens} from '~screens/approvals';
 import {authScreens} from '~screens/auth';
+import {bankLineScreens} from '~screens/bankLines';
 import {clientScreens} from '~screens/clients';
+import {creditNoteScreens} from '~screens/creditNotes';
 import {documentScreens} from '~screens/documents';
+import {gstReturnScreens} from '~screens/gstReturns';
 import {homeScreens} from '~screens/home';
 import {importScreens} from '~screens/imports';
 import {itemScreens} from '~screens/items';
@@ -11,11 +14,15 @@ import {setupScreens} from '~screens/organisation';
 import {paymentLinkScreens} from '~screens/paymentLinks';
 import {projectScreens} from '~screens/projects';
 import {proposalScreens} from '~screens/proposals';
+import {receiptScreens} from '~screens/receipts';
 import {receivableScreens} from '~screens/receivables';
 import {recurringScreens} from '~screens/recurring';
+import {reminderScreens} from '~screens/reminders';
 import {reportScreens} from '~screens/reports';
 import {settingsScreens} from '~screens/settings';
+import {statementScreens} from '~screens/statements';
 import {taskScreens} from '~screens/tasks';
+import {timeBillingScreens} from '~screens/timeBilling';
 import {timesheetScreens} from '~screens/timesheet';
 import {unsentScreens} from '~screens/unsent';
 
@@ -40,6 +47,13 @@ export const MEMBER_SCREENS = [
   ...memberScreens,
   ...settingsScreens,
   ...importScreens,
+  ...receiptScreens,
+  ...statementScreens,
+  ...creditNoteScreens,
+  ...timeBillingScreens,
+  ...gstReturnScreens,
+  ...bankLineScreens,
+  ...reminderScreens,
 ];
 
 export function getAvailableScreens({isSignedIn, member}) {

@@ -1,10 +1,14 @@
 import _ from 'lodash';
+import {createAdjustmentService} from './adjustmentService';
 import {createAuthService} from './authService';
+import {createBankLineService} from './bankLineService';
 import {createClientService} from './clientService';
 import {createCommentService} from './commentService';
+import {createCreditNoteService} from './creditNoteService';
 import {createDeletionRequestService} from './deletionRequestService';
 import {createDocumentService} from './documentService';
 import {createEmailService} from './emailService';
+import {createGstReturnService} from './gstReturnService';
 import {createHttpClient} from './http';
 import {createImportService} from './importService';
 import {createItemService} from './itemService';
@@ -18,20 +22,28 @@ import {createPaymentReportService} from './paymentReportService';
 import {createPaymentService} from './paymentService';
 import {createProfileService} from './profileService';
 import {createProjectService} from './projectService';
+import {createReceiptService} from './receiptService';
 import {createReceivableService} from './receivableService';
 import {createRecurringRuleService} from './recurringRuleService';
+import {createReminderService} from './reminderService';
 import {createReportService} from './reportService';
+import {createStatementService} from './statementService';
 import {createTaskService} from './taskService';
+import {createTimeBillingService} from './timeBillingService';
 import {createTimeEntryService} from './timeEntryService';
 import {createTimesheetWeekService} from './timesheetWeekService';
 
 const SERVICE_FACTORIES = {
+  adjustments: createAdjustmentService,
   auth: createAuthService,
+  bankLines: createBankLineService,
   clients: createClientService,
   comments: createCommentService,
+  creditNotes: createCreditNoteService,
   deletionRequests: createDeletionRequestService,
   documents: createDocumentService,
   emails: createEmailService,
+  gstReturns: createGstReturnService,
   imports: createImportService,
   items: createItemService,
   liveUpdates: createLiveUpdateService,
@@ -44,10 +56,14 @@ const SERVICE_FACTORIES = {
   payments: createPaymentService,
   profile: createProfileService,
   projects: createProjectService,
+  receipts: createReceiptService,
   receivables: createReceivableService,
   recurringRules: createRecurringRuleService,
+  reminders: createReminderService,
   reports: createReportService,
+  statements: createStatementService,
   tasks: createTaskService,
+  timeBilling: createTimeBillingService,
   timeEntries: createTimeEntryService,
   timesheetWeeks: createTimesheetWeekService,
 };

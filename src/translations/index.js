@@ -4,12 +4,15 @@ import _ from 'lodash';
 import {initReactI18next} from 'react-i18next';
 import approvals from './en/approvals.json';
 import auth from './en/auth.json';
+import bankLines from './en/bankLines.json';
 import clients from './en/clients.json';
 import comments from './en/comments.json';
 import common from './en/common.json';
+import creditNotes from './en/creditNotes.json';
 import deletionRequests from './en/deletionRequests.json';
 import documents from './en/documents.json';
 import emails from './en/emails.json';
+import gstReturns from './en/gstReturns.json';
 import home from './en/home.json';
 import imports from './en/imports.json';
 import items from './en/items.json';
@@ -21,24 +24,31 @@ import paymentLinks from './en/paymentLinks.json';
 import payments from './en/payments.json';
 import projects from './en/projects.json';
 import proposals from './en/proposals.json';
+import receipts from './en/receipts.json';
 import receivables from './en/receivables.json';
 import recurring from './en/recurring.json';
+import reminders from './en/reminders.json';
 import reports from './en/reports.json';
 import settings from './en/settings.json';
+import statements from './en/statements.json';
 import tasks from './en/tasks.json';
 import time from './en/time.json';
+import timeBilling from './en/timeBilling.json';
 import timesheet from './en/timesheet.json';
 import unsent from './en/unsent.json';
 
 const english = {
   approvals,
   auth,
+  bankLines,
   clients,
   comments,
   common,
+  creditNotes,
   deletionRequests,
   documents,
   emails,
+  gstReturns,
   home,
   imports,
   items,
@@ -50,13 +60,17 @@ const english = {
   payments,
   projects,
   proposals,
+  receipts,
   receivables,
   recurring,
   refusals: _.mapValues(REFUSALS, 'message'),
+  reminders,
   reports,
   settings,
+  statements,
   tasks,
   time,
+  timeBilling,
   timesheet,
   unsent,
 };

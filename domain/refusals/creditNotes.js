@@ -1,0 +1,1 @@
+export const CREDIT_NOTE_REFUSALS = {};

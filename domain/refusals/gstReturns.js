@@ -1,0 +1,1 @@
+export const GST_RETURN_REFUSALS = {};

@@ -1,0 +1,1 @@
+export const TIME_BILLING_REFUSALS = {};

@@ -1,0 +1,3 @@
+import {createResource} from '../cache/resource';
+
+export const bankLines = createResource({name: 'bankLines'});
