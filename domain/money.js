@@ -22,6 +22,9 @@ export const calculatePercentage = (amount, percent) =>
 
 export const isGreater = (left, right) => Big(left).gt(right);
 
+export const minMoney = (left, right) =>
+  isGreater(left, right) ? right : left;
+
 export const isPositive = amount => Big(amount).gt(0);
 
 export const isZero = amount => Big(amount).eq(0);

@@ -18,11 +18,18 @@ const SUMMARY_FIELDS = [
   'subtotal',
   'total',
   'amountPaid',
+  'amountTds',
+  'amountAdjusted',
+  'amountWrittenOff',
   'balance',
+  'unusedCredit',
   'projectId',
   'validUntil',
   'recurringId',
   'sourceQuoteId',
+  'isImported',
+  'originalInvoiceId',
+  'originalInvoice',
 ];
 
 export function createDocumentStores(getTable) {
@@ -59,6 +66,8 @@ export function createDocumentStores(getTable) {
         listDocuments({orgId, sourceQuoteId}).find(
           invoice => invoice.status !== 'cancelled',
         ) ?? null,
+      lockCreditNotes: (orgId, originalInvoiceId) =>
+        listDocuments({orgId, originalInvoiceId, status: 'issued'}),
       list: (orgId, filter, today) =>
         selectPage(documentListing, listSummaries({orgId}, today), filter),
       countByStatus: (orgId, type, today) =>

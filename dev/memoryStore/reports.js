@@ -28,10 +28,13 @@ export function createReportStores(getTable) {
   // The documents that count towards revenue and tax. `sign` multiplies their amounts.
   const listCountedDocuments = (orgId, {from, to}) =>
     getTable('documents')
-      .list({orgId, type: 'invoice'})
+      .list({orgId, isImported: false})
       .filter(({status}) => ISSUED_STATUSES.includes(status))
       .filter(({date}) => matchesRange(date, from, to))
-      .map(document => ({...document, sign: 1}));
+      .map(document => ({
+        ...document,
+        sign: document.type === 'invoice' ? 1 : -1,
+      }));
 
   const sumRevenueByMonth = (orgId, range) =>
     _(listCountedDocuments(orgId, range))

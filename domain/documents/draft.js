@@ -3,13 +3,18 @@ import {addDays, countDaysBetween} from '../calendar.js';
 import {MAX_AMOUNT} from '../limits.js';
 import {isGreater, ZERO} from '../money.js';
 import {Refusal} from '../refusals/index.js';
+import {assertNotImported} from './status.js';
 import {calculateTotals, getTaxTreatment} from './totals.js';
 
 export const NEW_DRAFT_STATE = {
   status: 'draft',
   number: null,
   amountPaid: ZERO,
+  amountTds: ZERO,
+  amountAdjusted: ZERO,
+  amountWrittenOff: ZERO,
   balance: ZERO,
+  unusedCredit: ZERO,
   seller: null,
   buyer: null,
   projectId: null,
@@ -17,6 +22,10 @@ export const NEW_DRAFT_STATE = {
   introHtml: null,
   recurringId: null,
   sourceQuoteId: null,
+  isImported: false,
+  originalInvoiceId: null,
+  originalInvoice: null,
+  reason: null,
 };
 
 /** Recalculates the amounts, and drops the uploaded PDF that showed the old ones. */
@@ -51,8 +60,19 @@ export const completeDraft = (draft, {organisation, client}) =>
     organisation,
   );
 
-export const pickCopiedFields = document =>
-  _.pick(document, ['clientId', 'placeOfSupply', 'lines', 'discount', 'terms']);
+export function pickCopiedFields(document) {
+  assertNotImported(document);
+  if (document.type === 'credit_note') {
+    throw new Refusal('credit_note_not_copyable');
+  }
+  return _.pick(document, [
+    'clientId',
+    'placeOfSupply',
+    'lines',
+    'discount',
+    'terms',
+  ]);
+}
 
 /** Returns the fields of a new draft like `document`, with as many days to pay or accept. */
 export function copyDocumentFields(document, date) {

@@ -2,7 +2,7 @@ import {formatDate} from '../dateFormats.js';
 import {formatRupees, isPositive} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 
-export const DOCUMENT_TYPES = ['invoice', 'quote'];
+export const DOCUMENT_TYPES = ['invoice', 'quote', 'credit_note'];
 
 /** Statuses of an invoice that counts towards revenue and balances. */
 export const ISSUED_STATUSES = ['issued', 'partially_paid', 'paid'];
@@ -34,6 +34,13 @@ export function assertIssued(invoice) {
   }
   if (invoice.status === 'cancelled') {
     throw new Refusal('invoice_cancelled', {number: invoice.number});
+  }
+}
+
+/** An imported invoice has no lines or tax, so it has no PDF, credit note or copy. */
+export function assertNotImported(document) {
+  if (document.isImported) {
+    throw new Refusal('invoice_imported', {number: document.number});
   }
 }
 

@@ -12,11 +12,14 @@ export const documentListing = {
       'projectId',
       'recurringId',
       'sourceQuoteId',
+      'originalInvoiceId',
       'validUntil',
       'overdue',
     ]) &&
     (filter.unpaid === undefined ||
       filter.unpaid === isPositive(document.balance)) &&
+    (filter.hasUnusedCredit === undefined ||
+      filter.hasUnusedCredit === isPositive(document.unusedCredit)) &&
     matchesRange(document.date, filter.from, filter.to) &&
     matchesRange(document.dueDate, filter.dueFrom, filter.dueTo) &&
     matchesSearch([document.number, document.clientName], filter.q),

@@ -47,6 +47,17 @@ export const DOCUMENT_REFUSALS = {
   },
   invoice_not_issued: {status: 409, message: 'Issue this invoice first.'},
   invoice_cancelled: {status: 409, message: '{{number}} has been cancelled.'},
+  invoice_imported: {
+    status: 409,
+    message:
+      '{{number}} was issued in other software, so only its balance is kept here.',
+  },
+  tds_exceeds_balance: {
+    status: 422,
+    field: 'tds',
+    message:
+      'With this payment, at most {{maxTds}} of TDS fits the balance of {{balance}}.',
+  },
   invoice_has_payments: {
     status: 409,
     message: 'Void the payments on {{number}} before cancelling it.',

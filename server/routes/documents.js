@@ -34,6 +34,8 @@ const documentQuery = createListQuery({
   projectId: idField,
   recurringId: idField,
   sourceQuoteId: idField,
+  originalInvoiceId: idField,
+  hasUnusedCredit: booleanParameter,
   validUntil: dateField,
   unpaid: booleanParameter,
   overdue: booleanParameter,

@@ -77,6 +77,15 @@ export const createDocumentStore = db => ({
       [orgId, quoteId],
     ),
 
+  /** Ignores cancelled notes. The caller holds the invoice's lock. */
+  lockCreditNotes: (orgId, invoiceId) =>
+    db.queryRows(
+      `${SELECT_DOCUMENT}
+       WHERE d.org_id = $1 AND d.original_invoice_id = $2 AND d.status = 'issued'
+       ORDER BY d.id FOR NO KEY UPDATE`,
+      [orgId, invoiceId],
+    ),
+
   listByIds: (orgId, ids) =>
     db.queryRows(
       `${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = ANY($2) ORDER BY d.date DESC, d.id DESC`,
@@ -87,7 +96,8 @@ export const createDocumentStore = db => ({
   list: (orgId, filter, today) =>
     db.queryRows(
       `SELECT d.id, d.org_id, d.type, d.status, d.number, d.client_id, d.date, d.due_date,
-         d.subtotal, d.total, d.amount_paid, d.balance,
+         d.subtotal, d.total, d.amount_paid, d.amount_tds, d.amount_adjusted, d.amount_written_off,
+         d.balance, d.unused_credit, d.is_imported, d.original_invoice_id, d.original_invoice,
          d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
          ${CLIENT_NAME} AS client_name
        FROM documents d
@@ -107,7 +117,9 @@ export const createDocumentStore = db => ({
          AND ($16::uuid IS NULL OR d.recurring_id = $16)
          AND ($17::uuid IS NULL OR d.source_quote_id = $17)
          AND ($18::date IS NULL OR d.valid_until = $18)
-       ORDER BY d.date DESC, d.id DESC LIMIT $19`,
+         AND ($19::uuid IS NULL OR d.original_invoice_id = $19)
+         AND ($20::boolean IS NULL OR (d.unused_credit > 0) = $20)
+       ORDER BY d.date DESC, d.id DESC LIMIT $21`,
       [
         orgId,
         filter.type,
@@ -127,6 +139,8 @@ export const createDocumentStore = db => ({
         filter.recurringId,
         filter.sourceQuoteId,
         filter.validUntil,
+        filter.originalInvoiceId,
+        filter.hasUnusedCredit,
         filter.limit,
       ],
     ),
@@ -145,10 +159,18 @@ export const createDocumentStore = db => ({
       `INSERT INTO documents (org_id, id, type, status, number, client_id, date, due_date,
          place_of_supply, tax_treatment, discount, subtotal, cgst, sgst, igst, round_off, total,
          amount_paid, balance, pdf_url, terms, tax_summary, lines, seller, buyer, project_id,
-         valid_until, intro_html, recurring_id, source_quote_id)
+         valid_until, intro_html, recurring_id, source_quote_id, is_imported, original_invoice_id,
+         original_invoice, reason, unused_credit)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18,
-         $19, $20, $21, $22, $23, $24, $25, $26, $27, $28, $29, $30)`,
-      toValues(document),
+         $19, $20, $21, $22, $23, $24, $25, $26, $27, $28, $29, $30, $31, $32, $33, $34, $35)`,
+      [
+        ...toValues(document),
+        document.isImported,
+        document.originalInvoiceId,
+        document.originalInvoice,
+        document.reason,
+        document.unusedCredit,
+      ],
     ),
 
   /** A trigger rejects this once the stored row has a number. */
@@ -165,12 +187,25 @@ export const createDocumentStore = db => ({
     ),
 
   /** Saves the fields that may still change after numbering. */
-  updateState: ({orgId, id, status, amountPaid, balance, pdfUrl, projectId}) =>
+  updateState: document =>
     db.execute(
       `UPDATE documents SET status = $3, amount_paid = $4, balance = $5, pdf_url = $6,
-         project_id = $7
+         project_id = $7, amount_tds = $8, amount_adjusted = $9, amount_written_off = $10,
+         unused_credit = $11
        WHERE org_id = $1 AND id = $2`,
-      [orgId, id, status, amountPaid, balance, pdfUrl, projectId],
+      [
+        document.orgId,
+        document.id,
+        document.status,
+        document.amountPaid,
+        document.balance,
+        document.pdfUrl,
+        document.projectId,
+        document.amountTds,
+        document.amountAdjusted,
+        document.amountWrittenOff,
+        document.unusedCredit,
+      ],
     ),
 
   remove: (orgId, id) =>

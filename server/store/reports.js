@@ -3,10 +3,10 @@ import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 // The documents that count towards revenue and tax. `sign` multiplies their amounts.
 // Keep every column used here in the documents_for_reports index.
 const COUNTED_DOCUMENTS = `
-  SELECT id, type, date, subtotal, total, 1 AS sign
+  SELECT id, type, date, subtotal, total, CASE type WHEN 'invoice' THEN 1 ELSE -1 END AS sign
   FROM documents
   WHERE org_id = $1 AND date BETWEEN $2 AND $3
-    AND type = 'invoice' AND status = ANY($4)`;
+    AND type IN ('invoice', 'credit_note') AND status = ANY($4) AND NOT is_imported`;
 
 export const createReportStore = db => ({
   // Sums by day first, so that to_char runs once per day and not once per document.

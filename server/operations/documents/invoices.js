@@ -23,8 +23,12 @@ export async function issueInvoice(context, {id, expectedTotal}) {
 }
 
 export async function cancelInvoice(context, {id, reason}) {
-  const invoice = applyCancellation(await lockDocument(context, id, 'invoice'));
-  await context.store.documents.updateState(invoice);
+  const {store, orgId} = context;
+  const invoice = applyCancellation(
+    await lockDocument(context, id, 'invoice'),
+    await store.documents.lockCreditNotes(orgId, id),
+  );
+  await store.documents.updateState(invoice);
   await recordHistory(context, id, 'cancelled', {reason});
   announceChange(context, 'documents', FINANCE_TEAM);
   return presentDocument(invoice, context.today);

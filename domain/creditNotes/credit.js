@@ -1,0 +1,68 @@
+import {formatDate} from '../dateFormats.js';
+import {
+  addMoney,
+  formatRupees,
+  isGreater,
+  subtractMoney,
+  ZERO,
+} from '../money.js';
+import {Refusal} from '../refusals/index.js';
+
+/** Checks that `date` is from the date of `document` to `today`. */
+export function assertDatedSince(document, date, today) {
+  if (date > today) {
+    throw new Refusal('date_in_future');
+  }
+  if (date < document.date) {
+    throw new Refusal('date_before_document', {
+      number: document.number,
+      date: formatDate(document.date),
+    });
+  }
+}
+
+function assertNotCancelled({status, number}) {
+  if (status === 'cancelled') {
+    throw new Refusal('credit_note_cancelled', {number});
+  }
+}
+
+/** True for the credit that a note puts on the invoice that it was issued against. */
+export const isOriginalInvoiceCredit = ({kind, invoiceId, originalInvoiceId}) =>
+  kind === 'credit' && invoiceId === originalInvoiceId;
+
+export function deductCredit(note, amount) {
+  assertNotCancelled(note);
+  if (isGreater(amount, note.unusedCredit)) {
+    throw new Refusal('credit_exceeds_unused', {
+      number: note.number,
+      unusedCredit: formatRupees(note.unusedCredit),
+    });
+  }
+  return {...note, unusedCredit: subtractMoney(note.unusedCredit, amount)};
+}
+
+export const restoreCredit = (note, amount) => ({
+  ...note,
+  unusedCredit: addMoney(note.unusedCredit, amount),
+});
+
+export function assertVoidable(adjustment) {
+  if (adjustment.voidedAt) {
+    throw new Refusal('adjustment_already_voided');
+  }
+  if (isOriginalInvoiceCredit(adjustment)) {
+    throw new Refusal('adjustment_follows_note', {
+      number: adjustment.creditNoteNumber,
+    });
+  }
+}
+
+/** `adjustments` are those of `note` that are not voided. */
+export function applyNoteCancellation(note, adjustments) {
+  assertNotCancelled(note);
+  if (!adjustments.every(isOriginalInvoiceCredit)) {
+    throw new Refusal('credit_note_in_use', {number: note.number});
+  }
+  return {...note, status: 'cancelled', unusedCredit: ZERO, pdfUrl: null};
+}
