@@ -1,1 +1,53 @@
-export const IMPORT_REFUSALS = {};
+export const IMPORT_REFUSALS = {
+  file_not_utf8: {
+    status: 422,
+    field: 'file',
+    message:
+      'This file is not an XLSX workbook or UTF-8 text. Open it in your spreadsheet program, choose Save As, and pick “Excel Workbook (.xlsx)” or “CSV UTF-8”, with no password.',
+  },
+  unreadable_workbook: {
+    status: 422,
+    field: 'file',
+    message:
+      'This file is damaged or is not an XLSX workbook. Save it again as XLSX or CSV. If it is a ZIP backup, unzip it and choose a file from it.',
+  },
+  workbook_too_large: {
+    status: 413,
+    field: 'file',
+    message:
+      'Unpacked, this workbook is over the limit of {{megabytes}} MB. Save the sheet as “CSV UTF-8”, or split it.',
+  },
+  workbook_too_wide: {
+    status: 413,
+    field: 'file',
+    message:
+      'This workbook spans more than {{maxCount}} cells. Copy the table into a new one.',
+  },
+  too_many_rows: {
+    status: 413,
+    field: 'file',
+    message: 'A file can have at most {{maxCount}} rows. Split it.',
+  },
+  file_has_no_rows: {
+    status: 422,
+    field: 'file',
+    message:
+      'This file has no table. It needs a row of column names, with rows below it.',
+  },
+  columns_missing: {
+    status: 422,
+    field: 'mapping',
+    message:
+      'No column was recognised for: {{labels}}. Match the columns, or rename them in the file.',
+  },
+  invalid_mapping: {
+    status: 422,
+    field: 'mapping',
+    message: 'The file has no such sheet or column, or the field is unknown.',
+  },
+  series_reaches_imported_number: {
+    status: 409,
+    message:
+      'The imported invoice {{number}} would be numbered again. Choose a next number after it, or another prefix.',
+  },
+};

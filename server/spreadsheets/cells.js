@@ -1,0 +1,67 @@
+import {MAX_AMOUNT} from '@kaambahi/domain/limits';
+import {parseDecimal, roundMoney, ZERO} from '@kaambahi/domain/money';
+import _ from 'lodash';
+
+const MAX_QUOTED_LENGTH = 60;
+const SIDES = {
+  d: 'debit',
+  dr: 'debit',
+  debit: 'debit',
+  c: 'credit',
+  cr: 'credit',
+  credit: 'credit',
+};
+const SIDE_SUFFIX = / ?\(?(dr|cr)\.?\)?$/i;
+const ACCOUNTING_ZERO = /^(₹ ?)?([-–—]|nil)$/i;
+const FOREIGN_CURRENCY = /[$€£¥]|\b(USD|EUR|GBP|AED|SGD|AUD|CAD|JPY)/i;
+
+/** Refuses one row. Its message is shown to the user beside the row number. */
+export class RowError extends Error {}
+
+export const quoteText = text =>
+  `“${_.truncate(text, {length: MAX_QUOTED_LENGTH})}”`;
+
+/** Reduces a column name or a fixed word to its lower-case letters, digits and `%`. */
+export const toKeyword = text =>
+  text
+    .toLowerCase()
+    .replace(/\( ?(in )?(inr|rs\.?|₹) ?\)/g, '')
+    .replace(/[^\p{L}\p{M}\p{N}%]/gu, '');
+
+/** Returns `debit`, `credit` or null. */
+export const parseSide = text =>
+  Object.hasOwn(SIDES, toKeyword(text)) ? SIDES[toKeyword(text)] : null;
+
+const normaliseNumber = text =>
+  text
+    .replace(/^(₹ ?)?\((.*)\)$/, '-$2')
+    .replace(/^([\d,.]+)-$/, '-$1')
+    .replace(/^-[, ]+/, '-')
+    .replace(/(?<=\d) (?=\d)/g, ',');
+
+/**
+ * Parses `₹1,23,456.50`, `(500)` or `2,360.00 Dr` into `{amount, side}`. `amount`
+ * keeps its sign, and is null for an empty cell. `label` names the cell in errors.
+ */
+export function parseAmountCell(text, label) {
+  if (text === '' || ACCOUNTING_ZERO.test(text)) {
+    return {amount: text === '' ? null : ZERO, side: null};
+  }
+  const subject = `${label} ${quoteText(text)}`;
+  if (FOREIGN_CURRENCY.test(text)) {
+    throw new RowError(`${subject} is not in rupees.`);
+  }
+  const decimal = parseDecimal(normaliseNumber(text.replace(SIDE_SUFFIX, '')));
+  if (!decimal?.round(2).eq(decimal)) {
+    throw new RowError(
+      `${subject} is not a clear amount. Write it like 5,323.54, with a point before at most two decimals.`,
+    );
+  }
+  if (decimal.abs().gt(MAX_AMOUNT)) {
+    throw new RowError(`${subject} is over the limit of ₹1,000 crore.`);
+  }
+  return {
+    amount: roundMoney(decimal),
+    side: parseSide(SIDE_SUFFIX.exec(text)?.[1] ?? ''),
+  };
+}

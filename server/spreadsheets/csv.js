@@ -1,0 +1,40 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import Papa from 'papaparse';
+import {
+  assertRowCount,
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_RAW_ROW_COUNT,
+} from './limits.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+function decodeText(bytes) {
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
+  } catch (cause) {
+    throw new Refusal('file_not_utf8', {}, {cause});
+  }
+}
+
+/**
+ * Returns one sheet. Title rows and grouped amounts mislead Papa's own choice of
+ * delimiter, so `chooseCandidate` picks among the leading rows as each one splits them.
+ */
+export function readCsvSheet(bytes, chooseCandidate) {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n').trimEnd();
+  const parseRows = (delimiter, rowCount) =>
+    Papa.parse(text, {delimiter, newline: '\n', preview: rowCount});
+  const {delimiter} = chooseCandidate(
+    DELIMITERS.map(candidate => ({
+      delimiter: candidate,
+      rows: parseRows(candidate, HEADER_SEARCH_ROW_COUNT).data,
+    })),
+  );
+  const {data, errors} = parseRows(delimiter, MAX_RAW_ROW_COUNT + 1);
+  assertRowCount(data.length, MAX_RAW_ROW_COUNT);
+  return {
+    name: 'CSV',
+    rows: data,
+    misquotedRowIndexes: new Set(errors.map(error => error.row)),
+  };
+}

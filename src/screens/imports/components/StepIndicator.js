@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '~components';
+import {useTheme} from '~context/ThemeContext';
+import {IMPORT_STEPS} from '~hooks/imports/useImportSteps';
+import {radii, spacing} from '~theme';
+
+export const StepIndicator = ({step}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const currentIndex = IMPORT_STEPS.indexOf(step);
+  const getBarColor = index =>
+    index <= currentIndex ? colors.primary : colors.track;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('imports.stepOf', {
+        number: currentIndex + 1,
+        total: IMPORT_STEPS.length,
+        name: t(`imports.steps.${step}`),
+      })}
+      style={styles.steps}>
+      {IMPORT_STEPS.map((name, index) => (
+        <View key={name} style={styles.step}>
+          <View style={[styles.bar, {backgroundColor: getBarColor(index)}]} />
+          <AppText
+            variant={name === step ? 'captionMedium' : 'caption'}
+            color={name === step ? 'text' : 'textSecondary'}
+            numberOfLines={1}>
+            {t(`imports.steps.${name}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  steps: {flexDirection: 'row', gap: spacing.sm},
+  step: {flex: 1, gap: spacing.xs},
+  bar: {height: spacing.xs, borderRadius: radii.round},
+});
