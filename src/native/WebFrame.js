@@ -9,7 +9,14 @@ const ALL_ORIGINS = ['*'];
 const isInitialLoad = ({url}) => url === 'about:blank';
 
 /** Shows a page from webviews/ and exchanges JSON messages with it. */
-export const WebFrame = ({html, onMessage, accessibilityLabel, style, ref}) => {
+export const WebFrame = ({
+  html,
+  onMessage,
+  accessibilityLabel,
+  isScrollable = true,
+  style,
+  ref,
+}) => {
   const webViewRef = useRef(null);
   const [restartCount, setRestartCount] = useState(0);
 
@@ -39,7 +46,9 @@ export const WebFrame = ({html, onMessage, accessibilityLabel, style, ref}) => {
         onRenderProcessGone={restartPage}
         allowsLinkPreview={false}
         keyboardDisplayRequiresUserAction={false}
-        nestedScrollEnabled
+        scrollEnabled={isScrollable}
+        // On Android, this keeps every drag from the enclosing ScrollView.
+        nestedScrollEnabled={isScrollable}
         style={styles.webView}
       />
     </View>

@@ -47,3 +47,11 @@ test.each(['renderProcessGone', 'contentProcessDidTerminate'])(
     expect(getWebView()).not.toBe(terminatedWebView);
   },
 );
+
+test('leaves drags to the enclosing ScrollView when it is not scrollable', () => {
+  renderFrame({isScrollable: false});
+  expect(getWebView().props).toMatchObject({
+    scrollEnabled: false,
+    nestedScrollEnabled: false,
+  });
+});

@@ -100,3 +100,18 @@ test('reports an emptied editor as an empty string', async ({page}) => {
   await page.keyboard.press('Delete');
   await expectHtml(editor, '');
 });
+
+test('focus puts the caret after the loaded text', async ({page}) => {
+  const editor = await openWebPage(page, 'richTextEditor');
+  await editor.postMessage({
+    type: 'load',
+    html: '<p>Scope</p>',
+    label: 'Intro',
+    colors: {},
+  });
+
+  await editor.postMessage({type: 'focus'});
+  await page.keyboard.type('d');
+
+  await expectHtml(editor, '<p>Scoped</p>');
+});
