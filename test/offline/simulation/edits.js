@@ -83,7 +83,11 @@ async function removeEntry(step) {
   return {resource: 'timeEntries', method: 'remove', recordId: entry.id};
 }
 
-async function stopTimer({device, random}, timer) {
+export const findTimer = device =>
+  _.find(listRecords(device, timeEntries), 'timerStartedAt');
+
+export async function stopTimer({device, random}) {
+  const timer = findTimer(device);
   const minutes = random.pickItem([45, 360]);
   const stoppedAt = addMinutes(timer.timerStartedAt, minutes);
   await device.dispatch(
@@ -109,9 +113,8 @@ function toggleTimer(step) {
   if (!step.usesTimer) {
     return undefined;
   }
-  const timer = _.find(listRecords(step.device, timeEntries), 'timerStartedAt');
-  return timer
-    ? stopTimer(step, timer)
+  return findTimer(step.device)
+    ? stopTimer(step)
     : createRecord(step, timeEntries, {
         projectId: step.project.id,
         timerStartedAt: TIMER_START,

@@ -1,7 +1,6 @@
 import {addMinutes} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 import {queueActions} from '~redux/queue/queueActions';
-import {fetchWorkingSet} from '~redux/syncActions';
 import {createApiClient} from '../../support/apiClient.js';
 import {failAsFullDisk} from '../support/androidStorage.js';
 import {revokeSession} from '../support/testDevice.js';
@@ -62,7 +61,7 @@ async function crashDuringSend(simulation, {device}) {
 }
 
 const refreshCache = (simulation, {device}) =>
-  device.dispatch(fetchWorkingSet()).catch(_.noop);
+  device.refreshCache().catch(_.noop);
 
 function retryRefused({random}, {device}) {
   const operation = random.pickItem(device.getRefused());

@@ -1,11 +1,11 @@
 import _ from 'lodash';
 import {selectMember} from '~redux/slices/sessionSlice';
 import {fetchSession} from '~redux/sessionActions';
-import {fetchWorkingSet} from '~redux/syncActions';
 import {addMember, createAdmin} from '../../support/accounts.js';
 import {createProject} from '../../support/work.js';
 import {createStatusFault, FAULTS} from '../support/faultyProxy.js';
 import {startTestDevice} from '../support/testDevice.js';
+import {findTimer, stopTimer} from './edits.js';
 import {EVENTS} from './events.js';
 import {assertInvariants} from './invariants.js';
 import {createRandom} from './random.js';
@@ -84,12 +84,16 @@ async function runEvent(simulation) {
   await actor.device.waitForSender();
 }
 
-async function recoverDevice(actor) {
+async function recoverDevice({random, savedEdits}, actor) {
   const {device} = actor;
   device.proxy.chooseFault = null;
   await device.sendQueue();
   // Fails if the session was revoked, which the device learns only from a request.
   await device.dispatch(fetchSession()).catch(() => signInIfExpired(actor));
+  if (findTimer(device)) {
+    savedEdits.push({device, ...(await stopTimer({device, random}))});
+    await device.sendQueue();
+  }
 }
 
 /** Runs two members on three devices through random edits and faults, then checks the outcome. */
@@ -104,10 +108,10 @@ export async function runSimulation(server, seed) {
       await runEvent(simulation);
     }
     for (const actor of actors) {
-      await recoverDevice(actor);
+      await recoverDevice(simulation, actor);
     }
     for (const {device} of actors) {
-      await device.dispatch(fetchWorkingSet());
+      await device.refreshCache();
     }
     await assertInvariants(simulation);
     return {

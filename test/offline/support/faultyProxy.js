@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {createServer} from 'node:http';
+import {createServer, request as createRequest} from 'node:http';
 import {text as readText} from 'node:stream/consumers';
 import _ from 'lodash';
 
@@ -45,15 +45,15 @@ export const createStatusFault = status => () => ({
 export async function startFaultyProxy(apiUrl, deliveries = []) {
   async function forwardRequest(request) {
     const {method, url, headers, body} = request;
-    const response = await fetch(`${apiUrl}${url}`, {method, headers, body});
-    deliveries.push({...request, status: response.status});
+    const [response] = await once(
+      createRequest(`${apiUrl}${url}`, {method, headers}).end(body),
+      'response',
+    );
+    deliveries.push({...request, status: response.statusCode});
     return {
-      status: response.status,
-      headers: _.pick(Object.fromEntries(response.headers), [
-        'content-type',
-        'kaambahi-api',
-      ]),
-      body: await response.text(),
+      status: response.statusCode,
+      headers: _.pick(response.headers, ['content-type', 'kaambahi-api']),
+      body: await readText(response),
     };
   }
 

@@ -1,6 +1,7 @@
 import {after, afterEach, before, beforeEach, describe} from 'node:test';
 import _ from 'lodash';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
+import {fetchWorkingSet} from '~redux/syncActions';
 import {addMember, createAdmin} from '../../support/accounts.js';
 import {START_TIME, startTestServer, TODAY} from '../../support/server.js';
 import {createProject} from '../../support/work.js';
@@ -14,6 +15,7 @@ async function createFixture(server) {
   const entryFields = {projectId: project.id, date: TODAY, minutes: 90};
   const device = await startTestDevice(server);
   await device.signIn(staff);
+  await device.dispatch(fetchWorkingSet());
   device.setOnline(false);
 
   return {

@@ -6,10 +6,14 @@ import {
   selectUnsentOperations,
 } from '~redux/queue/queueSlice';
 import {sessionActions} from '~redux/sessionActions';
+import {comments} from '~redux/slices/commentsSlice';
+import {selectMember} from '~redux/slices/sessionSlice';
 import {connectivityChanged} from '~redux/slices/syncSlice';
+import {tasks} from '~redux/slices/tasksSlice';
+import {timeEntries} from '~redux/slices/timeEntriesSlice';
 import {loadStore} from '~redux/store';
-import {fetchWorkingSet} from '~redux/syncActions';
 import {PASSWORD} from '../../support/accounts.js';
+import {TODAY} from '../../support/server.js';
 import {createAndroidStorage} from './androidStorage.js';
 import {startFaultyProxy} from './faultyProxy.js';
 
@@ -79,10 +83,18 @@ export async function startTestDevice(server, deliveries) {
       device.dispatch(connectivityChanged(isOnline));
     },
 
-    async signIn({email}) {
-      await device.dispatch(sessionActions.signIn({email, password: PASSWORD}));
-      await device.dispatch(fetchWorkingSet());
-    },
+    signIn: ({email}) =>
+      device.dispatch(sessionActions.signIn({email, password: PASSWORD})),
+
+    /** Fetches the working sets of the queued resources. */
+    refreshCache: () =>
+      Promise.all(
+        [tasks, comments, timeEntries].map(resource =>
+          device.dispatch(
+            resource.fetchWorkingSet(device.select(selectMember), TODAY),
+          ),
+        ),
+      ),
 
     /** Resolves once the sender is idle or in backoff. */
     waitForSender: () =>
