@@ -11,6 +11,7 @@ import {
   stateCodeField,
 } from './fields.js';
 import {gstinMatchesState} from './gstinRule.js';
+import {percentField} from './numberFields.js';
 import {createChangesSchema} from './parsing.js';
 
 export const clientSchema = z
@@ -23,6 +24,7 @@ export const clientSchema = z
     gstin: allowBlank(gstinField),
     stateCode: stateCodeField,
     billingAddress: allowBlank(addressField),
+    tdsRate: allowBlank(percentField),
     archived: booleanField.default(false),
   })
   .check(gstinMatchesState);

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {ZERO} from '../money.js';
 import {
   allowBlank,
   createIdField,
@@ -7,15 +8,18 @@ import {
   reasonField,
   shortTextField,
 } from './fields.js';
-import {positiveAmountField} from './numberFields.js';
+import {amountField, positiveAmountField} from './numberFields.js';
 
 // The method `link` is set only by settling a payment link.
 export const PAYMENT_METHODS = ['bank', 'upi', 'cash', 'card'];
+
+export const tdsField = allowBlank(amountField, ZERO);
 
 export const paymentSchema = z.object({
   id: idField.optional(),
   invoiceId: createIdField('Choose an invoice.'),
   amount: positiveAmountField,
+  tds: tdsField,
   date: dateField,
   method: z.enum(PAYMENT_METHODS, 'Choose how it was paid.'),
   reference: allowBlank(shortTextField),

@@ -10,8 +10,10 @@ import {fetchPage} from './paging.js';
 import {getViewerFilter, requireVisibleClient} from './projects/access.js';
 import {buildRecord, requireRecord} from './records.js';
 
+const FINANCE_FIELDS = ['balanceDue', 'tdsRate'];
+
 const presentClient = (viewer, client) =>
-  hasFinanceRole(viewer) ? client : _.omit(client, 'balanceDue');
+  hasFinanceRole(viewer) ? client : _.omit(client, FINANCE_FIELDS);
 
 export const listClients = ({store, orgId, member}, query) =>
   fetchPage(clientListing, query, async filter => {

@@ -2,7 +2,7 @@ import {compactPhoneSearch} from '@kaambahi/domain/listings/clients';
 import {toContainsPattern} from './database.js';
 
 const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gstin,
-  c.state_code, c.billing_address, c.archived,
+  c.state_code, c.billing_address, c.archived, c.tds_rate,
   (SELECT coalesce(sum(d.balance), 0.00) FROM documents d
    WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.balance > 0) AS balance_due`;
 
@@ -17,6 +17,7 @@ const toValues = client => [
   client.stateCode,
   client.billingAddress,
   client.archived,
+  client.tdsRate,
 ];
 
 export const createClientStore = db => ({
@@ -67,15 +68,15 @@ export const createClientStore = db => ({
   insert: client =>
     db.execute(
       `INSERT INTO clients (org_id, id, name, contact_name, email, phone, gstin, state_code,
-         billing_address, archived)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+         billing_address, archived, tds_rate)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
       toValues(client),
     ),
 
   update: client =>
     db.execute(
       `UPDATE clients SET name = $3, contact_name = $4, email = $5, phone = $6, gstin = $7,
-         state_code = $8, billing_address = $9, archived = $10
+         state_code = $8, billing_address = $9, archived = $10, tds_rate = $11
        WHERE org_id = $1 AND id = $2`,
       toValues(client),
     ),

@@ -19,7 +19,7 @@ export const createPaymentStore = db => ({
       [orgId, id],
     ),
 
-  list: (orgId, {invoiceId, clientId, from, to, q, after, limit}) =>
+  list: (orgId, {invoiceId, clientId, receiptId, from, to, q, after, limit}) =>
     db.queryRows(
       `${SELECT_PAYMENT}
        WHERE p.org_id = $1
@@ -29,6 +29,7 @@ export const createPaymentStore = db => ({
          AND ($5::date IS NULL OR p.date <= $5)
          AND ($6::text IS NULL OR p.reference ILIKE $6 OR d.number ILIKE $6 OR c.name ILIKE $6)
          AND ($7::date IS NULL OR (p.date, p.id) < ($7, $8))
+         AND ($10::uuid IS NULL OR p.receipt_id = $10)
        ORDER BY p.date DESC, p.id DESC LIMIT $9`,
       [
         orgId,
@@ -40,14 +41,15 @@ export const createPaymentStore = db => ({
         after?.date,
         after?.id,
         limit,
+        receiptId,
       ],
     ),
 
   insert: payment =>
     db.execute(
       `INSERT INTO payments (org_id, id, invoice_id, client_id, amount, date, method, reference,
-         gateway_link_id)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+         gateway_link_id, tds, receipt_id)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
       [
         payment.orgId,
         payment.id,
@@ -58,6 +60,8 @@ export const createPaymentStore = db => ({
         payment.method,
         payment.reference,
         payment.gatewayLinkId,
+        payment.tds,
+        payment.receiptId,
       ],
     ),
 

@@ -1,0 +1,55 @@
+import Big from 'big.js';
+import {
+  calculatePercentage,
+  formatRupees,
+  isGreater,
+  isPositive,
+  roundMoney,
+  subtractMoney,
+  ZERO,
+} from '../money.js';
+import {Refusal} from '../refusals/index.js';
+
+// Clients round their deduction to a whole rupee.
+const ROUNDING_TOLERANCE = '1.00';
+
+/**
+ * Returns the TDS that the client has yet to deduct from `invoice`: `tdsRate`
+ * percent of its taxable value after credit notes (`creditedTaxable`), less the
+ * TDS already recorded. An imported invoice's taxable value is unknown.
+ */
+export function proposeTds(invoice, tdsRate) {
+  if (!tdsRate || invoice.isImported) {
+    return ZERO;
+  }
+  const {subtotal, creditedTaxable = ZERO, amountTds, balance} = invoice;
+  const taxable = subtractMoney(subtotal, creditedTaxable);
+  const tds = subtractMoney(calculatePercentage(taxable, tdsRate), amountTds);
+  // A payment's amount must stay above zero.
+  return isPositive(tds) && isGreater(balance, tds) ? tds : ZERO;
+}
+
+/** Returns the `{amount, tds}` that settle `invoice`. */
+export function proposeFullPayment(invoice, tdsRate) {
+  const tds = proposeTds(invoice, tdsRate);
+  return {amount: subtractMoney(invoice.balance, tds), tds};
+}
+
+/** Returns the TDS that goes with `amount` received. An instalment bears its share. */
+export function proposeTdsForAmount(invoice, tdsRate, amount) {
+  const fullPayment = proposeFullPayment(invoice, tdsRate);
+  if (!isPositive(fullPayment.tds) || !isGreater(invoice.balance, amount)) {
+    return ZERO;
+  }
+  const shortfall = subtractMoney(fullPayment.amount, amount);
+  return isGreater(ROUNDING_TOLERANCE, shortfall)
+    ? subtractMoney(invoice.balance, amount)
+    : roundMoney(Big(fullPayment.tds).times(amount).div(fullPayment.amount));
+}
+
+export function assertTdsWithinTaxable(invoice, tds) {
+  const maxTds = subtractMoney(invoice.subtotal, invoice.amountTds);
+  if (isGreater(tds, maxTds)) {
+    throw new Refusal('tds_exceeds_taxable', {maxTds: formatRupees(maxTds)});
+  }
+}
