@@ -1,6 +1,5 @@
 import {toContainsPattern} from './database.js';
 
-// Subqueries instead of joins, which take longer to plan than a page takes to read.
 const SELECT_ENTRY = `
   SELECT e.*,
     (SELECT name FROM projects WHERE id = e.project_id) AS project_name,

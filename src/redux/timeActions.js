@@ -17,6 +17,7 @@ import {
 import {createSelector} from '@reduxjs/toolkit';
 import _ from 'lodash';
 import {ApiError} from '~services/http/ApiError';
+import {selectRefusedOperations} from './queue/queueSlice';
 import {projects} from './slices/projectsSlice';
 import {selectMember} from './slices/sessionSlice';
 import {selectIsOnline} from './slices/syncSlice';
@@ -101,6 +102,14 @@ const stopTimer = (timer, stoppedAt) =>
     ),
   });
 
+// Refused edits count too, because the lock would stop them from being corrected.
+const selectUnsentEntries = state => [
+  ...timeEntries.selectAffectedRecords(state),
+  ..._.filter(selectRefusedOperations(state), {resource: timeEntries.name}).map(
+    operation => operation.record,
+  ),
+];
+
 const checkSubmission = week => (dispatch, getState) => {
   const state = getState();
   if (!selectIsOnline(state)) {
@@ -108,7 +117,7 @@ const checkSubmission = week => (dispatch, getState) => {
   }
   assertSubmittable(week, selectRunningTimer(state));
   const isInWeek = ({date}) => date && getWeekStart(date) === week.startDate;
-  if (timeEntries.selectAffectedRecords(state).some(isInWeek)) {
+  if (selectUnsentEntries(state).some(isInWeek)) {
     throw new Refusal('week_has_unsent_edits');
   }
 };

@@ -77,3 +77,16 @@ test('sends the minutes that a full day cannot take to Needs attention', async (
 
   await expect.poll(() => listMinutes(member)).toEqual([40, 1400, 20]);
 });
+
+test('does not submit a week whose time needs attention', async ({app}) => {
+  await logTime(member, project, {minutes: 1440});
+  await startTimer(member, project, toIndiaInstant('11:00'));
+  await app.tapButton('Stop timer');
+  await app.expectText('1 change needs attention');
+
+  await app.tapButton('Submit week');
+
+  await app.expectText(
+    'Some changes to this week have not been sent. Send or discard them first.',
+  );
+});

@@ -160,3 +160,19 @@ test('submits the open week from Home in two taps', async ({app}) => {
   await app.expectText('1h this week, submitted');
   expect(await readWeekStatus(member)).toBe('submitted');
 });
+
+test('does not show a week that is not on the phone as empty', async ({
+  app,
+  page,
+}) => {
+  await logTime(member, project, {date: '2026-11-03'});
+  await goOfflineOnceCached(app);
+  await app.openMenuEntry('Timesheet');
+
+  await app.tapText('This week');
+  await page.getByRole('radio', {name: '2 – 8 Nov 2026'}).click();
+
+  await app.expectText(
+    'You are offline, and this is not saved on your phone yet.',
+  );
+});

@@ -9,6 +9,7 @@ import {
 import _ from 'lodash';
 import {useSelector} from 'react-redux';
 import {projects} from '~redux/slices/projectsSlice';
+import {getFirstOfflineDate} from '~redux/slices/timeEntriesSlice';
 import {
   timesheetWeeks,
   unsubmittedWeeks,
@@ -17,6 +18,7 @@ import {useQuery} from '../data/useQuery';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
 import {useCurrentMember} from '../useSession';
+import {useToday} from '../useToday';
 import {useAllTimeEntries} from './useTimeEntries';
 
 const combineRequests = requests => ({
@@ -42,6 +44,7 @@ export const useWeekList = filter => useRecordList(timesheetWeeks, filter);
 /** Returns the member's `week` that contains `date`, and the `previousWeek`, with their entries. */
 export function useOwnWeek(date) {
   const memberId = useCurrentMember().id;
+  const today = useToday();
   const {from, to} = getWeekRange(date);
   const filter = {memberId, from: addWeeks(from, -1), to};
   const weekList = useWeekList(filter);
@@ -54,10 +57,16 @@ export function useOwnWeek(date) {
       entryList.records,
     ),
   );
+  const request = combineRequests([weekList.request, entryList.request]);
+  // An older week is not kept on the device, so it must not look empty before it has loaded.
+  const isKnown =
+    from >= getFirstOfflineDate(today) ||
+    week.entries.length > 0 ||
+    !(request.isLoading || request.error);
   return {
     week,
     previousWeek,
-    request: combineRequests([weekList.request, entryList.request]),
+    request: {...request, hasData: request.hasData && isKnown},
   };
 }
 

@@ -11,6 +11,9 @@ import {tasks} from './tasksSlice';
 
 const OFFLINE_WEEK_COUNT = 5;
 
+export const getFirstOfflineDate = today =>
+  addWeeks(getWeekStart(today), -OFFLINE_WEEK_COUNT);
+
 /** A finished task may have left the device, but earlier entries still carry its names. */
 export function selectActivityNames(state, {projectId, taskId}) {
   const project = projects.selectEntities(state)[projectId];
@@ -49,10 +52,7 @@ export const timeEntries = createQueuedResource({
   cacheLimit: 500,
   getWorkingSetFilters: (member, today) => [
     {memberId: member.id, running: true},
-    {
-      memberId: member.id,
-      from: addWeeks(getWeekStart(today), -OFFLINE_WEEK_COUNT),
-    },
+    {memberId: member.id, from: getFirstOfflineDate(today)},
   ],
   buildUnsentRecord,
   // A timer whose start is refused keeps running, so that its stop can keep the hours.

@@ -43,7 +43,7 @@ export const ProjectTimeSection = ({project}) => {
   return (
     <>
       <TimeSection
-        title={t('time.title')}
+        title={t('time.summary')}
         scope={{projectId: project.id, subtitle: project.name}}
         request={request}
         isEmpty={summary?.minutes === 0}

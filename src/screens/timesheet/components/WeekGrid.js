@@ -31,7 +31,7 @@ const DayTotal = ({day: {date, minutes}, isToday}) => {
       <GridText variant="caption" color={secondaryColor}>
         {splitDate(date).day}
       </GridText>
-      <GridText variant="strong" color={minutes ? color : secondaryColor}>
+      <GridText variant="label" color={minutes ? color : secondaryColor}>
         {minutes ? formatCompactDuration(minutes) : '–'}
       </GridText>
     </View>
