@@ -1,17 +1,31 @@
 import {TASK_STATUSES} from '@kaambahi/domain/projects/status';
 import _ from 'lodash';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
 import {useDialogs} from '~context/DialogContext';
+import {selectColumn} from '~redux/slices/tasksSlice';
 import {useErrorMessage} from '../useErrorMessage';
 import {TASK_STATUS_STYLES} from './taskStatusStyles';
 import {useTaskActions} from './useTasks';
+
+/** Lists the reorderings that "Move to" offers, for people who cannot drag. */
+const listPositions = (index, taskCount) =>
+  [
+    index > 1 && {key: 'top', icon: ArrowUpToLine, index: 0},
+    index > 0 && {key: 'up', icon: ArrowUp, index: index - 1},
+    index < taskCount - 1 && {key: 'down', icon: ArrowDown, index: index + 1},
+  ].filter(Boolean);
 
 /** Returns the ways to move a task. They report their own failures, because gestures call them. */
 export function useTaskMoves() {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const getErrorMessage = useErrorMessage();
+  const store = useStore();
   const actions = useTaskActions();
 
   return useMemo(() => {
@@ -52,6 +66,23 @@ export function useTaskMoves() {
         ],
       });
 
-    return {moveTask, chooseColumn};
-  }, [t, dialogs, getErrorMessage, actions]);
+    /** Asks for a column, or for a position within the task's own. */
+    function choosePosition(task) {
+      const column = selectColumn(store.getState(), task);
+      const positions = listPositions(
+        _.findIndex(column, {id: task.id}),
+        column.length,
+      );
+      return chooseColumn(
+        task,
+        positions.map(({key, icon, index}) => ({
+          label: t(`tasks.positions.${key}`),
+          icon,
+          onPress: () => moveTask(task, {status: task.status, index}),
+        })),
+      );
+    }
+
+    return {moveTask, chooseColumn, choosePosition};
+  }, [t, dialogs, getErrorMessage, store, actions]);
 }

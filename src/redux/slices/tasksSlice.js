@@ -31,7 +31,7 @@ export const tasks = createQueuedResource({
   buildUnsentRecord,
 });
 
-const selectColumn = (state, {projectId, status}) =>
+export const selectColumn = (state, {projectId, status}) =>
   filterAndSort(taskListing, tasks.selectEntities(state), {projectId, status});
 
 const createTask = fields => (dispatch, getState) =>

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import _ from 'lodash';
 
-const MOVE_STEP_COUNT = 12;
+const MOVE_STEP_COUNT = 6;
 
 export async function openProject(app, api) {
   await app.signIn(api);
@@ -24,7 +24,8 @@ export async function startTouch(page, locator) {
     session.send('Input.dispatchTouchEvent', {type, touchPoints});
   const box = await locator.boundingBox();
   const point = {x: box.x + box.width / 2, y: box.y + box.height / 2};
-  await dispatchTouch('touchStart', [point]);
+  // Not awaited here: on a slow machine the wait would turn a swipe into a long press.
+  const touchStart = dispatchTouch('touchStart', [{...point}]);
 
   return {
     async moveBy({x = 0, y = 0}) {
@@ -35,6 +36,6 @@ export async function startTouch(page, locator) {
         await dispatchTouch('touchMove', [point]);
       }
     },
-    release: () => dispatchTouch('touchEnd', []),
+    release: () => Promise.all([touchStart, dispatchTouch('touchEnd', [])]),
   };
 }

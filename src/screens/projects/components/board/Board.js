@@ -31,7 +31,12 @@ export const Board = ({tasks, status, onStatusChange, isEditable}) => {
 
   return (
     <>
-      <ColumnTabs columns={columns} value={status} onChange={onStatusChange} />
+      <ColumnTabs
+        hasEqualWidths={layout?.visibleColumnCount > 1}
+        columns={columns}
+        value={status}
+        onChange={onStatusChange}
+      />
       <View style={styles.board} onLayout={handleLayout}>
         {layout && (
           <BoardColumns

@@ -1,8 +1,5 @@
 import {getNextStatus} from '@kaambahi/domain/projects/status';
 import {useNavigation} from '@react-navigation/native';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
@@ -12,19 +9,11 @@ import {SwipeBackground} from './SwipeBackground';
 import {TaskCard} from './TaskCard';
 import {useCardGestures} from './useCardGestures';
 
-/** Lists the reorderings that "Move to" offers, for people who cannot drag. */
-const listPositions = (index, taskCount) =>
-  [
-    index > 1 && {key: 'top', icon: ArrowUpToLine, index: 0},
-    index > 0 && {key: 'up', icon: ArrowUp, index: index - 1},
-    index < taskCount - 1 && {key: 'down', icon: ArrowDown, index: index + 1},
-  ].filter(Boolean);
-
 export const BoardCard = memo(
-  ({task, columnTasks, isDragged, isEditable, moves, dragHandlers}) => {
+  ({task, isDragged, isEditable, moves, dragHandlers}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const {moveTask, chooseColumn} = moves;
+    const {moveTask, choosePosition} = moves;
     const {swipeX, cardGesture, gripGesture, guardPress} = useCardGestures({
       task,
       isEditable,
@@ -34,17 +23,7 @@ export const BoardCard = memo(
     const nextStatus = getNextStatus(task.status);
 
     const openTask = () => navigation.push('Task', {id: task.id});
-    const openMoveSheet = () =>
-      chooseColumn(
-        task,
-        listPositions(columnTasks.indexOf(task), columnTasks.length).map(
-          ({key, icon, index}) => ({
-            label: t(`tasks.positions.${key}`),
-            icon,
-            onPress: () => moveTask(task, {status: task.status, index}),
-          }),
-        ),
-      );
+    const openMoveSheet = () => choosePosition(task);
 
     const grip = isEditable && (
       <GestureDetector gesture={gripGesture}>

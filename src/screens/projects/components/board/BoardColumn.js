@@ -1,5 +1,5 @@
 import {getNextStatus} from '@kaambahi/domain/projects/status';
-import {useDeferredValue} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '~components';
@@ -12,82 +12,76 @@ import {BoardRow} from './BoardRow';
 import {arrangeRows} from './columnRows';
 import {useColumnScroll} from './useColumnScroll';
 
-export const BoardColumn = ({
-  ref,
-  status,
-  tasks,
-  layout,
-  drag,
-  isSelected,
-  ...cardProps
-}) => {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  const isMotionReduced = useIsMotionReduced();
-  const {rows, dropIndex, rowCount} = arrangeRows(tasks, status, drag);
-  const rowsHeight = getRowTop(layout, rowCount);
-  const {isRowNearViewport, scrollProps} = useColumnScroll(
-    ref,
-    layout,
-    rowsHeight,
-  );
-  // The other columns render in the background, after the selected one is on screen.
-  const showsCards = useDeferredValue(true, isSelected);
-  const mountedRows = rows.filter(
-    row => showsCards && (row.isDragged || isRowNearViewport(row.index)),
-  );
-  const getRowProps = index => ({
-    top: getRowTop(layout, index),
-    height: layout.cardHeight,
-    isAnimated: !isMotionReduced,
-  });
-  const hintKey = getNextStatus(status) ? 'dragOrSwipe' : 'drag';
+export const BoardColumn = memo(
+  ({ref, status, tasks, layout, drag, isSelected, ...cardProps}) => {
+    const {t} = useTranslation();
+    const {colors} = useTheme();
+    const isMotionReduced = useIsMotionReduced();
+    const {rows, dropIndex, rowCount} = arrangeRows(tasks, status, drag);
+    const rowsHeight = getRowTop(layout, rowCount);
+    const {isRowNearViewport, scrollProps} = useColumnScroll(
+      ref,
+      layout,
+      rowsHeight,
+    );
+    // The other columns render in the background, after the selected one is on screen.
+    const showsCards = useDeferredValue(true, isSelected);
+    const mountedRows = rows.filter(
+      row => showsCards && (row.isDragged || isRowNearViewport(row.index)),
+    );
+    const getRowProps = index => ({
+      top: getRowTop(layout, index),
+      height: layout.cardHeight,
+      isAnimated: !isMotionReduced,
+    });
+    const hintKey = getNextStatus(status) ? 'dragOrSwipe' : 'drag';
 
-  return (
-    <View
-      role="group"
-      aria-label={t(`tasks.statuses.${status}`)}
-      style={[
-        styles.column,
-        {width: layout.columnWidth, backgroundColor: colors.track},
-      ]}>
-      <ScrollView {...scrollProps} scrollEnabled={drag === null}>
-        <View style={{height: rowsHeight}}>
-          {dropIndex !== null && (
-            <BoardRow {...getRowProps(dropIndex)}>
-              <View
-                style={[styles.dropTarget, {borderColor: colors.outline}]}
-              />
-            </BoardRow>
-          )}
-          {mountedRows.map(({task, index, isDragged}) => (
-            <BoardRow key={task.id} {...getRowProps(index)}>
-              <BoardCard
-                {...cardProps}
-                task={task}
-                columnTasks={tasks}
-                isDragged={isDragged}
-              />
-            </BoardRow>
-          ))}
-        </View>
-        {(rowCount === 0 || cardProps.isEditable) && (
-          <AppText
-            variant="caption"
-            tone="neutral"
-            align="center"
-            style={styles.hint}>
-            {t(
-              rowCount === 0
-                ? `tasks.board.empty.${status}`
-                : `tasks.board.${hintKey}`,
+    return (
+      <View
+        role="group"
+        aria-label={t(`tasks.statuses.${status}`)}
+        style={[
+          styles.column,
+          {width: layout.columnWidth, backgroundColor: colors.track},
+        ]}>
+        <ScrollView {...scrollProps} scrollEnabled={drag === null}>
+          <View style={{height: rowsHeight}}>
+            {dropIndex !== null && (
+              <BoardRow {...getRowProps(dropIndex)}>
+                <View
+                  style={[styles.dropTarget, {borderColor: colors.outline}]}
+                />
+              </BoardRow>
             )}
-          </AppText>
-        )}
-      </ScrollView>
-    </View>
-  );
-};
+            {mountedRows.map(({task, index, isDragged}) => (
+              <BoardRow key={task.id} {...getRowProps(index)}>
+                <BoardCard
+                  {...cardProps}
+                  task={task}
+                  columnTasks={tasks}
+                  isDragged={isDragged}
+                />
+              </BoardRow>
+            ))}
+          </View>
+          {(rowCount === 0 || cardProps.isEditable) && (
+            <AppText
+              variant="caption"
+              tone="neutral"
+              align="center"
+              style={styles.hint}>
+              {t(
+                rowCount === 0
+                  ? `tasks.board.empty.${status}`
+                  : `tasks.board.${hintKey}`,
+              )}
+            </AppText>
+          )}
+        </ScrollView>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   column: {borderRadius: radii.header, overflow: 'hidden'},

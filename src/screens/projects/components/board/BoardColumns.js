@@ -1,5 +1,6 @@
 import {TASK_STATUSES} from '@kaambahi/domain/projects/status';
-import {useState} from 'react';
+import _ from 'lodash';
+import {createRef, useState} from 'react';
 import {Animated, ScrollView, StyleSheet} from 'react-native';
 import {useTaskMoves} from '~hooks/tasks/useTaskMoves';
 import {BoardColumn} from './BoardColumn';
@@ -16,15 +17,16 @@ export const BoardColumns = ({
   onStatusChange,
   isEditable,
 }) => {
-  // Each column adds its `{getOffset, scrollBy}` under its status.
-  const [scrollers] = useState({});
+  const [columnRefs] = useState(() => _.mapValues(columns, () => createRef()));
   const {firstColumnIndex, pagerProps} = useColumnPaging(layout, status);
   const moves = useTaskMoves();
   const showColumn = index => onStatusChange(TASK_STATUSES[index] ?? status);
   const {drag, position, dragHandlers} = useBoardDrag(
-    {layout, columns, scrollers, firstColumnIndex, showColumn},
+    {layout, columns, columnRefs, firstColumnIndex, showColumn},
     moves.moveTask,
   );
+  const isAffectedByDrag = columnStatus =>
+    [drag?.status, drag?.task.status].includes(columnStatus);
 
   return (
     <>
@@ -38,13 +40,11 @@ export const BoardColumns = ({
         {TASK_STATUSES.map(columnStatus => (
           <BoardColumn
             key={columnStatus}
-            ref={scroller => {
-              scrollers[columnStatus] = scroller;
-            }}
+            ref={columnRefs[columnStatus]}
             status={columnStatus}
             tasks={columns[columnStatus]}
             layout={layout}
-            drag={drag}
+            drag={isAffectedByDrag(columnStatus) ? drag : null}
             isSelected={columnStatus === status}
             isEditable={isEditable}
             moves={moves}

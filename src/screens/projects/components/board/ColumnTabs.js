@@ -8,7 +8,7 @@ import {radii, sizes, spacing} from '~theme';
 import {BOARD_GUTTER} from './boardLayout';
 
 /** The four column headings with their counts, which stay in view as the board scrolls. */
-export const ColumnTabs = memo(({columns, value, onChange}) => {
+export const ColumnTabs = memo(({columns, value, onChange, hasEqualWidths}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
 
@@ -27,6 +27,7 @@ export const ColumnTabs = memo(({columns, value, onChange}) => {
             onPress={() => onChange(status)}
             style={[
               styles.tab,
+              hasEqualWidths && styles.equalWidth,
               {
                 backgroundColor: isSelected ? colors.primary : colors.card,
                 borderColor: isSelected ? colors.primary : colors.hairline,
@@ -55,6 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: BOARD_GUTTER,
     paddingVertical: spacing.md,
   },
+  equalWidth: {flexBasis: 0},
   tab: {
     flexGrow: 1,
     flexShrink: 1,

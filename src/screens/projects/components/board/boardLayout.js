@@ -9,6 +9,7 @@ export const BOARD_GAP = spacing.sm;
 
 const MIN_COLUMN_WIDTH = 240;
 const SIDE_EDGE_WIDTH = 32;
+const SCROLL_MARGIN = 40;
 const MAX_SCROLL_POINTS_PER_MS = 1.2;
 
 /** Cards have one height, so that positions are arithmetic and no card needs measuring. */
@@ -64,12 +65,16 @@ export const findVisibleColumn = (layout, x) =>
 export const getEdgeDirection = (layout, x) =>
   Math.sign(x - _.clamp(x, SIDE_EDGE_WIDTH, layout.width - SIDE_EDGE_WIDTH));
 
-/** Returns points per millisecond. It grows as the card passes the column's top or bottom. */
+/** Returns points per millisecond. It grows as the card nears the column's top or bottom. */
 export function getScrollVelocity(layout, cardTop) {
   const overshoot =
-    cardTop - _.clamp(cardTop, 0, layout.height - layout.cardHeight);
+    cardTop -
+    _.clamp(
+      cardTop,
+      SCROLL_MARGIN,
+      layout.height - layout.cardHeight - SCROLL_MARGIN,
+    );
   return (
-    _.clamp(overshoot / (layout.cardHeight / 2), -1, 1) *
-    MAX_SCROLL_POINTS_PER_MS
+    _.clamp(overshoot / (2 * SCROLL_MARGIN), -1, 1) * MAX_SCROLL_POINTS_PER_MS
   );
 }

@@ -16,19 +16,20 @@ const MIN_EDGE_TRAVEL = 16;
 
 /**
  * Tracks one drag. `getBoard()` returns the current
- * `{layout, columns, scrollers, firstColumnIndex, showColumn}`.
+ * `{layout, columns, columnRefs, firstColumnIndex, showColumn}`.
  */
 export function createDragSession(task, getBoard) {
   const origin = findCardOrigin(task, getBoard());
   let pointer;
+  let canScrollColumn = false;
   let edgeWaitMs = EDGE_DELAY_MS;
 
   function findTarget() {
-    const {layout, columns, scrollers, firstColumnIndex} = getBoard();
+    const {layout, columns, columnRefs, firstColumnIndex} = getBoard();
     const status =
       TASK_STATUSES[firstColumnIndex + findVisibleColumn(layout, pointer.x)];
     const contentTop =
-      origin.y + pointer.translationY + scrollers[status].getOffset();
+      origin.y + pointer.translationY + columnRefs[status].current.getOffset();
     const otherTasks = _.reject(columns[status], {id: task.id});
     return {
       status,
@@ -37,11 +38,14 @@ export function createDragSession(task, getBoard) {
   }
 
   function scrollColumn(elapsedMs) {
-    const {layout, scrollers} = getBoard();
+    const {layout, columnRefs} = getBoard();
     const velocity = getScrollVelocity(layout, origin.y + pointer.translationY);
-    // A card that starts partly out of view must not scroll until it is dragged that way.
-    if (velocity * pointer.translationY > 0) {
-      scrollers[findTarget().status].scrollBy(velocity * elapsedMs);
+    // A card that starts in a margin scrolls only after moving towards that edge, or out of the margin.
+    canScrollColumn ||=
+      velocity === 0 ||
+      Math.sign(velocity) * pointer.translationY >= MIN_EDGE_TRAVEL;
+    if (canScrollColumn && velocity !== 0) {
+      columnRefs[findTarget().status].current.scrollBy(velocity * elapsedMs);
     }
   }
 
@@ -78,12 +82,12 @@ export function createDragSession(task, getBoard) {
 
 function findCardOrigin(
   {id, status},
-  {layout, columns, scrollers, firstColumnIndex},
+  {layout, columns, columnRefs, firstColumnIndex},
 ) {
   return {
     x: getCardLeft(layout, TASK_STATUSES.indexOf(status) - firstColumnIndex),
     y:
       getRowTop(layout, _.findIndex(columns[status], {id})) -
-      scrollers[status].getOffset(),
+      columnRefs[status].current.getOffset(),
   };
 }

@@ -6,7 +6,7 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 
-export const SWIPE_COMMIT_DISTANCE = 104;
+export const SWIPE_COMMIT_DISTANCE = 112;
 
 const LONG_PRESS_MS = 300;
 const SWIPE_START_DISTANCE = 16;
@@ -15,18 +15,33 @@ const GRIP_START_DISTANCE = 6;
 
 export function useCardGestures({task, isEditable, dragHandlers, moveTask}) {
   const [swipeX] = useState(() => new Animated.Value(0));
+  const touchStartRef = useRef(null);
   const hasActivatedRef = useRef(false);
   const nextStatus = getNextStatus(task.status);
 
-  const buildConfig = ({onActivate, ...config}) => ({
+  // The library measures from activation, which would leave the card behind a fast finger.
+  const measureFromTouchStart = event => ({
+    ...event,
+    translationX: event.absoluteX - touchStartRef.current.absoluteX,
+    translationY: event.absoluteY - touchStartRef.current.absoluteY,
+  });
+  const buildConfig = ({onActivate, onUpdate, onDeactivate, ...config}) => ({
     disableReanimated: true,
     enabled: isEditable,
-    onBegin() {
-      hasActivatedRef.current = false;
+    onBegin({absoluteX, absoluteY}) {
+      touchStartRef.current = {absoluteX, absoluteY};
     },
     onActivate(event) {
       hasActivatedRef.current = true;
-      onActivate?.(event);
+      onActivate?.(measureFromTouchStart(event));
+    },
+    onUpdate: event => onUpdate(measureFromTouchStart(event)),
+    onDeactivate(event) {
+      // Cleared after the release's own press, because a screen reader presses without a gesture.
+      requestAnimationFrame(() => {
+        hasActivatedRef.current = false;
+      });
+      onDeactivate(measureFromTouchStart(event));
     },
     ...config,
   });
