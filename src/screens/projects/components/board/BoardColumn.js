@@ -55,12 +55,7 @@ export const BoardColumn = memo(
             )}
             {mountedRows.map(({task, index, isDragged}) => (
               <BoardRow key={task.id} {...getRowProps(index)}>
-                <BoardCard
-                  {...cardProps}
-                  task={task}
-                  columnTasks={tasks}
-                  isDragged={isDragged}
-                />
+                <BoardCard {...cardProps} task={task} isDragged={isDragged} />
               </BoardRow>
             ))}
           </View>
