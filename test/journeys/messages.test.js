@@ -1,3 +1,4 @@
+import {addMinutes} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 import {createInvoice} from '../support/billing.js';
 import {
@@ -8,6 +9,7 @@ import {
   rejectUnknownMailbox,
   sendMessage,
 } from '../support/messages.js';
+import {START_TIME} from '../support/server.js';
 import {UNKNOWN_MAILBOX} from '../support/smtpServer.js';
 import {expect, test} from './support/fixtures.js';
 import {
@@ -42,6 +44,7 @@ test('a comment written offline survives a restart and is sent once', async ({
   await app.tapText(task.title);
   await app.expectText('Any news?');
   await app.setOffline(true);
+  await app.setTime(addMinutes(START_TIME, 5));
 
   await app.fillField('Write a comment', 'Done on the train');
   await app.tapButton('Send comment');

@@ -1,3 +1,4 @@
+import _ from 'lodash';
 import {addComment, createProjectTeam} from '../support/messages.js';
 import {createTask} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
@@ -17,21 +18,28 @@ test('a notification arrives as a toast that opens its task', async ({
     title: 'Pick fonts',
     description: 'Two at most',
   });
-  await app.tapText('Asha Rao assigned you “Pick fonts”');
+  await app.page
+    .getByRole('status')
+    .getByText('assigned you “Pick fonts”')
+    .click();
 
   await app.expectText('Two at most');
 });
 
-test('opening a notification marks it read', async ({app, server}) => {
+test('opening a notification shows its comment and marks it read', async ({
+  app,
+  server,
+}) => {
   const {admin, assignee, task} = await createProjectTeam(server);
   await addComment(admin, task, 'Any news?');
   await addComment(admin, task, 'The client is asking');
+  await app.page.setViewportSize({width: 320, height: 480});
   await app.signIn(assignee);
   await app.tapButton('Notifications, 2 unread');
 
   await app.tapText(`Asha Rao commented on “${task.title}”`);
 
-  await app.expectText('The client is asking');
+  await expect(app.getText('The client is asking')).toBeInViewport();
   await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
 });
 
@@ -51,10 +59,10 @@ test('marking all as read clears the bell', async ({app, server}) => {
 
 test('the bell sends no request when a screen opens', async ({app, server}) => {
   const {admin, assignee, task} = await createProjectTeam(server);
-  const socketPromise = app.page.waitForEvent('websocket');
-  await app.signIn(assignee);
-  await socketPromise;
   await addComment(admin, task, 'Any news?');
+  // The live connection never opens, because opening it also refetches the count.
+  await app.page.routeWebSocket(/socket\.io/, _.noop);
+  await app.signIn(assignee);
   await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
   const urls = [];
   app.page.on('request', request => urls.push(request.url()));

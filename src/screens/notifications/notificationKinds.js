@@ -10,6 +10,11 @@ const toRecordRoute =
   name =>
   ({recordId}) => ({name, params: {id: recordId}});
 
+const getThreadRoute = ({recordId}) => ({
+  name: 'Task',
+  params: {id: recordId, showsComments: true},
+});
+
 const getTimesheetRoute = ({params}) => ({
   name: 'Timesheet',
   params: {date: params.weekStart},
@@ -29,7 +34,7 @@ export const NOTIFICATION_KINDS = {
   task_commented: {
     icon: MessageSquare,
     tone: 'info',
-    getRoute: toRecordRoute('Task'),
+    getRoute: getThreadRoute,
   },
   week_submitted: {
     icon: CalendarClock,

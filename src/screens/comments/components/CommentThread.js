@@ -1,6 +1,6 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {EmptyState, RequestState, SectionTitle} from '~components';
@@ -15,6 +15,7 @@ import {CommentComposer} from './CommentComposer';
 import {CommentRow} from './CommentRow';
 import {DaySeparator} from './DaySeparator';
 import {EditCommentSheet} from './EditCommentSheet';
+import {useThreadScroll} from './useThreadScroll';
 
 const getDate = comment => comment && getIndiaDate(comment.createdAt);
 
@@ -31,8 +32,7 @@ export const CommentThread = ({
   const {t} = useTranslation();
   const list = useCommentList({parentType, parentId});
   const getDayLabel = useDayLabel();
-  const listRef = useRef(null);
-  const headerHeightRef = useRef(0);
+  const {listProps, handleHeaderLayout, scrollToNewest} = useThreadScroll();
   // Sheets are kept here, because the list may unmount a row while its sheet is open.
   const [editedComment, setEditedComment] = useState(null);
   const [retriedComment, setRetriedComment] = useState(null);
@@ -51,13 +51,10 @@ export const CommentThread = ({
     </View>
   );
 
-  const scrollToNewest = () =>
-    listRef.current?.scrollToOffset({offset: headerHeightRef.current});
-
   return (
     <>
       <FlatList
-        ref={listRef}
+        {...listProps}
         data={records}
         renderItem={renderItem}
         windowSize={7}
@@ -65,11 +62,7 @@ export const CommentThread = ({
         refreshControl={<PullToRefresh reload={request.reload} />}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View
-            style={styles.header}
-            onLayout={event => {
-              headerHeightRef.current = event.nativeEvent.layout.height;
-            }}>
+          <View style={styles.header} onLayout={handleHeaderLayout}>
             {header}
             {header && <SectionTitle title={t('comments.title')} />}
             <RefreshNotice request={request} />
