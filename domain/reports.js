@@ -4,6 +4,7 @@ import {ALL_ROLES, FINANCE_ROLES} from './roles.js';
 export const REPORT_ROLES = {
   revenue: FINANCE_ROLES,
   tax: FINANCE_ROLES,
+  tds: FINANCE_ROLES,
   hours: ALL_ROLES,
   tasks: ALL_ROLES,
 };

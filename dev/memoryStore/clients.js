@@ -7,13 +7,14 @@ import {selectPage} from './table.js';
 export function createClientStores(getTable) {
   const clients = getTable('clients');
   const listClients = match =>
-    clients.list(match).map(client => ({
-      ...client,
-      balanceDue: sumMoneyBy(
-        getTable('documents').list({clientId: client.id}),
-        'balance',
-      ),
-    }));
+    clients.list(match).map(client => {
+      const documents = getTable('documents').list({clientId: client.id});
+      return {
+        ...client,
+        balanceDue: sumMoneyBy(documents, 'balance'),
+        creditOwed: sumMoneyBy(documents, 'unusedCredit'),
+      };
+    });
   const findClient = (orgId, id) => listClients({orgId, id})[0] ?? null;
   const matchVisible = (orgId, viewerId) => client =>
     client.orgId === orgId &&

@@ -4,6 +4,22 @@ import {matchesRange, matchesSearch} from '@kaambahi/domain/listings/listing';
 import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
 
+const OPEN_INVOICE_FIELDS = [
+  'id',
+  'type',
+  'status',
+  'number',
+  'date',
+  'dueDate',
+  'subtotal',
+  'total',
+  'amountPaid',
+  'amountTds',
+  'amountAdjusted',
+  'balance',
+  'isImported',
+];
+
 const compareBalances = (left, right) =>
   right.balanceDue - left.balanceDue || right.id.localeCompare(left.id);
 
@@ -51,5 +67,24 @@ export function createReceivableStores(getTable) {
       .sort(compareBalances)
       .slice(0, limit);
 
-  return {receivables: {sumBalancesByAge, sumPayments, listClientBalances}};
+  function listOpenInvoices(orgId, {clientId, limit}) {
+    const invoices = groupUnpaidInvoices(orgId, 'clientId')[clientId];
+    const listCreditNotes = originalInvoiceId =>
+      getTable('documents').list({originalInvoiceId, status: 'issued'});
+    return _.sortBy(invoices, ['date', 'id'])
+      .slice(0, limit)
+      .map(invoice => ({
+        ..._.pick(invoice, OPEN_INVOICE_FIELDS),
+        creditedTaxable: sumMoneyBy(listCreditNotes(invoice.id), 'subtotal'),
+      }));
+  }
+
+  return {
+    receivables: {
+      sumBalancesByAge,
+      sumPayments,
+      listOpenInvoices,
+      listClientBalances,
+    },
+  };
 }

@@ -2,6 +2,12 @@ import {applyPayment} from '../documents/balance.js';
 import {Refusal} from '../refusals/index.js';
 import {assertTdsWithinTaxable} from './tds.js';
 
+export function assertPaymentAllowed(invoice, payment, today) {
+  // Only for its checks.
+  applyPayment(invoice, payment, today);
+  assertTdsWithinTaxable(invoice, payment.tds);
+}
+
 /** Returns the Refusal that `payment` would meet, or null. */
 function findRefusal(invoice, payment, today) {
   if (!invoice) {
@@ -11,8 +17,7 @@ function findRefusal(invoice, payment, today) {
     return new Refusal('invoice_of_other_client');
   }
   try {
-    applyPayment(invoice, payment, today);
-    assertTdsWithinTaxable(invoice, payment.tds);
+    assertPaymentAllowed(invoice, payment, today);
     return null;
   } catch (error) {
     if (error instanceof Refusal) {

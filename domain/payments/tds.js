@@ -13,20 +13,22 @@ import {Refusal} from '../refusals/index.js';
 // Clients round their deduction to a whole rupee.
 const ROUNDING_TOLERANCE = '1.00';
 
+/** `creditedTaxable` is the taxable value of the invoice's credit notes. */
+export const getTdsBase = ({subtotal, creditedTaxable = ZERO}) =>
+  subtractMoney(subtotal, creditedTaxable);
+
 /**
- * Returns the TDS that the client has yet to deduct from `invoice`: `tdsRate`
- * percent of its taxable value after credit notes (`creditedTaxable`), less the
- * TDS already recorded. An imported invoice's taxable value is unknown.
+ * Returns the TDS that the client has yet to deduct from `invoice` at `tdsRate`
+ * percent. It is zero for an imported invoice, whose taxable value is unknown.
  */
 export function proposeTds(invoice, tdsRate) {
   if (!tdsRate || invoice.isImported) {
     return ZERO;
   }
-  const {subtotal, creditedTaxable = ZERO, amountTds, balance} = invoice;
-  const taxable = subtractMoney(subtotal, creditedTaxable);
-  const tds = subtractMoney(calculatePercentage(taxable, tdsRate), amountTds);
+  const totalTds = calculatePercentage(getTdsBase(invoice), tdsRate);
+  const tds = subtractMoney(totalTds, invoice.amountTds);
   // A payment's amount must stay above zero.
-  return isPositive(tds) && isGreater(balance, tds) ? tds : ZERO;
+  return isPositive(tds) && isGreater(invoice.balance, tds) ? tds : ZERO;
 }
 
 /** Returns the `{amount, tds}` that settle `invoice`. */

@@ -3,12 +3,13 @@ import {MAX_NAME_LENGTH} from '../limits.js';
 import {removeInvisibleCharacters, removeSeparators} from '../text.js';
 import {createTextField, dateField} from './fields.js';
 import {positiveAmountField} from './numberFields.js';
+import {tdsField} from './payments.js';
 
 const REFERENCE_MESSAGE = 'Enter the UTR or transaction ID.';
 
 export const PAYMENT_REPORT_STATUSES = ['waiting', 'confirmed', 'dismissed'];
 
-/** What a payer reports, and what a manager confirms. */
+/** What a payer reports. */
 export const linkPaymentSchema = z.object({
   amount: positiveAmountField,
   date: dateField,
@@ -16,3 +17,6 @@ export const linkPaymentSchema = z.object({
     .overwrite(removeInvisibleCharacters)
     .refine(text => removeSeparators(text) !== '', REFERENCE_MESSAGE),
 });
+
+/** What a manager confirms. */
+export const linkSettlementSchema = linkPaymentSchema.extend({tds: tdsField});

@@ -13,6 +13,9 @@ import {amountField, positiveAmountField} from './numberFields.js';
 // The method `link` is set only by settling a payment link.
 export const PAYMENT_METHODS = ['bank', 'upi', 'cash', 'card'];
 
+/** Returns the amount that `text` holds, or null while it is blank or invalid. */
+export const parseAmount = text => amountField.safeParse(text).data ?? null;
+
 export const tdsField = allowBlank(amountField, ZERO);
 
 export const paymentSchema = z.object({

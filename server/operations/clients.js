@@ -10,7 +10,7 @@ import {fetchPage} from './paging.js';
 import {getViewerFilter, requireVisibleClient} from './projects/access.js';
 import {buildRecord, requireRecord} from './records.js';
 
-const FINANCE_FIELDS = ['balanceDue', 'tdsRate'];
+const FINANCE_FIELDS = ['balanceDue', 'creditOwed', 'tdsRate'];
 
 const presentClient = (viewer, client) =>
   hasFinanceRole(viewer) ? client : _.omit(client, FINANCE_FIELDS);
@@ -40,7 +40,7 @@ export async function createClient(context, fields) {
   const client = buildRecord(context, fields);
   await context.store.clients.insert(client);
   announceChange(context, 'clients', FINANCE_TEAM);
-  return {...client, balanceDue: ZERO};
+  return {...client, balanceDue: ZERO, creditOwed: ZERO};
 }
 
 export async function updateClient(context, {id, ...changes}) {

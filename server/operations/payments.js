@@ -3,6 +3,7 @@ import {paymentListing} from '@kaambahi/domain/listings/payments';
 import {isPositive, ZERO} from '@kaambahi/domain/money';
 import {assertTdsWithinTaxable} from '@kaambahi/domain/payments/tds';
 import {announceChange, FINANCE_TEAM} from './changes.js';
+import {saveInvoiceWithCredit} from './credits/settlement.js';
 import {lockDocument} from './documents/reading.js';
 import {recordHistory} from './history.js';
 import {fetchPage} from './paging.js';
@@ -68,7 +69,7 @@ export async function recordPayment(context, fields) {
 /** The caller holds the lock on `invoice`, read `current` under it, and announces the change. */
 export async function savePaymentVoid(context, invoice, current, reason) {
   const {store, now} = context;
-  await store.documents.updateState(reversePayment(invoice, current));
+  await saveInvoiceWithCredit(context, reversePayment(invoice, current));
 
   const payment = {...current, voidedAt: now, voidReason: reason};
   await store.payments.saveVoid(payment);

@@ -1,8 +1,10 @@
 import {AGEING_BUCKETS, AGEING_THRESHOLDS} from '@kaambahi/domain/ageing';
 import {getMonthRange} from '@kaambahi/domain/calendar';
 import {subtractMoney, sumMoneyBy, ZERO} from '@kaambahi/domain/money';
+import {MAX_ALLOCATION_COUNT} from '@kaambahi/domain/schemas/receipts';
 import _ from 'lodash';
 import {fetchPage} from './paging.js';
+import {requireRecord} from './records.js';
 
 const EMPTY_BUCKET = {balance: ZERO, invoiceCount: 0};
 
@@ -39,3 +41,12 @@ export const listClientBalances = ({store, orgId, today}, query) =>
   fetchPage({sortFields: ['balanceDue', 'id']}, query, filter =>
     store.receivables.listClientBalances(orgId, filter, today),
   );
+
+/** Returns the client, and as many of its oldest unpaid invoices as one receipt can pay. */
+export const listOpenInvoices = async ({store, orgId}, {id}) => ({
+  client: requireRecord(await store.clients.find(orgId, id)),
+  items: await store.receivables.listOpenInvoices(orgId, {
+    clientId: id,
+    limit: MAX_ALLOCATION_COUNT,
+  }),
+});

@@ -1,7 +1,7 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {idField} from '@kaambahi/domain/schemas/fields';
 import {
-  linkPaymentSchema,
+  linkSettlementSchema,
   PAYMENT_REPORT_STATUSES,
 } from '@kaambahi/domain/schemas/paymentLinks';
 import {z} from 'zod';
@@ -34,7 +34,7 @@ export const paymentLinkRoutes = [
     method: 'post',
     path: '/payment-links/:linkId/settle',
     roles: FINANCE_ROLES,
-    body: linkPaymentSchema,
+    body: linkSettlementSchema,
     run: settlePaymentLink,
     status: 201,
   },
@@ -55,7 +55,7 @@ export const paymentLinkRoutes = [
     method: 'post',
     path: '/payment-reports/:id/confirm',
     roles: FINANCE_ROLES,
-    body: linkPaymentSchema.partial(),
+    body: linkSettlementSchema.partial(),
     run: confirmPaymentReport,
   },
   {

@@ -1,5 +1,9 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
-import {getReceivables, listClientBalances} from '../operations/receivables.js';
+import {
+  getReceivables,
+  listClientBalances,
+  listOpenInvoices,
+} from '../operations/receivables.js';
 import {createListQuery} from './listQuery.js';
 
 export const receivableRoutes = [
@@ -15,5 +19,11 @@ export const receivableRoutes = [
     roles: FINANCE_ROLES,
     query: createListQuery({}),
     run: listClientBalances,
+  },
+  {
+    method: 'get',
+    path: '/clients/:id/open-invoices',
+    roles: FINANCE_ROLES,
+    run: listOpenInvoices,
   },
 ];

@@ -4,7 +4,9 @@ import {toContainsPattern} from './database.js';
 const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gstin,
   c.state_code, c.billing_address, c.archived, c.tds_rate,
   (SELECT coalesce(sum(d.balance), 0.00) FROM documents d
-   WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.balance > 0) AS balance_due`;
+   WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.balance > 0) AS balance_due,
+  (SELECT coalesce(sum(d.unused_credit), 0.00) FROM documents d
+   WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.unused_credit > 0) AS credit_owed`;
 
 const toValues = client => [
   client.orgId,

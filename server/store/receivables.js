@@ -19,6 +19,18 @@ export const createReceivableStore = db => ({
       [orgId, from, to],
     ),
 
+  /** Oldest first. */
+  listOpenInvoices: (orgId, {clientId, limit}) =>
+    db.queryRows(
+      `SELECT d.id, d.type, d.status, d.number, d.date, d.due_date, d.subtotal, d.total,
+         d.amount_paid, d.amount_tds, d.amount_adjusted, d.balance, d.is_imported,
+         (SELECT coalesce(sum(n.subtotal), 0.00) FROM documents n
+          WHERE n.original_invoice_id = d.id AND n.status = 'issued') AS credited_taxable
+       FROM documents d WHERE d.org_id = $1 AND d.client_id = $2 AND d.balance > 0
+       ORDER BY d.date, d.id LIMIT $3`,
+      [orgId, clientId, limit],
+    ),
+
   listClientBalances: (orgId, {q, after, limit}, today) =>
     db.queryRows(
       `SELECT c.id, c.name, c.archived, b.balance_due, b.overdue, b.invoice_count

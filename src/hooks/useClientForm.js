@@ -16,6 +16,7 @@ export function useClientForm({client, initialName = '', onSaved}) {
       // No default: an overlooked state would put the wrong tax on invoices.
       stateCode: null,
       billingAddress: '',
+      tdsRate: '',
       contactName: '',
       email: '',
       phone: '',

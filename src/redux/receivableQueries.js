@@ -8,6 +8,13 @@ export const receivablesSummary = createQuery({
   request: services => services.receivables.getSummary(),
 });
 
+export const openInvoices = createQuery({
+  name: 'openInvoices',
+  dependsOn: ['documents', 'payments', 'clients'],
+  request: (services, clientId) =>
+    services.receivables.listOpenInvoices(clientId),
+});
+
 const firstBalancePage = createQuery({
   name: 'clientBalances',
   dependsOn: ['documents', 'payments', 'clients'],

@@ -4,6 +4,7 @@ import {createQuery} from './cache/queries';
 const RESOURCES_BY_REPORT = {
   revenue: ['documents'],
   tax: ['documents'],
+  tds: ['payments', 'clients'],
   hours: ['timeEntries', 'projects', 'members'],
   tasks: ['tasks', 'projects', 'members'],
 };

@@ -1,4 +1,5 @@
 export const createReceivableService = http => ({
   getSummary: () => http.get('/receivables'),
   listClients: query => http.get('/receivables/clients', query),
+  listOpenInvoices: clientId => http.get(`/clients/${clientId}/open-invoices`),
 });

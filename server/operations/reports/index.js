@@ -3,11 +3,13 @@ import {buildCsvFile} from '../csv.js';
 import {hoursReport, tasksReport} from './performance.js';
 import {revenueReport} from './revenue.js';
 import {taxReport} from './tax.js';
+import {tdsReport} from './tds.js';
 
 // Keyed as REPORT_ROLES is. Each is `{getFigures, listCsvRows, csvColumns}`.
 const REPORTS = {
   revenue: revenueReport,
   tax: taxReport,
+  tds: tdsReport,
   hours: hoursReport,
   tasks: tasksReport,
 };

@@ -1,6 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {listTaxCharges} from '@kaambahi/domain/documents/breakdown';
-import {formatRupees, isZero} from '@kaambahi/domain/money';
+import {formatRupees, isZero, subtractMoney} from '@kaambahi/domain/money';
 import {isTaxed} from '@kaambahi/domain/print/titles';
 import {html} from '../html.js';
 import {renderFacts} from './facts.js';
@@ -42,33 +42,46 @@ const listTotals = invoice => [
   ['Total', formatRupees(invoice.total)],
 ];
 
+/** What lowered the balance, other than money received. */
+const listDeductions = ({amountTds, amountAdjusted, amountWrittenOff}) =>
+  [
+    ['TDS deducted', amountTds],
+    ['Credit applied', subtractMoney(amountAdjusted, amountWrittenOff)],
+    ['Adjusted', amountWrittenOff],
+  ]
+    .filter(([, amount]) => !isZero(amount))
+    .map(([title, amount]) => ({title, amount}));
+
 const renderDiscountNote = ({discount}) =>
   !isZero(discount) &&
   html`<p class="caption">
     Amounts are after a discount of ${formatRupees(discount)}.
   </p>`;
 
+const renderCharges = invoice =>
+  html`<ul class="ledger">
+      ${invoice.lines.map(renderLine)}
+    </ul>
+    ${renderDiscountNote(invoice)} ${renderFacts(listTotals(invoice), 'totals')}`;
+
 export function renderInvoice({invoice}) {
   const facts = [
-    ['Billed to', invoice.buyer.name],
+    ['Billed to', invoice.clientName],
     ['Invoice date', formatDate(invoice.date)],
   ];
 
   return html`<section class="card">
     <h2>Invoice details</h2>
-    ${renderFacts(facts)}
-    <ul class="ledger">
-      ${invoice.lines.map(renderLine)}
-    </ul>
-    ${renderDiscountNote(invoice)} ${renderFacts(listTotals(invoice), 'totals')}
+    ${renderFacts(facts)} ${!invoice.isImported && renderCharges(invoice)}
   </section>`;
 }
 
-export const renderPayments = ({payments}) =>
-  payments.length > 0 &&
+export const renderPayments = ({invoice, payments}) =>
+  (payments.length > 0 || !isZero(invoice.amountAdjusted)) &&
   html`<section class="card">
-    <h2>Payments received</h2>
+    <h2>${payments.length > 0 ? 'Payments received' : 'Credits'}</h2>
     <ul class="ledger">
       ${payments.map(renderPayment)}
+      ${listDeductions(invoice).map(renderAmountRow)}
     </ul>
   </section>`;

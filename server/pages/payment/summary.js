@@ -37,7 +37,7 @@ export function renderSummary({invoice, pagePath}) {
       <p class="figure">${formatRupees(invoice.balance)}</p>
       <p>${note}</p>
     </div>
-    <a class="button" href="${pagePath}/pdf">Download PDF</a>
+    ${!invoice.isImported && html`<a class="button" href="${pagePath}/pdf">Download PDF</a>`}
   </section>`;
 }
 

@@ -9,9 +9,15 @@ import {DateRangeSheet} from './DateRangeSheet';
 const CUSTOM = 'custom';
 
 /** Takes what `useDateRange` returns. */
-export const DateRangeControl = ({preset, range, setPreset, setRange}) => {
+export const DateRangeControl = ({
+  yearStartMonth,
+  preset,
+  range,
+  setPreset,
+  setRange,
+}) => {
   const {t} = useTranslation();
-  const presetRanges = usePresetRanges();
+  const presetRanges = usePresetRanges(yearStartMonth);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const formatRange = dates =>
     t('reports.range.dates', _.mapValues(dates, formatDate));

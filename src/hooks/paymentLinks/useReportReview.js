@@ -1,8 +1,12 @@
-import {formatRupees} from '@kaambahi/domain/money';
-import {linkPaymentSchema} from '@kaambahi/domain/schemas/paymentLinks';
+import {formatRupees, ZERO} from '@kaambahi/domain/money';
+import {proposeTdsForAmount} from '@kaambahi/domain/payments/tds';
+import {linkSettlementSchema} from '@kaambahi/domain/schemas/paymentLinks';
 import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useProposedValues} from '../receipts/useProposedValues';
+import {useTdsBasis} from '../receipts/useTdsBasis';
+import {useDocument} from '../useDocuments';
 import {useForm} from '../useForm';
 import {usePaymentLinkActions} from './usePaymentLinks';
 
@@ -11,10 +15,15 @@ export function useReportReview(report, onResolved) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {confirmReport, dismissReport} = usePaymentLinkActions();
+  const {document} = useDocument(report.invoiceId);
+  const {invoice, tdsRate} = useTdsBasis(report.invoiceId, document);
+  const tds = invoice
+    ? proposeTdsForAmount(invoice, tdsRate, report.amount)
+    : ZERO;
 
   const form = useForm({
-    schema: linkPaymentSchema,
-    initialValues: _.pick(report, ['amount', 'date', 'reference']),
+    schema: linkSettlementSchema,
+    initialValues: {..._.pick(report, ['amount', 'date', 'reference']), tds},
     async onSubmit(fields) {
       await confirmReport(report.id, fields);
       const amount = formatRupees(fields.amount);
@@ -22,6 +31,7 @@ export function useReportReview(report, onResolved) {
       onResolved();
     },
   });
+  useProposedValues(form, {tds});
 
   async function confirmDismissal() {
     const isConfirmed = await dialogs.confirm({
@@ -37,5 +47,5 @@ export function useReportReview(report, onResolved) {
     }
   }
 
-  return {form, confirmDismissal};
+  return {form, invoice, tdsRate, confirmDismissal};
 }

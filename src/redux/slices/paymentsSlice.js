@@ -1,5 +1,6 @@
 import {paymentListing} from '@kaambahi/domain/listings/payments';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
+import {sendWrite} from '../cache/requests';
 import {createResource} from '../cache/resource';
 
 export const payments = createResource({
@@ -14,4 +15,8 @@ export const paymentActions = {
     payments.saveRecord(service => service.create(fields)),
   voidPayment: (id, reason) =>
     payments.saveRecord(service => service.void(id, reason)),
+  recordReceipt: fields =>
+    sendWrite(['payments'], services => services.receipts.create(fields)),
+  voidReceipt: (id, reason) =>
+    sendWrite(['payments'], services => services.receipts.void(id, reason)),
 };

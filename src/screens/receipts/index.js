@@ -1,1 +1,6 @@
-export const receiptScreens = [];
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {ReceiptScreen} from './ReceiptScreen';
+
+export const receiptScreens = [
+  {name: 'Receipt', component: ReceiptScreen, roles: FINANCE_ROLES},
+];

@@ -1,3 +1,4 @@
+import {TAX_YEAR_START_MONTH} from '@kaambahi/domain/payments/taxQuarters';
 import {listReportNames} from '@kaambahi/domain/reports';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -12,10 +13,12 @@ import {HoursReport} from './components/HoursReport';
 import {RevenueReport} from './components/RevenueReport';
 import {TasksReport} from './components/TasksReport';
 import {TaxReport} from './components/TaxReport';
+import {TdsReport} from './components/TdsReport';
 
 const REPORT_VIEWS = {
   revenue: RevenueReport,
   tax: TaxReport,
+  tds: TdsReport,
   hours: HoursReport,
   tasks: TasksReport,
 };
@@ -28,7 +31,10 @@ export const ReportsScreen = ({route: {params}}) => {
     params?.report ?? reportNames[0],
   );
   const defaultPreset = hasFinanceRole(member) ? 'thisYear' : 'thisMonth';
-  const dateRange = useDateRange(params?.preset ?? defaultPreset);
+  const dateRange = useDateRange(
+    params?.preset ?? defaultPreset,
+    reportName === 'tds' ? TAX_YEAR_START_MONTH : organisation.fyStartMonth,
+  );
   const {report, request} = useReport(reportName, dateRange.range);
   const shareReport = useShareReport();
   const ReportView = REPORT_VIEWS[reportName];

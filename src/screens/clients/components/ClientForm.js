@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {FormPage, Section} from '~components';
+import {FormPage, Section, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useClientForm} from '~hooks/useClientForm';
 import {ClientBillingFields} from './ClientBillingFields';
@@ -26,6 +26,14 @@ export const ClientForm = ({title, client}) => {
     <FormPage form={form} title={title} submitLabel={t('clients.save')}>
       <Section title={t('clients.sections.billing')}>
         <ClientBillingFields />
+        <TextField
+          isOptional
+          name="tdsRate"
+          preset="decimal"
+          suffix="%"
+          label={t('clients.fields.tdsRate')}
+          hint={t('clients.hints.tdsRate')}
+        />
       </Section>
       <Section title={t('clients.sections.contact')}>
         <ClientContactFields />

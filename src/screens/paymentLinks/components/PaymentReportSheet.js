@@ -4,7 +4,6 @@ import {
   Button,
   ButtonRow,
   DateField,
-  FieldRow,
   FormSheet,
   Notice,
   SubmitButton,
@@ -12,11 +11,15 @@ import {
 } from '~components';
 import {useReportReview} from '~hooks/paymentLinks/useReportReview';
 import {useToday} from '~hooks/useToday';
+import {PaymentAmountFields} from '~screens/payments/components/PaymentAmountFields';
 
 export const PaymentReportSheet = ({report, onClose}) => {
   const {t} = useTranslation();
   const today = useToday();
-  const {form, confirmDismissal} = useReportReview(report, onClose);
+  const {form, invoice, tdsRate, confirmDismissal} = useReportReview(
+    report,
+    onClose,
+  );
   const hasBalance = isPositive(report.invoiceBalance);
 
   return (
@@ -49,15 +52,21 @@ export const PaymentReportSheet = ({report, onClose}) => {
         preset="verbatim"
         label={t('payments.reference')}
       />
-      <FieldRow>
+      {invoice ? (
+        <PaymentAmountFields
+          isAmountKnown
+          invoice={invoice}
+          tdsRate={tdsRate}
+        />
+      ) : (
         <TextField
           name="amount"
           preset="decimal"
           prefix="₹"
           label={t('payments.amount')}
         />
-        <DateField name="date" label={t('payments.date')} maximumDate={today} />
-      </FieldRow>
+      )}
+      <DateField name="date" label={t('payments.date')} maximumDate={today} />
     </FormSheet>
   );
 };

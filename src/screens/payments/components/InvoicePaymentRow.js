@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {addMoney, formatRupees} from '@kaambahi/domain/money';
 import Ban from 'lucide-react-native/icons/ban';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {useTranslation} from 'react-i18next';
@@ -13,36 +13,42 @@ export const InvoicePaymentRow = ({payment}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const promptForReason = useReasonPrompt();
-  const {voidPayment} = usePaymentActions();
+  const {voidPayment, voidReceipt} = usePaymentActions();
   const amount = formatRupees(payment.amount);
 
-  async function submitVoid(reason) {
-    await voidPayment(payment.id, reason);
-    dialogs.showToast({message: t('payments.void.done')});
-  }
-
-  const confirmVoid = () =>
-    promptForReason(
-      {
-        title: t('payments.void.title'),
-        message: t('payments.void.message', {amount}),
-        label: t('payments.void.reason'),
-        confirmLabel: t('payments.void.action'),
-        isRequired: true,
-      },
-      submitVoid,
-    );
+  const createVoidAction = (textKey, sendVoid) => ({
+    label: t(`${textKey}.action`),
+    icon: Ban,
+    isDestructive: true,
+    onPress: () =>
+      promptForReason(
+        {
+          title: t(`${textKey}.title`),
+          message: t(`${textKey}.message`, {
+            amount: formatRupees(addMoney(payment.amount, payment.tds)),
+          }),
+          label: t('payments.void.reason'),
+          confirmLabel: t(`${textKey}.action`),
+          isRequired: true,
+        },
+        async reason => {
+          await sendVoid(reason);
+          dialogs.showToast({message: t(`${textKey}.done`)});
+        },
+      ),
+  });
 
   const openMenu = () =>
     dialogs.chooseAction({
       title: t('payments.menuTitle', {amount}),
       actions: [
-        {
-          label: t('payments.void.action'),
-          icon: Ban,
-          isDestructive: true,
-          onPress: confirmVoid,
-        },
+        createVoidAction('payments.void', reason =>
+          voidPayment(payment.id, reason),
+        ),
+        payment.receiptId &&
+          createVoidAction('payments.voidReceipt', reason =>
+            voidReceipt(payment.receiptId, reason),
+          ),
       ],
     });
 

@@ -1,21 +1,17 @@
 import {formatRupees} from '@kaambahi/domain/money';
-import {
-  PAYMENT_METHODS,
-  paymentSchema,
-} from '@kaambahi/domain/schemas/payments';
+import {proposeFullPayment} from '@kaambahi/domain/payments/tds';
+import {paymentSchema} from '@kaambahi/domain/schemas/payments';
 import {useTranslation} from 'react-i18next';
-import {
-  DateField,
-  FieldRow,
-  FormSheet,
-  SegmentedField,
-  TextField,
-} from '~components';
+import {FormSheet} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useRecordId} from '~hooks/data/useRecordId';
+import {useProposedValues} from '~hooks/receipts/useProposedValues';
+import {useTdsBasis} from '~hooks/receipts/useTdsBasis';
 import {useForm} from '~hooks/useForm';
 import {usePaymentActions} from '~hooks/usePayments';
 import {useToday} from '~hooks/useToday';
+import {PaymentAmountFields} from './PaymentAmountFields';
+import {TransferFields} from './TransferFields';
 
 export const PaymentSheet = ({invoice, onClose}) => {
   const {t} = useTranslation();
@@ -23,12 +19,14 @@ export const PaymentSheet = ({invoice, onClose}) => {
   const id = useRecordId();
   const today = useToday();
   const {recordPayment} = usePaymentActions();
+  const tdsBasis = useTdsBasis(invoice.id, invoice);
+  const proposal = proposeFullPayment(tdsBasis.invoice, tdsBasis.tdsRate);
   const form = useForm({
     schema: paymentSchema,
     initialValues: {
       id,
       invoiceId: invoice.id,
-      amount: invoice.balance,
+      ...proposal,
       date: today,
       method: 'bank',
       reference: '',
@@ -41,6 +39,7 @@ export const PaymentSheet = ({invoice, onClose}) => {
       onClose();
     },
   });
+  useProposedValues(form, proposal);
 
   return (
     <FormSheet
@@ -52,31 +51,8 @@ export const PaymentSheet = ({invoice, onClose}) => {
       })}
       submitLabel={t('payments.save')}
       onClose={onClose}>
-      <FieldRow>
-        <TextField
-          selectTextOnFocus
-          name="amount"
-          preset="decimal"
-          prefix="₹"
-          label={t('payments.amount')}
-        />
-        <DateField name="date" label={t('payments.date')} maximumDate={today} />
-      </FieldRow>
-      <SegmentedField
-        name="method"
-        label={t('payments.method')}
-        options={PAYMENT_METHODS.map(value => ({
-          value,
-          label: t(`payments.methods.${value}`),
-        }))}
-      />
-      <TextField
-        isOptional
-        name="reference"
-        preset="verbatim"
-        label={t('payments.reference')}
-        placeholder={t('payments.referencePlaceholder')}
-      />
+      <PaymentAmountFields {...tdsBasis} />
+      <TransferFields />
     </FormSheet>
   );
 };

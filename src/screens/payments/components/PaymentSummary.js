@@ -1,4 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
@@ -12,6 +13,10 @@ export const PaymentSummary = ({payment, subtitle, ...rowProps}) => {
       title={t(`payments.methods.${payment.method}`)}
       subtitle={_.compact([formatDate(payment.date), subtitle]).join(' · ')}
       amount={payment.amount}
+      caption={
+        isPositive(payment.tds) &&
+        t('payments.tds.plus', {amount: formatRupees(payment.tds)})
+      }
       valueTone={payment.voidedAt ? 'neutral' : 'success'}
       pill={payment.voidedAt && {label: t('payments.voided'), tone: 'neutral'}}
       {...rowProps}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '~components';
 import {useLedgerConnection} from '~hooks/useLedgerConnection';
 
-export const RecordPaymentButton = ({onPress}) => {
+export const RecordPaymentButton = ({variant = 'main', onPress}) => {
   const {t} = useTranslation();
   const assertConnected = useLedgerConnection();
 
@@ -13,6 +13,10 @@ export const RecordPaymentButton = ({onPress}) => {
   }
 
   return (
-    <Button variant="main" label={t('payments.record')} onPress={handlePress} />
+    <Button
+      variant={variant}
+      label={t('payments.record')}
+      onPress={handlePress}
+    />
   );
 };

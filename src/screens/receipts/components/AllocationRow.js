@@ -1,0 +1,68 @@
+import {formatRupees, isPositive, isZero} from '@kaambahi/domain/money';
+import {calculateBalanceAfter} from '@kaambahi/domain/payments/allocations';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {FieldError, IconButton, ListRow} from '~components';
+import {useFormSelector} from '~context/FormContext';
+import {spacing} from '~theme';
+
+function describeOutcome(t, invoice, allocation) {
+  const balance = calculateBalanceAfter(invoice, allocation);
+  if (isZero(balance)) {
+    return {label: t('receipts.settled'), tone: 'success'};
+  }
+  return isPositive(balance)
+    ? {
+        label: t('receipts.leaves', {amount: formatRupees(balance)}),
+        tone: 'warning',
+      }
+    : {label: t('receipts.tooMuch'), tone: 'danger'};
+}
+
+/** `invoice` is undefined when it was settled or cancelled after the form opened. */
+export const AllocationRow = ({
+  name,
+  allocation,
+  invoice,
+  onEdit,
+  onRemove,
+}) => {
+  const {t} = useTranslation();
+  const errorPath = useFormSelector(({errors}) =>
+    Object.keys(errors).find(path => path.startsWith(`${name}.`)),
+  );
+  const {invoiceId, amount, tds} = allocation;
+  const title = invoice?.number ?? t('receipts.noLongerOpen');
+
+  return (
+    <View>
+      <ListRow
+        title={title}
+        amount={amount}
+        pill={invoice && describeOutcome(t, invoice, allocation)}
+        caption={
+          isPositive(tds) && t('payments.tds.plus', {amount: formatRupees(tds)})
+        }
+        onPress={invoice && (() => onEdit(invoiceId))}
+        trailing={
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            label={t('receipts.remove', {title})}
+            onPress={() => onRemove(invoiceId)}
+          />
+        }
+      />
+      {errorPath && (
+        <View style={styles.error}>
+          <FieldError name={errorPath} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  error: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+});

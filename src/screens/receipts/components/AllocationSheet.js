@@ -1,0 +1,48 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {calculateBalanceAfter} from '@kaambahi/domain/payments/allocations';
+import {assertPaymentAllowed} from '@kaambahi/domain/payments/receipts';
+import {allocationSchema} from '@kaambahi/domain/schemas/receipts';
+import {useTranslation} from 'react-i18next';
+import {FormSheet} from '~components';
+import {useForm} from '~hooks/useForm';
+import {useToday} from '~hooks/useToday';
+import {PaymentAmountFields} from '~screens/payments/components/PaymentAmountFields';
+
+export const AllocationSheet = ({
+  invoice,
+  tdsRate,
+  allocation,
+  onSave,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const today = useToday();
+  const form = useForm({
+    schema: allocationSchema,
+    initialValues: allocation,
+    onSubmit(changes) {
+      assertPaymentAllowed(invoice, {...changes, date: today}, today);
+      onSave(changes);
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={invoice.number}
+      subtitle={t('receipts.invoiceSummary', {
+        date: formatDate(invoice.date),
+        balance: formatRupees(invoice.balance),
+      })}
+      submitLabel={t('common.done')}
+      onClose={onClose}>
+      <PaymentAmountFields
+        invoice={invoice}
+        tdsRate={tdsRate}
+        isAmountKnown={isPositive(calculateBalanceAfter(invoice, allocation))}
+      />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,30 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PickerSheet} from '~components';
+import {useClientList} from '~hooks/useClients';
+
+/** Asks who paid, then opens their receipt. `debtors` is the list shown before a search. */
+export const PayerPicker = ({debtors, onClose}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const matches = useClientList({q: query});
+  const toOption = ({id, name, balanceDue}) => ({
+    value: id,
+    label: name,
+    description: t('receipts.due', {balance: formatRupees(balanceDue)}),
+  });
+
+  return (
+    <PickerSheet
+      title={t('receipts.payer')}
+      list={query ? matches : debtors}
+      toOption={toOption}
+      onSearch={setQuery}
+      onSelect={clientId => navigation.navigate('Receipt', {clientId})}
+      onClose={onClose}
+    />
+  );
+};

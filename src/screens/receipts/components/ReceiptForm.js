@@ -1,0 +1,57 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Card, FormPage, Section, TextField} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useReceiptForm} from '~hooks/receipts/useReceiptForm';
+import {TransferFields} from '~screens/payments/components/TransferFields';
+import {AllocationEditor} from './AllocationEditor';
+
+export const ReceiptForm = ({client, invoices}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const {form, handleAmountChange, handleAdjust, handleSpread} = useReceiptForm(
+    {
+      client,
+      invoices,
+      onSaved({amount}) {
+        dialogs.showToast({
+          message: t('payments.recorded', {amount: formatRupees(amount)}),
+        });
+        navigation.goBack();
+      },
+    },
+  );
+
+  return (
+    <FormPage
+      form={form}
+      title={t('payments.record')}
+      subtitle={client.name}
+      submitLabel={t('payments.save')}>
+      <Card>
+        <TextField
+          autoFocus
+          name="amount"
+          preset="decimal"
+          prefix="₹"
+          label={t('receipts.amount')}
+          hint={t('receipts.amountHint', {
+            balance: formatRupees(client.balanceDue),
+          })}
+          onChange={handleAmountChange}
+        />
+      </Card>
+      <AllocationEditor
+        invoices={invoices}
+        tdsRate={client.tdsRate}
+        onAdjust={handleAdjust}
+        onSpread={handleSpread}
+      />
+      <Section title={t('receipts.details')}>
+        <TransferFields />
+      </Section>
+    </FormPage>
+  );
+};

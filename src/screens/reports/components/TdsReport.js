@@ -1,0 +1,93 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  FigureTile,
+  ListRow,
+  Section,
+  TextButton,
+  TileGrid,
+} from '~components';
+import {Footnote} from './Footnote';
+
+const PAGE_SIZE = 20;
+
+const ClientsSection = ({title, clients, total}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+
+  return (
+    <Section isList title={title}>
+      {clients
+        .slice(0, rowCount)
+        .map(({id, name, tds, received, paymentCount}) => (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={t('reports.tds.payments', {
+              count: paymentCount,
+              amount: formatRupees(received),
+            })}
+            amount={tds}
+            onPress={() => navigation.navigate('Statement', {clientId: id})}
+          />
+        ))}
+      {clients.length > rowCount && (
+        <TextButton
+          label={t('reports.showMore')}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+      {clients.length > 1 && (
+        <ListRow title={t('reports.tds.allClients')} amount={total} />
+      )}
+    </Section>
+  );
+};
+
+export const TdsReport = ({report: {totals, quarters, clients}}) => {
+  const {t} = useTranslation();
+
+  if (quarters.length === 0) {
+    return <EmptyState icon={Landmark} message={t('reports.tds.empty')} />;
+  }
+  return (
+    <>
+      <TileGrid>
+        <FigureTile
+          label={t('reports.tds.total')}
+          value={formatRupees(totals.tds)}
+          icon={Landmark}
+          tone="info"
+        />
+        <FigureTile
+          label={t('reports.tds.received')}
+          value={formatRupees(totals.received)}
+          icon={Wallet}
+          tone="success"
+        />
+      </TileGrid>
+      <Footnote>{t('reports.tds.definition')}</Footnote>
+      {quarters.map(({taxYear, quarter, tds, clients: quarterClients}) => (
+        <ClientsSection
+          key={`${taxYear}:${quarter}`}
+          title={t(`reports.tds.quarters.${quarter}`, {taxYear})}
+          clients={quarterClients}
+          total={tds}
+        />
+      ))}
+      {quarters.length > 1 && clients.length > 1 && (
+        <ClientsSection
+          title={t('reports.tds.wholePeriod')}
+          clients={clients}
+          total={totals.tds}
+        />
+      )}
+    </>
+  );
+};
