@@ -5,6 +5,7 @@ import {
   formatDocumentNumber,
   getNumberPrefix,
 } from '@kaambahi/domain/documents/numbering';
+import {parseSeriesNumber} from '@kaambahi/domain/imports/series';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 
@@ -29,16 +30,46 @@ export async function takeDocumentNumber(
   return number;
 }
 
+/** Returns each year's highest imported number in the organisation's series of `type`. */
+async function listLastImported({store, orgId}, organisation, type) {
+  const prefix = `${getNumberPrefix(organisation, type)}/`;
+  const imported = (await store.imports.listNumbers(orgId, prefix)).map(
+    number => ({number, ...parseSeriesNumber(number, organisation)}),
+  );
+  return _.map(_.groupBy(_.filter(imported, {type}), 'financialYear'), year =>
+    _.maxBy(year, 'sequence'),
+  );
+}
+
+/** A new prefix moves an unused series past its imported numbers. Any other overlap is refused. */
+async function skipImportedNumbers(context, organisation, {type, sequences}) {
+  const {store, orgId} = context;
+  const counters = await store.counters.list(orgId);
+  const lastImported = await listLastImported(context, organisation, type);
+  for (const {number, financialYear, sequence} of lastImported) {
+    const counter = _.find(counters, {type, financialYear});
+    if ((counter?.nextSequence ?? 1) > sequence) {
+      continue;
+    }
+    if (counter?.hasStarted || financialYear in sequences) {
+      throw new Refusal('series_reaches_imported_number', {number});
+    }
+    await store.counters.saveNextSequence({
+      orgId,
+      type,
+      financialYear,
+      nextSequence: sequence + 1,
+    });
+  }
+}
+
 /** `sequences` maps financial years to next sequences. Lock and save the organisation first. */
-export async function setOpeningSequences(
-  {store, orgId},
-  type,
-  sequences = {},
-) {
-  const {fyStartMonth} = await store.organisations.find(orgId);
+export async function setOpeningSequences(context, type, sequences = {}) {
+  const {store, orgId} = context;
+  const organisation = await store.organisations.find(orgId);
   const counters = await store.counters.list(orgId);
   for (const [financialYear, nextSequence] of Object.entries(sequences)) {
-    assertFinancialYear(financialYear, fyStartMonth);
+    assertFinancialYear(financialYear, organisation.fyStartMonth);
     const counter = _.find(counters, {type, financialYear});
     if (counter?.hasStarted && counter.nextSequence !== nextSequence) {
       throw new Refusal('series_started', {financialYear});
@@ -50,6 +81,7 @@ export async function setOpeningSequences(
       nextSequence,
     });
   }
+  await skipImportedNumbers(context, organisation, {type, sequences});
 }
 
 export async function getNumbering({store, orgId}) {

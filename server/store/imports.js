@@ -1,1 +1,102 @@
-export const createImportStore = () => ({});
+import _ from 'lodash';
+
+const BATCH_SIZE = 2000;
+
+export function createImportStore(db) {
+  /** Binds each batch of `records` to $1, as a JSON array. */
+  async function executeInBatches(text, records) {
+    for (const batch of _.chunk(records, BATCH_SIZE)) {
+      await db.execute(text, [JSON.stringify(batch)]);
+    }
+  }
+
+  return {
+    lockClients: orgId =>
+      db.execute(
+        'SELECT FROM clients WHERE org_id = $1 ORDER BY id FOR NO KEY UPDATE',
+        [orgId],
+      ),
+
+    lockItems: orgId =>
+      db.execute(
+        'SELECT FROM items WHERE org_id = $1 ORDER BY id FOR NO KEY UPDATE',
+        [orgId],
+      ),
+
+    listClients: orgId =>
+      db.queryRows(
+        `SELECT id, org_id, name, contact_name, email, phone, gstin, state_code, billing_address,
+           archived
+         FROM clients WHERE org_id = $1`,
+        [orgId],
+      ),
+
+    /** Ignores letter case. `openingBalance` is an imported invoice's balance when it arrived. */
+    listDocumentsByNumbers: (orgId, numbers) =>
+      db.queryRows(
+        `SELECT d.number, d.status, d.client_id, d.buyer ->> 'name' AS client_name, d.date, d.total,
+           d.balance, d.is_imported,
+           d.total - d.amount_paid + (SELECT coalesce(sum(p.amount), 0) FROM payments p
+             WHERE p.invoice_id = d.id AND p.voided_at IS NULL) AS opening_balance
+         FROM documents d
+         WHERE d.org_id = $1 AND upper(d.number) IN (SELECT upper(unnest($2::text[])))`,
+        [orgId, numbers],
+      ),
+
+    listNumbers: async (orgId, prefix) =>
+      _.map(
+        await db.queryRows(
+          `SELECT number FROM documents
+           WHERE org_id = $1 AND is_imported AND starts_with(upper(number), $2)`,
+          [orgId, prefix],
+        ),
+        'number',
+      ),
+
+    saveClients: clients =>
+      executeInBatches(
+        `INSERT INTO clients (org_id, id, name, contact_name, email, phone, gstin, state_code,
+           billing_address, archived)
+         SELECT * FROM json_to_recordset($1) AS c("orgId" uuid, id uuid, name text,
+           "contactName" text, email text, phone text, gstin text, "stateCode" text,
+           "billingAddress" text, archived boolean)
+         ON CONFLICT (id) DO UPDATE SET name = excluded.name, contact_name = excluded.contact_name,
+           email = excluded.email, phone = excluded.phone, gstin = excluded.gstin,
+           state_code = excluded.state_code, billing_address = excluded.billing_address,
+           archived = excluded.archived`,
+        clients,
+      ),
+
+    saveItems: items =>
+      executeInBatches(
+        `INSERT INTO items (org_id, id, name, kind, unit, unit_price, hsn_sac, gst_rate, active)
+         SELECT * FROM json_to_recordset($1) AS i("orgId" uuid, id uuid, name text, kind text,
+           unit text, "unitPrice" numeric, "hsnSac" text, "gstRate" numeric, active boolean)
+         ON CONFLICT (id) DO UPDATE SET name = excluded.name, kind = excluded.kind,
+           unit = excluded.unit, unit_price = excluded.unit_price, hsn_sac = excluded.hsn_sac,
+           gst_rate = excluded.gst_rate, active = excluded.active`,
+        items,
+      ),
+
+    /** An imported invoice has no lines and no tax, so its subtotal is its total. */
+    insertInvoices: invoices =>
+      executeInBatches(
+        `INSERT INTO documents (org_id, id, status, number, client_id, date, due_date,
+           place_of_supply, total, amount_paid, balance, seller, buyer, subtotal, type, is_imported,
+           tax_treatment, discount, cgst, sgst, igst, round_off, tax_summary, lines)
+         SELECT d.*, d.total, 'invoice', true, 'none', 0, 0, 0, 0, 0, '[]', '[]'
+         FROM json_to_recordset($1) AS d("orgId" uuid, id uuid, status text, number text,
+           "clientId" uuid, date date, "dueDate" date, "placeOfSupply" text, total numeric,
+           "amountPaid" numeric, balance numeric, seller jsonb, buyer jsonb)`,
+        invoices,
+      ),
+
+    insertHistory: events =>
+      executeInBatches(
+        `INSERT INTO history (org_id, id, record_id, action, member_id, details, created_at)
+         SELECT * FROM json_to_recordset($1) AS h("orgId" uuid, id uuid, "recordId" text,
+           action text, "memberId" uuid, details jsonb, "createdAt" timestamptz)`,
+        events,
+      ),
+  };
+}

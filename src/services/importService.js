@@ -1,1 +1,5 @@
-export const createImportService = () => ({});
+import {postSpreadsheet} from './spreadsheetUpload';
+
+export const createImportService = http => ({
+  sendFile: (kind, upload) => postSpreadsheet(http, `/imports/${kind}`, upload),
+});

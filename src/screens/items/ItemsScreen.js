@@ -2,6 +2,7 @@ import Package from 'lucide-react-native/icons/package';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useImportAction} from '~hooks/imports/useImports';
 import {useItemCounts, useItemList} from '~hooks/useItems';
 import {ItemRow} from './components/ItemRow';
 
@@ -13,6 +14,7 @@ export const ItemsScreen = ({navigation}) => {
   const [filterKey, setFilterKey] = useState('active');
   const list = useItemList({...FILTERS[filterKey], q: query});
   const counts = useItemCounts();
+  const importAction = useImportAction('items');
   const openEditor = () => navigation.navigate('ItemEditor');
   const filterOptions = Object.keys(FILTERS).map(key => ({
     value: key,
@@ -42,6 +44,7 @@ export const ItemsScreen = ({navigation}) => {
         icon: Package,
         message: t('items.empty'),
         action: {label: t('items.add'), onPress: openEditor},
+        secondaryAction: importAction,
       }}
     />
   );

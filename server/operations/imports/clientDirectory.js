@@ -1,0 +1,62 @@
+import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
+import {quoteText, RowError} from '../../spreadsheets/cells.js';
+
+/** Makes `ACME Pvt. Ltd.` equal to `Acme Pvt Ltd`. */
+export const toClientKey = name =>
+  name
+    .normalize()
+    .toLowerCase()
+    .replace(/[\s.,'’]/g, '');
+
+/** Finds an organisation's clients by GSTIN or name, including those that earlier rows add. */
+export function createClientDirectory(clients) {
+  const clientsByKey = new Map();
+  const getKeys = ({name, gstin}) => [
+    `name:${toClientKey(name)}`,
+    ...(gstin ? [`gstin:${gstin}`] : []),
+  ];
+  const listByKey = key => [...(clientsByKey.get(key) ?? [])];
+
+  function saveClient(client, previous) {
+    for (const key of previous ? getKeys(previous) : []) {
+      clientsByKey.get(key).delete(previous);
+    }
+    for (const key of getKeys(client)) {
+      clientsByKey.set(key, (clientsByKey.get(key) ?? new Set()).add(client));
+    }
+  }
+
+  function listMatches({name, gstin}) {
+    const sameName = listByKey(`name:${toClientKey(name)}`);
+    if (!gstin) {
+      return sameName;
+    }
+    const sameGstin = listByKey(`gstin:${gstin}`);
+    if (sameGstin.length > 0) {
+      const sameBoth = sameName.filter(client => client.gstin === gstin);
+      return sameBoth.length > 0 ? sameBoth : sameGstin;
+    }
+    // A registration in another state is another client with the same name.
+    return sameName.filter(
+      client => !client.gstin || client.stateCode === getGstinStateCode(gstin),
+    );
+  }
+
+  function findClient({name, gstin}) {
+    const [client, ...others] = listMatches({name, gstin});
+    if (others.length > 0) {
+      throw new RowError(
+        `${others.length + 1} clients match ${quoteText(name)}. Give each its own name or GSTIN.`,
+      );
+    }
+    if (gstin && client?.gstin && client.gstin !== gstin) {
+      throw new RowError(
+        `${quoteText(name)} already has the GSTIN ${client.gstin}, not ${gstin}. Correct the row or the client.`,
+      );
+    }
+    return client;
+  }
+
+  clients.forEach(client => saveClient(client));
+  return {findClient, saveClient};
+}

@@ -1,0 +1,60 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {recalculateBalance} from '@kaambahi/domain/documents/balance';
+import {NEW_DRAFT_STATE} from '@kaambahi/domain/documents/draft';
+import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {formatRupees, subtractMoney, ZERO} from '@kaambahi/domain/money';
+import {quoteText, RowError} from '../../spreadsheets/cells.js';
+import {buildRecord} from '../records.js';
+import {toClientKey} from './clientDirectory.js';
+
+// The other software reported the lines and the tax, so only the debt is kept.
+const IMPORTED_STATE = {
+  ...NEW_DRAFT_STATE,
+  type: 'invoice',
+  isImported: true,
+  taxTreatment: 'none',
+  lines: [],
+  taxSummary: [],
+  discount: ZERO,
+  cgst: ZERO,
+  sgst: ZERO,
+  igst: ZERO,
+  roundOff: ZERO,
+  terms: null,
+  pdfUrl: null,
+};
+
+export const buildInvoice = (context, organisation, {client, ...invoice}) =>
+  recalculateBalance({
+    ...IMPORTED_STATE,
+    ...buildRecord(context, invoice),
+    ...snapshotParties(organisation, client),
+    clientId: client.id,
+    placeOfSupply: client.stateCode,
+    subtotal: invoice.total,
+    amountPaid: subtractMoney(invoice.total, invoice.balance),
+  });
+
+/** A numbered document is frozen, so a row may only repeat it, before or after later payments. */
+export function assertSameInvoice(stored, invoice, directory) {
+  const number = quoteText(stored.number);
+  if (!stored.isImported) {
+    throw new RowError(`${number} is the number of a document issued here.`);
+  }
+  const isSameClient =
+    toClientKey(stored.clientName) === toClientKey(invoice.identity.name) ||
+    stored.clientId === directory.findClient(invoice.identity)?.id;
+  if (!isSameClient || stored.date !== invoice.date) {
+    throw new RowError(
+      `${number} was already imported for ${quoteText(stored.clientName)}, dated ${formatDate(stored.date)}. Each invoice needs its own number.`,
+    );
+  }
+  const isSameAmount =
+    [stored.openingBalance, stored.balance].includes(invoice.balance) &&
+    [stored.total, invoice.balance].includes(invoice.total);
+  if (!isSameAmount) {
+    throw new RowError(
+      `${number} was already imported with a total of ${formatRupees(stored.total)}, of which ${formatRupees(stored.balance)} is owed. An import cannot change it: record a payment instead.`,
+    );
+  }
+}

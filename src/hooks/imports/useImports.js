@@ -1,0 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {importActions} from '~redux/importActions';
+import {useActions} from '../data/useActions';
+import {useImportSteps} from './useImportSteps';
+
+export function useRecordImport(kind) {
+  const {sendImportFile} = useActions(importActions);
+  return useImportSteps(upload => sendImportFile(kind, upload));
+}
+
+/** Returns the action with which an empty list offers its import. */
+export function useImportAction(kind) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return {
+    label: t('imports.title'),
+    onPress: () => navigation.navigate('Import', {kind}),
+  };
+}

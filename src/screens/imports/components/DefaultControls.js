@@ -1,0 +1,35 @@
+import {STATE_NAMES} from '@kaambahi/domain/gst/states';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {Card, SelectControl} from '~components';
+import {useOrganisation} from '~hooks/useSession';
+
+const STATE_OPTIONS = _.sortBy(
+  _.map(STATE_NAMES, (label, value) => ({value, label})),
+  'label',
+);
+
+/** Offers a value for the rows that were refused for lack of one. */
+export const DefaultControls = ({steps: {report, options, showPreview}}) => {
+  const {t} = useTranslation();
+  const {taxRates} = useOrganisation();
+  const choices = {
+    defaultStateCode: STATE_OPTIONS,
+    defaultGstRate: taxRates.map(value => ({value, label: `${value}%`})),
+  };
+
+  return Object.keys(choices)
+    .filter(name => options[name] || report.missingDefaults.includes(name))
+    .map(name => (
+      <Card key={name}>
+        <SelectControl
+          label={t(`imports.defaults.${name}.label`)}
+          hint={options[name] ? undefined : t(`imports.defaults.${name}.hint`)}
+          options={choices[name]}
+          value={options[name] ?? null}
+          onChange={value => showPreview({[name]: value})}
+          isClearable
+        />
+      </Card>
+    ));
+};
