@@ -2,10 +2,15 @@ import {getTypeTitle} from './titles.js';
 
 const MAX_BUYER_LENGTH = 40;
 
-/**
- * Returns a name such as `Invoice-INV-26-27-0042-Acme-Traders.pdf`. It is ASCII,
- * so it is safe in a path, a URI and a header.
- */
+/** The name is ASCII, so it is safe in a path, a URI and a header. */
+function toPdfFileName(description) {
+  const unaccented = description
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '');
+  return `${unaccented.match(/[A-Za-z0-9]+/g).join('-')}.pdf`;
+}
+
+/** Returns a name such as `Invoice-INV-26-27-0042-Acme-Traders.pdf`. */
 export function getDocumentFileName(document) {
   const description = [
     document.status === 'cancelled' ? 'Cancelled' : '',
@@ -13,8 +18,10 @@ export function getDocumentFileName(document) {
     document.number ?? 'Draft',
     document.buyer.name.slice(0, MAX_BUYER_LENGTH),
   ].join(' ');
-  const unaccented = description
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '');
-  return `${unaccented.match(/[A-Za-z0-9]+/g).join('-')}.pdf`;
+  return toPdfFileName(description);
 }
+
+export const getStatementFileName = ({buyer, from, to}) =>
+  toPdfFileName(
+    `Statement ${buyer.name.slice(0, MAX_BUYER_LENGTH)} ${from} to ${to}`,
+  );

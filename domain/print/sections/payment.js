@@ -1,4 +1,5 @@
 import {isPositive} from '../../money.js';
+import {hasPaymentDetails} from '../../paymentLinks.js';
 import {
   createSpacer,
   indentBlock,
@@ -14,11 +15,8 @@ const QR_SIZE = 72;
 const QR_MARGIN = 5;
 const INNER_WIDTH = MAIN_WIDTH - 2 * INSET;
 
-const hasPaymentDetails = ({type, status, total, seller}) =>
-  type === 'invoice' &&
-  status !== 'cancelled' &&
-  isPositive(total) &&
-  Boolean(seller.bankAccountNumber || seller.upiId);
+const isPayable = ({type, status, total}) =>
+  type === 'invoice' && status !== 'cancelled' && isPositive(total);
 
 const listPaymentFacts = seller => [
   ['Bank', seller.bankName],
@@ -28,15 +26,15 @@ const listPaymentFacts = seller => [
   ['UPI ID', seller.upiId],
 ];
 
-function layoutUpiCode(pdf, {seller, status, total, number}) {
-  if (!seller.upiId || status === 'draft') {
+function layoutUpiCode(pdf, {seller, amount, note}) {
+  if (!seller.upiId || !note) {
     return [];
   }
   const link = buildUpiLink({
     upiId: seller.upiId,
     payeeName: seller.name,
-    amount: total,
-    note: number,
+    amount,
+    note,
   });
   const [caption] = layoutText(pdf, 'Scan to pay', QR_SIZE, TEXT.caption);
   return [
@@ -46,12 +44,12 @@ function layoutUpiCode(pdf, {seller, status, total, number}) {
   ];
 }
 
-/** Lays out the bank details and UPI QR code of an invoice that can be paid. */
-export function layoutPayment(pdf, document) {
-  if (!hasPaymentDetails(document)) {
+/** Lays out the bank details. With a `note`, it adds a UPI QR code for `amount`. */
+export function layoutPaymentDetails(pdf, {seller, amount, note}) {
+  if (!hasPaymentDetails(seller)) {
     return [];
   }
-  const upiBlocks = layoutUpiCode(pdf, document);
+  const upiBlocks = layoutUpiCode(pdf, {seller, amount, note});
   const width = INNER_WIDTH - (upiBlocks.length > 0 ? QR_SIZE + QR_MARGIN : 0);
   const content = layoutColumns([
     {
@@ -59,10 +57,18 @@ export function layoutPayment(pdf, document) {
       blocks: [
         ...layoutText(pdf, 'How to pay', width, TEXT.strong),
         createSpacer(4),
-        ...layoutFacts(pdf, listPaymentFacts(document.seller), width),
+        ...layoutFacts(pdf, listPaymentFacts(seller), width),
       ],
     },
     {left: INNER_WIDTH - QR_SIZE, blocks: upiBlocks},
   ]);
   return [layoutCard(pdf, content, {width: MAIN_WIDTH})];
+}
+
+/** A draft has no number, so it gets no QR code. */
+export function layoutPayment(pdf, document) {
+  const {seller, total, number} = document;
+  return isPayable(document)
+    ? layoutPaymentDetails(pdf, {seller, amount: total, note: number})
+    : [];
 }

@@ -30,7 +30,7 @@ import {layoutTaxSummary, listTaxHeads} from './taxSummary.js';
 const ROW_WIDTH = SIDE_WIDTH - 2 * INSET;
 const ROW_GAP = 3;
 
-function layoutAmountRow(pdf, label, amount, style) {
+export function layoutAmountRow(pdf, label, amount, style) {
   const amountStyle = {...(style ?? TEXT.body), align: 'right'};
   return layoutColumns([
     {
@@ -50,17 +50,9 @@ const layoutDiscountRows = (pdf, {subtotal, discount}) => [
   layoutRule(pdf, ROW_WIDTH),
 ];
 
-function layoutAmounts(pdf, document) {
-  const subtotalLabel = isTaxed(document) ? 'Taxable value' : 'Subtotal';
-  const rows = [
-    ...(isPositive(document.discount) ? layoutDiscountRows(pdf, document) : []),
-    layoutAmountRow(pdf, subtotalLabel, document.subtotal),
-    ...listTaxHeads(document).map(({label, field}) =>
-      layoutAmountRow(pdf, label, document[field]),
-    ),
-    layoutAmountRow(pdf, 'Round-off', document.roundOff),
-  ];
-  const totalRow = layoutAmountRow(pdf, 'Total', document.total, TEXT.heading);
+/** Lays out `rows` in the side column, above their highlighted `total`. */
+export function layoutSum(pdf, rows, label, total) {
+  const totalRow = layoutAmountRow(pdf, label, total, TEXT.heading);
   return [
     ...rows.flatMap(row => [createSpacer(ROW_GAP), indentBlock(row, INSET)]),
     createSpacer(2 * ROW_GAP),
@@ -71,6 +63,19 @@ function layoutAmounts(pdf, document) {
       paddingY: 5,
     }),
   ];
+}
+
+function layoutAmounts(pdf, document) {
+  const subtotalLabel = isTaxed(document) ? 'Taxable value' : 'Subtotal';
+  const rows = [
+    ...(isPositive(document.discount) ? layoutDiscountRows(pdf, document) : []),
+    layoutAmountRow(pdf, subtotalLabel, document.subtotal),
+    ...listTaxHeads(document).map(({label, field}) =>
+      layoutAmountRow(pdf, label, document[field]),
+    ),
+    layoutAmountRow(pdf, 'Round-off', document.roundOff),
+  ];
+  return layoutSum(pdf, rows, 'Total', document.total);
 }
 
 const layoutTotalInWords = (pdf, total, width) =>
