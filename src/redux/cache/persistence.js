@@ -1,9 +1,8 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {createTransform, persistReducer} from 'redux-persist';
 
-// Android fails to read large AsyncStorage rows. This stays under 512 KB after
-// redux-persist has encoded the JSON a second time.
-const MAX_ROW_BYTES = 360 * 1024;
+// Android fails to read large AsyncStorage rows. This stays under 512 KB with the ids added.
+const MAX_ROW_BYTES = 400 * 1024;
 const WRITE_THROTTLE_MS = 300;
 
 // Raise it when a cached record's shape changes: the stored cache is then discarded.
@@ -15,7 +14,10 @@ const encoder = new TextEncoder();
 export function takeWithinRowSize(values) {
   let remainingBytes = MAX_ROW_BYTES;
   return values.filter(value => {
-    const byteCount = encoder.encode(JSON.stringify(value)).length;
+    // redux-persist encodes the JSON twice, which doubles every escape.
+    const byteCount = encoder.encode(
+      JSON.stringify(JSON.stringify(value)),
+    ).length;
     const fits = byteCount <= remainingBytes;
     remainingBytes -= fits ? byteCount : 0;
     return fits;

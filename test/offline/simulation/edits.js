@@ -109,17 +109,25 @@ export async function stopTimer({device, random}) {
   };
 }
 
+async function startTimer(step) {
+  const edit = await createRecord(step, timeEntries, {
+    projectId: step.project.id,
+    timerStartedAt: TIMER_START,
+    billable: false,
+  });
+  return {...edit, method: 'start'};
+}
+
 function toggleTimer(step) {
   if (!step.usesTimer) {
     return undefined;
   }
-  return findTimer(step.device)
-    ? stopTimer(step)
-    : createRecord(step, timeEntries, {
-        projectId: step.project.id,
-        timerStartedAt: TIMER_START,
-        billable: false,
-      });
+  if (findTimer(step.device)) {
+    return stopTimer(step);
+  }
+  // A cleared cache hides the running timer, and another start would end it early.
+  const counts = _.countBy(step.savedEdits, 'method');
+  return counts.start === counts.stop ? startTimer(step) : undefined;
 }
 
 export const EDITS = [

@@ -13,6 +13,7 @@ async function saveEdit({random, project, savedEdits}, actor, marker) {
     ...actor,
     random,
     project,
+    savedEdits,
     marker,
   });
   if (edit) {
