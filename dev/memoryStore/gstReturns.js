@@ -17,6 +17,7 @@ export function createGstReturnStores(getTable) {
         sellerGstin: document.seller?.gstin ?? null,
         buyerGstin: document.buyer?.gstin ?? null,
         buyerName: document.buyer?.name ?? null,
+        invoiceDate: document.originalInvoice?.date ?? document.date,
         invoiceTotal: getInvoiceTotal(document),
       }))
       .sortBy('date', 'number.length', 'number')

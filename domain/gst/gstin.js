@@ -29,3 +29,15 @@ export function calculateCheckCharacter(gstin) {
 
 export const hasValidCheckCharacter = gstin =>
   gstin[14] === calculateCheckCharacter(gstin);
+
+// What may stand between the state code and the check character of a recipient.
+const REGISTRATION_PATTERNS = [
+  /^[A-Z]{5}\d{4}[A-Z][1-9A-Z][Z1-9A-J]$/, // Taxpayer, by PAN
+  /^[A-Z]{4}\d{5}[A-Z][1-9A-Z]D$/, // Tax deductor, by TAN
+  /^\d{2}[A-Z]{3}\d{5}(UN|ON|NR)$/, // UN body, other notified person, non-resident
+];
+
+/** Applies the offline tool's checks. Only the portal knows whether `gstin` is registered. */
+export const isWellFormedGstin = gstin =>
+  REGISTRATION_PATTERNS.some(pattern => pattern.test(gstin.slice(2, 14))) &&
+  hasValidCheckCharacter(gstin);

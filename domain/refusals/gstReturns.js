@@ -20,6 +20,16 @@ export const GST_RETURN_REFUSALS = {
   return_changed: {
     status: 409,
     message:
-      'A document in {{period}} has been issued or cancelled since you opened this return. Check it and export it again.',
+      'A document in {{period}} has been issued or cancelled since this return was prepared. Check it and export it again.',
+  },
+  return_empty: {
+    status: 409,
+    message:
+      'Nothing was issued in {{period}}. File a nil return on the portal.',
+  },
+  return_too_large: {
+    status: 422,
+    message:
+      'This return is larger than the 5 MB that the portal takes. Export the CSV files for the offline tool instead.',
   },
 };

@@ -1,1 +1,63 @@
-export const gstReturnRoutes = [];
+import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {
+  filingSchema,
+  periodSchema,
+  unlockingSchema,
+} from '@kaambahi/domain/schemas/gstReturns';
+import {sendFile} from '../http/responses.js';
+import {
+  exportCsvArchive,
+  exportUploadJson,
+  getGstr1Summary,
+} from '../operations/gstReturns/gstr1.js';
+import {
+  listFiledMonths,
+  markPeriodFiled,
+  unlockPeriod,
+} from '../operations/gstReturns/periods.js';
+
+export const gstReturnRoutes = [
+  {
+    method: 'get',
+    path: '/gst/gstr1',
+    roles: FINANCE_ROLES,
+    query: periodSchema,
+    run: exportUploadJson,
+    send: sendFile,
+  },
+  {
+    method: 'get',
+    path: '/gst/gstr1/csv',
+    roles: FINANCE_ROLES,
+    query: periodSchema,
+    run: exportCsvArchive,
+    send: sendFile,
+  },
+  {
+    method: 'get',
+    path: '/gst/gstr1/summary',
+    roles: FINANCE_ROLES,
+    query: periodSchema,
+    run: getGstr1Summary,
+  },
+  {
+    method: 'post',
+    path: '/gst/gstr1/file',
+    roles: FINANCE_ROLES,
+    body: filingSchema,
+    run: markPeriodFiled,
+  },
+  {
+    method: 'post',
+    path: '/gst/gstr1/unlock',
+    roles: ADMIN_ROLES,
+    body: unlockingSchema,
+    run: unlockPeriod,
+  },
+  {
+    method: 'get',
+    path: '/gst/filed-months',
+    roles: FINANCE_ROLES,
+    run: listFiledMonths,
+  },
+];

@@ -1,11 +1,12 @@
 export const createGstReturnStore = db => ({
-  /** Lists numbered invoices and credit notes. `invoiceTotal` of a note is its invoice's total. */
+  /** Lists numbered invoices and credit notes. A note's `invoiceDate` and `invoiceTotal` are its invoice's. */
   listDocuments: (orgId, {from, to}) =>
     db.queryRows(
       `SELECT d.id, d.type, d.status, d.number, d.date, d.client_id, d.is_imported,
          d.place_of_supply, d.tax_treatment, d.total, d.lines, d.tax_summary,
          d.seller ->> 'gstin' AS seller_gstin, d.buyer ->> 'gstin' AS buyer_gstin,
          d.buyer ->> 'name' AS buyer_name,
+         coalesce((d.original_invoice ->> 'date')::date, d.date) AS invoice_date,
          coalesce((SELECT total FROM documents WHERE id = d.original_invoice_id), d.total)
            AS invoice_total
        FROM documents d

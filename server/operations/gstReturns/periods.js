@@ -1,12 +1,92 @@
 import {formatMonth} from '@kaambahi/domain/dateFormats';
+import {calculateRevision} from '@kaambahi/domain/gst/gstr1/index';
+import {
+  formatPeriod,
+  getMonth,
+  getPeriodStatus,
+} from '@kaambahi/domain/gst/periods';
 import {Refusal} from '@kaambahi/domain/refusals/index';
+import _ from 'lodash';
+import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {recordHistory} from '../history.js';
+
+// Months and quarters overlap, so they share one history, and each entry names its period.
+const HISTORY_RECORD_ID = 'gstr1';
+
+const FILING_REFUSAL_CODES = {
+  in_progress: 'period_not_ended',
+  filed: 'period_already_filed',
+};
 
 /**
  * Rejects a `date` in a filed month. The caller holds `organisations.lockShared`,
  * so the month cannot be filed between this check and the commit.
  */
 export async function assertPeriodOpen({store, orgId}, date) {
-  if (await store.gstReturns.findFiledMonth(orgId, date.slice(0, 7))) {
+  if (await store.gstReturns.findFiledMonth(orgId, getMonth(date))) {
     throw new Refusal('period_filed', {month: formatMonth(date)});
   }
+}
+
+export function assertRegistered(organisation) {
+  if (!organisation.gstin) {
+    throw new Refusal('gstin_required');
+  }
+}
+
+export const listFiledMonths = async ({store, orgId}) => ({
+  months: await store.gstReturns.listFiledMonths(orgId),
+});
+
+export async function getFiling({store, orgId, today}, period) {
+  const filedMonths = await store.gstReturns.listFiledMonths(orgId);
+  const history = await store.history.listByRecord(orgId, HISTORY_RECORD_ID);
+  return {
+    status: getPeriodStatus(period, filedMonths, today),
+    filedMonths: _.intersection(period.months, filedMonths),
+    history: history.filter(
+      ({details}) =>
+        details.period.from <= period.to && details.period.to >= period.from,
+    ),
+  };
+}
+
+export async function markPeriodFiled(context, {period, expectedRevision}) {
+  const {store, orgId} = context;
+  const params = {period: formatPeriod(period)};
+  // Waits for each issue and cancellation in progress, and makes later ones wait.
+  assertRegistered(await store.organisations.lock(orgId));
+  const {status, filedMonths} = await getFiling(context, period);
+  if (status !== 'open') {
+    throw new Refusal(FILING_REFUSAL_CODES[status], params);
+  }
+  if (expectedRevision !== null) {
+    const documents = await store.gstReturns.listDocuments(orgId, period);
+    if (calculateRevision(documents) !== expectedRevision) {
+      throw new Refusal('return_changed', params);
+    }
+  }
+
+  await store.gstReturns.insertFiledMonths(
+    orgId,
+    _.difference(period.months, filedMonths),
+  );
+  await recordHistory(context, HISTORY_RECORD_ID, 'filed', {period});
+  announceChange(context, 'gstReturns', FINANCE_TEAM);
+  return getFiling(context, period);
+}
+
+export async function unlockPeriod(context, {period, reason}) {
+  const {store, orgId} = context;
+  await store.organisations.lock(orgId);
+  const removedCount = await store.gstReturns.removeFiledMonths(
+    orgId,
+    period.months,
+  );
+  if (removedCount === 0) {
+    throw new Refusal('period_not_filed', {period: formatPeriod(period)});
+  }
+  await recordHistory(context, HISTORY_RECORD_ID, 'unlocked', {period, reason});
+  announceChange(context, 'gstReturns', FINANCE_TEAM);
+  return getFiling(context, period);
 }

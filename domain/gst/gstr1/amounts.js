@@ -1,0 +1,21 @@
+import _ from 'lodash';
+import {isZero, subtractMoney, sumMoneyBy, ZERO} from '../../money.js';
+
+const AMOUNT_FIELDS = ['taxable', 'igst', 'cgst', 'sgst'];
+
+const mapAmounts = getAmount =>
+  _.zipObject(AMOUNT_FIELDS, AMOUNT_FIELDS.map(getAmount));
+
+export const sumAmounts = rows => mapAmounts(field => sumMoneyBy(rows, field));
+
+export const negateAmounts = row => ({
+  ...row,
+  ...mapAmounts(field => subtractMoney(ZERO, row[field])),
+});
+
+export const hasAmounts = row =>
+  AMOUNT_FIELDS.some(field => !isZero(row[field]));
+
+/** Splits `rows` into lists that agree in `fields`. */
+export const groupRows = (rows, fields) =>
+  Object.values(_.groupBy(rows, row => fields.map(field => row[field]).join()));

@@ -1,0 +1,97 @@
+import _ from 'lodash';
+import {sumMoney} from '../../money.js';
+import {findDocumentProblems, findSellerProblems} from '../problems.js';
+import {negateAmounts, sumAmounts} from './amounts.js';
+
+const MAX_LISTED_DOCUMENT_COUNT = 100;
+
+const LISTED_FIELDS = ['id', 'type', 'number', 'clientId', 'buyerName'];
+
+function calculateTotals(rows) {
+  const amounts = sumAmounts(rows);
+  return {
+    ...amounts,
+    tax: sumMoney([amounts.igst, amounts.cgst, amounts.sgst]),
+  };
+}
+
+const summariseRows = rows => ({count: rows.length, ...calculateTotals(rows)});
+
+const summariseInvoices = invoices => ({
+  count: invoices.length,
+  ...calculateTotals(_.flatMap(invoices, 'rates')),
+});
+
+const summariseNotes = notes => ({
+  count: notes.length,
+  ...calculateTotals(_.flatMap(notes, 'rates').map(negateAmounts)),
+});
+
+const attachDocument = (problem, document) => ({
+  ...problem,
+  ..._.pick(document, LISTED_FIELDS),
+});
+
+/** Groups the problems by code, each with the first documents that have it. */
+function listProblems({gstin, reportedDocuments, excludedDocuments}) {
+  const refused = reportedDocuments.flatMap(document =>
+    findDocumentProblems(document).map(problem =>
+      attachDocument(problem, document),
+    ),
+  );
+  // These charged tax that this return does not declare.
+  const undeclared = _.filter(
+    excludedDocuments,
+    ({isImported, sellerGstin}) => !isImported && sellerGstin,
+  ).map(document =>
+    attachDocument(
+      {code: 'seller_gstin_other', gstin: document.sellerGstin},
+      document,
+    ),
+  );
+  return [
+    ...findSellerProblems(gstin).map(problem => ({
+      ...problem,
+      count: 1,
+      documents: [],
+    })),
+    ..._.map(
+      _.groupBy([...refused, ...undeclared], 'code'),
+      (documents, code) => ({
+        code,
+        count: documents.length,
+        documents: documents.slice(0, MAX_LISTED_DOCUMENT_COUNT),
+      }),
+    ),
+  ];
+}
+
+/** Returns the problems and totals of a return. Credit notes count negatively. */
+export function summariseGstr1(gstr1) {
+  const sections = {
+    b2b: summariseInvoices(gstr1.b2b),
+    b2cl: summariseInvoices(gstr1.b2cl),
+    b2cs: summariseRows(gstr1.b2cs),
+    cdnr: summariseNotes(gstr1.cdnr),
+    cdnur: summariseNotes(gstr1.cdnur),
+    nil: summariseRows(gstr1.nil),
+  };
+  const [imported, issuedHere] = _.partition(
+    gstr1.excludedDocuments,
+    'isImported',
+  );
+  return {
+    ..._.pick(gstr1, ['gstin', 'period', 'revision', 'series']),
+    problems: listProblems(gstr1),
+    totals: calculateTotals(Object.values(sections)),
+    sections,
+    hsnSections: {
+      hsnB2b: summariseRows(gstr1.hsnB2b),
+      hsnB2c: summariseRows(gstr1.hsnB2c),
+    },
+    excludedCounts: {
+      imported: imported.length,
+      withoutGstin: _.reject(issuedHere, 'sellerGstin').length,
+    },
+  };
+}
