@@ -1,12 +1,26 @@
 import {formatDate} from '../dateFormats.js';
+import {ISSUED_STATUSES} from '../documents/status.js';
 import {
   addMoney,
   formatRupees,
   isGreater,
+  minMoney,
   subtractMoney,
   ZERO,
 } from '../money.js';
 import {Refusal} from '../refusals/index.js';
+
+export const isCreditable = ({type, status, isImported}) =>
+  type === 'invoice' && ISSUED_STATUSES.includes(status) && !isImported;
+
+/** Returns the invoice's `balance`, and the `unusedCredit`, that a note of `total` would leave. */
+export function splitCredit({balance}, total) {
+  const appliedAmount = minMoney(balance, total);
+  return {
+    balance: subtractMoney(balance, appliedAmount),
+    unusedCredit: subtractMoney(total, appliedAmount),
+  };
+}
 
 /** Checks that `date` is from the date of `document` to `today`. */
 export function assertDatedSince(document, date, today) {

@@ -28,6 +28,20 @@ export function recalculateBalance(invoice) {
   return {...invoice, balance, status: getPaymentStatus(total, balance)};
 }
 
+/** Returns `{kind, amount}` for each non-zero part of total − balance. */
+export const listSettlements = ({
+  amountPaid,
+  amountTds,
+  amountAdjusted,
+  amountWrittenOff,
+}) =>
+  [
+    {kind: 'received', amount: amountPaid},
+    {kind: 'tds', amount: amountTds},
+    {kind: 'credited', amount: subtractMoney(amountAdjusted, amountWrittenOff)},
+    {kind: 'written_off', amount: amountWrittenOff},
+  ].filter(({amount}) => isPositive(amount));
+
 function assertPaymentFits({balance}, amount, tds) {
   if (isGreater(amount, balance)) {
     throw new Refusal('payment_exceeds_balance', {
@@ -96,18 +110,22 @@ export function applyAdjustment(invoice, {kind, amount}) {
 export const reverseAdjustment = (invoice, {kind, amount}) =>
   addAdjustedAmount(invoice, kind, subtractMoney(ZERO, amount));
 
-/** `creditNotes` are the uncancelled notes against `invoice`. */
-export function applyCancellation(invoice, creditNotes) {
-  const {number} = invoice;
+/** Returns the code of the refusal that stops `invoice` being cancelled, or null. */
+export function getCancellationBlocker(invoice, {hasPayments, hasCreditNotes}) {
+  if (hasPayments) {
+    return 'invoice_has_payments';
+  }
+  if (hasCreditNotes) {
+    return 'invoice_has_credit_notes';
+  }
+  return isPositive(invoice.amountAdjusted) ? 'invoice_has_adjustments' : null;
+}
+
+export function applyCancellation(invoice, settlements) {
   assertIssued(invoice);
-  if (isPositive(addMoney(invoice.amountPaid, invoice.amountTds))) {
-    throw new Refusal('invoice_has_payments', {number});
-  }
-  if (creditNotes.length > 0) {
-    throw new Refusal('invoice_has_credit_notes', {number});
-  }
-  if (isPositive(invoice.amountAdjusted)) {
-    throw new Refusal('invoice_has_adjustments', {number});
+  const refusalCode = getCancellationBlocker(invoice, settlements);
+  if (refusalCode) {
+    throw new Refusal(refusalCode, {number: invoice.number});
   }
   return {...invoice, status: 'cancelled', balance: ZERO, pdfUrl: null};
 }

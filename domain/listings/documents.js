@@ -1,3 +1,4 @@
+import {isCreditable} from '../creditNotes/credit.js';
 import {isPositive} from '../money.js';
 import {matchesFields, matchesRange, matchesSearch} from './listing.js';
 
@@ -20,6 +21,8 @@ export const documentListing = {
       filter.unpaid === isPositive(document.balance)) &&
     (filter.hasUnusedCredit === undefined ||
       filter.hasUnusedCredit === isPositive(document.unusedCredit)) &&
+    (filter.creditable === undefined ||
+      filter.creditable === isCreditable(document)) &&
     matchesRange(document.date, filter.from, filter.to) &&
     matchesRange(document.dueDate, filter.dueFrom, filter.dueTo) &&
     matchesSearch([document.number, document.clientName], filter.q),

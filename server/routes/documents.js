@@ -36,6 +36,7 @@ const documentQuery = createListQuery({
   sourceQuoteId: idField,
   originalInvoiceId: idField,
   hasUnusedCredit: booleanParameter,
+  creditable: booleanParameter,
   validUntil: dateField,
   unpaid: booleanParameter,
   overdue: booleanParameter,

@@ -119,7 +119,9 @@ export const createDocumentStore = db => ({
          AND ($18::date IS NULL OR d.valid_until = $18)
          AND ($19::uuid IS NULL OR d.original_invoice_id = $19)
          AND ($20::boolean IS NULL OR (d.unused_credit > 0) = $20)
-       ORDER BY d.date DESC, d.id DESC LIMIT $21`,
+         AND ($21::boolean IS NULL OR (d.type = 'invoice' AND NOT d.is_imported
+           AND d.status NOT IN ('draft', 'cancelled')) = $21)
+       ORDER BY d.date DESC, d.id DESC LIMIT $22`,
       [
         orgId,
         filter.type,
@@ -141,6 +143,7 @@ export const createDocumentStore = db => ({
         filter.validUntil,
         filter.originalInvoiceId,
         filter.hasUnusedCredit,
+        filter.creditable,
         filter.limit,
       ],
     ),

@@ -4,6 +4,7 @@ import {
   assertDraft,
   assertReadyToNumber,
 } from '@kaambahi/domain/documents/status';
+import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {takeDocumentNumber} from '../numbering.js';
 import {lockDocument} from './reading.js';
 
@@ -16,6 +17,9 @@ export async function freezeDraft(context, {id, type, expectedTotal}) {
   assertDraft(stored);
   const draft = recalculateDraft(stored, organisation);
   assertReadyToNumber(draft, {expectedTotal, today});
+  if (type === 'invoice') {
+    await assertPeriodOpen(context, draft.date);
+  }
 
   const client = await store.clients.find(orgId, draft.clientId);
   const number = await takeDocumentNumber(context, organisation, draft);

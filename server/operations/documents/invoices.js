@@ -4,6 +4,7 @@ import {
 } from '@kaambahi/domain/documents/balance';
 import {copyDocumentFields} from '@kaambahi/domain/documents/draft';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
 import {createDraft} from './drafts.js';
 import {freezeDraft} from './freezing.js';
@@ -24,10 +25,19 @@ export async function issueInvoice(context, {id, expectedTotal}) {
 
 export async function cancelInvoice(context, {id, reason}) {
   const {store, orgId} = context;
-  const invoice = applyCancellation(
-    await lockDocument(context, id, 'invoice'),
-    await store.documents.lockCreditNotes(orgId, id),
-  );
+  await store.organisations.lockShared(orgId);
+  const current = await lockDocument(context, id, 'invoice');
+  const payments = await store.payments.list(orgId, {invoiceId: id});
+  const creditNotes = await store.documents.lockCreditNotes(orgId, id);
+  const invoice = applyCancellation(current, {
+    // Not amountPaid, which an imported invoice can bring without a payment to void.
+    hasPayments: payments.some(payment => !payment.voidedAt),
+    hasCreditNotes: creditNotes.length > 0,
+  });
+  // An imported invoice is in no return.
+  if (!invoice.isImported) {
+    await assertPeriodOpen(context, invoice.date);
+  }
   await store.documents.updateState(invoice);
   await recordHistory(context, id, 'cancelled', {reason});
   announceChange(context, 'documents', FINANCE_TEAM);

@@ -1,9 +1,14 @@
 import {isDraft} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
-import Repeat from 'lucide-react-native/icons/repeat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/useDocuments';
+import {
+  InvoiceAdjustments,
+  InvoiceCreditNotes,
+} from '~screens/creditNotes/components/InvoiceCredits';
+import {WriteOffSheet} from '~screens/creditNotes/components/WriteOffSheet';
 import {PaymentLinkSection} from '~screens/paymentLinks/components/PaymentLinkSection';
 import {InvoicePayments} from '~screens/payments/components/InvoicePayments';
 import {PaymentSheet} from '~screens/payments/components/PaymentSheet';
@@ -16,21 +21,17 @@ import {DocumentTerms} from './components/detail/DocumentTerms';
 import {DraftButtons} from './components/detail/DraftButtons';
 import {InvoiceLinks} from './components/detail/InvoiceLinks';
 import {StatusCard} from './components/detail/StatusCard';
-import {useCancelActions} from './useCancelActions';
+import {useInvoiceMenu} from './useInvoiceMenu';
 import {useIssueStep} from './useIssueStep';
 
-export const InvoiceScreen = ({route, navigation}) => {
+export const InvoiceScreen = ({route}) => {
   const {t} = useTranslation();
   const {document: invoice, request} = useDocument(route.params.id);
   const issueStep = useIssueStep();
-  const cancelActions = useCancelActions(invoice);
-  const [isPaymentOpen, setIsPaymentOpen] = useState(false);
-  const recurringAction = {
-    label: t('recurring.make'),
-    icon: Repeat,
-    onPress: () =>
-      navigation.navigate('RecurringSetup', {invoiceId: invoice.id}),
-  };
+  const {notes} = useInvoiceCreditNotes(route.params.id);
+  const [sheetName, setSheetName] = useState(null);
+  const menuActions = useInvoiceMenu(invoice, notes, setSheetName);
+  const closeSheet = () => setSheetName(null);
 
   function renderFooter() {
     if (isDraft(invoice)) {
@@ -38,7 +39,7 @@ export const InvoiceScreen = ({route, navigation}) => {
     }
     return (
       isPositive(invoice.balance) && (
-        <RecordPaymentButton onPress={() => setIsPaymentOpen(true)} />
+        <RecordPaymentButton onPress={() => setSheetName('payment')} />
       )
     );
   }
@@ -48,21 +49,25 @@ export const InvoiceScreen = ({route, navigation}) => {
       typeName={t('documents.types.invoice.name')}
       document={invoice}
       request={request}
-      menuActions={[recurringAction, ...cancelActions]}
+      menuActions={menuActions}
       footer={invoice && renderFooter()}>
       <StatusCard document={invoice} />
       <PaymentLinkSection invoice={invoice} />
       <InvoicePayments invoiceId={route.params.id} />
+      <InvoiceCreditNotes notes={notes} />
+      {invoice && isPositive(invoice.amountAdjusted) && (
+        <InvoiceAdjustments invoiceId={invoice.id} />
+      )}
       <InvoiceLinks invoice={invoice} />
       <DocumentDetails document={invoice} />
-      <DocumentLines document={invoice} />
+      {!invoice?.isImported && <DocumentLines document={invoice} />}
       <DocumentTerms document={invoice} />
       <DocumentHistory documentId={route.params.id} />
-      {isPaymentOpen && (
-        <PaymentSheet
-          invoice={invoice}
-          onClose={() => setIsPaymentOpen(false)}
-        />
+      {sheetName === 'payment' && (
+        <PaymentSheet invoice={invoice} onClose={closeSheet} />
+      )}
+      {sheetName === 'writeOff' && (
+        <WriteOffSheet invoice={invoice} onClose={closeSheet} />
       )}
     </DocumentPage>
   );

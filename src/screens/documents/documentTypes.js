@@ -5,4 +5,5 @@
 export const DOCUMENT_TYPES = {
   invoice: {detailScreen: 'Invoice', deadlineField: 'dueDate'},
   quote: {detailScreen: 'Proposal', deadlineField: 'validUntil'},
+  credit_note: {detailScreen: 'CreditNote', deadlineField: null},
 };

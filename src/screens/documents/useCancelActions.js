@@ -1,3 +1,4 @@
+import {getCancellationBlocker} from '@kaambahi/domain/documents/balance';
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
@@ -9,7 +10,7 @@ import {useDocumentActions} from '~hooks/useDocuments';
 import {useReasonPrompt} from '~hooks/useReasonPrompt';
 
 /** Returns the menu actions that cancel `invoice`, or none unless it is issued. */
-export function useCancelActions(invoice) {
+export function useCancelActions(invoice, issuedCreditNotes) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
@@ -22,10 +23,15 @@ export function useCancelActions(invoice) {
   const {id, number} = invoice;
 
   function confirmCancellation(options, submitReason) {
-    if (isPositive(invoice.amountPaid)) {
+    const refusalCode = getCancellationBlocker(invoice, {
+      // An imported invoice's amountPaid can predate the import, so the server decides.
+      hasPayments: !invoice.isImported && isPositive(invoice.amountPaid),
+      hasCreditNotes: issuedCreditNotes.length > 0,
+    });
+    if (refusalCode) {
       return dialogs.alert({
         title: t('documents.cancel.blocked'),
-        message: t('refusals.invoice_has_payments', {number}),
+        message: t(`refusals.${refusalCode}`, {number}),
       });
     }
     return promptForReason(
@@ -52,7 +58,7 @@ export function useCancelActions(invoice) {
   }
 
   return [
-    {
+    !invoice.isImported && {
       label: t('documents.revise.action'),
       description: t('documents.revise.description'),
       icon: FilePen,

@@ -16,6 +16,10 @@ const STATUS_TONES = {
   accepted: 'success',
   declined: 'danger',
   expired: 'warning',
+  credited: 'neutral',
+  written_off: 'neutral',
+  owed: 'warning',
+  settled: 'success',
 };
 
 function describeDueDate(t, dayCount) {
@@ -27,8 +31,27 @@ function describeDueDate(t, dayCount) {
     : t('documents.due.daysLate', {count: -dayCount});
 }
 
+// The stored status is `paid` however the balance reached zero.
+function getInvoiceStatus({
+  status,
+  amountPaid,
+  amountAdjusted,
+  amountWrittenOff,
+}) {
+  if (!isPositive(amountAdjusted)) {
+    return status;
+  }
+  if (status === 'paid' && isPositive(amountWrittenOff)) {
+    return 'written_off';
+  }
+  if (isPositive(amountPaid)) {
+    return status;
+  }
+  return status === 'paid' ? 'credited' : 'issued';
+}
+
 const describeInvoice = (t, invoice, today) => ({
-  status: isOverdue(invoice, today) ? 'overdue' : invoice.status,
+  status: isOverdue(invoice, today) ? 'overdue' : getInvoiceStatus(invoice),
   dueText: isPositive(invoice.balance)
     ? describeDueDate(t, countDaysBetween(today, invoice.dueDate))
     : null,
@@ -47,13 +70,22 @@ function describeQuote(t, quote, today) {
   };
 }
 
+function describeCreditNote(t, {status, unusedCredit}) {
+  const issuedStatus = isPositive(unusedCredit) ? 'owed' : 'settled';
+  return {status: status === 'issued' ? issuedStatus : status, dueText: null};
+}
+
+const DESCRIBERS = {
+  invoice: describeInvoice,
+  quote: describeQuote,
+  credit_note: describeCreditNote,
+};
+
 /** `dueText` is null unless a payment or an answer is awaited. */
 export function useDocumentStatus(document) {
   const {t} = useTranslation();
   const today = useToday();
-  const describeDocument =
-    document.type === 'quote' ? describeQuote : describeInvoice;
-  const {status, dueText} = describeDocument(t, document, today);
+  const {status, dueText} = DESCRIBERS[document.type](t, document, today);
 
   return {
     pill: {label: t(`documents.status.${status}`), tone: STATUS_TONES[status]},

@@ -34,10 +34,12 @@ export const DocumentDetails = ({document, children}) => {
         label={t(`documents.types.${type}.date`)}
         value={formatDate(document.date)}
       />
-      <DetailRow
-        label={t(`documents.types.${type}.deadline`)}
-        value={deadline && formatDate(deadline)}
-      />
+      {deadline && (
+        <DetailRow
+          label={t(`documents.types.${type}.deadline`)}
+          value={formatDate(deadline)}
+        />
+      )}
       {document.taxTreatment !== 'none' && (
         <DetailRow
           label={t('documents.editor.placeOfSupply')}

@@ -9,6 +9,14 @@ const ACTION_TONES = {
   cancelled: 'danger',
   payment_recorded: 'success',
   payment_voided: 'warning',
+  credit_note_issued: 'info',
+  credit_note_cancelled: 'danger',
+  credit_recorded: 'success',
+  credit_voided: 'warning',
+  refund_recorded: 'success',
+  refund_voided: 'warning',
+  write_off_recorded: 'warning',
+  write_off_voided: 'warning',
   sent: 'info',
   accepted: 'success',
   declined: 'danger',
@@ -23,9 +31,11 @@ export const DocumentHistory = ({documentId}) => {
 
   const toEvent = ({action, details, memberName, createdAt}) => ({
     title: t(`documents.history.actions.${action}`, {
+      context: details.tds && 'tds',
       replace: {
         ...details,
         amount: details.amount && formatRupees(details.amount),
+        tds: details.tds && formatRupees(details.tds),
       },
     }),
     caption: [

@@ -55,11 +55,12 @@ export const DocumentPage = ({
           icon: Mail,
           onPress: () => setIsEmailOpen(true),
         },
-        {
-          label: t('documents.actions.duplicate'),
-          icon: Copy,
-          onPress: () => editCopy(document.id),
-        },
+        !document.isImported &&
+          document.type !== 'credit_note' && {
+            label: t('documents.actions.duplicate'),
+            icon: Copy,
+            onPress: () => editCopy(document.id),
+          },
         ...menuActions,
         isDraft(document) && {
           label: t('documents.actions.deleteDraft'),

@@ -1,49 +1,54 @@
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  Amount,
-  AppText,
-  Button,
-  Card,
-  ProgressBar,
-  StatusPill,
-} from '~components';
+import {Amount, AppText, Button, Card, StatusPill} from '~components';
 import {useShareDocument} from '~hooks/useDocumentPdf';
 import {spacing} from '~theme';
 import {useDocumentStatus} from '../../useDocumentStatus';
+import {Settlement} from './Settlement';
 
-const PaymentProgress = ({invoice: {amountPaid, total}}) => {
+const PdfButtons = ({document}) => {
   const {t} = useTranslation();
-  const label = t('documents.totals.receivedOfTotal', {
-    received: formatRupees(amountPaid),
-    total: formatRupees(total),
-  });
+  const navigation = useNavigation();
+  const shareDocument = useShareDocument();
 
   return (
-    <View style={styles.progress}>
-      <ProgressBar
-        tone="success"
-        label={label}
-        fraction={Number(amountPaid) / Number(total)}
+    <View style={styles.row}>
+      <Button
+        variant="secondary"
+        icon={Eye}
+        label={t('documents.actions.preview')}
+        onPress={() =>
+          navigation.navigate('DocumentPreview', {id: document.id})
+        }
+        style={styles.grow}
       />
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
+      <Button
+        variant="secondary"
+        icon={Share2}
+        label={t('common.share')}
+        onPress={() => shareDocument(document)}
+        style={styles.grow}
+      />
     </View>
   );
 };
 
-/** Leads with the balance while there is one, and otherwise with the total. */
+/** Leads with what is owed, or else the total. Settlement rows add up to the balance, even at zero. */
+function getFigureField({balance, amountAdjusted, amountTds, unusedCredit}) {
+  if ([balance, amountAdjusted, amountTds].some(isPositive)) {
+    return 'balance';
+  }
+  return isPositive(unusedCredit) ? 'unusedCredit' : 'total';
+}
+
 export const StatusCard = ({document}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const shareDocument = useShareDocument();
   const {pill, dueText, dueTone} = useDocumentStatus(document);
-  const figureField = isPositive(document.balance) ? 'balance' : 'total';
+  const figureField = getFigureField(document);
 
   return (
     <Card>
@@ -66,27 +71,14 @@ export const StatusCard = ({document}) => {
           </AppText>
         )}
       </View>
-      {isPositive(document.amountPaid) && (
-        <PaymentProgress invoice={document} />
+      <Settlement invoice={document} />
+      {document.isImported ? (
+        <AppText variant="caption" color="textSecondary">
+          {t('documents.imported')}
+        </AppText>
+      ) : (
+        <PdfButtons document={document} />
       )}
-      <View style={styles.row}>
-        <Button
-          variant="secondary"
-          icon={Eye}
-          label={t('documents.actions.preview')}
-          onPress={() =>
-            navigation.navigate('DocumentPreview', {id: document.id})
-          }
-          style={styles.grow}
-        />
-        <Button
-          variant="secondary"
-          icon={Share2}
-          label={t('common.share')}
-          onPress={() => shareDocument(document)}
-          style={styles.grow}
-        />
-      </View>
     </Card>
   );
 };
@@ -99,6 +91,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   grow: {flexGrow: 1},
-  progress: {gap: spacing.xs},
   cancelled: {textDecorationLine: 'line-through'},
 });

@@ -1,0 +1,88 @@
+import Big from 'big.js';
+import _ from 'lodash';
+import {z} from 'zod';
+import {calculateLineAmount} from '../documents/totals.js';
+import {isPositive} from '../money.js';
+import {Refusal} from '../refusals/index.js';
+import {dateField, reasonField} from '../schemas/fields.js';
+import {positiveAmountField, quantityField} from '../schemas/numberFields.js';
+import {listRemainingLines, pickLineFields} from './remainingLines.js';
+import {calculateCreditTotals} from './totals.js';
+
+export const CREDIT_SCOPES = ['whole', 'part'];
+
+const formLineSchema = z.discriminatedUnion('isSelected', [
+  z.object({isSelected: z.literal(false)}),
+  z.looseObject({
+    isSelected: z.literal(true),
+    qty: quantityField,
+    unitPrice: positiveAmountField,
+  }),
+]);
+
+const chargesSchema = z
+  .discriminatedUnion('scope', [
+    z.object({scope: z.literal('whole')}),
+    z.object({
+      scope: z.literal('part'),
+      lines: z
+        .array(formLineSchema)
+        .refine(
+          lines => _.some(lines, 'isSelected'),
+          'Tick at least one line to credit.',
+        ),
+    }),
+  ])
+  .transform(({lines}) =>
+    lines
+      ? {lines: _.filter(lines, 'isSelected').map(pickLineFields)}
+      : {whole: true},
+  );
+
+/** Parses the form's values into the fields of creditNoteSchema. */
+export const creditNoteFormSchema = chargesSchema.and(
+  z.object({date: dateField, reason: reasonField}),
+);
+
+/** Prices a line net of its discount. Rounding down keeps it within what remains. */
+function toFormLine(line) {
+  const qty = line.minutes ? Big(line.minutes).div(60) : Big(line.qty);
+  const netPrice = Big(line.unitPrice)
+    .times(line.taxable)
+    .div(calculateLineAmount(line));
+  return {
+    ..._.omit(line, 'minutes'),
+    qty: qty.round(3, Big.roundDown).toFixed(),
+    unitPrice: netPrice.toFixed(2, Big.roundDown),
+  };
+}
+
+export function buildCreditFormValues(invoice, notes, today) {
+  const lines = listRemainingLines(invoice, notes).filter(line =>
+    isPositive(line.taxable),
+  );
+  return {
+    scope: 'whole',
+    date: today,
+    reason: '',
+    lines: lines.map(line => ({
+      ...toFormLine(line),
+      isSelected: lines.length === 1,
+    })),
+  };
+}
+
+/** Returns `{totals}`, `{refusal}` if they do not fit the invoice, or `{}` while `values` are incomplete. */
+export function previewCreditNote(invoice, notes, values) {
+  const fields = chargesSchema.safeParse(values).data;
+  try {
+    return fields
+      ? {totals: calculateCreditTotals(invoice, notes, fields)}
+      : {};
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return {refusal: error};
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,183 @@
+import _ from 'lodash';
+import {allocateDiscount} from '../documents/discount.js';
+import {calculateLineAmount, calculateTotals} from '../documents/totals.js';
+import {
+  addMoney,
+  formatRupees,
+  isGreater,
+  isZero,
+  minMoney,
+  subtractMoney,
+  sumMoney,
+  sumMoneyBy,
+  ZERO,
+} from '../money.js';
+import {Refusal} from '../refusals/index.js';
+import {listRemainingLines, pickLineFields} from './remainingLines.js';
+
+const TAX_HEADS = ['cgst', 'sgst', 'igst'];
+const TAX_FIELDS = ['tax', ...TAX_HEADS];
+
+const mapFields = (fields, getValue) =>
+  Object.fromEntries(fields.map(field => [field, getValue(field)]));
+
+const subtractRows = (row, creditedRows, fields) =>
+  mapFields(fields, field =>
+    subtractMoney(row[field], sumMoneyBy(creditedRows, field)),
+  );
+
+/** Returns the `subtotal` and `total` that the uncancelled `notes` leave of `invoice`. */
+export const calculateRemainder = (invoice, notes) =>
+  subtractRows(invoice, notes, ['subtotal', 'total']);
+
+/** Returns the tax summary, with the sum of each rate's line taxes as `tax`. */
+function listRateRows({taxSummary, lines}) {
+  const linesByRate = _.groupBy(lines, 'gstRate');
+  return taxSummary.map(row => ({
+    ...row,
+    tax: sumMoneyBy(linesByRate[row.gstRate], 'tax'),
+  }));
+}
+
+function calculateRemainderByRate(invoice, notes) {
+  const creditedRows = _.groupBy(notes.flatMap(listRateRows), 'gstRate');
+  return _.mapValues(_.keyBy(listRateRows(invoice), 'gstRate'), row =>
+    subtractRows(row, creditedRows[row.gstRate] ?? [], [
+      'taxable',
+      ...TAX_FIELDS,
+    ]),
+  );
+}
+
+/** Caps a rate's tax at `remainder`. The note that exhausts a rate takes its tax to the paisa. */
+function fitRateRow(row, remainder, number) {
+  const {gstRate, taxable} = row;
+  if (!remainder) {
+    throw new Refusal('credit_rate_not_invoiced', {number, gstRate});
+  }
+  if (isGreater(taxable, remainder.taxable)) {
+    throw new Refusal('credit_exceeds_rate', {
+      gstRate,
+      taxable: formatRupees(remainder.taxable),
+      total: formatRupees(addMoney(remainder.taxable, remainder.tax)),
+    });
+  }
+  const isLast = taxable === remainder.taxable;
+  return {
+    ...row,
+    ...mapFields(TAX_FIELDS, field =>
+      isLast ? remainder[field] : minMoney(row[field], remainder[field]),
+    ),
+  };
+}
+
+/** Spreads a rate's tax over its lines again if fitting changed it. */
+function fitLineTaxes(lines, rateRows) {
+  const linesByRate = _.groupBy(lines, 'gstRate');
+  const taxesByLine = new Map(
+    rateRows.flatMap(({gstRate, tax}) => {
+      const rateLines = linesByRate[gstRate];
+      return sumMoneyBy(rateLines, 'tax') === tax
+        ? []
+        : _.zip(rateLines, allocateDiscount(_.map(rateLines, 'taxable'), tax));
+    }),
+  );
+  return lines.map(line => ({...line, tax: taxesByLine.get(line) ?? line.tax}));
+}
+
+/** Corrects rounding, so that the notes never pass the invoice and finally equal it. */
+function fitTotals(totals, invoice, notes) {
+  const remainder = calculateRemainder(invoice, notes);
+  if (isZero(remainder.subtotal)) {
+    throw new Refusal('invoice_fully_credited', {number: invoice.number});
+  }
+  const remainderByRate = calculateRemainderByRate(invoice, notes);
+  const rateRows = listRateRows(totals).map(row =>
+    fitRateRow(row, remainderByRate[row.gstRate], invoice.number),
+  );
+  const {subtotal} = totals;
+  if (isGreater(subtotal, remainder.subtotal)) {
+    throw new Refusal('credit_exceeds_invoice', {
+      taxable: formatRupees(remainder.subtotal),
+    });
+  }
+
+  const taxes = mapFields(TAX_HEADS, head => sumMoneyBy(rateRows, head));
+  const total =
+    subtotal === remainder.subtotal
+      ? remainder.total
+      : minMoney(totals.total, remainder.total);
+  return {
+    lines: fitLineTaxes(totals.lines, rateRows),
+    taxSummary: rateRows.map(row => _.omit(row, 'tax')),
+    discount: subtractMoney(
+      sumMoney(totals.lines.map(calculateLineAmount)),
+      subtotal,
+    ),
+    subtotal,
+    ...taxes,
+    roundOff: subtractMoney(
+      total,
+      sumMoney([subtotal, ...Object.values(taxes)]),
+    ),
+    total,
+  };
+}
+
+function calculateRemainingTotals(invoice, notes) {
+  const lines = listRemainingLines(invoice, notes);
+  // Each line is priced at its taxable value, so that the discount is not shared out again.
+  const totals = calculateTotals({
+    lines: lines.map(({gstRate, taxable}) => ({
+      gstRate,
+      qty: '1',
+      unitPrice: taxable,
+    })),
+    discount: ZERO,
+    taxTreatment: invoice.taxTreatment,
+  });
+  return {
+    ...totals,
+    lines: _.zipWith(lines, totals.lines, (line, {tax}) => ({...line, tax})),
+  };
+}
+
+/** Gives a line without an HSN or SAC code that of the invoice, which GSTR-1 needs. */
+function inheritHsnCodes(lines, invoice) {
+  const linesByRate = _.groupBy(invoice.lines, 'gstRate');
+  return lines.map(line => {
+    const rateLines = linesByRate[line.gstRate];
+    const source =
+      _.find(rateLines, {description: line.description}) ?? _.first(rateLines);
+    return {
+      ...pickLineFields(line),
+      hsnSac: line.hsnSac ?? source?.hsnSac ?? null,
+    };
+  });
+}
+
+function calculateLineTotals(invoice, {lines, discount}) {
+  const toCharge = line => [line.gstRate, calculateLineAmount(line)];
+  const repeatsInvoice = _.isEqual(
+    lines.map(toCharge),
+    invoice.lines.map(toCharge),
+  );
+  return calculateTotals({
+    lines: inheritHsnCodes(lines, invoice),
+    discount: discount ?? (repeatsInvoice ? invoice.discount : ZERO),
+    taxTreatment: invoice.taxTreatment,
+  });
+}
+
+/**
+ * Calculates every amount of a new note against `invoice`, given its uncancelled
+ * `notes`. `fields` is `{whole: true}` for all that remains, or `{lines, discount}`.
+ */
+export const calculateCreditTotals = (invoice, notes, fields) =>
+  fitTotals(
+    fields.whole
+      ? calculateRemainingTotals(invoice, notes)
+      : calculateLineTotals(invoice, fields),
+    invoice,
+    notes,
+  );

@@ -1,0 +1,73 @@
+import {isPositive} from '@kaambahi/domain/money';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import {useTranslation} from 'react-i18next';
+import {AppText, Card, Section} from '~components';
+import {useActiveAdjustments} from '~hooks/creditNotes/useCredits';
+import {useDocument} from '~hooks/useDocuments';
+import {DocumentDetails} from '~screens/documents/components/detail/DocumentDetails';
+import {DocumentHistory} from '~screens/documents/components/detail/DocumentHistory';
+import {DocumentLines} from '~screens/documents/components/detail/DocumentLines';
+import {DocumentPage} from '~screens/documents/components/detail/DocumentPage';
+import {LinkRow} from '~screens/documents/components/detail/LinkRow';
+import {StatusCard} from '~screens/documents/components/detail/StatusCard';
+import {AdjustmentRow} from './components/AdjustmentRow';
+import {UnusedCreditButtons} from './components/UnusedCreditButtons';
+import {useCancelNoteAction} from './useCancelNoteAction';
+
+const NoteSections = ({note, adjustments}) => {
+  const {t} = useTranslation();
+
+  return (
+    <>
+      <Card isList>
+        <LinkRow
+          screen="Invoice"
+          id={note.originalInvoiceId}
+          icon={ReceiptIndianRupee}
+          kind={t('creditNotes.originalInvoice')}
+          name={note.originalInvoice.number}
+        />
+      </Card>
+      {adjustments.length > 0 && (
+        <Section isList title={t('creditNotes.uses')}>
+          {adjustments.map(adjustment => (
+            <AdjustmentRow
+              key={adjustment.id}
+              adjustment={adjustment}
+              documentType={note.type}
+            />
+          ))}
+        </Section>
+      )}
+      <Section title={t('creditNotes.reason')}>
+        <AppText selectable>{note.reason}</AppText>
+      </Section>
+    </>
+  );
+};
+
+export const CreditNoteScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const {document: note, request} = useDocument(id);
+  const adjustments = useActiveAdjustments({creditNoteId: id});
+  const cancelAction = useCancelNoteAction(note, adjustments);
+
+  return (
+    <DocumentPage
+      typeName={t('documents.types.credit_note.name')}
+      document={note}
+      request={request}
+      menuActions={[cancelAction]}
+      footer={
+        note &&
+        isPositive(note.unusedCredit) && <UnusedCreditButtons note={note} />
+      }>
+      <StatusCard document={note} />
+      <NoteSections note={note} adjustments={adjustments} />
+      <DocumentDetails document={note} />
+      <DocumentLines document={note} />
+      <DocumentHistory documentId={id} />
+    </DocumentPage>
+  );
+};

@@ -1,0 +1,70 @@
+import FileMinus from 'lucide-react-native/icons/file-minus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListPage} from '~components';
+import {useDocumentList} from '~hooks/useDocuments';
+import {DocumentRow} from '~screens/documents/components/DocumentRow';
+import {CreditedInvoicePicker} from './components/CreditedInvoicePicker';
+
+const STATUS_FILTERS = {
+  all: {},
+  owed: {hasUnusedCredit: true},
+  cancelled: {status: 'cancelled'},
+};
+
+/** Params: `{clientId?}`. */
+export const CreditNotesScreen = ({route, navigation}) => {
+  const {t} = useTranslation();
+  const clientId = route.params?.clientId;
+  const [query, setQuery] = useState('');
+  const [statusKey, setStatusKey] = useState('all');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const list = useDocumentList({
+    type: 'credit_note',
+    clientId,
+    ...STATUS_FILTERS[statusKey],
+    q: query,
+  });
+  const createAction = {
+    label: t('documents.types.credit_note.new'),
+    onPress: () => setIsPickerOpen(true),
+  };
+
+  return (
+    <ListPage
+      title={t('documents.types.credit_note.title')}
+      createLabel={createAction.label}
+      onCreate={createAction.onPress}
+      list={list}
+      renderRow={note => <DocumentRow document={note} />}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('documents.list.search'),
+      }}
+      filter={{
+        value: statusKey,
+        onChange: setStatusKey,
+        options: Object.keys(STATUS_FILTERS).map(value => ({
+          value,
+          label: t(`documents.status.${value}`),
+        })),
+      }}
+      empty={{
+        icon: FileMinus,
+        message: t('documents.types.credit_note.empty'),
+        action: createAction,
+      }}>
+      {isPickerOpen && (
+        <CreditedInvoicePicker
+          clientId={clientId}
+          onSelect={invoiceId => {
+            setIsPickerOpen(false);
+            navigation.navigate('NewCreditNote', {invoiceId});
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </ListPage>
+  );
+};

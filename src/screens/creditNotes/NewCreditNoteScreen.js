@@ -1,0 +1,28 @@
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {Page} from '~components';
+import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
+import {useDocument} from '~hooks/useDocuments';
+import {CreditNoteForm} from './components/CreditNoteForm';
+
+/** Params: `{invoiceId}`. */
+export const NewCreditNoteScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {invoiceId} = route.params;
+  const {document: invoice, request: invoiceRequest} = useDocument(invoiceId);
+  const {notes, request: notesRequest} = useInvoiceCreditNotes(invoiceId);
+  const request = invoice ? notesRequest : invoiceRequest;
+
+  return request.hasData ? (
+    <CreditNoteForm
+      invoice={invoice}
+      notes={_.filter(notes, {status: 'issued'})}
+    />
+  ) : (
+    <Page
+      isCompact
+      title={t('documents.types.credit_note.new')}
+      request={request}
+    />
+  );
+};

@@ -1,0 +1,53 @@
+import {isOriginalInvoiceCredit} from '@kaambahi/domain/creditNotes/credit';
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {isAdmin} from '@kaambahi/domain/roles';
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+import {useCurrentMember} from '~hooks/useSession';
+import {UndoAdjustmentButton} from './UndoAdjustmentButton';
+
+/** Applied credit links an invoice and a note. This returns the one that is not on screen. */
+const getCounterpart = (adjustment, documentType) =>
+  documentType === 'invoice'
+    ? {
+        screen: 'CreditNote',
+        id: adjustment.creditNoteId,
+        number: adjustment.creditNoteNumber,
+      }
+    : {
+        screen: 'Invoice',
+        id: adjustment.invoiceId,
+        number: adjustment.invoiceNumber,
+      };
+
+/** An adjustment on the screen of a document of `documentType`. */
+export const AdjustmentRow = ({adjustment, documentType}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const member = useCurrentMember();
+  const {kind, amount, date, method, reference, reason} = adjustment;
+  const {screen, id, number} = getCounterpart(adjustment, documentType);
+  const canUndo =
+    kind === 'write_off'
+      ? isAdmin(member)
+      : !isOriginalInvoiceCredit(adjustment);
+  const details = [
+    number,
+    method && t(`payments.methods.${method}`),
+    reference,
+    reason,
+  ];
+
+  return (
+    <ListRow
+      title={t(`creditNotes.${kind}.name`)}
+      amount={amount}
+      subtitle={_.compact(details).join(' · ')}
+      caption={formatDate(date)}
+      onPress={id ? () => navigation.navigate(screen, {id}) : undefined}
+      trailing={canUndo && <UndoAdjustmentButton adjustment={adjustment} />}
+    />
+  );
+};

@@ -1,0 +1,79 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {FieldError, FieldRow, OptionRow, TextField} from '~components';
+import {useFormContext} from '~context/FormContext';
+import {LinesSection} from '~screens/documents/components/LinesSection';
+import {spacing} from '~theme';
+
+const MIN_FIELD_WIDTH = 110;
+
+const CreditLine = memo(({line, name, isTaxed, setValue}) => {
+  const {t} = useTranslation();
+  const description = t(
+    isTaxed ? 'creditNotes.form.taxedLimit' : 'creditNotes.form.limit',
+    {
+      amount: formatRupees(line.taxable),
+      rate: line.gstRate,
+    },
+  );
+
+  return (
+    <View style={styles.line}>
+      <OptionRow
+        isMultiple
+        option={{label: line.description, description}}
+        isSelected={line.isSelected}
+        onPress={() => setValue(`${name}.isSelected`, !line.isSelected)}
+      />
+      {line.isSelected && (
+        <View style={styles.fields}>
+          <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
+            <TextField
+              selectTextOnFocus
+              name={`${name}.qty`}
+              preset="decimal"
+              suffix={line.unit}
+              label={t('documents.lines.quantity')}
+            />
+            <TextField
+              selectTextOnFocus
+              name={`${name}.unitPrice`}
+              preset="decimal"
+              prefix="₹"
+              label={t('creditNotes.form.price')}
+            />
+          </FieldRow>
+        </View>
+      )}
+    </View>
+  );
+});
+
+export const CreditLineFields = ({isTaxed}) => {
+  const {values, setValue} = useFormContext();
+  const renderLine = (line, index) => (
+    <CreditLine
+      key={index}
+      line={line}
+      name={`lines.${index}`}
+      isTaxed={isTaxed}
+      setValue={setValue}
+    />
+  );
+
+  return (
+    <LinesSection
+      lines={values.lines}
+      renderLine={renderLine}
+      isPinned={line => line.isSelected}>
+      <FieldError name="lines" />
+    </LinesSection>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {paddingVertical: spacing.xs},
+  fields: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+});

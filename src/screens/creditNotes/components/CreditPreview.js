@@ -1,0 +1,29 @@
+import {splitCredit} from '@kaambahi/domain/creditNotes/credit';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {useTranslation} from 'react-i18next';
+import {Card, DetailRow, Divider} from '~components';
+import {TotalRows} from '~screens/documents/components/TotalRows';
+
+/** The amounts of a note that is yet to be issued, and what it will do to the invoice. */
+export const CreditPreview = ({invoice, totals}) => {
+  const {t} = useTranslation();
+  const {balance, unusedCredit} = splitCredit(invoice, totals.total);
+
+  return (
+    <Card>
+      <TotalRows totals={{...invoice, ...totals}} />
+      <Divider />
+      <DetailRow
+        label={t('creditNotes.form.balanceAfter')}
+        value={formatRupees(balance)}
+      />
+      {isPositive(unusedCredit) && (
+        <DetailRow
+          tone="warning"
+          label={t('creditNotes.form.owedAfter')}
+          value={formatRupees(unusedCredit)}
+        />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,33 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PickerSheet} from '~components';
+import {useDocumentList} from '~hooks/useDocuments';
+
+const toOption = ({id, number, clientName, total}) => ({
+  value: id,
+  label: clientName,
+  description: `${number} · ${formatRupees(total)}`,
+});
+
+export const CreditedInvoicePicker = ({clientId, ...sheetProps}) => {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const list = useDocumentList({
+    type: 'invoice',
+    creditable: true,
+    clientId,
+    q: query,
+  });
+
+  return (
+    <PickerSheet
+      title={t('creditNotes.picker.title')}
+      emptyMessage={t('creditNotes.picker.empty')}
+      list={list}
+      toOption={toOption}
+      onSearch={setQuery}
+      {...sheetProps}
+    />
+  );
+};

@@ -1,0 +1,40 @@
+import {isOriginalInvoiceCredit} from '@kaambahi/domain/creditNotes/credit';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {Section} from '~components';
+import {useActiveAdjustments} from '~hooks/creditNotes/useCredits';
+import {DocumentRow} from '~screens/documents/components/DocumentRow';
+import {AdjustmentRow} from './AdjustmentRow';
+
+export const InvoiceCreditNotes = ({notes}) => {
+  const {t} = useTranslation();
+
+  return notes.length > 0 ? (
+    <Section isList title={t('documents.types.credit_note.title')}>
+      {notes.map(note => (
+        <DocumentRow hidesClient key={note.id} document={note} />
+      ))}
+    </Section>
+  ) : null;
+};
+
+/** Write-offs, and credit from the notes of other invoices. */
+export const InvoiceAdjustments = ({invoiceId}) => {
+  const {t} = useTranslation();
+  const adjustments = _.reject(
+    useActiveAdjustments({invoiceId}),
+    isOriginalInvoiceCredit,
+  );
+
+  return adjustments.length > 0 ? (
+    <Section isList title={t('creditNotes.adjustments')}>
+      {adjustments.map(adjustment => (
+        <AdjustmentRow
+          key={adjustment.id}
+          adjustment={adjustment}
+          documentType="invoice"
+        />
+      ))}
+    </Section>
+  ) : null;
+};

@@ -1,0 +1,67 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {refundSchema} from '@kaambahi/domain/schemas/creditNotes';
+import {PAYMENT_METHODS} from '@kaambahi/domain/schemas/payments';
+import {useTranslation} from 'react-i18next';
+import {
+  DateField,
+  FieldRow,
+  FormSheet,
+  SegmentedField,
+  TextField,
+} from '~components';
+import {useCreditActions} from '~hooks/creditNotes/useCredits';
+import {useToday} from '~hooks/useToday';
+import {useAdjustmentSheet} from '../useAdjustmentSheet';
+import {AmountField} from './AmountField';
+
+export const RefundSheet = ({note, onClose}) => {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {refundCredit} = useCreditActions();
+  const sheetProps = useAdjustmentSheet({
+    kind: 'refund',
+    schema: refundSchema,
+    initialValues: {
+      amount: note.unusedCredit,
+      date: today,
+      method: 'bank',
+      reference: '',
+    },
+    saveAdjustment: fields => refundCredit(note.id, fields),
+    onClose,
+  });
+  const methodOptions = PAYMENT_METHODS.map(value => ({
+    value,
+    label: t(`payments.methods.${value}`),
+  }));
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      subtitle={t('creditNotes.unused', {
+        amount: formatRupees(note.unusedCredit),
+        number: note.number,
+      })}>
+      <FieldRow>
+        <AmountField />
+        <DateField
+          name="date"
+          label={t('creditNotes.refund.date')}
+          minimumDate={note.date}
+          maximumDate={today}
+        />
+      </FieldRow>
+      <SegmentedField
+        name="method"
+        label={t('creditNotes.refund.method')}
+        options={methodOptions}
+      />
+      <TextField
+        isOptional
+        name="reference"
+        preset="verbatim"
+        label={t('payments.reference')}
+      />
+    </FormSheet>
+  );
+};

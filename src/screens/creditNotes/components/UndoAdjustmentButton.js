@@ -1,0 +1,44 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useCreditActions} from '~hooks/creditNotes/useCredits';
+import {useReasonPrompt} from '~hooks/useReasonPrompt';
+
+export const UndoAdjustmentButton = ({adjustment}) => {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const promptForReason = useReasonPrompt();
+  const {voidAdjustment} = useCreditActions();
+  const {id, kind} = adjustment;
+  const amount = formatRupees(adjustment.amount);
+
+  async function submitUndo(reason) {
+    await voidAdjustment(id, reason);
+    dialogs.showToast({
+      message: t(`documents.history.actions.${kind}_voided`, {amount}),
+    });
+  }
+
+  const confirmUndo = () =>
+    promptForReason(
+      {
+        title: t(`creditNotes.${kind}.undoTitle`),
+        message: t(`creditNotes.${kind}.undoMessage`, {amount}),
+        label: t('creditNotes.reason'),
+        confirmLabel: t('creditNotes.undo'),
+        isRequired: true,
+      },
+      submitUndo,
+    );
+
+  return (
+    <IconButton
+      icon={Undo2}
+      color="textSecondary"
+      label={t(`creditNotes.${kind}.undoLabel`, {amount})}
+      onPress={confirmUndo}
+    />
+  );
+};

@@ -1,0 +1,43 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {writeOffSchema} from '@kaambahi/domain/schemas/creditNotes';
+import {useTranslation} from 'react-i18next';
+import {DateField, FieldRow, FormSheet, TextField} from '~components';
+import {useCreditActions} from '~hooks/creditNotes/useCredits';
+import {useToday} from '~hooks/useToday';
+import {useAdjustmentSheet} from '../useAdjustmentSheet';
+import {AmountField} from './AmountField';
+
+export const WriteOffSheet = ({invoice, onClose}) => {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {writeOffBalance} = useCreditActions();
+  const {id, number, balance} = invoice;
+  const sheetProps = useAdjustmentSheet({
+    kind: 'write_off',
+    schema: writeOffSchema,
+    initialValues: {amount: balance, date: today, reason: ''},
+    saveAdjustment: fields => writeOffBalance(id, fields),
+    onClose,
+  });
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      subtitle={t('payments.balance', {amount: formatRupees(balance), number})}>
+      <FieldRow>
+        <AmountField />
+        <DateField
+          name="date"
+          label={t('creditNotes.write_off.date')}
+          minimumDate={invoice.date}
+          maximumDate={today}
+        />
+      </FieldRow>
+      <TextField
+        name="reason"
+        label={t('creditNotes.reason')}
+        hint={t('creditNotes.write_off.hint')}
+      />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,34 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useForm} from '~hooks/useForm';
+
+/** Returns the FormSheet props of an adjustment of `kind`, which `saveAdjustment(fields)` records. */
+export function useAdjustmentSheet({
+  kind,
+  schema,
+  initialValues,
+  saveAdjustment,
+  onClose,
+}) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const form = useForm({
+    schema,
+    initialValues,
+    async onSubmit(fields) {
+      const {amount} = await saveAdjustment(fields);
+      dialogs.showToast({
+        message: t(`creditNotes.${kind}.done`, {amount: formatRupees(amount)}),
+      });
+      onClose();
+    },
+  });
+
+  return {
+    form,
+    onClose,
+    title: t(`creditNotes.${kind}.title`),
+    submitLabel: t(`creditNotes.${kind}.save`),
+  };
+}

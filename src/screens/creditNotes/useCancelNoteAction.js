@@ -1,0 +1,54 @@
+import {isOriginalInvoiceCredit} from '@kaambahi/domain/creditNotes/credit';
+import Ban from 'lucide-react-native/icons/ban';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useCreditActions} from '~hooks/creditNotes/useCredits';
+import {useReasonPrompt} from '~hooks/useReasonPrompt';
+
+/** Returns the menu action that cancels `note`, or null unless it is issued. */
+export function useCancelNoteAction(note, adjustments) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const promptForReason = useReasonPrompt();
+  const {cancelCreditNote} = useCreditActions();
+
+  if (note?.status !== 'issued') {
+    return null;
+  }
+  const {id, number, originalInvoice} = note;
+
+  async function submitCancellation(reason) {
+    await cancelCreditNote(id, reason);
+    dialogs.showToast({message: t('documents.cancel.done', {number})});
+  }
+
+  const confirmCancellation = () =>
+    promptForReason(
+      {
+        title: t('documents.cancel.title', {number}),
+        message: t('creditNotes.cancel.message', {
+          number: originalInvoice.number,
+        }),
+        label: t('creditNotes.reason'),
+        placeholder: t('common.form.optional'),
+        confirmLabel: t('creditNotes.cancel.confirm'),
+        cancelLabel: t('creditNotes.cancel.keep'),
+      },
+      submitCancellation,
+    );
+
+  const showRefusal = () =>
+    dialogs.alert({
+      title: t('creditNotes.cancel.blocked'),
+      message: t('refusals.credit_note_in_use', {number}),
+    });
+
+  return {
+    label: t('creditNotes.cancel.action'),
+    icon: Ban,
+    isDestructive: true,
+    onPress: adjustments.every(isOriginalInvoiceCredit)
+      ? confirmCancellation
+      : showRefusal,
+  };
+}

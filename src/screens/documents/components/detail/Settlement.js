@@ -1,0 +1,62 @@
+import {listSettlements} from '@kaambahi/domain/documents/balance';
+import {formatRupees, subtractMoney, ZERO} from '@kaambahi/domain/money';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, DetailRow, Divider, ProgressBar} from '~components';
+import {spacing} from '~theme';
+
+const PaymentProgress = ({invoice: {amountPaid, total}}) => {
+  const {t} = useTranslation();
+  const label = t('documents.totals.receivedOfTotal', {
+    received: formatRupees(amountPaid),
+    total: formatRupees(total),
+  });
+
+  return (
+    <View style={styles.column}>
+      <ProgressBar
+        tone="success"
+        label={label}
+        fraction={Number(amountPaid) / Number(total)}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+    </View>
+  );
+};
+
+/** How the total became the balance: a bar for payments alone, and otherwise a row for each part. */
+export const Settlement = ({invoice}) => {
+  const {t} = useTranslation();
+  const settlements = listSettlements(invoice);
+
+  if (settlements.length === 0) {
+    return null;
+  }
+  if (settlements.every(({kind}) => kind === 'received')) {
+    return <PaymentProgress invoice={invoice} />;
+  }
+  return (
+    <>
+      <Divider />
+      <View style={styles.column}>
+        <DetailRow
+          label={t('documents.settlement.invoiced')}
+          value={formatRupees(invoice.total)}
+        />
+        {settlements.map(({kind, amount}) => (
+          <DetailRow
+            key={kind}
+            label={t(`documents.settlement.${kind}`)}
+            value={formatRupees(subtractMoney(ZERO, amount))}
+          />
+        ))}
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: {gap: spacing.xs},
+});

@@ -1,0 +1,52 @@
+import {isCreditable} from '@kaambahi/domain/creditNotes/credit';
+import {calculateRemainder} from '@kaambahi/domain/creditNotes/totals';
+import {isPositive} from '@kaambahi/domain/money';
+import {isAdmin} from '@kaambahi/domain/roles';
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import Eraser from 'lucide-react-native/icons/eraser';
+import FileMinus from 'lucide-react-native/icons/file-minus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {useTranslation} from 'react-i18next';
+import {useCurrentMember} from '~hooks/useSession';
+import {useCancelActions} from './useCancelActions';
+
+/** Returns the invoice's menu actions. Those that need a sheet call `openSheet(name)`. */
+export function useInvoiceMenu(invoice, creditNotes, openSheet) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const member = useCurrentMember();
+  const issuedNotes = _.filter(creditNotes, {status: 'issued'});
+  const cancelActions = useCancelActions(invoice, issuedNotes);
+
+  if (!invoice) {
+    return [];
+  }
+  const invoiceId = invoice.id;
+  const hasBalance = isPositive(invoice.balance);
+  const canCredit =
+    isCreditable(invoice) &&
+    isPositive(calculateRemainder(invoice, issuedNotes).subtotal);
+
+  return [
+    !invoice.isImported && {
+      label: t('recurring.make'),
+      icon: Repeat,
+      onPress: () => navigation.navigate('RecurringSetup', {invoiceId}),
+    },
+    canCredit && {
+      label: t('creditNotes.action'),
+      description: t('creditNotes.description'),
+      icon: FileMinus,
+      onPress: () => navigation.navigate('NewCreditNote', {invoiceId}),
+    },
+    hasBalance &&
+      isAdmin(member) && {
+        label: t('creditNotes.write_off.title'),
+        description: t('creditNotes.write_off.description'),
+        icon: Eraser,
+        onPress: () => openSheet('writeOff'),
+      },
+    ...cancelActions,
+  ];
+}
