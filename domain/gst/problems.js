@@ -39,3 +39,5 @@ export const findDocumentProblems = document => [
   ...findBuyerProblems(document),
   ...findLineProblems(document.lines),
 ];
+
+export const isBuyerProblem = ({code}) => code in BUYER_CHECKS;

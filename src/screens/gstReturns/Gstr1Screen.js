@@ -1,0 +1,24 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, Page} from '~components';
+import {useOrganisation} from '~hooks/useSession';
+import {ReturnPage} from './components/ReturnPage';
+import {useCompanySettingsAction} from './useCompanySettingsAction';
+
+export const Gstr1Screen = () => {
+  const {t} = useTranslation();
+  const {gstin} = useOrganisation();
+  const settingsAction = useCompanySettingsAction();
+
+  return gstin ? (
+    <ReturnPage gstin={gstin} />
+  ) : (
+    <Page title={t('gstReturns.title')}>
+      <EmptyState
+        icon={FileCheck}
+        message={t('gstReturns.noGstin')}
+        action={settingsAction}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,47 @@
+import {formatMonth} from '@kaambahi/domain/dateFormats';
+import {formatPeriod} from '@kaambahi/domain/gst/periods';
+import {isAdmin} from '@kaambahi/domain/roles';
+import Lock from 'lucide-react-native/icons/lock';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '~components';
+import {useCurrentMember} from '~hooks/useSession';
+
+const NOTICE_STYLES = {
+  filed: {tone: 'success', icon: Lock},
+  partlyFiled: {tone: 'info', icon: Lock},
+  in_progress: {tone: 'info'},
+  ready: {tone: 'success'},
+};
+
+function getNoticeName({filing: {status, filedMonths}, problems, series}) {
+  if (status !== 'open') {
+    return status;
+  }
+  if (filedMonths.length > 0) {
+    return 'partlyFiled';
+  }
+  return problems.length === 0 && series.length > 0 ? 'ready' : null;
+}
+
+export const FilingNotice = ({summary, onUnlock}) => {
+  const {t} = useTranslation();
+  const member = useCurrentMember();
+  const name = getNoticeName(summary);
+  const canUnlock = name === 'filed' && isAdmin(member);
+
+  return (
+    name && (
+      <Notice
+        {...NOTICE_STYLES[name]}
+        title={t(`gstReturns.notices.${name}.title`)}
+        message={t(`gstReturns.notices.${name}.message`, {
+          period: formatPeriod(summary.period),
+          months: summary.filing.filedMonths.map(formatMonth).join(', '),
+        })}
+        action={
+          canUnlock && {label: t('gstReturns.unlock.action'), onPress: onUnlock}
+        }
+      />
+    )
+  );
+};

@@ -1,0 +1,42 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow, Section} from '~components';
+import {ProblemSheet} from './ProblemSheet';
+
+export const ProblemSection = ({problems}) => {
+  const {t} = useTranslation();
+  const [openCode, setOpenCode] = useState(null);
+  const openProblem = problems.find(({code}) => code === openCode);
+
+  if (problems.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Section isList title={t('gstReturns.problems.title')}>
+        {problems.map(({code, count, gstin, documents}) => (
+          <ListRow
+            key={code}
+            showsChevron
+            icon={TriangleAlert}
+            iconTone="danger"
+            title={t(`gstReturns.problems.${code}.title`)}
+            subtitle={
+              gstin ??
+              t('gstReturns.problems.documents', {
+                count,
+                number: documents[0].number,
+                otherCount: count - 1,
+              })
+            }
+            onPress={() => setOpenCode(code)}
+          />
+        ))}
+      </Section>
+      {openProblem && (
+        <ProblemSheet problem={openProblem} onClose={() => setOpenCode(null)} />
+      )}
+    </>
+  );
+};

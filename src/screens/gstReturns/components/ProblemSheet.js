@@ -1,0 +1,80 @@
+import {isBuyerProblem} from '@kaambahi/domain/gst/problems';
+import {useNavigation} from '@react-navigation/native';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  Card,
+  IconButton,
+  ListRow,
+} from '~components';
+import {Footnote} from '~screens/reports/components/Footnote';
+import {useCompanySettingsAction} from '../useCompanySettingsAction';
+import {useProblemText} from '../useProblemText';
+
+const DETAIL_SCREENS = {invoice: 'Invoice', credit_note: 'CreditNote'};
+
+export const ProblemSheet = ({problem: {code, count, documents}, onClose}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const getProblemText = useProblemText();
+  const settingsAction = useCompanySettingsAction();
+  const isClientProblem = isBuyerProblem({code});
+  const unlistedCount = count - documents.length;
+
+  function openRecord(screenName, id) {
+    onClose();
+    navigation.navigate(screenName, {id});
+  }
+
+  function openSettings() {
+    onClose();
+    settingsAction.onPress();
+  }
+
+  const renderRow = document => (
+    <ListRow
+      key={document.id}
+      title={document.buyerName}
+      subtitle={`${document.number} · ${getProblemText(document).location}`}
+      showsChevron={!isClientProblem}
+      trailing={
+        isClientProblem && (
+          <IconButton
+            icon={UserPen}
+            label={t('gstReturns.problems.editClient', {
+              name: document.buyerName,
+            })}
+            onPress={() => openRecord('ClientEditor', document.clientId)}
+          />
+        )
+      }
+      onPress={() => openRecord(DETAIL_SCREENS[document.type], document.id)}
+    />
+  );
+
+  return (
+    <BottomSheet
+      title={t(`gstReturns.problems.${code}.title`)}
+      onClose={onClose}>
+      <AppText>{t(`gstReturns.problems.${code}.remedy`)}</AppText>
+      {documents.length === 0 ? (
+        settingsAction && (
+          <Button label={settingsAction.label} onPress={openSettings} />
+        )
+      ) : (
+        <>
+          <Card isList>{documents.map(renderRow)}</Card>
+          {unlistedCount > 0 && (
+            <AppText>
+              {t('gstReturns.problems.unlisted', {count: unlistedCount})}
+            </AppText>
+          )}
+          <Footnote>{t('gstReturns.problems.settledAdvice')}</Footnote>
+        </>
+      )}
+    </BottomSheet>
+  );
+};

@@ -1,0 +1,30 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '~components';
+
+export const ReturnButtons = ({
+  summary: {filing, series},
+  onExport,
+  onFile,
+}) => {
+  const {t} = useTranslation();
+
+  return (
+    <ButtonRow>
+      {filing.status === 'open' && (
+        <Button
+          variant="secondary"
+          label={t('gstReturns.file.action')}
+          onPress={onFile}
+        />
+      )}
+      <Button
+        variant="main"
+        icon={Share2}
+        label={t('gstReturns.export.action')}
+        isDisabled={series.length === 0}
+        onPress={onExport}
+      />
+    </ButtonRow>
+  );
+};

@@ -1,0 +1,52 @@
+import {formatRupees, isZero} from '@kaambahi/domain/money';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BottomSheet, ListRow, Section} from '~components';
+import {Footnote} from '~screens/reports/components/Footnote';
+import {TaxRows} from './TaxRows';
+
+/** Lists each section's taxable value and tax. A row opens the tax by head, as the portal shows it. */
+export const SectionTotals = ({title, sections}) => {
+  const {t} = useTranslation();
+  const [openName, setOpenName] = useState(null);
+  const getText = (name, part) =>
+    t(`gstReturns.sections.${name}.${part}`, {count: sections[name].count});
+
+  return (
+    <>
+      <Section isList title={title}>
+        {Object.entries(sections).map(([name, {count, taxable, tax}]) =>
+          count === 0 ? (
+            <ListRow
+              key={name}
+              title={getText(name, 'title')}
+              value={t('gstReturns.sections.none')}
+              valueTone="neutral"
+            />
+          ) : (
+            <ListRow
+              key={name}
+              title={getText(name, 'title')}
+              subtitle={getText(name, 'count')}
+              amount={taxable}
+              caption={
+                !isZero(tax) &&
+                t('gstReturns.sections.tax', {tax: formatRupees(tax)})
+              }
+              onPress={() => setOpenName(name)}
+            />
+          ),
+        )}
+      </Section>
+      {openName && (
+        <BottomSheet
+          title={getText(openName, 'title')}
+          subtitle={getText(openName, 'count')}
+          onClose={() => setOpenName(null)}>
+          <TaxRows amounts={sections[openName]} />
+          <Footnote>{getText(openName, 'definition')}</Footnote>
+        </BottomSheet>
+      )}
+    </>
+  );
+};
