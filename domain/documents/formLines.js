@@ -11,7 +11,7 @@ export const toFormLine = line => ({
   unit: line.unit ?? '',
 });
 
-function getDefaultGstRate({gstin, taxRates}) {
+export function getDefaultGstRate({gstin, taxRates}) {
   if (!gstin) {
     return '0';
   }

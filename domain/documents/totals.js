@@ -8,6 +8,7 @@ import {
   sumMoneyBy,
   ZERO,
 } from '../money.js';
+import {MINUTES_PER_HOUR} from '../time/durations.js';
 import {allocateDiscount} from './discount.js';
 
 /** Returns `none` (no GSTIN), `intra_state` (CGST and SGST) or `inter_state` (IGST). */
@@ -18,9 +19,13 @@ export function getTaxTreatment(seller, placeOfSupply) {
   return seller.stateCode === placeOfSupply ? 'intra_state' : 'inter_state';
 }
 
-/** Calculates a line's amount before discount and tax. */
-export const calculateLineAmount = line =>
-  roundMoney(Big(line.qty).times(line.unitPrice));
+/** Calculates a line's amount before discount and tax. Billed time uses `minutes`, because its `qty` is rounded. */
+export const calculateLineAmount = ({qty, minutes, unitPrice}) =>
+  roundMoney(
+    minutes
+      ? Big(unitPrice).times(minutes).div(MINUTES_PER_HOUR)
+      : Big(unitPrice).times(qty),
+  );
 
 function summariseRate(lines, taxTreatment) {
   const tax = sumMoneyBy(lines, 'tax');

@@ -2,8 +2,10 @@ import {z} from 'zod';
 import {calculateLineAmount} from '../documents/totals.js';
 import {MAX_LINE_COUNT, MAX_NOTE_LENGTH} from '../limits.js';
 import {isGreater, sumMoney, ZERO} from '../money.js';
+import {toPlainLine} from '../timeBilling/timeLines.js';
 import {
   allowBlank,
+  booleanField,
   createIdField,
   createTextField,
   dateField,
@@ -33,13 +35,21 @@ export const lineSchema = z.object({
   qty: quantityField,
   unitPrice: amountField,
   gstRate: percentField,
+  timeLineId: idField.nullish(),
+  minutes: z.int('Use whole minutes.').positive('Use whole minutes.').nullish(),
+  inTimesheet: booleanField.optional(),
 });
 
-export const linesField = createListField(lineSchema, {
+const draftLinesField = createListField(lineSchema, {
   max: MAX_LINE_COUNT,
   emptyMessage: 'Add at least one line.',
   maxMessage: `A document can have at most ${MAX_LINE_COUNT} lines.`,
 });
+
+/** Lines that cannot bill time entries, as in a template or a credit note. */
+export const linesField = draftLinesField.transform(lines =>
+  lines.map(toPlainLine),
+);
 
 /** The fields that a document shares with a recurring rule's template. */
 export const chargesShape = {
@@ -70,6 +80,7 @@ export const documentSchema = z
     placeOfSupply: allowBlank(stateCodeField),
     introHtml: allowBlank(createTextField(MAX_INTRO_LENGTH)),
     ...chargesShape,
+    lines: draftLinesField,
   })
   .refine(({date, dueDate}) => dueDate === null || dueDate >= date, {
     path: ['dueDate'],

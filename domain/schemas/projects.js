@@ -32,6 +32,16 @@ const memberIdsField = createListField(createIdField('Choose a member.'), {
   maxMessage: `A project can have at most ${MAX_MEMBER_COUNT} members.`,
 }).transform(ids => _.uniq(ids));
 
+/** Rates by member id. A blank rate is dropped, so that the project's applies. */
+const memberRatesField = z
+  .record(idField, allowBlank(amountField), 'Send rates by member id.')
+  .transform(rates => _.omitBy(rates, _.isNull));
+
+export const projectRatesSchema = z.object({
+  hourlyRate: allowBlank(amountField),
+  memberRates: memberRatesField.default({}),
+});
+
 export const projectSchema = z
   .object({
     id: idField.optional(),
@@ -40,7 +50,7 @@ export const projectSchema = z
     status: z.enum(PROJECT_STATUSES, 'Choose a status.').default('active'),
     memberIds: memberIdsField.default([]),
     budgetHours: allowBlank(budgetHoursField),
-    hourlyRate: allowBlank(amountField),
+    ...projectRatesSchema.shape,
     startDate: dateField,
     endDate: allowBlank(dateField),
   })

@@ -39,6 +39,12 @@ export function assertWeekUnlocked(week) {
   }
 }
 
+export function assertUnbilled(entry) {
+  if (entry.billed) {
+    throw new Refusal('time_entry_billed');
+  }
+}
+
 /** `day.loggedMinutes` must exclude `entry` itself. */
 export function assertEntryFits(entry, day) {
   assertWeekUnlocked(day.week);

@@ -1,1 +1,48 @@
-export const timeBillingRoutes = [];
+import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {
+  billingPeriodSchema,
+  billTimeSchema,
+} from '@kaambahi/domain/schemas/timeBilling';
+import {billProjectTime} from '../operations/timeBilling/billing.js';
+import {getProjectMargin} from '../operations/timeBilling/margin.js';
+import {getDocumentTimesheet} from '../operations/timeBilling/timesheet.js';
+import {
+  getProjectUnbilledTime,
+  getUnbilledTime,
+} from '../operations/timeBilling/unbilled.js';
+
+export const timeBillingRoutes = [
+  {
+    method: 'get',
+    path: '/unbilled-time',
+    roles: FINANCE_ROLES,
+    run: getUnbilledTime,
+  },
+  {
+    method: 'get',
+    path: '/projects/:id/unbilled-time',
+    roles: FINANCE_ROLES,
+    query: billingPeriodSchema,
+    run: getProjectUnbilledTime,
+  },
+  {
+    method: 'post',
+    path: '/projects/:id/invoice',
+    roles: FINANCE_ROLES,
+    body: billTimeSchema,
+    run: billProjectTime,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/projects/:id/margin',
+    roles: ADMIN_ROLES,
+    run: getProjectMargin,
+  },
+  {
+    method: 'get',
+    path: '/documents/:id/timesheet',
+    roles: FINANCE_ROLES,
+    run: getDocumentTimesheet,
+  },
+];

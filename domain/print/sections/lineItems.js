@@ -1,19 +1,16 @@
 import _ from 'lodash';
-import {allocateDiscount} from '../../documents/discount.js';
 import {calculateLineAmount} from '../../documents/totals.js';
-import {formatAmount, isPositive} from '../../money.js';
+import {formatAmount, isPositive, subtractMoney} from '../../money.js';
 import {formatPercent, formatQuantity} from '../formats.js';
 import {layoutTable} from '../layout/table.js';
 import {isTaxed} from '../titles.js';
 
-function createDiscountColumn({lines, discount}) {
-  const shares = allocateDiscount(lines.map(calculateLineAmount), discount);
-  return {
-    title: 'Discount (₹)',
-    align: 'right',
-    getCell: (line, index) => formatAmount(shares[index]),
-  };
-}
+const DISCOUNT_COLUMN = {
+  title: 'Discount (₹)',
+  align: 'right',
+  getCell: line =>
+    formatAmount(subtractMoney(calculateLineAmount(line), line.taxable)),
+};
 
 export function layoutLineItems(pdf, document) {
   const columns = _.compact([
@@ -29,7 +26,7 @@ export function layoutLineItems(pdf, document) {
       align: 'right',
       getCell: line => formatAmount(line.unitPrice),
     },
-    isPositive(document.discount) && createDiscountColumn(document),
+    isPositive(document.discount) && DISCOUNT_COLUMN,
     isTaxed(document) && {
       title: 'GST',
       align: 'right',

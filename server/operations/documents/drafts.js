@@ -8,11 +8,17 @@ import {assertDraft} from '@kaambahi/domain/documents/status';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {documentSchema} from '@kaambahi/domain/schemas/documents';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
+import {
+  isTimeLine,
+  toPlainLine,
+  verifyTimeLines,
+} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
 import {findMediaByUrl, PDF_TYPE} from '../media.js';
 import {buildRecord, requireRecord} from '../records.js';
+import {releaseRemovedLines} from '../timeBilling/reservations.js';
 import {sanitizeIntro} from './intro.js';
 import {getDocument, lockDocument, presentDocument} from './reading.js';
 
@@ -44,7 +50,8 @@ export async function prepareDraft(context, draft) {
   return completeDraft({...draft, introHtml}, {organisation, client});
 }
 
-export async function createDraft(context, fields) {
+/** The caller reserves the entries of any time lines in `fields`. */
+export async function insertDraft(context, fields) {
   const draft = await prepareDraft(
     context,
     buildRecord(context, {...NEW_DRAFT_STATE, ...fields}),
@@ -54,6 +61,10 @@ export async function createDraft(context, fields) {
   announceChange(context, 'documents', FINANCE_TEAM);
   return presentDocument(draft, context.today);
 }
+
+/** Refuses time lines, because a new draft holds no entries. */
+export const createDraft = (context, fields) =>
+  insertDraft(context, {...fields, lines: verifyTimeLines(fields.lines, [])});
 
 // A place of supply that was the previous client's state follows the new client.
 async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
@@ -69,10 +80,15 @@ async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
 async function editDraft(context, current, changes) {
   assertDraft(current);
   const base = await resetInheritedPlaceOfSupply(context, current, changes);
+  const lines = verifyTimeLines(changes.lines ?? current.lines, current.lines);
   const draft = await prepareDraft(
     context,
-    applyChanges(documentSchema, base, changes),
+    applyChanges(documentSchema, base, {...changes, lines}),
   );
+  if (lines.some(isTimeLine) && draft.projectId !== current.projectId) {
+    throw new Refusal('time_line_project_changed');
+  }
+  await releaseRemovedLines(context, current, lines);
   await context.store.documents.updateDraft(draft);
   announceChange(context, 'documents', FINANCE_TEAM);
   return draft;
@@ -100,14 +116,19 @@ export async function updateDocument(context, {id, pdfUrl, ...changes}) {
 }
 
 export async function deleteDraft(context, {id}) {
-  assertDraft(await lockDocument(context, id));
+  const draft = await lockDocument(context, id);
+  assertDraft(draft);
+  await releaseRemovedLines(context, draft, []);
   await context.store.documents.remove(context.orgId, id);
   announceChange(context, 'documents', FINANCE_TEAM);
 }
 
 export async function duplicateDocument(context, {id}) {
   const original = await getDocument(context, {id});
-  return createDraft(context, copyDocumentFields(original, context.today));
+  return createDraft(context, {
+    ...copyDocumentFields(original, context.today),
+    lines: original.lines.map(toPlainLine),
+  });
 }
 
 /** Moves the drafts whose place of supply was the client's previous state. */

@@ -1,8 +1,9 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
-import {isDraft} from '@kaambahi/domain/documents/status';
+import {assertNotImported, isDraft} from '@kaambahi/domain/documents/status';
 import {renderDocumentPdf} from '@kaambahi/domain/print/document';
 import {getDocumentFileName} from '@kaambahi/domain/print/fileName';
 import {findMediaByUrl, PDF_TYPE} from '../media.js';
+import {loadTimesheet} from '../timeBilling/timesheet.js';
 import {getDocument} from './reading.js';
 
 async function addCurrentParties({store, orgId}, draft) {
@@ -13,6 +14,8 @@ async function addCurrentParties({store, orgId}, draft) {
 
 export async function getDocumentPdf(context, {id}) {
   const stored = await getDocument(context, {id});
+  assertNotImported(stored);
+  const timesheet = await loadTimesheet(context, stored);
   const document = isDraft(stored)
     ? await addCurrentParties(context, stored)
     : stored;
@@ -21,6 +24,10 @@ export async function getDocumentPdf(context, {id}) {
   return {
     name: getDocumentFileName(document),
     contentType: PDF_TYPE,
-    bytes: await renderDocumentPdf({document, logo, fonts: context.fonts}),
+    bytes: await renderDocumentPdf({
+      document: {...document, timesheet},
+      logo,
+      fonts: context.fonts,
+    }),
   };
 }

@@ -8,16 +8,16 @@ import _ from 'lodash';
 import {fetchPage} from '../paging.js';
 import {getViewerFilter, requireVisibleProject} from './access.js';
 
-/** Adds `loggedMinutes`, and hides the rate from members. */
+/** Adds `loggedMinutes`, and hides the rates from members. */
 async function presentProjects({store, orgId, member}, projects) {
   const totals = await store.projects.sumLoggedMinutes(
     orgId,
     _.map(projects, 'id'),
   );
   const totalsByProject = _.keyBy(totals, 'projectId');
-  return projects.map(({hourlyRate, ...project}) => ({
+  return projects.map(({hourlyRate, memberRates, ...project}) => ({
     ...project,
-    ...(hasFinanceRole(member) && {hourlyRate}),
+    ...(hasFinanceRole(member) && {hourlyRate, memberRates}),
     loggedMinutes: totalsByProject[project.id]?.minutes ?? 0,
   }));
 }

@@ -26,6 +26,17 @@ async function requireActiveMembers({store, orgId}, memberIds) {
   }
 }
 
+// Someone who has left the project or the company may still have unbilled hours at their rate.
+async function requireRatedMembers({store, orgId}, {memberRates}) {
+  if (_.isEmpty(memberRates)) {
+    return;
+  }
+  const memberIds = _.map(await store.members.list(orgId, {}), 'id');
+  if (_.difference(Object.keys(memberRates), memberIds).length > 0) {
+    throw new Refusal('project_rate_member_unknown');
+  }
+}
+
 /** `affectedIds` joined or left the project, so their devices replace what they hold offline. */
 function announceProjectChange(context, project, affectedIds) {
   const memberIds = _.union(project.memberIds, affectedIds);
@@ -41,6 +52,7 @@ export async function createProject(context, fields) {
   const client =
     fields.clientId && (await requireActiveClient(context, fields.clientId));
   await requireActiveMembers(context, memberIds);
+  await requireRatedMembers(context, fields);
 
   const project = buildRecord(context, {...fields, memberIds});
   await context.store.projects.insert(project);
@@ -66,6 +78,7 @@ export async function updateProject(context, {id, ...changes}) {
   const addedIds = _.difference(project.memberIds, current.memberIds);
   const removedIds = _.difference(current.memberIds, project.memberIds);
   await requireActiveMembers(context, addedIds);
+  await requireRatedMembers(context, changes);
 
   await store.projects.update(project);
   await store.tasks.unassignUnfinished(orgId, id, removedIds);

@@ -7,7 +7,7 @@ import {
 } from '@kaambahi/domain/time/approval';
 import {parseWeekId} from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
-import {announceChange} from '../changes.js';
+import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
 import {notifyMembers} from '../notifications.js';
 import {presentWeek, requireVisibleWeek} from './weeks.js';
@@ -35,6 +35,8 @@ async function saveWeek(context, week, action, details) {
   announceChange(context, 'timesheetWeeks', {
     memberIds: [week.memberId, ...(await listApproverIds(context, week))],
   });
+  // Every manager sees the value of approved hours, not only this week's approvers.
+  announceChange(context, 'unbilledTime', FINANCE_TEAM);
   const approverName = week.approverId ? member.name : null;
   return presentWeek({...week, approverName}, member);
 }

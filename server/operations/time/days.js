@@ -7,6 +7,7 @@ export const buildEntry = (context, fields) =>
     memberId: context.member.id,
     weekId: getWeekId(context.member.id, fields.date),
     autoStopped: false,
+    billed: false,
   });
 
 async function findOrCreateWeek(store, {orgId, memberId, weekId, date}) {

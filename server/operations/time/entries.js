@@ -3,6 +3,7 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {
   assertEntryFits,
+  assertUnbilled,
   assertWeekUnlocked,
   isTimerRunning,
 } from '@kaambahi/domain/time/entries';
@@ -73,6 +74,7 @@ async function lockEditableEntry(context, id) {
     await store.timeEntries.find(orgId, id),
   );
   assertWeekUnlocked(await store.timesheetWeeks.findStatus(entry.weekId));
+  assertUnbilled(entry);
   return entry;
 }
 

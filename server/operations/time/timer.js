@@ -86,9 +86,10 @@ async function listTimerEntries({store, orgId}, firstEntry) {
 }
 
 async function areReplaceable({store}, entries) {
-  for (const {autoStopped, weekId} of entries) {
+  for (const {autoStopped, billed, weekId} of entries) {
     if (
       !autoStopped ||
+      billed ||
       isWeekLocked(await store.timesheetWeeks.findStatus(weekId))
     ) {
       return false;

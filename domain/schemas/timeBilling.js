@@ -1,0 +1,25 @@
+import {z} from 'zod';
+import {GROUPING_NAMES} from '../timeBilling/charges.js';
+import {allowBlank, booleanField, dateField, hsnSacField} from './fields.js';
+import {percentField} from './numberFields.js';
+import {requireValidFields} from './parsing.js';
+
+export const billingPeriodSchema = z
+  .object({from: allowBlank(dateField), to: allowBlank(dateField)})
+  .refine(({from, to}) => !from || !to || to >= from, {
+    path: ['to'],
+    error: 'The last day cannot be before the first.',
+    ...requireValidFields('from', 'to'),
+  });
+
+/** A missing `gstRate`, `hsnSac` or `timesheet` comes from `getLineDefaults`. */
+export const billTimeSchema = billingPeriodSchema.safeExtend({
+  groupBy: allowBlank(
+    z.enum(GROUPING_NAMES, 'Choose task, person or single.'),
+    'task',
+  ),
+  gstRate: allowBlank(percentField),
+  // Not defaulted to null, which asks for no code.
+  hsnSac: allowBlank(hsnSacField).unwrap().optional(),
+  timesheet: allowBlank(booleanField),
+});

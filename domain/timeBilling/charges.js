@@ -1,0 +1,70 @@
+import _ from 'lodash';
+import {formatDate} from '../dateFormats.js';
+import {calculateLineAmount} from '../documents/totals.js';
+import {sumMoney} from '../money.js';
+import {sumMinutes} from '../time/entries.js';
+import {toHourQuantity} from './timeLines.js';
+
+// "Work" is a list of time entries, or of their sums, each with `memberId` and
+// `minutes`. A "charge" is the part of it that one invoice line bills.
+
+const GROUPINGS = {
+  task: {idField: 'taskId', titleField: 'taskTitle'},
+  person: {idField: 'memberId', titleField: 'memberName'},
+  single: {},
+};
+
+export const GROUPING_NAMES = Object.keys(GROUPINGS);
+
+/** Returns null if neither the member nor the project has a rate. */
+export const getHourlyRate = (project, memberId) =>
+  project.memberRates[memberId] ?? project.hourlyRate;
+
+export const hasRates = (project, work) =>
+  work.every(({memberId}) => getHourlyRate(project, memberId) !== null);
+
+/** A line has one rate, so a group with several rates becomes a charge for each. `title` may be null. */
+export function groupCharges(project, work, groupBy) {
+  const {idField, titleField} = GROUPINGS[groupBy];
+  const groups = _.groupBy(
+    work,
+    item => `${item[idField]} ${getHourlyRate(project, item.memberId)}`,
+  );
+  const charges = _.map(groups, (group, key) => ({
+    key,
+    title: group[0][titleField] ?? null,
+    unitPrice: getHourlyRate(project, group[0].memberId),
+    minutes: sumMinutes(group),
+    work: group,
+  }));
+  return _.sortBy(charges, [
+    ({title}) => title?.toLowerCase(),
+    ({unitPrice}) => -unitPrice,
+    'key',
+  ]);
+}
+
+export const sumCharges = charges => sumMoney(charges.map(calculateLineAmount));
+
+/** Values `work` before tax. Hours without a rate count as zero. */
+export const calculateWorkValue = (project, work) =>
+  sumCharges(_.filter(groupCharges(project, work, 'single'), 'unitPrice'));
+
+function formatPeriod(entries) {
+  const dates = _.map(entries, 'date');
+  return _.uniq([_.min(dates), _.max(dates)])
+    .map(formatDate)
+    .join(' to ');
+}
+
+/** `charge.work` must be time entries, whose dates the description gives. */
+export const buildTimeLine = (project, {title, minutes, unitPrice, work}) => ({
+  itemId: null,
+  description: title
+    ? `${title}\n${project.name}, ${formatPeriod(work)}`
+    : `${project.name}\n${formatPeriod(work)}`,
+  unit: 'hour',
+  qty: toHourQuantity(minutes),
+  minutes,
+  unitPrice,
+});
