@@ -23,7 +23,10 @@ export const getHourlyRate = (project, memberId) =>
 export const hasRates = (project, work) =>
   work.every(({memberId}) => getHourlyRate(project, memberId) !== null);
 
-/** A line has one rate, so a group with several rates becomes a charge for each. `title` may be null. */
+/**
+ * A line has one rate, so a group with several rates becomes a charge for each.
+ * Work without a rate is left out. A charge's `title` may be null.
+ */
 export function groupCharges(project, work, groupBy) {
   const {idField, titleField} = GROUPINGS[groupBy];
   const groups = _.groupBy(
@@ -37,7 +40,7 @@ export function groupCharges(project, work, groupBy) {
     minutes: sumMinutes(group),
     work: group,
   }));
-  return _.sortBy(charges, [
+  return _.sortBy(_.filter(charges, 'unitPrice'), [
     ({title}) => title?.toLowerCase(),
     ({unitPrice}) => -unitPrice,
     'key',
@@ -48,7 +51,7 @@ export const sumCharges = charges => sumMoney(charges.map(calculateLineAmount));
 
 /** Values `work` before tax. Hours without a rate count as zero. */
 export const calculateWorkValue = (project, work) =>
-  sumCharges(_.filter(groupCharges(project, work, 'single'), 'unitPrice'));
+  sumCharges(groupCharges(project, work, 'single'));
 
 function formatPeriod(entries) {
   const dates = _.map(entries, 'date');

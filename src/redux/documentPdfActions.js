@@ -1,10 +1,12 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {isDraft} from '@kaambahi/domain/documents/status';
+import {listTimesheetLineIds} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import {isConnectionError} from '~services/http/ApiError';
 import {clients} from './slices/clientsSlice';
 import {documentActions, documents} from './slices/documentsSlice';
 import {selectOrganisation} from './slices/sessionSlice';
+import {documentTimesheet} from './timeBillingQueries';
 
 const addCurrentParties = draft => async (dispatch, getState) => {
   const client =
@@ -25,6 +27,23 @@ async function loadLogo(services, logoUrl) {
   }
 }
 
+// Offline, the cached page is used. Without one this rejects, so that no PDF lacks its page.
+const loadTimesheet = document => async (dispatch, getState) => {
+  const params = {id: document.id, lineIds: listTimesheetLineIds(document)};
+  if (params.lineIds.length === 0) {
+    return [];
+  }
+  try {
+    return (await dispatch(documentTimesheet.fetchData(params))).items;
+  } catch (error) {
+    const cached = documentTimesheet.selectData(getState(), params);
+    if (cached && isConnectionError(error)) {
+      return cached.items;
+    }
+    throw error;
+  }
+};
+
 export const documentPdfActions = {
   /** Resolves to `{name, type, bytes}`. */
   renderPdf: document => async (dispatch, getState, services) => {
@@ -32,7 +51,8 @@ export const documentPdfActions = {
       ? await dispatch(addCurrentParties(document))
       : document;
     const logo = await loadLogo(services, printable.seller.logoUrl);
-    return services.documents.renderPdf(printable, logo);
+    const timesheet = await dispatch(loadTimesheet(document));
+    return services.documents.renderPdf({...printable, timesheet}, logo);
   },
 
   /** Uploads `file` and sets pdfUrl, unless the document has changed since it was rendered. */

@@ -3,6 +3,7 @@ import {assertSubmittable} from '@kaambahi/domain/time/approval';
 import {
   assertAcceptsTime,
   assertEntryFits,
+  assertUnbilled,
   assertWeekUnlocked,
   ENTRY_FIELDS,
   isTimerRunning,
@@ -76,6 +77,7 @@ const updateEntry = (openedEntry, changes) => async (dispatch, getState) => {
   const current = selectEntry(state, openedEntry.id) ?? openedEntry;
   const entry = {...current, ...changes};
   assertWeekUnlocked(selectOwnWeek(state, current.date));
+  assertUnbilled(current);
   checkProject(state, changes.projectId);
   checkDay(state, entry);
   return dispatch(
@@ -88,6 +90,7 @@ const updateEntry = (openedEntry, changes) => async (dispatch, getState) => {
 
 const deleteEntry = entry => async (dispatch, getState) => {
   assertWeekUnlocked(selectOwnWeek(getState(), entry.date));
+  assertUnbilled(entry);
   await dispatch(timeEntries.queueRemove(entry.id));
 };
 

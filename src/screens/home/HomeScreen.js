@@ -8,6 +8,7 @@ import {useSession} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
 import {ApprovalsSection} from '~screens/approvals/components/ApprovalsSection';
 import {WaitingReportsSection} from '~screens/paymentLinks/components/WaitingReportsSection';
+import {UnbilledTimeSection} from '~screens/timeBilling/components/UnbilledTimeSection';
 import {MainMenu} from './components/MainMenu';
 import {MoneyTiles} from './components/MoneyTiles';
 import {MyTasksSection} from './components/MyTasksSection';
@@ -33,6 +34,7 @@ export const HomeScreen = () => {
           <MoneyTiles />
           <WaitingReportsSection />
           <ApprovalsSection />
+          <UnbilledTimeSection />
           <OverdueInvoicesSection />
         </>
       )}

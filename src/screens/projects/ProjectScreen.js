@@ -1,19 +1,25 @@
+import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page, ScrollArea, Tabs} from '~components';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 import {useProject} from '~hooks/projects/useProjects';
+import {useCurrentMember} from '~hooks/useSession';
+import {BillTimeBar} from '~screens/timeBilling/components/BillTimeBar';
+import {ProjectBillingTab} from '~screens/timeBilling/components/ProjectBillingTab';
 import {ProjectTimeSection} from '~screens/timesheet/components/ProjectTimeSection';
 import {ProjectBoardTab} from './components/ProjectBoardTab';
 import {ProjectOverviewTab} from './components/ProjectOverviewTab';
 
 const TAB_KEYS = ['board', 'overview', 'time'];
+const FINANCE_TAB_KEYS = [...TAB_KEYS, 'billing'];
 
 export const ProjectScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const {project, request} = useProject(id);
   const {canEditTasks} = useProjectAccess(project);
+  const isFinanceRole = hasFinanceRole(useCurrentMember());
   const [tabKey, setTabKey] = useState('board');
   const [status, setStatus] = useState('todo');
   const openTaskEditor = () =>
@@ -37,13 +43,16 @@ export const ProjectScreen = ({navigation, route}) => {
       createLabel={t('tasks.new')}
       onCreate={canEditTasks ? openTaskEditor : undefined}>
       <Tabs
-        options={TAB_KEYS.map(value => ({
+        options={(isFinanceRole ? FINANCE_TAB_KEYS : TAB_KEYS).map(value => ({
           value,
           label: t(`projects.tabs.${value}`),
         }))}
         value={tabKey}
         onChange={setTabKey}
       />
+      {isFinanceRole && tabKey !== 'billing' && (
+        <BillTimeBar project={project} />
+      )}
       {tabKey === 'board' && (
         <ProjectBoardTab
           projectId={id}
@@ -58,6 +67,9 @@ export const ProjectScreen = ({navigation, route}) => {
         <ScrollArea>
           <ProjectTimeSection project={project} />
         </ScrollArea>
+      )}
+      {isFinanceRole && tabKey === 'billing' && (
+        <ProjectBillingTab project={project} />
       )}
     </Page>
   );

@@ -1,12 +1,27 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
 import {EntrySheet} from './components/EntrySheet';
 
 /** `openEntry` takes a saved entry, or the first values of a new one. The caller renders `entrySheet`. */
 export function useEntrySheet() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
   const [entry, setEntry] = useState(null);
 
+  function openEntry(values) {
+    if (values.billed) {
+      dialogs.alert({
+        title: t('timeBilling.entryLocked.title'),
+        message: t('timeBilling.entryLocked.message'),
+      });
+    } else {
+      setEntry(values);
+    }
+  }
+
   return {
-    openEntry: setEntry,
+    openEntry,
     entrySheet: entry && (
       <EntrySheet entry={entry} onClose={() => setEntry(null)} />
     ),

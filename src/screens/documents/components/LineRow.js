@@ -1,5 +1,6 @@
 import {calculateLineAmount} from '@kaambahi/domain/documents/totals';
 import {formatRupees} from '@kaambahi/domain/money';
+import {formatDuration} from '@kaambahi/domain/time/durations';
 import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,7 +10,9 @@ import {sizes, spacing} from '~theme';
 /** Shows the amount before discount and tax. A pressable row shortens its description. */
 export const LineRow = ({line, index, isTaxed, icon, onPress}) => {
   const {t} = useTranslation();
-  const quantity = _.compact([line.qty, line.unit]).join(' ');
+  const quantity = line.minutes
+    ? formatDuration(line.minutes)
+    : _.compact([line.qty, line.unit]).join(' ');
   const taxDetails = _.compact([
     t('documents.lines.gstRate', {rate: line.gstRate}),
     line.hsnSac && t('documents.lines.hsnSacCode', {code: line.hsnSac}),

@@ -18,7 +18,10 @@ export const EntryRow = ({entry, ...rowProps}) => {
         isRunning ? t('time.timer.running') : formatDuration(entry.minutes)
       }
       valueTone={isRunning ? 'warning' : undefined}
-      caption={entry.billable ? undefined : t('time.nonBillable')}
+      caption={joinDetails([
+        !entry.billable && t('time.nonBillable'),
+        entry.billed && t('timeBilling.billed'),
+      ])}
       isUnsent={entry.isUnsent}
       {...rowProps}
     />

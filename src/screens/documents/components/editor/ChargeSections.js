@@ -6,7 +6,7 @@ import {DiscountFields} from './DiscountFields';
 import {LinesEditor} from './LinesEditor';
 
 /** The lines, discount and terms of a document or a recurring bill, with their live `totals`. */
-export const ChargeSections = ({totals}) => {
+export const ChargeSections = ({totals, afterTotals}) => {
   const {t} = useTranslation();
   const discountUnit = useFormSelector(form => form.values.discountUnit);
 
@@ -18,6 +18,7 @@ export const ChargeSections = ({totals}) => {
         <Divider />
         <TotalRows totals={totals} />
       </Section>
+      {afterTotals}
       <Card>
         <TextField
           isOptional

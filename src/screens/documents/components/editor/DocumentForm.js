@@ -7,7 +7,8 @@ import {useDocumentForm} from './useDocumentForm';
 
 /**
  * The editor of every document type. `issueStep` has the shape that useIssueStep
- * returns. A type adds its own parts as `afterDates`, `beforeLines` and `afterTerms`.
+ * returns. A type adds its own parts as `afterDates`, `beforeLines`, `afterTotals`
+ * and `afterTerms`.
  */
 export const DocumentForm = ({
   type,
@@ -18,6 +19,7 @@ export const DocumentForm = ({
   issueStep,
   afterDates,
   beforeLines,
+  afterTotals,
   afterTerms,
 }) => {
   const {form, totals} = useDocumentForm({
@@ -42,7 +44,7 @@ export const DocumentForm = ({
         {afterDates}
       </Card>
       {beforeLines}
-      <ChargeSections totals={totals} />
+      <ChargeSections totals={totals} afterTotals={afterTotals} />
       {afterTerms}
     </FormPage>
   );

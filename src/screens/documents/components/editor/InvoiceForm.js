@@ -1,7 +1,9 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
 import {SubmitButton} from '~components';
+import {FormReturnWarnings} from '~screens/gstReturns/components/FormReturnWarnings';
 import {ProjectField} from '~screens/projects/components/ProjectField';
+import {TimesheetSwitch} from '~screens/timeBilling/components/TimesheetSwitch';
 import {useIssueStep} from '../../useIssueStep';
 import {DocumentForm} from './DocumentForm';
 
@@ -21,6 +23,12 @@ export const InvoiceForm = props => {
           name="projectId"
           label={t('documents.links.project')}
         />
+      }
+      afterTotals={
+        <>
+          <FormReturnWarnings />
+          <TimesheetSwitch />
+        </>
       }
       afterTerms={
         <SubmitButton

@@ -1,14 +1,16 @@
+import {formatDuration} from '@kaambahi/domain/time/durations';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {FieldRow, TextField} from '~components';
+import {DetailRow, FieldRow, TextField} from '~components';
 import {GstRateField} from '~screens/items/components/GstRateField';
 import {sizes, spacing} from '~theme';
 
 // Keeps two fields side by side in a card on a 320-point screen.
 const MIN_FIELD_WIDTH = 112;
 
-export const LineFields = memo(({path, isTaxed, autoFocus}) => {
+/** A line with `minutes` bills time entries, so its quantity is fixed. */
+export const LineFields = memo(({path, minutes, isTaxed, autoFocus}) => {
   const {t} = useTranslation();
 
   return (
@@ -20,26 +22,33 @@ export const LineFields = memo(({path, isTaxed, autoFocus}) => {
         autoFocus={autoFocus}
         style={styles.description}
       />
-      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
-        <TextField
-          selectTextOnFocus
-          name={`${path}.qty`}
-          preset="decimal"
-          label={t('documents.lines.quantity')}
+      {minutes ? (
+        <DetailRow
+          label={t('timeBilling.line.hours')}
+          value={formatDuration(minutes)}
         />
-        <TextField
-          isOptional
-          name={`${path}.unit`}
-          preset="verbatim"
-          label={t('documents.lines.unit')}
-        />
-      </FieldRow>
+      ) : (
+        <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
+          <TextField
+            selectTextOnFocus
+            name={`${path}.qty`}
+            preset="decimal"
+            label={t('documents.lines.quantity')}
+          />
+          <TextField
+            isOptional
+            name={`${path}.unit`}
+            preset="verbatim"
+            label={t('documents.lines.unit')}
+          />
+        </FieldRow>
+      )}
       <TextField
         selectTextOnFocus
         name={`${path}.unitPrice`}
         preset="decimal"
         prefix="₹"
-        label={t('documents.lines.price')}
+        label={t(minutes ? 'timeBilling.line.rate' : 'documents.lines.price')}
       />
       {isTaxed && (
         <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>

@@ -9,13 +9,14 @@ import {useDialogs} from '~context/DialogContext';
 import {spacing} from '~theme';
 
 export const LineTools = memo(
-  ({lineKey, isFirst, isLast, isBlank, actions}) => {
+  ({lineKey, isFirst, isLast, isBlank, billsTime, actions}) => {
     const {t} = useTranslation();
     const dialogs = useDialogs();
 
     const confirmRemoval = () =>
       dialogs.confirm({
         title: t('documents.lines.removeTitle'),
+        message: billsTime ? t('timeBilling.line.removeMessage') : undefined,
         confirmLabel: t('common.remove'),
         isDestructive: true,
       });

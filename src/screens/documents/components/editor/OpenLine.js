@@ -5,6 +5,7 @@ import {
 } from '@kaambahi/domain/documents/formLines';
 import {parseFormLine} from '@kaambahi/domain/documents/formTotals';
 import {calculateLineAmount} from '@kaambahi/domain/documents/totals';
+import {isTimeLine} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
@@ -48,6 +49,7 @@ export const OpenLine = ({line, index, lineCount, isTaxed, actions}) => {
       <Form form={showsErrors ? addLineErrors(form, line, index) : form}>
         <LineFields
           path={`lines.${index}`}
+          minutes={line.minutes}
           isTaxed={isTaxed}
           autoFocus={isNew}
         />
@@ -58,6 +60,7 @@ export const OpenLine = ({line, index, lineCount, isTaxed, actions}) => {
           isFirst={index === 0}
           isLast={index === lineCount - 1}
           isBlank={isBlankLine(line)}
+          billsTime={isTimeLine(line)}
           actions={actions}
         />
         <TextButton

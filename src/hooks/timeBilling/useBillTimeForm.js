@@ -1,0 +1,20 @@
+import {billTimeSchema} from '@kaambahi/domain/schemas/timeBilling';
+import {timeBillingActions} from '~redux/timeBillingActions';
+import {useActions} from '../data/useActions';
+import {useForm} from '../useForm';
+
+export function useBillTimeForm({projectId, defaults, onSaved}) {
+  const {billTime} = useActions(timeBillingActions);
+
+  return useForm({
+    schema: billTimeSchema,
+    initialValues: {
+      ...defaults,
+      hsnSac: defaults.hsnSac ?? '',
+      groupBy: 'task',
+      from: null,
+      to: null,
+    },
+    onSubmit: async options => onSaved(await billTime(projectId, options)),
+  });
+}

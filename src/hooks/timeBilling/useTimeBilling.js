@@ -1,0 +1,30 @@
+import _ from 'lodash';
+import {
+  documentTimesheet,
+  projectMargin,
+  projectUnbilledTime,
+  unbilledTime,
+} from '~redux/timeBillingQueries';
+import {useQuery} from '../data/useQuery';
+
+export function useUnbilledTime() {
+  const {data, request} = useQuery(unbilledTime);
+  return {unbilled: data, request};
+}
+
+export function useProjectUnbilledTime(projectId, {from, to} = {}) {
+  const {data, request} = useQuery(
+    projectUnbilledTime,
+    _.pickBy({projectId, from, to}),
+  );
+  return {unbilled: data, request};
+}
+
+export function useProjectMargin(projectId) {
+  const {data, request} = useQuery(projectMargin, projectId);
+  return {margin: data, request};
+}
+
+/** Returns the rows of a document's timesheet page, or undefined until they load. */
+export const useDocumentTimesheet = (id, lineIds) =>
+  useQuery(documentTimesheet, {id, lineIds}).data?.items;

@@ -1,0 +1,27 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import _ from 'lodash';
+import Clock from 'lucide-react-native/icons/clock';
+import {useTranslation} from 'react-i18next';
+import {ListPage} from '~components';
+import {useUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
+import {UnbilledProjectRow} from './components/UnbilledProjectRow';
+
+const renderRow = project => <UnbilledProjectRow project={project} />;
+
+export const UnbilledTimeScreen = () => {
+  const {t} = useTranslation();
+  const {unbilled, request} = useUnbilledTime();
+
+  return (
+    <ListPage
+      title={t('timeBilling.ready.title')}
+      subtitle={
+        unbilled &&
+        t('timeBilling.ready.value', {value: formatRupees(unbilled.value)})
+      }
+      list={{records: unbilled?.projects ?? [], request, loadMore: _.noop}}
+      renderRow={renderRow}
+      empty={{icon: Clock, message: t('timeBilling.blockers.noHours')}}
+    />
+  );
+};

@@ -1,0 +1,42 @@
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, TextButton} from '~components';
+import {useTheme} from '~context/ThemeContext';
+import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
+import {spacing} from '~theme';
+
+/** The value of the project's unbilled hours, if any. Mount it for finance roles only. */
+export const BillTimeBar = ({project}) => {
+  const {t} = useTranslation();
+  const {tones} = useTheme();
+  const navigation = useNavigation();
+  const {unbilled} = useProjectUnbilledTime(project.id);
+
+  if (!project.clientId || !unbilled || !isPositive(unbilled.value)) {
+    return null;
+  }
+  return (
+    <View style={[styles.bar, {backgroundColor: tones.info.tint}]}>
+      <AppText tone="info" style={styles.value}>
+        {t('timeBilling.ready.bar', {value: formatRupees(unbilled.value)})}
+      </AppText>
+      <TextButton
+        tone="info"
+        label={t('timeBilling.title')}
+        onPress={() => navigation.navigate('BillTime', {projectId: project.id})}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  value: {flex: 1},
+});

@@ -1,0 +1,64 @@
+import {projectRatesSchema} from '@kaambahi/domain/schemas/projects';
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {AppText, Card, FormPage, Section, TextField} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useMemberName} from '~hooks/members/useMembers';
+import {useProjectActions} from '~hooks/projects/useProjects';
+import {useRecordForm} from '~hooks/useRecordForm';
+
+export const RatesForm = ({project}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const getMemberName = useMemberName();
+  const {updateProject} = useProjectActions();
+  const form = useRecordForm({
+    record: project,
+    schema: projectRatesSchema,
+    defaultValues: {hourlyRate: '', memberRates: {}},
+    updateRecord: updateProject,
+    onSaved() {
+      dialogs.showToast({message: t('timeBilling.rates.saved')});
+      navigation.goBack();
+    },
+  });
+  const memberIds = _.union(
+    project.memberIds,
+    Object.keys(project.memberRates),
+  );
+
+  return (
+    <FormPage
+      form={form}
+      title={t('timeBilling.rates.title')}
+      subtitle={project.name}
+      submitLabel={t('timeBilling.rates.save')}>
+      <Card>
+        <TextField
+          name="hourlyRate"
+          label={t('timeBilling.rates.project')}
+          hint={t('timeBilling.rates.projectHint')}
+          preset="decimal"
+          prefix="₹"
+        />
+      </Card>
+      <Section title={t('timeBilling.rates.members')}>
+        <AppText variant="caption" color="textSecondary">
+          {t('timeBilling.rates.membersHint')}
+        </AppText>
+        {_.sortBy(memberIds, getMemberName).map(memberId => (
+          <TextField
+            key={memberId}
+            name={`memberRates.${memberId}`}
+            label={getMemberName(memberId)}
+            placeholder={t('timeBilling.rates.project')}
+            preset="decimal"
+            prefix="₹"
+          />
+        ))}
+      </Section>
+    </FormPage>
+  );
+};

@@ -1,0 +1,41 @@
+import {formatRupees} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import {DetailRow, Section} from '~components';
+import {useMemberName} from '~hooks/members/useMembers';
+import {useProjectAccess} from '~hooks/projects/useProjectAccess';
+
+export const RatesSection = ({project}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const getMemberName = useMemberName();
+  const {canManage} = useProjectAccess(project);
+  const {id, hourlyRate, memberRates} = project;
+  const editAction = {
+    label: t('timeBilling.rates.edit'),
+    icon: Pencil,
+    onPress: () => navigation.navigate('ProjectRates', {id}),
+  };
+
+  return (
+    <Section
+      title={t('timeBilling.rates.title')}
+      action={canManage && editAction}>
+      <DetailRow
+        label={t('timeBilling.rates.project')}
+        value={
+          hourlyRate ? formatRupees(hourlyRate) : t('timeBilling.rates.notSet')
+        }
+      />
+      {_.sortBy(Object.keys(memberRates), getMemberName).map(memberId => (
+        <DetailRow
+          key={memberId}
+          label={getMemberName(memberId)}
+          value={formatRupees(memberRates[memberId])}
+        />
+      ))}
+    </Section>
+  );
+};

@@ -1,0 +1,21 @@
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Amount, AppText} from '~components';
+
+export const UnbilledFigure = ({
+  unbilled: {value, minutes},
+  variant,
+  style,
+}) => {
+  const {t} = useTranslation();
+
+  return (
+    <View accessible style={style}>
+      <Amount value={value} variant={variant} align="left" />
+      <AppText variant="caption" color="textSecondary">
+        {t('timeBilling.ready.basis', {duration: formatDuration(minutes)})}
+      </AppText>
+    </View>
+  );
+};

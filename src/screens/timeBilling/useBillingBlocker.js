@@ -1,0 +1,50 @@
+import {formatDuration} from '@kaambahi/domain/time/durations';
+import {hasRates} from '@kaambahi/domain/timeBilling/charges';
+import {useNavigation} from '@react-navigation/native';
+import Building from 'lucide-react-native/icons/building';
+import Clock from 'lucide-react-native/icons/clock';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import {useTranslation} from 'react-i18next';
+import {useProjectAccess} from '~hooks/projects/useProjectAccess';
+
+/** Returns the props of an EmptyState that says why the project cannot be billed, or null. */
+export function useBillingBlocker(project, unbilled) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {canManage} = useProjectAccess(project);
+  const buildAction = (labelKey, screenName) =>
+    canManage && {
+      label: t(labelKey),
+      onPress: () => navigation.navigate(screenName, {id: project.id}),
+    };
+
+  if (!project || !unbilled) {
+    return null;
+  }
+  if (!project.clientId) {
+    return {
+      icon: Building,
+      message: t('timeBilling.blockers.noClient'),
+      action: buildAction('timeBilling.blockers.chooseClient', 'ProjectEditor'),
+    };
+  }
+  if (!hasRates(project, unbilled.work)) {
+    return {
+      icon: IndianRupee,
+      message: t('timeBilling.blockers.noRate', {
+        duration: formatDuration(unbilled.minutes),
+      }),
+      action: buildAction('timeBilling.blockers.setRate', 'ProjectRates'),
+    };
+  }
+  if (unbilled.minutes === 0) {
+    const reason = unbilled.pendingMinutes > 0 ? 'notApproved' : 'noHours';
+    return {
+      icon: Clock,
+      message: t(`timeBilling.blockers.${reason}`, {
+        duration: formatDuration(unbilled.pendingMinutes),
+      }),
+    };
+  }
+  return null;
+}
