@@ -1,1 +1,68 @@
-export const bankLineRoutes = [];
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {
+  BANK_LINE_STATUSES,
+  confirmationSchema,
+} from '@kaambahi/domain/schemas/bankLines';
+import {z} from 'zod';
+import {confirmBankLine} from '../operations/bankLines/confirmation.js';
+import {
+  countBankLines,
+  getBankLine,
+  listBankLines,
+} from '../operations/bankLines/reading.js';
+import {importStatement} from '../operations/bankLines/statements.js';
+import {
+  ignoreBankLine,
+  restoreBankLine,
+} from '../operations/bankLines/status.js';
+import {spreadsheetQuery} from '../spreadsheets/query.js';
+import {createListQuery} from './listQuery.js';
+
+export const bankLineRoutes = [
+  {
+    method: 'post',
+    path: '/bank-statements',
+    roles: FINANCE_ROLES,
+    bodyFormat: 'multipart',
+    query: spreadsheetQuery,
+    run: importStatement,
+  },
+  {
+    method: 'get',
+    path: '/bank-lines',
+    roles: FINANCE_ROLES,
+    query: createListQuery({status: z.enum(BANK_LINE_STATUSES)}),
+    run: listBankLines,
+  },
+  {
+    method: 'get',
+    path: '/bank-lines/counts',
+    roles: FINANCE_ROLES,
+    run: countBankLines,
+  },
+  {
+    method: 'get',
+    path: '/bank-lines/:id',
+    roles: FINANCE_ROLES,
+    run: getBankLine,
+  },
+  {
+    method: 'post',
+    path: '/bank-lines/:id/confirm',
+    roles: FINANCE_ROLES,
+    body: confirmationSchema,
+    run: confirmBankLine,
+  },
+  {
+    method: 'post',
+    path: '/bank-lines/:id/ignore',
+    roles: FINANCE_ROLES,
+    run: ignoreBankLine,
+  },
+  {
+    method: 'post',
+    path: '/bank-lines/:id/restore',
+    roles: FINANCE_ROLES,
+    run: restoreBankLine,
+  },
+];

@@ -1,1 +1,92 @@
-export const createBankLineStore = () => ({});
+import _ from 'lodash';
+import {createBankMatchingQueries} from './bankMatching.js';
+import {toContainsPattern} from './database.js';
+
+const SELECT_LINE = `
+  SELECT b.*, c.name AS client_name
+  FROM bank_lines b LEFT JOIN clients c ON c.id = b.client_id`;
+const INSERTED_FIELDS = ['id', 'date', 'amount', 'narration', 'reference'];
+
+export const createBankLineStore = db => ({
+  ...createBankMatchingQueries(db),
+
+  find: (orgId, id) =>
+    db.queryRow(`${SELECT_LINE} WHERE b.org_id = $1 AND b.id = $2`, [
+      orgId,
+      id,
+    ]),
+
+  lock: (orgId, id) =>
+    db.queryRow(
+      'SELECT * FROM bank_lines WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE',
+      [orgId, id],
+    ),
+
+  list: (orgId, {status, q, after, limit}) =>
+    db.queryRows(
+      `${SELECT_LINE}
+       WHERE b.org_id = $1
+         AND ($2::text IS NULL OR b.status = $2)
+         AND ($3::text IS NULL OR b.narration ILIKE $3 OR b.reference ILIKE $3 OR c.name ILIKE $3
+           OR b.amount::text LIKE $3)
+         AND ($4::date IS NULL OR (b.date, b.id) < ($4, $5))
+       ORDER BY b.date DESC, b.id DESC LIMIT $6`,
+      [orgId, status, toContainsPattern(q), after?.date, after?.id, limit],
+    ),
+
+  listOnDates: (orgId, dates) =>
+    db.queryRows(
+      'SELECT date, amount, narration, reference FROM bank_lines WHERE org_id = $1 AND date = ANY($2)',
+      [orgId, dates],
+    ),
+
+  countByStatus: orgId =>
+    db.queryRow(
+      `SELECT count(*) FILTER (WHERE status = 'open') AS open,
+         count(*) FILTER (WHERE status = 'confirmed') AS confirmed,
+         count(*) FILTER (WHERE status = 'ignored') AS ignored,
+         coalesce(sum(unmatched_amount) FILTER (WHERE status = 'open'), 0.00) AS open_amount
+       FROM bank_lines WHERE org_id = $1`,
+      [orgId],
+    ),
+
+  insertMany: (orgId, deposits) =>
+    db.execute(
+      `INSERT INTO bank_lines (org_id, id, date, amount, narration, reference, status, unmatched_amount)
+       SELECT $1, d.*, 'open', d.amount
+       FROM unnest($2::uuid[], $3::date[], $4::numeric[], $5::text[], $6::text[])
+         AS d (id, date, amount, narration, reference)`,
+      [orgId, ...INSERTED_FIELDS.map(field => _.map(deposits, field))],
+    ),
+
+  updateState: ({orgId, id, status, unmatchedAmount, clientId, payerKey}) =>
+    db.execute(
+      `UPDATE bank_lines SET status = $3, unmatched_amount = $4, client_id = $5, payer_key = $6
+       WHERE org_id = $1 AND id = $2`,
+      [orgId, id, status, unmatchedAmount, clientId, payerKey],
+    ),
+
+  linkPayments: (orgId, id, paymentIds) =>
+    db.execute(
+      `INSERT INTO bank_line_payments (org_id, bank_line_id, payment_id)
+       SELECT $1, $2, unnest($3::uuid[])`,
+      [orgId, id, paymentIds],
+    ),
+
+  /** Returns `{bankLineId}`, or null if the payment was not linked. */
+  unlinkPayment: (orgId, paymentId) =>
+    db.queryRow(
+      'DELETE FROM bank_line_payments WHERE org_id = $1 AND payment_id = $2 RETURNING bank_line_id',
+      [orgId, paymentId],
+    ),
+
+  listLinkedPayments: (orgId, ids) =>
+    db.queryRows(
+      `SELECT l.bank_line_id, p.id, p.invoice_id, d.number AS invoice_number, p.amount, p.tds
+       FROM bank_line_payments l
+       JOIN payments p ON p.id = l.payment_id
+       JOIN documents d ON d.id = p.invoice_id
+       WHERE l.org_id = $1 AND l.bank_line_id = ANY($2) ORDER BY p.id`,
+      [orgId, ids],
+    ),
+});

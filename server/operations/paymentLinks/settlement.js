@@ -21,7 +21,7 @@ async function lockWaitingReport(context, id) {
   return report;
 }
 
-async function resolveReport(context, report, status, paymentId = null) {
+export async function resolveReport(context, report, status, paymentId = null) {
   const resolvedReport = {...report, status, paymentId};
   await context.store.paymentReports.saveResolution(resolvedReport);
   announceChange(context, 'paymentReports', FINANCE_TEAM);

@@ -1,0 +1,98 @@
+import _ from 'lodash';
+import {listPhrases} from '../narration.js';
+import {createClaims} from './claims.js';
+import {toPaise} from './deductions.js';
+import {describeMatch} from './explanation.js';
+import {findInvoiceMatches} from './invoiceMatches.js';
+import {createLedger} from './ledger.js';
+import {identifyPayers} from './payers.js';
+import {findRecordedMatches} from './recordedMatches.js';
+import {CERTAIN_LEAD, CERTAIN_SCORE, MAX_ALTERNATIVE_GAP} from './scores.js';
+
+const MAX_SUGGESTION_COUNT = 4;
+const NOT_FROM_A_CLIENT =
+  /\b(INTEREST|INT\.? ?PD|REFUND|REVERSAL|DIVIDEND|SWEEP|LOAN|CASHBACK|FD)\b/i;
+
+function prepareDeposit(line, ledger) {
+  const deposit = {
+    ...line,
+    paise: toPaise(line.amount),
+    phrases: listPhrases(line),
+  };
+  return {...deposit, payers: identifyPayers(deposit, ledger)};
+}
+
+const getTargetKey = ({allocations}) =>
+  allocations.map(({paymentId, invoiceId}) => paymentId ?? invoiceId).join();
+
+function rankMatches(deposit, search) {
+  const needsEvidence = NOT_FROM_A_CLIENT.test(deposit.narration);
+  const matches = [
+    ...findRecordedMatches(deposit, search),
+    ...findInvoiceMatches(deposit, search),
+  ]
+    .filter(
+      match => !needsEvidence || match.payer.isIdentified || match.hasReference,
+    )
+    .map(match => ({
+      ...match,
+      score: match.score + match.payer.score + match.claimPenalty,
+      isGuess: match.isGuess || needsEvidence || match.claimPenalty < 0,
+    }));
+  // The sort is stable, so the oldest of equal invoices stays first.
+  const ranked = _.uniqBy(_.orderBy(matches, 'score', 'desc'), getTargetKey);
+  return ranked
+    .filter(({score}) => ranked[0].score - score < MAX_ALTERNATIVE_GAP)
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+const hasCertainMatch = ([best, next]) =>
+  best !== undefined &&
+  !best.isGuess &&
+  best.score >= CERTAIN_SCORE &&
+  (!next || best.score - next.score >= CERTAIN_LEAD);
+
+const namesInvoice = ({payers}) =>
+  payers.some(payer => payer.namedInvoices.length > 0);
+
+/**
+ * Returns a Map from each deposit's id to its suggestions, best first.
+ *
+ * `lines` are `{id, date, amount, narration, reference}`. `records` holds `clients`,
+ * unpaid `invoices` and unlinked `payments` (both oldest first), waiting `reports`,
+ * and `payers` confirmed before.
+ *
+ * Deposits are explained together, so that equal retainers each get their own
+ * invoice. Certain matches claim theirs first, then the others in date order.
+ */
+export function explainDeposits(lines, records) {
+  const ledger = createLedger(records);
+  const claims = createClaims(ledger);
+  const deposits = _.sortBy(lines, ['date', 'id']).map(line =>
+    prepareDeposit(line, ledger),
+  );
+  const suggestionsById = new Map();
+
+  function acceptMatches(deposit, matches) {
+    const isCertain = hasCertainMatch(matches);
+    const suggestions = matches.map((match, index) => ({
+      ...describeMatch(match, deposit, ledger),
+      isCertain: isCertain && index === 0,
+    }));
+    suggestionsById.set(deposit.id, suggestions);
+    if (matches.length > 0) {
+      claims.addMatch(matches[0], isCertain);
+    }
+  }
+
+  for (const deposit of _.partition(deposits, namesInvoice).flat()) {
+    const matches = rankMatches(deposit, {ledger, claims});
+    if (hasCertainMatch(matches)) {
+      acceptMatches(deposit, matches);
+    }
+  }
+  for (const deposit of deposits.filter(({id}) => !suggestionsById.has(id))) {
+    acceptMatches(deposit, rankMatches(deposit, {ledger, claims}));
+  }
+  return suggestionsById;
+}

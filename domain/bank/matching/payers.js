@@ -1,0 +1,89 @@
+import _ from 'lodash';
+import {isReportedNear} from '../lines.js';
+import {
+  getPayerKey,
+  listInvoiceSerials,
+  sharesReference,
+} from '../narration.js';
+import {lookUpAll} from './ledger.js';
+import {IDENTIFIED_SCORE, PAYER_SCORES} from './scores.js';
+
+const MAX_PAYER_COUNT = 5;
+
+const getSerial = ({number}) => Number(/(\d+)\D*$/.exec(number)?.[1]);
+
+function listInvoiceClues(deposit, ledger) {
+  const buildClues = (kind, invoices) =>
+    invoices.map(invoice => ({kind, clientId: invoice.clientId, invoice}));
+  const listInvoices = reports =>
+    lookUpAll(ledger.invoicesById, _.map(reports, 'invoiceId'));
+  const byReference = lookUpAll(
+    ledger.reportsByReference,
+    deposit.phrases,
+  ).filter(report => sharesReference(deposit, report));
+  const clues = [
+    ...buildClues('reportedReference', listInvoices(byReference)),
+    ...buildClues(
+      'invoiceNumber',
+      lookUpAll(ledger.invoicesByNumber, deposit.phrases),
+    ),
+  ];
+  if (clues.length > 0) {
+    return clues;
+  }
+  const byAmount = _.filter(ledger.reportsByAmount[deposit.amount], report =>
+    isReportedNear(deposit, report),
+  );
+  return buildClues('reportedAmount', listInvoices(byAmount));
+}
+
+function listNameClues({narration}, ledger) {
+  const payers = ledger.payersByKey[getPayerKey(narration)] ?? [];
+  return [
+    ...payers.map(({clientId}) => ({
+      kind: payers.length === 1 ? 'confirmedBefore' : 'sharedPayer',
+      clientId,
+    })),
+    ...ledger.findClientsByName(narration).map(({clientId, isDistinctive}) => ({
+      kind: isDistinctive ? 'name' : 'similarName',
+      clientId,
+    })),
+  ];
+}
+
+export function buildPayer(client, clueKinds, namedInvoices = []) {
+  const score = _.max(clueKinds.map(kind => PAYER_SCORES[kind]));
+  const isIdentified = score >= IDENTIFIED_SCORE;
+  return {client, clueKinds, namedInvoices, score, isIdentified};
+}
+
+/** Lists the clients who may have made `deposit`, with the invoices that it points to. */
+export function identifyPayers(deposit, ledger) {
+  const serials = listInvoiceSerials(deposit.narration);
+  const cluesByClient = _.groupBy(
+    [...listInvoiceClues(deposit, ledger), ...listNameClues(deposit, ledger)],
+    'clientId',
+  );
+  const payers = _.map(cluesByClient, (clues, clientId) => {
+    const invoicesBySerial = serials.flatMap(serial =>
+      _.filter(
+        ledger.invoicesByClient[clientId],
+        invoice =>
+          invoice.date <= deposit.date && getSerial(invoice) === serial,
+      ),
+    );
+    const invoices = _.uniq(_.compact(_.map(clues, 'invoice')));
+    // Serials restart each year, so a full number overrides its serial.
+    const others = _.differenceBy(
+      _.uniq(invoicesBySerial),
+      invoices,
+      getSerial,
+    );
+    return buildPayer(
+      ledger.clientsById[clientId],
+      _.uniq(_.map(clues, 'kind')),
+      _.sortBy([...invoices, ...others], ['date', 'id']),
+    );
+  });
+  return _.orderBy(payers, 'score', 'desc').slice(0, MAX_PAYER_COUNT);
+}

@@ -1,0 +1,40 @@
+import {bankLineListing} from '@kaambahi/domain/listings/bankLines';
+import _ from 'lodash';
+import {fetchPage} from '../paging.js';
+import {requireRecord} from '../records.js';
+import {suggestMatches} from './suggestions.js';
+
+async function describeLines(context, lines) {
+  const {store, orgId} = context;
+  const suggestionsById = await suggestMatches(context, lines);
+  const payments = await store.bankLines.listLinkedPayments(
+    orgId,
+    _.map(lines, 'id'),
+  );
+  const paymentsByLine = _.groupBy(payments, 'bankLineId');
+  return lines.map(line => ({
+    ..._.omit(line, 'payerKey'),
+    suggestions: suggestionsById.get(line.id) ?? [],
+    payments: paymentsByLine[line.id] ?? [],
+  }));
+}
+
+export async function listBankLines(context, query) {
+  const page = await fetchPage(bankLineListing, query, filter =>
+    context.store.bankLines.list(context.orgId, filter),
+  );
+  return {...page, items: await describeLines(context, page.items)};
+}
+
+export const findBankLine = async ({store, orgId}, id) =>
+  requireRecord(await store.bankLines.find(orgId, id));
+
+export async function getBankLine(context, {id}) {
+  const [line] = await describeLines(context, [
+    await findBankLine(context, id),
+  ]);
+  return line;
+}
+
+export const countBankLines = ({store, orgId}) =>
+  store.bankLines.countByStatus(orgId);

@@ -1,0 +1,52 @@
+import {explainDeposits} from '@kaambahi/domain/bank/matching/index';
+import {MAX_RECORDING_GAP_DAYS} from '@kaambahi/domain/bank/matching/recordedMatches';
+import {addDays} from '@kaambahi/domain/calendar';
+import _ from 'lodash';
+
+// How many open deposits are explained together.
+const BATCH_SIZE = 1000;
+
+const listOpenLines = ({store, orgId}, after) =>
+  store.bankLines.list(orgId, {status: 'open', after, limit: BATCH_SIZE});
+
+async function explainLines({store, orgId}, lines) {
+  const dates = _.map(lines, 'date');
+  const deposits = lines.map(line => ({...line, amount: line.unmatchedAmount}));
+  return explainDeposits(deposits, {
+    invoices: await store.bankLines.listUnpaidInvoices(orgId),
+    payments: await store.bankLines.listUnlinkedPayments(orgId, {
+      from: addDays(_.min(dates), -MAX_RECORDING_GAP_DAYS),
+      to: addDays(_.max(dates), MAX_RECORDING_GAP_DAYS),
+    }),
+    reports: await store.paymentReports.list(orgId, {status: 'waiting'}),
+    payers: await store.bankLines.listPayers(orgId),
+    // Read last, so that it has the client of every record above.
+    clients: await store.bankLines.listClients(orgId),
+  });
+}
+
+/** Returns a Map from each open line's id to its suggestions, which are never stored. */
+export async function suggestMatches(context, lines) {
+  const openLines = _.filter(lines, {status: 'open'});
+  if (openLines.length === 0) {
+    return new Map();
+  }
+  const competingLines = await listOpenLines(context);
+  return explainLines(context, _.unionBy(openLines, competingLines, 'id'));
+}
+
+/** Returns the ids of the invoices that any suggestion for an open deposit would pay. */
+export async function listSuggestedInvoiceIds(context) {
+  const invoiceIds = new Set();
+  let lines = await listOpenLines(context);
+  while (lines.length > 0) {
+    const suggestionsById = await explainLines(context, lines);
+    [...suggestionsById.values()]
+      .flat()
+      .filter(({kind}) => kind !== 'recorded')
+      .flatMap(({allocations}) => allocations)
+      .forEach(({invoiceId}) => invoiceIds.add(invoiceId));
+    lines = await listOpenLines(context, _.last(lines));
+  }
+  return [...invoiceIds];
+}
