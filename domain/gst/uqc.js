@@ -14,25 +14,25 @@ const UNIT_SPELLINGS = {
   CAN: ['CANS'],
   CBM: ['CUBIC METERS', 'cu m', 'm3'],
   CCM: ['CUBIC CENTIMETERS', 'cc', 'cm3'],
-  CMS: ['CENTIMETERS'],
+  CMS: ['CENTIMETERS', 'cm'],
   CTN: ['CARTONS'],
   DOZ: ['DOZENS', 'dz', 'dzn'],
   DRM: ['DRUMS'],
   GGK: ['GREAT GROSS'],
-  GMS: ['GRAMMES', 'gram', 'g'],
+  GMS: ['GRAMMES', 'gram', 'g', 'gm', 'gr'],
   GRS: ['GROSS'],
   GYD: ['GROSS YARDS'],
-  KGS: ['KILOGRAMS', 'kilo'],
+  KGS: ['KILOGRAMS', 'kilo', 'kg'],
   KLR: ['KILOLITRE', 'kl'],
   KME: ['KILOMETRE', 'km'],
   LTR: ['LITRES', 'l', 'lt'],
   MLT: ['MILILITRE', 'millilitre', 'ml'],
   MTR: ['METERS', 'm'],
-  MTS: ['METRIC TON', 'metric tonne'],
-  NOS: ['NUMBERS', 'each', 'ea'],
+  MTS: ['METRIC TON', 'metric tonne', 'mt'],
+  NOS: ['NUMBERS', 'no', 'each', 'ea'],
   OTH: ['OTHERS'],
   PAC: ['PACKS', 'packet', 'pkt'],
-  PCS: ['PIECES'],
+  PCS: ['PIECES', 'pc'],
   PRS: ['PAIRS'],
   QTL: ['QUINTAL'],
   ROL: ['ROLLS'],
@@ -53,18 +53,22 @@ const UNIT_SPELLINGS = {
 export const SERVICE_UQC = 'NA';
 const SERVICE_HSN_PREFIX = '99';
 
-// Ignores case, punctuation, superscripts, a plural and the -re or -er spelling.
+// Ignores case, punctuation, superscripts and the -re or -er spelling.
 const normaliseUnit = unit =>
   unit
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '')
-    .replace(/s$/, '')
-    .replace(/tre$/, 'ter');
+    .replace('tre', 'ter');
+
+const removePlural = name => name.replace(/s$/i, '');
 
 const UQC_BY_UNIT = new Map(
   Object.entries(UNIT_SPELLINGS).flatMap(([uqc, spellings]) =>
-    [uqc, ...spellings].map(spelling => [normaliseUnit(spelling), uqc]),
+    [uqc, ...spellings.map(removePlural)].map(spelling => [
+      normaliseUnit(spelling),
+      uqc,
+    ]),
   ),
 );
 
@@ -73,7 +77,8 @@ export function getUqc({hsnSac, unit}) {
   if (hsnSac?.startsWith(SERVICE_HSN_PREFIX)) {
     return SERVICE_UQC;
   }
-  return UQC_BY_UNIT.get(normaliseUnit(unit ?? '')) ?? 'OTH';
+  const name = normaliseUnit(unit ?? '');
+  return UQC_BY_UNIT.get(name) ?? UQC_BY_UNIT.get(removePlural(name)) ?? 'OTH';
 }
 
 /** Formats `KGS` as `KGS-KILOGRAMS`. */

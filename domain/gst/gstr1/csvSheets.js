@@ -1,13 +1,25 @@
 import dayjs from 'dayjs';
+import _ from 'lodash';
 import {sumMoney} from '../../money.js';
 import {STATE_NAMES} from '../states.js';
 import {formatUqc} from '../uqc.js';
 import {DOCUMENT_NATURES, getNilLabels} from './labels.js';
 
+const MAX_RECEIVER_NAME_LENGTH = 99;
+
 const getBlank = () => '';
 const getNumber = row => row.number;
 const getDate = row => dayjs(row.date).format('DD-MMM-YYYY');
 const getTotal = row => row.total;
+
+// The offline tool rejects the whole row for a long name or an unusual character.
+// Starting at a letter or digit also keeps a spreadsheet from evaluating it.
+const getReceiverName = row =>
+  _.deburr(row.buyerName)
+    .replace(/[^\w&'./,()-]+/g, ' ')
+    .replace(/^\W+/, '')
+    .slice(0, MAX_RECEIVER_NAME_LENGTH)
+    .trim();
 
 const PLACE_COLUMN = {
   'Place Of Supply': ({placeOfSupply}) =>
@@ -22,7 +34,7 @@ const AMOUNT_COLUMNS = {...RATE_COLUMN, ...TAXABLE_COLUMN, ...CESS_COLUMN};
 
 const RECIPIENT_COLUMNS = {
   'GSTIN/UIN of Recipient': row => row.buyerGstin,
-  'Receiver Name': row => row.buyerName,
+  'Receiver Name': getReceiverName,
 };
 
 const INVOICE_COLUMNS = {

@@ -1,0 +1,155 @@
+import {unzipSync} from 'fflate';
+import {addMember, createAdmin} from '../support/accounts.js';
+import {createClient, createDraft} from '../support/billing.js';
+import {
+  BUYERS,
+  DATE,
+  getUpload,
+  issueInvoiceTo,
+  markFiled,
+  MISTYPED_GSTIN,
+} from '../support/gstReturns.js';
+import {expect, test} from './support/fixtures.js';
+import {openInvoice, startInvoice, typeLine} from './support/invoiceSteps.js';
+
+const getPartialText = (app, text) =>
+  app.page.getByText(text).filter({visible: true});
+
+async function openReturn(app, account) {
+  await app.signIn(account);
+  await app.openMenuEntry('GSTR-1');
+}
+
+async function openBilledReturn(
+  app,
+  server,
+  buyer = BUYERS.registered,
+  lines = [{}],
+) {
+  const admin = await createAdmin(server);
+  await issueInvoiceTo(admin, buyer, lines);
+  await openReturn(app, admin);
+  return admin;
+}
+
+async function exportReturn(app, format) {
+  await app.tapButton('Export');
+  await app.tapText(format);
+  const {name, base64} = await app.readLastShared();
+  return {name, bytes: Buffer.from(base64, 'base64')};
+}
+
+async function confirmFiling(app) {
+  await app.tapButton('Mark filed');
+  await app.tapDialogButton('Mark filed');
+}
+
+test('last month is exported as the upload JSON', async ({app, server}) => {
+  const admin = await openBilledReturn(app, server);
+  await app.expectText('Tax ₹360.00');
+  await app.expectAccessible();
+
+  const {name, bytes} = await exportReturn(app, 'JSON for the GST portal');
+
+  expect(name).toBe('GSTR1-2026-12.json');
+  expect(JSON.parse(bytes)).toEqual(await getUpload(admin));
+});
+
+test('a quarter is exported as CSV files', async ({app, server}) => {
+  await openBilledReturn(app, server);
+  await app.tapTab('Quarterly');
+
+  const {name, bytes} = await exportReturn(
+    app,
+    'CSV files for the offline tool',
+  );
+
+  expect(name).toBe('GSTR1-2026-10-to-2026-12.zip');
+  expect(Object.keys(unzipSync(bytes))).toEqual([
+    'b2b.csv',
+    'hsn(b2b).csv',
+    'docs.csv',
+  ]);
+});
+
+test('a missing HSN leads to its invoice', async ({app, server}) => {
+  await openBilledReturn(app, server, BUYERS.registered, [{hsnSac: null}]);
+
+  await app.tapText('HSN or SAC is missing');
+  await app.tapText('INV/26-27/0001 · line 1');
+
+  await expect(app.getButton('Record payment')).toBeVisible();
+});
+
+test('a mistyped GSTIN leads to its client', async ({app, server}) => {
+  await openBilledReturn(app, server, {gstin: MISTYPED_GSTIN});
+
+  await app.tapText('Client’s GSTIN is mistyped');
+  await app.expectAccessible();
+  await app.tapButton('Edit Kaveri Organics');
+
+  await expect(app.page.getByRole('textbox', {name: 'GSTIN'})).toHaveValue(
+    MISTYPED_GSTIN,
+  );
+});
+
+test('an admin marks a month filed and unlocks it', async ({app, server}) => {
+  await openBilledReturn(app, server);
+
+  await confirmFiling(app);
+  await app.expectText('Filed and locked');
+  await app.tapButton('Unlock');
+  await app.tapDialogButton('Unlock');
+
+  await app.expectText('December 2026 unlocked');
+});
+
+test('a manager is not offered Unlock', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  await markFiled(admin);
+
+  await openReturn(app, await addMember(server, admin, 'manager'));
+
+  await app.expectText('Filed and locked');
+  await expect(app.getButton('Unlock')).toHaveCount(0);
+});
+
+test('an invoice issued after the export stops Mark filed', async ({
+  app,
+  server,
+}) => {
+  const admin = await openBilledReturn(app, server);
+  await exportReturn(app, 'JSON for the GST portal');
+  await issueInvoiceTo(admin, BUYERS.registered);
+  await app.expectText('Tax ₹720.00');
+
+  await confirmFiling(app);
+
+  await expect(getPartialText(app, 'export it again')).toBeVisible();
+});
+
+test('the editor warns of a missing HSN until it is typed', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await startInvoice(app, admin, await createClient(admin));
+  const warning = getPartialText(app, 'HSN or SAC is missing: line 1');
+
+  await typeLine(app);
+  await expect(warning).toBeVisible();
+  await app.page.getByRole('textbox', {name: /HSN/}).fill('9983 11');
+
+  await expect(app.getText('The GST portal would refuse this')).toHaveCount(0);
+});
+
+test('a draft dated in a filed month says so', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  await markFiled(admin);
+
+  await openInvoice(app, admin, await createDraft(admin, {date: DATE}));
+
+  await expect(
+    getPartialText(app, 'GSTR-1 for December 2026 is filed.'),
+  ).toBeVisible();
+});
