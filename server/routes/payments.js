@@ -12,6 +12,7 @@ import {createListQuery} from './listQuery.js';
 const paymentQuery = createListQuery({
   invoiceId: idField,
   clientId: idField,
+  receiptId: idField,
   from: dateField,
   to: dateField,
 });

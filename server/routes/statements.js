@@ -1,1 +1,22 @@
-export const statementRoutes = [];
+import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {dateRangeSchema} from '@kaambahi/domain/schemas/dateRange';
+import {sendFile} from '../http/responses.js';
+import {getStatement, getStatementPdf} from '../operations/statements.js';
+
+export const statementRoutes = [
+  {
+    method: 'get',
+    path: '/clients/:id/statement',
+    roles: FINANCE_ROLES,
+    query: dateRangeSchema,
+    run: getStatement,
+  },
+  {
+    method: 'get',
+    path: '/clients/:id/statement/pdf',
+    roles: FINANCE_ROLES,
+    query: dateRangeSchema,
+    run: getStatementPdf,
+    send: sendFile,
+  },
+];

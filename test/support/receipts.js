@@ -1,7 +1,6 @@
 import {buildLine, createInvoice} from './billing.js';
+import {THIS_YEAR} from './reports.js';
 import {TODAY} from './server.js';
-
-export const THIS_YEAR = {from: '2026-04-01', to: '2027-03-31'};
 
 /** ₹1,00,000 at 18%, which totals ₹1,18,000. */
 export const createLakhInvoice = (api, fields = {}) =>

@@ -1,5 +1,6 @@
 import {ALL_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import Users from 'lucide-react-native/icons/users';
+import {StatementScreen} from '~screens/statements/StatementScreen';
 import {ClientEditorScreen} from './ClientEditorScreen';
 import {ClientScreen} from './ClientScreen';
 import {ClientsScreen} from './ClientsScreen';
@@ -13,4 +14,5 @@ export const clientScreens = [
   },
   {name: 'Client', component: ClientScreen, roles: ALL_ROLES},
   {name: 'ClientEditor', component: ClientEditorScreen, roles: FINANCE_ROLES},
+  {name: 'Statement', component: StatementScreen, roles: FINANCE_ROLES},
 ];

@@ -38,7 +38,7 @@ export const ClientFooter = ({client, documentType}) => {
       ) : (
         <Button
           variant="main"
-          icon={Plus}
+          icon={canRecordPayment ? undefined : Plus}
           label={t(`documents.types.${documentType}.new`)}
           onPress={openEditor}
         />

@@ -1,17 +1,9 @@
 import {formatState} from '@kaambahi/domain/gst/states';
-import {formatRupees} from '@kaambahi/domain/money';
 import Archive from 'lucide-react-native/icons/archive';
-import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  DetailRow,
-  FigureTile,
-  ScrollArea,
-  Section,
-  TileGrid,
-} from '~components';
+import {Button, DetailRow, ScrollArea, Section} from '~components';
 import {useClientArchiving} from '~hooks/useClientArchiving';
+import {ClientAccount} from './ClientAccount';
 import {ClientContactSection} from './ClientContactSection';
 
 export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
@@ -21,13 +13,7 @@ export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
   return (
     <ScrollArea>
       {hasFinanceAccess && client.balanceDue && (
-        <TileGrid>
-          <FigureTile
-            icon={Wallet}
-            label={t('clients.balanceDue')}
-            value={formatRupees(client.balanceDue)}
-          />
-        </TileGrid>
+        <ClientAccount client={client} />
       )}
       <ClientContactSection client={client} />
       <Section title={t('clients.sections.billing')}>
@@ -42,6 +28,10 @@ export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
         <DetailRow
           label={t('clients.fields.address')}
           value={client.billingAddress}
+        />
+        <DetailRow
+          label={t('clients.fields.tdsRate')}
+          value={client.tdsRate && `${client.tdsRate}%`}
         />
       </Section>
       {hasFinanceAccess && !client.archived && (

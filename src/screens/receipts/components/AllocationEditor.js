@@ -92,6 +92,7 @@ export const AllocationEditor = ({invoices, tdsRate, onAdjust, onSpread}) => {
           tdsRate={tdsRate}
           allocation={editedAllocation}
           onSave={changes => editor.updateAllocation(editedId, changes)}
+          onRemove={() => editor.removeAllocation(editedId)}
           onClose={() => setEditedId(null)}
         />
       )}

@@ -33,25 +33,27 @@ export const AllocationRow = ({
     Object.keys(errors).find(path => path.startsWith(`${name}.`)),
   );
   const {invoiceId, amount, tds} = allocation;
-  const title = invoice?.number ?? t('receipts.noLongerOpen');
 
   return (
     <View>
       <ListRow
-        title={title}
+        title={invoice?.number ?? t('receipts.noLongerOpen')}
         amount={amount}
         pill={invoice && describeOutcome(t, invoice, allocation)}
         caption={
           isPositive(tds) && t('payments.tds.plus', {amount: formatRupees(tds)})
         }
         onPress={invoice && (() => onEdit(invoiceId))}
+        showsChevron={Boolean(invoice)}
         trailing={
-          <IconButton
-            icon={X}
-            color="textSecondary"
-            label={t('receipts.remove', {title})}
-            onPress={() => onRemove(invoiceId)}
-          />
+          !invoice && (
+            <IconButton
+              icon={X}
+              color="textSecondary"
+              label={t('common.remove')}
+              onPress={() => onRemove(invoiceId)}
+            />
+          )
         }
       />
       {errorPath && (

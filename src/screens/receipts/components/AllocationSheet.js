@@ -4,7 +4,7 @@ import {calculateBalanceAfter} from '@kaambahi/domain/payments/allocations';
 import {assertPaymentAllowed} from '@kaambahi/domain/payments/receipts';
 import {allocationSchema} from '@kaambahi/domain/schemas/receipts';
 import {useTranslation} from 'react-i18next';
-import {FormSheet} from '~components';
+import {Button, ButtonRow, FormSheet, SubmitButton} from '~components';
 import {useForm} from '~hooks/useForm';
 import {useToday} from '~hooks/useToday';
 import {PaymentAmountFields} from '~screens/payments/components/PaymentAmountFields';
@@ -14,6 +14,7 @@ export const AllocationSheet = ({
   tdsRate,
   allocation,
   onSave,
+  onRemove,
   onClose,
 }) => {
   const {t} = useTranslation();
@@ -28,6 +29,11 @@ export const AllocationSheet = ({
     },
   });
 
+  function removeAllocation() {
+    onRemove();
+    onClose();
+  }
+
   return (
     <FormSheet
       form={form}
@@ -36,7 +42,16 @@ export const AllocationSheet = ({
         date: formatDate(invoice.date),
         balance: formatRupees(invoice.balance),
       })}
-      submitLabel={t('common.done')}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('common.remove')}
+            onPress={removeAllocation}
+          />
+          <SubmitButton label={t('common.done')} />
+        </ButtonRow>
+      }
       onClose={onClose}>
       <PaymentAmountFields
         invoice={invoice}

@@ -1,0 +1,135 @@
+import _ from 'lodash';
+import {countDaysBetween} from '../../calendar.js';
+import {formatDate} from '../../dateFormats.js';
+import {
+  formatAmount,
+  isPositive,
+  subtractMoney,
+  sumMoney,
+  sumMoneyBy,
+  ZERO,
+} from '../../money.js';
+import {indentBlock, joinSections, keepWithNext} from '../layout/blocks.js';
+import {layoutTable} from '../layout/table.js';
+import {layoutText} from '../layout/text.js';
+import {CONTENT_WIDTH, INSET, TEXT} from '../theme.js';
+
+const TITLE_GAP = 4;
+const ENTRY_TITLES = {
+  opening: 'Opening balance',
+  invoice: 'Invoice',
+  credit_note: 'Credit note',
+  earlier_payment: 'Earlier payments, brought forward',
+  payment: 'Payment received',
+  tds: 'TDS deducted',
+  refund: 'Refund paid',
+  write_off: 'Written off',
+};
+const METHOD_PHRASES = {
+  bank: 'by bank',
+  upi: 'by UPI',
+  cash: 'in cash',
+  card: 'by card',
+  link: 'by payment link',
+};
+
+function describeEntry({kind, number, method, reference, invoiceNumbers}) {
+  const title = _.compact([ENTRY_TITLES[kind], number, METHOD_PHRASES[method]]);
+  return _.compact([
+    title.join(' '),
+    reference && `Ref. ${reference}`,
+    !_.isEmpty(invoiceNumbers) && `Against ${invoiceNumbers.join(', ')}`,
+  ]).join('\n');
+}
+
+/** A column of the entries for which `getAmount` is positive. */
+function createSideColumn(title, entries, getAmount) {
+  const formatSide = amount => (isPositive(amount) ? formatAmount(amount) : '');
+  return {
+    title,
+    align: 'right',
+    getCell: entry => formatSide(getAmount(entry)),
+    total: formatAmount(sumMoney(entries.map(getAmount).filter(isPositive))),
+  };
+}
+
+export function layoutEntries(pdf, statement) {
+  const {from, to, openingBalance, closingBalance, entries} = statement;
+  const opening = {
+    kind: 'opening',
+    date: from,
+    amount: ZERO,
+    balance: openingBalance,
+  };
+  const columns = [
+    {
+      title: 'Date',
+      getCell: ({date}) => formatDate(date),
+      total: formatDate(to),
+    },
+    {
+      title: 'Particulars',
+      minWidth: 170,
+      getCell: describeEntry,
+      total: 'Closing balance',
+    },
+    createSideColumn('Debit (₹)', entries, ({amount}) => amount),
+    createSideColumn('Credit (₹)', entries, ({amount}) =>
+      subtractMoney(ZERO, amount),
+    ),
+    {
+      title: 'Balance (₹)',
+      align: 'right',
+      getCell: ({balance}) => formatAmount(balance),
+      total: formatAmount(closingBalance),
+    },
+  ];
+  return layoutTable(pdf, {columns, records: [opening, ...entries]});
+}
+
+function describeDueStatus({dueDate}, date) {
+  const dayCount = countDaysBetween(dueDate, date);
+  if (dayCount <= 0) {
+    return dayCount === 0 ? 'Due today' : 'Not yet due';
+  }
+  return `Overdue by ${dayCount} ${dayCount === 1 ? 'day' : 'days'}`;
+}
+
+export function layoutUnpaidInvoices(pdf, {unpaidInvoices, date}) {
+  if (unpaidInvoices.length === 0) {
+    return [];
+  }
+  const columns = [
+    {title: 'Invoice', getCell: invoice => invoice.number, total: 'Total'},
+    {title: 'Date', getCell: invoice => formatDate(invoice.date)},
+    {title: 'Due date', getCell: invoice => formatDate(invoice.dueDate)},
+    {
+      title: 'Status',
+      minWidth: 100,
+      getCell: invoice => describeDueStatus(invoice, date),
+    },
+    {
+      title: 'Amount (₹)',
+      align: 'right',
+      getCell: invoice => formatAmount(invoice.total),
+    },
+    {
+      title: 'Unpaid (₹)',
+      align: 'right',
+      getCell: invoice => formatAmount(invoice.balance),
+      total: formatAmount(sumMoneyBy(unpaidInvoices, 'balance')),
+    },
+  ];
+  const [title] = layoutText(pdf, 'Unpaid invoices', CONTENT_WIDTH, TEXT.name);
+  return joinSections(
+    [
+      [keepWithNext(indentBlock(title, INSET))],
+      layoutTable(pdf, {
+        columns,
+        records: unpaidInvoices,
+        variant: 'secondary',
+      }),
+    ],
+    TITLE_GAP,
+  );
+}

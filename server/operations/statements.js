@@ -1,0 +1,50 @@
+import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {getStatementFileName} from '@kaambahi/domain/print/fileName';
+import {renderStatementPdf} from '@kaambahi/domain/print/statement';
+import {buildStatement} from '@kaambahi/domain/statements';
+import _ from 'lodash';
+import {findMediaByUrl, PDF_TYPE} from './media.js';
+import {requireRecord} from './records.js';
+
+/** A period that is still running ends today. */
+export async function getStatement({store, orgId, today}, {id, from, to}) {
+  const client = requireRecord(await store.clients.find(orgId, id));
+  const filter = {clientId: id, to};
+  const records = {
+    documents: await store.statements.listDocuments(orgId, filter),
+    payments: _.reject(await store.payments.list(orgId, filter), 'voidedAt'),
+    adjustments: await store.statements.listAdjustments(orgId, filter),
+  };
+  return {
+    clientId: id,
+    clientName: client.name,
+    from,
+    to: from <= today && today < to ? today : to,
+    ...buildStatement(records, from),
+  };
+}
+
+export async function getStatementPdf(context, {id, from, to}) {
+  const {store, orgId, today, fonts} = context;
+  const figures = await getStatement(context, {id, from, to});
+  const organisation = await store.organisations.find(orgId);
+  const client = await store.clients.find(orgId, id);
+  // Only a statement that reaches today can say what is still to be paid.
+  const isCurrent = to >= today;
+  const statement = {
+    ...figures,
+    ...snapshotParties(organisation, client),
+    date: today,
+    creditOwed: client.creditOwed,
+    unpaidInvoices: isCurrent
+      ? await store.receivables.listOpenInvoices(orgId, {clientId: id})
+      : [],
+  };
+  const {logoUrl} = organisation;
+  const logo = logoUrl && (await findMediaByUrl(context, logoUrl)).bytes;
+  return {
+    name: getStatementFileName(statement),
+    contentType: PDF_TYPE,
+    bytes: await renderStatementPdf({statement, logo, fonts}),
+  };
+}

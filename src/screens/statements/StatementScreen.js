@@ -1,0 +1,54 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useTranslation} from 'react-i18next';
+import {Button, ListPage, SectionTitle} from '~components';
+import {DateRangeControl} from '~components/dateRange/DateRangeControl';
+import {useShareStatement, useStatement} from '~hooks/statements/useStatement';
+import {useClient} from '~hooks/useClients';
+import {useDateRange} from '~hooks/useDateRange';
+import {StatementRow} from './components/StatementRow';
+import {StatementSummary} from './components/StatementSummary';
+
+const renderRow = entry => <StatementRow entry={entry} />;
+
+const getEntryKey = ({kind, recordId}) => `${kind}:${recordId}`;
+
+/** Params: `{clientId}`. */
+export const StatementScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {clientId} = route.params;
+  const {client} = useClient(clientId);
+  const dateRange = useDateRange('thisYear');
+  const {statement, request} = useStatement(clientId, dateRange.range);
+  const shareStatement = useShareStatement();
+  const entries = statement?.entries ?? [];
+
+  return (
+    <ListPage
+      title={t('statements.title')}
+      subtitle={client?.name}
+      header={
+        <>
+          <DateRangeControl {...dateRange} />
+          {statement && <StatementSummary statement={statement} />}
+          {entries.length > 0 && (
+            <SectionTitle title={t('statements.entries')} />
+          )}
+        </>
+      }
+      list={{records: entries, request}}
+      renderRow={renderRow}
+      getKey={getEntryKey}
+      empty={{icon: ScrollText, message: t('statements.empty')}}
+      footer={
+        <Button
+          variant="main"
+          icon={Share2}
+          label={t('statements.share')}
+          isDisabled={!statement}
+          onPress={() => shareStatement(statement)}
+        />
+      }
+    />
+  );
+};

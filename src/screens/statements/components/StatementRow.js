@@ -1,0 +1,41 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatRupees, isGreater, ZERO} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '~components';
+
+const CREDIT_NOTE_KINDS = ['credit_note', 'refund'];
+
+function getDestination({kind, recordId, documentId, invoiceNumbers}) {
+  if (invoiceNumbers.length > 1) {
+    return ['ReceiptPayments', {receiptId: recordId}];
+  }
+  const screenName = CREDIT_NOTE_KINDS.includes(kind)
+    ? 'CreditNote'
+    : 'Invoice';
+  return [screenName, {id: documentId}];
+}
+
+export const StatementRow = memo(({entry}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {kind, number, invoiceNumbers} = entry;
+  const invoicesText =
+    invoiceNumbers.length > 1
+      ? t('receivables.invoiceCount', {count: invoiceNumbers.length})
+      : invoiceNumbers[0];
+  const details = [formatDate(entry.date), number ?? invoicesText];
+
+  return (
+    <ListRow
+      title={t(`statements.kinds.${kind}`)}
+      subtitle={_.compact(details).join(' · ')}
+      amount={entry.amount}
+      valueTone={isGreater(ZERO, entry.amount) ? 'success' : undefined}
+      caption={formatRupees(entry.balance)}
+      onPress={() => navigation.push(...getDestination(entry))}
+    />
+  );
+});

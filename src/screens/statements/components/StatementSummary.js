@@ -1,0 +1,35 @@
+import {formatRupees, isGreater, ZERO} from '@kaambahi/domain/money';
+import {listShownTotals} from '@kaambahi/domain/statements';
+import {useTranslation} from 'react-i18next';
+import {AppText, Card, DetailRow, Divider} from '~components';
+
+export const StatementSummary = ({statement}) => {
+  const {t} = useTranslation();
+
+  return (
+    <Card>
+      <DetailRow
+        label={t('statements.openingBalance')}
+        value={formatRupees(statement.openingBalance)}
+      />
+      {listShownTotals(statement).map(([kind, amount]) => (
+        <DetailRow
+          key={kind}
+          label={t(`statements.totals.${kind}`)}
+          value={formatRupees(amount)}
+        />
+      ))}
+      <Divider />
+      <DetailRow
+        isStrong
+        label={t('statements.closingBalance')}
+        value={formatRupees(statement.closingBalance)}
+      />
+      {isGreater(ZERO, statement.closingBalance) && (
+        <AppText variant="caption" color="textSecondary" align="right">
+          {t('statements.inCredit')}
+        </AppText>
+      )}
+    </Card>
+  );
+};
