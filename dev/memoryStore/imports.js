@@ -3,10 +3,6 @@ import _ from 'lodash';
 
 export function createImportStores(getTable) {
   const documents = getTable('documents');
-  const saveAll = (tableName, rows) =>
-    rows.forEach(row =>
-      getTable(tableName).replace(({id}) => id === row.id, row),
-    );
   const getOpeningBalance = ({id, total, amountPaid}) =>
     addMoney(
       subtractMoney(total, amountPaid),
@@ -36,10 +32,10 @@ export function createImportStores(getTable) {
         _.map(documents.list({orgId, isImported: true}), 'number').filter(
           number => number.toUpperCase().startsWith(prefix),
         ),
-      saveClients: clients => saveAll('clients', clients),
-      saveItems: items => saveAll('items', items),
-      insertInvoices: invoices => saveAll('documents', invoices),
-      insertHistory: events => saveAll('history', events),
+      saveClients: clients => getTable('clients').replaceAll(clients),
+      saveItems: items => getTable('items').replaceAll(items),
+      insertInvoices: invoices => documents.replaceAll(invoices),
+      insertHistory: events => getTable('history').replaceAll(events),
     },
   };
 }

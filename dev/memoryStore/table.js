@@ -33,6 +33,11 @@ export function createTable(snapshot, name) {
       snapshot[name] = [..._.reject(getRows(), match), row];
     },
 
+    /** Inserts `rows`, each in place of any row with its id. */
+    replaceAll(rows) {
+      snapshot[name] = [..._.differenceBy(getRows(), rows, 'id'), ...rows];
+    },
+
     remove(match) {
       const [removedRows, keptRows] = _.partition(getRows(), match);
       snapshot[name] = keptRows;

@@ -55,10 +55,10 @@ const CODES_BY_KEY = new Map(
 
 /** Parses `Karnataka`, `KA`, `29` or `29-Karnataka`. Returns null if unknown or contradictory. */
 export function parseState(text) {
-  const key = toStateKey(text);
+  const keys = _.compact(text.split(/[()[\]]/).map(toStateKey));
   const codes = _.uniq([
     ..._.map(text.match(/\d+/g), digits => digits.padStart(2, '0')),
-    ...(key ? [CODES_BY_KEY.get(key)] : []),
+    ...keys.map(key => CODES_BY_KEY.get(key)),
   ]);
   return codes.length === 1 && STATE_CODES.includes(codes[0]) ? codes[0] : null;
 }

@@ -28,6 +28,11 @@ export const IMPORT_REFUSALS = {
     field: 'file',
     message: 'A file can have at most {{maxCount}} rows. Split it.',
   },
+  row_too_long: {
+    status: 413,
+    field: 'file',
+    message: 'A row can have at most {{maxLength}} characters.',
+  },
   file_has_no_rows: {
     status: 422,
     field: 'file',

@@ -13,6 +13,7 @@ const SIDES = {
 };
 const SIDE_SUFFIX = / ?\(?(dr|cr)\.?\)?$/i;
 const ACCOUNTING_ZERO = /^(₹ ?)?([-–—]|nil)$/i;
+const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+\d+$/i;
 const FOREIGN_CURRENCY = /[$€£¥]|\b(USD|EUR|GBP|AED|SGD|AUD|CAD|JPY)/i;
 
 /** Refuses one row. Its message is shown to the user beside the row number. */
@@ -32,6 +33,15 @@ export const toKeyword = text =>
 export const parseSide = text =>
   Object.hasOwn(SIDES, toKeyword(text)) ? SIDES[toKeyword(text)] : null;
 
+/** A narrow column is saved as 1.18E+05, which has lost its last digits. */
+export function assertNotShortened(text, label) {
+  if (SCIENTIFIC_NOTATION.test(text)) {
+    throw new RowError(
+      `${label} ${quoteText(text)} was shortened by the spreadsheet, and may have lost digits. Show it in full and save again.`,
+    );
+  }
+}
+
 const normaliseNumber = text =>
   text
     .replace(/^(₹ ?)?\((.*)\)$/, '-$2')
@@ -47,6 +57,7 @@ export function parseAmountCell(text, label) {
   if (text === '' || ACCOUNTING_ZERO.test(text)) {
     return {amount: text === '' ? null : ZERO, side: null};
   }
+  assertNotShortened(text, label);
   const subject = `${label} ${quoteText(text)}`;
   if (FOREIGN_CURRENCY.test(text)) {
     throw new RowError(`${subject} is not in rupees.`);

@@ -7,6 +7,8 @@ import {
 } from './limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_LINE_LENGTH = 100_000;
+const OVERLONG_LINE = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
 
 function decodeText(bytes) {
   try {
@@ -22,6 +24,11 @@ function decodeText(bytes) {
  */
 export function readCsvSheet(bytes, chooseCandidate) {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n').trimEnd();
+  if (OVERLONG_LINE.test(text)) {
+    throw new Refusal('row_too_long', {
+      maxLength: MAX_LINE_LENGTH.toLocaleString('en-IN'),
+    });
+  }
   const parseRows = (delimiter, rowCount) =>
     Papa.parse(text, {delimiter, newline: '\n', preview: rowCount});
   const {delimiter} = chooseCandidate(

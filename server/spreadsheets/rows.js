@@ -1,14 +1,10 @@
 import _ from 'lodash';
+import {createProblemFinder} from './rowProblems.js';
 
 const TOTAL_LABEL = /^(grand |sub ?-?)?totals?( ?:)?$/i;
 const FIGURE = /^(inr|rs\.?)?[^\p{L}]*(dr|cr)?$/iu;
 
-// What an earlier save in the wrong encoding leaves: U+FFFD, controls, `???`, `Ã©`, `â‚¹`, `à¤`.
-const GARBLED_TEXT = /[\uFFFD\p{Cs}]|[^\P{Cc}\s]|\?{3}|[ÂÃ][¡-¿]|â[€‚]|à[¤-µ]/u;
-
-export const isGarbled = text => GARBLED_TEXT.test(text);
-
-/** Removes padding, and the `'123` and `="123"` wrappers that keep a cell as text. */
+/** Removes padding, a whole number's `.0`, and the `'123` and `="123"` wrappers that keep a cell as text. */
 export const cleanCell = text =>
   text
     .normalize()
@@ -16,7 +12,8 @@ export const cleanCell = text =>
     .replace(/[^\S\n]+/g, ' ')
     .replace(/^[ =]"(.*)" ?$/, '$1')
     .trim()
-    .replace(/^'(?=[-+=@\d])/, '');
+    .replace(/^'(?=[-+=@\d])/, '')
+    .replace(/^(\d+)\.0$/, '$1');
 
 function isTotalRow(filledCells) {
   const labels = filledCells.filter(text => !FIGURE.test(text));
@@ -40,31 +37,18 @@ export const listDataRows = ({sheet, rowIndex: headerIndex}) =>
     .filter(({texts}) => isDataRow(texts, sheet.rows[headerIndex]));
 
 /** Returns `{row, cells, problem}` for each of `dataRows`. An unmapped field's cell is empty. */
-export function mapRows({sheet, rowIndex: headerIndex}, dataRows, mapping) {
-  const headerWidth = sheet.rows[headerIndex].length;
-  // Some programs end every row but the header with a delimiter.
-  const widths = _.sortBy(dataRows.map(({texts}) => texts.length));
-  const medianWidth = widths[Math.floor((widths.length - 1) / 2)];
-  const maxWidth = Math.max(headerWidth, medianWidth);
-
-  function findProblem({rowIndex, texts}, cells) {
-    if (sheet.misquotedRowIndexes.has(rowIndex)) {
-      return 'A quotation mark is not closed properly, so the rows after this one may have been read as part of it.';
-    }
-    if (texts.length > maxWidth || texts.slice(headerWidth).some(cleanCell)) {
-      return 'This row has more cells than the header. Put quotation marks around any value that has a comma.';
-    }
-    if (Object.values(cells).some(isGarbled)) {
-      return 'Some text in this row is garbled. Export it again as XLSX or “CSV UTF-8”, or retype it.';
-    }
-    return null;
-  }
-
-  return dataRows.map(dataRow => {
-    const cells = _.mapValues(mapping, index =>
-      dataRow.texts[index] ? cleanCell(dataRow.texts[index]) : '',
-    );
-    const problem = findProblem(dataRow, cells);
-    return {row: dataRow.rowIndex + 1, cells, problem};
-  });
+export function mapRows(header, dataRows, mapping) {
+  const rows = dataRows.map(({rowIndex, texts}) => ({
+    rowIndex,
+    texts,
+    cells: _.mapValues(mapping, index =>
+      texts[index] ? cleanCell(texts[index]) : '',
+    ),
+  }));
+  const findProblem = createProblemFinder(header, rows);
+  return rows.map(row => ({
+    row: row.rowIndex + 1,
+    cells: row.cells,
+    problem: findProblem(row),
+  }));
 }

@@ -3,7 +3,8 @@ import _ from 'lodash';
 import {readCsvSheet} from './csv.js';
 import {findHeader, listMissingFields} from './header.js';
 import {assertRowCount, MAX_ROW_COUNT} from './limits.js';
-import {cleanCell, isGarbled, listDataRows, mapRows} from './rows.js';
+import {isGarbled} from './rowProblems.js';
+import {cleanCell, listDataRows, mapRows} from './rows.js';
 import {readXlsxSheets} from './xlsx.js';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');

@@ -68,6 +68,14 @@ export function assertInIndia({country}) {
   }
 }
 
+function readPinCode(text) {
+  const digits = text.replace(/[ ,-]/g, '');
+  if (text && !/^\d{6}$/.test(digits)) {
+    throw new RowError(`PIN code ${quoteText(text)} does not have six digits.`);
+  }
+  return digits;
+}
+
 /** Joins the cells of one value. With some of them empty, it never shortens `storedText`. */
 function joinCells(texts, separator, storedText) {
   const filledTexts = _.compact(texts);
@@ -97,7 +105,7 @@ export function readClientFields(cells, {name, gstin}, stored) {
     email: cells.email,
     phone: cells.phone || (stored?.phone ?? cells.otherPhone),
     billingAddress: joinCells(
-      [address, address2, city, pinCode],
+      [address, address2, city, readPinCode(pinCode)],
       ', ',
       stored?.billingAddress,
     ),

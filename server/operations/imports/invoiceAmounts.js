@@ -68,6 +68,9 @@ export function readAmounts(cells, {mapping}) {
   const balance =
     readDebit(cells.balance, 'Balance') ??
     deriveBalance(cells, statedTotal, mapping.balance !== null);
+  if (statedTotal === null && mapping.total !== null && isPositive(balance)) {
+    throw new RowError('The total is missing.');
+  }
   const total = statedTotal ?? balance;
   if (isGreater(balance, total)) {
     throw new RowError(

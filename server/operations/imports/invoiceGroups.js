@@ -13,7 +13,7 @@ const INVOICE_FIELDS = [
 ];
 const MAX_LISTED_ROWS = 5;
 const SALE_TYPE = /sale|invoice|bill|debitnote|^$/;
-const OTHER_TYPE = /return|order|purchase|proforma/;
+const OTHER_TYPE = /return|order|purchase|proforma|cancel/;
 
 /** False for the payments, credit notes and orders that a register lists among its invoices. */
 export const isSale = ({type}) =>

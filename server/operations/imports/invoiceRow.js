@@ -1,7 +1,12 @@
 import {addDays} from '@kaambahi/domain/calendar';
 import {isZero} from '@kaambahi/domain/money';
 import _ from 'lodash';
-import {quoteText, RowError, toKeyword} from '../../spreadsheets/cells.js';
+import {
+  assertNotShortened,
+  quoteText,
+  RowError,
+  toKeyword,
+} from '../../spreadsheets/cells.js';
 import {explainOtherGroup} from './clientRow.js';
 import {CREDIT_MESSAGE, readAmounts} from './invoiceAmounts.js';
 import {assertRowsAgree, isOnAccount, isSale} from './invoiceGroups.js';
@@ -10,7 +15,6 @@ import {clearPlaceholders, toSingleLine} from './values.js';
 const MAX_NUMBER_LENGTH = 50;
 const DRAFT_STATUS = /^(draft|pendingapproval)/;
 const VOID_STATUS = /^(void|cancel|deleted|writtenoff|writeoff)/;
-const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+\d+$/i;
 
 function readNumber({number}) {
   if (!number) {
@@ -21,11 +25,7 @@ function readNumber({number}) {
       `An invoice number can have at most ${MAX_NUMBER_LENGTH} characters.`,
     );
   }
-  if (SCIENTIFIC_NOTATION.test(number)) {
-    throw new RowError(
-      `The spreadsheet shortened this invoice number to ${quoteText(number)}. Format the column as text and enter it again.`,
-    );
-  }
+  assertNotShortened(number, 'Invoice number');
   return toSingleLine(number);
 }
 

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import {describe, it} from 'node:test';
+import {MAX_UPLOAD_BYTES} from '@kaambahi/domain/limits';
+import {zipSync} from 'fflate';
+import _ from 'lodash';
+import {createDateParser} from '../../server/spreadsheets/dates.js';
+import {readTable} from '../../server/spreadsheets/table.js';
+import {buildXlsx} from '../support/spreadsheets.js';
+
+const COLUMNS = {
+  name: {names: ['Name'], isRequired: true},
+  amount: {names: ['Amount']},
+};
+const HEADER = ['Name', 'Amount'];
+
+const readContent = (content, options) =>
+  readTable({file: {bytes: Buffer.from(content)}, ...options}, COLUMNS);
+const readCells = async (content, options) =>
+  _.map((await readContent(content, options)).rows, 'cells');
+
+describe('reading a spreadsheet', () => {
+  for (const [form, content] of Object.entries({
+    semicolons: 'Name;Amount\nAcme;1,23,456.50',
+    tabs: 'Name\tAmount\r\nAcme\t1,23,456.50\r\n',
+    'a byte-order mark': '\uFEFF"Name",Amount\nAcme,"1,23,456.50"',
+    'other letter case': ' NAME ;amount (₹)\n Acme ; 1,23,456.50',
+    'title, empty and total rows':
+      'Dues, by name\n\nName;Amount\n;\nAcme;1,23,456.50\nTotal;₹1,23,456.50',
+    'a cover sheet': buildXlsx({
+      Cover: [['Our dues']],
+      Dues: [HEADER, ['Acme', '1,23,456.50']],
+    }),
+  })) {
+    it(`reads a file with ${form}`, async () => {
+      assert.deepEqual(await readCells(content), [
+        {name: 'Acme', amount: '1,23,456.50'},
+      ]);
+    });
+  }
+
+  it('numbers rows as the spreadsheet does', async () => {
+    const {rows} = await readContent('Dues\n\nName,Amount\n"A\nB",1\n\nC,2');
+
+    assert.deepEqual(_.map(rows, 'row'), [4, 6]);
+  });
+
+  it('reads a date cell', async () => {
+    const file = buildXlsx({Dues: [HEADER, [new Date('2026-04-01')]]});
+
+    assert.equal((await readCells(file))[0].name, '2026-04-01');
+  });
+
+  it('follows a mapping', async () => {
+    const cells = await readCells('Amount,Grahak\n5,Acme', {
+      mapping: {name: 1, amount: null},
+    });
+
+    assert.deepEqual(cells, [{name: 'Acme', amount: ''}]);
+  });
+
+  for (const [line, pattern] of [
+    ['Acme,1,200', /more cells than the header/],
+    ['"Acme,5\nBeta,6', /quotation mark/],
+    ['CafÃ©,5', /garbled/],
+    ['#REF!,5', /spreadsheet error/],
+    ['????,5', /garbled/],
+  ]) {
+    it(`marks the row ${JSON.stringify(line)}`, async () => {
+      const {rows} = await readContent(`Name,Amount\n${line}`);
+
+      assert.match(rows[0].problem, pattern);
+    });
+  }
+
+  for (const [form, code, content] of [
+    ['an empty file', 'file_has_no_rows', ''],
+    ['unknown columns', 'columns_missing', 'Grahak\nAcme'],
+    [
+      'Windows-1252 text',
+      'file_not_utf8',
+      Buffer.from('Name\nCafé,', 'latin1'),
+    ],
+    ['an overlong row', 'row_too_long', `Name\n${','.repeat(100_001)}`],
+    ['50,001 rows', 'too_many_rows', `Name\n${'A\n'.repeat(50_001)}`],
+    [
+      'a cut-off workbook',
+      'unreadable_workbook',
+      buildXlsx({Dues: [HEADER]}).subarray(0, 300),
+    ],
+    [
+      'a workbook that unpacks past the limit',
+      'workbook_too_large',
+      zipSync({'a.xml': new Uint8Array(MAX_UPLOAD_BYTES + 1)}),
+    ],
+    [
+      'a workbook with a distant cell',
+      'workbook_too_wide',
+      buildXlsx({Dues: _.set([HEADER], [40_000, 16_000], 'x')}),
+    ],
+  ]) {
+    it(`refuses ${form}`, () => assert.rejects(readContent(content), {code}));
+  }
+
+  for (const text of [
+    '05/09/2026',
+    '5.9.26',
+    '05-SEP-26',
+    '5th Sept 2026',
+    'Sat, September 5, 2026',
+    '2026-09-05 00:00:00',
+    '2026-09-04T18:30:00Z',
+  ]) {
+    it(`reads the date ${text}`, () => {
+      assert.equal(createDateParser([text])(text, 'Date'), '2026-09-05');
+    });
+  }
+});

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import {beforeEach, it} from 'node:test';
+import _ from 'lodash';
+import {createAdmin} from '../support/accounts.js';
+import {createDraft} from '../support/billing.js';
+import {sendImport} from '../support/imports.js';
+import {describePostgres} from '../support/suites.js';
+
+const FILES = {
+  clients: ['Name,State', 'Acme,29'],
+  items: ['Name,Price,GST', 'Design,100,18'],
+  invoices: [
+    'Number,Client,State,Date,Total',
+    'INV/26-27/0041,Acme,29,1/12/2026,100',
+  ],
+};
+
+describePostgres('simultaneous imports', server => {
+  let admin;
+
+  beforeEach(async () => {
+    admin = await createAdmin(server);
+  });
+
+  for (const [kind, file] of Object.entries(FILES)) {
+    it(`creates ${kind} once`, async () => {
+      const reports = await Promise.all(
+        _.times(6, () => sendImport(admin, kind, file)),
+      );
+
+      assert.equal(_.sumBy(reports, 'created'), 1);
+    });
+  }
+
+  it('runs wholly before or after the first Issue', async () => {
+    const draft = await createDraft(admin);
+
+    const [{created}, {number}] = await Promise.all([
+      sendImport(admin, 'invoices', FILES.invoices),
+      admin.post(`/invoices/${draft.id}/issue`),
+    ]);
+
+    assert.equal(number, created === 1 ? 'INV/26-27/0042' : 'INV/26-27/0001');
+  });
+});
