@@ -1,11 +1,10 @@
-import Big from 'big.js';
 import _ from 'lodash';
 import {z} from 'zod';
-import {calculateLineAmount} from '../documents/totals.js';
 import {isPositive} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 import {dateField, reasonField} from '../schemas/fields.js';
 import {positiveAmountField, quantityField} from '../schemas/numberFields.js';
+import {toPlainLine} from '../timeBilling/timeLines.js';
 import {listRemainingLines, pickLineFields} from './remainingLines.js';
 import {calculateCreditTotals} from './totals.js';
 
@@ -44,19 +43,6 @@ export const creditNoteFormSchema = chargesSchema.and(
   z.object({date: dateField, reason: reasonField}),
 );
 
-/** Prices a line net of its discount. Rounding down keeps it within what remains. */
-function toFormLine(line) {
-  const qty = line.minutes ? Big(line.minutes).div(60) : Big(line.qty);
-  const netPrice = Big(line.unitPrice)
-    .times(line.taxable)
-    .div(calculateLineAmount(line));
-  return {
-    ..._.omit(line, 'minutes'),
-    qty: qty.round(3, Big.roundDown).toFixed(),
-    unitPrice: netPrice.toFixed(2, Big.roundDown),
-  };
-}
-
 export function buildCreditFormValues(invoice, notes, today) {
   const lines = listRemainingLines(invoice, notes).filter(line =>
     isPositive(line.taxable),
@@ -66,7 +52,7 @@ export function buildCreditFormValues(invoice, notes, today) {
     date: today,
     reason: '',
     lines: lines.map(line => ({
-      ...toFormLine(line),
+      ...toPlainLine(line),
       isSelected: lines.length === 1,
     })),
   };

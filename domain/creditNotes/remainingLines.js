@@ -50,16 +50,21 @@ function deductMatchingCredits({lines, credits}, fields) {
   return {lines: reducedLines, credits: Object.values(creditsByKey)};
 }
 
-/** States what is left of a partly credited line as whole units if it can, and otherwise as one sum. */
+/** States a partly credited line as fewer units if whole ones came back, and otherwise as one sum. */
 function restateLine(line, taxable) {
-  const qty = Big(line.qty).times(taxable).div(line.taxable).round(2);
-  const unitLine = {..._.omit(line, 'minutes'), qty: qty.toFixed(), taxable};
+  const creditedQty = Big(line.qty)
+    .times(subtractMoney(line.taxable, taxable))
+    .div(line.taxable)
+    .round(2);
+  const qty = Big(line.qty).minus(creditedQty).toFixed();
+  const unitLine = {..._.omit(line, 'minutes'), qty, taxable};
   const amount = calculateLineAmount(unitLine);
   const isDiscounted = calculateLineAmount(line) !== line.taxable;
-  const isWholeUnits =
-    qty.mod(1).eq(0) &&
+  const isReturn =
+    creditedQty.gt(0) &&
+    creditedQty.mod(1).eq(0) &&
     (isDiscounted ? !isGreater(taxable, amount) : taxable === amount);
-  return isWholeUnits
+  return isReturn
     ? unitLine
     : {
         ...unitLine,

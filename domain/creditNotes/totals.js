@@ -13,7 +13,8 @@ import {
   ZERO,
 } from '../money.js';
 import {Refusal} from '../refusals/index.js';
-import {listRemainingLines, pickLineFields} from './remainingLines.js';
+import {completeCreditLines} from './creditLines.js';
+import {listRemainingLines} from './remainingLines.js';
 
 const TAX_HEADS = ['cgst', 'sgst', 'igst'];
 const TAX_FIELDS = ['tax', ...TAX_HEADS];
@@ -124,9 +125,8 @@ function fitTotals(totals, invoice, notes) {
   };
 }
 
-function calculateRemainingTotals(invoice, notes) {
-  const lines = listRemainingLines(invoice, notes);
-  // Each line is priced at its taxable value, so that the discount is not shared out again.
+/** Calculates the totals of `lines` that already have their `taxable`. */
+function calculateNetTotals(lines, taxTreatment) {
   const totals = calculateTotals({
     lines: lines.map(({gstRate, taxable}) => ({
       gstRate,
@@ -134,7 +134,7 @@ function calculateRemainingTotals(invoice, notes) {
       unitPrice: taxable,
     })),
     discount: ZERO,
-    taxTreatment: invoice.taxTreatment,
+    taxTreatment,
   });
   return {
     ...totals,
@@ -142,42 +142,18 @@ function calculateRemainingTotals(invoice, notes) {
   };
 }
 
-/** Gives a line without an HSN or SAC code that of the invoice, which GSTR-1 needs. */
-function inheritHsnCodes(lines, invoice) {
-  const linesByRate = _.groupBy(invoice.lines, 'gstRate');
-  return lines.map(line => {
-    const rateLines = linesByRate[line.gstRate];
-    const source =
-      _.find(rateLines, {description: line.description}) ?? _.first(rateLines);
-    return {
-      ...pickLineFields(line),
-      hsnSac: line.hsnSac ?? source?.hsnSac ?? null,
-    };
-  });
-}
-
-function calculateLineTotals(invoice, {lines, discount}) {
-  const toCharge = line => [line.gstRate, calculateLineAmount(line)];
-  const repeatsInvoice = _.isEqual(
-    lines.map(toCharge),
-    invoice.lines.map(toCharge),
-  );
-  return calculateTotals({
-    lines: inheritHsnCodes(lines, invoice),
-    discount: discount ?? (repeatsInvoice ? invoice.discount : ZERO),
-    taxTreatment: invoice.taxTreatment,
-  });
-}
-
 /**
  * Calculates every amount of a new note against `invoice`, given its uncancelled
  * `notes`. `fields` is `{whole: true}` for all that remains, or `{lines, discount}`.
  */
-export const calculateCreditTotals = (invoice, notes, fields) =>
-  fitTotals(
-    fields.whole
-      ? calculateRemainingTotals(invoice, notes)
-      : calculateLineTotals(invoice, fields),
+export function calculateCreditTotals(invoice, notes, fields) {
+  const remainingLines = listRemainingLines(invoice, notes);
+  const lines = fields.whole
+    ? remainingLines
+    : completeCreditLines(fields, remainingLines);
+  return fitTotals(
+    calculateNetTotals(lines, invoice.taxTreatment),
     invoice,
     notes,
   );
+}

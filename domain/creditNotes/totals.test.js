@@ -11,6 +11,7 @@ import {
   sumMoney,
   sumMoneyBy,
 } from '../money.js';
+import {toHourQuantity} from '../timeBilling/timeLines.js';
 import {buildCreditFormValues, previewCreditNote} from './form.js';
 import {getDeclarationDeadline} from './issue.js';
 import {listRemainingLines} from './remainingLines.js';
@@ -32,19 +33,23 @@ function buildInvoice({
   };
 }
 
-const lineArbitrary = fc.record(
-  {
-    description: fc.constantFrom('Design', 'Hosting'),
-    hsnSac: fc.constantFrom('998314', '4901'),
-    qty: fc.constantFrom('1', '3', '2.125'),
-    minutes: fc.integer({min: 1, max: 600}),
-    unitPrice: fc
-      .integer({min: 100, max: 10 ** 7})
-      .map(paise => roundMoney(paise / 100)),
-    gstRate: fc.constantFrom('0', '0.25', '5', '18'),
-  },
-  {requiredKeys: ['description', 'hsnSac', 'qty', 'unitPrice', 'gstRate']},
-);
+const lineArbitrary = fc
+  .record(
+    {
+      description: fc.constantFrom('Design', 'Hosting'),
+      hsnSac: fc.constantFrom('998314', '4901'),
+      qty: fc.constantFrom('1', '3', '2.125'),
+      minutes: fc.integer({min: 1, max: 600}),
+      unitPrice: fc
+        .integer({min: 100, max: 10 ** 7})
+        .map(paise => roundMoney(paise / 100)),
+      gstRate: fc.constantFrom('0', '0.25', '5', '18'),
+    },
+    {requiredKeys: ['description', 'hsnSac', 'qty', 'unitPrice', 'gstRate']},
+  )
+  .map(line =>
+    line.minutes ? {...line, qty: toHourQuantity(line.minutes)} : line,
+  );
 
 const invoiceArbitrary = fc
   .record({
@@ -131,7 +136,7 @@ describe('credit notes on generated invoices', () => {
       );
     }));
 
-  it("accept the form's proposed quantities and prices", () =>
+  it('take exactly what remains when every line of the form is ticked', () =>
     assertForAllInvoices((invoice, steps) => {
       const notes = _.initial(creditInSteps(invoice, steps));
       const lines = buildCreditFormValues(invoice, notes).lines.map(line => ({
@@ -139,8 +144,14 @@ describe('credit notes on generated invoices', () => {
         isSelected: true,
       }));
 
-      assert.ifError(
-        previewCreditNote(invoice, notes, {scope: 'part', lines}).refusal,
+      const {totals} = previewCreditNote(invoice, notes, {
+        scope: 'part',
+        lines,
+      });
+
+      assert.deepEqual(
+        sumDocuments([...notes, totals]),
+        sumDocuments([invoice]),
       );
     }));
 });

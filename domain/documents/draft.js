@@ -26,6 +26,7 @@ export const NEW_DRAFT_STATE = {
   originalInvoiceId: null,
   originalInvoice: null,
   reason: null,
+  timesheetNames: null,
 };
 
 /** Recalculates the amounts, and drops the uploaded PDF that showed the old ones. */

@@ -81,6 +81,15 @@ describeApi('credit notes', server => {
     );
   });
 
+  it('gives returned units their share of the discount', async () => {
+    const original = await createInvoice(admin, {discount: 100});
+
+    assertFields(await creditAmount(admin, original, 1000), {
+      discount: '50.00',
+      total: '1121.00',
+    });
+  });
+
   it("keeps the invoice's parties and tax after the client moves", async () => {
     await admin.patch(`/clients/${invoice.clientId}`, {
       name: 'Renamed',

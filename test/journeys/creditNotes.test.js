@@ -49,7 +49,7 @@ test('part of an invoice is credited from the list of notes', async ({
   await app.fillField('Reason', 'One session was not held');
   await app.tapFilter('Part of it');
   await app.fillField('Quantity', '1');
-  await expectAmountRow(app, 'Balance due after this', '₹1,180.00');
+  await expectAmountRow(app, 'New balance due', '₹1,180.00');
   await app.expectAccessible();
   await app.tapButton('Issue for ₹1,180.00');
 

@@ -6,7 +6,8 @@ import {copyDocumentFields} from '@kaambahi/domain/documents/draft';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
-import {createDraft} from './drafts.js';
+import {createRevisedDraft} from '../timeBilling/billing.js';
+import {releaseBilledTime} from '../timeBilling/reservations.js';
 import {freezeDraft} from './freezing.js';
 import {lockDocument, presentDocument} from './reading.js';
 
@@ -39,6 +40,7 @@ export async function cancelInvoice(context, {id, reason}) {
     await assertPeriodOpen(context, invoice.date);
   }
   await store.documents.updateState(invoice);
+  await releaseBilledTime(context, id);
   await recordHistory(context, id, 'cancelled', {reason});
   announceChange(context, 'documents', FINANCE_TEAM);
   return presentDocument(invoice, context.today);
@@ -47,7 +49,7 @@ export async function cancelInvoice(context, {id, reason}) {
 /** Cancels the invoice and returns a draft copy, which replaces it for its quote or rule. */
 export async function reviseInvoice(context, {id, reason}) {
   const invoice = await cancelInvoice(context, {id, reason});
-  return createDraft(context, {
+  return createRevisedDraft(context, invoice, {
     ...copyDocumentFields(invoice, context.today),
     recurringId: invoice.recurringId,
     sourceQuoteId: invoice.sourceQuoteId,

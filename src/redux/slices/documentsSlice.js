@@ -7,6 +7,7 @@ const WORKING_SET_FILTERS = [
   {type: 'invoice', detailed: true, limit: 50},
   {type: 'invoice', unpaid: true, detailed: true, limit: 100},
   {type: 'quote', detailed: true, limit: 30},
+  {type: 'credit_note', detailed: true, limit: 10},
 ];
 
 // A list row has no lines. The cached ones are kept unless the row shows that they are outdated.

@@ -9,6 +9,7 @@ import {
   InvoiceCreditNotes,
 } from '~screens/creditNotes/components/InvoiceCredits';
 import {WriteOffSheet} from '~screens/creditNotes/components/WriteOffSheet';
+import {ReturnWarnings} from '~screens/gstReturns/components/ReturnWarnings';
 import {PaymentLinkSection} from '~screens/paymentLinks/components/PaymentLinkSection';
 import {InvoicePayments} from '~screens/payments/components/InvoicePayments';
 import {PaymentSheet} from '~screens/payments/components/PaymentSheet';
@@ -52,6 +53,7 @@ export const InvoiceScreen = ({route}) => {
       menuActions={menuActions}
       footer={invoice && renderFooter()}>
       <StatusCard document={invoice} />
+      {invoice && isDraft(invoice) && <ReturnWarnings draft={invoice} />}
       <PaymentLinkSection invoice={invoice} />
       <InvoicePayments invoiceId={route.params.id} />
       <InvoiceCreditNotes notes={notes} />

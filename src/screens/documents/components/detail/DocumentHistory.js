@@ -21,6 +21,7 @@ const ACTION_TONES = {
   accepted: 'success',
   declined: 'danger',
   expired: 'warning',
+  reminded: 'info',
   emailed: 'info',
   email_failed: 'danger',
 };
