@@ -27,6 +27,12 @@ describeOffline('the queue and the session', fixture => {
     assert.equal(_.last(device.proxy.deliveries).status, 201);
   });
 
+  it('rejects a save made after the session has expired', async () => {
+    await expireWithUnsentEntry();
+
+    await assert.rejects(fixture.queueEntry(), {code: 'unauthenticated'});
+  });
+
   it('sends the queue when its member signs in again', async () => {
     const {device, staff} = fixture;
     await expireWithUnsentEntry();

@@ -14,12 +14,17 @@ import {commitQueueChange} from './persistence';
 import {createOperationSelector, selectUnsentIds} from './queueSlice';
 import {appendOperation} from './transitions';
 
-const enqueueOperation = properties => async (dispatch, getState) => {
-  const member = selectMember(getState());
+// The session can expire between a tap and its save.
+function requireMember(state) {
+  const member = selectMember(state);
   if (!member) {
     throw new Refusal('unauthenticated');
   }
-  const operation = buildOperation(member.id, properties);
+  return member;
+}
+
+const enqueueOperation = properties => async (dispatch, getState) => {
+  const operation = buildOperation(requireMember(getState()).id, properties);
   await dispatch(
     commitQueueChange(operations => appendOperation(operations, operation)),
   );
@@ -75,6 +80,7 @@ function createQueuedWrites(resource) {
 
   return {
     queueCreate: fields => async (dispatch, getState) => {
+      requireMember(getState());
       const properties = describeCreate(resource, fields, getState());
       await dispatch(enqueueOperation(properties));
       return properties.record;
@@ -98,6 +104,7 @@ function createQueuedWrites(resource) {
     queueAction:
       ({method, recordId, fields, results: bodies}) =>
       async (dispatch, getState) => {
+        requireMember(getState());
         const properties = describeChange(getState(), method, recordId);
         const results = bodies.map(body =>
           describeCreate(resource, body, getState()),
