@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, ListRow} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useBankLineActions} from '~hooks/bankLines/useBankLines';
+import {useAsyncPress} from '~hooks/useAsyncPress';
+import {DepositorPicker} from './DepositorPicker';
+
+export const OtherActions = ({line: {id}}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const {ignoreLine} = useBankLineActions();
+  const [isPicking, setIsPicking] = useState(false);
+  const {handlePress: ignoreDeposit} = useAsyncPress(async () => {
+    await ignoreLine(id);
+    dialogs.showToast({message: t('bankLines.ignored')});
+    navigation.goBack();
+  });
+
+  return (
+    <>
+      <Card isList>
+        <ListRow
+          showsChevron
+          icon={ListChecks}
+          title={t('bankLines.allocate.start')}
+          subtitle={t('bankLines.allocate.about')}
+          onPress={() => setIsPicking(true)}
+        />
+        <ListRow
+          icon={EyeOff}
+          iconTone="neutral"
+          title={t('bankLines.ignore')}
+          subtitle={t('bankLines.ignoreHint')}
+          onPress={ignoreDeposit}
+        />
+      </Card>
+      {isPicking && (
+        <DepositorPicker
+          onSelect={clientId =>
+            navigation.navigate('AllocateDeposit', {id, clientId})
+          }
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+};
