@@ -11,7 +11,10 @@ export function createCommentStores(getTable) {
     if (!mail) {
       return null;
     }
-    const document = getTable('documents').find({id: mail.documentIds[0]});
+    const document =
+      mail.documentIds.length === 1
+        ? getTable('documents').find({id: mail.documentIds[0]})
+        : null;
     return {
       to: mail.recipient,
       subject: mail.subject,

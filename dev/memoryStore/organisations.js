@@ -54,6 +54,7 @@ export function createOrganisationStores(getTable) {
     mails: {
       find: (orgId, id) => mails.find({orgId, id}),
       insert: mails.insert,
+      saveContent: mail => mails.update({id: mail.id}, mail),
       saveStatus: (orgId, id, status) => mails.update({orgId, id}, {status}),
     },
 

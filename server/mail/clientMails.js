@@ -5,7 +5,7 @@ import {getTypeTitle} from '@kaambahi/domain/print/titles';
 import _ from 'lodash';
 import {composeMail} from './layout.js';
 
-const formatFooter = ({name, address, phone}) =>
+export const formatFooter = ({name, address, phone}) =>
   _.compact([name, address, phone && formatPhone(phone)]).join('\n');
 
 function listDocumentFacts(document) {

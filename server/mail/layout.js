@@ -8,8 +8,8 @@ const toHtmlText = text => _.escape(text).replace(/\r?\n/g, '<br>');
 
 /**
  * Builds a mail's subject, text and HTML. A block is a paragraph (a string),
- * `{highlight}`, `{facts: [[label, value]]}`, `{footer}` or `{label, url}`. All
- * of them are escaped.
+ * `{highlight}`, `{facts: [[label, value]]}`, `{rows: [{title, caption, value,
+ * link?}]}`, `{footer}` or a link, `{label, url}`. All of them are escaped.
  */
 export const composeMail = ({heading, subject, blocks}) => ({
   subject,
@@ -26,6 +26,13 @@ export const composeMail = ({heading, subject, blocks}) => ({
 </html>`,
 });
 
+const renderTextRow = ({title, caption, value, link}) =>
+  _.compact([
+    `${title}: ${value}`,
+    caption,
+    link && renderTextBlock(link),
+  ]).join('\n');
+
 function renderTextBlock(block) {
   if (typeof block === 'string') {
     return block;
@@ -33,11 +40,23 @@ function renderTextBlock(block) {
   if (block.facts) {
     return block.facts.map(fact => fact.join(': ')).join('\n');
   }
+  if (block.rows) {
+    return block.rows.map(renderTextRow).join('\n\n');
+  }
   return block.highlight ?? block.footer ?? `${block.label}: ${block.url}`;
 }
 
 const renderFactRow = ([label, value]) =>
   `<tr><td style="padding:3px 0;color:${GREY}">${_.escape(label)}</td><td style="padding:3px 0;font-weight:600;text-align:right;white-space:nowrap">${_.escape(value)}</td></tr>`;
+
+const renderRowLink = ({label, url}) =>
+  `<a href="${_.escape(url)}" style="display:inline-block;margin-top:4px;padding:8px 12px;border-radius:8px;background:${AMBER};color:${NAVY};font-size:13px;text-decoration:none">${_.escape(label)}</a>`;
+
+const renderHtmlRow = ({title, caption, value, link}) =>
+  `<tr style="border-top:1px solid #E5E7EB;vertical-align:top">
+<td style="padding:10px 12px 10px 0"><div style="font-weight:600">${_.escape(title)}</div><div style="color:${GREY};font-size:13px">${_.escape(caption)}</div></td>
+<td style="padding:10px 0;font-weight:600;text-align:right;white-space:nowrap"><div>${_.escape(value)}</div>${link ? renderRowLink(link) : ''}</td>
+</tr>`;
 
 function renderHtmlBlock(block) {
   if (typeof block === 'string') {
@@ -48,6 +67,9 @@ function renderHtmlBlock(block) {
   }
   if (block.facts) {
     return `<table style="width:100%;padding:10px 14px;border-radius:10px;background:#F7F9FC;font-size:14px">${block.facts.map(renderFactRow).join('\n')}</table>`;
+  }
+  if (block.rows) {
+    return `<table style="width:100%;border-collapse:collapse;font-size:14px">${block.rows.map(renderHtmlRow).join('\n')}</table>`;
   }
   if (block.footer) {
     return `<p style="padding-top:14px;border-top:1px solid #E5E7EB;color:${GREY};font-size:13px">${toHtmlText(block.footer)}</p>`;

@@ -52,7 +52,7 @@ export const buildComment = (context, fields) =>
     mailId: null,
     email: null,
     ...fields,
-    authorId: context.member.id,
+    authorId: context.member?.id ?? null,
     createdAt: context.now,
     editedAt: null,
   });

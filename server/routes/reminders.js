@@ -1,1 +1,67 @@
-export const reminderRoutes = [];
+import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {
+  reminderExclusionSchema,
+  reminderQuerySchema,
+  reminderScheduleChangesSchema,
+  reminderSchema,
+} from '@kaambahi/domain/schemas/reminders';
+import {previewReminder, remindClient} from '../operations/reminders/manual.js';
+import {
+  countRecipients,
+  getSchedule,
+  listRecipients,
+  updateExclusion,
+  updateSchedule,
+} from '../operations/reminders/settings.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+export const reminderRoutes = [
+  {
+    method: 'get',
+    path: '/clients/:id/reminder-preview',
+    roles: FINANCE_ROLES,
+    query: reminderQuerySchema,
+    run: previewReminder,
+  },
+  {
+    method: 'post',
+    path: '/clients/:id/reminders',
+    roles: FINANCE_ROLES,
+    body: reminderSchema,
+    run: remindClient,
+    status: 201,
+  },
+  {
+    method: 'get',
+    path: '/reminder-schedule',
+    roles: ADMIN_ROLES,
+    run: getSchedule,
+  },
+  {
+    method: 'patch',
+    path: '/reminder-schedule',
+    roles: ADMIN_ROLES,
+    body: reminderScheduleChangesSchema,
+    run: updateSchedule,
+  },
+  {
+    method: 'get',
+    path: '/reminder-schedule/clients',
+    roles: ADMIN_ROLES,
+    query: createListQuery({isDue: booleanParameter}),
+    run: listRecipients,
+  },
+  {
+    method: 'get',
+    path: '/reminder-schedule/clients/counts',
+    roles: ADMIN_ROLES,
+    run: countRecipients,
+  },
+  {
+    method: 'patch',
+    path: '/reminder-schedule/clients/:id',
+    roles: ADMIN_ROLES,
+    body: reminderExclusionSchema,
+    run: updateExclusion,
+  },
+];

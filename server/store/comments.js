@@ -3,7 +3,8 @@ const SELECT_COMMENTS = `
     c.created_at, c.edited_at,
     (SELECT json_build_object('to', m.recipient, 'subject', m.subject, 'status', m.status,
        'document', (SELECT json_build_object('id', d.id, 'type', d.type, 'number', d.number)
-                    FROM documents d WHERE d.id = m.document_ids[1]))
+                    FROM documents d
+                    WHERE d.id = m.document_ids[1] AND cardinality(m.document_ids) = 1))
      FROM mails m WHERE m.id = c.mail_id) AS email
   FROM comments c`;
 

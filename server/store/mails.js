@@ -24,6 +24,13 @@ export const createMailStore = db => ({
       ],
     ),
 
+  saveContent: ({orgId, id, subject, text, html, documentIds}) =>
+    db.execute(
+      `UPDATE mails SET subject = $3, text = $4, html = $5, document_ids = $6
+       WHERE org_id = $1 AND id = $2`,
+      [orgId, id, subject, text, html, documentIds],
+    ),
+
   saveStatus: (orgId, id, status) =>
     db.execute('UPDATE mails SET status = $3 WHERE org_id = $1 AND id = $2', [
       orgId,

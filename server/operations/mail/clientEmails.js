@@ -1,6 +1,4 @@
 import {assertCanEmail} from '@kaambahi/domain/emails';
-import {isPositive} from '@kaambahi/domain/money';
-import {hasPaymentDetails} from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {
   composeDocumentMail,
@@ -9,18 +7,10 @@ import {
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {buildComment, lockComment} from '../comments.js';
 import {lockDocument} from '../documents/reading.js';
-import {getOrCreatePaymentLink} from '../paymentLinks/links.js';
 import {requireRecord} from '../records.js';
+import {requeueReminder} from '../reminders/queue.js';
+import {getPaymentUrl} from './paymentUrl.js';
 import {queueMail} from './queue.js';
-
-async function getPaymentUrl(context, document) {
-  const organisation = await context.store.organisations.find(context.orgId);
-  const isPayable =
-    isPositive(document.balance) && hasPaymentDetails(organisation);
-  return isPayable
-    ? (await getOrCreatePaymentLink(context, document)).url
-    : null;
-}
 
 async function queueDocumentMail(context, document, {to, message}) {
   assertCanEmail(document);
@@ -40,7 +30,7 @@ async function queueMessageMail(context, {to, subject, message}) {
   });
 }
 
-async function logEmail(context, {clientId, mail, message}) {
+export async function logEmail(context, {clientId, mail, message}) {
   const comment = buildComment(context, {
     parentType: 'client',
     parentId: clientId,
@@ -66,19 +56,29 @@ export async function emailClient(context, {id, to, subject, message}) {
 }
 
 /** Composes a failed e-mail again, so that an invoice's balance is current. */
+async function requeueMail(context, {mailId, email, body}, to) {
+  const reminder = await context.store.reminders.findByMail(
+    context.orgId,
+    mailId,
+  );
+  if (reminder) {
+    return requeueReminder(context, reminder, to);
+  }
+  const fields = {to, subject: email.subject, message: body};
+  const document =
+    email.document && (await lockDocument(context, email.document.id));
+  return document
+    ? queueDocumentMail(context, document, fields)
+    : queueMessageMail(context, fields);
+}
+
 export async function retryEmail(context, {id, to}) {
   const comment = await lockComment(context, id);
-  const {email, body} = comment;
-  if (email?.status !== 'failed') {
+  if (comment.email?.status !== 'failed') {
     throw new Refusal('email_not_failed');
   }
 
-  const fields = {to: to ?? email.to, subject: email.subject, message: body};
-  const document =
-    email.document && (await lockDocument(context, email.document.id));
-  const mail = document
-    ? await queueDocumentMail(context, document, fields)
-    : await queueMessageMail(context, fields);
+  const mail = await requeueMail(context, comment, to ?? comment.email.to);
   await context.store.comments.update({...comment, mailId: mail.id});
   announceChange(context, 'comments', FINANCE_TEAM);
   return context.store.comments.find(context.orgId, id);

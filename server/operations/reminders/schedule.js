@@ -1,1 +1,50 @@
-export async function sendScheduledReminders() {}
+import {runInTransaction} from '../context.js';
+import {logEmail} from '../mail/clientEmails.js';
+import {getHeldInvoiceIds} from './invoices.js';
+import {iteratePlans, listPlans} from './plans.js';
+import {queueReminder} from './queue.js';
+import {getSchedule} from './settings.js';
+
+async function remindIfDue(context, criteria, clientId) {
+  await context.store.reminders.lockByClient(clientId);
+  // Planned again, because another server or a member may have held the lock first.
+  const [plan] = await listPlans(context, criteria, {id: clientId});
+  if (plan?.status !== 'due') {
+    return;
+  }
+  const mail = await queueReminder(context, {
+    clientId,
+    invoices: plan.invoices,
+    to: plan.client.email,
+    isScheduled: true,
+  });
+  await logEmail(context, {clientId, mail});
+}
+
+/** Queues one mail for each client who is due. One failing client stops no other. */
+export async function sendScheduledReminders(context) {
+  const schedule = await getSchedule(context);
+  if (!schedule.enabled) {
+    return;
+  }
+  const criteria = {
+    schedule,
+    heldInvoiceIds: await getHeldInvoiceIds(context),
+    today: context.today,
+  };
+
+  const errors = [];
+  for await (const {client, status} of iteratePlans(context, criteria)) {
+    if (status === 'due') {
+      await runInTransaction(context, transaction =>
+        remindIfDue(transaction, criteria, client.id),
+      ).catch(error => errors.push(error));
+    }
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(
+      errors,
+      `${errors.length} reminder(s) of orgId=${context.orgId} failed`,
+    );
+  }
+}

@@ -1,4 +1,4 @@
-import {formatTime} from '@kaambahi/domain/timeFormat';
+import {formatTime} from '@kaambahi/domain/dateFormats';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -14,7 +14,9 @@ export const CommentRow = memo(({comment, onEdit, onRetry}) => {
   const member = useCurrentMember();
   const getMemberName = useMemberName();
   const {kind, authorId, body, email, createdAt, editedAt} = comment;
-  const authorName = getMemberName(authorId) || t('comments.unknownAuthor');
+  const authorName = authorId
+    ? getMemberName(authorId) || t('comments.unknownAuthor')
+    : t('reminders.automatic');
   const time = formatTime(createdAt);
 
   return (

@@ -8,7 +8,12 @@ import {AppText, Icon, StatusPill, TextButton} from '~components';
 import {DOCUMENT_TYPES} from '~screens/documents/documentTypes';
 import {sizes, spacing} from '~theme';
 
-const STATUS_TONES = {waiting: 'warning', sent: 'success', failed: 'danger'};
+const STATUS_TONES = {
+  waiting: 'warning',
+  sent: 'success',
+  failed: 'danger',
+  withdrawn: 'neutral',
+};
 
 export const LoggedEmail = ({email, message, onRetry}) => {
   const {t} = useTranslation();
@@ -37,6 +42,11 @@ export const LoggedEmail = ({email, message, onRetry}) => {
       </View>
       <AppText variant="bodyMedium">{subject}</AppText>
       {message ? <AppText selectable>{message}</AppText> : null}
+      {status === 'withdrawn' && (
+        <AppText variant="caption" color="textSecondary">
+          {t('emails.withdrawnHint')}
+        </AppText>
+      )}
       {(document || hasFailed) && (
         <View style={styles.actions}>
           {document && (

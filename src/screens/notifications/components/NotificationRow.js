@@ -1,5 +1,5 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
-import {formatTime} from '@kaambahi/domain/timeFormat';
+import {formatTime} from '@kaambahi/domain/dateFormats';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, IconBadge, Touchable} from '~components';

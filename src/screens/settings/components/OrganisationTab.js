@@ -14,6 +14,7 @@ import {useOrganisationRequest} from '~hooks/settings/useOrganisationRequest';
 import {useOrganisation} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
 import {LogoCard} from './LogoCard';
+import {ReminderSettingsLink} from './ReminderSettingsLink';
 import {SettingsLink} from './SettingsLink';
 import {TeamSection} from './TeamSection';
 
@@ -70,6 +71,7 @@ export const OrganisationTab = () => {
           title={t('settings.taxRates.title')}
           subtitle={taxRates.map(rate => `${rate}%`).join(', ')}
         />
+        <ReminderSettingsLink />
       </Card>
       <TeamSection />
     </>

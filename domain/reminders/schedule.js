@@ -1,0 +1,79 @@
+import _ from 'lodash';
+import {addDays} from '../calendar.js';
+
+export const DEFAULT_SCHEDULE = {
+  enabled: false,
+  firstAfterDays: 3,
+  intervalDays: 7,
+  maxCount: 4,
+};
+
+const filterByStatus = (reminders, statuses) =>
+  reminders.filter(({status}) => statuses.includes(status));
+
+const getLatestDate = reminders => _.max(_.map(reminders, 'date')) ?? null;
+
+export const listSentOrWaiting = reminders =>
+  filterByStatus(reminders, ['sent', 'waiting']);
+
+export const getLastReminderDate = reminders =>
+  getLatestDate(listSentOrWaiting(reminders));
+
+function listBelowLimit(invoices, reminders, maxCount) {
+  const counts = _.countBy(
+    _.flatMap(listSentOrWaiting(reminders), 'invoiceIds'),
+  );
+  return invoices.filter(({id}) => (counts[id] ?? 0) < maxCount);
+}
+
+function calculateNextDate(invoices, reminders, schedule) {
+  // A failed mail may still have arrived, so it starts an interval too.
+  const lastAttemptDate = getLatestDate(
+    filterByStatus(reminders, ['sent', 'waiting', 'failed']),
+  );
+  return _.max([
+    addDays(_.min(_.map(invoices, 'dueDate')), schedule.firstAfterDays),
+    lastAttemptDate && addDays(lastAttemptDate, schedule.intervalDays),
+  ]);
+}
+
+/**
+ * Decides what `schedule` does for one client `today`, given the client's
+ * overdue `invoices` and earlier `reminders`. Returns `{status, nextDate,
+ * invoices}`. Only the status `due` sends a mail, about the returned invoices.
+ */
+export function planReminder(
+  {client, invoices, reminders},
+  {schedule, heldInvoiceIds, today},
+) {
+  const buildSkip = (status, nextDate = null) => ({status, nextDate, invoices});
+  if (client.isExcluded) {
+    return buildSkip('excluded');
+  }
+  if (!client.email) {
+    return buildSkip('no_email');
+  }
+  const unheldInvoices = invoices.filter(({id}) => !heldInvoiceIds.has(id));
+  if (unheldInvoices.length === 0) {
+    return buildSkip('payment_waiting');
+  }
+  const candidates = listBelowLimit(
+    unheldInvoices,
+    reminders,
+    schedule.maxCount,
+  );
+  if (candidates.length === 0) {
+    return buildSkip('limit_reached');
+  }
+  const nextDate = calculateNextDate(candidates, reminders, schedule);
+  if (nextDate > today) {
+    return buildSkip('later', nextDate);
+  }
+
+  const latestDueDate = addDays(today, -schedule.firstAfterDays);
+  return {
+    status: 'due',
+    nextDate: today,
+    invoices: candidates.filter(({dueDate}) => dueDate <= latestDueDate),
+  };
+}

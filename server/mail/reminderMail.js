@@ -1,0 +1,111 @@
+import {countDaysBetween} from '@kaambahi/domain/calendar';
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {isOverdue} from '@kaambahi/domain/documents/status';
+import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
+import {
+  MAX_LISTED_INVOICE_COUNT,
+  takeAttachedInvoices,
+  takeListedInvoices,
+} from '@kaambahi/domain/reminders/invoices';
+import _ from 'lodash';
+import {formatFooter} from './clientMails.js';
+import {composeMail} from './layout.js';
+
+const CLOSING =
+  'If you have already paid, thank you, and please ignore this reminder. If anything needs clearing up, reply to this e-mail and we will be glad to help.';
+
+const formatBalance = invoices => formatRupees(sumMoneyBy(invoices, 'balance'));
+
+function formatDueDate({dueDate}, today) {
+  const dayCount = countDaysBetween(dueDate, today);
+  const dueText = `Due ${formatDate(dueDate)}`;
+  return dayCount > 1 ? `${dueText}, ${dayCount} days ago` : dueText;
+}
+
+function describeOneInvoice([invoice], today) {
+  const {number, date, dueDate, total, balance, paymentUrl} = invoice;
+  const verb = isOverdue(invoice, today) ? 'was' : 'is';
+  return {
+    topic: `invoice ${number}`,
+    sentences: [
+      `This is a gentle reminder that invoice ${number} ${verb} due on ${formatDate(dueDate)}.`,
+      !invoice.isImported && 'A copy is attached.',
+    ],
+    blocks: [
+      {
+        facts: _.compact([
+          ['Invoice', number],
+          ['Date', formatDate(date)],
+          balance !== total && ['Invoice total', formatRupees(total)],
+          ['Balance due', formatRupees(balance)],
+        ]),
+      },
+      paymentUrl && {label: 'View and pay', url: paymentUrl},
+    ],
+  };
+}
+
+function describeAttachments(invoices) {
+  const pdfCount = takeAttachedInvoices(invoices).length;
+  if (invoices.length > MAX_LISTED_INVOICE_COUNT) {
+    return 'The oldest are below, and the full list is attached.';
+  }
+  if (pdfCount === invoices.length) {
+    return 'Copies are attached.';
+  }
+  return pdfCount > 0 && `We have attached ${pdfCount} of them.`;
+}
+
+function describeSeveralInvoices(invoices, today) {
+  const unlistedInvoices = invoices.slice(MAX_LISTED_INVOICE_COUNT);
+  const rows = _.compact([
+    ...takeListedInvoices(invoices).map(invoice => ({
+      title: invoice.number,
+      caption: formatDueDate(invoice, today),
+      value: formatRupees(invoice.balance),
+      link: invoice.paymentUrl && {
+        label: 'View and pay',
+        url: invoice.paymentUrl,
+      },
+    })),
+    unlistedInvoices.length > 0 && {
+      title: `${unlistedInvoices.length} more`,
+      caption: 'In the attached list',
+      value: formatBalance(unlistedInvoices),
+    },
+  ]);
+  return {
+    topic: `${invoices.length} invoices`,
+    sentences: [
+      `This is a gentle reminder that ${invoices.length} of our invoices are still unpaid.`,
+      describeAttachments(invoices),
+    ],
+    blocks: [{rows}, {facts: [['Total due', formatBalance(invoices)]]}],
+  };
+}
+
+/** `invoices` are ordered by due date, and each may have a `paymentUrl`. */
+export function composeReminderMail({
+  organisation,
+  client,
+  invoices,
+  message,
+  today,
+}) {
+  const describeInvoices =
+    invoices.length === 1 ? describeOneInvoice : describeSeveralInvoices;
+  const {topic, sentences, blocks} = describeInvoices(invoices, today);
+
+  return composeMail({
+    heading: organisation.name,
+    subject: `Payment reminder: ${topic} from ${organisation.name}`,
+    blocks: _.compact([
+      `Dear ${client.contactName ?? client.name},`,
+      message,
+      _.compact(sentences).join(' '),
+      ...blocks,
+      CLOSING,
+      {footer: formatFooter(organisation)},
+    ]),
+  });
+}

@@ -1,0 +1,67 @@
+import {sumMoneyBy} from '@kaambahi/domain/money';
+import {hasPaymentDetails} from '@kaambahi/domain/paymentLinks';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {
+  selectRemindedInvoices,
+  takeAttachedInvoices,
+  takeListedInvoices,
+} from '@kaambahi/domain/reminders/invoices';
+import {getLastReminderDate} from '@kaambahi/domain/reminders/schedule';
+import {logEmail} from '../mail/clientEmails.js';
+import {requireRecord} from '../records.js';
+import {requireRemindableInvoices, separateHeldInvoices} from './invoices.js';
+import {queueReminder} from './queue.js';
+
+const listRemindedInvoices = async (
+  {store, orgId, today},
+  clientId,
+  invoiceId,
+) =>
+  selectRemindedInvoices(
+    await store.reminders.listUnpaidInvoices(orgId, [clientId]),
+    {invoiceId, today},
+  );
+
+export async function previewReminder(context, {id, invoiceId}) {
+  const {store, orgId} = context;
+  const client = requireRecord(await store.clients.find(orgId, id));
+  const {invoices, heldInvoices} = await separateHeldInvoices(
+    context,
+    await listRemindedInvoices(context, id, invoiceId),
+  );
+  return {
+    clientName: client.name,
+    to: client.email,
+    invoices: takeListedInvoices(invoices),
+    invoiceCount: invoices.length,
+    balance: sumMoneyBy(invoices, 'balance'),
+    heldCount: heldInvoices.length,
+    pdfCount: takeAttachedInvoices(invoices).length,
+    hasPaymentLinks: hasPaymentDetails(await store.organisations.find(orgId)),
+    lastReminderDate: getLastReminderDate(
+      await store.reminders.listByClients(orgId, [id]),
+    ),
+  };
+}
+
+export async function remindClient(context, {id, invoiceId, to, message}) {
+  const {store, orgId} = context;
+  const client = requireRecord(await store.clients.find(orgId, id));
+  const recipient = to ?? client.email;
+  if (!recipient) {
+    throw new Refusal('reminder_requires_email');
+  }
+
+  await store.reminders.lockByClient(id);
+  const invoices = await requireRemindableInvoices(
+    context,
+    await listRemindedInvoices(context, id, invoiceId),
+  );
+  const mail = await queueReminder(context, {
+    clientId: id,
+    invoices,
+    to: recipient,
+    message,
+  });
+  return logEmail(context, {clientId: id, mail, message});
+}

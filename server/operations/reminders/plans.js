@@ -1,0 +1,48 @@
+import {isOverdue} from '@kaambahi/domain/documents/status';
+import {planReminder} from '@kaambahi/domain/reminders/schedule';
+import _ from 'lodash';
+
+const CLIENT_BATCH_SIZE = 200;
+
+/**
+ * Returns the reminder plan, with its `client`, of each overdue client that
+ * `filter` selects. `criteria` is `{schedule, heldInvoiceIds, today}`.
+ */
+export async function listPlans({store, orgId}, criteria, filter) {
+  const {today} = criteria;
+  const clients = await store.reminders.listOverdueClients(orgId, {
+    ...filter,
+    today,
+    limit: CLIENT_BATCH_SIZE,
+  });
+  const clientIds = _.map(clients, 'id');
+  const invoices = await store.reminders.listUnpaidInvoices(orgId, clientIds);
+  const reminders = await store.reminders.listByClients(orgId, clientIds);
+  const invoicesByClient = _.groupBy(
+    invoices.filter(invoice => isOverdue(invoice, today)),
+    'clientId',
+  );
+  const remindersByClient = _.groupBy(reminders, 'clientId');
+
+  return clients.map(client => ({
+    client,
+    ...planReminder(
+      {
+        client,
+        invoices: invoicesByClient[client.id] ?? [],
+        reminders: remindersByClient[client.id] ?? [],
+      },
+      criteria,
+    ),
+  }));
+}
+
+/** Yields the plan of every overdue client, by name, starting past the client `after`. */
+export async function* iteratePlans(context, criteria, after) {
+  let cursor = after;
+  do {
+    const plans = await listPlans(context, criteria, {after: cursor});
+    yield* plans;
+    cursor = plans[CLIENT_BATCH_SIZE - 1]?.client;
+  } while (cursor);
+}

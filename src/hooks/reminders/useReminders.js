@@ -1,0 +1,51 @@
+import {useCallback, useState} from 'react';
+import {
+  recipientCounts,
+  reminderActions,
+  reminderRecipients,
+  reminderSchedule,
+} from '~redux/reminderActions';
+import {useActions} from '../data/useActions';
+import {usePages} from '../data/usePages';
+import {useQuery} from '../data/useQuery';
+import {useRequest} from '../data/useRequest';
+
+const PREVIEW_RESOURCES = ['documents', 'paymentReports', 'bankLines'];
+
+export const useReminderActions = () => useActions(reminderActions);
+
+/** Never cached, so that the form cannot start from an old address or balance. */
+export function useReminderPreview({clientId, invoiceId}) {
+  const {fetchPreview} = useReminderActions();
+  const [preview, setPreview] = useState(null);
+  const load = useCallback(
+    async () => setPreview(await fetchPreview({clientId, invoiceId})),
+    [fetchPreview, clientId, invoiceId],
+  );
+  return {preview, request: useRequest(load, PREVIEW_RESOURCES)};
+}
+
+export function useReminderSchedule() {
+  const {data, request} = useQuery(reminderSchedule);
+  return {schedule: data, request};
+}
+
+export const useRecipientCounts = () => useQuery(recipientCounts).data;
+
+/** Returns the list of overdue clients, with what the next run would do. `filter` must be stable. */
+export function useRecipientList(filter) {
+  const {position, nextPageError, refetchPages, fetchNextPage} = usePages(
+    reminderRecipients,
+    filter,
+    1,
+  );
+  const request = useRequest(refetchPages, reminderRecipients.revisionNames);
+  const error = request.error ?? nextPageError;
+
+  return {
+    records: position?.records ?? [],
+    hasMore: Boolean(position?.next) && !error,
+    loadMore: fetchNextPage,
+    request: {...request, error, hasData: position !== undefined},
+  };
+}

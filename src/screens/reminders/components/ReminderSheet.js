@@ -1,0 +1,40 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import {useTranslation} from 'react-i18next';
+import {BottomSheet, EmptyState, RequestState} from '~components';
+import {useReminderPreview} from '~hooks/reminders/useReminders';
+import {ReminderForm} from './ReminderForm';
+
+/** Reminds a client of the invoice `invoiceId`, or without one of all that is overdue. */
+export const ReminderSheet = ({clientId, invoiceId, onClose}) => {
+  const {t} = useTranslation();
+  const {preview, request} = useReminderPreview({clientId, invoiceId});
+
+  if (preview?.invoiceCount > 0) {
+    return (
+      <ReminderForm
+        clientId={clientId}
+        invoiceId={invoiceId}
+        preview={preview}
+        onClose={onClose}
+      />
+    );
+  }
+  const emptyState =
+    preview?.heldCount > 0
+      ? {icon: Hourglass, message: t('reminders.allHeld')}
+      : {icon: CircleCheck, message: t('reminders.allPaid')};
+
+  return (
+    <BottomSheet
+      title={t('reminders.title')}
+      subtitle={preview?.clientName}
+      onClose={onClose}>
+      {preview ? (
+        <EmptyState isCompact {...emptyState} />
+      ) : (
+        <RequestState request={request} />
+      )}
+    </BottomSheet>
+  );
+};

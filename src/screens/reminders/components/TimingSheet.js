@@ -1,0 +1,40 @@
+import {reminderTimingSchema} from '@kaambahi/domain/schemas/reminders';
+import _ from 'lodash';
+import {useTranslation} from 'react-i18next';
+import {FormSheet, TextField} from '~components';
+import {useReminderActions} from '~hooks/reminders/useReminders';
+import {useForm} from '~hooks/useForm';
+
+export const TIMING_FIELDS = Object.keys(reminderTimingSchema.shape);
+
+export const TimingSheet = ({schedule, onClose}) => {
+  const {t} = useTranslation();
+  const {updateSchedule} = useReminderActions();
+  const form = useForm({
+    schema: reminderTimingSchema,
+    initialValues: _.mapValues(_.pick(schedule, TIMING_FIELDS), String),
+    async onSubmit(timing) {
+      await updateSchedule(timing);
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('reminders.timing.title')}
+      submitLabel={t('common.save')}
+      onClose={onClose}>
+      {TIMING_FIELDS.map(name => (
+        <TextField
+          key={name}
+          name={name}
+          preset="integer"
+          label={t(`reminders.timing.${name}.label`)}
+          suffix={t(`reminders.timing.${name}.unit`)}
+          hint={t(`reminders.timing.${name}.hint`)}
+        />
+      ))}
+    </FormSheet>
+  );
+};
