@@ -2,6 +2,7 @@ import {isDraft} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow} from '~components';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/useDocuments';
 import {
@@ -14,6 +15,8 @@ import {PaymentLinkSection} from '~screens/paymentLinks/components/PaymentLinkSe
 import {InvoicePayments} from '~screens/payments/components/InvoicePayments';
 import {PaymentSheet} from '~screens/payments/components/PaymentSheet';
 import {RecordPaymentButton} from '~screens/payments/components/RecordPaymentButton';
+import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
+import {BilledTimeSection} from '~screens/timeBilling/components/BilledTimeSection';
 import {DocumentDetails} from './components/detail/DocumentDetails';
 import {DocumentHistory} from './components/detail/DocumentHistory';
 import {DocumentLines} from './components/detail/DocumentLines';
@@ -40,7 +43,14 @@ export const InvoiceScreen = ({route}) => {
     }
     return (
       isPositive(invoice.balance) && (
-        <RecordPaymentButton onPress={() => setSheetName('payment')} />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('reminders.action')}
+            onPress={() => setSheetName('reminder')}
+          />
+          <RecordPaymentButton onPress={() => setSheetName('payment')} />
+        </ButtonRow>
       )
     );
   }
@@ -63,6 +73,7 @@ export const InvoiceScreen = ({route}) => {
       <InvoiceLinks invoice={invoice} />
       <DocumentDetails document={invoice} />
       {!invoice?.isImported && <DocumentLines document={invoice} />}
+      <BilledTimeSection invoice={invoice} />
       <DocumentTerms document={invoice} />
       <DocumentHistory documentId={route.params.id} />
       {sheetName === 'payment' && (
@@ -70,6 +81,13 @@ export const InvoiceScreen = ({route}) => {
       )}
       {sheetName === 'writeOff' && (
         <WriteOffSheet invoice={invoice} onClose={closeSheet} />
+      )}
+      {sheetName === 'reminder' && (
+        <ReminderSheet
+          clientId={invoice.clientId}
+          invoiceId={invoice.id}
+          onClose={closeSheet}
+        />
       )}
     </DocumentPage>
   );
