@@ -30,8 +30,3 @@ CREATE TABLE billed_time (
   PRIMARY KEY (document_id, entry_id)
 );
 CREATE UNIQUE INDEX billed_time_holds_entry_once ON billed_time (entry_id) WHERE NOT released;
-
-CREATE TRIGGER billed_time_is_frozen
-  BEFORE UPDATE OF org_id, document_id, time_line_id, entry_id, member_id, date, task_title, minutes
-  ON billed_time
-  FOR EACH ROW EXECUTE FUNCTION reject_change();
