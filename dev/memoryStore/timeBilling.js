@@ -46,7 +46,7 @@ export function createTimeBillingStores(getTable) {
     clientName: findById('clients', project.clientId).name,
     work: sumByFields(
       listApprovedEntries(project.orgId, {projectId: project.id}),
-      ['memberId'],
+      ['memberId', 'taskId'],
     ),
   });
   const holdsTime = ({id}) =>

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {GROUPING_NAMES} from '../timeBilling/charges.js';
+import {DEFAULT_GROUPING, GROUPING_NAMES} from '../timeBilling/charges.js';
 import {allowBlank, booleanField, dateField, hsnSacField} from './fields.js';
 import {percentField} from './numberFields.js';
 import {requireValidFields} from './parsing.js';
@@ -16,7 +16,7 @@ export const billingPeriodSchema = z
 export const billTimeSchema = billingPeriodSchema.safeExtend({
   groupBy: allowBlank(
     z.enum(GROUPING_NAMES, 'Choose task, person or single.'),
-    'task',
+    DEFAULT_GROUPING,
   ),
   gstRate: allowBlank(percentField),
   // Not defaulted to null, which asks for no code.

@@ -5,8 +5,8 @@ import {sumMoney} from '../money.js';
 import {sumMinutes} from '../time/entries.js';
 import {toHourQuantity} from './timeLines.js';
 
-// "Work" is a list of time entries, or of their sums, each with `memberId` and
-// `minutes`. A "charge" is the part of it that one invoice line bills.
+// "Work" is a list of time entries, or of their sums, each with `memberId`, `taskId`
+// and `minutes`. A "charge" is the part of it that one invoice line bills.
 
 const GROUPINGS = {
   task: {idField: 'taskId', titleField: 'taskTitle'},
@@ -15,6 +15,7 @@ const GROUPINGS = {
 };
 
 export const GROUPING_NAMES = Object.keys(GROUPINGS);
+export const DEFAULT_GROUPING = 'task';
 
 /** Returns null if neither the member nor the project has a rate. */
 export const getHourlyRate = (project, memberId) =>
@@ -49,9 +50,9 @@ export function groupCharges(project, work, groupBy) {
 
 export const sumCharges = charges => sumMoney(charges.map(calculateLineAmount));
 
-/** Values `work` before tax. Hours without a rate count as zero. */
+/** Values `work` before tax, to the paisa of a draft with the default grouping. Hours without a rate count as zero. */
 export const calculateWorkValue = (project, work) =>
-  sumCharges(groupCharges(project, work, 'single'));
+  sumCharges(groupCharges(project, work, DEFAULT_GROUPING));
 
 function formatPeriod(entries) {
   const dates = _.map(entries, 'date');

@@ -6,7 +6,7 @@ ALTER TABLE documents ADD COLUMN timesheet_names jsonb;
 
 -- True while a draft or an uncancelled invoice holds the entry.
 ALTER TABLE time_entries ADD COLUMN billed boolean NOT NULL DEFAULT false;
-CREATE INDEX time_entries_unbilled ON time_entries (org_id, project_id, member_id)
+CREATE INDEX time_entries_unbilled ON time_entries (org_id, project_id, member_id, task_id)
   INCLUDE (week_id, minutes) WHERE billable AND NOT billed;
 
 -- The note is left out, because erasing a member clears it.

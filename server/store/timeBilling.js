@@ -34,16 +34,16 @@ export const createTimeBillingStore = db => ({
       [orgId, projectId, from, to],
     ),
 
-  /** Lists unarchived client projects with a rate and approved, unbilled `work`, summed by member. */
+  /** Lists unarchived client projects with a rate and approved, unbilled `work`, summed by member and task. */
   listUnbilledProjects: orgId =>
     db.queryRows(
       `SELECT p.id, p.name, p.hourly_rate, p.member_rates,
          (SELECT name FROM clients WHERE id = p.client_id) AS client_name,
-         json_agg(json_build_object('memberId', s.member_id, 'minutes', s.minutes)) AS work
+         json_agg(s) AS work
        FROM projects p, LATERAL (
-         SELECT e.member_id, sum(e.minutes) AS minutes
+         SELECT e.member_id AS "memberId", e.task_id AS "taskId", sum(e.minutes) AS minutes
          ${FROM_UNBILLED_ENTRIES} AND e.project_id = p.id AND w.status = 'approved'
-         GROUP BY e.member_id) s
+         GROUP BY 1, 2) s
        WHERE p.org_id = $1 AND p.client_id IS NOT NULL AND p.status <> 'archived'
          AND (p.hourly_rate IS NOT NULL OR p.member_rates <> '{}')
        GROUP BY p.id`,

@@ -1,8 +1,19 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import {describeApi} from '../support/suites.js';
-import {getWeekPath, listMinutes, logTime, startTimer, stopTimer, submitWeek, toIndiaInstant} from '../support/time.js';
-import {createBillableProject, logApprovedTime} from '../support/timeBilling.js';
+import {
+  getWeekPath,
+  listMinutes,
+  logTime,
+  startTimer,
+  stopTimer,
+  submitWeek,
+  toIndiaInstant,
+} from '../support/time.js';
+import {
+  createBillableProject,
+  logApprovedTime,
+} from '../support/timeBilling.js';
 
 describeApi('billed entries', server => {
   let team, member, manager, entryPath;
@@ -17,7 +28,10 @@ describeApi('billed entries', server => {
     await team.billTime();
     await team.reopenWeek();
 
-    await assert.rejects(member.patch(entryPath, {minutes: 25}), {status: 409, code: 'time_entry_billed'});
+    await assert.rejects(member.patch(entryPath, {minutes: 25}), {
+      status: 409,
+      code: 'time_entry_billed',
+    });
   });
 
   it('cannot be deleted after their week is reopened', async () => {
@@ -29,8 +43,16 @@ describeApi('billed entries', server => {
 
   it('are not shortened by a late timer stop', async () => {
     await team.reopenWeek();
-    const timer = await startTimer(member, team.project, toIndiaInstant('07:00'));
-    const nextTimer = await startTimer(member, team.project, toIndiaInstant('08:00'));
+    const timer = await startTimer(
+      member,
+      team.project,
+      toIndiaInstant('07:00'),
+    );
+    const nextTimer = await startTimer(
+      member,
+      team.project,
+      toIndiaInstant('08:00'),
+    );
     await stopTimer(member, nextTimer, toIndiaInstant('08:30'));
     await submitWeek(member);
     await team.admin.post(`${getWeekPath(member)}/approve`);
@@ -52,7 +74,10 @@ describeApi('billed entries', server => {
   });
 
   it('cannot be created by a request', async () => {
-    const entry = await logTime(member, team.project, {date: '2026-12-28', billed: true});
+    const entry = await logTime(member, team.project, {
+      date: '2026-12-28',
+      billed: true,
+    });
 
     assert.equal((await member.get(`/time-entries/${entry.id}`)).billed, false);
   });

@@ -7,12 +7,14 @@ import {TODAY} from '../support/server.js';
 import {describeApi} from '../support/suites.js';
 import {createBillableProject} from '../support/timeBilling.js';
 
-const listLinkFields = ({lines}) => lines.map(line => _.pick(line, ['timeLineId', 'minutes', 'inTimesheet']));
+const listLinkFields = ({lines}) =>
+  lines.map(line => _.pick(line, ['timeLineId', 'minutes', 'inTimesheet']));
 
 describeApi('a draft with billed time', server => {
   let team, manager, draft, auditLine, buildTaskLine;
 
-  const patchDraft = changes => manager.patch(`/documents/${draft.id}`, changes);
+  const patchDraft = changes =>
+    manager.patch(`/documents/${draft.id}`, changes);
 
   beforeEach(async () => {
     team = await createBillableProject(server);
@@ -23,10 +25,18 @@ describeApi('a draft with billed time', server => {
 
   it('keeps its hours when lines are reworded, repriced and moved', async () => {
     const {lines} = await patchDraft({
-      lines: [buildLine(), buildTaskLine, {...auditLine, description: 'Review', unitPrice: 3000}],
+      lines: [
+        buildLine(),
+        buildTaskLine,
+        {...auditLine, description: 'Review', unitPrice: 3000},
+      ],
     });
 
-    assertFields(lines[2], {timeLineId: auditLine.timeLineId, minutes: 20, taxable: '1000.00'});
+    assertFields(lines[2], {
+      timeLineId: auditLine.timeLineId,
+      minutes: 20,
+      taxable: '1000.00',
+    });
     assert.equal(await team.readUnbilledMinutes(), 0);
   });
 
@@ -54,31 +64,46 @@ describeApi('a draft with billed time', server => {
 
   for (const change of [{minutes: 21}, {minutes: null}, {qty: '2'}]) {
     it(`refuses a line with ${JSON.stringify(change)}`, () =>
-      assert.rejects(patchDraft({lines: [{...auditLine, ...change}]}), {code: 'time_line_changed'}));
+      assert.rejects(patchDraft({lines: [{...auditLine, ...change}]}), {
+        code: 'time_line_changed',
+      }));
   }
 
   it('refuses the same line twice', () =>
-    assert.rejects(patchDraft({lines: [auditLine, auditLine]}), {code: 'time_line_unknown'}));
+    assert.rejects(patchDraft({lines: [auditLine, auditLine]}), {
+      code: 'time_line_unknown',
+    }));
 
   it('refuses a line that it has released', async () => {
     await patchDraft({lines: [buildTaskLine]});
 
-    await assert.rejects(patchDraft({lines: draft.lines}), {code: 'time_line_unknown'});
+    await assert.rejects(patchDraft({lines: draft.lines}), {
+      code: 'time_line_unknown',
+    });
   });
 
   it('refuses minutes on a typed line', () =>
-    assert.rejects(patchDraft({lines: [buildLine({minutes: 120})]}), {code: 'time_line_unknown'}));
+    assert.rejects(patchDraft({lines: [buildLine({minutes: 120})]}), {
+      code: 'time_line_unknown',
+    }));
 
   it('refuses to leave its project', () =>
-    assert.rejects(patchDraft({projectId: null}), {code: 'time_line_project_changed'}));
+    assert.rejects(patchDraft({projectId: null}), {
+      code: 'time_line_project_changed',
+    }));
 
   it('lends no line to a new document', () =>
-    assert.rejects(createDraft(manager, {lines: [auditLine]}), {code: 'time_line_unknown'}));
+    assert.rejects(createDraft(manager, {lines: [auditLine]}), {
+      code: 'time_line_unknown',
+    }));
 
   it('lends no line to another draft', async () => {
     const {id} = await createDraft(manager);
 
-    await assert.rejects(manager.patch(`/documents/${id}`, {lines: [auditLine]}), {code: 'time_line_unknown'});
+    await assert.rejects(
+      manager.patch(`/documents/${id}`, {lines: [auditLine]}),
+      {code: 'time_line_unknown'},
+    );
   });
 
   it('is duplicated as plain lines of the same amounts', async () => {
@@ -102,7 +127,11 @@ describeApi('a draft with billed time', server => {
 
   it('is credited to the paisa by a note that repeats its line', async () => {
     await manager.post(`/invoices/${draft.id}/issue`);
-    const note = await manager.post(`/invoices/${draft.id}/credit-notes`, {date: TODAY, reason: 'Goodwill', lines: [auditLine]});
+    const note = await manager.post(`/invoices/${draft.id}/credit-notes`, {
+      date: TODAY,
+      reason: 'Goodwill',
+      lines: [auditLine],
+    });
 
     assert.equal(note.subtotal, '500.00');
   });

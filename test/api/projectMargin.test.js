@@ -31,12 +31,19 @@ describeApi("a project's margin", server => {
   it('counts hours on a draft as yet to invoice', async () => {
     await team.billTime();
 
-    assertFields(await team.readMargin(), {uninvoiced: '2750.00', current: {amount: '-800.00', percent: null}});
+    assertFields(await team.readMargin(), {
+      uninvoiced: '2750.00',
+      current: {amount: '-800.00', percent: null},
+    });
   });
 
   it('subtracts credit notes from revenue', async () => {
     const {id, lines} = await team.issueTime();
-    await team.admin.post(`/invoices/${id}/credit-notes`, {date: TODAY, reason: 'Goodwill', lines: [lines[0]]});
+    await team.admin.post(`/invoices/${id}/credit-notes`, {
+      date: TODAY,
+      reason: 'Goodwill',
+      lines: [lines[0]],
+    });
 
     assert.equal((await team.readMargin()).revenue, '2250.00');
   });
@@ -53,17 +60,32 @@ describeApi('access to rates, values and margins', server => {
     invoice = await team.issueTime({to: '2027-01-04', timesheet: true});
   });
 
-  const readAsText = async (api, paths) => JSON.stringify(await Promise.all(paths.map(path => api.get(path))));
+  const readAsText = async (api, paths) =>
+    JSON.stringify(await Promise.all(paths.map(path => api.get(path))));
 
   it('sends a member no rate, amount or invoice', async () => {
-    const text = await readAsText(team.member, ['/projects', projectPath, '/time-entries', '/tasks', getWeekPath(team.member)]);
+    const text = await readAsText(team.member, [
+      '/projects',
+      projectPath,
+      '/time-entries',
+      '/tasks',
+      getWeekPath(team.member),
+    ]);
 
-    assert.doesNotMatch(text, new RegExp(`Rate|Cost|"\\d+\\.\\d\\d"|${invoice.id}`));
+    assert.doesNotMatch(
+      text,
+      new RegExp(`Rate|Cost|"\\d+\\.\\d\\d"|${invoice.id}`),
+    );
   });
 
   it('closes every billing route to a member', async () => {
     await assert.rejects(team.billTime({}, team.member), {status: 403});
-    for (const path of ['/unbilled-time', `${projectPath}/unbilled-time`, `${projectPath}/margin`, `/documents/${invoice.id}/timesheet`]) {
+    for (const path of [
+      '/unbilled-time',
+      `${projectPath}/unbilled-time`,
+      `${projectPath}/margin`,
+      `/documents/${invoice.id}/timesheet`,
+    ]) {
       await assert.rejects(team.member.get(path), {status: 403});
     }
   });
@@ -72,7 +94,13 @@ describeApi('access to rates, values and margins', server => {
     assert.rejects(team.manager.get(`${projectPath}/margin`), {status: 403}));
 
   it('sends a manager no cost', async () => {
-    const text = await readAsText(team.manager, [projectPath, '/unbilled-time', `${projectPath}/unbilled-time`, `/documents/${invoice.id}`, `/documents/${invoice.id}/timesheet`]);
+    const text = await readAsText(team.manager, [
+      projectPath,
+      '/unbilled-time',
+      `${projectPath}/unbilled-time`,
+      `/documents/${invoice.id}`,
+      `/documents/${invoice.id}/timesheet`,
+    ]);
 
     assert.doesNotMatch(text, /cost|margin|"600\.00"/i);
   });
@@ -81,7 +109,11 @@ describeApi('access to rates, values and margins', server => {
     const outsider = await createAdmin(server);
 
     await assert.rejects(team.billTime({}, outsider), {status: 404});
-    for (const path of [`${projectPath}/unbilled-time`, `${projectPath}/margin`, `/documents/${invoice.id}/timesheet`]) {
+    for (const path of [
+      `${projectPath}/unbilled-time`,
+      `${projectPath}/margin`,
+      `/documents/${invoice.id}/timesheet`,
+    ]) {
       await assert.rejects(outsider.get(path), {status: 404});
     }
     assert.deepEqual((await outsider.get('/unbilled-time')).projects, []);

@@ -5,10 +5,18 @@ import {assertFieldError, assertFields} from '../support/apiClient.js';
 import {createItem} from '../support/billing.js';
 import {describeApi} from '../support/suites.js';
 import {logTime, submitWeek} from '../support/time.js';
-import {createBillableProject, createHourlyProject, logApprovedTime} from '../support/timeBilling.js';
+import {
+  createBillableProject,
+  createHourlyProject,
+  logApprovedTime,
+} from '../support/timeBilling.js';
 
 const summariseLines = ({lines}) =>
-  lines.map(line => [line.description.split('\n')[0], line.minutes, line.taxable]);
+  lines.map(line => [
+    line.description.split('\n')[0],
+    line.minutes,
+    line.taxable,
+  ]);
 
 describeApi('billing time', server => {
   let team;
@@ -46,7 +54,9 @@ describeApi('billing time', server => {
   it('makes one line that names the project and the dates', async () => {
     const {lines} = await team.billTime({groupBy: 'single'});
 
-    assert.deepEqual(_.map(lines, 'description'), ['Website redesign\n4 Jan 2027 to 6 Jan 2027']);
+    assert.deepEqual(_.map(lines, 'description'), [
+      'Website redesign\n4 Jan 2027 to 6 Jan 2027',
+    ]);
   });
 
   it('bills only the days from `from` to `to`', async () => {
@@ -56,11 +66,17 @@ describeApi('billing time', server => {
   });
 
   it('leaves out non-billable and unapproved time', async () => {
-    await logApprovedTime(team, team.member, [{date: '2026-12-28', billable: false}]);
+    await logApprovedTime(team, team.member, [
+      {date: '2026-12-28', billable: false},
+    ]);
     await logTime(team.member, team.project, {date: '2026-12-21', minutes: 45});
     await submitWeek(team.member, '2026-12-21');
 
-    assertFields(await team.readUnbilled(), {minutes: 110, value: '2750.00', pendingMinutes: 45});
+    assertFields(await team.readUnbilled(), {
+      minutes: 110,
+      value: '2750.00',
+      pendingMinutes: 45,
+    });
     assert.equal((await team.billTime()).subtotal, '2750.00');
   });
 
@@ -71,9 +87,26 @@ describeApi('billing time', server => {
       minutes: 90,
       value: '2250.00',
       projects: [
-        {id: team.project.id, name: 'Website redesign', clientName: 'Kaveri Organics', minutes: 90, value: '2250.00'},
+        {
+          id: team.project.id,
+          name: 'Website redesign',
+          clientName: 'Kaveri Organics',
+          minutes: 90,
+          value: '2250.00',
+        },
       ],
     });
+  });
+
+  it('shows the same paise on Home, on the project and on the draft', async () => {
+    await team.updateProject({hourlyRate: '1000.01'});
+    const values = [
+      (await team.manager.get('/unbilled-time')).value,
+      (await team.readUnbilled()).value,
+      (await team.billTime()).subtotal,
+    ];
+
+    assert.deepEqual(values, ['1833.36', '1833.36', '1833.36']);
   });
 
   it('leaves an archived project off Home', async () => {
@@ -89,9 +122,18 @@ describeApi('billing time', server => {
   });
 
   it("repeats the settings of the project's previous invoice", async () => {
-    await team.issueTime({to: '2027-01-04', hsnSac: '998391', gstRate: 5, timesheet: true});
+    await team.issueTime({
+      to: '2027-01-04',
+      hsnSac: '998391',
+      gstRate: 5,
+      timesheet: true,
+    });
 
-    assertFields((await team.billTime()).lines[0], {hsnSac: '998391', gstRate: '5', inTimesheet: true});
+    assertFields((await team.billTime()).lines[0], {
+      hsnSac: '998391',
+      gstRate: '5',
+      inTimesheet: true,
+    });
   });
 
   it('never bills an hour twice', async () => {
@@ -101,7 +143,10 @@ describeApi('billing time', server => {
   });
 
   it('refuses while one person has no rate, and reserves nothing', async () => {
-    await team.updateProject({hourlyRate: null, memberRates: {[team.memberId]: 900}});
+    await team.updateProject({
+      hourlyRate: null,
+      memberRates: {[team.memberId]: 900},
+    });
 
     await assert.rejects(team.billTime(), {code: 'project_rate_missing'});
     assert.equal(await team.readUnbilledMinutes(), 110);
@@ -114,7 +159,10 @@ describeApi('billing time', server => {
   });
 
   it('refuses a period that ends before it starts', () =>
-    assertFieldError(team.billTime({from: '2027-01-05', to: '2027-01-04'}), 'to'));
+    assertFieldError(
+      team.billTime({from: '2027-01-05', to: '2027-01-04'}),
+      'to',
+    ));
 });
 
 describeApi('member rates', server => {
@@ -122,19 +170,27 @@ describeApi('member rates', server => {
     const {updateProject, memberId} = await createHourlyProject(server);
     await updateProject({memberRates: {[memberId]: '₹ 2,000'}});
 
-    assertFields(await updateProject({memberRates: {[memberId]: ''}}), {memberRates: {}});
+    assertFields(await updateProject({memberRates: {[memberId]: ''}}), {
+      memberRates: {},
+    });
   });
 
   it('keeps the rate of someone who leaves the project', async () => {
-    const {updateProject, memberId, manager} = await createHourlyProject(server);
+    const {updateProject, memberId, manager} =
+      await createHourlyProject(server);
     await updateProject({memberRates: {[memberId]: '₹ 2,000'}});
 
-    assertFields(await updateProject({memberIds: [manager.member.id]}), {memberRates: {[memberId]: '2000.00'}});
+    assertFields(await updateProject({memberIds: [manager.member.id]}), {
+      memberRates: {[memberId]: '2000.00'},
+    });
   });
 
   it('refuses an id that is not a member of the organisation', async () => {
     const {updateProject, client} = await createHourlyProject(server);
 
-    await assertFieldError(updateProject({memberRates: {[client.id]: 100}}), 'memberRates');
+    await assertFieldError(
+      updateProject({memberRates: {[client.id]: 100}}),
+      'memberRates',
+    );
   });
 });

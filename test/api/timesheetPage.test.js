@@ -3,7 +3,10 @@ import {beforeEach, it} from 'node:test';
 import {buildUpload} from '../support/apiClient.js';
 import {requestDeletion, runErasure} from '../support/deletion.js';
 import {describeApi} from '../support/suites.js';
-import {createBillableProject, readDocumentPdf} from '../support/timeBilling.js';
+import {
+  createBillableProject,
+  readDocumentPdf,
+} from '../support/timeBilling.js';
 
 const EXPECTED_ROWS =
   /4 Jan 2027 Meera Nair Audit 0:20 5 Jan 2027 Meera Nair Build 1:00 6 Jan 2027 Vikram Shetty Build 0:30 Total 1:50/;
@@ -11,8 +14,10 @@ const EXPECTED_ROWS =
 describeApi("an invoice's timesheet page", server => {
   let team, admin;
 
-  const readPage = async document => (await readDocumentPdf(admin, document)).pages[1];
-  const eraseMember = async () => runErasure(server, await requestDeletion(admin, team.member));
+  const readPage = async document =>
+    (await readDocumentPdf(admin, document)).pages[1];
+  const eraseMember = async () =>
+    runErasure(server, await requestDeletion(admin, team.member));
 
   beforeEach(async () => {
     team = await createBillableProject(server);
@@ -24,7 +29,10 @@ describeApi("an invoice's timesheet page", server => {
   });
 
   it('lists each day, person and task, without notes', async () => {
-    assert.match(await readPage(await team.issueTime({timesheet: true})), EXPECTED_ROWS);
+    assert.match(
+      await readPage(await team.issueTime({timesheet: true})),
+      EXPECTED_ROWS,
+    );
   });
 
   it('loses the rows of a line that is removed from the draft', async () => {
@@ -55,7 +63,10 @@ describeApi("an invoice's timesheet page", server => {
   it('moves to the draft that Cancel and edit makes', async () => {
     const {id} = await team.issueTime({timesheet: true});
 
-    assert.match(await readPage(await admin.post(`/invoices/${id}/revise`)), EXPECTED_ROWS);
+    assert.match(
+      await readPage(await admin.post(`/invoices/${id}/revise`)),
+      EXPECTED_ROWS,
+    );
   });
 
   it("keeps an erased member's hours without their name", async () => {
@@ -66,12 +77,18 @@ describeApi("an invoice's timesheet page", server => {
       await readPage(invoice),
       /Former member Audit 0:20 5 Jan 2027 Former member Build 1:00 6 Jan 2027 Vikram Shetty/,
     );
-    assert.doesNotMatch(JSON.stringify(await admin.get(`/documents/${invoice.id}`)), /Meera/);
+    assert.doesNotMatch(
+      JSON.stringify(await admin.get(`/documents/${invoice.id}`)),
+      /Meera/,
+    );
   });
 
   it("drops the uploaded PDF that shows an erased member's name", async () => {
     const path = `/documents/${(await team.issueTime({timesheet: true})).id}`;
-    const {url} = await admin.post('/media', buildUpload(await admin.get(`${path}/pdf`), 'invoice.pdf'));
+    const {url} = await admin.post(
+      '/media',
+      buildUpload(await admin.get(`${path}/pdf`), 'invoice.pdf'),
+    );
     await admin.patch(path, {pdfUrl: url});
     await eraseMember();
 

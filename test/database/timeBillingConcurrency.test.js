@@ -12,7 +12,10 @@ describePostgres('simultaneous billing of time', server => {
 
   async function sumInvoicedMinutes() {
     const {items} = await team.admin.get('/documents?detailed=true');
-    return _.sumBy(_.flatMap(_.reject(items, {status: 'cancelled'}), 'lines'), 'minutes');
+    return _.sumBy(
+      _.flatMap(_.reject(items, {status: 'cancelled'}), 'lines'),
+      'minutes',
+    );
   }
 
   beforeEach(async () => {
@@ -22,14 +25,20 @@ describePostgres('simultaneous billing of time', server => {
 
   it('gives the hours to one of two managers', async () => {
     const outcomes = await countOutcomes(
-      _.range(5).flatMap(() => [team.billTime(), team.billTime({}, otherManager)]),
+      _.range(5).flatMap(() => [
+        team.billTime(),
+        team.billTime({}, otherManager),
+      ]),
     );
 
     assert.deepEqual(outcomes, {ok: 1, no_hours_to_bill: 9});
   });
 
   it('shares no entry between overlapping periods', async () => {
-    await Promise.all([team.billTime({to: '2027-01-05'}), team.billTime({from: '2027-01-05'}, otherManager)]);
+    await Promise.all([
+      team.billTime({to: '2027-01-05'}),
+      team.billTime({from: '2027-01-05'}, otherManager),
+    ]);
 
     assert.equal(await sumInvoicedMinutes(), 110);
   });
@@ -45,18 +54,27 @@ describePostgres('simultaneous billing of time', server => {
   });
 
   it('keeps lines equal to entries while a week is reopened and edited', async () => {
-    const editing = team.reopenWeek().then(() => team.member.patch(`/time-entries/${team.auditEntry.id}`, {minutes: 45}));
+    const editing = team
+      .reopenWeek()
+      .then(() =>
+        team.member.patch(`/time-entries/${team.auditEntry.id}`, {minutes: 45}),
+      );
     await Promise.all([team.billTime(), countOutcomes([editing])]);
     const {items} = await team.admin.get('/time-entries');
 
-    assert.equal(await sumInvoicedMinutes(), _.sumBy(_.filter(items, 'billed'), 'minutes'));
+    assert.equal(
+      await sumInvoicedMinutes(),
+      _.sumBy(_.filter(items, 'billed'), 'minutes'),
+    );
   });
 
   it('has the database refuse a change to a billed entry', async () => {
     await team.billTime();
 
     await assert.rejects(
-      runSql(server, 'UPDATE time_entries SET minutes = 1 WHERE id = $1', [team.auditEntry.id]),
+      runSql(server, 'UPDATE time_entries SET minutes = 1 WHERE id = $1', [
+        team.auditEntry.id,
+      ]),
       /is immutable/,
     );
   });

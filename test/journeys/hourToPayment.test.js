@@ -2,16 +2,28 @@ import {createItem} from '../support/billing.js';
 import {listMinutes} from '../support/time.js';
 import {createHourlyProject} from '../support/timeBilling.js';
 import {expect, test} from './support/fixtures.js';
-import {confirmIssue, listDocuments, readSharedPdf} from './support/invoiceSteps.js';
+import {
+  confirmIssue,
+  listDocuments,
+  readSharedPdf,
+} from './support/invoiceSteps.js';
 
-test('an hour logged offline ends as a paid tax invoice', async ({app, page, server}) => {
-  const {admin, manager, member, client, project} = await createHourlyProject(server);
+test('an hour logged offline ends as a paid tax invoice', async ({
+  app,
+  page,
+  server,
+}) => {
+  const {admin, manager, member, client, project} =
+    await createHourlyProject(server);
   await createItem(admin, {unit: 'hour', hsnSac: '998314'});
   await admin.patch(`/clients/${client.id}`, {tdsRate: 10});
 
   await test.step('the member logs it with no signal', async () => {
     await app.signIn(member);
-    await page.waitForFunction(id => localStorage.getItem('persist:projects')?.includes(id), project.id);
+    await page.waitForFunction(
+      id => localStorage.getItem('persist:projects')?.includes(id),
+      project.id,
+    );
     await app.setOffline(true);
     await app.tapButton('Log time');
     await app.fillField('Duration', '1');
@@ -50,7 +62,9 @@ test('an hour logged offline ends as a paid tax invoice', async ({app, page, ser
     await confirmIssue(app);
     await app.expectText('INV/26-27/0001');
     await app.tapButton('Share');
-    expect((await readSharedPdf(app)).text).toContain('998314 1:00 hours 1,500.00 18% 1,500.00');
+    expect((await readSharedPdf(app)).text).toContain(
+      '998314 1:00 hours 1,500.00 18% 1,500.00',
+    );
   });
 
   await test.step('a receipt less TDS settles it', async () => {
@@ -60,7 +74,13 @@ test('an hour logged offline ends as a paid tax invoice', async ({app, page, ser
   });
 
   expect(await listDocuments(manager)).toMatchObject([
-    {status: 'paid', total: '1770.00', amountPaid: '1620.00', amountTds: '150.00', balance: '0.00'},
+    {
+      status: 'paid',
+      total: '1770.00',
+      amountPaid: '1620.00',
+      amountTds: '150.00',
+      balance: '0.00',
+    },
   ]);
   expect((await manager.get(`/clients/${client.id}`)).balanceDue).toBe('0.00');
 });

@@ -1,10 +1,15 @@
 import {createBillableProject} from '../support/timeBilling.js';
 import {expect, test} from './support/fixtures.js';
-import {chooseDate, listDocuments, openInvoice, readSharedPdf} from './support/invoiceSteps.js';
+import {
+  chooseDate,
+  listDocuments,
+  openInvoice,
+  readSharedPdf,
+} from './support/invoiceSteps.js';
 
 let team;
 
-test.beforeEach(async ({app, server}) => {
+test.beforeEach(async ({server}) => {
   team = await createBillableProject(server);
 });
 
@@ -25,7 +30,9 @@ test('bills a period by person, starting from Home', async ({app}) => {
   await app.tapButton('Create draft');
 
   await app.expectText('Draft created');
-  expect(await listDocuments(team.manager)).toMatchObject([{lines: [{minutes: 80, taxable: '2000.00'}]}]);
+  expect(await listDocuments(team.manager)).toMatchObject([
+    {lines: [{minutes: 80, taxable: '2000.00'}]},
+  ]);
 });
 
 test('editing a billed line keeps its hours reserved', async ({app}) => {
@@ -36,11 +43,15 @@ test('editing a billed line keeps its hours reserved', async ({app}) => {
   await app.tapButton('Save draft');
 
   await app.expectText('Draft saved');
-  expect(await listDocuments(team.manager)).toMatchObject([{subtotal: '3250.00'}]);
+  expect(await listDocuments(team.manager)).toMatchObject([
+    {subtotal: '3250.00'},
+  ]);
   expect(await team.readUnbilledMinutes()).toBe(0);
 });
 
-test('removing a billed line in the editor releases its hours', async ({app}) => {
+test('removing a billed line in the editor releases its hours', async ({
+  app,
+}) => {
   await openInvoice(app, team.manager, await team.billTime());
   await app.tapButton('Edit');
   await app.tapText('20m × ₹1,500.00');
@@ -51,16 +62,22 @@ test('removing a billed line in the editor releases its hours', async ({app}) =>
   await expect.poll(team.readUnbilledMinutes).toBe(20);
 });
 
-test('an invoice that was opened shares its timesheet page offline', async ({app}) => {
+test('an invoice that was opened shares its timesheet page offline', async ({
+  app,
+}) => {
   await openInvoice(app, team.manager, await team.issueTime({timesheet: true}));
   await app.expectText('Meera Nair, Vikram Shetty');
   await app.setOffline(true);
   await app.tapButton('Share');
 
-  expect((await readSharedPdf(app)).pages[1]).toContain('4 Jan 2027 Meera Nair Audit 0:20');
+  expect((await readSharedPdf(app)).pages[1]).toContain(
+    '4 Jan 2027 Meera Nair Audit 0:20',
+  );
 });
 
-test('a project without a rate says so, and leads to its rates', async ({app}) => {
+test('a project without a rate says so, and leads to its rates', async ({
+  app,
+}) => {
   await team.updateProject({hourlyRate: null});
   await openProject(app, team.manager);
   await app.tapTab('Billing');
@@ -83,7 +100,10 @@ test("an admin sees the project's margin", async ({app}) => {
   await app.expectAccessible();
 });
 
-test("a member's screen and device hold no rate or value", async ({app, page}) => {
+test("a member's screen and device hold no rate or value", async ({
+  app,
+  page,
+}) => {
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await team.updateProject({memberRates: {[team.memberId]: 1777}});
   await openProject(app, team.member);
@@ -92,5 +112,7 @@ test("a member's screen and device hold no rate or value", async ({app, page}) =
 
   await expect(page.getByRole('tab', {name: 'Billing'})).toHaveCount(0);
   await expect(page.getByText('₹')).toHaveCount(0);
-  expect(await readStorage()).not.toMatch(/hourlyRate|memberRates|1500\.00|1777\.00|unbilled/i);
+  expect(await readStorage()).not.toMatch(
+    /hourlyRate|memberRates|1500\.00|1777\.00|unbilled/i,
+  );
 });

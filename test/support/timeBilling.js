@@ -16,13 +16,18 @@ export async function logApprovedTime({admin, project}, api, entries) {
 
 /** Creates a client's project at ₹1,500 an hour, with no time on it. */
 export async function createHourlyProject(server, projectFields = {}) {
-  const team = await createProjectTeam(server, {hourlyRate: 1500, ...projectFields});
+  const team = await createProjectTeam(server, {
+    hourlyRate: 1500,
+    ...projectFields,
+  });
   const path = `/projects/${team.project.id}`;
   return {
     ...team,
-    billTime: (options, api = team.manager) => api.post(`${path}/invoice`, options),
+    billTime: (options, api = team.manager) =>
+      api.post(`${path}/invoice`, options),
     readUnbilled: () => team.manager.get(`${path}/unbilled-time`),
-    readUnbilledMinutes: async () => (await team.manager.get(`${path}/unbilled-time`)).minutes,
+    readUnbilledMinutes: async () =>
+      (await team.manager.get(`${path}/unbilled-time`)).minutes,
     readMargin: () => team.admin.get(`${path}/margin`),
   };
 }
@@ -39,7 +44,9 @@ export async function createBillableProject(server) {
     {taskId: audit.id, date: '2027-01-04', minutes: 20, note: 'Private note'},
     {taskId: build.id, date: '2027-01-05', minutes: 60},
   ]);
-  await logApprovedTime(team, team.manager, [{taskId: build.id, date: '2027-01-06', minutes: 30}]);
+  await logApprovedTime(team, team.manager, [
+    {taskId: build.id, date: '2027-01-06', minutes: 30},
+  ]);
   return {
     ...team,
     audit,
@@ -48,8 +55,12 @@ export async function createBillableProject(server) {
       const {id} = await team.billTime(options);
       return team.manager.post(`/invoices/${id}/issue`);
     },
-    reopenWeek: () => team.admin.post(`${getWeekPath(team.member)}/reopen`, {reason: 'Correction'}),
+    reopenWeek: () =>
+      team.admin.post(`${getWeekPath(team.member)}/reopen`, {
+        reason: 'Correction',
+      }),
   };
 }
 
-export const readDocumentPdf = async (api, {id}) => readPdf(await api.get(`/documents/${id}/pdf`));
+export const readDocumentPdf = async (api, {id}) =>
+  readPdf(await api.get(`/documents/${id}/pdf`));

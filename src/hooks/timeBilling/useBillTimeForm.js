@@ -1,4 +1,5 @@
 import {billTimeSchema} from '@kaambahi/domain/schemas/timeBilling';
+import {DEFAULT_GROUPING} from '@kaambahi/domain/timeBilling/charges';
 import {timeBillingActions} from '~redux/timeBillingActions';
 import {useActions} from '../data/useActions';
 import {useForm} from '../useForm';
@@ -11,7 +12,7 @@ export function useBillTimeForm({projectId, defaults, onSaved}) {
     initialValues: {
       ...defaults,
       hsnSac: defaults.hsnSac ?? '',
-      groupBy: 'task',
+      groupBy: DEFAULT_GROUPING,
       from: null,
       to: null,
     },
