@@ -10,6 +10,7 @@ dayjs.extend(customParseFormat);
 const MAX_DATE_LENGTH = 50;
 const TIME_SUFFIX = /[ T]\d{1,2}:\d{2}(:\d{2}(\.\d+)?)?( ?[ap]m)?( IST)?$/i;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
+const DATE_SERIAL = /^\d{5}(\.\d+)?$/;
 const NUMERIC_DATE = /^(\d\d?) (\d\d?) (\d+)$/;
 
 // Keyed by shape, so that a cell is tried against few formats.
@@ -72,6 +73,11 @@ export function createDateParser(fileTexts) {
   return function parseDate(text, label) {
     if (text === '') {
       return null;
+    }
+    if (DATE_SERIAL.test(text)) {
+      throw new RowError(
+        `${label} ${quoteText(text)} was saved as a number. Format the column as dates and save again.`,
+      );
     }
     const {dayFirst, monthFirst} = getReadings(text);
     if (!dayFirst) {

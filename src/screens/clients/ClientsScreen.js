@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useImportAction} from '~hooks/imports/useImports';
 import {useClientCounts, useClientList} from '~hooks/useClients';
 import {useCurrentMember} from '~hooks/useSession';
 import {ClientRow} from './components/ClientRow';
@@ -16,6 +17,7 @@ export const ClientsScreen = ({navigation}) => {
   const [filterKey, setFilterKey] = useState('active');
   const list = useClientList({...FILTERS[filterKey], q: query});
   const counts = useClientCounts();
+  const importAction = useImportAction('clients');
   const openEditor = () => navigation.navigate('ClientEditor');
   const filterOptions = Object.keys(FILTERS).map(key => ({
     value: key,
@@ -45,6 +47,7 @@ export const ClientsScreen = ({navigation}) => {
         icon: Users,
         message: t(canEdit ? 'clients.empty' : 'projects.clients.empty'),
         action: canEdit && {label: t('clients.add'), onPress: openEditor},
+        secondaryAction: canEdit && importAction,
       }}
     />
   );

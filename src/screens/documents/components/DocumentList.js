@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useImportAction} from '~hooks/imports/useImports';
 import {useDocumentCounts, useDocumentList} from '~hooks/useDocuments';
 import {DocumentRow} from './DocumentRow';
 
@@ -30,6 +31,7 @@ export const DocumentList = ({
     q: query,
   });
   const counts = useDocumentCounts(type);
+  const importAction = useImportAction('invoices');
 
   const typeTitle = t(`documents.types.${type}.title`);
   const createAction = {
@@ -68,6 +70,7 @@ export const DocumentList = ({
               icon,
               message: t(`documents.types.${type}.empty`),
               action: createAction,
+              secondaryAction: type === 'invoice' && importAction,
             }
       }
     />
