@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import {addMember, createAdmin} from '../support/accounts.js';
 import {assertFieldError, assertFields} from '../support/apiClient.js';
-import {createClient, recordPayment} from '../support/billing.js';
+import {buildLine, createClient, recordPayment} from '../support/billing.js';
 import {
   createLink,
   fetchPage,
@@ -93,6 +93,20 @@ describeApi('payments with TDS', server => {
     await recordPayment(admin, invoice, FULL_PAYMENT);
 
     assert.match((await fetchPage(url)).html, /TDS deducted.*₹10,000\.00/);
+  });
+
+  it('tells the app how much of an open invoice’s taxable value was credited', async () => {
+    await admin.post(`/invoices/${invoice.id}/credit-notes`, {
+      date: TODAY,
+      reason: 'Overcharged',
+      lines: [buildLine()],
+    });
+
+    const {items} = await admin.get(
+      `/clients/${invoice.clientId}/open-invoices`,
+    );
+
+    assert.equal(items[0].creditedTaxable, '2000.00');
   });
 
   it('hides the usual rate and the credit owed from a member', async () => {

@@ -1,5 +1,5 @@
 import {createAdmin} from '../support/accounts.js';
-import {createClient, recordPayment} from '../support/billing.js';
+import {buildLine, createClient, recordPayment} from '../support/billing.js';
 import {
   buildReceipt,
   createLakhInvoices,
@@ -60,6 +60,20 @@ test('a second instalment proposes no second deduction', async ({
 
   await expect(app.getField('Amount received')).toHaveValue('58000.00');
   await expect(app.getField('TDS deducted')).toHaveValue('0.00');
+});
+
+test('a credit note lowers the proposed TDS', async ({app, server}) => {
+  const {admin, invoices} = await createDebtor(server);
+  await admin.post(`/invoices/${invoices[0].id}/credit-notes`, {
+    date: invoices[0].date,
+    reason: 'Overcharged',
+    lines: [buildLine()],
+  });
+  await openInvoice(app, admin, invoices[0]);
+
+  await app.tapButton('Record payment');
+
+  await expect(app.getField('TDS deducted')).toHaveValue('9800.00');
 });
 
 test('TDS added for a client without a rate lowers the amount', async ({

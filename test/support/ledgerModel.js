@@ -1,9 +1,11 @@
 import _ from 'lodash';
 
-// An oracle for receivables. It counts in integer paise and imports no product code.
-// An invoice is `{id, clientId, dueDate, totalPaise, isIssued, payments}`.
+// An oracle for the books. It counts in integer paise and imports no product code.
+// An invoice holds its `payments`, credit `notes` and `adjustments`. An adjustment
+// is `{paise, invoice?, note?}`: applied credit, a write-off or a refund.
 
 const DAY_MS = 86_400_000;
+const TAX_FIELDS = ['taxable', 'cgst', 'sgst', 'igst'];
 const LAST_DAY_BY_BUCKET = {
   notDue: 0,
   days0to30: 30,
@@ -14,10 +16,48 @@ const LAST_DAY_BY_BUCKET = {
 
 export const formatPaise = paise => (paise / 100).toFixed(2);
 
+export const toPaise = amount => Math.round(amount * 100);
+
+export const takePercent = (paise, percent) =>
+  Math.ceil((paise * percent) / 100);
+
+/** `index` is a random integer. Returns undefined if `records` is empty. */
+export const selectRecord = (records, index) => records[index % records.length];
+
+export const listNotes = ({invoices}) => _.flatMap(invoices, 'notes');
+
 export const getBalancePaise = invoice =>
   invoice.isIssued
-    ? invoice.totalPaise - _.sumBy(invoice.payments, 'paise')
+    ? invoice.totalPaise -
+      _.sumBy(invoice.payments, 'paise') -
+      _.sumBy(invoice.payments, 'tdsPaise') -
+      _.sumBy(invoice.adjustments, 'paise')
     : 0;
+
+export const getUnusedPaise = note =>
+  note.totalPaise - _.sumBy(note.adjustments, 'paise');
+
+export function addAdjustment(adjustment) {
+  adjustment.invoice?.adjustments.push(adjustment);
+  adjustment.note?.adjustments.push(adjustment);
+}
+
+/** A note's unused credit goes first to the invoice that it was issued against. */
+export function applyOwnCredit(invoice) {
+  for (const note of invoice.notes) {
+    const paise = Math.min(getUnusedPaise(note), getBalancePaise(invoice));
+    if (paise > 0) {
+      addAdjustment({invoice, note, paise});
+    }
+  }
+}
+
+export function removeAdjustment(adjustment) {
+  const {invoice, note} = adjustment;
+  _.pull(invoice?.adjustments, adjustment);
+  _.pull(note?.adjustments, adjustment);
+  _.compact([note?.invoice, invoice]).forEach(applyOwnCredit);
+}
 
 const sumBalances = invoices => formatPaise(_.sumBy(invoices, getBalancePaise));
 
@@ -51,4 +91,35 @@ export const calculateClientBalances = ({invoices}) =>
       'clientId',
     ),
     sumBalances,
+  );
+
+export function calculateAccount(model, clientId) {
+  const invoices = _.filter(model.invoices, {clientId});
+  const creditPaise = _.sumBy(listNotes({invoices}), getUnusedPaise);
+  return {
+    creditOwed: formatPaise(creditPaise),
+    closingBalance: formatPaise(
+      _.sumBy(invoices, getBalancePaise) - creditPaise,
+    ),
+  };
+}
+
+export const calculateTds = ({invoices}) =>
+  formatPaise(_.sumBy(_.flatMap(invoices, 'payments'), 'tdsPaise'));
+
+export const readPrintedTax = ({subtotal, cgst, sgst, igst}) =>
+  _.mapValues({taxable: subtotal, cgst, sgst, igst}, toPaise);
+
+export const sumTaxes = (charges, credits) =>
+  Object.fromEntries(
+    TAX_FIELDS.map(field => [
+      field,
+      formatPaise(_.sumBy(charges, field) - _.sumBy(credits, field)),
+    ]),
+  );
+
+export const calculateTax = model =>
+  sumTaxes(
+    _.map(_.filter(model.invoices, {isIssued: true, isImported: false}), 'tax'),
+    _.map(listNotes(model), 'tax'),
   );

@@ -2,27 +2,63 @@ import assert from 'node:assert/strict';
 import {addDays} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 import {buildLine, createDraft, recordPayment} from './billing.js';
-import {formatPaise, getBalancePaise} from './ledgerModel.js';
+import {sendImport} from './imports.js';
+import {
+  applyOwnCredit,
+  formatPaise,
+  getBalancePaise,
+  readPrintedTax,
+  selectRecord,
+  takePercent,
+} from './ledgerModel.js';
 import {createLink, settleLink} from './paymentLinks.js';
 
 // Each operation calls the API and applies the same change to the model.
-// `index` is a random integer that selects a record.
 
-const selectRecord = (records, index) => records[index % records.length];
+const addInvoice = (model, fields) =>
+  model.invoices.push({
+    isIssued: false,
+    isImported: false,
+    payments: [],
+    notes: [],
+    adjustments: [],
+    ...fields,
+  });
 
-export async function addDraft(api, model, {index, rupees, dayCount}) {
-  const clientId = selectRecord(model.clientIds, index);
+export async function addDraft(api, model, {index, rupees, gstRate, dayCount}) {
+  const clientId = selectRecord(model.clients, index).id;
   const date = addDays(model.today, -dayCount);
   const dueDate = addDays(date, 30);
-  const lines = [buildLine({qty: 1, unitPrice: rupees, gstRate: 0})];
-  const {id} = await createDraft(api, {clientId, date, dueDate, lines});
-  model.invoices.push({
-    id,
+  const lines = [buildLine({qty: 1, unitPrice: rupees, gstRate})];
+  const draft = await createDraft(api, {clientId, date, dueDate, lines});
+  addInvoice(model, {
+    id: draft.id,
     clientId,
+    date,
     dueDate,
+    gstRate,
+    totalPaise: Math.round((rupees * (100 + gstRate)) / 100) * 100,
+    tax: readPrintedTax(draft),
+  });
+}
+
+/** Imports an invoice of which half was paid in other software. */
+async function importInvoice(api, model, {index, rupees, dayCount}) {
+  const {id: clientId, name} = selectRecord(model.clients, index);
+  const number = `OLD-${model.invoices.length}`;
+  const date = addDays(model.today, -dayCount);
+  await sendImport(api, 'invoices', [
+    'Invoice Number,Customer Name,Invoice Date,Due Date,Total,Balance',
+    [number, name, date, date, 2 * rupees, rupees].join(),
+  ]);
+  const {items} = await api.get(`/documents?q=${number}`);
+  addInvoice(model, {
+    id: items[0].id,
+    clientId,
+    dueDate: date,
     totalPaise: rupees * 100,
-    isIssued: false,
-    payments: [],
+    isIssued: true,
+    isImported: true,
   });
 }
 
@@ -33,25 +69,67 @@ async function issueInvoice(api, model, values) {
   invoice.isIssued = true;
 }
 
-/** Pays `percent` of the balance. Zero, or more than the balance, must be refused. */
-const createPayOperation =
-  sendPayment =>
-  async (api, model, {index, percent, dayCount}) => {
-    const invoice = selectRecord(model.invoices, index);
-    const balancePaise = getBalancePaise(invoice);
-    const paise = Math.ceil((balancePaise * percent) / 100);
-    const date = addDays(model.today, -(dayCount % 40));
-    const request = sendPayment(api, invoice, {
-      amount: formatPaise(paise),
-      date,
-    });
-
-    if (paise === 0 || paise > balancePaise) {
-      await assert.rejects(request, ({status}) => [409, 422].includes(status));
-    } else {
-      invoice.payments.push({id: (await request).id, paise, date});
-    }
+/** Plans to settle `percent` of the balance. Zero, or more than the balance, must be refused. */
+function planPayment(invoice, {percent, tdsPercent}) {
+  const balancePaise = getBalancePaise(invoice);
+  const settledPaise = takePercent(balancePaise, percent);
+  const tdsPaise = Math.floor((settledPaise * tdsPercent) / 100);
+  const paise = settledPaise - tdsPaise;
+  return {
+    isAllowed: paise > 0 && settledPaise <= balancePaise,
+    fields: {amount: formatPaise(paise), tds: formatPaise(tdsPaise)},
+    amounts: {paise, tdsPaise},
   };
+}
+
+const getPaymentDate = (model, {dayCount}) =>
+  addDays(model.today, -(dayCount % 40));
+
+const createPayOperation = sendPayment => async (api, model, values) => {
+  const invoice = selectRecord(model.invoices, values.index);
+  const {isAllowed, fields, amounts} = planPayment(invoice, values);
+  const date = getPaymentDate(model, values);
+  const request = sendPayment(api, invoice, {...fields, date});
+
+  if (isAllowed) {
+    invoice.payments.push({...amounts, id: (await request).id, date});
+  } else {
+    await assert.rejects(request, ({status}) => [409, 422].includes(status));
+  }
+};
+
+/** Settles up to three invoices, of which the last takes `percent`. */
+async function recordReceipt(api, model, values) {
+  const clientId = selectRecord(model.clients, values.index).id;
+  const invoices = _.filter(model.invoices, {clientId})
+    .filter(invoice => getBalancePaise(invoice) > 0)
+    .slice(0, 3);
+  const plans = invoices.map(invoice =>
+    planPayment(
+      invoice,
+      invoice === invoices.at(-1) ? values : {...values, percent: 100},
+    ),
+  );
+  const date = getPaymentDate(model, values);
+  const allocations = plans.map(({fields}, index) => ({
+    ...fields,
+    invoiceId: invoices[index].id,
+  }));
+  const request = api.post('/receipts', {
+    clientId,
+    date,
+    method: 'bank',
+    allocations,
+  });
+
+  if (plans.at(-1)?.isAllowed) {
+    (await request).items.forEach(({id}, index) =>
+      invoices[index].payments.push({...plans[index].amounts, id, date}),
+    );
+  } else {
+    await assert.rejects(request, {status: 422});
+  }
+}
 
 const sendLinkPayment = async (api, invoice, fields) =>
   settleLink(api, await createLink(api, invoice), {
@@ -63,16 +141,19 @@ async function voidPayment(api, model, {index}) {
   const invoicesWithPayments = model.invoices.filter(
     ({payments}) => payments.length > 0,
   );
-  const payment = selectRecord(invoicesWithPayments, index)?.payments.shift();
-  if (payment) {
-    await api.post(`/payments/${payment.id}/void`, {reason: 'Bounced'});
+  const invoice = selectRecord(invoicesWithPayments, index);
+  if (invoice) {
+    const {id} = invoice.payments.shift();
+    await api.post(`/payments/${id}/void`, {reason: 'Bounced'});
+    applyOwnCredit(invoice);
   }
 }
 
 async function cancelInvoice(api, model, {index}) {
   const invoice = selectRecord(model.invoices, index);
   const request = api.post(`/invoices/${invoice.id}/cancel`);
-  if (invoice.isIssued && invoice.payments.length === 0) {
+  const {isIssued, payments, notes, adjustments} = invoice;
+  if (isIssued && [payments, notes, adjustments].every(_.isEmpty)) {
     await request;
     invoice.isIssued = false;
   } else {
@@ -81,12 +162,14 @@ async function cancelInvoice(api, model, {index}) {
 }
 
 const setClientArchived = (api, model, {index, archived}) =>
-  api.patch(`/clients/${selectRecord(model.clientIds, index)}`, {archived});
+  api.patch(`/clients/${selectRecord(model.clients, index).id}`, {archived});
 
 /** Pairs of an operation and its relative frequency. */
 export const WEIGHTED_OPERATIONS = [
   [addDraft, 1],
-  [issueInvoice, 5],
+  [issueInvoice, 6],
+  [importInvoice, 1],
+  [recordReceipt, 1],
   [createPayOperation(recordPayment), 6],
   [createPayOperation(sendLinkPayment), 3],
   [voidPayment, 2],
