@@ -2,6 +2,7 @@ import {applyPayment, reversePayment} from '@kaambahi/domain/documents/balance';
 import {paymentListing} from '@kaambahi/domain/listings/payments';
 import {isPositive, ZERO} from '@kaambahi/domain/money';
 import {assertTdsWithinTaxable} from '@kaambahi/domain/payments/tds';
+import {reopenBankLine} from './bankLines/status.js';
 import {announceChange, FINANCE_TEAM} from './changes.js';
 import {saveInvoiceWithCredit} from './credits/settlement.js';
 import {lockDocument} from './documents/reading.js';
@@ -73,6 +74,7 @@ export async function savePaymentVoid(context, invoice, current, reason) {
 
   const payment = {...current, voidedAt: now, voidReason: reason};
   await store.payments.saveVoid(payment);
+  await reopenBankLine(context, payment);
   await recordHistory(context, invoice.id, 'payment_voided', {
     ...pickHistoryAmounts(payment),
     reason,
