@@ -1,14 +1,18 @@
 import {formatRupees, isPositive, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FigureTile, ListRow, TileGrid} from '~components';
+import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 
 export const ClientAccount = ({client}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const [isReminding, setIsReminding] = useState(false);
   const {id: clientId, balanceDue, creditOwed = ZERO} = client;
 
   return (
@@ -37,7 +41,22 @@ export const ClientAccount = ({client}) => {
           subtitle={t('statements.description')}
           onPress={() => navigation.navigate('Statement', {clientId})}
         />
+        {isPositive(balanceDue) && (
+          <ListRow
+            showsChevron
+            icon={BellRing}
+            title={t('reminders.action')}
+            subtitle={t('clients.reminderDescription')}
+            onPress={() => setIsReminding(true)}
+          />
+        )}
       </Card>
+      {isReminding && (
+        <ReminderSheet
+          clientId={clientId}
+          onClose={() => setIsReminding(false)}
+        />
+      )}
     </>
   );
 };

@@ -1,10 +1,11 @@
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '~components';
+import {IconButton, ListRow} from '~components';
 import {useOpenUnpaidInvoices} from '~hooks/receivables/useOpenUnpaidInvoices';
 
-export const ClientBalanceRow = memo(({client}) => {
+export const ClientBalanceRow = memo(({client, onRemind}) => {
   const {t} = useTranslation();
   const openUnpaidInvoices = useOpenUnpaidInvoices();
   const overdueText =
@@ -25,6 +26,14 @@ export const ClientBalanceRow = memo(({client}) => {
       subtitle={t('receivables.invoiceCount', {count: client.invoiceCount})}
       caption={isPositive(client.overdue) && overdueText}
       captionTone="danger"
+      trailing={
+        <IconButton
+          icon={BellRing}
+          color="primary"
+          label={t('reminders.remindClient', {name: client.name})}
+          onPress={() => onRemind(client.id)}
+        />
+      }
       onPress={() => openUnpaidInvoices(client.name, {clientId: client.id})}
     />
   );
