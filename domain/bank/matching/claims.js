@@ -1,7 +1,12 @@
 import _ from 'lodash';
 import {addMoney, isPositive} from '../../money.js';
 import {calculateBalanceAfter} from '../../payments/allocations.js';
-import {prepareInvoice} from './deductions.js';
+import {
+  getNetPaise,
+  listDeductions,
+  prepareInvoice,
+  TDS_TOLERANCE_PAISE,
+} from './deductions.js';
 import {PENALTIES} from './scores.js';
 
 /** Tracks the invoices and payments that other deposits' first suggestions would use up. */
@@ -9,29 +14,48 @@ export function createClaims(ledger) {
   const penaltiesById = new Map();
   const remaindersById = new Map();
 
-  /** Returns `invoice` with the balance that other deposits leave, or null if they leave none. */
+  /** Returns `invoice` with the balance that other deposits leave, or undefined if they leave none. */
   const getRemainder = invoice =>
-    remaindersById.has(invoice.id) ? remaindersById.get(invoice.id) : invoice;
+    penaltiesById.has(invoice.id) ? remaindersById.get(invoice.id) : invoice;
 
-  function reduceBalance(allocation) {
+  function reduceBalance(allocation, isCertain) {
     const invoice = getRemainder(ledger.invoicesById[allocation.invoiceId]);
     if (!invoice) {
       return;
     }
     const balance = calculateBalanceAfter(invoice, allocation);
     const amountTds = addMoney(invoice.amountTds, allocation.tds);
-    remaindersById.set(
-      invoice.id,
-      isPositive(balance)
-        ? prepareInvoice({...invoice, balance, amountTds, isRemainder: true})
-        : null,
-    );
+    const dependsOnGuess = invoice.dependsOnGuess || !isCertain;
+    const remainder = prepareInvoice({
+      ...invoice,
+      balance,
+      amountTds,
+      dependsOnGuess,
+      isRemainder: true,
+    });
+    if (isPositive(balance)) {
+      remaindersById.set(invoice.id, remainder);
+    } else {
+      remaindersById.delete(invoice.id);
+    }
   }
 
   return {
     getRemainder,
 
     isClaimed: ({id}) => penaltiesById.has(id),
+
+    /** Lists the clients with a part-claimed invoice that `paise` would complete. */
+    listClientsOwing: paise =>
+      [...remaindersById.values()]
+        .filter(invoice =>
+          listDeductions(ledger.clientsById[invoice.clientId].tdsRate).some(
+            deduction =>
+              Math.abs(getNetPaise(invoice, deduction) - paise) <=
+              TDS_TOLERANCE_PAISE,
+          ),
+        )
+        .map(({clientId}) => clientId),
 
     /** `records` are invoices or payments. */
     getPenalty: records =>
@@ -44,13 +68,13 @@ export function createClaims(ledger) {
 
     addMatch({allocations}, isCertain) {
       for (const allocation of allocations) {
+        if (!allocation.paymentId) {
+          reduceBalance(allocation, isCertain);
+        }
         penaltiesById.set(
           allocation.paymentId ?? allocation.invoiceId,
           isCertain ? PENALTIES.claimedForCertain : PENALTIES.claimedByGuess,
         );
-        if (!allocation.paymentId) {
-          reduceBalance(allocation);
-        }
       }
     },
   };

@@ -35,7 +35,10 @@ export function findFullMatches(
 
   function buildMatch(deduction, indexes) {
     const invoices = indexes.map(index => pool[index]);
-    const isNamed = invoices.every(({id}) => namedIds.includes(id));
+    const ids = _.map(invoices, 'id');
+    const isNamed = _.difference(ids, namedIds).length === 0;
+    // Banks cut a long list of numbers short, so the named invoices may be only some of those paid.
+    const omitsNamed = _.difference(namedIds, ids).length > 0;
     const isEarly = !isNamed && invoices.some(({date}) => date > deposit.date);
     const fitScore = isNamed
       ? FIT_SCORES.namedInvoices
@@ -49,7 +52,7 @@ export function findFullMatches(
         fitScore +
         deduction.score +
         (isEarly ? PENALTIES.paidBeforeInvoice : 0),
-      isGuess: !isNamed && (isEarly || mayBeChance || namedIds.length > 0),
+      isGuess: !isNamed && (isEarly || mayBeChance || omitsNamed),
       isEarly,
       invoices,
       deduction,

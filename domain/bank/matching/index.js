@@ -5,7 +5,8 @@ import {toPaise} from './deductions.js';
 import {describeMatch} from './explanation.js';
 import {findInvoiceMatches} from './invoiceMatches.js';
 import {createLedger} from './ledger.js';
-import {identifyPayers} from './payers.js';
+import {identifyPayers, listReferencedReports} from './payers.js';
+import {createPendingDeposits} from './pending.js';
 import {findRecordedMatches} from './recordedMatches.js';
 import {CERTAIN_LEAD, CERTAIN_SCORE, MAX_ALTERNATIVE_GAP} from './scores.js';
 
@@ -13,13 +14,19 @@ const MAX_SUGGESTION_COUNT = 4;
 const NOT_FROM_A_CLIENT =
   /\b(INTEREST|INT\.? ?PD|REFUND|REVERSAL|DIVIDEND|SWEEP|LOAN|CASHBACK|FD)\b/i;
 
-function prepareDeposit(line, ledger) {
-  const deposit = {
+function prepareDeposits(lines, ledger) {
+  const deposits = _.sortBy(lines, ['date', 'id']).map(line => ({
     ...line,
     paise: toPaise(line.amount),
     phrases: listPhrases(line),
-  };
-  return {...deposit, payers: identifyPayers(deposit, ledger)};
+  }));
+  const referencedReports = new Set(
+    deposits.flatMap(deposit => listReferencedReports(deposit, ledger)),
+  );
+  return deposits.map(deposit => ({
+    ...deposit,
+    payers: identifyPayers(deposit, ledger, referencedReports),
+  }));
 }
 
 const getTargetKey = ({allocations}) =>
@@ -68,9 +75,7 @@ const namesInvoice = ({payers}) =>
 export function explainDeposits(lines, records) {
   const ledger = createLedger(records);
   const claims = createClaims(ledger);
-  const deposits = _.sortBy(lines, ['date', 'id']).map(line =>
-    prepareDeposit(line, ledger),
-  );
+  const deposits = prepareDeposits(lines, ledger);
   const suggestionsById = new Map();
 
   function acceptMatches(deposit, matches) {
@@ -85,14 +90,21 @@ export function explainDeposits(lines, records) {
     }
   }
 
+  const firstSearch = {ledger, claims, pending: createPendingDeposits([])};
   for (const deposit of _.partition(deposits, namesInvoice).flat()) {
-    const matches = rankMatches(deposit, {ledger, claims});
-    if (hasCertainMatch(matches)) {
+    const matches = rankMatches(deposit, firstSearch);
+    const [best] = matches;
+    // A part waits until whole payments have shown the client's TDS rate.
+    if (hasCertainMatch(matches) && best.kind !== 'part') {
       acceptMatches(deposit, matches);
+      best.payer.client.tdsRate ??= best.deduction?.rate;
     }
   }
-  for (const deposit of deposits.filter(({id}) => !suggestionsById.has(id))) {
-    acceptMatches(deposit, rankMatches(deposit, {ledger, claims}));
+
+  const pendingDeposits = deposits.filter(({id}) => !suggestionsById.has(id));
+  const pending = createPendingDeposits(pendingDeposits);
+  for (const deposit of pendingDeposits) {
+    acceptMatches(deposit, rankMatches(deposit, {ledger, claims, pending}));
   }
   return suggestionsById;
 }

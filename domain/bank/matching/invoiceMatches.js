@@ -1,15 +1,16 @@
 import _ from 'lodash';
 import {MAX_ALLOCATION_COUNT} from '../../schemas/receipts.js';
+import {countDaysApart} from '../narration.js';
 import {findFullMatches, findSingleMatches} from './fullMatches.js';
-import {toRupees} from './ledger.js';
 import {buildNamedPartMatch, findPartMatches} from './partMatches.js';
 import {buildPayer} from './payers.js';
-import {FIT_SCORES} from './scores.js';
+import {FIT_SCORES, PENALTIES} from './scores.js';
 
-const MAX_EQUAL_INVOICE_COUNT = 200;
-const MAX_AMOUNT_ONLY_COUNT = 4;
+const MAX_GUESSED_PAYER_COUNT = 12;
+const MAX_GUESSED_COMBINATION_SIZE = 2;
+const OLD_INVOICE_DAYS = 90;
 
-function findNamedMatches(deposit, payer, claims) {
+function findNamedMatches(deposit, payer, {claims, pending}) {
   const invoices = payer.namedInvoices.map(
     invoice => claims.getRemainder(invoice) ?? invoice,
   );
@@ -19,65 +20,100 @@ function findNamedMatches(deposit, payer, claims) {
   const matches = findFullMatches(deposit, payer, invoices);
   return matches.length > 0
     ? matches
-    : [buildNamedPartMatch(deposit, payer, invoices)];
+    : [buildNamedPartMatch(deposit, payer, invoices, pending)];
 }
 
-function findPayerMatches(deposit, payer, {ledger, claims}) {
+/** Splits the payer's invoices. `pool` holds those that are unclaimed and already issued. */
+function selectInvoices(deposit, payer, {ledger, claims}) {
   const invoices = _.take(
     ledger.invoicesByClient[payer.client.id],
     MAX_ALLOCATION_COUNT,
   );
   const isIssued = invoice => invoice.date <= deposit.date;
   const unclaimed = _.compact(invoices.map(claims.getRemainder));
-  const pool = unclaimed.filter(isIssued);
-  // Newest first, because a recent guess is the likeliest to have taken this deposit's invoice.
-  const claimed = invoices.filter(claims.isClaimed).filter(isIssued).reverse();
+  return {
+    unclaimed,
+    pool: unclaimed.filter(isIssued),
+    // Newest first, because a recent guess is the likeliest to have taken this deposit's invoice.
+    claimed: invoices.filter(claims.isClaimed).filter(isIssued).reverse(),
+  };
+}
 
-  const matches = [
-    ...findNamedMatches(deposit, payer, claims),
-    ...findFullMatches(deposit, payer, pool),
+function findPoolMatches(deposit, payer, pool, {pending, maxSize}) {
+  const matches = findFullMatches(deposit, payer, pool, maxSize);
+  return matches.some(({score}) => score > FIT_SCORES.pairedPart)
+    ? matches
+    : [...matches, ...findPartMatches(deposit, payer, pool, pending)];
+}
+
+function findIdentifiedMatches(deposit, payer, search) {
+  const {unclaimed, pool, claimed} = selectInvoices(deposit, payer, search);
+  return [
+    ...findPoolMatches(deposit, payer, pool, search),
+    ...findSingleMatches(deposit, payer, claimed),
+    ...(pool.length === 0 ? findFullMatches(deposit, payer, unclaimed) : []),
   ];
-  const hasGoodFit = matches.some(
-    ({score}) => score > FIT_SCORES.recordedWeeksApart,
-  );
-  if (payer.isIdentified && !hasGoodFit) {
-    matches.push(...findPartMatches(deposit, payer, pool));
-  }
-  if (payer.isIdentified && pool.length === 0) {
-    matches.push(...findFullMatches(deposit, payer, unclaimed));
-  }
-  return [...matches, ...findSingleMatches(deposit, payer, claimed)];
 }
 
-/** With no payer to go by, only a whole invoice of the same amount is plausible. */
-function findAmountOnlyMatches(deposit, {ledger, claims}) {
-  const rupees = toRupees(deposit.paise);
-  const entries = [rupees, rupees - 1, rupees + 1].flatMap(key =>
-    _.take(ledger.getInvoicesByNetRupees()[key], MAX_EQUAL_INVOICE_COUNT),
+/** Among clients who might have paid, prefers one whose account is missing such a payment. */
+function findUnidentifiedMatches(deposit, payer, search) {
+  const {pending} = search;
+  const {unclaimed, pool} = selectInvoices(deposit, payer, search);
+  const wouldOverpay = pending.wouldOverpay(deposit, payer.client, unclaimed);
+  const maxSize = MAX_GUESSED_COMBINATION_SIZE;
+  return findPoolMatches(deposit, payer, pool, {pending, maxSize}).map(
+    match => {
+      const isOld =
+        countDaysApart(deposit, _.last(match.invoices)) > OLD_INVOICE_DAYS;
+      const penalty =
+        (wouldOverpay ? PENALTIES.wouldOverpay : 0) +
+        (isOld ? PENALTIES.oldInvoice : 0);
+      return {...match, score: match.score + penalty};
+    },
   );
-  return _.uniq(_.map(entries, 'invoice'))
-    .filter(
-      invoice => invoice.date <= deposit.date && !claims.isClaimed(invoice),
-    )
-    .slice(0, MAX_AMOUNT_ONLY_COUNT)
-    .flatMap(invoice => {
-      const payer = buildPayer(ledger.clientsById[invoice.clientId], [
-        'amountOnly',
-      ]);
-      return findSingleMatches(deposit, payer, [invoice]);
-    });
 }
 
-/** Matches `deposit` to unpaid invoices. `search` is `{ledger, claims}`. */
+/** Lists the clients with invoices of this amount, alone or with a later deposit. */
+function guessPayers(deposit, {ledger, claims, pending}) {
+  const findByAmount = ledger.getAmountIndex();
+  const isAvailable = invoice =>
+    invoice.date <= deposit.date && !claims.isClaimed(invoice);
+  const instalmentGroups = pending
+    .listSoonAfter(deposit)
+    .flatMap(later => findByAmount(deposit.paise + later.paise))
+    .filter(group => group.length === 1);
+  const listClientIds = groups =>
+    groups
+      .filter(group => group.every(isAvailable))
+      .map(([invoice]) => invoice.clientId);
+  const clientIds = _.union(
+    claims.listClientsOwing(deposit.paise),
+    listClientIds(findByAmount(deposit.paise)),
+    listClientIds(instalmentGroups),
+  );
+  return _.difference(clientIds, _.map(deposit.payers, 'client.id'))
+    .slice(0, MAX_GUESSED_PAYER_COUNT)
+    .map(clientId => buildPayer(ledger.clientsById[clientId], ['amountOnly']));
+}
+
+/** Matches `deposit` to unpaid invoices. `search` is `{ledger, claims, pending}`. */
 export function findInvoiceMatches(deposit, search) {
-  const matches = deposit.payers.flatMap(payer =>
-    findPayerMatches(deposit, payer, search),
-  );
-  if (!_.some(deposit.payers, 'isIdentified')) {
-    matches.push(...findAmountOnlyMatches(deposit, search));
-  }
-  return matches.map(match => ({
-    ...match,
-    claimPenalty: search.claims.getPenalty(match.invoices),
-  }));
+  const payers = _.some(deposit.payers, 'isIdentified')
+    ? deposit.payers
+    : [...deposit.payers, ...guessPayers(deposit, search)];
+  return payers
+    .flatMap(payer => [
+      ...findNamedMatches(deposit, payer, search),
+      ...(payer.isIdentified
+        ? findIdentifiedMatches(deposit, payer, search)
+        : findUnidentifiedMatches(deposit, payer, search)),
+    ])
+    .map(match => ({
+      ...match,
+      claimPenalty: search.claims.getPenalty(match.invoices),
+      isGuess:
+        match.isGuess ||
+        !match.payer.isIdentified ||
+        _.some(match.invoices, 'dependsOnGuess'),
+    }));
 }

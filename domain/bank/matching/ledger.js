@@ -1,17 +1,11 @@
 import _ from 'lodash';
 import {getReferenceKey, toKey} from '../narration.js';
-import {
-  getNetPaise,
-  listDeductions,
-  prepareInvoice,
-  toPaise,
-} from './deductions.js';
+import {createAmountIndex} from './amountIndex.js';
+import {prepareInvoice, toPaise} from './deductions.js';
 import {createNameIndex} from './names.js';
 
 // A shorter number, or one without letters, turns up in narrations by chance.
 const DISTINCTIVE_NUMBER = /^(?=.*\d)(?=.*\D).{5,}$/;
-
-export const toRupees = paise => Math.round(paise / 100);
 
 const buildTransfer = payments => ({
   ..._.pick(payments[0], ['clientId', 'date', 'reference']),
@@ -35,23 +29,12 @@ function listTransfers(payments) {
     .map(buildTransfer);
 }
 
-function indexByNetRupees(invoices, clientsById) {
-  const entries = invoices.flatMap(invoice =>
-    _.reject(
-      listDeductions(clientsById[invoice.clientId].tdsRate),
-      'isRare',
-    ).map(deduction => ({
-      invoice,
-      rupees: toRupees(getNetPaise(invoice, deduction)),
-    })),
-  );
-  return _.groupBy(entries, 'rupees');
-}
-
 /** Indexes the records once, so that no deposit scans them all. */
 export function createLedger({clients, payments, reports, payers, ...records}) {
   const invoices = records.invoices.map(prepareInvoice);
-  const clientsById = _.keyBy(clients, 'id');
+  const invoicesByClient = _.groupBy(invoices, 'clientId');
+  // Copies, because matching fills in a missing `tdsRate`.
+  const clientsById = _.keyBy(clients.map(_.clone), 'id');
   const transfers = listTransfers(payments);
 
   return {
@@ -59,12 +42,12 @@ export function createLedger({clients, payments, reports, payers, ...records}) {
     findClientsByName: createNameIndex(clients),
     payersByKey: _.groupBy(payers, 'payerKey'),
     invoicesById: _.keyBy(invoices, 'id'),
-    invoicesByClient: _.groupBy(invoices, 'clientId'),
+    invoicesByClient,
     invoicesByNumber: _.groupBy(invoices, ({number}) =>
       DISTINCTIVE_NUMBER.exec(toKey(number))?.at(0),
     ),
-    getInvoicesByNetRupees: _.once(() =>
-      indexByNetRupees(invoices, clientsById),
+    getAmountIndex: _.once(() =>
+      createAmountIndex(invoicesByClient, clientsById),
     ),
     transfersByPaise: _.groupBy(transfers, 'paise'),
     transfersByClient: _.groupBy(transfers, 'clientId'),

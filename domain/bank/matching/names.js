@@ -8,33 +8,49 @@ const NEIGHBOUR_COUNT = 12;
 const MAX_NAME_TOKEN_COUNT = 8;
 const MIN_WHOLE_LENGTH = 3;
 const MIN_PART_LENGTH = 5;
-const MIN_DISTINCTIVE_LENGTH = 9;
+const MIN_DISTINCTIVE_LENGTH = 7;
+const STEM_LENGTH = 6;
 const LETTERS_PER_EDIT = 6;
 const MAX_EDIT_COUNT = 2;
 const EDIT_COST = 2;
+
+/** Skips the first letters, so that a name misspelt there is still found. */
+const getStem = (key, start) => key.slice(start, start + STEM_LENGTH);
 
 const splitName = text =>
   splitTokens(text.replace(/\bM\/S\b/i, '')).filter(
     token => !LEGAL_WORDS.has(token),
   );
 
-/** Item N is the edit distance from the first N letters of `text` to the nearest prefix of `key`. */
+/**
+ * Item N is the edit distance from the first N letters of `text` to the nearest
+ * prefix of `key`. Swapping two adjacent letters is one edit.
+ */
 function listPrefixDistances(text, key) {
   const distances = [0];
-  let row = _.range(key.length + 1);
-  for (const letter of text) {
-    const nextRow = [row[0] + 1];
+  const rows = [_.range(key.length + 1)];
+  for (let textIndex = 0; textIndex < text.length; textIndex += 1) {
+    const previous = rows[textIndex];
+    const row = [textIndex + 1];
     for (let index = 0; index < key.length; index += 1) {
-      const substitution = row[index] + (key[index] === letter ? 0 : 1);
-      nextRow.push(
-        Math.min(substitution, row[index + 1] + 1, nextRow[index] + 1),
+      const isSwap =
+        textIndex > 0 &&
+        text[textIndex] === key[index - 1] &&
+        text[textIndex - 1] === key[index];
+      row.push(
+        Math.min(
+          previous[index] + (text[textIndex] === key[index] ? 0 : 1),
+          previous[index + 1] + 1,
+          row[index] + 1,
+          isSwap ? rows[textIndex - 1][index - 1] + 1 : Infinity,
+        ),
       );
     }
-    row = nextRow;
     const distance = Math.min(...row);
     if (distance > MAX_EDIT_COUNT) {
       break;
     }
+    rows.push(row);
     distances.push(distance);
   }
   return distances;
@@ -54,7 +70,7 @@ function compareName(tokens, name) {
   const minLength = _.clamp(key.length, MIN_WHOLE_LENGTH, MIN_PART_LENGTH);
   const distinctiveLength = Math.min(
     key.length,
-    Math.max(MIN_DISTINCTIVE_LENGTH, firstWordLength + 2),
+    Math.max(MIN_DISTINCTIVE_LENGTH, firstWordLength + 1),
   );
   const matches = lengths
     .filter(length => length >= minLength)
@@ -84,14 +100,21 @@ export function createNameIndex(clients) {
     'key',
   );
 
-  // Only alphabetical neighbours are compared, so the cost does not grow with the client count.
+  const namesByStem = _.groupBy(names, ({key}) => getStem(key, 2));
+
+  // A fixed number of names is compared, however many clients there are.
   function findBestMatches(tokens) {
     const key = tokens.join('');
     const index = _.sortedIndexBy(names, {key}, 'key');
-    const matches = names
+    const neighbours = names
       .slice(Math.max(0, index - NEIGHBOUR_COUNT), index + NEIGHBOUR_COUNT)
-      .filter(name => name.key[0] === key[0])
-      .flatMap(name => compareName(tokens, name) ?? []);
+      .filter(name => name.key.startsWith(key.slice(0, 2)));
+    const sameStem = [1, 2, 3].flatMap(start =>
+      _.take(namesByStem[getStem(key, start)], NEIGHBOUR_COUNT),
+    );
+    const matches = _.union(neighbours, sameStem).flatMap(
+      name => compareName(tokens, name) ?? [],
+    );
     return _.filter(matches, {quality: _.max(_.map(matches, 'quality'))});
   }
 

@@ -15,63 +15,82 @@ const MAX_MATCH_COUNT = 3;
 
 /** True for a usual instalment of `netPaise`, or for all of it less a bank charge. */
 const isRecognisablePart = (paise, netPaise) =>
-  _.inRange(netPaise - paise, 1, MAX_BANK_CHARGE_PAISE) ||
+  netPaise - paise <= MAX_BANK_CHARGE_PAISE ||
   INSTALMENT_PERCENTAGES.some(
     percent =>
       Math.abs((netPaise * percent) / 100 - paise) <= TDS_TOLERANCE_PAISE,
   );
 
-const findPartDeduction = ({paise}, {client}, invoice) =>
-  listDeductions(client.tdsRate).find(
-    deduction =>
-      !deduction.isRare &&
-      isRecognisablePart(paise, getNetPaise(invoice, deduction)),
-  );
+function scorePart(deposit, {clientId}, netPaise, pending) {
+  if (pending.hasOtherInstalment(deposit, clientId, netPaise)) {
+    return FIT_SCORES.pairedPart;
+  }
+  return isRecognisablePart(deposit.paise, netPaise)
+    ? FIT_SCORES.recognisablePart
+    : FIT_SCORES.part;
+}
 
-function buildMatch(deposit, payer, pool, score) {
-  const deduction =
-    findPartDeduction(deposit, payer, pool[0]) ??
-    listDeductions(payer.client.tdsRate)[0];
-  const allocations = spreadAmount(deposit.amount, pool, deduction.rate);
+/** Returns `{invoice, deduction, score}` for each invoice that `deposit` could be part of, best first. */
+function rankParts(deposit, {client}, invoices, pending) {
+  const deductions = _.reject(listDeductions(client.tdsRate), 'isRare');
+  const parts = invoices.slice(0, MAX_POOL_SIZE).flatMap(invoice =>
+    deductions
+      .filter(
+        deduction =>
+          getNetPaise(invoice, deduction) - deposit.paise > TDS_TOLERANCE_PAISE,
+      )
+      .map(deduction => ({
+        invoice,
+        deduction,
+        score:
+          deduction.score +
+          scorePart(deposit, invoice, getNetPaise(invoice, deduction), pending),
+      })),
+  );
+  return _.uniqBy(_.orderBy(parts, 'score', 'desc'), 'invoice');
+}
+
+function buildMatch(deposit, payer, pool, {deduction, score}) {
+  const tdsRate = deduction?.rate ?? payer.client.tdsRate;
+  const allocations = spreadAmount(deposit.amount, pool, tdsRate);
   const invoices = pool.slice(0, allocations.length);
   return {kind: 'part', payer, score, isGuess: true, invoices, allocations};
 }
 
 /** Spreads `deposit` over the invoices that it names. TDS on a part is always an estimate. */
-export function buildNamedPartMatch(deposit, payer, invoices) {
-  const match = buildMatch(
-    deposit,
-    payer,
-    invoices,
-    FIT_SCORES.partOfNamedInvoices,
-  );
-  const isGuess =
-    invoices.length > 1 ||
-    isPositive(sumMoneyBy(match.allocations, 'tds')) ||
-    sumMoneyBy(match.allocations, 'amount') !== deposit.amount;
-  return {...match, isGuess};
+export function buildNamedPartMatch(deposit, payer, invoices, pending) {
+  const [part = {}] = rankParts(deposit, payer, invoices, pending);
+  const match = buildMatch(deposit, payer, invoices, part);
+  if (sumMoneyBy(match.allocations, 'amount') !== deposit.amount) {
+    return {...match, score: FIT_SCORES.part};
+  }
+  return {
+    ...match,
+    score: FIT_SCORES.partOfNamedInvoices,
+    isGuess:
+      invoices.length > 1 || isPositive(sumMoneyBy(match.allocations, 'tds')),
+  };
 }
 
-/** Guesses which of the invoices in `pool` a deposit that settles none of them is for. */
-export function findPartMatches(deposit, payer, pool) {
-  if (pool.length === 0) {
-    return [];
+function getMinimumScore({isIdentified, clueKinds}) {
+  if (isIdentified) {
+    return 0;
   }
-  const [usualDeduction] = listDeductions(payer.client.tdsRate);
-  const [recognised, others] = _.partition(
-    pool.slice(0, MAX_POOL_SIZE),
-    invoice => findPartDeduction(deposit, payer, invoice),
-  );
-  const larger = others.filter(
-    invoice => getNetPaise(invoice, usualDeduction) > deposit.paise,
-  );
-  const buildMatches = (invoices, score) =>
-    invoices
-      .slice(0, MAX_MATCH_COUNT)
-      .map(invoice => buildMatch(deposit, payer, [invoice], score));
-  return [
-    ...buildMatches(recognised, FIT_SCORES.recognisablePart),
-    ...buildMatches(larger, FIT_SCORES.part),
-    buildMatch(deposit, payer, pool, FIT_SCORES.oldestFirst),
-  ];
+  return clueKinds.includes('amountOnly')
+    ? FIT_SCORES.recognisablePart
+    : FIT_SCORES.part;
+}
+
+/** Guesses which invoice of `pool` a deposit is part of. The less sure the payer, the better the fit must be. */
+export function findPartMatches(deposit, payer, pool, pending) {
+  const matches = rankParts(deposit, payer, pool, pending)
+    .filter(({score}) => score > getMinimumScore(payer))
+    .slice(0, MAX_MATCH_COUNT)
+    .map(part => buildMatch(deposit, payer, [part.invoice], part));
+  return payer.isIdentified && pool.length > 0
+    ? [
+        ...matches,
+        buildMatch(deposit, payer, pool, {score: FIT_SCORES.oldestFirst}),
+      ]
+    : matches;
 }

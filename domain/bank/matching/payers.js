@@ -12,15 +12,17 @@ const MAX_PAYER_COUNT = 5;
 
 const getSerial = ({number}) => Number(/(\d+)\D*$/.exec(number)?.[1]);
 
-function listInvoiceClues(deposit, ledger) {
+export const listReferencedReports = (deposit, ledger) =>
+  lookUpAll(ledger.reportsByReference, deposit.phrases).filter(report =>
+    sharesReference(deposit, report),
+  );
+
+function listInvoiceClues(deposit, ledger, referencedReports) {
   const buildClues = (kind, invoices) =>
     invoices.map(invoice => ({kind, clientId: invoice.clientId, invoice}));
   const listInvoices = reports =>
     lookUpAll(ledger.invoicesById, _.map(reports, 'invoiceId'));
-  const byReference = lookUpAll(
-    ledger.reportsByReference,
-    deposit.phrases,
-  ).filter(report => sharesReference(deposit, report));
+  const byReference = listReferencedReports(deposit, ledger);
   const clues = [
     ...buildClues('reportedReference', listInvoices(byReference)),
     ...buildClues(
@@ -31,8 +33,9 @@ function listInvoiceClues(deposit, ledger) {
   if (clues.length > 0) {
     return clues;
   }
-  const byAmount = _.filter(ledger.reportsByAmount[deposit.amount], report =>
-    isReportedNear(deposit, report),
+  const byAmount = _.filter(
+    ledger.reportsByAmount[deposit.amount],
+    report => !referencedReports.has(report) && isReportedNear(deposit, report),
   );
   return buildClues('reportedAmount', listInvoices(byAmount));
 }
@@ -57,11 +60,17 @@ export function buildPayer(client, clueKinds, namedInvoices = []) {
   return {client, clueKinds, namedInvoices, score, isIdentified};
 }
 
-/** Lists the clients who may have made `deposit`, with the invoices that it points to. */
-export function identifyPayers(deposit, ledger) {
+/**
+ * Lists the clients who may have made `deposit`, with the invoices that it points to.
+ * `referencedReports` already belong to some deposit, so their amounts are no clue.
+ */
+export function identifyPayers(deposit, ledger, referencedReports) {
   const serials = listInvoiceSerials(deposit.narration);
   const cluesByClient = _.groupBy(
-    [...listInvoiceClues(deposit, ledger), ...listNameClues(deposit, ledger)],
+    [
+      ...listInvoiceClues(deposit, ledger, referencedReports),
+      ...listNameClues(deposit, ledger),
+    ],
     'clientId',
   );
   const payers = _.map(cluesByClient, (clues, clientId) => {

@@ -24,13 +24,13 @@ function scoreDates(deposit, transfer) {
     : FIT_SCORES.recordedWeeksApart - tieBreaker;
 }
 
-/** Without a payer, only transfers of the same few days are plausible. */
+/** Without a payer, only transfers of about the same week are plausible. */
 function listUnidentifiedTransfers({paise, date}, ledger) {
   const transfers = ledger.transfersByPaise[paise] ?? [];
   const findIndex = dayOffset =>
     _.sortedIndexBy(transfers, {date: addDays(date, dayOffset)}, 'date');
   return transfers
-    .slice(findIndex(-SAME_DAYS_GAP), findIndex(SAME_DAYS_GAP + 1))
+    .slice(findIndex(-SAME_WEEK_GAP), findIndex(SAME_WEEK_GAP + 1))
     .slice(0, MAX_UNIDENTIFIED_COUNT);
 }
 

@@ -20,6 +20,7 @@ export const FIT_SCORES = {
   consecutiveInvoices: 34,
   partOfNamedInvoices: 30,
   scatteredInvoices: 30,
+  pairedPart: 26,
   recordedWeeksApart: 20,
   // Among many invoices, some combination fits almost any amount.
   scatteredAmongMany: 17,
@@ -35,6 +36,8 @@ export const PENALTIES = {
   claimedForCertain: -35,
   paidBeforeInvoice: -16,
   otherUtr: -25,
+  wouldOverpay: -18,
+  oldInvoice: -8,
 };
 
 /** A payer with this score is identified, not merely possible. */

@@ -1,0 +1,40 @@
+import _ from 'lodash';
+import {getNetPaise, listDeductions} from './deductions.js';
+
+// Offsets, among one client's invoices, of those that are commonly paid together.
+const COMBINATION_OFFSETS = [[0], [0, 1], [0, 2], [0, 1, 2]];
+const MAX_EQUAL_COUNT = 200;
+
+const toRupees = paise => Math.round(paise / 100);
+
+const listCombinations = invoices =>
+  invoices.flatMap((invoice, index) =>
+    COMBINATION_OFFSETS.map(offsets =>
+      offsets.map(offset => invoices[index + offset]),
+    ).filter(_.last),
+  );
+
+/** Returns `findByAmount(paise)`, which lists groups of one client's invoices that it may settle. */
+export function createAmountIndex(invoicesByClient, clientsById) {
+  const groupsByRupees = new Map();
+  for (const [clientId, invoices] of Object.entries(invoicesByClient)) {
+    const deductions = _.reject(
+      listDeductions(clientsById[clientId].tdsRate),
+      'isRare',
+    );
+    for (const group of listCombinations(invoices)) {
+      for (const deduction of deductions) {
+        const rupees = toRupees(
+          _.sumBy(group, invoice => getNetPaise(invoice, deduction)),
+        );
+        const groups = groupsByRupees.get(rupees) ?? [];
+        groups.push(group);
+        groupsByRupees.set(rupees, groups);
+      }
+    }
+  }
+  return paise =>
+    [0, -1, 1].flatMap(offset =>
+      _.take(groupsByRupees.get(toRupees(paise) + offset), MAX_EQUAL_COUNT),
+    );
+}
