@@ -1,1 +1,73 @@
-export const createDataExportStores = () => ({dataExport: {}});
+import _ from 'lodash';
+
+export function createDataExportStores(getTable) {
+  const listRows = (name, orgId) => getTable(name).list({orgId});
+  const findName = (name, id) => getTable(name).find({id}).name;
+
+  const listDocumentParts = (documents, field) =>
+    documents.flatMap(({id, number, date, [field]: parts}) =>
+      parts.map((part, index) => ({
+        ...part,
+        date,
+        documentId: id,
+        documentNumber: number,
+        lineNumber: index + 1,
+      })),
+    );
+
+  // Any other file holds the table of its name, unchanged.
+  const readers = {
+    organisations: orgId => getTable('organisations').list({id: orgId}),
+    mails: orgId =>
+      listRows('mails', orgId).filter(({id}) =>
+        getTable('comments').find({mailId: id}),
+      ),
+    // Stands in for ON DELETE CASCADE.
+    comments: orgId =>
+      listRows('comments', orgId).filter(
+        ({parentType, parentId}) =>
+          parentType === 'client' || getTable('tasks').find({id: parentId}),
+      ),
+    documents: orgId =>
+      listRows('documents', orgId).map(document => ({
+        ...document,
+        clientName:
+          document.buyer?.name ?? findName('clients', document.clientId),
+      })),
+    document_lines: orgId =>
+      listDocumentParts(listRows('documents', orgId), 'lines'),
+    document_taxes: orgId =>
+      listDocumentParts(
+        _.filter(listRows('documents', orgId), 'number'),
+        'taxSummary',
+      ),
+    document_counters: orgId => listRows('counters', orgId),
+    payments: orgId =>
+      listRows('payments', orgId).map(payment => ({
+        ...payment,
+        clientName: findName('clients', payment.clientId),
+        invoiceNumber: getTable('documents').find({id: payment.invoiceId})
+          .number,
+      })),
+    tasks: orgId =>
+      listRows('tasks', orgId).map(task => ({...task, sortOrder: task.order})),
+    time_entries: orgId =>
+      listRows('timeEntries', orgId).map(entry => ({
+        ...entry,
+        memberName: findName('members', entry.memberId),
+        projectName: findName('projects', entry.projectId),
+      })),
+  };
+
+  return {
+    dataExport: {
+      tryStartSnapshot: _.stubTrue,
+      readBatches: (orgId, tableName) =>
+        _.chunk(
+          readers[tableName]?.(orgId) ??
+            listRows(_.camelCase(tableName), orgId),
+          250,
+        ),
+    },
+  };
+}

@@ -33,6 +33,11 @@ export const ORGANISATION_REFUSALS = {
     message:
       'Numbering for {{financialYear}} has started, so its next number cannot change.',
   },
+  export_in_progress: {
+    status: 409,
+    message:
+      'An export is already being downloaded. Try again in a minute or two.',
+  },
   invitation_not_pending: {
     status: 409,
     message: 'This person has already joined, or has been deactivated.',

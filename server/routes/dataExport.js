@@ -1,1 +1,13 @@
-export const dataExportRoutes = [];
+import {ADMIN_ROLES} from '@kaambahi/domain/roles';
+import {sendStream} from '../http/streams.js';
+import {exportRecords} from '../operations/dataExport/index.js';
+
+export const dataExportRoutes = [
+  {
+    method: 'get',
+    path: '/export',
+    roles: ADMIN_ROLES,
+    run: exportRecords,
+    send: sendStream,
+  },
+];

@@ -8,9 +8,17 @@ const FILES_DIRECTORY = `${fs.CachesDirectoryPath}/files`;
 // Characters that are reserved in paths or URIs. Document numbers hold slashes.
 const RESERVED_CHARACTERS = /[/\\:*?"<>|#%]/g;
 
+const PROGRESS_INTERVAL_MS = 500;
+
 const sanitizeFileName = name => name.replace(RESERVED_CHARACTERS, '-');
 
 const getFilePath = name => `${FILES_DIRECTORY}/${sanitizeFileName(name)}`;
+
+const describeFile = ({name, type}) => ({
+  uri: encodeURI(`file://${getFilePath(name)}`),
+  name: sanitizeFileName(name),
+  type,
+});
 
 function readAsset(assetPath, encoding) {
   return Platform.OS === 'android'
@@ -23,10 +31,26 @@ export const files = {
     const filePath = getFilePath(name);
     await fs.mkdir(FILES_DIRECTORY);
     await fs.writeFile(filePath, toBase64(bytes), 'base64');
+    return describeFile({name, type});
+  },
+
+  /** Streams `url` to a file, which holds the response only if `status` is 200. */
+  async downloadFile({url, headers, name, type, idleTimeoutMs, onProgress}) {
+    await fs.mkdir(FILES_DIRECTORY);
+    const result = await fs.downloadFile({
+      fromUrl: url,
+      toFile: getFilePath(name),
+      headers,
+      connectionTimeout: idleTimeoutMs,
+      readTimeout: idleTimeoutMs,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      progress: ({bytesWritten}) => onProgress(bytesWritten),
+    }).promise;
     return {
-      uri: encodeURI(`file://${filePath}`),
-      name: sanitizeFileName(name),
-      type,
+      status: result.statusCode,
+      headers: result.headers,
+      errorBody: result.body,
+      file: describeFile({name, type}),
     };
   },
 

@@ -26,6 +26,9 @@ export const organisationActions = {
     dispatch(organisationReceived(organisation));
   },
 
+  downloadExport: target => (dispatch, getState, services) =>
+    services.organisation.downloadExport(target),
+
   fetchLogoBytes: logoUrl => (dispatch, getState, services) =>
     services.media.getBytes(logoUrl),
 

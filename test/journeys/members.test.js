@@ -114,3 +114,29 @@ test('an admin who steps down loses the admin screens at once', async ({
 
   await expect(page.getByRole('tab')).toHaveText(['Profile', 'Devices']);
 });
+
+test('an admin resends an invitation', async ({app, server}) => {
+  const email = generateEmail('vikram');
+  const countInvitations = () =>
+    server.mailbox.messages.filter(({to}) => to === email).length;
+  await admin.post('/members', {name: 'Vikram Shetty', email, role: 'manager'});
+  await openMember(app, admin, 'Vikram Shetty');
+
+  await app.tapButton('Resend invitation');
+
+  await app.expectText(`Invitation sent to ${email}`);
+  await expect.poll(countInvitations).toBe(2);
+});
+
+test('a reactivated member can sign in again', async ({app, server}) => {
+  await admin.patch(`/members/${leaver.member.id}`, {active: false});
+  await app.signIn(admin);
+  await app.openMenuEntry('Members');
+  await app.tapFilter('Deactivated');
+  await app.tapText('Meera Nair');
+
+  await app.tapButton('Reactivate');
+
+  await app.expectText('Meera Nair can sign in again');
+  expect((await signIn(server, leaver)).member.id).toBe(leaver.member.id);
+});

@@ -160,3 +160,29 @@ test('a new name shows on the profile', async ({app, server}) => {
 
   await app.expectText('Asha Rao');
 });
+
+test('an admin changes the company details', async ({app, server}) => {
+  const admin = await openOrganisationSetting(app, server, 'Company details');
+  await app.fillField('Legal name', 'Tarang Design LLP');
+  await app.fillField('Address', '12 Church Street, Bengaluru');
+  await app.expectAccessible();
+
+  await app.tapButton('Save');
+
+  await app.expectText('Tax rates');
+  expect(await admin.get('/organisation')).toMatchObject({
+    name: 'Tarang Design LLP',
+    address: '12 Church Street, Bengaluru',
+  });
+});
+
+test('an admin types a tax rate that is not offered', async ({app, server}) => {
+  const admin = await openOrganisationSetting(app, server, 'Tax rates');
+  await app.tapButton('New tax rate');
+  await app.fillField('GST rate', '9.25');
+
+  await app.tapDialogButton('Add');
+
+  await app.expectText('GST 9.25%');
+  expect((await admin.get('/organisation')).taxRates).toContain('9.25');
+});

@@ -39,6 +39,20 @@ export const files = {
     return toDeviceFile(browserFile);
   },
 
+  async downloadFile({url, headers, name, type, onProgress}) {
+    const response = await fetch(url, {headers});
+    const head = {
+      status: response.status,
+      headers: Object.fromEntries(response.headers),
+    };
+    if (!response.ok) {
+      return {...head, errorBody: await response.text()};
+    }
+    const bytes = await readBytes(response);
+    onProgress(bytes.length);
+    return {...head, file: await files.writeFile({name, type, bytes})};
+  },
+
   async readFile(name) {
     const cache = await caches.open(CACHE_NAME);
     const response = await cache.match(toCacheKey(name));

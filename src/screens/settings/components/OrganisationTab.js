@@ -13,6 +13,7 @@ import {Card} from '~components';
 import {useOrganisationRequest} from '~hooks/settings/useOrganisationRequest';
 import {useOrganisation} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
+import {ExportSection} from './ExportSection';
 import {LogoCard} from './LogoCard';
 import {ReminderSettingsLink} from './ReminderSettingsLink';
 import {SettingsLink} from './SettingsLink';
@@ -74,6 +75,7 @@ export const OrganisationTab = () => {
         <ReminderSettingsLink />
       </Card>
       <TeamSection />
+      <ExportSection />
     </>
   );
 };

@@ -52,3 +52,20 @@ export async function unlink(entryPath) {
     }
   }
 }
+
+/** Maps a URL to a function from request headers to `{statusCode, headers, body}`. */
+export const urlHandlers = new Map();
+
+// Like the library, it resolves with any status, and writes only a successful body.
+export function downloadFile({fromUrl, toFile, headers, progress}) {
+  async function runDownload() {
+    const {body, ...head} = urlHandlers.get(fromUrl)(headers);
+    if (head.statusCode >= 300) {
+      return {...head, body};
+    }
+    await writeFile(toFile, body);
+    progress({bytesWritten: body.length});
+    return head;
+  }
+  return {jobId: 1, promise: runDownload()};
+}

@@ -1,0 +1,1 @@
+export const getExportFileName = date => `kaambahi-export-${date}.zip`;

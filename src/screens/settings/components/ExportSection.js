@@ -1,0 +1,31 @@
+import {MEGABYTE} from '@kaambahi/domain/limits';
+import Download from 'lucide-react-native/icons/download';
+import {useTranslation} from 'react-i18next';
+import {AppText, Button, Section} from '~components';
+import {useDataExport} from '~hooks/settings/useDataExport';
+
+export const ExportSection = () => {
+  const {t} = useTranslation();
+  const {shareExport, byteCount} = useDataExport();
+
+  return (
+    <Section title={t('settings.export.title')}>
+      <AppText color="textSecondary">
+        {t('settings.export.description')}
+      </AppText>
+      {byteCount > 0 && (
+        <AppText variant="captionMedium">
+          {t('settings.export.progress', {
+            megabytes: (byteCount / MEGABYTE).toFixed(1),
+          })}
+        </AppText>
+      )}
+      <Button
+        variant="secondary"
+        icon={Download}
+        label={t('settings.export.action')}
+        onPress={shareExport}
+      />
+    </Section>
+  );
+};

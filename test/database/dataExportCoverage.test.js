@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import {before, it} from 'node:test';
+import _ from 'lodash';
+import {seedDemoCompany} from '../../dev/demo/index.js';
+import {LOGINS} from '../../dev/demo/logins.js';
+import {EXPORTED_FIELDS} from '../../server/operations/dataExport/index.js';
+import {createAdmin, signIn} from '../support/accounts.js';
+import {runSql} from '../support/database.js';
+import {fetchArchive} from '../support/dataExport.js';
+import {describePostgres} from '../support/suites.js';
+
+// Tables and columns that are deliberately not exported, by reason. docs/export.md lists them for users.
+const OMISSIONS = {
+  credentials: [
+    'users',
+    'sessions',
+    'sign_in_codes',
+    'sso_links',
+    'used_id_tokens',
+    'members.user_id',
+    'deletion_requests.user_id',
+  ],
+  paymentLinkTokens: ['payment_links.token', 'mails.text', 'mails.html'],
+  infrastructure: [
+    'idempotency_keys',
+    'pgmigrations',
+    'rate_limits',
+    'socket_io_attachments',
+  ],
+  privateToMember: ['notifications'],
+  binaryFiles: ['media', 'organisations.logo_url', 'documents.pdf_url'],
+  copiesOfExportedData: [
+    'clients.search_text',
+    'comments.client_id',
+    'comments.task_id',
+    'documents.lines',
+    'documents.tax_summary',
+    'documents.timesheet_names',
+  ],
+};
+
+describePostgres('data export coverage', server => {
+  let archive, orgId;
+
+  before(async () => {
+    server.parts.settings.ownerEmails.push(LOGINS.admin.email);
+    await seedDemoCompany(server.parts);
+    const admin = await signIn(server, LOGINS.admin);
+    orgId = admin.member.orgId;
+    archive = await fetchArchive(admin);
+  });
+
+  it('exports every table and column, or lists it as omitted', async () => {
+    const omittedNames = Object.values(OMISSIONS).flat();
+    const columns = await runSql(
+      server,
+      `SELECT table_name AS table, column_name AS column FROM information_schema.columns
+       WHERE table_schema = 'public' AND column_name <> 'org_id'`,
+    );
+
+    const missingNames = columns
+      .filter(({table}) => !omittedNames.includes(table))
+      .filter(
+        ({table, column}) =>
+          !EXPORTED_FIELDS[table]?.includes(_.camelCase(column)),
+      )
+      .map(({table, column}) => `${table}.${column}`);
+
+    assert.deepEqual(_.difference(missingNames, omittedNames), []);
+  });
+
+  it("exports as many rows as each of the demo company's tables has", async () => {
+    const tableNames = _.without(
+      Object.keys(EXPORTED_FIELDS),
+      'organisations',
+      'document_lines',
+      'mails',
+    );
+    for (const tableName of tableNames) {
+      const [{count}] = await runSql(
+        server,
+        `SELECT count(*) FROM ${tableName} WHERE org_id = $1`,
+        [orgId],
+      );
+      assert.equal(
+        archive[`${tableName}.csv`].length,
+        Number(count),
+        tableName,
+      );
+    }
+  });
+
+  it("exports none of the demo company's rows to another organisation", async () => {
+    const otherArchive = await fetchArchive(await createAdmin(server));
+
+    assert.deepEqual(_.pickBy(_.mapValues(otherArchive, 'length')), {
+      'organisations.csv': 1,
+      'members.csv': 1,
+    });
+  });
+});
