@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import _ from 'lodash';
-import {addMember, createAdmin} from '../support/accounts.js';
+import {addMember} from '../support/accounts.js';
 import {assertFields} from '../support/apiClient.js';
 import {
   buildLine,

@@ -8,6 +8,7 @@ import {createAdmin, signIn} from '../support/accounts.js';
 import {runSql} from '../support/database.js';
 import {fetchArchive} from '../support/dataExport.js';
 import {describePostgres} from '../support/suites.js';
+import {waitUntil} from '../support/waitUntil.js';
 
 // Tables and columns that are deliberately not exported, by reason. docs/export.md lists them for users.
 const OMISSIONS = {
@@ -23,7 +24,8 @@ const OMISSIONS = {
   paymentLinkTokens: ['payment_links.token', 'mails.text', 'mails.html'],
   infrastructure: [
     'idempotency_keys',
-    'pgmigrations',
+    'migrations',
+    'reminders.is_dispatched',
     'rate_limits',
     'socket_io_attachments',
   ],
@@ -45,6 +47,12 @@ describePostgres('data export coverage', server => {
   before(async () => {
     server.parts.settings.ownerEmails.push(LOGINS.admin.email);
     await seedDemoCompany(server.parts);
+    // Delivering the demo's mail adds history rows.
+    await waitUntil(async () =>
+      _.isEmpty(
+        await runSql(server, "SELECT id FROM mails WHERE status = 'waiting'"),
+      ),
+    );
     const admin = await signIn(server, LOGINS.admin);
     orgId = admin.member.orgId;
     archive = await fetchArchive(admin);
