@@ -6,6 +6,7 @@ import _ from 'lodash';
 import {announceChange, EVERYONE, FINANCE_TEAM} from '../changes.js';
 import {runInTransaction} from '../context.js';
 import {recordHistory} from '../history.js';
+import {eraseTimesheetNames} from '../timeBilling/timesheet.js';
 import {announceDeletionChange} from './requests.js';
 
 /** Colleagues' keys are kept, so that a late retry is still not applied twice. */
@@ -34,6 +35,7 @@ async function eraseMember(context, {id, memberId}) {
   await store.members.update({...member, ...ERASED_MEMBER_FIELDS});
   await store.deletionRequests.eraseUser(member.userId);
   await store.deletionRequests.eraseMails(orgId, member.email);
+  await eraseTimesheetNames(context, memberId);
   await store.deletionRequests.eraseTimeEntryNotes(orgId, memberId);
   await store.notifications.removeByMember(orgId, memberId);
   await redactStoredResponses(context, memberId);
