@@ -7,6 +7,7 @@ import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
 import {useSession} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
 import {ApprovalsSection} from '~screens/approvals/components/ApprovalsSection';
+import {WaitingDepositsSection} from '~screens/bankLines/components/WaitingDepositsSection';
 import {WaitingReportsSection} from '~screens/paymentLinks/components/WaitingReportsSection';
 import {UnbilledTimeSection} from '~screens/timeBilling/components/UnbilledTimeSection';
 import {MainMenu} from './components/MainMenu';
@@ -32,6 +33,7 @@ export const HomeScreen = () => {
       {hasFinanceRole(member) && (
         <>
           <MoneyTiles />
+          <WaitingDepositsSection />
           <WaitingReportsSection />
           <ApprovalsSection />
           <UnbilledTimeSection />
