@@ -8,6 +8,17 @@ export const formatWeekday = date => dayjs(date).format('ddd');
 /** Formats `2027-01-07` as `Thursday, 7 Jan`. */
 export const formatDay = date => dayjs(date).format('dddd, D MMM');
 
+/** Formats a range as `4 Jan 2027`, `4 – 6 Jan 2027` or `28 Dec 2026 – 6 Jan 2027`. */
+export function formatDateRange(from, to) {
+  if (from === to) {
+    return formatDate(to);
+  }
+  const start = dayjs(from).isSame(to, 'month')
+    ? dayjs(from).format('D')
+    : formatDate(from);
+  return `${start} – ${formatDate(to)}`;
+}
+
 /** Formats the week of `date` as `4 – 10 Jan 2027` or `28 Dec – 3 Jan 2027`. */
 export function formatWeek(date) {
   const {from, to} = getWeekRange(date);

@@ -1,8 +1,8 @@
 import _ from 'lodash';
-import {formatDate} from '../dateFormats.js';
 import {calculateLineAmount} from '../documents/totals.js';
 import {sumMoney} from '../money.js';
 import {sumMinutes} from '../time/entries.js';
+import {formatDateRange} from '../time/formats.js';
 import {toHourQuantity} from './timeLines.js';
 
 // "Work" is a list of time entries, or of their sums, each with `memberId`, `taskId`
@@ -56,9 +56,7 @@ export const calculateWorkValue = (project, work) =>
 
 function formatPeriod(entries) {
   const dates = _.map(entries, 'date');
-  return _.uniq([_.min(dates), _.max(dates)])
-    .map(formatDate)
-    .join(' to ');
+  return formatDateRange(_.min(dates), _.max(dates));
 }
 
 /** `charge.work` must be time entries, whose dates the description gives. */

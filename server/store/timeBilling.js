@@ -42,7 +42,12 @@ export const createTimeBillingStore = db => ({
          json_agg(s) AS work
        FROM projects p, LATERAL (
          SELECT e.member_id AS "memberId", e.task_id AS "taskId", sum(e.minutes) AS minutes
-         ${FROM_UNBILLED_ENTRIES} AND e.project_id = p.id AND w.status = 'approved'
+         FROM time_entries e
+         WHERE e.org_id = $1 AND e.project_id = p.id AND e.billable AND NOT e.billed
+           -- Few weeks are unapproved, so this is faster than a join.
+           AND e.week_id NOT IN (
+             SELECT id FROM timesheet_weeks
+             WHERE org_id = $1 AND status IN ('open', 'submitted', 'rejected'))
          GROUP BY 1, 2) s
        WHERE p.org_id = $1 AND p.client_id IS NOT NULL AND p.status <> 'archived'
          AND (p.hourly_rate IS NOT NULL OR p.member_rates <> '{}')

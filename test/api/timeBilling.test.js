@@ -55,7 +55,7 @@ describeApi('billing time', server => {
     const {lines} = await team.billTime({groupBy: 'single'});
 
     assert.deepEqual(_.map(lines, 'description'), [
-      'Website redesign\n4 Jan 2027 to 6 Jan 2027',
+      'Website redesign\n4 – 6 Jan 2027',
     ]);
   });
 
