@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {TextField} from '~components';
+import {DateField, FieldRow, TextField} from '~components';
+import {useToday} from '~hooks/useToday';
 
 export const AmountField = () => {
   const {t} = useTranslation();
@@ -12,5 +13,21 @@ export const AmountField = () => {
       prefix="₹"
       label={t('creditNotes.amount')}
     />
+  );
+};
+
+export const AmountAndDateFields = ({dateLabel, minimumDate}) => {
+  const today = useToday();
+
+  return (
+    <FieldRow>
+      <AmountField />
+      <DateField
+        name="date"
+        label={dateLabel}
+        minimumDate={minimumDate}
+        maximumDate={today}
+      />
+    </FieldRow>
   );
 };

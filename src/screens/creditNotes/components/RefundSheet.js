@@ -2,17 +2,11 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {refundSchema} from '@kaambahi/domain/schemas/creditNotes';
 import {PAYMENT_METHODS} from '@kaambahi/domain/schemas/payments';
 import {useTranslation} from 'react-i18next';
-import {
-  DateField,
-  FieldRow,
-  FormSheet,
-  SegmentedField,
-  TextField,
-} from '~components';
+import {FormSheet, SegmentedField, TextField} from '~components';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useToday} from '~hooks/useToday';
 import {useAdjustmentSheet} from '../useAdjustmentSheet';
-import {AmountField} from './AmountField';
+import {AmountAndDateFields} from './AmountField';
 
 export const RefundSheet = ({note, onClose}) => {
   const {t} = useTranslation();
@@ -42,15 +36,10 @@ export const RefundSheet = ({note, onClose}) => {
         amount: formatRupees(note.unusedCredit),
         number: note.number,
       })}>
-      <FieldRow>
-        <AmountField />
-        <DateField
-          name="date"
-          label={t('creditNotes.refund.date')}
-          minimumDate={note.date}
-          maximumDate={today}
-        />
-      </FieldRow>
+      <AmountAndDateFields
+        dateLabel={t('creditNotes.refund.date')}
+        minimumDate={note.date}
+      />
       <SegmentedField
         name="method"
         label={t('creditNotes.refund.method')}

@@ -1,11 +1,11 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {writeOffSchema} from '@kaambahi/domain/schemas/creditNotes';
 import {useTranslation} from 'react-i18next';
-import {DateField, FieldRow, FormSheet, TextField} from '~components';
+import {FormSheet, TextField} from '~components';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useToday} from '~hooks/useToday';
 import {useAdjustmentSheet} from '../useAdjustmentSheet';
-import {AmountField} from './AmountField';
+import {AmountAndDateFields} from './AmountField';
 
 export const WriteOffSheet = ({invoice, onClose}) => {
   const {t} = useTranslation();
@@ -24,15 +24,10 @@ export const WriteOffSheet = ({invoice, onClose}) => {
     <FormSheet
       {...sheetProps}
       subtitle={t('payments.balance', {amount: formatRupees(balance), number})}>
-      <FieldRow>
-        <AmountField />
-        <DateField
-          name="date"
-          label={t('creditNotes.write_off.date')}
-          minimumDate={invoice.date}
-          maximumDate={today}
-        />
-      </FieldRow>
+      <AmountAndDateFields
+        dateLabel={t('creditNotes.write_off.date')}
+        minimumDate={invoice.date}
+      />
       <TextField
         name="reason"
         label={t('creditNotes.reason')}
