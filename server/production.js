@@ -5,9 +5,13 @@ import {createPostgresParts} from './postgresParts.js';
 import {createRuntime} from './runtime.js';
 import {loadSettings} from './settings.js';
 
-async function connectDatabase({databaseUrl}, logger) {
+async function connectDatabase({databaseUrl, databaseTimeoutSeconds}, logger) {
   try {
-    return await createPostgresParts(databaseUrl, logger);
+    return await createPostgresParts(
+      databaseUrl,
+      logger,
+      databaseTimeoutSeconds,
+    );
   } catch (error) {
     // Only the message: the error object can hold the URL with its password.
     logger.fatal(

@@ -16,6 +16,7 @@ const environmentSchema = z
         /^postgres(ql)?:\/\//,
         'Expected postgres://user:password@host:5432/database',
       ),
+    DATABASE_TIMEOUT_SECONDS: createIntegerField(1, 3600).optional(),
     OWNER_EMAILS: z
       .string('Required')
       .transform(text => _.compact(text.split(/[\s,]+/)))

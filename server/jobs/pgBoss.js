@@ -1,14 +1,13 @@
 import PgBoss from 'pg-boss';
+import {runTransaction} from '../store/database.js';
+import {createBackgroundDatabase, toBossDatabase} from './bossDatabase.js';
 
 const STOP_TIMEOUT_MS = 20_000;
 
-const toBossDatabase = connection => ({
-  executeSql: (text, values) => connection.query(text, values),
-});
-
 /** The job runner on PostgreSQL. Several servers may share its queues. */
 export function createPgBossRunner(pool, logger) {
-  const boss = new PgBoss({db: toBossDatabase(pool)});
+  const database = createBackgroundDatabase(pool, logger);
+  const boss = new PgBoss({db: database});
   const workerIds = new Map();
   boss.on('error', error => logger.warn(`Job queue error: ${error.message}`));
 
@@ -26,24 +25,37 @@ export function createPgBossRunner(pool, logger) {
     }
   }
 
+  async function createQueue({name, cron, retryLimit, retryDelaySeconds}) {
+    await boss.createQueue(name, {
+      retryLimit,
+      retryDelay: retryDelaySeconds,
+      retryBackoff: true,
+    });
+    if (cron) {
+      await boss.schedule(name, cron, {}, {tz: 'Asia/Kolkata'});
+    }
+  }
+
   return {
     async createQueues(definitions) {
-      await boss.start();
-      for (const {name, retryLimit, retryDelaySeconds} of definitions) {
-        await boss.createQueue(name, {
-          retryLimit,
-          retryDelay: retryDelaySeconds,
-          retryBackoff: true,
-        });
-      }
+      await runTransaction(pool, async db => {
+        // Two servers that create the same queue concurrently would deadlock.
+        await db.execute(
+          "SELECT pg_advisory_xact_lock(hashtextextended('create_queues', 0))",
+        );
+        await boss.start();
+        for (const definition of definitions) {
+          await createQueue(definition);
+        }
+      });
+      database.finishStartup();
     },
 
     async startWorkers(definitions) {
       for (const definition of definitions) {
         const {name, cron} = definition;
         if (cron) {
-          await boss.schedule(name, cron, {}, {tz: 'Asia/Kolkata'});
-          await boss.send(name, {});
+          await boss.send(name, {}, {db: toBossDatabase(pool)});
         }
         workerIds.set(
           name,
@@ -59,6 +71,9 @@ export function createPgBossRunner(pool, logger) {
       afterCommit(() => wakeWorker(name));
     },
 
-    stopWorkers: () => boss.stop({timeout: STOP_TIMEOUT_MS}),
+    async stopWorkers() {
+      await boss.stop({timeout: STOP_TIMEOUT_MS});
+      await database.waitForQueries();
+    },
   };
 }

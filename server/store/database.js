@@ -7,16 +7,23 @@ const REFUSAL_CODES_BY_CONSTRAINT = {
   documents_number_is_unique: 'number_taken',
   organisations_gstin_key: 'gstin_taken',
 };
-// Connection, deadlock, resource, lock and shutdown errors: a retry may succeed.
-const TRANSIENT_SQLSTATE = /^(08|40|53|55|57)/;
+// Connection, read-only standby, idle timeout, deadlock, resource, lock,
+// shutdown and I/O errors: a retry may succeed.
+const TRANSIENT_SQLSTATE = /^(08|25006|25P03|40|53|55|57|58)/;
+const CONSTRAINT_SQLSTATE = /^23/;
 
 const getStatementName = _.memoize(() => _.uniqueId('statement_'));
 const toFieldName = _.memoize(_.camelCase);
 
-function throwTranslated(error) {
+function throwUnavailable(error) {
+  throw new Refusal('service_unavailable', {}, {cause: error});
+}
+
+/** Rethrows a pg error, as a Refusal where one describes it. */
+export function throwTranslated(error) {
   const isConnectionError = !(error instanceof pg.DatabaseError);
   if (isConnectionError || TRANSIENT_SQLSTATE.test(error.code)) {
-    throw new Refusal('service_unavailable', {}, {cause: error});
+    throwUnavailable(error);
   }
   if (error.code === UNIQUE_VIOLATION) {
     const code =
@@ -24,6 +31,14 @@ function throwTranslated(error) {
     throw new Refusal(code, {}, {cause: error});
   }
   throw error;
+}
+
+/** Only a constraint violation proves a rollback. After any other error the write may be durable. */
+function throwCommitError(error) {
+  if (CONSTRAINT_SQLSTATE.test(error.code)) {
+    throwTranslated(error);
+  }
+  throwUnavailable(error);
 }
 
 function toRecords({fields, rows}) {
@@ -55,12 +70,12 @@ export function createDatabase(connection) {
 }
 
 export async function runTransaction(pool, work) {
-  const client = await pool.connect().catch(throwTranslated);
-  let rollbackError;
+  const client = await pool.connect().catch(throwUnavailable);
+  let connectionError;
   try {
     await client.query('BEGIN').catch(throwTranslated);
     const result = await work(createDatabase(client));
-    const {command} = await client.query('COMMIT').catch(throwTranslated);
+    const {command} = await client.query('COMMIT').catch(throwCommitError);
     if (command !== 'COMMIT') {
       throw new Error(
         'COMMIT rolled back: a statement error was caught inside the transaction',
@@ -68,13 +83,18 @@ export async function runTransaction(pool, work) {
     }
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(cause => {
-      rollbackError = cause;
-    });
+    if (error.code === 'service_unavailable') {
+      // ROLLBACK could wait for a second timeout. Closing the connection also rolls back.
+      connectionError = error;
+    } else {
+      await client.query('ROLLBACK').catch(cause => {
+        connectionError = cause;
+      });
+    }
     throw error;
   } finally {
     // Passing an error destroys the connection instead of reusing it.
-    client.release(rollbackError);
+    client.release(connectionError);
   }
 }
 

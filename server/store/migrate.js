@@ -1,10 +1,14 @@
 import {fileURLToPath} from 'node:url';
 import {runner} from 'node-pg-migrate';
+import {CONNECTION_TIMEOUT_MS} from './pool.js';
 
 /** Applies pending migrations: all of them, or only the first `count`. */
 export const migrateDatabase = (databaseUrl, logger, count = Infinity) =>
   runner({
-    databaseUrl,
+    databaseUrl: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    },
     count,
     dir: fileURLToPath(new URL('../migrations', import.meta.url)),
     direction: 'up',

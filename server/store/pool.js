@@ -1,6 +1,9 @@
 import pg from 'pg';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_SECONDS = 30;
+const RESPONSE_MARGIN_MS = 2000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const {DATE, INT8, TIMESTAMPTZ} = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
@@ -10,11 +13,22 @@ types.setTypeParser(DATE, text => text);
 types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
 
-export function createPool(databaseUrl, logger) {
+export function createPool(
+  databaseUrl,
+  logger,
+  timeoutSeconds = DEFAULT_TIMEOUT_SECONDS,
+) {
+  const timeoutMs = timeoutSeconds * 1000;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: timeoutMs,
+    // Enforced by the client, for a connection that drops packets without closing.
+    query_timeout: timeoutMs + RESPONSE_MARGIN_MS,
+    // Releases an unreachable server's locks. Longer, because an export idles while its client reads.
+    idle_in_transaction_session_timeout: 3 * timeoutMs,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
   });
   // Without both listeners, a dropped connection is an uncaught exception.
