@@ -3,11 +3,14 @@ import {readFile} from 'node:fs/promises';
 import {createServer} from 'node:http';
 import {createFontLibrary} from '@kaambahi/domain/print/fonts';
 import {createApp} from './app.js';
+import {createRequestTracker} from './http/requestTracker.js';
 import {createLiveUpdates} from './http/liveUpdates.js';
 import {defineJobs} from './jobs/definitions.js';
 import {ROUTES} from './routes/index.js';
 
 const FONT_DIRECTORY = new URL('../assets/fonts/', import.meta.url);
+// Above the 60 seconds usual in proxies, so that none reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /**
  * Assembles a server from the parts that an entry point hands in: `store`,
@@ -17,13 +20,18 @@ const FONT_DIRECTORY = new URL('../assets/fonts/', import.meta.url);
 export async function createRuntime(handedInParts, routes = ROUTES) {
   const parts = {
     ...handedInParts,
+    routes,
     fonts: createFontLibrary(fileName =>
       readFile(new URL(fileName, FONT_DIRECTORY)),
     ),
     liveUpdates: createLiveUpdates(handedInParts),
   };
-  const httpServer = createServer(createApp(parts, routes));
+  const httpServer = createServer(
+    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+    createApp(parts, routes),
+  );
   parts.liveUpdates.attachServer(httpServer);
+  const requestTracker = createRequestTracker(httpServer);
   const jobDefinitions = defineJobs(parts);
   await parts.jobs.createQueues(jobDefinitions);
 
@@ -39,6 +47,7 @@ export async function createRuntime(handedInParts, routes = ROUTES) {
 
     /** Lets running requests and jobs finish first. */
     async stop() {
+      await requestTracker.drainRequests();
       await parts.liveUpdates.closeServer();
       await parts.jobs.stopWorkers();
       await parts.store.close();

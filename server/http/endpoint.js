@@ -4,17 +4,17 @@ import {runOnce} from './idempotency.js';
 import {readInput} from './input.js';
 import {sendJson} from './responses.js';
 
+/** By default, a signed-in write runs in one transaction and a public one opens its own. */
+export const isTransactionalRoute = ({method, roles, isTransactional}) =>
+  isTransactional ?? (method !== 'get' && roles !== PUBLIC);
+
 /**
  * Builds the Express handler of a route:
  * `{method, path, roles, run, params?, query?, body?, bodyFormat?, status?, send?, isTransactional?}`.
- * By default, a signed-in write runs in one transaction and a public one opens its own.
  */
 export function createHandler(parts, route) {
-  const {
-    status = 200,
-    send = sendJson,
-    isTransactional = route.method !== 'get' && route.roles !== PUBLIC,
-  } = route;
+  const {status = 200, send = sendJson} = route;
+  const isTransactional = isTransactionalRoute(route);
 
   return async (request, response) => {
     const caller = await authoriseRequest(parts, route, request);

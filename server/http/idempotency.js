@@ -2,9 +2,12 @@ import {addMinutes} from '@kaambahi/domain/calendar';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {calculateHash} from '../operations/secrets.js';
 
-const MAX_KEY_LENGTH = 200;
+export const MAX_KEY_LENGTH = 200;
 // Longer than a session can stay idle, so a device's retry always finds its key.
 const KEY_LIFETIME_MINUTES = 120 * 24 * 60;
+
+/** These routes store no response, because theirs can hold tokens. */
+export const isAuthRoute = ({path}) => path.startsWith('/auth/');
 
 const hashRequest = ({method, path}, {file, ...fields}) =>
   calculateHash(
@@ -17,7 +20,7 @@ const hashRequest = ({method, path}, {file, ...fields}) =>
  */
 export async function runOnce(context, {route, request, input}) {
   const key = request.get('Idempotency-Key');
-  if (!key || route.path.startsWith('/auth/')) {
+  if (!key || isAuthRoute(route)) {
     return route.run(context, input);
   }
   if (key.length > MAX_KEY_LENGTH) {

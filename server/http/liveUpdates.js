@@ -79,7 +79,7 @@ export function createLiveUpdates(parts) {
 
     disconnectUser: userId => io.in(`user:${userId}`).disconnectSockets(true),
 
-    /** Also closes the attached HTTP server, once its requests have finished. */
+    /** Sends the pending changes, then closes the sockets and the attached HTTP server. */
     async closeServer() {
       emitChanges.flush();
       await io.close();
