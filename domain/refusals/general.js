@@ -44,7 +44,7 @@ export const GENERAL_REFUSALS = {
   },
   internal_error: {
     status: 500,
-    message: 'Something went wrong on the server. Nothing was saved.',
+    message: 'Something went wrong on the server. Try again.',
   },
   service_unavailable: {
     status: 503,
