@@ -24,7 +24,7 @@ describeApi('GSTR-1 CSV files', server => {
   const downloadFiles = async () =>
     _.mapValues(
       unzipSync(await admin.get(`/gst/gstr1/csv?month=${MONTH}`)),
-      bytes => Buffer.from(bytes).toString().split('\r\n'),
+      bytes => new TextDecoder().decode(bytes).split('\r\n'),
     );
 
   it('writes each section in the layout of its template', async () => {

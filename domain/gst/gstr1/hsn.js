@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import _ from 'lodash';
-import {allocateDiscount as allocateInProportion} from '../../documents/discount.js';
+import {allocateDiscount} from '../../documents/discount.js';
 import {isZero, sumMoneyBy} from '../../money.js';
 import {getUqc, SERVICE_UQC} from '../uqc.js';
 import {groupRows, hasAmounts, negateAmounts, sumAmounts} from './amounts.js';
@@ -21,13 +21,17 @@ function toHsnLine(line) {
   };
 }
 
+// Tax is split as a discount is. Most rates have one row, which needs no division.
+const allocateTax = (taxables, tax) =>
+  taxables.length === 1 ? [tax] : allocateDiscount(taxables, tax);
+
 /** Shares out the tax printed for one rate. Halving each line's tax instead would drift by paise. */
 function splitRate({gstRate, igst, cgst}, lines) {
   const rateLines = lines.filter(line => line.gstRate === gstRate);
   const groups = groupRows(rateLines.map(toHsnLine), ['hsnSac', 'uqc']);
   const taxables = groups.map(group => sumMoneyBy(group, 'taxable'));
-  const igstShares = allocateInProportion(taxables, igst);
-  const cgstShares = allocateInProportion(taxables, cgst);
+  const igstShares = allocateTax(taxables, igst);
+  const cgstShares = allocateTax(taxables, cgst);
   return groups.map((group, index) => ({
     hsnSac: group[0].hsnSac,
     uqc: group[0].uqc,

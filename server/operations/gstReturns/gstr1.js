@@ -5,8 +5,7 @@ import {toUploadJson} from '@kaambahi/domain/gst/gstr1/uploadJson';
 import {formatPeriod, getReturnFileName} from '@kaambahi/domain/gst/periods';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {zipSync} from 'fflate';
-import _ from 'lodash';
-import Papa from 'papaparse';
+import {buildCsvFile} from '../csv.js';
 import {assertRegistered, getFiling} from './periods.js';
 
 const MAX_UPLOAD_BYTES = 5_000_000;
@@ -36,20 +35,12 @@ export async function exportUploadJson(context, {period}) {
   };
 }
 
-// Not buildCsvFile: the offline tool reads raw bytes, and its templates have no byte order mark.
-const encodeSheet = ({columns, rows}) =>
-  Buffer.from(
-    Papa.unparse(
-      rows.map(row => _.mapValues(columns, getCell => getCell(row))),
-    ),
-  );
-
 export async function exportCsvArchive(context, {period}) {
   const sheets = listCsvSheets(await loadGstr1(context, period));
   if (sheets.length === 0) {
     throw new Refusal('return_empty', {period: formatPeriod(period)});
   }
-  const files = sheets.map(sheet => [sheet.name, encodeSheet(sheet)]);
+  const files = sheets.map(sheet => [sheet.name, buildCsvFile(sheet).bytes]);
   return {
     name: getReturnFileName(period, 'zip'),
     contentType: 'application/zip',

@@ -4,17 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {ListRow, Section} from '~components';
 import {ProblemSheet} from './ProblemSheet';
 
-export const ProblemSection = ({problems}) => {
+export const ProblemSection = ({summary: {problems, filing}}) => {
   const {t} = useTranslation();
   const [openCode, setOpenCode] = useState(null);
   const openProblem = problems.find(({code}) => code === openCode);
+  const titleKey = filing.status === 'filed' ? 'filedTitle' : 'title';
 
   if (problems.length === 0) {
     return null;
   }
   return (
     <>
-      <Section isList title={t('gstReturns.problems.title')}>
+      <Section isList title={t(`gstReturns.problems.${titleKey}`)}>
         {problems.map(({code, count, gstin, documents}) => (
           <ListRow
             key={code}

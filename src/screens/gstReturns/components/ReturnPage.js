@@ -43,7 +43,7 @@ export const ReturnPage = ({gstin}) => {
             summary={summary}
             onUnlock={() => unlockReturn(summary)}
           />
-          <ProblemSection problems={summary.problems} />
+          <ProblemSection summary={summary} />
           <ReturnFigures summary={summary} />
           <FilingHistory entries={summary.filing.history} />
         </>

@@ -1,36 +1,23 @@
 import {formatMonth} from '@kaambahi/domain/dateFormats';
-import {
-  findDocumentProblems,
-  findSellerProblems,
-  isBuyerProblem,
-} from '@kaambahi/domain/gst/problems';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '~components';
 import {useIsDateFiled} from '~hooks/gstReturns/useGstReturns';
 import {useClient} from '~hooks/useClients';
-import {useOrganisation} from '~hooks/useSession';
-import {useProblemText} from '../useProblemText';
+import {useIssueWarning} from '../useIssueWarning';
 
 /** Shows what GSTR-1 would list for a draft invoice, while it can still be edited. */
-export const ReturnWarnings = ({draft: {clientId, date, lines}}) => {
+export const ReturnWarnings = ({draft}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {gstin: sellerGstin} = useOrganisation();
-  const {client} = useClient(clientId);
-  const isDateFiled = useIsDateFiled(date);
-  const getProblemText = useProblemText();
-
-  if (!sellerGstin) {
-    return null;
-  }
-  const problems = [
-    ...findSellerProblems(sellerGstin),
-    ...findDocumentProblems({sellerGstin, buyerGstin: client?.gstin, lines}),
-  ];
+  // Loads the client into the cache that getIssueWarning reads.
+  useClient(draft.clientId);
+  const isDateFiled = useIsDateFiled(draft.date);
+  const getIssueWarning = useIssueWarning();
+  const warning = getIssueWarning(draft);
   const editClientAction = {
     label: t('gstReturns.warnings.editClient'),
-    onPress: () => navigation.navigate('ClientEditor', {id: clientId}),
+    onPress: () => navigation.navigate('ClientEditor', {id: draft.clientId}),
   };
 
   return (
@@ -38,19 +25,17 @@ export const ReturnWarnings = ({draft: {clientId, date, lines}}) => {
       {isDateFiled && (
         <Notice
           tone="warning"
-          message={t('gstReturns.warnings.filed', {month: formatMonth(date)})}
+          message={t('gstReturns.warnings.filed', {
+            month: formatMonth(draft.date),
+          })}
         />
       )}
-      {problems.length > 0 && (
+      {warning && (
         <Notice
           tone="warning"
-          title={t('gstReturns.warnings.title')}
-          message={problems
-            .map(problem =>
-              t('gstReturns.warnings.problem', getProblemText(problem)),
-            )
-            .join('\n')}
-          action={problems.some(isBuyerProblem) && editClientAction}
+          title={warning.title}
+          message={warning.message}
+          action={warning.hasBuyerProblem && editClientAction}
         />
       )}
     </>
