@@ -12,6 +12,9 @@ const MAX_SCATTERED_COUNT = 5;
 const MAX_SCATTERED_COUNT_AT_RARE_RATE = 2;
 const MANY_INVOICES_COUNT = 12;
 
+export const hasGoodFit = matches =>
+  matches.some(({score}) => score > FIT_SCORES.pairedPart);
+
 function scoreCombination(indexes, poolSize) {
   if (indexes.length === 1) {
     return FIT_SCORES.oneInvoice;
@@ -60,7 +63,7 @@ export function findFullMatches(
     };
   }
 
-  return listDeductions(payer.client.tdsRate).flatMap(deduction =>
+  const findMatches = deduction =>
     findCombinations(
       pool.map(invoice => getNetPaise(invoice, deduction)),
       {
@@ -72,8 +75,16 @@ export function findFullMatches(
       },
     )
       .map(indexes => buildMatch(deduction, indexes))
-      .filter(match => match.allocations),
+      .filter(match => match.allocations);
+
+  const [rare, likely] = _.partition(
+    listDeductions(payer.client.tdsRate),
+    'isRare',
   );
+  const matches = likely.flatMap(findMatches);
+  return hasGoodFit(matches)
+    ? matches
+    : [...matches, ...rare.flatMap(findMatches)];
 }
 
 /** As `findFullMatches`, but never combines invoices. */

@@ -91,7 +91,10 @@ export function explainDeposits(lines, records) {
   }
 
   const firstSearch = {ledger, claims, pending: createPendingDeposits([])};
-  for (const deposit of _.partition(deposits, namesInvoice).flat()) {
+  const identified = deposits.filter(({payers}) =>
+    _.some(payers, 'isIdentified'),
+  );
+  for (const deposit of _.partition(identified, namesInvoice).flat()) {
     const matches = rankMatches(deposit, firstSearch);
     const [best] = matches;
     // A part waits until whole payments have shown the client's TDS rate.

@@ -1,10 +1,10 @@
 import _ from 'lodash';
 import {MAX_ALLOCATION_COUNT} from '../../schemas/receipts.js';
 import {countDaysApart} from '../narration.js';
-import {findFullMatches, findSingleMatches} from './fullMatches.js';
+import {findFullMatches, findSingleMatches, hasGoodFit} from './fullMatches.js';
 import {buildNamedPartMatch, findPartMatches} from './partMatches.js';
 import {buildPayer} from './payers.js';
-import {FIT_SCORES, PENALTIES} from './scores.js';
+import {PENALTIES} from './scores.js';
 
 const MAX_GUESSED_PAYER_COUNT = 12;
 const MAX_GUESSED_COMBINATION_SIZE = 2;
@@ -41,7 +41,7 @@ function selectInvoices(deposit, payer, {ledger, claims}) {
 
 function findPoolMatches(deposit, payer, pool, {pending, maxSize}) {
   const matches = findFullMatches(deposit, payer, pool, maxSize);
-  return matches.some(({score}) => score > FIT_SCORES.pairedPart)
+  return hasGoodFit(matches)
     ? matches
     : [...matches, ...findPartMatches(deposit, payer, pool, pending)];
 }
@@ -78,19 +78,23 @@ function guessPayers(deposit, {ledger, claims, pending}) {
   const findByAmount = ledger.getAmountIndex();
   const isAvailable = invoice =>
     invoice.date <= deposit.date && !claims.isClaimed(invoice);
-  const instalmentGroups = pending
-    .listSoonAfter(deposit)
-    .flatMap(later => findByAmount(deposit.paise + later.paise))
-    .filter(group => group.length === 1);
   const listClientIds = groups =>
     groups
       .filter(group => group.every(isAvailable))
       .map(([invoice]) => invoice.clientId);
-  const clientIds = _.union(
+  let clientIds = _.union(
     claims.listClientsOwing(deposit.paise),
     listClientIds(findByAmount(deposit.paise)),
-    listClientIds(instalmentGroups),
   );
+  for (const later of pending.listSoonAfter(deposit)) {
+    if (clientIds.length >= MAX_GUESSED_PAYER_COUNT) {
+      break;
+    }
+    const singles = _.filter(findByAmount(deposit.paise + later.paise), {
+      length: 1,
+    });
+    clientIds = _.union(clientIds, listClientIds(singles));
+  }
   return _.difference(clientIds, _.map(deposit.payers, 'client.id'))
     .slice(0, MAX_GUESSED_PAYER_COUNT)
     .map(clientId => buildPayer(ledger.clientsById[clientId], ['amountOnly']));

@@ -11,7 +11,7 @@ const MAX_NARRATION_LENGTH = 1000;
 const DATE_SHAPE = /\d[-/. ]+(\d\d?|[a-z]{3,9})[-/., ]+\d/i;
 const LEADING_DATE = new RegExp(`^\\d{0,3}${DATE_SHAPE.source}`, 'i');
 const SUMMARY_LABEL =
-  /^((opening|closing) bal(ance)?|(transaction |grand )?totals?|(balance )?([bc]\/f|(brought|carried) forward))\W*$/i;
+  /^((opening|closing) bal(ance)?|(transaction |grand )?totals?( dr\/cr)?|(balance )?([bc]\/f|(brought|carried) forward))\W*$/i;
 
 /** False for balance rows, and for the summary and legend below the transactions. */
 export function isTransactionRow({cells, problem}) {

@@ -1,0 +1,22 @@
+import assert from 'node:assert/strict';
+import {describe, it} from 'node:test';
+import _ from 'lodash';
+import {gradeYear} from '../support/bankYear/gradeYear.js';
+
+describe('a generated year of 500 deposits', () => {
+  const {payments, unrelated} = gradeYear(1);
+
+  it('has the right first suggestion for 95% of client payments', () => {
+    assert.equal(payments.length, 450);
+    assert.ok(_.filter(payments, 'isFirstRight').length >= 0.95 * 450);
+  });
+
+  it('marks no wrong suggestion as certain', () => {
+    const grades = [...payments, ...unrelated];
+
+    assert.deepEqual(
+      _.filter(grades, {isCertain: true, isFirstRight: false}),
+      [],
+    );
+  });
+});
