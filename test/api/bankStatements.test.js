@@ -27,6 +27,7 @@ const REFUSED_ROWS = {
   'a missing date': [',NEFT,,100', /no date/],
   'a future date': ['05/09/2027,NEFT,,100', /in the future/],
   'both sides filled': ['05/09/2026,NEFT,50,100', /both a deposit and/],
+  'no amount': ['05/09/2026,NEFT,,', /neither a deposit nor/],
   'garbled text': ['05/09/2026,CafÃ©,,100', /garbled/],
   'an unclosed quote': ['05/09/2026,"NEFT,,100', /quotation mark/],
 };

@@ -45,6 +45,9 @@ export function createClaims(ledger) {
 
     isClaimed: ({id}) => penaltiesById.has(id),
 
+    isClaimedByGuess: ({id}) =>
+      penaltiesById.get(id) === PENALTIES.claimedByGuess,
+
     /** Lists the clients with a part-claimed invoice that `paise` would complete. */
     listClientsOwing: paise =>
       [...remaindersById.values()]

@@ -46,7 +46,8 @@ function explainPart({invoices}, {amount, tds}) {
     sumMoneyBy(invoices, 'balance'),
     addMoney(amount, tds),
   );
-  const subject = describeInvoices(invoices);
+  const subject =
+    invoices.length > 1 ? describeInvoices(invoices) : invoices[0].number;
   const tdsClause = isPositive(tds)
     ? `, with TDS estimated at ${formatBriefly(tds)}`
     : '';

@@ -48,8 +48,13 @@ function findPoolMatches(deposit, payer, pool, {pending, maxSize}) {
 
 function findIdentifiedMatches(deposit, payer, search) {
   const {unclaimed, pool, claimed} = selectInvoices(deposit, payer, search);
+  // If a guess took an invoice wrongly, a rival combination that includes it was not searched.
+  const isPoolGuessed = claimed.some(search.claims.isClaimedByGuess);
   return [
-    ...findPoolMatches(deposit, payer, pool, search),
+    ...findPoolMatches(deposit, payer, pool, search).map(match => ({
+      ...match,
+      isGuess: match.isGuess || (isPoolGuessed && match.invoices.length > 1),
+    })),
     ...findSingleMatches(deposit, payer, claimed),
     ...(pool.length === 0 ? findFullMatches(deposit, payer, unclaimed) : []),
   ];

@@ -30,6 +30,12 @@ export function isTransactionRow({cells, problem}) {
 
 const hasValue = ({amount}) => amount !== null && isPositive(amount);
 
+/** Without a withdrawals column, an empty deposit cell is a withdrawal. */
+const lacksAmount = (cells, mapping) =>
+  mapping.credit === null
+    ? cells.amount === ''
+    : mapping.debit !== null && cells.credit === '' && cells.debit === '';
+
 function readSplitColumns(cells) {
   const credit = parseAmountCell(cells.credit, 'Deposit');
   if (!hasValue(credit) || credit.side === 'debit') {
@@ -73,6 +79,9 @@ const readReference = text =>
 
 /** Returns `{date, amount, narration, reference}`, or null for a withdrawal. Throws RowError. */
 export function readDeposit(cells, {mapping, parseDate, today}) {
+  if (lacksAmount(cells, mapping)) {
+    throw new RowError('This row has neither a deposit nor a withdrawal.');
+  }
   const amount =
     mapping.credit === null
       ? readSingleColumn(cells, mapping)
