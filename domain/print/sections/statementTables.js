@@ -15,6 +15,7 @@ import {layoutText} from '../layout/text.js';
 import {CONTENT_WIDTH, INSET, TEXT} from '../theme.js';
 
 const TITLE_GAP = 4;
+const MAX_LISTED_INVOICE_COUNT = 20;
 const ENTRY_TITLES = {
   opening: 'Opening balance',
   invoice: 'Invoice',
@@ -33,12 +34,20 @@ const METHOD_PHRASES = {
   link: 'by payment link',
 };
 
+function describeInvoices(numbers) {
+  const listed = numbers.slice(0, MAX_LISTED_INVOICE_COUNT).join(', ');
+  const unlistedCount = numbers.length - MAX_LISTED_INVOICE_COUNT;
+  return unlistedCount > 0
+    ? `Against ${listed} and ${unlistedCount} more`
+    : `Against ${listed}`;
+}
+
 function describeEntry({kind, number, method, reference, invoiceNumbers}) {
   const title = _.compact([ENTRY_TITLES[kind], number, METHOD_PHRASES[method]]);
   return _.compact([
     title.join(' '),
     reference && `Ref. ${reference}`,
-    !_.isEmpty(invoiceNumbers) && `Against ${invoiceNumbers.join(', ')}`,
+    !_.isEmpty(invoiceNumbers) && describeInvoices(invoiceNumbers),
   ]).join('\n');
 }
 

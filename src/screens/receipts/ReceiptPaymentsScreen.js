@@ -2,14 +2,20 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
 import {usePaymentList} from '~hooks/usePayments';
-import {PaymentRow} from '~screens/payments/components/PaymentRow';
-
-const renderRow = payment => <PaymentRow payment={payment} />;
+import {PaymentSummary} from '~screens/payments/components/PaymentSummary';
 
 /** The payments that one transfer made. Params: `{receiptId}`. */
-export const ReceiptPaymentsScreen = ({route}) => {
+export const ReceiptPaymentsScreen = ({route, navigation}) => {
   const {t} = useTranslation();
   const list = usePaymentList({receiptId: route.params.receiptId});
+
+  const renderRow = payment => (
+    <PaymentSummary
+      payment={payment}
+      title={payment.invoiceNumber}
+      onPress={() => navigation.push('Invoice', {id: payment.invoiceId})}
+    />
+  );
 
   return (
     <ListPage
