@@ -54,7 +54,7 @@ const renderRowLink = ({label, url}) =>
 
 const renderHtmlRow = ({title, caption, value, link}) =>
   `<tr style="border-top:1px solid #E5E7EB;vertical-align:top">
-<td style="padding:10px 12px 10px 0"><div style="font-weight:600">${_.escape(title)}</div><div style="color:${GREY};font-size:13px">${_.escape(caption)}</div></td>
+<td style="padding:10px 12px 10px 0"><div style="font-weight:600">${_.escape(title)}</div><div style="color:${GREY};font-size:13px">${toHtmlText(caption)}</div></td>
 <td style="padding:10px 0;font-weight:600;text-align:right;white-space:nowrap"><div>${_.escape(value)}</div>${link ? renderRowLink(link) : ''}</td>
 </tr>`;
 

@@ -19,7 +19,7 @@ const formatBalance = invoices => formatRupees(sumMoneyBy(invoices, 'balance'));
 function formatDueDate({dueDate}, today) {
   const dayCount = countDaysBetween(dueDate, today);
   const dueText = `Due ${formatDate(dueDate)}`;
-  return dayCount > 1 ? `${dueText}, ${dayCount} days ago` : dueText;
+  return dayCount > 1 ? `${dueText}\n${dayCount} days overdue` : dueText;
 }
 
 function describeOneInvoice([invoice], today) {

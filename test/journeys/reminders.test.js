@@ -63,7 +63,7 @@ test('a client whose payment is waiting cannot be reminded', async ({
   await submitReport(await createLink(admin, invoice));
   await openRecord(app, 'Clients');
 
-  await app.tapButton('Remind');
+  await app.tapText('Remind');
 
   await expect(page.getByRole('dialog')).toContainText(
     'They may have paid already.',

@@ -1,12 +1,13 @@
 import {formatTime} from '@kaambahi/domain/dateFormats';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Avatar, Card, UnsentMarker} from '~components';
+import {AppText, Avatar, Card, IconBadge, UnsentMarker} from '~components';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useCurrentMember} from '~hooks/useSession';
 import {LoggedEmail} from '~screens/emails/components/LoggedEmail';
-import {spacing} from '~theme';
+import {sizes, spacing} from '~theme';
 import {CommentMenuButton} from './CommentMenuButton';
 
 export const CommentRow = memo(({comment, onEdit, onRetry}) => {
@@ -22,7 +23,11 @@ export const CommentRow = memo(({comment, onEdit, onRetry}) => {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Avatar name={authorName} size="small" />
+        {authorId ? (
+          <Avatar name={authorName} size="small" />
+        ) : (
+          <IconBadge icon={BellRing} size={sizes.avatarSmall} />
+        )}
         <View style={styles.byline}>
           <AppText variant="strong" numberOfLines={1} style={styles.author}>
             {authorName}
