@@ -63,6 +63,20 @@ const QUERIES = {
     'SELECT * FROM billed_time WHERE org_id = $1 ORDER BY document_id, entry_id',
 };
 
+async function* readThroughCursor(db, query, values) {
+  const fetchBatch = () => db.queryRows(`FETCH ${BATCH_SIZE} FROM export_rows`);
+  await db.queryRows(
+    `DECLARE export_rows NO SCROLL CURSOR FOR ${query}`,
+    values,
+  );
+  let rows = await fetchBatch();
+  while (rows.length > 0) {
+    yield rows;
+    rows = await fetchBatch();
+  }
+  await db.queryRows('CLOSE export_rows');
+}
+
 export const createDataExportStore = db => ({
   /**
    * Must be a transaction's first call. Returns false while the organisation has
@@ -79,18 +93,6 @@ export const createDataExportStore = db => ({
     return isLocked;
   },
 
-  async *readBatches(orgId, tableName) {
-    const fetchBatch = () =>
-      db.queryRows(`FETCH ${BATCH_SIZE} FROM export_rows`);
-    await db.queryRows(
-      `DECLARE export_rows NO SCROLL CURSOR FOR ${QUERIES[tableName]}`,
-      [orgId],
-    );
-    let rows = await fetchBatch();
-    while (rows.length > 0) {
-      yield rows;
-      rows = await fetchBatch();
-    }
-    await db.queryRows('CLOSE export_rows');
-  },
+  readBatches: (orgId, tableName) =>
+    readThroughCursor(db, QUERIES[tableName], [orgId]),
 });
