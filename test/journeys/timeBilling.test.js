@@ -1,4 +1,8 @@
-import {createBillableProject} from '../support/timeBilling.js';
+import {
+  createBillableProject,
+  logApprovedTime,
+} from '../support/timeBilling.js';
+import {createProject} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
 import {
   chooseDate,
@@ -33,6 +37,37 @@ test('bills a period by person, starting from Home', async ({app}) => {
   expect(await listDocuments(team.manager)).toMatchObject([
     {lines: [{minutes: 80, taxable: '2000.00'}]},
   ]);
+});
+
+test('See all lists the projects that Home has no room for', async ({app}) => {
+  const entries = [];
+  for (const name of ['Driver app', 'Clinic brand', 'Student portal']) {
+    const {id} = await createProject(team.manager, {
+      name,
+      clientId: team.client.id,
+      hourlyRate: 4000,
+    });
+    entries.push({projectId: id, date: '2026-12-28'});
+  }
+  await logApprovedTime(team, team.manager, entries);
+  await app.signIn(team.manager);
+  await app.expectText('₹14,750.00');
+  await app.getButton('See all').first().click();
+
+  await app.expectText('₹2,750.00');
+  await app.expectAccessible();
+});
+
+test('a billed entry in a reopened week says why it is locked', async ({
+  app,
+}) => {
+  await team.billTime();
+  await team.reopenWeek();
+  await app.signIn(team.member);
+  await app.openMenuEntry('Timesheet');
+  await app.tapButton('Audit, Monday, 4 Jan: 20m');
+
+  await app.expectText('This time is billed');
 });
 
 test('editing a billed line keeps its hours reserved', async ({app}) => {
