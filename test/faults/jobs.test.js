@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {EventEmitter, once} from 'node:events';
 import {afterEach, beforeEach, describe, it} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
 import _ from 'lodash';
 import PgBoss from 'pg-boss';
 import pino from 'pino';
@@ -10,7 +11,8 @@ import {runSql} from '../support/database.js';
 import {waitUntil} from '../support/waitUntil.js';
 import {createDeployment} from './support/deployment.js';
 
-// node:test fails a test during which a rejection is unhandled.
+const REMAINING_JOB_MS = 300;
+
 describe('a running job', {timeout: 180_000}, () => {
   let deployment;
   let pool;
@@ -67,7 +69,10 @@ describe('a running job', {timeout: 180_000}, () => {
     ['success', 'finish'],
     ['failure', 'error'],
   ]) {
-    it(`runs again if an outage prevents recording its ${outcome}`, async () => {
+    it(`runs again if an outage prevents recording its ${outcome}`, async t => {
+      const onUnhandledRejection = t.mock.fn();
+      process.on('unhandledRejection', onUnhandledRejection);
+      t.after(() => process.off('unhandledRejection', onUnhandledRejection));
       deployment.proxy.startOutage();
       jobEvents.emit(eventName, new Error('Job failed'));
       await assert.rejects(pool.query('SELECT 1'));
@@ -77,11 +82,13 @@ describe('a running job', {timeout: 180_000}, () => {
       await expireJob();
 
       await waitUntil(() => runCount === 2);
+      assert.equal(onUnhandledRejection.mock.callCount(), 0);
     });
   }
 
   it('is recorded as completed before the runner stops', async () => {
     const stopped = stopRunner();
+    await sleep(REMAINING_JOB_MS);
     jobEvents.emit('finish');
     await stopped;
 
