@@ -7,7 +7,7 @@ import {
   listPayments,
 } from '../support/bank.js';
 import {BANK_LAYOUTS} from '../support/bankLayouts.js';
-import {createClient} from '../support/billing.js';
+import {createClient, createInvoice} from '../support/billing.js';
 import {START_TIME} from '../support/server.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -29,7 +29,10 @@ test('a statement is previewed, imported and explained', async ({
   app,
   page,
 }) => {
-  const [invoice] = await createFeeInvoices(admin, client, [2000]);
+  const invoice = await createInvoice(admin, {
+    clientId: client.id,
+    date: '2026-09-01',
+  });
   await openDeposits(app);
   await app.tapButton('Import a statement');
 
