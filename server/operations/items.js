@@ -1,9 +1,21 @@
 import {itemListing} from '@kaambahi/domain/listings/items';
+import {Refusal} from '@kaambahi/domain/refusals/index';
 import {itemSchema} from '@kaambahi/domain/schemas/items';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
+import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from './changes.js';
 import {fetchPage} from './paging.js';
 import {buildRecord, requireRecord} from './records.js';
+
+/** Refuses `lines` that name an item which is not in the caller's catalogue. */
+export async function assertOwnItems({store, orgId}, lines) {
+  const itemIds = _.uniq(_.compact(_.map(lines, 'itemId')));
+  const items =
+    itemIds.length > 0 ? await store.items.listByIds(orgId, itemIds) : [];
+  if (items.length < itemIds.length) {
+    throw new Refusal('unknown_item');
+  }
+}
 
 export const listItems = ({store, orgId}, query) =>
   fetchPage(itemListing, query, filter => store.items.list(orgId, filter));

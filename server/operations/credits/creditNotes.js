@@ -9,6 +9,7 @@ import {
 } from '../documents/reading.js';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
+import {assertOwnItems} from '../items.js';
 import {takeDocumentNumber} from '../numbering.js';
 import {buildRecord} from '../records.js';
 import {lockCreditNote} from './locking.js';
@@ -24,6 +25,7 @@ export async function issueCreditNote(context, {id: invoiceId, ...fields}) {
     context,
     buildCreditNote(fields, {invoice, notes, today}),
   );
+  await assertOwnItems(context, note.lines);
   await assertPeriodOpen(context, note.date);
   const number = await takeDocumentNumber(context, organisation, note);
 
