@@ -63,6 +63,11 @@ export function createAccountStores(getTable) {
       find: (userId, key) => keys.find({userId, key}),
       saveResponse: (userId, key, response) =>
         keys.update({userId, key}, {response}),
+      clearResponses: userId =>
+        keys.update(
+          row => row.userId === userId && _.isEmpty(row.response?.leftovers),
+          {response: null},
+        ),
       removeCreatedBefore: instant =>
         keys.remove(row => row.createdAt < instant),
     },

@@ -8,6 +8,12 @@ const matchKinds = (kinds, fields) => notification =>
 export function createNotificationStores(getTable) {
   const notifications = getTable('notifications');
 
+  function isOutsideProjects({memberId, recordId}) {
+    const task = getTable('tasks').find({id: recordId});
+    const project = task && getTable('projects').find({id: task.projectId});
+    return project !== null && !project.memberIds.includes(memberId);
+  }
+
   return {
     notifications: {
       list: (memberId, {kinds, ...filter}) =>
@@ -27,6 +33,12 @@ export function createNotificationStores(getTable) {
         return notifications.find(match);
       },
       markAllRead: memberId => notifications.update({memberId}, {read: true}),
+      removeOutsideProjects: memberId =>
+        notifications.remove(
+          notification =>
+            notification.memberId === memberId &&
+            isOutsideProjects(notification),
+        ),
       removeByMember: (orgId, memberId) =>
         notifications.remove({orgId, memberId}),
     },

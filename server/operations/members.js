@@ -1,11 +1,12 @@
 import {memberListing} from '@kaambahi/domain/listings/members';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import {isAdmin} from '@kaambahi/domain/roles';
+import {isAdmin, isDemotion} from '@kaambahi/domain/roles';
 import _ from 'lodash';
 import {composeInvitationMail} from '../mail/accountMails.js';
 import {revokeUserSessions} from './accounts/sessions.js';
 import {announceChange, EVERYONE} from './changes.js';
 import {recordHistory} from './history.js';
+import {removeStoredCopies} from './lostAccess.js';
 import {queueMail} from './mail/queue.js';
 import {fetchPage} from './paging.js';
 import {buildRecord, createId, requireRecord} from './records.js';
@@ -109,6 +110,9 @@ export async function updateMember(context, {id, ...changes}) {
     });
     // The devices reconnect into the new role's audience.
     afterCommit(() => liveUpdates.disconnectUser(member.userId));
+  }
+  if (isDemotion(current.role, member.role)) {
+    await removeStoredCopies(context, member);
   }
   if (member.active !== current.active) {
     await recordHistory(

@@ -21,6 +21,14 @@ export const createIdempotencyKeyStore = db => ({
       [userId, key, JSON.stringify(response)],
     ),
 
+  /** Keeps a response with `leftovers`: it is the only copy of a timer's unplaced minutes. */
+  clearResponses: userId =>
+    db.execute(
+      `UPDATE idempotency_keys SET response = NULL
+       WHERE user_id = $1 AND strpos(response::text, '"leftovers":[{') = 0`,
+      [userId],
+    ),
+
   removeCreatedBefore: instant =>
     db.execute('DELETE FROM idempotency_keys WHERE created_at < $1', [instant]),
 });

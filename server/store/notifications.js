@@ -48,6 +48,16 @@ export const createNotificationStore = db => ({
       [memberId],
     ),
 
+  /** Removes those about tasks in projects that the member is not on. */
+  removeOutsideProjects: memberId =>
+    db.execute(
+      `DELETE FROM notifications n
+       USING tasks t JOIN projects p ON p.id = t.project_id
+       WHERE n.member_id = $1 AND n.org_id = p.org_id
+         AND n.record_id = t.id::text AND $1 <> ALL(p.member_ids)`,
+      [memberId],
+    ),
+
   removeByMember: (orgId, memberId) =>
     db.execute(
       'DELETE FROM notifications WHERE org_id = $1 AND member_id = $2',
