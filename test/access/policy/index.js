@@ -1,0 +1,28 @@
+import {ACCOUNT_POLICY} from './accounts.js';
+import {CATALOGUE_POLICY} from './catalogues.js';
+import {COLLECTION_POLICY} from './collection.js';
+import {DOCUMENT_POLICY} from './documents.js';
+import {MESSAGE_POLICY} from './messages.js';
+import {ORGANISATION_POLICY} from './organisation.js';
+import {PAYMENT_POLICY} from './payments.js';
+import {PROJECT_POLICY} from './projects.js';
+import {REPORT_POLICY} from './reports.js';
+import {TIME_POLICY} from './time.js';
+
+/**
+ * Maps each route to `[outcomes, createSample, options?]`. `createSample(company)`
+ * returns a request that succeeds once. `options.changesCaller` marks a route
+ * that a caller can use only once, and `options.createCaller(company)` makes another.
+ */
+export const POLICY = {
+  ...ACCOUNT_POLICY,
+  ...CATALOGUE_POLICY,
+  ...COLLECTION_POLICY,
+  ...DOCUMENT_POLICY,
+  ...MESSAGE_POLICY,
+  ...ORGANISATION_POLICY,
+  ...PAYMENT_POLICY,
+  ...PROJECT_POLICY,
+  ...REPORT_POLICY,
+  ...TIME_POLICY,
+};

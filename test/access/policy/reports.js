@@ -1,0 +1,36 @@
+import {ADMIN, FINANCE, STAFF} from './outcomes.js';
+import {withNoInput, withQuery, YEAR} from './samples.js';
+
+const withYear = withQuery(YEAR);
+const withCurrentMonth = withQuery({month: '2027-01'});
+
+/** Calls `path` first, which is refused if the month is already in the state that it leads to. */
+const withMonthAfter =
+  path =>
+  async ({admin, foreignAdmin}) => {
+    const body = {month: '2026-05'};
+    await admin.send('POST', path, body);
+    await foreignAdmin.send('POST', path, body);
+    return {body};
+  };
+
+export const REPORT_POLICY = {
+  'GET /reports/revenue': [FINANCE, withYear],
+  'GET /reports/revenue/csv': [FINANCE, withYear],
+  'GET /reports/tax': [FINANCE, withYear],
+  'GET /reports/tax/csv': [FINANCE, withYear],
+  'GET /reports/tds': [FINANCE, withYear],
+  'GET /reports/tds/csv': [FINANCE, withYear],
+  'GET /reports/hours': [STAFF, withYear],
+  'GET /reports/hours/csv': [STAFF, withYear],
+  'GET /reports/tasks': [STAFF, withYear],
+  'GET /reports/tasks/csv': [STAFF, withYear],
+
+  'GET /gst/gstr1': [FINANCE, withCurrentMonth],
+  // The other organisation has no invoices to export.
+  'GET /gst/gstr1/csv': [{...FINANCE, foreignAdmin: 409}, withCurrentMonth],
+  'GET /gst/gstr1/summary': [FINANCE, withCurrentMonth],
+  'GET /gst/filed-months': [FINANCE, withNoInput],
+  'POST /gst/gstr1/file': [FINANCE, withMonthAfter('/gst/gstr1/unlock')],
+  'POST /gst/gstr1/unlock': [ADMIN, withMonthAfter('/gst/gstr1/file')],
+};

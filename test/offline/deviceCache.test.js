@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import {after, before, beforeEach, describe, it} from 'node:test';
+import _ from 'lodash';
+import {fetchWorkingSet} from '~redux/syncActions';
+import {createCompany} from '../access/support/company.js';
+import {findLeaks, findPlantedValues} from '../access/support/plantedValues.js';
+import {startTestServer} from '../support/server.js';
+import {startTestDevice} from './support/testDevice.js';
+
+const flushCache = (dispatch, getState, services) =>
+  services.persistence.flush();
+
+/** Refreshes the working set, and returns all that the device holds in memory and on disk. */
+async function readSyncedDevice(device) {
+  await device.dispatch(fetchWorkingSet());
+  await device.dispatch(flushCache);
+  return [
+    JSON.stringify(device.select(_.identity)),
+    ...device.storage.rows.values(),
+  ].join('\n');
+}
+
+describe('planted values on a device', () => {
+  let server;
+  let company;
+
+  before(async () => {
+    server = await startTestServer({storeKind: 'memory'});
+  });
+  beforeEach(async () => {
+    company = await createCompany(server);
+  });
+  after(() => server.stop());
+
+  async function signInDevice(t, account) {
+    const device = await startTestDevice(server);
+    t.after(() => device.stop());
+    await device.signIn(account);
+    return device;
+  }
+
+  for (const [callerName, expectedValue] of Object.entries({
+    otherMember: 'memberName',
+    projectMember: 'taskTitle',
+    otherManager: 'itemPrice',
+    projectManager: 'balance',
+  })) {
+    it(`holds only what ${callerName} may see`, async t => {
+      const text = await readSyncedDevice(
+        await signInDevice(t, company[callerName]),
+      );
+
+      assert.ok(findPlantedValues(text).includes(expectedValue));
+      assert.deepEqual(findLeaks(callerName, text), []);
+    });
+  }
+
+  it('drops what a manager saw, once they are demoted', async t => {
+    const {admin, projectManager} = company;
+    const device = await signInDevice(t, projectManager);
+    await readSyncedDevice(device);
+
+    await admin.patch(`/members/${projectManager.member.id}`, {role: 'member'});
+
+    assert.deepEqual(
+      findLeaks('projectMember', await readSyncedDevice(device)),
+      [],
+    );
+  });
+
+  it('drops a project once the member is removed from it', async t => {
+    const {admin, otherMember, project} = company;
+    await admin.patch(`/projects/${project.id}`, {
+      memberIds: [otherMember.member.id],
+    });
+    const device = await signInDevice(t, otherMember);
+    await readSyncedDevice(device);
+
+    await admin.patch(`/projects/${project.id}`, {memberIds: []});
+
+    assert.deepEqual(
+      findLeaks('otherMember', await readSyncedDevice(device)),
+      [],
+    );
+  });
+
+  it("drops an admin's cache when a member signs in on the same device", async t => {
+    const device = await signInDevice(t, company.admin);
+    await readSyncedDevice(device);
+
+    await device.signIn(company.otherMember);
+
+    assert.deepEqual(
+      findLeaks('otherMember', await readSyncedDevice(device)),
+      [],
+    );
+  });
+});
