@@ -11,6 +11,10 @@ import {
 import {MINUTES_PER_HOUR} from '../time/durations.js';
 import {allocateDiscount} from './discount.js';
 
+// Divides straight to paise, half up. The default of 20 decimal places is much slower.
+const Paise = Big();
+Paise.DP = 2;
+
 /** Returns `none` (no GSTIN), `intra_state` (CGST and SGST) or `inter_state` (IGST). */
 export function getTaxTreatment(seller, placeOfSupply) {
   if (!seller.gstin) {
@@ -23,7 +27,7 @@ export function getTaxTreatment(seller, placeOfSupply) {
 export const calculateLineAmount = ({qty, minutes, unitPrice}) =>
   roundMoney(
     minutes
-      ? Big(unitPrice).times(minutes).div(MINUTES_PER_HOUR)
+      ? Paise(unitPrice).times(minutes).div(MINUTES_PER_HOUR)
       : Big(unitPrice).times(qty),
   );
 
