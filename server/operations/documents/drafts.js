@@ -16,20 +16,12 @@ import {
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
+import {assertOwnItems} from '../items.js';
 import {findMediaByUrl, PDF_TYPE} from '../media.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {releaseRemovedLines} from '../timeBilling/reservations.js';
 import {sanitizeIntro} from './intro.js';
 import {getDocument, lockDocument, presentDocument} from './reading.js';
-
-async function assertOwnItems({store, orgId}, lines) {
-  const itemIds = _.uniq(_.compact(_.map(lines, 'itemId')));
-  const items =
-    itemIds.length > 0 ? await store.items.listByIds(orgId, itemIds) : [];
-  if (items.length < itemIds.length) {
-    throw new Refusal('unknown_item');
-  }
-}
 
 /** Checks the draft's references, and returns it with its defaults and amounts. */
 export async function prepareDraft(context, draft) {

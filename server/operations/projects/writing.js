@@ -4,6 +4,7 @@ import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import {projectSchema} from '@kaambahi/domain/schemas/projects';
 import _ from 'lodash';
 import {announceChange} from '../changes.js';
+import {handleProjectDepartures} from '../lostAccess.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {getProjectAudience} from './access.js';
 import {getProject} from './reading.js';
@@ -82,6 +83,7 @@ export async function updateProject(context, {id, ...changes}) {
 
   await store.projects.update(project);
   await store.tasks.unassignUnfinished(orgId, id, removedIds);
+  await handleProjectDepartures(context, removedIds);
   announceProjectChange(context, project, [...addedIds, ...removedIds]);
   return getProject(context, {id});
 }
