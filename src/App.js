@@ -2,7 +2,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {DeviceContext} from '~context/DeviceContext';
-import {useLoadedStore} from '~hooks/useLoadedStore';
+import {useLoadedStore} from '~hooks/data/useLoadedStore';
 import {DialogProvider} from '~providers/DialogProvider';
 import {PreferredThemeProvider} from '~providers/PreferredThemeProvider';
 import {SessionDialogProvider} from '~providers/SessionDialogProvider';

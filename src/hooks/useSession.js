@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {sessionActions} from '~redux/sessionActions';
+import {sessionActions} from '~redux/actions/sessionActions';
 import {
   selectMember,
   selectOrganisation,

@@ -9,7 +9,7 @@ import {loadQueue, persistQueue} from './queue/persistence';
 import {createQueueStorage} from './queue/queueStorage';
 import {startQueueSender} from './queue/sender';
 import {RESOURCES} from './resources';
-import {expireSession, restoreSession} from './sessionActions';
+import {expireSession, restoreSession} from './actions/sessionActions';
 import {preferencesSlice} from './slices/preferencesSlice';
 import {sessionSlice} from './slices/sessionSlice';
 import {

@@ -10,7 +10,7 @@ import {FrameContext} from '~context/FrameContext';
 import {ScreenListContext} from '~context/ScreenListContext';
 import {useTheme} from '~context/ThemeContext';
 import {useSession} from '~hooks/useSession';
-import {useSync} from '~hooks/useSync';
+import {useSync} from '~hooks/data/useSync';
 import {Bell} from '~screens/notifications/components/Bell';
 import {NotificationListener} from '~screens/notifications/components/NotificationListener';
 import {TimerBar} from '~screens/timesheet/components/TimerBar';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, describe, it} from 'node:test';
 import _ from 'lodash';
-import {fetchWorkingSet} from '~redux/syncActions';
+import {fetchWorkingSet} from '~redux/actions/syncActions';
 import {createCompany} from '../access/support/company.js';
 import {findLeaks, findPlantedValues} from '../access/support/plantedValues.js';
 import {startTestServer} from '../support/server.js';

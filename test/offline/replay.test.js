@@ -4,7 +4,7 @@ import _ from 'lodash';
 import {comments} from '~redux/slices/commentsSlice';
 import {tasks} from '~redux/slices/tasksSlice';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
-import {fetchWorkingSet} from '~redux/syncActions';
+import {fetchWorkingSet} from '~redux/actions/syncActions';
 import {assertFields} from '../support/apiClient.js';
 import {waitUntil} from '../support/waitUntil.js';
 import {createStatusFault, FAULTS} from './support/faultyProxy.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {it} from 'node:test';
 import {addMinutes} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
-import {sessionActions} from '~redux/sessionActions';
+import {sessionActions} from '~redux/actions/sessionActions';
 import {selectSession} from '~redux/slices/sessionSlice';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
 import {START_TIME} from '../support/server.js';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
-import {useLocalValue} from '~hooks/useLocalValue';
+import {useLocalValue} from '~hooks/forms/useLocalValue';
 import {sizes, spacing, textVariants} from '~theme';
 import {MAX_FONT_SCALE} from '../content/AppText';
 import {InputBorder} from './InputBorder';

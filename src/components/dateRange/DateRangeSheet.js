@@ -1,6 +1,6 @@
 import {dateRangeSchema} from '@kaambahi/domain/schemas/dateRange';
 import {useTranslation} from 'react-i18next';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 import {FieldRow} from '../forms/FieldRow';
 import {DateField} from '../forms/fields';
 import {FormSheet} from '../forms/FormSheet';

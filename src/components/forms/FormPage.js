@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
-import {useScrollToError} from '~hooks/useScrollToError';
-import {useScrollToFocusedInput} from '~hooks/useScrollToFocusedInput';
+import {useConfirmDiscard} from '~hooks/forms/useConfirmDiscard';
+import {useScrollToError} from '~hooks/forms/useScrollToError';
+import {useScrollToFocusedInput} from '~hooks/forms/useScrollToFocusedInput';
 import {Page} from '../frame/Page';
 import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {useFormField} from '~hooks/useFormField';
+import {useFormField} from '~hooks/forms/useFormField';
 import {ControlFrame} from '../controls/ControlFrame';
 import {DateControl} from '../controls/DateControl';
 import {MultiSelectControl} from '../controls/MultiSelectControl';

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useLocalValue} from '~hooks/useLocalValue';
+import {useLocalValue} from '~hooks/forms/useLocalValue';
 import {IconButton} from '../buttons/IconButton';
 import {Icon} from '../content/Icon';
 import {TextBox} from '../controls/TextBox';

@@ -1,8 +1,8 @@
 import {useCallback, useState} from 'react';
-import {ssoActions} from '~redux/ssoActions';
+import {ssoActions} from '~redux/actions/ssoActions';
 import {useActions} from '../data/useActions';
 import {useRequest} from '../data/useRequest';
-import {useIsOnline} from '../useIsOnline';
+import {useIsOnline} from '../data/useIsOnline';
 
 const NO_RESOURCES = [];
 

@@ -3,7 +3,7 @@ import {spreadAmount} from '@kaambahi/domain/payments/allocations';
 import {createAllocationFormSchema} from '@kaambahi/domain/schemas/bankLines';
 import _ from 'lodash';
 import {useMemo} from 'react';
-import {useForm} from '../useForm';
+import {useForm} from '../forms/useForm';
 import {useConfirmDeposit} from './useConfirmDeposit';
 
 /** Starts from `suggestedAllocations` if given, and otherwise from the oldest invoices. */

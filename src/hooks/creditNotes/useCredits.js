@@ -1,4 +1,4 @@
-import {creditActions, documentAdjustments} from '~redux/creditActions';
+import {creditActions, documentAdjustments} from '~redux/actions/creditActions';
 import {documents} from '~redux/slices/documentsSlice';
 import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';

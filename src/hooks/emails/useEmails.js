@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {emailActions} from '~redux/emailActions';
+import {emailActions} from '~redux/actions/emailActions';
 import {useActions} from '../data/useActions';
-import {useForm} from '../useForm';
+import {useForm} from '../forms/useForm';
 
 export const useEmailActions = () => useActions(emailActions);
 

@@ -4,7 +4,7 @@ import {
   filedMonths,
   gstr1Summary,
   gstReturnActions,
-} from '~redux/gstReturnActions';
+} from '~redux/actions/gstReturnActions';
 import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
 import {useShareDownload} from '../useShareDownload';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {fetchSession} from '~redux/sessionActions';
+import {fetchSession} from '~redux/actions/sessionActions';
 import {allResourcesChanged} from '~redux/slices/syncSlice';
 
 /** Returns Home's `request`. Each section loads its own data, so a reload marks all of it as changed. */

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {importActions} from '~redux/importActions';
+import {importActions} from '~redux/actions/importActions';
 import {useActions} from '../data/useActions';
 import {useImportSteps} from './useImportSteps';
 

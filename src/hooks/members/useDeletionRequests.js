@@ -1,7 +1,10 @@
 import {WITHDRAWAL_DAYS} from '@kaambahi/domain/members/erasure';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {deletionActions, pendingDeletionRequests} from '~redux/deletionActions';
+import {
+  deletionActions,
+  pendingDeletionRequests,
+} from '~redux/actions/deletionActions';
 import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
 import {useSessionActions} from '../useSession';

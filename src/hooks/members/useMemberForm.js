@@ -1,7 +1,7 @@
 import {memberSchema} from '@kaambahi/domain/schemas/members';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useRecordForm} from '../useRecordForm';
+import {useRecordForm} from '../forms/useRecordForm';
 import {useCurrentMember} from '../useSession';
 import {useMemberActions} from './useMembers';
 

@@ -6,8 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {useProposedValues} from '../receipts/useProposedValues';
 import {useTdsBasis} from '../receipts/useTdsBasis';
-import {useDocument} from '../useDocuments';
-import {useForm} from '../useForm';
+import {useDocument} from '../documents/useDocuments';
+import {useForm} from '../forms/useForm';
 import {usePaymentLinkActions} from './usePaymentLinks';
 
 /** Returns the form that confirms `report`, and the function that dismisses it. */

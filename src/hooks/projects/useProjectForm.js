@@ -1,5 +1,5 @@
 import {projectSchema} from '@kaambahi/domain/schemas/projects';
-import {useRecordForm} from '../useRecordForm';
+import {useRecordForm} from '../forms/useRecordForm';
 import {useCurrentMember} from '../useSession';
 import {useToday} from '../useToday';
 import {useProjectActions} from './useProjects';

@@ -1,6 +1,6 @@
-import {quoteActions} from '~redux/quoteActions';
+import {quoteActions} from '~redux/actions/quoteActions';
 import {useActions} from '../data/useActions';
-import {useDocumentList} from '../useDocuments';
+import {useDocumentList} from '../documents/useDocuments';
 
 export const useQuoteActions = () => useActions(quoteActions);
 

@@ -1,4 +1,4 @@
-import {openInvoices} from '~redux/receivableQueries';
+import {openInvoices} from '~redux/queries/receivableQueries';
 import {useQuery} from '../data/useQuery';
 
 /** Returns a client's unpaid invoices, oldest first, and the client's usual TDS rate. */

@@ -5,8 +5,8 @@ import {receiptFormSchema} from '@kaambahi/domain/schemas/receipts';
 import _ from 'lodash';
 import {useState} from 'react';
 import {useRecordId} from '../data/useRecordId';
-import {useForm} from '../useForm';
-import {usePaymentActions} from '../usePayments';
+import {useForm} from '../forms/useForm';
+import {usePaymentActions} from '../payments/usePayments';
 import {useToday} from '../useToday';
 
 /** The amount and the allocations each follow the other, until the user has set both. */

@@ -1,6 +1,6 @@
 import {sumMoneyBy} from '@kaambahi/domain/money';
-import {useClient} from '../useClients';
-import {useDocumentList} from '../useDocuments';
+import {useClient} from '../clients/useClients';
+import {useDocumentList} from '../documents/useDocuments';
 
 /** Returns the `invoice` and `tdsRate` that `proposeTds` takes. `invoice` is undefined while it loads. */
 export function useTdsBasis(invoiceId, invoice) {

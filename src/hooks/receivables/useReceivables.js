@@ -1,5 +1,8 @@
 import {useSelector} from 'react-redux';
-import {clientBalances, receivablesSummary} from '~redux/receivableQueries';
+import {
+  clientBalances,
+  receivablesSummary,
+} from '~redux/queries/receivableQueries';
 import {usePages} from '../data/usePages';
 import {useQuery} from '../data/useQuery';
 import {useRequest} from '../data/useRequest';

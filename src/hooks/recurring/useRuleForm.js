@@ -8,7 +8,7 @@ import {pickChanges} from '@kaambahi/domain/schemas/parsing';
 import {ruleFormSchema} from '@kaambahi/domain/schemas/recurringRules';
 import {useState} from 'react';
 import {useRecordId} from '../data/useRecordId';
-import {useForm} from '../useForm';
+import {useForm} from '../forms/useForm';
 import {useToday} from '../useToday';
 import {useRecurringRuleActions} from './useRecurringRules';
 

@@ -4,7 +4,7 @@ import {
 } from '@kaambahi/domain/recurring/form';
 import {pickChanges} from '@kaambahi/domain/schemas/parsing';
 import {useState} from 'react';
-import {useForm} from '../useForm';
+import {useForm} from '../forms/useForm';
 import {useRecurringRuleActions} from './useRecurringRules';
 
 export function useTemplateForm({rule, onSaved}) {

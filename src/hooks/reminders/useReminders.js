@@ -4,7 +4,7 @@ import {
   reminderActions,
   reminderRecipients,
   reminderSchedule,
-} from '~redux/reminderActions';
+} from '~redux/actions/reminderActions';
 import {useActions} from '../data/useActions';
 import {usePages} from '../data/usePages';
 import {useQuery} from '../data/useQuery';

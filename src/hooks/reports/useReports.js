@@ -1,4 +1,4 @@
-import {downloadReportCsv, reportQueries} from '~redux/reportQueries';
+import {downloadReportCsv, reportQueries} from '~redux/queries/reportQueries';
 import {useQuery} from '../data/useQuery';
 import {useShareDownload} from '../useShareDownload';
 

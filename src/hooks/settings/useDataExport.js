@@ -1,7 +1,7 @@
 import {getExportFileName} from '@kaambahi/domain/organisation/dataExport';
 import {useState} from 'react';
 import {useDevice} from '~context/DeviceContext';
-import {useOrganisationActions} from '../useOrganisationActions';
+import {useOrganisationActions} from '../organisation/useOrganisationActions';
 import {useToday} from '../useToday';
 
 /** `shareExport` downloads the archive and opens the share sheet. `byteCount` is its progress. */

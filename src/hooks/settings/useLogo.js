@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 import {useDevice} from '~context/DeviceContext';
 import {useRequest} from '../data/useRequest';
-import {useOrganisationActions} from '../useOrganisationActions';
+import {useOrganisationActions} from '../organisation/useOrganisationActions';
 import {useOrganisation} from '../useSession';
 
 const REVISION_NAMES = ['organisation'];

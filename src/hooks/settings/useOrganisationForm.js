@@ -3,9 +3,9 @@ import {
   toOrganisationFormValues,
 } from '@kaambahi/domain/organisation/form';
 import {useState} from 'react';
-import {useConfirmGstin} from '../useConfirmGstin';
-import {useForm} from '../useForm';
-import {useOrganisationActions} from '../useOrganisationActions';
+import {useConfirmGstin} from '../clients/useConfirmGstin';
+import {useForm} from '../forms/useForm';
+import {useOrganisationActions} from '../organisation/useOrganisationActions';
 import {useOrganisation} from '../useSession';
 import {useToday} from '../useToday';
 

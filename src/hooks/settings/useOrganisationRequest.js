@@ -1,5 +1,5 @@
 import {useRequest} from '../data/useRequest';
-import {useOrganisationActions} from '../useOrganisationActions';
+import {useOrganisationActions} from '../organisation/useOrganisationActions';
 
 // Numbering a document changes the organisation's next sequences.
 const REVISION_NAMES = ['organisation', 'documents'];

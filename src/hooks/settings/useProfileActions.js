@@ -1,4 +1,4 @@
-import {profileActions} from '~redux/profileActions';
+import {profileActions} from '~redux/actions/profileActions';
 import {useActions} from '../data/useActions';
 
 export const useProfileActions = () => useActions(profileActions);

@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {signedInDevices} from '~redux/profileActions';
+import {signedInDevices} from '~redux/actions/profileActions';
 import {useQuery} from '../data/useQuery';
 import {useProfileActions} from './useProfileActions';
 

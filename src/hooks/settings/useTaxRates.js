@@ -3,7 +3,7 @@ import _ from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useOrganisationActions} from '../useOrganisationActions';
+import {useOrganisationActions} from '../organisation/useOrganisationActions';
 import {useOrganisation} from '../useSession';
 
 /** Each change replaces the whole list, so no other may start while `isSaving`. */

@@ -1,4 +1,7 @@
-import {clientStatement, downloadStatementPdf} from '~redux/statementQueries';
+import {
+  clientStatement,
+  downloadStatementPdf,
+} from '~redux/queries/statementQueries';
 import {useQuery} from '../data/useQuery';
 import {useShareDownload} from '../useShareDownload';
 

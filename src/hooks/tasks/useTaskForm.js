@@ -1,5 +1,5 @@
 import {taskSchema} from '@kaambahi/domain/schemas/tasks';
-import {useRecordForm} from '../useRecordForm';
+import {useRecordForm} from '../forms/useRecordForm';
 import {useTaskActions} from './useTasks';
 
 /** `presets` fill in a new task. `saveChanges(changes)` replaces the usual update. */

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {approvalActions} from '~redux/slices/timesheetWeeksSlice';
 import {useActions} from '../data/useActions';
-import {useReasonPrompt} from '../useReasonPrompt';
+import {useReasonPrompt} from '../forms/useReasonPrompt';
 
 /** `onDecided` runs after a decision is saved. */
 export function useApprovals({onDecided} = {}) {

@@ -6,7 +6,7 @@ import {pickChanges} from '@kaambahi/domain/schemas/parsing';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {isTimerRunning} from '@kaambahi/domain/time/entries';
 import {useState} from 'react';
-import {useForm} from '../useForm';
+import {useForm} from '../forms/useForm';
 import {useToday} from '../useToday';
 
 /**

@@ -4,7 +4,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import _ from 'lodash';
 import {useSelector} from 'react-redux';
 import {projects} from '~redux/slices/projectsSlice';
-import {selectOwnEntries} from '~redux/timeActions';
+import {selectOwnEntries} from '~redux/actions/timeActions';
 
 const RECENT_ACTIVITY_COUNT = 6;
 

@@ -1,5 +1,5 @@
 import {projectTimeSummary, timeEntries} from '~redux/slices/timeEntriesSlice';
-import {timeActions} from '~redux/timeActions';
+import {timeActions} from '~redux/actions/timeActions';
 import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
 import {useRecordList} from '../data/useRecordList';

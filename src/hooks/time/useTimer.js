@@ -4,7 +4,7 @@ import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useDialogs} from '~context/DialogContext';
-import {selectRunningTimer} from '~redux/timeActions';
+import {selectRunningTimer} from '~redux/actions/timeActions';
 import {useConfirmStopTime} from './useConfirmStopTime';
 import {useTimeActions} from './useTimeEntries';
 

@@ -1,8 +1,8 @@
 import {billTimeSchema} from '@kaambahi/domain/schemas/timeBilling';
 import {DEFAULT_GROUPING} from '@kaambahi/domain/timeBilling/charges';
-import {timeBillingActions} from '~redux/timeBillingActions';
+import {timeBillingActions} from '~redux/actions/timeBillingActions';
 import {useActions} from '../data/useActions';
-import {useForm} from '../useForm';
+import {useForm} from '../forms/useForm';
 
 export function useBillTimeForm({projectId, defaults, onSaved}) {
   const {billTime} = useActions(timeBillingActions);

@@ -4,7 +4,7 @@ import {
   projectMargin,
   projectUnbilledTime,
   unbilledTime,
-} from '~redux/timeBillingQueries';
+} from '~redux/queries/timeBillingQueries';
 import {useQuery} from '../data/useQuery';
 
 export function useUnbilledTime() {

@@ -1,7 +1,7 @@
 import {codeRequestSchema} from '@kaambahi/domain/schemas/accounts';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, FormPage, TextField} from '~components';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 import {useSessionActions} from '~hooks/useSession';
 
 export const RequestCodeScreen = ({navigation, route}) => {

@@ -1,7 +1,7 @@
 import {setPasswordSchema} from '@kaambahi/domain/schemas/accounts';
 import {useTranslation} from 'react-i18next';
 import {Card, FormPage, TextField} from '~components';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 import {useSessionActions} from '~hooks/useSession';
 import {CodeSentNotice} from './components/CodeSentNotice';
 

@@ -2,7 +2,7 @@ import {ssoCodeSchema} from '@kaambahi/domain/schemas/accounts';
 import {useTranslation} from 'react-i18next';
 import {Card, FormPage, TextField} from '~components';
 import {useSsoActions} from '~hooks/auth/useSso';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 import {CodeSentNotice} from './components/CodeSentNotice';
 
 /** Links a company account whose provider does not vouch for its address. */

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
-import {useClient} from '~hooks/useClients';
+import {useClient} from '~hooks/clients/useClients';
 import {ClientForm} from './components/ClientForm';
 
 export const ClientEditorScreen = ({route}) => {

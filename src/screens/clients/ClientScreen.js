@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
-import {useClient} from '~hooks/useClients';
+import {useClient} from '~hooks/clients/useClients';
 import {useCurrentMember} from '~hooks/useSession';
 import {ClientFooter} from './components/ClientFooter';
 import {ClientTabs} from './components/ClientTabs';

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
 import {useImportAction} from '~hooks/imports/useImports';
-import {useClientCounts, useClientList} from '~hooks/useClients';
+import {useClientCounts, useClientList} from '~hooks/clients/useClients';
 import {useCurrentMember} from '~hooks/useSession';
 import {ClientRow} from './components/ClientRow';
 

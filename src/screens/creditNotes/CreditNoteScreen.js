@@ -3,7 +3,7 @@ import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Section} from '~components';
 import {useActiveAdjustments} from '~hooks/creditNotes/useCredits';
-import {useDocument} from '~hooks/useDocuments';
+import {useDocument} from '~hooks/documents/useDocuments';
 import {DocumentDetails} from '~screens/documents/components/detail/DocumentDetails';
 import {DocumentHistory} from '~screens/documents/components/detail/DocumentHistory';
 import {DocumentLines} from '~screens/documents/components/detail/DocumentLines';

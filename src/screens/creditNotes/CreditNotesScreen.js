@@ -2,7 +2,7 @@ import FileMinus from 'lucide-react-native/icons/file-minus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
-import {useDocumentList} from '~hooks/useDocuments';
+import {useDocumentList} from '~hooks/documents/useDocuments';
 import {DocumentRow} from '~screens/documents/components/DocumentRow';
 import {CreditedInvoicePicker} from './components/CreditedInvoicePicker';
 

@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
-import {useDocument} from '~hooks/useDocuments';
+import {useDocument} from '~hooks/documents/useDocuments';
 import {CreditNoteForm} from './components/CreditNoteForm';
 
 /** Params: `{invoiceId}`. */

@@ -1,7 +1,7 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 
 /** Returns the FormSheet props of an adjustment of `kind`, which `saveAdjustment(fields)` records. */
 export function useAdjustmentSheet({

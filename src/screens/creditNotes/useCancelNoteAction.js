@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
-import {useReasonPrompt} from '~hooks/useReasonPrompt';
+import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 
 /** Returns the menu action that cancels `note`, or null unless it is issued. */
 export function useCancelNoteAction(note, adjustments) {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
-import {useClient} from '~hooks/useClients';
-import {useDocument} from '~hooks/useDocuments';
+import {useClient} from '~hooks/clients/useClients';
+import {useDocument} from '~hooks/documents/useDocuments';
 import {ProposalForm} from '~screens/proposals/components/ProposalForm';
 import {InvoiceForm} from './components/editor/InvoiceForm';
 

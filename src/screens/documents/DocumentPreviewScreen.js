@@ -1,8 +1,11 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {Button, Page, PdfViewer} from '~components';
-import {useDocumentPdf, useShareDocument} from '~hooks/useDocumentPdf';
-import {useDocument} from '~hooks/useDocuments';
+import {
+  useDocumentPdf,
+  useShareDocument,
+} from '~hooks/documents/useDocumentPdf';
+import {useDocument} from '~hooks/documents/useDocuments';
 
 export const DocumentPreviewScreen = ({route}) => {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
-import {useDocument} from '~hooks/useDocuments';
+import {useDocument} from '~hooks/documents/useDocuments';
 import {
   InvoiceAdjustments,
   InvoiceCreditNotes,

@@ -1,8 +1,8 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useDocumentActions} from '~hooks/useDocuments';
-import {useLedgerConnection} from '~hooks/useLedgerConnection';
+import {useDocumentActions} from '~hooks/documents/useDocuments';
+import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 
 /** The step that numbers a draft invoice. `total` is the total that the user sees. */
 export function useIssueStep() {

@@ -9,7 +9,7 @@ import {
   useGstReturnActions,
   useShareGstr1,
 } from '~hooks/gstReturns/useGstReturns';
-import {useReasonPrompt} from '~hooks/useReasonPrompt';
+import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 
 const FORMAT_ICONS = {json: FileUp, zip: FileSpreadsheet};
 

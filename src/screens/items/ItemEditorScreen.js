@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
-import {useItem} from '~hooks/useItems';
+import {useItem} from '~hooks/items/useItems';
 import {ItemForm} from './components/ItemForm';
 
 export const ItemEditorScreen = ({route}) => {

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
 import {useImportAction} from '~hooks/imports/useImports';
-import {useItemCounts, useItemList} from '~hooks/useItems';
+import {useItemCounts, useItemList} from '~hooks/items/useItems';
 import {ItemRow} from './components/ItemRow';
 
 const FILTERS = {active: {active: true}, inactive: {active: false}};

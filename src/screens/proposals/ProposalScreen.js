@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import {useTranslation} from 'react-i18next';
 import {Button, Section} from '~components';
 import {useInvoiceOfQuote} from '~hooks/proposals/useQuotes';
-import {useDocument} from '~hooks/useDocuments';
+import {useDocument} from '~hooks/documents/useDocuments';
 import {useToday} from '~hooks/useToday';
 import {DocumentDetails} from '~screens/documents/components/detail/DocumentDetails';
 import {DocumentHistory} from '~screens/documents/components/detail/DocumentHistory';

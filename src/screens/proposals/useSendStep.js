@@ -4,7 +4,7 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {useQuoteActions} from '~hooks/proposals/useQuotes';
-import {useLedgerConnection} from '~hooks/useLedgerConnection';
+import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 import {useToday} from '~hooks/useToday';
 
 /** The step that numbers a draft proposal. It has the shape that useIssueStep returns. */

@@ -1,7 +1,7 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
-import {usePaymentList} from '~hooks/usePayments';
+import {usePaymentList} from '~hooks/payments/usePayments';
 import {PaymentSummary} from '~screens/payments/components/PaymentSummary';
 
 /** The payments that one transfer made. Params: `{receiptId}`. */

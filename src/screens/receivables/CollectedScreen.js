@@ -4,7 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
-import {usePaymentList} from '~hooks/usePayments';
+import {usePaymentList} from '~hooks/payments/usePayments';
 import {PaymentSummary} from '~screens/payments/components/PaymentSummary';
 
 /** The payments of one month. Params: `{date}`, any day in that month. */

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useRecurringRule} from '~hooks/recurring/useRecurringRules';
-import {useDocument} from '~hooks/useDocuments';
+import {useDocument} from '~hooks/documents/useDocuments';
 import {RuleForm} from './components/RuleForm';
 
 /** Params: `{id}` to edit a rule, or `{invoiceId}` to create one. */

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, ListPage, SectionTitle} from '~components';
 import {DateRangeControl} from '~components/dateRange/DateRangeControl';
 import {useShareStatement, useStatement} from '~hooks/statements/useStatement';
-import {useClient} from '~hooks/useClients';
+import {useClient} from '~hooks/clients/useClients';
 import {useDateRange} from '~hooks/useDateRange';
 import {StatementRow} from './components/StatementRow';
 import {StatementSummary} from './components/StatementSummary';

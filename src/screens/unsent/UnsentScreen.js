@@ -7,7 +7,7 @@ import {
   useRefusedOperations,
   useUnsentOperations,
 } from '~hooks/queue/useQueue';
-import {useIsOnline} from '~hooks/useIsOnline';
+import {useIsOnline} from '~hooks/data/useIsOnline';
 import {OperationEditor} from './components/OperationEditor';
 import {RefusedRow} from './components/RefusedRow';
 import {WaitingRow} from './components/WaitingRow';

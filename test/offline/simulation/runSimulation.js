@@ -1,6 +1,6 @@
 import _ from 'lodash';
 import {selectMember} from '~redux/slices/sessionSlice';
-import {fetchSession} from '~redux/sessionActions';
+import {fetchSession} from '~redux/actions/sessionActions';
 import {addMember, createAdmin} from '../../support/accounts.js';
 import {createProject} from '../../support/work.js';
 import {createStatusFault, FAULTS} from '../support/faultyProxy.js';

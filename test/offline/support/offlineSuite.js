@@ -1,7 +1,7 @@
 import {after, afterEach, before, beforeEach, describe} from 'node:test';
 import _ from 'lodash';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
-import {fetchWorkingSet} from '~redux/syncActions';
+import {fetchWorkingSet} from '~redux/actions/syncActions';
 import {addMember, createAdmin} from '../../support/accounts.js';
 import {START_TIME, startTestServer, TODAY} from '../../support/server.js';
 import {createProject} from '../../support/work.js';

@@ -5,7 +5,7 @@ import {
   selectSenderStatus,
   selectUnsentOperations,
 } from '~redux/queue/queueSlice';
-import {sessionActions} from '~redux/sessionActions';
+import {sessionActions} from '~redux/actions/sessionActions';
 import {comments} from '~redux/slices/commentsSlice';
 import {selectMember} from '~redux/slices/sessionSlice';
 import {connectivityChanged} from '~redux/slices/syncSlice';

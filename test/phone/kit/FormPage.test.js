@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {screen} from '@testing-library/react-native';
 import {z} from 'zod';
 import {FormPage, SubmitButton, TextField} from '~components';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 import {fillField, pressButton, renderScreen} from './renderScreen';
 
 const schema = z.object({

@@ -3,7 +3,7 @@ import {BackHandler, Platform} from 'react-native';
 import {z} from 'zod';
 import {Button, FormSheet, SelectField} from '~components';
 import {useDialogs} from '~context/DialogContext';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 import {
   fillField,
   pressButton,

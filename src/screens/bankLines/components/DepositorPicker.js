@@ -2,7 +2,7 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
-import {useClientList} from '~hooks/useClients';
+import {useClientList} from '~hooks/clients/useClients';
 
 export const DepositorPicker = ({onSelect, onClose}) => {
   const {t} = useTranslation();

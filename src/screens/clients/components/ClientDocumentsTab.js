@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState, RecordList} from '~components';
-import {useDocumentList} from '~hooks/useDocuments';
+import {useDocumentList} from '~hooks/documents/useDocuments';
 import {DocumentRow} from '~screens/documents/components/DocumentRow';
 
 export const ClientDocumentsTab = ({client, type, icon}) => {

@@ -3,8 +3,8 @@ import _ from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectControl} from '~components';
-import {useClientList} from '~hooks/useClients';
-import {useFormField} from '~hooks/useFormField';
+import {useClientList} from '~hooks/clients/useClients';
+import {useFormField} from '~hooks/forms/useFormField';
 import {NewClientSheet} from './NewClientSheet';
 
 const toClientOption = client => ({

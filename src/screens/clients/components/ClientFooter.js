@@ -4,7 +4,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
-import {useClientArchiving} from '~hooks/useClientArchiving';
+import {useClientArchiving} from '~hooks/clients/useClientArchiving';
 import {RecordPaymentButton} from '~screens/payments/components/RecordPaymentButton';
 
 export const ClientFooter = ({client, documentType}) => {

@@ -1,7 +1,7 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, RecordList} from '~components';
-import {usePaymentList} from '~hooks/usePayments';
+import {usePaymentList} from '~hooks/payments/usePayments';
 import {PaymentRow} from '~screens/payments/components/PaymentRow';
 
 export const ClientPaymentsTab = ({client}) => {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '~components';
-import {useClientForm} from '~hooks/useClientForm';
+import {useClientForm} from '~hooks/clients/useClientForm';
 import {ClientBillingFields} from './ClientBillingFields';
 import {ClientContactFields} from './ClientContactFields';
 

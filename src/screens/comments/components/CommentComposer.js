@@ -8,7 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton, TextBox} from '~components';
 import {Footer} from '~components/frame/Footer';
 import {useCommentActions} from '~hooks/comments/useComments';
-import {useConfirmDiscard} from '~hooks/useConfirmDiscard';
+import {useConfirmDiscard} from '~hooks/forms/useConfirmDiscard';
 import {sizes, spacing} from '~theme';
 
 export const CommentComposer = ({parentType, parentId, action, onSaved}) => {

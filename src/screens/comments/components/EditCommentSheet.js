@@ -3,7 +3,7 @@ import {pickChanges} from '@kaambahi/domain/schemas/parsing';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
 import {useCommentActions} from '~hooks/comments/useComments';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 
 export const EditCommentSheet = ({comment, onClose}) => {
   const {t} = useTranslation();

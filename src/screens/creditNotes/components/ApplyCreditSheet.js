@@ -5,7 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, SelectField} from '~components';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
-import {useDocumentList} from '~hooks/useDocuments';
+import {useDocumentList} from '~hooks/documents/useDocuments';
 import {useAdjustmentSheet} from '../useAdjustmentSheet';
 import {AmountField} from './AmountField';
 

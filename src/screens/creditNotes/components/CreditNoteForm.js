@@ -13,7 +13,7 @@ import {DateField, FormPage, Notice, SegmentedField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useErrorMessage} from '~hooks/useErrorMessage';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 import {useToday} from '~hooks/useToday';
 import {CreditLineFields} from './CreditLineFields';
 import {CreditPreview} from './CreditPreview';

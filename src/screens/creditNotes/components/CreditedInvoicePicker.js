@@ -2,7 +2,7 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
-import {useDocumentList} from '~hooks/useDocuments';
+import {useDocumentList} from '~hooks/documents/useDocuments';
 
 const toOption = ({id, number, clientName, total}) => ({
   value: id,

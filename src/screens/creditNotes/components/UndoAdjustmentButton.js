@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
-import {useReasonPrompt} from '~hooks/useReasonPrompt';
+import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 
 export const UndoAdjustmentButton = ({adjustment}) => {
   const {t} = useTranslation();

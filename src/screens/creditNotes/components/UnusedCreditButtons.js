@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
-import {useLedgerConnection} from '~hooks/useLedgerConnection';
+import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 import {ApplyCreditSheet} from './ApplyCreditSheet';
 import {RefundSheet} from './RefundSheet';
 

@@ -3,7 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
 import {useImportAction} from '~hooks/imports/useImports';
-import {useDocumentCounts, useDocumentList} from '~hooks/useDocuments';
+import {
+  useDocumentCounts,
+  useDocumentList,
+} from '~hooks/documents/useDocuments';
 import {DocumentRow} from './DocumentRow';
 
 const renderRow = document => <DocumentRow document={document} />;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDocumentList} from '~hooks/useDocuments';
+import {useDocumentList} from '~hooks/documents/useDocuments';
 import {LatestInvoicesSection} from './LatestInvoicesSection';
 
 /** A project's proposals and latest invoices. Mount it for finance roles only. */

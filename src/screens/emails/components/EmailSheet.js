@@ -5,7 +5,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {BottomSheet, FormSheet, RequestState, TextField} from '~components';
 import {useEmailActions, useEmailForm} from '~hooks/emails/useEmails';
-import {useClient} from '~hooks/useClients';
+import {useClient} from '~hooks/clients/useClients';
 import {useCurrentMember} from '~hooks/useSession';
 
 const EmailForm = ({title, client, document, onClose}) => {

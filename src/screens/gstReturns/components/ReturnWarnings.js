@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '~components';
 import {useIsDateFiled} from '~hooks/gstReturns/useGstReturns';
-import {useClient} from '~hooks/useClients';
+import {useClient} from '~hooks/clients/useClients';
 import {useIssueWarning} from '../useIssueWarning';
 
 /** Shows what GSTR-1 would list for a draft invoice, while it can still be edited. */

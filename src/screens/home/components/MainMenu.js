@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {SideMenu} from '~components';
 import {useScreenList} from '~context/ScreenListContext';
 import {useSession} from '~hooks/useSession';
-import {useSignOut} from '~hooks/useSignOut';
+import {useSignOut} from '~hooks/auth/useSignOut';
 
 const MENU_GROUPS = ['work', 'billing', 'catalogues', 'insights', 'company'];
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, RequestState, Section} from '~components';
-import {useDocumentList} from '~hooks/useDocuments';
+import {useDocumentList} from '~hooks/documents/useDocuments';
 import {DocumentRow} from '~screens/documents/components/DocumentRow';
 
 const MAX_ROW_COUNT = 3;

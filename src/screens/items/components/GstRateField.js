@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectControl} from '~components';
-import {useFormField} from '~hooks/useFormField';
+import {useFormField} from '~hooks/forms/useFormField';
 import {useOrganisation} from '~hooks/useSession';
 
 /** Offers the organisation's rates, and the current value if it is no longer one of them. */

@@ -11,7 +11,7 @@ import {
   TextField,
 } from '~components';
 import {useDialogs} from '~context/DialogContext';
-import {useItemForm} from '~hooks/useItemForm';
+import {useItemForm} from '~hooks/items/useItemForm';
 import {GstRateField} from './GstRateField';
 
 export const ItemForm = ({title, item}) => {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FormSheet, SelectField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useActiveMembers, useMemberActions} from '~hooks/members/useMembers';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 
 export const ReassignmentSheet = ({member, openTaskCount, onClose}) => {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {Button, IconBadge, IconButton} from '~components';
 import {useTheme} from '~context/ThemeContext';
-import {usePickImage} from '~hooks/usePickImage';
+import {usePickImage} from '~hooks/organisation/usePickImage';
 import {radii, sizes, spacing} from '~theme';
 
 /** `onChange` gets the picked file, or null. If it returns a promise, the button shows its progress and failure. */

@@ -4,8 +4,8 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
-import {usePaymentActions} from '~hooks/usePayments';
-import {useReasonPrompt} from '~hooks/useReasonPrompt';
+import {usePaymentActions} from '~hooks/payments/usePayments';
+import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 import {PaymentSummary} from './PaymentSummary';
 
 /** A payment on its invoice's screen, where it can be voided. */

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Section} from '~components';
-import {useInvoicePayments} from '~hooks/usePayments';
+import {useInvoicePayments} from '~hooks/payments/usePayments';
 import {InvoicePaymentRow} from './InvoicePaymentRow';
 
 export const InvoicePayments = ({invoiceId}) => {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '~components';
-import {useLedgerConnection} from '~hooks/useLedgerConnection';
+import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 
 export const RecordPaymentButton = ({variant = 'main', onPress}) => {
   const {t} = useTranslation();

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectControl} from '~components';
 import {useCachedProject, useProjectList} from '~hooks/projects/useProjects';
-import {useFormField} from '~hooks/useFormField';
+import {useFormField} from '~hooks/forms/useFormField';
 import {useCurrentMember} from '~hooks/useSession';
 
 const toProjectOption = project => ({

@@ -5,7 +5,7 @@ import {assertPaymentAllowed} from '@kaambahi/domain/payments/receipts';
 import {allocationSchema} from '@kaambahi/domain/schemas/receipts';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, FormSheet, SubmitButton} from '~components';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 import {useToday} from '~hooks/useToday';
 import {PaymentAmountFields} from '~screens/payments/components/PaymentAmountFields';
 

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
-import {useClientList} from '~hooks/useClients';
+import {useClientList} from '~hooks/clients/useClients';
 
 /** Asks who paid, then opens their receipt. `debtors` is the list shown before a search. */
 export const PayerPicker = ({debtors, onClose}) => {

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
-import {useDocumentList} from '~hooks/useDocuments';
+import {useDocumentList} from '~hooks/documents/useDocuments';
 
 /** Asks which invoice to repeat, then opens the setup. */
 export const InvoicePickerSheet = ({onClose}) => {

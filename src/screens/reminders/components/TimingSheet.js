@@ -3,7 +3,7 @@ import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
 import {useReminderActions} from '~hooks/reminders/useReminders';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 
 export const TIMING_FIELDS = Object.keys(reminderTimingSchema.shape);
 

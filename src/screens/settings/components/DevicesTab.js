@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, RequestState, Section} from '~components';
 import {RefreshNotice} from '~components/frame/RequestState';
 import {useSignedInDevices} from '~hooks/settings/useSignedInDevices';
-import {useSignOut} from '~hooks/useSignOut';
+import {useSignOut} from '~hooks/auth/useSignOut';
 import {DeviceRow} from './DeviceRow';
 
 export const DevicesTab = () => {

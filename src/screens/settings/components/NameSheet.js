@@ -2,7 +2,7 @@ import {profileSchema} from '@kaambahi/domain/schemas/profile';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
 import {useProfileActions} from '~hooks/settings/useProfileActions';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 
 export const NameSheet = ({name, onClose}) => {
   const {t} = useTranslation();

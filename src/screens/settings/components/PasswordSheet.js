@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useProfileActions} from '~hooks/settings/useProfileActions';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 
 export const PasswordSheet = ({onClose}) => {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {newTaxRateSchema} from '@kaambahi/domain/schemas/organisation';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
-import {useForm} from '~hooks/useForm';
+import {useForm} from '~hooks/forms/useForm';
 
 export const TaxRateSheet = ({onAdd, onClose}) => {
   const {t} = useTranslation();

@@ -6,7 +6,7 @@ import {AppText, Card, FormPage, Section, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useProjectActions} from '~hooks/projects/useProjects';
-import {useRecordForm} from '~hooks/useRecordForm';
+import {useRecordForm} from '~hooks/forms/useRecordForm';
 
 export const RatesForm = ({project}) => {
   const {t} = useTranslation();

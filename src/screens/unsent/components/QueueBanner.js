@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '~components';
 import {useQueueActions, useQueueStatus} from '~hooks/queue/useQueue';
 import {useAsyncPress} from '~hooks/useAsyncPress';
-import {useIsOnline} from '~hooks/useIsOnline';
+import {useIsOnline} from '~hooks/data/useIsOnline';
 
 export const OfflineBanner = () => {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {commentChangesSchema} from '@kaambahi/domain/schemas/comments';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
-import {useRecordForm} from '~hooks/useRecordForm';
+import {useRecordForm} from '~hooks/forms/useRecordForm';
 
 export const RefusedCommentSheet = ({record, onSave, onClose}) => {
   const {t} = useTranslation();

@@ -3,7 +3,7 @@ import {formatState} from '@kaambahi/domain/gst/states';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {DetailRow, Divider, Section} from '~components';
-import {useClient} from '~hooks/useClients';
+import {useClient} from '~hooks/clients/useClients';
 import {useOrganisation} from '~hooks/useSession';
 import {DOCUMENT_TYPES} from '../../documentTypes';
 import {Party} from './Party';

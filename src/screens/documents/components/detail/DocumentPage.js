@@ -9,7 +9,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
-import {useDocumentActions} from '~hooks/useDocuments';
+import {useDocumentActions} from '~hooks/documents/useDocuments';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';
 import {useEditCopy} from '../../useEditCopy';
 

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import {useTranslation} from 'react-i18next';
 import {Card} from '~components';
 import {useRecurringRuleList} from '~hooks/recurring/useRecurringRules';
-import {useDocument} from '~hooks/useDocuments';
+import {useDocument} from '~hooks/documents/useDocuments';
 import {RuleLinkRow} from '~screens/recurring/components/RuleLinkRow';
 import {LinkRow} from './LinkRow';
 import {ProjectLinkRow} from './ProjectLinkRow';

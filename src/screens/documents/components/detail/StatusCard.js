@@ -5,7 +5,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, Button, Card, StatusPill} from '~components';
-import {useShareDocument} from '~hooks/useDocumentPdf';
+import {useShareDocument} from '~hooks/documents/useDocumentPdf';
 import {spacing} from '~theme';
 import {useDocumentStatus} from '../../useDocumentStatus';
 import {Settlement} from './Settlement';

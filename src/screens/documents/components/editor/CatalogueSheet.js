@@ -2,7 +2,7 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
-import {useItemList} from '~hooks/useItems';
+import {useItemList} from '~hooks/items/useItems';
 
 export const CatalogueSheet = ({onSelect, onClose}) => {
   const {t} = useTranslation();

@@ -1,0 +1,16 @@
+import {itemActions, itemCounts, items} from '~redux/slices/itemsSlice';
+import {useActions} from '../data/useActions';
+import {useQuery} from '../data/useQuery';
+import {useRecord} from '../data/useRecord';
+import {useRecordList} from '../data/useRecordList';
+
+export const useItemList = filter => useRecordList(items, filter);
+
+export const useItemCounts = () => useQuery(itemCounts).data;
+
+export function useItem(id) {
+  const {record, request} = useRecord(items, id);
+  return {item: record, request};
+}
+
+export const useItemActions = () => useActions(itemActions);

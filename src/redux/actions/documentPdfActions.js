@@ -1,0 +1,68 @@
+import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {isDraft} from '@kaambahi/domain/documents/status';
+import {listTimesheetLineIds} from '@kaambahi/domain/timeBilling/timeLines';
+import _ from 'lodash';
+import {isConnectionError} from '~services/http/ApiError';
+import {clients} from '../slices/clientsSlice';
+import {documentActions, documents} from '../slices/documentsSlice';
+import {selectOrganisation} from '../slices/sessionSlice';
+import {documentTimesheet} from '../queries/timeBillingQueries';
+
+const addCurrentParties = draft => async (dispatch, getState) => {
+  const client =
+    clients.selectEntities(getState())[draft.clientId] ??
+    (await dispatch(clients.fetchRecord(draft.clientId)));
+  return {...draft, ...snapshotParties(selectOrganisation(getState()), client)};
+};
+
+// A document is valid without its logo, so an uncached one does not block sharing offline.
+async function loadLogo(services, logoUrl) {
+  try {
+    return logoUrl && (await services.media.getBytes(logoUrl));
+  } catch (error) {
+    if (isConnectionError(error)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+// Offline, the cached page is used. Without one this rejects, so that no PDF lacks its page.
+const loadTimesheet = document => async (dispatch, getState) => {
+  const params = {id: document.id, lineIds: listTimesheetLineIds(document)};
+  if (params.lineIds.length === 0) {
+    return [];
+  }
+  try {
+    return (await dispatch(documentTimesheet.fetchData(params))).items;
+  } catch (error) {
+    const cached = documentTimesheet.selectData(getState(), params);
+    if (cached && isConnectionError(error)) {
+      return cached.items;
+    }
+    throw error;
+  }
+};
+
+export const documentPdfActions = {
+  /** Resolves to `{name, type, bytes}`. */
+  renderPdf: document => async (dispatch, getState, services) => {
+    const printable = isDraft(document)
+      ? await dispatch(addCurrentParties(document))
+      : document;
+    const logo = await loadLogo(services, printable.seller.logoUrl);
+    const timesheet = await dispatch(loadTimesheet(document));
+    return services.documents.renderPdf({...printable, timesheet}, logo);
+  },
+
+  /** Uploads `file` and sets pdfUrl, unless the document has changed since it was rendered. */
+  uploadPdf: (document, file) => async (dispatch, getState, services) => {
+    const {url} = await services.media.upload(file);
+    const current = await dispatch(documents.fetchRecord(document.id));
+    if (_.isEqual(current, document)) {
+      await dispatch(
+        documentActions.updateDocument(document.id, {pdfUrl: url}),
+      );
+    }
+  },
+};

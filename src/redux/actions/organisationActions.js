@@ -1,0 +1,40 @@
+import {sendRead, sendWrite} from '../cache/requests';
+import {fetchSession} from './sessionActions';
+import {organisationReceived} from '../slices/sessionSlice';
+
+const updateOrganisation = changes => async dispatch => {
+  const organisation = await dispatch(
+    sendWrite(['organisation'], services =>
+      services.organisation.update(changes),
+    ),
+  );
+  dispatch(organisationReceived(organisation));
+};
+
+export const organisationActions = {
+  createOrganisation: fields => (dispatch, getState, services) =>
+    services.organisation.create(fields),
+
+  finishSetup: fetchSession,
+
+  updateOrganisation,
+
+  fetchOrganisation: () => async dispatch => {
+    const organisation = await dispatch(
+      sendRead(services => services.organisation.get()),
+    );
+    dispatch(organisationReceived(organisation));
+  },
+
+  downloadExport: target => (dispatch, getState, services) =>
+    services.organisation.downloadExport(target),
+
+  fetchLogoBytes: logoUrl => (dispatch, getState, services) =>
+    services.media.getBytes(logoUrl),
+
+  /** The old logo stays unless both requests succeed. */
+  uploadLogo: file => async (dispatch, getState, services) => {
+    const {url} = await services.media.upload(file);
+    await dispatch(updateOrganisation({logoUrl: url}));
+  },
+};

@@ -1,0 +1,62 @@
+import _ from 'lodash';
+import {createQuery} from '../cache/queries';
+import {sendRead, sendWrite} from '../cache/requests';
+
+// Everything that decides who is reminded of what. A reminder is logged as a comment.
+const PLAN_RESOURCES = [
+  'reminderSchedule',
+  'documents',
+  'clients',
+  'comments',
+  'paymentReports',
+  'bankLines',
+];
+
+export const reminderSchedule = createQuery({
+  name: 'reminderSchedule',
+  dependsOn: ['reminderSchedule'],
+  request: services => services.reminders.getSchedule(),
+});
+
+export const recipientCounts = createQuery({
+  name: 'reminderRecipientCounts',
+  dependsOn: PLAN_RESOURCES,
+  request: services => services.reminders.countRecipients(),
+});
+
+/** A source for `usePages`. It is not cached. */
+export const reminderRecipients = {
+  name: 'reminderRecipients',
+  revisionNames: PLAN_RESOURCES,
+
+  fetchPage: (filter, previous) => async dispatch => {
+    const {items, next} = await dispatch(
+      sendRead(services =>
+        services.reminders.listRecipients({...filter, after: previous?.next}),
+      ),
+    );
+    return {next, records: _.unionBy(previous?.records, items, 'id')};
+  },
+};
+
+export const reminderActions = {
+  fetchPreview: params =>
+    sendRead(services => services.reminders.preview(params)),
+
+  sendReminder: (clientId, fields) =>
+    sendWrite(['comments'], services =>
+      services.reminders.send(clientId, fields),
+    ),
+
+  fetchRecipientCounts: () => recipientCounts.fetchData(),
+
+  updateSchedule: changes =>
+    sendWrite(['reminderSchedule'], services =>
+      services.reminders.updateSchedule(changes),
+    ),
+
+  updateExclusion: (clientId, isExcluded) =>
+    sendWrite(['reminderSchedule'], services =>
+      services.reminders.updateExclusion(clientId, isExcluded),
+    ),
+};

@@ -1,0 +1,73 @@
+import _ from 'lodash';
+import {cacheCleared} from '../cache/actions';
+import {clearMemberQueue} from '../queue/queueActions';
+import {
+  selectMember,
+  selectSession,
+  sessionExpired,
+  sessionReceived,
+  signedOut,
+} from '../slices/sessionSlice';
+
+/** Enters the app as `member`, who is null before setup. */
+export const enterSession = member => async (dispatch, getState, services) => {
+  const organisation = member && (await services.organisation.get());
+  const previous = selectMember(getState());
+  // The cache holds what one member could see in one role.
+  if (previous?.id !== member?.id || previous?.role !== member?.role) {
+    dispatch(cacheCleared());
+  }
+  dispatch(sessionReceived({member, organisation}));
+};
+
+export const fetchSession = () => async (dispatch, getState, services) => {
+  const {member} = await services.auth.getSession();
+  await dispatch(enterSession(member));
+};
+
+const endSession = endAction => async (dispatch, getState, services) => {
+  const cleanups = [services.auth.clearTokens(), services.media.clearFiles()];
+  dispatch(endAction);
+  dispatch(cacheCleared());
+  await Promise.allSettled([...cleanups, services.persistence.flush()]);
+};
+
+/** The member's queue stays, and is sent after their next sign-in. */
+export const expireSession = () => endSession(sessionExpired());
+
+/** Runs once at start, after the stored state has loaded. */
+export const restoreSession = () => async (dispatch, getState, services) => {
+  // iOS keeps the keychain after an uninstall, so tokens alone are not a session.
+  if (!selectSession(getState()).isSignedIn) {
+    dispatch(cacheCleared());
+    return;
+  }
+  const hasTokens = await services.auth.restoreTokens();
+  if (!hasTokens) {
+    await dispatch(expireSession());
+  }
+};
+
+export const sessionActions = {
+  requestCode: email => (dispatch, getState, services) =>
+    services.auth.requestCode(email),
+
+  signIn: fields => async (dispatch, getState, services) =>
+    dispatch(enterSession(await services.auth.signIn(fields))),
+
+  setPassword: fields => async (dispatch, getState, services) =>
+    dispatch(enterSession(await services.auth.setPassword(fields))),
+
+  /** The queue is kept unless the member has agreed to `discardsQueue`. */
+  signOut:
+    ({discardsQueue = false} = {}) =>
+    async (dispatch, getState, services) => {
+      const memberId = selectMember(getState())?.id;
+      // Signing out must work offline; the server's session then expires unused.
+      await services.auth.signOut().catch(_.noop);
+      if (discardsQueue) {
+        await dispatch(clearMemberQueue(memberId));
+      }
+      await dispatch(endSession(signedOut()));
+    },
+};

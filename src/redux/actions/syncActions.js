@@ -1,0 +1,66 @@
+import {getIndiaDate} from '@kaambahi/domain/calendar';
+import {RESOURCES} from '../resources';
+import {fetchSession} from './sessionActions';
+import {members} from '../slices/membersSlice';
+import {selectSession} from '../slices/sessionSlice';
+import {allResourcesChanged, resourcesChanged} from '../slices/syncSlice';
+
+const SESSION_RESOURCES = ['members', 'organisation'];
+
+const fetchResourceSets = resources => async (dispatch, getState) => {
+  const {member} = selectSession(getState());
+  const today = getIndiaDate(new Date());
+  await Promise.all(
+    resources.map(resource =>
+      dispatch(resource.fetchWorkingSet(member, today)),
+    ),
+  );
+};
+
+/** Replaces the cache with what the member needs offline. */
+export const fetchWorkingSet = () => async (dispatch, getState, services) => {
+  await dispatch(fetchSession());
+  const {organisation} = selectSession(getState());
+  await Promise.all([
+    dispatch(fetchResourceSets(RESOURCES)),
+    organisation.logoUrl && services.media.getBytes(organisation.logoUrl),
+  ]);
+};
+
+/** Keeps the cache current. Returns a function that stops it. */
+export const startLiveUpdates = () => (dispatch, getState, services) => {
+  // A failure here needs no message: each screen reports its own request.
+  const runInBackground = thunk =>
+    dispatch(thunk).then(
+      () => true,
+      () => false,
+    );
+  const initialFetch = runInBackground(fetchWorkingSet());
+  let connectionCount = 0;
+
+  return services.liveUpdates.connect({
+    async onConnected() {
+      // Changes made while disconnected were not announced.
+      dispatch(allResourcesChanged());
+      connectionCount += 1;
+      if (connectionCount > 1 || !(await initialFetch)) {
+        runInBackground(fetchWorkingSet());
+      }
+    },
+    onRejected: () => runInBackground(fetchSession()),
+    onChanged(resourceNames) {
+      dispatch(resourcesChanged(resourceNames));
+      if (resourceNames.some(name => SESSION_RESOURCES.includes(name))) {
+        runInBackground(fetchSession());
+      }
+      // The member has joined or left a project.
+      if (resourceNames.includes('access')) {
+        runInBackground(fetchWorkingSet());
+      }
+      // Screens read members' names from the cache, with no request of their own.
+      if (resourceNames.includes('members')) {
+        runInBackground(fetchResourceSets([members]));
+      }
+    },
+  });
+};

@@ -1,0 +1,138 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import {assertSubmittable} from '@kaambahi/domain/time/approval';
+import {
+  assertAcceptsTime,
+  assertEntryFits,
+  assertUnbilled,
+  assertWeekUnlocked,
+  ENTRY_FIELDS,
+  isTimerRunning,
+  sumMinutes,
+} from '@kaambahi/domain/time/entries';
+import {getTimerFields, splitTimer} from '@kaambahi/domain/time/timer';
+import {
+  buildOpenWeek,
+  getWeekId,
+  getWeekStart,
+} from '@kaambahi/domain/time/weeks';
+import {createSelector} from '@reduxjs/toolkit';
+import _ from 'lodash';
+import {ApiError} from '~services/http/ApiError';
+import {selectRefusedOperations} from '../queue/queueSlice';
+import {projects} from '../slices/projectsSlice';
+import {selectMember} from '../slices/sessionSlice';
+import {selectIsOnline} from '../slices/syncSlice';
+import {selectActivityNames, timeEntries} from '../slices/timeEntriesSlice';
+import {timesheetWeeks} from '../slices/timesheetWeeksSlice';
+
+const selectEntry = (state, id) => timeEntries.selectEntities(state)[id];
+
+export const selectOwnEntries = createSelector(
+  [timeEntries.selectEntities, selectMember],
+  (entities, member) => _.filter(entities, {memberId: member?.id}),
+);
+
+export const selectRunningTimer = createSelector([selectOwnEntries], entries =>
+  _.maxBy(entries.filter(isTimerRunning), 'timerStartedAt'),
+);
+
+function selectOwnWeek(state, date) {
+  const memberId = selectMember(state).id;
+  const cachedWeek =
+    timesheetWeeks.selectEntities(state)[getWeekId(memberId, date)];
+  return cachedWeek ?? buildOpenWeek(memberId, date);
+}
+
+// These apply the server's rules to the cache, so that a bad entry is refused offline too.
+function checkDay(state, entry) {
+  const {id, date} = entry;
+  assertEntryFits(entry, {
+    week: selectOwnWeek(state, date),
+    loggedMinutes: sumMinutes(
+      selectOwnEntries(state).filter(
+        other => other.date === date && other.id !== id,
+      ),
+    ),
+  });
+}
+
+function checkProject(state, projectId) {
+  const project = projects.selectEntities(state)[projectId];
+  if (project) {
+    assertAcceptsTime(project);
+  }
+}
+
+const createEntry = fields => async (dispatch, getState) => {
+  checkProject(getState(), fields.projectId);
+  checkDay(
+    getState(),
+    fields.timerStartedAt ? getTimerFields(fields.timerStartedAt) : fields,
+  );
+  return dispatch(timeEntries.queueCreate(fields));
+};
+
+const updateEntry = (openedEntry, changes) => async (dispatch, getState) => {
+  const state = getState();
+  const current = selectEntry(state, openedEntry.id) ?? openedEntry;
+  const entry = {...current, ...changes};
+  assertWeekUnlocked(selectOwnWeek(state, current.date));
+  assertUnbilled(current);
+  checkProject(state, changes.projectId);
+  checkDay(state, entry);
+  return dispatch(
+    timeEntries.queueUpdate(entry.id, changes, {
+      ...selectActivityNames(state, entry),
+      weekId: getWeekId(entry.memberId, entry.date),
+    }),
+  );
+};
+
+const deleteEntry = entry => async (dispatch, getState) => {
+  assertWeekUnlocked(selectOwnWeek(getState(), entry.date));
+  assertUnbilled(entry);
+  await dispatch(timeEntries.queueRemove(entry.id));
+};
+
+/** Never refused here. The server returns the minutes that do not fit. */
+const stopTimer = (timer, stoppedAt) =>
+  timeEntries.queueAction({
+    method: 'stop',
+    recordId: timer.id,
+    fields: {stoppedAt, timerStartedAt: timer.timerStartedAt},
+    results: splitTimer(timer, stoppedAt).map(entry =>
+      _.pick(entry, ['id', ...ENTRY_FIELDS]),
+    ),
+  });
+
+// Refused edits count too, because the lock would stop them from being corrected.
+const selectUnsentEntries = state => [
+  ...timeEntries.selectAffectedRecords(state),
+  ..._.filter(selectRefusedOperations(state), {resource: timeEntries.name}).map(
+    operation => operation.record,
+  ),
+];
+
+const checkSubmission = week => (dispatch, getState) => {
+  const state = getState();
+  if (!selectIsOnline(state)) {
+    throw new ApiError({code: 'offline'});
+  }
+  assertSubmittable(week, selectRunningTimer(state));
+  const isInWeek = ({date}) => date && getWeekStart(date) === week.startDate;
+  if (selectUnsentEntries(state).some(isInWeek)) {
+    throw new Refusal('week_has_unsent_edits');
+  }
+};
+
+const submitWeek = id =>
+  timesheetWeeks.saveRecord(service => service.submit(id));
+
+export const timeActions = {
+  createEntry,
+  updateEntry,
+  deleteEntry,
+  stopTimer,
+  checkSubmission,
+  submitWeek,
+};
