@@ -29,8 +29,9 @@ test('a statement is previewed, imported and explained', async ({
   app,
   page,
 }) => {
+  const payer = await createClient(admin, {name: 'Meera Nair'});
   const invoice = await createInvoice(admin, {
-    clientId: client.id,
+    clientId: payer.id,
     date: '2026-09-01',
   });
   await openDeposits(app);
@@ -50,7 +51,6 @@ test('a statement is previewed, imported and explained', async ({
   await app.expectAccessible();
   await app.tapButton('Add 2 deposits');
   await app.tapButton('See who paid');
-  await app.tapText('Possible match');
 
   await app.expectText(`₹2,360 is ${invoice.number}, paid in full.`);
 });
