@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, describe, it} from 'node:test';
 import _ from 'lodash';
+import {comments} from '~redux/slices/commentsSlice';
 import {fetchWorkingSet} from '~redux/actions/syncActions';
 import {createCompany} from '../access/support/company.js';
 import {findLeaks, findPlantedValues} from '../access/support/plantedValues.js';
 import {startTestServer} from '../support/server.js';
+import {FAULTS} from './support/faultyProxy.js';
 import {startTestDevice} from './support/testDevice.js';
 
 const flushCache = (dispatch, getState, services) =>
@@ -66,6 +68,42 @@ describe('planted values on a device', () => {
       findLeaks('projectMember', await readSyncedDevice(device)),
       [],
     );
+  });
+
+  it("deletes a manager's local files, once they are demoted", async t => {
+    const {admin, projectManager} = company;
+    const device = await signInDevice(t, projectManager);
+    const media = device.dispatch(
+      (dispatch, getState, services) => services.media,
+    );
+    const clearFiles = t.mock.method(media, 'clearFiles');
+
+    await admin.patch(`/members/${projectManager.member.id}`, {role: 'member'});
+    await readSyncedDevice(device);
+
+    assert.equal(clearFiles.mock.callCount(), 1);
+  });
+
+  it('caches nothing from a retry that follows a demotion', async t => {
+    const {admin, otherManager, task} = company;
+    const device = await signInDevice(t, otherManager);
+    device.proxy.chooseFault = ({method}) =>
+      method === 'GET' ? FAULTS.none : FAULTS.lostResponse;
+    await device.dispatch(
+      comments.queueCreate({
+        parentType: 'task',
+        parentId: task.id,
+        body: 'Done',
+      }),
+    );
+    await device.waitForSender();
+
+    await admin.patch(`/members/${otherManager.member.id}`, {role: 'member'});
+    device.proxy.chooseFault = () => FAULTS.none;
+    await device.sendQueue();
+
+    assert.equal(_.last(device.proxy.deliveries).status, 204);
+    assert.deepEqual(device.select(comments.selectEntities), {});
   });
 
   it('drops a project once the member is removed from it', async t => {

@@ -13,8 +13,9 @@ import {
 export const enterSession = member => async (dispatch, getState, services) => {
   const organisation = member && (await services.organisation.get());
   const previous = selectMember(getState());
-  // The cache holds what one member could see in one role.
+  // The cache and the local files hold what one member could see in one role.
   if (previous?.id !== member?.id || previous?.role !== member?.role) {
+    await Promise.allSettled([services.media.clearFiles()]);
     dispatch(cacheCleared());
   }
   dispatch(sessionReceived({member, organisation}));

@@ -24,7 +24,8 @@ function callService(services, {key, resource, method, recordId, fields}) {
 }
 
 function parseResponse(operation, response) {
-  if (operation.method === 'remove') {
+  // A retry has no body if the member lost access after the first attempt was applied.
+  if (operation.method === 'remove' || !response) {
     return {records: [], leftovers: []};
   }
   const {leftovers = [], ...body} = response;
