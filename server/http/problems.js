@@ -15,11 +15,8 @@ function toRefusal(error) {
 
 /** Builds the middleware that answers every error as RFC 9457 problem JSON. */
 export const createErrorHandler =
+  // eslint-disable-next-line no-unused-vars -- Express detects an error handler by its four parameters.
   logger => (error, request, response, next) => {
-    if (response.headersSent) {
-      next(error);
-      return;
-    }
     const refusal = toRefusal(error);
     if (refusal.status >= 500) {
       // The route pattern and the stack only: URLs and pg's details can hold secrets.
@@ -27,6 +24,11 @@ export const createErrorHandler =
         {stack: refusal.cause.stack},
         `${request.method} ${request.route?.path} failed`,
       );
+    }
+    if (response.headersSent) {
+      // So that a partial body cannot pass for a complete one.
+      response.destroy();
+      return;
     }
     if (refusal.status === 429) {
       response.set('Retry-After', String(refusal.params.minutes * 60));

@@ -17,11 +17,12 @@ const TEST_OPTIONS = {timeout: 45_000};
 
 describe('database faults', () => {
   let deployment;
+  let server;
   let admin;
 
   before(async () => {
     deployment = await createDeployment();
-    const server = await deployment.startServer({
+    server = await deployment.startServer({
       DATABASE_TIMEOUT_SECONDS: '3',
     });
     // The daily job runs at start, and its queries could trigger a fault meant for a request.
@@ -84,6 +85,14 @@ describe('database faults', () => {
       admin.post(`/documents/${invoice.id}/email`, {to: 'a@client.example'}),
       UNAVAILABLE,
     );
+  });
+
+  it('aborts and logs a download whose connection drops', async () => {
+    deployment.proxy.dropAfterQuery('SELECT * FROM billed_time');
+
+    await assert.rejects(admin.get('/export'), {message: 'terminated'});
+
+    await server.waitForLog('GET /export failed');
   });
 
   it('answers a lost COMMIT response with 503, and its retry with the result', async () => {

@@ -19,6 +19,7 @@ export async function startServerProcess(settings) {
   child.stdout.on('data', chunk => {
     output += chunk;
   });
+  const waitForLog = text => waitUntil(() => output.includes(text));
   const hasExited = () => child.exitCode !== null || child.signalCode !== null;
 
   async function killProcess() {
@@ -41,9 +42,10 @@ export async function startServerProcess(settings) {
   return {
     url,
     killProcess,
+    waitForLog,
     async requestShutdown() {
       child.kill('SIGTERM');
-      await waitUntil(() => output.includes('Stopping'));
+      await waitForLog('Stopping');
     },
     async waitForExitCode() {
       await waitUntil(hasExited);
