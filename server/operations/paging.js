@@ -28,15 +28,11 @@ function decodeCursor(text, sortFields) {
     JSON.parse,
     Buffer.from(text, 'base64url').toString(),
   );
-  const isValid =
-    !_.isError(cursor) &&
-    sortFields.every(
-      field => SORT_FIELDS[field].safeParse(cursor?.[field]).success,
-    );
-  if (!isValid) {
+  const {data} = z.object(_.pick(SORT_FIELDS, sortFields)).safeParse(cursor);
+  if (!data) {
     throw new Refusal('invalid_cursor');
   }
-  return cursor;
+  return data;
 }
 
 /**
