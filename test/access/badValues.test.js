@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
-import {before, it} from 'node:test';
+import {afterEach, before, it} from 'node:test';
 import fc from 'fast-check';
 import _ from 'lodash';
+import {generateGstin} from '../support/accounts.js';
+import {PAYMENT_DETAILS} from '../support/paymentLinks.js';
 import {describePostgres} from '../support/suites.js';
+import {startTimer} from '../support/time.js';
 import {
   BAD_BODIES,
   BAD_BODY_HEADERS,
@@ -82,6 +85,7 @@ function listFieldMutations(route, part, sample) {
 function listMutations(route, sample) {
   const hasBody = route.body || route.bodyFormat;
   return [
+    {label: 'the valid sample', apply: _.identity},
     ...listFieldMutations(route, 'query', sample),
     ...listFieldMutations(route, 'body', sample),
     ..._.keys(sample.params).flatMap(name =>
@@ -100,6 +104,14 @@ describePostgres('bad values', server => {
   before(async () => {
     company = await createCompany(server);
   });
+
+  // A blank value clears these settings, and other routes' samples need them.
+  afterEach(() =>
+    company.admin.patch('/organisation', {
+      ...PAYMENT_DETAILS,
+      gstin: generateGstin('29'),
+    }),
+  );
 
   const prepareRequest = async route => ({
     caller:
@@ -131,15 +143,28 @@ describePostgres('bad values', server => {
     return failures;
   }
 
-  const takesInput = ({path, query, body, bodyFormat}) =>
-    query || body || bodyFormat || path.includes(':');
+  const routes = _.reject(POLICY_ROUTES, {name: 'POST /auth/logout'});
 
   // Reads come last, so that they also meet the extreme values that the writes accepted.
-  for (const route of _.sortBy(POLICY_ROUTES.filter(takesInput), {
-    method: 'get',
-  })) {
+  for (const route of _.sortBy(routes, {method: 'get'})) {
     it(`${route.name} gives no server error`, async () => {
       assert.deepEqual(await listFailures(route), []);
     });
   }
+
+  it('gives no server error for a timer that spans the allowed years', async () => {
+    const {projectMember, project} = company;
+    const instants = ['2000-01-01T00:00:00+23:59', '2099-12-31T23:59:59-23:59'];
+
+    for (const [startedAt, stoppedAt] of [instants, [...instants].reverse()]) {
+      const {id} = await startTimer(projectMember, project, startedAt);
+      const {status} = await projectMember.send(
+        'POST',
+        `/time-entries/${id}/stop`,
+        {stoppedAt},
+      );
+
+      assert.ok(status < 500, `status=${status} for startedAt=${startedAt}`);
+    }
+  });
 });

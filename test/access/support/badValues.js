@@ -20,6 +20,12 @@ const WRONG_TYPES = [
   {length: 1e9},
 ];
 const NUMBERS = [0, -1, 0.001, 5e-324, 2 ** 31, 2 ** 53 - 1, 1e308, 1e9, 1e10];
+const MAPS = [
+  {[NIL_ID]: 1},
+  {'99-00': 99999999},
+  {name: 2 ** 31},
+  {constructor: 0},
+];
 const NUMBER_TEXTS = ['NaN', '1e999999999', '9'.repeat(400)];
 const TEXTS = [
   '',
@@ -81,7 +87,7 @@ const DEEP_OBJECT = `${'{"a":'.repeat(NESTING_DEPTH)}1${'}'.repeat(NESTING_DEPTH
 
 // These are JSON texts, because JSON.stringify cannot write the last four.
 const BAD_JSON = [
-  ...[WRONG_TYPES, NUMBERS, TEXTS].flat().map(toJson),
+  ...[WRONG_TYPES, MAPS, NUMBERS, TEXTS].flat().map(toJson),
   ...generateValues(fc.json(), 4),
   '1e999',
   '{"__proto__":{"role":"admin"}}',
