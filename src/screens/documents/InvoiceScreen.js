@@ -25,7 +25,7 @@ import {DocumentTerms} from './components/detail/DocumentTerms';
 import {DraftButtons} from './components/detail/DraftButtons';
 import {InvoiceLinks} from './components/detail/InvoiceLinks';
 import {StatusCard} from './components/detail/StatusCard';
-import {useInvoiceMenu} from './useInvoiceMenu';
+import {useInvoiceMenu} from '~hooks/documents/useInvoiceMenu';
 import {useIssueStep} from './useIssueStep';
 
 export const InvoiceScreen = ({route}) => {

@@ -12,12 +12,12 @@ import {DocumentPage} from '~screens/documents/components/detail/DocumentPage';
 import {DocumentTerms} from '~screens/documents/components/detail/DocumentTerms';
 import {DraftButtons} from '~screens/documents/components/detail/DraftButtons';
 import {StatusCard} from '~screens/documents/components/detail/StatusCard';
-import {useEditCopy} from '~screens/documents/useEditCopy';
+import {useEditCopy} from '~hooks/documents/useEditCopy';
 import {AnswerButtons} from './components/AnswerButtons';
 import {ConvertButtons} from './components/ConvertButtons';
 import {ProposalLinks} from './components/ProposalLinks';
 import {RichTextView} from './components/RichTextView';
-import {useSendStep} from './useSendStep';
+import {useSendStep} from '~hooks/proposals/useSendStep';
 
 export const ProposalScreen = ({route}) => {
   const {t} = useTranslation();

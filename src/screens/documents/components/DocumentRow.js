@@ -4,8 +4,8 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
-import {DOCUMENT_TYPES} from '../documentTypes';
-import {useDocumentStatus} from '../useDocumentStatus';
+import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
+import {useDocumentStatus} from '~hooks/documents/useDocumentStatus';
 
 /** With `hidesClient`, for one client's list, the number is the title. */
 export const DocumentRow = memo(({document, hidesClient}) => {

@@ -5,7 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, StatusPill, TextButton} from '~components';
-import {DOCUMENT_TYPES} from '~screens/documents/documentTypes';
+import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 import {sizes, spacing} from '~theme';
 
 const STATUS_TONES = {

@@ -1,5 +1,5 @@
 import {DocumentForm} from '~screens/documents/components/editor/DocumentForm';
-import {useSendStep} from '../useSendStep';
+import {useSendStep} from '~hooks/proposals/useSendStep';
 import {IntroField} from './IntroField';
 
 export const ProposalForm = props => {

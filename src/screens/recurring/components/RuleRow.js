@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
 import {useRuleTotals} from '~hooks/recurring/useRecurringRules';
-import {useRuleStatus} from '../useRuleStatus';
+import {useRuleStatus} from '~hooks/recurring/useRuleStatus';
 
 export const RuleRow = memo(({rule}) => {
   const {t} = useTranslation();

@@ -11,7 +11,7 @@ import {
 } from '~components';
 import {useRuleTotals} from '~hooks/recurring/useRecurringRules';
 import {spacing} from '~theme';
-import {useRuleStatus} from '../useRuleStatus';
+import {useRuleStatus} from '~hooks/recurring/useRuleStatus';
 
 export const RuleSummary = ({rule}) => {
   const {t} = useTranslation();

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {FormPage, Notice} from '~components';
 import {useTemplateForm} from '~hooks/recurring/useTemplateForm';
 import {ChargeSections} from '~screens/documents/components/editor/ChargeSections';
-import {useFormTotals} from '~screens/documents/components/editor/useFormTotals';
+import {useFormTotals} from '~hooks/documents/useFormTotals';
 
 export const TemplateForm = ({title, rule, onSaved}) => {
   const {t} = useTranslation();

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {DetailRow, Divider, Section} from '~components';
 import {useClient} from '~hooks/clients/useClients';
 import {useOrganisation} from '~hooks/useSession';
-import {DOCUMENT_TYPES} from '../../documentTypes';
+import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 import {Party} from './Party';
 
 /** The parties and dates, then `children`. A draft has no frozen parties, so it shows the current ones. */

@@ -11,7 +11,7 @@ import {Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useDocumentActions} from '~hooks/documents/useDocuments';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';
-import {useEditCopy} from '../../useEditCopy';
+import {useEditCopy} from '~hooks/documents/useEditCopy';
 
 /** The frame of a document's screen. Its menu has E-mail, Duplicate, `menuActions`, and Delete for a draft. */
 export const DocumentPage = ({

@@ -7,7 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, Button, Card, StatusPill} from '~components';
 import {useShareDocument} from '~hooks/documents/useDocumentPdf';
 import {spacing} from '~theme';
-import {useDocumentStatus} from '../../useDocumentStatus';
+import {useDocumentStatus} from '~hooks/documents/useDocumentStatus';
 import {Settlement} from './Settlement';
 
 const PdfButtons = ({document}) => {

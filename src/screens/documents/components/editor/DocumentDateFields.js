@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {DateField, FieldRow} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useOrganisation} from '~hooks/useSession';
-import {DOCUMENT_TYPES} from '../../documentTypes';
+import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 
 /** The due date or validity follows the date until the user sets it. */
 export const DocumentDateFields = memo(({type}) => {

@@ -3,7 +3,7 @@ import {ChargeSections} from './ChargeSections';
 import {DocumentDateFields} from './DocumentDateFields';
 import {EditorFooter} from './EditorFooter';
 import {RecipientFields} from './RecipientFields';
-import {useDocumentForm} from './useDocumentForm';
+import {useDocumentForm} from '~hooks/documents/useDocumentForm';
 
 /**
  * The editor of every document type. `issueStep` has the shape that useIssueStep

@@ -4,7 +4,7 @@ import {LinesSection} from '../LinesSection';
 import {AddLineButtons} from './AddLineButtons';
 import {ClosedLine} from './ClosedLine';
 import {OpenLine} from './OpenLine';
-import {useLineEditing} from './useLineEditing';
+import {useLineEditing} from '~hooks/documents/useLineEditing';
 
 export const LinesEditor = ({isTaxed}) => {
   const {lines, openKeys, actions} = useLineEditing();

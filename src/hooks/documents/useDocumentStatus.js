@@ -3,7 +3,7 @@ import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import {isOverdue} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
 import {useTranslation} from 'react-i18next';
-import {useToday} from '~hooks/useToday';
+import {useToday} from '../useToday';
 
 const STATUS_TONES = {
   draft: 'neutral',

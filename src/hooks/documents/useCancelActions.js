@@ -6,8 +6,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useDocumentActions} from '~hooks/documents/useDocuments';
-import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
+import {useDocumentActions} from './useDocuments';
+import {useReasonPrompt} from '../forms/useReasonPrompt';
 
 /** Returns the menu actions that cancel `invoice`, or none unless it is issued. */
 export function useCancelActions(invoice, issuedCreditNotes) {

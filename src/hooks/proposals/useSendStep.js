@@ -3,9 +3,9 @@ import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import {formatRupees} from '@kaambahi/domain/money';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useQuoteActions} from '~hooks/proposals/useQuotes';
-import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
-import {useToday} from '~hooks/useToday';
+import {useQuoteActions} from './useQuotes';
+import {useLedgerConnection} from '../data/useLedgerConnection';
+import {useToday} from '../useToday';
 
 /** The step that numbers a draft proposal. It has the shape that useIssueStep returns. */
 export function useSendStep() {

@@ -9,12 +9,12 @@ import _ from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useDraftSaver} from '~hooks/documents/useDraftSaver';
-import {useErrorMessage} from '~hooks/useErrorMessage';
-import {useForm} from '~hooks/forms/useForm';
-import {useOrganisation} from '~hooks/useSession';
-import {useToday} from '~hooks/useToday';
-import {DOCUMENT_TYPES} from '../../documentTypes';
+import {useDraftSaver} from './useDraftSaver';
+import {useErrorMessage} from '../useErrorMessage';
+import {useForm} from '../forms/useForm';
+import {useOrganisation} from '../useSession';
+import {useToday} from '../useToday';
+import {DOCUMENT_TYPES} from './documentTypes';
 import {useFormTotals} from './useFormTotals';
 
 function showDocument(navigation, {id, type}) {

@@ -1,6 +1,6 @@
 import {calculateFormTotals} from '@kaambahi/domain/documents/formTotals';
 import {useMemo} from 'react';
-import {useOrganisation} from '~hooks/useSession';
+import {useOrganisation} from '../useSession';
 
 export function useFormTotals({lines, discount, discountUnit, placeOfSupply}) {
   const organisation = useOrganisation();

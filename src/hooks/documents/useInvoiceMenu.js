@@ -8,7 +8,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
-import {useCurrentMember} from '~hooks/useSession';
+import {useCurrentMember} from '../useSession';
 import {useCancelActions} from './useCancelActions';
 
 /** Returns the invoice's menu actions. Those that need a sheet call `openSheet(name)`. */

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useDocumentActions} from '~hooks/documents/useDocuments';
+import {useDocumentActions} from './useDocuments';
 
 /** Returns a function that duplicates a document and opens the copy in the editor. */
 export function useEditCopy() {
