@@ -5,7 +5,7 @@ import {MINUTES_PER_DAY, MINUTES_PER_HOUR} from './durations.js';
 import {createDayRefusal, getAvailableMinutes} from './entries.js';
 import {getWeekId} from './weeks.js';
 
-const CONFIRMATION_THRESHOLD_MINUTES = 12 * MINUTES_PER_HOUR;
+export const CONFIRMATION_THRESHOLD_MINUTES = 12 * MINUTES_PER_HOUR;
 const MAX_TIMER_MINUTES = 31 * MINUTES_PER_DAY;
 
 const countMinutesBetween = (from, to) =>

@@ -62,3 +62,9 @@ export const buildOpenWeek = (memberId, date) => ({
 
 export const isWeekLocked = ({status}) =>
   status === 'submitted' || status === 'approved';
+
+/** True from a rejection or a reopening until the week is submitted again. */
+export const isWeekReturned = ({reason}) => reason !== null;
+
+export const hasUnsubmittedTime = week =>
+  !isWeekLocked(week) && week.minutes > 0;

@@ -10,6 +10,7 @@ import {removeStoredCopies} from './lostAccess.js';
 import {queueMail} from './mail/queue.js';
 import {fetchPage} from './paging.js';
 import {buildRecord, createId, requireRecord} from './records.js';
+import {stopTimerOnDeactivation} from './time/timer.js';
 
 /** Only admins see `hourlyCost` and `isInvited`. */
 async function presentMembers({store, orgId, member: viewer}, members) {
@@ -121,6 +122,9 @@ export async function updateMember(context, {id, ...changes}) {
       member.active ? 'member_reactivated' : 'member_deactivated',
     );
     await revokeUserSessions(context, member.userId);
+  }
+  if (!member.active) {
+    await stopTimerOnDeactivation(context, id);
   }
   announceChange(context, 'members', EVERYONE);
   return getMember(context, member);

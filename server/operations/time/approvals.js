@@ -1,4 +1,5 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
+import {isAdmin} from '@kaambahi/domain/roles';
 import {
   applyApproval,
   applyRejection,
@@ -41,15 +42,23 @@ async function saveWeek(context, week, action, details) {
   return presentWeek({...week, approverName}, member);
 }
 
+/** An admin submits for a deactivated member, whose hours could otherwise never be billed. */
+async function canSubmitWeek({store, orgId, member}, {memberId}) {
+  return (
+    memberId === member.id ||
+    (isAdmin(member) && !(await store.members.find(orgId, memberId)).active)
+  );
+}
+
 export async function submitWeek(context, {id}) {
-  const {store, member} = context;
+  const {store} = context;
   const current = await lockWeek(context, id);
-  if (current.memberId !== member.id) {
+  if (!(await canSubmitWeek(context, current))) {
     throw new Refusal('week_not_own');
   }
   const week = applySubmission(
     current,
-    await store.timeEntries.findRunning(member.id),
+    await store.timeEntries.findRunning(current.memberId),
   );
   await notifyOfWeek(
     context,

@@ -1,4 +1,4 @@
-import {addDays} from '@kaambahi/domain/calendar';
+import {addDays, addMinutes} from '@kaambahi/domain/calendar';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {
   ENTRY_FIELDS,
@@ -6,6 +6,7 @@ import {
   sumMinutes,
 } from '@kaambahi/domain/time/entries';
 import {
+  CONFIRMATION_THRESHOLD_MINUTES,
   deriveEntryId,
   getTimerFields,
   getTimerMinutes,
@@ -68,6 +69,27 @@ export async function startTimer(context, timer) {
     runningTimer && (await stopAutomatically(context, runningTimer, timer));
   await timeEntries.insert(timer);
   return {...timer, leftovers: stopped?.leftovers ?? []};
+}
+
+/**
+ * A deactivated member cannot confirm a long timer, so its first 12 hours are
+ * saved as non-billable.
+ */
+export async function stopTimerOnDeactivation(context, memberId) {
+  const {store, now} = context;
+  await store.timeEntries.lockMember(memberId);
+  const timer = await store.timeEntries.findRunning(memberId);
+  if (!timer) {
+    return;
+  }
+  const isUnconfirmed = needsConfirmation(timer, now);
+  await finishTimer(
+    context,
+    {...timer, autoStopped: true, billable: timer.billable && !isUnconfirmed},
+    isUnconfirmed
+      ? addMinutes(timer.timerStartedAt, CONFIRMATION_THRESHOLD_MINUTES)
+      : now,
+  );
 }
 
 /** Lists the entries that a stopped timer became, given the first. */

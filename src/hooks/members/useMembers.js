@@ -19,6 +19,9 @@ export function useMemberName() {
   return useCallback(id => entities[id]?.name ?? '', [entities]);
 }
 
+export const useIsDeactivated = id =>
+  useSelector(state => members.selectEntities(state)[id]?.active === false);
+
 export function useMember(id) {
   const {record, request} = useRecord(members, id);
   return {member: record, request};

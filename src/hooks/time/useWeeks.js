@@ -5,6 +5,8 @@ import {
   addWeeks,
   buildOpenWeek,
   getWeekRange,
+  hasUnsubmittedTime,
+  isWeekReturned,
 } from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
 import {useSelector} from 'react-redux';
@@ -41,6 +43,9 @@ function attachEntries(week, entries) {
 
 export const useWeekList = filter => useRecordList(timesheetWeeks, filter);
 
+export const useAllWeeks = filter =>
+  useRecordList(timesheetWeeks, filter, {loadsAllPages: true});
+
 /** Returns the member's `week` that contains `date`, and the `previousWeek`, with their entries. */
 export function useOwnWeek(date) {
   const memberId = useCurrentMember().id;
@@ -68,6 +73,14 @@ export function useOwnWeek(date) {
     previousWeek,
     request: {...request, hasData: request.hasData && isKnown},
   };
+}
+
+/** Returns the member's returned weeks, however old, and `previousWeek` if it is not submitted. */
+export function useWeeksToSubmit(previousWeek) {
+  const {records} = useWeekList({memberId: previousWeek.memberId});
+  return _.unionBy([previousWeek], records.filter(isWeekReturned), 'id').filter(
+    hasUnsubmittedTime,
+  );
 }
 
 /** Returns an empty row for each open project and task that only `previousWeek` has. */

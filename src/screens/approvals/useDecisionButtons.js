@@ -1,9 +1,12 @@
 import {isAdmin} from '@kaambahi/domain/roles';
+import {hasUnsubmittedTime} from '@kaambahi/domain/time/weeks';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
+import {useIsDeactivated} from '~hooks/members/useMembers';
 import {useApprovals} from '~hooks/time/useApprovals';
+import {useTimeActions} from '~hooks/time/useTimeEntries';
 import {useCurrentMember} from '~hooks/useSession';
 
 /** Returns a row of the decisions that the member can make on `week`, or null if there are none. */
@@ -14,12 +17,21 @@ export function useDecisionButtons(week) {
   const {approveWeeks, rejectWeek, reopenWeek} = useApprovals({
     onDecided: navigation.goBack,
   });
+  const {submitWeek} = useTimeActions();
+  const isOwnerDeactivated = useIsDeactivated(week?.memberId);
+  const canSubmit =
+    isOwnerDeactivated && isAdmin(member) && hasUnsubmittedTime(week);
   const canReject =
     week?.status === 'submitted' &&
     (isAdmin(member) || week.memberId !== member.id);
   const canReopen = week?.status === 'approved' && isAdmin(member);
 
   const buttons = _.compact([
+    canSubmit && {
+      variant: 'main',
+      label: t('approvals.submit.action'),
+      onPress: () => submitWeek(week.id),
+    },
     canReopen && {
       variant: 'secondary',
       label: t('approvals.reopen.action'),

@@ -7,6 +7,7 @@ import {AccessSection} from './AccessSection';
 import {MemberIdentity} from './MemberIdentity';
 import {MemberNotice} from './MemberNotice';
 import {ReassignmentSheet} from './ReassignmentSheet';
+import {UnsubmittedWeeksSection} from './UnsubmittedWeeksSection';
 
 export const MemberDetails = ({member, deletionRequest, isEditable}) => {
   const {t} = useTranslation();
@@ -45,6 +46,7 @@ export const MemberDetails = ({member, deletionRequest, isEditable}) => {
           />
         </Section>
       )}
+      {!member.active && <UnsubmittedWeeksSection memberId={member.id} />}
       {isEditable && (
         <AccessSection
           member={member}
