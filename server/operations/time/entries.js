@@ -7,8 +7,8 @@ import {
   assertWeekUnlocked,
   isTimerRunning,
 } from '@kaambahi/domain/time/entries';
+import {summariseShares} from '@kaambahi/domain/time/shares';
 import {getTimerFields} from '@kaambahi/domain/time/timer';
-import _ from 'lodash';
 import {fetchPage} from '../paging.js';
 import {requireVisibleProject} from '../projects/access.js';
 import {
@@ -37,11 +37,12 @@ export const getTimeEntry = async (context, {id}) =>
 export async function getTimeSummary(context, {projectId}) {
   const {store, orgId, member} = context;
   await requireVisibleProject(context, projectId);
-  const shares = await store.timeEntries.sumByMember(orgId, projectId);
+  const summary = summariseShares(
+    await store.timeEntries.sumByMember(orgId, projectId),
+  );
   return {
-    minutes: _.sumBy(shares, 'minutes'),
-    billableMinutes: _.sumBy(shares, 'billableMinutes'),
-    members: _.orderBy(shares, ['minutes', 'memberId'], 'desc').filter(
+    ...summary,
+    members: summary.members.filter(
       ({memberId}) => hasFinanceRole(member) || memberId === member.id,
     ),
   };

@@ -3,11 +3,13 @@ import {formatDuration} from '@kaambahi/domain/time/durations';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Card, ProgressBar} from '~components';
+import {useLoggedMinutes} from '~hooks/time/useProjectTime';
 import {getBudgetTone} from '../projectTones';
 
 export const BudgetCard = ({project}) => {
   const {t} = useTranslation();
-  const usage = calculateBudgetUsage(project);
+  const loggedMinutes = useLoggedMinutes(project);
+  const usage = calculateBudgetUsage({...project, loggedMinutes});
   const tone = getBudgetTone(usage);
   const summary = usage
     ? t(usage.isExceeded ? 'projects.budget.over' : 'projects.budget.left', {
@@ -22,9 +24,7 @@ export const BudgetCard = ({project}) => {
         <AppText variant="label" color="textSecondary">
           {t('projects.budget.logged')}
         </AppText>
-        <AppText variant="display">
-          {formatDuration(project.loggedMinutes)}
-        </AppText>
+        <AppText variant="display">{formatDuration(loggedMinutes)}</AppText>
       </View>
       {usage && (
         <ProgressBar

@@ -4,12 +4,14 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useLoggedMinutes} from '~hooks/time/useProjectTime';
 import {getBudgetTone, PROJECT_STATUS_TONES} from '../projectTones';
 
 export const ProjectRow = memo(({project}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const usage = calculateBudgetUsage(project);
+  const loggedMinutes = useLoggedMinutes(project);
+  const usage = calculateBudgetUsage({...project, loggedMinutes});
   // Most projects are active, so only the exceptions carry a pill.
   const pill = project.status !== 'active' && {
     label: t(`projects.statuses.${project.status}`),
@@ -21,7 +23,7 @@ export const ProjectRow = memo(({project}) => {
       title={project.name}
       subtitle={project.clientName ?? t('projects.internal')}
       pill={pill}
-      value={formatDuration(project.loggedMinutes)}
+      value={formatDuration(loggedMinutes)}
       valueTone={getBudgetTone(usage)}
       caption={
         usage &&

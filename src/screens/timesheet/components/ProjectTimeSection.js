@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DetailRow, ListRow} from '~components';
 import {useMemberName} from '~hooks/members/useMembers';
-import {useProjectTimeSummary} from '~hooks/time/useTimeEntries';
+import {useProjectTimeSummary} from '~hooks/time/useProjectTime';
 import {useCurrentMember} from '~hooks/useSession';
 import {spacing} from '~theme';
 import {useEntrySheet} from '../useEntrySheet';
