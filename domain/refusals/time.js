@@ -8,7 +8,8 @@ export const TIME_REFUSALS = {
   time_project_archived: {
     status: 409,
     field: 'projectId',
-    message: 'This project is archived. Choose another.',
+    message:
+      'This project is archived. Ask its manager to restore it, or choose another.',
   },
   time_task_mismatch: {
     status: 422,

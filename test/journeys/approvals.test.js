@@ -21,7 +21,7 @@ test.beforeEach(async ({app, server}) => {
 });
 
 test('approves a week from Home in two taps', async ({app}) => {
-  await app.tapText('Test member');
+  await app.tapText('1 week to approve');
   await app.expectText(task.title);
   await app.expectAccessible();
   await app.tapButton('Approve');
@@ -31,7 +31,7 @@ test('approves a week from Home in two taps', async ({app}) => {
 });
 
 test('rejects a week with a reason', async ({app}) => {
-  await app.tapText('Test member');
+  await app.tapText('1 week to approve');
   await app.tapButton('Reject');
   await app.fillField('Reason', 'Monday is missing');
   await app.tapDialogButton('Reject week');

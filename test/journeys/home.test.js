@@ -1,5 +1,6 @@
 import {addMember, createAdmin} from '../support/accounts.js';
 import {createInvoice, recordPayment} from '../support/billing.js';
+import {createTimeTeam, logTime, submitWeek} from '../support/time.js';
 import {expect, test} from './support/fixtures.js';
 
 const OVERDUE_DATES = {date: '2026-11-01', dueDate: '2026-12-01'};
@@ -48,4 +49,18 @@ test('See all opens the Overdue filter', async ({app, page, server}) => {
   await app.tapButton('See all');
 
   await expect(page.getByRole('radio', {name: /^Overdue/})).toBeChecked();
+});
+
+test('Home counts down the weeks to approve', async ({app, server}) => {
+  const {manager, member, project} = await createTimeTeam(server);
+  for (const date of ['2026-12-21', '2026-12-28']) {
+    await logTime(member, project, {date});
+    await submitWeek(member, date);
+  }
+  await app.signIn(manager);
+
+  await app.tapText('2 weeks to approve');
+  await app.tapButton('Approve');
+
+  await app.expectText('1 week to approve');
 });

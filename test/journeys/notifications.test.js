@@ -1,7 +1,30 @@
 import _ from 'lodash';
+import {createAdmin} from '../support/accounts.js';
 import {addComment, createProjectTeam} from '../support/messages.js';
+import {createRule, runDailyJobOn} from '../support/recurring.js';
+import {
+  createTimeTeam,
+  getWeekPath,
+  logTime,
+  submitWeek,
+} from '../support/time.js';
 import {createTask} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
+
+const WEEK_START = '2026-12-21';
+
+async function submitOldWeek(server) {
+  const {admin, member, project} = await createTimeTeam(server);
+  await logTime(member, project, {date: WEEK_START});
+  await submitWeek(member, WEEK_START);
+  return {admin, member, weekPath: getWeekPath(member, WEEK_START)};
+}
+
+async function openNotification(app, account, text) {
+  await app.signIn(account);
+  await app.page.getByRole('button', {name: /^Notifications/}).click();
+  await app.page.getByRole('button', {name: text}).click();
+}
 
 test('a notification arrives as a toast that opens its task', async ({
   app,
@@ -74,4 +97,41 @@ test('the bell sends no request when a screen opens', async ({app, server}) => {
 
   await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
   expect(urls.filter(url => url.includes('/notifications/counts'))).toEqual([]);
+});
+
+test('a rejection opens its week', async ({app, server}) => {
+  const {admin, member, weekPath} = await submitOldWeek(server);
+  await admin.post(`${weekPath}/reject`, {reason: 'Tuesday is missing'});
+
+  await openNotification(app, member, 'rejected your week');
+
+  await app.expectText('21 – 27 Dec 2026');
+  await app.expectText('Tuesday is missing');
+});
+
+test('a reopening opens its week', async ({app, server}) => {
+  const {admin, member, weekPath} = await submitOldWeek(server);
+  await admin.post(`${weekPath}/approve`);
+  await admin.post(`${weekPath}/reopen`, {reason: 'Wrong project'});
+
+  await openNotification(app, member, 'reopened your week');
+
+  await app.expectText('21 – 27 Dec 2026');
+  await app.expectText('Wrong project');
+});
+
+test('a refused auto-issue opens its draft', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  await createRule(admin, {autoIssue: true});
+  // The next number would pass 16 characters.
+  await admin.patch('/organisation', {
+    invoicePrefix: 'ABCDE',
+    nextInvoiceSeq: {'26-27': 10000},
+  });
+  await runDailyJobOn(server, admin, '2027-01-31');
+  await app.setTime(server.clock.getTime());
+
+  await openNotification(app, admin, 'needs a look');
+
+  await expect(app.getButton('Issue')).toBeVisible();
 });

@@ -176,3 +176,44 @@ test('does not show a week that is not on the phone as empty', async ({
     'You are offline, and this is not saved on your phone yet.',
   );
 });
+
+test("a project's hours include time that is not sent yet", async ({app}) => {
+  await logTime(manager, project, {minutes: 120});
+  await app.openMenuEntry('Projects');
+  await app.tapText(project.name);
+  await app.tapTab('Time');
+  await app.expectText('Total2h');
+  await goOfflineOnceCached(app);
+
+  await app.tapButton('Log time');
+  await app.fillField('Duration', '90m');
+  await app.tapButton('Save time');
+
+  await app.expectText('Total3h 30m');
+  await app.tapTab('Overview');
+  await app.expectText('Hours logged3h 30m');
+});
+
+test('a cell is 44 points wide on a 320-point phone', async ({app, page}) => {
+  await logTime(member, project, {taskId: task.id, date: '2027-01-04'});
+  await page.setViewportSize({width: 320, height: 640});
+  await app.openMenuEntry('Timesheet');
+
+  const cell = getCell(app, 'Monday, 4 Jan', '1h');
+
+  await expect(cell).toBeInViewport({ratio: 1});
+  expect((await cell.boundingBox()).width).toBeGreaterThanOrEqual(44);
+});
+
+test('Home leads to an old week that was rejected', async ({app}) => {
+  const date = '2026-12-07';
+  await logTime(member, project, {date, minutes: 135});
+  await submitWeek(member, date);
+  await manager.post(`${getWeekPath(member, date)}/reject`, {
+    reason: 'Too short',
+  });
+
+  await app.tapText('7 – 13 Dec 2026 was rejected');
+
+  await app.expectText('2h 15m');
+});

@@ -104,6 +104,42 @@ test('an entry refused by a full day is edited and sent', async ({
   await expect.poll(sumServerMinutes).toBe(1440);
 });
 
+test('an entry on a project archived meanwhile is retried after a restore', async ({
+  app,
+  server,
+}) => {
+  const {admin, project, sumServerMinutes} = await saveEntryOffline(
+    app,
+    server,
+  );
+  await admin.patch(`/projects/${project.id}`, {status: 'archived'});
+  await openNeedsAttention(app);
+  await admin.patch(`/projects/${project.id}`, {status: 'active'});
+
+  await app.tapButton('Retry');
+
+  await expect.poll(sumServerMinutes).toBe(90);
+});
+
+test('an entry on a project archived meanwhile moves to another project', async ({
+  app,
+  server,
+}) => {
+  const {admin, staff, project, sumServerMinutes} = await saveEntryOffline(
+    app,
+    server,
+  );
+  await createProject(admin, {name: 'Support', memberIds: [staff.member.id]});
+  await admin.patch(`/projects/${project.id}`, {status: 'archived'});
+  await openNeedsAttention(app);
+
+  await app.tapButton('Edit');
+  await app.chooseOption('Project', 'Support');
+  await app.tapButton('Save time');
+
+  await expect.poll(sumServerMinutes).toBe(90);
+});
+
 test('a refused entry is discarded after a confirmation', async ({
   app,
   server,

@@ -6,15 +6,12 @@ import {Page} from '~components';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
 import {useSession} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
-import {ApprovalsSection} from '~screens/approvals/components/ApprovalsSection';
-import {WaitingDepositsSection} from '~screens/bankLines/components/WaitingDepositsSection';
-import {WaitingReportsSection} from '~screens/paymentLinks/components/WaitingReportsSection';
-import {UnbilledTimeSection} from '~screens/timeBilling/components/UnbilledTimeSection';
 import {MainMenu} from './components/MainMenu';
 import {MoneyTiles} from './components/MoneyTiles';
 import {MyTasksSection} from './components/MyTasksSection';
 import {OverdueInvoicesSection} from './components/OverdueInvoicesSection';
 import {TodayHoursSection} from './components/TodayHoursSection';
+import {WaitingSection} from './components/WaitingSection';
 
 export const HomeScreen = () => {
   const {t} = useTranslation();
@@ -22,6 +19,7 @@ export const HomeScreen = () => {
   const today = useToday();
   const request = useHomeRefresh();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isFinanceRole = hasFinanceRole(member);
 
   return (
     <Page
@@ -30,18 +28,11 @@ export const HomeScreen = () => {
       title={t('home.greeting', {name: member.name})}
       subtitle={`${formatDate(today)} · ${organisation.name}`}
       onMenu={() => setIsMenuOpen(true)}>
-      {hasFinanceRole(member) && (
-        <>
-          <MoneyTiles />
-          <WaitingDepositsSection />
-          <WaitingReportsSection />
-          <ApprovalsSection />
-          <UnbilledTimeSection />
-          <OverdueInvoicesSection />
-        </>
-      )}
+      {isFinanceRole && <MoneyTiles />}
+      {isFinanceRole && <WaitingSection />}
       <TodayHoursSection />
       <MyTasksSection />
+      {isFinanceRole && <OverdueInvoicesSection />}
       {isMenuOpen && <MainMenu onClose={() => setIsMenuOpen(false)} />}
     </Page>
   );

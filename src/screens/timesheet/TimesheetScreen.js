@@ -1,4 +1,8 @@
-import {getWeekStart, isWeekLocked} from '@kaambahi/domain/time/weeks';
+import {
+  getWeekStart,
+  hasUnsubmittedTime,
+  isWeekLocked,
+} from '@kaambahi/domain/time/weeks';
 import {useTranslation} from 'react-i18next';
 import {Button, Page, RequestState} from '~components';
 import {useDialogs} from '~context/DialogContext';
@@ -39,8 +43,7 @@ export const TimesheetScreen = ({navigation, route}) => {
       onCreate={isLocked ? undefined : logTime}
       createLabel={t('time.log')}
       footer={
-        !isLocked &&
-        week.minutes > 0 && (
+        hasUnsubmittedTime(week) && (
           <Button
             variant="primary"
             label={t('timesheet.submit.action')}

@@ -15,7 +15,7 @@ import {CommentComposer} from './CommentComposer';
 import {CommentRow} from './CommentRow';
 import {DaySeparator} from './DaySeparator';
 import {EditCommentSheet} from './EditCommentSheet';
-import {useThreadScroll} from './useThreadScroll';
+import {useThreadScroll} from '~hooks/comments/useThreadScroll';
 
 const getDate = comment => comment && getIndiaDate(comment.createdAt);
 

@@ -15,6 +15,10 @@ export const MyTasksSection = () => {
     label: t('tasks.mine.seeAll', {total: records.length}),
     onPress: () => navigation.navigate('MyTasks'),
   };
+  const projectsAction = {
+    label: t('home.openProjects'),
+    onPress: () => navigation.navigate('Projects'),
+  };
 
   return (
     <Section
@@ -27,6 +31,7 @@ export const MyTasksSection = () => {
           isCompact
           icon={ListChecks}
           message={t('tasks.mine.empty')}
+          action={projectsAction}
         />
       )}
       {records.slice(0, MAX_ROW_COUNT).map(task => (

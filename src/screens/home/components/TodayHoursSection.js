@@ -1,5 +1,5 @@
 import {getActivityName, isTimerRunning} from '@kaambahi/domain/time/entries';
-import {isWeekLocked} from '@kaambahi/domain/time/weeks';
+import {hasUnsubmittedTime, isWeekLocked} from '@kaambahi/domain/time/weeks';
 import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton, Section} from '~components';
 import {useSubmitWeek} from '~hooks/time/useSubmitWeek';
 import {useTimer} from '~hooks/time/useTimer';
-import {useOwnWeek} from '~hooks/time/useWeeks';
+import {useOwnWeek, useWeeksToSubmit} from '~hooks/time/useWeeks';
 import {useToday} from '~hooks/useToday';
 import {CardActions} from '~screens/timesheet/components/CardActions';
 import {EntryRow} from '~screens/timesheet/components/EntryRow';
@@ -18,13 +18,12 @@ import {useEntrySheet} from '~screens/timesheet/useEntrySheet';
 
 const VISIBLE_ENTRY_COUNT = 3;
 
-const canSubmit = week => !isWeekLocked(week) && week.minutes > 0;
-
 export const TodayHoursSection = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const {week, previousWeek} = useOwnWeek(today);
+  const weeksToSubmit = useWeeksToSubmit(previousWeek);
   const {startTimer} = useTimer();
   const submitWeek = useSubmitWeek();
   const {entrySheet, openEntry} = useEntrySheet();
@@ -59,8 +58,9 @@ export const TodayHoursSection = () => {
         title={t('time.today.title')}
         action={{label: t('time.today.seeWeek'), onPress: openTimesheet}}>
         <TodaySummary week={week} today={today} onPress={openTimesheet} />
-        {canSubmit(previousWeek) && <WeekReminder week={previousWeek} />}
-        {week.status === 'rejected' && <WeekReminder week={week} />}
+        {weeksToSubmit.map(weekToSubmit => (
+          <WeekReminder key={weekToSubmit.id} week={weekToSubmit} />
+        ))}
         {isEditable && recentEntries.map(renderEntry)}
         {isEditable && (
           <CardActions
@@ -70,7 +70,7 @@ export const TodayHoursSection = () => {
                 icon: Plus,
                 onPress: () => openEntry({date: today}),
               },
-              canSubmit(week) && {
+              hasUnsubmittedTime(week) && {
                 label: t('timesheet.submit.action'),
                 icon: Send,
                 onPress: () => submitWeek(week),

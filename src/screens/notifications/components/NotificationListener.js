@@ -1,7 +1,7 @@
 import {useDialogs} from '~context/DialogContext';
 import {useNotificationUpdates} from '~hooks/notifications/useNotificationUpdates';
-import {useNotificationText} from '../useNotificationText';
-import {useOpenNotification} from '../useOpenNotification';
+import {useNotificationText} from '~hooks/notifications/useNotificationText';
+import {useOpenNotification} from '~hooks/notifications/useOpenNotification';
 
 /** Keeps every Bell's count current and shows a toast on arrival. Mount it once. */
 export const NotificationListener = () => {

@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, IconBadge, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
-import {NOTIFICATION_KINDS} from '../notificationKinds';
-import {useNotificationText} from '../useNotificationText';
-import {useOpenNotification} from '../useOpenNotification';
+import {NOTIFICATION_KINDS} from '~hooks/notifications/notificationKinds';
+import {useNotificationText} from '~hooks/notifications/useNotificationText';
+import {useOpenNotification} from '~hooks/notifications/useOpenNotification';
 
 export const NotificationRow = ({notification, getDayLabel}) => {
   const {t} = useTranslation();

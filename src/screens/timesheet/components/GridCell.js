@@ -65,6 +65,7 @@ export const GridCell = ({title, day, isToday, onPress}) => {
 const styles = StyleSheet.create({
   target: {
     flex: 1,
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.xs,

@@ -92,5 +92,9 @@ const styles = StyleSheet.create({
   },
   names: {flex: 1},
   total: {alignItems: 'flex-end'},
-  cells: {flexDirection: 'row', paddingHorizontal: spacing.sm},
+  cells: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
 });

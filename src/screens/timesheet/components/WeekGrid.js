@@ -5,14 +5,19 @@ import {
 } from '@kaambahi/domain/time/durations';
 import {formatDay, formatWeekday} from '@kaambahi/domain/time/formats';
 import {buildGridRows, groupByDay} from '@kaambahi/domain/time/grid';
+import {DAYS_PER_WEEK} from '@kaambahi/domain/time/weeks';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card, Section} from '~components';
 import {useTheme} from '~context/ThemeContext';
 import {useToday} from '~hooks/useToday';
-import {radii, spacing} from '~theme';
+import {radii, sizes, spacing} from '~theme';
 import {GridRow} from './GridRow';
 import {GridText} from './GridText';
+
+// Below this window width, seven touch targets do not fit between the page's gutters.
+const MIN_INSET_WIDTH =
+  DAYS_PER_WEEK * sizes.touchTarget + 2 * (spacing.lg + spacing.sm);
 
 const DayTotal = ({day: {date, minutes}, isToday}) => {
   const {colors} = useTheme();
@@ -47,6 +52,8 @@ export const WeekGrid = ({
 }) => {
   const {t} = useTranslation();
   const today = useToday();
+  const {width} = useWindowDimensions();
+  const cardStyle = width < MIN_INSET_WIDTH && styles.fullWidth;
   const renderRow = row => (
     <GridRow
       key={row.key}
@@ -59,7 +66,7 @@ export const WeekGrid = ({
 
   return (
     <>
-      <Card isList>
+      <Card isList style={cardStyle}>
         <View style={styles.days}>
           {groupByDay(entries, startDate).map(day => (
             <DayTotal key={day.date} day={day} isToday={day.date === today} />
@@ -68,7 +75,7 @@ export const WeekGrid = ({
         {buildGridRows(entries, startDate).map(renderRow)}
       </Card>
       {carriedOverRows.length > 0 && (
-        <Section isList title={t('timesheet.carriedOver')}>
+        <Section isList style={cardStyle} title={t('timesheet.carriedOver')}>
           {carriedOverRows.map(renderRow)}
         </Section>
       )}
@@ -77,9 +84,11 @@ export const WeekGrid = ({
 };
 
 const styles = StyleSheet.create({
-  days: {flexDirection: 'row', padding: spacing.sm},
+  fullWidth: {marginHorizontal: -spacing.lg, borderRadius: 0},
+  days: {flexDirection: 'row', justifyContent: 'center', padding: spacing.sm},
   day: {
     flex: 1,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,

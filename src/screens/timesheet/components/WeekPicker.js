@@ -9,7 +9,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, IconButton, PickerSheet, Touchable} from '~components';
 import {useToday} from '~hooks/useToday';
 import {sizes, spacing} from '~theme';
-import {useWeekName} from '../useWeekName';
+import {useWeekName} from '~hooks/time/useWeekName';
 
 const LISTED_WEEK_COUNT = 53;
 

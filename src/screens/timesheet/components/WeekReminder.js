@@ -1,24 +1,28 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
+import {formatWeek} from '@kaambahi/domain/time/formats';
+import {isWeekReturned} from '@kaambahi/domain/time/weeks';
 import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
-import {useWeekName} from '../useWeekName';
 
-/** Leads to a week that was rejected, or that ended without being submitted. */
+/** Leads to a week that was rejected or reopened, or to last week if it was never submitted. */
 export const WeekReminder = ({week}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const getWeekName = useWeekName();
 
   return (
     <ListRow
       showsChevron
       icon={CalendarClock}
       iconTone={week.status === 'rejected' ? 'danger' : 'warning'}
-      title={t(`timesheet.reminders.${week.status}`, {
-        week: getWeekName(week.startDate),
-      })}
+      title={
+        isWeekReturned(week)
+          ? t(`timesheet.reminders.${week.status}`, {
+              week: formatWeek(week.startDate),
+            })
+          : t('timesheet.reminders.unsubmitted')
+      }
       subtitle={
         week.reason ??
         t('time.logged', {duration: formatDuration(week.minutes)})

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card, StatusPill} from '~components';
 import {spacing} from '~theme';
-import {useWeekPill} from '../useWeekPill';
+import {useWeekPill} from '~hooks/time/useWeekPill';
 
 const WeekTotals = ({week}) => {
   const {t} = useTranslation();
@@ -11,13 +11,16 @@ const WeekTotals = ({week}) => {
 
   return (
     <View accessible style={styles.totals}>
-      <AppText variant="title">{formatDuration(week.minutes)}</AppText>
-      <AppText variant="caption" color="textSecondary" style={styles.billable}>
-        {week.minutes > 0 &&
-          t('timesheet.billable', {
-            duration: formatDuration(week.billableMinutes),
-          })}
-      </AppText>
+      <View style={styles.durations}>
+        <AppText variant="title">{formatDuration(week.minutes)}</AppText>
+        {week.minutes > 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {t('timesheet.billable', {
+              duration: formatDuration(week.billableMinutes),
+            })}
+          </AppText>
+        )}
+      </View>
       <View>
         <StatusPill {...pill} />
       </View>
@@ -41,5 +44,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  billable: {flex: 1},
+  durations: {flex: 1},
 });
