@@ -12,7 +12,7 @@ import {LinkRow} from '~screens/documents/components/detail/LinkRow';
 import {StatusCard} from '~screens/documents/components/detail/StatusCard';
 import {AdjustmentRow} from './components/AdjustmentRow';
 import {UnusedCreditButtons} from './components/UnusedCreditButtons';
-import {useCancelNoteAction} from './useCancelNoteAction';
+import {useCancelNoteAction} from '~hooks/creditNotes/useCancelNoteAction';
 
 const NoteSections = ({note, adjustments}) => {
   const {t} = useTranslation();

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState, Page} from '~components';
 import {useOrganisation} from '~hooks/useSession';
 import {ReturnPage} from './components/ReturnPage';
-import {useCompanySettingsAction} from './useCompanySettingsAction';
+import {useCompanySettingsAction} from '~hooks/gstReturns/useCompanySettingsAction';
 
 export const Gstr1Screen = () => {
   const {t} = useTranslation();

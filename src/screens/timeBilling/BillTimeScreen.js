@@ -3,7 +3,7 @@ import {EmptyState, Page} from '~components';
 import {useProject} from '~hooks/projects/useProjects';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {BillTimeForm} from './components/BillTimeForm';
-import {useBillingBlocker} from './useBillingBlocker';
+import {useBillingBlocker} from '~hooks/timeBilling/useBillingBlocker';
 
 /** Params: `{projectId}`. */
 export const BillTimeScreen = ({route}) => {

@@ -9,7 +9,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Button, ListRow, Touchable} from '~components';
 import {useConfirmDeposit} from '~hooks/bankLines/useConfirmDeposit';
 import {spacing} from '~theme';
-import {useDepositPill} from '../useDepositPill';
+import {useDepositPill} from '~hooks/bankLines/useDepositPill';
 
 const Explanation = ({line, suggestion: {explanation, allocations}}) => (
   <View style={styles.explanation}>

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, Card, DetailRow, StatusPill} from '~components';
 import {spacing} from '~theme';
-import {useDepositPill} from '../useDepositPill';
+import {useDepositPill} from '~hooks/bankLines/useDepositPill';
 
 export const DepositSummary = ({line}) => {
   const {t} = useTranslation();

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {FormSheet, SelectField} from '~components';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useDocumentList} from '~hooks/documents/useDocuments';
-import {useAdjustmentSheet} from '../useAdjustmentSheet';
+import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';
 import {AmountField} from './AmountField';
 
 export const ApplyCreditSheet = ({note, onClose}) => {

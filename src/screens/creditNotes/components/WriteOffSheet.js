@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useToday} from '~hooks/useToday';
-import {useAdjustmentSheet} from '../useAdjustmentSheet';
+import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';
 import {AmountAndDateFields} from './AmountField';
 
 export const WriteOffSheet = ({invoice, onClose}) => {

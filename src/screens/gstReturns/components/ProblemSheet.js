@@ -11,8 +11,8 @@ import {
   ListRow,
 } from '~components';
 import {Footnote} from '~screens/reports/components/Footnote';
-import {useCompanySettingsAction} from '../useCompanySettingsAction';
-import {useProblemText} from '../useProblemText';
+import {useCompanySettingsAction} from '~hooks/gstReturns/useCompanySettingsAction';
+import {useProblemText} from '~hooks/gstReturns/useProblemText';
 
 const DETAIL_SCREENS = {invoice: 'Invoice', credit_note: 'CreditNote'};
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Page, RequestState} from '~components';
 import {useGstr1Summary} from '~hooks/gstReturns/useGstReturns';
 import {useToday} from '~hooks/useToday';
-import {useReturnSteps} from '../useReturnSteps';
+import {useReturnSteps} from '~hooks/gstReturns/useReturnSteps';
 import {FilingHistory} from './FilingHistory';
 import {FilingNotice} from './FilingNotice';
 import {PeriodPicker} from './PeriodPicker';

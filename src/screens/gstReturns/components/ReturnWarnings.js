@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '~components';
 import {useIsDateFiled} from '~hooks/gstReturns/useGstReturns';
 import {useClient} from '~hooks/clients/useClients';
-import {useIssueWarning} from '../useIssueWarning';
+import {useIssueWarning} from '~hooks/gstReturns/useIssueWarning';
 
 /** Shows what GSTR-1 would list for a draft invoice, while it can still be edited. */
 export const ReturnWarnings = ({draft}) => {

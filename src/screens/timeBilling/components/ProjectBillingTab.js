@@ -12,7 +12,7 @@ import {
 } from '~components';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {useCurrentMember} from '~hooks/useSession';
-import {useBillingBlocker} from '../useBillingBlocker';
+import {useBillingBlocker} from '~hooks/timeBilling/useBillingBlocker';
 import {MarginSection} from './MarginSection';
 import {RatesSection} from './RatesSection';
 import {UnbilledFigure} from './UnbilledFigure';
