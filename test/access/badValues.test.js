@@ -24,7 +24,7 @@ const REJECTED_VALUE_COUNT = 2;
 const withValue = (sample, path, value) =>
   _.set(_.cloneDeep(sample), path, value);
 
-// A mutation is `{label, apply(sample), isAccepted?(sample)}`.
+// A mutation is `{label, apply(sample), isAccepted?(sample), isRejected?}`.
 const createMutation = (path, value) => ({
   label: `${path}=${_.truncate(JSON.stringify(value))}`,
   apply: sample => withValue(sample, path, value),
@@ -78,16 +78,16 @@ function listFieldMutations(route, part, sample) {
       1,
       route.name.length + index,
     );
-    return [...accepted, ...chosen];
+    return [
+      ...accepted,
+      ...chosen.map(mutation => ({...mutation, isRejected: true})),
+    ];
   });
 }
 
 function listMutations(route, sample) {
   const hasBody = route.body || route.bodyFormat;
   return [
-    {label: 'the valid sample', apply: _.identity},
-    ...listFieldMutations(route, 'query', sample),
-    ...listFieldMutations(route, 'body', sample),
     ..._.keys(sample.params).flatMap(name =>
       BAD_PATH_SEGMENTS.map(text => createMutation(`params.${name}`, text)),
     ),
@@ -95,6 +95,9 @@ function listMutations(route, sample) {
     ...(hasBody
       ? BAD_BODY_HEADERS.map(headers => createMutation('headers', headers))
       : []),
+    {label: 'the valid sample', apply: _.identity},
+    ...listFieldMutations(route, 'query', sample),
+    ...listFieldMutations(route, 'body', sample),
   ];
 }
 
@@ -131,7 +134,11 @@ describePostgres('bad values', server => {
     for (const mutation of listMutations(route, request.sample)) {
       let response = await sendMutation(mutation);
       // An earlier success may be the reason for a refusal, so the value gets a fresh request.
-      if (request.isUsed && _.inRange(response.status, 400, 500)) {
+      if (
+        request.isUsed &&
+        !mutation.isRejected &&
+        _.inRange(response.status, 400, 500)
+      ) {
         request = await prepareRequest(route);
         response = await sendMutation(mutation);
       }
