@@ -61,18 +61,20 @@ export const completeDraft = (draft, {organisation, client}) =>
     organisation,
   );
 
+/** Returns null for a place of supply that is the state of `client`, and so follows that state. */
+export const getChosenPlaceOfSupply = ({placeOfSupply}, client) =>
+  placeOfSupply === client?.stateCode ? null : placeOfSupply;
+
 export function pickCopiedFields(document) {
   assertNotImported(document);
   if (document.type === 'credit_note') {
     throw new Refusal('credit_note_not_copyable');
   }
-  return _.pick(document, [
-    'clientId',
-    'placeOfSupply',
-    'lines',
-    'discount',
-    'terms',
-  ]);
+  return {
+    ..._.pick(document, ['clientId', 'lines', 'discount', 'terms']),
+    // The client's state may have been corrected since `buyer` was frozen.
+    placeOfSupply: getChosenPlaceOfSupply(document, document.buyer),
+  };
 }
 
 /** Returns the fields of a new draft like `document`, with as many days to pay or accept. */

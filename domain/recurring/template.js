@@ -1,4 +1,5 @@
 import {addDays, countDaysBetween} from '../calendar.js';
+import {getChosenPlaceOfSupply} from '../documents/draft.js';
 import {calculateTotals, getTaxTreatment} from '../documents/totals.js';
 import {templateSchema} from '../schemas/recurringRules.js';
 
@@ -6,8 +7,7 @@ import {templateSchema} from '../schemas/recurringRules.js';
 export const buildTemplate = (invoice, client) => ({
   ...templateSchema.parse(invoice),
   projectId: invoice.projectId,
-  placeOfSupply:
-    invoice.placeOfSupply === client.stateCode ? null : invoice.placeOfSupply,
+  placeOfSupply: getChosenPlaceOfSupply(invoice, client),
   termsDays: countDaysBetween(invoice.date, invoice.dueDate),
 });
 

@@ -129,6 +129,27 @@ describeApi('invoices', server => {
     });
   });
 
+  for (const path of ['/invoices/:id/revise', '/documents/:id/duplicate']) {
+    it(`${path} taxes the copy by the client's corrected state`, async () => {
+      const {id, clientId} = await createInvoice(admin);
+      await admin.patch(`/clients/${clientId}`, {stateCode: '27'});
+
+      assertFields(await admin.post(path.replace(':id', id)), {
+        placeOfSupply: '27',
+        igst: '360.00',
+      });
+    });
+
+    it(`${path} keeps a chosen place of supply`, async () => {
+      const {id, clientId} = await createInvoice(admin, {placeOfSupply: '07'});
+      await admin.patch(`/clients/${clientId}`, {stateCode: '27'});
+
+      assertFields(await admin.post(path.replace(':id', id)), {
+        placeOfSupply: '07',
+      });
+    });
+  }
+
   it('lists its history in order', async () => {
     const invoice = await createInvoice(admin);
     const payment = await recordPayment(admin, invoice);

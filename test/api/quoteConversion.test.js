@@ -33,6 +33,25 @@ describeApi('quote conversion', server => {
     return admin.post(`/invoices/${id}/issue`);
   }
 
+  it("taxes the invoice by the client's corrected state", async () => {
+    const accepted = await createAcceptedQuote(admin);
+    await admin.patch(`/clients/${accepted.clientId}`, {stateCode: '27'});
+
+    assertFields(await convertQuote(admin, accepted, 'invoice'), {
+      placeOfSupply: '27',
+      igst: '1080.00',
+    });
+  });
+
+  it('lists the quote and its invoice together when no type is given', async () => {
+    const accepted = await createAcceptedQuote(admin);
+    await convertQuote(admin, accepted, 'invoice');
+
+    const {items} = await admin.get(`/documents?clientId=${accepted.clientId}`);
+
+    assert.deepEqual(items.map(({type}) => type).sort(), ['invoice', 'quote']);
+  });
+
   it('copies the lines and discount into a linked draft invoice', async () => {
     assertFields(await convertTo('invoice'), {
       ..._.pick(quote, ['clientId', 'lines', 'discount', 'total']),

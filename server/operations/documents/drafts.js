@@ -1,6 +1,7 @@
 import {
   completeDraft,
   copyDocumentFields,
+  getChosenPlaceOfSupply,
   NEW_DRAFT_STATE,
   recalculateDraft,
 } from '@kaambahi/domain/documents/draft';
@@ -64,9 +65,10 @@ async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
     return draft;
   }
   const previousClient = await store.clients.find(orgId, draft.clientId);
-  return draft.placeOfSupply === previousClient.stateCode
-    ? {...draft, placeOfSupply: null}
-    : draft;
+  return {
+    ...draft,
+    placeOfSupply: getChosenPlaceOfSupply(draft, previousClient),
+  };
 }
 
 async function editDraft(context, current, changes) {
