@@ -30,6 +30,16 @@ describeApi('an imported, part-paid invoice', server => {
       code: 'invoice_imported',
     }));
 
+  it('cannot be made recurring', () =>
+    assert.rejects(
+      admin.post('/recurring-rules', {
+        templateDocId: invoice.id,
+        frequency: 'monthly',
+        startDate: '2027-02-01',
+      }),
+      {code: 'invoice_imported'},
+    ));
+
   it('can be written off', async () => {
     await writeOffBalance(admin, invoice, 3000);
 

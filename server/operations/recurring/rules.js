@@ -1,3 +1,4 @@
+import {assertNotImported} from '@kaambahi/domain/documents/status';
 import {recurringRuleListing} from '@kaambahi/domain/listings/recurringRules';
 import {
   applyEnd,
@@ -51,6 +52,7 @@ export async function createRule(context, fields) {
   if (invoice?.type !== 'invoice') {
     throw new Refusal('unknown_template');
   }
+  assertNotImported(invoice);
   const client =
     invoice.buyer ?? (await store.clients.find(orgId, invoice.clientId));
   const rule = buildRecord(context, {
