@@ -7,15 +7,14 @@ import {
   MAX_WAITING_REPORT_COUNT,
 } from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
 import _ from 'lodash';
 import {consumeAttempt} from '../accounts/rateLimits.js';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {runInTransaction} from '../context.js';
 import {getDocumentPdf} from '../documents/pdf.js';
 import {getDocument, lockDocument} from '../documents/reading.js';
+import {notifyFinanceTeam} from '../financeNotifications.js';
 import {findMediaByUrl} from '../media.js';
-import {notifyMembers} from '../notifications.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {listWaitingReports} from './reports.js';
 
@@ -58,18 +57,6 @@ export async function getLinkLogo(publicContext, {token}) {
   return findMediaByUrl(context, requireRecord(logoUrl));
 }
 
-async function notifyFinanceTeam(context, invoice, amount) {
-  const members = await context.store.members.list(context.orgId, {
-    active: true,
-  });
-  await notifyMembers(context, {
-    memberIds: _.map(members.filter(hasFinanceRole), 'id'),
-    kind: 'payment_reported',
-    recordId: invoice.id,
-    params: {number: invoice.number, amount},
-  });
-}
-
 export async function savePaymentReport(
   context,
   {id: linkId, invoiceId},
@@ -106,7 +93,11 @@ export async function savePaymentReport(
     }),
   );
   announceChange(context, 'paymentReports', FINANCE_TEAM);
-  await notifyFinanceTeam(context, invoice, fields.amount);
+  await notifyFinanceTeam(context, {
+    kind: 'payment_reported',
+    recordId: invoiceId,
+    params: {number: invoice.number, amount: fields.amount},
+  });
 }
 
 export async function reportPayment(publicContext, {token, ...fields}) {

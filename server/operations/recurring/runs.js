@@ -1,12 +1,10 @@
 import {advanceRule} from '@kaambahi/domain/recurring/rules';
 import {buildRunFields} from '@kaambahi/domain/recurring/template';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
-import _ from 'lodash';
 import {runInTransaction} from '../context.js';
 import {createDraft} from '../documents/drafts.js';
 import {issueInvoice} from '../documents/invoices.js';
-import {notifyMembers} from '../notifications.js';
+import {notifyFinanceTeam} from '../financeNotifications.js';
 import {lockRule, saveRule} from './rules.js';
 
 // A 5xx refusal is an outage, which the job's retry handles.
@@ -14,9 +12,7 @@ const isBusinessRefusal = error =>
   error instanceof Refusal && error.status < 500;
 
 async function notifyRunFailed(context, rule, documentId) {
-  const members = await context.store.members.list(context.orgId, {});
-  await notifyMembers(context, {
-    memberIds: _.map(members.filter(hasFinanceRole), 'id'),
+  await notifyFinanceTeam(context, {
     kind: 'recurring_run_failed',
     recordId: rule.id,
     params: {clientName: rule.clientName, date: rule.nextRunDate, documentId},
