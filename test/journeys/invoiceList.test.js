@@ -52,3 +52,20 @@ test('scrolling loads older pages', async ({app, server}) => {
     expect(await getNumbers(app).allTextContents()).toEqual(['INV/26-27/0001']);
   }).toPass({intervals: [200]});
 });
+
+test('an invoice that falls due offline is listed as overdue', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await createInvoice(admin, {dueDate: '2027-01-08'});
+  await createInvoice(admin);
+  await openInvoices(app, admin);
+  await expect(getNumbers(app)).toHaveCount(2);
+  await app.setOffline(true);
+
+  await app.setTime('2027-01-09T10:00:00+05:30');
+  await app.tapFilter('Overdue');
+
+  await expect(getNumbers(app)).toHaveText(['INV/26-27/0001']);
+});

@@ -1,3 +1,4 @@
+import {addDays} from '@kaambahi/domain/calendar';
 import {
   documentActions,
   documentCounts,
@@ -8,8 +9,14 @@ import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
+import {useToday} from '../useToday';
 
-export const useDocumentList = filter => useRecordList(documents, filter);
+export function useDocumentList({overdue, ...filter}) {
+  const today = useToday();
+  // Filtered by due date, because a cached record's `overdue` is as of the day it was fetched.
+  const overdueFilter = overdue && {unpaid: true, dueTo: addDays(today, -1)};
+  return useRecordList(documents, {...filter, ...overdueFilter});
+}
 
 export const useDocumentCounts = type => useQuery(documentCounts, {type}).data;
 
