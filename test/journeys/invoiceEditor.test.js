@@ -3,8 +3,11 @@ import {createClient} from '../support/billing.js';
 import {expect, test} from './support/fixtures.js';
 import {
   chooseDate,
+  chooseMenuAction,
+  confirmIssue,
   expectAlert,
   listDocuments,
+  readSharedPdf,
   startInvoice,
   typeLine,
 } from './support/invoiceSteps.js';
@@ -148,4 +151,27 @@ test('leaving with changes asks first', async ({app}) => {
   await app.tapButton('Keep editing');
 
   await expect(app.getField('Description')).toHaveValue('Consulting');
+});
+
+test('Share includes the lines that were not saved yet', async ({app}) => {
+  await typeLine(app, {description: 'Site survey'});
+
+  await chooseMenuAction(app, 'Share');
+
+  expect((await readSharedPdf(app)).text).toContain('Site survey');
+});
+
+test('Preview returns to the editor, which issues the same draft', async ({
+  app,
+  page,
+}) => {
+  await typeLine(app);
+  await chooseMenuAction(app, 'Preview');
+  await expect(page.frameLocator('iframe').locator('canvas')).toBeVisible();
+
+  await app.tapButton('Back');
+  await confirmIssue(app);
+
+  await app.expectText('Issued');
+  expect(await listDocuments(admin)).toMatchObject([{status: 'issued'}]);
 });

@@ -11,13 +11,17 @@ import {
 
 const LOGO_URL = new URL('../../dev/demo/logo.png', import.meta.url);
 
-async function createAdminWithLogo(server) {
-  const admin = await createAdmin(server);
+async function uploadLogo(admin) {
   const {url} = await admin.post(
     '/media',
     buildUpload(await readFile(LOGO_URL), 'logo.png'),
   );
   await admin.patch('/organisation', {logoUrl: url});
+}
+
+async function createAdminWithLogo(server) {
+  const admin = await createAdmin(server);
+  await uploadLogo(admin);
   return admin;
 }
 
@@ -94,4 +98,36 @@ test('the PDF is shared offline, with the cached logo', async ({
   await app.tapButton('Share');
 
   expect((await readSharedPdf(app)).imageCount).toBe(1);
+});
+
+test('the PDF is shared offline with a logo that has since been replaced', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdminWithLogo(server);
+  const invoice = await createInvoice(admin);
+  await uploadLogo(admin);
+  const logoResponse = app.page.waitForResponse(`**${invoice.seller.logoUrl}`);
+  await openInvoice(app, admin, invoice);
+  await logoResponse;
+  await app.setOffline(true);
+
+  await openPreview(app);
+  await app.tapButton('Share');
+
+  expect((await readSharedPdf(app)).imageCount).toBe(1);
+});
+
+test('sharing asks first when the logo cannot be fetched', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdminWithLogo(server);
+  await app.page.route('**/media/*', route => route.abort());
+  await openInvoice(app, admin, await createInvoice(admin));
+
+  await app.tapButton('Share');
+  await app.tapDialogButton('Share anyway');
+
+  expect((await readSharedPdf(app)).imageCount).toBe(0);
 });

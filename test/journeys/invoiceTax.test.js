@@ -61,6 +61,35 @@ test('a chosen place of supply survives a change of client', async ({
   ]);
 });
 
+test("the open editor follows a correction of the client's state", async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const client = await createClient(admin);
+  await startInvoice(app, admin, client);
+  await typeLine(app);
+
+  await admin.patch(`/clients/${client.id}`, {stateCode: '27'});
+
+  await expectAmountRow(app, 'IGST 18%', '₹360.00');
+});
+
+test('the Issue confirmation repeats a GSTR-1 warning', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await startInvoice(app, admin, await createClient(admin));
+  await typeLine(app);
+
+  await app.tapButton('Issue');
+
+  await expect(app.page.getByRole('dialog')).toContainText(
+    'HSN or SAC is missing: line 1',
+  );
+});
+
 test('a union territory charges UTGST', async ({app, server}) => {
   const admin = await createAdmin(server, {stateCode: '04'});
   await startInvoice(app, admin, await createClient(admin, {stateCode: '04'}));

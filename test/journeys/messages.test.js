@@ -12,11 +12,7 @@ import {
 import {START_TIME} from '../support/server.js';
 import {UNKNOWN_MAILBOX} from '../support/smtpServer.js';
 import {expect, test} from './support/fixtures.js';
-import {
-  chooseMenuAction,
-  expectAlert,
-  openInvoice,
-} from './support/invoiceSteps.js';
+import {expectAlert, openInvoice} from './support/invoiceSteps.js';
 
 async function openClient(app, account, client) {
   await app.signIn(account);
@@ -140,7 +136,7 @@ test('an invoice is e-mailed once its address is valid', async ({
     admin,
     await createInvoice(admin, {clientId: client.id}),
   );
-  await chooseMenuAction(app, 'Send by e-mail');
+  await app.tapButton('E-mail');
 
   await app.fillField('To', 'payables@kaveri');
   await app.tapButton('Send e-mail');

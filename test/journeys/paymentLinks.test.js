@@ -29,7 +29,7 @@ async function openInvoice(app) {
 test('a manager shares the link from the invoice', async ({app}) => {
   await openInvoice(app);
 
-  await app.tapButton('Share payment link');
+  await app.tapButton('Pay link');
 
   expect((await app.readLastShared()).message).toContain(link.url);
 });
@@ -38,7 +38,7 @@ test('a refused link says why', async ({app, page}) => {
   await admin.patch('/organisation', {upiId: null, bankAccountNumber: null});
   await openInvoice(app);
 
-  await app.tapButton('Share payment link');
+  await app.tapButton('Pay link');
 
   await expect(page.getByText(/UPI ID or bank details/)).toBeVisible();
 });

@@ -38,6 +38,21 @@ test('an ageing bar opens its invoices', async ({app}) => {
   await expect(app.getText(currentInvoice.number)).toBeHidden();
 });
 
+test("a figure's invoices show the balances that add up to it", async ({
+  app,
+  page,
+}) => {
+  await recordPayment(admin, overdueInvoice, {amount: 360});
+  await app.openMenuEntry('Receivables');
+
+  await app.tapText('31–60 days');
+
+  await app.expectText('Balance due by invoice');
+  await expect(
+    page.getByRole('button', {name: overdueInvoice.number}),
+  ).toHaveText(/^Kaveri Organics₹2,000.00/);
+});
+
 test('the collected tile opens only the payments of this month', async ({
   app,
 }) => {

@@ -18,11 +18,6 @@ async function openRule(app, account, {clientName}) {
   await app.tapText(clientName);
 }
 
-async function chooseRuleAction(app, label) {
-  await app.tapButton('Edit or end');
-  await app.tapDialogButton(label);
-}
-
 test('acceptance 7: a monthly bill from 31 January makes a draft dated 28 February', async ({
   app,
   server,
@@ -58,7 +53,7 @@ test('the editor saves the invoice and proposes a start one period later', async
   await startInvoice(app, admin, await createClient(admin));
   await typeLine(app);
 
-  await app.tapButton('Make recurring');
+  await chooseMenuAction(app, 'Make recurring');
   await app.chooseOption('Repeats', 'Quarterly');
   await app.tapFilter('By count');
   await app.fillField('Invoices to make', '2');
@@ -93,7 +88,7 @@ test('a rule is paused, then ended', async ({app, server}) => {
 
   await app.tapButton('Pause');
   await app.expectText('Paused');
-  await chooseRuleAction(app, 'End recurring bill');
+  await app.tapButton('End');
   await app.tapDialogButton('End it');
 
   await app.expectText('Ended');
@@ -104,7 +99,7 @@ test("a rule's schedule is edited", async ({app, server}) => {
   const admin = await createAdmin(server);
   await openRule(app, admin, await createRule(admin));
 
-  await chooseRuleAction(app, 'Edit schedule');
+  await app.tapButton('Dates');
   await app.chooseOption('Repeats', 'Weekly');
   await app.tapButton('Save');
 
@@ -119,7 +114,7 @@ test("a line added to a rule raises each run's total", async ({
   const admin = await createAdmin(server);
   await openRule(app, admin, await createRule(admin));
 
-  await chooseRuleAction(app, 'Edit lines and terms');
+  await app.tapButton('Lines');
   await typeLine(app, {description: 'Support'});
   await app.tapButton('Save');
 

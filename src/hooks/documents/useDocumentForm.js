@@ -9,6 +9,7 @@ import _ from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useShareDocument} from './useDocumentPdf';
 import {useDraftSaver} from './useDraftSaver';
 import {useErrorMessage} from '../useErrorMessage';
 import {useForm} from '../forms/useForm';
@@ -26,7 +27,7 @@ function showDocument(navigation, {id, type}) {
   }
 }
 
-/** Holds the editor's values and live totals. It submits with the intent `draft`, `issue` or `recurring`. */
+/** Holds the editor's values and live totals. It submits with the intent `issue`, or one of `actionsAfterSave`. */
 export function useDocumentForm({
   type,
   draft,
@@ -40,6 +41,7 @@ export function useDocumentForm({
   const getErrorMessage = useErrorMessage();
   const organisation = useOrganisation();
   const today = useToday();
+  const shareDocument = useShareDocument();
   const {saveDraft, saveDraftToIssue} = useDraftSaver(draft);
   const [initialValues] = useState(() =>
     draft
@@ -55,26 +57,31 @@ export function useDocumentForm({
   const form = useForm({
     schema: documentFormSchema,
     initialValues,
-    onSubmit: (fields, {intent, markSaved}) =>
-      intent === 'issue'
-        ? submitIssue(fields, markSaved)
-        : submitDraft(fields, intent),
+    onSubmit: (fields, submission) =>
+      submission.intent === 'issue'
+        ? submitIssue(fields, submission)
+        : submitDraft(fields, submission),
   });
   const totals = useFormTotals(form.values);
 
-  async function submitDraft(fields, intent) {
+  // Only `draft` closes the editor, so that the others return to its Issue button.
+  const actionsAfterSave = {
+    draft: saved => showDocument(navigation, saved),
+    preview: ({id}) => navigation.navigate('DocumentPreview', {id}),
+    share: shareDocument,
+    recurring: ({id}) => navigation.navigate('RecurringSetup', {invoiceId: id}),
+  };
+
+  async function submitDraft(fields, {intent, markSaved}) {
     const saved = await saveDraft(fields);
+    markSaved();
     if (isDraft(saved)) {
       dialogs.showToast({message: t('documents.editor.draftSaved')});
     }
-    if (intent === 'recurring') {
-      navigation.replace('RecurringSetup', {invoiceId: saved.id});
-    } else {
-      showDocument(navigation, saved);
-    }
+    await actionsAfterSave[intent](saved);
   }
 
-  async function submitIssue(fields, markSaved) {
+  async function submitIssue(fields, {markSaved}) {
     if (!(await issueStep.confirmIssue({...fields, total: totals.total}))) {
       return;
     }

@@ -1,6 +1,8 @@
 import _ from 'lodash';
 import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useDevice} from '~context/DeviceContext';
+import {useDialogs} from '~context/DialogContext';
 import {documentPdfActions} from '~redux/actions/documentPdfActions';
 import {useActions} from '../data/useActions';
 import {useRequest} from '../data/useRequest';
@@ -24,14 +26,27 @@ export function useDocumentPdf(document) {
   return {pdf, request: {...request, hasData: pdf !== undefined}};
 }
 
-/** Returns a function that shares a document. Pass its `pdf` if that is already rendered. */
+/** Returns a function that shares a document. Pass `renderedPdf` to skip rendering. */
 export function useShareDocument() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
   const {files, share} = useDevice();
   const {renderPdf, uploadPdf} = useActions(documentPdfActions);
 
-  return async function shareDocument(document, pdf) {
-    const file = await files.writeFile(pdf ?? (await renderPdf(document)));
-    if (!document.pdfUrl) {
+  const confirmMissingLogo = () =>
+    dialogs.confirm({
+      title: t('documents.pdf.noLogo.title'),
+      message: t('documents.pdf.noLogo.message'),
+      confirmLabel: t('documents.pdf.noLogo.confirm'),
+    });
+
+  return async function shareDocument(document, renderedPdf) {
+    const {isLogoMissing, ...pdf} = renderedPdf ?? (await renderPdf(document));
+    if (isLogoMissing && !(await confirmMissingLogo())) {
+      return;
+    }
+    const file = await files.writeFile(pdf);
+    if (!document.pdfUrl && !isLogoMissing) {
       // Not awaited: the local file is shared, and the next share repeats a failed upload.
       uploadPdf(document, file).catch(_.noop);
     }

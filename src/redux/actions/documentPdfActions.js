@@ -45,14 +45,19 @@ const loadTimesheet = document => async (dispatch, getState) => {
 };
 
 export const documentPdfActions = {
-  /** Resolves to `{name, type, bytes}`. */
+  /** Resolves to `{name, type, bytes, isLogoMissing}`. */
   renderPdf: document => async (dispatch, getState, services) => {
     const printable = isDraft(document)
       ? await dispatch(addCurrentParties(document))
       : document;
-    const logo = await loadLogo(services, printable.seller.logoUrl);
+    const {logoUrl} = printable.seller;
+    const logo = await loadLogo(services, logoUrl);
     const timesheet = await dispatch(loadTimesheet(document));
-    return services.documents.renderPdf({...printable, timesheet}, logo);
+    const pdf = await services.documents.renderPdf(
+      {...printable, timesheet},
+      logo,
+    );
+    return {...pdf, isLogoMissing: Boolean(logoUrl) && !logo};
   },
 
   /** Uploads `file` and sets pdfUrl, unless the document has changed since it was rendered. */

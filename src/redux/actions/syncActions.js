@@ -1,6 +1,8 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
+import _ from 'lodash';
 import {RESOURCES} from '../resources';
 import {fetchSession} from './sessionActions';
+import {documents} from '../slices/documentsSlice';
 import {members} from '../slices/membersSlice';
 import {selectSession} from '../slices/sessionSlice';
 import {allResourcesChanged, resourcesChanged} from '../slices/syncSlice';
@@ -17,14 +19,27 @@ const fetchResourceSets = resources => async (dispatch, getState) => {
   );
 };
 
-/** Replaces the cache with what the member needs offline. */
-export const fetchWorkingSet = () => async (dispatch, getState, services) => {
+// An issued document prints the logo that it was issued with, which may be an earlier one.
+const fetchLogos = () => (dispatch, getState, services) => {
+  const logoUrls = [
+    selectSession(getState()).organisation.logoUrl,
+    ..._.map(documents.selectEntities(getState()), 'seller.logoUrl'),
+  ];
+  return Promise.all(
+    _.uniq(_.compact(logoUrls)).map(url => services.media.getBytes(url)),
+  );
+};
+
+const fetchSessionAndLogos = () => async dispatch => {
   await dispatch(fetchSession());
-  const {organisation} = selectSession(getState());
-  await Promise.all([
-    dispatch(fetchResourceSets(RESOURCES)),
-    organisation.logoUrl && services.media.getBytes(organisation.logoUrl),
-  ]);
+  await dispatch(fetchLogos());
+};
+
+/** Replaces the cache with what the member needs offline. */
+export const fetchWorkingSet = () => async dispatch => {
+  await dispatch(fetchSession());
+  await dispatch(fetchResourceSets(RESOURCES));
+  await dispatch(fetchLogos());
 };
 
 /** Keeps the cache current. Returns a function that stops it. */
@@ -51,7 +66,7 @@ export const startLiveUpdates = () => (dispatch, getState, services) => {
     onChanged(resourceNames) {
       dispatch(resourcesChanged(resourceNames));
       if (resourceNames.some(name => SESSION_RESOURCES.includes(name))) {
-        runInBackground(fetchSession());
+        runInBackground(fetchSessionAndLogos());
       }
       // The member has joined or left a project.
       if (resourceNames.includes('access')) {

@@ -11,7 +11,7 @@ import {
 } from '~screens/creditNotes/components/InvoiceCredits';
 import {WriteOffSheet} from '~screens/creditNotes/components/WriteOffSheet';
 import {ReturnWarnings} from '~screens/gstReturns/components/ReturnWarnings';
-import {PaymentLinkSection} from '~screens/paymentLinks/components/PaymentLinkSection';
+import {WaitingReportsSection} from '~screens/paymentLinks/components/WaitingReportsSection';
 import {InvoicePayments} from '~screens/payments/components/InvoicePayments';
 import {PaymentSheet} from '~screens/payments/components/PaymentSheet';
 import {RecordPaymentButton} from '~screens/payments/components/RecordPaymentButton';
@@ -30,9 +30,10 @@ import {useIssueStep} from './useIssueStep';
 
 export const InvoiceScreen = ({route}) => {
   const {t} = useTranslation();
-  const {document: invoice, request} = useDocument(route.params.id);
+  const {id} = route.params;
+  const {document: invoice, request} = useDocument(id);
   const issueStep = useIssueStep();
-  const {notes} = useInvoiceCreditNotes(route.params.id);
+  const {notes} = useInvoiceCreditNotes(id);
   const [sheetName, setSheetName] = useState(null);
   const menuActions = useInvoiceMenu(invoice, notes, setSheetName);
   const closeSheet = () => setSheetName(null);
@@ -63,19 +64,22 @@ export const InvoiceScreen = ({route}) => {
       menuActions={menuActions}
       footer={invoice && renderFooter()}>
       <StatusCard document={invoice} />
-      {invoice && isDraft(invoice) && <ReturnWarnings draft={invoice} />}
-      <PaymentLinkSection invoice={invoice} />
-      <InvoicePayments invoiceId={route.params.id} />
+      {invoice && isDraft(invoice) ? (
+        <ReturnWarnings draft={invoice} />
+      ) : (
+        <WaitingReportsSection invoiceId={id} />
+      )}
+      <InvoicePayments invoiceId={id} />
       <InvoiceCreditNotes notes={notes} />
       {invoice && isPositive(invoice.amountAdjusted) && (
-        <InvoiceAdjustments invoiceId={invoice.id} />
+        <InvoiceAdjustments invoiceId={id} />
       )}
       <InvoiceLinks invoice={invoice} />
       <DocumentDetails document={invoice} />
       {!invoice?.isImported && <DocumentLines document={invoice} />}
       <BilledTimeSection invoice={invoice} />
       <DocumentTerms document={invoice} />
-      <DocumentHistory documentId={route.params.id} />
+      <DocumentHistory documentId={id} />
       {sheetName === 'payment' && (
         <PaymentSheet invoice={invoice} onClose={closeSheet} />
       )}
@@ -85,7 +89,7 @@ export const InvoiceScreen = ({route}) => {
       {sheetName === 'reminder' && (
         <ReminderSheet
           clientId={invoice.clientId}
-          invoiceId={invoice.id}
+          invoiceId={id}
           onClose={closeSheet}
         />
       )}

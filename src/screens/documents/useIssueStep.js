@@ -1,21 +1,29 @@
 import {formatRupees} from '@kaambahi/domain/money';
+import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {useDocumentActions} from '~hooks/documents/useDocuments';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
+import {useIssueWarning} from '~screens/gstReturns/useIssueWarning';
 
 /** The step that numbers a draft invoice. `total` is the total that the user sees. */
 export function useIssueStep() {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const assertConnected = useLedgerConnection();
+  const getIssueWarning = useIssueWarning();
   const {issueInvoice} = useDocumentActions();
 
-  async function confirmIssue({total}) {
+  async function confirmIssue(draft) {
     assertConnected();
+    const warning = getIssueWarning(draft);
+    const paragraphs = [
+      warning && t('documents.issue.warning', warning),
+      t('documents.issue.message'),
+    ];
     return dialogs.confirm({
-      title: t('documents.issue.title', {total: formatRupees(total)}),
-      message: t('documents.issue.message'),
+      title: t('documents.issue.title', {total: formatRupees(draft.total)}),
+      message: _.compact(paragraphs).join('\n\n'),
       confirmLabel: t('documents.issue.confirm'),
       cancelLabel: t('documents.issue.cancel'),
     });

@@ -1,9 +1,7 @@
-import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useRecurringRule} from '~hooks/recurring/useRecurringRules';
 import {LatestInvoicesSection} from '~screens/documents/components/LatestInvoicesSection';
-import {RuleButtons} from './components/RuleButtons';
 import {RuleCharges} from './components/RuleCharges';
 import {RuleSummary} from './components/RuleSummary';
 import {UpcomingRuns} from './components/UpcomingRuns';
@@ -12,15 +10,13 @@ export const RecurringRuleScreen = ({route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const {rule, request} = useRecurringRule(id);
-  const isEditable = rule && getRuleStatus(rule) !== 'ended';
 
   return (
     <Page
       isCompact
       title={t('recurring.name')}
       subtitle={rule?.clientName}
-      request={request}
-      footer={isEditable && <RuleButtons rule={rule} />}>
+      request={request}>
       <RuleSummary rule={rule} />
       {rule?.active && <UpcomingRuns rule={rule} />}
       <LatestInvoicesSection

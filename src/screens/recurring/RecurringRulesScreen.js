@@ -35,6 +35,7 @@ export const RecurringRulesScreen = () => {
   return (
     <ListPage
       title={t('recurring.title')}
+      subtitle={t('recurring.subtitle')}
       createLabel={createAction.label}
       onCreate={createAction.onPress}
       search={{

@@ -1,62 +1,59 @@
 import {formatRupees, isPositive, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Mail from 'lucide-react-native/icons/mail';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import Wallet from 'lucide-react-native/icons/wallet';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, FigureTile, ListRow, TileGrid} from '~components';
+import {Card, DetailRow} from '~components';
+import {ActionStrip} from '~screens/documents/components/ActionStrip';
+import {HeadlineAmount} from '~screens/documents/components/HeadlineAmount';
+import {EmailSheet} from '~screens/emails/components/EmailSheet';
 import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 
 export const ClientAccount = ({client}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [isReminding, setIsReminding] = useState(false);
+  const [sheetName, setSheetName] = useState(null);
   const {id: clientId, balanceDue, creditOwed = ZERO} = client;
+  const closeSheet = () => setSheetName(null);
+
+  const actions = [
+    {
+      icon: ScrollText,
+      label: t('statements.title'),
+      onPress: () => navigation.navigate('Statement', {clientId}),
+    },
+    {
+      icon: Mail,
+      label: t('emails.action'),
+      onPress: () => setSheetName('email'),
+    },
+    isPositive(balanceDue) && {
+      icon: BellRing,
+      label: t('reminders.action'),
+      onPress: () => setSheetName('reminder'),
+    },
+  ];
 
   return (
-    <>
-      <TileGrid>
-        <FigureTile
-          icon={Wallet}
-          label={t('clients.balanceDue')}
-          value={formatRupees(balanceDue)}
-        />
-        {isPositive(creditOwed) && (
-          <FigureTile
-            icon={Undo2}
-            tone="warning"
-            label={t('clients.creditOwed')}
-            value={formatRupees(creditOwed)}
-            onPress={() => navigation.navigate('CreditNotes', {clientId})}
-          />
-        )}
-      </TileGrid>
-      <Card isList>
-        <ListRow
-          showsChevron
-          icon={ScrollText}
-          title={t('statements.title')}
-          subtitle={t('statements.description')}
-          onPress={() => navigation.navigate('Statement', {clientId})}
-        />
-        {isPositive(balanceDue) && (
-          <ListRow
-            showsChevron
-            icon={BellRing}
-            title={t('reminders.action')}
-            subtitle={t('clients.reminderDescription')}
-            onPress={() => setIsReminding(true)}
-          />
-        )}
-      </Card>
-      {isReminding && (
-        <ReminderSheet
-          clientId={clientId}
-          onClose={() => setIsReminding(false)}
+    <Card>
+      <HeadlineAmount label={t('clients.balanceDue')} amount={balanceDue} />
+      {isPositive(creditOwed) && (
+        <DetailRow
+          tone="warning"
+          label={t('clients.creditOwed')}
+          value={formatRupees(creditOwed)}
+          onPress={() => navigation.navigate('CreditNotes', {clientId})}
         />
       )}
-    </>
+      <ActionStrip actions={actions} />
+      {sheetName === 'email' && (
+        <EmailSheet clientId={clientId} onClose={closeSheet} />
+      )}
+      {sheetName === 'reminder' && (
+        <ReminderSheet clientId={clientId} onClose={closeSheet} />
+      )}
+    </Card>
   );
 };

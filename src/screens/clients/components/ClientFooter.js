@@ -17,6 +17,7 @@ export const ClientFooter = ({client, documentType}) => {
       clientId: client.id,
     });
 
+  const createLabel = t(`documents.types.${documentType}.new`);
   const canRecordPayment =
     documentType === 'invoice' && isPositive(client.balanceDue ?? ZERO);
 
@@ -38,8 +39,12 @@ export const ClientFooter = ({client, documentType}) => {
       ) : (
         <Button
           variant="main"
-          icon={canRecordPayment ? undefined : Plus}
-          label={t(`documents.types.${documentType}.new`)}
+          icon={Plus}
+          // The short label keeps both buttons on one row of a 320-point screen.
+          label={
+            canRecordPayment ? t('documents.types.invoice.name') : createLabel
+          }
+          aria-label={createLabel}
           onPress={openEditor}
         />
       )}

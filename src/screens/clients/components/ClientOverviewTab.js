@@ -17,6 +17,7 @@ export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
       )}
       <ClientContactSection client={client} />
       <Section title={t('clients.sections.billing')}>
+        <DetailRow label={t('clients.fields.legalName')} value={client.name} />
         <DetailRow
           label={t('clients.fields.gstin')}
           value={client.gstin ?? t('clients.unregistered')}

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
@@ -8,8 +9,6 @@ import {
   useDocumentList,
 } from '~hooks/documents/useDocuments';
 import {DocumentRow} from './DocumentRow';
-
-const renderRow = document => <DocumentRow document={document} />;
 
 /**
  * `statusFilters` maps each chip's key to its API filter. A list narrowed by
@@ -40,7 +39,10 @@ export const DocumentList = ({
   const createAction = {
     label: t(`documents.types.${type}.new`),
     onPress: () =>
-      navigation.navigate('DocumentEditor', {type, clientId: filter?.clientId}),
+      navigation.navigate('DocumentEditor', {
+        type,
+        ..._.pick(filter, ['clientId', 'projectId']),
+      }),
   };
   const chips = {
     value: statusKey,
@@ -52,10 +54,21 @@ export const DocumentList = ({
     })),
   };
 
+  const groupSubtitle = filter?.unpaid
+    ? t('documents.list.balances')
+    : typeTitle;
+  const renderRow = document => (
+    <DocumentRow
+      document={document}
+      hidesClient={Boolean(filter?.clientId)}
+      showsBalance={filter?.unpaid}
+    />
+  );
+
   return (
     <ListPage
       title={title ?? typeTitle}
-      subtitle={title && typeTitle}
+      subtitle={title ? groupSubtitle : t(`documents.types.${type}.subtitle`)}
       createLabel={createAction.label}
       onCreate={createAction.onPress}
       list={list}

@@ -7,8 +7,11 @@ import {ListRow} from '~components';
 import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 import {useDocumentStatus} from '~hooks/documents/useDocumentStatus';
 
-/** With `hidesClient`, for one client's list, the number is the title. */
-export const DocumentRow = memo(({document, hidesClient}) => {
+/**
+ * With `hidesClient`, for one client's list, the number is the title. With
+ * `showsBalance`, the amounts add up to the receivables figure that opened the list.
+ */
+export const DocumentRow = memo(({document, hidesClient, showsBalance}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {pill, dueText, dueTone} = useDocumentStatus(document);
@@ -16,14 +19,14 @@ export const DocumentRow = memo(({document, hidesClient}) => {
   const date = formatDate(document.date);
   const name = document.number ?? t(`documents.types.${document.type}.draft`);
   const balanceText =
-    document.status === 'partially_paid'
+    document.status === 'partially_paid' && !showsBalance
       ? t('documents.due.amount', {amount: formatRupees(document.balance)})
       : dueText;
 
   return (
     <ListRow
       title={hidesClient ? name : document.clientName}
-      amount={document.total}
+      amount={showsBalance ? document.balance : document.total}
       pill={pill}
       subtitle={hidesClient ? date : document.number}
       caption={hidesClient ? balanceText : (balanceText ?? date)}

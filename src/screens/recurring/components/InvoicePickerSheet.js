@@ -1,5 +1,6 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
@@ -22,7 +23,7 @@ export const InvoicePickerSheet = ({onClose}) => {
     <PickerSheet
       title={t('recurring.picker.title')}
       emptyMessage={t('recurring.picker.empty')}
-      list={list}
+      list={{...list, records: _.reject(list.records, 'isImported')}}
       toOption={toOption}
       onSearch={setQuery}
       createAction={{

@@ -1,17 +1,11 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {
-  Amount,
-  AppText,
-  Card,
-  DetailRow,
-  Divider,
-  StatusPill,
-} from '~components';
+import {Card, DetailRow, Divider} from '~components';
 import {useRuleTotals} from '~hooks/recurring/useRecurringRules';
-import {spacing} from '~theme';
 import {useRuleStatus} from '~hooks/recurring/useRuleStatus';
+import {HeadlineAmount} from '~screens/documents/components/HeadlineAmount';
+import {RuleActions} from './RuleActions';
 
 export const RuleSummary = ({rule}) => {
   const {t} = useTranslation();
@@ -21,15 +15,11 @@ export const RuleSummary = ({rule}) => {
 
   return (
     <Card>
-      <View accessible>
-        <View style={styles.heading}>
-          <AppText variant="label" color="textSecondary">
-            {t(`recurring.periods.${frequency}`)}
-          </AppText>
-          <StatusPill {...pill} />
-        </View>
-        <Amount variant="display" align="left" value={total} />
-      </View>
+      <HeadlineAmount
+        label={t(`recurring.periods.${frequency}`)}
+        amount={total}
+        pill={pill}
+      />
       <Divider />
       <DetailRow
         label={t('recurring.setup.startDate')}
@@ -55,16 +45,7 @@ export const RuleSummary = ({rule}) => {
           count: rule.template.termsDays,
         })}
       />
+      {getRuleStatus(rule) !== 'ended' && <RuleActions rule={rule} />}
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

@@ -1,4 +1,5 @@
 import {formatRupees} from '@kaambahi/domain/money';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
@@ -6,6 +7,7 @@ import {useItemList} from '~hooks/items/useItems';
 
 export const CatalogueSheet = ({onSelect, onClose}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const list = useItemList({active: true, q: query});
 
@@ -24,6 +26,10 @@ export const CatalogueSheet = ({onSelect, onClose}) => {
       list={list}
       toOption={toOption}
       emptyMessage={t('documents.lines.emptyCatalogue')}
+      createAction={{
+        label: t('items.new'),
+        onPress: () => navigation.navigate('ItemEditor'),
+      }}
       onSearch={setQuery}
       onSelect={(id, item) => onSelect(item)}
       onClose={onClose}

@@ -1,14 +1,14 @@
 import {Card, FormPage} from '~components';
+import {useDocumentForm} from '~hooks/documents/useDocumentForm';
+import {useEditorMenu} from '~hooks/documents/useEditorMenu';
 import {ChargeSections} from './ChargeSections';
 import {DocumentDateFields} from './DocumentDateFields';
 import {EditorFooter} from './EditorFooter';
 import {RecipientFields} from './RecipientFields';
-import {useDocumentForm} from '~hooks/documents/useDocumentForm';
 
 /**
  * The editor of every document type. `issueStep` has the shape that useIssueStep
- * returns. A type adds its own parts as `afterDates`, `beforeLines`, `afterTotals`
- * and `afterTerms`.
+ * returns. A type adds its own parts as `afterDates`, `beforeLines` and `afterTotals`.
  */
 export const DocumentForm = ({
   type,
@@ -20,7 +20,6 @@ export const DocumentForm = ({
   afterDates,
   beforeLines,
   afterTotals,
-  afterTerms,
 }) => {
   const {form, totals} = useDocumentForm({
     type,
@@ -29,11 +28,13 @@ export const DocumentForm = ({
     initialProjectId,
     issueStep,
   });
+  const menuAction = useEditorMenu(form, type);
 
   return (
     <FormPage
       form={form}
       title={title}
+      actions={[menuAction]}
       footer={<EditorFooter totals={totals} issueLabel={issueStep.label} />}>
       <Card>
         <RecipientFields
@@ -45,7 +46,6 @@ export const DocumentForm = ({
       </Card>
       {beforeLines}
       <ChargeSections totals={totals} afterTotals={afterTotals} />
-      {afterTerms}
     </FormPage>
   );
 };

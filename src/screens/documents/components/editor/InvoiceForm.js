@@ -1,6 +1,4 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
-import {SubmitButton} from '~components';
 import {FormReturnWarnings} from '~screens/gstReturns/components/FormReturnWarnings';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TimesheetSwitch} from '~screens/timeBilling/components/TimesheetSwitch';
@@ -29,14 +27,6 @@ export const InvoiceForm = props => {
           <FormReturnWarnings />
           <TimesheetSwitch />
         </>
-      }
-      afterTerms={
-        <SubmitButton
-          intent="recurring"
-          variant="quiet"
-          icon={Repeat}
-          label={t('recurring.make')}
-        />
       }
     />
   );

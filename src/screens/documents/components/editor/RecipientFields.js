@@ -1,5 +1,5 @@
 import {getStateTaxLabel} from '@kaambahi/domain/gst/states';
-import {memo, useCallback, useState} from 'react';
+import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormSelector} from '~context/FormContext';
 import {useClient} from '~hooks/clients/useClients';
@@ -16,6 +16,18 @@ export const RecipientFields = memo(({savedClientName, taxTreatment}) => {
   const [hasChosenPlace, setHasChosenPlace] = useState(false);
   const followsClient =
     !hasChosenPlace && (!client || client.stateCode === placeOfSupply);
+
+  // The client's state can be corrected while this form is open.
+  const clientStateCode = client?.stateCode;
+  const previousStateCodeRef = useRef(clientStateCode);
+  useEffect(() => {
+    const previousStateCode = previousStateCodeRef.current;
+    previousStateCodeRef.current = clientStateCode;
+    const hasChanged = clientStateCode && clientStateCode !== previousStateCode;
+    if (hasChanged && !hasChosenPlace && placeOfSupply === previousStateCode) {
+      setValue('placeOfSupply', clientStateCode);
+    }
+  }, [clientStateCode, hasChosenPlace, placeOfSupply, setValue]);
 
   const markPlaceChosen = useCallback(() => setHasChosenPlace(true), []);
   const followClient = useCallback(

@@ -2,15 +2,15 @@ import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
 import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
-import List from 'lucide-react-native/icons/list';
 import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useRecurringRuleActions} from '~hooks/recurring/useRecurringRules';
+import {ActionStrip} from '~screens/documents/components/ActionStrip';
 
-export const RuleButtons = ({rule: {id, active}}) => {
+export const RuleActions = ({rule: {id, active}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
@@ -38,42 +38,30 @@ export const RuleButtons = ({rule: {id, active}}) => {
     }
   }
 
-  const openMenu = () =>
-    dialogs.chooseAction({
-      title: t('recurring.name'),
-      actions: [
+  return (
+    <ActionStrip
+      actions={[
         {
-          label: t('recurring.editSchedule'),
+          label: t('recurring.schedule'),
           icon: CalendarClock,
           onPress: () => navigation.navigate('RecurringSetup', {id}),
         },
         {
-          label: t('recurring.editLines'),
-          icon: List,
+          label: t('documents.lines.title'),
+          icon: Pencil,
           onPress: () => navigation.navigate('RecurringLines', {id}),
+        },
+        {
+          label: t(active ? 'recurring.pause' : 'recurring.resume'),
+          icon: active ? Pause : Play,
+          onPress: togglePause,
         },
         {
           label: t('recurring.end.action'),
           icon: CircleStop,
-          isDestructive: true,
           onPress: confirmAndEnd,
         },
-      ],
-    });
-
-  return (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t('recurring.editOrEnd')}
-        onPress={openMenu}
-      />
-      <Button
-        variant={active ? 'secondary' : 'main'}
-        icon={active ? Pause : Play}
-        label={t(active ? 'recurring.pause' : 'recurring.resume')}
-        onPress={togglePause}
-      />
-    </ButtonRow>
+      ]}
+    />
   );
 };

@@ -1,0 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+import {useDocumentActions} from './useDocuments';
+
+/** Returns a function that asks, then closes the screen and deletes the draft. */
+export function useDeleteDraft() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const {deleteDraft} = useDocumentActions();
+
+  return async function confirmAndDelete(id) {
+    const isConfirmed = await dialogs.confirm({
+      title: t('documents.actions.deleteTitle'),
+      message: t('documents.actions.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      // Leaves first, so that the screen does not refetch a deleted draft.
+      navigation.goBack();
+      await deleteDraft(id);
+      dialogs.showToast({message: t('documents.actions.deleted')});
+    }
+  };
+}

@@ -1,0 +1,41 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Eye from 'lucide-react-native/icons/eye';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useTranslation} from 'react-i18next';
+import {useDialogs} from '~context/DialogContext';
+
+/** Returns the header action that opens the editor's menu. `form` is from useDocumentForm. */
+export function useEditorMenu(form, type) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+
+  const openMenu = () =>
+    dialogs.chooseAction({
+      title: t(`documents.types.${type}.draft`),
+      message: t('documents.editor.menuMessage'),
+      actions: [
+        {
+          icon: Eye,
+          label: t('documents.actions.preview'),
+          onPress: () => form.submit('preview'),
+        },
+        {
+          icon: Share2,
+          label: t('common.share'),
+          onPress: () => form.submit('share'),
+        },
+        type === 'invoice' && {
+          icon: Repeat,
+          label: t('recurring.make'),
+          onPress: () => form.submit('recurring'),
+        },
+      ],
+    });
+
+  return {
+    icon: EllipsisVertical,
+    label: t('common.moreActions'),
+    onPress: openMenu,
+  };
+}
