@@ -26,7 +26,7 @@ import {DraftButtons} from './components/detail/DraftButtons';
 import {InvoiceLinks} from './components/detail/InvoiceLinks';
 import {StatusCard} from './components/detail/StatusCard';
 import {useInvoiceMenu} from '~hooks/documents/useInvoiceMenu';
-import {useIssueStep} from './useIssueStep';
+import {useIssueStep} from '~hooks/documents/useIssueStep';
 
 export const InvoiceScreen = ({route}) => {
   const {t} = useTranslation();

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {FormReturnWarnings} from '~screens/gstReturns/components/FormReturnWarnings';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TimesheetSwitch} from '~screens/timeBilling/components/TimesheetSwitch';
-import {useIssueStep} from '../../useIssueStep';
+import {useIssueStep} from '~hooks/documents/useIssueStep';
 import {DocumentForm} from './DocumentForm';
 
 export const InvoiceForm = props => {

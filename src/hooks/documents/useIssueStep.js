@@ -2,9 +2,9 @@ import {formatRupees} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
-import {useDocumentActions} from '~hooks/documents/useDocuments';
-import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
-import {useIssueWarning} from '~screens/gstReturns/useIssueWarning';
+import {useDocumentActions} from './useDocuments';
+import {useLedgerConnection} from '../data/useLedgerConnection';
+import {useIssueWarning} from '../gstReturns/useIssueWarning';
 
 /** The step that numbers a draft invoice. `total` is the total that the user sees. */
 export function useIssueStep() {
