@@ -1,5 +1,4 @@
 import {memberListing} from '@kaambahi/domain/listings/members';
-import {isErased} from '@kaambahi/domain/members/erasure';
 import _ from 'lodash';
 import {members} from '~redux/slices/membersSlice';
 import {useRecordList} from '../data/useRecordList';
@@ -7,7 +6,8 @@ import {useRecordList} from '../data/useRecordList';
 const FILTERS = {
   active: member => member.active,
   invited: member => member.isInvited,
-  deactivated: member => !member.active && !isErased(member),
+  // Erased members stay listed, because they may have left tasks and unsubmitted weeks.
+  deactivated: member => !member.active,
 };
 
 /** Returns the members under `filterKey` that match `query`, and the count under each key. */
