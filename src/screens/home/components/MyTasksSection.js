@@ -16,7 +16,7 @@ export const MyTasksSection = () => {
     onPress: () => navigation.navigate('MyTasks'),
   };
   const projectsAction = {
-    label: t('home.openProjects'),
+    label: t('home.goToProjects'),
     onPress: () => navigation.navigate('Projects'),
   };
 
