@@ -9,12 +9,7 @@ import {sendScheduledReminders} from '../operations/reminders/schedule.js';
 import {removeUnusedPdfs} from '../operations/unusedPdfs.js';
 
 // Each task opens its own transactions, and is safe to repeat and to run on two servers at once.
-const ORGANISATION_TASKS = [
-  expireQuotes,
-  runRecurringRules,
-  eraseDueMembers,
-  sendScheduledReminders,
-];
+const ORGANISATION_TASKS = [expireQuotes, runRecurringRules, eraseDueMembers];
 const SERVER_TASKS = [
   removeIdleSessions,
   removeExpiredKeys,
@@ -23,7 +18,7 @@ const SERVER_TASKS = [
 ];
 
 /** Runs every task, even after one fails, then throws if any failed. */
-export async function runDailyJob(parts) {
+async function runJob(parts, organisationTasks, serverTasks = []) {
   const errors = [];
   const runTasks = async (tasks, actor) => {
     for (const task of tasks) {
@@ -34,10 +29,15 @@ export async function runDailyJob(parts) {
   };
 
   for (const {id} of await parts.store.organisations.listAll()) {
-    await runTasks(ORGANISATION_TASKS, {orgId: id});
+    await runTasks(organisationTasks, {orgId: id});
   }
-  await runTasks(SERVER_TASKS);
+  await runTasks(serverTasks);
   if (errors.length > 0) {
     throw new AggregateError(errors, `${errors.length} daily task(s) failed`);
   }
 }
+
+export const runDailyJob = parts =>
+  runJob(parts, ORGANISATION_TASKS, SERVER_TASKS);
+
+export const runReminderJob = parts => runJob(parts, [sendScheduledReminders]);

@@ -1,6 +1,7 @@
+import {REMINDER_CRON} from '@kaambahi/domain/reminders/officeHours';
 import {createContext} from '../operations/context.js';
 import {deliverMail} from '../operations/mail/delivery.js';
-import {runDailyJob} from './daily.js';
+import {runDailyJob, runReminderJob} from './daily.js';
 
 /** A job that throws is retried `retryLimit` times; the delay doubles each time. */
 export const defineJobs = parts => [
@@ -19,5 +20,12 @@ export const defineJobs = parts => [
     retryLimit: 5,
     retryDelaySeconds: 60,
     run: () => runDailyJob(parts),
+  },
+  {
+    name: 'reminders',
+    cron: REMINDER_CRON,
+    retryLimit: 5,
+    retryDelaySeconds: 60,
+    run: () => runReminderJob(parts),
   },
 ];

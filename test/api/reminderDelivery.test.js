@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import _ from 'lodash';
-import {runDailyJob} from '../../server/jobs/daily.js';
+import {runReminderJob} from '../../server/jobs/daily.js';
 import {recordPayment} from '../support/billing.js';
 import {createLink, submitReport} from '../support/paymentLinks.js';
-import {runDailyJobOn, signInOn} from '../support/recurring.js';
+import {signInOn} from '../support/recurring.js';
 import {
   createDebtor,
   createOverdueInvoice,
@@ -12,6 +12,7 @@ import {
   listReceivedMails,
   listThread,
   runMailJob,
+  runReminderJobOn,
   sendReminder,
   suspendMailJobs,
 } from '../support/reminders.js';
@@ -68,7 +69,7 @@ describeApi('a reminder that waits for delivery', server => {
   it('is withdrawn when its schedule is turned off first', async testContext => {
     suspendMailJobs(testContext, server);
     await enableSchedule(admin);
-    await runDailyJob(server.parts);
+    await runReminderJob(server.parts);
     await admin.patch('/reminder-schedule', {enabled: false});
 
     await deliverWaitingMails();
@@ -89,11 +90,11 @@ describeApi('a reminder that waits for delivery', server => {
   it('starts the next interval on the day it is delivered', async testContext => {
     suspendMailJobs(testContext, server);
     await enableSchedule(admin);
-    await runDailyJob(server.parts);
+    await runReminderJob(server.parts);
     admin = await signInOn(server, admin, '2027-01-20');
     await deliverWaitingMails();
 
-    admin = await runDailyJobOn(server, admin, '2027-01-21');
+    admin = await runReminderJobOn(server, admin, '2027-01-21');
 
     assert.deepEqual(await listStatuses(), ['sent']);
   });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
-import {runDailyJob} from '../../server/jobs/daily.js';
+import {runReminderJob} from '../../server/jobs/daily.js';
 import {generateEmail} from '../support/accounts.js';
 import {
   assertFieldError,
@@ -12,13 +12,13 @@ import {
 import {createClient} from '../support/billing.js';
 import {importFile} from '../support/imports.js';
 import {createLink, submitReport} from '../support/paymentLinks.js';
-import {runDailyJobOn} from '../support/recurring.js';
 import {
   createDebtor,
   createOverdueInvoice,
   enableSchedule,
   listReceivedMails,
   listThread,
+  runReminderJobOn,
   sendReminder,
 } from '../support/reminders.js';
 import {TODAY} from '../support/server.js';
@@ -34,7 +34,7 @@ describeApi('scheduled reminders', server => {
   /** Runs the daily job on each of `dates`, and returns the dates of the client's reminders. */
   async function runOnDates(dates) {
     for (const date of dates) {
-      admin = await runDailyJobOn(server, admin, date);
+      admin = await runReminderJobOn(server, admin, date);
       await listReceivedMails(server, admin, client);
     }
     const thread = await listThread(admin, client);
@@ -52,12 +52,29 @@ describeApi('scheduled reminders', server => {
     await createOverdueInvoice(admin, client);
     await enableSchedule(admin);
 
-    await runDailyJob(server.parts);
+    await runReminderJob(server.parts);
 
     const mails = await listReceivedMails(server, admin, client);
     assert.deepEqual(_.map(mails, 'attachments.length'), [2]);
     assert.deepEqual(_.map(await listThread(admin, client), 'authorId'), [
       null,
+    ]);
+  });
+
+  it('are not sent by a server that starts at night', async () => {
+    await enableSchedule(admin);
+    server.clock.setTime(`${TODAY}T00:05:00+05:30`);
+
+    await runReminderJob(server.parts);
+
+    assert.deepEqual(await listThread(admin, client), []);
+  });
+
+  it('wait from Sunday until Monday', async () => {
+    await enableSchedule(admin);
+
+    assert.deepEqual(await runOnDates(['2027-01-10', '2027-01-11']), [
+      '2027-01-11',
     ]);
   });
 
@@ -111,7 +128,7 @@ describeApi('scheduled reminders', server => {
     await submitReport(await createLink(admin, invoice));
     await enableSchedule(admin);
 
-    await runDailyJob(server.parts);
+    await runReminderJob(server.parts);
 
     const [{text}] = await listReceivedMails(server, admin, client);
     assert.ok(text.includes(unpaidInvoice.number));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import _ from 'lodash';
-import {runDailyJob} from '../../server/jobs/daily.js';
+import {runReminderJob} from '../../server/jobs/daily.js';
 import {recordPayment} from '../support/billing.js';
 import {
   createDebtor,
@@ -25,7 +25,7 @@ describePostgres('concurrent reminders', server => {
   it('queues one reminder when the daily job runs six times at once', async () => {
     await enableSchedule(admin);
 
-    await Promise.all(_.times(6, () => runDailyJob(server.parts)));
+    await Promise.all(_.times(6, () => runReminderJob(server.parts)));
 
     assert.equal((await listReceivedMails(server, admin, client)).length, 1);
     assert.equal((await listThread(admin, client)).length, 1);

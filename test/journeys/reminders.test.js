@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {runDailyJob} from '../../server/jobs/daily.js';
+import {runReminderJob} from '../../server/jobs/daily.js';
 import {createLink, submitReport} from '../support/paymentLinks.js';
 import {
   createDebtor,
@@ -81,7 +81,7 @@ test('an admin sees who would be mailed, then turns reminders on', async ({
 
   await page.getByRole('switch').click();
   await expect(page.getByRole('dialog')).toContainText(
-    '1 client will be e-mailed tonight',
+    '1 client will be e-mailed in the next round',
   );
   await app.tapDialogButton('Turn on');
 
@@ -96,7 +96,7 @@ test('a change of timing changes who would be mailed', async ({app}) => {
 
   await app.tapDialogButton('Save');
 
-  await app.expectText('Nobody is due a reminder tonight.');
+  await app.expectText('Nobody is due a reminder in the next round.');
   await app.tapFilter('Skipped');
   await app.expectText('Next on 30 Jan 2027');
 });
@@ -116,7 +116,7 @@ test("a scheduled reminder shows in the client's thread", async ({
   server,
 }) => {
   await enableSchedule(admin);
-  await runDailyJob(server.parts);
+  await runReminderJob(server.parts);
   await openRecord(app, 'Clients');
 
   await app.tapTab('Messages');

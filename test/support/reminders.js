@@ -1,10 +1,12 @@
 import _ from 'lodash';
+import {runReminderJob} from '../../server/jobs/daily.js';
 import {createContext} from '../../server/operations/context.js';
 import {deliverMail} from '../../server/operations/mail/delivery.js';
 import {createAdmin, generateEmail} from './accounts.js';
 import {createClient, createInvoice} from './billing.js';
 import {listComments} from './messages.js';
 import {PAYMENT_DETAILS} from './paymentLinks.js';
+import {signInOn} from './recurring.js';
 import {waitUntil} from './waitUntil.js';
 
 /** ₹2,360, seven days overdue on TODAY. */
@@ -31,6 +33,12 @@ export const sendReminder = (api, client, fields = {}) =>
 
 export const enableSchedule = (api, timing = {}) =>
   api.patch('/reminder-schedule', {enabled: true, ...timing});
+
+export async function runReminderJobOn(server, account, date) {
+  const api = await signInOn(server, account, date);
+  await runReminderJob(server.parts);
+  return api;
+}
 
 export const listThread = (api, client) =>
   listComments(api, {parentType: 'client', parentId: client.id});

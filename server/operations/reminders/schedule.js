@@ -1,3 +1,4 @@
+import {isOfficeTime} from '@kaambahi/domain/reminders/officeHours';
 import {runInTransaction} from '../context.js';
 import {logEmail} from '../mail/clientEmails.js';
 import {getHeldInvoiceIds} from './invoices.js';
@@ -24,7 +25,8 @@ async function remindIfDue(context, criteria, clientId) {
 /** Queues one mail for each client who is due. One failing client stops no other. */
 export async function sendScheduledReminders(context) {
   const schedule = await getSchedule(context);
-  if (!schedule.enabled) {
+  // A server that starts at night runs this job too.
+  if (!schedule.enabled || !isOfficeTime(context.now)) {
     return;
   }
   const criteria = {

@@ -1,6 +1,6 @@
-import {addDays} from '@kaambahi/domain/calendar';
 import {clientListing} from '@kaambahi/domain/listings/clients';
 import {sumMoneyBy} from '@kaambahi/domain/money';
+import {getNextRunDate} from '@kaambahi/domain/reminders/officeHours';
 import {DEFAULT_SCHEDULE} from '@kaambahi/domain/reminders/schedule';
 import {ADMIN_ROLES} from '@kaambahi/domain/roles';
 import {announceChange} from '../changes.js';
@@ -36,11 +36,10 @@ export async function updateExclusion(context, {id, isExcluded}) {
   return {id, isExcluded};
 }
 
-// The daily job next runs just after midnight.
 const getNextRunCriteria = async context => ({
   schedule: await getSchedule(context),
   heldInvoiceIds: await getHeldInvoiceIds(context),
-  today: addDays(context.today, 1),
+  today: getNextRunDate(context.now),
 });
 
 const toRecipient = ({client, status, nextDate, invoices}) => ({
