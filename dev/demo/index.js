@@ -7,6 +7,7 @@ import {seedCatalogues} from './catalogues.js';
 import {seedComments} from './comments.js';
 import {seedCompany} from './company.js';
 import {seedCreditNotes} from './creditNotes.js';
+import {seedGstReturns} from './gstReturns.js';
 import {seedInvoices} from './invoices.js';
 import {seedPaymentLinks} from './paymentLinks.js';
 import {seedProjects} from './projects.js';
@@ -30,6 +31,7 @@ const SEED_STEPS = [
   seedCreditNotes,
   seedTimeBilling,
   seedBankLines,
+  seedGstReturns,
 ];
 
 export const seedDemoCompany = parts =>
