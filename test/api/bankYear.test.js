@@ -3,9 +3,9 @@ import {describe, it} from 'node:test';
 import _ from 'lodash';
 import {gradeYear} from '../support/bankYear/gradeYear.js';
 
-describe('a generated year of 500 deposits', () => {
-  const {payments, unrelated} = gradeYear(1);
+const {payments, unrelated} = await gradeYear(1);
 
+describe('a generated year of 500 deposits', () => {
   it('has the right first suggestion for 95% of client payments', () => {
     assert.equal(payments.length, 450);
     assert.ok(_.filter(payments, 'isFirstRight').length >= 0.95 * 450);

@@ -1,8 +1,16 @@
 import _ from 'lodash';
 import {getNetPaise, listDeductions} from './deductions.js';
 
-// Offsets, among one client's invoices, of those that are commonly paid together.
-const COMBINATION_OFFSETS = [[0], [0, 1], [0, 2], [0, 1, 2]];
+// Any one, two or three of four consecutive invoices, as offsets from the first.
+const COMBINATION_OFFSETS = [
+  [0],
+  [0, 1],
+  [0, 2],
+  [0, 3],
+  [0, 1, 2],
+  [0, 1, 3],
+  [0, 2, 3],
+];
 const MAX_EQUAL_COUNT = 200;
 
 const toRupees = paise => Math.round(paise / 100);
@@ -14,15 +22,19 @@ const listCombinations = invoices =>
     ).filter(_.last),
   );
 
-/** Returns `findByAmount(paise)`, which lists groups of one client's invoices that it may settle. */
-export function createAmountIndex(invoicesByClient, clientsById) {
+/** Returns `findByAmount(paise)`, which lists groups of one client's unclaimed invoices that it may settle. */
+export async function createAmountIndex({ledger, claims}, yieldControl) {
+  const {invoicesByClient, clientsById} = ledger;
   const groupsByRupees = new Map();
   for (const [clientId, invoices] of Object.entries(invoicesByClient)) {
+    await yieldControl();
     const deductions = _.reject(
       listDeductions(clientsById[clientId].tdsRate),
       'isRare',
     );
-    for (const group of listCombinations(invoices)) {
+    for (const group of listCombinations(
+      _.reject(invoices, claims.isClaimed),
+    )) {
       for (const deduction of deductions) {
         const rupees = toRupees(
           _.sumBy(group, invoice => getNetPaise(invoice, deduction)),

@@ -15,6 +15,7 @@ const CLUE_REASONS = {
   invoiceNumber: 'The narration has the invoice number.',
   confirmedBefore: 'You have confirmed this payer for this client before.',
   sharedPayer: 'This payer has paid for more than one client.',
+  samePayer: 'Another deposit from this payer names an invoice of this client.',
   name: 'The narration names this client.',
   similarName: 'The narration has only part of this client’s name.',
   amountOnly:

@@ -54,7 +54,8 @@ export function findFullMatches(
       score:
         fitScore +
         deduction.score +
-        (isEarly ? PENALTIES.paidBeforeInvoice : 0),
+        (isEarly ? PENALTIES.paidBeforeInvoice : 0) +
+        (omitsNamed && !isNamed ? PENALTIES.omitsNamedInvoice : 0),
       isGuess: !isNamed && (isEarly || mayBeChance || omitsNamed),
       isEarly,
       invoices,

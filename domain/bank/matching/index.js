@@ -1,11 +1,11 @@
 import _ from 'lodash';
-import {listPhrases} from '../narration.js';
+import {createAmountIndex} from './amountIndex.js';
 import {createClaims} from './claims.js';
-import {toPaise} from './deductions.js';
+import {createDelayScorer, getDelayDays} from './delays.js';
+import {hasIdentifiedPayer, prepareDeposits} from './deposits.js';
 import {describeMatch} from './explanation.js';
 import {findInvoiceMatches} from './invoiceMatches.js';
 import {createLedger} from './ledger.js';
-import {identifyPayers, listReferencedReports} from './payers.js';
 import {createPendingDeposits} from './pending.js';
 import {findRecordedMatches} from './recordedMatches.js';
 import {CERTAIN_LEAD, CERTAIN_SCORE, MAX_ALTERNATIVE_GAP} from './scores.js';
@@ -13,21 +13,6 @@ import {CERTAIN_LEAD, CERTAIN_SCORE, MAX_ALTERNATIVE_GAP} from './scores.js';
 const MAX_SUGGESTION_COUNT = 4;
 const NOT_FROM_A_CLIENT =
   /\b(INTEREST|INT\.? ?PD|REFUND|REVERSAL|DIVIDEND|SWEEP|LOAN|CASHBACK|FD)\b/i;
-
-function prepareDeposits(lines, ledger) {
-  const deposits = _.sortBy(lines, ['date', 'id']).map(line => ({
-    ...line,
-    paise: toPaise(line.amount),
-    phrases: listPhrases(line),
-  }));
-  const referencedReports = new Set(
-    deposits.flatMap(deposit => listReferencedReports(deposit, ledger)),
-  );
-  return deposits.map(deposit => ({
-    ...deposit,
-    payers: identifyPayers(deposit, ledger, referencedReports),
-  }));
-}
 
 const getTargetKey = ({allocations}) =>
   allocations.map(({paymentId, invoiceId}) => paymentId ?? invoiceId).join();
@@ -62,20 +47,23 @@ const hasCertainMatch = ([best, next]) =>
 const namesInvoice = ({payers}) =>
   payers.some(payer => payer.namedInvoices.length > 0);
 
+const sortNamedFirst = deposits => _.partition(deposits, namesInvoice).flat();
+
 /**
  * Returns a Map from each deposit's id to its suggestions, best first.
  *
  * `lines` are `{id, date, amount, narration, reference}`. `records` holds `clients`,
  * unpaid `invoices` and unlinked `payments` (both oldest first), waiting `reports`,
- * and `payers` confirmed before.
+ * and `payers` confirmed before. `yieldControl` is awaited between small steps, so
+ * that a server can answer other requests meanwhile.
  *
  * Deposits are explained together, so that equal retainers each get their own
  * invoice. Certain matches claim theirs first, then the others in date order.
  */
-export function explainDeposits(lines, records) {
+export async function explainDeposits(lines, records, yieldControl = _.noop) {
   const ledger = createLedger(records);
   const claims = createClaims(ledger);
-  const deposits = prepareDeposits(lines, ledger);
+  const deposits = await prepareDeposits(lines, ledger, yieldControl);
   const suggestionsById = new Map();
 
   function acceptMatches(deposit, matches) {
@@ -90,24 +78,41 @@ export function explainDeposits(lines, records) {
     }
   }
 
-  const firstSearch = {ledger, claims, pending: createPendingDeposits([])};
-  const identified = deposits.filter(({payers}) =>
-    _.some(payers, 'isIdentified'),
-  );
-  for (const deposit of _.partition(identified, namesInvoice).flat()) {
+  const firstSearch = {
+    ledger,
+    claims,
+    pending: createPendingDeposits([]),
+    getDelayPenalty: createDelayScorer([]),
+  };
+  const delaySamples = [];
+  const identified = deposits.filter(hasIdentifiedPayer);
+  for (const deposit of sortNamedFirst(identified)) {
+    await yieldControl();
     const matches = rankMatches(deposit, firstSearch);
     const [best] = matches;
     // A part waits until whole payments have shown the client's TDS rate.
     if (hasCertainMatch(matches) && best.kind !== 'part') {
       acceptMatches(deposit, matches);
-      best.payer.client.tdsRate ??= best.deduction?.rate;
+      if (best.kind === 'full') {
+        best.payer.client.tdsRate ??= best.deduction.rate;
+        delaySamples.push(getDelayDays(deposit, best));
+      }
     }
   }
 
   const pendingDeposits = deposits.filter(({id}) => !suggestionsById.has(id));
-  const pending = createPendingDeposits(pendingDeposits);
-  for (const deposit of pendingDeposits) {
-    acceptMatches(deposit, rankMatches(deposit, {ledger, claims, pending}));
+  const secondSearch = {
+    ledger,
+    claims,
+    pending: createPendingDeposits(pendingDeposits),
+    getDelayPenalty: createDelayScorer(delaySamples),
+    findByAmount: pendingDeposits.every(hasIdentifiedPayer)
+      ? null
+      : await createAmountIndex(firstSearch, yieldControl),
+  };
+  for (const deposit of sortNamedFirst(pendingDeposits)) {
+    await yieldControl();
+    acceptMatches(deposit, rankMatches(deposit, secondSearch));
   }
   return suggestionsById;
 }

@@ -1,14 +1,12 @@
 import _ from 'lodash';
 import {MAX_ALLOCATION_COUNT} from '../../schemas/receipts.js';
-import {countDaysApart} from '../narration.js';
 import {findFullMatches, findSingleMatches, hasGoodFit} from './fullMatches.js';
 import {buildNamedPartMatch, findPartMatches} from './partMatches.js';
 import {buildPayer} from './payers.js';
 import {PENALTIES} from './scores.js';
 
 const MAX_GUESSED_PAYER_COUNT = 12;
-const MAX_GUESSED_COMBINATION_SIZE = 2;
-const OLD_INVOICE_DAYS = 90;
+const MAX_GUESSED_COMBINATION_SIZE = 3;
 
 function findNamedMatches(deposit, payer, {claims, pending}) {
   const invoices = payer.namedInvoices.map(
@@ -60,27 +58,38 @@ function findIdentifiedMatches(deposit, payer, search) {
   ];
 }
 
+const getTdsRatePenalty = ({payer: {client}, deduction}) =>
+  _.isNil(client.tdsRate) || deduction.rate === Number(client.tdsRate)
+    ? 0
+    : PENALTIES.otherTdsRate;
+
 /** Among clients who might have paid, prefers one whose account is missing such a payment. */
 function findUnidentifiedMatches(deposit, payer, search) {
   const {pending} = search;
   const {unclaimed, pool} = selectInvoices(deposit, payer, search);
-  const wouldOverpay = pending.wouldOverpay(deposit, payer.client, unclaimed);
   const maxSize = MAX_GUESSED_COMBINATION_SIZE;
+  const wouldOverpay = pending.wouldOverpay(deposit, payer.client, unclaimed);
+  const penalty = wouldOverpay ? PENALTIES.wouldOverpay : 0;
   return findPoolMatches(deposit, payer, pool, {pending, maxSize}).map(
-    match => {
-      const isOld =
-        countDaysApart(deposit, _.last(match.invoices)) > OLD_INVOICE_DAYS;
-      const penalty =
-        (wouldOverpay ? PENALTIES.wouldOverpay : 0) +
-        (isOld ? PENALTIES.oldInvoice : 0);
-      return {...match, score: match.score + penalty};
-    },
+    match => ({
+      ...match,
+      score: match.score + penalty + getTdsRatePenalty(match),
+    }),
   );
 }
 
+function findUnnamedMatches(deposit, payer, search) {
+  const matches = payer.isIdentified
+    ? findIdentifiedMatches(deposit, payer, search)
+    : findUnidentifiedMatches(deposit, payer, search);
+  return matches.map(match => ({
+    ...match,
+    score: match.score + search.getDelayPenalty(deposit, match),
+  }));
+}
+
 /** Lists the clients with invoices of this amount, alone or with a later deposit. */
-function guessPayers(deposit, {ledger, claims, pending}) {
-  const findByAmount = ledger.getAmountIndex();
+function guessPayers(deposit, {ledger, claims, pending, findByAmount}) {
   const isAvailable = invoice =>
     invoice.date <= deposit.date && !claims.isClaimed(invoice);
   const listClientIds = groups =>
@@ -105,7 +114,7 @@ function guessPayers(deposit, {ledger, claims, pending}) {
     .map(clientId => buildPayer(ledger.clientsById[clientId], ['amountOnly']));
 }
 
-/** Matches `deposit` to unpaid invoices. `search` is `{ledger, claims, pending}`. */
+/** Matches `deposit` to unpaid invoices. `search` is `{ledger, claims, pending, findByAmount, getDelayPenalty}`. */
 export function findInvoiceMatches(deposit, search) {
   const payers = _.some(deposit.payers, 'isIdentified')
     ? deposit.payers
@@ -113,9 +122,7 @@ export function findInvoiceMatches(deposit, search) {
   return payers
     .flatMap(payer => [
       ...findNamedMatches(deposit, payer, search),
-      ...(payer.isIdentified
-        ? findIdentifiedMatches(deposit, payer, search)
-        : findUnidentifiedMatches(deposit, payer, search)),
+      ...findUnnamedMatches(deposit, payer, search),
     ])
     .map(match => ({
       ...match,

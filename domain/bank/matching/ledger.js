@@ -1,6 +1,5 @@
 import _ from 'lodash';
 import {getReferenceKey, toKey} from '../narration.js';
-import {createAmountIndex} from './amountIndex.js';
 import {prepareInvoice, toPaise} from './deductions.js';
 import {createNameIndex} from './names.js';
 
@@ -45,9 +44,6 @@ export function createLedger({clients, payments, reports, payers, ...records}) {
     invoicesByClient,
     invoicesByNumber: _.groupBy(invoices, ({number}) =>
       DISTINCTIVE_NUMBER.exec(toKey(number))?.at(0),
-    ),
-    getAmountIndex: _.once(() =>
-      createAmountIndex(invoicesByClient, clientsById),
     ),
     transfersByPaise: _.groupBy(transfers, 'paise'),
     transfersByClient: _.groupBy(transfers, 'clientId'),

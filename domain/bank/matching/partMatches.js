@@ -54,7 +54,15 @@ function buildMatch(deposit, payer, pool, {deduction, score}) {
   const tdsRate = deduction?.rate ?? payer.client.tdsRate;
   const allocations = spreadAmount(deposit.amount, pool, tdsRate);
   const invoices = pool.slice(0, allocations.length);
-  return {kind: 'part', payer, score, isGuess: true, invoices, allocations};
+  return {
+    kind: 'part',
+    payer,
+    score,
+    isGuess: true,
+    invoices,
+    deduction,
+    allocations,
+  };
 }
 
 /** Spreads `deposit` over the invoices that it names. TDS on a part is always an estimate. */

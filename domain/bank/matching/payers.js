@@ -64,13 +64,26 @@ export function buildPayer(client, clueKinds, namedInvoices = []) {
  * Lists the clients who may have made `deposit`, with the invoices that it points to.
  * `referencedReports` already belong to some deposit, so their amounts are no clue.
  */
-export function identifyPayers(deposit, ledger, referencedReports) {
+export function identifyPayers(
+  deposit,
+  ledger,
+  referencedReports,
+  aliasClues = [],
+) {
   const serials = listInvoiceSerials(deposit.narration);
+  const nameClues = listNameClues(deposit, ledger);
+  const hasName = _.some(nameClues, {kind: 'name'});
+  // One client's reported amount does not explain a deposit in another's name.
+  const invoiceClues = listInvoiceClues(
+    deposit,
+    ledger,
+    referencedReports,
+  ).filter(
+    ({kind, clientId}) =>
+      kind !== 'reportedAmount' || !hasName || _.some(nameClues, {clientId}),
+  );
   const cluesByClient = _.groupBy(
-    [
-      ...listInvoiceClues(deposit, ledger, referencedReports),
-      ...listNameClues(deposit, ledger),
-    ],
+    [...invoiceClues, ...nameClues, ...aliasClues],
     'clientId',
   );
   const payers = _.map(cluesByClient, (clues, clientId) => {

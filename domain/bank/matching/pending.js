@@ -5,6 +5,7 @@ import {
   listDeductions,
   TDS_TOLERANCE_PAISE,
 } from './deductions.js';
+import {PAYER_SCORES} from './scores.js';
 
 const MAX_INSTALMENT_GAP_DAYS = 60;
 const MAX_LATER_COUNT = 100;
@@ -16,7 +17,7 @@ const mayBeFrom = ({payers}, clientId) =>
 export function createPendingDeposits(deposits) {
   const indexesById = new Map(deposits.map(({id}, index) => [id, index]));
   const depositsByClient = _.groupBy(
-    deposits.filter(({payers}) => payers[0]?.isIdentified),
+    deposits.filter(({payers}) => payers[0]?.score >= PAYER_SCORES.samePayer),
     'payers.0.client.id',
   );
 

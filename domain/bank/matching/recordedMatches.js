@@ -34,7 +34,7 @@ function listUnidentifiedTransfers({paise, date}, ledger) {
     .slice(0, MAX_UNIDENTIFIED_COUNT);
 }
 
-function listEqualTransfers(deposit, ledger) {
+function listEqualTransfers(deposit, {ledger, claims}) {
   const clientIds = _.map(deposit.payers, 'client.id');
   const transfers = lookUpAll(ledger.transfersByClient, clientIds).filter(
     transfer =>
@@ -43,7 +43,12 @@ function listEqualTransfers(deposit, ledger) {
   );
   return _.some(deposit.payers, 'isIdentified')
     ? transfers
-    : [...transfers, ...listUnidentifiedTransfers(deposit, ledger)];
+    : [
+        ...transfers,
+        ...listUnidentifiedTransfers(deposit, ledger).filter(
+          ({payments}) => !payments.some(claims.isClaimed),
+        ),
+      ];
 }
 
 /** Matches `deposit` to payments that are already recorded. */
@@ -56,7 +61,7 @@ export function findRecordedMatches(deposit, {ledger, claims}) {
       transfer.paise <= deposit.paise && sharesReference(deposit, transfer),
   );
 
-  return _.union(referenced, listEqualTransfers(deposit, ledger)).map(
+  return _.union(referenced, listEqualTransfers(deposit, {ledger, claims})).map(
     transfer => {
       const {clientId, payments} = transfer;
       const hasReference = referenced.includes(transfer);

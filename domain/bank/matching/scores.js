@@ -5,6 +5,7 @@ export const PAYER_SCORES = {
   invoiceNumber: 50,
   confirmedBefore: 45,
   name: 40,
+  samePayer: 30,
   reportedAmount: 22,
   similarName: 20,
   sharedPayer: 20,
@@ -37,7 +38,10 @@ export const PENALTIES = {
   paidBeforeInvoice: -16,
   otherUtr: -25,
   wouldOverpay: -18,
-  oldInvoice: -8,
+  // Smaller than CERTAIN_LEAD, so that dates alone never make one of two equal invoices certain.
+  unusualDelay: -13,
+  omitsNamedInvoice: -10,
+  otherTdsRate: -10,
 };
 
 /** A payer with this score is identified, not merely possible. */

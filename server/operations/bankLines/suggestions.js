@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {explainDeposits} from '@kaambahi/domain/bank/matching/index';
 import {MAX_RECORDING_GAP_DAYS} from '@kaambahi/domain/bank/matching/recordedMatches';
 import {addDays} from '@kaambahi/domain/calendar';
@@ -12,7 +13,7 @@ const listOpenLines = ({store, orgId}, after) =>
 async function explainLines({store, orgId}, lines) {
   const dates = _.map(lines, 'date');
   const deposits = lines.map(line => ({...line, amount: line.unmatchedAmount}));
-  return explainDeposits(deposits, {
+  const records = {
     invoices: await store.bankLines.listUnpaidInvoices(orgId),
     payments: await store.bankLines.listUnlinkedPayments(orgId, {
       from: addDays(_.min(dates), -MAX_RECORDING_GAP_DAYS),
@@ -22,7 +23,8 @@ async function explainLines({store, orgId}, lines) {
     payers: await store.bankLines.listPayers(orgId),
     // Read last, so that it has the client of every record above.
     clients: await store.bankLines.listClients(orgId),
-  });
+  };
+  return explainDeposits(deposits, records, setImmediate);
 }
 
 /** Returns a Map from each open line's id to its suggestions, which are never stored. */

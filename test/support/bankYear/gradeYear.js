@@ -18,9 +18,9 @@ const isRight = (deposit, {kind, allocations}) =>
   );
 
 /** Explains a whole year at once, with nothing confirmed, and grades each deposit's suggestions. */
-export function gradeYear(seed) {
+export async function gradeYear(seed) {
   const {deposits, records} = generateYear(seed);
-  const suggestionsById = explainDeposits(
+  const suggestionsById = await explainDeposits(
     deposits.map(deposit =>
       _.pick(deposit, ['id', 'date', 'amount', 'narration']),
     ),
