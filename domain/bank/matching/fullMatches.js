@@ -40,7 +40,6 @@ export function findFullMatches(
     const invoices = indexes.map(index => pool[index]);
     const ids = _.map(invoices, 'id');
     const isNamed = _.difference(ids, namedIds).length === 0;
-    // Banks cut a long list of numbers short, so the named invoices may be only some of those paid.
     const omitsNamed = _.difference(namedIds, ids).length > 0;
     const isEarly = !isNamed && invoices.some(({date}) => date > deposit.date);
     const fitScore = isNamed

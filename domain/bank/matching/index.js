@@ -90,11 +90,13 @@ export async function explainDeposits(lines, records, yieldControl = _.noop) {
     await yieldControl();
     const matches = rankMatches(deposit, firstSearch);
     const [best] = matches;
+    if (best?.kind === 'full' && !best.isGuess) {
+      best.payer.client.tdsRate ??= best.deduction.rate;
+    }
     // A part waits until whole payments have shown the client's TDS rate.
     if (hasCertainMatch(matches) && best.kind !== 'part') {
       acceptMatches(deposit, matches);
       if (best.kind === 'full') {
-        best.payer.client.tdsRate ??= best.deduction.rate;
         delaySamples.push(getDelayDays(deposit, best));
       }
     }

@@ -3,23 +3,10 @@ import {MAX_ALLOCATION_COUNT} from '../../schemas/receipts.js';
 import {findFullMatches, findSingleMatches, hasGoodFit} from './fullMatches.js';
 import {buildNamedPartMatch, findPartMatches} from './partMatches.js';
 import {buildPayer} from './payers.js';
-import {PENALTIES} from './scores.js';
+import {PENALTIES, TRUNCATED_LIST_BONUS} from './scores.js';
 
 const MAX_GUESSED_PAYER_COUNT = 12;
 const MAX_GUESSED_COMBINATION_SIZE = 3;
-
-function findNamedMatches(deposit, payer, {claims, pending}) {
-  const invoices = payer.namedInvoices.map(
-    invoice => claims.getRemainder(invoice) ?? invoice,
-  );
-  if (invoices.length === 0) {
-    return [];
-  }
-  const matches = findFullMatches(deposit, payer, invoices);
-  return matches.length > 0
-    ? matches
-    : [buildNamedPartMatch(deposit, payer, invoices, pending)];
-}
 
 /** Splits the payer's invoices. `pool` holds those that are unclaimed and already issued. */
 function selectInvoices(deposit, payer, {ledger, claims}) {
@@ -35,6 +22,34 @@ function selectInvoices(deposit, payer, {ledger, claims}) {
     // Newest first, because a recent guess is the likeliest to have taken this deposit's invoice.
     claimed: invoices.filter(claims.isClaimed).filter(isIssued).reverse(),
   };
+}
+
+/** Banks cut a long list of numbers short, so the `named` invoices may be only the first of those paid. */
+function findTruncatedListMatches(deposit, payer, named, search) {
+  const {pool} = selectInvoices(deposit, payer, search);
+  const later = _.difference(pool, named).filter(
+    ({date}) => date >= _.last(named).date,
+  );
+  return findFullMatches(deposit, payer, [...named, ...later])
+    .filter(({invoices}) => _.difference(named, invoices).length === 0)
+    .map(match => ({...match, score: match.score + TRUNCATED_LIST_BONUS}));
+}
+
+function findNamedMatches(deposit, payer, search) {
+  const {claims, pending} = search;
+  const invoices = payer.namedInvoices.map(
+    invoice => claims.getRemainder(invoice) ?? invoice,
+  );
+  if (invoices.length === 0) {
+    return [];
+  }
+  const matches = findFullMatches(deposit, payer, invoices);
+  return matches.length > 0
+    ? matches
+    : [
+        ...findTruncatedListMatches(deposit, payer, invoices, search),
+        buildNamedPartMatch(deposit, payer, invoices, pending),
+      ];
 }
 
 function findPoolMatches(deposit, payer, pool, {pending, maxSize}) {

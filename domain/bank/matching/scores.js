@@ -30,6 +30,9 @@ export const FIT_SCORES = {
   oldestFirst: 6,
 };
 
+/** For a combination that starts with the invoices that the narration names. */
+export const TRUNCATED_LIST_BONUS = 8;
+
 export const DEDUCTION_SCORES = {usual: 0, common: -4, rare: -12};
 
 export const PENALTIES = {

@@ -79,10 +79,22 @@ describe('explainDeposits, among equal invoices', () => {
     );
   });
 
-  it('includes the named invoice when the bank cut the list short', async () => {
+  it('prefers a combination that includes the named invoice', async () => {
     const deposit = buildDeposit(
       '2026-09-20',
       'KAVERI ORGANICS-INV/26-27/0003 IN',
+      '2360.00',
+    );
+
+    const {invoiceIds} = await suggestForLast([deposit], {invoices});
+
+    assert.deepEqual(invoiceIds, [2, 3]);
+  });
+
+  it('continues a truncated list with later invoices', async () => {
+    const deposit = buildDeposit(
+      '2026-09-20',
+      'KAVERI ORGANICS-INV/26-27/0002 IN',
       '2360.00',
     );
 
