@@ -25,8 +25,7 @@ async function openProject(app, account) {
 
 test('bills a period by person, starting from Home', async ({app}) => {
   await app.signIn(team.manager);
-  await app.expectText('₹2,750.00');
-  await app.tapText(team.project.name);
+  await app.tapText('₹2,750.00 before tax');
   await app.tapFilter('By person');
   await chooseDate(app, 'Hours up to', '5 January 2027');
   await app.expectText('1h 20m in all.');
@@ -39,7 +38,7 @@ test('bills a period by person, starting from Home', async ({app}) => {
   ]);
 });
 
-test('See all lists the projects that Home has no room for', async ({app}) => {
+test('Home leads to every project with hours to bill', async ({app}) => {
   const entries = [];
   for (const name of ['Driver app', 'Clinic brand', 'Student portal']) {
     const {id} = await createProject(team.manager, {
@@ -51,8 +50,7 @@ test('See all lists the projects that Home has no room for', async ({app}) => {
   }
   await logApprovedTime(team, team.manager, entries);
   await app.signIn(team.manager);
-  await app.expectText('₹14,750.00');
-  await app.getButton('See all').first().click();
+  await app.tapText('₹14,750.00 before tax');
 
   await app.expectText('₹2,750.00');
   await app.expectAccessible();
