@@ -30,6 +30,9 @@ export function parseFormLine(line) {
 
 /** Returns the discount in rupees, or zero while it is invalid. */
 export function calculateFormDiscount({lines, discount, discountUnit}) {
+  if (!discount) {
+    return ZERO;
+  }
   const linesAmount = sumMoney(
     lines.map(parseFormLine).map(calculateLineAmount),
   );

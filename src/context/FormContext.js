@@ -1,14 +1,10 @@
 import {createContext, useContext, useSyncExternalStore} from 'react';
 
-/** Returns a store whose form never changes. */
-export const createFixedFormStore = form => ({
-  getForm: () => form,
-  subscribe: () => () => {},
-});
+const EMPTY_STORE = {getForm: () => null, subscribe: () => () => {}};
 
 // Holds a store rather than the form, so that a key press renders only the
 // fields whose values changed.
-export const FormStoreContext = createContext(createFixedFormStore(null));
+export const FormStoreContext = createContext(EMPTY_STORE);
 
 /** Returns `select(form)` for the enclosing form, and renders when that changes. */
 export function useFormSelector(select) {

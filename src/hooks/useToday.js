@@ -1,4 +1,5 @@
 import {getIndiaDate, MINUTE_MS} from '@kaambahi/domain/calendar';
+import {lruMemoize} from '@reduxjs/toolkit';
 import {useSyncExternalStore} from 'react';
 
 function subscribeToClock(onTick) {
@@ -6,7 +7,9 @@ function subscribeToClock(onTick) {
   return () => clearInterval(timer);
 }
 
-const getToday = () => getIndiaDate(new Date());
+// Every row of a list reads the date several times for each render.
+const getDateOfMinute = lruMemoize(minute => getIndiaDate(minute * MINUTE_MS));
+const getToday = () => getDateOfMinute(Math.floor(Date.now() / MINUTE_MS));
 
 /** Returns today's date in India. */
 export const useToday = () => useSyncExternalStore(subscribeToClock, getToday);

@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {StyleSheet} from 'react-native';
 import {RFValue} from 'react-native-responsive-fontsize';
 
 const REFERENCE_SCREEN_HEIGHT = 844;
@@ -22,7 +23,7 @@ function createVariant(fontFamily, baseSize) {
   return {fontFamily, fontSize, lineHeight};
 }
 
-export const textVariants = {
+export const textVariants = StyleSheet.create({
   display: createVariant(fonts.semiBold, 28),
   title: createVariant(fonts.semiBold, 22),
   figure: createVariant(fonts.semiBold, 20),
@@ -36,7 +37,7 @@ export const textVariants = {
   label: createVariant(fonts.medium, 13),
   captionMedium: createVariant(fonts.medium, 12),
   caption: createVariant(fonts.regular, 12),
-};
+});
 
 const NARROW_CHARACTERS = /[\s.,:Iijl]/g;
 const NARROW_WIDTH_EM = 0.27;

@@ -8,6 +8,9 @@ import {FilterChips} from './FilterChips';
 import {RecordList} from './RecordList';
 import {SearchBox} from './SearchBox';
 
+// The rows that fit the first frame. FlatList adds more once it has measured them.
+const ROW_COUNT_BELOW_HEADER = 4;
+
 /** The first of `filter.options` counts as unfiltered. */
 export const ListPage = ({
   list,
@@ -46,6 +49,7 @@ export const ListPage = ({
         renderRow={renderRow}
         getKey={getKey}
         emptyState={emptyState}
+        initialRowCount={header ? ROW_COUNT_BELOW_HEADER : undefined}
         header={
           <>
             {header}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
@@ -11,6 +12,22 @@ import {getPagingProps} from './paging';
 
 const getRecordId = record => record.id;
 
+const Cell = memo(({record, index, isLast, renderRow}) => {
+  const {colors} = useTheme();
+
+  return (
+    <View
+      style={[
+        styles.cell,
+        index === 0 && styles.firstCell,
+        isLast && styles.lastCell,
+        {backgroundColor: colors.card, borderColor: colors.hairline},
+      ]}>
+      {renderRow(record, index)}
+    </View>
+  );
+});
+
 /** A virtualised, paged list whose rows appear as one card. */
 export const RecordList = ({
   list,
@@ -18,21 +35,18 @@ export const RecordList = ({
   getKey = getRecordId,
   header,
   emptyState,
+  initialRowCount = 9,
 }) => {
-  const {colors} = useTheme();
   const {request} = list;
   const records = request.hasData ? list.records : [];
 
   const renderItem = ({item, index}) => (
-    <View
-      style={[
-        styles.cell,
-        index === 0 && styles.firstCell,
-        index === records.length - 1 && styles.lastCell,
-        {backgroundColor: colors.card, borderColor: colors.hairline},
-      ]}>
-      {renderRow(item, index)}
-    </View>
+    <Cell
+      record={item}
+      index={index}
+      isLast={index === records.length - 1}
+      renderRow={renderRow}
+    />
   );
 
   return (
@@ -40,6 +54,8 @@ export const RecordList = ({
       data={records}
       keyExtractor={getKey}
       renderItem={renderItem}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={5}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh reload={request.reload} />}

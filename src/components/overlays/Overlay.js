@@ -10,12 +10,9 @@ import {
   useSyncExternalStore,
 } from 'react';
 import {Keyboard} from 'react-native';
-import {
-  createFixedFormStore,
-  FormStoreContext,
-  useFormContext,
-} from '~context/FormContext';
+import {useFormContext} from '~context/FormContext';
 import {useOverlayHost} from '~context/OverlayContext';
+import {FormProvider} from '../forms/FormProvider';
 
 // Unlike useIsFocused, this also works outside a navigator, where dialogs live.
 function useIsOwnerFocused(navigation) {
@@ -58,8 +55,8 @@ const Portal = ({label, placement, onClose, children}) => {
 export const Overlay = ({children, ...layerProps}) => {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  // Fixed, so that a closing sheet keeps the values that it last showed.
-  const formStore = createFixedFormStore(useFormContext());
+  // Provided again, so that a closing sheet keeps the values that it last showed.
+  const form = useFormContext();
   const isOwnerFocused = useIsOwnerFocused(navigation);
 
   if (!isOwnerFocused) {
@@ -69,7 +66,7 @@ export const Overlay = ({children, ...layerProps}) => {
     <Portal {...layerProps}>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <FormStoreContext value={formStore}>{children}</FormStoreContext>
+          <FormProvider form={form}>{children}</FormProvider>
         </NavigationRouteContext>
       </NavigationContext>
     </Portal>

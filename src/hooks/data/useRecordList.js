@@ -1,7 +1,7 @@
 import {compareRecords, filterAndSort} from '@kaambahi/domain/listings/listing';
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
 import {isConnectionError} from '~services/http/ApiError';
+import {useFocusedSelector} from './useFocusedSelector';
 import {usePages} from './usePages';
 import {useRequest} from './useRequest';
 import {useStableValue} from './useStableValue';
@@ -25,22 +25,26 @@ export function useRecordList(
     loadsAllPages ? Infinity : 1,
   );
   const request = useRequest(refetchPages, resource.revisionNames);
-  const entities = useSelector(resource.selectEntities);
-  const hasWorkingSet = useSelector(resource.selectHasWorkingSet);
+  const entities = useFocusedSelector(resource.selectEntities);
+  const hasWorkingSet = useFocusedSelector(resource.selectHasWorkingSet);
   const error = request.error ?? nextPageError;
   const hasMore = Boolean(position?.next) && !error;
 
+  const cachedRecords = useMemo(
+    () => filterAndSort(resource.listing, entities, stableFilter),
+    [resource, entities, stableFilter],
+  );
   // Cached records past the last page may have gaps, so they wait for their own page.
   const lastRecord = hasMore ? position.lastRecord : null;
   const records = useMemo(
     () =>
-      filterAndSort(resource.listing, entities, stableFilter).filter(
+      cachedRecords.filter(
         record =>
           !lastRecord ||
           record.isUnsent ||
           compareRecords(resource.listing, record, lastRecord) <= 0,
       ),
-    [resource, entities, stableFilter, lastRecord],
+    [resource, cachedRecords, lastRecord],
   );
 
   const hasData =

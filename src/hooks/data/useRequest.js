@@ -35,7 +35,8 @@ export function useRequest(load, resourceNames) {
       let isFocused = true;
       // Replaying a long queue changes the revision once for each operation.
       const requestReload = coalesceCalls(() => isFocused && reload());
-      requestReload();
+      // In a later task, so that the screen shows its cached data first.
+      const timer = setTimeout(requestReload);
       const unsubscribe = store.subscribe(() => {
         if (getRevision() !== loadedRevision) {
           loadedRevision = getRevision();
@@ -44,6 +45,7 @@ export function useRequest(load, resourceNames) {
       });
       return () => {
         isFocused = false;
+        clearTimeout(timer);
         unsubscribe();
       };
     }, [store, resourceNames, reload]),

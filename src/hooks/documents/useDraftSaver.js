@@ -9,8 +9,8 @@ import {useRecordId} from '../data/useRecordId';
 import {useDocumentActions} from './useDocuments';
 
 function createDraftSaver({id, draft, createDraft, updateDocument}) {
-  // The fields that the server is known to hold. Undefined until it has the draft.
-  let savedFields = draft && pickEditableFields(draft);
+  // The fields that the server is known to hold. Undefined before the first save.
+  let savedFields;
 
   function sendChanges(fields) {
     const changes = pickDraftChanges(savedFields ?? {}, fields);
@@ -32,6 +32,7 @@ function createDraftSaver({id, draft, createDraft, updateDocument}) {
   }
 
   async function saveDraft(fields) {
+    savedFields ??= draft && pickEditableFields(draft);
     const saved = await (savedFields
       ? sendChanges(fields)
       : sendNewDraft(fields));

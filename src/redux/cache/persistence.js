@@ -10,14 +10,23 @@ const CACHE_VERSION = 1;
 
 const encoder = new TextEncoder();
 
+// Cached values are immutable, so each is measured once, not at every write.
+const byteCounts = new WeakMap();
+
+function countStoredBytes(value) {
+  if (!byteCounts.has(value)) {
+    // redux-persist encodes the JSON twice, which doubles every escape.
+    const json = JSON.stringify(JSON.stringify(value));
+    byteCounts.set(value, encoder.encode(json).length);
+  }
+  return byteCounts.get(value);
+}
+
 /** Returns the `values` that fit one storage row, preferring earlier ones. */
 export function takeWithinRowSize(values) {
   let remainingBytes = MAX_ROW_BYTES;
   return values.filter(value => {
-    // redux-persist encodes the JSON twice, which doubles every escape.
-    const byteCount = encoder.encode(
-      JSON.stringify(JSON.stringify(value)),
-    ).length;
+    const byteCount = countStoredBytes(value);
     const fits = byteCount <= remainingBytes;
     remainingBytes -= fits ? byteCount : 0;
     return fits;

@@ -1,6 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
@@ -13,13 +13,23 @@ import {OverdueInvoicesSection} from './components/OverdueInvoicesSection';
 import {TodayHoursSection} from './components/TodayHoursSection';
 import {WaitingSection} from './components/WaitingSection';
 
+// Memoised, because the menu's state renders the screen on the way to every other one.
+const HomeSections = memo(({isFinanceRole}) => (
+  <>
+    {isFinanceRole && <MoneyTiles />}
+    {isFinanceRole && <WaitingSection />}
+    <TodayHoursSection />
+    <MyTasksSection />
+    {isFinanceRole && <OverdueInvoicesSection />}
+  </>
+));
+
 export const HomeScreen = () => {
   const {t} = useTranslation();
   const {member, organisation} = useSession();
   const today = useToday();
   const request = useHomeRefresh();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isFinanceRole = hasFinanceRole(member);
 
   return (
     <Page
@@ -28,11 +38,7 @@ export const HomeScreen = () => {
       title={t('home.greeting', {name: member.name})}
       subtitle={`${formatDate(today)} · ${organisation.name}`}
       onMenu={() => setIsMenuOpen(true)}>
-      {isFinanceRole && <MoneyTiles />}
-      {isFinanceRole && <WaitingSection />}
-      <TodayHoursSection />
-      <MyTasksSection />
-      {isFinanceRole && <OverdueInvoicesSection />}
+      <HomeSections isFinanceRole={hasFinanceRole(member)} />
       {isMenuOpen && <MainMenu onClose={() => setIsMenuOpen(false)} />}
     </Page>
   );

@@ -2,8 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Card, SectionTitle} from '~components';
+import {useFirstFrameLimit} from '~hooks/useFirstFrameLimit';
 import {spacing} from '~theme';
 
+const FIRST_FRAME_ROW_COUNT = 3;
 const INITIAL_HEAD_COUNT = 10;
 const TAIL_COUNT = 10;
 const REVEAL_COUNT = 50;
@@ -15,6 +17,7 @@ const REVEAL_COUNT = 50;
 export const LinesSection = ({lines, renderLine, isPinned, children}) => {
   const {t} = useTranslation();
   const [headCount, setHeadCount] = useState(INITIAL_HEAD_COUNT);
+  const rowLimit = useFirstFrameLimit(FIRST_FRAME_ROW_COUNT);
 
   const rows = lines.flatMap((line, index) =>
     index < headCount || index >= lines.length - TAIL_COUNT || isPinned?.(line)
@@ -40,7 +43,7 @@ export const LinesSection = ({lines, renderLine, isPinned, children}) => {
   return (
     <View style={styles.section}>
       <SectionTitle title={t('documents.lines.title')} />
-      {rows.length > 0 && <Card isList>{rows}</Card>}
+      {rows.length > 0 && <Card isList>{rows.slice(0, rowLimit)}</Card>}
       {children}
     </View>
   );

@@ -6,12 +6,13 @@ import {
   subtractMoney,
   ZERO,
 } from '@kaambahi/domain/money';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DetailRow} from '~components';
 
-const AmountRow = ({amount, ...rowProps}) => (
+const AmountRow = memo(({amount, ...rowProps}) => (
   <DetailRow {...rowProps} value={formatRupees(amount)} />
-);
+));
 
 /** The tax breakdown. `totals` is a document, or the editor's live totals. */
 export const TotalRows = ({totals}) => {

@@ -2,17 +2,19 @@ import {
   isBillableByDefault,
   isTimerRunning,
 } from '@kaambahi/domain/time/entries';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DateField, SwitchField, TextField} from '~components';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TaskField} from '~screens/tasks/components/TaskField';
 import {DurationField} from './DurationField';
 import {RecentActivityChips} from './RecentActivityChips';
 
-export const EntryFields = ({entry}) => {
+export const EntryFields = memo(({entry}) => {
   const {t} = useTranslation();
-  const {values, setValues} = useFormContext();
+  const values = useFormSelector(form => form.values);
+  const setValues = useFormSelector(form => form.setValues);
   const isFinished = !isTimerRunning(entry);
 
   function applyProjectDefaults(projectId, project) {
@@ -45,4 +47,4 @@ export const EntryFields = ({entry}) => {
       <SwitchField name="billable" label={t('time.billable')} />
     </>
   );
-};
+});

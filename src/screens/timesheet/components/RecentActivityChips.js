@@ -3,13 +3,14 @@ import _ from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, FilterChips} from '~components';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 import {useRecentActivities} from '~hooks/time/useRecentActivities';
 
 /** Fills in the project and task in one tap. */
 export const RecentActivityChips = () => {
   const {t} = useTranslation();
-  const {values, setValues} = useFormContext();
+  const values = useFormSelector(form => form.values);
+  const setValues = useFormSelector(form => form.setValues);
   const activities = useRecentActivities();
 
   return activities.length === 0 ? null : (

@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card, Section} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useFirstFrameLimit} from '~hooks/useFirstFrameLimit';
 import {useToday} from '~hooks/useToday';
 import {radii, sizes, spacing} from '~theme';
 import {GridRow} from './GridRow';
@@ -18,6 +19,8 @@ import {GridText} from './GridText';
 // Below this window width, seven touch targets do not fit between the page's gutters.
 const MIN_INSET_WIDTH =
   DAYS_PER_WEEK * sizes.touchTarget + 2 * (spacing.lg + spacing.sm);
+
+const FIRST_FRAME_ROW_COUNT = 4;
 
 const DayTotal = ({day: {date, minutes}, isToday}) => {
   const {colors} = useTheme();
@@ -54,6 +57,9 @@ export const WeekGrid = ({
   const today = useToday();
   const {width} = useWindowDimensions();
   const cardStyle = width < MIN_INSET_WIDTH && styles.fullWidth;
+  const rowLimit = useFirstFrameLimit(FIRST_FRAME_ROW_COUNT);
+  const loggedRows = buildGridRows(entries, startDate).slice(0, rowLimit);
+  const emptyRows = carriedOverRows.slice(0, rowLimit - loggedRows.length);
   const renderRow = row => (
     <GridRow
       key={row.key}
@@ -72,11 +78,11 @@ export const WeekGrid = ({
             <DayTotal key={day.date} day={day} isToday={day.date === today} />
           ))}
         </View>
-        {buildGridRows(entries, startDate).map(renderRow)}
+        {loggedRows.map(renderRow)}
       </Card>
-      {carriedOverRows.length > 0 && (
+      {emptyRows.length > 0 && (
         <Section isList style={cardStyle} title={t('timesheet.carriedOver')}>
-          {carriedOverRows.map(renderRow)}
+          {emptyRows.map(renderRow)}
         </Section>
       )}
     </>

@@ -12,6 +12,12 @@ import {BoardRow} from './BoardRow';
 import {arrangeRows} from './columnRows';
 import {useColumnScroll} from './useColumnScroll';
 
+const CardRow = memo(({top, height, isAnimated, ...cardProps}) => (
+  <BoardRow top={top} height={height} isAnimated={isAnimated}>
+    <BoardCard {...cardProps} />
+  </BoardRow>
+));
+
 export const BoardColumn = memo(
   ({ref, status, tasks, layout, drag, isSelected, ...cardProps}) => {
     const {t} = useTranslation();
@@ -54,9 +60,13 @@ export const BoardColumn = memo(
               </BoardRow>
             )}
             {mountedRows.map(({task, index, isDragged}) => (
-              <BoardRow key={task.id} {...getRowProps(index)}>
-                <BoardCard {...cardProps} task={task} isDragged={isDragged} />
-              </BoardRow>
+              <CardRow
+                key={task.id}
+                {...getRowProps(index)}
+                {...cardProps}
+                task={task}
+                isDragged={isDragged}
+              />
             ))}
           </View>
           {(rowCount === 0 || cardProps.isEditable) && (

@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {useImperativeHandle, useRef, useState} from 'react';
+import {useDeferredValue, useImperativeHandle, useRef, useState} from 'react';
 
 const OVERSCAN_ROW_COUNT = 5;
 
@@ -11,6 +11,8 @@ export function useColumnScroll(ref, {height, rowStride}, contentHeight) {
   const scrollRef = useRef(null);
   const offsetRef = useRef(0);
   const [scrolledRowIndex, setScrolledRowIndex] = useState(0);
+  // The first frame has only the rows in view.
+  const overscanRowCount = useDeferredValue(OVERSCAN_ROW_COUNT, 0);
   const maxOffset = Math.max(0, contentHeight - height);
   const topRowIndex = Math.min(scrolledRowIndex, maxOffset / rowStride);
 
@@ -26,8 +28,8 @@ export function useColumnScroll(ref, {height, rowStride}, contentHeight) {
     isRowNearViewport: index =>
       _.inRange(
         index - topRowIndex,
-        -OVERSCAN_ROW_COUNT,
-        height / rowStride + OVERSCAN_ROW_COUNT,
+        -overscanRowCount,
+        height / rowStride + overscanRowCount,
       ),
     scrollProps: {
       ref: scrollRef,
