@@ -20,10 +20,36 @@ const describeFile = ({name, type}) => ({
   type,
 });
 
+async function removePath(entryPath) {
+  if (await fs.exists(entryPath)) {
+    await fs.unlink(entryPath);
+  }
+}
+
+// When iOS could resume a broken download, the library leaves its promise pending.
+const runDownload = options =>
+  new Promise((resolve, reject) => {
+    fs.downloadFile({
+      ...options,
+      resumable: () =>
+        reject(new Error(`Download of ${options.fromUrl} was interrupted`)),
+    }).promise.then(resolve, reject);
+  });
+
 function readAsset(assetPath, encoding) {
   return Platform.OS === 'android'
     ? fs.readFileAssets(assetPath, encoding)
     : fs.readFile(`${fs.MainBundlePath}/${assetPath}`, encoding);
+}
+
+/** Moves the file at `uri` to the directory that `clearFiles` empties. */
+export async function moveToFilesDirectory({uri, name, type}) {
+  const filePath = getFilePath(name);
+  await fs.mkdir(FILES_DIRECTORY);
+  // On iOS, moveFile rejects if the destination exists.
+  await removePath(filePath);
+  await fs.moveFile(decodeURIComponent(uri), filePath);
+  return describeFile({name, type});
 }
 
 export const files = {
@@ -37,7 +63,7 @@ export const files = {
   /** Streams `url` to a file, which holds the response only if `status` is 200. */
   async downloadFile({url, headers, name, type, idleTimeoutMs, onProgress}) {
     await fs.mkdir(FILES_DIRECTORY);
-    const result = await fs.downloadFile({
+    const result = await runDownload({
       fromUrl: url,
       toFile: getFilePath(name),
       headers,
@@ -45,7 +71,7 @@ export const files = {
       readTimeout: idleTimeoutMs,
       progressInterval: PROGRESS_INTERVAL_MS,
       progress: ({bytesWritten}) => onProgress(bytesWritten),
-    }).promise;
+    });
     return {
       status: result.statusCode,
       headers: result.headers,
@@ -62,11 +88,7 @@ export const files = {
     return fromBase64(await fs.readFile(filePath, 'base64'));
   },
 
-  async clearFiles() {
-    if (await fs.exists(FILES_DIRECTORY)) {
-      await fs.unlink(FILES_DIRECTORY);
-    }
-  },
+  clearFiles: () => removePath(FILES_DIRECTORY),
 
   toFormPart: async ({uri, name, type}) => ({uri, name, type}),
 

@@ -1,5 +1,6 @@
-import {errorCodes, pick} from '@react-native-documents/picker';
+import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {launchImageLibrary} from 'react-native-image-picker';
+import {moveToFilesDirectory} from './files';
 
 // At this size even an incompressible PNG is under the 2 MB upload limit.
 const MAX_IMAGE_SIDE = 700;
@@ -13,15 +14,12 @@ const IMAGE_OPTIONS = {
   assetRepresentationMode: 'compatible',
 };
 
-function toPickedResult({uri, name, type}) {
-  // Content providers may omit both, and Android cannot upload without a type.
-  const file = {
-    uri,
-    name: name ?? 'file',
-    type: type ?? 'application/octet-stream',
-  };
-  return {status: 'picked', file};
-}
+// Content providers may omit both, and Android cannot upload without a type.
+const applyDefaults = ({uri, name, type}) => ({
+  uri,
+  name: name ?? 'file',
+  type: type ?? 'application/octet-stream',
+});
 
 async function pickImage() {
   const {assets, didCancel, errorCode, errorMessage} =
@@ -38,18 +36,32 @@ async function pickImage() {
     );
   }
   const [{uri, fileName, type}] = assets;
-  return toPickedResult({
+  const file = applyDefaults({
     uri,
     name: fileName,
     type: type === 'image/jpg' ? 'image/jpeg' : type,
   });
+  return {status: 'picked', file};
+}
+
+// An import uploads its file at each step, and iOS deletes a picked file after
+// about a minute.
+async function copyToCache({uri, name, type}) {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'picked'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed for ${uri}: ${copy.copyError}`);
+  }
+  return moveToFilesDirectory({uri: copy.localUri, name, type});
 }
 
 async function pickDocument() {
   try {
     // No type filter: Android providers label CSV files inconsistently.
     const [document] = await pick({mode: 'import'});
-    return toPickedResult(document);
+    return {status: 'picked', file: await copyToCache(applyDefaults(document))};
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return {status: 'cancelled'};

@@ -55,3 +55,9 @@ test("does not take a captive portal's page for the file", async () => {
 
   await expect(download).rejects.toMatchObject({code: 'unreachable'});
 });
+
+test('rejects when the connection breaks and iOS offers to resume', async () => {
+  const download = downloadFrom(() => ({isResumable: true}));
+
+  await expect(download).rejects.toMatchObject({code: 'unreachable'});
+});

@@ -1,5 +1,8 @@
+import {fileURLToPath} from 'node:url';
+import {entries} from '@dr.pogodin/react-native-fs';
 import {pick} from '@react-native-documents/picker';
 import {launchImageLibrary} from 'react-native-image-picker';
+import {files} from '~native/files';
 import {pickers} from '~native/pickers';
 
 describe('pickImage', () => {
@@ -43,13 +46,48 @@ describe('pickImage', () => {
 });
 
 describe('pickDocument', () => {
+  const SOURCE_URI = 'content://downloads/7';
+
+  function pickDocument(content) {
+    entries.set(SOURCE_URI, Buffer.from(content));
+    pick.mockResolvedValueOnce([
+      {uri: SOURCE_URI, name: 'HDFC Jan.csv', type: null},
+    ]);
+    return pickers.pickDocument();
+  }
+
+  const readContent = ({uri}) => entries.get(fileURLToPath(uri))?.toString();
+
+  beforeEach(() => entries.clear());
+
   test('supplies a type when the provider gives none', async () => {
-    const document = {uri: 'content://downloads/7', name: 'clients.csv'};
-    pick.mockResolvedValueOnce([{...document, type: null, size: 10}]);
-    expect(await pickers.pickDocument()).toEqual({
+    expect(await pickDocument('rows')).toMatchObject({
       status: 'picked',
-      file: {...document, type: 'application/octet-stream'},
+      file: {name: 'HDFC Jan.csv', type: 'application/octet-stream'},
     });
+  });
+
+  test('returns a copy that outlives the picked file', async () => {
+    const {file} = await pickDocument('rows');
+    entries.delete(SOURCE_URI);
+    expect(readContent(file)).toBe('rows');
+  });
+
+  test('replaces an earlier copy of the same name', async () => {
+    await pickDocument('rows');
+    const {file} = await pickDocument('corrected rows');
+    expect(readContent(file)).toBe('corrected rows');
+  });
+
+  test('keeps the copy where clearFiles removes it', async () => {
+    await pickDocument('rows');
+    await files.clearFiles();
+    expect([...entries.keys()]).toEqual([SOURCE_URI]);
+  });
+
+  test('rejects when the file cannot be copied', async () => {
+    pick.mockResolvedValueOnce([{uri: SOURCE_URI}]);
+    await expect(pickers.pickDocument()).rejects.toThrow('No such file');
   });
 
   test('reports cancellation', async () => {

@@ -44,6 +44,16 @@ export async function readFileAssets(assetPath, encoding = 'utf8') {
   return getEntry(androidAssets, assetPath).toString(encoding);
 }
 
+export async function moveFile(sourceUri, destinationPath) {
+  const sourcePath = sourceUri.replace('file://', '');
+  getEntry(entries, path.posix.dirname(destinationPath));
+  if (Platform.OS === 'ios' && entries.has(destinationPath)) {
+    throw new Error(`EEXIST: ${destinationPath}`);
+  }
+  entries.set(destinationPath, getEntry(entries, sourcePath));
+  entries.delete(sourcePath);
+}
+
 export async function unlink(entryPath) {
   getEntry(entries, entryPath);
   for (const key of entries.keys()) {
@@ -53,13 +63,16 @@ export async function unlink(entryPath) {
   }
 }
 
-/** Maps a URL to a function from request headers to `{statusCode, headers, body}`. */
+/** Maps a URL to a function from request headers to `{statusCode, headers, body}` or `{isResumable}`. */
 export const urlHandlers = new Map();
 
 // Like the library, it resolves with any status, and writes only a successful body.
-export function downloadFile({fromUrl, toFile, headers, progress}) {
+export function downloadFile({fromUrl, toFile, headers, progress, resumable}) {
   async function runDownload() {
-    const {body, ...head} = urlHandlers.get(fromUrl)(headers);
+    const {body, isResumable, ...head} = urlHandlers.get(fromUrl)(headers);
+    if (isResumable) {
+      return new Promise(() => resumable?.());
+    }
     if (head.statusCode >= 300) {
       return {...head, body};
     }
