@@ -1,3 +1,4 @@
+export {isTextLarge} from './largeText';
 export {opacities, radii, sizes, spacing} from './metrics';
 export {darkTheme, lightTheme} from './palettes';
 export {estimateTextWidth, fonts, textVariants} from './typography';

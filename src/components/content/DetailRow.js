@@ -1,6 +1,6 @@
 import {isValidElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {sizes, spacing} from '~theme';
+import {isTextLarge, sizes, spacing} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from './AppText';
 
@@ -9,18 +9,24 @@ export const DetailRow = ({label, value, isStrong, tone, onPress}) => {
   if ((value ?? '') === '') {
     return null;
   }
+  const isStacked = isTextLarge();
+
   return (
     <Touchable
       accessible
       onPress={onPress}
-      style={[styles.row, onPress && styles.pressable]}>
+      style={[
+        styles.row,
+        onPress && styles.pressable,
+        isStacked && styles.column,
+      ]}>
       <AppText
         variant={isStrong ? 'button' : 'body'}
         color={isStrong ? 'text' : 'textSecondary'}
-        style={styles.label}>
+        style={!isStacked && styles.label}>
         {label}
       </AppText>
-      <View style={styles.value}>
+      <View style={[styles.value, !isStacked && styles.fill]}>
         {isValidElement(value) ? (
           value
         ) : (
@@ -42,8 +48,10 @@ export const DetailRow = ({label, value, isStrong, tone, onPress}) => {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.lg},
   pressable: {alignItems: 'center', minHeight: sizes.touchTarget},
+  column: {flexDirection: 'column', alignItems: 'stretch', gap: 0},
   label: {maxWidth: '50%'},
-  value: {flex: 1, alignItems: 'flex-end'},
+  value: {alignItems: 'flex-end'},
+  fill: {flex: 1},
   text: {maxWidth: '100%'},
   link: {textDecorationLine: 'underline'},
 });

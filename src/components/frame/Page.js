@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFrame} from '~context/FrameContext';
 import {useTheme} from '~context/ThemeContext';
 import {Footer} from './Footer';
+import {FrameFooter} from './FrameFooter';
 import {Header} from './Header';
 import {KeyboardSafeView} from './KeyboardSafeView';
 import {PullToRefresh} from './PullToRefresh';
@@ -65,7 +66,7 @@ export const Page = ({
           </ScrollArea>
         )}
       </View>
-      {frame.footer}
+      <FrameFooter />
       {hasFooter && <Footer>{footer}</Footer>}
       <View
         style={{
