@@ -34,6 +34,37 @@ const boundaryZones = [
   },
 ];
 
+// Node and Chromium have all of these, so no test would notice their use.
+const HERMES_MESSAGE =
+  'On a phone it is missing, incomplete or system-dependent.';
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Buffer',
+      'Intl',
+      'URL',
+      'URLSearchParams',
+      'crypto',
+      'document',
+      'structuredClone',
+      'window',
+    ].map(name => ({name, message: HERMES_MESSAGE})),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      {object: 'Array', property: 'fromAsync'},
+      {object: 'Map', property: 'groupBy'},
+      {object: 'Object', property: 'groupBy'},
+      {property: 'toLocaleDateString'},
+      {property: 'toLocaleString'},
+      {property: 'toLocaleTimeString'},
+      {property: 'toSorted'},
+    ].map(member => ({...member, message: HERMES_MESSAGE})),
+  ],
+};
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -60,6 +91,11 @@ module.exports = {
     'react-native/no-unused-styles': 'error',
   },
   overrides: [
+    {
+      files: ['src/**', 'domain/**'],
+      excludedFiles: ['*.test.js'],
+      rules: hermesRules,
+    },
     {
       files: ['src/**', 'domain/**', 'server/**'],
       rules: {'no-console': 'error'},
