@@ -2,7 +2,10 @@ import {AppRegistry} from 'react-native';
 import {name as appName} from '../../app.json';
 import {App} from '../../src/App.js';
 import {device} from './device/index.js';
+import {ignoreNativeDriverWarning} from './nativeDriverWarning.js';
 import {setSwitch} from './switches.js';
+
+ignoreNativeDriverWarning();
 
 // Journeys open this page without the panel that holds the switches.
 window.setSwitch = setSwitch;

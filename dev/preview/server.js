@@ -1,42 +1,16 @@
 import path from 'node:path';
 import {build, createServer, preview} from 'vite';
 import {buildWebPages} from '../../scripts/webPages.js';
-import {hasSwitchCookie} from './switches.js';
+import {createApiProxy, createProxyLogger} from './apiProxy.js';
 
 const configFile = path.join(import.meta.dirname, 'vite.config.js');
 
-/** Makes API calls fail as they do without a signal while the offline switch is on. */
-function dropOfflineRequests({middlewares}) {
-  middlewares.use('/api/', (request, response, next) => {
-    if (hasSwitchCookie(request.headers.cookie ?? '', 'offline')) {
-      response.destroy();
-    } else {
-      next();
-    }
-  });
-}
-
-const offlinePlugin = {
-  name: 'offline-switch',
-  configureServer: dropOfflineRequests,
-  configurePreviewServer: dropOfflineRequests,
-};
-
-function createServerOptions({port, apiUrl}) {
-  return {
-    host: '127.0.0.1',
-    port,
-    strictPort: true,
-    proxy: {
-      '/api/': {
-        target: apiUrl,
-        ws: true,
-        rewrite: url => url.slice('/api'.length),
-      },
-      '/dev/': {target: apiUrl},
-    },
-  };
-}
+const createServerOptions = ({port, apiUrl}) => ({
+  host: '127.0.0.1',
+  port,
+  strictPort: true,
+  proxy: createApiProxy(apiUrl),
+});
 
 function toServerHandle(server) {
   return {
@@ -50,7 +24,7 @@ export async function startPreview({port, apiUrl}) {
   await buildWebPages();
   const server = await createServer({
     configFile,
-    plugins: [offlinePlugin],
+    customLogger: createProxyLogger(),
     server: createServerOptions({port, apiUrl}),
   });
   return toServerHandle(await server.listen());
@@ -67,7 +41,7 @@ export async function servePreviewBuild({port, apiUrl}) {
   return toServerHandle(
     await preview({
       configFile,
-      plugins: [offlinePlugin],
+      customLogger: createProxyLogger(),
       preview: createServerOptions({port, apiUrl}),
     }),
   );

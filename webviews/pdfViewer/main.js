@@ -3,7 +3,7 @@
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {fromBase64} from '@exodus/bytes/base64.js';
 import throttle from 'lodash/throttle.js';
-import {getDocument} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {VerbosityLevel, getDocument} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {connectToApp, postToApp} from '../bridge.js';
 import {createPageView} from './pageView.js';
 
@@ -36,6 +36,8 @@ async function showDocument({base64, backgroundColor}) {
     data: fromBase64(base64),
     isEvalSupported: false,
     useWasm: false,
+    // Otherwise pdf.js warns that it runs on the main thread.
+    verbosity: VerbosityLevel.ERRORS,
   }).promise;
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     pageViews.push(createPageView(await pdf.getPage(pageNumber)));
