@@ -6,7 +6,13 @@ const createProject = platform => ({
   // Jest applies the library mocks in test/phone/__mocks__ to every test.
   roots: ['<rootDir>/test/phone'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  transform: {'\\.mjs$': 'babel-jest'},
+  transform: {
+    '/src/services/.+\\.js$': [
+      'babel-jest',
+      {plugins: [require.resolve('./test/phone/dynamicImportPlugin.cjs')]},
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
   // Metro compiles every dependency, and many of them ship only ES modules.
   transformIgnorePatterns: [
     '/node_modules/(@babel|lodash|react|react-test-renderer)/',

@@ -75,14 +75,20 @@ export function createAppDriver(page, server) {
     readLastShared: async () =>
       (await page.waitForFunction(() => window.lastShared)).jsonValue(),
 
-    async expectAccessible() {
+    async findAxeViolations() {
       const {violations} = await new AxeBuilder({page})
         .exclude('iframe')
+        // Neither opens a second page for frames nor describes the nodes that pass.
+        .setLegacyMode()
+        .options({resultTypes: ['violations']})
         .analyze();
-      const seriousViolations = violations
+      return violations
         .filter(({impact}) => ['serious', 'critical'].includes(impact))
         .map(({id, nodes}) => ({id, html: _.map(nodes, 'html')}));
-      expect(seriousViolations).toEqual([]);
+    },
+
+    async expectAccessible() {
+      expect(await app.findAxeViolations()).toEqual([]);
     },
   };
   return app;

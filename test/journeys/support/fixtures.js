@@ -2,6 +2,7 @@ import {test as base, expect} from '@playwright/test';
 import {servePreviewBuild} from '../../../dev/preview/server.js';
 import {START_TIME, startTestServer} from '../../support/server.js';
 import {createAppDriver} from './appDriver.js';
+import {collectPageProblems} from './pageProblems.js';
 
 export {expect};
 
@@ -20,11 +21,10 @@ export const test = base.extend({
   ],
 
   app: async ({page, server}, provide) => {
-    const pageErrors = [];
-    page.on('pageerror', error => pageErrors.push(error.stack));
+    const pageProblems = await collectPageProblems(page);
     const app = createAppDriver(page, server);
     await app.setTime(START_TIME);
     await provide(app);
-    expect(pageErrors).toEqual([]);
+    expect(pageProblems).toEqual([]);
   },
 });

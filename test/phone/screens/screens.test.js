@@ -1,0 +1,89 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import {fireEvent, screen} from '@testing-library/react-native/pure';
+import _ from 'lodash';
+import {getAvailableScreens} from '~routes/screens';
+import {i18n} from '~translations';
+import {listScreenParams} from '../../support/screenParams';
+import {findTreeProblems} from './findTreeProblems';
+import {launchApp} from './launchApp';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const SESSIONS = {
+  visitor: {isSignedIn: false},
+  newOwner: {isSignedIn: true},
+  admin: {isSignedIn: true, member: {role: 'admin'}},
+  manager: {isSignedIn: true, member: {role: 'manager'}},
+  member: {isSignedIn: true, member: {role: 'member'}},
+};
+
+const listScreenNames = session => _.map(getAvailableScreens(session), 'name');
+
+const consoleSpies = ['error', 'warn'].map(level => jest.spyOn(console, level));
+
+const listTabs = () => screen.queryAllByRole('tab');
+
+function expectCleanScreen() {
+  expect(findTreeProblems(screen.toJSON())).toEqual([]);
+  expect(screen.queryAllByText(i18n.t('common.retry')).length).toBe(0);
+}
+
+let serverProcess;
+let server;
+
+beforeAll(async () => {
+  serverProcess = fork(require.resolve('./demoServerProcess'));
+  [server] = await once(serverProcess, 'message');
+  jest.useFakeTimers({
+    now: new Date(server.time),
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  // Responses and socket events update the app at any time, as they do on a phone.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterAll(() => serverProcess.disconnect());
+
+test('the table of params lists exactly the registered screens', () => {
+  const registeredNames = _.uniq(_.flatMap(SESSIONS, listScreenNames));
+  expect(Object.keys(listScreenParams({})).sort()).toEqual(
+    registeredNames.sort(),
+  );
+});
+
+describe.each(Object.entries(SESSIONS))('%s', (accountName, session) => {
+  let app;
+  let paramsByScreen;
+
+  beforeAll(async () => {
+    const account = server.accounts[accountName];
+    app = await launchApp(server.url);
+    if (account) {
+      await app.signIn(account);
+    }
+    paramsByScreen = listScreenParams(
+      account?.records ?? {email: 'visitor@firm.example'},
+    );
+  });
+
+  afterAll(() => app.close());
+
+  test.each(listScreenNames(session))('%s renders cleanly', async name => {
+    for (const params of paramsByScreen[name]) {
+      await app.openScreen(name, params);
+      expectCleanScreen();
+
+      for (let index = 1; index < listTabs().length; index++) {
+        fireEvent.press(listTabs()[index]);
+        await app.waitUntilIdle();
+        expectCleanScreen();
+      }
+    }
+    consoleSpies.forEach(spy => expect(spy).not.toHaveBeenCalled());
+  });
+});

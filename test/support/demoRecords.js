@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import _ from 'lodash';
+import {TODAY} from './server.js';
+
+const WORK_PATHS = {client: '/clients', project: '/projects', task: '/tasks'};
+
+const FINANCE_PATHS = {
+  ...WORK_PATHS,
+  item: '/items',
+  draftInvoice: '/documents?type=invoice&status=draft',
+  unpaidInvoice: '/documents?type=invoice&status=partially_paid',
+  paidInvoice: '/documents?type=invoice&status=paid',
+  draftQuote: '/documents?type=quote&status=draft',
+  acceptedQuote: '/documents?type=quote&status=accepted',
+  creditNote: '/documents?type=credit_note',
+  recurringRule: '/recurring-rules',
+  receiptPayment: '/payments',
+  submittedWeek: '/timesheet-weeks?canApprove=true',
+  deposit: '/bank-lines?status=open',
+};
+
+const PATHS_BY_ROLE = {
+  admin: FINANCE_PATHS,
+  manager: FINANCE_PATHS,
+  member: WORK_PATHS,
+};
+
+// For the records that no query parameter selects.
+const PREDICATES = {receiptPayment: payment => payment.receiptId};
+
+/** Returns the argument of listScreenParams for `account`, an API client of the demo company. */
+export async function findDemoRecords(account) {
+  const {email, member} = account;
+  const records = {today: TODAY, email, member};
+  for (const [name, path] of _.toPairs(PATHS_BY_ROLE[member?.role])) {
+    const {items} = await account.get(path);
+    records[name] = _.find(items, PREDICATES[name]);
+    assert.ok(records[name], `GET ${path} returned no ${name} for ${email}`);
+  }
+  return records;
+}
