@@ -107,7 +107,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
-  subtitle: {flexGrow: 1, flexShrink: 1},
+  // No flexGrow: Yoga squeezes a lone child that grows and shrinks, instead of wrapping.
+  subtitle: {flexShrink: 1},
   caption: {marginLeft: 'auto'},
   trailing: {paddingRight: spacing.sm},
 });
