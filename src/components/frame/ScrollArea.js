@@ -4,6 +4,8 @@ import {sizes, spacing} from '~theme';
 /** A scrolling column with the standard gutters and gaps. */
 export const ScrollArea = ({contentContainerStyle, ...props}) => (
   <ScrollView
+    // Lets a hardware keyboard scroll content that has no buttons.
+    tabIndex={0}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.content, contentContainerStyle]}
     {...props}

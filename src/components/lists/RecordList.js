@@ -57,6 +57,7 @@ export const RecordList = ({
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={5}
       windowSize={7}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh reload={request.reload} />}
       contentContainerStyle={styles.content}
