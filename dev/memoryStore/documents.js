@@ -70,16 +70,18 @@ export function createDocumentStores(getTable) {
         listDocuments({orgId, originalInvoiceId, status: 'issued'}),
       list: (orgId, filter, today) =>
         selectPage(documentListing, listSummaries({orgId}, today), filter),
-      countByStatus: (orgId, type, today) =>
+      countByStatus: (orgId, type) =>
         _.map(
-          _.groupBy(listSummaries({orgId, type}, today), 'status'),
-          (rows, status) => ({
-            status,
-            documentCount: rows.length,
-            unpaidCount: rows.filter(row => isPositive(row.balance)).length,
-            overdueCount: _.filter(rows, 'overdue').length,
-          }),
+          _.countBy(documents.list({orgId, type}), 'status'),
+          (documentCount, status) => ({status, documentCount}),
         ),
+      countUnpaid(orgId, type, today) {
+        const rows = listSummaries({orgId, type}, today);
+        return {
+          unpaid: rows.filter(row => isPositive(row.balance)).length,
+          overdue: _.filter(rows, 'overdue').length,
+        };
+      },
       insert: documents.insert,
       updateDraft: updateDocument,
       updateState: updateDocument,

@@ -24,11 +24,7 @@ export const getHourlyRate = (project, memberId) =>
 export const hasRates = (project, work) =>
   work.every(({memberId}) => getHourlyRate(project, memberId) !== null);
 
-/**
- * A line has one rate, so a group with several rates becomes a charge for each.
- * Work without a rate is left out. A charge's `title` may be null.
- */
-export function groupCharges(project, work, groupBy) {
+function listUnsortedCharges(project, work, groupBy) {
   const {idField, titleField} = GROUPINGS[groupBy];
   const groups = _.groupBy(
     work,
@@ -41,12 +37,19 @@ export function groupCharges(project, work, groupBy) {
     minutes: sumMinutes(group),
     work: group,
   }));
-  return _.sortBy(_.filter(charges, 'unitPrice'), [
+  return _.filter(charges, 'unitPrice');
+}
+
+/**
+ * A line has one rate, so a group with several rates becomes a charge for each.
+ * Work without a rate is left out. A charge's `title` may be null.
+ */
+export const groupCharges = (project, work, groupBy) =>
+  _.sortBy(listUnsortedCharges(project, work, groupBy), [
     ({title}) => title?.toLowerCase(),
     ({unitPrice}) => -unitPrice,
     'key',
   ]);
-}
 
 export const sumCharges = charges => sumMoney(charges.map(calculateLineAmount));
 

@@ -48,9 +48,15 @@ export function createLiveUpdates(parts) {
   const resourcesByRoom = new Map();
   const emitChanges = _.throttle(
     () => {
-      resourcesByRoom.forEach((resources, room) =>
-        io.to(room).emit('changed', {resources}),
+      // Each emit is a database query, so rooms with the same changes share one.
+      const roomGroups = _.groupBy([...resourcesByRoom.keys()], room =>
+        resourcesByRoom.get(room).join(),
       );
+      for (const rooms of Object.values(roomGroups)) {
+        io.to(rooms).emit('changed', {
+          resources: resourcesByRoom.get(rooms[0]),
+        });
+      }
       resourcesByRoom.clear();
     },
     BATCH_INTERVAL_MS,

@@ -1,4 +1,5 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
+import {addFields} from '@kaambahi/domain/objects';
 
 /**
  * Builds the first argument of every operation: the server's parts, the time,
@@ -9,7 +10,13 @@ export function createContext(
   {session = null, member = null, orgId = member?.orgId} = {},
 ) {
   const now = parts.clock.getTime().toISOString();
-  return {...parts, session, member, orgId, now, today: getIndiaDate(now)};
+  return addFields(parts, {
+    session,
+    member,
+    orgId,
+    now,
+    today: getIndiaDate(now),
+  });
 }
 
 /** Runs `work` with a transactional `store` and an `afterCommit(callback)`. */
@@ -17,7 +24,7 @@ export async function runInTransaction(context, work) {
   const callbacks = [];
   const afterCommit = callback => callbacks.push(callback);
   const result = await context.store.runTransaction(store =>
-    work({...context, store, afterCommit}),
+    work(addFields(context, {store, afterCommit})),
   );
   callbacks.forEach(callback => callback());
   return result;

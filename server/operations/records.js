@@ -1,3 +1,4 @@
+import {addFields} from '@kaambahi/domain/objects';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {v7 as uuidv7} from 'uuid';
 
@@ -5,11 +6,8 @@ import {v7 as uuidv7} from 'uuid';
 export const createId = () => uuidv7();
 
 /** Adds the caller's organisation, and an id unless `fields` brings one. */
-export const buildRecord = ({orgId}, fields) => ({
-  ...fields,
-  id: fields.id ?? createId(),
-  orgId,
-});
+export const buildRecord = ({orgId}, fields) =>
+  addFields(fields, {id: fields.id ?? createId(), orgId});
 
 export function requireRecord(record, refusalCode = 'not_found') {
   if (!record) {

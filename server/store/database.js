@@ -43,13 +43,14 @@ function throwCommitError(error) {
 
 function toRecords({fields, rows}) {
   const fieldNames = fields.map(field => toFieldName(field.name));
-  return rows.map(row => _.zipObject(fieldNames, row));
+  // pg's query object outlives minor garbage collections, so the rows are moved out of it.
+  return rows.splice(0).map(row => _.zipObject(fieldNames, row));
 }
 
 /** Wraps a pool or a client. Rows come back with camelCase field names. */
 export function createDatabase(connection) {
   const runQuery = config =>
-    connection.query({...config, rowMode: 'array'}).catch(throwTranslated);
+    connection.query({rowMode: 'array', ...config}).catch(throwTranslated);
   const runPrepared = (text, values) =>
     runQuery({name: getStatementName(text), text, values});
 

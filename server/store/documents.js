@@ -111,7 +111,9 @@ export const createDocumentStore = db => ({
          AND ($9::date IS NULL OR d.date <= $9)
          AND ($10::date IS NULL OR d.due_date >= $10)
          AND ($11::date IS NULL OR d.due_date <= $11)
-         AND ($12::text IS NULL OR d.number ILIKE $12 OR ${CLIENT_NAME} ILIKE $12)
+         AND ($12::text IS NULL OR d.number ILIKE $12 OR d.buyer ->> 'name' ILIKE $12
+           OR (d.status = 'draft' AND d.client_id IN (
+             SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $12)))
          AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
          AND ($15::uuid IS NULL OR d.project_id = $15)
          AND ($16::uuid IS NULL OR d.recurring_id = $16)
@@ -148,12 +150,17 @@ export const createDocumentStore = db => ({
       ],
     ),
 
-  countByStatus: (orgId, type, today) =>
+  countByStatus: (orgId, type) =>
     db.queryRows(
-      `SELECT status, count(*) AS document_count,
-         count(*) FILTER (WHERE balance > 0) AS unpaid_count,
-         count(*) FILTER (WHERE balance > 0 AND due_date < $3) AS overdue_count
+      `SELECT status, count(*) AS document_count
        FROM documents WHERE org_id = $1 AND type = $2 GROUP BY status`,
+      [orgId, type],
+    ),
+
+  countUnpaid: (orgId, type, today) =>
+    db.queryRow(
+      `SELECT count(*) AS unpaid, count(*) FILTER (WHERE due_date < $3) AS overdue
+       FROM documents WHERE org_id = $1 AND type = $2 AND balance > 0`,
       [orgId, type, today],
     ),
 

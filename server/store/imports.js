@@ -1,6 +1,6 @@
 import _ from 'lodash';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 500;
 
 export function createImportStore(db) {
   /** Binds each batch of `records` to $1, as a JSON array. */

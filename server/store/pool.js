@@ -27,6 +27,8 @@ export function createPool(
     query_timeout: timeoutMs + RESPONSE_MARGIN_MS,
     // Releases an unreachable server's locks. Longer, because an export idles while its client reads.
     idle_in_transaction_session_timeout: 3 * timeoutMs,
+    // On a large company, compiling a total takes ten times as long as running it.
+    options: '-c jit=off',
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,

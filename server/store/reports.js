@@ -42,7 +42,8 @@ export const createReportStore = db => ({
   /** Returns a row per member and project. A null `memberId` means every member. */
   sumMinutes: (orgId, {from, to, memberId}) =>
     db.queryRows(
-      `SELECT m.id AS member_id, m.name AS member_name, p.name AS project_name, e.*
+      `SELECT m.id AS member_id, m.name AS member_name, e.*,
+         (SELECT name FROM projects WHERE id = e.project_id) AS project_name
        FROM members m
        CROSS JOIN LATERAL (
          SELECT project_id, sum(minutes) AS minutes,
@@ -51,7 +52,6 @@ export const createReportStore = db => ({
          WHERE member_id = m.id AND date BETWEEN $2 AND $3 AND minutes IS NOT NULL
          GROUP BY project_id
        ) e
-       JOIN projects p ON p.id = e.project_id
        WHERE m.org_id = $1 AND ($4::uuid IS NULL OR m.id = $4)`,
       [orgId, from, to, memberId],
     ),

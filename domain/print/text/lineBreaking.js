@@ -23,7 +23,7 @@ function splitWords(pdf, spans) {
       } else if (isInsideWord || token !== ' ') {
         const word = isInsideWord ? words.pop() : [];
         for (const run of splitScriptRuns(token)) {
-          word.push(measureRun(pdf, {...run, style}));
+          word.push(measureRun(pdf, {style, ...run}));
         }
         words.push(word);
         isInsideWord = !token.endsWith(' ');

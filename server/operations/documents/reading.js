@@ -25,15 +25,17 @@ export const listDocuments = ({store, orgId, today}, query) =>
   });
 
 export async function countDocuments({store, orgId, today}, {type}) {
-  const rows = await store.documents.countByStatus(orgId, type, today);
+  const [rows, unpaidCounts] = await Promise.all([
+    store.documents.countByStatus(orgId, type),
+    store.documents.countUnpaid(orgId, type, today),
+  ]);
   const statusCounts = DOCUMENT_STATUSES.map(status => [
     status,
     _.find(rows, {status})?.documentCount ?? 0,
   ]);
   return {
     all: _.sumBy(rows, 'documentCount'),
-    unpaid: _.sumBy(rows, 'unpaidCount'),
-    overdue: _.sumBy(rows, 'overdueCount'),
+    ...unpaidCounts,
     ...Object.fromEntries(statusCounts),
   };
 }

@@ -10,16 +10,17 @@ const summariseTds = rows => ({
 
 /** Largest deduction first. */
 function summariseClients(rows) {
-  const clients = _.map(_.groupBy(rows, 'id'), clientRows => ({
-    ..._.pick(clientRows[0], ['id', 'name', 'gstin']),
-    ...summariseTds(clientRows),
-  }));
+  const clients = _.map(_.groupBy(rows, 'id'), clientRows => {
+    const [{id, name, gstin}] = clientRows;
+    return {id, name, gstin, ...summariseTds(clientRows)};
+  });
   return _.sortBy(clients, [client => -Number(client.tds), 'name', 'id']);
 }
 
 function summariseQuarters(rows) {
+  const getQuarterKey = _.memoize(date => JSON.stringify(getTaxQuarter(date)));
   const rowsByQuarter = _.groupBy(_.sortBy(rows, 'date'), ({date}) =>
-    JSON.stringify(getTaxQuarter(date)),
+    getQuarterKey(date),
   );
   return _.map(rowsByQuarter, quarterRows => ({
     ...getTaxQuarter(quarterRows[0].date),

@@ -1,4 +1,5 @@
 import {timesheetWeekListing} from '@kaambahi/domain/listings/timesheetWeeks';
+import {addFields} from '@kaambahi/domain/objects';
 import {canApproveWeek, isWeekApprover} from '@kaambahi/domain/time/approval';
 import {
   addWeeks,
@@ -12,15 +13,20 @@ import {fetchPage} from '../paging.js';
 import {requireRecord} from '../records.js';
 import {getViewerScope} from './access.js';
 
-export const presentWeek = (week, viewer) => ({
-  ...week,
-  minutes: _.sumBy(week.projects, 'minutes'),
-  billableMinutes: _.sumBy(week.projects, 'billableMinutes'),
-  projects: _.orderBy(week.projects, ['minutes', 'id'], 'desc').map(project =>
-    _.omit(project, 'memberIds'),
-  ),
-  canApprove: canApproveWeek(week, viewer),
-});
+export const presentWeek = (week, viewer) =>
+  addFields(week, {
+    minutes: _.sumBy(week.projects, 'minutes'),
+    billableMinutes: _.sumBy(week.projects, 'billableMinutes'),
+    projects: _.orderBy(week.projects, ['minutes', 'id'], 'desc').map(
+      ({id, name, minutes, billableMinutes}) => ({
+        id,
+        name,
+        minutes,
+        billableMinutes,
+      }),
+    ),
+    canApprove: canApproveWeek(week, viewer),
+  });
 
 /** A week has no row until it has an entry or is submitted. */
 async function buildEmptyWeek({store, orgId}, id) {

@@ -42,7 +42,9 @@ export async function getUnbilledTime({store, orgId}) {
   const rows = await store.timeBilling.listUnbilledProjects(orgId);
   const projects = rows
     .map(project => ({
-      ..._.pick(project, ['id', 'name', 'clientName']),
+      id: project.id,
+      name: project.name,
+      clientName: project.clientName,
       minutes: sumMinutes(project.work),
       value: calculateWorkValue(project, project.work),
     }))
