@@ -8,6 +8,7 @@ export {Amount} from './content/Amount';
 export {AppText} from './content/AppText';
 export {Avatar} from './content/Avatar';
 export {Card} from './content/Card';
+export {Deferred} from './content/Deferred';
 export {DetailRow} from './content/DetailRow';
 export {Divider} from './content/Divider';
 export {EmptyState} from './content/EmptyState';

@@ -1,4 +1,4 @@
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 import {sessionActions} from '~redux/actions/sessionActions';
 import {
   selectMember,
@@ -7,7 +7,8 @@ import {
 } from '~redux/slices/sessionSlice';
 import {useActions} from './data/useActions';
 
-export const useSession = () => useSelector(selectSession);
+// redux-persist copies the slice at each flush, which follows every queued write.
+export const useSession = () => useSelector(selectSession, shallowEqual);
 
 export const useCurrentMember = () => useSelector(selectMember);
 

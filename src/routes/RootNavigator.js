@@ -49,8 +49,13 @@ export const RootNavigator = () => {
       <FrameContext value={session.member ? MEMBER_FRAME : VISITOR_FRAME}>
         <NavigationContainer theme={theme} onReady={hideSplash}>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-            {screens.map(({name, component}) => (
-              <Stack.Screen key={name} name={name} component={component} />
+            {screens.map(({name, component, options}) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={options}
+              />
             ))}
           </Stack.Navigator>
           {session.member && <NotificationListener />}

@@ -26,7 +26,7 @@ import {timeBillingScreens} from '~screens/timeBilling';
 import {timesheetScreens} from '~screens/timesheet';
 import {unsentScreens} from '~screens/unsent';
 
-// Each is `{name, component, roles}`, and the first one opens first. One with
+// Each is `{name, component, roles, options?}`, and the first one opens first. One with
 // `menu: {labelKey, icon, group}` is also listed in the menu, in this order.
 export const MEMBER_SCREENS = [
   ...homeScreens,

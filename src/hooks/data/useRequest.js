@@ -35,8 +35,8 @@ export function useRequest(load, resourceNames) {
       let isFocused = true;
       // Replaying a long queue changes the revision once for each operation.
       const requestReload = coalesceCalls(() => isFocused && reload());
-      // In a later task, so that the screen shows its cached data first.
-      const timer = setTimeout(requestReload);
+      // After the next frame, so that the screen shows its cached data first.
+      const frameId = requestAnimationFrame(() => setTimeout(requestReload));
       const unsubscribe = store.subscribe(() => {
         if (getRevision() !== loadedRevision) {
           loadedRevision = getRevision();
@@ -45,7 +45,7 @@ export function useRequest(load, resourceNames) {
       });
       return () => {
         isFocused = false;
-        clearTimeout(timer);
+        cancelAnimationFrame(frameId);
         unsubscribe();
       };
     }, [store, resourceNames, reload]),

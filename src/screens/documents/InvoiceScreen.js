@@ -2,7 +2,7 @@ import {isDraft} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow} from '~components';
+import {Button, ButtonRow, Deferred} from '~components';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {
@@ -76,10 +76,12 @@ export const InvoiceScreen = ({route}) => {
       )}
       <InvoiceLinks invoice={invoice} />
       <DocumentDetails document={invoice} />
-      {!invoice?.isImported && <DocumentLines document={invoice} />}
-      <BilledTimeSection invoice={invoice} />
-      <DocumentTerms document={invoice} />
-      <DocumentHistory documentId={id} />
+      <Deferred>
+        {!invoice?.isImported && <DocumentLines document={invoice} />}
+        <BilledTimeSection invoice={invoice} />
+        <DocumentTerms document={invoice} />
+        <DocumentHistory documentId={id} />
+      </Deferred>
       {sheetName === 'payment' && (
         <PaymentSheet invoice={invoice} onClose={closeSheet} />
       )}

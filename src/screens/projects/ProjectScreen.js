@@ -1,5 +1,5 @@
 import {hasFinanceRole} from '@kaambahi/domain/roles';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page, ScrollArea, Tabs} from '~components';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
@@ -24,11 +24,6 @@ export const ProjectScreen = ({navigation, route}) => {
   const [status, setStatus] = useState('todo');
   const openTaskEditor = () =>
     navigation.navigate('TaskEditor', {projectId: id, status});
-
-  // From iOS 26 a swipe to the right anywhere goes back, but here it advances a card.
-  useEffect(() => {
-    navigation.setOptions({fullScreenGestureEnabled: false});
-  }, [navigation]);
 
   return (
     <Page

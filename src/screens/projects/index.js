@@ -11,6 +11,12 @@ export const projectScreens = [
     roles: ALL_ROLES,
     menu: {labelKey: 'projects.title', icon: FolderKanban, group: 'work'},
   },
-  {name: 'Project', component: ProjectScreen, roles: ALL_ROLES},
+  {
+    name: 'Project',
+    component: ProjectScreen,
+    roles: ALL_ROLES,
+    // From iOS 26 a swipe to the right anywhere goes back, but here it advances a card.
+    options: {fullScreenGestureEnabled: false},
+  },
   {name: 'ProjectEditor', component: ProjectEditorScreen, roles: FINANCE_ROLES},
 ];

@@ -1,8 +1,9 @@
 import {formatDuration, parseDuration} from '@kaambahi/domain/time/durations';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FilterChips, TextField} from '~components';
-import {useFormContext} from '~context/FormContext';
+import {FormStoreContext, useFormSelector} from '~context/FormContext';
 
 const COMMON_DURATIONS = [15, 30, 60, 120, 240, 480].map(value => ({
   value,
@@ -11,9 +12,10 @@ const COMMON_DURATIONS = [15, 30, 60, 120, 240, 480].map(value => ({
 
 export const DurationField = () => {
   const {t} = useTranslation();
-  const form = useFormContext();
-  const minutes = parseDuration(form.values.minutes);
-  const parsedText = minutes ? formatDuration(minutes) : form.values.minutes;
+  const {getForm} = useContext(FormStoreContext);
+  const text = useFormSelector(form => form.values.minutes);
+  const minutes = parseDuration(text);
+  const parsedText = minutes ? formatDuration(minutes) : text;
 
   return (
     <View>
@@ -21,16 +23,16 @@ export const DurationField = () => {
         name="minutes"
         label={t('time.fields.duration')}
         placeholder={t('time.durationExamples')}
-        suffix={parsedText === form.values.minutes ? undefined : parsedText}
+        suffix={parsedText === text ? undefined : parsedText}
         preset="verbatim"
         keyboardType="numbers-and-punctuation"
         selectTextOnFocus
-        onSubmitEditing={() => form.submit()}
+        onSubmitEditing={() => getForm().submit()}
       />
       <FilterChips
         options={COMMON_DURATIONS}
         value={minutes}
-        onChange={value => form.setValue('minutes', formatDuration(value))}
+        onChange={value => getForm().setValue('minutes', formatDuration(value))}
       />
     </View>
   );

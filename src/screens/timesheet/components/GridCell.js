@@ -1,11 +1,7 @@
-import {
-  formatCompactDuration,
-  formatDuration,
-} from '@kaambahi/domain/time/durations';
+import {formatCompactDuration} from '@kaambahi/domain/time/durations';
 import {isTimerRunning} from '@kaambahi/domain/time/entries';
-import {formatDay, formatWeekday} from '@kaambahi/domain/time/formats';
+import {formatWeekday} from '@kaambahi/domain/time/formats';
 import Timer from 'lucide-react-native/icons/timer';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
@@ -28,8 +24,7 @@ const CellContent = ({day, tone}) => {
   );
 };
 
-export const GridCell = ({title, day, isToday, onPress}) => {
-  const {t} = useTranslation();
+export const GridCell = ({label, day, isToday, onPress}) => {
   const {colors, tones} = useTheme();
   const tone = day.entries.some(isTimerRunning) ? 'warning' : 'info';
   const boxColors =
@@ -47,14 +42,7 @@ export const GridCell = ({title, day, isToday, onPress}) => {
     );
   }
   return (
-    <Touchable
-      aria-label={t('timesheet.cell', {
-        title,
-        day: formatDay(day.date),
-        duration: formatDuration(day.minutes),
-      })}
-      onPress={onPress}
-      style={styles.target}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
       <View style={[styles.box, styles.centred, boxColors]}>
         <CellContent day={day} tone={tone} />
       </View>

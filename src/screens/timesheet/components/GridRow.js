@@ -70,7 +70,11 @@ export const GridRow = ({row, today, onOpen, onAdd}) => {
         {days.map(day => (
           <GridCell
             key={day.date}
-            title={title}
+            label={t('timesheet.cell', {
+              title,
+              day: formatDay(day.date),
+              duration: formatDuration(day.minutes),
+            })}
             day={day}
             isToday={day.date === today}
             onPress={

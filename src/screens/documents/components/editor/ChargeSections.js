@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, Section, TextField} from '~components';
+import {Card, Deferred, Divider, Section, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {TotalRows} from '../TotalRows';
 import {DiscountFields} from './DiscountFields';
@@ -9,24 +9,27 @@ import {LinesEditor} from './LinesEditor';
 export const ChargeSections = ({totals, afterTotals}) => {
   const {t} = useTranslation();
   const discountUnit = useFormSelector(form => form.values.discountUnit);
+  const hasLines = useFormSelector(form => form.values.lines.length > 0);
 
   return (
     <>
       <LinesEditor isTaxed={totals.taxTreatment !== 'none'} />
-      <Section title={t('documents.totals.title')}>
-        <DiscountFields unit={discountUnit} />
-        <Divider />
-        <TotalRows totals={totals} />
-      </Section>
-      {afterTotals}
-      <Card>
-        <TextField
-          isOptional
-          name="terms"
-          preset="multiline"
-          label={t('documents.editor.terms')}
-        />
-      </Card>
+      <Deferred isEnabled={hasLines}>
+        <Section title={t('documents.totals.title')}>
+          <DiscountFields unit={discountUnit} />
+          <Divider />
+          <TotalRows totals={totals} />
+        </Section>
+        {afterTotals}
+        <Card>
+          <TextField
+            isOptional
+            name="terms"
+            preset="multiline"
+            label={t('documents.editor.terms')}
+          />
+        </Card>
+      </Deferred>
     </>
   );
 };
