@@ -40,9 +40,11 @@ export function createTimeEntryStores(getTable) {
           ),
           filter,
         ),
-      sumOthersOnDate: ({memberId, date, id}) => ({
-        minutes: sumMinutes(_.reject(entries.list({memberId, date}), {id})),
-      }),
+      findDay({weekId, date, id}) {
+        const week = getTable('timesheetWeeks').find({id: weekId});
+        const others = _.reject(entries.list({weekId, date}), {id});
+        return week && {status: week.status, loggedMinutes: sumMinutes(others)};
+      },
       sumByMember(orgId, projectId) {
         const matches = entries.list({orgId, projectId});
         return _.map(

@@ -8,6 +8,13 @@ const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gst
   (SELECT coalesce(sum(d.unused_credit), 0.00) FROM documents d
    WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.unused_credit > 0) AS credit_owed`;
 
+const TRIGRAM_LENGTH = 3;
+
+// Makes a search use the trigram index. The planner would otherwise read clients in name order,
+// expecting matches early, although names that share a word sort together.
+const getMaterialization = q =>
+  q?.length >= TRIGRAM_LENGTH ? 'MATERIALIZED' : 'NOT MATERIALIZED';
+
 const toValues = client => [
   client.orgId,
   client.id,
@@ -37,10 +44,12 @@ export const createClientStore = db => ({
 
   list: (orgId, {archived, viewerId, q, after, limit}) =>
     db.queryRows(
-      `SELECT ${COLUMNS} FROM clients c
-       WHERE c.org_id = $1
-         AND ($2::boolean IS NULL OR c.archived = $2)
-         AND ($3::text IS NULL OR c.search_text LIKE lower($3) OR c.search_text LIKE lower($7))
+      `WITH matches AS ${getMaterialization(q)} (
+         SELECT * FROM clients
+         WHERE org_id = $1
+           AND ($3::text IS NULL OR search_text LIKE lower($3) OR search_text LIKE lower($7)))
+       SELECT ${COLUMNS} FROM matches c
+       WHERE ($2::boolean IS NULL OR c.archived = $2)
          AND ($4::text IS NULL OR (lower(c.name) COLLATE "C", c.id) > (lower($4), $5))
          AND ($8::uuid IS NULL OR c.id IN (
            SELECT client_id FROM projects WHERE org_id = $1 AND $8 = ANY(member_ids)))

@@ -80,12 +80,14 @@ export const createTimeEntryStore = db => ({
       ],
     ),
 
-  /** Sums the member's other entries on the date of `entry`. */
-  sumOthersOnDate: ({memberId, date, id}) =>
+  /** Returns the `status` of the entry's week and the day's other `loggedMinutes`, or null without a week. */
+  findDay: ({weekId, date, id}) =>
     db.queryRow(
-      `SELECT coalesce(sum(minutes), 0) AS minutes FROM time_entries
-       WHERE member_id = $1 AND date = $2 AND id <> $3`,
-      [memberId, date, id],
+      `SELECT status,
+         (SELECT coalesce(sum(minutes) FILTER (WHERE date = $2 AND id <> $3), 0)
+          FROM time_entries WHERE week_id = w.id) AS logged_minutes
+       FROM timesheet_weeks w WHERE id = $1`,
+      [weekId, date, id],
     ),
 
   sumByMember: (orgId, projectId) =>

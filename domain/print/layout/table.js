@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {addFields} from '../../objects.js';
 import {COLORS, CONTENT_WIDTH, INSET, RADIUS, TEXT} from '../theme.js';
 import {
   createSpacer,
@@ -22,11 +23,12 @@ const VARIANTS = {
 /** Returns a block for each line of text in a row. */
 function layoutRowLines(pdf, columns, {cells, style}) {
   const cellLines = columns.map(({width, align, scale}, index) =>
-    layoutText(pdf, cells[index], width, {
-      ...style,
-      align,
-      size: style.size * scale,
-    }),
+    layoutText(
+      pdf,
+      cells[index],
+      width,
+      addFields(style, {align, size: style.size * scale}),
+    ),
   );
   return _.zip(...cellLines).map(lines =>
     layoutColumns(

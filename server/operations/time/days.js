@@ -10,19 +10,14 @@ export const buildEntry = (context, fields) =>
     billed: false,
   });
 
-async function findOrCreateWeek(store, {orgId, memberId, weekId, date}) {
-  const storedWeek = await store.timesheetWeeks.findStatus(weekId);
-  if (storedWeek) {
-    return storedWeek;
+/** Returns the day that `entry` must fit, creating its week if needed. The caller holds the member's lock. */
+export async function loadDay({store}, entry) {
+  const day = await store.timeEntries.findDay(entry);
+  if (day) {
+    return {week: {status: day.status}, loggedMinutes: day.loggedMinutes};
   }
+  const {orgId, memberId, date} = entry;
   const week = {...buildOpenWeek(memberId, date), orgId};
   await store.timesheetWeeks.save(week);
-  return week;
-}
-
-/** Returns the day that `entry` must fit. The caller holds the member's lock. */
-export async function loadDay({store}, entry) {
-  const week = await findOrCreateWeek(store, entry);
-  const {minutes} = await store.timeEntries.sumOthersOnDate(entry);
-  return {week, loggedMinutes: minutes};
+  return {week, loggedMinutes: 0};
 }
