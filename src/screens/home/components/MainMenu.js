@@ -1,4 +1,6 @@
+import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useTranslation} from 'react-i18next';
 import {SideMenu} from '~components';
@@ -32,7 +34,12 @@ export const MainMenu = ({onClose}) => {
         name: member.name,
         subtitle: `${t(`menu.roles.${member.role}`)} · ${organisation.name}`,
       }}
-      groups={groups}
+      // A member has too few entries to need headings.
+      groups={
+        hasFinanceRole(member)
+          ? groups
+          : [{entries: _.flatMap(groups, 'entries')}]
+      }
       footerEntry={{
         label: t('auth.signOut.action'),
         icon: LogOut,
