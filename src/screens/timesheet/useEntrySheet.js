@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
 import {EntrySheet} from './components/EntrySheet';
@@ -9,16 +9,19 @@ export function useEntrySheet() {
   const dialogs = useDialogs();
   const [entry, setEntry] = useState(null);
 
-  function openEntry(values) {
-    if (values.billed) {
-      dialogs.alert({
-        title: t('timeBilling.entryLocked.title'),
-        message: t('timeBilling.entryLocked.message'),
-      });
-    } else {
-      setEntry(values);
-    }
-  }
+  const openEntry = useCallback(
+    values => {
+      if (values.billed) {
+        dialogs.alert({
+          title: t('timeBilling.entryLocked.title'),
+          message: t('timeBilling.entryLocked.message'),
+        });
+      } else {
+        setEntry(values);
+      }
+    },
+    [dialogs, t],
+  );
 
   return {
     openEntry,

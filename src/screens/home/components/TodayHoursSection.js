@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, Section} from '~components';
 import {useSubmitWeek} from '~hooks/time/useSubmitWeek';
@@ -18,7 +19,7 @@ import {useEntrySheet} from '~screens/timesheet/useEntrySheet';
 
 const VISIBLE_ENTRY_COUNT = 3;
 
-export const TodayHoursSection = () => {
+const HoursCard = memo(({onOpenEntry}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -26,7 +27,6 @@ export const TodayHoursSection = () => {
   const weeksToSubmit = useWeeksToSubmit(previousWeek);
   const {startTimer} = useTimer();
   const submitWeek = useSubmitWeek();
-  const {entrySheet, openEntry} = useEntrySheet();
   const isEditable = !isWeekLocked(week);
   const recentEntries = week.entries
     .filter(entry => entry.date === today && !isTimerRunning(entry))
@@ -37,7 +37,7 @@ export const TodayHoursSection = () => {
     <EntryRow
       key={entry.id}
       entry={entry}
-      onPress={() => openEntry(entry)}
+      onPress={() => onOpenEntry(entry)}
       trailing={
         <IconButton
           icon={Play}
@@ -52,33 +52,42 @@ export const TodayHoursSection = () => {
   );
 
   return (
+    <Section
+      isList
+      title={t('time.today.title')}
+      action={{label: t('time.today.seeWeek'), onPress: openTimesheet}}>
+      <TodaySummary week={week} today={today} onPress={openTimesheet} />
+      {weeksToSubmit.map(weekToSubmit => (
+        <WeekReminder key={weekToSubmit.id} week={weekToSubmit} />
+      ))}
+      {isEditable && recentEntries.map(renderEntry)}
+      {isEditable && (
+        <CardActions
+          actions={[
+            {
+              label: t('time.log'),
+              icon: Plus,
+              onPress: () => onOpenEntry({date: today}),
+            },
+            hasUnsubmittedTime(week) && {
+              label: t('timesheet.submit.action'),
+              icon: Send,
+              onPress: () => submitWeek(week),
+            },
+          ]}
+        />
+      )}
+    </Section>
+  );
+});
+
+// The card and the sheet render separately, because a save changes each in turn.
+export const TodayHoursSection = () => {
+  const {entrySheet, openEntry} = useEntrySheet();
+
+  return (
     <>
-      <Section
-        isList
-        title={t('time.today.title')}
-        action={{label: t('time.today.seeWeek'), onPress: openTimesheet}}>
-        <TodaySummary week={week} today={today} onPress={openTimesheet} />
-        {weeksToSubmit.map(weekToSubmit => (
-          <WeekReminder key={weekToSubmit.id} week={weekToSubmit} />
-        ))}
-        {isEditable && recentEntries.map(renderEntry)}
-        {isEditable && (
-          <CardActions
-            actions={[
-              {
-                label: t('time.log'),
-                icon: Plus,
-                onPress: () => openEntry({date: today}),
-              },
-              hasUnsubmittedTime(week) && {
-                label: t('timesheet.submit.action'),
-                icon: Send,
-                onPress: () => submitWeek(week),
-              },
-            ]}
-          />
-        )}
-      </Section>
+      <HoursCard onOpenEntry={openEntry} />
       {entrySheet}
     </>
   );
