@@ -71,6 +71,18 @@ test('a client whose payment is waiting cannot be reminded', async ({
   await expect(app.getButton('Send reminder')).toHaveCount(0);
 });
 
+test('a reminder that is held leads to the waiting payment', async ({app}) => {
+  await submitReport(await createLink(admin, invoice));
+  await openRecord(app, 'Clients');
+  await app.tapText('Remind');
+
+  await app.tapButton('Review the payment');
+
+  await expect(
+    app.page.getByRole('button', {name: invoice.number}),
+  ).toBeVisible();
+});
+
 test('an admin sees who would be mailed, then turns reminders on', async ({
   app,
   page,

@@ -7,6 +7,7 @@ import {
   takeListedInvoices,
 } from '@kaambahi/domain/reminders/invoices';
 import {getLastReminderDate} from '@kaambahi/domain/reminders/schedule';
+import _ from 'lodash';
 import {logEmail} from '../mail/clientEmails.js';
 import {requireRecord} from '../records.js';
 import {requireRemindableInvoices, separateHeldInvoices} from './invoices.js';
@@ -29,6 +30,7 @@ export async function previewReminder(context, {id, invoiceId}) {
     context,
     await listRemindedInvoices(context, id, invoiceId),
   );
+  const reports = await store.reminders.listWaitingReports(orgId);
   return {
     clientName: client.name,
     to: client.email,
@@ -36,6 +38,9 @@ export async function previewReminder(context, {id, invoiceId}) {
     invoiceCount: invoices.length,
     balance: sumMoneyBy(invoices, 'balance'),
     heldCount: heldInvoices.length,
+    hasReportedPayment: heldInvoices.some(invoice =>
+      _.some(reports, {invoiceId: invoice.id}),
+    ),
     pdfCount: takeAttachedInvoices(invoices).length,
     hasPaymentLinks: hasPaymentDetails(await store.organisations.find(orgId)),
     lastReminderDate: getLastReminderDate(

@@ -18,7 +18,7 @@ export function useInvoiceCreditNotes(originalInvoiceId) {
 /** `filter` is `{invoiceId}` or `{creditNoteId}`. Voided adjustments are left to the document's history. */
 export function useActiveAdjustments(filter) {
   const {data} = useQuery(documentAdjustments, filter);
-  return data?.items.filter(adjustment => !adjustment.voidedAt) ?? [];
+  return data?.filter(adjustment => !adjustment.voidedAt) ?? [];
 }
 
 export const useCreditActions = () => useActions(creditActions);

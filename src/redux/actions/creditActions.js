@@ -5,11 +5,23 @@ import {sendWrite} from '../cache/requests';
 // Every adjustment changes a document's balance or unused credit.
 const sendDocumentWrite = request => sendWrite(['documents'], request);
 
+async function listAllAdjustments(services, filter) {
+  const {items, next} = await services.adjustments.list({
+    ...filter,
+    limit: MAX_PAGE_SIZE,
+  });
+  return next
+    ? [
+        ...items,
+        ...(await listAllAdjustments(services, {...filter, after: next})),
+      ]
+    : items;
+}
+
 export const documentAdjustments = createQuery({
   name: 'documentAdjustments',
   dependsOn: ['documents', 'payments'],
-  request: (services, filter) =>
-    services.adjustments.list({...filter, limit: MAX_PAGE_SIZE}),
+  request: listAllAdjustments,
 });
 
 export const creditActions = {

@@ -6,8 +6,22 @@ import {useTranslation} from 'react-i18next';
 import {Card, ListRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useBankLineActions} from '~hooks/bankLines/useBankLines';
+import {useClientBalances} from '~hooks/receivables/useReceivables';
 import {useAsyncPress} from '~hooks/useAsyncPress';
-import {DepositorPicker} from './DepositorPicker';
+import {PayerPicker} from '~screens/receipts/components/PayerPicker';
+
+const DepositorPicker = ({id, onClose}) => {
+  const debtors = useClientBalances();
+
+  return (
+    <PayerPicker
+      debtors={debtors}
+      screen="AllocateDeposit"
+      params={{id}}
+      onClose={onClose}
+    />
+  );
+};
 
 export const OtherActions = ({line: {id}}) => {
   const {t} = useTranslation();
@@ -40,12 +54,7 @@ export const OtherActions = ({line: {id}}) => {
         />
       </Card>
       {isPicking && (
-        <DepositorPicker
-          onSelect={clientId =>
-            navigation.navigate('AllocateDeposit', {id, clientId})
-          }
-          onClose={() => setIsPicking(false)}
-        />
+        <DepositorPicker id={id} onClose={() => setIsPicking(false)} />
       )}
     </>
   );

@@ -1,19 +1,21 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees, minMoney} from '@kaambahi/domain/money';
 import {creditApplicationSchema} from '@kaambahi/domain/schemas/creditNotes';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormSheet, SelectField} from '~components';
+import {BottomSheet, EmptyState, FormSheet, SelectField} from '~components';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';
 import {AmountField} from './AmountField';
 
-export const ApplyCreditSheet = ({note, onClose}) => {
+const ApplyCreditForm = ({note, proposedInvoice, onClose}) => {
   const {t} = useTranslation();
   const {applyCredit} = useCreditActions();
   const {id, number, clientId, unusedCredit} = note;
   const [query, setQuery] = useState('');
+  const [invoiceNumber, setInvoiceNumber] = useState(proposedInvoice?.number);
   const invoices = useDocumentList({
     type: 'invoice',
     unpaid: true,
@@ -23,7 +25,10 @@ export const ApplyCreditSheet = ({note, onClose}) => {
   const sheetProps = useAdjustmentSheet({
     kind: 'credit',
     schema: creditApplicationSchema,
-    initialValues: {invoiceId: null, amount: unusedCredit},
+    initialValues: {
+      invoiceId: proposedInvoice?.id ?? null,
+      amount: minMoney(unusedCredit, proposedInvoice?.balance ?? unusedCredit),
+    },
     saveAdjustment: fields => applyCredit(id, fields),
     onClose,
   });
@@ -36,8 +41,11 @@ export const ApplyCreditSheet = ({note, onClose}) => {
       t('documents.due.amount', {amount: formatRupees(invoice.balance)}),
     ].join(' · '),
   });
-  const proposeAmount = (invoiceId, {balance}) =>
-    sheetProps.form.setValue('amount', minMoney(unusedCredit, balance));
+
+  function selectInvoice(invoiceId, invoice) {
+    setInvoiceNumber(invoice.number);
+    sheetProps.form.setValue('amount', minMoney(unusedCredit, invoice.balance));
+  }
 
   return (
     <FormSheet
@@ -51,11 +59,35 @@ export const ApplyCreditSheet = ({note, onClose}) => {
         label={t('documents.types.invoice.name')}
         emptyMessage={t('creditNotes.credit.noInvoices')}
         list={invoices}
+        selectedLabel={invoiceNumber}
         toOption={toOption}
         onSearch={setQuery}
-        onChange={proposeAmount}
+        onChange={selectInvoice}
       />
       <AmountField />
     </FormSheet>
+  );
+};
+
+/** Proposes the oldest of `openInvoices`, which are undefined until they have loaded. */
+export const ApplyCreditSheet = ({note, openInvoices, onClose}) => {
+  const {t} = useTranslation();
+  // Read once, so that settling the last invoice does not replace the open form.
+  const [invoices] = useState(openInvoices);
+
+  return invoices?.length === 0 ? (
+    <BottomSheet title={t('creditNotes.credit.title')} onClose={onClose}>
+      <EmptyState
+        isCompact
+        icon={CircleCheck}
+        message={t('creditNotes.credit.noInvoices')}
+      />
+    </BottomSheet>
+  ) : (
+    <ApplyCreditForm
+      note={note}
+      proposedInvoice={invoices?.[0]}
+      onClose={onClose}
+    />
   );
 };

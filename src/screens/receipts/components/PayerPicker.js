@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
 import {useClientList} from '~hooks/clients/useClients';
 
-/** Asks who paid, then opens their receipt. `debtors` is the list shown before a search. */
-export const PayerPicker = ({debtors, onClose}) => {
+/** Asks who paid, then opens `screen` with `params` and their `clientId`. `debtors` are listed before a search. */
+export const PayerPicker = ({debtors, screen = 'Receipt', params, onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
@@ -21,9 +21,10 @@ export const PayerPicker = ({debtors, onClose}) => {
     <PickerSheet
       title={t('receipts.payer')}
       list={query ? matches : debtors}
+      emptyMessage={t('receipts.noDebtors')}
       toOption={toOption}
       onSearch={setQuery}
-      onSelect={clientId => navigation.navigate('Receipt', {clientId})}
+      onSelect={clientId => navigation.navigate(screen, {...params, clientId})}
       onClose={onClose}
     />
   );

@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet, EmptyState, RequestState} from '~components';
 import {useReminderPreview} from '~hooks/reminders/useReminders';
@@ -8,6 +10,7 @@ import {ReminderForm} from './ReminderForm';
 /** Reminds a client of the invoice `invoiceId`, or without one of all that is overdue. */
 export const ReminderSheet = ({clientId, invoiceId, onClose}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {preview, request} = useReminderPreview({clientId, invoiceId});
 
   if (preview?.invoiceCount > 0) {
@@ -20,9 +23,19 @@ export const ReminderSheet = ({clientId, invoiceId, onClose}) => {
       />
     );
   }
+  const reviewAction = {
+    label: t('reminders.reviewPayment'),
+    icon: ListChecks,
+    onPress() {
+      onClose();
+      navigation.navigate(
+        preview.hasReportedPayment ? 'PaymentReports' : 'Deposits',
+      );
+    },
+  };
   const emptyState =
     preview?.heldCount > 0
-      ? {icon: Hourglass, message: t('reminders.allHeld')}
+      ? {icon: Hourglass, message: t('reminders.allHeld'), action: reviewAction}
       : {icon: CircleCheck, message: t('reminders.allPaid')};
 
   return (

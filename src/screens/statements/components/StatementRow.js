@@ -26,12 +26,12 @@ export const StatementRow = memo(({entry}) => {
     invoiceNumbers.length > 1
       ? t('receivables.invoiceCount', {count: invoiceNumbers.length})
       : invoiceNumbers[0];
-  const details = [formatDate(entry.date), number ?? invoicesText];
+  const titleParts = [t(`statements.kinds.${kind}`), number ?? invoicesText];
 
   return (
     <ListRow
-      title={t(`statements.kinds.${kind}`)}
-      subtitle={_.compact(details).join(' · ')}
+      title={_.compact(titleParts).join('\n')}
+      subtitle={formatDate(entry.date)}
       amount={entry.amount}
       valueTone={isGreater(ZERO, entry.amount) ? 'success' : undefined}
       caption={formatRupees(entry.balance)}

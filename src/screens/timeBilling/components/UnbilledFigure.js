@@ -3,16 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Amount, AppText} from '~components';
 
-export const UnbilledFigure = ({
-  unbilled: {value, minutes},
-  variant,
-  style,
-}) => {
+export const UnbilledFigure = ({unbilled: {value, minutes}}) => {
   const {t} = useTranslation();
 
   return (
-    <View accessible style={style}>
-      <Amount value={value} variant={variant} align="left" />
+    <View accessible>
+      <Amount value={value} variant="display" align="left" />
       <AppText variant="caption" color="textSecondary">
         {t('timeBilling.ready.basis', {duration: formatDuration(minutes)})}
       </AppText>
