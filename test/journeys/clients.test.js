@@ -79,7 +79,7 @@ test('contact rows open the dialler and the mail app', async ({
   });
 
   await app.tapText('Tap to call');
-  await app.tapText('Tap to e-mail');
+  await app.tapText('Tap to open your mail app');
 
   await expect
     .poll(() => openedUrls)

@@ -116,7 +116,7 @@ test("a member sees a client's notes, but no money, editing or e-mail", async ({
   await sendMessage(admin, client, {subject: 'Our rates'});
   await openClient(app, assignee, client);
 
-  await expect(app.page.getByRole('tab')).toHaveText(['Overview', 'Messages']);
+  await expect(app.page.getByRole('tab')).toHaveText(['About', 'Messages']);
   await expect(app.getText('Balance due')).toBeHidden();
   await expect(app.getButton('Edit client')).toBeHidden();
   await app.tapTab('Messages');

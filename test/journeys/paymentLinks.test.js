@@ -43,38 +43,42 @@ test('a refused link says why', async ({app, page}) => {
   await expect(page.getByText(/UPI ID or bank details/)).toBeVisible();
 });
 
-test('a report reaches an open Home and is confirmed there', async ({app}) => {
+test('a report reaches an open Home and is confirmed', async ({app}) => {
   await app.signIn(admin);
   await app.expectText('₹2,360.00');
   await submitReport(link, {amount: '1000'});
 
+  await app.tapText('1 payment to confirm');
   await app.tapText('Reported');
   await app.expectAccessible();
   await app.tapDialogButton('Confirm');
+  await app.expectText('No payments are waiting to be confirmed.');
+  await app.tapButton('Back');
 
   await app.expectText('₹1,360.00');
-  await expect(app.getText('Payments to confirm')).toBeHidden();
+  await expect(app.getText('1 payment to confirm')).toBeHidden();
 });
 
 test('dismissing a report keeps the balance', async ({app}) => {
   await submitReport(link);
   await app.signIn(admin);
 
+  await app.tapText('1 payment to confirm');
   await app.tapText('Reported');
   await app.tapDialogButton('Dismiss');
   await app.tapDialogButton('Dismiss report');
 
-  await expect(app.getText('Payments to confirm')).toBeHidden();
+  await app.expectText('No payments are waiting to be confirmed.');
   expect(await getBalance(admin, invoice)).toBe('2360.00');
 });
 
-test('See all lists every waiting report', async ({app}) => {
+test('Home leads to every waiting report', async ({app}) => {
   for (const amount of ['101', '102', '103', '104']) {
     await submitReport(link, {amount, reference: `UTR${amount}`});
   }
   await app.signIn(admin);
 
-  await app.tapButton('See all');
+  await app.tapText('4 payments to confirm');
 
   await app.expectText('₹104.00');
   await app.expectAccessible();
