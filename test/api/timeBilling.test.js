@@ -115,6 +115,12 @@ describeApi('billing time', server => {
     assert.deepEqual((await team.manager.get('/unbilled-time')).projects, []);
   });
 
+  it('leaves a project without rates off Home', async () => {
+    await team.updateProject({hourlyRate: null, memberRates: {}});
+
+    assert.deepEqual((await team.manager.get('/unbilled-time')).projects, []);
+  });
+
   it("takes the SAC code of the catalogue's hourly service", async () => {
     await createItem(team.admin, {unit: 'hour', hsnSac: '998314'});
 
