@@ -6,6 +6,8 @@ CREATE TABLE bank_lines (
   amount numeric(14, 2) NOT NULL CHECK (amount > 0),
   narration text NOT NULL,
   reference text,
+  -- The last four digits of the account number, if the statement gave it.
+  account_suffix text,
   status text NOT NULL CHECK (status IN ('open', 'confirmed', 'ignored')),
   -- The part of amount that no linked payment accounts for.
   unmatched_amount numeric(14, 2) NOT NULL,

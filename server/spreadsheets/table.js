@@ -52,7 +52,7 @@ function selectSheets(sheets, sheetIndex) {
 }
 
 /**
- * Reads an uploaded CSV or XLSX file into `{layout, rows}`. `columns` maps each
+ * Reads an uploaded CSV or XLSX file into `{layout, titleRows, rows}`. `columns` maps each
  * field to `{names, isRequired?, alternatives?}`; `mapping` and `sheet` override
  * what is recognised. A `columns_missing` refusal carries the layout in its params.
  */
@@ -80,5 +80,9 @@ export async function readTable({file, mapping: overrides, sheet}, columns) {
     const labels = missingFields.map(field => columns[field].names[0]);
     throw new Refusal('columns_missing', {labels: labels.join(', '), layout});
   }
-  return {layout, rows: mapRows(header, dataRows, mapping)};
+  return {
+    layout,
+    titleRows: header.sheet.rows.slice(0, header.rowIndex),
+    rows: mapRows(header, dataRows, mapping),
+  };
 }

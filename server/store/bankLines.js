@@ -5,7 +5,14 @@ import {toContainsPattern} from './database.js';
 const SELECT_LINE = `
   SELECT b.*, c.name AS client_name
   FROM bank_lines b LEFT JOIN clients c ON c.id = b.client_id`;
-const INSERTED_FIELDS = ['id', 'date', 'amount', 'narration', 'reference'];
+const INSERTED_FIELDS = [
+  'id',
+  'date',
+  'amount',
+  'narration',
+  'reference',
+  'accountSuffix',
+];
 
 export const createBankLineStore = db => ({
   ...createBankMatchingQueries(db),
@@ -36,7 +43,7 @@ export const createBankLineStore = db => ({
 
   listOnDates: (orgId, dates) =>
     db.queryRows(
-      'SELECT date, amount, narration, reference FROM bank_lines WHERE org_id = $1 AND date = ANY($2)',
+      'SELECT date, amount, narration, reference, account_suffix FROM bank_lines WHERE org_id = $1 AND date = ANY($2)',
       [orgId, dates],
     ),
 
@@ -52,10 +59,11 @@ export const createBankLineStore = db => ({
 
   insertMany: (orgId, deposits) =>
     db.execute(
-      `INSERT INTO bank_lines (org_id, id, date, amount, narration, reference, status, unmatched_amount)
+      `INSERT INTO bank_lines (org_id, id, date, amount, narration, reference, account_suffix,
+         status, unmatched_amount)
        SELECT $1, d.*, 'open', d.amount
-       FROM unnest($2::uuid[], $3::date[], $4::numeric[], $5::text[], $6::text[])
-         AS d (id, date, amount, narration, reference)`,
+       FROM unnest($2::uuid[], $3::date[], $4::numeric[], $5::text[], $6::text[], $7::text[])
+         AS d (id, date, amount, narration, reference, account_suffix)`,
       [orgId, ...INSERTED_FIELDS.map(field => _.map(deposits, field))],
     ),
 

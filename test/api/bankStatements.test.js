@@ -134,6 +134,22 @@ describeApi('bank statements', server => {
     assert.equal((await listLines(admin)).length, 2);
   });
 
+  const importCashDeposit = title =>
+    importStatement(admin, [title, HEADER, '05/09/2026,CASH DEP,,5000']);
+
+  for (const [title, created] of [
+    ['Account No :50200087654321   OTHER,,,', 1],
+    ['Account Number     :,_00000030187654321', 1],
+    ['Account Number,,XXXXXXXX5678(INR) - TARANG STUDIO', 0],
+    ['Statement of accounts', 0],
+  ]) {
+    it(`adds ${created} equal deposits from the account in "${title}"`, async () => {
+      await importCashDeposit('Statement of Account No - 912010012345678');
+
+      assertFields(await importCashDeposit(title), {created});
+    });
+  }
+
   it('tells equal deposits apart by their references', async () => {
     await importDeposits([{...CASH, reference: '000101'}]);
 

@@ -6,6 +6,7 @@ import {readTable} from '../../spreadsheets/table.js';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {listRecords, planRows, summariseOutcomes} from '../imports/plan.js';
 import {createId} from '../records.js';
+import {findAccountSuffix} from './account.js';
 import {STATEMENT_COLUMNS} from './columns.js';
 import {isTransactionRow, readDeposit} from './statementRow.js';
 
@@ -20,27 +21,34 @@ function readOutcomes({layout: {mapping}, rows}, today) {
   });
 }
 
+const mayBeInAccount = (line, accountSuffix) =>
+  accountSuffix === null ||
+  line.accountSuffix === null ||
+  line.accountSuffix === accountSuffix;
+
 /** Stores a statement's new deposits. A preview (`dryRun`) makes the same plan. */
 export async function importStatement(context, {dryRun, ...input}) {
   const {store, orgId, today} = context;
   const table = await readTable(input, STATEMENT_COLUMNS);
   const outcomes = await readOutcomes(table, today);
   const deposits = listRecords(outcomes);
+  const accountSuffix = findAccountSuffix(table.titleRows);
   const dates = _.uniq(_.map(deposits, 'date'));
 
   if (!dryRun) {
     // Two overlapping statements must not both find a deposit missing.
     await store.organisations.lock(orgId);
   }
+  const storedLines = await store.bankLines.listOnDates(orgId, dates);
   const duplicates = findDuplicates(
     deposits,
-    await store.bankLines.listOnDates(orgId, dates),
+    storedLines.filter(line => mayBeInAccount(line, accountSuffix)),
   );
   const newDeposits = deposits.filter(deposit => !duplicates.has(deposit));
   if (!dryRun) {
     await store.bankLines.insertMany(
       orgId,
-      newDeposits.map(deposit => ({...deposit, id: createId()})),
+      newDeposits.map(deposit => ({...deposit, accountSuffix, id: createId()})),
     );
     announceChange(context, 'bankLines', FINANCE_TEAM);
   }

@@ -128,6 +128,7 @@ export const BILLING_FIELDS = {
     'amount',
     'narration',
     'reference',
+    'accountSuffix',
     'status',
     'unmatchedAmount',
     'clientId',
