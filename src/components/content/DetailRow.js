@@ -4,29 +4,39 @@ import {isTextLarge, sizes, spacing} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from './AppText';
 
+// Long enough for the largest amount, which must never wrap.
+const MAX_SHORT_VALUE_LENGTH = 20;
+
+function getLayoutStyles(value) {
+  if (isTextLarge()) {
+    return {row: styles.column};
+  }
+  const isShort =
+    !isValidElement(value) && String(value).length <= MAX_SHORT_VALUE_LENGTH;
+  return isShort
+    ? {label: styles.fill}
+    : {label: styles.half, value: styles.fill};
+}
+
 /** Renders nothing when `value` is empty. */
 export const DetailRow = ({label, value, isStrong, tone, onPress}) => {
   if ((value ?? '') === '') {
     return null;
   }
-  const isStacked = isTextLarge();
+  const layout = getLayoutStyles(value);
 
   return (
     <Touchable
       accessible
       onPress={onPress}
-      style={[
-        styles.row,
-        onPress && styles.pressable,
-        isStacked && styles.column,
-      ]}>
+      style={[styles.row, onPress && styles.pressable, layout.row]}>
       <AppText
         variant={isStrong ? 'button' : 'body'}
         color={isStrong ? 'text' : 'textSecondary'}
-        style={!isStacked && styles.label}>
+        style={layout.label}>
         {label}
       </AppText>
-      <View style={[styles.value, !isStacked && styles.fill]}>
+      <View style={[styles.value, layout.value]}>
         {isValidElement(value) ? (
           value
         ) : (
@@ -46,12 +56,12 @@ export const DetailRow = ({label, value, isStrong, tone, onPress}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.lg},
+  row: {flexDirection: 'row', columnGap: spacing.md},
   pressable: {alignItems: 'center', minHeight: sizes.touchTarget},
-  column: {flexDirection: 'column', alignItems: 'stretch', gap: 0},
-  label: {maxWidth: '50%'},
-  value: {alignItems: 'flex-end'},
+  column: {flexDirection: 'column', alignItems: 'stretch'},
+  half: {maxWidth: '50%'},
   fill: {flex: 1},
+  value: {alignItems: 'flex-end'},
   text: {maxWidth: '100%'},
   link: {textDecorationLine: 'underline'},
 });

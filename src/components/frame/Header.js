@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   center: {flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.md},
-  inset: {paddingHorizontal: spacing.md},
+  inset: {paddingLeft: spacing.md, paddingRight: spacing.md},
   create: {marginLeft: spacing.xs, marginRight: spacing.md},
 });
