@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
-import {sizes, spacing} from '~theme';
+import {isTextLarge, sizes, spacing} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {Amount} from '../content/Amount';
 import {AppText} from '../content/AppText';
@@ -36,8 +36,11 @@ export const ListRow = ({
       {avatarName ? <Avatar name={avatarName} /> : null}
       {icon && <IconBadge icon={icon} tone={iconTone} />}
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="bodyMedium" numberOfLines={2} style={styles.title}>
+        <View style={[styles.line, isTextLarge() && styles.wrapping]}>
+          <AppText
+            variant="bodyMedium"
+            numberOfLines={2}
+            style={isTextLarge() ? styles.fullWidth : styles.title}>
             {title}
           </AppText>
           {amount ? (
@@ -98,7 +101,9 @@ const styles = StyleSheet.create({
   besideTrailing: {paddingRight: spacing.xs},
   lines: {flex: 1, gap: spacing.xs},
   line: {flexDirection: 'row', gap: spacing.md},
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0},
   title: {flex: 1},
+  fullWidth: {width: '100%'},
   figure: {maxWidth: '65%'},
   details: {
     flexDirection: 'row',
