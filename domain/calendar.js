@@ -2,7 +2,7 @@
 // Arithmetic runs in UTC, so the host's time zone never affects a result.
 
 export const MINUTE_MS = 60 * 1000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 const INDIA_OFFSET_MS = 330 * MINUTE_MS;
 
 const toDateString = timestamp =>

@@ -26,7 +26,7 @@ export const codeField = z
   .transform(removeSeparators)
   .refine(code => /^\d{8}$/.test(code), 'Enter the 8-digit code.');
 
-export const deviceNameField = allowBlank(shortTextField);
+const deviceNameField = allowBlank(shortTextField);
 
 export const codeRequestSchema = z.object({email: emailField});
 

@@ -15,7 +15,7 @@ export const allocationSchema = paymentSchema.pick(ALLOCATION_FIELDS);
 const hasDistinctInvoices = allocations =>
   _.uniqBy(allocations, 'invoiceId').length === allocations.length;
 
-export const allocationsField = createListField(allocationSchema, {
+const allocationsField = createListField(allocationSchema, {
   max: MAX_ALLOCATION_COUNT,
   emptyMessage: 'Choose at least one invoice.',
   maxMessage: `One transfer can pay at most ${MAX_ALLOCATION_COUNT} invoices.`,

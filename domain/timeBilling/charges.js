@@ -18,7 +18,7 @@ export const GROUPING_NAMES = Object.keys(GROUPINGS);
 export const DEFAULT_GROUPING = 'task';
 
 /** Returns null if neither the member nor the project has a rate. */
-export const getHourlyRate = (project, memberId) =>
+const getHourlyRate = (project, memberId) =>
   project.memberRates[memberId] ?? project.hourlyRate;
 
 export const hasRates = (project, work) =>

@@ -28,7 +28,7 @@ import {unsentScreens} from '~screens/unsent';
 
 // Each is `{name, component, roles, options?}`, and the first one opens first. One with
 // `menu: {labelKey, icon, group}` is also listed in the menu, in this order.
-export const MEMBER_SCREENS = [
+const MEMBER_SCREENS = [
   ...homeScreens,
   ...taskScreens,
   ...timesheetScreens,

@@ -4,7 +4,7 @@ import {lockDocument} from '../documents/reading.js';
 import {buildRecord} from '../records.js';
 import {generateSecret} from '../secrets.js';
 
-export const getLinkUrl = ({settings}, link) =>
+const getLinkUrl = ({settings}, link) =>
   `${settings.publicUrl}/pay/${link.token}`;
 
 async function insertLink(context, invoiceId) {
