@@ -98,15 +98,9 @@ test('credit owed is applied to another invoice', async ({app, server}) => {
   expect(await fetchDocument(admin, invoice)).toMatchObject({balance: '0.00'});
 });
 
-test('credit owed says when no invoice can take it', async ({
-  app,
-  page,
-  server,
-}) => {
+test('credit owed says when no invoice can take it', async ({app, server}) => {
   const admin = await createAdmin(server);
-  const invoicesResponse = page.waitForResponse(/open-invoices/);
   await openCreditNote(app, admin, await createUnusedCredit(admin));
-  await (await invoicesResponse).finished();
 
   await app.tapButton('Apply credit');
 

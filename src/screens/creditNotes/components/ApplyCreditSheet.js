@@ -4,10 +4,17 @@ import {creditApplicationSchema} from '@kaambahi/domain/schemas/creditNotes';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet, EmptyState, FormSheet, SelectField} from '~components';
+import {
+  BottomSheet,
+  EmptyState,
+  FormSheet,
+  RequestState,
+  SelectField,
+} from '~components';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';
+import {useOpenInvoices} from '~hooks/receipts/useOpenInvoices';
 import {AmountField} from './AmountField';
 
 const ApplyCreditForm = ({note, proposedInvoice, onClose}) => {
@@ -15,7 +22,7 @@ const ApplyCreditForm = ({note, proposedInvoice, onClose}) => {
   const {applyCredit} = useCreditActions();
   const {id, number, clientId, unusedCredit} = note;
   const [query, setQuery] = useState('');
-  const [invoiceNumber, setInvoiceNumber] = useState(proposedInvoice?.number);
+  const [invoiceNumber, setInvoiceNumber] = useState(proposedInvoice.number);
   const invoices = useDocumentList({
     type: 'invoice',
     unpaid: true,
@@ -26,8 +33,8 @@ const ApplyCreditForm = ({note, proposedInvoice, onClose}) => {
     kind: 'credit',
     schema: creditApplicationSchema,
     initialValues: {
-      invoiceId: proposedInvoice?.id ?? null,
-      amount: minMoney(unusedCredit, proposedInvoice?.balance ?? unusedCredit),
+      invoiceId: proposedInvoice.id,
+      amount: minMoney(unusedCredit, proposedInvoice.balance),
     },
     saveAdjustment: fields => applyCredit(id, fields),
     onClose,
@@ -69,25 +76,32 @@ const ApplyCreditForm = ({note, proposedInvoice, onClose}) => {
   );
 };
 
-/** Proposes the oldest of `openInvoices`, which are undefined until they have loaded. */
-export const ApplyCreditSheet = ({note, openInvoices, onClose}) => {
+/** Proposes the client's oldest unpaid invoice, or says that there is none. */
+export const ApplyCreditSheet = ({note, onClose}) => {
   const {t} = useTranslation();
-  // Read once, so that settling the last invoice does not replace the open form.
-  const [invoices] = useState(openInvoices);
+  const {invoices, request} = useOpenInvoices(note.clientId);
 
-  return invoices?.length === 0 ? (
-    <BottomSheet title={t('creditNotes.credit.title')} onClose={onClose}>
-      <EmptyState
-        isCompact
-        icon={CircleCheck}
-        message={t('creditNotes.credit.noInvoices')}
+  if (invoices?.length > 0) {
+    return (
+      <ApplyCreditForm
+        key={invoices[0].id}
+        note={note}
+        proposedInvoice={invoices[0]}
+        onClose={onClose}
       />
+    );
+  }
+  return (
+    <BottomSheet title={t('creditNotes.credit.title')} onClose={onClose}>
+      {invoices ? (
+        <EmptyState
+          isCompact
+          icon={CircleCheck}
+          message={t('creditNotes.credit.noInvoices')}
+        />
+      ) : (
+        <RequestState request={request} />
+      )}
     </BottomSheet>
-  ) : (
-    <ApplyCreditForm
-      note={note}
-      proposedInvoice={invoices?.[0]}
-      onClose={onClose}
-    />
   );
 };

@@ -2,14 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
-import {useOpenInvoices} from '~hooks/receipts/useOpenInvoices';
 import {ApplyCreditSheet} from './ApplyCreditSheet';
 import {RefundSheet} from './RefundSheet';
 
 export const UnusedCreditButtons = ({note}) => {
   const {t} = useTranslation();
   const assertConnected = useLedgerConnection();
-  const {invoices} = useOpenInvoices(note.clientId);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
 
@@ -37,11 +35,7 @@ export const UnusedCreditButtons = ({note}) => {
         <RefundSheet note={note} onClose={closeSheet} />
       )}
       {sheetName === 'credit' && (
-        <ApplyCreditSheet
-          note={note}
-          openInvoices={invoices}
-          onClose={closeSheet}
-        />
+        <ApplyCreditSheet note={note} onClose={closeSheet} />
       )}
     </>
   );
