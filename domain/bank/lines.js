@@ -5,7 +5,7 @@ import {countDaysApart, getPayerKey, sharesReference} from './narration.js';
 
 const MAX_REPORT_DELAY_DAYS = 3;
 
-export function assertOpen({status}) {
+function assertOpen({status}) {
   if (status !== 'open') {
     throw new Refusal('bank_line_resolved', {status});
   }

@@ -14,7 +14,7 @@ export const TDS_TOLERANCE_PAISE = 99;
 /** The search adds whole paise, which are exact as numbers. `amount` has two decimals. */
 export const toPaise = amount => Number(amount.replace('.', ''));
 
-export const fromPaise = paise => roundMoney(Big(paise).div(100));
+const fromPaise = paise => roundMoney(Big(paise).div(100));
 
 /** Lists the ways in which a client may have deducted TDS, likeliest first. */
 export const listDeductions = _.memoize(tdsRate => {
