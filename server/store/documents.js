@@ -112,8 +112,9 @@ export const createDocumentStore = db => ({
          AND ($10::date IS NULL OR d.due_date >= $10)
          AND ($11::date IS NULL OR d.due_date <= $11)
          AND ($12::text IS NULL OR d.number ILIKE $12 OR d.buyer ->> 'name' ILIKE $12
-           OR (d.status = 'draft' AND d.client_id IN (
-             SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $12)))
+           -- With IN, the planner would expect half of the drafts to match, and use no search index.
+           OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(
+             SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $12))))
          AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
          AND ($15::uuid IS NULL OR d.project_id = $15)
          AND ($16::uuid IS NULL OR d.recurring_id = $16)
