@@ -8,6 +8,8 @@ import {
   readSharedPdf,
 } from './support/invoiceSteps.js';
 
+const BLANK_PAGE = '<link rel="icon" href="data:,">';
+
 test('an hour logged offline ends as a paid tax invoice', async ({
   app,
   page,
@@ -43,7 +45,11 @@ test('an hour logged offline ends as a paid tax invoice', async ({
   });
 
   await test.step('the manager approves it on another device', async () => {
-    await page.goto(`${server.previewUrl}/api/health`);
+    // A page of the same origin, where no running app writes the storage back.
+    await page.route('**/blank', route =>
+      route.fulfill({contentType: 'text/html', body: BLANK_PAGE}),
+    );
+    await page.goto(`${server.previewUrl}/blank`);
     await page.evaluate(() => localStorage.clear());
     await app.signIn(manager);
     await app.tapText('Meera Nair');
