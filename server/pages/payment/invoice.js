@@ -1,6 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {listTaxCharges} from '@kaambahi/domain/documents/breakdown';
 import {formatRupees, isZero, subtractMoney} from '@kaambahi/domain/money';
+import {formatQuantity} from '@kaambahi/domain/print/formats';
 import {isTaxed} from '@kaambahi/domain/print/titles';
 import {html} from '../html.js';
 import {renderFacts} from './facts.js';
@@ -14,11 +15,11 @@ const renderAmountRow = ({title, caption, amount}) =>
     <strong class="amount">${formatRupees(amount)}</strong>
   </li>`;
 
-const renderLine = ({description, qty, unitPrice, taxable}) =>
+const renderLine = line =>
   renderAmountRow({
-    title: description,
-    caption: `${qty} × ${formatRupees(unitPrice)}`,
-    amount: taxable,
+    title: line.description,
+    caption: `${formatQuantity(line)} × ${formatRupees(line.unitPrice)}`,
+    amount: line.taxable,
   });
 
 // Staff may type internal notes as a reference, so only a link payment's is shown.
