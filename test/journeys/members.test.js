@@ -33,7 +33,7 @@ test('an admin invites a manager with an hourly cost', async ({app}) => {
   await app.expectAccessible();
   await app.tapButton('Send invitation');
 
-  await app.expectText('₹1,100.00');
+  await app.expectText('₹1,100.00/h');
   expect((await admin.get('/members?role=manager')).items).toMatchObject([
     {name: 'Vikram Shetty', isInvited: true},
   ]);

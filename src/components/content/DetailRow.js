@@ -13,8 +13,13 @@ function getLayoutStyles(value) {
   }
   const isShort =
     !isValidElement(value) && String(value).length <= MAX_SHORT_VALUE_LENGTH;
-  return isShort
-    ? {label: styles.fill}
+  if (isShort) {
+    return {label: styles.fill};
+  }
+  // A bank reference or an e-mail address moves below its label rather than break.
+  const isSingleWord = typeof value === 'string' && !/\s/.test(value);
+  return isSingleWord
+    ? {row: styles.wrapping, value: styles.unbroken}
     : {label: styles.half, value: styles.fill};
 }
 
@@ -59,6 +64,8 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', columnGap: spacing.md},
   pressable: {alignItems: 'center', minHeight: sizes.touchTarget},
   column: {flexDirection: 'column', alignItems: 'stretch'},
+  wrapping: {flexWrap: 'wrap'},
+  unbroken: {marginLeft: 'auto', maxWidth: '100%'},
   half: {maxWidth: '50%'},
   fill: {flex: 1},
   value: {alignItems: 'flex-end'},

@@ -10,6 +10,15 @@ import {IconBadge} from '../content/IconBadge';
 import {StatusPill} from '../content/StatusPill';
 import {UnsentMarker} from '../content/UnsentMarker';
 
+const MAX_SHORT_CAPTION_LENGTH = 12;
+
+/** A short caption stays under the figure that it explains, and the subtitle wraps beside it. */
+const isCaptionPinned = ({caption, pill, isUnsent}) =>
+  caption?.length <= MAX_SHORT_CAPTION_LENGTH &&
+  !pill &&
+  !isUnsent &&
+  !isTextLarge();
+
 /** `trailing` stands outside the pressable area, so it can be a button. */
 export const ListRow = ({
   title,
@@ -57,7 +66,11 @@ export const ListRow = ({
           ) : null}
         </View>
         {pill || subtitle || caption || isUnsent ? (
-          <View style={styles.details}>
+          <View
+            style={[
+              styles.details,
+              isCaptionPinned({caption, pill, isUnsent}) && styles.pinned,
+            ]}>
             {pill && <StatusPill {...pill} />}
             {subtitle ? (
               <AppText
@@ -112,8 +125,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
+  pinned: {flexWrap: 'nowrap', alignItems: 'flex-start'},
   // No flexGrow: Yoga squeezes a lone child that grows and shrinks, instead of wrapping.
   subtitle: {flexShrink: 1},
-  caption: {marginLeft: 'auto'},
+  caption: {flexShrink: 0, maxWidth: '100%', marginLeft: 'auto'},
   trailing: {paddingRight: spacing.sm},
 });

@@ -10,6 +10,8 @@ import {Icon, TONE_ICONS} from '../content/Icon';
 
 const MIN_DURATION_MS = 3500;
 const DURATION_PER_CHARACTER_MS = 80;
+// A pressable toast blocks what it covers, and opens its subject in full.
+const MAX_PREVIEW_LINE_COUNT = 3;
 
 /** Sits at the top, where neither the keyboard nor a footer can cover it. */
 export const Toast = ({message, tone = 'success', onPress, onHide}) => {
@@ -49,7 +51,10 @@ export const Toast = ({message, tone = 'success', onPress, onHide}) => {
           },
         ]}>
         <Icon icon={TONE_ICONS[tone]} tone={tone} />
-        <AppText variant="bodyMedium" style={styles.message}>
+        <AppText
+          variant="bodyMedium"
+          numberOfLines={onPress ? MAX_PREVIEW_LINE_COUNT : undefined}
+          style={styles.message}>
           {message}
         </AppText>
         {onPress && <Icon icon={ChevronRight} />}

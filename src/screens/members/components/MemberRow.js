@@ -1,3 +1,4 @@
+import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,8 +18,10 @@ export const MemberRow = memo(({member}) => {
         tone: ROLE_TONES[member.role],
       }}
       subtitle={member.isInvited && t('members.statuses.invited')}
-      amount={member.hourlyCost}
-      caption={member.hourlyCost && t('members.perHour')}
+      caption={
+        member.hourlyCost &&
+        t('members.perHour', {amount: formatRupees(member.hourlyCost)})
+      }
       onPress={() => navigation.navigate('Member', {id: member.id})}
     />
   );
