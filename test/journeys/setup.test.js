@@ -26,7 +26,7 @@ test('setup saves its optional fields', async ({app, server}) => {
   const fields = [
     ['GSTIN', 'gstin', gstin],
     ['Invoice prefix', 'invoicePrefix', 'TS'],
-    ['Quote prefix', 'quotePrefix', 'TQ'],
+    ['Proposal prefix', 'quotePrefix', 'TQ'],
     ['Payment terms', 'termsDays', 15],
     ['UPI ID', 'upiId', 'tarang@okhdfcbank'],
     ['Bank name', 'bankName', 'HDFC Bank'],

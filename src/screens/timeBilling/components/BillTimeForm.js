@@ -57,6 +57,7 @@ export const BillTimeForm = ({project, defaults}) => {
               name="hsnSac"
               preset="integer"
               label={t('timeBilling.form.sac')}
+              hint={t('timeBilling.form.sacHint')}
             />
             <GstRateField name="gstRate" />
           </FieldRow>
