@@ -35,6 +35,14 @@ describeApi('importing invoices', server => {
     );
   });
 
+  it('gives several invoices to one existing client', async () => {
+    await importLines(PART_PAID, 'A-2;Acme;03/11/2026;2000;2000');
+
+    assertFields(await admin.get(`/clients/${client.id}`), {
+      balanceDue: '7000.00',
+    });
+  });
+
   it('takes a payment for the balance', async () => {
     await importLines(PART_PAID);
 

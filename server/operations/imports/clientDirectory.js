@@ -1,5 +1,4 @@
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
-import _ from 'lodash';
 import {quoteText, RowError} from '../../spreadsheets/cells.js';
 
 /** Makes `ACME Pvt. Ltd.` equal to `Acme Pvt Ltd`. */
@@ -16,14 +15,14 @@ export function createClientDirectory(clients) {
     `name:${toClientKey(name)}`,
     ...(gstin ? [`gstin:${gstin}`] : []),
   ];
-  const listByKey = key => clientsByKey.get(key) ?? [];
+  const listByKey = key => [...(clientsByKey.get(key) ?? [])];
 
   function saveClient(client, previous) {
     for (const key of previous ? getKeys(previous) : []) {
-      clientsByKey.set(key, _.without(listByKey(key), previous));
+      clientsByKey.get(key).delete(previous);
     }
     for (const key of getKeys(client)) {
-      clientsByKey.set(key, listByKey(key).concat([client]));
+      clientsByKey.set(key, (clientsByKey.get(key) ?? new Set()).add(client));
     }
   }
 
