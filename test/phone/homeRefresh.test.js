@@ -1,6 +1,6 @@
 import {NavigationContext} from '@react-navigation/native';
 import {configureStore} from '@reduxjs/toolkit';
-import {act, renderHook} from '@testing-library/react-native';
+import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 import {useRequest} from '~hooks/data/useRequest';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
@@ -35,6 +35,7 @@ function renderHomeRefresh(loadSection) {
 test("reloading Home repeats a section's request", async () => {
   const loadSection = jest.fn().mockResolvedValue();
   const {result} = renderHomeRefresh(loadSection);
+  await waitFor(() => expect(loadSection).toHaveBeenCalledTimes(1));
 
   await act(result.current.reload);
 
