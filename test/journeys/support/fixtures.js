@@ -20,6 +20,15 @@ export const test = base.extend({
     {scope: 'worker'},
   ],
 
+  // Runs before `beforeEach` hooks, whose tokens would otherwise carry the previous test's time.
+  serverClockReset: [
+    async ({server}, provide) => {
+      server.clock.setTime(START_TIME);
+      await provide();
+    },
+    {auto: true},
+  ],
+
   app: async ({page, server}, provide) => {
     const pageProblems = await collectPageProblems(page);
     const app = createAppDriver(page, server);
