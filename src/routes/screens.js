@@ -20,7 +20,6 @@ import {recurringScreens} from '~screens/recurring';
 import {reminderScreens} from '~screens/reminders';
 import {reportScreens} from '~screens/reports';
 import {settingsScreens} from '~screens/settings';
-import {statementScreens} from '~screens/statements';
 import {taskScreens} from '~screens/tasks';
 import {timeBillingScreens} from '~screens/timeBilling';
 import {timesheetScreens} from '~screens/timesheet';
@@ -51,7 +50,6 @@ const MEMBER_SCREENS = [
   ...paymentLinkScreens,
   ...receiptScreens,
   ...reminderScreens,
-  ...statementScreens,
   ...timeBillingScreens,
   ...unsentScreens,
 ];
