@@ -97,6 +97,20 @@ module.exports = {
       rules: hermesRules,
     },
     {
+      files: ['src/**'],
+      excludedFiles: ['TranslationProvider.js'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-i18next',
+            importNames: ['useTranslation'],
+            message: 'Import it from ~context/TranslationContext.',
+          },
+        ],
+      },
+    },
+    {
       files: ['src/**', 'domain/**', 'server/**'],
       rules: {'no-console': 'error'},
     },

@@ -7,9 +7,9 @@ import {DialogProvider} from '~providers/DialogProvider';
 import {PreferredThemeProvider} from '~providers/PreferredThemeProvider';
 import {SessionDialogProvider} from '~providers/SessionDialogProvider';
 import {ThemeProvider} from '~providers/ThemeProvider';
+import {TranslationProvider} from '~providers/TranslationProvider';
 import {RootNavigator} from '~routes/RootNavigator';
 import {StorageErrorScreen} from '~screens/unsent/StorageErrorScreen';
-import '~translations';
 
 const AppContent = ({device}) => {
   const {store, error, reload} = useLoadedStore(device);
@@ -43,7 +43,9 @@ export const App = ({device}) => (
   <DeviceContext value={device}>
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <AppContent device={device} />
+        <TranslationProvider>
+          <AppContent device={device} />
+        </TranslationProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   </DeviceContext>

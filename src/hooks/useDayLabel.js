@@ -1,6 +1,6 @@
 import {addDays} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useToday} from './useToday';
 
 /** Returns a function from a date to "Today", "Yesterday" or the formatted date. */

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Returns a function from an error, `{code, detail, params}`, to its text. */
 export function useErrorMessage() {

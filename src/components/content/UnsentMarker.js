@@ -1,6 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '~context/TranslationContext';
 import {sizes, spacing} from '~theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';

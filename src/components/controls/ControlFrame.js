@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {useFieldMessage} from '~hooks/useErrorMessage';
 import {AppText} from '../content/AppText';

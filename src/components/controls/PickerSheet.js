@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {Button} from '../buttons/Button';
 import {Divider} from '../content/Divider';

@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {IconButton} from '../buttons/IconButton';
 import {AppText} from '../content/AppText';
 import {ControlFrame} from './ControlFrame';

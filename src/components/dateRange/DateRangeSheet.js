@@ -1,5 +1,5 @@
 import {dateRangeSchema} from '@kaambahi/domain/schemas/dateRange';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '~hooks/forms/useForm';
 import {FieldRow} from '../forms/FieldRow';
 import {DateField} from '../forms/fields';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useFormContext} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {Button} from '../buttons/Button';
 
 /** Submits the enclosing form. `intent` tells `onSubmit` which button was pressed. */

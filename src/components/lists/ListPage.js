@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {EmptyState} from '../content/EmptyState';
 import {Page} from '../frame/Page';

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useLocalValue} from '~hooks/forms/useLocalValue';
 import {IconButton} from '../buttons/IconButton';
 import {Icon} from '../content/Icon';

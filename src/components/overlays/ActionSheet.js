@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {BottomSheet} from './BottomSheet';
 import {MenuRow} from './MenuRow';

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {radii, sizes, spacing} from '~theme';
 import {IconButton} from '../buttons/IconButton';
 import {AppText} from '../content/AppText';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {radii, sizes, spacing} from '~theme';
 import {Button} from '../buttons/Button';
 import {ButtonRow} from '../buttons/ButtonRow';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {TextControl} from '../controls/TextControl';
 import {ConfirmDialog} from './ConfirmDialog';
 

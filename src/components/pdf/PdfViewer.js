@@ -1,10 +1,10 @@
 import {toBase64} from '@exodus/bytes/base64.js';
 import FileX from 'lucide-react-native/icons/file-x';
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDevice} from '~context/DeviceContext';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {EmptyState} from '../content/EmptyState';
 import {LoadingState} from '../frame/RequestState';
 

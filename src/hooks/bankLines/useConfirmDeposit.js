@@ -1,6 +1,6 @@
 import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useBankLineActions} from './useBankLines';
 
 /** Returns `confirmDeposit(id, suggestion)`, which also takes allocations made by hand. */

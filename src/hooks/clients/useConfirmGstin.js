@@ -1,7 +1,7 @@
 import {hasValidCheckCharacter} from '@kaambahi/domain/gst/gstin';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 
 /**
  * Returns a function that resolves to whether a parsed GSTIN may be saved. It

@@ -1,6 +1,6 @@
 import {formatRupees} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '~hooks/forms/useForm';
 
 /** Returns the FormSheet props of an adjustment of `kind`, which `saveAdjustment(fields)` records. */

@@ -1,7 +1,7 @@
 import {isOriginalInvoiceCredit} from '@kaambahi/domain/creditNotes/credit';
 import Ban from 'lucide-react-native/icons/ban';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 

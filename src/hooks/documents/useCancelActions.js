@@ -4,8 +4,8 @@ import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import FilePen from 'lucide-react-native/icons/file-pen';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentActions} from './useDocuments';
 import {useReasonPrompt} from '../forms/useReasonPrompt';
 

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentActions} from './useDocuments';
 
 /** Returns a function that asks, then closes the screen and deletes the draft. */

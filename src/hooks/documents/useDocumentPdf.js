@@ -1,8 +1,8 @@
 import _ from 'lodash';
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDevice} from '~context/DeviceContext';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {documentPdfActions} from '~redux/actions/documentPdfActions';
 import {useActions} from '../data/useActions';
 import {useRequest} from '../data/useRequest';

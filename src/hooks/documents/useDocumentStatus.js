@@ -2,7 +2,7 @@ import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import {isOverdue} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '../useToday';
 
 const STATUS_TONES = {

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentActions} from './useDocuments';
 
 /** Returns a function that duplicates a document and opens the copy in the editor. */

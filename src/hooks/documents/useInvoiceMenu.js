@@ -7,7 +7,7 @@ import _ from 'lodash';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '../useSession';
 import {useCancelActions} from './useCancelActions';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {emailActions} from '~redux/actions/emailActions';
 import {useActions} from '../data/useActions';
 import {useForm} from '../forms/useForm';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Returns a function that resolves to true if the user discards their changes. */
 export function useConfirmDiscard() {

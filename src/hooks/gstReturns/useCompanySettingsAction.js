@@ -1,6 +1,6 @@
 import {isAdmin} from '@kaambahi/domain/roles';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '~hooks/useSession';
 
 /** Returns the action that opens the organisation's GSTIN, or null if the member may not change it. */

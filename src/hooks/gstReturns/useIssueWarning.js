@@ -1,5 +1,5 @@
 import {isBuyerProblem} from '@kaambahi/domain/gst/problems';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useDraftProblems} from '~hooks/gstReturns/useDraftProblems';
 import {useProblemText} from './useProblemText';
 

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 
 const MAX_LISTED_LINE_COUNT = 6;
 

@@ -3,8 +3,8 @@ import {formatRupees} from '@kaambahi/domain/money';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useGstReturnActions,
   useShareGstr1,

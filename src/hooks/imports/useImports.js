@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {importActions} from '~redux/actions/importActions';
 import {useActions} from '../data/useActions';
 import {useImportSteps} from './useImportSteps';

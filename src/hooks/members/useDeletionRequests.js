@@ -1,6 +1,6 @@
 import {WITHDRAWAL_DAYS} from '@kaambahi/domain/members/erasure';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {
   deletionActions,
   pendingDeletionRequests,

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberActions} from './useMembers';
 
 /** Returns the actions that give or end `member`'s access, each with its dialog and toast. */

@@ -1,6 +1,6 @@
 import {memberSchema} from '@kaambahi/domain/schemas/members';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useRecordForm} from '../forms/useRecordForm';
 import {useCurrentMember} from '../useSession';
 import {useMemberActions} from './useMembers';

@@ -1,6 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 
 /** Returns a function from a notification to its sentence. */

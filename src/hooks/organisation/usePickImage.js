@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useDevice} from '~context/DeviceContext';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Returns a function that resolves to the picked file, or null. A denied permission offers Settings. */
 export function usePickImage() {

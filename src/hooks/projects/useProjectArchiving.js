@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectActions} from './useProjects';
 
 export function useProjectArchiving(project) {

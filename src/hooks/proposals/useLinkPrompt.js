@@ -1,6 +1,6 @@
 import {parseLinkAddress} from '@kaambahi/domain/documents/richText';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Returns a function that asks for an address until it is valid. It resolves to null on cancel. */
 export function useLinkPrompt() {

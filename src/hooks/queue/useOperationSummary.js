@@ -1,8 +1,8 @@
 import {formatDate, formatInstant} from '@kaambahi/domain/dateFormats';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {useTranslation} from '~context/TranslationContext';
 import {clients} from '~redux/slices/clientsSlice';
 import {projects} from '~redux/slices/projectsSlice';
 import {tasks} from '~redux/slices/tasksSlice';

@@ -1,6 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 
 const STATUS_TONES = {active: 'success', paused: 'warning', ended: 'neutral'};
 

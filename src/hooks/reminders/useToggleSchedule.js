@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useReminderActions} from './useReminders';
 
 /** Returns a function that turns `schedule` off, or on after saying how many clients get mail. */

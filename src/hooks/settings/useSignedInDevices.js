@@ -1,6 +1,6 @@
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {signedInDevices} from '~redux/actions/profileActions';
 import {useQuery} from '../data/useQuery';
 import {useProfileActions} from './useProfileActions';

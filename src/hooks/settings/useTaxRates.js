@@ -1,8 +1,8 @@
 import {LAWFUL_GST_RATES} from '@kaambahi/domain/gst/rates';
 import _ from 'lodash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisationActions} from '../organisation/useOrganisationActions';
 import {useOrganisation} from '../useSession';
 

@@ -1,6 +1,6 @@
 import {countDaysBetween, getIndiaDate} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '../useToday';
 
 /** Returns the `label` and `tone` that say when a task is due, or when it was done. */

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useTaskActions} from './useTasks';
 
 /** Returns a function that confirms, deletes `task` and leaves its screen. */

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {approvalActions} from '~redux/slices/timesheetWeeksSlice';
 import {useActions} from '../data/useActions';
 import {useReasonPrompt} from '../forms/useReasonPrompt';

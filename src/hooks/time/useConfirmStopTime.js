@@ -3,8 +3,8 @@ import {formatInstant} from '@kaambahi/domain/dateFormats';
 import {createDurationField} from '@kaambahi/domain/schemas/timeEntries';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {getTimerMinutes, needsConfirmation} from '@kaambahi/domain/time/timer';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useFieldMessage} from '../useErrorMessage';
 
 /**

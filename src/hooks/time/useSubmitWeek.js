@@ -1,7 +1,7 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {formatWeek} from '@kaambahi/domain/time/formats';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useTimeActions} from './useTimeEntries';
 
 export function useSubmitWeek() {

@@ -1,9 +1,9 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {ACTIVITY_FIELDS, sumMinutes} from '@kaambahi/domain/time/entries';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {selectRunningTimer} from '~redux/actions/timeActions';
 import {useConfirmStopTime} from './useConfirmStopTime';
 import {useTimeActions} from './useTimeEntries';

@@ -1,6 +1,6 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {DAYS_PER_WEEK, getWeekStart} from '@kaambahi/domain/time/weeks';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
 
 /** Returns a function from a week's start date to "This week", "3 weeks ago" and so on. */

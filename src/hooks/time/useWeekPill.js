@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 
 const STATUS_TONES = {
   open: 'neutral',

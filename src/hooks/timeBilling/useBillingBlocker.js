@@ -4,7 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 
 /** Returns the props of an EmptyState that says why the project cannot be billed, or null. */

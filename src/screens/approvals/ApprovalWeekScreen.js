@@ -1,9 +1,9 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {getActivityName, sumMinutes} from '@kaambahi/domain/time/entries';
 import {formatDay, formatWeek} from '@kaambahi/domain/time/formats';
-import {useTranslation} from 'react-i18next';
 import {Notice, Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useWeek} from '~hooks/time/useWeeks';
 import {joinDetails} from '~screens/timesheet/components/EntryRow';
 import {WeekEntries} from '~screens/timesheet/components/WeekEntries';

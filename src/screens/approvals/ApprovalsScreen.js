@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FilterChips, Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useWeekList} from '~hooks/time/useWeeks';
 import {sizes, spacing} from '~theme';
 import {ApproveButton} from './components/ApproveButton';

@@ -1,6 +1,6 @@
 import {codeRequestSchema} from '@kaambahi/domain/schemas/accounts';
-import {useTranslation} from 'react-i18next';
 import {AppText, Card, FormPage, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '~hooks/forms/useForm';
 import {useSessionActions} from '~hooks/useSession';
 

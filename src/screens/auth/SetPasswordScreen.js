@@ -1,6 +1,6 @@
 import {setPasswordSchema} from '@kaambahi/domain/schemas/accounts';
-import {useTranslation} from 'react-i18next';
 import {Card, FormPage, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '~hooks/forms/useForm';
 import {useSessionActions} from '~hooks/useSession';
 import {CodeSentNotice} from './components/CodeSentNotice';

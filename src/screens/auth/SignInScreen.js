@@ -1,7 +1,7 @@
 import {signInSchema} from '@kaambahi/domain/schemas/accounts';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Form, FormError, Notice, SubmitButton, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '~hooks/forms/useForm';
 import {useSession, useSessionActions} from '~hooks/useSession';
 import {PasswordLinks} from './components/PasswordLinks';

@@ -1,6 +1,6 @@
 import {ssoCodeSchema} from '@kaambahi/domain/schemas/accounts';
-import {useTranslation} from 'react-i18next';
 import {Card, FormPage, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useSsoActions} from '~hooks/auth/useSso';
 import {useForm} from '~hooks/forms/useForm';
 import {CodeSentNotice} from './components/CodeSentNotice';

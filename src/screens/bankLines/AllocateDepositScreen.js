@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useBankLine} from '~hooks/bankLines/useBankLines';
 import {useOpenInvoices} from '~hooks/receipts/useOpenInvoices';
 import {DepositForm} from './components/DepositForm';

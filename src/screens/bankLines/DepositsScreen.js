@@ -3,8 +3,8 @@ import {BANK_LINE_STATUSES} from '@kaambahi/domain/schemas/bankLines';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useBankLineCounts,
   useBankLineList,

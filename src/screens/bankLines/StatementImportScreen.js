@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useStatementImport} from '~hooks/bankLines/useBankLines';
 import {ImportPage} from '~screens/imports/components/ImportPage';
 import {StatementButton} from './components/StatementButton';

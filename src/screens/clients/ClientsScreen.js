@@ -1,8 +1,8 @@
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useImportAction} from '~hooks/imports/useImports';
 import {useClientCounts, useClientList} from '~hooks/clients/useClients';
 import {useCurrentMember} from '~hooks/useSession';

@@ -1,7 +1,7 @@
 import {isPositive} from '@kaambahi/domain/money';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import {useTranslation} from 'react-i18next';
 import {AppText, Card, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useActiveAdjustments} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {DocumentDetails} from '~screens/documents/components/detail/DocumentDetails';

@@ -1,6 +1,6 @@
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {CreditNoteForm} from './components/CreditNoteForm';

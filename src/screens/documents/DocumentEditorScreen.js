@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {ProposalForm} from '~screens/proposals/components/ProposalForm';

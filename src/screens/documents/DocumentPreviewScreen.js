@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import {useTranslation} from 'react-i18next';
 import {Button, Page, PdfViewer} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useDocumentPdf,
   useShareDocument,

@@ -1,8 +1,8 @@
 import {isDraft} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Deferred} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {

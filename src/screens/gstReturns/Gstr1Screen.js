@@ -1,6 +1,6 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisation} from '~hooks/useSession';
 import {ReturnPage} from './components/ReturnPage';
 import {useCompanySettingsAction} from '~hooks/gstReturns/useCompanySettingsAction';

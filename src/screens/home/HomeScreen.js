@@ -1,8 +1,8 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
 import {useSession} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';

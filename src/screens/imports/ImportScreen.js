@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useRecordImport} from '~hooks/imports/useImports';
 import {FileStep} from './components/FileStep';
 import {ImportPage} from './components/ImportPage';

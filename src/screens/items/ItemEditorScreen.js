@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useItem} from '~hooks/items/useItems';
 import {ItemForm} from './components/ItemForm';
 

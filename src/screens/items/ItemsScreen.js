@@ -1,7 +1,7 @@
 import Package from 'lucide-react-native/icons/package';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useImportAction} from '~hooks/imports/useImports';
 import {useItemCounts, useItemList} from '~hooks/items/useItems';
 import {ItemRow} from './components/ItemRow';

@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {usePendingDeletionRequests} from '~hooks/members/useDeletionRequests';
 import {DeletionRequestRow} from './components/DeletionRequestRow';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useMember} from '~hooks/members/useMembers';
 import {MemberForm} from './components/MemberForm';
 

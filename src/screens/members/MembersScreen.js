@@ -1,8 +1,8 @@
 import _ from 'lodash';
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberDirectory} from '~hooks/members/useMemberDirectory';
 import {MemberRow} from './components/MemberRow';
 

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import {useTranslation} from 'react-i18next';
 import {Button, ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useNotificationActions,
   useNotificationList,

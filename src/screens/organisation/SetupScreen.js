@@ -1,8 +1,8 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import {useTranslation} from 'react-i18next';
 import {FormPage, Section, SectionTitle, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useSetupForm} from '~hooks/organisation/useSetupForm';
 import {useSignOut} from '~hooks/auth/useSignOut';
 import {BANK_FIELD_NAMES, BankFields} from './components/BankFields';

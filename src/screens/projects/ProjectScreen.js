@@ -1,7 +1,7 @@
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Page, ScrollArea, Tabs} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 import {useProject} from '~hooks/projects/useProjects';
 import {useCurrentMember} from '~hooks/useSession';

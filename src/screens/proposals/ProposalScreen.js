@@ -1,7 +1,7 @@
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import Copy from 'lucide-react-native/icons/copy';
-import {useTranslation} from 'react-i18next';
 import {Button, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useInvoiceOfQuote} from '~hooks/proposals/useQuotes';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {useToday} from '~hooks/useToday';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOpenInvoices} from '~hooks/receipts/useOpenInvoices';
 import {ReceiptForm} from './components/ReceiptForm';
 

@@ -2,8 +2,8 @@ import {getMonthRange} from '@kaambahi/domain/calendar';
 import {formatMonth} from '@kaambahi/domain/dateFormats';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {usePaymentList} from '~hooks/payments/usePayments';
 import {PaymentSummary} from '~screens/payments/components/PaymentSummary';
 

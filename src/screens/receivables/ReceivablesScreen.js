@@ -2,8 +2,8 @@ import {formatDate} from '@kaambahi/domain/dateFormats';
 import {isPositive} from '@kaambahi/domain/money';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListPage, SectionTitle} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useClientBalances,
   useReceivables,

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useRecurringRule} from '~hooks/recurring/useRecurringRules';
 import {TemplateForm} from './components/TemplateForm';
 

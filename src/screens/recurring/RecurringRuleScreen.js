@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useRecurringRule} from '~hooks/recurring/useRecurringRules';
 import {LatestInvoicesSection} from '~screens/documents/components/LatestInvoicesSection';
 import {RuleCharges} from './components/RuleCharges';

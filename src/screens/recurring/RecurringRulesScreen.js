@@ -1,8 +1,8 @@
 import {RULE_STATUSES} from '@kaambahi/domain/recurring/rules';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useRecurringRuleCounts,
   useRecurringRuleList,

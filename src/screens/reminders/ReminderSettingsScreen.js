@@ -1,6 +1,5 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
   FilterChips,
@@ -8,6 +7,7 @@ import {
   RecordList,
   SectionTitle,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useRecipientCounts,
   useRecipientList,

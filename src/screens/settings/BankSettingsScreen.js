@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Card} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {BankFields} from '~screens/organisation/components/BankFields';
 import {OrganisationFormPage} from './components/OrganisationFormPage';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Card, Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {CompanyFields} from '~screens/organisation/components/CompanyFields';
 import {OrganisationFormPage} from './components/OrganisationFormPage';
 

@@ -2,8 +2,8 @@ import {
   NUMBER_SERIES,
   numberingFormSchema,
 } from '@kaambahi/domain/organisation/form';
-import {useTranslation} from 'react-i18next';
 import {Page, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisationRequest} from '~hooks/settings/useOrganisationRequest';
 import {useOrganisation} from '~hooks/useSession';
 import {FinancialYearField} from '~screens/organisation/components/NumberingFields';

@@ -1,8 +1,8 @@
 import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
 import _ from 'lodash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Page, Tabs} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useSession} from '~hooks/useSession';
 import {DevicesTab} from './components/DevicesTab';
 import {OrganisationTab} from './components/OrganisationTab';

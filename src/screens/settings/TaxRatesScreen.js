@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, IconButton, ListRow, Notice, Page, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useTaxRates} from '~hooks/settings/useTaxRates';
 import {spacing} from '~theme';
 import {TaxRateSheet} from './components/TaxRateSheet';

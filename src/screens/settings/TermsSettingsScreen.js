@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Card, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {LetterheadFields} from '~screens/organisation/components/LetterheadFields';
 import {TermsDaysField} from '~screens/organisation/components/NumberingFields';
 import {OrganisationFormPage} from './components/OrganisationFormPage';

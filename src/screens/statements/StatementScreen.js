@@ -1,8 +1,8 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Share2 from 'lucide-react-native/icons/share-2';
-import {useTranslation} from 'react-i18next';
 import {Button, ListPage, SectionTitle} from '~components';
 import {DateRangeControl} from '~components/dateRange/DateRangeControl';
+import {useTranslation} from '~context/TranslationContext';
 import {useShareStatement, useStatement} from '~hooks/statements/useStatement';
 import {useClient} from '~hooks/clients/useClients';
 import {useDateRange} from '~hooks/useDateRange';

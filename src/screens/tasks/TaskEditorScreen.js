@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useTask} from '~hooks/tasks/useTasks';
 import {TaskForm} from './components/TaskForm';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {EmptyState, Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProject} from '~hooks/projects/useProjects';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {BillTimeForm} from './components/BillTimeForm';

@@ -1,8 +1,8 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {UnbilledProjectRow} from './components/UnbilledProjectRow';
 

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectActivity} from '~hooks/time/useProjectActivity';
 import {useTimeEntryList} from '~hooks/time/useTimeEntries';
 import {MemberEntryRow} from './components/MemberEntryRow';

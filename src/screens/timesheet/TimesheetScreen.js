@@ -3,9 +3,9 @@ import {
   hasUnsubmittedTime,
   isWeekLocked,
 } from '@kaambahi/domain/time/weeks';
-import {useTranslation} from 'react-i18next';
 import {Button, Page, RequestState} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useSubmitWeek} from '~hooks/time/useSubmitWeek';
 import {useCarriedOverRows, useOwnWeek} from '~hooks/time/useWeeks';
 import {useToday} from '~hooks/useToday';

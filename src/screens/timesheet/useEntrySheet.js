@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {EntrySheet} from './components/EntrySheet';
 
 /** `openEntry` takes a saved entry, or the first values of a new one. The caller renders `entrySheet`. */

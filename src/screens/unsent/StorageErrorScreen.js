@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {EmptyState} from '~components';
 import {useDevice} from '~context/DeviceContext';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Stands in for the whole app while the stored session cannot be read. */
 export const StorageErrorScreen = ({onRetry}) => {

@@ -1,7 +1,7 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useQueueActions,
   useRefusedOperations,

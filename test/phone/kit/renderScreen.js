@@ -9,7 +9,7 @@ import {
 import {Text} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {DialogProvider} from '~providers/DialogProvider';
-import '~translations';
+import {TranslationProvider} from '~providers/TranslationProvider';
 
 const Stack = createNativeStackNavigator();
 const WINDOW_METRICS = {
@@ -36,6 +36,7 @@ export const renderScreen = element =>
         </NavigationContainer>
       </DialogProvider>
     </SafeAreaProvider>,
+    {wrapper: TranslationProvider},
   );
 
 export const pressByRole = (role, name) =>

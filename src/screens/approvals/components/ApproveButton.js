@@ -1,8 +1,8 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
-import {useTranslation} from 'react-i18next';
 import {Button} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useApprovals} from '~hooks/time/useApprovals';
 
 /** Approves the selected `weeks`, or all of them after a confirmation when none is selected. */

@@ -1,7 +1,7 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, RecordList, SearchBox} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useWeekList} from '~hooks/time/useWeeks';
 import {WeekRow} from './WeekRow';
 

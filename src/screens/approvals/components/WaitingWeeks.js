@@ -3,9 +3,9 @@ import _ from 'lodash';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState, Icon, RecordList, Touchable} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {sizes} from '~theme';
 import {WeekRow} from './WeekRow';
 

@@ -1,7 +1,7 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import {useTranslation} from 'react-i18next';
 import {Notice} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useSessionActions} from '~hooks/useSession';
 
 export const CodeSentNotice = ({email}) => {

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TextButton} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 const PURPOSES = ['firstPassword', 'reset'];

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
-import {useTranslation} from 'react-i18next';
 import {Button} from '~components';
 import {useDevice} from '~context/DeviceContext';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useSsoActions, useSsoConfig} from '~hooks/auth/useSso';
 
 export const SsoButton = () => {

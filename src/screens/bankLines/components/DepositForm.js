@@ -1,7 +1,7 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Card, FormPage, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDepositForm} from '~hooks/bankLines/useDepositForm';
 import {AllocationEditor} from '~screens/receipts/components/AllocationEditor';
 

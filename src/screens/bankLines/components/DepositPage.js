@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, Notice, Page} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useBankLineActions} from '~hooks/bankLines/useBankLines';
 import {DepositSummary} from './DepositSummary';
 import {LinkedPayments} from './LinkedPayments';

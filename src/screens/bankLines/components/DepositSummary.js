@@ -1,8 +1,8 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, Card, DetailRow, StatusPill} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {useDepositPill} from '~hooks/bankLines/useDepositPill';
 

@@ -1,7 +1,7 @@
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {AppText, ListRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const LinkedPayments = ({payments}) => {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Button} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const StatementButton = ({steps}) => {
   const {t} = useTranslation();

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Card} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {NoteRow} from '~screens/imports/components/NoteRow';
 
 const TOPICS = ['download', 'banks', 'overlap', 'confirmation'];

@@ -1,7 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {Card, DetailRow, Divider, ListRow, Notice, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {ReportRows} from '~screens/imports/components/ReportRows';
 
 const COUNT_TONES = {

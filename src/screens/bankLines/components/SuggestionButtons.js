@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useConfirmDeposit} from '~hooks/bankLines/useConfirmDeposit';
 
 /** `suggestion` is undefined until the user has chosen one. */

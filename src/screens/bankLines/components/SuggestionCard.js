@@ -2,10 +2,10 @@ import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, Card, Divider, Icon} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 const MAX_ROW_COUNT = 6;

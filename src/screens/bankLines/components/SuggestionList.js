@@ -1,7 +1,7 @@
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SectionTitle} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {SuggestionCard} from './SuggestionCard';
 

@@ -2,10 +2,10 @@ import {formatPhone} from '@kaambahi/domain/phone';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {ListRow, Section} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 
 export const ClientContactSection = ({client: {contactName, phone, email}}) => {
   const {t} = useTranslation();

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {EmptyState, RecordList} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 import {DocumentRow} from '~screens/documents/components/DocumentRow';
 

@@ -2,8 +2,8 @@ import {isPositive, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Plus from 'lucide-react-native/icons/plus';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useClientArchiving} from '~hooks/clients/useClientArchiving';
 import {RecordPaymentButton} from '~screens/payments/components/RecordPaymentButton';
 

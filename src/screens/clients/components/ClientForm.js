@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {FormPage, Section, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useClientForm} from '~hooks/clients/useClientForm';
 import {ClientBillingFields} from './ClientBillingFields';
 import {ClientContactFields} from './ClientContactFields';

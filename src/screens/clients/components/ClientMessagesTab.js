@@ -1,6 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {CommentThread} from '~screens/comments/components/CommentThread';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';
 

@@ -1,7 +1,7 @@
 import {formatState} from '@kaambahi/domain/gst/states';
 import Archive from 'lucide-react-native/icons/archive';
-import {useTranslation} from 'react-i18next';
 import {Button, DetailRow, ScrollArea, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useClientArchiving} from '~hooks/clients/useClientArchiving';
 import {ClientAccount} from './ClientAccount';
 import {ClientContactSection} from './ClientContactSection';

@@ -1,6 +1,6 @@
 import Wallet from 'lucide-react-native/icons/wallet';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, RecordList} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {usePaymentList} from '~hooks/payments/usePayments';
 import {PaymentRow} from '~screens/payments/components/PaymentRow';
 

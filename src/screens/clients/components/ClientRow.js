@@ -2,9 +2,9 @@ import {STATE_NAMES} from '@kaambahi/domain/gst/states';
 import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 // On a narrower screen the name needs the avatar's space.
 const MIN_WIDTH_FOR_AVATAR = 360;

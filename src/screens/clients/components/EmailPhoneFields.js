@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 /** A company's `email` and `phone`. Autofill is off because it would offer the user's own. */
 export const EmailPhoneFields = () => {

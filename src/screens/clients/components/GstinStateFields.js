@@ -1,7 +1,7 @@
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
-import {useTranslation} from 'react-i18next';
 import {TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {StateField} from './StateField';
 
 /** Binds `gstin` and `stateCode`. The form's `onSubmit` should call useConfirmGstin. */

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {FormSheet} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useClientForm} from '~hooks/clients/useClientForm';
 import {ClientBillingFields} from './ClientBillingFields';
 import {ClientContactFields} from './ClientContactFields';

@@ -1,9 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useCommentActions} from '~hooks/comments/useComments';
 
 export const CommentMenuButton = ({comment: {id, parentType}, onEdit}) => {

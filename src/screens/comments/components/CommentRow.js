@@ -1,9 +1,9 @@
 import {formatTime} from '@kaambahi/domain/dateFormats';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Avatar, Card, IconBadge, UnsentMarker} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useCurrentMember} from '~hooks/useSession';
 import {LoggedEmail} from '~screens/emails/components/LoggedEmail';

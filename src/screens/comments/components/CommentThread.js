@@ -1,12 +1,12 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {EmptyState, RequestState, SectionTitle} from '~components';
 import {PullToRefresh} from '~components/frame/PullToRefresh';
 import {RefreshNotice} from '~components/frame/RequestState';
 import {getPagingProps} from '~components/lists/paging';
+import {useTranslation} from '~context/TranslationContext';
 import {useCommentList} from '~hooks/comments/useComments';
 import {useDayLabel} from '~hooks/useDayLabel';
 import {RetryEmailSheet} from '~screens/emails/components/RetryEmailSheet';

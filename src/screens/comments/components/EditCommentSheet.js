@@ -1,7 +1,7 @@
 import {commentChangesSchema} from '@kaambahi/domain/schemas/comments';
 import {pickChanges} from '@kaambahi/domain/schemas/parsing';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useCommentActions} from '~hooks/comments/useComments';
 import {useForm} from '~hooks/forms/useForm';
 

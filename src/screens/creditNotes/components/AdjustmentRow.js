@@ -3,8 +3,8 @@ import {formatDate} from '@kaambahi/domain/dateFormats';
 import {isAdmin} from '@kaambahi/domain/roles';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '~hooks/useSession';
 import {UndoAdjustmentButton} from './UndoAdjustmentButton';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {DateField, FieldRow, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
 
 export const AmountField = () => {

@@ -3,7 +3,6 @@ import {formatRupees, minMoney} from '@kaambahi/domain/money';
 import {creditApplicationSchema} from '@kaambahi/domain/schemas/creditNotes';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   BottomSheet,
   EmptyState,
@@ -11,6 +10,7 @@ import {
   RequestState,
   SelectField,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';

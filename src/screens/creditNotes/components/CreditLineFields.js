@@ -1,9 +1,9 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FieldError, FieldRow, OptionRow, TextField} from '~components';
 import {useFormContext} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {LinesSection} from '~screens/documents/components/LinesSection';
 import {spacing} from '~theme';
 

@@ -1,7 +1,7 @@
 import {splitCredit} from '@kaambahi/domain/creditNotes/credit';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {Card, DetailRow, Divider} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {TotalRows} from '~screens/documents/components/TotalRows';
 
 /** The amounts of a note that is yet to be issued, and what it will do to the invoice. */

@@ -1,7 +1,7 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 
 const toOption = ({id, number, clientName, total}) => ({

@@ -1,8 +1,8 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {refundSchema} from '@kaambahi/domain/schemas/creditNotes';
 import {PAYMENT_METHODS} from '@kaambahi/domain/schemas/payments';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, SegmentedField, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useToday} from '~hooks/useToday';
 import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';

@@ -1,8 +1,8 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 

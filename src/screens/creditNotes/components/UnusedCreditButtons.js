@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 import {ApplyCreditSheet} from './ApplyCreditSheet';
 import {RefundSheet} from './RefundSheet';

@@ -1,7 +1,7 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {writeOffSchema} from '@kaambahi/domain/schemas/creditNotes';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useToday} from '~hooks/useToday';
 import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';

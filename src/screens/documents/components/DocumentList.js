@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListPage} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useImportAction} from '~hooks/imports/useImports';
 import {
   useDocumentCounts,

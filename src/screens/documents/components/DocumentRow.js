@@ -2,8 +2,8 @@ import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 import {useDocumentStatus} from '~hooks/documents/useDocumentStatus';
 

@@ -2,9 +2,9 @@ import {calculateLineAmount} from '@kaambahi/domain/documents/totals';
 import {formatRupees} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, Icon, Touchable} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {sizes, spacing} from '~theme';
 
 /** Shows the amount before discount and tax. A pressable row shortens its description. */

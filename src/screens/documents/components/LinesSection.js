@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Card, SectionTitle} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useFirstFrameLimit} from '~hooks/useFirstFrameLimit';
 import {spacing} from '~theme';
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 import {LatestInvoicesSection} from './LatestInvoicesSection';
 

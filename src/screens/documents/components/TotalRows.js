@@ -7,8 +7,8 @@ import {
   ZERO,
 } from '@kaambahi/domain/money';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DetailRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 const AmountRow = memo(({amount, ...rowProps}) => (
   <DetailRow {...rowProps} value={formatRupees(amount)} />

@@ -2,8 +2,8 @@ import {
   clientEmailSchema,
   documentEmailSchema,
 } from '@kaambahi/domain/schemas/emails';
-import {useTranslation} from 'react-i18next';
 import {BottomSheet, FormSheet, RequestState, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useEmailActions, useEmailForm} from '~hooks/emails/useEmails';
 import {useClient} from '~hooks/clients/useClients';
 import {useCurrentMember} from '~hooks/useSession';

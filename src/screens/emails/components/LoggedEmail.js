@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, StatusPill, TextButton} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 import {sizes, spacing} from '~theme';
 

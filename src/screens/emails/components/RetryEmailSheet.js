@@ -1,6 +1,6 @@
 import {emailRetrySchema} from '@kaambahi/domain/schemas/emails';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useEmailActions, useEmailForm} from '~hooks/emails/useEmails';
 
 export const RetryEmailSheet = ({comment: {id, email}, onClose}) => {

@@ -1,7 +1,7 @@
 import {formatInstant} from '@kaambahi/domain/dateFormats';
 import {formatPeriod} from '@kaambahi/domain/gst/periods';
-import {useTranslation} from 'react-i18next';
 import {Section, Timeline} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 const ACTION_TONES = {filed: 'success', unlocked: 'warning'};
 

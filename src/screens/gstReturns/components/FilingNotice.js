@@ -2,8 +2,8 @@ import {formatMonth} from '@kaambahi/domain/dateFormats';
 import {formatPeriod} from '@kaambahi/domain/gst/periods';
 import {isAdmin} from '@kaambahi/domain/roles';
 import Lock from 'lucide-react-native/icons/lock';
-import {useTranslation} from 'react-i18next';
 import {Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '~hooks/useSession';
 
 const NOTICE_STYLES = {

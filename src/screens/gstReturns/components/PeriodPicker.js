@@ -4,8 +4,8 @@ import {
   PERIOD_KINDS,
 } from '@kaambahi/domain/gst/periods';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {SelectControl, Tabs} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 // The portal accepts a return for three years.
 const LISTED_PERIOD_COUNTS = {month: 37, quarter: 13};

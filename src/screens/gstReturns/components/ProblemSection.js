@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {ProblemSheet} from './ProblemSheet';
 
 export const ProblemSection = ({summary: {problems, filing}}) => {

@@ -1,7 +1,6 @@
 import {isBuyerProblem} from '@kaambahi/domain/gst/problems';
 import {useNavigation} from '@react-navigation/native';
 import UserPen from 'lucide-react-native/icons/user-pen';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   BottomSheet,
@@ -10,6 +9,7 @@ import {
   IconButton,
   ListRow,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from '~screens/reports/components/Footnote';
 import {useCompanySettingsAction} from '~hooks/gstReturns/useCompanySettingsAction';
 import {useProblemText} from '~hooks/gstReturns/useProblemText';

@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const ReturnButtons = ({
   summary: {filing, series},

@@ -1,7 +1,7 @@
 import {formatPeriod} from '@kaambahi/domain/gst/periods';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, ListRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from '~screens/reports/components/Footnote';
 import {SectionTotals} from './SectionTotals';
 import {TaxRows} from './TaxRows';

@@ -1,7 +1,7 @@
 import {getReturnPeriod} from '@kaambahi/domain/gst/periods';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Page, RequestState} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useGstr1Summary} from '~hooks/gstReturns/useGstReturns';
 import {useToday} from '~hooks/useToday';
 import {useReturnSteps} from '~hooks/gstReturns/useReturnSteps';

@@ -1,7 +1,7 @@
 import {formatRupees, isZero} from '@kaambahi/domain/money';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {BottomSheet, ListRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from '~screens/reports/components/Footnote';
 import {TaxRows} from './TaxRows';
 

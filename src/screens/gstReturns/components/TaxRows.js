@@ -1,7 +1,7 @@
 import {getStateTaxLabel} from '@kaambahi/domain/gst/states';
 import {formatRupees} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {DetailRow, Divider} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisation} from '~hooks/useSession';
 
 export const TaxRows = ({amounts}) => {

@@ -2,9 +2,9 @@ import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import LogOut from 'lucide-react-native/icons/log-out';
-import {useTranslation} from 'react-i18next';
 import {SideMenu} from '~components';
 import {useScreenList} from '~context/ScreenListContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useSession} from '~hooks/useSession';
 import {useSignOut} from '~hooks/auth/useSignOut';
 

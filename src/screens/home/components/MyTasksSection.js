@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, RequestState, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useMyTaskList} from '~hooks/tasks/useTasks';
 import {TaskRow} from '~screens/tasks/components/TaskRow';
 

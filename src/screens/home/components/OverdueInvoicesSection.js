@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, RequestState, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 import {DocumentRow} from '~screens/documents/components/DocumentRow';
 

@@ -6,8 +6,8 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {useTranslation} from 'react-i18next';
 import {ListRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useWaitingWork} from '~hooks/home/useWaitingWork';
 
 // With more pages to load, the count is a lower bound.

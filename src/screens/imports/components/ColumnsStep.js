@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText, Section, SelectControl, TextButton} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Unmatched optional fields stay hidden until asked for. */
 export const ColumnsStep = ({steps, getFieldLabel}) => {

@@ -1,7 +1,7 @@
 import {STATE_NAMES} from '@kaambahi/domain/gst/states';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {Card, SelectControl} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisation} from '~hooks/useSession';
 
 const STATE_OPTIONS = _.sortBy(

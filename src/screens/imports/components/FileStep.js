@@ -1,6 +1,6 @@
 import {IMPORT_KINDS} from '@kaambahi/domain/imports/kinds';
-import {useTranslation} from 'react-i18next';
 import {AppText, Card, Section, SegmentedControl} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {NoteRow} from './NoteRow';
 
 const SOURCES = ['zoho', 'vyapar', 'tally', 'sheet'];

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {DefaultControls} from './DefaultControls';
 import {ReportRows} from './ReportRows';
 import {ReportSummary} from './ReportSummary';

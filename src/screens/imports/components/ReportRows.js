@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText, Button, ListRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {NoteRow} from './NoteRow';
 
 const ACTIONS = ['refused', 'updated', 'created', 'skipped', 'unchanged'];

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Amount, AppText, Card, DetailRow, Divider} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 const ACTION_TONES = {
   created: 'success',

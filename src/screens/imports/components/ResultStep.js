@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {ReportRows} from './ReportRows';
 import {ReportSummary} from './ReportSummary';
 

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {AppText, Card, ProgressBar} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 export const UploadProgress = ({steps: {file, layout, progress}}) => {

@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SelectControl} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useFormField} from '~hooks/forms/useFormField';
 import {useOrganisation} from '~hooks/useSession';
 

@@ -1,6 +1,5 @@
 import {ITEM_KINDS} from '@kaambahi/domain/schemas/items';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   FieldRow,
@@ -11,6 +10,7 @@ import {
   TextField,
 } from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useItemForm} from '~hooks/items/useItemForm';
 import {GstRateField} from './GstRateField';
 

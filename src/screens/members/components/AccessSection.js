@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import UserX from 'lucide-react-native/icons/user-x';
-import {useTranslation} from 'react-i18next';
 import {AppText, Button, Card, ListRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberAccess} from '~hooks/members/useMemberAccess';
 import {useCurrentMember} from '~hooks/useSession';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 /** Lists the `{title, facts}` at `translationKey`, with `icon` as the bullet. */

@@ -1,7 +1,7 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText, Button, Card, DetailRow, Divider, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOpenTaskCount} from '~hooks/members/useMembers';
 import {AccessSection} from './AccessSection';
 import {MemberIdentity} from './MemberIdentity';

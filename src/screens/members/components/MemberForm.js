@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Card, FormPage, SegmentedField, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberForm} from '~hooks/members/useMemberForm';
 
 const ROLES_BY_ACCESS = ['member', 'manager', 'admin'];

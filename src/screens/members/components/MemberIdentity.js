@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Avatar, StatusPill} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 export const ROLE_TONES = {

@@ -1,7 +1,7 @@
 import {formatInstant} from '@kaambahi/domain/dateFormats';
 import Mail from 'lucide-react-native/icons/mail';
-import {useTranslation} from 'react-i18next';
 import {Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useWithdrawDeletionRequest} from '~hooks/members/useDeletionRequests';
 import {useMemberAccess} from '~hooks/members/useMemberAccess';
 

@@ -1,8 +1,8 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {ROLE_TONES} from './MemberIdentity';
 
 export const MemberRow = memo(({member}) => {

@@ -1,7 +1,7 @@
 import {taskReassignmentSchema} from '@kaambahi/domain/schemas/members';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, SelectField} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers, useMemberActions} from '~hooks/members/useMembers';
 import {useForm} from '~hooks/forms/useForm';
 

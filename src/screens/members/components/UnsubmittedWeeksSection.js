@@ -2,8 +2,8 @@ import {formatDuration} from '@kaambahi/domain/time/durations';
 import {formatWeek} from '@kaambahi/domain/time/formats';
 import {hasUnsubmittedTime} from '@kaambahi/domain/time/weeks';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {ListRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useAllWeeks} from '~hooks/time/useWeeks';
 
 /** The weeks that a deactivated member left, for an admin to submit. */

@@ -1,7 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import BellIcon from 'lucide-react-native/icons/bell';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useUnreadCount} from '~hooks/notifications/useNotifications';
 
 export const Bell = () => {

@@ -1,9 +1,9 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {formatTime} from '@kaambahi/domain/dateFormats';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, IconBadge, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {radii, sizes, spacing} from '~theme';
 import {NOTIFICATION_KINDS} from '~hooks/notifications/notificationKinds';
 import {useNotificationText} from '~hooks/notifications/useNotificationText';

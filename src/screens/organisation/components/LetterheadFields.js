@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {EmailPhoneFields} from '~screens/clients/components/EmailPhoneFields';
 
 export const LETTERHEAD_FIELD_NAMES = [

@@ -1,9 +1,9 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {Button, IconBadge, IconButton} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {usePickImage} from '~hooks/organisation/usePickImage';
 import {radii, sizes, spacing} from '~theme';
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {FieldRow, SelectField, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const PREFIX_FIELD_WIDTH = 110;
 

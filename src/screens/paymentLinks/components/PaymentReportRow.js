@@ -1,7 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 /** With `hidesInvoice`, for one invoice's list, the reference is the title. */
 export const PaymentReportRow = memo(({report, hidesInvoice, onOpen}) => {

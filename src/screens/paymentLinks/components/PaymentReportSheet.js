@@ -1,5 +1,4 @@
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   ButtonRow,
@@ -9,6 +8,7 @@ import {
   SubmitButton,
   TextField,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useReportReview} from '~hooks/paymentLinks/useReportReview';
 import {useToday} from '~hooks/useToday';
 import {PaymentAmountFields} from '~screens/payments/components/PaymentAmountFields';

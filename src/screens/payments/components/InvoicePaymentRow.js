@@ -1,9 +1,9 @@
 import {addMoney, formatRupees} from '@kaambahi/domain/money';
 import Ban from 'lucide-react-native/icons/ban';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {usePaymentActions} from '~hooks/payments/usePayments';
 import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 import {PaymentSummary} from './PaymentSummary';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useInvoicePayments} from '~hooks/payments/usePayments';
 import {InvoicePaymentRow} from './InvoicePaymentRow';
 

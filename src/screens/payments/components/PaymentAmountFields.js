@@ -12,10 +12,10 @@ import {parseAmount} from '@kaambahi/domain/schemas/payments';
 import _ from 'lodash';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, FieldRow, TextButton, TextField} from '~components';
 import {useFormContext} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 const MIN_FIELD_WIDTH = 130;

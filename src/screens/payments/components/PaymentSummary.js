@@ -1,8 +1,8 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 /** A payment as a ListRow. `subtitle` follows its date. */
 export const PaymentSummary = ({payment, subtitle, ...rowProps}) => {

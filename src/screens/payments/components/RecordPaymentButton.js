@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 
 export const RecordPaymentButton = ({variant = 'main', onPress}) => {

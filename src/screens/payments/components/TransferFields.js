@@ -1,6 +1,6 @@
 import {PAYMENT_METHODS} from '@kaambahi/domain/schemas/payments';
-import {useTranslation} from 'react-i18next';
 import {DateField, SegmentedField, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
 
 export const TransferFields = () => {

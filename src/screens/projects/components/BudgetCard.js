@@ -1,8 +1,8 @@
 import {calculateBudgetUsage} from '@kaambahi/domain/projects/budget';
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Card, ProgressBar} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useLoggedMinutes} from '~hooks/time/useProjectTime';
 import {getBudgetTone} from '../projectTones';
 

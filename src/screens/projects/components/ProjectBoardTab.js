@@ -1,6 +1,6 @@
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, RequestState, ScrollArea} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useTaskList} from '~hooks/tasks/useTasks';
 import {Board} from './board/Board';
 

@@ -2,8 +2,8 @@ import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useTranslation} from 'react-i18next';
 import {DetailRow, Section, StatusPill} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {PROJECT_STATUS_TONES} from '../projectTones';
 
 export const ProjectDetailsSection = ({project, isEditable}) => {

@@ -1,7 +1,7 @@
 import {isAdmin} from '@kaambahi/domain/roles';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SelectControl} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useCachedProject, useProjectList} from '~hooks/projects/useProjects';
 import {useFormField} from '~hooks/forms/useFormField';
 import {useCurrentMember} from '~hooks/useSession';

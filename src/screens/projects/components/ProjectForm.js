@@ -1,6 +1,5 @@
 import {PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   DateField,
@@ -12,6 +11,7 @@ import {
   TextField,
 } from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers} from '~hooks/members/useMembers';
 import {useProjectForm} from '~hooks/projects/useProjectForm';
 import {ClientField} from '~screens/clients/components/ClientField';

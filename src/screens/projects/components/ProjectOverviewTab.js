@@ -2,7 +2,6 @@ import {isProjectMember} from '@kaambahi/domain/projects/access';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import Archive from 'lucide-react-native/icons/archive';
 import Users from 'lucide-react-native/icons/users';
-import {useTranslation} from 'react-i18next';
 import {
   Button,
   EmptyState,
@@ -11,6 +10,7 @@ import {
   ScrollArea,
   Section,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers} from '~hooks/members/useMembers';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 import {useProjectArchiving} from '~hooks/projects/useProjectArchiving';

@@ -2,8 +2,8 @@ import {calculateBudgetUsage} from '@kaambahi/domain/projects/budget';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useLoggedMinutes} from '~hooks/time/useProjectTime';
 import {getBudgetTone, PROJECT_STATUS_TONES} from '../projectTones';
 

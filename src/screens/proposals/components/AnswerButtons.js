@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useQuoteActions} from '~hooks/proposals/useQuotes';
 
 export const AnswerButtons = ({quote: {id, number}}) => {

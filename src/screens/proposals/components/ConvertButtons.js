@@ -1,9 +1,9 @@
 import {suggestProjectName} from '@kaambahi/domain/documents/quotes';
 import {MAX_NAME_LENGTH} from '@kaambahi/domain/limits';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useQuoteActions} from '~hooks/proposals/useQuotes';
 
 export const ConvertButtons = ({quote, hasInvoice}) => {

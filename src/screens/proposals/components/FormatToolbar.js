@@ -4,10 +4,10 @@ import Italic from 'lucide-react-native/icons/italic';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useLinkPrompt} from '~hooks/proposals/useLinkPrompt';
 import {radii, sizes, spacing} from '~theme';
 

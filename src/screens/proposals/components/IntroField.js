@@ -1,7 +1,7 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppText, BottomSheet, Button, ControlFrame, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useFormField} from '~hooks/forms/useFormField';
 import {RichTextEditor} from './RichTextEditor';
 import {RichTextView} from './RichTextView';

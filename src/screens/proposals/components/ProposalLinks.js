@@ -1,6 +1,6 @@
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import {useTranslation} from 'react-i18next';
 import {Card} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {LinkRow} from '~screens/documents/components/detail/LinkRow';
 import {ProjectLinkRow} from '~screens/documents/components/detail/ProjectLinkRow';
 

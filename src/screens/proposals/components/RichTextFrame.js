@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Notice} from '~components';
 import {useDevice} from '~context/DeviceContext';
+import {useTranslation} from '~context/TranslationContext';
 
 export const toPageColors = colors => ({
   background: colors.card,

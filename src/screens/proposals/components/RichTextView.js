@@ -1,8 +1,8 @@
 import {memo, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {useDialogs} from '~context/DialogContext';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {textVariants} from '~theme';
 import {RichTextFrame, toPageColors} from './RichTextFrame';
 

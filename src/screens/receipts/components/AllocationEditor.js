@@ -1,8 +1,8 @@
 import _ from 'lodash';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, FieldError, Section, TextButton} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useAllocations} from '~hooks/receipts/useAllocations';
 import {AllocationRow} from './AllocationRow';
 import {AllocationSheet} from './AllocationSheet';

@@ -1,10 +1,10 @@
 import {formatRupees, isPositive, isZero} from '@kaambahi/domain/money';
 import {calculateBalanceAfter} from '@kaambahi/domain/payments/allocations';
 import X from 'lucide-react-native/icons/x';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FieldError, IconButton, ListRow} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 function describeOutcome(t, invoice, allocation) {

@@ -8,8 +8,8 @@ import {
   sumMoneyBy,
   ZERO,
 } from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {Card, DetailRow, Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 const DifferenceNotice = ({editor, invoices}) => {
   const {t} = useTranslation();

@@ -1,8 +1,8 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees} from '@kaambahi/domain/money';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const OpenInvoicePicker = ({
   invoices,

@@ -1,8 +1,8 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useClientList} from '~hooks/clients/useClients';
 
 /** Asks who paid, then opens `screen` with `params` and their `clientId`. `debtors` are listed before a search. */

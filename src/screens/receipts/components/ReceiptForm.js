@@ -1,8 +1,8 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Card, FormPage, Section, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useReceiptForm} from '~hooks/receipts/useReceiptForm';
 import {TransferFields} from '~screens/payments/components/TransferFields';
 import {AllocationEditor} from './AllocationEditor';

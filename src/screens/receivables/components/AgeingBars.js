@@ -1,8 +1,8 @@
 import {AGEING_BUCKETS, getBucketDueRange} from '@kaambahi/domain/ageing';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, ProgressBar, Section, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useOpenUnpaidInvoices} from '~hooks/receivables/useOpenUnpaidInvoices';
 import {spacing} from '~theme';
 

@@ -1,8 +1,8 @@
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {IconButton, ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOpenUnpaidInvoices} from '~hooks/receivables/useOpenUnpaidInvoices';
 
 export const ClientBalanceRow = memo(({client, onRemind}) => {

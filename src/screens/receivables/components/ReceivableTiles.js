@@ -5,8 +5,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {useTranslation} from 'react-i18next';
 import {FigureTile, TileGrid} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOpenUnpaidInvoices} from '~hooks/receivables/useOpenUnpaidInvoices';
 
 export const ReceivableTiles = ({summary}) => {

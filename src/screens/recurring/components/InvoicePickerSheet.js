@@ -2,8 +2,8 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 
 /** Asks which invoice to repeat, then opens the setup. */

@@ -1,6 +1,6 @@
 import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
-import {useTranslation} from 'react-i18next';
 import {Card, FormPage, Notice, SwitchField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useRuleForm} from '~hooks/recurring/useRuleForm';
 import {ScheduleFields} from './ScheduleFields';
 import {SourceInvoice} from './SourceInvoice';

@@ -1,6 +1,6 @@
 import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
 import Repeat from 'lucide-react-native/icons/repeat';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useRecurringRule} from '~hooks/recurring/useRecurringRules';
 import {LinkRow} from '~screens/documents/components/detail/LinkRow';
 

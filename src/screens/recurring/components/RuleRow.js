@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useRuleTotals} from '~hooks/recurring/useRecurringRules';
 import {useRuleStatus} from '~hooks/recurring/useRuleStatus';
 

@@ -1,7 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
-import {useTranslation} from 'react-i18next';
 import {Card, DetailRow, Divider} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useRuleTotals} from '~hooks/recurring/useRecurringRules';
 import {useRuleStatus} from '~hooks/recurring/useRuleStatus';
 import {HeadlineAmount} from '~screens/documents/components/HeadlineAmount';

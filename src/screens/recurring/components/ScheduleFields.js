@@ -3,7 +3,6 @@ import {
   FREQUENCIES,
   proposeStartDate,
 } from '@kaambahi/domain/recurring/schedule';
-import {useTranslation} from 'react-i18next';
 import {
   DateField,
   FieldRow,
@@ -12,6 +11,7 @@ import {
   TextField,
 } from '~components';
 import {useFormContext} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 
 /** `invoiceDate` is given for a new rule, whose start follows the frequency until the user sets it. */
 export const ScheduleFields = ({invoiceDate}) => {

@@ -1,7 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Card, ListRow, Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {
   useRecurringRule,
   useRecurringRuleList,

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {FormPage, Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useTemplateForm} from '~hooks/recurring/useTemplateForm';
 import {ChargeSections} from '~screens/documents/components/editor/ChargeSections';
 import {useFormTotals} from '~hooks/documents/useFormTotals';

@@ -1,8 +1,8 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {countDueRuns, listUpcomingRuns} from '@kaambahi/domain/recurring/rules';
-import {useTranslation} from 'react-i18next';
 import {AppText, Notice, Section, Timeline} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
 
 const SHOWN_RUN_COUNT = 4;

@@ -3,9 +3,9 @@ import {useNavigation} from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Building from 'lucide-react-native/icons/building';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useReminderActions} from '~hooks/reminders/useReminders';
 import {useAsyncPress} from '~hooks/useAsyncPress';
 

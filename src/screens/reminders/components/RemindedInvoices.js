@@ -1,9 +1,9 @@
 import {formatRupees, subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, DetailRow, Divider} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {radii, spacing} from '~theme';
 
 const VISIBLE_INVOICE_COUNT = 3;

@@ -1,7 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {reminderSchema} from '@kaambahi/domain/schemas/reminders';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, Notice, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useEmailForm} from '~hooks/emails/useEmails';
 import {useReminderActions} from '~hooks/reminders/useReminders';
 import {useToday} from '~hooks/useToday';

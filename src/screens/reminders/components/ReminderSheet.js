@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import {useTranslation} from 'react-i18next';
 import {BottomSheet, EmptyState, RequestState} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useReminderPreview} from '~hooks/reminders/useReminders';
 import {ReminderForm} from './ReminderForm';
 

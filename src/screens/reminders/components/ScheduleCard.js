@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, Card, DetailRow, Divider, SwitchControl} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useToggleSchedule} from '~hooks/reminders/useToggleSchedule';
 import {useAsyncPress} from '~hooks/useAsyncPress';
 import {TIMING_FIELDS, TimingSheet} from './TimingSheet';

@@ -1,7 +1,7 @@
 import {reminderTimingSchema} from '@kaambahi/domain/schemas/reminders';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useReminderActions} from '~hooks/reminders/useReminders';
 import {useForm} from '~hooks/forms/useForm';
 

@@ -1,12 +1,12 @@
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import _ from 'lodash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Section, TextButton} from '~components';
 import {Legend} from '~components/charts/Legend';
 import {StackedBar} from '~components/charts/StackedBar';
 import {useRateColors} from '~components/charts/useRateColors';
+import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '~hooks/useSession';
 import {spacing} from '~theme';
 import {Footnote} from './Footnote';

@@ -1,8 +1,8 @@
 import {formatRate} from '@kaambahi/domain/figureFormats';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import Clock from 'lucide-react-native/icons/clock';
-import {useTranslation} from 'react-i18next';
 import {EmptyState} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {BreakdownSections} from './BreakdownSections';
 import {RateSection} from './RateSection';
 

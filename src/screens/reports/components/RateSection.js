@@ -1,10 +1,10 @@
 import {formatRate} from '@kaambahi/domain/figureFormats';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Section} from '~components';
 import {LegendEntry} from '~components/charts/Legend';
 import {RingChart} from '~components/charts/RingChart';
 import {useRateColors} from '~components/charts/useRateColors';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {Footnote} from './Footnote';
 

@@ -5,7 +5,6 @@ import dayjs from 'dayjs';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   EmptyState,
@@ -15,6 +14,7 @@ import {
   TileGrid,
 } from '~components';
 import {ColumnChart} from '~components/charts/ColumnChart';
+import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from './Footnote';
 
 const hasActivity = row => row.invoiceCount > 0 || !isZero(row.revenue);

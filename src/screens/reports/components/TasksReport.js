@@ -1,7 +1,7 @@
 import {formatRate} from '@kaambahi/domain/figureFormats';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import {useTranslation} from 'react-i18next';
 import {EmptyState} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {BreakdownSections} from './BreakdownSections';
 import {RateSection} from './RateSection';
 

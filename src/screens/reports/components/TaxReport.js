@@ -2,7 +2,6 @@ import {formatCompactRupees} from '@kaambahi/domain/figureFormats';
 import {formatRupees} from '@kaambahi/domain/money';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Percent from 'lucide-react-native/icons/percent';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   DetailRow,
@@ -15,6 +14,7 @@ import {
 import {ColumnChart} from '~components/charts/ColumnChart';
 import {Legend} from '~components/charts/Legend';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from './Footnote';
 
 const TAX_FIELDS = ['cgst', 'sgst', 'igst'];

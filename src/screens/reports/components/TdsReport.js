@@ -3,7 +3,6 @@ import {useNavigation} from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
   FigureTile,
@@ -12,6 +11,7 @@ import {
   TextButton,
   TileGrid,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from './Footnote';
 
 const PAGE_SIZE = 20;

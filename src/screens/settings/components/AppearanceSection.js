@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Section, SegmentedControl} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useAppearance} from '~hooks/settings/useAppearance';
 
 export const AppearanceSection = () => {

@@ -2,8 +2,8 @@ import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {formatDate, formatInstant} from '@kaambahi/domain/dateFormats';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import {useTranslation} from 'react-i18next';
 import {IconButton, ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const DeviceRow = ({device, onSignOut}) => {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, RequestState, Section} from '~components';
 import {RefreshNotice} from '~components/frame/RequestState';
+import {useTranslation} from '~context/TranslationContext';
 import {useSignedInDevices} from '~hooks/settings/useSignedInDevices';
 import {useSignOut} from '~hooks/auth/useSignOut';
 import {DeviceRow} from './DeviceRow';

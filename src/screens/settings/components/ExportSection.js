@@ -1,7 +1,7 @@
 import {MEGABYTE} from '@kaambahi/domain/limits';
 import Download from 'lucide-react-native/icons/download';
-import {useTranslation} from 'react-i18next';
 import {AppText, Button, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDataExport} from '~hooks/settings/useDataExport';
 
 export const ExportSection = () => {

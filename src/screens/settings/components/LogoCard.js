@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Card, RequestState} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useLogo} from '~hooks/settings/useLogo';
 import {LogoPicker} from '~screens/organisation/components/LogoPicker';
 

@@ -1,6 +1,6 @@
 import {profileSchema} from '@kaambahi/domain/schemas/profile';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProfileActions} from '~hooks/settings/useProfileActions';
 import {useForm} from '~hooks/forms/useForm';
 

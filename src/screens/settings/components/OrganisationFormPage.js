@@ -1,8 +1,8 @@
 import {organisationSchema} from '@kaambahi/domain/schemas/organisation';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {FormPage} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisationForm} from '~hooks/settings/useOrganisationForm';
 
 export const OrganisationFormPage = ({

@@ -1,7 +1,7 @@
 import {passwordChangeSchema} from '@kaambahi/domain/schemas/profile';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useProfileActions} from '~hooks/settings/useProfileActions';
 import {useForm} from '~hooks/forms/useForm';
 

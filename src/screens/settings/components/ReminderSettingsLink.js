@@ -1,5 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useReminderSchedule} from '~hooks/reminders/useReminders';
 import {SettingsLink} from './SettingsLink';
 

@@ -3,10 +3,10 @@ import {
   hasSeriesStarted,
   previewNextNumber,
 } from '@kaambahi/domain/organisation/form';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Divider, FieldRow, Section, TextField} from '~components';
 import {useFormContext} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisation} from '~hooks/useSession';
 import {
   PREFIX_FIELD_WIDTH,

@@ -1,6 +1,6 @@
 import {newTaxRateSchema} from '@kaambahi/domain/schemas/organisation';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '~hooks/forms/useForm';
 
 export const TaxRateSheet = ({onAdd, onClose}) => {

@@ -3,8 +3,8 @@ import {formatRupees, isGreater, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 const CREDIT_NOTE_KINDS = ['credit_note', 'refund'];
 

@@ -1,7 +1,7 @@
 import {formatRupees, isGreater, ZERO} from '@kaambahi/domain/money';
 import {listShownTotals} from '@kaambahi/domain/statements';
-import {useTranslation} from 'react-i18next';
 import {AppText, Card, DetailRow, Divider} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const StatementSummary = ({statement}) => {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SelectField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useTaskList} from '~hooks/tasks/useTasks';
 import {useCurrentMember} from '~hooks/useSession';
 

@@ -1,8 +1,8 @@
 import {TASK_PRIORITIES, TASK_STATUSES} from '@kaambahi/domain/projects/status';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DateField, SegmentedField, SelectField, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers, useMemberName} from '~hooks/members/useMembers';
 import {useProject} from '~hooks/projects/useProjects';
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {Card, FormPage} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useCachedProject} from '~hooks/projects/useProjects';
 import {useTaskForm} from '~hooks/tasks/useTaskForm';
 import {ProjectField} from '~screens/projects/components/ProjectField';

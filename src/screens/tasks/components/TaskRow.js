@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDueLabel} from '~hooks/tasks/useDueLabel';
 import {StartTimerButton} from '~screens/timesheet/components/StartTimerButton';
 

@@ -1,6 +1,5 @@
 import {formatDate, formatInstant} from '@kaambahi/domain/dateFormats';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
@@ -12,6 +11,7 @@ import {
   StatusPill,
   UnsentMarker,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {TASK_STATUS_STYLES} from '~hooks/tasks/taskStatusStyles';
 import {useDueLabel} from '~hooks/tasks/useDueLabel';

@@ -1,9 +1,9 @@
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, TextButton} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {spacing} from '~theme';
 

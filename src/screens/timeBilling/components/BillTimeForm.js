@@ -1,6 +1,5 @@
 import {GROUPING_NAMES} from '@kaambahi/domain/timeBilling/charges';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {
   Card,
   DateField,
@@ -11,6 +10,7 @@ import {
   TextField,
 } from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useBillTimeForm} from '~hooks/timeBilling/useBillTimeForm';
 import {useOrganisation} from '~hooks/useSession';
 import {GstRateField} from '~screens/items/components/GstRateField';

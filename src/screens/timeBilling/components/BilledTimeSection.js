@@ -3,8 +3,8 @@ import {sumMinutes} from '@kaambahi/domain/time/entries';
 import {listTimesheetLineIds} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import FileClock from 'lucide-react-native/icons/file-clock';
-import {useTranslation} from 'react-i18next';
 import {Card, ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentTimesheet} from '~hooks/timeBilling/useTimeBilling';
 
 const TimesheetCard = ({invoice, lineIds}) => {

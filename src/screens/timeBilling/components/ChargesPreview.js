@@ -4,7 +4,6 @@ import {formatDuration} from '@kaambahi/domain/time/durations';
 import {groupCharges, sumCharges} from '@kaambahi/domain/timeBilling/charges';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
@@ -14,6 +13,7 @@ import {
   ListRow,
   RequestState,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {spacing} from '~theme';
 

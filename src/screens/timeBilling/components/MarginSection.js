@@ -5,7 +5,6 @@ import {
   ZERO,
 } from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {useTranslation} from 'react-i18next';
 import {
   Amount,
   AppText,
@@ -15,6 +14,7 @@ import {
   RequestState,
   Section,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectMargin} from '~hooks/timeBilling/useTimeBilling';
 
 const MarginRow = ({label, margin: {amount, percent}}) => {

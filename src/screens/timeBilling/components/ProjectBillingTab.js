@@ -1,7 +1,6 @@
 import {isAdmin} from '@kaambahi/domain/roles';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
@@ -10,6 +9,7 @@ import {
   ScrollArea,
   Section,
 } from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {useCurrentMember} from '~hooks/useSession';
 import {useBillingBlocker} from '~hooks/timeBilling/useBillingBlocker';

@@ -1,9 +1,9 @@
 import {projectRatesSchema} from '@kaambahi/domain/schemas/projects';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {AppText, Card, FormPage, Section, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useProjectActions} from '~hooks/projects/useProjects';
 import {useRecordForm} from '~hooks/forms/useRecordForm';

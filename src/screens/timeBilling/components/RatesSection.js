@@ -2,8 +2,8 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useTranslation} from 'react-i18next';
 import {DetailRow, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 

@@ -3,9 +3,9 @@ import {
   setTimesheetPage,
 } from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {Card, SwitchControl} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Adds or removes the timesheet page of the draft in the enclosing form, if it bills time. */
 export const TimesheetSwitch = () => {

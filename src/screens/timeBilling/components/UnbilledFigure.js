@@ -1,7 +1,7 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Amount, AppText} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const UnbilledFigure = ({unbilled: {value, minutes}}) => {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {formatDuration, parseDuration} from '@kaambahi/domain/time/durations';
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FilterChips, TextField} from '~components';
 import {FormStoreContext, useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 
 const COMMON_DURATIONS = [15, 30, 60, 120, 240, 480].map(value => ({
   value,

@@ -3,9 +3,9 @@ import {
   isTimerRunning,
 } from '@kaambahi/domain/time/entries';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DateField, SwitchField, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TaskField} from '~screens/tasks/components/TaskField';
 import {DurationField} from './DurationField';

@@ -1,8 +1,8 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {getActivityName, isTimerRunning} from '@kaambahi/domain/time/entries';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const joinDetails = details => _.compact(details).join(' · ');
 

@@ -4,10 +4,10 @@ import {formatDay} from '@kaambahi/domain/time/formats';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, UnsentMarker} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {GridCell} from './GridCell';
 

@@ -1,8 +1,8 @@
 import {canManageProject} from '@kaambahi/domain/projects/access';
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DetailRow, ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useProjectTimeSummary} from '~hooks/time/useProjectTime';
 import {useCurrentMember} from '~hooks/useSession';

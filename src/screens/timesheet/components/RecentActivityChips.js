@@ -1,9 +1,9 @@
 import {getActivityName} from '@kaambahi/domain/time/entries';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, FilterChips} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useRecentActivities} from '~hooks/time/useRecentActivities';
 
 /** Fills in the project and task in one tap. */

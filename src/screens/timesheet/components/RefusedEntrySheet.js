@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {FormSheet} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useEntryForm} from '~hooks/time/useEntryForm';
 import {EntryFields} from './EntryFields';
 

@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
-import {useTranslation} from 'react-i18next';
 import {Button, IconButton} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectActivity} from '~hooks/time/useProjectActivity';
 import {useTimer} from '~hooks/time/useTimer';
 import {StopIcon} from './StopIcon';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, RequestState, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useProjectActivity} from '~hooks/time/useProjectActivity';
 import {CardActions} from './CardActions';
 

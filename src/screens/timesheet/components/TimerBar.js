@@ -1,8 +1,8 @@
 import {getActivityName} from '@kaambahi/domain/time/entries';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, IconButton, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useTimeEntryList} from '~hooks/time/useTimeEntries';
 import {useTimer} from '~hooks/time/useTimer';
 import {useCurrentMember} from '~hooks/useSession';

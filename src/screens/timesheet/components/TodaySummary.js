@@ -1,9 +1,9 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {groupByDay} from '@kaambahi/domain/time/grid';
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Touchable} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {WeekBars} from './WeekBars';
 

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, Tabs} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {DayList} from './DayList';
 import {WeekGrid} from './WeekGrid';
 

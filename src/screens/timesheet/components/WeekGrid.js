@@ -6,10 +6,10 @@ import {
 import {formatDay, formatWeekday} from '@kaambahi/domain/time/formats';
 import {buildGridRows, groupByDay} from '@kaambahi/domain/time/grid';
 import {DAYS_PER_WEEK} from '@kaambahi/domain/time/weeks';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card, Section} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useFirstFrameLimit} from '~hooks/useFirstFrameLimit';
 import {useToday} from '~hooks/useToday';
 import {radii, sizes, spacing} from '~theme';

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
-import {useTranslation} from 'react-i18next';
 import {Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Says who approved or returned the week, and why, or what it is waiting for. */
 export const WeekNotice = ({week}) => {

@@ -3,8 +3,8 @@ import {formatWeek} from '@kaambahi/domain/time/formats';
 import {isWeekReturned} from '@kaambahi/domain/time/weeks';
 import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 /** Leads to a week that was rejected or reopened, or to last week if it was never submitted. */
 export const WeekReminder = ({week}) => {

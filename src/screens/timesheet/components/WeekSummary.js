@@ -1,7 +1,7 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card, StatusPill} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {useWeekPill} from '~hooks/time/useWeekPill';
 

@@ -1,8 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useQueueActions, useQueueStatus} from '~hooks/queue/useQueue';
 import {useAsyncPress} from '~hooks/useAsyncPress';
 import {useIsOnline} from '~hooks/data/useIsOnline';

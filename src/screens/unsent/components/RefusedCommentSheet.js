@@ -1,6 +1,6 @@
 import {commentChangesSchema} from '@kaambahi/domain/schemas/comments';
-import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useRecordForm} from '~hooks/forms/useRecordForm';
 
 export const RefusedCommentSheet = ({record, onSave, onClose}) => {

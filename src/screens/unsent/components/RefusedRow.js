@@ -1,7 +1,7 @@
 import {formatInstant} from '@kaambahi/domain/dateFormats';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Notice, StatusPill} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOperationSummary} from '~hooks/queue/useOperationSummary';
 import {useErrorMessage} from '~hooks/useErrorMessage';
 import {spacing} from '~theme';

@@ -1,6 +1,6 @@
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOperationSummary} from '~hooks/queue/useOperationSummary';
 
 export const WaitingRow = ({operation}) => {

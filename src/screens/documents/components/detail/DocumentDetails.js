@@ -1,8 +1,8 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatState} from '@kaambahi/domain/gst/states';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {DetailRow, Divider, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
 import {useOrganisation} from '~hooks/useSession';
 import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';

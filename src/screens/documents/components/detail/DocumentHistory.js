@@ -1,7 +1,7 @@
 import {formatInstant} from '@kaambahi/domain/dateFormats';
 import {formatRupees} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {Section, Timeline} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentHistory} from '~hooks/documents/useDocuments';
 
 const ACTION_TONES = {

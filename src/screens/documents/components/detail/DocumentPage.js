@@ -2,9 +2,9 @@ import {isDraft} from '@kaambahi/domain/documents/status';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Trash from 'lucide-react-native/icons/trash';
-import {useTranslation} from 'react-i18next';
 import {Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useDeleteDraft} from '~hooks/documents/useDeleteDraft';
 import {useEditCopy} from '~hooks/documents/useEditCopy';
 

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {AppText, Section} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const DocumentTerms = ({document: {terms}}) => {
   const {t} = useTranslation();

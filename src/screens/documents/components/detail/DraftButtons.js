@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const DraftButtons = ({draft, issueStep}) => {
   const {t} = useTranslation();

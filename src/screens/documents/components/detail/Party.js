@@ -1,8 +1,8 @@
 import _ from 'lodash';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, Touchable} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {sizes, spacing} from '~theme';
 
 export const Party = ({

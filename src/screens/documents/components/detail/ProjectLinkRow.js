@@ -1,5 +1,5 @@
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useProject} from '~hooks/projects/useProjects';
 import {LinkRow} from './LinkRow';
 

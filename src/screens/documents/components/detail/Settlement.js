@@ -1,8 +1,8 @@
 import {listSettlements} from '@kaambahi/domain/documents/balance';
 import {formatRupees, subtractMoney, ZERO} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, DetailRow, Divider, ProgressBar} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 const PaymentProgress = ({invoice: {amountPaid, total}}) => {

@@ -6,7 +6,7 @@ import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {useShareDocument} from '~hooks/documents/useDocumentPdf';
 import {useSharePaymentLink} from '~hooks/paymentLinks/useSharePaymentLink';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';

@@ -1,6 +1,6 @@
 import {isPositive} from '@kaambahi/domain/money';
-import {useTranslation} from 'react-i18next';
 import {AppText, Card} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useDocumentStatus} from '~hooks/documents/useDocumentStatus';
 import {HeadlineAmount} from '../HeadlineAmount';
 import {Settlement} from './Settlement';

@@ -6,8 +6,8 @@ import {MAX_LINE_COUNT} from '@kaambahi/domain/limits';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisation} from '~hooks/useSession';
 import {CatalogueSheet} from './CatalogueSheet';
 

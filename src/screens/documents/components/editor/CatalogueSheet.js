@@ -1,8 +1,8 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PickerSheet} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {useItemList} from '~hooks/items/useItems';
 
 export const CatalogueSheet = ({onSelect, onClose}) => {

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Card, Deferred, Divider, Section, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {TotalRows} from '../TotalRows';
 import {DiscountFields} from './DiscountFields';
 import {LinesEditor} from './LinesEditor';

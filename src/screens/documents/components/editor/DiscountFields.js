@@ -1,7 +1,7 @@
 import {DISCOUNT_UNITS} from '@kaambahi/domain/documents/form';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FieldRow, SegmentedField, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 
 export const DiscountFields = memo(({unit}) => {
   const {t} = useTranslation();

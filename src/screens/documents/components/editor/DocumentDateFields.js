@@ -1,8 +1,8 @@
 import {getDefaultDeadlines} from '@kaambahi/domain/documents/form';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DateField, FieldRow} from '~components';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useOrganisation} from '~hooks/useSession';
 import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 

@@ -1,9 +1,9 @@
 import {sumTax} from '@kaambahi/domain/documents/breakdown';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, ButtonRow, SubmitButton} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 const SubmitButtons = memo(({issueLabel}) => {

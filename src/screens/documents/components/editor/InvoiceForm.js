@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '~context/TranslationContext';
 import {FormReturnWarnings} from '~screens/gstReturns/components/FormReturnWarnings';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TimesheetSwitch} from '~screens/timeBilling/components/TimesheetSwitch';

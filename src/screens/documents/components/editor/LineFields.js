@@ -1,8 +1,8 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {DetailRow, FieldRow, TextField} from '~components';
+import {useTranslation} from '~context/TranslationContext';
 import {GstRateField} from '~screens/items/components/GstRateField';
 import {sizes, spacing} from '~theme';
 

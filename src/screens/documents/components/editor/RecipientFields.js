@@ -1,7 +1,7 @@
 import {getStateTaxLabel} from '@kaambahi/domain/gst/states';
 import {memo, useCallback, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormSelector} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
 import {ClientField} from '~screens/clients/components/ClientField';
 import {StateField} from '~screens/clients/components/StateField';

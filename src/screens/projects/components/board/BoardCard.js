@@ -1,9 +1,9 @@
 import {getNextStatus} from '@kaambahi/domain/projects/status';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {useTranslation} from '~context/TranslationContext';
 import {CardGrip} from './CardGrip';
 import {SwipeBackground} from './SwipeBackground';
 import {TaskCard} from './TaskCard';

@@ -1,9 +1,9 @@
 import {getNextStatus} from '@kaambahi/domain/projects/status';
 import {memo, useDeferredValue} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useIsMotionReduced} from '~hooks/useIsMotionReduced';
 import {radii, sizes, spacing} from '~theme';
 import {BoardCard} from './BoardCard';

@@ -1,9 +1,9 @@
 import {TASK_STATUSES} from '@kaambahi/domain/projects/status';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {radii, sizes, spacing} from '~theme';
 import {BOARD_GUTTER} from './boardLayout';
 

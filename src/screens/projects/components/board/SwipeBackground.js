@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet} from 'react-native';
 import {AppText} from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {opacities, radii, spacing} from '~theme';
 import {SWIPE_COMMIT_DISTANCE} from './useCardGestures';
 

@@ -1,5 +1,4 @@
 import _ from 'lodash';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
@@ -9,6 +8,7 @@ import {
   UnsentMarker,
 } from '~components';
 import {useTheme} from '~context/ThemeContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useDueLabel} from '~hooks/tasks/useDueLabel';
 import {radii, sizes, spacing} from '~theme';
