@@ -44,6 +44,8 @@ export const WebFrame = ({
         onMessage={({nativeEvent}) => onMessage(JSON.parse(nativeEvent.data))}
         onContentProcessDidTerminate={restartPage}
         onRenderProcessGone={restartPage}
+        // iOS ignores the system text size here, so the app passes it to the page on both platforms.
+        textZoom={100}
         allowsLinkPreview={false}
         keyboardDisplayRequiresUserAction={false}
         scrollEnabled={isScrollable}

@@ -47,7 +47,8 @@ function applyColors(colors) {
   }
 }
 
-function loadContent({html, label, placeholder, colors}) {
+function loadContent({html, label, placeholder, colors, fontScale = 1}) {
+  root.style.fontSize = `${Math.max(fontScale, 1)}em`;
   root.setAttribute('aria-label', label);
   root.setAttribute('aria-placeholder', placeholder ?? '');
   applyColors(colors);

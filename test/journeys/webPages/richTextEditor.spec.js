@@ -101,6 +101,19 @@ test('reports an emptied editor as an empty string', async ({page}) => {
   await expectHtml(editor, '');
 });
 
+test('the text follows fontScale', async ({page}) => {
+  const editor = await openWebPage(page, 'richTextEditor');
+
+  await editor.postMessage({
+    type: 'load',
+    label: 'Intro',
+    colors: {},
+    fontScale: 2,
+  });
+
+  await expect(page.getByRole('textbox')).toHaveCSS('font-size', '32px');
+});
+
 test('focus puts the caret after the loaded text', async ({page}) => {
   const editor = await openWebPage(page, 'richTextEditor');
   await editor.postMessage({

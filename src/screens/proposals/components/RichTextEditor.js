@@ -3,11 +3,12 @@ import {StyleSheet} from 'react-native';
 import {Divider} from '~components';
 import {useTheme} from '~context/ThemeContext';
 import {FormatToolbar} from './FormatToolbar';
-import {RichTextFrame, toPageColors} from './RichTextFrame';
+import {RichTextFrame, toPageColors, usePageFontScale} from './RichTextFrame';
 
 /** Fills its parent. The page takes `html` when it loads, and owns the text after that. */
 export const RichTextEditor = ({html, label, placeholder, onChange}) => {
   const {colors} = useTheme();
+  const fontScale = usePageFontScale();
   const frameRef = useRef(null);
   const [activeFormats, setActiveFormats] = useState([]);
   const postToPage = message => frameRef.current?.postMessage(message);
@@ -19,6 +20,7 @@ export const RichTextEditor = ({html, label, placeholder, onChange}) => {
       label,
       placeholder,
       colors: toPageColors(colors),
+      fontScale,
     });
     postToPage({type: 'focus'});
   }

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Notice} from '~components';
+import {MAX_FONT_SCALE} from '~components/content/AppText';
 import {useDevice} from '~context/DeviceContext';
 import {useTranslation} from '~context/TranslationContext';
 
@@ -10,6 +11,9 @@ export const toPageColors = colors => ({
   placeholder: colors.textSecondary,
   link: colors.primary,
 });
+
+export const usePageFontScale = () =>
+  Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
 /** Hosts the page in webviews/richTextEditor. It takes WebFrame's props. */
 export const RichTextFrame = frameProps => {

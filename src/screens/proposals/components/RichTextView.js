@@ -4,13 +4,14 @@ import {useDialogs} from '~context/DialogContext';
 import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
 import {textVariants} from '~theme';
-import {RichTextFrame, toPageColors} from './RichTextFrame';
+import {RichTextFrame, toPageColors, usePageFontScale} from './RichTextFrame';
 
 /** Displays rich text at the height of its content. */
 export const RichTextView = memo(({html, label}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const dialogs = useDialogs();
+  const fontScale = usePageFontScale();
   const frameRef = useRef(null);
   const [height, setHeight] = useState(textVariants.body.lineHeight);
   // The page reports `ready` again after the system restarts its process.
@@ -22,10 +23,10 @@ export const RichTextView = memo(({html, label}) => {
         type: 'show',
         html,
         colors: toPageColors(colors),
-        fontSize: textVariants.body.fontSize,
+        fontSize: textVariants.body.fontSize * fontScale,
       });
     }
-  }, [colors, html, readyCount]);
+  }, [colors, fontScale, html, readyCount]);
 
   const openLink = ({url}) =>
     Linking.openURL(url).catch(() =>
