@@ -4,6 +4,7 @@ import {
   assertNumberFits,
   formatDocumentNumber,
 } from '../documents/numbering.js';
+import {formatPhone} from '../phone.js';
 import {dateField} from '../schemas/fields.js';
 import {organisationSchema, sequenceField} from '../schemas/organisation.js';
 import {pickChanges} from '../schemas/parsing.js';
@@ -44,6 +45,7 @@ export function toOrganisationFormValues(organisation, today) {
   return {
     ..._.mapValues(_.pick(organisation, FIELD_NAMES), value => value ?? ''),
     ...Object.fromEntries(sequences),
+    phone: formatPhone(organisation.phone ?? ''),
     termsDays: String(organisation.termsDays),
     today,
   };

@@ -29,6 +29,9 @@ const getChanges = (schema, edits) =>
   toOrganisationChanges(ORGANISATION, schema.parse({...VALUES, ...edits}));
 
 describe('the organisation form', () => {
+  it('groups the digits of the phone number', () =>
+    assert.equal(VALUES.phone, '+91\u00A098765\u00A043210'));
+
   it('continues the count under a new prefix', () =>
     assert.equal(previewInvoiceNumber({invoicePrefix: 'td'}), 'TD/26-27/0008'));
 

@@ -1,3 +1,4 @@
+import {formatPhone} from '@kaambahi/domain/phone';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import {useClientActions} from './useClients';
 import {useConfirmGstin} from './useConfirmGstin';
@@ -21,6 +22,7 @@ export function useClientForm({client, initialName = '', onSaved}) {
       email: '',
       phone: '',
     },
+    formattedValues: {phone: client?.phone && formatPhone(client.phone)},
     createRecord: createClient,
     updateRecord: updateClient,
     confirmSave: ({gstin}) => confirmGstin(gstin),

@@ -7,11 +7,13 @@ import {useForm} from './useForm';
 /**
  * Returns a form that edits `record`, or creates one when there is none.
  * `defaultValues` names the fields. `confirmSave(fields)` can stop the save.
+ * `formattedValues` overrides the initial text of fields that are stored in another form.
  */
 export function useRecordForm({
   record,
   schema,
   defaultValues,
+  formattedValues,
   createRecord,
   updateRecord,
   confirmSave = () => true,
@@ -30,7 +32,8 @@ export function useRecordForm({
     schema,
     initialValues: _.mapValues(
       defaultValues,
-      (defaultValue, name) => openedRecord?.[name] ?? defaultValue,
+      (defaultValue, name) =>
+        formattedValues?.[name] ?? openedRecord?.[name] ?? defaultValue,
     ),
     async onSubmit(values) {
       const fields = _.pick(values, Object.keys(defaultValues));
