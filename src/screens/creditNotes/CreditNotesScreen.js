@@ -33,6 +33,7 @@ export const CreditNotesScreen = ({route, navigation}) => {
   return (
     <ListPage
       title={t('documents.types.credit_note.title')}
+      subtitle={t('documents.types.credit_note.subtitle')}
       createLabel={createAction.label}
       onCreate={createAction.onPress}
       list={list}

@@ -20,6 +20,7 @@ export const TasksReport = ({report}) => {
     }),
     values: COMPLETION_FIELDS.map(field => row[field]),
     caption: t('reports.tasks.barCaption', {
+      context: row.onTimeRate === null ? 'noOnTimeRate' : undefined,
       completionRate: formatRate(row.completionRate),
       onTimeRate: formatRate(row.onTimeRate),
     }),
