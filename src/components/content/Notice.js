@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
-import {radii, spacing} from '~theme';
+import {isTextLarge, radii, spacing} from '~theme';
 import {TextButton} from '../buttons/TextButton';
 import {AppText} from './AppText';
 import {Icon, TONE_ICONS} from './Icon';
@@ -11,9 +11,13 @@ export const Notice = ({title, message, tone = 'info', icon, action}) => {
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, {backgroundColor: tones[tone].tint}]}>
+      style={[
+        styles.notice,
+        !isTextLarge() && styles.row,
+        {backgroundColor: tones[tone].tint},
+      ]}>
       <Icon icon={icon ?? TONE_ICONS[tone]} tone={tone} />
-      <View style={styles.texts}>
+      <View style={!isTextLarge() && styles.texts}>
         {title ? (
           <AppText variant="strong" tone={tone}>
             {title}
@@ -28,11 +32,11 @@ export const Notice = ({title, message, tone = 'info', icon, action}) => {
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.control,
   },
+  row: {flexDirection: 'row'},
   texts: {flex: 1},
   action: {
     alignSelf: 'flex-start',

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '~theme';
+import {isTextLarge, spacing} from '~theme';
 import {TextButton} from '../buttons/TextButton';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -14,7 +14,9 @@ export const SectionTitle = memo(({title, action}) => (
       style={styles.title}>
       {title}
     </AppText>
-    {action && <TextButton {...action} style={styles.action} />}
+    {action && (
+      <TextButton {...action} style={!isTextLarge() && styles.action} />
+    )}
   </View>
 ));
 
@@ -28,8 +30,14 @@ export const Section = ({title, action, ...cardProps}) => (
 
 const styles = StyleSheet.create({
   section: {gap: spacing.sm, marginTop: spacing.xs},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  title: {maxWidth: '100%'},
   // The touch target overhangs, so headings keep one height.
   action: {marginVertical: -spacing.md},
 });

@@ -1,6 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
-import {sizes, spacing} from '~theme';
+import {isTextLarge, sizes, spacing} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from './AppText';
 import {Divider} from './Divider';
@@ -29,6 +29,7 @@ export const Tabs = ({options, value, onChange}) => {
               style={[
                 styles.tab,
                 option.icon && styles.iconTab,
+                isTextLarge() && styles.spacedTab,
                 {
                   borderBottomColor: isSelected
                     ? colors.primary
@@ -66,4 +67,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  spacedTab: {paddingHorizontal: spacing.md},
 });

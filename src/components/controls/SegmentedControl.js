@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.control - spacing.xxs,
   },
   disabled: {opacity: opacities.disabled},

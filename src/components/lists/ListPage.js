@@ -42,6 +42,13 @@ export const ListPage = ({
     <EmptyState {...empty} />
   );
 
+  const filters = (search || filter) && (
+    <View style={styles.filters}>
+      {search && <SearchBox {...search} />}
+      {filter && <FilterChips {...filter} />}
+    </View>
+  );
+
   return (
     <Page {...pageProps} isScrollable={false}>
       <RecordList
@@ -51,15 +58,12 @@ export const ListPage = ({
         emptyState={emptyState}
         initialRowCount={header ? ROW_COUNT_BELOW_HEADER : undefined}
         header={
-          <>
-            {header}
-            {(search || filter) && (
-              <View style={styles.filters}>
-                {search && <SearchBox {...search} />}
-                {filter && <FilterChips {...filter} />}
-              </View>
-            )}
-          </>
+          (header || filters) && (
+            <>
+              {header}
+              {filters}
+            </>
+          )
         }
       />
       {children}

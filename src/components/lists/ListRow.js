@@ -1,6 +1,14 @@
+import _ from 'lodash';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
-import {isTextLarge, sizes, spacing} from '~theme';
+import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
+import {
+  estimateTextWidth,
+  isTextLarge,
+  sizes,
+  spacing,
+  textVariants,
+} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {Amount} from '../content/Amount';
 import {AppText} from '../content/AppText';
@@ -11,6 +19,22 @@ import {StatusPill} from '../content/StatusPill';
 import {UnsentMarker} from '../content/UnsentMarker';
 
 const MAX_SHORT_CAPTION_LENGTH = 12;
+// On a narrower screen, the title needs the avatar's space.
+const MIN_WIDTH_FOR_AVATAR = 360;
+
+const RowAvatar = ({name}) =>
+  useIsNarrowerThan(MIN_WIDTH_FOR_AVATAR) ? null : <Avatar name={name} />;
+
+/** Reserves the width of the longest word, so that the figure moves below the title before that word breaks. */
+function getTitleBasis(title) {
+  if (isTextLarge()) {
+    return '100%';
+  }
+  const longestWord = _.maxBy(_.split(title, ' '), 'length');
+  return estimateTextWidth(longestWord, textVariants.bodyMedium.fontSize);
+}
+
+const getMaxLineCount = () => (isTextLarge() ? 4 : 2);
 
 /** A short caption stays under the figure that it explains, and the subtitle wraps beside it. */
 const isCaptionPinned = ({caption, pill, isUnsent}) =>
@@ -42,14 +66,14 @@ export const ListRow = ({
       accessible
       onPress={onPress}
       style={[styles.row, trailing && styles.besideTrailing]}>
-      {avatarName ? <Avatar name={avatarName} /> : null}
-      {icon && <IconBadge icon={icon} tone={iconTone} />}
+      {avatarName ? <RowAvatar name={avatarName} /> : null}
+      {icon && !isTextLarge() && <IconBadge icon={icon} tone={iconTone} />}
       <View style={styles.lines}>
-        <View style={[styles.line, isTextLarge() && styles.wrapping]}>
+        <View style={styles.line}>
           <AppText
             variant="bodyMedium"
-            numberOfLines={2}
-            style={isTextLarge() ? styles.fullWidth : styles.title}>
+            numberOfLines={getMaxLineCount()}
+            style={[styles.title, {flexBasis: getTitleBasis(title)}]}>
             {title}
           </AppText>
           {amount ? (
@@ -76,7 +100,7 @@ export const ListRow = ({
               <AppText
                 variant="caption"
                 color="textSecondary"
-                numberOfLines={2}
+                numberOfLines={getMaxLineCount()}
                 style={styles.subtitle}>
                 {subtitle}
               </AppText>
@@ -113,10 +137,13 @@ const styles = StyleSheet.create({
   },
   besideTrailing: {paddingRight: spacing.xs},
   lines: {flex: 1, gap: spacing.xs},
-  line: {flexDirection: 'row', gap: spacing.md},
-  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0},
-  title: {flex: 1},
-  fullWidth: {width: '100%'},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  title: {flexGrow: 1, maxWidth: '100%'},
   figure: {maxWidth: '65%'},
   details: {
     flexDirection: 'row',

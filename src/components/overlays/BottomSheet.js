@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  titles: {flex: 1},
+  titles: {flex: 1, paddingVertical: spacing.xs},
   content: {paddingTop: spacing.sm},
 });

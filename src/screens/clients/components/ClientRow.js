@@ -2,25 +2,19 @@ import {STATE_NAMES} from '@kaambahi/domain/gst/states';
 import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-
-// On a narrower screen the name needs the avatar's space.
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 export const ClientRow = memo(({client}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
-  const hasAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
   // The server omits `balanceDue` for members.
   const showsBalance = client.balanceDue !== undefined;
   const hasBalance = showsBalance && isPositive(client.balanceDue);
 
   return (
     <ListRow
-      avatarName={hasAvatar && client.name}
+      avatarName={client.name}
       title={client.name}
       subtitle={STATE_NAMES[client.stateCode]}
       amount={hasBalance && client.balanceDue}

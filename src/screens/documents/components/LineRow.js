@@ -10,6 +10,9 @@ import {sizes, spacing} from '~theme';
 /** Shows the amount before discount and tax. A pressable row shortens its description. */
 export const LineRow = ({line, index, isTaxed, icon, onPress}) => {
   const {t} = useTranslation();
+  const [title, ...detailLines] = _.split(line.description, '\n');
+  const details = detailLines.join('\n').trim();
+  const maxLineCount = onPress ? 2 : undefined;
   const quantity = line.minutes
     ? formatDuration(line.minutes)
     : _.compact([line.qty, line.unit]).join(' ');
@@ -27,23 +30,29 @@ export const LineRow = ({line, index, isTaxed, icon, onPress}) => {
         <View style={styles.heading}>
           <AppText
             variant="bodyMedium"
-            numberOfLines={onPress ? 2 : undefined}
-            style={styles.description}>
-            {line.description}
+            numberOfLines={maxLineCount}
+            style={styles.title}>
+            {title}
           </AppText>
           {icon && <Icon icon={icon} size={sizes.iconSmall} />}
         </View>
+        {details ? (
+          <AppText variant="caption" numberOfLines={maxLineCount}>
+            {details}
+          </AppText>
+        ) : null}
+        {isTaxed && (
+          <AppText variant="caption" color="textSecondary">
+            {taxDetails}
+          </AppText>
+        )}
         <View style={styles.figures}>
-          <View style={styles.details}>
-            <AppText variant="caption" color="textSecondary">
-              {`${quantity} × ${formatRupees(line.unitPrice)}`}
-            </AppText>
-            {isTaxed && (
-              <AppText variant="caption" color="textSecondary">
-                {taxDetails}
-              </AppText>
-            )}
-          </View>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            style={styles.calculation}>
+            {`${quantity} × ${formatRupees(line.unitPrice)}`}
+          </AppText>
           <Amount value={calculateLineAmount(line)} style={styles.amount} />
         </View>
       </View>
@@ -61,13 +70,13 @@ const styles = StyleSheet.create({
   number: {minWidth: sizes.iconSmall},
   content: {flex: 1, gap: spacing.xxs},
   heading: {flexDirection: 'row', gap: spacing.sm},
-  description: {flex: 1},
+  title: {flex: 1},
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     columnGap: spacing.sm,
   },
-  details: {flexShrink: 1},
+  calculation: {flexShrink: 1},
   amount: {flexGrow: 1},
 });

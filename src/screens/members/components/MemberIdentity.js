@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText, Avatar, StatusPill} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {spacing} from '~theme';
+import {isTextLarge, spacing} from '~theme';
 
 export const ROLE_TONES = {
   admin: 'warning',
@@ -14,7 +14,7 @@ export const MemberIdentity = ({member}) => {
 
   return (
     <View style={styles.row}>
-      <Avatar name={member.name} size="large" />
+      {!isTextLarge() && <Avatar name={member.name} size="large" />}
       <View style={styles.texts}>
         <AppText variant="section">{member.name}</AppText>
         <AppText selectable color="textSecondary">

@@ -5,12 +5,18 @@ import {Button, ButtonRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useQuoteActions} from '~hooks/proposals/useQuotes';
+import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
+
+// Below this width, the two full labels do not fit one row.
+const MIN_WIDTH_FOR_FULL_LABELS = 390;
 
 export const ConvertButtons = ({quote, hasInvoice}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const {convertToInvoice, convertToProject} = useQuoteActions();
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_FULL_LABELS);
+  const labelOptions = {context: isNarrow ? 'short' : undefined};
 
   async function createInvoice() {
     const {id} = await convertToInvoice(quote.id);
@@ -40,14 +46,14 @@ export const ConvertButtons = ({quote, hasInvoice}) => {
       {!quote.projectId && (
         <Button
           variant="secondary"
-          label={t('proposals.convert.toProject')}
+          label={t('proposals.convert.toProject', labelOptions)}
           onPress={createProject}
         />
       )}
       {!hasInvoice && (
         <Button
           variant="main"
-          label={t('proposals.convert.toInvoice')}
+          label={t('proposals.convert.toInvoice', labelOptions)}
           onPress={createInvoice}
         />
       )}

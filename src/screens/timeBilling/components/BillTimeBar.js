@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  value: {flex: 1},
+  value: {flex: 1, paddingVertical: spacing.xs},
 });

@@ -39,10 +39,11 @@ export const WeekSummary = ({week, children}) => (
 const styles = StyleSheet.create({
   totals: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  durations: {flex: 1},
+  durations: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -8,13 +8,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import {memo, useState} from 'react';
 import {Button, ButtonRow, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
 import {useOrganisation} from '~hooks/useSession';
 import {CatalogueSheet} from './CatalogueSheet';
+
+// Below this width, the two full labels do not fit one row.
+const MIN_WIDTH_FOR_FULL_LABELS = 360;
 
 export const AddLineButtons = memo(({isFull, onAdd}) => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
   const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_FULL_LABELS);
 
   if (isFull) {
     return (
@@ -36,7 +41,11 @@ export const AddLineButtons = memo(({isFull, onAdd}) => {
         <Button
           variant="secondary"
           icon={Package}
-          label={t('documents.lines.fromCatalogue')}
+          label={t(
+            isNarrow
+              ? 'documents.lines.catalogue'
+              : 'documents.lines.fromCatalogue',
+          )}
           onPress={() => setIsCatalogueOpen(true)}
         />
       </ButtonRow>

@@ -7,6 +7,9 @@ import {useTranslation} from '~context/TranslationContext';
 import {radii, sizes, spacing} from '~theme';
 import {BOARD_GUTTER} from './boardLayout';
 
+// Above this scale, the four labels do not fit one row.
+const MAX_TAB_FONT_SCALE = 1.3;
+
 /** The four column headings with their counts, which stay in view as the board scrolls. */
 export const ColumnTabs = memo(({columns, value, onChange, hasEqualWidths}) => {
   const {t} = useTranslation();
@@ -33,12 +36,16 @@ export const ColumnTabs = memo(({columns, value, onChange, hasEqualWidths}) => {
                 borderColor: isSelected ? colors.primary : colors.hairline,
               },
             ]}>
-            <AppText variant="button" color={isSelected ? 'onPrimary' : 'text'}>
+            <AppText
+              variant="button"
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+              color={isSelected ? 'onPrimary' : 'text'}>
               {count}
             </AppText>
             <AppText
               variant="captionMedium"
               align="center"
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
               color={isSelected ? 'onPrimary' : 'textSecondary'}>
               {label}
             </AppText>
