@@ -5,4 +5,5 @@ export const storage = {
   getItem: key => AsyncStorage.getItem(key),
   setItem: (key, value) => AsyncStorage.setItem(key, value),
   removeItem: key => AsyncStorage.removeItem(key),
+  listKeys: () => AsyncStorage.getAllKeys(),
 };

@@ -1,6 +1,7 @@
 import _ from 'lodash';
 import {addMember, createAdmin} from '../support/accounts.js';
 import {TODAY} from '../support/server.js';
+import {createTimeTeam, listMinutes} from '../support/time.js';
 import {createProject} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -223,4 +224,24 @@ test('time logged on another device appears without a reload', async ({
   await logOnOtherDevice(135);
 
   await app.expectText('2h 15m');
+});
+
+test('time can be logged again after a damaged queue is repaired', async ({
+  app,
+  page,
+  server,
+}) => {
+  const {member} = await createTimeTeam(server);
+  await app.signIn(member);
+  await app.expectText('My tasks');
+  await page.evaluate(() => localStorage.setItem('queue:index', '{"slo'));
+  await app.openApp();
+
+  await app.tapText('Your unsent changes could not be read. Tap to fix.');
+  await app.tapDialogButton('Repair');
+  await app.tapButton('Log time');
+  await app.fillField('Duration', '45m');
+  await app.tapDialogButton('Save time');
+
+  await expect.poll(() => listMinutes(member)).toEqual([45]);
 });

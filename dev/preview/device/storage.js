@@ -4,6 +4,7 @@ export const storage = {
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),
+  listKeys: async () => Object.keys(localStorage),
 };
 
 export const keychain = {

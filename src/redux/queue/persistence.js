@@ -59,6 +59,27 @@ export const lockQueue =
 /** Repeats the read if it failed at start. */
 export const loadQueue = () => lockQueue(_.noop);
 
+/** Needs the member's confirmation, because operations that cannot be read are never sent. */
+export const recoverQueue =
+  () =>
+  (dispatch, getState, {persistence}) =>
+    persistence.runExclusively(async () => {
+      if (selectIsQueueLoaded(getState())) {
+        return;
+      }
+      // A pending write of the empty state must fail before recovery unblocks writes.
+      await persistence.flush();
+      try {
+        dispatch(
+          queueLoaded(await persistence.queueStorage.recoverOperations()),
+        );
+      } catch (error) {
+        throw error.code === 'queue_format_unknown'
+          ? error
+          : createStorageError('queue_recovery_failed', error);
+      }
+    });
+
 /** Resolves once `transform(operations)` is on disk. Otherwise rolls it back and rejects. */
 export const commitQueueChange = transform => dispatch =>
   dispatch(

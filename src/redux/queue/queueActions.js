@@ -1,7 +1,12 @@
 import _ from 'lodash';
 import {allResourcesChanged} from '../slices/syncSlice';
 import {describeCreate, isCreate, mergeChanges} from './operations';
-import {applyQueueChange, commitQueueChange, loadQueue} from './persistence';
+import {
+  applyQueueChange,
+  commitQueueChange,
+  loadQueue,
+  recoverQueue,
+} from './persistence';
 import {findResource} from './replay';
 import {replaceOperation, requeueOperation} from './transitions';
 
@@ -20,6 +25,7 @@ export const clearMemberQueue = memberId =>
 
 export const queueActions = {
   loadQueue,
+  recoverQueue,
 
   /** Ends the sender's backoff, as a reconnection does. */
   sendNow: () => allResourcesChanged(),

@@ -1,12 +1,14 @@
 import _ from 'lodash';
 import {createMutex} from './mutex';
 import {paginateOperations} from './pages';
-
-// A queue in another format is neither read nor overwritten, so raising this needs a migration in `readPages`.
-const QUEUE_VERSION = 1;
-
-const INDEX_KEY = 'queue:index';
-const getPageKey = slot => `queue:page:${slot}`;
+import {readDamagedQueue} from './recovery';
+import {
+  getPageKey,
+  INDEX_KEY,
+  parseIndex,
+  parsePage,
+  QUEUE_VERSION,
+} from './rows';
 
 /**
  * Builds the redux-persist storage engine of the queue. Operations are stored
@@ -20,34 +22,28 @@ export function createQueueStorage(storage) {
   // Includes slots that a failed or interrupted write may have left behind.
   let writtenSlots = [];
   let lastWrite = Promise.resolve();
+  let firstRow = 0;
 
-  async function readPage(slot) {
-    const json = await storage.getItem(getPageKey(slot));
-    if (!json) {
-      throw new Error(`Queue page is missing: slot=${slot}`);
-    }
-    return {slot, operations: JSON.parse(json)};
-  }
+  const getSlotKey = slot => getPageKey(firstRow + slot);
+
+  const readPage = async slot => ({
+    slot,
+    operations: parsePage(await storage.getItem(getSlotKey(slot))),
+  });
 
   async function findWrittenSlots(indexedSlotCount) {
     let slotCount = indexedSlotCount;
-    while (await storage.getItem(getPageKey(slotCount))) {
+    while (await storage.getItem(getSlotKey(slotCount))) {
       slotCount += 1;
     }
     return _.range(slotCount);
   }
 
   async function readPages() {
-    const {
-      version = QUEUE_VERSION,
-      slots = [],
-      slotCount = 0,
-    } = JSON.parse(await storage.getItem(INDEX_KEY)) ?? {};
-    if (version !== QUEUE_VERSION) {
-      throw new Error(`Unsupported queue format: version=${version}`);
-    }
-    writtenSlots = await findWrittenSlots(slotCount);
-    return Promise.all(slots.map(readPage));
+    const index = parseIndex(await storage.getItem(INDEX_KEY));
+    firstRow = index.firstRow;
+    writtenSlots = await findWrittenSlots(index.slotCount);
+    return Promise.all(index.slots.map(readPage));
   }
 
   async function readOperations() {
@@ -57,32 +53,47 @@ export function createQueueStorage(storage) {
 
   async function removeUnusedPages(slots) {
     for (const slot of _.difference(writtenSlots, slots)) {
-      await storage.removeItem(getPageKey(slot));
+      await storage.removeItem(getSlotKey(slot));
     }
     writtenSlots = slots;
   }
 
-  async function writeOperations(operations) {
-    if (!storedPages) {
-      throw new Error('Queue write is blocked until a read succeeds');
-    }
-    const pages = paginateOperations(operations, storedPages);
+  async function writePages(operations, previousPages) {
+    const pages = paginateOperations(operations, previousPages);
     const slots = _.map(pages, 'slot');
     writtenSlots = _.union(writtenSlots, slots);
-    for (const page of _.difference(pages, storedPages)) {
+    for (const page of _.difference(pages, previousPages)) {
       await storage.setItem(
-        getPageKey(page.slot),
+        getSlotKey(page.slot),
         JSON.stringify(page.operations),
       );
     }
     const slotCount = (_.max(writtenSlots) ?? -1) + 1;
     await storage.setItem(
       INDEX_KEY,
-      JSON.stringify({version: QUEUE_VERSION, slots, slotCount}),
+      JSON.stringify({version: QUEUE_VERSION, slots, slotCount, firstRow}),
     );
     storedPages = pages;
     // The write is committed, and the next one repeats a failed clean-up.
     await removeUnusedPages(slots).catch(_.noop);
+  }
+
+  async function writeOperations(operations) {
+    if (!storedPages) {
+      throw new Error('Queue write is blocked until a read succeeds');
+    }
+    await writePages(operations, storedPages);
+  }
+
+  async function recoverOperations() {
+    const queue = await readDamagedQueue(storage);
+    firstRow = queue.firstRow;
+    writtenSlots = [];
+    await writePages(queue.operations, []);
+    await Promise.allSettled(
+      queue.intactKeys.map(key => storage.removeItem(key)),
+    );
+    return queue.operations;
   }
 
   function setItem(key, {operations}) {
@@ -95,6 +106,8 @@ export function createQueueStorage(storage) {
     setItem,
     removeItem: key => setItem(key, {operations: []}),
     readOperations,
+    /** Starts a new queue from what can still be read, and leaves the damaged rows in place. */
+    recoverOperations: () => runExclusively(recoverOperations),
     /** redux-persist's `flush` resolves even when the write failed. This rejects. */
     waitForLastWrite: () => lastWrite,
   };

@@ -38,6 +38,8 @@ export function createAndroidStorage() {
       storage.rows.delete(key);
     },
 
+    listKeys: async () => [...storage.rows.keys()],
+
     containsText: text =>
       [...storage.rows.values()].some(value => value.includes(text)),
   };

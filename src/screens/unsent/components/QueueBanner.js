@@ -3,7 +3,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {Banner} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useQueueActions, useQueueStatus} from '~hooks/queue/useQueue';
+import {useQueueStatus} from '~hooks/queue/useQueue';
+import {useQueueRecovery} from '~hooks/queue/useQueueRecovery';
 import {useAsyncPress} from '~hooks/useAsyncPress';
 import {useIsOnline} from '~hooks/data/useIsOnline';
 
@@ -22,7 +23,7 @@ export const OfflineBanner = () => {
 
 const UnreadableQueueBanner = () => {
   const {t} = useTranslation();
-  const {handlePress} = useAsyncPress(useQueueActions().loadQueue);
+  const {handlePress} = useAsyncPress(useQueueRecovery());
 
   return (
     <Banner
