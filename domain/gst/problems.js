@@ -1,8 +1,7 @@
 import _ from 'lodash';
 import {isWellFormedGstin} from './gstin.js';
+import {HSN_LENGTHS} from './hsnCodes.js';
 import {LAWFUL_GST_RATES} from './rates.js';
-
-const HSN_LENGTHS = [4, 6, 8];
 
 const BUYER_CHECKS = {
   buyer_gstin_mistyped: ({buyerGstin}) => !isWellFormedGstin(buyerGstin),

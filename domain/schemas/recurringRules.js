@@ -16,6 +16,8 @@ const MAX_RUN_COUNT = 1000;
 /** The part of a rule's template that can be edited. */
 export const templateSchema = z.object(chargesShape).check(discountCheck);
 
+const templateChangesField = createChangesSchema(templateSchema).optional();
+
 export const ruleSettingsSchema = z
   .object({
     frequency: z.enum(FREQUENCIES, 'Choose how often to bill.'),
@@ -46,10 +48,11 @@ export const ruleSettingsSchema = z
 export const ruleSchema = ruleSettingsSchema.safeExtend({
   id: idField.optional(),
   templateDocId: createIdField('Choose an invoice to repeat.'),
+  template: templateChangesField,
 });
 
 export const ruleChangesSchema = createChangesSchema(ruleSettingsSchema).extend(
-  {template: createChangesSchema(templateSchema).optional()},
+  {template: templateChangesField},
 );
 
 /** Parses the setup form, where `ending` selects the limit that applies. */

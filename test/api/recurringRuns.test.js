@@ -169,6 +169,18 @@ describeApi('recurring runs', server => {
     );
   });
 
+  it('issues with the lines that were given when the rule was created', async () => {
+    const rule = await createRule(admin, {
+      autoIssue: true,
+      template: {lines: [buildLine({hsnSac: '998391'})]},
+    });
+
+    await runJobOn('2027-01-31');
+
+    const [run] = await listRuns(admin, rule);
+    assert.equal(run.lines[0].hsnSac, '998391');
+  });
+
   it('runs the other rules when one is refused', async () => {
     await admin.patch('/organisation', {gstin: null});
     const oversizedRule = await createRule(admin, {startDate: '2027-01-20'});

@@ -136,7 +136,7 @@ test('the editor warns of a missing HSN until it is typed', async ({
   await startInvoice(app, admin, await createClient(admin));
   const warning = getPartialText(app, 'HSN or SAC is missing: line 1');
 
-  await typeLine(app);
+  await typeLine(app, {hsnSac: null});
   await expect(warning).toBeVisible();
   await app.page.getByRole('textbox', {name: /HSN/}).fill('9983 11');
 

@@ -81,9 +81,10 @@ test('the Issue confirmation repeats a GSTR-1 warning', async ({
 }) => {
   const admin = await createAdmin(server);
   await startInvoice(app, admin, await createClient(admin));
-  await typeLine(app);
+  await typeLine(app, {hsnSac: null});
 
   await app.tapButton('Issue');
+  await app.tapButton('Continue without a code');
 
   await expect(app.page.getByRole('dialog')).toContainText(
     'HSN or SAC is missing: line 1',
@@ -103,7 +104,7 @@ test('an organisation without a GSTIN sees no tax', async ({app, server}) => {
   const admin = await createAdmin(server, {gstin: null});
   await startInvoice(app, admin, await createClient(admin));
 
-  await typeLine(app);
+  await typeLine(app, {hsnSac: null});
 
   await expect(app.getText(/GST|HSN|Taxable|Place of supply/)).toHaveCount(0);
   await confirmIssue(app);

@@ -45,7 +45,14 @@ export async function saveRule(context, rule) {
   return rule;
 }
 
-export async function createRule(context, fields) {
+async function applyTemplateChanges(context, rule, changes) {
+  const template = applyChanges(templateSchema, rule.template, changes);
+  // Refuses now what would otherwise fail at the next run.
+  await prepareDraft(context, buildRunFields({...rule, template}));
+  return template;
+}
+
+export async function createRule(context, {template, ...fields}) {
   const {store, orgId, now} = context;
   // Locked so that a draft is not deleted before the rule refers to it.
   const invoice = await store.documents.lock(orgId, fields.templateDocId);
@@ -61,16 +68,12 @@ export async function createRule(context, fields) {
     template: buildTemplate(invoice, client),
     createdAt: now,
   });
+  if (template) {
+    rule.template = await applyTemplateChanges(context, rule, template);
+  }
   await store.recurringRules.insert(rule);
   announceChange(context, 'recurringRules', FINANCE_TEAM);
   return getRule(context, rule);
-}
-
-async function applyTemplateChanges(context, rule, changes) {
-  const template = applyChanges(templateSchema, rule.template, changes);
-  // Refuses now what would otherwise fail at the next run.
-  await prepareDraft(context, buildRunFields({...rule, template}));
-  return template;
 }
 
 export async function updateRule(context, {id, template, ...changes}) {

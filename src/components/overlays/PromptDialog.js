@@ -1,8 +1,11 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from '~context/TranslationContext';
+import {TextButton} from '../buttons/TextButton';
 import {TextControl} from '../controls/TextControl';
 import {ConfirmDialog} from './ConfirmDialog';
 
+/** Resolves with the text, with '' from the `skipLabel` button, or with null on cancel. */
 export const PromptDialog = ({
   label,
   placeholder,
@@ -10,6 +13,8 @@ export const PromptDialog = ({
   maxLength,
   initialValue = '',
   isRequired,
+  getError,
+  skipLabel,
   onResolve,
   ...dialogProps
 }) => {
@@ -17,11 +22,12 @@ export const PromptDialog = ({
   const [text, setText] = useState(initialValue);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isMissing = isRequired && text.trim() === '';
+  const error = isMissing ? t('common.form.required') : getError?.(text);
 
   function resolvePrompt(isConfirmed) {
     if (!isConfirmed) {
       onResolve(null);
-    } else if (isMissing) {
+    } else if (error) {
       setHasSubmitted(true);
     } else {
       onResolve(text.trim());
@@ -37,12 +43,21 @@ export const PromptDialog = ({
         preset={preset}
         maxLength={maxLength}
         value={text}
-        error={
-          hasSubmitted && isMissing ? t('common.form.required') : undefined
-        }
+        error={hasSubmitted ? error : undefined}
         onChange={setText}
         onSubmitEditing={() => resolvePrompt(true)}
       />
+      {skipLabel && (
+        <TextButton
+          label={skipLabel}
+          onPress={() => onResolve('')}
+          style={styles.skip}
+        />
+      )}
     </ConfirmDialog>
   );
 };
+
+const styles = StyleSheet.create({
+  skip: {alignSelf: 'flex-start'},
+});

@@ -3,7 +3,9 @@ import {
   documentFormSchema,
   toFormValues,
 } from '@kaambahi/domain/documents/form';
+import {isBlankLine} from '@kaambahi/domain/documents/formLines';
 import {isDraft} from '@kaambahi/domain/documents/status';
+import {fillMissingCodes} from '@kaambahi/domain/gst/hsnCodes';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {useState} from 'react';
@@ -81,7 +83,21 @@ export function useDocumentForm({
     await actionsAfterSave[intent](saved);
   }
 
-  async function submitIssue(fields, {markSaved}) {
+  // The form gets the code too, so that it survives a declined or failed issue.
+  function applyCode(fields, hsnSac) {
+    const formLines = _.reject(form.values.lines, isBlankLine);
+    form.setValue('lines', fillMissingCodes(formLines, hsnSac));
+    return {...fields, lines: fillMissingCodes(fields.lines, hsnSac)};
+  }
+
+  async function submitIssue(typedFields, {markSaved}) {
+    const answer = await issueStep.requestMissingCode(typedFields.lines);
+    if (!answer) {
+      return;
+    }
+    const fields = answer.hsnSac
+      ? applyCode(typedFields, answer.hsnSac)
+      : typedFields;
     if (!(await issueStep.confirmIssue({...fields, total: totals.total}))) {
       return;
     }

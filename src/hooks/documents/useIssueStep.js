@@ -4,6 +4,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useDocumentActions} from './useDocuments';
 import {useLedgerConnection} from '../data/useLedgerConnection';
+import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useIssueWarning} from '../gstReturns/useIssueWarning';
 
 /** The step that numbers a draft invoice. `total` is the total that the user sees. */
@@ -12,7 +13,13 @@ export function useIssueStep() {
   const dialogs = useDialogs();
   const assertConnected = useLedgerConnection();
   const getIssueWarning = useIssueWarning();
+  const promptForCode = useCodePrompt();
   const {issueInvoice} = useDocumentActions();
+
+  async function requestMissingCode(lines) {
+    assertConnected();
+    return promptForCode(lines);
+  }
 
   async function confirmIssue(draft) {
     assertConnected();
@@ -34,5 +41,10 @@ export function useIssueStep() {
     dialogs.showToast({message: t('documents.issue.done', {number})});
   }
 
-  return {label: t('documents.issue.action'), confirmIssue, issueDraft};
+  return {
+    label: t('documents.issue.action'),
+    requestMissingCode,
+    confirmIssue,
+    issueDraft,
+  };
 }

@@ -35,5 +35,11 @@ export function useSendStep() {
     dialogs.showToast({message: t('proposals.send.done', {number})});
   }
 
-  return {label: t('proposals.send.action'), confirmIssue, issueDraft};
+  return {
+    label: t('proposals.send.action'),
+    // A proposal is in no tax return.
+    requestMissingCode: async () => ({}),
+    confirmIssue,
+    issueDraft,
+  };
 }

@@ -1,3 +1,4 @@
+import {fillMissingCodes} from '@kaambahi/domain/gst/hsnCodes';
 import {
   buildNewRuleValues,
   pickFormSettings,
@@ -9,6 +10,7 @@ import {ruleFormSchema} from '@kaambahi/domain/schemas/recurringRules';
 import {useState} from 'react';
 import {useRecordId} from '../data/useRecordId';
 import {useForm} from '../forms/useForm';
+import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useToday} from '../useToday';
 import {useRecurringRuleActions} from './useRecurringRules';
 
@@ -16,19 +18,37 @@ import {useRecurringRuleActions} from './useRecurringRules';
 export function useRuleForm({rule, invoice, onSaved}) {
   const newId = useRecordId();
   const today = useToday();
+  const promptForCode = useCodePrompt();
   const {createRule, updateRule} = useRecurringRuleActions();
   // Changes are relative to the rule as opened, so that a run made meanwhile still counts.
   const [openedRule] = useState(rule);
 
-  const saveRule = settings =>
+  const saveRule = (settings, template) =>
     rule
-      ? updateRule(rule.id, pickChanges(openedRule, settings))
-      : createRule({...settings, id: newId, templateDocId: invoice.id});
+      ? updateRule(rule.id, {...pickChanges(openedRule, settings), template})
+      : createRule({
+          ...settings,
+          template,
+          id: newId,
+          templateDocId: invoice.id,
+        });
+
+  async function submitRule(fields) {
+    const {lines} = rule?.template ?? invoice;
+    // Nobody reviews an automatically issued run, so its codes are settled here.
+    const answer = fields.autoIssue ? await promptForCode(lines) : {};
+    if (answer) {
+      const template = answer.hsnSac && {
+        lines: fillMissingCodes(lines, answer.hsnSac),
+      };
+      onSaved(await saveRule(pickFormSettings(fields), template));
+    }
+  }
 
   const form = useForm({
     schema: ruleFormSchema,
     initialValues: rule ? toRuleValues(rule) : buildNewRuleValues(invoice),
-    onSubmit: async fields => onSaved(await saveRule(pickFormSettings(fields))),
+    onSubmit: submitRule,
   });
 
   return {form, preview: previewRule(form.values, {rule, invoice, today})};

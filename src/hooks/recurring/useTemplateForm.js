@@ -1,3 +1,4 @@
+import {fillMissingCodes} from '@kaambahi/domain/gst/hsnCodes';
 import {
   templateFormSchema,
   toTemplateValues,
@@ -5,9 +6,11 @@ import {
 import {pickChanges} from '@kaambahi/domain/schemas/parsing';
 import {useState} from 'react';
 import {useForm} from '../forms/useForm';
+import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useRecurringRuleActions} from './useRecurringRules';
 
 export function useTemplateForm({rule, onSaved}) {
+  const promptForCode = useCodePrompt();
   const {updateRule} = useRecurringRuleActions();
   const [openedTemplate] = useState(rule.template);
   const [initialValues] = useState(() => toTemplateValues(rule));
@@ -16,8 +19,15 @@ export function useTemplateForm({rule, onSaved}) {
     schema: templateFormSchema,
     initialValues,
     async onSubmit(fields) {
+      const answer = rule.autoIssue ? await promptForCode(fields.lines) : {};
+      if (!answer) {
+        return;
+      }
+      const lines = answer.hsnSac
+        ? fillMissingCodes(fields.lines, answer.hsnSac)
+        : fields.lines;
       await updateRule(rule.id, {
-        template: pickChanges(openedTemplate, fields),
+        template: pickChanges(openedTemplate, {...fields, lines}),
       });
       onSaved();
     },

@@ -22,12 +22,20 @@ export async function startInvoice(app, account, client) {
 /** By default 2 × ₹1,000 at 18%, which totals ₹2,360. */
 export async function typeLine(
   app,
-  {description = 'Consulting', qty = '2', price = '1000'} = {},
+  {
+    description = 'Consulting',
+    qty = '2',
+    price = '1000',
+    hsnSac = '998311',
+  } = {},
 ) {
   await app.tapButton('New line');
   await app.fillField('Description', description);
   await app.fillField('Quantity', qty);
   await app.fillField('Price', price);
+  if (hsnSac) {
+    await app.page.getByRole('textbox', {name: /HSN/}).fill(hsnSac);
+  }
 }
 
 export async function confirmIssue(app) {

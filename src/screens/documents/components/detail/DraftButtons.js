@@ -2,17 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {Button, ButtonRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useIssueSavedDraft} from '~hooks/documents/useIssueSavedDraft';
 
 export const DraftButtons = ({draft, issueStep}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id, type, total} = draft;
-
-  async function confirmAndIssue() {
-    if (await issueStep.confirmIssue(draft)) {
-      await issueStep.issueDraft(id, total);
-    }
-  }
+  const issueSavedDraft = useIssueSavedDraft(issueStep);
+  const {id, type} = draft;
 
   return (
     <ButtonRow>
@@ -25,7 +21,7 @@ export const DraftButtons = ({draft, issueStep}) => {
       <Button
         variant="main"
         label={issueStep.label}
-        onPress={confirmAndIssue}
+        onPress={() => issueSavedDraft(draft)}
       />
     </ButtonRow>
   );

@@ -1,0 +1,22 @@
+import _ from 'lodash';
+import {hsnSacField} from '../schemas/fields.js';
+
+export const HSN_LENGTHS = [4, 6, 8];
+
+/** Returns the code in `text` if the portal accepts its length, or else null. */
+export function parseReportableCode(text) {
+  const code = hsnSacField.safeParse(text).data;
+  return HSN_LENGTHS.includes(code?.length) ? code : null;
+}
+
+export const listUncodedLineNumbers = lines =>
+  lines.flatMap((line, index) => (line.hsnSac ? [] : [index + 1]));
+
+/** Returns the only code that `lines` use, or null. */
+export function findSharedCode(lines) {
+  const codes = _.uniq(_.compact(_.map(lines, 'hsnSac')));
+  return codes.length === 1 ? codes[0] : null;
+}
+
+export const fillMissingCodes = (lines, hsnSac) =>
+  lines.map(line => (line.hsnSac ? line : {...line, hsnSac}));
