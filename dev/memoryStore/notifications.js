@@ -33,6 +33,16 @@ export function createNotificationStores(getTable) {
         return notifications.find(match);
       },
       markAllRead: memberId => notifications.update({memberId}, {read: true}),
+      markReadByRecord(orgId, {kinds, ...fields}) {
+        const match = matchKinds(kinds, {
+          ..._.pickBy(fields),
+          orgId,
+          read: false,
+        });
+        const rows = notifications.list(match);
+        notifications.update(match, {read: true});
+        return rows;
+      },
       removeOutsideProjects: memberId =>
         notifications.remove(
           notification =>

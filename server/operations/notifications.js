@@ -39,6 +39,33 @@ export async function notifyMembers(
   }
 }
 
+/**
+ * Marks read the notifications whose matter the caller has handled. `filter` is
+ * `{recordId, kinds}`, optionally narrowed by `memberId` and `params`.
+ */
+export async function resolveNotifications(context, filter) {
+  const rows = await context.store.notifications.markReadByRecord(
+    context.orgId,
+    filter,
+  );
+  if (rows.length > 0) {
+    announceChange(context, 'notifications', {
+      memberIds: _.uniq(_.map(rows, 'memberId')),
+    });
+  }
+}
+
+/** For a draft that is being issued or deleted. */
+export async function resolveFailedRun(context, {id, recurringId}) {
+  if (recurringId) {
+    await resolveNotifications(context, {
+      recordId: recurringId,
+      kinds: ['recurring_run_failed'],
+      params: {documentId: id},
+    });
+  }
+}
+
 export const listNotifications = ({store, member}, query) =>
   fetchPage(notificationListing, query, filter =>
     store.notifications.list(member.id, {

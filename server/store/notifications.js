@@ -48,6 +48,19 @@ export const createNotificationStore = db => ({
       [memberId],
     ),
 
+  /** Returns the `memberId` of each changed row. A locked row is already being read or removed. */
+  markReadByRecord: (orgId, {recordId, kinds, memberId, params = {}}) =>
+    db.queryRows(
+      `UPDATE notifications SET read = true
+       WHERE id IN (
+         SELECT id FROM notifications
+         WHERE org_id = $1 AND NOT read AND record_id = $2 AND kind = ANY($3)
+           AND ($4::uuid IS NULL OR member_id = $4) AND params @> $5
+         FOR UPDATE SKIP LOCKED)
+       RETURNING member_id`,
+      [orgId, recordId, kinds, memberId, JSON.stringify(params)],
+    ),
+
   /** Removes those about tasks in projects that the member is not on. */
   removeOutsideProjects: memberId =>
     db.execute(

@@ -135,3 +135,18 @@ test('a refused auto-issue opens its draft', async ({app, server}) => {
 
   await expect(app.getButton('Issue')).toBeVisible();
 });
+
+test('opening a task from Home reads its notifications', async ({
+  app,
+  server,
+}) => {
+  const {admin, assignee, task} = await createProjectTeam(server);
+  await addComment(admin, task);
+  await app.signIn(assignee);
+
+  await app.tapText(task.title);
+
+  await expect
+    .poll(() => assignee.get('/notifications/counts'))
+    .toEqual({unread: 0});
+});

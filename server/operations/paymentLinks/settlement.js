@@ -6,6 +6,7 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {lockDocument} from '../documents/reading.js';
+import {resolveNotifications} from '../notifications.js';
 import {recordPayment} from '../payments.js';
 import {requireRecord} from '../records.js';
 import {getPaymentReport, listWaitingReports} from './reports.js';
@@ -24,6 +25,12 @@ async function lockWaitingReport(context, id) {
 export async function resolveReport(context, report, status, paymentId = null) {
   const resolvedReport = {...report, status, paymentId};
   await context.store.paymentReports.saveResolution(resolvedReport);
+  if (_.isEmpty(await listWaitingReports(context, report.invoiceId))) {
+    await resolveNotifications(context, {
+      recordId: report.invoiceId,
+      kinds: ['payment_reported'],
+    });
+  }
   announceChange(context, 'paymentReports', FINANCE_TEAM);
   return resolvedReport;
 }

@@ -7,7 +7,7 @@ import {getOrderAfter} from '@kaambahi/domain/projects/order';
 import {resolveCompletedAt} from '@kaambahi/domain/projects/status';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {announceChange} from '../changes.js';
-import {notifyMembers} from '../notifications.js';
+import {notifyMembers, resolveNotifications} from '../notifications.js';
 import {fetchPage} from '../paging.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {
@@ -87,6 +87,13 @@ export async function updateTask(context, {id, ...changes}) {
     ...changes,
     completedAt: resolveCompletedAt(current, changes, context.now),
   };
+  const isCompleted = task.status === 'done' && current.status !== 'done';
+  if (isCompleted || task.assigneeId !== current.assigneeId) {
+    await resolveNotifications(context, {
+      recordId: id,
+      kinds: ['task_assigned'],
+    });
+  }
   if (task.assigneeId && task.assigneeId !== current.assigneeId) {
     await handleAssignment(context, project, task);
   }
@@ -106,6 +113,10 @@ export async function deleteTask(context, {id}) {
     throw new Refusal('task_has_time');
   }
   await store.tasks.remove(orgId, id);
+  await resolveNotifications(context, {
+    recordId: id,
+    kinds: ['task_assigned', 'task_commented'],
+  });
   announceChange(context, 'tasks', getProjectAudience(project));
   return {id};
 }

@@ -5,13 +5,23 @@ import {runInTransaction} from '../context.js';
 import {createDraft} from '../documents/drafts.js';
 import {issueInvoice} from '../documents/invoices.js';
 import {notifyFinanceTeam} from '../financeNotifications.js';
+import {resolveNotifications} from '../notifications.js';
 import {lockRule, saveRule} from './rules.js';
 
 // A 5xx refusal is an outage, which the job's retry handles.
 const isBusinessRefusal = error =>
   error instanceof Refusal && error.status < 500;
 
+// A refused draft is attempted by every daily job, and only the last outcome matters.
+const resolveEarlierAttempts = (context, rule) =>
+  resolveNotifications(context, {
+    recordId: rule.id,
+    kinds: ['recurring_run_failed'],
+    params: {date: rule.nextRunDate},
+  });
+
 async function notifyRunFailed(context, rule, documentId) {
+  await resolveEarlierAttempts(context, rule);
   await notifyFinanceTeam(context, {
     kind: 'recurring_run_failed',
     recordId: rule.id,
@@ -25,6 +35,7 @@ async function createRunDraft(context, rule) {
 }
 
 async function createRun(context, rule) {
+  await resolveEarlierAttempts(context, rule);
   const {id} = await createRunDraft(context, rule);
   if (rule.autoIssue) {
     await issueInvoice(context, {id});

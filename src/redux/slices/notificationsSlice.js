@@ -1,6 +1,7 @@
 import {notificationListing} from '@kaambahi/domain/listings/notifications';
+import _ from 'lodash';
 import {createQuery} from '../cache/queries';
-import {sendWrite} from '../cache/requests';
+import {sendRead, sendWrite} from '../cache/requests';
 import {createResource} from '../cache/resource';
 
 export const notifications = createResource({
@@ -22,9 +23,22 @@ export const notificationSummary = createQuery({
   },
 });
 
+const markRead = id =>
+  notifications.saveRecord(service => service.markRead(id));
+
+const markRecordRead = recordId => async dispatch => {
+  const {items} = await dispatch(
+    sendRead(services => services.notifications.list({read: false})),
+  );
+  await Promise.all(
+    _.filter(items, {recordId}).map(({id}) => dispatch(markRead(id))),
+  );
+};
+
 export const notificationActions = {
   fetchSummary: notificationSummary.fetchData,
-  markRead: id => notifications.saveRecord(service => service.markRead(id)),
+  markRead,
+  markRecordRead,
   markAllRead: () =>
     sendWrite(['notifications'], services =>
       services.notifications.markAllRead(),

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useMarkRecordRead} from '~hooks/notifications/useMarkRecordRead';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 import {useProject} from '~hooks/projects/useProjects';
 import {useTaskDeletion} from '~hooks/tasks/useTaskDeletion';
@@ -17,6 +18,7 @@ export const TaskScreen = ({navigation, route}) => {
   const {project} = useProject(task?.projectId);
   const {canManage, canEditTasks} = useProjectAccess(project);
   const deleteTask = useTaskDeletion(task);
+  useMarkRecordRead(id);
 
   return (
     <Page
