@@ -18,8 +18,10 @@ const sumByFields = (entries, fields) =>
     group => ({..._.pick(group[0], fields), minutes: sumMinutes(group)}),
   );
 
-const isBilledHourly = ({clientId, status, hourlyRate, memberRates}) =>
-  clientId && status !== 'archived' && (hourlyRate || !_.isEmpty(memberRates));
+const isBillable = ({clientId, status}) => clientId && status !== 'archived';
+
+const findLatest = (documents, predicate) =>
+  _.findLast(_.sortBy(documents, ['date', 'id']), predicate) ?? null;
 
 export function createTimeBillingStores(getTable) {
   const documents = getTable('documents');
@@ -61,14 +63,18 @@ export function createTimeBillingStores(getTable) {
       listUnbilledProjects: orgId =>
         getTable('projects')
           .list({orgId})
-          .filter(isBilledHourly)
+          .filter(isBillable)
           .map(addUnbilledWork)
           .filter(({work}) => work.length > 0),
       findLatestInvoice: (orgId, projectId) =>
-        _.findLast(
-          _.sortBy(documents.list({orgId, projectId}), ['date', 'id']),
-          holdsTime,
-        ) ?? null,
+        findLatest(documents.list({orgId, projectId}), holdsTime),
+      findLatestInvoiceOfAnyProject: orgId =>
+        findLatest(documents.list({orgId}), holdsTime),
+      findAcceptedQuote: (orgId, projectId) =>
+        findLatest(documents.list({orgId, projectId}), {
+          type: 'quote',
+          status: 'accepted',
+        }),
       listDrafts: (orgId, projectId) =>
         documents.list({orgId, projectId, status: 'draft'}),
       sumRevenue(orgId, projectId) {

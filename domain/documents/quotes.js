@@ -1,11 +1,12 @@
 import Big from 'big.js';
 import _ from 'lodash';
+import {isZero} from '../money.js';
 import {parseRichText} from '../print/text/html.js';
 import {Refusal} from '../refusals/index.js';
+import {isPricedHourly} from '../timeBilling/timeLines.js';
 import {pickCopiedFields} from './draft.js';
 
 const MAX_SUGGESTED_NAME_LENGTH = 80;
-const HOUR_UNIT = /^(h|hrs?|hours?)\.?$/i;
 
 /** A sent quote is expired from the day after `validUntil`, even before that is stored. */
 export const getQuoteStatus = ({status, validUntil}, today) =>
@@ -56,8 +57,14 @@ export function suggestProjectName({introHtml, lines}) {
 /** Adds up the lines that are priced by the hour. Returns null if there are none. */
 export function sumQuotedHours({lines}) {
   const hours = lines
-    .filter(({unit}) => HOUR_UNIT.test(unit ?? ''))
+    .filter(isPricedHourly)
     .reduce((sum, {qty}) => sum.plus(qty), Big(0))
     .round(2);
   return hours.gt(0) ? hours.toFixed() : null;
+}
+
+/** Returns the one price of the quote's hours. It is null if they differ, or if a discount changes them. */
+export function findQuotedRate({lines, discount}) {
+  const prices = _.uniq(_.map(lines.filter(isPricedHourly), 'unitPrice'));
+  return prices.length === 1 && isZero(discount) ? prices[0] : null;
 }

@@ -1,31 +1,46 @@
 import _ from 'lodash';
 import {getDefaultGstRate} from '../documents/formLines.js';
-import {isTimeLine} from './timeLines.js';
-
-const HOUR_UNIT = /^(h|hrs?|hours?)\.?$/i;
+import {isPricedHourly, isTimeLine} from './timeLines.js';
 
 const pickTaxFields = ({hsnSac, gstRate}) => ({hsnSac, gstRate});
 
-// Hourly services that differ give no default, because a guessed code would reach the tax return.
-function findCatalogueTaxFields(services) {
-  const candidates = _.uniqWith(
-    services.filter(({unit}) => HOUR_UNIT.test(unit)).map(pickTaxFields),
-    _.isEqual,
-  );
+// A document from before the GSTIN has a rate of 0, which must not carry over.
+const listTaxedLines = document =>
+  document && document.taxTreatment !== 'none' ? document.lines : [];
+
+/** Uses the first of `sources` that has a code. If its lines differ there is no default, because a guess would reach the tax return. */
+function findTaxFields(sources) {
+  const codedLines = sources
+    .map(lines => _.filter(lines, 'hsnSac'))
+    .find(lines => lines.length > 0);
+  const candidates = _.uniqWith(_.map(codedLines, pickTaxFields), _.isEqual);
   return candidates.length === 1 ? candidates[0] : null;
 }
 
-/** Proposes a new time line's settings from the project's `previousInvoice`, or else from the catalogue. */
-export function getLineDefaults({previousInvoice, services, organisation}) {
-  const previousLine = previousInvoice?.lines.find(isTimeLine);
-  // An invoice from before the GSTIN has a rate of 0, which must not carry over.
-  const wasTaxed = previousLine && previousInvoice.taxTreatment !== 'none';
+/**
+ * Proposes a new time line's settings. `previousInvoice` and `quote` are the
+ * project's; `latestInvoice` has the last billed hours of any project.
+ */
+export function getLineDefaults({
+  previousInvoice,
+  quote,
+  services,
+  latestInvoice,
+  organisation,
+}) {
+  const previousLine = listTaxedLines(previousInvoice).find(isTimeLine);
+  const taxFields = findTaxFields([
+    _.compact([previousLine]),
+    listTaxedLines(quote).filter(isPricedHourly),
+    services.filter(isPricedHourly),
+    listTaxedLines(latestInvoice).filter(isTimeLine),
+  ]);
   return {
-    hsnSac: null,
-    gstRate: getDefaultGstRate(organisation),
-    ...(wasTaxed
-      ? pickTaxFields(previousLine)
-      : findCatalogueTaxFields(services)),
-    timesheet: previousLine?.inTimesheet ?? false,
+    hsnSac: taxFields?.hsnSac ?? null,
+    gstRate:
+      previousLine?.gstRate ??
+      taxFields?.gstRate ??
+      getDefaultGstRate(organisation),
+    timesheet: previousInvoice?.lines.find(isTimeLine)?.inTimesheet ?? false,
   };
 }

@@ -60,3 +60,7 @@ export function verifyTimeLines(lines, savedLines) {
     return {...timeLine, unit: savedLine.unit};
   });
 }
+
+/** True for a line or an item whose unit is the hour. */
+export const isPricedHourly = ({unit}) =>
+  /^(h|hrs?|hours?)\.?$/i.test(unit ?? '');

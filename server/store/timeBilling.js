@@ -34,10 +34,10 @@ export const createTimeBillingStore = db => ({
       [orgId, projectId, from, to],
     ),
 
-  /** Lists unarchived client projects with a rate and approved, unbilled `work`, summed by member and task. */
+  /** Lists unarchived client projects with approved, unbilled `work`, summed by member and task. */
   listUnbilledProjects: orgId =>
     db.queryRows(
-      `SELECT p.id, p.name, p.hourly_rate, p.member_rates,
+      `SELECT p.id, p.name, p.member_ids, p.hourly_rate, p.member_rates,
          (SELECT name FROM clients WHERE id = p.client_id) AS client_name,
          json_agg(s) AS work
        FROM projects p, LATERAL (
@@ -50,7 +50,6 @@ export const createTimeBillingStore = db => ({
              WHERE org_id = $1 AND status IN ('open', 'submitted', 'rejected'))
          GROUP BY 1, 2) s
        WHERE p.org_id = $1 AND p.client_id IS NOT NULL AND p.status <> 'archived'
-         AND (p.hourly_rate IS NOT NULL OR p.member_rates <> '{}')
        GROUP BY p.id`,
       [orgId],
     ),
@@ -61,6 +60,24 @@ export const createTimeBillingStore = db => ({
       `SELECT lines, tax_treatment FROM documents d
        WHERE org_id = $1 AND project_id = $2 AND status <> 'cancelled'
          AND EXISTS (SELECT FROM billed_time WHERE document_id = d.id)
+       ORDER BY date DESC, id DESC LIMIT 1`,
+      [orgId, projectId],
+    ),
+
+  /** As findLatestInvoice, over every project. */
+  findLatestInvoiceOfAnyProject: orgId =>
+    db.queryRow(
+      `SELECT lines, tax_treatment FROM documents d
+       WHERE org_id = $1 AND type = 'invoice' AND status <> 'cancelled'
+         AND EXISTS (SELECT FROM billed_time WHERE document_id = d.id)
+       ORDER BY date DESC, id DESC LIMIT 1`,
+      [orgId],
+    ),
+
+  findAcceptedQuote: (orgId, projectId) =>
+    db.queryRow(
+      `SELECT lines, tax_treatment FROM documents
+       WHERE org_id = $1 AND project_id = $2 AND type = 'quote' AND status = 'accepted'
        ORDER BY date DESC, id DESC LIMIT 1`,
       [orgId, projectId],
     ),

@@ -135,6 +135,26 @@ describeApi('quote conversion', server => {
     assert.equal(Number((await convertTo('project')).budgetHours), 42.5);
   });
 
+  for (const [description, prices, discount, hourlyRate] of [
+    [
+      'takes the one price of the quoted hours as its rate',
+      [1500, 1500],
+      0,
+      '1500.00',
+    ],
+    ['sets no rate for hours at two prices', [1500, 900], 0, null],
+    ['sets no rate for discounted hours', [1500], 100, null],
+  ]) {
+    it(description, async () => {
+      const lines = prices.map(unitPrice =>
+        buildLine({unit: 'hour', unitPrice}),
+      );
+      quote = await createAcceptedQuote(admin, {lines, discount});
+
+      assertFields(await convertTo('project'), {hourlyRate});
+    });
+  }
+
   for (const [first, second] of [
     ['invoice', 'project'],
     ['project', 'invoice'],

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import _ from 'lodash';
+import {addMember} from '../support/accounts.js';
 import {assertFieldError, assertFields} from '../support/apiClient.js';
-import {createItem} from '../support/billing.js';
+import {buildLine, createItem} from '../support/billing.js';
+import {createAcceptedQuote} from '../support/quotes.js';
 import {describeApi} from '../support/suites.js';
 import {logTime, submitWeek} from '../support/time.js';
 import {
@@ -10,6 +12,7 @@ import {
   createHourlyProject,
   logApprovedTime,
 } from '../support/timeBilling.js';
+import {createProject} from '../support/work.js';
 
 const summariseLines = ({lines}) =>
   lines.map(line => [
@@ -95,6 +98,7 @@ describeApi('billing time', server => {
           value: '2250.00',
         },
       ],
+      unratedProjects: [],
     });
   });
 
@@ -115,10 +119,79 @@ describeApi('billing time', server => {
     assert.deepEqual((await team.manager.get('/unbilled-time')).projects, []);
   });
 
-  it('leaves a project without rates off Home', async () => {
-    await team.updateProject({hourlyRate: null, memberRates: {}});
+  it('lists a project as unrated while one person has no rate', async () => {
+    await team.updateProject({
+      hourlyRate: null,
+      memberRates: {[team.memberId]: 900},
+    });
 
-    assert.deepEqual((await team.manager.get('/unbilled-time')).projects, []);
+    assertFields(await team.manager.get('/unbilled-time'), {
+      projects: [],
+      unratedProjects: [
+        {
+          id: team.project.id,
+          name: 'Website redesign',
+          clientName: 'Kaveri Organics',
+          minutes: 110,
+        },
+      ],
+    });
+  });
+
+  it('lists an unrated project only for those who can set its rate', async () => {
+    await team.updateProject({hourlyRate: null});
+    const otherManager = await addMember(server, team.admin, 'manager');
+
+    assertFields(await otherManager.get('/unbilled-time'), {
+      unratedProjects: [],
+    });
+  });
+
+  it('leaves a project with a rate of zero off Home', async () => {
+    await team.updateProject({hourlyRate: 0});
+
+    assertFields(await team.manager.get('/unbilled-time'), {
+      projects: [],
+      unratedProjects: [],
+    });
+  });
+
+  it("prefers the SAC code of the accepted proposal's hours to the catalogue's", async () => {
+    await createItem(team.admin, {unit: 'hour', hsnSac: '998314'});
+    await createAcceptedQuote(team.admin, {
+      clientId: team.client.id,
+      projectId: team.project.id,
+      lines: [buildLine({unit: 'hour', hsnSac: '998391'})],
+    });
+
+    assert.equal((await team.billTime()).lines[0].hsnSac, '998391');
+  });
+
+  it("proposes the SAC code of another project's billed hours", async () => {
+    await team.issueTime({hsnSac: '998391'});
+    const {id} = await createProject(team.manager);
+
+    const {defaults} = await team.manager.get(`/projects/${id}/unbilled-time`);
+
+    assert.equal(defaults.hsnSac, '998391');
+  });
+
+  it("takes the catalogue's SAC code when the previous invoice had none", async () => {
+    await team.issueTime({to: '2027-01-04'});
+    await createItem(team.admin, {unit: 'hour', hsnSac: '998314'});
+
+    assert.equal((await team.billTime()).lines[0].hsnSac, '998314');
+  });
+
+  it('proposes no SAC code when hourly services differ', async () => {
+    await createItem(team.admin, {unit: 'hour', hsnSac: '998314'});
+    await createItem(team.admin, {
+      name: 'Audit',
+      unit: 'hour',
+      hsnSac: '998221',
+    });
+
+    assert.equal((await team.readUnbilled()).defaults.hsnSac, null);
   });
 
   it("takes the SAC code of the catalogue's hourly service", async () => {

@@ -1,6 +1,7 @@
 import {addMember, createAdmin} from '../support/accounts.js';
 import {createInvoice, recordPayment} from '../support/billing.js';
 import {createTimeTeam, logTime, submitWeek} from '../support/time.js';
+import {createBillableProject} from '../support/timeBilling.js';
 import {expect, test} from './support/fixtures.js';
 
 const OVERDUE_DATES = {date: '2026-11-01', dueDate: '2026-12-01'};
@@ -63,4 +64,45 @@ test('Home counts down the weeks to approve', async ({app, server}) => {
   await app.tapButton('Approve');
 
   await app.expectText('1 week to approve');
+});
+
+test('approved hours without a rate lead to the rate, and then to billing', async ({
+  app,
+  server,
+}) => {
+  const team = await createBillableProject(server);
+  await team.updateProject({hourlyRate: null});
+  await app.signIn(team.manager);
+
+  await app.tapText('Set a rate to bill 1h 50m');
+  await app.fillField('Project rate', '1200');
+  await app.tapButton('Save rates');
+
+  await app.expectText('₹2,200.00 before tax');
+});
+
+test("a new admin's Home leads to Import", async ({app, server}) => {
+  await app.signIn(await createAdmin(server));
+
+  await app.tapText('Import your records');
+
+  await expect(app.getButton('Choose a file')).toBeVisible();
+});
+
+test('a setup step leaves Home once it is taken', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  await app.signIn(admin);
+  await app.expectText('Invite your team');
+
+  await addMember(server, admin, 'member');
+
+  await expect(app.getText('Invite your team')).toBeHidden();
+});
+
+test('Hide removes the setup steps', async ({app, server}) => {
+  await app.signIn(await createAdmin(server));
+
+  await app.tapButton('Hide');
+
+  await expect(app.getText('Get started')).toBeHidden();
 });

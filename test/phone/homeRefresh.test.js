@@ -10,7 +10,7 @@ const RESOURCE_NAMES = ['documents'];
 const SESSION_ERROR = new Error('The server did not answer');
 const navigation = {isFocused: () => true, addListener: () => () => {}};
 
-function renderHomeRefresh(loadSection) {
+async function renderHomeRefresh(loadSection) {
   const services = {auth: {getSession: () => Promise.reject(SESSION_ERROR)}};
   const store = configureStore({
     reducer: {sync: syncSlice.reducer},
@@ -23,29 +23,30 @@ function renderHomeRefresh(loadSection) {
     </Provider>
   );
 
-  return renderHook(
-    () => {
-      useRequest(loadSection, RESOURCE_NAMES);
-      return useHomeRefresh();
-    },
+  const {result} = renderHook(
+    () => ({
+      section: useRequest(loadSection, RESOURCE_NAMES),
+      home: useHomeRefresh(),
+    }),
     {wrapper},
   );
+  await waitFor(() => expect(result.current.section.isLoading).toBe(false));
+  return result;
 }
 
 test("reloading Home repeats a section's request", async () => {
   const loadSection = jest.fn().mockResolvedValue();
-  const {result} = renderHomeRefresh(loadSection);
-  await waitFor(() => expect(loadSection).toHaveBeenCalledTimes(1));
+  const result = await renderHomeRefresh(loadSection);
 
-  await act(result.current.reload);
+  await act(result.current.home.reload);
 
   expect(loadSection).toHaveBeenCalledTimes(2);
 });
 
 test('a failed reload is reported', async () => {
-  const {result} = renderHomeRefresh(jest.fn().mockResolvedValue());
+  const result = await renderHomeRefresh(jest.fn().mockResolvedValue());
 
-  await act(result.current.reload);
+  await act(result.current.home.reload);
 
-  expect(result.current.error).toBe(SESSION_ERROR);
+  expect(result.current.home.error).toBe(SESSION_ERROR);
 });

@@ -1,6 +1,7 @@
 import {
   assertAccepted,
   buildInvoiceFields,
+  findQuotedRate,
   suggestProjectName,
   sumQuotedHours,
 } from '@kaambahi/domain/documents/quotes';
@@ -49,6 +50,7 @@ async function convertToProject(context, quote, name) {
       clientId: quote.clientId,
       startDate: context.today,
       budgetHours: budget.data,
+      hourlyRate: findQuotedRate(quote),
     }),
   );
   await linkProject(context, quote, project.id);

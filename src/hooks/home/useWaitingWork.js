@@ -15,5 +15,7 @@ export function useWaitingWork() {
     reportList: reportList.records.length > 0 ? reportList : null,
     depositCounts: depositCounts?.open > 0 ? depositCounts : null,
     unbilled: unbilled?.projects.length > 0 ? unbilled : null,
+    unratedProjects:
+      unbilled?.unratedProjects.length > 0 ? unbilled.unratedProjects : null,
   };
 }

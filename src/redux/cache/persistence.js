@@ -6,7 +6,7 @@ const MAX_ROW_BYTES = 400 * 1024;
 const WRITE_THROTTLE_MS = 300;
 
 // Raise it when a cached record's shape changes: the stored cache is then discarded.
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 const encoder = new TextEncoder();
 

@@ -1,5 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
+import {hasFinanceRole, isAdmin} from '@kaambahi/domain/roles';
 import {memo, useState} from 'react';
 import {Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -10,14 +10,16 @@ import {MainMenu} from './components/MainMenu';
 import {MoneyTiles} from './components/MoneyTiles';
 import {MyTasksSection} from './components/MyTasksSection';
 import {OverdueInvoicesSection} from './components/OverdueInvoicesSection';
+import {SetupSection} from './components/SetupSection';
 import {TodayHoursSection} from './components/TodayHoursSection';
 import {WaitingSection} from './components/WaitingSection';
 
 // Memoised, because the menu's state renders the screen on the way to every other one.
-const HomeSections = memo(({isFinanceRole}) => (
+const HomeSections = memo(({isFinanceRole, isAdminRole}) => (
   <>
     {isFinanceRole && <MoneyTiles />}
     {isFinanceRole && <WaitingSection />}
+    {isAdminRole && <SetupSection />}
     <TodayHoursSection />
     <MyTasksSection />
     {isFinanceRole && <OverdueInvoicesSection />}
@@ -38,7 +40,10 @@ export const HomeScreen = () => {
       title={t('home.greeting', {name: member.name})}
       subtitle={`${formatDate(today)} · ${organisation.name}`}
       onMenu={() => setIsMenuOpen(true)}>
-      <HomeSections isFinanceRole={hasFinanceRole(member)} />
+      <HomeSections
+        isFinanceRole={hasFinanceRole(member)}
+        isAdminRole={isAdmin(member)}
+      />
       {isMenuOpen && <MainMenu onClose={() => setIsMenuOpen(false)} />}
     </Page>
   );

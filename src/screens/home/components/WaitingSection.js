@@ -1,9 +1,11 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
+import {sumMinutes} from '@kaambahi/domain/time/entries';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {ListRow, Section} from '~components';
@@ -20,7 +22,7 @@ const describeWeeks = (t, list) => ({
   icon: ClipboardCheck,
   iconTone: 'warning',
   title: t('home.waiting.weeks', getCountOptions(list)),
-  subtitle: t('home.waiting.nextWeek', {
+  subtitle: t('home.waiting.next', {
     count: list.records.length,
     name: list.records[0].memberName,
   }),
@@ -54,16 +56,32 @@ const describeUnbilled = (t, {value, minutes, projects}) => ({
     : {screen: 'UnbilledTime'}),
 });
 
+const describeUnrated = (t, projects) => ({
+  icon: IndianRupee,
+  iconTone: 'warning',
+  title: t('home.waiting.unrated', {
+    duration: formatDuration(sumMinutes(projects)),
+  }),
+  subtitle: t('home.waiting.next', {
+    count: projects.length,
+    name: projects[0].name,
+  }),
+  screen: 'ProjectRates',
+  params: {id: projects[0].id},
+});
+
 /** One row for each kind of work that waits for a manager or an admin. */
 export const WaitingSection = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {weekList, reportList, depositCounts, unbilled} = useWaitingWork();
+  const {weekList, reportList, depositCounts, unbilled, unratedProjects} =
+    useWaitingWork();
   const rows = _.compact([
     weekList && describeWeeks(t, weekList),
     reportList && describeReports(t, reportList),
     depositCounts && describeDeposits(t, depositCounts),
     unbilled && describeUnbilled(t, unbilled),
+    unratedProjects && describeUnrated(t, unratedProjects),
   ]);
 
   return rows.length === 0 ? null : (
