@@ -5,6 +5,7 @@ import {
   createInvoice,
   recordPayment,
 } from '../support/billing.js';
+import {createRule} from '../support/recurring.js';
 import {expect, test} from './support/fixtures.js';
 
 async function openClient(app, admin, client) {
@@ -105,6 +106,40 @@ test('an archived client moves to the Archived filter', async ({
     /Archived\s*1/,
   ]);
   await expect(app.getText(client.name)).toBeHidden();
+});
+
+for (const [label, active] of [
+  ['Archive and pause the bill', false],
+  ['Archive and keep billing', true],
+]) {
+  test(`"${label}" leaves the rule with active=${active}`, async ({
+    app,
+    server,
+  }) => {
+    const admin = await createAdmin(server);
+    const rule = await createRule(admin);
+    await openClient(app, admin, {name: rule.clientName});
+
+    await app.tapButton('Archive client');
+    await app.tapDialogButton(label);
+
+    await app.expectText('Client archived');
+    expect(await admin.get(`/recurring-rules/${rule.id}`)).toMatchObject({
+      active,
+    });
+  });
+}
+
+test('chips show no counts offline', async ({app, page, server}) => {
+  const admin = await createAdmin(server);
+  await createClient(admin);
+  await app.signIn(admin);
+  await app.openMenuEntry('Clients');
+  await expect(page.getByRole('radio').first()).toHaveText(/Active\s*1/);
+
+  await app.setOffline(true);
+
+  await expect(page.getByRole('radio')).toHaveText(['Active', 'Archived']);
 });
 
 test('a restored client can be invoiced again', async ({app, server}) => {

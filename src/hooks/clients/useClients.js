@@ -1,12 +1,12 @@
 import {clientActions, clientCounts, clients} from '~redux/slices/clientsSlice';
 import {useActions} from '../data/useActions';
-import {useQuery} from '../data/useQuery';
+import {useCounts} from '../data/useCounts';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
 
 export const useClientList = filter => useRecordList(clients, filter);
 
-export const useClientCounts = () => useQuery(clientCounts).data;
+export const useClientCounts = () => useCounts(clientCounts);
 
 export function useClient(id) {
   const {record, request} = useRecord(clients, id);

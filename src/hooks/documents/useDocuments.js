@@ -6,6 +6,7 @@ import {
   documents,
 } from '~redux/slices/documentsSlice';
 import {useActions} from '../data/useActions';
+import {useCounts} from '../data/useCounts';
 import {useQuery} from '../data/useQuery';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
@@ -18,7 +19,7 @@ export function useDocumentList({overdue, ...filter}) {
   return useRecordList(documents, {...filter, ...overdueFilter});
 }
 
-export const useDocumentCounts = type => useQuery(documentCounts, {type}).data;
+export const useDocumentCounts = type => useCounts(documentCounts, {type});
 
 export function useDocument(id) {
   const {record, request} = useRecord(documents, id);

@@ -1,12 +1,12 @@
 import {itemActions, itemCounts, items} from '~redux/slices/itemsSlice';
 import {useActions} from '../data/useActions';
-import {useQuery} from '../data/useQuery';
+import {useCounts} from '../data/useCounts';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
 
 export const useItemList = filter => useRecordList(items, filter);
 
-export const useItemCounts = () => useQuery(itemCounts).data;
+export const useItemCounts = () => useCounts(itemCounts);
 
 export function useItem(id) {
   const {record, request} = useRecord(items, id);

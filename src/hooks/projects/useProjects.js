@@ -3,15 +3,16 @@ import {
   projectActions,
   projectCounts,
   projects,
+  selectWorkableProjects,
 } from '~redux/slices/projectsSlice';
 import {useActions} from '../data/useActions';
-import {useQuery} from '../data/useQuery';
+import {useCounts} from '../data/useCounts';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
 
 export const useProjectList = filter => useRecordList(projects, filter);
 
-export const useProjectCounts = () => useQuery(projectCounts).data;
+export const useProjectCounts = () => useCounts(projectCounts);
 
 export function useProject(id) {
   const {record, request} = useRecord(projects, id);
@@ -21,5 +22,7 @@ export function useProject(id) {
 /** Returns the project if it is on the device, without a request. */
 export const useCachedProject = id =>
   useSelector(state => projects.selectEntities(state)[id]);
+
+export const useWorkableProjects = () => useSelector(selectWorkableProjects);
 
 export const useProjectActions = () => useActions(projectActions);

@@ -6,7 +6,7 @@ import {
   recurringRules,
 } from '~redux/slices/recurringRulesSlice';
 import {useActions} from '../data/useActions';
-import {useQuery} from '../data/useQuery';
+import {useCounts} from '../data/useCounts';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
 import {useOrganisation} from '../useSession';
@@ -14,7 +14,7 @@ import {useOrganisation} from '../useSession';
 export const useRecurringRuleList = filter =>
   useRecordList(recurringRules, filter);
 
-export const useRecurringRuleCounts = () => useQuery(recurringRuleCounts).data;
+export const useRecurringRuleCounts = () => useCounts(recurringRuleCounts);
 
 export function useRecurringRule(id) {
   const {record, request} = useRecord(recurringRules, id);

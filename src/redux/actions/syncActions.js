@@ -4,10 +4,13 @@ import {RESOURCES} from '../resources';
 import {fetchSession} from './sessionActions';
 import {documents} from '../slices/documentsSlice';
 import {members} from '../slices/membersSlice';
+import {selectWorkableProjects} from '../slices/projectsSlice';
 import {selectSession} from '../slices/sessionSlice';
 import {allResourcesChanged, resourcesChanged} from '../slices/syncSlice';
+import {projectTimeSummary, timeEntries} from '../slices/timeEntriesSlice';
 
 const SESSION_RESOURCES = ['members', 'organisation'];
+const MAX_TIME_SUMMARY_COUNT = 8;
 
 const fetchResourceSets = resources => async (dispatch, getState) => {
   const {member} = selectSession(getState());
@@ -30,6 +33,23 @@ const fetchLogos = () => (dispatch, getState, services) => {
   );
 };
 
+/** Takes the projects with most of the cached entries first. */
+const fetchTimeSummaries = () => (dispatch, getState) => {
+  const entryCounts = _.countBy(
+    timeEntries.selectEntities(getState()),
+    'projectId',
+  );
+  const projects = _.sortBy(
+    selectWorkableProjects(getState()),
+    ({id}) => -(entryCounts[id] ?? 0),
+  );
+  return Promise.allSettled(
+    _.take(projects, MAX_TIME_SUMMARY_COUNT).map(({id}) =>
+      dispatch(projectTimeSummary.fetchData(id)),
+    ),
+  );
+};
+
 const fetchSessionAndLogos = () => async dispatch => {
   await dispatch(fetchSession());
   await dispatch(fetchLogos());
@@ -40,6 +60,7 @@ export const fetchWorkingSet = () => async dispatch => {
   await dispatch(fetchSession());
   await dispatch(fetchResourceSets(RESOURCES));
   await dispatch(fetchLogos());
+  await dispatch(fetchTimeSummaries());
 };
 
 /** Keeps the cache current. Returns a function that stops it. */

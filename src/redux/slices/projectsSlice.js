@@ -1,6 +1,11 @@
 import {projectListing} from '@kaambahi/domain/listings/projects';
+import {canWorkOnProject} from '@kaambahi/domain/projects/access';
+import {isProjectOpen} from '@kaambahi/domain/projects/status';
+import {createSelector} from '@reduxjs/toolkit';
+import _ from 'lodash';
 import {createQuery} from '../cache/queries';
 import {createResource} from '../cache/resource';
+import {selectMember} from './sessionSlice';
 
 export const projects = createResource({
   name: 'projects',
@@ -13,6 +18,17 @@ export const projects = createResource({
     {open: true},
   ],
 });
+
+/** The cached projects on which the member can log time. */
+export const selectWorkableProjects = createSelector(
+  [projects.selectEntities, selectMember],
+  (entities, member) =>
+    _.filter(
+      entities,
+      project =>
+        member && isProjectOpen(project) && canWorkOnProject(member, project),
+    ),
+);
 
 export const projectCounts = createQuery({
   name: 'projectCounts',

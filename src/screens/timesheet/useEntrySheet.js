@@ -2,6 +2,7 @@ import {useCallback, useState} from 'react';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {EntrySheet} from './components/EntrySheet';
+import {NewEntrySheet} from './components/NewEntrySheet';
 
 /** `openEntry` takes a saved entry, or the first values of a new one. The caller renders `entrySheet`. */
 export function useEntrySheet() {
@@ -23,10 +24,9 @@ export function useEntrySheet() {
     [dialogs, t],
   );
 
+  const Sheet = entry?.projectId ? EntrySheet : NewEntrySheet;
   return {
     openEntry,
-    entrySheet: entry && (
-      <EntrySheet entry={entry} onClose={() => setEntry(null)} />
-    ),
+    entrySheet: entry && <Sheet entry={entry} onClose={() => setEntry(null)} />,
   };
 }

@@ -19,7 +19,7 @@ function getEntryKind(entry) {
   return isTimerRunning(entry) ? 'timer' : 'saved';
 }
 
-export const EntrySheet = ({entry, onClose}) => {
+export const EntrySheet = ({entry, defaults, onClose}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const today = useToday();
@@ -28,17 +28,20 @@ export const EntrySheet = ({entry, onClose}) => {
   const {startTimer} = useTimer();
   const kind = getEntryKind(entry);
 
-  const form = useEntryForm(entry, async ({fields, changes}) => {
-    if (kind === 'new') {
-      await createEntry({...fields, id: newId});
-      dialogs.showToast({
-        message: t('time.logged', {duration: formatDuration(fields.minutes)}),
-      });
-    } else {
-      await updateEntry(entry, changes);
-    }
-    onClose();
-  });
+  const form = useEntryForm(
+    {...defaults, ...entry},
+    async ({fields, changes}) => {
+      if (kind === 'new') {
+        await createEntry({...fields, id: newId});
+        dialogs.showToast({
+          message: t('time.logged', {duration: formatDuration(fields.minutes)}),
+        });
+      } else {
+        await updateEntry(entry, changes);
+      }
+      onClose();
+    },
+  );
   const {projectId, date, minutes} = form.values;
   const canStartTimer =
     kind === 'new' && projectId !== null && date === today && minutes === '';

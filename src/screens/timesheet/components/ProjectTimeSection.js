@@ -1,10 +1,14 @@
 import {canManageProject} from '@kaambahi/domain/projects/access';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {StyleSheet, View} from 'react-native';
-import {DetailRow, ListRow} from '~components';
+import {AppText, DetailRow, ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useIsOnline} from '~hooks/data/useIsOnline';
 import {useMemberName} from '~hooks/members/useMembers';
-import {useProjectTimeSummary} from '~hooks/time/useProjectTime';
+import {
+  useLoggedMinutes,
+  useProjectTimeSummary,
+} from '~hooks/time/useProjectTime';
 import {useCurrentMember} from '~hooks/useSession';
 import {spacing} from '~theme';
 import {useEntrySheet} from '../useEntrySheet';
@@ -32,12 +36,32 @@ const BillableTotals = ({summary: {minutes, billableMinutes}}) => {
   );
 };
 
+/** The project's record has its total, even when its summary is not cached. */
+const CachedTotal = ({project}) => {
+  const {t} = useTranslation();
+  const minutes = useLoggedMinutes(project);
+
+  return (
+    <View style={styles.totals}>
+      <DetailRow
+        isStrong
+        label={t('time.total')}
+        value={formatDuration(minutes)}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('time.totalOnly')}
+      </AppText>
+    </View>
+  );
+};
+
 export const ProjectTimeSection = ({project}) => {
   const {t} = useTranslation();
   const member = useCurrentMember();
   const getMemberName = useMemberName();
   const {summary, request} = useProjectTimeSummary(project.id);
   const {entrySheet, openEntry} = useEntrySheet();
+  const isOnline = useIsOnline();
   const shares = summary?.members ?? [];
 
   return (
@@ -45,14 +69,18 @@ export const ProjectTimeSection = ({project}) => {
       <TimeSection
         title={t('time.summary')}
         scope={{projectId: project.id, subtitle: project.name}}
-        request={request}
+        request={{...request, hasData: request.hasData || !isOnline}}
         isEmpty={summary?.minutes === 0}
         hasMore={shares.some(
           ({memberId}) =>
             memberId === member.id || canManageProject(member, project),
         )}
         onAdd={openEntry}>
-        <BillableTotals summary={summary} />
+        {summary ? (
+          <BillableTotals summary={summary} />
+        ) : (
+          <CachedTotal project={project} />
+        )}
         {shares.map(({memberId, minutes}) => (
           <ListRow
             key={memberId}
