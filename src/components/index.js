@@ -24,6 +24,7 @@ export {TileGrid} from './content/TileGrid';
 export {Timeline} from './content/Timeline';
 export {UnsentMarker} from './content/UnsentMarker';
 
+export {estimateAmountWidth} from './controls/AmountControl';
 export {ControlFrame} from './controls/ControlFrame';
 export {DateControl} from './controls/DateControl';
 export {MultiSelectControl} from './controls/MultiSelectControl';
@@ -37,6 +38,7 @@ export {TextControl} from './controls/TextControl';
 
 export {FieldRow} from './forms/FieldRow';
 export {
+  AmountField,
   DateField,
   FieldError,
   MultiSelectField,

@@ -58,7 +58,7 @@ test('a second instalment proposes no second deduction', async ({
 
   await app.tapButton('Record payment');
 
-  await expect(app.getField('Amount received')).toHaveValue('58000.00');
+  await expect(app.getField('Amount received')).toHaveValue('58,000.00');
   await expect(app.getField('TDS deducted')).toHaveValue('0.00');
 });
 
@@ -73,7 +73,7 @@ test('a credit note lowers the proposed TDS', async ({app, server}) => {
 
   await app.tapButton('Record payment');
 
-  await expect(app.getField('TDS deducted')).toHaveValue('9800.00');
+  await expect(app.getField('TDS deducted')).toHaveValue('9,800.00');
 });
 
 test('TDS added for a client without a rate lowers the amount', async ({
@@ -87,7 +87,7 @@ test('TDS added for a client without a rate lowers the amount', async ({
   await app.tapButton('Add TDS');
   await app.fillField('TDS deducted', '2,000');
 
-  await expect(app.getField('Amount received')).toHaveValue('116000.00');
+  await expect(app.getField('Amount received')).toHaveValue('1,16,000.00');
 });
 
 test('a transfer is spread oldest first', async ({app, server}) => {

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {useFormField} from '~hooks/forms/useFormField';
+import {AmountControl} from '../controls/AmountControl';
 import {ControlFrame} from '../controls/ControlFrame';
 import {DateControl} from '../controls/DateControl';
 import {MultiSelectControl} from '../controls/MultiSelectControl';
@@ -18,6 +19,7 @@ function createField(Control) {
 }
 
 export const TextField = createField(TextControl);
+export const AmountField = createField(AmountControl);
 export const SelectField = createField(SelectControl);
 export const MultiSelectField = createField(MultiSelectControl);
 export const DateField = createField(DateControl);

@@ -1,6 +1,6 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
-import {Card, FormPage, TextField} from '~components';
+import {AmountField, Card, FormPage} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useDepositForm} from '~hooks/bankLines/useDepositForm';
 import {AllocationEditor} from '~screens/receipts/components/AllocationEditor';
@@ -23,10 +23,8 @@ export const DepositForm = ({line, client, invoices, suggestedAllocations}) => {
       subtitle={client.name}
       submitLabel={t('bankLines.allocate.submit')}>
       <Card>
-        <TextField
+        <AmountField
           name="amount"
-          preset="decimal"
-          prefix="₹"
           label={t('bankLines.allocate.amount')}
           hint={t('bankLines.allocate.amountHint', {
             amount: formatRupees(line.unmatchedAmount),

@@ -4,6 +4,7 @@ import {creditApplicationSchema} from '@kaambahi/domain/schemas/creditNotes';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {
+  AmountField,
   BottomSheet,
   EmptyState,
   FormSheet,
@@ -15,7 +16,6 @@ import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';
 import {useOpenInvoices} from '~hooks/receipts/useOpenInvoices';
-import {AmountField} from './AmountField';
 
 const ApplyCreditForm = ({note, proposedInvoice, onClose}) => {
   const {t} = useTranslation();
@@ -71,7 +71,7 @@ const ApplyCreditForm = ({note, proposedInvoice, onClose}) => {
         onSearch={setQuery}
         onChange={selectInvoice}
       />
-      <AmountField />
+      <AmountField name="amount" label={t('creditNotes.amount')} />
     </FormSheet>
   );
 };

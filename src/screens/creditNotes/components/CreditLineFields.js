@@ -1,7 +1,14 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FieldError, FieldRow, OptionRow, TextField} from '~components';
+import {
+  AmountField,
+  estimateAmountWidth,
+  FieldError,
+  FieldRow,
+  OptionRow,
+  TextField,
+} from '~components';
 import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {LinesSection} from '~screens/documents/components/LinesSection';
@@ -29,7 +36,11 @@ const CreditLine = memo(({line, name, isTaxed, setValue}) => {
       />
       {line.isSelected && (
         <View style={styles.fields}>
-          <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
+          <FieldRow
+            minFieldWidth={Math.max(
+              MIN_FIELD_WIDTH,
+              estimateAmountWidth(line.unitPrice),
+            )}>
             <TextField
               selectTextOnFocus
               name={`${name}.qty`}
@@ -37,11 +48,8 @@ const CreditLine = memo(({line, name, isTaxed, setValue}) => {
               suffix={line.unit}
               label={t('documents.lines.quantity')}
             />
-            <TextField
-              selectTextOnFocus
+            <AmountField
               name={`${name}.unitPrice`}
-              preset="decimal"
-              prefix="₹"
               label={t('creditNotes.form.price')}
             />
           </FieldRow>

@@ -6,7 +6,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useToday} from '~hooks/useToday';
 import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';
-import {AmountAndDateFields} from './AmountField';
+import {AmountAndDateFields} from './AmountAndDateFields';
 
 export const RefundSheet = ({note, onClose}) => {
   const {t} = useTranslation();
@@ -37,6 +37,7 @@ export const RefundSheet = ({note, onClose}) => {
         number: note.number,
       })}>
       <AmountAndDateFields
+        maximumAmount={note.unusedCredit}
         dateLabel={t('creditNotes.refund.date')}
         minimumDate={note.date}
       />

@@ -5,7 +5,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useToday} from '~hooks/useToday';
 import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';
-import {AmountAndDateFields} from './AmountField';
+import {AmountAndDateFields} from './AmountAndDateFields';
 
 export const WriteOffSheet = ({invoice, onClose}) => {
   const {t} = useTranslation();
@@ -25,6 +25,7 @@ export const WriteOffSheet = ({invoice, onClose}) => {
       {...sheetProps}
       subtitle={t('payments.balance', {amount: formatRupees(balance), number})}>
       <AmountAndDateFields
+        maximumAmount={balance}
         dateLabel={t('creditNotes.write_off.date')}
         minimumDate={invoice.date}
       />

@@ -1,7 +1,9 @@
 import {ITEM_KINDS} from '@kaambahi/domain/schemas/items';
 import {useNavigation} from '@react-navigation/native';
 import {
+  AmountField,
   Card,
+  estimateAmountWidth,
   FieldRow,
   FormPage,
   Section,
@@ -12,6 +14,7 @@ import {
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useItemForm} from '~hooks/items/useItemForm';
+import {sizes} from '~theme';
 import {GstRateField} from './GstRateField';
 
 export const ItemForm = ({title, item}) => {
@@ -25,7 +28,7 @@ export const ItemForm = ({title, item}) => {
       navigation.goBack();
     },
   });
-  const {kind} = form.values;
+  const {kind, unitPrice} = form.values;
 
   return (
     <FormPage form={form} title={title} submitLabel={t('items.save')}>
@@ -39,13 +42,12 @@ export const ItemForm = ({title, item}) => {
           }))}
         />
         <TextField name="name" label={t('items.fields.name')} />
-        <FieldRow>
-          <TextField
+        <FieldRow
+          minFieldWidth={Math.max(sizes.field, estimateAmountWidth(unitPrice))}>
+          <AmountField
             name="unitPrice"
             label={t('items.fields.unitPrice')}
             hint={t('items.hints.unitPrice')}
-            preset="decimal"
-            prefix="₹"
           />
           <TextField
             name="unit"

@@ -1,5 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {Card, FormPage, SegmentedField, TextField} from '~components';
+import {
+  AmountField,
+  Card,
+  FormPage,
+  SegmentedField,
+  TextField,
+} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberForm} from '~hooks/members/useMemberForm';
@@ -48,13 +54,11 @@ export const MemberForm = ({member}) => {
             label: t(`menu.roles.${value}`),
           }))}
         />
-        <TextField
+        <AmountField
           isOptional
           name="hourlyCost"
           label={t('members.fields.hourlyCost')}
           hint={t('members.hints.hourlyCost')}
-          preset="decimal"
-          prefix="₹"
         />
       </Card>
     </FormPage>

@@ -1,5 +1,6 @@
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {
+  AmountField,
   Button,
   ButtonRow,
   DateField,
@@ -59,12 +60,7 @@ export const PaymentReportSheet = ({report, onClose}) => {
           tdsRate={tdsRate}
         />
       ) : (
-        <TextField
-          name="amount"
-          preset="decimal"
-          prefix="₹"
-          label={t('payments.amount')}
-        />
+        <AmountField name="amount" label={t('payments.amount')} />
       )}
       <DateField name="date" label={t('payments.date')} maximumDate={today} />
     </FormSheet>

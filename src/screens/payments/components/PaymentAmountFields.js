@@ -13,13 +13,18 @@ import _ from 'lodash';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, FieldRow, TextButton, TextField} from '~components';
+import {
+  AmountField,
+  AppText,
+  estimateAmountWidth,
+  FieldRow,
+  TextButton,
+} from '~components';
 import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 const MIN_FIELD_WIDTH = 130;
-const MONEY_PROPS = {preset: 'decimal', prefix: '₹', selectTextOnFocus: true};
 
 const TdsExplanation = ({invoice, tdsRate, balanceAfter}) => {
   const {t} = useTranslation();
@@ -74,16 +79,18 @@ export const PaymentAmountFields = ({invoice, tdsRate, isAmountKnown}) => {
 
   return (
     <View style={styles.group}>
-      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
-        <TextField
-          {...MONEY_PROPS}
+      <FieldRow
+        minFieldWidth={Math.max(
+          MIN_FIELD_WIDTH,
+          estimateAmountWidth(invoice.balance),
+        )}>
+        <AmountField
           name="amount"
           label={t('payments.amount')}
           onChange={handleAmountChange}
         />
         {showsTds && (
-          <TextField
-            {...MONEY_PROPS}
+          <AmountField
             autoFocus={isTdsTyped}
             name="tds"
             label={t('payments.tds.label')}

@@ -1,6 +1,7 @@
 import {PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
 import {useNavigation} from '@react-navigation/native';
 import {
+  AmountField,
   Card,
   DateField,
   FieldRow,
@@ -81,13 +82,11 @@ export const ProjectForm = ({title, project}) => {
             preset="decimal"
             suffix={t('projects.hoursSuffix')}
           />
-          <TextField
+          <AmountField
             isOptional
             name="hourlyRate"
             label={t('projects.fields.hourlyRate')}
             hint={t('projects.hints.hourlyRate')}
-            preset="decimal"
-            prefix="₹"
           />
         </FieldRow>
       </Section>

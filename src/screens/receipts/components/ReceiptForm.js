@@ -1,6 +1,6 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
-import {Card, FormPage, Section, TextField} from '~components';
+import {AmountField, Card, FormPage, Section} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useReceiptForm} from '~hooks/receipts/useReceiptForm';
@@ -31,11 +31,9 @@ export const ReceiptForm = ({client, invoices}) => {
       subtitle={client.name}
       submitLabel={t('payments.save')}>
       <Card>
-        <TextField
+        <AmountField
           autoFocus
           name="amount"
-          preset="decimal"
-          prefix="₹"
           label={t('receipts.amount')}
           hint={t('receipts.amountHint', {
             balance: formatRupees(client.balanceDue),

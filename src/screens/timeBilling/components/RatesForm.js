@@ -1,7 +1,7 @@
 import {projectRatesSchema} from '@kaambahi/domain/schemas/projects';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {AppText, Card, FormPage, Section, TextField} from '~components';
+import {AmountField, AppText, Card, FormPage, Section} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
@@ -36,12 +36,10 @@ export const RatesForm = ({project}) => {
       subtitle={project.name}
       submitLabel={t('timeBilling.rates.save')}>
       <Card>
-        <TextField
+        <AmountField
           name="hourlyRate"
           label={t('timeBilling.rates.project')}
           hint={t('timeBilling.rates.projectHint')}
-          preset="decimal"
-          prefix="₹"
         />
       </Card>
       <Section title={t('timeBilling.rates.members')}>
@@ -49,13 +47,11 @@ export const RatesForm = ({project}) => {
           {t('timeBilling.rates.membersHint')}
         </AppText>
         {_.sortBy(memberIds, getMemberName).map(memberId => (
-          <TextField
+          <AmountField
             key={memberId}
             name={`memberRates.${memberId}`}
             label={getMemberName(memberId)}
             placeholder={t('timeBilling.rates.project')}
-            preset="decimal"
-            prefix="₹"
           />
         ))}
       </Section>

@@ -1,21 +1,23 @@
 import {DISCOUNT_UNITS} from '@kaambahi/domain/documents/form';
 import {memo} from 'react';
-import {FieldRow, SegmentedField, TextField} from '~components';
+import {AmountField, FieldRow, SegmentedField, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
 export const DiscountFields = memo(({unit}) => {
   const {t} = useTranslation();
+  const fieldProps = {
+    name: 'discount',
+    label: t('documents.editor.discount'),
+    placeholder: '0',
+  };
 
   return (
     <FieldRow>
-      <TextField
-        name="discount"
-        preset="decimal"
-        label={t('documents.editor.discount')}
-        placeholder="0"
-        prefix={unit === 'rupees' ? '₹' : undefined}
-        suffix={unit === 'percent' ? '%' : undefined}
-      />
+      {unit === 'rupees' ? (
+        <AmountField {...fieldProps} />
+      ) : (
+        <TextField {...fieldProps} preset="decimal" suffix="%" />
+      )}
       <SegmentedField
         name="discountUnit"
         label={t('documents.editor.discountUnit')}

@@ -1,7 +1,7 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {DetailRow, FieldRow, TextField} from '~components';
+import {AmountField, DetailRow, FieldRow, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {GstRateField} from '~screens/items/components/GstRateField';
 import {sizes, spacing} from '~theme';
@@ -43,11 +43,8 @@ export const LineFields = memo(({path, minutes, isTaxed, autoFocus}) => {
           />
         </FieldRow>
       )}
-      <TextField
-        selectTextOnFocus
+      <AmountField
         name={`${path}.unitPrice`}
-        preset="decimal"
-        prefix="₹"
         label={t(minutes ? 'timeBilling.line.rate' : 'documents.lines.price')}
       />
       {isTaxed && (
