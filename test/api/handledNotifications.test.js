@@ -10,7 +10,13 @@ import {
   submitReport,
 } from '../support/paymentLinks.js';
 import {describeApi} from '../support/suites.js';
-import {createTimeTeam} from '../support/time.js';
+import {
+  createTimeTeam,
+  getWeekPath,
+  logTime,
+  submitWeek,
+} from '../support/time.js';
+import {createProject} from '../support/work.js';
 
 const listUnreadKinds = async api =>
   _.map((await api.get('/notifications?read=false')).items, 'kind');
@@ -74,5 +80,47 @@ describeApi('notifications of a handled payment report', server => {
     await admin.post(`/payment-reports/${report.id}/confirm`);
 
     assert.ok((await listUnreadKinds(manager)).includes('payment_reported'));
+  });
+});
+
+describeApi('notifications of a handled week', server => {
+  let team, weekPath;
+
+  beforeEach(async () => {
+    team = await createTimeTeam(server);
+    weekPath = getWeekPath(team.member);
+    await logTime(team.member, team.project);
+  });
+
+  for (const action of ['approve', 'reject']) {
+    it(`are read for every approver after ${action}`, async () => {
+      await submitWeek(team.member);
+
+      await team.manager.post(`${weekPath}/${action}`, {reason: 'Too long'});
+
+      assert.deepEqual(await listUnreadKinds(team.admin), []);
+    });
+  }
+
+  it('stay unread for the others after a partial sign-off', async () => {
+    const otherProject = await createProject(team.admin, {
+      memberIds: [team.member.member.id],
+    });
+    await logTime(team.member, otherProject);
+    await submitWeek(team.member);
+
+    await team.manager.post(`${weekPath}/approve`);
+
+    assert.deepEqual(await listUnreadKinds(team.manager), []);
+    assert.deepEqual(await listUnreadKinds(team.admin), ['week_submitted']);
+  });
+
+  it('are read for the member who resubmits a rejected week', async () => {
+    await submitWeek(team.member);
+    await team.manager.post(`${weekPath}/reject`, {reason: 'Too long'});
+
+    await submitWeek(team.member);
+
+    assert.deepEqual(await listUnreadKinds(team.member), ['task_assigned']);
   });
 });

@@ -10,8 +10,15 @@ import {parseWeekId} from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
-import {notifyMembers} from '../notifications.js';
+import {notifyMembers, resolveNotifications} from '../notifications.js';
 import {presentWeek, requireVisibleWeek} from './weeks.js';
+
+const WEEK_KINDS = [
+  'week_submitted',
+  'week_approved',
+  'week_rejected',
+  'week_reopened',
+];
 
 async function lockWeek(context, id) {
   await context.store.timeEntries.lockMember(parseWeekId(id).memberId);
@@ -21,13 +28,16 @@ async function lockWeek(context, id) {
 const listApproverIds = ({store, orgId}, week) =>
   store.timesheetWeeks.listApproverIds(orgId, _.map(week.projects, 'id'));
 
-const notifyOfWeek = (context, week, kind, memberIds = [week.memberId]) =>
-  notifyMembers(context, {
+/** A week's new status supersedes its earlier notifications. */
+async function notifyOfWeek(context, week, kind, memberIds = [week.memberId]) {
+  await resolveNotifications(context, {recordId: week.id, kinds: WEEK_KINDS});
+  await notifyMembers(context, {
     memberIds,
     kind,
     recordId: week.id,
     params: {weekStart: week.startDate},
   });
+}
 
 async function saveWeek(context, week, action, details) {
   const {store, member} = context;
@@ -74,6 +84,12 @@ export async function approveWeek(context, {id}) {
   const week = applyApproval(current, context.member);
   if (week.status === 'approved') {
     await notifyOfWeek(context, week, 'week_approved');
+  } else {
+    await resolveNotifications(context, {
+      recordId: id,
+      kinds: ['week_submitted'],
+      memberId: context.member.id,
+    });
   }
   return saveWeek(context, week, 'week_approved', {
     projectIds: _.difference(
