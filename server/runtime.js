@@ -1,16 +1,14 @@
 import {once} from 'node:events';
 import {readFile} from 'node:fs/promises';
-import {createServer} from 'node:http';
 import {createFontLibrary} from '@kaambahi/domain/print/fonts';
 import {createApp} from './app.js';
-import {createRequestTracker} from './http/requestTracker.js';
+import {createHttpServer} from './http/httpServer.js';
 import {createLiveUpdates} from './http/liveUpdates.js';
+import {createRequestTracker} from './http/requestTracker.js';
 import {defineJobs} from './jobs/definitions.js';
 import {ROUTES} from './routes/index.js';
 
 const FONT_DIRECTORY = new URL('../assets/fonts/', import.meta.url);
-// Above the 60 seconds usual in proxies, so that none reuses a connection as it closes.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /**
  * Assembles a server from the parts that an entry point hands in: `store`,
@@ -26,10 +24,7 @@ export async function createRuntime(handedInParts, routes = ROUTES) {
     ),
     liveUpdates: createLiveUpdates(handedInParts),
   };
-  const httpServer = createServer(
-    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
-    createApp(parts, routes),
-  );
+  const httpServer = createHttpServer(createApp(parts, routes));
   parts.liveUpdates.attachServer(httpServer);
   const requestTracker = createRequestTracker(httpServer);
   const jobDefinitions = defineJobs(parts);
