@@ -7,6 +7,7 @@ import {
   sumMoneyBy,
   ZERO,
 } from './money.js';
+import {addFields} from './objects.js';
 
 /** In the order that they are listed within one day. */
 const ENTRY_KINDS = [
@@ -38,7 +39,7 @@ function listDocumentEntries(document) {
   const source = {recordId: id, documentId: id, date};
   const invoiceNumbers = _.compact([document.invoiceNumber]);
   return _.compact([
-    buildEntry(type, total, {...source, number, invoiceNumbers}),
+    buildEntry(type, total, {number, invoiceNumbers, ...source}),
     isPositive(paidBeforeImport) &&
       buildEntry('earlier_payment', paidBeforeImport, {
         ...source,
@@ -69,8 +70,9 @@ function listTransferEntries(payments) {
   const deductions = payments.filter(({tds}) => isPositive(tds));
   return _.compact([
     buildEntry('payment', sumMoneyBy(payments, 'amount'), {
+      method: payments[0].method,
+      reference: payments[0].reference,
       ...describeTransfer(payments),
-      ..._.pick(payments[0], ['method', 'reference']),
     }),
     deductions.length > 0 &&
       buildEntry(
@@ -114,7 +116,7 @@ export function buildStatement(records, from) {
   let balance = openingBalance;
   const entries = periodEntries.map(entry => {
     balance = addMoney(balance, entry.amount);
-    return {...entry, balance};
+    return addFields(entry, {balance});
   });
   const totals = Object.fromEntries(
     ENTRY_KINDS.map(kind => [

@@ -8,6 +8,7 @@ import {
   sumMoneyBy,
   ZERO,
 } from '../money.js';
+import {addFields} from '../objects.js';
 import {MINUTES_PER_HOUR} from '../time/durations.js';
 import {allocateDiscount} from './discount.js';
 
@@ -65,7 +66,7 @@ export function calculateTotals({lines, discount, taxTreatment}) {
       taxTreatment === 'none'
         ? ZERO
         : calculatePercentage(taxable, line.gstRate);
-    return {...line, taxable, tax};
+    return addFields(line, {taxable, tax});
   });
 
   const taxSummary = summariseTax(taxedLines, taxTreatment);

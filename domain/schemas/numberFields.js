@@ -4,26 +4,40 @@ import {isPositive, parseDecimal, roundMoney} from '../money.js';
 
 const MAX_QUANTITY = '1000000000';
 
-/** Parses a string or number into a Big from 0 to `max`. It never rounds. */
-export const createDecimalField = ({
-  unit = 'none',
-  scale,
-  max,
-  formatMessage,
-  rangeMessage,
-}) =>
+function findDecimalProblem(
+  decimal,
+  {scale, max, formatMessage, rangeMessage},
+) {
+  if (decimal === null) {
+    return formatMessage;
+  }
+  if (decimal.lt(0)) {
+    return 'This cannot be negative.';
+  }
+  if (decimal.gt(max)) {
+    return rangeMessage;
+  }
+  if (!decimal.round(scale).eq(decimal)) {
+    return scale === 0
+      ? 'Enter a whole number.'
+      : `Use at most ${scale} decimal places.`;
+  }
+  return null;
+}
+
+/** Parses a string or number into a Big from 0 to `max`, with up to `scale` decimals. It never rounds. */
+export const createDecimalField = ({unit = 'none', ...rules}) =>
   z
-    .union([z.string(), z.number()], formatMessage)
-    .transform(value => parseDecimal(value, unit))
-    .refine(decimal => decimal !== null, {error: formatMessage, abort: true})
-    .refine(decimal => decimal.gte(0), 'This cannot be negative.')
-    .refine(decimal => decimal.lte(max), rangeMessage)
-    .refine(
-      decimal => decimal.round(scale).eq(decimal),
-      scale === 0
-        ? 'Enter a whole number.'
-        : `Use at most ${scale} decimal places.`,
-    );
+    .union([z.string(), z.number()], rules.formatMessage)
+    .transform((value, context) => {
+      const decimal = parseDecimal(value, unit);
+      const message = findDecimalProblem(decimal, rules);
+      if (message) {
+        context.issues.push({code: 'custom', message, input: value});
+        return z.NEVER;
+      }
+      return decimal;
+    });
 
 export function createIntegerField(min, max) {
   const message = `Enter a number from ${min} to ${max}.`;
