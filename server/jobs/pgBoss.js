@@ -1,5 +1,5 @@
 import PgBoss from 'pg-boss';
-import {runTransaction} from '../store/database.js';
+import {runTransaction} from '../store/transaction.js';
 import {createBackgroundDatabase, toBossDatabase} from './bossDatabase.js';
 
 const STOP_TIMEOUT_MS = 20_000;

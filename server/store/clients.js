@@ -1,4 +1,5 @@
 import {compactPhoneSearch} from '@kaambahi/domain/listings/clients';
+import _ from 'lodash';
 import {toContainsPattern} from './database.js';
 
 const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gstin,
@@ -10,10 +11,30 @@ const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gst
 
 const TRIGRAM_LENGTH = 3;
 
-// Makes a search use the trigram index. The planner would otherwise read clients in name order,
+const SELECT_PAGE = `
+  SELECT ${COLUMNS} FROM matches c
+  WHERE c.org_id = $1
+    AND ($3::boolean IS NULL OR c.archived = $3)
+    AND ($4::text IS NULL OR (lower(c.name) COLLATE "C", c.id) > (lower($4), $5))
+    AND ($6::uuid IS NULL OR c.id IN (
+      SELECT client_id FROM projects WHERE org_id = $1 AND $6 = ANY(member_ids)))
+  ORDER BY lower(c.name) COLLATE "C", c.id LIMIT $7`;
+
+const MATCHES_PATTERNS =
+  'search_text LIKE ANY(ARRAY(SELECT lower(unnest($2::text[]))))';
+
+const LIST_CLIENTS = `
+  WITH matches AS (SELECT * FROM clients WHERE $2::text[] IS NULL OR ${MATCHES_PATTERNS})
+  ${SELECT_PAGE}`;
+
+// Materialised to use the trigram index. The planner would otherwise read clients in name order,
 // expecting matches early, although names that share a word sort together.
-const getMaterialization = q =>
-  q?.length >= TRIGRAM_LENGTH ? 'MATERIALIZED' : 'NOT MATERIALIZED';
+const SEARCH_CLIENTS = `
+  WITH matches AS MATERIALIZED (SELECT * FROM clients WHERE ${MATCHES_PATTERNS})
+  ${SELECT_PAGE}`;
+
+const toPatterns = q =>
+  q ? _.uniq([q, compactPhoneSearch(q)]).map(toContainsPattern) : null;
 
 const toValues = client => [
   client.orgId,
@@ -42,29 +63,20 @@ export const createClientStore = db => ({
       [orgId, id],
     ),
 
-  list: (orgId, {archived, viewerId, q, after, limit}) =>
-    db.queryRows(
-      `WITH matches AS ${getMaterialization(q)} (
-         SELECT * FROM clients
-         WHERE org_id = $1
-           AND ($3::text IS NULL OR search_text LIKE lower($3) OR search_text LIKE lower($7)))
-       SELECT ${COLUMNS} FROM matches c
-       WHERE ($2::boolean IS NULL OR c.archived = $2)
-         AND ($4::text IS NULL OR (lower(c.name) COLLATE "C", c.id) > (lower($4), $5))
-         AND ($8::uuid IS NULL OR c.id IN (
-           SELECT client_id FROM projects WHERE org_id = $1 AND $8 = ANY(member_ids)))
-       ORDER BY lower(c.name) COLLATE "C", c.id LIMIT $6`,
-      [
-        orgId,
-        archived,
-        toContainsPattern(q),
-        after?.name,
-        after?.id,
-        limit,
-        toContainsPattern(compactPhoneSearch(q)),
-        viewerId,
-      ],
-    ),
+  list(orgId, {archived, viewerId, q, after, limit}) {
+    const values = [
+      orgId,
+      toPatterns(q),
+      archived,
+      after?.name,
+      after?.id,
+      viewerId,
+      limit,
+    ];
+    return q?.length >= TRIGRAM_LENGTH
+      ? db.queryPreparedRows(SEARCH_CLIENTS, values)
+      : db.queryRows(LIST_CLIENTS, values);
+  },
 
   count: (orgId, {viewerId}) =>
     db.queryRow(

@@ -10,12 +10,11 @@ const REFUSAL_CODES_BY_CONSTRAINT = {
 // Connection, read-only standby, idle timeout, deadlock, resource, lock,
 // shutdown and I/O errors: a retry may succeed.
 const TRANSIENT_SQLSTATE = /^(08|25006|25P03|40|53|55|57|58)/;
-const CONSTRAINT_SQLSTATE = /^23/;
 
 const getStatementName = _.memoize(() => _.uniqueId('statement_'));
 const toFieldName = _.memoize(_.camelCase);
 
-function throwUnavailable(error) {
+export function throwUnavailable(error) {
   throw new Refusal('service_unavailable', {}, {cause: error});
 }
 
@@ -33,22 +32,17 @@ export function throwTranslated(error) {
   throw error;
 }
 
-/** Only a constraint violation proves a rollback. After any other error the write may be durable. */
-function throwCommitError(error) {
-  if (CONSTRAINT_SQLSTATE.test(error.code)) {
-    throwTranslated(error);
-  }
-  throwUnavailable(error);
-}
-
 function toRecords({fields, rows}) {
   const fieldNames = fields.map(field => toFieldName(field.name));
   // pg's query object outlives minor garbage collections, so the rows are moved out of it.
   return rows.splice(0).map(row => _.zipObject(fieldNames, row));
 }
 
-/** Wraps a pool or a client. Rows come back with camelCase field names. */
-export function createDatabase(connection) {
+/**
+ * Wraps a pool or a client. Rows come back with camelCase field names.
+ * A transaction passes `deferReply`, which receives the promise of each `send`.
+ */
+export function createDatabase(connection, deferReply = _.identity) {
   const runQuery = config =>
     connection.query({rowMode: 'array', ...config}).catch(throwTranslated);
   const runPrepared = (text, values) =>
@@ -61,42 +55,25 @@ export function createDatabase(connection) {
     queryRows: async (text, values) =>
       toRecords(await runQuery({text, values})),
 
+    /** For a statement whose best plan is the same for all values. */
+    queryPreparedRows: async (text, values) =>
+      toRecords(await runPrepared(text, values)),
+
     /** Returns the first row, or null. */
     queryRow: async (text, values) =>
       toRecords(await runPrepared(text, values))[0] ?? null,
 
     /** Returns the number of rows affected. */
     execute: async (text, values) => (await runPrepared(text, values)).rowCount,
-  };
-}
 
-export async function runTransaction(pool, work) {
-  const client = await pool.connect().catch(throwUnavailable);
-  let connectionError;
-  try {
-    await client.query('BEGIN').catch(throwTranslated);
-    const result = await work(createDatabase(client));
-    const {command} = await client.query('COMMIT').catch(throwCommitError);
-    if (command !== 'COMMIT') {
-      throw new Error(
-        'COMMIT rolled back: a statement error was caught inside the transaction',
-      );
-    }
-    return result;
-  } catch (error) {
-    if (error.code === 'service_unavailable') {
-      // ROLLBACK could wait for a second timeout. Closing the connection also rolls back.
-      connectionError = error;
-    } else {
-      await client.query('ROLLBACK').catch(cause => {
-        connectionError = cause;
-      });
-    }
-    throw error;
-  } finally {
-    // Passing an error destroys the connection instead of reusing it.
-    client.release(connectionError);
-  }
+    /**
+     * Runs a statement that returns nothing. In a transaction it saves a round trip by not
+     * waiting: later statements still run after it, and its error rejects the transaction.
+     */
+    async send(text, values) {
+      await deferReply(runPrepared(text, values));
+    },
+  };
 }
 
 /** Builds a LIKE pattern that finds `text` literally, or null without text. */

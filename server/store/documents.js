@@ -1,11 +1,9 @@
-import {toContainsPattern} from './database.js';
-
-// A numbered document keeps the name that it was printed with.
-const CLIENT_NAME =
-  "coalesce(d.buyer ->> 'name', (SELECT name FROM clients WHERE id = d.client_id))";
+import {createDocumentListQueries, SUMMARY_COLUMNS} from './documentLists.js';
 
 const SELECT_DOCUMENT = `
-  SELECT d.*, ${CLIENT_NAME} AS client_name
+  SELECT ${SUMMARY_COLUMNS}, d.place_of_supply, d.tax_treatment, d.discount, d.cgst, d.sgst,
+    d.igst, d.round_off, d.pdf_url, d.terms, d.tax_summary, d.lines, d.seller, d.buyer,
+    d.intro_html, d.reason, d.timesheet_names
   FROM documents d`;
 
 const toValues = document => [
@@ -42,6 +40,8 @@ const toValues = document => [
 ];
 
 export const createDocumentStore = db => ({
+  ...createDocumentListQueries(db),
+
   find: (orgId, id) =>
     db.queryRow(`${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = $2`, [
       orgId,
@@ -92,81 +92,8 @@ export const createDocumentStore = db => ({
       [orgId, ids],
     ),
 
-  /** Returns summaries, without lines, intro, terms or parties. */
-  list: (orgId, filter, today) =>
-    db.queryRows(
-      `SELECT d.id, d.org_id, d.type, d.status, d.number, d.client_id, d.date, d.due_date,
-         d.subtotal, d.total, d.amount_paid, d.amount_tds, d.amount_adjusted, d.amount_written_off,
-         d.balance, d.unused_credit, d.is_imported, d.original_invoice_id, d.original_invoice,
-         d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
-         ${CLIENT_NAME} AS client_name
-       FROM documents d
-       WHERE d.org_id = $1
-         AND ($2::text IS NULL OR d.type = $2)
-         AND ($3::text IS NULL OR d.status = $3)
-         AND ($4::uuid IS NULL OR d.client_id = $4)
-         AND ($5::boolean IS NULL OR (d.balance > 0) = $5)
-         AND ($6::boolean IS NULL OR (d.balance > 0 AND d.due_date < $7) = $6)
-         AND ($8::date IS NULL OR d.date >= $8)
-         AND ($9::date IS NULL OR d.date <= $9)
-         AND ($10::date IS NULL OR d.due_date >= $10)
-         AND ($11::date IS NULL OR d.due_date <= $11)
-         AND ($12::text IS NULL OR d.number ILIKE $12 OR d.buyer ->> 'name' ILIKE $12
-           -- With IN, the planner would expect half of the drafts to match, and use no search index.
-           OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(
-             SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $12))))
-         AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
-         AND ($15::uuid IS NULL OR d.project_id = $15)
-         AND ($16::uuid IS NULL OR d.recurring_id = $16)
-         AND ($17::uuid IS NULL OR d.source_quote_id = $17)
-         AND ($18::date IS NULL OR d.valid_until = $18)
-         AND ($19::uuid IS NULL OR d.original_invoice_id = $19)
-         AND ($20::boolean IS NULL OR (d.unused_credit > 0) = $20)
-         AND ($21::boolean IS NULL OR (d.type = 'invoice' AND NOT d.is_imported
-           AND d.status NOT IN ('draft', 'cancelled')) = $21)
-       ORDER BY d.date DESC, d.id DESC LIMIT $22`,
-      [
-        orgId,
-        filter.type,
-        filter.status,
-        filter.clientId,
-        filter.unpaid,
-        filter.overdue,
-        today,
-        filter.from,
-        filter.to,
-        filter.dueFrom,
-        filter.dueTo,
-        toContainsPattern(filter.q),
-        filter.after?.date,
-        filter.after?.id,
-        filter.projectId,
-        filter.recurringId,
-        filter.sourceQuoteId,
-        filter.validUntil,
-        filter.originalInvoiceId,
-        filter.hasUnusedCredit,
-        filter.creditable,
-        filter.limit,
-      ],
-    ),
-
-  countByStatus: (orgId, type) =>
-    db.queryRows(
-      `SELECT status, count(*) AS document_count
-       FROM documents WHERE org_id = $1 AND type = $2 GROUP BY status`,
-      [orgId, type],
-    ),
-
-  countUnpaid: (orgId, type, today) =>
-    db.queryRow(
-      `SELECT count(*) AS unpaid, count(*) FILTER (WHERE due_date < $3) AS overdue
-       FROM documents WHERE org_id = $1 AND type = $2 AND balance > 0`,
-      [orgId, type, today],
-    ),
-
   insert: document =>
-    db.execute(
+    db.send(
       `INSERT INTO documents (org_id, id, type, status, number, client_id, date, due_date,
          place_of_supply, tax_treatment, discount, subtotal, cgst, sgst, igst, round_off, total,
          amount_paid, balance, pdf_url, terms, tax_summary, lines, seller, buyer, project_id,
@@ -186,7 +113,7 @@ export const createDocumentStore = db => ({
 
   /** A trigger rejects this once the stored row has a number. */
   updateDraft: document =>
-    db.execute(
+    db.send(
       `UPDATE documents SET type = $3, status = $4, number = $5, client_id = $6, date = $7,
          due_date = $8, place_of_supply = $9, tax_treatment = $10, discount = $11, subtotal = $12,
          cgst = $13, sgst = $14, igst = $15, round_off = $16, total = $17, amount_paid = $18,
@@ -199,7 +126,7 @@ export const createDocumentStore = db => ({
 
   /** Saves the fields that may still change after numbering. */
   updateState: document =>
-    db.execute(
+    db.send(
       `UPDATE documents SET status = $3, amount_paid = $4, balance = $5, pdf_url = $6,
          project_id = $7, amount_tds = $8, amount_adjusted = $9, amount_written_off = $10,
          unused_credit = $11
@@ -220,8 +147,5 @@ export const createDocumentStore = db => ({
     ),
 
   remove: (orgId, id) =>
-    db.execute('DELETE FROM documents WHERE org_id = $1 AND id = $2', [
-      orgId,
-      id,
-    ]),
+    db.send('DELETE FROM documents WHERE org_id = $1 AND id = $2', [orgId, id]),
 });

@@ -9,7 +9,7 @@ export const createHistoryStore = db => ({
     ),
 
   insert: ({orgId, id, recordId, action, memberId, details, createdAt}) =>
-    db.execute(
+    db.send(
       `INSERT INTO history (org_id, id, record_id, action, member_id, details, created_at)
        VALUES ($1, $2, $3, $4, $5, $6, $7)`,
       [

@@ -16,7 +16,7 @@ export const createIdempotencyKeyStore = db => ({
     ),
 
   saveResponse: (userId, key, response) =>
-    db.execute(
+    db.send(
       'UPDATE idempotency_keys SET response = $3 WHERE user_id = $1 AND key = $2',
       [userId, key, JSON.stringify(response)],
     ),

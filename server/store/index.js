@@ -3,7 +3,7 @@ import {createBankLineStore} from './bankLines.js';
 import {createClientStore} from './clients.js';
 import {createCommentStore} from './comments.js';
 import {createCounterStore} from './counters.js';
-import {createDatabase, runTransaction} from './database.js';
+import {createDatabase} from './database.js';
 import {createDataExportStore} from './dataExport.js';
 import {createDeletionRequestStore} from './deletionRequests.js';
 import {createDocumentStore} from './documents.js';
@@ -15,6 +15,7 @@ import {createItemStore} from './items.js';
 import {createMailStore} from './mails.js';
 import {createMediaStore} from './media.js';
 import {createMemberStore} from './members.js';
+import {memoizeWeakly} from './memoize.js';
 import {createNotificationStore} from './notifications.js';
 import {createOrganisationStore} from './organisations.js';
 import {createPaymentLinkStore} from './paymentLinks.js';
@@ -34,6 +35,7 @@ import {createTdsStore} from './tds.js';
 import {createTimeBillingStore} from './timeBilling.js';
 import {createTimeEntryStore} from './timeEntries.js';
 import {createTimesheetWeekStore} from './timesheetWeeks.js';
+import {runTransaction} from './transaction.js';
 import {createUserStore} from './users.js';
 
 const createSubjectStores = db => ({
@@ -77,6 +79,8 @@ const createSubjectStores = db => ({
   users: createUserStore(db),
 });
 
+const getSubjectStores = memoizeWeakly(createSubjectStores);
+
 export function createPostgresStore(pool) {
   const db = createDatabase(pool);
   return {
@@ -84,8 +88,6 @@ export function createPostgresStore(pool) {
     checkConnection: () => db.execute('SELECT 1'),
     close: () => pool.end(),
     runTransaction: work =>
-      runTransaction(pool, transaction =>
-        work(createSubjectStores(transaction)),
-      ),
+      runTransaction(pool, transaction => work(getSubjectStores(transaction))),
   };
 }

@@ -57,7 +57,7 @@ export const createPaymentStore = db => ({
     ]),
 
   insert: payment =>
-    db.execute(
+    db.send(
       `INSERT INTO payments (org_id, id, invoice_id, client_id, amount, date, method, reference,
          gateway_link_id, tds, receipt_id)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
@@ -77,7 +77,7 @@ export const createPaymentStore = db => ({
     ),
 
   saveVoid: ({orgId, id, voidedAt, voidReason}) =>
-    db.execute(
+    db.send(
       'UPDATE payments SET voided_at = $3, void_reason = $4 WHERE org_id = $1 AND id = $2',
       [orgId, id, voidedAt, voidReason],
     ),

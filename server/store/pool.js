@@ -29,6 +29,8 @@ export function createPool(
     idle_in_transaction_session_timeout: 3 * timeoutMs,
     // On a large company, compiling a total takes ten times as long as running it.
     options: '-c jit=off',
+    // Sends a transaction's statements without waiting for the previous reply.
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,

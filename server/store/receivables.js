@@ -3,10 +3,13 @@ import {toContainsPattern} from './database.js';
 export const createReceivableStore = db => ({
   /** `bucketIndex` is the number of `thresholds` that the days past due have reached. */
   sumBalancesByAge: (orgId, today, thresholds) =>
-    db.queryRows(
+    db.queryPreparedRows(
       `SELECT width_bucket($2::date - due_date, $3::integer[]) AS bucket_index,
-         sum(balance) AS balance, count(*) AS invoice_count
-       FROM documents WHERE org_id = $1 AND balance > 0
+         sum(balance) AS balance, sum(invoice_count)::integer AS invoice_count
+       FROM (
+         SELECT due_date, sum(balance) AS balance, count(*) AS invoice_count
+         FROM documents WHERE org_id = $1 AND balance > 0 GROUP BY due_date
+       ) days
        GROUP BY bucket_index`,
       [orgId, today, thresholds],
     ),
@@ -33,17 +36,21 @@ export const createReceivableStore = db => ({
 
   listClientBalances: (orgId, {q, after, limit}, today) =>
     db.queryRows(
-      `SELECT c.id, c.name, c.archived, b.balance_due, b.overdue, b.invoice_count
+      `SELECT c.id, c.name, c.archived, b.balance_due, b.invoice_count,
+         (SELECT coalesce(sum(balance) FILTER (WHERE due_date < $2), 0.00) FROM documents
+          WHERE org_id = $1 AND client_id = c.id AND balance > 0) AS overdue
        FROM (
-         SELECT client_id, sum(balance) AS balance_due, count(*) AS invoice_count,
-           coalesce(sum(balance) FILTER (WHERE due_date < $2), 0.00) AS overdue
-         FROM documents WHERE org_id = $1 AND balance > 0
+         SELECT client_id, sum(balance) AS balance_due, count(*) AS invoice_count
+         FROM documents
+         WHERE org_id = $1 AND balance > 0
+           AND ($3::text IS NULL OR client_id IN (
+             SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $3))
          GROUP BY client_id
+         HAVING $4::numeric IS NULL OR (sum(balance), client_id) < ($4, $5)
+         ORDER BY balance_due DESC, client_id DESC LIMIT $6
        ) b
-       JOIN clients c ON c.org_id = $1 AND c.id = b.client_id
-       WHERE ($3::text IS NULL OR c.name ILIKE $3)
-         AND ($4::numeric IS NULL OR (b.balance_due, c.id) < ($4, $5))
-       ORDER BY b.balance_due DESC, c.id DESC LIMIT $6`,
+       JOIN clients c ON c.id = b.client_id
+       ORDER BY b.balance_due DESC, c.id DESC`,
       [orgId, today, toContainsPattern(q), after?.balanceDue, after?.id, limit],
     ),
 });

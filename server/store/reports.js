@@ -1,26 +1,19 @@
-import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
-
-// The documents that count towards revenue and tax. `sign` multiplies their amounts.
-// Keep every column used here in the documents_for_reports index.
-const COUNTED_DOCUMENTS = `
-  SELECT id, type, date, subtotal, total, CASE type WHEN 'invoice' THEN 1 ELSE -1 END AS sign
-  FROM documents
-  WHERE org_id = $1 AND date BETWEEN $2 AND $3
-    AND type IN ('invoice', 'credit_note') AND status = ANY($4) AND NOT is_imported`;
-
 export const createReportStore = db => ({
   // Sums by day first, so that to_char runs once per day and not once per document.
+  // Keep every column used here in the documents_for_reports index.
   sumRevenueByMonth: (orgId, {from, to}) =>
     db.queryRows(
       `SELECT to_char(date, 'YYYY-MM') AS month, sum(invoice_count)::integer AS invoice_count,
          sum(sign * subtotal) AS revenue, sum(sign * total) AS billed
        FROM (
-         SELECT date, sign, sum(subtotal) AS subtotal, sum(total) AS total,
+         SELECT date, get_report_sign(type, status, is_imported) AS sign,
+           sum(subtotal) AS subtotal, sum(total) AS total,
            count(*) FILTER (WHERE type = 'invoice') AS invoice_count
-         FROM (${COUNTED_DOCUMENTS}) d GROUP BY date, sign
+         FROM documents WHERE org_id = $1 AND date BETWEEN $2 AND $3
+         GROUP BY date, sign
        ) days
-       GROUP BY month`,
-      [orgId, from, to, ISSUED_STATUSES],
+       WHERE sign <> 0 GROUP BY month`,
+      [orgId, from, to],
     ),
 
   sumTaxByRate: (orgId, {from, to}) =>
@@ -28,15 +21,14 @@ export const createReportStore = db => ({
       `SELECT gst_rate, sum(sign * taxable) AS taxable, sum(sign * cgst) AS cgst,
          sum(sign * sgst) AS sgst, sum(sign * igst) AS igst
        FROM (
-         SELECT gst_rate, sign, sum(taxable) AS taxable, sum(cgst) AS cgst,
+         SELECT gst_rate, report_sign AS sign, sum(taxable) AS taxable, sum(cgst) AS cgst,
            sum(sgst) AS sgst, sum(igst) AS igst
-         FROM (${COUNTED_DOCUMENTS}) d
-         JOIN document_taxes t ON t.document_id = d.id
-         WHERE t.org_id = $1 AND t.date BETWEEN $2 AND $3
+         FROM document_taxes
+         WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND report_sign <> 0
          GROUP BY gst_rate, sign
        ) rates
        GROUP BY gst_rate ORDER BY gst_rate`,
-      [orgId, from, to, ISSUED_STATUSES],
+      [orgId, from, to],
     ),
 
   /** Returns a row per member and project. A null `memberId` means every member. */

@@ -24,7 +24,7 @@ const toValues = entry => [
 export const createTimeEntryStore = db => ({
   /** Serialises every write to one member's entries and weeks, until the transaction ends. */
   lockMember: memberId =>
-    db.execute(
+    db.send(
       "SELECT pg_advisory_xact_lock(hashtext('time_entries'), hashtext($1))",
       [memberId],
     ),
@@ -101,7 +101,7 @@ export const createTimeEntryStore = db => ({
     ),
 
   insert: entry =>
-    db.execute(
+    db.send(
       `INSERT INTO time_entries (org_id, id, member_id, project_id, task_id, date, minutes, note,
          billable, week_id, timer_started_at, auto_stopped)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
@@ -109,7 +109,7 @@ export const createTimeEntryStore = db => ({
     ),
 
   update: entry =>
-    db.execute(
+    db.send(
       `UPDATE time_entries SET project_id = $4, task_id = $5, date = $6, minutes = $7, note = $8,
          billable = $9, week_id = $10, timer_started_at = $11, auto_stopped = $12
        WHERE org_id = $1 AND id = $2 AND member_id = $3`,
@@ -117,7 +117,7 @@ export const createTimeEntryStore = db => ({
     ),
 
   remove: ({memberId, id}) =>
-    db.execute('DELETE FROM time_entries WHERE member_id = $1 AND id = $2', [
+    db.send('DELETE FROM time_entries WHERE member_id = $1 AND id = $2', [
       memberId,
       id,
     ]),

@@ -1,24 +1,38 @@
+import _ from 'lodash';
 import {toContainsPattern} from './database.js';
 
 const SELECT_WEEK = `
-  SELECT w.*,
-    (SELECT name FROM members WHERE id = w.member_id) AS member_name,
-    (SELECT name FROM members WHERE id = w.approver_id) AS approver_name,
+  SELECT w.*, m.name AS member_name, a.name AS approver_name,
     (SELECT coalesce(json_agg(totals), '[]') FROM (
-      SELECT p.id, p.name, p.member_ids AS "memberIds",
-        coalesce(sum(e.minutes), 0) AS minutes,
-        coalesce(sum(e.minutes) FILTER (WHERE e.billable), 0) AS "billableMinutes"
-      FROM time_entries e JOIN projects p ON p.id = e.project_id
-      WHERE e.week_id = w.id GROUP BY p.id) totals) AS projects
-  FROM timesheet_weeks w`;
+      SELECT project_id AS id, coalesce(sum(minutes), 0) AS minutes,
+        coalesce(sum(minutes) FILTER (WHERE billable), 0) AS "billableMinutes"
+      FROM time_entries WHERE week_id = w.id GROUP BY project_id) totals) AS projects
+  FROM timesheet_weeks w
+  JOIN members m ON m.id = w.member_id
+  LEFT JOIN members a ON a.id = w.approver_id`;
+
+/** Adds `name` and `memberIds` to each week's `projects`. A join would read a project again for every week. */
+async function addProjectDetails(db, weeks) {
+  const totals = _.flatMap(weeks, 'projects');
+  const projects = await db.queryPreparedRows(
+    'SELECT id, name, to_json(member_ids) AS member_ids FROM projects WHERE id = ANY($1)',
+    [_.uniq(_.map(totals, 'id'))],
+  );
+  const projectsById = _.keyBy(projects, 'id');
+  totals.forEach(total => Object.assign(total, projectsById[total.id]));
+  return weeks;
+}
 
 export const createTimesheetWeekStore = db => ({
   /** Returns the week with its names and its totals by project. */
-  find: (orgId, id) =>
-    db.queryRow(`${SELECT_WEEK} WHERE w.org_id = $1 AND w.id = $2`, [
-      orgId,
-      id,
-    ]),
+  async find(orgId, id) {
+    const weeks = await db.queryPreparedRows(
+      `${SELECT_WEEK} WHERE w.org_id = $1 AND w.id = $2`,
+      [orgId, id],
+    );
+    const [week = null] = await addProjectDetails(db, weeks);
+    return week;
+  },
 
   findStatus: id =>
     db.queryRow('SELECT status FROM timesheet_weeks WHERE id = $1', [id]),
@@ -28,8 +42,8 @@ export const createTimesheetWeekStore = db => ({
    * projects of `managerId`. With `isPendingOnly`, lists only others' weeks in
    * which one of those projects is not signed off.
    */
-  list: (orgId, filter) =>
-    db.queryRows(
+  async list(orgId, filter) {
+    const weeks = await db.queryRows(
       `${SELECT_WEEK}
        WHERE w.org_id = $1
          AND ($2::uuid IS NULL OR (w.member_id = $2 AND NOT $4)
@@ -58,7 +72,9 @@ export const createTimesheetWeekStore = db => ({
         filter.after?.memberId,
         filter.limit,
       ],
-    ),
+    );
+    return addProjectDetails(db, weeks);
+  },
 
   /** Lists active members whose week is not locked. With `managerId`, only those on their unarchived projects. */
   listUnsubmitted: (orgId, {startDate, managerId}) =>
@@ -86,7 +102,7 @@ export const createTimesheetWeekStore = db => ({
   },
 
   save: week =>
-    db.execute(
+    db.send(
       `INSERT INTO timesheet_weeks (org_id, id, member_id, start_date, status,
          approved_project_ids, approver_id, reason)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8)

@@ -35,6 +35,8 @@ const OMISSIONS = {
     'clients.search_text',
     'comments.client_id',
     'comments.task_id',
+    'document_taxes.report_sign',
+    'documents.buyer_search_text',
     'documents.lines',
     'documents.tax_summary',
     'documents.timesheet_names',

@@ -6,6 +6,7 @@ import {
   recalculateDraft,
 } from '@kaambahi/domain/documents/draft';
 import {assertDraft} from '@kaambahi/domain/documents/status';
+import {addFields} from '@kaambahi/domain/objects';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {documentSchema} from '@kaambahi/domain/schemas/documents';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
@@ -27,11 +28,11 @@ import {getDocument, lockDocument, presentDocument} from './reading.js';
 /** Checks the draft's references, and returns it with its defaults and amounts. */
 export async function prepareDraft(context, draft) {
   const {store, orgId} = context;
-  const organisation = await store.organisations.find(orgId);
-  const client = requireRecord(
-    await store.clients.find(orgId, draft.clientId),
-    'unknown_client',
-  );
+  const [organisation, client] = await Promise.all([
+    store.organisations.find(orgId),
+    store.clients.find(orgId, draft.clientId),
+  ]);
+  requireRecord(client, 'unknown_client');
   await assertOwnItems(context, draft.lines);
   if (draft.projectId) {
     requireRecord(
@@ -47,7 +48,7 @@ export async function prepareDraft(context, draft) {
 export async function insertDraft(context, fields) {
   const draft = await prepareDraft(
     context,
-    buildRecord(context, {...NEW_DRAFT_STATE, ...fields}),
+    buildRecord(context, addFields(NEW_DRAFT_STATE, fields)),
   );
   await context.store.documents.insert(draft);
   await recordHistory(context, draft.id, 'created');

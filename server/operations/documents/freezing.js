@@ -12,8 +12,10 @@ import {lockDocument} from './reading.js';
 export async function freezeDraft(context, {id, type, expectedTotal}) {
   const {store, orgId, today} = context;
   // The organisation is locked first, in the same order as updateOrganisation, to avoid a deadlock.
-  const organisation = await store.organisations.lockShared(orgId);
-  const stored = await lockDocument(context, id, type);
+  const [organisation, stored] = await Promise.all([
+    store.organisations.lockShared(orgId),
+    lockDocument(context, id, type),
+  ]);
   assertDraft(stored);
   const draft = recalculateDraft(stored, organisation);
   assertReadyToNumber(draft, {expectedTotal, today});
@@ -21,7 +23,9 @@ export async function freezeDraft(context, {id, type, expectedTotal}) {
     await assertPeriodOpen(context, draft.date);
   }
 
-  const client = await store.clients.find(orgId, draft.clientId);
-  const number = await takeDocumentNumber(context, organisation, draft);
+  const [client, number] = await Promise.all([
+    store.clients.find(orgId, draft.clientId),
+    takeDocumentNumber(context, organisation, draft),
+  ]);
   return {...draft, ...snapshotParties(organisation, client), number};
 }

@@ -1,13 +1,12 @@
 import {DOCUMENT_STATUSES, isOverdue} from '@kaambahi/domain/documents/status';
 import {documentListing} from '@kaambahi/domain/listings/documents';
+import {addFields} from '@kaambahi/domain/objects';
 import _ from 'lodash';
 import {fetchPage} from '../paging.js';
 import {requireRecord} from '../records.js';
 
-export const presentDocument = (document, today) => ({
-  ...document,
-  overdue: isOverdue(document, today),
-});
+export const presentDocument = (document, today) =>
+  addFields(document, {overdue: isOverdue(document, today)});
 
 /** Locks a document until commit. With `type`, another type counts as not found. */
 export async function lockDocument({store, orgId}, id, type) {

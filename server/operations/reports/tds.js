@@ -8,14 +8,25 @@ const summariseTds = rows => ({
   paymentCount: _.sumBy(rows, 'paymentCount'),
 });
 
+const buildClientRow = ({id, name, gstin}, {tds, received, paymentCount}) => ({
+  id,
+  name,
+  gstin,
+  tds,
+  received,
+  paymentCount,
+});
+
 /** Largest deduction first. */
-function summariseClients(rows) {
-  const clients = _.map(_.groupBy(rows, 'id'), clientRows => {
-    const [{id, name, gstin}] = clientRows;
-    return {id, name, gstin, ...summariseTds(clientRows)};
-  });
-  return _.sortBy(clients, [client => -Number(client.tds), 'name', 'id']);
-}
+const sortClients = clients =>
+  _.sortBy(clients, [client => -Number(client.tds), 'name', 'id']);
+
+const summariseClients = rows =>
+  sortClients(
+    _.map(_.groupBy(rows, 'id'), clientRows =>
+      buildClientRow(clientRows[0], summariseTds(clientRows)),
+    ),
+  );
 
 function summariseQuarters(rows) {
   const getQuarterKey = _.memoize(date => JSON.stringify(getTaxQuarter(date)));
@@ -25,16 +36,17 @@ function summariseQuarters(rows) {
   return _.map(rowsByQuarter, quarterRows => ({
     ...getTaxQuarter(quarterRows[0].date),
     ...summariseTds(quarterRows),
-    clients: summariseClients(quarterRows),
+    clients: sortClients(quarterRows.map(row => buildClientRow(row, row))),
   }));
 }
 
 export const tdsReport = {
   async getFigures({store, orgId}, range) {
     const rows = await store.tds.sumByClientAndQuarter(orgId, range);
+    const quarters = summariseQuarters(rows);
     return {
-      totals: summariseTds(rows),
-      quarters: summariseQuarters(rows),
+      totals: summariseTds(quarters),
+      quarters,
       clients: summariseClients(rows),
     };
   },

@@ -35,10 +35,13 @@ export async function requireOwnEntry(context, entry) {
 /** Checks that the caller may log time on the project and task. Returns `{project, names}`. */
 export async function requireActivity(context, {projectId, taskId}) {
   const {store, orgId} = context;
-  const project = await requireVisibleProject(context, projectId);
-  const task =
-    taskId &&
-    requireRecord(await store.tasks.find(orgId, taskId), 'time_task_mismatch');
+  const [project, task] = await Promise.all([
+    requireVisibleProject(context, projectId),
+    taskId && store.tasks.find(orgId, taskId),
+  ]);
+  if (taskId) {
+    requireRecord(task, 'time_task_mismatch');
+  }
   assertAcceptsTime(project, task);
   return {
     project,

@@ -1,0 +1,91 @@
+import {toContainsPattern} from './database.js';
+
+// A numbered document keeps the name that it was printed with.
+const CLIENT_NAME =
+  "coalesce(d.buyer ->> 'name', (SELECT name FROM clients WHERE id = d.client_id))";
+
+export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.number, d.client_id, d.date,
+  d.due_date, d.subtotal, d.total, d.amount_paid, d.amount_tds, d.amount_adjusted,
+  d.amount_written_off, d.balance, d.unused_credit, d.is_imported, d.original_invoice_id,
+  d.original_invoice, d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
+  ${CLIENT_NAME} AS client_name`;
+
+const NEWEST_FIRST = 'ORDER BY d.date DESC, d.id DESC';
+
+const FROM_PAGE = `
+  FROM documents d
+  WHERE d.org_id = $1
+    AND ($2::text IS NULL OR d.type = $2)
+    AND ($3::text IS NULL OR d.status = $3)
+    AND ($4::uuid IS NULL OR d.client_id = $4)
+    AND ($5::boolean IS NULL OR (d.balance > 0) = $5)
+    AND ($6::boolean IS NULL OR (d.balance > 0 AND d.due_date < $7) = $6)
+    AND ($8::date IS NULL OR d.date >= $8)
+    AND ($9::date IS NULL OR d.date <= $9)
+    AND ($10::date IS NULL OR d.due_date >= $10)
+    AND ($11::date IS NULL OR d.due_date <= $11)
+    AND ($12::text IS NULL OR d.buyer_search_text LIKE lower($12) OR d.number ILIKE $12
+      -- With IN, the planner would expect half of the drafts to match, and use no search index.
+      OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(
+        SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $12))))
+    AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
+    AND ($15::uuid IS NULL OR d.project_id = $15)
+    AND ($16::uuid IS NULL OR d.recurring_id = $16)
+    AND ($17::uuid IS NULL OR d.source_quote_id = $17)
+    AND ($18::date IS NULL OR d.valid_until = $18)
+    AND ($19::uuid IS NULL OR d.original_invoice_id = $19)
+    AND ($20::boolean IS NULL OR (d.unused_credit > 0) = $20)
+    AND ($21::boolean IS NULL OR (d.type = 'invoice' AND NOT d.is_imported
+      AND d.status NOT IN ('draft', 'cancelled')) = $21)
+  ${NEWEST_FIRST} LIMIT $22`;
+
+const LIST_DOCUMENTS = `SELECT ${SUMMARY_COLUMNS} ${FROM_PAGE}`;
+
+// Selects the ids first, so that a row that does not match is rejected within an index.
+const SEARCH_DOCUMENTS = `
+  SELECT ${SUMMARY_COLUMNS} FROM documents d
+  WHERE d.id = ANY(ARRAY(SELECT d.id ${FROM_PAGE})) ${NEWEST_FIRST}`;
+
+export const createDocumentListQueries = db => ({
+  /** Returns summaries, without lines, intro, terms or parties. */
+  list: (orgId, filter, today) =>
+    db.queryRows(filter.q ? SEARCH_DOCUMENTS : LIST_DOCUMENTS, [
+      orgId,
+      filter.type,
+      filter.status,
+      filter.clientId,
+      filter.unpaid,
+      filter.overdue,
+      today,
+      filter.from,
+      filter.to,
+      filter.dueFrom,
+      filter.dueTo,
+      toContainsPattern(filter.q),
+      filter.after?.date,
+      filter.after?.id,
+      filter.projectId,
+      filter.recurringId,
+      filter.sourceQuoteId,
+      filter.validUntil,
+      filter.originalInvoiceId,
+      filter.hasUnusedCredit,
+      filter.creditable,
+      filter.limit,
+    ]),
+
+  countByStatus: (orgId, type) =>
+    db.queryPreparedRows(
+      `SELECT status, count(*) AS document_count
+       FROM documents WHERE org_id = $1 AND type = $2 GROUP BY status`,
+      [orgId, type],
+    ),
+
+  /** Only invoices have a balance. */
+  countUnpaid: (orgId, type, today) =>
+    db.queryRow(
+      `SELECT count(*) AS unpaid, count(*) FILTER (WHERE due_date < $3) AS overdue
+       FROM documents WHERE org_id = $1 AND $2 = 'invoice' AND balance > 0`,
+      [orgId, type, today],
+    ),
+});

@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import {after, before, beforeEach, describe, it} from 'node:test';
+import _ from 'lodash';
+import pino from 'pino';
+import {createTemporaryDatabase} from '../../dev/databases.js';
+import {createPool} from '../../server/store/pool.js';
+import {runTransaction} from '../../server/store/transaction.js';
+
+const INSERT_ROW = 'INSERT INTO samples (id) VALUES ($1)';
+
+async function sendRows(db, ids) {
+  for (const id of ids) {
+    await db.send(INSERT_ROW, [id]);
+  }
+}
+
+describe('statements sent without waiting for their replies', () => {
+  let database, pool;
+
+  const countRows = async () =>
+    (await pool.query('SELECT FROM samples')).rowCount;
+
+  before(async () => {
+    database = await createTemporaryDatabase();
+    pool = createPool(database.url, pino({level: 'error'}));
+    await pool.query('CREATE TABLE samples (id integer PRIMARY KEY)');
+  });
+
+  beforeEach(() => pool.query('DELETE FROM samples'));
+
+  after(async () => {
+    await pool.end();
+    await database.drop();
+  });
+
+  it('are visible to the next query', async () => {
+    const row = await runTransaction(pool, async db => {
+      await sendRows(db, _.range(100));
+      return db.queryRow('SELECT count(*) AS row_count FROM samples');
+    });
+
+    assert.deepEqual(row, {rowCount: 100});
+  });
+
+  it('roll back when the last one fails', async () => {
+    await assert.rejects(
+      runTransaction(pool, db => sendRows(db, [1, 2, 2])),
+      {code: 'duplicate_record'},
+    );
+
+    assert.equal(await countRows(), 0);
+  });
+
+  it('roll back when one fails before it reaches the database', async () => {
+    const unserialisableValue = {id: 2n};
+
+    await assert.rejects(
+      runTransaction(pool, db => sendRows(db, [1, unserialisableValue, 3])),
+    );
+
+    assert.equal(await countRows(), 0);
+  });
+
+  it('report their own error instead of the aborted query that follows', async () => {
+    const transaction = runTransaction(pool, async db => {
+      await sendRows(db, [1, 1]);
+      await db.queryRow('SELECT 1');
+    });
+
+    await assert.rejects(transaction, {code: 'duplicate_record'});
+  });
+
+  it('leave a statement usable that was first prepared after their failure', async () => {
+    const selectAfterSending = ids =>
+      runTransaction(pool, async db => {
+        await sendRows(db, ids);
+        return db.queryRow('SELECT max(id) AS max_id FROM samples');
+      });
+    await assert.rejects(selectAfterSending([1, 1]));
+
+    assert.deepEqual(await selectAfterSending([1, 2]), {maxId: 2});
+  });
+});
