@@ -15,6 +15,9 @@ const MAX_EQUAL_COUNT = 200;
 
 const toRupees = paise => Math.round(paise / 100);
 
+const listNearbyRupees = paise =>
+  [0, -1, 1].map(offset => toRupees(paise) + offset);
+
 const listCombinations = invoices =>
   invoices.flatMap((invoice, index) =>
     COMBINATION_OFFSETS.map(offsets =>
@@ -22,9 +25,19 @@ const listCombinations = invoices =>
     ).filter(_.last),
   );
 
-/** Returns `findByAmount(paise)`, which lists groups of one client's unclaimed invoices that it may settle. */
-export async function createAmountIndex({ledger, claims}, yieldControl) {
+/**
+ * Returns `findByAmount(paise)`, which lists groups of one client's unclaimed invoices that it may
+ * settle. To save memory, groups of several invoices are kept only for the amounts of `deposits`.
+ */
+export async function createAmountIndex(
+  deposits,
+  {ledger, claims},
+  yieldControl,
+) {
   const {invoicesByClient, clientsById} = ledger;
+  const depositRupees = new Set(
+    _.map(deposits, 'paise').flatMap(listNearbyRupees),
+  );
   const groupsByRupees = new Map();
   for (const [clientId, invoices] of Object.entries(invoicesByClient)) {
     await yieldControl();
@@ -39,14 +52,16 @@ export async function createAmountIndex({ledger, claims}, yieldControl) {
         const rupees = toRupees(
           _.sumBy(group, invoice => getNetPaise(invoice, deduction)),
         );
-        const groups = groupsByRupees.get(rupees) ?? [];
-        groups.push(group);
-        groupsByRupees.set(rupees, groups);
+        if (group.length === 1 || depositRupees.has(rupees)) {
+          const groups = groupsByRupees.get(rupees) ?? [];
+          groups.push(group);
+          groupsByRupees.set(rupees, groups);
+        }
       }
     }
   }
   return paise =>
-    [0, -1, 1].flatMap(offset =>
-      _.take(groupsByRupees.get(toRupees(paise) + offset), MAX_EQUAL_COUNT),
+    listNearbyRupees(paise).flatMap(rupees =>
+      _.take(groupsByRupees.get(rupees), MAX_EQUAL_COUNT),
     );
 }

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import _ from 'lodash';
 import {roundMoney} from '../../money.js';
+import {addFields} from '../../objects.js';
 import {proposeTds} from '../../payments/tds.js';
 import {DEDUCTION_SCORES} from './scores.js';
 
@@ -50,7 +51,8 @@ function calculateTds(invoice, {rate, isOnTotal}) {
 }
 
 /** Adds the cache that `getNetPaise` needs. Call it again whenever a balance changes. */
-export const prepareInvoice = invoice => ({...invoice, netPaiseByKey: {}});
+export const prepareInvoice = invoice =>
+  addFields(invoice, {netPaiseByKey: {}});
 
 /** Returns the transfer that would settle `invoice` under `deduction`. */
 export function getNetPaise(invoice, deduction) {

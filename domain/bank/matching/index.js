@@ -110,7 +110,7 @@ export async function explainDeposits(lines, records, yieldControl = _.noop) {
     getDelayPenalty: createDelayScorer(delaySamples),
     findByAmount: pendingDeposits.every(hasIdentifiedPayer)
       ? null
-      : await createAmountIndex(firstSearch, yieldControl),
+      : await createAmountIndex(pendingDeposits, firstSearch, yieldControl),
   };
   for (const deposit of sortNamedFirst(pendingDeposits)) {
     await yieldControl();

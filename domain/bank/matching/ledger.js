@@ -7,7 +7,9 @@ import {createNameIndex} from './names.js';
 const DISTINCTIVE_NUMBER = /^(?=.*\d)(?=.*\D).{5,}$/;
 
 const buildTransfer = payments => ({
-  ..._.pick(payments[0], ['clientId', 'date', 'reference']),
+  clientId: payments[0].clientId,
+  date: payments[0].date,
+  reference: payments[0].reference,
   paise: _.sumBy(payments, payment => toPaise(payment.amount)),
   payments,
 });
