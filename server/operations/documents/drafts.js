@@ -20,6 +20,7 @@ import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
 import {assertOwnItems} from '../items.js';
 import {findMediaByUrl, PDF_TYPE} from '../media.js';
+import {resolveFailedRun} from '../notifications.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {releaseRemovedLines} from '../timeBilling/reservations.js';
 import {sanitizeIntro} from './intro.js';
@@ -115,6 +116,7 @@ export async function deleteDraft(context, {id}) {
   assertDraft(draft);
   await releaseRemovedLines(context, draft, []);
   await context.store.documents.remove(context.orgId, id);
+  await resolveFailedRun(context, draft);
   announceChange(context, 'documents', FINANCE_TEAM);
 }
 

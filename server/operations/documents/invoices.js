@@ -6,6 +6,7 @@ import {copyDocumentFields} from '@kaambahi/domain/documents/draft';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
+import {resolveFailedRun} from '../notifications.js';
 import {createRevisedDraft} from '../timeBilling/billing.js';
 import {releaseBilledTime} from '../timeBilling/reservations.js';
 import {freezeDraft} from './freezing.js';
@@ -20,6 +21,7 @@ export async function issueInvoice(context, {id, expectedTotal}) {
     number: invoice.number,
     total: invoice.total,
   });
+  await resolveFailedRun(context, invoice);
   announceChange(context, 'documents', FINANCE_TEAM);
   return presentDocument(invoice, context.today);
 }
