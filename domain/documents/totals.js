@@ -24,11 +24,15 @@ export function getTaxTreatment(seller, placeOfSupply) {
   return seller.stateCode === placeOfSupply ? 'intra_state' : 'inter_state';
 }
 
+/** Returns a Big, rounded to paise. */
+export const calculateTimeAmount = ({minutes, unitPrice}) =>
+  Paise(unitPrice).times(minutes).div(MINUTES_PER_HOUR);
+
 /** Calculates a line's amount before discount and tax. Billed time uses `minutes`, because its `qty` is rounded. */
 export const calculateLineAmount = ({qty, minutes, unitPrice}) =>
   roundMoney(
     minutes
-      ? Paise(unitPrice).times(minutes).div(MINUTES_PER_HOUR)
+      ? calculateTimeAmount({minutes, unitPrice})
       : Big(unitPrice).times(qty),
   );
 

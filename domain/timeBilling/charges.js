@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {calculateLineAmount} from '../documents/totals.js';
+import {calculateTimeAmount} from '../documents/totals.js';
 import {sumMoney} from '../money.js';
 import {sumMinutes} from '../time/entries.js';
 import {formatDateRange} from '../time/formats.js';
@@ -51,11 +51,11 @@ export const groupCharges = (project, work, groupBy) =>
     'key',
   ]);
 
-export const sumCharges = charges => sumMoney(charges.map(calculateLineAmount));
+export const sumCharges = charges => sumMoney(charges.map(calculateTimeAmount));
 
 /** Values `work` before tax, to the paisa of a draft with the default grouping. Hours without a rate count as zero. */
 export const calculateWorkValue = (project, work) =>
-  sumCharges(groupCharges(project, work, DEFAULT_GROUPING));
+  sumCharges(listUnsortedCharges(project, work, DEFAULT_GROUPING));
 
 function formatPeriod(entries) {
   const dates = _.map(entries, 'date');

@@ -36,8 +36,8 @@ export const createTimeBillingStore = db => ({
 
   /** Lists unarchived client projects with approved, unbilled `work`, summed by member and task. */
   listUnbilledProjects: orgId =>
-    db.queryRows(
-      `SELECT p.id, p.name, p.member_ids, p.hourly_rate, p.member_rates,
+    db.queryPreparedRows(
+      `SELECT p.id, p.name, to_json(p.member_ids) AS member_ids, p.hourly_rate, p.member_rates,
          (SELECT name FROM clients WHERE id = p.client_id) AS client_name,
          json_agg(s) AS work
        FROM projects p, LATERAL (
