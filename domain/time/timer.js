@@ -70,24 +70,24 @@ export function splitTimer(timer, stoppedAt) {
 }
 
 /**
- * Divides a stopped timer's entry into the part that `day` can take, `placed`,
- * and the rest, `unplaced`, with its `refusal`. An absent part is undefined.
+ * Divides a stopped timer's entry into the part that `day` can take, `accepted`,
+ * and the rest, `leftover`, with its `refusal`. An absent part is undefined.
  */
-export function placeEntry(entry, day) {
+export function splitAtDayLimit(entry, day) {
   const availableMinutes = getAvailableMinutes(day);
   if (entry.minutes <= availableMinutes) {
-    return {placed: entry};
+    return {accepted: entry};
   }
   const refusal = createDayRefusal(entry.date, {
     ...day,
     loggedMinutes: day.loggedMinutes + availableMinutes,
   });
   if (availableMinutes === 0) {
-    return {unplaced: entry, refusal};
+    return {leftover: entry, refusal};
   }
   return {
-    placed: {...entry, minutes: availableMinutes},
-    unplaced: {...entry, minutes: entry.minutes - availableMinutes},
+    accepted: {...entry, minutes: availableMinutes},
+    leftover: {...entry, minutes: entry.minutes - availableMinutes},
     refusal,
   };
 }

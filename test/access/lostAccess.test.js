@@ -9,7 +9,7 @@ import {describeApi} from '../support/suites.js';
 import {logTime, startTimer, toIndiaInstant} from '../support/time.js';
 import {createTask} from '../support/work.js';
 import {createCompany} from './support/company.js';
-import {extractText, findLeaks, PLANTED} from './support/plantedValues.js';
+import {extractText, findLeaks, CANARIES} from './support/canaryValues.js';
 import {readEveryRoute} from './support/reading.js';
 import {sendSample} from './support/requests.js';
 import {WRITE_ROUTES} from './support/routes.js';
@@ -58,7 +58,7 @@ describeApi('lost access', server => {
     before(async () => {
       company = await createCompany(server);
       caller = await addMember(server, company.admin, 'admin', {
-        hourlyCost: PLANTED.hourlyCost,
+        hourlyCost: CANARIES.hourlyCost,
       });
       replays = await recordWrites(company, caller, routes);
       await demoteToMember(company, caller);

@@ -4,7 +4,7 @@ import _ from 'lodash';
 import {assertFields} from '../support/apiClient.js';
 import {describeApi} from '../support/suites.js';
 import {createCompany} from './support/company.js';
-import {PLANTED} from './support/plantedValues.js';
+import {CANARIES} from './support/canaryValues.js';
 import {sendSample} from './support/requests.js';
 import {getAllowedCaller, WRITE_ROUTES} from './support/routes.js';
 
@@ -128,7 +128,7 @@ describeApi('protected fields', server => {
       name: 'Ishaan K',
       email: projectMember.email,
       role: 'member',
-      hourlyCost: PLANTED.hourlyCost,
+      hourlyCost: CANARIES.hourlyCost,
     });
   });
 });

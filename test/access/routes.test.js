@@ -6,7 +6,7 @@ import {describeApi} from '../support/suites.js';
 import {POLICY} from './policy/index.js';
 import {ALLOWED} from './policy/outcomes.js';
 import {createCompany} from './support/company.js';
-import {extractText, findLeaks} from './support/plantedValues.js';
+import {extractText, findLeaks} from './support/canaryValues.js';
 import {sendSample} from './support/requests.js';
 import {getRouteName, POLICY_ROUTES} from './support/routes.js';
 
@@ -55,7 +55,7 @@ describeApi('every route as every caller', server => {
     sharedCompany = await createCompany(server);
   });
 
-  // Lists come first, while the planted records are on their first page.
+  // Lists come first, while the canary records are on their first page.
   const isList = ({method, path}) => method === 'get' && !path.includes(':');
 
   for (const route of _.partition(POLICY_ROUTES, isList).flat()) {

@@ -4,7 +4,7 @@ import _ from 'lodash';
 import {comments} from '~redux/slices/commentsSlice';
 import {fetchWorkingSet} from '~redux/actions/syncActions';
 import {createCompany} from '../access/support/company.js';
-import {findLeaks, findPlantedValues} from '../access/support/plantedValues.js';
+import {findLeaks, findCanaryValues} from '../access/support/canaryValues.js';
 import {startTestServer} from '../support/server.js';
 import {FAULTS} from './support/faultyProxy.js';
 import {startTestDevice} from './support/testDevice.js';
@@ -22,7 +22,7 @@ async function readSyncedDevice(device) {
   ].join('\n');
 }
 
-describe('planted values on a device', () => {
+describe('canary values on a device', () => {
   let server;
   let company;
 
@@ -52,7 +52,7 @@ describe('planted values on a device', () => {
         await signInDevice(t, company[callerName]),
       );
 
-      assert.ok(findPlantedValues(text).includes(expectedValue));
+      assert.ok(findCanaryValues(text).includes(expectedValue));
       assert.deepEqual(findLeaks(callerName, text), []);
     });
   }

@@ -38,7 +38,7 @@ const listSignedRates = document =>
     isRegistered: Boolean(document.buyerGstin),
   }));
 
-const netRows = (rows, fields) =>
+const sumNetRows = (rows, fields) =>
   _.sortBy(
     groupRows(rows, fields)
       .map(group => ({..._.pick(group[0], fields), ...sumAmounts(group)}))
@@ -65,9 +65,9 @@ export function buildSections(documents) {
   return {
     b2b: b2bInvoices,
     b2cl: b2clInvoices,
-    b2cs: netRows(smallRates, ['placeOfSupply', 'taxTreatment', 'gstRate']),
+    b2cs: sumNetRows(smallRates, ['placeOfSupply', 'taxTreatment', 'gstRate']),
     cdnr,
     cdnur,
-    nil: netRows(nilRates, ['taxTreatment', 'isRegistered']),
+    nil: sumNetRows(nilRates, ['taxTreatment', 'isRegistered']),
   };
 }

@@ -11,7 +11,7 @@ import {
   getTimerFields,
   getTimerMinutes,
   needsConfirmation,
-  placeEntry,
+  splitAtDayLimit,
   splitTimer,
 } from '@kaambahi/domain/time/timer';
 import {isWeekLocked} from '@kaambahi/domain/time/weeks';
@@ -29,16 +29,16 @@ async function finishTimer(context, timer, stoppedAt) {
 
   await timeEntries.remove(timer);
   for (const entry of splitTimer(timer, stoppedAt)) {
-    const {placed, unplaced, refusal} = isUnconfirmed
-      ? {unplaced: entry, refusal: new Refusal('timer_unconfirmed')}
-      : placeEntry(entry, await loadDay(context, entry));
-    if (placed) {
-      await timeEntries.insert(placed);
-      result.items.push(placed);
+    const {accepted, leftover, refusal} = isUnconfirmed
+      ? {leftover: entry, refusal: new Refusal('timer_unconfirmed')}
+      : splitAtDayLimit(entry, await loadDay(context, entry));
+    if (accepted) {
+      await timeEntries.insert(accepted);
+      result.items.push(accepted);
     }
-    if (unplaced) {
+    if (leftover) {
       result.leftovers.push({
-        fields: _.pick(unplaced, ENTRY_FIELDS),
+        fields: _.pick(leftover, ENTRY_FIELDS),
         problem: refusal.toProblem(),
       });
     }

@@ -71,7 +71,7 @@ export const COLLECTION_POLICY = {
     withNewRecord(createReport),
   ],
 
-  // A token opens one invoice, which here is not the planted one.
+  // A token opens one invoice, which here holds no canary value.
   'GET /pay/:token': [PUBLIC, withNewLink()],
   'POST /pay/:token': [PUBLIC, withNewLink(TRANSFER)],
   'GET /pay/:token/pdf': [PUBLIC, withNewLink()],

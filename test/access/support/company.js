@@ -21,7 +21,7 @@ import {
 import {TODAY} from '../../support/server.js';
 import {logTime} from '../../support/time.js';
 import {createProject, createTask} from '../../support/work.js';
-import {PLANTED} from './plantedValues.js';
+import {CANARIES} from './canaryValues.js';
 
 // Written to the store, because the API would also revoke the session and so hide a missing check of `active`.
 async function addDeactivatedAdmin(server, admin) {
@@ -34,7 +34,7 @@ async function addDeactivatedAdmin(server, admin) {
 
 async function createCallers(server) {
   const admin = await createAdmin(server, PAYMENT_DETAILS);
-  const cost = {hourlyCost: PLANTED.hourlyCost};
+  const cost = {hourlyCost: CANARIES.hourlyCost};
   await admin.patch(`/members/${admin.member.id}`, cost);
   return {
     nobody: server.anonymous,
@@ -44,7 +44,7 @@ async function createCallers(server) {
     otherMember: await addMember(server, admin, 'member', cost),
     projectMember: await addMember(server, admin, 'member', {
       ...cost,
-      name: PLANTED.memberName,
+      name: CANARIES.memberName,
     }),
     otherManager: await addMember(server, admin, 'manager', cost),
     projectManager: await addMember(server, admin, 'manager', cost),
@@ -52,66 +52,66 @@ async function createCallers(server) {
   };
 }
 
-async function plantWork({projectManager, projectMember}) {
+async function seedWork({projectManager, projectMember}) {
   const memberId = projectMember.member.id;
   const client = await createClient(projectManager, {
-    name: PLANTED.clientName,
-    tdsRate: PLANTED.tdsRate,
+    name: CANARIES.clientName,
+    tdsRate: CANARIES.tdsRate,
   });
   const project = await createProject(projectManager, {
-    name: PLANTED.projectName,
+    name: CANARIES.projectName,
     clientId: client.id,
     memberIds: [memberId],
-    hourlyRate: PLANTED.projectRate,
-    memberRates: {[memberId]: PLANTED.memberRate},
+    hourlyRate: CANARIES.projectRate,
+    memberRates: {[memberId]: CANARIES.memberRate},
   });
   const task = await createTask(projectManager, {
     projectId: project.id,
-    title: PLANTED.taskTitle,
+    title: CANARIES.taskTitle,
     assigneeId: memberId,
   });
-  await addNote(projectManager, client, PLANTED.clientNote);
-  const comment = await addComment(projectManager, task, PLANTED.taskComment);
+  await addNote(projectManager, client, CANARIES.clientNote);
+  const comment = await addComment(projectManager, task, CANARIES.taskComment);
   const entry = await logTime(projectMember, project, {
     taskId: task.id,
-    note: PLANTED.timeNote,
+    note: CANARIES.timeNote,
   });
   return {client, project, task, comment, entry};
 }
 
-async function plantBilling({admin}, {client, project}) {
-  const item = await createItem(admin, {unitPrice: PLANTED.itemPrice});
+async function seedBilling({admin}, {client, project}) {
+  const item = await createItem(admin, {unitPrice: CANARIES.itemPrice});
   const invoice = await createInvoice(admin, {
     clientId: client.id,
     projectId: project.id,
-    lines: [buildLine({qty: 1, unitPrice: PLANTED.linePrice})],
+    lines: [buildLine({qty: 1, unitPrice: CANARIES.linePrice})],
   });
   const payment = await recordPayment(admin, invoice, {
-    amount: PLANTED.paidAmount,
+    amount: CANARIES.paidAmount,
   });
   await submitReport(await createLink(admin, invoice), {
-    amount: PLANTED.reportedAmount,
+    amount: CANARIES.reportedAmount,
   });
   const loggedEmail = await sendMessage(admin, client, {
-    subject: PLANTED.loggedEmail,
-    message: PLANTED.loggedEmail,
+    subject: CANARIES.loggedEmail,
+    message: CANARIES.loggedEmail,
   });
   return {item, invoice, payment, loggedEmail};
 }
 
 /**
- * Creates an organisation that holds every planted value, and an API client for
+ * Creates an organisation that holds every canary value, and an API client for
  * each caller. Only `projectManager` and `projectMember` are on its project.
  */
 export async function createCompany(server) {
   const callers = await createCallers(server);
-  const work = await plantWork(callers);
+  const work = await seedWork(callers);
   let usedWeekCount = 0;
   return {
     server,
     ...callers,
     ...work,
-    ...(await plantBilling(callers, work)),
+    ...(await seedBilling(callers, work)),
 
     /** Returns a date in a past week that has no time entries. */
     takeUnusedDate() {

@@ -1,9 +1,9 @@
 import _ from 'lodash';
-import {extractText} from './plantedValues.js';
+import {extractText} from './canaryValues.js';
 import {sendSample} from './requests.js';
 import {POLICY_ROUTES} from './routes.js';
 
-// Memoised, because some samples add records, which would push the planted ones off a list's first page.
+// Memoised, because some samples add records, which would push the canary ones off a list's first page.
 const listReadRequests = _.memoize(async company => {
   const requests = [];
   for (const route of _.filter(POLICY_ROUTES, {method: 'get'})) {

@@ -4,14 +4,14 @@ import {createHash} from 'node:crypto';
 export function createRandom(seed) {
   let callCount = 0;
 
-  function nextFraction() {
+  function generateFraction() {
     callCount += 1;
     const digest = createHash('sha256').update(`${seed}:${callCount}`).digest();
     return digest.readUInt32BE() / 2 ** 32;
   }
 
   return {
-    nextBoolean: probability => nextFraction() < probability,
-    pickItem: items => items[Math.floor(nextFraction() * items.length)],
+    nextBoolean: probability => generateFraction() < probability,
+    pickItem: items => items[Math.floor(generateFraction() * items.length)],
   };
 }

@@ -5,25 +5,25 @@ import {uploadFile} from '../support/media.js';
 import {describeApi} from '../support/suites.js';
 import {createCompany} from './support/company.js';
 import {
-  findPlantedValues,
-  PLANTED,
+  findCanaryValues,
+  CANARIES,
   VISIBLE_VALUES,
-} from './support/plantedValues.js';
+} from './support/canaryValues.js';
 import {readEveryRoute} from './support/reading.js';
 
-describeApi('planted values', server => {
+describeApi('canary values', server => {
   let company;
 
   before(async () => {
     company = await createCompany(server);
   });
 
-  // Also shows that each value is really planted, and that the search can find it.
+  // Also shows that each value is really stored, and that the search can find it.
   for (const [callerName, expectedNames] of Object.entries(VISIBLE_VALUES)) {
     it(`shows ${callerName} all that the policy allows, and no more`, async () => {
       const text = await readEveryRoute(company, company[callerName]);
 
-      assert.deepEqual(_.xor(findPlantedValues(text), expectedNames), []);
+      assert.deepEqual(_.xor(findCanaryValues(text), expectedNames), []);
     });
   }
 
@@ -38,7 +38,7 @@ describeApi('planted values', server => {
       parentType: 'client',
       parentId: company.client.id,
       kind: 'email_logged',
-      q: PLANTED.loggedEmail,
+      q: CANARIES.loggedEmail,
     });
 
     assert.deepEqual(

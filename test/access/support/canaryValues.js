@@ -3,7 +3,7 @@ import _ from 'lodash';
 import {readPdf} from '../../support/pdf.js';
 
 /** Values that no id, timestamp or sample request contains by chance. */
-export const PLANTED = {
+export const CANARIES = {
   hourlyCost: '731.19',
   projectRate: '1973.37',
   memberRate: '2111.43',
@@ -42,9 +42,9 @@ const PROJECT_VALUES = [
   'taskComment',
 ];
 
-/** A caller that is missing here may see none of PLANTED. */
+/** A caller that is missing here may see none of CANARIES. */
 export const VISIBLE_VALUES = {
-  admin: Object.keys(PLANTED),
+  admin: Object.keys(CANARIES),
   projectManager: [
     'memberName',
     'timeNote',
@@ -56,14 +56,16 @@ export const VISIBLE_VALUES = {
   otherMember: ['memberName'],
 };
 
-/** Returns the names of the planted values in `text`, with or without digit grouping. */
-export function findPlantedValues(text) {
+/** Returns the names of the canary values in `text`, with or without digit grouping. */
+export function findCanaryValues(text) {
   const ungroupedText = text.replace(/(?<=\d),(?=\d)/g, '');
-  return Object.keys(_.pickBy(PLANTED, value => ungroupedText.includes(value)));
+  return Object.keys(
+    _.pickBy(CANARIES, value => ungroupedText.includes(value)),
+  );
 }
 
 export const findLeaks = (callerName, text) =>
-  _.difference(findPlantedValues(text), VISIBLE_VALUES[callerName]);
+  _.difference(findCanaryValues(text), VISIBLE_VALUES[callerName]);
 
 async function decodeBody(contentType, bytes) {
   if (contentType === 'application/pdf') {
