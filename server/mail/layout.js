@@ -1,8 +1,14 @@
 import _ from 'lodash';
 
-const NAVY = '#10375C';
-const AMBER = '#F2A154';
-const GREY = '#64748B';
+const COLORS = {
+  primary: '#10375C',
+  onPrimary: '#FFFFFF',
+  accent: '#F2A154',
+  background: '#F7F9FC',
+  card: '#FFFFFF',
+  textSecondary: '#64748B',
+  hairline: '#E5E7EB',
+};
 
 const toHtmlText = text => _.escape(text).replace(/\r?\n/g, '<br>');
 
@@ -17,9 +23,9 @@ export const composeMail = ({heading, subject, blocks}) => ({
   html: `<!doctype html>
 <html lang="en">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${_.escape(subject)}</title></head>
-<body style="margin:0;padding:24px 12px;background:#F7F9FC;color:${NAVY};font:15px/1.6 Poppins,'Segoe UI',Roboto,Arial,sans-serif">
-<div style="max-width:520px;margin:auto;border:1px solid #E5E7EB;border-radius:14px;overflow:hidden;background:#FFFFFF;overflow-wrap:anywhere">
-<div style="padding:18px 24px;background:${NAVY};color:#FFFFFF;font-size:18px;font-weight:600">${_.escape(heading)}</div>
+<body style="margin:0;padding:24px 12px;background:${COLORS.background};color:${COLORS.primary};font:15px/1.6 Poppins,'Segoe UI',Roboto,Arial,sans-serif">
+<div style="max-width:520px;margin:auto;border:1px solid ${COLORS.hairline};border-radius:14px;overflow:hidden;background:${COLORS.card};overflow-wrap:anywhere">
+<div style="padding:18px 24px;background:${COLORS.primary};color:${COLORS.onPrimary};font-size:18px;font-weight:600">${_.escape(heading)}</div>
 <div style="padding:8px 24px">${blocks.map(renderHtmlBlock).join('\n')}</div>
 </div>
 </body>
@@ -47,14 +53,14 @@ function renderTextBlock(block) {
 }
 
 const renderFactRow = ([label, value]) =>
-  `<tr><td style="padding:3px 0;color:${GREY}">${_.escape(label)}</td><td style="padding:3px 0;font-weight:600;text-align:right;white-space:nowrap">${_.escape(value)}</td></tr>`;
+  `<tr><td style="padding:3px 0;color:${COLORS.textSecondary}">${_.escape(label)}</td><td style="padding:3px 0;font-weight:600;text-align:right;white-space:nowrap">${_.escape(value)}</td></tr>`;
 
 const renderRowLink = ({label, url}) =>
-  `<a href="${_.escape(url)}" style="display:inline-block;margin-top:4px;padding:8px 12px;border-radius:8px;background:${AMBER};color:${NAVY};font-size:13px;text-decoration:none">${_.escape(label)}</a>`;
+  `<a href="${_.escape(url)}" style="display:inline-block;margin-top:4px;padding:8px 12px;border-radius:8px;background:${COLORS.accent};color:${COLORS.primary};font-size:13px;text-decoration:none">${_.escape(label)}</a>`;
 
 const renderHtmlRow = ({title, caption, value, link}) =>
-  `<tr style="border-top:1px solid #E5E7EB;vertical-align:top">
-<td style="padding:10px 12px 10px 0"><div style="font-weight:600">${_.escape(title)}</div><div style="color:${GREY};font-size:13px">${toHtmlText(caption)}</div></td>
+  `<tr style="border-top:1px solid ${COLORS.hairline};vertical-align:top">
+<td style="padding:10px 12px 10px 0"><div style="font-weight:600">${_.escape(title)}</div><div style="color:${COLORS.textSecondary};font-size:13px">${toHtmlText(caption)}</div></td>
 <td style="padding:10px 0;font-weight:600;text-align:right;white-space:nowrap"><div>${_.escape(value)}</div>${link ? renderRowLink(link) : ''}</td>
 </tr>`;
 
@@ -63,16 +69,16 @@ function renderHtmlBlock(block) {
     return `<p>${toHtmlText(block)}</p>`;
   }
   if (block.highlight) {
-    return `<p style="padding:14px;border-radius:10px;background:#F7F9FC;font-size:26px;font-weight:700;letter-spacing:2px;text-align:center">${toHtmlText(block.highlight)}</p>`;
+    return `<p style="padding:14px;border-radius:10px;background:${COLORS.background};font-size:26px;font-weight:700;letter-spacing:2px;text-align:center">${toHtmlText(block.highlight)}</p>`;
   }
   if (block.facts) {
-    return `<table style="width:100%;padding:10px 14px;border-radius:10px;background:#F7F9FC;font-size:14px">${block.facts.map(renderFactRow).join('\n')}</table>`;
+    return `<table style="width:100%;padding:10px 14px;border-radius:10px;background:${COLORS.background};font-size:14px">${block.facts.map(renderFactRow).join('\n')}</table>`;
   }
   if (block.rows) {
     return `<table style="width:100%;border-collapse:collapse;font-size:14px">${block.rows.map(renderHtmlRow).join('\n')}</table>`;
   }
   if (block.footer) {
-    return `<p style="padding-top:14px;border-top:1px solid #E5E7EB;color:${GREY};font-size:13px">${toHtmlText(block.footer)}</p>`;
+    return `<p style="padding-top:14px;border-top:1px solid ${COLORS.hairline};color:${COLORS.textSecondary};font-size:13px">${toHtmlText(block.footer)}</p>`;
   }
-  return `<p><a href="${_.escape(block.url)}" style="display:inline-block;padding:12px 22px;border-radius:10px;background:${AMBER};color:${NAVY};font-weight:600;text-decoration:none">${_.escape(block.label)}</a></p>`;
+  return `<p><a href="${_.escape(block.url)}" style="display:inline-block;padding:12px 22px;border-radius:10px;background:${COLORS.accent};color:${COLORS.primary};font-weight:600;text-decoration:none">${_.escape(block.label)}</a></p>`;
 }

@@ -20,6 +20,7 @@
   --primary: var(--navy);
   --on-primary: #ffffff;
   --background: #f7f9fc;
+  --card-shadow: 0 2px 8px rgb(16 55 92 / 5%);
   --card: #ffffff;
   --text: var(--navy);
   --text-secondary: #64748b;

@@ -5,7 +5,7 @@
   border: 1px solid var(--hairline);
   border-radius: 14px;
   background: var(--card);
-  box-shadow: 0 2px 8px rgb(16 55 92 / 5%);
+  box-shadow: var(--card-shadow);
   scroll-margin-top: 16px;
 }
 
