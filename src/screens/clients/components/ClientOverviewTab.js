@@ -37,7 +37,7 @@ export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
       </Section>
       {hasFinanceAccess && !client.archived && (
         <Button
-          variant="quiet"
+          variant="secondary"
           icon={Archive}
           label={t('clients.archive.action')}
           onPress={archiveClient}

@@ -1,4 +1,5 @@
 import {TextField} from '~components';
+import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 
 export const BANK_FIELD_NAMES = [
@@ -11,6 +12,9 @@ export const BANK_FIELD_NAMES = [
 
 export const BankFields = () => {
   const {t} = useTranslation();
+  const hasAccountNumber = useFormSelector(({values}) =>
+    Boolean(values.bankAccountNumber),
+  );
 
   return (
     <>
@@ -20,26 +24,31 @@ export const BankFields = () => {
         hint={t('organisation.hints.upiId')}
         preset="email"
         autoComplete="off"
+        isOptional
       />
       <TextField
         name="bankName"
         label={t('organisation.fields.bankName')}
         preset="name"
+        isOptional
       />
       <TextField
         name="bankAccountName"
         label={t('organisation.fields.bankAccountName')}
         preset="name"
+        isOptional
       />
       <TextField
         name="bankAccountNumber"
         label={t('organisation.fields.bankAccountNumber')}
         preset="integer"
+        isOptional
       />
       <TextField
         name="bankIfsc"
         label={t('organisation.fields.bankIfsc')}
         preset="uppercase"
+        isOptional={!hasAccountNumber}
       />
     </>
   );
