@@ -4,7 +4,7 @@ import {ListPage} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useDocumentList} from '~hooks/documents/useDocuments';
 import {DocumentRow} from '~screens/documents/components/DocumentRow';
-import {CreditedInvoicePicker} from './components/CreditedInvoicePicker';
+import {InvoicePicker} from '~screens/documents/components/InvoicePicker';
 
 const STATUS_FILTERS = {
   all: {},
@@ -57,8 +57,10 @@ export const CreditNotesScreen = ({route, navigation}) => {
         action: createAction,
       }}>
       {isPickerOpen && (
-        <CreditedInvoicePicker
-          clientId={clientId}
+        <InvoicePicker
+          title={t('creditNotes.picker.title')}
+          emptyMessage={t('creditNotes.picker.empty')}
+          filter={{creditable: true, clientId}}
           onSelect={invoiceId => {
             setIsPickerOpen(false);
             navigation.navigate('NewCreditNote', {invoiceId});

@@ -7,8 +7,8 @@ import {
   useRecurringRuleCounts,
   useRecurringRuleList,
 } from '~hooks/recurring/useRecurringRules';
-import {InvoicePickerSheet} from './components/InvoicePickerSheet';
 import {RuleRow} from './components/RuleRow';
+import {SourceInvoicePicker} from './components/SourceInvoicePicker';
 
 const renderRow = rule => <RuleRow rule={rule} />;
 
@@ -56,7 +56,7 @@ export const RecurringRulesScreen = () => {
         action: createAction,
       }}>
       {isPickerOpen && (
-        <InvoicePickerSheet onClose={() => setIsPickerOpen(false)} />
+        <SourceInvoicePicker onClose={() => setIsPickerOpen(false)} />
       )}
     </ListPage>
   );
