@@ -62,7 +62,12 @@ export const DetailRow = ({label, value, isStrong, tone, onPress}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', columnGap: spacing.md},
-  pressable: {alignItems: 'center', minHeight: sizes.touchTarget},
+  // The touch target overhangs, so rows keep one spacing.
+  pressable: {
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+  },
   column: {flexDirection: 'column', alignItems: 'stretch'},
   wrapping: {flexWrap: 'wrap'},
   unbroken: {marginLeft: 'auto', maxWidth: '100%'},
