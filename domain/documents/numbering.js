@@ -4,6 +4,9 @@ import {Refusal} from '../refusals/index.js';
 // Rule 46 of the CGST Rules.
 const MAX_NUMBER_LENGTH = 16;
 
+const NUMBER_IN_TEXT = /[\w/-]{1,16}\/\d{4,}/g;
+const WORD_JOINER = '\u2060';
+
 export const CREDIT_NOTE_PREFIX = 'CN';
 
 export function getNumberPrefix(organisation, type) {
@@ -18,6 +21,12 @@ export function getNumberPrefix(organisation, type) {
 /** Formats a number such as `INV/26-27/0042`. */
 export const formatDocumentNumber = ({prefix, financialYear, sequence}) =>
   `${prefix}/${financialYear}/${String(sequence).padStart(4, '0')}`;
+
+/** Adds word joiners, so that no line of `text` ends inside a document number. For display only. */
+export const preventNumberBreaks = text =>
+  text.replace(NUMBER_IN_TEXT, number =>
+    number.replace(/[/-]/g, `$&${WORD_JOINER}`),
+  );
 
 /** Rejects a label that no date has, such as `26-28`, or `2026` with an April start. */
 export function assertFinancialYear(financialYear, fyStartMonth) {

@@ -1,3 +1,4 @@
+import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
 import _ from 'lodash';
 import {createAdmin} from '../support/accounts.js';
 import {
@@ -52,7 +53,9 @@ test('a statement is previewed, imported and explained', async ({
   await app.tapButton('Add 2 deposits');
   await app.tapButton('See who paid');
 
-  await app.expectText(`₹2,360 is ${invoice.number}, paid in full.`);
+  await app.expectText(
+    preventNumberBreaks(`₹2,360 is ${invoice.number}, paid in full.`),
+  );
 });
 
 test('one tap confirms an explained deposit', async ({app}) => {

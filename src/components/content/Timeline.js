@@ -1,3 +1,4 @@
+import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
@@ -21,7 +22,9 @@ export const Timeline = ({events}) => {
               )}
             </View>
             <View style={[styles.texts, hasNext && styles.spaced]}>
-              <AppText variant="bodyMedium">{title}</AppText>
+              <AppText variant="bodyMedium">
+                {preventNumberBreaks(title)}
+              </AppText>
               {note ? <AppText>{note}</AppText> : null}
               <AppText variant="caption" color="textSecondary">
                 {caption}

@@ -1,4 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
@@ -13,10 +14,10 @@ import {useDepositPill} from '~hooks/bankLines/useDepositPill';
 
 const Explanation = ({line, suggestion: {explanation, allocations}}) => (
   <View style={styles.explanation}>
-    <AppText>{explanation}</AppText>
+    <AppText>{preventNumberBreaks(explanation)}</AppText>
     {allocations.length > 1 && (
       <AppText variant="captionMedium" numberOfLines={2}>
-        {_.map(allocations, 'invoiceNumber').join(', ')}
+        {preventNumberBreaks(_.map(allocations, 'invoiceNumber').join(', '))}
       </AppText>
     )}
     <AppText variant="caption" color="textSecondary" numberOfLines={2}>

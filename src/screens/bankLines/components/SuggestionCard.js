@@ -1,4 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
@@ -59,7 +60,7 @@ export const SuggestionCard = ({suggestion, isSelected, onPress}) => {
         </AppText>
       </View>
       <View style={styles.texts}>
-        <AppText>{explanation}</AppText>
+        <AppText>{preventNumberBreaks(explanation)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {reasons.join(' ')}
         </AppText>

@@ -1,10 +1,11 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {formatTime} from '@kaambahi/domain/dateFormats';
+import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
 import {StyleSheet, View} from 'react-native';
 import {AppText, IconBadge, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
-import {radii, sizes, spacing} from '~theme';
+import {isTextLarge, radii, sizes, spacing} from '~theme';
 import {NOTIFICATION_KINDS} from '~hooks/notifications/notificationKinds';
 import {useNotificationText} from '~hooks/notifications/useNotificationText';
 import {useOpenNotification} from '~hooks/notifications/useOpenNotification';
@@ -24,10 +25,12 @@ export const NotificationRow = ({notification, getDayLabel}) => {
       aria-label={read ? undefined : t('notifications.unreadRow', {text, time})}
       onPress={() => openNotification(notification)}
       style={styles.row}>
-      <IconBadge icon={icon} tone={read ? 'neutral' : tone} />
+      {!isTextLarge() && (
+        <IconBadge icon={icon} tone={read ? 'neutral' : tone} />
+      )}
       <View style={styles.lines}>
         <AppText variant={read ? 'body' : 'bodyMedium'} numberOfLines={4}>
-          {text}
+          {preventNumberBreaks(text)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {time}
