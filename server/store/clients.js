@@ -33,6 +33,11 @@ const SEARCH_CLIENTS = `
   WITH matches AS MATERIALIZED (SELECT * FROM clients WHERE ${MATCHES_PATTERNS})
   ${SELECT_PAGE}`;
 
+/** Returns SQL for the ids of organisation $1's clients whose names match the LIKE `parameter`. */
+export const selectClientIdsByName = parameter => `
+  SELECT id FROM clients
+  WHERE org_id = $1 AND search_text LIKE (SELECT lower(${parameter})) AND name ILIKE ${parameter}`;
+
 const toPatterns = q =>
   q ? _.uniq([q, compactPhoneSearch(q)]).map(toContainsPattern) : null;
 

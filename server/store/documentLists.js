@@ -1,3 +1,4 @@
+import {selectClientIdsByName} from './clients.js';
 import {toContainsPattern} from './database.js';
 
 // A numbered document keeps the name that it was printed with.
@@ -24,10 +25,11 @@ const FROM_PAGE = `
     AND ($9::date IS NULL OR d.date <= $9)
     AND ($10::date IS NULL OR d.due_date >= $10)
     AND ($11::date IS NULL OR d.due_date <= $11)
-    AND ($12::text IS NULL OR d.buyer_search_text LIKE lower($12) OR d.number ILIKE $12
+    AND ($12::text IS NULL OR d.buyer_search_text LIKE lower($12)
+      -- The C collation folds only the case of ASCII letters, and is several times faster.
+      OR d.number COLLATE "C" ILIKE $12
       -- With IN, the planner would expect half of the drafts to match, and use no search index.
-      OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(
-        SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $12))))
+      OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(${selectClientIdsByName('$12')}))))
     AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
     AND ($15::uuid IS NULL OR d.project_id = $15)
     AND ($16::uuid IS NULL OR d.recurring_id = $16)

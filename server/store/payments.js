@@ -1,33 +1,32 @@
+import {selectClientIdsByName} from './clients.js';
 import {toContainsPattern} from './database.js';
 
 const SELECT_PAYMENT = `
-  SELECT p.*,
+  SELECT p.id, p.org_id, p.invoice_id, p.client_id, p.amount, p.date, p.method, p.reference,
+    p.gateway_link_id, p.voided_at, p.void_reason, p.tds, p.receipt_id,
     (SELECT number FROM documents WHERE id = p.invoice_id) AS invoice_number,
     (SELECT name FROM clients WHERE id = p.client_id) AS client_name
   FROM payments p`;
 
-const MATCHES_FILTER = `p.org_id = $1
-  AND ($2::uuid IS NULL OR p.invoice_id = $2)
-  AND ($3::uuid IS NULL OR p.client_id = $3)
-  AND ($4::date IS NULL OR p.date >= $4)
-  AND ($5::date IS NULL OR p.date <= $5)
-  AND ($6::uuid IS NULL OR p.receipt_id = $6)
-  AND ($7::date IS NULL OR (p.date, p.id) < ($7, $8))`;
-const FIRST_PAGE = 'ORDER BY p.date DESC, p.id DESC LIMIT $9';
+const LIST_PAYMENTS = `${SELECT_PAYMENT}
+  WHERE p.org_id = $1
+    AND ($2::uuid IS NULL OR p.invoice_id = $2)
+    AND ($3::uuid IS NULL OR p.client_id = $3)
+    AND ($4::date IS NULL OR p.date >= $4)
+    AND ($5::date IS NULL OR p.date <= $5)
+    AND ($6::uuid IS NULL OR p.receipt_id = $6)
+    AND ($7::date IS NULL OR (p.date, p.id) < ($7, $8))
+    AND ($10::text IS NULL OR p.search_text LIKE lower($10) OR p.client_id = ANY($11))
+  ORDER BY p.date DESC, p.id DESC LIMIT $9`;
 
-const LIST_PAYMENTS = `${SELECT_PAYMENT} WHERE ${MATCHES_FILTER} ${FIRST_PAGE}`;
-
-// One page for each searched field, because an OR across three tables can use no index.
-const SEARCH_PAYMENTS = `${SELECT_PAYMENT}
-  WHERE p.id = ANY(ARRAY(
-    (SELECT p.id FROM payments p WHERE ${MATCHES_FILTER} AND p.reference ILIKE $10 ${FIRST_PAGE})
-    UNION ALL
-    (SELECT p.id FROM payments p JOIN documents d ON d.id = p.invoice_id
-     WHERE ${MATCHES_FILTER} AND d.number ILIKE $10 ${FIRST_PAGE})
-    UNION ALL
-    (SELECT p.id FROM payments p JOIN clients c ON c.id = p.client_id
-     WHERE ${MATCHES_FILTER} AND c.name ILIKE $10 ${FIRST_PAGE})))
-  ${FIRST_PAGE}`;
+/** Returns an array literal. As a subquery, the ids would be compared one by one for every payment. */
+async function findClientIdArray(db, orgId, pattern) {
+  const {ids} = await db.queryRow(
+    `SELECT ARRAY(${selectClientIdsByName('$2')})::text AS ids`,
+    [orgId, pattern],
+  );
+  return ids;
+}
 
 export const createPaymentStore = db => ({
   find: (orgId, id) =>
@@ -42,8 +41,12 @@ export const createPaymentStore = db => ({
       [orgId, id],
     ),
 
-  list: (orgId, {invoiceId, clientId, receiptId, from, to, q, after, limit}) =>
-    db.queryRows(q ? SEARCH_PAYMENTS : LIST_PAYMENTS, [
+  async list(
+    orgId,
+    {invoiceId, clientId, receiptId, from, to, q, after, limit},
+  ) {
+    const pattern = toContainsPattern(q);
+    return db.queryRows(LIST_PAYMENTS, [
       orgId,
       invoiceId,
       clientId,
@@ -53,8 +56,10 @@ export const createPaymentStore = db => ({
       after?.date,
       after?.id,
       limit,
-      ...(q ? [toContainsPattern(q)] : []),
-    ]),
+      pattern,
+      pattern && (await findClientIdArray(db, orgId, pattern)),
+    ]);
+  },
 
   insert: payment =>
     db.send(

@@ -1,3 +1,4 @@
+import {selectClientIdsByName} from './clients.js';
 import {toContainsPattern} from './database.js';
 
 export const createReceivableStore = db => ({
@@ -43,8 +44,7 @@ export const createReceivableStore = db => ({
          SELECT client_id, sum(balance) AS balance_due, count(*) AS invoice_count
          FROM documents
          WHERE org_id = $1 AND balance > 0
-           AND ($3::text IS NULL OR client_id IN (
-             SELECT id FROM clients WHERE org_id = $1 AND name ILIKE $3))
+           AND ($3::text IS NULL OR client_id IN (${selectClientIdsByName('$3')}))
          GROUP BY client_id
          HAVING $4::numeric IS NULL OR (sum(balance), client_id) < ($4, $5)
          ORDER BY balance_due DESC, client_id DESC LIMIT $6

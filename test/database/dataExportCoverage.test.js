@@ -40,6 +40,7 @@ const OMISSIONS = {
     'documents.lines',
     'documents.tax_summary',
     'documents.timesheet_names',
+    'payments.search_text',
   ],
 };
 

@@ -60,6 +60,18 @@ describe('a database filled at migration 013', () => {
     });
   }
 
+  it('finds earlier payments by their invoice number', async () => {
+    const {items} = await admin.get('/payments?q=inv/26-27/0001');
+
+    assert.deepEqual(_.map(items, 'date'), ['2027-01-07', '2026-10-02']);
+  });
+
+  it('finds earlier invoices by their printed name', async () => {
+    const {items} = await admin.get('/documents?q=SAHYADRI');
+
+    assert.deepEqual(_.map(items, 'status'), ['issued', 'cancelled', 'paid']);
+  });
+
   it('accepts a credit note against an earlier invoice', async () => {
     const {items} = await admin.get('/documents?status=partially_paid');
 

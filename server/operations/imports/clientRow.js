@@ -1,5 +1,6 @@
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {findAddressState, parseState} from '@kaambahi/domain/imports/states';
+import {addFields} from '@kaambahi/domain/objects';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import _ from 'lodash';
 import {z} from 'zod';
@@ -131,6 +132,6 @@ export function buildClient(context, fields, defaultStateCode) {
   }
   return buildRecord(
     context,
-    parseFields(clientSchema, {...fields, stateCode}, LABELS),
+    parseFields(clientSchema, addFields(fields, {stateCode}), LABELS),
   );
 }
