@@ -19,13 +19,12 @@ export async function freezeDraft(context, {id, type, expectedTotal}) {
   assertDraft(stored);
   const draft = recalculateDraft(stored, organisation);
   assertReadyToNumber(draft, {expectedTotal, today});
-  if (type === 'invoice') {
-    await assertPeriodOpen(context, draft.date);
-  }
 
+  // A refusal rolls the transaction back, which returns the number.
   const [client, number] = await Promise.all([
     store.clients.find(orgId, draft.clientId),
     takeDocumentNumber(context, organisation, draft),
+    type === 'invoice' && assertPeriodOpen(context, draft.date),
   ]);
   return {...draft, ...snapshotParties(organisation, client), number};
 }

@@ -58,8 +58,11 @@ export async function createTimeEntry(context, fields) {
   });
 
   await store.timeEntries.lockMember(member.id);
-  assertEntryFits(entry, await loadDay(context, entry));
-  await announceTimeChange(context, project);
+  const [, day] = await Promise.all([
+    announceTimeChange(context, project),
+    loadDay(context, entry),
+  ]);
+  assertEntryFits(entry, day);
   if (isTimerRunning(entry)) {
     return startTimer(context, entry);
   }
