@@ -1,3 +1,5 @@
+import {addColorStyles} from './colorStyles';
+
 const NAVY = '#10375C';
 const AMBER = '#F2A154';
 const WHITE = '#FFFFFF';
@@ -12,7 +14,7 @@ const brandColors = {
   transparent: 'transparent',
 };
 
-export const lightTheme = {
+export const lightTheme = addColorStyles({
   isDark: false,
   colors: {
     ...brandColors,
@@ -45,9 +47,9 @@ export const lightTheme = {
     card: '0 2px 8px rgba(16, 55, 92, 0.05)',
     floating: '0 8px 24px rgba(15, 23, 42, 0.24)',
   },
-};
+});
 
-export const darkTheme = {
+export const darkTheme = addColorStyles({
   isDark: true,
   colors: {
     ...brandColors,
@@ -80,4 +82,4 @@ export const darkTheme = {
     card: '0 2px 8px rgba(0, 0, 0, 0.2)',
     floating: '0 8px 24px rgba(0, 0, 0, 0.5)',
   },
-};
+});

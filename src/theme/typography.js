@@ -39,6 +39,12 @@ export const textVariants = StyleSheet.create({
   caption: createVariant(fonts.regular, 12),
 });
 
+export const textAlignments = StyleSheet.create({
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});
+
 const NARROW_CHARACTERS = /[\s.,:Iijl]/g;
 const NARROW_WIDTH_EM = 0.27;
 const REGULAR_WIDTH_EM = 0.65;

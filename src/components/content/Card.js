@@ -15,18 +15,14 @@ const insertDividers = children =>
 
 /** With `isList`, children are unpadded rows with dividers between them. */
 export const Card = ({isList, style, children, ...props}) => {
-  const {colors, shadows} = useTheme();
+  const {colorStyles} = useTheme();
 
   return (
     <Touchable
       style={[
         styles.card,
         isList ? styles.list : styles.padded,
-        {
-          backgroundColor: colors.card,
-          borderColor: colors.hairline,
-          boxShadow: shadows.card,
-        },
+        colorStyles.surfaces.raised,
         style,
       ]}
       {...props}>

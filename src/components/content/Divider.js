@@ -4,9 +4,9 @@ import {useTheme} from '~context/ThemeContext';
 import {sizes} from '~theme';
 
 export const Divider = memo(() => {
-  const {colors} = useTheme();
+  const {colorStyles} = useTheme();
 
-  return <View style={[styles.line, {backgroundColor: colors.hairline}]} />;
+  return <View style={[styles.line, colorStyles.fills.hairline]} />;
 });
 
 const styles = StyleSheet.create({

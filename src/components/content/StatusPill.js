@@ -4,11 +4,11 @@ import {radii, spacing} from '~theme';
 import {AppText} from './AppText';
 
 export const StatusPill = ({label, tone = 'neutral'}) => {
-  const {tones} = useTheme();
+  const {colorStyles} = useTheme();
 
   return (
     <View style={styles.container}>
-      <View style={[styles.pill, {backgroundColor: tones[tone].tint}]}>
+      <View style={[styles.pill, colorStyles.toneFills[tone]]}>
         <AppText variant="captionMedium" tone={tone} numberOfLines={1}>
           {label}
         </AppText>

@@ -8,19 +8,20 @@ import {calculateTileLayout, TILE_GAP} from './tileLayout';
 /** Lays out its direct FigureTile children so that the longest value fits. */
 export const TileGrid = ({children}) => {
   const {width, fontScale} = useWindowDimensions();
-  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const [gridWidth, setGridWidth] = useState(width - 2 * spacing.lg);
   const tiles = Children.toArray(children);
   const layout = calculateTileLayout({
     values: tiles.map(tile => tile.props.value),
-    gridWidth: measuredWidth || width - 2 * spacing.lg,
+    gridWidth,
     fontScale,
   });
+  // A screen that is covered by another can report no size.
+  const handleLayout = ({nativeEvent}) =>
+    setGridWidth(nativeEvent.layout.width || gridWidth);
 
   return (
     <TileLayoutContext value={layout}>
-      <View
-        style={styles.grid}
-        onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.grid} onLayout={handleLayout}>
         {_.chunk(tiles, layout.columnCount).map((row, index) => (
           <View key={index} style={styles.row}>
             {row}

@@ -60,8 +60,8 @@ export const ListRow = ({
   showsChevron,
   isUnsent,
   onPress,
-}) => (
-  <View style={styles.container}>
+}) => {
+  const row = (
     <Touchable
       accessible
       onPress={onPress}
@@ -120,14 +120,21 @@ export const ListRow = ({
       </View>
       {showsChevron && <Icon icon={ChevronRight} />}
     </Touchable>
-    {trailing && <View style={styles.trailing}>{trailing}</View>}
-  </View>
-);
+  );
+
+  return trailing ? (
+    <View style={styles.container}>
+      {row}
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  ) : (
+    row
+  );
+};
 
 const styles = StyleSheet.create({
   container: {flexDirection: 'row', alignItems: 'center'},
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -135,7 +142,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  besideTrailing: {paddingRight: spacing.xs},
+  besideTrailing: {flex: 1, paddingRight: spacing.xs},
   lines: {flex: 1, gap: spacing.xs},
   line: {
     flexDirection: 'row',

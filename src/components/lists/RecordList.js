@@ -13,7 +13,7 @@ import {getPagingProps} from './paging';
 const getRecordId = record => record.id;
 
 const Cell = memo(({record, index, isLast, renderRow}) => {
-  const {colors} = useTheme();
+  const {colorStyles} = useTheme();
 
   return (
     <View
@@ -21,7 +21,7 @@ const Cell = memo(({record, index, isLast, renderRow}) => {
         styles.cell,
         index === 0 && styles.firstCell,
         isLast && styles.lastCell,
-        {backgroundColor: colors.card, borderColor: colors.hairline},
+        colorStyles.surfaces.flat,
       ]}>
       {renderRow(record, index)}
     </View>
