@@ -73,6 +73,60 @@ test('dragging to the bottom scrolls a long column', async ({
   await expectTitles(team, 'todo', [...titles.slice(1), 'Page 1']);
 });
 
+test('a drag outlasts a refresh of its column', async ({app, page, server}) => {
+  const team = await openBoard(app, server);
+  const touch = await startTouch(page, app.getButton('Move Sitemap'));
+  await touch.moveBy({y: ROW_HEIGHT});
+
+  await team.addTask({title: 'Logo'});
+  await expectColumnCount(page, 'To do', 4);
+  await touch.moveBy({y: ROW_HEIGHT});
+  await touch.release();
+
+  await expectTitles(team, 'todo', [
+    'Wireframes',
+    'Checkout',
+    'Sitemap',
+    'Logo',
+  ]);
+});
+
+test('dragging still works after someone else moved the held card', async ({
+  app,
+  page,
+  server,
+}) => {
+  const team = await openBoard(app, server);
+  const {id} = await team.addTask({title: 'Logo'});
+  const interruptedTouch = await startTouch(page, app.getButton('Move Logo'));
+  await interruptedTouch.moveBy({y: ROW_HEIGHT});
+  await team.member.patch(`/tasks/${id}`, {status: 'done'});
+  await expectColumnCount(page, 'Done', 1);
+  await interruptedTouch.release();
+
+  const touch = await startTouch(page, app.getButton('Move Sitemap'));
+  await touch.moveBy({y: ROW_HEIGHT});
+  await touch.release();
+
+  await expectTitles(team, 'todo', ['Wireframes', 'Sitemap', 'Checkout']);
+});
+
+test('a swipe in a scrolled column advances the touched card', async ({
+  app,
+  page,
+  server,
+}) => {
+  const titles = _.times(10, index => `Page ${index + 1}`);
+  const team = await openBoard(app, server, titles);
+  await getCard(page, 'Page 10').scrollIntoViewIfNeeded();
+
+  const touch = await startTouch(page, getCard(page, 'Page 9'));
+  await touch.moveBy({x: 180});
+  await touch.release();
+
+  await expectTitles(team, 'in_progress', ['Page 9']);
+});
+
 test('a swipe advances a card', async ({app, page, server}) => {
   const team = await openBoard(app, server);
 

@@ -37,7 +37,7 @@ export const BoardColumns = ({
         scrollEnabled={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.columns}>
-        {TASK_STATUSES.map(columnStatus => (
+        {TASK_STATUSES.map((columnStatus, index) => (
           <BoardColumn
             key={columnStatus}
             ref={columnRefs[columnStatus]}
@@ -45,7 +45,10 @@ export const BoardColumns = ({
             tasks={columns[columnStatus]}
             layout={layout}
             drag={isAffectedByDrag(columnStatus) ? drag : null}
-            isSelected={columnStatus === status}
+            isVisible={_.inRange(
+              index - firstColumnIndex,
+              layout.visibleColumnCount,
+            )}
             isEditable={isEditable}
             moves={moves}
             dragHandlers={dragHandlers}

@@ -5,7 +5,14 @@ import {BOARD_GAP} from './boardLayout';
 const SLIDE_MS = 160;
 
 /** Positions its child in a column, and slides when `top` changes. */
-export const BoardRow = ({top, height, isAnimated, children}) => {
+export const BoardRow = ({
+  top,
+  height,
+  translateX = 0,
+  isHidden,
+  isAnimated,
+  children,
+}) => {
   const [translateY] = useState(() => new Animated.Value(top));
   const previousTopRef = useRef(top);
 
@@ -21,7 +28,12 @@ export const BoardRow = ({top, height, isAnimated, children}) => {
   }, [translateY, top, isAnimated]);
 
   return (
-    <Animated.View style={[styles.row, {height, transform: [{translateY}]}]}>
+    <Animated.View
+      style={[
+        styles.row,
+        isHidden && styles.hidden,
+        {height, transform: [{translateX}, {translateY}]},
+      ]}>
       {children}
     </Animated.View>
   );
@@ -29,4 +41,5 @@ export const BoardRow = ({top, height, isAnimated, children}) => {
 
 const styles = StyleSheet.create({
   row: {position: 'absolute', top: 0, left: BOARD_GAP, right: BOARD_GAP},
+  hidden: {opacity: 0},
 });

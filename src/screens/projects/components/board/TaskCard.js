@@ -11,14 +11,14 @@ import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useDueLabel} from '~hooks/tasks/useDueLabel';
-import {radii, sizes, spacing} from '~theme';
+import {isTextLarge, radii, sizes, spacing} from '~theme';
 import {TITLE_LINE_COUNT} from './boardLayout';
 
 const PRIORITY_TONES = {high: 'danger', low: 'neutral'};
 
 export const TaskCard = ({task, grip, isLifted, onPress}) => {
   const {t} = useTranslation();
-  const {colors, shadows} = useTheme();
+  const {colors, shadows, colorStyles} = useTheme();
   const getMemberName = useMemberName();
   const due = useDueLabel(task);
   const assigneeName = task.assigneeId
@@ -37,11 +37,8 @@ export const TaskCard = ({task, grip, isLifted, onPress}) => {
     <View
       style={[
         styles.card,
-        {
-          backgroundColor: colors.card,
-          borderColor: isLifted ? colors.primary : colors.hairline,
-          boxShadow: isLifted ? shadows.floating : shadows.card,
-        },
+        colorStyles.surfaces.raised,
+        isLifted && {borderColor: colors.primary, boxShadow: shadows.floating},
       ]}>
       <Touchable
         aria-label={accessibilityLabel}
@@ -51,7 +48,9 @@ export const TaskCard = ({task, grip, isLifted, onPress}) => {
           {task.title}
         </AppText>
         <View style={styles.details}>
-          {task.assigneeId && <Avatar name={assigneeName} size="small" />}
+          {task.assigneeId && !isTextLarge() && (
+            <Avatar name={assigneeName} size="small" />
+          )}
           <AppText
             variant="caption"
             color="textSecondary"

@@ -2,7 +2,7 @@ import _ from 'lodash';
 
 /**
  * Returns each task's row `index`, leaving a row free at the drop target. The
- * dragged task takes no row but stays listed, because its card owns the gesture.
+ * dragged task takes no row but stays listed, because its card holds the touch.
  */
 export function arrangeRows(tasks, status, drag) {
   const dropIndex = drag?.status === status ? drag.index : null;

@@ -28,8 +28,11 @@ export function createDragSession(task, getBoard) {
     const {layout, columns, columnRefs, firstColumnIndex} = getBoard();
     const status =
       TASK_STATUSES[firstColumnIndex + findVisibleColumn(layout, pointer.x)];
+    // A column that started out of view may not have mounted its cards yet.
     const contentTop =
-      origin.y + pointer.translationY + columnRefs[status].current.getOffset();
+      origin.y +
+      pointer.translationY +
+      (columnRefs[status].current?.getOffset() ?? 0);
     const otherTasks = _.reject(columns[status], {id: task.id});
     return {
       status,
@@ -45,7 +48,7 @@ export function createDragSession(task, getBoard) {
       velocity === 0 ||
       Math.sign(velocity) * pointer.translationY >= MIN_EDGE_TRAVEL;
     if (canScrollColumn && velocity !== 0) {
-      columnRefs[findTarget().status].current.scrollBy(velocity * elapsedMs);
+      columnRefs[findTarget().status].current?.scrollBy(velocity * elapsedMs);
     }
   }
 

@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {Animated} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {findNearestRow} from './boardLayout';
 import {createDragSession} from './dragSession';
 
 // A stalled frame must not scroll past several rows or a column.
@@ -53,6 +54,13 @@ export function useBoardDrag(board, moveTask) {
     // A second finger on another card is ignored.
     const isDragged = task => sessionRef.current?.task.id === task.id;
 
+    function findTaskAt(status, y) {
+      const {layout, columns} = boardRef.current;
+      const tasks = columns[status];
+      const cardTop = y - layout.cardHeight / 2;
+      return tasks[findNearestRow(layout, cardTop, tasks.length - 1)];
+    }
+
     function updateDrag(task, {absoluteX, translationX, translationY}) {
       if (isDragged(task)) {
         const pointer = {x: absoluteX - boardLeft, translationX, translationY};
@@ -80,10 +88,10 @@ export function useBoardDrag(board, moveTask) {
       setDrag(previous => (sessionRef.current ? previous : null));
     }
 
-    return {startDrag, updateDrag, endDrag};
+    return {findTaskAt, startDrag, updateDrag, endDrag};
   }, [boardLeft, position, moveTask]);
 
-  // If someone else moves or deletes the dragged task, its card unmounts and the gesture never ends.
+  // The drag ends if someone else deletes the task, or moves it to another column.
   const isCardMounted =
     !drag || _.some(board.columns[drag.task.status], {id: drag.task.id});
   useEffect(() => {

@@ -1,10 +1,11 @@
 import {getNextStatus} from '@kaambahi/domain/projects/status';
-import {useRef, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {Animated} from 'react-native';
 import {
   useCompetingGestures,
   usePanGesture,
 } from 'react-native-gesture-handler';
+import {createTouchTracker} from './touchTracker';
 
 export const SWIPE_COMMIT_DISTANCE = 112;
 
@@ -13,76 +14,88 @@ const SWIPE_START_DISTANCE = 16;
 // Below both platforms' scroll thresholds, so that the grip wins against its column.
 const GRIP_START_DISTANCE = 6;
 
-export function useCardGestures({task, isEditable, dragHandlers, moveTask}) {
-  const [swipeX] = useState(() => new Animated.Value(0));
-  const touchStartRef = useRef(null);
-  const hasActivatedRef = useRef(false);
-  const nextStatus = getNextStatus(task.status);
+const toPanCallbacks = dragHandlers => ({
+  onActivate: dragHandlers.startDrag,
+  onUpdate: dragHandlers.updateDrag,
+  onDeactivate: dragHandlers.endDrag,
+});
 
-  // The library measures from activation, which would leave the card behind a fast finger.
-  const measureFromTouchStart = event => ({
-    ...event,
-    translationX: event.absoluteX - touchStartRef.current.absoluteX,
-    translationY: event.absoluteY - touchStartRef.current.absoluteY,
-  });
-  const buildConfig = ({onActivate, onUpdate, onDeactivate, ...config}) => ({
-    disableReanimated: true,
-    enabled: isEditable,
-    onBegin({absoluteX, absoluteY}) {
-      touchStartRef.current = {absoluteX, absoluteY};
-    },
-    onActivate(event) {
-      hasActivatedRef.current = true;
-      onActivate?.(measureFromTouchStart(event));
-    },
-    onUpdate: event => onUpdate(measureFromTouchStart(event)),
-    onDeactivate(event) {
-      // Cleared after the release's own press, because a screen reader presses without a gesture.
-      requestAnimationFrame(() => {
-        hasActivatedRef.current = false;
-      });
-      onDeactivate(measureFromTouchStart(event));
-    },
-    ...config,
-  });
-  const dragConfig = buildConfig({
-    onActivate: event => dragHandlers.startDrag(task, event),
-    onUpdate: event => dragHandlers.updateDrag(task, event),
-    onDeactivate: event => dragHandlers.endDrag(task, event),
-  });
-
-  const gripGesture = usePanGesture({
-    ...dragConfig,
-    minDistance: GRIP_START_DISTANCE,
-  });
-  const longPressGesture = usePanGesture({
-    ...dragConfig,
-    activateAfterLongPress: LONG_PRESS_MS,
-  });
-  const swipeGesture = usePanGesture(
-    buildConfig({
-      enabled: isEditable && nextStatus !== undefined,
-      activeOffsetX: SWIPE_START_DISTANCE,
-      failOffsetY: [-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE],
-      onUpdate: ({translationX}) => swipeX.setValue(Math.max(0, translationX)),
-      async onDeactivate({translationX, canceled}) {
-        if (!canceled && translationX >= SWIPE_COMMIT_DISTANCE) {
-          await moveTask(task, {status: nextStatus});
-        }
-        Animated.spring(swipeX, {
-          toValue: 0,
-          overshootClamping: true,
-          useNativeDriver: true,
-        }).start();
-      },
+export function useGripGesture(task, dragHandlers) {
+  const [tracker] = useState(createTouchTracker);
+  const gesture = usePanGesture(
+    tracker.buildPanConfig({
+      ...toPanCallbacks(dragHandlers),
+      findTask: () => task,
+      minDistance: GRIP_START_DISTANCE,
     }),
   );
 
-  return {
-    swipeX,
-    gripGesture,
-    cardGesture: useCompetingGestures(longPressGesture, swipeGesture),
-    /** Wraps `onPress`, so that releasing a drag or a swipe does not count as a tap. */
-    guardPress: onPress => () => !hasActivatedRef.current && onPress(),
-  };
+  return {gesture, guardPress: tracker.guardPress};
+}
+
+function useLongPressGesture({tracker, findTask, isEditable, dragHandlers}) {
+  const config = useMemo(
+    () =>
+      tracker.buildPanConfig({
+        ...toPanCallbacks(dragHandlers),
+        findTask,
+        enabled: isEditable,
+        activateAfterLongPress: LONG_PRESS_MS,
+      }),
+    [tracker, findTask, isEditable, dragHandlers],
+  );
+
+  return usePanGesture(config);
+}
+
+/** `swipe` is `{taskId, translateX}` until the card has returned or left. */
+function useSwipeGesture({tracker, findTask, isEditable, status, moveTask}) {
+  const [swipe, setSwipe] = useState(null);
+
+  const config = useMemo(() => {
+    const nextStatus = getNextStatus(status);
+    const translateX = new Animated.Value(0);
+
+    return tracker.buildPanConfig({
+      findTask,
+      enabled: isEditable && nextStatus !== undefined,
+      activeOffsetX: SWIPE_START_DISTANCE,
+      failOffsetY: [-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE],
+      onActivate(task) {
+        // Stops the previous card's spring, whose end would clear this swipe.
+        translateX.setValue(0);
+        setSwipe({taskId: task.id, translateX});
+      },
+      onUpdate: (task, {translationX}) =>
+        translateX.setValue(Math.max(0, translationX)),
+      async onDeactivate(task, {translationX, canceled}) {
+        if (!canceled && translationX >= SWIPE_COMMIT_DISTANCE) {
+          await moveTask(task, {status: nextStatus});
+        }
+        Animated.spring(translateX, {
+          toValue: 0,
+          overshootClamping: true,
+          useNativeDriver: true,
+        }).start(({finished}) => finished && setSwipe(null));
+      },
+    });
+  }, [tracker, findTask, isEditable, status, moveTask]);
+
+  return {swipe, swipeGesture: usePanGesture(config)};
+}
+
+/** Returns one gesture that holds or swipes any of a column's cards, so that a card is cheap to mount. */
+export function useColumnGestures(column) {
+  const {status, dragHandlers} = column;
+  const [tracker] = useState(createTouchTracker);
+  const findTask = useCallback(
+    ({y}) => dragHandlers.findTaskAt(status, y),
+    [dragHandlers, status],
+  );
+  const options = {...column, tracker, findTask};
+  const longPressGesture = useLongPressGesture(options);
+  const {swipe, swipeGesture} = useSwipeGesture(options);
+  const gesture = useCompetingGestures(longPressGesture, swipeGesture);
+
+  return {gesture, swipe, guardPress: tracker.guardPress};
 }

@@ -5,14 +5,22 @@ const OVERSCAN_ROW_COUNT = 5;
 
 /**
  * Tracks which rows are near the viewport, and gives `ref` the means to scroll.
- * A FlatList would unmount the dragged card, and so its gesture, as it scrolls away.
+ * A FlatList would unmount the dragged card, which holds the touch, as it scrolls away.
  */
-export function useColumnScroll(ref, {height, rowStride}, contentHeight) {
+export function useColumnScroll(
+  ref,
+  {height, rowStride},
+  contentHeight,
+  isVisible,
+) {
   const scrollRef = useRef(null);
   const offsetRef = useRef(0);
   const [scrolledRowIndex, setScrolledRowIndex] = useState(0);
-  // The first frame has only the rows in view.
-  const overscanRowCount = useDeferredValue(OVERSCAN_ROW_COUNT, 0);
+  // The first frame, and a column that is out of view, have only one screen of rows.
+  const overscanRowCount = useDeferredValue(
+    isVisible ? OVERSCAN_ROW_COUNT : 0,
+    0,
+  );
   const maxOffset = Math.max(0, contentHeight - height);
   const topRowIndex = Math.min(scrolledRowIndex, maxOffset / rowStride);
 
