@@ -10,6 +10,7 @@ import {toFormLine} from './formLines.js';
 import {calculateFormDiscount} from './formTotals.js';
 
 const DEFAULT_VALIDITY_DAYS = 30;
+const EDITABLE_FIELDS = _.without(Object.keys(documentSchema.shape), 'id');
 
 export const DISCOUNT_UNITS = ['rupees', 'percent'];
 
@@ -69,7 +70,7 @@ export const toChargeValues = ({lines, discount, terms}) => ({
 });
 
 export const toFormValues = draft => ({
-  ...pickEditableFields(draft),
+  ..._.pick(draft, EDITABLE_FIELDS),
   ...toChargeValues(draft),
 });
 

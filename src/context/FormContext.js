@@ -13,5 +13,8 @@ export function useFormSelector(select) {
   return useSyncExternalStore(store.subscribe, () => select(store.getForm()));
 }
 
+/** Returns a function that reads the enclosing form, for event handlers. */
+export const useFormGetter = () => useContext(FormStoreContext).getForm;
+
 /** Returns the `useForm` result of the enclosing form. */
 export const useFormContext = () => useFormSelector(form => form);

@@ -1,13 +1,15 @@
 import _ from 'lodash';
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {useFormContext} from '~context/FormContext';
+import {useFormSelector} from '~context/FormContext';
 import {useErrorMessage, useFieldMessage} from '~hooks/useErrorMessage';
 import {Notice} from '../content/Notice';
 
 /** Shows a failed submit, or else the first error that no mounted field shows. */
 export const FormError = () => {
-  const {errors, submitError, fieldRefs} = useFormContext();
+  const errors = useFormSelector(form => form.errors);
+  const submitError = useFormSelector(form => form.submitError);
+  const fieldRefs = useFormSelector(form => form.fieldRefs);
   const getErrorMessage = useErrorMessage();
   const getFieldMessage = useFieldMessage();
   const [unboundError, setUnboundError] = useState();

@@ -1,4 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useConfirmDiscard} from '~hooks/forms/useConfirmDiscard';
 import {useScrollToError} from '~hooks/forms/useScrollToError';
 import {useScrollToFocusedInput} from '~hooks/forms/useScrollToFocusedInput';
@@ -7,8 +8,8 @@ import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';
 import {FormProvider} from './FormProvider';
 
-export const FormPage = ({
-  form,
+/** The page of the enclosing FormProvider's form. A change of values does not render it. */
+export const FormFrame = ({
   submitLabel,
   footer,
   confirmsDiscard = true,
@@ -17,25 +18,36 @@ export const FormPage = ({
 }) => {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const {scrollRef, contentRef} = useScrollToError(form);
+  const getForm = useFormGetter();
+  const isDirty = useFormSelector(form => form.isDirty);
+  const {scrollRef, contentRef} = useScrollToError({
+    errors: useFormSelector(form => form.errors),
+    fieldRefs: useFormSelector(form => form.fieldRefs),
+    isSubmitting: useFormSelector(form => form.isSubmitting),
+    submitCount: useFormSelector(form => form.submitCount),
+  });
   useScrollToFocusedInput(scrollRef, contentRef);
 
-  usePreventRemove(confirmsDiscard && form.isDirty, async ({data}) => {
+  usePreventRemove(confirmsDiscard && isDirty, async ({data}) => {
     // `onSubmit` navigates away after saving, which needs no question.
-    if (form.submissionRef.current || (await confirmDiscard())) {
+    if (getForm().submissionRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
 
   return (
-    <FormProvider form={form}>
-      <Page
-        isCompact
-        {...pageProps}
-        scrollRef={scrollRef}
-        footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
-        <FieldColumn ref={contentRef}>{children}</FieldColumn>
-      </Page>
-    </FormProvider>
+    <Page
+      isCompact
+      {...pageProps}
+      scrollRef={scrollRef}
+      footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
+      <FieldColumn ref={contentRef}>{children}</FieldColumn>
+    </Page>
   );
 };
+
+export const FormPage = ({form, ...frameProps}) => (
+  <FormProvider form={form}>
+    <FormFrame {...frameProps} />
+  </FormProvider>
+);

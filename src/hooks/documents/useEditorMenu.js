@@ -3,12 +3,14 @@ import Eye from 'lucide-react-native/icons/eye';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useDialogs} from '~context/DialogContext';
+import {useFormGetter} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 
-/** Returns the header action that opens the editor's menu. `form` is from useDocumentForm. */
-export function useEditorMenu(form, type) {
+/** Returns the header action that opens the editor's menu. The enclosing form is from useDocumentForm. */
+export function useEditorMenu(type) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
+  const getForm = useFormGetter();
 
   const openMenu = () =>
     dialogs.chooseAction({
@@ -18,17 +20,17 @@ export function useEditorMenu(form, type) {
         {
           icon: Eye,
           label: t('documents.actions.preview'),
-          onPress: () => form.submit('preview'),
+          onPress: () => getForm().submit('preview'),
         },
         {
           icon: Share2,
           label: t('common.share'),
-          onPress: () => form.submit('share'),
+          onPress: () => getForm().submit('share'),
         },
         type === 'invoice' && {
           icon: Repeat,
           label: t('recurring.make'),
-          onPress: () => form.submit('recurring'),
+          onPress: () => getForm().submit('recurring'),
         },
       ],
     });

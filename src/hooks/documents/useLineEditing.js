@@ -3,28 +3,35 @@ import {
   isValidLine,
   moveLine,
 } from '@kaambahi/domain/documents/formLines';
+import {lruMemoize} from '@reduxjs/toolkit';
 import _ from 'lodash';
-import {useLayoutEffect, useMemo, useRef, useState} from 'react';
-import {useFormSelector} from '~context/FormContext';
+import {useMemo, useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import {useFormGetter, useFormSelector} from '~context/FormContext';
+
+const createKeyLister = () =>
+  lruMemoize(lines => _.map(lines, 'key'), {resultEqualityCheck: shallowEqual});
+
+export const useFormLine = index =>
+  useFormSelector(form => form.values.lines[index]);
 
 /**
  * Tracks which lines show their fields. Opening one closes the others, except
- * invalid ones, whose errors must stay in view. `actions` is stable, so that
- * closed lines do not render on a key press.
+ * invalid ones, whose errors must stay in view. A key press changes neither
+ * `lineKeys` nor `actions`, so only the edited line renders.
  */
 export function useLineEditing() {
-  const lines = useFormSelector(form => form.values.lines);
+  const [listKeys] = useState(createKeyLister);
+  const lineKeys = useFormSelector(form => listKeys(form.values.lines));
+  const getForm = useFormGetter();
   const setValue = useFormSelector(form => form.setValue);
   const [openKeys, setOpenKeys] = useState([]);
-  const linesRef = useRef(lines);
-
-  useLayoutEffect(() => {
-    linesRef.current = lines;
-  }, [lines]);
 
   const actions = useMemo(() => {
+    const getLines = () => getForm().values.lines;
+
     function openLine(key) {
-      const invalidLines = _.reject(linesRef.current, isValidLine);
+      const invalidLines = _.reject(getLines(), isValidLine);
       setOpenKeys([..._.map(invalidLines, 'key'), key]);
     }
 
@@ -32,14 +39,14 @@ export function useLineEditing() {
       openLine,
       closeLine: key => setOpenKeys(keys => _.without(keys, key)),
       addLine(line) {
-        setValue('lines', [..._.reject(linesRef.current, isBlankLine), line]);
+        setValue('lines', [..._.reject(getLines(), isBlankLine), line]);
         openLine(line.key);
       },
-      removeLine: key => setValue('lines', _.reject(linesRef.current, {key})),
+      removeLine: key => setValue('lines', _.reject(getLines(), {key})),
       moveLine: (key, offset) =>
-        setValue('lines', moveLine(linesRef.current, key, offset)),
+        setValue('lines', moveLine(getLines(), key, offset)),
     };
-  }, [setValue]);
+  }, [getForm, setValue]);
 
-  return {lines, openKeys, actions};
+  return {lineKeys, openKeys, actions};
 }

@@ -1,6 +1,9 @@
 import {getIn, useFormik} from 'formik';
 import _ from 'lodash';
-import {useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
+
+const NO_VALUES = {};
+const NO_ERRORS = {};
 
 /** Returns the first message of each invalid field, keyed by dotted path. */
 function collectSchemaErrors(schema, values) {
@@ -29,9 +32,14 @@ export function useForm({schema, initialValues, onSubmit}) {
   const [lastIntent, setLastIntent] = useState();
   const [fieldRefs] = useState(() => new Map());
   const submissionRef = useRef(null);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+  }, []);
 
   const formik = useFormik({
-    initialValues,
+    // Formik deep-clones these at every render, and uses them only at the first.
+    initialValues: isMountedRef.current ? NO_VALUES : initialValues,
     validate: values => collectSchemaErrors(schema, values),
     validateOnBlur: false,
     validateOnChange: false,
@@ -84,7 +92,7 @@ export function useForm({schema, initialValues, onSubmit}) {
 
   return {
     values: formik.values,
-    errors,
+    errors: _.isEmpty(errors) ? NO_ERRORS : errors,
     submitError: rejection?.error ?? null,
     submitCount: formik.submitCount,
     intent: lastIntent,

@@ -15,7 +15,7 @@ const AmountRow = memo(({amount, ...rowProps}) => (
 ));
 
 /** The tax breakdown. `totals` is a document, or the editor's live totals. */
-export const TotalRows = ({totals}) => {
+export const TotalRows = memo(({totals}) => {
   const {t} = useTranslation();
   const {subtotal, discount, roundOff, total} = totals;
   const isTaxed = totals.taxTreatment !== 'none';
@@ -51,4 +51,4 @@ export const TotalRows = ({totals}) => {
       <AmountRow isStrong label={t('documents.totals.total')} amount={total} />
     </>
   );
-};
+});

@@ -1,5 +1,6 @@
 import {parseFormLine} from '@kaambahi/domain/documents/formTotals';
 import {hsnSacField} from '@kaambahi/domain/schemas/fields';
+import {memo, useDeferredValue} from 'react';
 import {useFormSelector} from '~context/FormContext';
 import {ReturnWarnings} from './ReturnWarnings';
 
@@ -12,11 +13,13 @@ const toCheckedLine = line =>
       }
     : null;
 
-/** ReturnWarnings for the values of the enclosing invoice form. */
-export const FormReturnWarnings = () => {
-  const {clientId, date, lines} = useFormSelector(form => form.values);
+const ValueWarnings = memo(({values: {clientId, date, lines}}) => (
+  <ReturnWarnings draft={{clientId, date, lines: lines.map(toCheckedLine)}} />
+));
 
-  return (
-    <ReturnWarnings draft={{clientId, date, lines: lines.map(toCheckedLine)}} />
-  );
+/** ReturnWarnings for the enclosing invoice form. Deferred, because it checks every line. */
+export const FormReturnWarnings = () => {
+  const values = useFormSelector(form => form.values);
+
+  return <ValueWarnings values={useDeferredValue(values)} />;
 };

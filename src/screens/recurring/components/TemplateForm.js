@@ -10,9 +10,9 @@ export const TemplateForm = ({title, rule, onSaved}) => {
   const totals = useFormTotals(form.values);
 
   return (
-    <FormPage form={form} title={title} subtitle={rule.clientName}>
+    <FormPage form={{...form, totals}} title={title} subtitle={rule.clientName}>
       <Notice message={t('recurring.linesNotice')} />
-      <ChargeSections totals={totals} />
+      <ChargeSections />
     </FormPage>
   );
 };

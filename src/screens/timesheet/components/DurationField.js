@@ -1,8 +1,7 @@
 import {formatDuration, parseDuration} from '@kaambahi/domain/time/durations';
-import {useContext} from 'react';
 import {View} from 'react-native';
 import {FilterChips, TextField} from '~components';
-import {FormStoreContext, useFormSelector} from '~context/FormContext';
+import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 
 const COMMON_DURATIONS = [15, 30, 60, 120, 240, 480].map(value => ({
@@ -12,7 +11,7 @@ const COMMON_DURATIONS = [15, 30, 60, 120, 240, 480].map(value => ({
 
 export const DurationField = () => {
   const {t} = useTranslation();
-  const {getForm} = useContext(FormStoreContext);
+  const getForm = useFormGetter();
   const text = useFormSelector(form => form.values.minutes);
   const minutes = parseDuration(text);
   const parsedText = minutes ? formatDuration(minutes) : text;

@@ -1,4 +1,7 @@
-import {Card, FormPage} from '~components';
+import {Card} from '~components';
+import {FormFrame} from '~components/forms/FormPage';
+import {FormProvider} from '~components/forms/FormProvider';
+import {useFormSelector} from '~context/FormContext';
 import {useDocumentForm} from '~hooks/documents/useDocumentForm';
 import {useEditorMenu} from '~hooks/documents/useEditorMenu';
 import {ChargeSections} from './ChargeSections';
@@ -6,46 +9,50 @@ import {DocumentDateFields} from './DocumentDateFields';
 import {EditorFooter} from './EditorFooter';
 import {RecipientFields} from './RecipientFields';
 
-/**
- * The editor of every document type. `issueStep` has the shape that useIssueStep
- * returns. A type adds its own parts as `afterDates`, `beforeLines` and `afterTotals`.
- */
-export const DocumentForm = ({
+// Holds the values apart from the page, so that a key press renders only what reads them.
+const DocumentFormProvider = ({children, ...options}) => {
+  const {form, totals} = useDocumentForm(options);
+
+  return <FormProvider form={{...form, totals}}>{children}</FormProvider>;
+};
+
+const EditorPage = ({
   type,
   title,
   draft,
-  initialClient,
-  initialProjectId,
   issueStep,
   afterDates,
   beforeLines,
   afterTotals,
 }) => {
-  const {form, totals} = useDocumentForm({
-    type,
-    draft,
-    initialClient,
-    initialProjectId,
-    issueStep,
-  });
-  const menuAction = useEditorMenu(form, type);
+  const taxTreatment = useFormSelector(form => form.totals.taxTreatment);
+  const menuAction = useEditorMenu(type);
 
   return (
-    <FormPage
-      form={form}
+    <FormFrame
       title={title}
       actions={[menuAction]}
-      footer={<EditorFooter totals={totals} issueLabel={issueStep.label} />}>
+      footer={<EditorFooter issueLabel={issueStep.label} />}>
       <Card>
         <RecipientFields
           savedClientName={draft?.clientName}
-          taxTreatment={totals.taxTreatment}
+          taxTreatment={taxTreatment}
         />
         <DocumentDateFields type={type} />
         {afterDates}
       </Card>
       {beforeLines}
-      <ChargeSections totals={totals} afterTotals={afterTotals} />
-    </FormPage>
+      <ChargeSections afterTotals={afterTotals} />
+    </FormFrame>
   );
 };
+
+/**
+ * The editor of every document type. `issueStep` has the shape that useIssueStep
+ * returns. A type adds its own parts as `afterDates`, `beforeLines` and `afterTotals`.
+ */
+export const DocumentForm = props => (
+  <DocumentFormProvider {...props}>
+    <EditorPage {...props} />
+  </DocumentFormProvider>
+);

@@ -3,6 +3,7 @@ import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, ButtonRow, SubmitButton} from '~components';
+import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
@@ -21,8 +22,9 @@ const SubmitButtons = memo(({issueLabel}) => {
   );
 });
 
-export const EditorFooter = ({totals, issueLabel}) => {
+export const EditorFooter = ({issueLabel}) => {
   const {t} = useTranslation();
+  const totals = useFormSelector(form => form.totals);
   const tax = sumTax(totals);
 
   return (

@@ -7,22 +7,22 @@ import {OpenLine} from './OpenLine';
 import {useLineEditing} from '~hooks/documents/useLineEditing';
 
 export const LinesEditor = ({isTaxed}) => {
-  const {lines, openKeys, actions} = useLineEditing();
-  const isOpen = line => openKeys.includes(line.key);
+  const {lineKeys, openKeys, actions} = useLineEditing();
+  const isOpen = key => openKeys.includes(key);
 
-  function renderLine(line, index) {
-    const props = {line, index, isTaxed, actions};
-    return isOpen(line) ? (
-      <OpenLine key={line.key} {...props} lineCount={lines.length} />
+  function renderLine(key, index) {
+    const props = {index, isTaxed, actions};
+    return isOpen(key) ? (
+      <OpenLine key={key} {...props} lineCount={lineKeys.length} />
     ) : (
-      <ClosedLine key={line.key} {...props} />
+      <ClosedLine key={key} {...props} />
     );
   }
 
   return (
-    <LinesSection lines={lines} renderLine={renderLine} isPinned={isOpen}>
+    <LinesSection lines={lineKeys} renderLine={renderLine} isPinned={isOpen}>
       <AddLineButtons
-        isFull={lines.length >= MAX_LINE_COUNT}
+        isFull={lineKeys.length >= MAX_LINE_COUNT}
         onAdd={actions.addLine}
       />
       <FieldError name="lines" />

@@ -29,9 +29,10 @@ const addLineErrors = (form, line, index) => ({
 });
 
 /** Done closes a valid line, or else shows its errors without submitting the form. */
-export const OpenLine = ({line, index, lineCount, isTaxed, actions}) => {
+export const OpenLine = ({index, lineCount, isTaxed, actions}) => {
   const {t} = useTranslation();
   const form = useFormContext();
+  const line = form.values.lines[index];
   const [isNew] = useState(() => isBlankLine(line));
   const [showsErrors, setShowsErrors] = useState(false);
 
