@@ -76,8 +76,8 @@ export const InvoiceScreen = ({route}) => {
       )}
       <InvoiceLinks invoice={invoice} />
       <DocumentDetails document={invoice} />
+      {!invoice?.isImported && <DocumentLines document={invoice} />}
       <Deferred>
-        {!invoice?.isImported && <DocumentLines document={invoice} />}
         <BilledTimeSection invoice={invoice} />
         <DocumentTerms document={invoice} />
         <DocumentHistory documentId={id} />

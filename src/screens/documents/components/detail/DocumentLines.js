@@ -1,4 +1,4 @@
-import {Card} from '~components';
+import {Card, Deferred} from '~components';
 import {LineRow} from '../LineRow';
 import {LinesSection} from '../LinesSection';
 import {TotalRows} from '../TotalRows';
@@ -12,10 +12,12 @@ export const DocumentLines = ({document, children}) => {
 
   return (
     <LinesSection lines={document.lines} renderLine={renderLine}>
-      <Card>
-        <TotalRows totals={document} />
-        {children}
-      </Card>
+      <Deferred isEnabled={document.lines.length > 1}>
+        <Card>
+          <TotalRows totals={document} />
+          {children}
+        </Card>
+      </Deferred>
     </LinesSection>
   );
 };
