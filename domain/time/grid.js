@@ -12,21 +12,21 @@ const ROW_FIELDS = [
 
 const getRowKey = ({projectId, taskId}) => `${projectId}/${taskId}`;
 
+const groupByDates = (entries, dates) =>
+  dates.map(date => {
+    const dayEntries = entries.filter(entry => entry.date === date);
+    return {date, entries: dayEntries, minutes: sumMinutes(dayEntries)};
+  });
+
 /** Returns `{date, entries, minutes}` for each day in the week of `date`. */
 export const groupByDay = (entries, date) =>
-  listWeekDates(date).map(dayDate => {
-    const dayEntries = _.filter(entries, {date: dayDate});
-    return {
-      date: dayDate,
-      entries: dayEntries,
-      minutes: sumMinutes(dayEntries),
-    };
-  });
+  groupByDates(entries, listWeekDates(date));
 
 /** Returns a row for each project and task in `entries`, with its days in the week of `date`. */
 export function buildGridRows(entries, date) {
+  const dates = listWeekDates(date);
   const rows = _.map(_.groupBy(entries, getRowKey), (rowEntries, key) => {
-    const days = groupByDay(rowEntries, date);
+    const days = groupByDates(rowEntries, dates);
     return {
       key,
       activity: _.pick(rowEntries[0], ROW_FIELDS),
@@ -35,7 +35,7 @@ export function buildGridRows(entries, date) {
     };
   });
   return _.sortBy(rows, [
-    row => _.toLower(row.projectName),
-    row => _.toLower(row.taskTitle),
+    row => _.toLower(row.activity.projectName),
+    row => _.toLower(row.activity.taskTitle),
   ]);
 }
