@@ -16,8 +16,10 @@ export function getWeekStart(date) {
 export const addWeeks = (date, weekCount) =>
   addDays(date, weekCount * DAYS_PER_WEEK);
 
-export const listWeekDates = date =>
-  _.times(DAYS_PER_WEEK, index => addDays(getWeekStart(date), index));
+export function listWeekDates(date) {
+  const startDate = getWeekStart(date);
+  return _.times(DAYS_PER_WEEK, index => addDays(startDate, index));
+}
 
 export function getWeekRange(date) {
   const from = getWeekStart(date);

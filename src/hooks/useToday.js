@@ -2,9 +2,22 @@ import {getIndiaDate, MINUTE_MS} from '@kaambahi/domain/calendar';
 import {lruMemoize} from '@reduxjs/toolkit';
 import {useSyncExternalStore} from 'react';
 
-function subscribeToClock(onTick) {
-  const timer = setInterval(onTick, MINUTE_MS);
-  return () => clearInterval(timer);
+const listeners = new Set();
+let timer;
+
+// One timer serves every row of every list.
+function subscribeToClock(listener) {
+  if (listeners.size === 0) {
+    timer = setInterval(() => listeners.forEach(notify => notify()), MINUTE_MS);
+  }
+  listeners.add(listener);
+
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) {
+      clearInterval(timer);
+    }
+  };
 }
 
 // Every row of a list reads the date several times for each render.

@@ -8,13 +8,25 @@ import {selectOwnEntries} from '~redux/actions/timeActions';
 
 const RECENT_ACTIVITY_COUNT = 6;
 
+const isLater = (entry, other) =>
+  entry.date === other.date ? entry.id > other.id : entry.date > other.date;
+
+function findLatestEntries(entries) {
+  const entriesByActivity = new Map();
+  for (const entry of entries) {
+    const name = getActivityName(entry);
+    const latestEntry = entriesByActivity.get(name);
+    if (!latestEntry || isLater(entry, latestEntry)) {
+      entriesByActivity.set(name, entry);
+    }
+  }
+  return [...entriesByActivity.values()];
+}
+
 const selectRecentActivities = createSelector(
   [selectOwnEntries, projects.selectEntities],
   (entries, projectsById) =>
-    _.uniqBy(
-      _.orderBy(entries, ['date', 'id'], ['desc', 'desc']),
-      getActivityName,
-    )
+    _.orderBy(findLatestEntries(entries), ['date', 'id'], ['desc', 'desc'])
       .filter(
         ({projectId}) =>
           projectsById[projectId] && isProjectOpen(projectsById[projectId]),

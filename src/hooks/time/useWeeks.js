@@ -9,6 +9,7 @@ import {
   isWeekReturned,
 } from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
+import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {projects} from '~redux/slices/projectsSlice';
 import {getFirstOfflineDate} from '~redux/slices/timeEntriesSlice';
@@ -19,6 +20,7 @@ import {
 import {useQuery} from '../data/useQuery';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
+import {useStableValue} from '../data/useStableValue';
 import {useCurrentMember} from '../useSession';
 import {useToday} from '../useToday';
 import {useAllTimeEntries} from './useTimeEntries';
@@ -30,15 +32,25 @@ const combineRequests = requests => ({
   reload: () => Promise.all(requests.map(request => request.reload())),
 });
 
-// Totals come from the entries, so that they include unsent edits.
-function attachEntries(week, entries) {
-  const weekEntries = _.filter(entries, {weekId: week.id});
-  return {
-    ...week,
-    entries: weekEntries,
-    minutes: sumMinutes(weekEntries),
-    billableMinutes: sumMinutes(_.filter(weekEntries, 'billable')),
-  };
+/** Returns the same object until the week or one of its own entries changes. */
+function useWeekWithEntries(startDate, {memberId, weeks, entries}) {
+  const week = useStableValue(
+    _.find(weeks, {startDate}) ?? buildOpenWeek(memberId, startDate),
+  );
+  const weekEntries = useStableValue(
+    entries.filter(entry => entry.weekId === week.id),
+  );
+
+  // Totals come from the entries, so that they include unsent edits.
+  return useMemo(
+    () => ({
+      ...week,
+      entries: weekEntries,
+      minutes: sumMinutes(weekEntries),
+      billableMinutes: sumMinutes(_.filter(weekEntries, 'billable')),
+    }),
+    [week, weekEntries],
+  );
 }
 
 export const useWeekList = filter => useRecordList(timesheetWeeks, filter);
@@ -55,13 +67,13 @@ export function useOwnWeek(date) {
   const weekList = useWeekList(filter);
   const entryList = useAllTimeEntries(filter);
 
-  const [previousWeek, week] = [filter.from, from].map(startDate =>
-    attachEntries(
-      _.find(weekList.records, {startDate}) ??
-        buildOpenWeek(memberId, startDate),
-      entryList.records,
-    ),
-  );
+  const records = {
+    memberId,
+    weeks: weekList.records,
+    entries: entryList.records,
+  };
+  const week = useWeekWithEntries(from, records);
+  const previousWeek = useWeekWithEntries(filter.from, records);
   const request = combineRequests([weekList.request, entryList.request]);
   // An older week is not kept on the device, so it must not look empty before it has loaded.
   const isKnown =
@@ -86,13 +98,17 @@ export function useWeeksToSubmit(previousWeek) {
 /** Returns an empty row for each open project and task that only `previousWeek` has. */
 export function useCarriedOverRows(week, previousWeek) {
   const projectsById = useSelector(projects.selectEntities);
-  return _.differenceBy(
-    buildGridRows(previousWeek.entries, week.startDate),
-    buildGridRows(week.entries, week.startDate),
-    'key',
-  ).filter(
-    ({activity: {projectId}}) =>
-      projectsById[projectId] && isProjectOpen(projectsById[projectId]),
+  return useMemo(
+    () =>
+      _.differenceBy(
+        buildGridRows(previousWeek.entries, week.startDate),
+        buildGridRows(week.entries, week.startDate),
+        'key',
+      ).filter(
+        ({activity: {projectId}}) =>
+          projectsById[projectId] && isProjectOpen(projectsById[projectId]),
+      ),
+    [week, previousWeek, projectsById],
   );
 }
 

@@ -34,14 +34,21 @@ export const queryCache = {
  */
 export function createQuery({name, dependsOn, request}) {
   const getKey = params => `${name}:${JSON.stringify(params ?? null)}`;
+  function selectData(state, params) {
+    const key = getKey(params);
+    return state.queries.cache.results.find(result => result.key === key)?.data;
+  }
+
   return {
     revisionNames: dependsOn,
-    selectData: (state, params) =>
-      _.find(state.queries.cache.results, {key: getKey(params)})?.data,
-    fetchData: params => async dispatch => {
-      const data = await dispatch(
+    selectData,
+    fetchData: params => async (dispatch, getState) => {
+      const fetched = await dispatch(
         sendRead(services => request(services, params)),
       );
+      const cached = selectData(getState(), params);
+      // An unchanged result keeps its identity, so that its screen does not render again.
+      const data = _.isEqual(fetched, cached) ? cached : fetched;
       dispatch(actions.resultReceived({key: getKey(params), data}));
       return data;
     },

@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, prepareAutoBatched} from '@reduxjs/toolkit';
 import _ from 'lodash';
 
 function incrementRevisions(state, resourceNames) {
@@ -27,11 +27,18 @@ export const syncSlice = createSlice({
       state.writeCount += 1;
       incrementRevisions(state, resourceNames);
     },
-    listOpened(state, {payload: {id, name, filter}}) {
-      state.openLists[id] = {name, filter};
+    // No component shows `openLists`, so these two do not notify subscribers at once.
+    listOpened: {
+      prepare: prepareAutoBatched(),
+      reducer(state, {payload: {id, name, filter}}) {
+        state.openLists[id] = {name, filter};
+      },
     },
-    listClosed(state, {payload: id}) {
-      delete state.openLists[id];
+    listClosed: {
+      prepare: prepareAutoBatched(),
+      reducer(state, {payload: id}) {
+        delete state.openLists[id];
+      },
     },
     allResourcesChanged(state) {
       state.globalRevision += 1;

@@ -19,25 +19,14 @@ import {useEntrySheet} from '~screens/timesheet/useEntrySheet';
 
 const VISIBLE_ENTRY_COUNT = 3;
 
-const HoursCard = memo(({onOpenEntry}) => {
+const ResumableEntryRow = memo(({entry, onOpen}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const today = useToday();
-  const {week, previousWeek} = useOwnWeek(today);
-  const weeksToSubmit = useWeeksToSubmit(previousWeek);
   const {startTimer} = useTimer();
-  const submitWeek = useSubmitWeek();
-  const isEditable = !isWeekLocked(week);
-  const recentEntries = week.entries
-    .filter(entry => entry.date === today && !isTimerRunning(entry))
-    .slice(0, VISIBLE_ENTRY_COUNT);
 
-  const openTimesheet = () => navigation.navigate('Timesheet');
-  const renderEntry = entry => (
+  return (
     <EntryRow
-      key={entry.id}
       entry={entry}
-      onPress={() => onOpenEntry(entry)}
+      onPress={() => onOpen(entry)}
       trailing={
         <IconButton
           icon={Play}
@@ -49,6 +38,24 @@ const HoursCard = memo(({onOpenEntry}) => {
         />
       }
     />
+  );
+});
+
+const HoursCard = memo(({onOpenEntry}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const {week, previousWeek} = useOwnWeek(today);
+  const weeksToSubmit = useWeeksToSubmit(previousWeek);
+  const submitWeek = useSubmitWeek();
+  const isEditable = !isWeekLocked(week);
+  const recentEntries = week.entries
+    .filter(entry => entry.date === today && !isTimerRunning(entry))
+    .slice(0, VISIBLE_ENTRY_COUNT);
+
+  const openTimesheet = () => navigation.navigate('Timesheet');
+  const renderEntry = entry => (
+    <ResumableEntryRow key={entry.id} entry={entry} onOpen={onOpenEntry} />
   );
 
   return (

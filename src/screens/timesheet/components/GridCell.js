@@ -25,12 +25,12 @@ const CellContent = ({day, tone}) => {
 };
 
 export const GridCell = ({label, day, isToday, onPress}) => {
-  const {colors, tones} = useTheme();
+  const {colorStyles} = useTheme();
   const tone = day.entries.some(isTimerRunning) ? 'warning' : 'info';
   const boxColors =
     day.entries.length > 0
-      ? {backgroundColor: tones[tone].tint, borderColor: tones[tone].tint}
-      : {borderColor: isToday ? colors.outline : colors.hairline};
+      ? [colorStyles.toneFills[tone], colorStyles.borders.transparent]
+      : colorStyles.borders[isToday ? 'outline' : 'hairline'];
 
   if (!onPress) {
     return (

@@ -4,6 +4,7 @@ import {formatDay} from '@kaambahi/domain/time/formats';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, UnsentMarker} from '~components';
 import {useDialogs} from '~context/DialogContext';
@@ -11,7 +12,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {GridCell} from './GridCell';
 
-export const GridRow = ({row, today, onOpen, onAdd}) => {
+export const GridRow = memo(({row, today, onOpen, onAdd}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {activity, days, minutes} = row;
@@ -85,7 +86,7 @@ export const GridRow = ({row, today, onOpen, onAdd}) => {
       </View>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm},

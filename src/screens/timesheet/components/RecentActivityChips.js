@@ -1,17 +1,16 @@
 import {getActivityName} from '@kaambahi/domain/time/entries';
 import _ from 'lodash';
+import {memo, useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {AppText, FilterChips} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecentActivities} from '~hooks/time/useRecentActivities';
 
-/** Fills in the project and task in one tap. */
-export const RecentActivityChips = () => {
+const ActivityChips = memo(({activities}) => {
   const {t} = useTranslation();
   const values = useFormSelector(form => form.values);
   const setValues = useFormSelector(form => form.setValues);
-  const activities = useRecentActivities();
 
   return activities.length === 0 ? null : (
     <View>
@@ -28,4 +27,12 @@ export const RecentActivityChips = () => {
       />
     </View>
   );
+});
+
+/** Fills in the project and task in one tap. */
+export const RecentActivityChips = () => {
+  // Deferred, because a save changes them just as their sheet closes.
+  const activities = useDeferredValue(useRecentActivities());
+
+  return <ActivityChips activities={activities} />;
 };

@@ -3,9 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, IconButton, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useTimeEntryList} from '~hooks/time/useTimeEntries';
+import {useTimerRefresh} from '~hooks/time/useTimeEntries';
 import {useTimer} from '~hooks/time/useTimer';
-import {useCurrentMember} from '~hooks/useSession';
 import {radii, sizes, spacing} from '~theme';
 import {useEntrySheet} from '../useEntrySheet';
 import {StopIcon} from './StopIcon';
@@ -54,8 +53,7 @@ const RunningTimerBar = ({timer, onStop}) => {
 /** Shows the running timer at the foot of every screen. */
 export const TimerBar = () => {
   const {timer, stopTimer} = useTimer();
-  // Fetches a timer that another device starts or stops.
-  useTimeEntryList({memberId: useCurrentMember().id, running: true});
+  useTimerRefresh();
 
   return timer ? (
     <RunningTimerBar key={timer.id} timer={timer} onStop={stopTimer} />

@@ -6,6 +6,7 @@ import {
 import {formatDay, formatWeekday} from '@kaambahi/domain/time/formats';
 import {buildGridRows, groupByDay} from '@kaambahi/domain/time/grid';
 import {DAYS_PER_WEEK} from '@kaambahi/domain/time/weeks';
+import {memo, useMemo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card, Section} from '~components';
 import {useTheme} from '~context/ThemeContext';
@@ -22,7 +23,7 @@ const MIN_INSET_WIDTH =
 
 const FIRST_FRAME_ROW_COUNT = 4;
 
-const DayTotal = ({day: {date, minutes}, isToday}) => {
+const DayTotal = memo(({date, minutes, isToday}) => {
   const {colors} = useTheme();
   const color = isToday ? 'onPrimary' : 'text';
   const secondaryColor = isToday ? 'onPrimary' : 'textSecondary';
@@ -44,7 +45,7 @@ const DayTotal = ({day: {date, minutes}, isToday}) => {
       </GridText>
     </View>
   );
-};
+});
 
 export const WeekGrid = ({
   startDate,
@@ -58,7 +59,11 @@ export const WeekGrid = ({
   const {width} = useWindowDimensions();
   const cardStyle = width < MIN_INSET_WIDTH && styles.fullWidth;
   const rowLimit = useFirstFrameLimit(FIRST_FRAME_ROW_COUNT);
-  const loggedRows = buildGridRows(entries, startDate).slice(0, rowLimit);
+  const rows = useMemo(
+    () => buildGridRows(entries, startDate),
+    [entries, startDate],
+  );
+  const loggedRows = rows.slice(0, rowLimit);
   const emptyRows = carriedOverRows.slice(0, rowLimit - loggedRows.length);
   const renderRow = row => (
     <GridRow
@@ -74,8 +79,13 @@ export const WeekGrid = ({
     <>
       <Card isList style={cardStyle}>
         <View style={styles.days}>
-          {groupByDay(entries, startDate).map(day => (
-            <DayTotal key={day.date} day={day} isToday={day.date === today} />
+          {groupByDay(entries, startDate).map(({date, minutes}) => (
+            <DayTotal
+              key={date}
+              date={date}
+              minutes={minutes}
+              isToday={date === today}
+            />
           ))}
         </View>
         {loggedRows.map(renderRow)}

@@ -3,11 +3,12 @@ import {formatWeek} from '@kaambahi/domain/time/formats';
 import {isWeekReturned} from '@kaambahi/domain/time/weeks';
 import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import {memo} from 'react';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
 /** Leads to a week that was rejected or reopened, or to last week if it was never submitted. */
-export const WeekReminder = ({week}) => {
+export const WeekReminder = memo(({week}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
@@ -30,4 +31,4 @@ export const WeekReminder = ({week}) => {
       onPress={() => navigation.navigate('Timesheet', {date: week.startDate})}
     />
   );
-};
+});
