@@ -34,7 +34,6 @@ export {SegmentedControl} from './controls/SegmentedControl';
 export {SelectControl} from './controls/SelectControl';
 export {SwitchControl} from './controls/SwitchControl';
 export {TextBox} from './controls/TextBox';
-export {TextControl} from './controls/TextControl';
 
 export {FieldRow} from './forms/FieldRow';
 export {
@@ -49,15 +48,15 @@ export {
 } from './forms/fields';
 export {Form} from './forms/Form';
 export {FormError} from './forms/FormError';
-export {FormPage} from './forms/FormPage';
+export {FormFrame, FormPage} from './forms/FormPage';
+export {FormProvider} from './forms/FormProvider';
 export {FormSheet} from './forms/FormSheet';
 export {SubmitButton} from './forms/SubmitButton';
 
 export {Banner} from './frame/Banner';
-export {Header} from './frame/Header';
 export {KeyboardSafeView} from './frame/KeyboardSafeView';
 export {Page} from './frame/Page';
-export {LoadingState, RequestState} from './frame/RequestState';
+export {RequestState} from './frame/RequestState';
 export {ScrollArea} from './frame/ScrollArea';
 export {Wordmark} from './frame/Wordmark';
 

@@ -6,7 +6,7 @@ const REFERENCE_SCREEN_HEIGHT = 844;
 const MAX_SCREEN_SCALE = 1.15;
 const LINE_HEIGHT_RATIO = 1.45;
 
-export const fonts = {
+const fonts = {
   regular: 'Poppins-Regular',
   medium: 'Poppins-Medium',
   semiBold: 'Poppins-SemiBold',

@@ -30,7 +30,7 @@ function getTitleBasis(title) {
   if (isTextLarge()) {
     return '100%';
   }
-  const longestWord = _.maxBy(_.split(title, ' '), 'length');
+  const longestWord = _.maxBy(_.split(title, /\s/), 'length');
   return estimateTextWidth(longestWord, textVariants.bodyMedium.fontSize);
 }
 

@@ -17,6 +17,7 @@ import {
   timesheetWeeks,
   unsubmittedWeeks,
 } from '~redux/slices/timesheetWeeksSlice';
+import {combineRequests} from '../data/combineRequests';
 import {useQuery} from '../data/useQuery';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
@@ -24,13 +25,6 @@ import {useStableValue} from '../data/useStableValue';
 import {useCurrentMember} from '../useSession';
 import {useToday} from '../useToday';
 import {useAllTimeEntries} from './useTimeEntries';
-
-const combineRequests = requests => ({
-  hasData: _.every(requests, 'hasData'),
-  isLoading: _.some(requests, 'isLoading'),
-  error: _.find(requests, 'error')?.error ?? null,
-  reload: () => Promise.all(requests.map(request => request.reload())),
-});
 
 /** Returns the same object until the week or one of its own entries changes. */
 function useWeekWithEntries(startDate, {memberId, weeks, entries}) {

@@ -1,6 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {hasFinanceRole, isAdmin} from '@kaambahi/domain/roles';
-import {memo, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
@@ -32,6 +32,7 @@ export const HomeScreen = () => {
   const today = useToday();
   const request = useHomeRefresh();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setIsMenuOpen(true), []);
 
   return (
     <Page
@@ -39,7 +40,7 @@ export const HomeScreen = () => {
       request={request}
       title={t('home.greeting', {name: member.name})}
       subtitle={`${formatDate(today)} · ${organisation.name}`}
-      onMenu={() => setIsMenuOpen(true)}>
+      onMenu={openMenu}>
       <HomeSections
         isFinanceRole={hasFinanceRole(member)}
         isAdminRole={isAdmin(member)}

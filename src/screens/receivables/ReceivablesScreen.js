@@ -4,6 +4,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import {useState} from 'react';
 import {ListPage, SectionTitle} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {combineRequests} from '~hooks/data/combineRequests';
 import {
   useClientBalances,
   useReceivables,
@@ -14,13 +15,6 @@ import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 import {AgeingBars} from './components/AgeingBars';
 import {ClientBalanceRow} from './components/ClientBalanceRow';
 import {ReceivableTiles} from './components/ReceivableTiles';
-
-const combineRequests = (...requests) => ({
-  hasData: requests.every(request => request.hasData),
-  isLoading: requests.some(request => request.isLoading),
-  error: requests.find(request => request.error)?.error,
-  reload: () => Promise.all(requests.map(request => request.reload())),
-});
 
 export const ReceivablesScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -52,7 +46,7 @@ export const ReceivablesScreen = ({navigation}) => {
       onCreate={hasOutstanding ? () => setIsPickingPayer(true) : undefined}
       createLabel={t('payments.record')}
       header={header}
-      list={{...clients, request: combineRequests(request, clients.request)}}
+      list={{...clients, request: combineRequests([request, clients.request])}}
       renderRow={client => (
         <ClientBalanceRow client={client} onRemind={setRemindedId} />
       )}

@@ -1,6 +1,4 @@
-import {Card} from '~components';
-import {FormFrame} from '~components/forms/FormPage';
-import {FormProvider} from '~components/forms/FormProvider';
+import {Card, FormFrame, FormProvider} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useDocumentForm} from '~hooks/documents/useDocumentForm';
 import {useEditorMenu} from '~hooks/documents/useEditorMenu';

@@ -1,0 +1,8 @@
+import _ from 'lodash';
+
+export const combineRequests = requests => ({
+  hasData: _.every(requests, 'hasData'),
+  isLoading: _.some(requests, 'isLoading'),
+  error: _.find(requests, 'error')?.error ?? null,
+  reload: () => Promise.all(requests.map(request => request.reload())),
+});
