@@ -169,6 +169,17 @@ describeApi('recurring runs', server => {
     );
   });
 
+  it("marks a refused run's notification read when its draft is deleted", async () => {
+    const rule = await createRule(admin, {autoIssue: true});
+    await exhaustNumbering();
+    await runJobOn('2027-01-31');
+    const [draft] = await listRuns(admin, rule);
+
+    await admin.delete(`/documents/${draft.id}`);
+
+    assert.deepEqual(await admin.get('/notifications/counts'), {unread: 0});
+  });
+
   it('issues with the lines that were given when the rule was created', async () => {
     const rule = await createRule(admin, {
       autoIssue: true,
