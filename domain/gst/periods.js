@@ -4,6 +4,7 @@ import {getMonthRange, splitDate} from '../calendar.js';
 import {formatMonth} from '../dateFormats.js';
 
 const MONTH_COUNTS = {month: 1, quarter: 3};
+const MONTHLY_DUE_DAY = 11;
 
 export const PERIOD_KINDS = Object.keys(MONTH_COUNTS);
 
@@ -44,4 +45,12 @@ export function getPeriodStatus({months, to}, filedMonths, today) {
     return 'filed';
   }
   return to < today ? 'open' : 'in_progress';
+}
+
+/** Returns last month's period with its `dueDate`, or null once that date has passed. */
+export function getDuePeriod(today) {
+  const dueDate = `${getMonth(today)}-${MONTHLY_DUE_DAY}`;
+  return today <= dueDate
+    ? {...getReturnPeriod('month', today, -1), dueDate}
+    : null;
 }

@@ -1,5 +1,8 @@
+import {runDailyJob} from '../../server/jobs/daily.js';
 import {addMember, createAdmin} from '../support/accounts.js';
 import {createInvoice, recordPayment} from '../support/billing.js';
+import {createRule} from '../support/recurring.js';
+import {TODAY} from '../support/server.js';
 import {createTimeTeam, logTime, submitWeek} from '../support/time.js';
 import {createBillableProject} from '../support/timeBilling.js';
 import {expect, test} from './support/fixtures.js';
@@ -105,4 +108,59 @@ test('Hide removes the setup steps', async ({app, server}) => {
   await app.tapButton('Hide');
 
   await expect(app.getText('Get started')).toBeHidden();
+});
+
+test('a part-paid overdue invoice shows its balance and its delay', async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const invoice = await createInvoice(admin, OVERDUE_DATES);
+  await recordPayment(admin, invoice, {amount: 1000});
+
+  await app.signIn(admin);
+
+  await expect(page.getByRole('button', {name: invoice.number})).toContainText(
+    /₹1,360\.00.*37 days late/,
+  );
+});
+
+test("Home leads to a recurring bill's draft", async ({app, server}) => {
+  const admin = await createAdmin(server);
+  const invoice = await createInvoice(admin);
+  await createRule(admin, {templateDocId: invoice.id, startDate: TODAY});
+  await runDailyJob(server.parts);
+  await app.signIn(admin);
+
+  await app.tapText('1 draft invoice to issue');
+
+  await expect(app.getButton('Issue')).toBeVisible();
+});
+
+test("Home leads an admin to a leaver's unsubmitted hours", async ({
+  app,
+  server,
+}) => {
+  const {admin, member, project} = await createTimeTeam(server);
+  await logTime(member, project, {date: '2026-11-02'});
+  await admin.patch(`/members/${member.member.id}`, {active: false});
+  await app.signIn(admin);
+
+  await app.tapText('1h never submitted');
+
+  await expect(app.getButton('Submit on their behalf')).toBeVisible();
+});
+
+test('an old week that was never submitted stays on Home', async ({
+  app,
+  server,
+}) => {
+  const {member, project} = await createTimeTeam(server);
+  await logTime(member, project, {date: '2026-11-02'});
+  await app.signIn(member);
+
+  await app.tapText('2 – 8 Nov 2026 is not submitted');
+
+  await expect(app.getButton('Submit week')).toBeVisible();
 });

@@ -18,6 +18,11 @@ const createCacheCheck = (resource, predicate) =>
 const isIssuedHere = ({type, number, isImported}) =>
   type === 'invoice' && number && !isImported;
 
+const selectHasIssuedNothing = createCacheCheck(
+  documents,
+  entities => !_.some(entities, isIssuedHere),
+);
+
 function selectLacksPaymentDetails(state) {
   const {organisation} = selectSession(state);
   return Boolean(organisation) && !hasPaymentDetails(organisation);
@@ -26,10 +31,9 @@ function selectLacksPaymentDetails(state) {
 const PENDING_SELECTORS = {
   bank: selectLacksPaymentDetails,
   import: createCacheCheck(clients, _.isEmpty),
-  numbering: createCacheCheck(
-    documents,
-    entities => !_.some(entities, isIssuedHere),
-  ),
+  numbering: state =>
+    selectHasIssuedNothing(state) &&
+    _.isEmpty(selectSession(state).organisation?.nextInvoiceSeq),
   invite: createCacheCheck(members, entities => _.size(entities) === 1),
 };
 

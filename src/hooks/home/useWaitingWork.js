@@ -1,21 +1,48 @@
+import {getDuePeriod} from '@kaambahi/domain/gst/periods';
+import {isAdmin} from '@kaambahi/domain/roles';
+import {useSelector} from 'react-redux';
+import {abandonedWeeks, pendingReturnCheck} from '~redux/queries/homeQueries';
+import {selectInactiveMemberIds} from '~redux/slices/membersSlice';
 import {useBankLineCounts} from '../bankLines/useBankLines';
+import {useQuery} from '../data/useQuery';
+import {useDocumentList} from '../documents/useDocuments';
 import {useWaitingReports} from '../paymentLinks/usePaymentLinks';
 import {useWeekList} from '../time/useWeeks';
 import {useUnbilledTime} from '../timeBilling/useTimeBilling';
+import {useCurrentMember, useOrganisation} from '../useSession';
+import {useToday} from '../useToday';
 
-/** Returns what waits for a manager or an admin. A kind with nothing waiting is null. */
+const nullIfEmpty = items => (items?.length > 0 ? items : null);
+const nullIfEmptyList = list => (list.records.length > 0 ? list : null);
+
+function usePendingReturn(today) {
+  const period = useOrganisation().gstin ? getDuePeriod(today) : null;
+  return useQuery(pendingReturnCheck, period).data ? period : null;
+}
+
+// Only an admin can submit a deactivated member's week.
+function useAbandonedWeeks() {
+  const inactiveMemberIds = useSelector(selectInactiveMemberIds);
+  const memberIds = isAdmin(useCurrentMember()) ? inactiveMemberIds : [];
+  return useQuery(abandonedWeeks, memberIds).data;
+}
+
+/** Returns what waits for a manager or an admin, in display order. A kind with nothing waiting is null. */
 export function useWaitingWork() {
-  const weekList = useWeekList({canApprove: true});
-  const reportList = useWaitingReports();
+  const today = useToday();
   const depositCounts = useBankLineCounts();
   const {unbilled} = useUnbilledTime();
 
   return {
-    weekList: weekList.records.length > 0 ? weekList : null,
-    reportList: reportList.records.length > 0 ? reportList : null,
+    weekList: nullIfEmptyList(useWeekList({canApprove: true})),
+    abandonedWeeks: nullIfEmpty(useAbandonedWeeks()),
+    reportList: nullIfEmptyList(useWaitingReports()),
     depositCounts: depositCounts?.open > 0 ? depositCounts : null,
     unbilled: unbilled?.projects.length > 0 ? unbilled : null,
-    unratedProjects:
-      unbilled?.unratedProjects.length > 0 ? unbilled.unratedProjects : null,
+    unratedProjects: nullIfEmpty(unbilled?.unratedProjects),
+    draftList: nullIfEmptyList(
+      useDocumentList({type: 'invoice', status: 'draft', to: today}),
+    ),
+    pendingReturn: usePendingReturn(today),
   };
 }

@@ -26,6 +26,8 @@ import {useCurrentMember} from '../useSession';
 import {useToday} from '../useToday';
 import {useAllTimeEntries} from './useTimeEntries';
 
+const MAX_PAST_WEEK_COUNT = 3;
+
 /** Returns the same object until the week or one of its own entries changes. */
 function useWeekWithEntries(startDate, {memberId, weeks, entries}) {
   const week = useStableValue(
@@ -81,12 +83,17 @@ export function useOwnWeek(date) {
   };
 }
 
-/** Returns the member's returned weeks, however old, and `previousWeek` if it is not submitted. */
+/** Returns the member's returned weeks, then their latest past weeks that were never submitted. */
 export function useWeeksToSubmit(previousWeek) {
   const {records} = useWeekList({memberId: previousWeek.memberId});
-  return _.unionBy([previousWeek], records.filter(isWeekReturned), 'id').filter(
-    hasUnsubmittedTime,
+  const [returnedWeeks, openWeeks] = _.partition(
+    _.unionBy([previousWeek], records, 'id').filter(hasUnsubmittedTime),
+    isWeekReturned,
   );
+  const pastWeeks = openWeeks.filter(
+    week => week.startDate <= previousWeek.startDate,
+  );
+  return [...returnedWeeks, ..._.take(pastWeeks, MAX_PAST_WEEK_COUNT)];
 }
 
 /** Returns an empty row for each open project and task that only `previousWeek` has. */

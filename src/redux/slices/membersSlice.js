@@ -1,6 +1,7 @@
 import {filterAndSort} from '@kaambahi/domain/listings/listing';
 import {memberListing} from '@kaambahi/domain/listings/members';
 import {createSelector} from '@reduxjs/toolkit';
+import _ from 'lodash';
 import {createQuery} from '../cache/queries';
 import {sendWrite} from '../cache/requests';
 import {createResource} from '../cache/resource';
@@ -15,6 +16,11 @@ export const members = createResource({
 export const selectActiveMembers = createSelector(
   members.selectEntities,
   entities => filterAndSort(memberListing, entities, {active: true}),
+);
+
+export const selectInactiveMemberIds = createSelector(
+  members.selectEntities,
+  entities => _.map(_.reject(entities, 'active'), 'id'),
 );
 
 export const openTaskCount = createQuery({

@@ -35,7 +35,7 @@ export const OverdueInvoicesSection = () => {
         />
       )}
       {records.slice(0, MAX_ROW_COUNT).map(invoice => (
-        <DocumentRow key={invoice.id} document={invoice} />
+        <DocumentRow key={invoice.id} showsBalance document={invoice} />
       ))}
     </Section>
   );

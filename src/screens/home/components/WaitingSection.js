@@ -1,3 +1,5 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatPeriod} from '@kaambahi/domain/gst/periods';
 import {formatRupees} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
@@ -5,8 +7,11 @@ import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Landmark from 'lucide-react-native/icons/landmark';
+import UserX from 'lucide-react-native/icons/user-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {ListRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -17,6 +22,9 @@ const getCountOptions = ({records, hasMore}) => ({
   count: records.length,
   context: hasMore ? 'partial' : undefined,
 });
+
+const listClientNames = ({records}) =>
+  _.uniq(_.map(records, 'clientName')).join(', ');
 
 const describeWeeks = (t, list) => ({
   icon: ClipboardCheck,
@@ -34,7 +42,7 @@ const describeReports = (t, list) => ({
   icon: Wallet,
   iconTone: 'success',
   title: t('home.waiting.reports', getCountOptions(list)),
-  subtitle: _.uniq(_.map(list.records, 'clientName')).join(', '),
+  subtitle: listClientNames(list),
   screen: 'PaymentReports',
 });
 
@@ -70,25 +78,60 @@ const describeUnrated = (t, projects) => ({
   params: {id: projects[0].id},
 });
 
+const describeAbandonedWeeks = (t, weeks) => ({
+  icon: UserX,
+  iconTone: 'warning',
+  title: t('home.waiting.abandoned', {
+    duration: formatDuration(sumMinutes(weeks)),
+  }),
+  subtitle: t('home.waiting.leaver', {name: weeks[0].memberName}),
+  screen: 'ApprovalWeek',
+  params: {id: weeks[0].id},
+});
+
+const describeDrafts = (t, list) => ({
+  icon: FilePen,
+  iconTone: 'info',
+  title: t('home.waiting.drafts', getCountOptions(list)),
+  subtitle: listClientNames(list),
+  ...(list.records.length === 1
+    ? {screen: 'Invoice', params: {id: list.records[0].id}}
+    : {screen: 'Invoices', params: {filterKey: 'draft'}}),
+});
+
+const describeReturn = (t, period) => ({
+  icon: FileCheck,
+  iconTone: 'warning',
+  title: t('home.waiting.return', {period: formatPeriod(period)}),
+  subtitle: t('home.waiting.returnDue', {date: formatDate(period.dueDate)}),
+  screen: 'Gstr1',
+});
+
+const ROW_DESCRIBERS = {
+  weekList: describeWeeks,
+  abandonedWeeks: describeAbandonedWeeks,
+  reportList: describeReports,
+  depositCounts: describeDeposits,
+  unbilled: describeUnbilled,
+  unratedProjects: describeUnrated,
+  draftList: describeDrafts,
+  pendingReturn: describeReturn,
+};
+
 /** One row for each kind of work that waits for a manager or an admin. */
 export const WaitingSection = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {weekList, reportList, depositCounts, unbilled, unratedProjects} =
-    useWaitingWork();
-  const rows = _.compact([
-    weekList && describeWeeks(t, weekList),
-    reportList && describeReports(t, reportList),
-    depositCounts && describeDeposits(t, depositCounts),
-    unbilled && describeUnbilled(t, unbilled),
-    unratedProjects && describeUnrated(t, unratedProjects),
-  ]);
+  const rows = _.map(_.pickBy(useWaitingWork()), (work, kind) => ({
+    kind,
+    ...ROW_DESCRIBERS[kind](t, work),
+  }));
 
   return rows.length === 0 ? null : (
     <Section isList title={t('home.waiting.title')}>
-      {rows.map(({screen, params, ...rowProps}) => (
+      {rows.map(({kind, screen, params, ...rowProps}) => (
         <ListRow
-          key={screen}
+          key={kind}
           showsChevron
           {...rowProps}
           onPress={() => navigation.navigate(screen, params)}

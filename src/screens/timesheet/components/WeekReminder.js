@@ -7,23 +7,20 @@ import {memo} from 'react';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
-/** Leads to a week that was rejected or reopened, or to last week if it was never submitted. */
+/** Leads to a week that was rejected or reopened, or was never submitted. */
 export const WeekReminder = memo(({week}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const kind = isWeekReturned(week) ? week.status : 'unsubmitted';
 
   return (
     <ListRow
       showsChevron
       icon={CalendarClock}
       iconTone={week.status === 'rejected' ? 'danger' : 'warning'}
-      title={
-        isWeekReturned(week)
-          ? t(`timesheet.reminders.${week.status}`, {
-              week: formatWeek(week.startDate),
-            })
-          : t('timesheet.reminders.unsubmitted')
-      }
+      title={t(`timesheet.reminders.${kind}`, {
+        week: formatWeek(week.startDate),
+      })}
       subtitle={
         week.reason ??
         t('time.logged', {duration: formatDuration(week.minutes)})

@@ -1,0 +1,43 @@
+import {MAX_PAGE_SIZE} from '@kaambahi/domain/limits';
+import {hasUnsubmittedTime} from '@kaambahi/domain/time/weeks';
+import _ from 'lodash';
+import {createQuery} from '../cache/queries';
+
+/** Whether `period`, which may be null, has invoices and is not marked filed. */
+export const pendingReturnCheck = createQuery({
+  name: 'pendingReturnCheck',
+  dependsOn: ['gstReturns', 'documents'],
+  async request(services, period) {
+    if (!period) {
+      return false;
+    }
+    const {months} = await services.gstReturns.listFiledMonths();
+    if (months.includes(period.months[0])) {
+      return false;
+    }
+    const {totals} = await services.reports.get(
+      'revenue',
+      _.pick(period, ['from', 'to']),
+    );
+    return totals.invoiceCount > 0;
+  },
+});
+
+/** The weeks that `memberIds` left unsubmitted, among the organisation's latest. */
+export const abandonedWeeks = createQuery({
+  name: 'abandonedWeeks',
+  dependsOn: ['timesheetWeeks'],
+  async request(services, memberIds) {
+    if (memberIds.length === 0) {
+      return [];
+    }
+    const pages = await Promise.all(
+      ['open', 'rejected'].map(status =>
+        services.timesheetWeeks.list({status, limit: MAX_PAGE_SIZE}),
+      ),
+    );
+    return _.flatMap(pages, 'items').filter(
+      week => memberIds.includes(week.memberId) && hasUnsubmittedTime(week),
+    );
+  },
+});
