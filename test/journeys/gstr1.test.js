@@ -1,16 +1,23 @@
 import {unzipSync} from 'fflate';
 import {addMember, createAdmin} from '../support/accounts.js';
-import {createClient, createDraft} from '../support/billing.js';
+import {createClient, createDraft, recordPayment} from '../support/billing.js';
 import {
   BUYERS,
   DATE,
   getUpload,
+  issueCreditNote,
   issueInvoiceTo,
   markFiled,
   MISTYPED_GSTIN,
 } from '../support/gstReturns.js';
 import {expect, test} from './support/fixtures.js';
-import {openInvoice, startInvoice, typeLine} from './support/invoiceSteps.js';
+import {
+  chooseMenuAction,
+  expectAmountRow,
+  openInvoice,
+  startInvoice,
+  typeLine,
+} from './support/invoiceSteps.js';
 
 const getPartialText = (app, text) =>
   app.page.getByText(text).filter({visible: true});
@@ -152,4 +159,44 @@ test('a draft dated in a filed month says so', async ({app, server}) => {
   await expect(
     getPartialText(app, 'GSTR-1 for December 2026 is filed.'),
   ).toBeVisible();
+});
+
+test('a month with invoices and credit notes is filed from Home', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await issueCreditNote(admin, await issueInvoiceTo(admin, BUYERS.registered));
+  await issueCreditNote(
+    admin,
+    await issueInvoiceTo(admin, BUYERS.unregisteredInterState, [{qty: 150}]),
+  );
+  await app.signIn(admin);
+
+  await app.tapText('GSTR-1 for December 2026');
+  await expectAmountRow(app, 'Taxable value', '₹1,50,000.00');
+  await expectAmountRow(app, 'IGST', '₹26,820.00');
+  await expectAmountRow(app, 'CGST', '₹90.00');
+  await expectAmountRow(app, 'Total tax', '₹27,000.00');
+  await confirmFiling(app);
+  await app.expectText('Filed and locked');
+  await app.tapButton('Back');
+
+  await app.expectText('My tasks');
+  await expect(app.getText('GSTR-1 for December 2026')).toBeHidden();
+});
+
+test('cancelling a paid invoice of a filed month names the return, not the payment', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const invoice = await issueInvoiceTo(admin, BUYERS.registered);
+  await recordPayment(admin, invoice);
+  await markFiled(admin);
+  await openInvoice(app, admin, invoice);
+
+  await chooseMenuAction(app, 'Cancel and edit');
+
+  await app.expectText('GSTR-1 for December 2026 is filed');
 });

@@ -1,15 +1,18 @@
 import {isOriginalInvoiceCredit} from '@kaambahi/domain/creditNotes/credit';
+import {formatMonth} from '@kaambahi/domain/dateFormats';
 import Ban from 'lucide-react-native/icons/ban';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
+import {useFiledCheck} from '~hooks/gstReturns/useGstReturns';
 
 /** Returns the menu action that cancels `note`, or null unless it is issued. */
 export function useCancelNoteAction(note, adjustments) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const promptForReason = useReasonPrompt();
+  const checkIsFiled = useFiledCheck();
   const {cancelCreditNote} = useCreditActions();
 
   if (note?.status !== 'issued') {
@@ -43,12 +46,22 @@ export function useCancelNoteAction(note, adjustments) {
       message: t('refusals.credit_note_in_use', {number}),
     });
 
+  async function requestCancellation() {
+    if (await checkIsFiled(note.date)) {
+      return dialogs.alert({
+        title: t('gstReturns.locked.title', {month: formatMonth(note.date)}),
+        message: t('gstReturns.locked.creditNote'),
+      });
+    }
+    return adjustments.every(isOriginalInvoiceCredit)
+      ? confirmCancellation()
+      : showRefusal();
+  }
+
   return {
     label: t('creditNotes.cancel.action'),
     icon: Ban,
     isDestructive: true,
-    onPress: adjustments.every(isOriginalInvoiceCredit)
-      ? confirmCancellation
-      : showRefusal,
+    onPress: requestCancellation,
   };
 }

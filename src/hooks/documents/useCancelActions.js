@@ -1,3 +1,4 @@
+import {formatMonth} from '@kaambahi/domain/dateFormats';
 import {getCancellationBlocker} from '@kaambahi/domain/documents/balance';
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
@@ -8,6 +9,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useDocumentActions} from './useDocuments';
 import {useReasonPrompt} from '../forms/useReasonPrompt';
+import {useFiledCheck} from '../gstReturns/useGstReturns';
 
 /** Returns the menu actions that cancel `invoice`, or none unless it is issued. */
 export function useCancelActions(invoice, issuedCreditNotes) {
@@ -15,6 +17,7 @@ export function useCancelActions(invoice, issuedCreditNotes) {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const promptForReason = useReasonPrompt();
+  const checkIsFiled = useFiledCheck();
   const {cancelInvoice, reviseInvoice} = useDocumentActions();
 
   if (!ISSUED_STATUSES.includes(invoice?.status)) {
@@ -22,7 +25,14 @@ export function useCancelActions(invoice, issuedCreditNotes) {
   }
   const {id, number} = invoice;
 
-  function confirmCancellation(options, submitReason) {
+  async function confirmCancellation(options, submitReason) {
+    // First, so that nobody voids the payments of an invoice that cannot be cancelled.
+    if (!invoice.isImported && (await checkIsFiled(invoice.date))) {
+      return dialogs.alert({
+        title: t('gstReturns.locked.title', {month: formatMonth(invoice.date)}),
+        message: t('gstReturns.locked.invoice'),
+      });
+    }
     const refusalCode = getCancellationBlocker(invoice, {
       // An imported invoice's amountPaid can predate the import, so the server decides.
       hasPayments: !invoice.isImported && isPositive(invoice.amountPaid),

@@ -23,3 +23,10 @@ export function useIsDateFiled(date) {
 export const useShareGstr1 = () => useShareDownload(downloadGstr1);
 
 export const useGstReturnActions = () => useActions(gstReturnActions);
+
+/** Returns a function that asks the server whether the month of `date` is filed. */
+export function useFiledCheck() {
+  const {fetchFiledMonths} = useGstReturnActions();
+  return async date =>
+    (await fetchFiledMonths()).months.includes(getMonth(date));
+}

@@ -18,6 +18,7 @@ export const downloadGstr1 =
     services.gstReturns.download(period, format);
 
 export const gstReturnActions = {
+  fetchFiledMonths: () => filedMonths.fetchData(),
   markPeriodFiled: (period, expectedRevision) =>
     sendWrite(['gstReturns'], services =>
       services.gstReturns.markFiled(period, expectedRevision),
