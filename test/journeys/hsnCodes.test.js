@@ -4,6 +4,7 @@ import {
   createClient,
   createDraft,
   createInvoice,
+  createItem,
 } from '../support/billing.js';
 import {createBillableProject} from '../support/timeBilling.js';
 import {expect, test} from './support/fixtures.js';
@@ -107,4 +108,18 @@ test('automatic issue asks for a missing code when the bill is set up', async ({
     items: [rule],
   } = await admin.get('/recurring-rules');
   expect(rule.template.lines).toMatchObject([{hsnSac: '998314'}]);
+});
+
+test("a catalogue line's code is saved to its item", async ({app, server}) => {
+  const admin = await createAdmin(server);
+  const item = await createItem(admin, {hsnSac: null});
+  await startInvoice(app, admin, await createClient(admin));
+  await app.page.getByRole('button', {name: /catalogue/i}).click();
+  await app.tapText(item.name);
+
+  await issueWithCode(app, '998314');
+
+  expect(await admin.get(`/items/${item.id}`)).toMatchObject({
+    hsnSac: '998314',
+  });
 });

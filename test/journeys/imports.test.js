@@ -112,3 +112,13 @@ test('an import with no response can be retried', async ({app, server}) => {
 
   await app.expectText('1 client imported');
 });
+
+test('Import more goes on from clients to items', async ({app, server}) => {
+  await openImport(app, server, 'Clients');
+  await previewFile(app, 'Party Name,State\nKaveri Organics,KA');
+  await app.tapButton('Import 1 client');
+
+  await app.tapButton('Import more');
+
+  await app.expectText('Import items');
+});

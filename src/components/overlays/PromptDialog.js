@@ -8,6 +8,7 @@ import {ConfirmDialog} from './ConfirmDialog';
 /** Resolves with the text, with '' from the `skipLabel` button, or with null on cancel. */
 export const PromptDialog = ({
   label,
+  hint,
   placeholder,
   preset,
   maxLength,
@@ -39,6 +40,7 @@ export const PromptDialog = ({
       <TextControl
         autoFocus
         label={label}
+        hint={hint}
         placeholder={placeholder}
         preset={preset}
         maxLength={maxLength}

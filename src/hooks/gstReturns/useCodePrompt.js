@@ -3,8 +3,12 @@ import {
   listUncodedLineNumbers,
   parseReportableCode,
 } from '@kaambahi/domain/gst/hsnCodes';
+import _ from 'lodash';
+import {useStore} from 'react-redux';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {items} from '~redux/slices/itemsSlice';
+import {useItemActions} from '../items/useItems';
 import {useOrganisation} from '../useSession';
 import {useProblemText} from './useProblemText';
 
@@ -17,12 +21,22 @@ export function useCodePrompt() {
   const dialogs = useDialogs();
   const {gstin} = useOrganisation();
   const getProblemText = useProblemText();
+  const store = useStore();
+  const {updateItem} = useItemActions();
+
+  // One code for several lines may not be right for each of their items.
+  function findUncodedItem(lines) {
+    const itemIds = _.uniq(_.map(_.reject(lines, 'hsnSac'), 'itemId'));
+    const item = items.selectEntities(store.getState())[itemIds[0]];
+    return itemIds.length === 1 && item && !item.hsnSac ? item : null;
+  }
 
   return async function promptForCode(lines) {
     const lineNumbers = listUncodedLineNumbers(lines);
     if (!gstin || lineNumbers.length === 0) {
       return {};
     }
+    const item = findUncodedItem(lines);
     const text = await dialogs.prompt({
       title: t('gstReturns.codePrompt.title'),
       message: t('gstReturns.codePrompt.message', {
@@ -31,6 +45,7 @@ export function useCodePrompt() {
         name: lines[lineNumbers[0] - 1].description.split('\n')[0],
       }),
       label: t('gstReturns.codePrompt.label'),
+      hint: item && t('gstReturns.codePrompt.savedToItem', {name: item.name}),
       preset: 'integer',
       initialValue: findSharedCode(lines) ?? '',
       getError: typedText =>
@@ -43,6 +58,10 @@ export function useCodePrompt() {
     if (text === null) {
       return null;
     }
-    return text ? {hsnSac: parseReportableCode(text)} : {};
+    const hsnSac = parseReportableCode(text);
+    if (hsnSac && item) {
+      await updateItem(item.id, {hsnSac});
+    }
+    return hsnSac ? {hsnSac} : {};
   };
 }

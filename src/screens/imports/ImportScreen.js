@@ -18,7 +18,7 @@ export const ImportScreen = ({route}) => {
       title={t(`imports.kinds.${kind}.title`)}
       steps={steps}
       getFieldLabel={field => t(`imports.fields.${field}`, {context: kind})}
-      footer={<Footer kind={kind} steps={steps} />}>
+      footer={<Footer kind={kind} steps={steps} onKindChange={setKind} />}>
       {steps.step === 'file' && <FileStep kind={kind} onKindChange={setKind} />}
       {steps.step === 'preview' && <PreviewStep steps={steps} />}
       {steps.step === 'result' && <ResultStep kind={kind} steps={steps} />}

@@ -1,3 +1,4 @@
+import {IMPORT_KINDS} from '@kaambahi/domain/imports/kinds';
 import {useNavigation} from '@react-navigation/native';
 import {Button, ButtonRow, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -27,16 +28,25 @@ export const ResultStep = ({kind, steps: {report}}) => {
   );
 };
 
-export const ResultButtons = ({kind, steps}) => {
+export const ResultButtons = ({kind, steps, onKindChange}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+
+  // After a refusal the next file is usually the same one, corrected.
+  function startNextImport() {
+    const nextKind = IMPORT_KINDS[IMPORT_KINDS.indexOf(kind) + 1];
+    steps.restart();
+    if (nextKind && steps.report.refused === 0) {
+      onKindChange(nextKind);
+    }
+  }
 
   return (
     <ButtonRow>
       <Button
         variant="secondary"
         label={t('imports.importAnother')}
-        onPress={steps.restart}
+        onPress={startNextImport}
       />
       <Button
         variant="main"

@@ -6,7 +6,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers, useMemberName} from '~hooks/members/useMembers';
 import {useProject} from '~hooks/projects/useProjects';
 
-export const TaskFields = memo(() => {
+export const TaskFields = memo(({addMemberAction}) => {
   const {t} = useTranslation();
   const {project} = useProject(useFormSelector(form => form.values.projectId));
   const assigneeId = useFormSelector(form => form.values.assigneeId);
@@ -32,6 +32,7 @@ export const TaskFields = memo(() => {
         name="assigneeId"
         label={t('tasks.fields.assignee')}
         options={assigneeOptions}
+        createAction={addMemberAction}
         selectedLabel={assigneeId && getMemberName(assigneeId)}
         placeholder={t('tasks.unassigned')}
         emptyMessage={t(

@@ -1,11 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
 import {Card, FormPage} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 import {useCachedProject} from '~hooks/projects/useProjects';
 import {useTaskForm} from '~hooks/tasks/useTaskForm';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TaskFields} from './TaskFields';
+
+/** Returns null unless the member can change the project's members. */
+function useAddMemberAction(projectId) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {canManage} = useProjectAccess(useCachedProject(projectId));
+  const action = useMemo(
+    () => ({
+      label: t('tasks.addMember'),
+      onPress: () => navigation.navigate('ProjectEditor', {id: projectId}),
+    }),
+    [navigation, projectId, t],
+  );
+  return canManage ? action : null;
+}
 
 export const TaskForm = ({title, task, presets}) => {
   const {t} = useTranslation();
@@ -21,6 +38,7 @@ export const TaskForm = ({title, task, presets}) => {
       navigation.goBack();
     },
   });
+  const addMemberAction = useAddMemberAction(form.values.projectId);
 
   function clearUnavailableAssignee(projectId, project) {
     if (!project.memberIds.includes(form.values.assigneeId)) {
@@ -38,7 +56,7 @@ export const TaskForm = ({title, task, presets}) => {
         {!fixedProjectId && (
           <ProjectField name="projectId" onChange={clearUnavailableAssignee} />
         )}
-        <TaskFields />
+        <TaskFields addMemberAction={addMemberAction} />
       </Card>
     </FormPage>
   );
