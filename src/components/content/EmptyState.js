@@ -26,9 +26,19 @@ export const EmptyState = ({
     {(action || secondaryAction) && (
       <View style={styles.buttons}>
         {action && (
-          <Button variant={isCompact ? 'secondary' : 'primary'} {...action} />
+          <Button
+            variant={isCompact ? 'secondary' : 'primary'}
+            style={styles.button}
+            {...action}
+          />
         )}
-        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+        {secondaryAction && (
+          <Button
+            variant="secondary"
+            style={styles.button}
+            {...secondaryAction}
+          />
+        )}
       </View>
     )}
   </View>
@@ -44,6 +54,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   compact: {flexGrow: 0, gap: spacing.sm, paddingVertical: spacing.md},
+  button: {maxWidth: '100%'},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -51,6 +51,11 @@ export const ControlFrame = ({
 
 const styles = StyleSheet.create({
   frame: {gap: spacing.xs},
-  labels: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  label: {flex: 1},
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  label: {flexGrow: 1, maxWidth: '100%'},
 });

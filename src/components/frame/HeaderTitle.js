@@ -13,6 +13,8 @@ export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
     title ?? '',
     textVariants.title.fontSize * fontScale,
   );
+  // A single word, such as a document number, shrinks instead of breaking.
+  const isSingleWord = !title?.includes(' ');
 
   return (
     <View style={styles.titles}>
@@ -23,7 +25,8 @@ export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
             isCompact || titleWidth > availableWidth ? 'section' : 'title'
           }
           color="onHeader"
-          numberOfLines={2}
+          numberOfLines={isSingleWord ? 1 : 2}
+          adjustsFontSizeToFit={isSingleWord}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, StatusPill, TextButton} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
-import {sizes, spacing} from '~theme';
+import {isTextLarge, sizes, spacing} from '~theme';
 
 const STATUS_TONES = {
   waiting: 'warning',
@@ -27,7 +27,7 @@ export const LoggedEmail = ({email, message, onRetry}) => {
 
   return (
     <>
-      <View style={styles.delivery}>
+      <View style={!isTextLarge() && styles.delivery}>
         <Icon icon={Mail} size={sizes.iconSmall} />
         <AppText
           variant="caption"
@@ -72,7 +72,7 @@ export const LoggedEmail = ({email, message, onRetry}) => {
 
 const styles = StyleSheet.create({
   delivery: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  recipient: {flex: 1},
+  recipient: {flexGrow: 1, flexShrink: 1},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

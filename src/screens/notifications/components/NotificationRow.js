@@ -29,7 +29,9 @@ export const NotificationRow = ({notification, getDayLabel}) => {
         <IconBadge icon={icon} tone={read ? 'neutral' : tone} />
       )}
       <View style={styles.lines}>
-        <AppText variant={read ? 'body' : 'bodyMedium'} numberOfLines={4}>
+        <AppText
+          variant={read ? 'body' : 'bodyMedium'}
+          numberOfLines={isTextLarge() ? 8 : 4}>
           {preventNumberBreaks(text)}
         </AppText>
         <AppText variant="caption" color="textSecondary">

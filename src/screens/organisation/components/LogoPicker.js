@@ -59,12 +59,17 @@ export const LogoPicker = ({imageUri, onChange}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   logo: {
     width: sizes.avatarLarge,
     height: sizes.avatarLarge,
     borderRadius: radii.control,
     borderWidth: sizes.border,
   },
-  button: {flex: 1},
+  button: {flexGrow: 1, maxWidth: '100%'},
 });

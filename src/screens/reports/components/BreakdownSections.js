@@ -8,7 +8,7 @@ import {StackedBar} from '~components/charts/StackedBar';
 import {useRateColors} from '~components/charts/useRateColors';
 import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '~hooks/useSession';
-import {spacing} from '~theme';
+import {isTextLarge, spacing} from '~theme';
 import {Footnote} from './Footnote';
 
 const INITIAL_ROW_COUNT = 8;
@@ -16,7 +16,7 @@ const PAGE_SIZE = 25;
 
 const BarRow = ({name, figure, caption, ...barProps}) => (
   <View accessible style={styles.row}>
-    <View style={styles.heading}>
+    <View style={!isTextLarge() && styles.heading}>
       <AppText variant="bodyMedium" numberOfLines={2} style={styles.name}>
         {name}
       </AppText>
@@ -82,5 +82,5 @@ export const BreakdownSections = ({report, ...chartProps}) => {
 const styles = StyleSheet.create({
   row: {gap: spacing.xs, paddingTop: spacing.xs},
   heading: {flexDirection: 'row', gap: spacing.md},
-  name: {flex: 1},
+  name: {flexGrow: 1, flexShrink: 1},
 });

@@ -36,6 +36,12 @@ export const RateSection = ({title, rate, figures, definition}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xl},
-  figures: {flex: 1, gap: spacing.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xl,
+    rowGap: spacing.md,
+  },
+  figures: {flexGrow: 1, maxWidth: '100%', gap: spacing.sm},
 });

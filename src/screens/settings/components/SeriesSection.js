@@ -26,7 +26,7 @@ export const SeriesSection = ({series}) => {
         <AppText variant="caption" color="textSecondary">
           {t(`settings.numbering.${series.type}.preview`)}
         </AppText>
-        <AppText variant="figure">
+        <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
           {previewNextNumber(values, series) ?? '—'}
         </AppText>
       </View>

@@ -36,9 +36,10 @@ export const DayList = ({startDate, entries, onOpen}) => {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  date: {flex: 1},
+  date: {flexGrow: 1, maxWidth: '100%'},
 });

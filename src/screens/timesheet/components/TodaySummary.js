@@ -4,7 +4,7 @@ import _ from 'lodash';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Touchable} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {spacing} from '~theme';
+import {isTextLarge, spacing} from '~theme';
 import {WeekBars} from './WeekBars';
 
 export const TodaySummary = ({week, today, onPress}) => {
@@ -27,7 +27,7 @@ export const TodaySummary = ({week, today, onPress}) => {
           })}
         </AppText>
       </View>
-      <WeekBars days={days} today={today} />
+      {!isTextLarge() && <WeekBars days={days} today={today} />}
     </Touchable>
   );
 };
