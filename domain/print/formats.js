@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {toWords} from 'to-words/en-IN';
+import {formatUnitQuantity} from '../documents/quantities.js';
 
 const CRORE = 1e7;
 
@@ -24,6 +25,4 @@ export const formatHours = minutes =>
 
 /** Formats a line's quantity as `2.5 kg`, or as `1:20 hours` for billed time. */
 export const formatQuantity = ({qty, unit, minutes}) =>
-  minutes
-    ? `${formatHours(minutes)} hours`
-    : `${Big(qty).toFixed()} ${unit ?? ''}`.trim();
+  minutes ? `${formatHours(minutes)} hours` : formatUnitQuantity({qty, unit});
