@@ -200,3 +200,17 @@ test('cancelling a paid invoice of a filed month names the return, not the payme
 
   await app.expectText('GSTR-1 for December 2026 is filed');
 });
+
+test('the return leads to a draft dated in its month', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const draft = await createDraft(admin, {date: DATE});
+  await openReturn(app, admin);
+
+  await app.tapButton('See the draft');
+  await app.tapText(draft.clientName);
+
+  await expect(app.getButton('Issue')).toBeVisible();
+});

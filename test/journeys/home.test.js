@@ -164,3 +164,15 @@ test('an old week that was never submitted stays on Home', async ({
 
   await expect(app.getButton('Submit week')).toBeVisible();
 });
+
+test('the longest overdue invoice comes first', async ({app, page, server}) => {
+  const admin = await createAdmin(server);
+  const oldest = await createInvoice(admin, OVERDUE_DATES);
+  await createInvoice(admin, {date: '2026-12-01', dueDate: '2026-12-31'});
+
+  await app.signIn(admin);
+
+  await expect(
+    page.getByRole('button', {name: /days late/}).first(),
+  ).toContainText(oldest.number);
+});

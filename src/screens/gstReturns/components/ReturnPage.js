@@ -5,6 +5,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useGstr1Summary} from '~hooks/gstReturns/useGstReturns';
 import {useToday} from '~hooks/useToday';
 import {useReturnSteps} from '~hooks/gstReturns/useReturnSteps';
+import {DraftsNotice} from './DraftsNotice';
 import {FilingHistory} from './FilingHistory';
 import {FilingNotice} from './FilingNotice';
 import {PeriodPicker} from './PeriodPicker';
@@ -39,6 +40,7 @@ export const ReturnPage = ({gstin}) => {
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
       {summary ? (
         <>
+          {summary.filing.status === 'open' && <DraftsNotice period={period} />}
           <FilingNotice
             summary={summary}
             onUnlock={() => unlockReturn(summary)}

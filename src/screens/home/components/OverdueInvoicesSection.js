@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import {EmptyState, RequestState, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -11,6 +12,7 @@ export const OverdueInvoicesSection = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {records, request} = useDocumentList({type: 'invoice', overdue: true});
+  const longestOverdue = _.take(_.sortBy(records, 'dueDate'), MAX_ROW_COUNT);
   const seeAllAction = {
     label: t('common.seeAll'),
     onPress: () => navigation.navigate('Invoices', {filterKey: 'overdue'}),
@@ -34,7 +36,7 @@ export const OverdueInvoicesSection = () => {
           action={createAction}
         />
       )}
-      {records.slice(0, MAX_ROW_COUNT).map(invoice => (
+      {longestOverdue.map(invoice => (
         <DocumentRow key={invoice.id} showsBalance document={invoice} />
       ))}
     </Section>
