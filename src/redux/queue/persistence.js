@@ -19,8 +19,6 @@ export const persistQueue = queueStorage =>
       // `queueStorage` serialises only the pages that changed.
       serialize: false,
       deserialize: false,
-      // `waitForLastWrite` reports the failure to the save that caused it.
-      writeFailHandler: _.noop,
     },
     queueSlice.reducer,
   );
