@@ -192,6 +192,20 @@ describeApi('recurring runs', server => {
     assert.equal(run.lines[0].hsnSac, '998391');
   });
 
+  it('keeps one unread notification for a run that is refused daily', async () => {
+    await admin.patch('/organisation', {gstin: null});
+    await createRule(admin, {
+      template: {lines: [buildLine({qty: 1, unitPrice: '9000000000'})]},
+    });
+    await admin.patch('/organisation', {gstin: generateGstin('29')});
+
+    await runJobOn('2027-01-31');
+    await runJobOn('2027-02-01');
+
+    const {items} = await admin.get('/notifications');
+    assert.deepEqual(_.map(items, 'read'), [false, true]);
+  });
+
   it('runs the other rules when one is refused', async () => {
     await admin.patch('/organisation', {gstin: null});
     const oversizedRule = await createRule(admin, {startDate: '2027-01-20'});

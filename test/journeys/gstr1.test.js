@@ -214,3 +214,22 @@ test('the return leads to a draft dated in its month', async ({
 
   await expect(app.getButton('Issue')).toBeVisible();
 });
+
+test('a credit note of a filed month cannot be cancelled', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const note = await issueCreditNote(
+    admin,
+    await issueInvoiceTo(admin, BUYERS.registered),
+  );
+  await markFiled(admin);
+  await app.signIn(admin);
+  await app.openMenuEntry('Credit notes');
+  await app.tapText(note.number);
+
+  await chooseMenuAction(app, 'Cancel credit note');
+
+  await app.expectText('GSTR-1 for December 2026 is filed');
+});

@@ -6,6 +6,7 @@ import {
   createInvoice,
   createItem,
 } from '../support/billing.js';
+import {createRule} from '../support/recurring.js';
 import {createBillableProject} from '../support/timeBilling.js';
 import {expect, test} from './support/fixtures.js';
 import {
@@ -122,4 +123,26 @@ test("a catalogue line's code is saved to its item", async ({app, server}) => {
   expect(await admin.get(`/items/${item.id}`)).toMatchObject({
     hsnSac: '998314',
   });
+});
+
+test('a new line of an automatically issued bill needs a code', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const rule = await createRule(admin, {autoIssue: true});
+  await app.signIn(admin);
+  await app.openMenuEntry('Recurring bills');
+  await app.tapText(rule.clientName);
+  await app.page.getByRole('button', {name: /lines/i}).click();
+  await typeLine(app, {description: 'Support', hsnSac: null});
+
+  await app.tapButton('Save');
+  await addCode(app, '998313');
+
+  await expect
+    .poll(() => admin.get(`/recurring-rules/${rule.id}`))
+    .toMatchObject({
+      template: {lines: [{hsnSac: '998311'}, {hsnSac: '998313'}]},
+    });
 });
