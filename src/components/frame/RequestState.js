@@ -8,6 +8,9 @@ import {spacing} from '~theme';
 import {EmptyState} from '../content/EmptyState';
 import {Notice} from '../content/Notice';
 
+// A retry would get the same response.
+const FINAL_ERROR_CODES = ['not_found', 'forbidden'];
+
 export const LoadingState = ({size = 'large'}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -42,7 +45,7 @@ export const RequestState = ({request: {isLoading, error, reload}}) => {
       icon={CircleAlert}
       tone="danger"
       message={getErrorMessage(error)}
-      action={action}
+      action={FINAL_ERROR_CODES.includes(error.code) ? null : action}
     />
   );
 };

@@ -49,6 +49,13 @@ test('a failed first load can be retried', async () => {
   expect(reload).toHaveBeenCalledTimes(1);
 });
 
+test('a deleted record offers no retry', async () => {
+  await renderList({request: {hasData: false, error: {code: 'not_found'}}});
+
+  expect(screen.getByText(/This record was deleted/)).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
 test('a failed refresh keeps the cached rows and says so', async () => {
   await renderList({request: {error: {code: 'unreachable'}}});
 
