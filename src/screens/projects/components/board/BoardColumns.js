@@ -1,6 +1,6 @@
 import {TASK_STATUSES} from '@kaambahi/domain/projects/status';
 import _ from 'lodash';
-import {createRef, useState} from 'react';
+import {createRef, memo, useState} from 'react';
 import {Animated, ScrollView, StyleSheet} from 'react-native';
 import {useTaskMoves} from '~hooks/tasks/useTaskMoves';
 import {BoardColumn} from './BoardColumn';
@@ -9,6 +9,10 @@ import {CardGrip} from './CardGrip';
 import {TaskCard} from './TaskCard';
 import {useBoardDrag} from './useBoardDrag';
 import {useColumnPaging} from './useColumnPaging';
+
+const LiftedCard = memo(({task}) => (
+  <TaskCard isLifted task={task} grip={<CardGrip />} />
+));
 
 export const BoardColumns = ({
   columns,
@@ -69,7 +73,7 @@ export const BoardColumns = ({
               ],
             },
           ]}>
-          <TaskCard isLifted task={drag.task} grip={<CardGrip />} />
+          <LiftedCard task={drag.task} />
         </Animated.View>
       )}
     </>

@@ -19,8 +19,12 @@ export function useColumnPaging({visibleColumnCount, columnStride}, status) {
   }
 
   const x = firstColumnIndex * columnStride;
+  const previousXRef = useRef(x);
   useEffect(() => {
-    pagerRef.current.scrollTo({x, animated: !isMotionReduced});
+    if (previousXRef.current !== x) {
+      previousXRef.current = x;
+      pagerRef.current.scrollTo({x, animated: !isMotionReduced});
+    }
   }, [x, isMotionReduced]);
 
   return {
