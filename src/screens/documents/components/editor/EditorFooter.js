@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, ButtonRow, SubmitButton} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
-import {spacing} from '~theme';
+import {isTextLarge, spacing} from '~theme';
 
 const SubmitButtons = memo(({issueLabel}) => {
   const {t} = useTranslation();
@@ -30,9 +30,9 @@ export const EditorFooter = ({issueLabel}) => {
   return (
     <>
       <View accessible style={styles.total}>
-        <View style={styles.label}>
+        <View style={isTextLarge() ? styles.wholeLabel : styles.label}>
           <AppText variant="label">{t('documents.totals.total')}</AppText>
-          {isPositive(tax) && (
+          {isPositive(tax) && !isTextLarge() && (
             <AppText
               variant="caption"
               color="textSecondary"
@@ -42,7 +42,7 @@ export const EditorFooter = ({issueLabel}) => {
             </AppText>
           )}
         </View>
-        <Amount variant="section" value={totals.total} />
+        <Amount variant="section" value={totals.total} style={styles.amount} />
       </View>
       <SubmitButtons issueLabel={issueLabel} />
     </>
@@ -52,4 +52,6 @@ export const EditorFooter = ({issueLabel}) => {
 const styles = StyleSheet.create({
   total: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   label: {flex: 1},
+  wholeLabel: {flexGrow: 1},
+  amount: {flexShrink: 1},
 });
