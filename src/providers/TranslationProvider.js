@@ -1,13 +1,24 @@
-import _ from 'lodash';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TranslationContext} from '~context/TranslationContext';
 import '~translations';
 
-/** Wraps `t`, so that a key without options is looked up once. */
-function cacheFixedTexts(t) {
-  const getFixedText = _.memoize(t);
-  return (key, options) => (options ? t(key, options) : getFixedText(key));
+const MAX_CACHED_TEXT_COUNT = 2000;
+
+/** Wraps `t` in a cache, because a screen asks for the same texts at every render. */
+function cacheTexts(t) {
+  const texts = new Map();
+
+  return function getText(key, options) {
+    const cacheKey = JSON.stringify([key, options]);
+    if (!texts.has(cacheKey)) {
+      if (texts.size >= MAX_CACHED_TEXT_COUNT) {
+        texts.clear();
+      }
+      texts.set(cacheKey, t(key, options));
+    }
+    return texts.get(cacheKey);
+  };
 }
 
 /**
@@ -17,7 +28,7 @@ function cacheFixedTexts(t) {
 export const TranslationProvider = ({children}) => {
   // A change of language replaces `t`, and with it the cache.
   const {t} = useTranslation();
-  const translation = useMemo(() => ({t: cacheFixedTexts(t)}), [t]);
+  const translation = useMemo(() => ({t: cacheTexts(t)}), [t]);
 
   return (
     <TranslationContext value={translation}>{children}</TranslationContext>

@@ -1,6 +1,7 @@
 import {useEffect, useId, useMemo, useReducer} from 'react';
 import {useDispatch} from 'react-redux';
 import {listClosed, listOpened} from '~redux/slices/syncSlice';
+import {runAfterNextFrame} from './runAfterNextFrame';
 
 function createPager({fetchPage, initialPageCount, onChange}) {
   let pageCount = initialPageCount;
@@ -50,8 +51,11 @@ export function usePages(resource, filter, initialPageCount) {
   const id = useId();
 
   useEffect(() => {
-    dispatch(listOpened({id, name: resource.name, filter}));
+    const cancelOpening = runAfterNextFrame(() =>
+      dispatch(listOpened({id, name: resource.name, filter})),
+    );
     return () => {
+      cancelOpening();
       dispatch(listClosed(id));
     };
   }, [dispatch, id, resource, filter]);

@@ -3,6 +3,7 @@ import {useCallback, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
 import {selectRevision} from '~redux/slices/syncSlice';
 import {coalesceCalls} from './coalesceCalls';
+import {runAfterNextFrame} from './runAfterNextFrame';
 
 /**
  * Runs `load` when the screen gains focus, and whenever one of `resourceNames`
@@ -35,8 +36,8 @@ export function useRequest(load, resourceNames) {
       let isFocused = true;
       // Replaying a long queue changes the revision once for each operation.
       const requestReload = coalesceCalls(() => isFocused && reload());
-      // After the next frame, so that the screen shows its cached data first.
-      const frameId = requestAnimationFrame(() => setTimeout(requestReload));
+      // The screen shows its cached data first.
+      const cancelFirstLoad = runAfterNextFrame(requestReload);
       const unsubscribe = store.subscribe(() => {
         if (getRevision() !== loadedRevision) {
           loadedRevision = getRevision();
@@ -45,7 +46,7 @@ export function useRequest(load, resourceNames) {
       });
       return () => {
         isFocused = false;
-        cancelAnimationFrame(frameId);
+        cancelFirstLoad();
         unsubscribe();
       };
     }, [store, resourceNames, reload]),

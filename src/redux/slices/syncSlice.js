@@ -1,4 +1,4 @@
-import {createSlice, prepareAutoBatched} from '@reduxjs/toolkit';
+import {createSlice} from '@reduxjs/toolkit';
 import _ from 'lodash';
 
 function incrementRevisions(state, resourceNames) {
@@ -27,18 +27,11 @@ export const syncSlice = createSlice({
       state.writeCount += 1;
       incrementRevisions(state, resourceNames);
     },
-    // No component shows `openLists`, so these two do not notify subscribers at once.
-    listOpened: {
-      prepare: prepareAutoBatched(),
-      reducer(state, {payload: {id, name, filter}}) {
-        state.openLists[id] = {name, filter};
-      },
+    listOpened(state, {payload: {id, name, filter}}) {
+      state.openLists[id] = {name, filter};
     },
-    listClosed: {
-      prepare: prepareAutoBatched(),
-      reducer(state, {payload: id}) {
-        delete state.openLists[id];
-      },
+    listClosed(state, {payload: id}) {
+      delete state.openLists[id];
     },
     allResourcesChanged(state) {
       state.globalRevision += 1;
