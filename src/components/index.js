@@ -48,9 +48,9 @@ export {
 } from './forms/fields';
 export {Form} from './forms/Form';
 export {FormError} from './forms/FormError';
-export {FormFrame, FormPage} from './forms/FormPage';
+export {FormPage, FormPageFrame} from './forms/FormPage';
 export {FormProvider} from './forms/FormProvider';
-export {FormSheet} from './forms/FormSheet';
+export {FormSheet, FormSheetFrame} from './forms/FormSheet';
 export {SubmitButton} from './forms/SubmitButton';
 
 export {Banner} from './frame/Banner';

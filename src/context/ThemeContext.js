@@ -3,5 +3,5 @@ import {lightTheme} from '~theme';
 
 export const ThemeContext = createContext(lightTheme);
 
-/** Returns `{isDark, colors, tones, chartColors, shadows}`. */
+/** Returns `{isDark, colors, tones, chartColors, shadows, colorStyles}`. */
 export const useTheme = () => useContext(ThemeContext);

@@ -9,7 +9,7 @@ import {FormFooter} from './FormFooter';
 import {FormProvider} from './FormProvider';
 
 /** The page of the enclosing FormProvider's form. A change of values does not render it. */
-export const FormFrame = ({
+export const FormPageFrame = ({
   submitLabel,
   footer,
   confirmsDiscard = true,
@@ -20,12 +20,7 @@ export const FormFrame = ({
   const confirmDiscard = useConfirmDiscard();
   const getForm = useFormGetter();
   const isDirty = useFormSelector(form => form.isDirty);
-  const {scrollRef, contentRef} = useScrollToError({
-    errors: useFormSelector(form => form.errors),
-    fieldRefs: useFormSelector(form => form.fieldRefs),
-    isSubmitting: useFormSelector(form => form.isSubmitting),
-    submitCount: useFormSelector(form => form.submitCount),
-  });
+  const {scrollRef, contentRef} = useScrollToError();
   useScrollToFocusedInput(scrollRef, contentRef);
 
   usePreventRemove(confirmsDiscard && isDirty, async ({data}) => {
@@ -48,6 +43,6 @@ export const FormFrame = ({
 
 export const FormPage = ({form, ...frameProps}) => (
   <FormProvider form={form}>
-    <FormFrame {...frameProps} />
+    <FormPageFrame {...frameProps} />
   </FormProvider>
 );

@@ -1,3 +1,4 @@
+import {useFormGetter} from '~context/FormContext';
 import {useConfirmDiscard} from '~hooks/forms/useConfirmDiscard';
 import {useScrollToError} from '~hooks/forms/useScrollToError';
 import {useScrollToFocusedInput} from '~hooks/forms/useScrollToFocusedInput';
@@ -6,8 +7,8 @@ import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';
 import {FormProvider} from './FormProvider';
 
-export const FormSheet = ({
-  form,
+/** The sheet of the enclosing FormProvider's form. A change of values does not render it. */
+export const FormSheetFrame = ({
   submitLabel,
   footer,
   onClose,
@@ -15,24 +16,29 @@ export const FormSheet = ({
   ...sheetProps
 }) => {
   const confirmDiscard = useConfirmDiscard();
-  const {scrollRef, contentRef} = useScrollToError(form);
+  const getForm = useFormGetter();
+  const {scrollRef, contentRef} = useScrollToError();
   useScrollToFocusedInput(scrollRef, contentRef);
 
   async function requestClose() {
-    if (!form.isDirty || (await confirmDiscard())) {
+    if (!getForm().isDirty || (await confirmDiscard())) {
       onClose();
     }
   }
 
   return (
-    <FormProvider form={form}>
-      <BottomSheet
-        {...sheetProps}
-        scrollRef={scrollRef}
-        onClose={requestClose}
-        footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
-        <FieldColumn ref={contentRef}>{children}</FieldColumn>
-      </BottomSheet>
-    </FormProvider>
+    <BottomSheet
+      {...sheetProps}
+      scrollRef={scrollRef}
+      onClose={requestClose}
+      footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
+      <FieldColumn ref={contentRef}>{children}</FieldColumn>
+    </BottomSheet>
   );
 };
+
+export const FormSheet = ({form, ...frameProps}) => (
+  <FormProvider form={form}>
+    <FormSheetFrame {...frameProps} />
+  </FormProvider>
+);

@@ -1,4 +1,5 @@
 import {useEffect, useRef} from 'react';
+import {useFormSelector} from '~context/FormContext';
 import {spacing} from '~theme';
 
 const measureTop = (view, ancestor) =>
@@ -7,15 +8,14 @@ const measureTop = (view, ancestor) =>
   );
 
 /**
- * Scrolls to the topmost invalid field after each submit of `form`. Returns
- * refs for the ScrollView and for the view that wraps its content.
+ * Scrolls to the topmost invalid field after each submit of the enclosing form.
+ * Returns refs for the ScrollView and for the view that wraps its content.
  */
-export function useScrollToError({
-  errors,
-  fieldRefs,
-  isSubmitting,
-  submitCount,
-}) {
+export function useScrollToError() {
+  const errors = useFormSelector(form => form.errors);
+  const fieldRefs = useFormSelector(form => form.fieldRefs);
+  const isSubmitting = useFormSelector(form => form.isSubmitting);
+  const submitCount = useFormSelector(form => form.submitCount);
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const handledCountRef = useRef(submitCount);

@@ -2,8 +2,15 @@ import {formatInstant} from '@kaambahi/domain/dateFormats';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {isTimerRunning} from '@kaambahi/domain/time/entries';
 import {formatDay} from '@kaambahi/domain/time/formats';
-import {Button, ButtonRow, FormSheet, SubmitButton} from '~components';
+import {
+  Button,
+  ButtonRow,
+  FormProvider,
+  FormSheetFrame,
+  SubmitButton,
+} from '~components';
 import {useDialogs} from '~context/DialogContext';
+import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecordId} from '~hooks/data/useRecordId';
 import {useEntryForm} from '~hooks/time/useEntryForm';
@@ -19,19 +26,17 @@ function getEntryKind(entry) {
   return isTimerRunning(entry) ? 'timer' : 'saved';
 }
 
-export const EntrySheet = ({entry, defaults, onClose}) => {
+// Holds the values apart from the sheet, so that typing and saving render only what reads them.
+const EntryFormProvider = ({entry, defaults, onClose, children}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
-  const today = useToday();
   const newId = useRecordId();
-  const {createEntry, updateEntry, deleteEntry} = useTimeActions();
-  const {startTimer} = useTimer();
-  const kind = getEntryKind(entry);
+  const {createEntry, updateEntry} = useTimeActions();
 
   const form = useEntryForm(
     {...defaults, ...entry},
     async ({fields, changes}) => {
-      if (kind === 'new') {
+      if (getEntryKind(entry) === 'new') {
         await createEntry({...fields, id: newId});
         dialogs.showToast({
           message: t('time.logged', {duration: formatDuration(fields.minutes)}),
@@ -42,12 +47,26 @@ export const EntrySheet = ({entry, defaults, onClose}) => {
       onClose();
     },
   );
-  const {projectId, date, minutes} = form.values;
-  const canStartTimer =
-    kind === 'new' && projectId !== null && date === today && minutes === '';
+
+  return <FormProvider form={form}>{children}</FormProvider>;
+};
+
+const EntrySheetFrame = ({entry, onClose}) => {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const today = useToday();
+  const {deleteEntry} = useTimeActions();
+  const {startTimer} = useTimer();
+  const getForm = useFormGetter();
+  const kind = getEntryKind(entry);
+  const date = useFormSelector(form => form.values.date);
+  const canStartTimer = useFormSelector(
+    ({values: {projectId, minutes}}) =>
+      kind === 'new' && projectId !== null && date === today && minutes === '',
+  );
 
   async function startAndClose() {
-    if (await startTimer(form.values)) {
+    if (await startTimer(getForm().values)) {
       onClose();
     }
   }
@@ -66,8 +85,7 @@ export const EntrySheet = ({entry, defaults, onClose}) => {
   }
 
   return (
-    <FormSheet
-      form={form}
+    <FormSheetFrame
       title={t(`time.sheet.${kind}.title`)}
       subtitle={
         kind === 'timer'
@@ -99,6 +117,12 @@ export const EntrySheet = ({entry, defaults, onClose}) => {
         </ButtonRow>
       }>
       <EntryFields entry={entry} />
-    </FormSheet>
+    </FormSheetFrame>
   );
 };
+
+export const EntrySheet = props => (
+  <EntryFormProvider {...props}>
+    <EntrySheetFrame {...props} />
+  </EntryFormProvider>
+);

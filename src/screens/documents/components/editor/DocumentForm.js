@@ -1,4 +1,4 @@
-import {Card, FormFrame, FormProvider} from '~components';
+import {Card, FormPageFrame, FormProvider} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useDocumentForm} from '~hooks/documents/useDocumentForm';
 import {useEditorMenu} from '~hooks/documents/useEditorMenu';
@@ -27,7 +27,7 @@ const EditorPage = ({
   const menuAction = useEditorMenu(type);
 
   return (
-    <FormFrame
+    <FormPageFrame
       title={title}
       actions={[menuAction]}
       footer={<EditorFooter issueLabel={issueStep.label} />}>
@@ -41,7 +41,7 @@ const EditorPage = ({
       </Card>
       {beforeLines}
       <ChargeSections afterTotals={afterTotals} />
-    </FormFrame>
+    </FormPageFrame>
   );
 };
 
