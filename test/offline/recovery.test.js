@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {it} from 'node:test';
 import {MAX_NOTE_LENGTH} from '@kaambahi/domain/limits';
 import _ from 'lodash';
+import {sessionActions} from '~redux/actions/sessionActions';
 import {queueActions} from '~redux/queue/queueActions';
 import {failAsFullDisk, failForKeys} from './support/androidStorage.js';
 import {describeOffline} from './support/offlineSuite.js';
@@ -59,6 +60,27 @@ describeOffline('queue recovery', fixture => {
 
     assert.deepEqual(getUnsentNotes(), ['later', 'last']);
     assert.equal(device.storage.rows.get(key), damagedValue);
+  });
+
+  it('removes the damaged page at sign-out', async () => {
+    await queueNotes(['private note']);
+    await damageRow(getLastPageKey(), truncate);
+    await recoverQueue();
+    assert.ok(fixture.device.storage.containsText('private note'));
+
+    await fixture.device.dispatch(sessionActions.signOut());
+
+    assert.ok(!fixture.device.storage.containsText('private note'));
+  });
+
+  it('keeps a queue that was not recovered through a sign-out', async () => {
+    await queueNotes(['first', 'truncated']);
+    const key = getLastPageKey();
+    const damagedValue = await damageRow(key, truncate);
+
+    await fixture.device.dispatch(sessionActions.signOut());
+
+    assert.equal(fixture.device.storage.rows.get(key), damagedValue);
   });
 
   it('keeps every operation when only the index is damaged', async () => {

@@ -69,6 +69,7 @@ export const sessionActions = {
       if (discardsQueue) {
         await dispatch(clearMemberQueue(memberId));
       }
+      await services.persistence.queueStorage.clearDamagedRows().catch(_.noop);
       await dispatch(endSession(signedOut()));
     },
 };

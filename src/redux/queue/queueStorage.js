@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {createMutex} from './mutex';
 import {paginateOperations} from './pages';
-import {readDamagedQueue} from './recovery';
+import {readDamagedQueue, removeDamagedRows} from './recovery';
 import {
   getPageKey,
   INDEX_KEY,
@@ -96,6 +96,13 @@ export function createQueueStorage(storage) {
     return queue.operations;
   }
 
+  async function clearDamagedRows() {
+    // After a failed recovery, the rows below `firstRow` are still the queue.
+    if (storedPages) {
+      await removeDamagedRows(storage, firstRow);
+    }
+  }
+
   function setItem(key, {operations}) {
     lastWrite = runExclusively(() => writeOperations(operations));
     return lastWrite;
@@ -108,6 +115,7 @@ export function createQueueStorage(storage) {
     readOperations,
     /** Starts a new queue from what can still be read, and leaves the damaged rows in place. */
     recoverOperations: () => runExclusively(recoverOperations),
+    clearDamagedRows: () => runExclusively(clearDamagedRows),
     /** redux-persist's `flush` resolves even when the write failed. This rejects. */
     waitForLastWrite: () => lastWrite,
   };

@@ -8,6 +8,8 @@ import {
   parsePage,
 } from './rows';
 
+const INDEX_COPY_PREFIX = `${INDEX_KEY}:before:`;
+
 // `key` is an operation's first property, and quotation marks inside strings are escaped.
 const OPERATION_START = /(?=\{"key":")/;
 
@@ -33,7 +35,7 @@ const listPageRows = async storage =>
 
 // The read-back stops a recovery while every read fails, when the queue may be intact.
 async function copyIndex(storage, indexJson, firstRow) {
-  const key = `${INDEX_KEY}:before:${firstRow}`;
+  const key = `${INDEX_COPY_PREFIX}${firstRow}`;
   const json = JSON.stringify({indexJson});
   await storage.setItem(key, json);
   if ((await storage.getItem(key)) !== json) {
@@ -69,4 +71,17 @@ export async function readDamagedQueue(storage) {
     operations: hasIndex ? operations : _.sortBy(operations, 'queuedAt'),
     intactKeys: _.map(_.filter(pages, 'isIntact'), 'key'),
   };
+}
+
+/** Removes what recoveries left behind: the pages below `firstRow`, and the index copies. */
+export async function removeDamagedRows(storage, firstRow) {
+  const pageKeys = (await listPageRows(storage))
+    .filter(row => row < firstRow)
+    .map(getPageKey);
+  const copyKeys = (await storage.listKeys()).filter(key =>
+    key.startsWith(INDEX_COPY_PREFIX),
+  );
+  for (const key of [...pageKeys, ...copyKeys]) {
+    await storage.removeItem(key);
+  }
 }
