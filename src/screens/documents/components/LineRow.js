@@ -1,3 +1,4 @@
+import {formatUnitQuantity} from '@kaambahi/domain/documents/quantities';
 import {calculateLineAmount} from '@kaambahi/domain/documents/totals';
 import {formatRupees} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
@@ -15,7 +16,7 @@ export const LineRow = ({line, index, isTaxed, icon, onPress}) => {
   const maxLineCount = onPress ? 2 : undefined;
   const quantity = line.minutes
     ? formatDuration(line.minutes)
-    : _.compact([line.qty, line.unit]).join(' ');
+    : formatUnitQuantity(line);
   const taxDetails = _.compact([
     t('documents.lines.gstRate', {rate: line.gstRate}),
     line.hsnSac && t('documents.lines.hsnSacCode', {code: line.hsnSac}),
