@@ -1,8 +1,8 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import express from 'express';
 import helmet from 'helmet';
-import {createHandler} from './http/endpoint.js';
 import {createErrorHandler} from './http/problems.js';
+import {createRouter} from './http/router.js';
 
 export function createApp(parts, routes) {
   const app = express();
@@ -16,9 +16,7 @@ export function createApp(parts, routes) {
     next();
   });
 
-  routes.forEach(route =>
-    app[route.method](route.path, createHandler(parts, route)),
-  );
+  app.use(createRouter(parts, routes));
 
   app.use(() => {
     throw new Refusal('not_found');
