@@ -1,5 +1,4 @@
 import {compactPhoneSearch} from '@kaambahi/domain/listings/clients';
-import _ from 'lodash';
 import {toContainsPattern} from './database.js';
 
 const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gstin,
@@ -16,30 +15,28 @@ const SELECT_PAGE = `
   WHERE c.org_id = $1
     AND ($3::boolean IS NULL OR c.archived = $3)
     AND ($4::text IS NULL OR (lower(c.name) COLLATE "C", c.id) > (lower($4), $5))
-    AND ($6::uuid IS NULL OR c.id IN (
-      SELECT client_id FROM projects WHERE org_id = $1 AND $6 = ANY(member_ids)))
-  ORDER BY lower(c.name) COLLATE "C", c.id LIMIT $7`;
+  ORDER BY lower(c.name) COLLATE "C", c.id LIMIT $6`;
 
-const MATCHES_PATTERNS =
-  'search_text LIKE ANY(ARRAY(SELECT lower(unnest($2::text[]))))';
-
+// $7 is the pattern of a phone number's digits, and $8 a member who sees only their projects.
 const LIST_CLIENTS = `
-  WITH matches AS (SELECT * FROM clients WHERE $2::text[] IS NULL OR ${MATCHES_PATTERNS})
+  WITH matches AS (
+    SELECT * FROM clients
+    WHERE ($2::text IS NULL OR search_text LIKE lower($2) OR search_text LIKE $7)
+      AND ($8::uuid IS NULL OR id IN (
+        SELECT client_id FROM projects WHERE org_id = $1 AND $8 = ANY(member_ids))))
   ${SELECT_PAGE}`;
 
 // Materialised to use the trigram index. The planner would otherwise read clients in name order,
 // expecting matches early, although names that share a word sort together.
+// The subquery hides the pattern from the planner, which then keeps one plan.
 const SEARCH_CLIENTS = `
-  WITH matches AS MATERIALIZED (SELECT * FROM clients WHERE ${MATCHES_PATTERNS})
+  WITH matches AS MATERIALIZED (SELECT * FROM clients WHERE search_text LIKE (SELECT lower($2)))
   ${SELECT_PAGE}`;
 
 /** Returns SQL for the ids of organisation $1's clients whose names match the LIKE `parameter`. */
 export const selectClientIdsByName = parameter => `
   SELECT id FROM clients
   WHERE org_id = $1 AND search_text LIKE (SELECT lower(${parameter})) AND name ILIKE ${parameter}`;
-
-const toPatterns = q =>
-  q ? _.uniq([q, compactPhoneSearch(q)]).map(toContainsPattern) : null;
 
 const toValues = client => [
   client.orgId,
@@ -69,18 +66,23 @@ export const createClientStore = db => ({
     ),
 
   list(orgId, {archived, viewerId, q, after, limit}) {
+    const phoneDigits = compactPhoneSearch(q);
     const values = [
       orgId,
-      toPatterns(q),
+      toContainsPattern(q),
       archived,
       after?.name,
       after?.id,
-      viewerId,
       limit,
     ];
-    return q?.length >= TRIGRAM_LENGTH
-      ? db.queryPreparedRows(SEARCH_CLIENTS, values)
-      : db.queryRows(LIST_CLIENTS, values);
+    if (q?.length >= TRIGRAM_LENGTH && phoneDigits === q && !viewerId) {
+      return db.queryPreparedRows(SEARCH_CLIENTS, values);
+    }
+    return db.queryRows(LIST_CLIENTS, [
+      ...values,
+      toContainsPattern(phoneDigits),
+      viewerId,
+    ]);
   },
 
   count: (orgId, {viewerId}) =>
