@@ -1,5 +1,4 @@
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
-import _ from 'lodash';
 import {quoteText, RowError} from '../../spreadsheets/cells.js';
 
 /** Makes `ACME Pvt. Ltd.` equal to `Acme Pvt Ltd`. */
@@ -16,18 +15,14 @@ export function createClientDirectory(clients) {
     `name:${toClientKey(name)}`,
     ...(gstin ? [`gstin:${gstin}`] : []),
   ];
-  const listByKey = key => clientsByKey.get(key) ?? [];
+  const listByKey = key => [...(clientsByKey.get(key) ?? [])];
 
   function saveClient(client, previous) {
     for (const key of previous ? getKeys(previous) : []) {
-      _.pull(clientsByKey.get(key), previous);
+      clientsByKey.get(key).delete(previous);
     }
     for (const key of getKeys(client)) {
-      if (clientsByKey.has(key)) {
-        clientsByKey.get(key).push(client);
-      } else {
-        clientsByKey.set(key, [client]);
-      }
+      clientsByKey.set(key, (clientsByKey.get(key) ?? new Set()).add(client));
     }
   }
 
