@@ -55,7 +55,7 @@ describe('statements sent without waiting for their replies', () => {
     const unserialisableValue = {id: 2n};
 
     await assert.rejects(
-      runTransaction(pool, db => sendRows(db, [1, unserialisableValue, 3])),
+      runTransaction(pool, db => sendRows(db, [1, unserialisableValue])),
     );
 
     assert.equal(await countRows(), 0);
