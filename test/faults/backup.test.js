@@ -5,6 +5,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, before, describe, it} from 'node:test';
 import {promisify} from 'node:util';
+import {PASSWORD} from '../support/accounts.js';
 import {createApiClient} from '../support/apiClient.js';
 import {createInvoice, recordPayment} from '../support/billing.js';
 import {runSql} from '../support/database.js';
@@ -12,6 +13,7 @@ import {PDF_BYTES, PNG_BYTES, uploadFile} from '../support/media.js';
 import {waitUntil} from '../support/waitUntil.js';
 import {
   createDeployment,
+  OWNER_EMAIL,
   PAST_DATE,
   setUpOrganisation,
 } from './support/deployment.js';
@@ -29,6 +31,12 @@ async function runDocumentedCommands(heading, directory, variables) {
   });
 }
 
+const signIn = ({url}) =>
+  createApiClient(url).post('/auth/login', {
+    email: OWNER_EMAIL,
+    password: PASSWORD,
+  });
+
 describe('the documented backup and restore', () => {
   let directory;
   let original;
@@ -37,16 +45,17 @@ describe('the documented backup and restore', () => {
   let logoUrl;
   let logoBytes;
   let pdfUrl;
+  let dumpedSession;
+  let restoredServer;
   let restoredAdmin;
 
   before(async () => {
     directory = await mkdtemp(path.join(tmpdir(), 'kaambahi-backup-'));
     original = await createDeployment();
     restored = await createDeployment();
-    const admin = await setUpOrganisation(
-      original,
-      await original.startServer(),
-    );
+    const originalServer = await original.startServer();
+    const admin = await setUpOrganisation(original, originalServer);
+    dumpedSession = await signIn(originalServer);
     logoUrl = await uploadFile(admin, PNG_BYTES);
     logoBytes = await admin.get(logoUrl);
     pdfUrl = await uploadFile(admin, PDF_BYTES);
@@ -61,7 +70,11 @@ describe('the documented backup and restore', () => {
     await runDocumentedCommands('Restore', directory, {
       RESTORE_URL: restored.databaseUrl,
     });
-    restoredAdmin = createApiClient((await restored.startServer()).url, admin);
+    restoredServer = await restored.startServer();
+    restoredAdmin = createApiClient(
+      restoredServer.url,
+      await signIn(restoredServer),
+    );
   });
 
   after(async () => {
@@ -93,6 +106,22 @@ describe('the documented backup and restore', () => {
       runSql(restored, "UPDATE documents SET terms = 'Changed'"),
       /is immutable/,
     );
+  });
+
+  it('revokes the access tokens in the dump', async () => {
+    const client = createApiClient(restoredServer.url, dumpedSession);
+
+    assert.equal((await client.send('GET', '/organisation')).status, 401);
+  });
+
+  it('revokes the refresh tokens in the dump', async () => {
+    const {status} = await createApiClient(restoredServer.url).send(
+      'POST',
+      '/auth/refresh',
+      {refreshToken: dumpedSession.refreshToken},
+    );
+
+    assert.equal(status, 401);
   });
 
   it('leaves a working job queue', async () => {

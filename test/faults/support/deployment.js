@@ -7,7 +7,7 @@ import {waitUntil} from '../../support/waitUntil.js';
 import {startDatabaseProxy} from './databaseProxy.js';
 import {startServerProcess} from './serverProcess.js';
 
-const OWNER_EMAIL = 'owner@firm.example';
+export const OWNER_EMAIL = 'owner@firm.example';
 
 /** Production servers read the system clock, so documents need a date in its past. */
 export const PAST_DATE = '2025-04-01';
@@ -24,15 +24,18 @@ export async function createDeployment() {
     proxy,
     smtp,
 
-    startServer(settings) {
-      const serverStart = startServerProcess({
-        DATABASE_URL: proxy.url,
-        OWNER_EMAILS: OWNER_EMAIL,
-        SMTP_URL: `smtp://127.0.0.1:${smtp.port}`,
-        MAIL_FROM: 'accounts@firm.example',
-        PUBLIC_URL: 'https://firm.example',
-        ...settings,
-      });
+    startServer(settings, command) {
+      const serverStart = startServerProcess(
+        {
+          DATABASE_URL: proxy.url,
+          OWNER_EMAILS: OWNER_EMAIL,
+          SMTP_URL: `smtp://127.0.0.1:${smtp.port}`,
+          MAIL_FROM: 'accounts@firm.example',
+          PUBLIC_URL: 'https://firm.example',
+          ...settings,
+        },
+        command,
+      );
       serverStarts.push(serverStart);
       return serverStart;
     },

@@ -3,14 +3,15 @@ import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {waitUntil} from '../../support/waitUntil.js';
 
-const ENTRY_PATH = fileURLToPath(
-  new URL('../../../server/main.js', import.meta.url),
-);
+const PROJECT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
+const NODE_COMMAND = [process.execPath, 'server/main.js'];
 const START_TIMEOUT_MS = 120_000;
 
 /** Runs the production server with `settings` as its environment, and resolves once it listens. */
-export async function startServerProcess(settings) {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+export async function startServerProcess(settings, command = NODE_COMMAND) {
+  const [executable, ...args] = command;
+  const child = spawn(executable, args, {
+    cwd: PROJECT_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {...process.env, ...settings, HOST: '127.0.0.1', PORT: '0'},
   });
@@ -23,6 +24,11 @@ export async function startServerProcess(settings) {
   const hasExited = () => child.exitCode !== null || child.signalCode !== null;
 
   async function killProcess() {
+    // Under npm, the server is another process, which holds the output open.
+    const serverPid = Number(output.match(/"pid":(\d+)/)?.[1] ?? child.pid);
+    if (serverPid !== child.pid && child.stdout.readable) {
+      process.kill(serverPid, 'SIGKILL');
+    }
     child.kill('SIGKILL');
     await closed;
   }
