@@ -30,6 +30,10 @@ export const createErrorHandler =
       response.destroy();
       return;
     }
+    // Not for a wrong password or code: iOS repeats a challenged request, which would count as two attempts.
+    if (refusal.code === 'unauthenticated') {
+      response.set('WWW-Authenticate', 'Bearer realm="Kaambahi"');
+    }
     if (refusal.status === 429) {
       response.set('Retry-After', String(refusal.params.minutes * 60));
     }

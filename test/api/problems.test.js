@@ -24,6 +24,21 @@ describeApi('problems and limits', server => {
     });
   });
 
+  it('challenges a request that has no access token', async () => {
+    const {headers} = await server.anonymous.send('GET', '/clients');
+
+    assert.equal(headers.get('WWW-Authenticate'), 'Bearer realm="Kaambahi"');
+  });
+
+  it('does not challenge a wrong password', async () => {
+    const {headers} = await server.anonymous.send('POST', '/auth/login', {
+      email: admin.email,
+      password: 'not the password',
+    });
+
+    assert.equal(headers.get('WWW-Authenticate'), null);
+  });
+
   it('answers 400 to malformed JSON', async () => {
     const response = await fetch(`${server.url}/auth/login`, {
       method: 'POST',
