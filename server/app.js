@@ -1,4 +1,5 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
+import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import {createErrorHandler} from './http/problems.js';
@@ -8,6 +9,7 @@ export function createApp(parts, routes) {
   const app = express();
   app.set('etag', false);
   app.use(helmet());
+  app.use(compression());
   app.use((request, response, next) => {
     // Android would otherwise keep responses in its HTTP disk cache.
     response.set('Cache-Control', 'no-store');
