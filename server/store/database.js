@@ -13,6 +13,7 @@ const TRANSIENT_SQLSTATE = /^(08|25006|25P03|40|53|55|57|58)/;
 
 const getStatementName = _.memoize(() => _.uniqueId('statement_'));
 const toFieldName = _.memoize(_.camelCase);
+const toColumnName = _.memoize(_.snakeCase);
 
 export function throwUnavailable(error) {
   throw new Refusal('service_unavailable', {}, {cause: error});
@@ -79,3 +80,7 @@ export function createDatabase(connection, deferReply = _.identity) {
 /** Builds a LIKE pattern that finds `text` literally, or null without text. */
 export const toContainsPattern = text =>
   text ? `%${text.replace(/[\\%_]/g, '\\$&')}%` : null;
+
+/** Renames a record's fields to column names, for `jsonb_populate_record`. */
+export const toRow = record =>
+  _.mapKeys(record, (value, fieldName) => toColumnName(fieldName));

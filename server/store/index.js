@@ -15,7 +15,6 @@ import {createItemStore} from './items.js';
 import {createMailStore} from './mails.js';
 import {createMediaStore} from './media.js';
 import {createMemberStore} from './members.js';
-import {memoizeWeakly} from './memoize.js';
 import {createNotificationStore} from './notifications.js';
 import {createOrganisationStore} from './organisations.js';
 import {createPaymentLinkStore} from './paymentLinks.js';
@@ -79,8 +78,6 @@ const createSubjectStores = db => ({
   users: createUserStore(db),
 });
 
-const getSubjectStores = memoizeWeakly(createSubjectStores);
-
 export function createPostgresStore(pool) {
   const db = createDatabase(pool);
   return {
@@ -88,6 +85,8 @@ export function createPostgresStore(pool) {
     checkConnection: () => db.execute('SELECT 1'),
     close: () => pool.end(),
     runTransaction: work =>
-      runTransaction(pool, transaction => work(getSubjectStores(transaction))),
+      runTransaction(pool, transaction =>
+        work(createSubjectStores(transaction)),
+      ),
   };
 }

@@ -1,6 +1,5 @@
 import _ from 'lodash';
 import {createDatabase, throwTranslated, throwUnavailable} from './database.js';
-import {memoizeWeakly} from './memoize.js';
 
 const CONSTRAINT_SQLSTATE = /^23/;
 // Keeps a loop of writes from running far ahead of the database.
@@ -14,7 +13,9 @@ function throwCommitError(error) {
   throwUnavailable(error);
 }
 
-function createTransactionDatabase(client) {
+/** Settles once `work` has, and every statement that it sent has a reply. */
+async function runWork(client, work) {
+  let isOpen = true;
   const pendingReplies = [];
   const waitForReplies = () => Promise.all(pendingReplies.splice(0));
 
@@ -27,19 +28,22 @@ function createTransactionDatabase(client) {
     }
   }
 
-  return {...createDatabase(client, deferReply), waitForReplies};
-}
+  const connection = {
+    query(...args) {
+      // A late statement would commit alone, or within the connection's next transaction.
+      if (!isOpen) {
+        throw new Error('Statement refused: its transaction has ended');
+      }
+      return client.query(...args);
+    },
+  };
 
-const getTransactionDatabase = memoizeWeakly(createTransactionDatabase);
-
-/** Settles once `work` has, and every statement that it sent has a reply. */
-async function runWork(client, work) {
-  const db = getTransactionDatabase(client);
   try {
-    return await work(db);
+    return await work(createDatabase(connection, deferReply));
   } finally {
+    isOpen = false;
     // A statement's error replaces the error of `work`, which came later and may be its effect.
-    await db.waitForReplies();
+    await waitForReplies();
   }
 }
 

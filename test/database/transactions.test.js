@@ -14,7 +14,7 @@ async function sendRows(db, ids) {
   }
 }
 
-describe('statements sent without waiting for their replies', () => {
+describe('statements sent in a transaction', () => {
   let database, pool;
 
   const countRows = async () =>
@@ -56,6 +56,29 @@ describe('statements sent without waiting for their replies', () => {
 
     await assert.rejects(
       runTransaction(pool, db => sendRows(db, [1, unserialisableValue])),
+    );
+
+    assert.equal(await countRows(), 0);
+  });
+
+  it('are refused once the transaction has rolled back', async () => {
+    let lateBranch;
+    const transaction = runTransaction(pool, db => {
+      lateBranch = db.queryRow('SELECT 1').then(() => sendRows(db, [1]));
+      return Promise.all([lateBranch, Promise.reject(new Error('Refused'))]);
+    });
+
+    await assert.rejects(transaction, /Refused/);
+
+    await assert.rejects(lateBranch, /transaction has ended/);
+    assert.equal(await countRows(), 0);
+  });
+
+  it('are refused during the next transaction on the same connection', async () => {
+    const endedDb = await runTransaction(pool, db => db);
+
+    await runTransaction(pool, () =>
+      assert.rejects(sendRows(endedDb, [1]), /transaction has ended/),
     );
 
     assert.equal(await countRows(), 0);

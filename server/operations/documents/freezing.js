@@ -12,19 +12,17 @@ import {lockDocument} from './reading.js';
 export async function freezeDraft(context, {id, type, expectedTotal}) {
   const {store, orgId, today} = context;
   // The organisation is locked first, in the same order as updateOrganisation, to avoid a deadlock.
-  const [organisation, stored] = await Promise.all([
-    store.organisations.lockShared(orgId),
-    lockDocument(context, id, type),
-  ]);
+  const organisation = await store.organisations.lockShared(orgId);
+  const stored = await lockDocument(context, id, type);
   assertDraft(stored);
   const draft = recalculateDraft(stored, organisation);
   assertReadyToNumber(draft, {expectedTotal, today});
+  if (type === 'invoice') {
+    await assertPeriodOpen(context, draft.date);
+  }
+  const client = await store.clients.find(orgId, draft.clientId);
 
-  // A refusal rolls the transaction back, which returns the number.
-  const [client, number] = await Promise.all([
-    store.clients.find(orgId, draft.clientId),
-    takeDocumentNumber(context, organisation, draft),
-    type === 'invoice' && assertPeriodOpen(context, draft.date),
-  ]);
+  // Taken last, because other issues wait on the counter. A rollback returns the number.
+  const number = await takeDocumentNumber(context, organisation, draft);
   return {...draft, ...snapshotParties(organisation, client), number};
 }
