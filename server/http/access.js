@@ -5,9 +5,16 @@ import {authenticateToken} from '../operations/accounts/sessions.js';
 export const PUBLIC = 'public';
 export const SIGNED_IN = 'signed_in';
 
+/** Throws 403 unless a signed-in caller with `member`, null before setup, may use the route. */
+export function assertRole({roles}, member) {
+  if (roles !== SIGNED_IN && !roles.includes(member?.role)) {
+    throw new Refusal(member ? 'forbidden' : 'organisation_required');
+  }
+}
+
 /** Returns the caller as `{session, member}`, or throws 401 or 403. */
-export async function authoriseRequest(parts, {roles}, request) {
-  if (roles === PUBLIC) {
+export async function authoriseRequest(parts, route, request) {
+  if (route.roles === PUBLIC) {
     return {};
   }
   const accessToken = request
@@ -18,8 +25,6 @@ export async function authoriseRequest(parts, {roles}, request) {
   }
 
   const caller = await authenticateToken(parts, accessToken);
-  if (roles === SIGNED_IN || roles.includes(caller.member?.role)) {
-    return caller;
-  }
-  throw new Refusal(caller.member ? 'forbidden' : 'organisation_required');
+  assertRole(route, caller.member);
+  return caller;
 }

@@ -13,18 +13,22 @@ function toRefusal(error) {
   );
 }
 
+/** Returns the Refusal that answers `error`, and logs a 5xx. */
+export function toLoggedRefusal(error, logger, routeName) {
+  const refusal = toRefusal(error);
+  if (refusal.status >= 500) {
+    // The route pattern and the stack only: URLs and pg's details can hold secrets.
+    logger.error({stack: refusal.cause.stack}, `${routeName} failed`);
+  }
+  return refusal;
+}
+
 /** Builds the middleware that answers every error as RFC 9457 problem JSON. */
 export const createErrorHandler =
   // eslint-disable-next-line no-unused-vars -- Express detects an error handler by its four parameters.
   logger => (error, request, response, next) => {
-    const refusal = toRefusal(error);
-    if (refusal.status >= 500) {
-      // The route pattern and the stack only: URLs and pg's details can hold secrets.
-      logger.error(
-        {stack: refusal.cause.stack},
-        `${request.method} ${request.route?.path} failed`,
-      );
-    }
+    const routeName = `${request.method} ${request.route?.path}`;
+    const refusal = toLoggedRefusal(error, logger, routeName);
     if (response.headersSent) {
       // So that a partial body cannot pass for a complete one.
       response.destroy();

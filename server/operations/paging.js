@@ -23,6 +23,15 @@ const SORT_FIELDS = {
 const encodeCursor = (record, sortFields) =>
   Buffer.from(JSON.stringify(_.pick(record, sortFields))).toString('base64url');
 
+/** Returns the cursor that continues any list after `record`, and the fields that place it there. */
+export function getPositionAfter(record) {
+  const sortFields = Object.keys(SORT_FIELDS);
+  return {
+    next: encodeCursor(record, sortFields),
+    lastRecord: _.pick(record, sortFields),
+  };
+}
+
 function decodeCursor(text, sortFields) {
   const cursor = _.attempt(
     JSON.parse,

@@ -28,6 +28,7 @@ import {reminderRoutes} from './reminders.js';
 import {reportRoutes} from './reports.js';
 import {ssoRoutes} from './sso.js';
 import {statementRoutes} from './statements.js';
+import {syncRoutes} from './sync.js';
 import {systemRoutes} from './system.js';
 import {taskRoutes} from './tasks.js';
 import {timeBillingRoutes} from './timeBilling.js';
@@ -65,6 +66,7 @@ export const ROUTES = [
   ...reportRoutes,
   ...ssoRoutes,
   ...statementRoutes,
+  ...syncRoutes,
   ...systemRoutes,
   ...taskRoutes,
   ...timeBillingRoutes,

@@ -7,12 +7,14 @@ import {ORGANISATION_POLICY} from './organisation.js';
 import {PAYMENT_POLICY} from './payments.js';
 import {PROJECT_POLICY} from './projects.js';
 import {REPORT_POLICY} from './reports.js';
+import {SYNC_POLICY} from './sync.js';
 import {TIME_POLICY} from './time.js';
 
 /**
  * Maps each route to `[outcomes, createSample, options?]`. `createSample(company)`
  * returns a request that succeeds once. `options.changesCaller` marks a route
  * that a caller can use only once, and `options.createCaller(company)` makes another.
+ * `options.isReadOnly` marks a POST that changes nothing.
  */
 export const POLICY = {
   ...ACCOUNT_POLICY,
@@ -24,5 +26,6 @@ export const POLICY = {
   ...PAYMENT_POLICY,
   ...PROJECT_POLICY,
   ...REPORT_POLICY,
+  ...SYNC_POLICY,
   ...TIME_POLICY,
 };

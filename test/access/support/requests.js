@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {buildUpload} from '../../support/apiClient.js';
 
-const buildPath = (pattern, params) =>
+export const buildPath = (pattern, params) =>
   pattern.replace(/:(\w+)/g, (match, name) => params[name]);
 
 function encodeBody({bodyFormat}, {body, file}) {

@@ -23,7 +23,8 @@ export const POLICY_ROUTES = ROUTES.filter(
 
 /** The writes that leave the callers able to go on. */
 export const WRITE_ROUTES = POLICY_ROUTES.filter(
-  ({method, changesCaller}) => method !== 'get' && !changesCaller,
+  ({method, isReadOnly, changesCaller}) =>
+    method !== 'get' && !isReadOnly && !changesCaller,
 );
 
 /** Returns the least privileged of the company's own callers that may use `route`. */
