@@ -29,6 +29,20 @@ test.each([PROVIDER.issuer, 'https://accounts.google.com'])(
 );
 
 test.each([
+  ['https://accounts.google.com', 'select_account'],
+  ['https://login.microsoftonline.com/tenant-id/v2.0', 'select_account'],
+  [PROVIDER.issuer, 'login'],
+])(
+  'lets the user switch accounts at %s with prompt=%s',
+  async (issuer, prompt) => {
+    authorize.mockResolvedValueOnce({idToken: 'id'});
+    await sso.authorize({...PROVIDER, issuer});
+    const [{additionalParameters}] = authorize.mock.lastCall;
+    expect(additionalParameters).toEqual({prompt});
+  },
+);
+
+test.each([
   'User cancelled flow',
   'The operation couldn’t be completed. (org.openid.appauth.general error -3.)',
 ])('resolves to null on "%s"', async message => {
