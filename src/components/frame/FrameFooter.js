@@ -1,13 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useFrame} from '~context/FrameContext';
-
-function subscribeToKeyboard(onChange) {
-  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(event =>
-    Keyboard.addListener(event, onChange),
-  );
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
+import {subscribeToKeyboard} from './subscribeToKeyboard';
 
 /**
  * The footer that all screens share. It is hidden while the keyboard is open,
