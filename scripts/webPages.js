@@ -24,7 +24,7 @@ async function bundleScript(entryPath) {
 }
 
 /** Returns a page of webviews/ as HTML with its code and libraries inlined. */
-export async function bundleWebPage(pageName) {
+async function bundleWebPage(pageName) {
   const sourceDirectory = path.join(PROJECT_DIRECTORY, 'webviews', pageName);
   const template = await readFile(
     path.join(sourceDirectory, 'index.html'),

@@ -36,10 +36,10 @@ const runDownload = options =>
     }).promise.then(resolve, reject);
   });
 
-function readAsset(assetPath, encoding) {
+function readAssetAsBase64(assetPath) {
   return Platform.OS === 'android'
-    ? fs.readFileAssets(assetPath, encoding)
-    : fs.readFile(`${fs.MainBundlePath}/${assetPath}`, encoding);
+    ? fs.readFileAssets(assetPath, 'base64')
+    : fs.readFile(`${fs.MainBundlePath}/${assetPath}`, 'base64');
 }
 
 /** Moves the file at `uri` to the directory that `clearFiles` empties. */
@@ -93,7 +93,5 @@ export const files = {
   toFormPart: async ({uri, name, type}) => ({uri, name, type}),
 
   readFont: async fileName =>
-    fromBase64(await readAsset(`fonts/${fileName}`, 'base64')),
-
-  readWebPage: pageName => readAsset(`webviews/${pageName}.html`, 'utf8'),
+    fromBase64(await readAssetAsBase64(`fonts/${fileName}`)),
 };

@@ -1,12 +1,34 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
+import {Platform} from 'react-native';
 import {postMessage} from 'react-native-webview';
 import {WebFrame} from '~native/WebFrame';
 
 const getWebView = () => screen.getByLabelText('Page');
 
 const renderFrame = props =>
-  render(<WebFrame html="<p></p>" accessibilityLabel="Page" {...props} />);
+  render(
+    <WebFrame pageName="pdfViewer" accessibilityLabel="Page" {...props} />,
+  );
+
+test("loads the page by its URI in the app's assets", () => {
+  renderFrame();
+  expect(getWebView().props.source).toEqual({
+    uri: Platform.select({
+      android: 'file:///android_asset/webviews/pdfViewer.html',
+      ios: 'file:///Kaambahi.app/webviews/pdfViewer.html',
+    }),
+  });
+});
+
+test("reports a load error in place of the library's error view", () => {
+  const onLoadError = jest.fn();
+  const event = {preventDefault: jest.fn()};
+  renderFrame({onLoadError});
+  fireEvent(getWebView(), 'error', event);
+  expect(onLoadError).toHaveBeenCalled();
+  expect(event.preventDefault).toHaveBeenCalled();
+});
 
 test('sends messages to the page as JSON', () => {
   const ref = createRef();
@@ -23,8 +45,9 @@ test("parses the page's messages", () => {
 });
 
 test.each([
-  ['about:blank', true],
-  ['https://example.test/', false],
+  ['file:///Kaambahi.app/webviews/pdfViewer.html', true],
+  ['file:///app/cache/files/invoice.pdf', false],
+  ['https://example.test/webviews/pdfViewer.html', false],
   ['mailto:asha@example.test', false],
 ])('allows loading %s: %s', (url, isAllowed) => {
   renderFrame();

@@ -54,8 +54,3 @@ test("reads a font from the app's assets", async () => {
   installAsset('fonts/Poppins-Bold.ttf', EVERY_BYTE);
   expect(await files.readFont('Poppins-Bold.ttf')).toEqual(EVERY_BYTE);
 });
-
-test("reads a web page from the app's assets as UTF-8", async () => {
-  installAsset('webviews/pdfViewer.html', '<p>₹</p>');
-  expect(await files.readWebPage('pdfViewer')).toBe('<p>₹</p>');
-});

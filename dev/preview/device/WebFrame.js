@@ -1,5 +1,12 @@
-import {useEffect, useImperativeHandle, useMemo, useRef} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {View} from 'react-native';
+import {fetchAsset} from './files.js';
 
 // The bridge that react-native-webview gives a page.
 const BRIDGE_SCRIPT = `<script>
@@ -14,12 +21,26 @@ const IFRAME_STYLE = {
   border: 0,
 };
 
-export const WebFrame = ({html, onMessage, accessibilityLabel, style, ref}) => {
+async function fetchBridgedPage(pageName) {
+  const response = await fetchAsset(`/${pageName}.html`);
+  return (await response.text()).replace('<head>', `<head>${BRIDGE_SCRIPT}`);
+}
+
+export const WebFrame = ({
+  pageName,
+  onMessage,
+  onLoadError,
+  accessibilityLabel,
+  style,
+  ref,
+}) => {
   const iframeRef = useRef(null);
-  const bridgedHtml = useMemo(
-    () => html.replace('<head>', `<head>${BRIDGE_SCRIPT}`),
-    [html],
-  );
+  const [bridgedHtml, setBridgedHtml] = useState(null);
+  const handleLoadError = useEffectEvent(() => onLoadError());
+
+  useEffect(() => {
+    fetchBridgedPage(pageName).then(setBridgedHtml, handleLoadError);
+  }, [pageName]);
 
   useImperativeHandle(
     ref,
@@ -45,13 +66,15 @@ export const WebFrame = ({html, onMessage, accessibilityLabel, style, ref}) => {
 
   return (
     <View style={[CONTAINER_STYLE, style]}>
-      <iframe
-        ref={iframeRef}
-        title={accessibilityLabel}
-        sandbox="allow-scripts"
-        srcDoc={bridgedHtml}
-        style={IFRAME_STYLE}
-      />
+      {bridgedHtml && (
+        <iframe
+          ref={iframeRef}
+          title={accessibilityLabel}
+          sandbox="allow-scripts"
+          srcDoc={bridgedHtml}
+          style={IFRAME_STYLE}
+        />
+      )}
     </View>
   );
 };

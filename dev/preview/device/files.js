@@ -13,7 +13,7 @@ const toCacheKey = name => `/${encodeURIComponent(name)}`;
 const readBytes = async response =>
   new Uint8Array(await response.arrayBuffer());
 
-async function fetchAsset(url) {
+export async function fetchAsset(url) {
   const response = await fetch(url);
   if (!response.ok) {
     throw new Error(`GET ${url} returned status ${response.status}`);
@@ -67,10 +67,5 @@ export const files = {
 
   async readFont(fileName) {
     return readBytes(await fetchAsset(FONT_URLS[`./${fileName}`]));
-  },
-
-  async readWebPage(pageName) {
-    const response = await fetchAsset(`/${pageName}.html`);
-    return response.text();
   },
 };

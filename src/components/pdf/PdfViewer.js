@@ -11,18 +11,13 @@ import {LoadingState} from '../frame/RequestState';
 /** Draws the PDF in `bytes`, filling its parent. Use it in a Page with `isScrollable={false}`. */
 export const PdfViewer = ({bytes}) => {
   const {t} = useTranslation();
-  const {files, WebFrame} = useDevice();
+  const {WebFrame} = useDevice();
   const backgroundColor = useTheme().colors.background;
   const frameRef = useRef(null);
-  const [html, setHtml] = useState(null);
   // The type of the page's last message: ready, rendered or failed.
   const [status, setStatus] = useState(null);
   // The page reports `ready` again after the system restarts its process.
   const [readyCount, setReadyCount] = useState(0);
-
-  useEffect(() => {
-    files.readWebPage('pdfViewer').then(setHtml, () => setStatus('failed'));
-  }, [files]);
 
   useEffect(() => {
     if (readyCount > 0) {
@@ -43,15 +38,14 @@ export const PdfViewer = ({bytes}) => {
 
   return (
     <View style={styles.fill}>
-      {html && (
-        <WebFrame
-          ref={frameRef}
-          html={html}
-          accessibilityLabel={t('documents.pdf.label')}
-          onMessage={handleMessage}
-          style={styles.fill}
-        />
-      )}
+      <WebFrame
+        ref={frameRef}
+        pageName="pdfViewer"
+        accessibilityLabel={t('documents.pdf.label')}
+        onMessage={handleMessage}
+        onLoadError={() => setStatus('failed')}
+        style={styles.fill}
+      />
       {status !== 'rendered' && (
         <View style={[StyleSheet.absoluteFill, {backgroundColor}]}>
           {status === 'failed' ? (

@@ -1,14 +1,17 @@
-import {bundleWebPage} from '../../../scripts/webPages.js';
+import {pathToFileURL} from 'node:url';
+import {WEB_PAGES_DIRECTORY} from '../../../scripts/webPages.js';
 
-/** Loads a web view page at about:blank and plays the app's side of its bridge. */
+/** Loads a web view page from its file, as a phone does, and plays the app's side of its bridge. */
 export async function openWebPage(page, pageName) {
-  await page.evaluate(() => {
+  await page.addInitScript(() => {
     window.messages = [];
     window.ReactNativeWebView = {
       postMessage: data => window.messages.push(JSON.parse(data)),
     };
   });
-  await page.setContent(await bundleWebPage(pageName));
+  await page.goto(
+    pathToFileURL(`${WEB_PAGES_DIRECTORY}/${pageName}.html`).href,
+  );
   await page.waitForFunction(() => window.messages[0]?.type === 'ready');
 
   return {

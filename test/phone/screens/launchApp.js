@@ -32,7 +32,6 @@ const createDevice = apiUrl => ({
     ...device.files,
     readFont: async fileName =>
       new Uint8Array(await readFile(`assets/fonts/${fileName}`)),
-    readWebPage: async () => '<!doctype html>',
   },
 });
 

@@ -1,5 +1,5 @@
-import {useEffect, useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Notice} from '~components';
 import {MAX_FONT_SCALE} from '~components/content/AppText';
 import {useDevice} from '~context/DeviceContext';
@@ -18,20 +18,17 @@ export const usePageFontScale = () =>
 /** Hosts the page in webviews/richTextEditor. It takes WebFrame's props. */
 export const RichTextFrame = frameProps => {
   const {t} = useTranslation();
-  const {files, WebFrame} = useDevice();
-  const [html, setHtml] = useState(null);
+  const {WebFrame} = useDevice();
   const [hasFailed, setHasFailed] = useState(false);
-
-  useEffect(() => {
-    files.readWebPage('richTextEditor').then(setHtml, () => setHasFailed(true));
-  }, [files]);
 
   if (hasFailed) {
     return <Notice tone="danger" message={t('proposals.richText.failed')} />;
   }
-  return html ? (
-    <WebFrame {...frameProps} html={html} />
-  ) : (
-    <View style={frameProps.style} />
+  return (
+    <WebFrame
+      {...frameProps}
+      pageName="richTextEditor"
+      onLoadError={() => setHasFailed(true)}
+    />
   );
 };
