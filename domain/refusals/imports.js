@@ -3,13 +3,25 @@ export const IMPORT_REFUSALS = {
     status: 422,
     field: 'file',
     message:
-      'This file is not an XLSX workbook or UTF-8 text. Open it in your spreadsheet program, choose Save As, and pick “Excel Workbook (.xlsx)” or “CSV UTF-8”, with no password.',
+      'This file is not an Excel workbook or UTF-8 text. Open it in your spreadsheet program, choose Save As, and pick “Excel Workbook (.xlsx)” or “CSV UTF-8”.',
+  },
+  file_is_pdf: {
+    status: 422,
+    field: 'file',
+    message:
+      'This file is a PDF, which cannot be imported. Download it again as Excel or CSV.',
   },
   unreadable_workbook: {
     status: 422,
     field: 'file',
     message:
-      'This file is damaged or is not an XLSX workbook. Save it again as XLSX or CSV. If it is a ZIP backup, unzip it and choose a file from it.',
+      'This file is damaged or is not an Excel workbook. Save it again as XLSX or CSV. If it is a ZIP backup, unzip it and choose a file from it.',
+  },
+  workbook_protected: {
+    status: 422,
+    field: 'file',
+    message:
+      'This workbook has a password. Open it in your spreadsheet program and save a copy without one.',
   },
   workbook_too_large: {
     status: 413,

@@ -14,7 +14,8 @@ const SIDES = {
 const SIDE_SUFFIX = / ?\(?(dr|cr)\.?\)?$/i;
 const ACCOUNTING_ZERO = /^(₹ ?)?([-–—]|nil)$/i;
 const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+\d+$/i;
-const FOREIGN_CURRENCY = /[$€£¥]|\b(USD|EUR|GBP|AED|SGD|AUD|CAD|JPY)/i;
+
+export const FOREIGN_CURRENCY = /[$€£¥]|\b(USD|EUR|GBP|AED|SGD|AUD|CAD|JPY)/i;
 
 /** Refuses one row. Its message is shown to the user beside the row number. */
 export class RowError extends Error {}

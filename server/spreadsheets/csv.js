@@ -10,20 +10,12 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LINE_LENGTH = 100_000;
 const OVERLONG_LINE = new RegExp(`^.{${MAX_LINE_LENGTH + 1}}`, 'm');
 
-function decodeText(bytes) {
-  try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
-  } catch (cause) {
-    throw new Refusal('file_not_utf8', {}, {cause});
-  }
-}
-
 /**
  * Returns one sheet. Title rows and grouped amounts mislead Papa's own choice of
  * delimiter, so `chooseCandidate` picks among the leading rows as each one splits them.
  */
-export function readCsvSheet(bytes, chooseCandidate) {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n').trimEnd();
+export function readCsvSheet(content, chooseCandidate) {
+  const text = content.replace(/\r\n?/g, '\n').trimEnd();
   if (OVERLONG_LINE.test(text)) {
     throw new Refusal('row_too_long', {
       maxLength: MAX_LINE_LENGTH.toLocaleString('en-IN'),
@@ -42,6 +34,7 @@ export function readCsvSheet(bytes, chooseCandidate) {
   return {
     name: 'CSV',
     rows: data,
+    isDelimited: true,
     misquotedRowIndexes: new Set(errors.map(error => error.row)),
   };
 }

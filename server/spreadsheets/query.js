@@ -2,7 +2,7 @@ import {createIntegerField} from '@kaambahi/domain/schemas/numberFields';
 import _ from 'lodash';
 import {z} from 'zod';
 
-const MAX_SHEET_INDEX = 999;
+const MAX_SHEET_INDEX = 65_535;
 const MAPPING_MESSAGE =
   'Send a JSON object that maps each field to a column index or null.';
 

@@ -3,7 +3,7 @@ import {quoteText} from './cells.js';
 
 // What an earlier save in the wrong encoding leaves: U+FFFD, controls, `???`, `Ã©`, `â‚¹`, `à¤`.
 const GARBLED_TEXT = /[\uFFFD\p{Cs}]|[^\P{Cc}\s]|\?{3}|[ÂÃ][¡-¿]|â[€‚]|à[¤-µ]/u;
-const FORMULA_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
+const FORMULA_ERROR = /^(#[A-Z]+[!?]|#DIV\/0!|#N\/A|##+|Err:\d{3})$/;
 const TWO_WAY_NUMBER =
   /^-?((₹|INR|Rs\.?) ?)?[1-9]\d{0,2}\.\d{3}( ?(₹|INR|Dr|Cr))?$/i;
 const POINT_DECIMAL = /^\D{0,4}[\d,]+\.\d+$/;
@@ -26,12 +26,11 @@ function usesDecimalPoint(rows) {
 /** Returns `findProblem(row)`, which says why one of `rows` cannot be trusted, or gives null. */
 export function createProblemFinder({sheet, rowIndex: headerIndex}, rows) {
   const headerWidth = sheet.rows[headerIndex].length;
-  // Some programs end every row but the header with a delimiter.
-  const widths = _.sortBy(rows.map(({texts}) => texts.length));
-  const maxWidth = Math.max(
-    headerWidth,
-    widths[Math.floor((widths.length - 1) / 2)],
+  // Some programs end every row but the header with a delimiter. Notes are narrower.
+  const widths = _.sortBy(
+    _.map(rows, 'texts.length').filter(width => width >= headerWidth),
   );
+  const maxWidth = widths[Math.floor((widths.length - 1) / 2)];
   const isPointDecimal = _.once(() => usesDecimalPoint(rows));
 
   function findCellProblem(text) {
@@ -47,7 +46,7 @@ export function createProblemFinder({sheet, rowIndex: headerIndex}, rows) {
     return null;
   }
 
-  return function findProblem({rowIndex, texts, cells}) {
+  function findSplittingProblem({rowIndex, texts}) {
     if (sheet.misquotedRowIndexes.has(rowIndex)) {
       return 'A quotation mark is not closed properly, so the rows after this one may have been read as part of it.';
     }
@@ -57,8 +56,14 @@ export function createProblemFinder({sheet, rowIndex: headerIndex}, rows) {
     ) {
       return 'This row has more cells than the header. Put quotation marks around any value that has a comma.';
     }
-    return (
-      _.compact(_.values(cells)).map(findCellProblem).find(Boolean) ?? null
-    );
+    return null;
+  }
+
+  return function findProblem(row) {
+    const problems = [
+      sheet.isDelimited && findSplittingProblem(row),
+      ..._.compact(_.values(row.cells)).map(findCellProblem),
+    ];
+    return problems.find(Boolean) ?? null;
   };
 }

@@ -37,13 +37,17 @@ export const listDataRows = ({sheet, rowIndex: headerIndex}) =>
     .filter(({texts}) => isDataRow(texts, sheet.rows[headerIndex]));
 
 /** Returns `{row, cells, problem}` for each of `dataRows`. An unmapped field's cell is empty. */
-export function mapRows(header, dataRows, mapping) {
+export function mapRows(header, dataRows, mapping, columns) {
+  const {amountRows = []} = header.sheet;
   const rows = dataRows.map(({rowIndex, texts}) => ({
     rowIndex,
     texts,
-    cells: _.mapValues(mapping, index =>
-      texts[index] ? cleanCell(texts[index]) : '',
-    ),
+    cells: _.mapValues(mapping, (index, field) => {
+      const text =
+        (columns[field].isAmount && amountRows[rowIndex]?.[index]) ||
+        texts[index];
+      return text ? cleanCell(text) : '';
+    }),
   }));
   const findProblem = createProblemFinder(header, rows);
   return rows.map(row => ({

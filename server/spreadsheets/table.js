@@ -1,20 +1,13 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
-import {readCsvSheet} from './csv.js';
 import {findHeader, listMissingFields} from './header.js';
 import {assertRowCount, MAX_ROW_COUNT} from './limits.js';
 import {isGarbled} from './rowProblems.js';
 import {cleanCell, listDataRows, mapRows} from './rows.js';
-import {readXlsxSheets} from './xlsx.js';
+import {readSheets} from './sheets.js';
 
-const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const SAMPLE_ROW_COUNT = 20;
 const MAX_SAMPLE_LENGTH = 60;
-
-const readSheets = async (bytes, columns) =>
-  ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length))
-    ? readXlsxSheets(bytes)
-    : [readCsvSheet(bytes, sheets => findHeader(sheets, columns).sheet)];
 
 const formatSample = (text = '') =>
   isGarbled(text)
@@ -52,12 +45,15 @@ function selectSheets(sheets, sheetIndex) {
 }
 
 /**
- * Reads an uploaded CSV or XLSX file into `{layout, titleRows, rows}`. `columns` maps each
+ * Reads an uploaded spreadsheet into `{layout, titleRows, rows}`. `columns` maps each
  * field to `{names, isRequired?, alternatives?}`; `mapping` and `sheet` override
  * what is recognised. A `columns_missing` refusal carries the layout in its params.
  */
-export async function readTable({file, mapping: overrides, sheet}, columns) {
-  const sheets = await readSheets(file.bytes, columns);
+export function readTable({file, mapping: overrides, sheet}, columns) {
+  const sheets = readSheets(
+    file.bytes,
+    candidates => findHeader(candidates, columns).sheet,
+  );
   const header = findHeader(selectSheets(sheets, sheet), columns);
   const dataRows = listDataRows(header);
   assertRowCount(dataRows.length, MAX_ROW_COUNT);
@@ -83,6 +79,6 @@ export async function readTable({file, mapping: overrides, sheet}, columns) {
   return {
     layout,
     titleRows: header.sheet.rows.slice(0, header.rowIndex),
-    rows: mapRows(header, dataRows, mapping),
+    rows: mapRows(header, dataRows, mapping, columns),
   };
 }

@@ -1,103 +1,138 @@
-import {MAX_UPLOAD_BYTES, MEGABYTE} from '@kaambahi/domain/limits';
+import {posix} from 'node:path';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import {Unzip, UnzipInflate, zipSync} from 'fflate';
+import {zipSync} from 'fflate';
+import {DomUtils, parseDocument} from 'htmlparser2';
 import _ from 'lodash';
-import readExcelFile from 'read-excel-file/universal';
-import {assertRowCount, MAX_RAW_ROW_COUNT} from './limits.js';
+import {unzipXmlParts} from './unzip.js';
+import {readWorkbookSheets} from './workbook.js';
 
-// DEFLATE expands at most 1,032 times, so one chunk overshoots the limit by about 4 MB.
-const CHUNK_BYTES = 4096;
-const MAX_CELL_COUNT = 5_000_000;
-const EXCEL_PRECISION = 15;
-const ROW_TAG = /<(?:\w+:)?row\s[^<>]*?\br=["']([^"'<>]+)/g;
-const FILLED_CELL_TAG = /<(?:\w+:)?c\s[^<>]*[^<>/]>/g;
-const CELL_ADDRESS = /\br=["']([A-Z]+)(\d+)/;
+// SheetJS scans every part of the package for each sheet, and parses a part again for
+// each tab that shares it. To keep the cost linear, it is given a package with one
+// sheet, which holds the rows of all of them.
 
-/** Counts the bytes as they inflate, because the sizes that an archive declares can be wrong. */
-function unzipWithinLimit(bytes) {
-  const chunksByName = new Map();
-  let byteCount = 0;
-  const unzip = new Unzip(entry => {
-    const chunks = [];
-    chunksByName.set(entry.name, chunks);
-    entry.ondata = (error, chunk) => {
-      if (error) {
-        throw error;
-      }
-      byteCount += chunk.length;
-      chunks.push(chunk);
-    };
-    entry.start();
-  });
-  unzip.register(UnzipInflate);
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    const end = offset + CHUNK_BYTES;
-    unzip.push(bytes.subarray(offset, end), end >= bytes.length);
-    if (byteCount > MAX_UPLOAD_BYTES) {
-      throw new Refusal('workbook_too_large', {
-        megabytes: MAX_UPLOAD_BYTES / MEGABYTE,
-      });
+const MAIN_NAMESPACE =
+  'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
+const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';
+const RELATIONSHIP_NAMESPACE =
+  'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+const CONTENT_TYPE_PREFIX =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml';
+const SHARED_PART_TYPES = ['styles', 'sharedStrings'];
+
+const SHEET_DATA_TAG = /<\/?(?:\w+:)?sheetData\s*>/;
+const ROW_TAG_OR_CELL_ADDRESS =
+  /<(?:\w+:)?row\b[^<>]*>|(<(?:\w+:)?c\s[^<>]*?\br=["'][A-Z]+)\d+/g;
+const ROW_NUMBER = /\sr=["']([1-9]\d*)/;
+
+/** Returns the attributes of each `tagName` element, without namespace prefixes. */
+function listElements(xml, tagName) {
+  const removePrefix = name => name.replace(/^\w+:/, '');
+  return DomUtils.findAll(
+    ({name}) => removePrefix(name) === tagName,
+    parseDocument(xml.toString(), {xmlMode: true}).children,
+  ).map(({attribs}) => _.mapKeys(attribs, (value, key) => removePrefix(key)));
+}
+
+/** Returns `{tabs: [{name, isHidden, part}], sharedParts, date1904}`. */
+function readPackage(bytes) {
+  const partsByPath = unzipXmlParts(bytes);
+  const findPart = (target = '') =>
+    partsByPath.get(posix.resolve('/xl', target).toLowerCase());
+  function getPart(target) {
+    const part = findPart(target);
+    if (!part) {
+      throw new Refusal('unreadable_workbook');
     }
+    return part;
   }
-  return _.mapValues(Object.fromEntries(chunksByName), chunks =>
-    Buffer.concat(chunks),
+  const workbook = getPart('workbook.xml');
+  const relationships = listElements(
+    getPart('_rels/workbook.xml.rels'),
+    'Relationship',
   );
-}
-
-const parseColumnNumber = letters =>
-  [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
-
-/** read-excel-file fills every gap, so one distant cell would allocate the whole grid. */
-function countGridCells(xml) {
-  let lastRow = 0;
-  let lastFilledRow = 0;
-  let lastFilledColumn = 0;
-  for (const [, row] of xml.matchAll(ROW_TAG)) {
-    lastRow = Math.max(lastRow, Number(row) || 0);
-  }
-  for (const [tag] of xml.matchAll(FILLED_CELL_TAG)) {
-    const [, letters = '', row = 0] = CELL_ADDRESS.exec(tag) ?? [];
-    lastFilledRow = Math.max(lastFilledRow, Number(row));
-    lastFilledColumn = Math.max(lastFilledColumn, parseColumnNumber(letters));
-  }
-  assertRowCount(lastFilledRow, MAX_RAW_ROW_COUNT);
-  return lastRow + lastFilledRow * lastFilledColumn;
-}
-
-function formatCell(value) {
-  if (value instanceof Date) {
-    return value.toJSON()?.slice(0, 10) ?? String(value);
-  }
-  // Drops binary noise such as 1180.0000000000002, as Excel's display does.
-  return typeof value === 'number'
-    ? String(Number(value.toPrecision(EXCEL_PRECISION)))
-    : String(value ?? '');
-}
-
-async function readWorkbook(bytes) {
-  const entries = unzipWithinLimit(bytes);
-  const cellCount = _.sumBy(Object.values(entries), entry =>
-    countGridCells(entry.toString()),
+  const targetsById = new Map(
+    relationships.map(({Id, Target}) => [Id, Target]),
   );
-  if (cellCount > MAX_CELL_COUNT) {
-    throw new Refusal('workbook_too_wide', {
-      maxCount: MAX_CELL_COUNT.toLocaleString('en-IN'),
-    });
-  }
-  // Repacked so that the reader sees exactly the entries that were measured.
-  return readExcelFile(zipSync(entries, {level: 0}));
-}
-
-/** Returns every sheet, with each cell as text. */
-export async function readXlsxSheets(bytes) {
-  const sheets = await readWorkbook(bytes).catch(cause => {
-    throw cause instanceof Refusal
-      ? cause
-      : new Refusal('unreadable_workbook', {}, {cause});
+  const sharedParts = SHARED_PART_TYPES.map(type => {
+    const relationship = relationships.find(({Type}) =>
+      _.endsWith(Type, `/${type}`),
+    );
+    return [type, findPart(relationship?.Target ?? `${type}.xml`)];
   });
-  return sheets.map(({sheet, data}) => ({
-    name: sheet,
-    rows: data.map(row => row.map(formatCell)),
-    misquotedRowIndexes: new Set(),
+  return {
+    tabs: listElements(workbook, 'sheet').map(({name, state, id}) => ({
+      name,
+      isHidden: /hidden/i.test(state),
+      part: getPart(targetsById.get(id)),
+    })),
+    sharedParts: _.pickBy(Object.fromEntries(sharedParts)),
+    date1904: listElements(workbook, 'workbookPr').some(({date1904}) =>
+      ['1', 'true'].includes(date1904),
+    ),
+  };
+}
+
+/** Returns a worksheet's `<row>` elements, moved down by `offset`, and how many rows they span. */
+function shiftRows(part, offset) {
+  const [, sheetData = ''] = part.toString('latin1').split(SHEET_DATA_TAG);
+  let rowNumber = 0;
+  let rowCount = 0;
+  const xml = sheetData.replace(ROW_TAG_OR_CELL_ADDRESS, (match, cellStart) => {
+    if (cellStart) {
+      return `${cellStart}${offset + rowNumber}`;
+    }
+    rowNumber = Number(ROW_NUMBER.exec(match)?.[1] ?? rowNumber + 1);
+    if (match.endsWith('/>')) {
+      return '';
+    }
+    rowCount = Math.max(rowCount, rowNumber);
+    return `<row r="${offset + rowNumber}">`;
+  });
+  return {xml, rowCount};
+}
+
+function buildSingleSheetPackage(rowsXml, {sharedParts, date1904}) {
+  const buildOverride = (name, type = name) =>
+    `<Override PartName="/xl/${name}.xml" ContentType="${CONTENT_TYPE_PREFIX}.${type}+xml"/>`;
+  const overrides = [
+    buildOverride('workbook', 'sheet.main'),
+    buildOverride('worksheet'),
+    ...Object.keys(sharedParts).map(type => buildOverride(type)),
+  ];
+  const xmlByPath = {
+    '[Content_Types].xml': `<Types xmlns="${PACKAGE_NAMESPACE}/content-types">${overrides.join('')}</Types>`,
+    'xl/workbook.xml': `<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}"><workbookPr date1904="${date1904}"/><sheets><sheet name="Rows" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${PACKAGE_NAMESPACE}/relationships"><Relationship Id="rId1" Type="${RELATIONSHIP_NAMESPACE}/worksheet" Target="worksheet.xml"/></Relationships>`,
+    'xl/worksheet.xml': `<worksheet xmlns="${MAIN_NAMESPACE}"><sheetData>${rowsXml}</sheetData></worksheet>`,
+  };
+  return zipSync(
+    {
+      ..._.mapValues(xmlByPath, xml => Buffer.from(xml, 'latin1')),
+      ..._.mapKeys(sharedParts, (part, type) => `xl/${type}.xml`),
+    },
+    {level: 0},
+  );
+}
+
+export function readXlsxSheets(bytes) {
+  const workbook = readPackage(bytes);
+  const blocks = [];
+  for (const {part} of _.uniqBy(workbook.tabs, 'part')) {
+    const start = _.last(blocks)?.end ?? 0;
+    const {xml, rowCount} = shiftRows(part, start);
+    blocks.push({part, xml, start, end: start + rowCount});
+  }
+  const [{rows, amountRows}] = readWorkbookSheets(
+    buildSingleSheetPackage(_.map(blocks, 'xml').join(''), workbook),
+  );
+  const gridsByPart = new Map(
+    blocks.map(({part, start, end}) => [
+      part,
+      {rows: rows.slice(start, end), amountRows: amountRows.slice(start, end)},
+    ]),
+  );
+  return workbook.tabs.map(({part, ...tab}) => ({
+    ...tab,
+    ...gridsByPart.get(part),
   }));
 }

@@ -1,3 +1,4 @@
+import {utils, write} from '@e965/xlsx';
 import {strToU8, zipSync} from 'fflate';
 import _ from 'lodash';
 import Papa from 'papaparse';
@@ -58,4 +59,26 @@ export function buildXlsx(rowsBySheet) {
     files[`xl/worksheets/sheet${index}.xml`] = buildSheet(rowsBySheet[name]);
   });
   return Buffer.from(zipSync(_.mapValues(files, xml => strToU8(xml))));
+}
+
+/** A number cell with a number format, for buildWorkbook. */
+export const buildFormattedCell = (value, formatCode) => ({
+  t: 'n',
+  v: value,
+  z: formatCode,
+});
+
+/** Writes one sheet with SheetJS. `bookType` is `xlsx`, `xls` or `xlml`. */
+export function buildWorkbook(rows, {bookType = 'xlsx', date1904} = {}) {
+  const workbook = utils.book_new(utils.aoa_to_sheet(rows), 'Report');
+  workbook.Workbook = {WBProps: {date1904}};
+  return write(workbook, {type: 'buffer', bookType, bookSST: true});
+}
+
+export function buildHtmlTable(rows) {
+  const rowTags = rows.map(
+    cells =>
+      `<tr>${cells.map(text => `<td>${_.escape(text)}</td>`).join('')}</tr>`,
+  );
+  return Buffer.from(`<html><table>${rowTags.join('\n')}</table></html>`);
 }

@@ -29,6 +29,7 @@ export const STATEMENT_COLUMNS = {
     ],
   },
   credit: {
+    isAmount: true,
     isRequired: true,
     alternatives: ['amount'],
     names: [
@@ -45,6 +46,7 @@ export const STATEMENT_COLUMNS = {
     ],
   },
   debit: {
+    isAmount: true,
     names: [
       'Withdrawal',
       'Withdrawals',
@@ -58,7 +60,10 @@ export const STATEMENT_COLUMNS = {
       'DR Amount',
     ],
   },
-  amount: {names: ['Amount', 'Transaction Amount', 'Txn Amount']},
+  amount: {
+    isAmount: true,
+    names: ['Amount', 'Transaction Amount', 'Txn Amount'],
+  },
   side: {
     names: [
       'Cr/Dr',

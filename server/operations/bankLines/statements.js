@@ -29,7 +29,7 @@ const mayBeInAccount = (line, accountSuffix) =>
 /** Stores a statement's new deposits. A preview (`dryRun`) makes the same plan. */
 export async function importStatement(context, {dryRun, ...input}) {
   const {store, orgId, today} = context;
-  const table = await readTable(input, STATEMENT_COLUMNS);
+  const table = readTable(input, STATEMENT_COLUMNS);
   const outcomes = await readOutcomes(table, today);
   const deposits = listRecords(outcomes);
   const accountSuffix = findAccountSuffix(table.titleRows);

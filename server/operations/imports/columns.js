@@ -122,6 +122,7 @@ export const ITEM_COLUMNS = {
     ],
   },
   unitPrice: {
+    isAmount: true,
     names: [
       'Unit Price',
       'Sale Price',
@@ -226,6 +227,7 @@ export const INVOICE_COLUMNS = {
   },
   dueDate: {names: ['Due Date', 'Due On', 'Payment Due Date']},
   total: {
+    isAmount: true,
     isRequired: true,
     alternatives: ['balance'],
     names: [
@@ -242,6 +244,7 @@ export const INVOICE_COLUMNS = {
     ],
   },
   balance: {
+    isAmount: true,
     names: [
       'Balance',
       'Balance Due',
@@ -256,6 +259,7 @@ export const INVOICE_COLUMNS = {
     ],
   },
   paid: {
+    isAmount: true,
     names: [
       'Received/Paid Amount',
       'Amount Paid',

@@ -10,7 +10,7 @@ import {summariseOutcomes} from './plan.js';
 const createImport =
   ({columns, lockRecords = _.noop, createPlan, savePlan}) =>
   async (context, {dryRun, ...input}) => {
-    const table = await readTable(input, columns);
+    const table = readTable(input, columns);
     if (!dryRun) {
       // Excludes other imports, Issue and changes of numbering until commit.
       await context.store.organisations.lock(context.orgId);

@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {quoteText, RowError, toKeyword} from '../../spreadsheets/cells.js';
 
-const PLACEHOLDER = /^([-–—]+|#?n[./]?a\.?|null|nan)$/i;
+const PLACEHOLDER = /^([-–—]+|n[./]?a\.?|null|nan)$/i;
 const RUPEE_KEYWORDS = ['inr', 'rs', 'rupee', 'rupees', 'indianrupee'];
 const INACTIVE_KEYWORDS = ['inactive', 'archived', 'false', 'no'];
 const ACTIVE_KEYWORDS = ['active', 'true', 'yes'];
