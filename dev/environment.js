@@ -23,6 +23,7 @@ export async function startDevEnvironment(createStoreParts) {
     logger,
     settings: {
       ownerEmails: OWNER_EMAILS,
+      mailFrom: 'Demo Accounts <accounts@demo.example>',
       publicUrl: `http://${HOST}:${API_PORT}`,
     },
   };

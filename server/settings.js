@@ -26,6 +26,8 @@ const environmentSchema = z
       error: 'Expected smtp://host:587 or smtps://host:465',
     }),
     MAIL_FROM: z.string('Required').includes('@', 'Expected an e-mail address'),
+    PRIVACY_COMPANY: z.string().optional(),
+    PRIVACY_EMAIL: emailField.optional(),
     PUBLIC_URL: z
       .url({protocol: /^https?$/, error: 'Expected an http(s) URL'})
       .transform(url => _.trimEnd(url, '/')),

@@ -20,6 +20,8 @@ export const createApiProxy = apiUrl => ({
     rewrite: url => url.slice('/api'.length),
   },
   '/dev/': {target: apiUrl},
+  // The styles of a server page that the app opens under /api.
+  '/page-assets/': {target: apiUrl},
 });
 
 /** Omits the error that the proxy logs whenever a page with an open WebSocket unloads. */

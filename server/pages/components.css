@@ -13,6 +13,13 @@ details .card {
   margin-top: 16px;
 }
 
+.prose ul {
+  display: grid;
+  gap: 8px;
+  padding-left: 18px;
+  list-style: disc;
+}
+
 .row {
   display: flex;
   align-items: baseline;

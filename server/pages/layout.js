@@ -19,7 +19,10 @@ const PAGE_HEADERS = {
 export const getPublicPath = ({settings}, path) =>
   new URL(`${settings.publicUrl}${path}`).pathname;
 
-export const renderLayout = (context, {title, header, content}) =>
+export const renderLayout = (
+  context,
+  {title, header, content, footer = 'Invoiced with Kaambahi'},
+) =>
   html`<!doctype html>
     <html lang="en-IN">
       <head>
@@ -38,7 +41,7 @@ export const renderLayout = (context, {title, header, content}) =>
       <body>
         <header>${header}</header>
         <main>${content}</main>
-        <footer class="caption">Invoiced with Kaambahi</footer>
+        <footer class="caption">${footer}</footer>
       </body>
     </html>`;
 

@@ -1,6 +1,8 @@
 import {PUBLIC} from '../http/access.js';
 import {getOpenApiDocument} from '../http/openApi.js';
 import {checkHealth} from '../operations/health.js';
+import {sendPage} from '../pages/layout.js';
+import {showPrivacyPage} from '../pages/privacy.js';
 
 export const systemRoutes = [
   {method: 'get', path: '/health', roles: PUBLIC, run: checkHealth},
@@ -9,5 +11,12 @@ export const systemRoutes = [
     path: '/openapi.json',
     roles: PUBLIC,
     run: getOpenApiDocument,
+  },
+  {
+    method: 'get',
+    path: '/privacy',
+    roles: PUBLIC,
+    run: showPrivacyPage,
+    send: sendPage,
   },
 ];

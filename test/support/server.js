@@ -34,7 +34,11 @@ export async function startTestServer({
     mailer: createMailbox(),
     clock: createSettableClock(),
     logger,
-    settings: {ownerEmails: [], publicUrl: null},
+    settings: {
+      ownerEmails: [],
+      mailFrom: 'accounts@firm.example',
+      publicUrl: null,
+    },
     ...overrides,
   });
   const url = await runtime.start({host: '127.0.0.1', port: 0});

@@ -6,7 +6,8 @@ import {createId} from '../records.js';
 import {calculateHash, generateSecret} from '../secrets.js';
 
 const ACCESS_TOKEN_MINUTES = 15;
-const MAX_IDLE_MINUTES = 90 * 24 * 60;
+export const MAX_IDLE_DAYS = 90;
+const MAX_IDLE_MINUTES = MAX_IDLE_DAYS * 24 * 60;
 
 // A refresh token is `family.secret`. The family stays the same across
 // rotations, so a replayed token still identifies the session to revoke.

@@ -60,6 +60,7 @@ async function createDeviceSample({server, projectMember}) {
 export const ACCOUNT_POLICY = {
   'GET /health': [PUBLIC, withNoInput],
   'GET /openapi.json': [PUBLIC, withNoInput],
+  'GET /privacy': [PUBLIC, withNoInput],
   'GET /auth/config': [PUBLIC, withNoInput],
   'POST /auth/code': [
     PUBLIC,

@@ -15,6 +15,8 @@
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
     android:supportsRtl="true">
+    <!-- The privacy policy promises no analytics, and WebView has its own. -->
+    <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
     <activity
       android:name=".MainActivity"
       android:label="@string/app_name"
