@@ -14,3 +14,33 @@ export function assertCanEmail(document) {
     );
   }
 }
+
+// These lie in our own server, settings or quota, so the same mail can go later.
+const TEMPORARY_FAILURE_REASONS = [
+  'connection_failed',
+  'settings_refused',
+  'quota_exceeded',
+  'deferred',
+  'internal_error',
+];
+
+export const FAILURE_REASONS = [
+  ...TEMPORARY_FAILURE_REASONS,
+  'recipient_refused',
+  'message_refused',
+  'message_too_large',
+  'interrupted',
+  'outdated',
+  'unknown',
+];
+
+export const isTemporaryFailure = reason =>
+  TEMPORARY_FAILURE_REASONS.includes(reason);
+
+/** A mail that waits for another attempt after a failed one. */
+export const isDelayed = ({status, failureReason}) =>
+  status === 'waiting' && Boolean(failureReason);
+
+/** A member can retry or withdraw an undelivered mail. */
+export const isUndelivered = mail =>
+  mail.status === 'failed' || isDelayed(mail);

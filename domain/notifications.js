@@ -11,6 +11,8 @@ const FINANCE_KINDS = [
   'week_submitted',
   'payment_reported',
   'recurring_run_failed',
+  'mail_delayed',
+  'mail_failed',
 ];
 
 /** A demoted manager no longer sees the notifications of the former role. */

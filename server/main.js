@@ -1,3 +1,4 @@
+import {checkSmtp} from './mail/smtp.js';
 import {createProductionRuntime} from './production.js';
 
 const SHUTDOWN_TIMEOUT_MS = 60_000;
@@ -10,6 +11,8 @@ const stopSignal = new Promise(resolve => {
   process.on('SIGINT', resolve);
 });
 logger.info(`Listening on ${await runtime.start(settings)}`);
+// Not awaited or fatal: everything but mail works without SMTP.
+checkSmtp(runtime.parts);
 
 await stopSignal;
 logger.info('Stopping after running requests and jobs');

@@ -19,6 +19,7 @@ export function createCommentStores(getTable) {
       to: mail.recipient,
       subject: mail.subject,
       status: mail.status,
+      failureReason: mail.failureReason,
       document: document && _.pick(document, ['id', 'type', 'number']),
     };
   }

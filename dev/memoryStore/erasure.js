@@ -12,8 +12,10 @@ export const createErasureMethods = getTable => ({
     getTable('deletionRequests').update({userId}, {userId: null});
     getTable('users').remove({id: userId});
   },
-  eraseMails: (orgId, recipient) =>
-    getTable('mails').remove({orgId, recipient}),
+  eraseMails(orgId, recipient) {
+    getTable('mails').remove({orgId, recipient});
+    getTable('notifications').remove({orgId, params: {recipient}});
+  },
   eraseTimeEntryNotes: (orgId, memberId) =>
     getTable('timeEntries').update({orgId, memberId}, {note: null}),
   listStoredResponses: (orgId, memberId) =>

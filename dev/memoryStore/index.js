@@ -10,6 +10,7 @@ import {createDocumentStores} from './documents.js';
 import {createGstReturnStores} from './gstReturns.js';
 import {createImportStores} from './imports.js';
 import {createItemStores} from './items.js';
+import {createMailStores} from './mails.js';
 import {createNotificationStores} from './notifications.js';
 import {createOrganisationStores} from './organisations.js';
 import {createPaymentLinkStores} from './paymentLinks.js';
@@ -43,6 +44,7 @@ function createSubjectStores(snapshot) {
     ...createGstReturnStores(getTable),
     ...createImportStores(getTable),
     ...createItemStores(getTable),
+    ...createMailStores(getTable),
     ...createNotificationStores(getTable),
     ...createOrganisationStores(getTable),
     ...createPaymentLinkStores(getTable),

@@ -6,7 +6,6 @@ export function createOrganisationStores(getTable) {
   const organisations = getTable('organisations');
   const members = getTable('members');
   const media = getTable('media');
-  const mails = getTable('mails');
   const history = getTable('history');
   const findOrganisation = id => organisations.find({id});
 
@@ -49,13 +48,6 @@ export function createOrganisationStores(getTable) {
             createdAt < createdBefore &&
             !getTable('documents').find({pdfUrl: `/media/${id}`}),
         ),
-    },
-
-    mails: {
-      find: (orgId, id) => mails.find({orgId, id}),
-      insert: mails.insert,
-      saveContent: mail => mails.update({id: mail.id}, mail),
-      saveStatus: (orgId, id, status) => mails.update({orgId, id}, {status}),
     },
 
     history: {

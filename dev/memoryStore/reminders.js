@@ -14,6 +14,7 @@ const INVOICE_FIELDS = [
   'balance',
   'isImported',
 ];
+const MAIL_FIELDS = ['status', 'recipient', 'failureReason', 'createdAt'];
 
 export function createReminderStores(getTable) {
   const reminders = getTable('reminders');
@@ -25,7 +26,7 @@ export function createReminderStores(getTable) {
     reminders.list(match).flatMap(reminder =>
       getTable('mails')
         .list({id: reminder.mailId})
-        .map(({status, recipient}) => ({...reminder, status, recipient})),
+        .map(mail => ({...reminder, ..._.pick(mail, MAIL_FIELDS)})),
     );
 
   function listOverdueClients(orgId, {today, id, ...page}) {

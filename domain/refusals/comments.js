@@ -11,6 +11,19 @@ export const COMMENT_REFUSALS = {
     status: 409,
     message: 'Only an e-mail that failed can be sent again.',
   },
+  email_in_progress: {
+    status: 409,
+    message: 'This e-mail is being sent right now. Look again in a minute.',
+  },
+  email_not_needed: {
+    status: 409,
+    message: 'This e-mail is no longer needed.',
+  },
+  email_recipient_fixed: {
+    status: 422,
+    field: 'to',
+    message: 'This e-mail can only go to the member’s own address.',
+  },
   email_requires_number: {
     status: 409,
     message:

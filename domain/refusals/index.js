@@ -61,3 +61,7 @@ export class Refusal extends Error {
     return {status, code, detail, params, fields};
   }
 }
+
+/** A 5xx refusal is an outage, and says nothing about the request. */
+export const isBusinessRefusal = error =>
+  error instanceof Refusal && error.status < 500;

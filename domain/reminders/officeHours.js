@@ -10,6 +10,8 @@ const getIndiaHour = instant => Number(getIndiaDateTime(instant).slice(11, 13));
 
 const isSunday = date => new Date(date).getUTCDay() === 0;
 
+export const skipSunday = date => (isSunday(date) ? addDays(date, 1) : date);
+
 export function isOfficeTime(instant) {
   const hour = getIndiaHour(instant);
   return (
@@ -22,6 +24,5 @@ export function isOfficeTime(instant) {
 /** Returns the date of the first scheduled run after `instant`. */
 export function getNextRunDate(instant) {
   const dayCount = getIndiaHour(instant) < OPENING_HOUR ? 0 : 1;
-  const date = addDays(getIndiaDate(instant), dayCount);
-  return isSunday(date) ? addDays(date, 1) : date;
+  return skipSunday(addDays(getIndiaDate(instant), dayCount));
 }

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {addDays} from '../calendar.js';
+import {skipSunday} from './officeHours.js';
 
 export const DEFAULT_SCHEDULE = {
   enabled: false,
@@ -8,33 +9,41 @@ export const DEFAULT_SCHEDULE = {
   maxCount: 4,
 };
 
-const filterByStatus = (reminders, statuses) =>
-  reminders.filter(({status}) => statuses.includes(status));
+const isSentOrWaiting = ({status}) => ['sent', 'waiting'].includes(status);
+
+const hasFailed = ({failureReason}) => Boolean(failureReason);
 
 const getLatestDate = reminders => _.max(_.map(reminders, 'date')) ?? null;
 
-export const listSentOrWaiting = reminders =>
-  filterByStatus(reminders, ['sent', 'waiting']);
+export const listSentOrWaiting = reminders => reminders.filter(isSentOrWaiting);
 
 export const getLastReminderDate = reminders =>
   getLatestDate(listSentOrWaiting(reminders));
 
-function listBelowLimit(invoices, reminders, maxCount) {
-  const counts = _.countBy(
-    _.flatMap(listSentOrWaiting(reminders), 'invoiceIds'),
+function listBelowLimit(invoices, {client, reminders}, maxCount) {
+  // Failed reminders count until the client's address is corrected.
+  const countedReminders = reminders.filter(
+    reminder =>
+      isSentOrWaiting(reminder) ||
+      (hasFailed(reminder) && reminder.recipient === client.email),
   );
+  const counts = _.countBy(_.flatMap(countedReminders, 'invoiceIds'));
   return invoices.filter(({id}) => (counts[id] ?? 0) < maxCount);
 }
 
 function calculateNextDate(invoices, reminders, schedule) {
   // A failed mail may still have arrived, so it starts an interval too.
   const lastAttemptDate = getLatestDate(
-    filterByStatus(reminders, ['sent', 'waiting', 'failed']),
+    reminders.filter(
+      reminder => isSentOrWaiting(reminder) || hasFailed(reminder),
+    ),
   );
-  return _.max([
-    addDays(_.min(_.map(invoices, 'dueDate')), schedule.firstAfterDays),
-    lastAttemptDate && addDays(lastAttemptDate, schedule.intervalDays),
-  ]);
+  return skipSunday(
+    _.max([
+      addDays(_.min(_.map(invoices, 'dueDate')), schedule.firstAfterDays),
+      lastAttemptDate && addDays(lastAttemptDate, schedule.intervalDays),
+    ]),
+  );
 }
 
 /**
@@ -59,7 +68,7 @@ export function planReminder(
   }
   const candidates = listBelowLimit(
     unheldInvoices,
-    reminders,
+    {client, reminders},
     schedule.maxCount,
   );
   if (candidates.length === 0) {

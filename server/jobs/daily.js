@@ -4,12 +4,18 @@ import {removeExpiredIdTokens} from '../operations/accounts/sso.js';
 import {createContext} from '../operations/context.js';
 import {eraseDueMembers} from '../operations/deletion/erasure.js';
 import {expireQuotes} from '../operations/documents/quoteExpiry.js';
+import {requeueAbandonedMails} from '../operations/mail/queue.js';
 import {runRecurringRules} from '../operations/recurring/runs.js';
 import {sendScheduledReminders} from '../operations/reminders/schedule.js';
 import {removeUnusedPdfs} from '../operations/unusedPdfs.js';
 
 // Each task opens its own transactions, and is safe to repeat and to run on two servers at once.
-const ORGANISATION_TASKS = [expireQuotes, runRecurringRules, eraseDueMembers];
+const ORGANISATION_TASKS = [
+  expireQuotes,
+  runRecurringRules,
+  eraseDueMembers,
+  requeueAbandonedMails,
+];
 const SERVER_TASKS = [
   removeIdleSessions,
   removeExpiredKeys,

@@ -10,8 +10,8 @@ export const defineJobs = parts => [
     // 14 doublings from 5 seconds span at least 22 hours, and 34 on average.
     retryLimit: 14,
     retryDelaySeconds: 5,
-    run: ({orgId, id}, {isLastAttempt}) =>
-      deliverMail(createContext(parts, {orgId}), {id, isLastAttempt}),
+    run: ({orgId, ...job}, {isLastAttempt}) =>
+      deliverMail(createContext(parts, {orgId}), {...job, isLastAttempt}),
   },
   {
     name: 'daily',

@@ -28,3 +28,13 @@ export const composeInvitationMail = ({member, organisation}) =>
       `Open the Kaambahi app, tap "Set a password" and enter ${member.email}. We will mail you a code to finish.`,
     ],
   });
+
+export const composeTestMail = ({organisation}) =>
+  composeMail({
+    heading: 'Kaambahi',
+    subject: 'Test e-mail from Kaambahi',
+    blocks: [
+      `E-mail from ${organisation.name} is working. Invoices, reminders, invitations and sign-in codes are sent the same way.`,
+      'If this landed in your spam folder, ask whoever runs your server to check the SPF and DKIM records of the sender’s domain.',
+    ],
+  });

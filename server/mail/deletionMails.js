@@ -12,7 +12,7 @@ export const composeDeletionReceiptMail = ({organisation, eraseAfter}) =>
     ],
   });
 
-// It names nobody, because its stored copy outlives the erasure.
+// It names nobody, because the delivered copy outlives the erasure.
 export const composeDeletionAlertMail = ({organisation, eraseAfter}) =>
   composeMail({
     heading: 'Kaambahi',

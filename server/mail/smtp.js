@@ -1,4 +1,5 @@
 import nodemailer from 'nodemailer';
+import {formatFailure, toSmtpFailure} from './smtpErrors.js';
 
 export function createSmtpMailer({smtpUrl, mailFrom}) {
   const url = new URL(smtpUrl);
@@ -11,4 +12,18 @@ export function createSmtpMailer({smtpUrl, mailFrom}) {
     url.searchParams.delete('opportunisticTLS');
   }
   return nodemailer.createTransport(url.href, {from: mailFrom});
+}
+
+/** Logs whether the SMTP server accepts a connection and the login. Never rejects. */
+export async function checkSmtp({mailer, logger}) {
+  try {
+    await mailer.verify();
+    logger.info(
+      'SMTP check passed for SMTP_URL. MAIL_FROM and relaying are checked by the first mail',
+    );
+  } catch (error) {
+    logger.error(
+      `SMTP check failed for SMTP_URL, so no mail or sign-in code can be sent: ${formatFailure(toSmtpFailure(error))}`,
+    );
+  }
 }

@@ -77,7 +77,7 @@ export async function getComment(context, {id}) {
   return comment;
 }
 
-export async function lockComment(context, id) {
+async function lockComment(context, id) {
   await context.store.comments.lock(context.orgId, id);
   return getComment(context, {id});
 }

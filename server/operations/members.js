@@ -2,7 +2,6 @@ import {memberListing} from '@kaambahi/domain/listings/members';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {isAdmin, isDemotion} from '@kaambahi/domain/roles';
 import _ from 'lodash';
-import {composeInvitationMail} from '../mail/accountMails.js';
 import {revokeUserSessions} from './accounts/sessions.js';
 import {announceChange, EVERYONE} from './changes.js';
 import {recordHistory} from './history.js';
@@ -40,13 +39,12 @@ export async function getMember(context, {id}) {
   return _.first(await presentMembers(context, [member]));
 }
 
-async function queueInvitation(context, member) {
-  const organisation = await context.store.organisations.find(context.orgId);
-  await queueMail(context, {
-    recipient: member.email,
-    ...composeInvitationMail({member, organisation}),
+const queueInvitation = (context, {id, email}) =>
+  queueMail(context, {
+    kind: 'invitation',
+    recipient: email,
+    params: {memberId: id},
   });
-}
 
 export async function inviteMember(context, fields) {
   const {store} = context;

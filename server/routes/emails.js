@@ -1,14 +1,24 @@
-import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   clientEmailSchema,
   documentEmailSchema,
   emailRetrySchema,
 } from '@kaambahi/domain/schemas/emails';
+import {emailField} from '@kaambahi/domain/schemas/fields';
 import {
   emailClient,
   emailDocument,
   retryEmail,
 } from '../operations/mail/clientEmails.js';
+import {
+  getMail,
+  listUndeliveredMails,
+  retryDelayedMails,
+  retryMail,
+  sendTestMail,
+  withdrawMail,
+} from '../operations/mail/undelivered.js';
+import {createListQuery} from './listQuery.js';
 
 export const emailRoutes = [
   {
@@ -33,5 +43,39 @@ export const emailRoutes = [
     roles: FINANCE_ROLES,
     body: emailRetrySchema,
     run: retryEmail,
+  },
+  {
+    method: 'get',
+    path: '/mails/undelivered',
+    roles: FINANCE_ROLES,
+    query: createListQuery({recipient: emailField}).omit({q: true}),
+    run: listUndeliveredMails,
+  },
+  {
+    method: 'post',
+    path: '/mails/test',
+    roles: ADMIN_ROLES,
+    run: sendTestMail,
+    status: 201,
+  },
+  {
+    method: 'post',
+    path: '/mails/retry',
+    roles: ADMIN_ROLES,
+    run: retryDelayedMails,
+  },
+  {method: 'get', path: '/mails/:id', roles: FINANCE_ROLES, run: getMail},
+  {
+    method: 'post',
+    path: '/mails/:id/retry',
+    roles: FINANCE_ROLES,
+    body: emailRetrySchema,
+    run: retryMail,
+  },
+  {
+    method: 'post',
+    path: '/mails/:id/withdraw',
+    roles: FINANCE_ROLES,
+    run: withdrawMail,
   },
 ];

@@ -2,6 +2,7 @@ const SELECT_COMMENTS = `
   SELECT c.id, c.org_id, c.parent_type, c.parent_id, c.author_id, c.kind, c.body, c.mail_id,
     c.created_at, c.edited_at,
     (SELECT json_build_object('to', m.recipient, 'subject', m.subject, 'status', m.status,
+       'failureReason', m.failure_reason,
        'document', (SELECT json_build_object('id', d.id, 'type', d.type, 'number', d.number)
                     FROM documents d
                     WHERE d.id = m.document_ids[1] AND cardinality(m.document_ids) = 1))
@@ -15,7 +16,6 @@ export const createCommentStore = db => ({
       id,
     ]),
 
-  /** Returns no comment: after waiting, only a later statement sees its current mail. */
   lock: (orgId, id) =>
     db.execute(
       'SELECT 1 FROM comments WHERE org_id = $1 AND id = $2 FOR UPDATE',
@@ -74,10 +74,10 @@ export const createCommentStore = db => ({
       ],
     ),
 
-  update: ({orgId, id, body, mailId, editedAt}) =>
+  update: ({orgId, id, body, editedAt}) =>
     db.execute(
-      'UPDATE comments SET body = $3, mail_id = $4, edited_at = $5 WHERE org_id = $1 AND id = $2',
-      [orgId, id, body, mailId, editedAt],
+      'UPDATE comments SET body = $3, edited_at = $4 WHERE org_id = $1 AND id = $2',
+      [orgId, id, body, editedAt],
     ),
 
   remove: (orgId, id) =>

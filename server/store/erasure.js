@@ -2,11 +2,13 @@ export const createErasureMethods = db => ({
   /** Cascades to the user's sessions, codes, sign-on links and stored responses. */
   eraseUser: userId => db.execute('DELETE FROM users WHERE id = $1', [userId]),
 
+  /** Also removes the notifications about those mails, which quote the address. */
   eraseMails: (orgId, recipient) =>
-    db.execute('DELETE FROM mails WHERE org_id = $1 AND recipient = $2', [
-      orgId,
-      recipient,
-    ]),
+    db.execute(
+      `WITH erased AS (DELETE FROM mails WHERE org_id = $1 AND recipient = $2)
+       DELETE FROM notifications WHERE org_id = $1 AND params ->> 'recipient' = $2`,
+      [orgId, recipient],
+    ),
 
   eraseTimeEntryNotes: (orgId, memberId) =>
     db.execute(

@@ -1,40 +1,56 @@
+import _ from 'lodash';
+
+const MUTABLE_COLUMNS = `sender_id, recipient, params, subject, document_ids, status, failure_reason,
+  failure_detail, dispatched_at, requeue_count, created_at`;
+const COLUMNS = `org_id, id, kind, ${MUTABLE_COLUMNS}`;
+const SELECT_MAILS = `SELECT ${COLUMNS} FROM mails`;
+
+const toRowJson = mail =>
+  JSON.stringify(_.mapKeys(mail, (value, name) => _.snakeCase(name)));
+
 export const createMailStore = db => ({
   find: (orgId, id) =>
-    db.queryRow('SELECT * FROM mails WHERE org_id = $1 AND id = $2', [
-      orgId,
-      id,
-    ]),
+    db.queryRow(`${SELECT_MAILS} WHERE org_id = $1 AND id = $2`, [orgId, id]),
+
+  /** Take it before a client's reminder lock, and before any invoice lock. */
+  lock: (orgId, id) =>
+    db.queryRow(
+      `${SELECT_MAILS} WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE`,
+      [orgId, id],
+    ),
+
+  listUndelivered: (orgId, {kinds, recipient, after, limit}) =>
+    db.queryRows(
+      `${SELECT_MAILS}
+       WHERE org_id = $1 AND status IN ('waiting', 'failed') AND failure_reason IS NOT NULL
+         AND kind = ANY($2)
+         AND ($3::text IS NULL OR recipient = $3)
+         AND ($4::uuid IS NULL OR id < $4)
+       ORDER BY id DESC LIMIT $5`,
+      [orgId, kinds, recipient, after?.id, limit],
+    ),
+
+  /** Waiting mails that were queued, or last dispatched, before `instant`. */
+  lockWaitingSince: (orgId, instant) =>
+    db.queryRows(
+      `${SELECT_MAILS}
+       WHERE org_id = $1 AND status = 'waiting' AND coalesce(dispatched_at, created_at) < $2
+       ORDER BY id FOR NO KEY UPDATE`,
+      [orgId, instant],
+    ),
 
   insert: mail =>
     db.execute(
-      `INSERT INTO mails (org_id, id, sender_id, recipient, subject, text, html, document_ids,
-         status, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
-      [
-        mail.orgId,
-        mail.id,
-        mail.senderId,
-        mail.recipient,
-        mail.subject,
-        mail.text,
-        mail.html,
-        mail.documentIds,
-        mail.status,
-        mail.createdAt,
-      ],
+      `INSERT INTO mails (${COLUMNS})
+       SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::mails, $1)`,
+      [toRowJson(mail)],
     ),
 
-  saveContent: ({orgId, id, subject, text, html, documentIds}) =>
+  update: mail =>
     db.execute(
-      `UPDATE mails SET subject = $3, text = $4, html = $5, document_ids = $6
+      `UPDATE mails
+       SET (${MUTABLE_COLUMNS}) = (SELECT ${MUTABLE_COLUMNS} FROM jsonb_populate_record(NULL::mails, $3))
        WHERE org_id = $1 AND id = $2`,
-      [orgId, id, subject, text, html, documentIds],
+      [mail.orgId, mail.id, toRowJson(mail)],
     ),
-
-  saveStatus: (orgId, id, status) =>
-    db.execute('UPDATE mails SET status = $3 WHERE org_id = $1 AND id = $2', [
-      orgId,
-      id,
-      status,
-    ]),
 });

@@ -1,5 +1,6 @@
 const SELECT_REMINDERS = `
-  SELECT r.*, m.status, m.recipient FROM reminders r JOIN mails m ON m.id = r.mail_id`;
+  SELECT r.*, m.status, m.recipient, m.failure_reason, m.created_at
+  FROM reminders r JOIN mails m ON m.id = r.mail_id`;
 
 export const createReminderStore = db => ({
   findSchedule: orgId =>
@@ -72,7 +73,7 @@ export const createReminderStore = db => ({
       [orgId],
     ),
 
-  /** A reminder is read with its mail's `status` and `recipient`. */
+  /** A reminder is read with its mail's `status`, `recipient`, `failureReason` and `createdAt`. */
   findByMail: (orgId, mailId) =>
     db.queryRow(`${SELECT_REMINDERS} WHERE r.org_id = $1 AND r.mail_id = $2`, [
       orgId,
@@ -87,9 +88,8 @@ export const createReminderStore = db => ({
 
   insert: reminder =>
     db.execute(
-      `INSERT INTO reminders (org_id, mail_id, client_id, invoice_ids, message, is_scheduled, date,
-         is_dispatched)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+      `INSERT INTO reminders (org_id, mail_id, client_id, invoice_ids, message, is_scheduled, date)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)`,
       [
         reminder.orgId,
         reminder.mailId,
@@ -98,14 +98,12 @@ export const createReminderStore = db => ({
         reminder.message,
         reminder.isScheduled,
         reminder.date,
-        reminder.isDispatched,
       ],
     ),
 
-  update: ({orgId, mailId, invoiceIds, date, isDispatched}) =>
+  update: ({orgId, mailId, invoiceIds, date}) =>
     db.execute(
-      `UPDATE reminders SET invoice_ids = $3, date = $4, is_dispatched = $5
-       WHERE org_id = $1 AND mail_id = $2`,
-      [orgId, mailId, invoiceIds, date, isDispatched],
+      `UPDATE reminders SET invoice_ids = $3, date = $4 WHERE org_id = $1 AND mail_id = $2`,
+      [orgId, mailId, invoiceIds, date],
     ),
 });

@@ -4,6 +4,7 @@ import {bankLineScreens} from '~screens/bankLines';
 import {clientScreens} from '~screens/clients';
 import {creditNoteScreens} from '~screens/creditNotes';
 import {documentScreens} from '~screens/documents';
+import {emailScreens} from '~screens/emails';
 import {gstReturnScreens} from '~screens/gstReturns';
 import {homeScreens} from '~screens/home';
 import {importScreens} from '~screens/imports';
@@ -46,6 +47,7 @@ const MEMBER_SCREENS = [
   ...gstReturnScreens,
   ...memberScreens,
   ...settingsScreens,
+  ...emailScreens,
   ...notificationScreens,
   ...paymentLinkScreens,
   ...receiptScreens,

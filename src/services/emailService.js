@@ -1,5 +1,10 @@
 export const createEmailService = http => ({
   sendDocument: (id, fields) => http.post(`/documents/${id}/email`, fields),
   sendMessage: (id, fields) => http.post(`/clients/${id}/email`, fields),
-  retry: (id, fields) => http.post(`/comments/${id}/retry`, fields),
+  sendTest: () => http.post('/mails/test'),
+  get: id => http.get(`/mails/${id}`),
+  listUndelivered: query => http.get('/mails/undelivered', query),
+  retry: (id, fields) => http.post(`/mails/${id}/retry`, fields),
+  retryDelayed: () => http.post('/mails/retry'),
+  withdraw: id => http.post(`/mails/${id}/withdraw`),
 });

@@ -26,6 +26,7 @@ const FINANCE_RESOURCES = [
   'bankLines',
   'gstReturns',
   'unbilledTime',
+  'mails',
 ];
 const WORK_RESOURCES = [
   ...STAFF_RESOURCES,

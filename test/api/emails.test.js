@@ -62,6 +62,7 @@ describeApi('e-mail to clients', server => {
         to,
         subject: 'Invoice INV/26-27/0001 from Test Studio LLP',
         status: 'waiting',
+        failureReason: null,
         document: _.pick(invoice, ['id', 'type', 'number']),
       },
     });

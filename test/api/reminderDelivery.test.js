@@ -108,7 +108,7 @@ describeApi('a reminder that waits for delivery', server => {
       () => Promise.reject(new Error('ECONNREFUSED')),
       {times: 1},
     );
-    await assert.rejects(runMailJob(server, comment), /ECONNREFUSED/);
+    await assert.rejects(runMailJob(server, comment), /connection_failed/);
 
     assert.equal((await deliverWaitingMails()).length, 1);
   });

@@ -11,7 +11,9 @@ import {
 } from '../support/apiClient.js';
 import {createClient} from '../support/billing.js';
 import {importFile} from '../support/imports.js';
+import {rejectUnknownMailbox} from '../support/messages.js';
 import {createLink, submitReport} from '../support/paymentLinks.js';
+import {createRule} from '../support/recurring.js';
 import {
   createDebtor,
   createOverdueInvoice,
@@ -22,6 +24,7 @@ import {
   sendReminder,
 } from '../support/reminders.js';
 import {TODAY} from '../support/server.js';
+import {UNKNOWN_MAILBOX} from '../support/smtpServer.js';
 import {describeApi} from '../support/suites.js';
 
 describeApi('scheduled reminders', server => {
@@ -102,6 +105,48 @@ describeApi('scheduled reminders', server => {
       TODAY,
       '2027-01-14',
     ]);
+  });
+
+  async function useDeadAddress() {
+    rejectUnknownMailbox(server);
+    await admin.patch(`/clients/${client.id}`, {email: UNKNOWN_MAILBOX});
+  }
+
+  it('stop at maxCount when the address refuses them', async () => {
+    await useDeadAddress();
+    await enableSchedule(admin, {maxCount: 1});
+
+    assert.deepEqual(await runOnDates([TODAY, '2027-01-14']), [TODAY]);
+  });
+
+  it('start again once a refused address is corrected', async () => {
+    await useDeadAddress();
+    await enableSchedule(admin, {maxCount: 1});
+    await runOnDates([TODAY]);
+
+    await admin.patch(`/clients/${client.id}`, {email: client.email});
+
+    assert.deepEqual(await runOnDates(['2027-01-14']), [TODAY, '2027-01-14']);
+  });
+
+  it('cover the recurring invoices that fell due during downtime', async () => {
+    await createRule(admin, {
+      templateDocId: invoice.id,
+      startDate: '2027-01-08',
+      autoIssue: true,
+    });
+    await enableSchedule(admin);
+
+    await runOnDates(['2027-02-16']);
+
+    const [{subject}] = await listReceivedMails(server, admin, client);
+    assert.match(subject, /2 invoices/);
+  });
+
+  it('preview Monday for a reminder that falls due on Sunday', async () => {
+    await enableSchedule(admin, {firstAfterDays: 10});
+
+    assert.equal((await listRecipients())[0].nextDate, '2027-01-11');
   });
 
   it('do not make up for intervals missed during downtime', async () => {

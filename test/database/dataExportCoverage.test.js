@@ -24,8 +24,9 @@ const OMISSIONS = {
   paymentLinkTokens: ['payment_links.token', 'mails.text', 'mails.html'],
   infrastructure: [
     'idempotency_keys',
+    'mails.dispatched_at',
+    'mails.requeue_count',
     'migrations',
-    'reminders.is_dispatched',
     'rate_limits',
     'socket_io_attachments',
   ],
@@ -40,6 +41,7 @@ const OMISSIONS = {
     'documents.lines',
     'documents.tax_summary',
     'documents.timesheet_names',
+    'mails.params',
     'payments.search_text',
   ],
 };

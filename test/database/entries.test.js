@@ -3,6 +3,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {after, before, describe, it} from 'node:test';
 import {createTemporaryDatabase} from '../../dev/databases.js';
+import {startSmtpServer} from '../support/smtpServer.js';
 import {waitUntil} from '../support/waitUntil.js';
 
 const PROJECT_DIRECTORY = new URL('../..', import.meta.url);
@@ -16,12 +17,17 @@ const REQUIRED_SETTINGS = [
 
 describe('production entries', () => {
   let database;
+  let smtp;
 
   before(async () => {
     database = await createTemporaryDatabase();
+    smtp = await startSmtpServer();
   });
 
-  after(() => database.drop());
+  after(async () => {
+    await smtp.stop();
+    await database.drop();
+  });
 
   function startEntry(path, settings = {}) {
     const child = spawn(process.execPath, [path], {
@@ -30,7 +36,7 @@ describe('production entries', () => {
         ...process.env,
         DATABASE_URL: database.url,
         OWNER_EMAILS: 'owner@firm.example',
-        SMTP_URL: 'smtp://smtp.firm.example:587',
+        SMTP_URL: `smtp://127.0.0.1:${smtp.port}`,
         MAIL_FROM: 'accounts@firm.example',
         PUBLIC_URL: 'https://firm.example',
         HOST: '127.0.0.1',

@@ -124,7 +124,7 @@ test('an admin resends an invitation', async ({app, server}) => {
 
   await app.tapButton('Resend invitation');
 
-  await app.expectText(`Invitation sent to ${email}`);
+  await app.expectText(`Sending the invitation to ${email}`);
   await expect.poll(countInvitations).toBe(2);
 });
 

@@ -1,9 +1,11 @@
 import {addMinutes} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
+import {createAdmin} from '../support/accounts.js';
 import {createInvoice} from '../support/billing.js';
 import {
   addComment,
   addNote,
+  buildSmtpError,
   createProjectTeam,
   listComments,
   rejectUnknownMailbox,
@@ -168,8 +170,31 @@ test('a message that fails is sent again to a corrected address', async ({
 
   await app.tapButton('Try again');
   await app.fillField('To', 'lakshmi@kaveri.example');
-  await app.tapButton('Send e-mail');
+  await app.tapButton('Send again');
+  await app.expectText('Sent');
+  await app.tapButton('Back');
 
   await app.expectText('Sent');
   await app.expectText('To lakshmi@kaveri.example');
+});
+
+test('a refused test mail gives its reason, and goes once the cause is fixed', async ({
+  app,
+  server,
+}) => {
+  const {sendMail} = server.mailbox;
+  await app.signIn(await createAdmin(server));
+  await app.openMenuEntry('Settings');
+  await app.tapTab('Organisation');
+  await app.tapText('E-mail delivery');
+  server.mailbox.sendMail = () =>
+    Promise.reject(buildSmtpError('554 Relay access denied'));
+  await app.tapButton('Send a test e-mail');
+  await app.expectText('Your mail server refused the login or sender');
+  server.mailbox.sendMail = sendMail;
+  await app.expectAccessible();
+
+  await app.tapButton('Send again');
+
+  await app.expectText('Sent');
 });

@@ -17,6 +17,7 @@ const FINANCE_PATHS = {
   receiptPayment: '/payments',
   submittedWeek: '/timesheet-weeks?canApprove=true',
   deposit: '/bank-lines?status=open',
+  loggedEmail: '/comments?kind=email_logged',
 };
 
 const PATHS_BY_ROLE = {

@@ -1,3 +1,4 @@
+import _ from 'lodash';
 import {addMember, createAdmin} from './accounts.js';
 import {createClient} from './billing.js';
 import {UNKNOWN_MAILBOX} from './smtpServer.js';
@@ -44,13 +45,36 @@ export const waitForEmailStatus = (api, {id}, status) =>
     async () => (await api.get(`/comments/${id}`)).email.status === status,
   );
 
-/** Makes the stand-in mailbox refuse UNKNOWN_MAILBOX with nodemailer's error. */
+/** Builds the error with which nodemailer reports the reply `response`. */
+export const buildSmtpError = (response, command = 'RCPT TO') =>
+  Object.assign(new Error(`Command failed: ${response}`), {
+    command,
+    response,
+    responseCode: Number(response.slice(0, 3)),
+  });
+
+/** Makes the stand-in mailbox refuse UNKNOWN_MAILBOX. */
 export function rejectUnknownMailbox({mailbox}) {
   const {sendMail} = mailbox;
-  const error = Object.assign(new Error('No such user'), {
-    command: 'RCPT TO',
-    responseCode: 550,
-  });
+  const error = buildSmtpError('550 No such user');
   mailbox.sendMail = message =>
     message.to === UNKNOWN_MAILBOX ? Promise.reject(error) : sendMail(message);
 }
+
+/** Makes the stand-in mailbox refuse every mail until the test ends, or the returned mock is restored. */
+export const rejectAllMail = (testContext, {mailbox}, response) =>
+  testContext.mock.method(mailbox, 'sendMail', () =>
+    Promise.reject(buildSmtpError(response)),
+  ).mock;
+
+export const listUnreadNotifications = async api =>
+  (await api.get('/notifications?read=false')).items;
+
+/** Resolves with the first undelivered mail that has `fields`. */
+export const waitForUndeliveredMail = (api, fields = {}) =>
+  waitUntil(async () =>
+    _.find((await api.get('/mails/undelivered')).items, fields),
+  );
+
+export const waitForMailStatus = (api, {id}, status) =>
+  waitUntil(async () => (await api.get(`/mails/${id}`)).status === status);

@@ -25,6 +25,7 @@ export const listScreenParams = ({
   receiptPayment,
   submittedWeek,
   deposit,
+  loggedEmail,
 }) => ({
   SignIn: WITHOUT_PARAMS,
   RequestCode: [{purpose: 'reset', email}],
@@ -102,4 +103,6 @@ export const listScreenParams = ({
   Numbering: WITHOUT_PARAMS,
   TaxRates: WITHOUT_PARAMS,
   ReminderSettings: WITHOUT_PARAMS,
+  MailSettings: WITHOUT_PARAMS,
+  Mail: [{id: loggedEmail?.mailId}],
 });

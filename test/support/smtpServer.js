@@ -4,8 +4,11 @@ import {SMTPServer} from 'smtp-server';
 
 export const UNKNOWN_MAILBOX = 'unknown@firm.example';
 
-/** Starts an SMTP server without TLS on loopback. `start` reopens the same port after `stop`. */
-export async function startSmtpServer() {
+/**
+ * Starts an SMTP server on loopback, without TLS unless `overrides` (smtp-server's
+ * options) add it. `start` reopens the same port after `stop`.
+ */
+export async function startSmtpServer(overrides = {}) {
   const messages = [];
   const logins = [];
   const options = {
@@ -14,7 +17,7 @@ export async function startSmtpServer() {
     authOptional: true,
     allowInsecureAuth: true,
     onAuth({username, password}, session, callback) {
-      logins.push({username, password});
+      logins.push({username, password, isSecure: session.secure});
       callback(null, {user: username});
     },
     onRcptTo({address}, session, callback) {
@@ -27,6 +30,7 @@ export async function startSmtpServer() {
       });
       callback();
     },
+    ...overrides,
   };
   let smtpServer;
   let port = 0;

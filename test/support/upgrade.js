@@ -23,9 +23,10 @@ export async function createEarlierDatabase(version) {
   return database;
 }
 
-/** Starts the current server on that database, which applies the remaining migrations. */
-export async function startUpgradedServer(version) {
+/** Starts the current server on that database, which applies the remaining migrations after `extraSql`. */
+export async function startUpgradedServer(version, extraSql = '') {
   const database = await createEarlierDatabase(version);
+  await runSql({databaseUrl: database.url}, extraSql);
   // These parts replace the in-memory ones.
   const parts = await createPostgresParts(database.url, logger);
   const server = await startTestServer({storeKind: 'memory', ...parts});

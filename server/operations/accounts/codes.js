@@ -2,6 +2,7 @@ import {randomInt} from 'node:crypto';
 import {addMinutes} from '@kaambahi/domain/calendar';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {composeCodeMail} from '../../mail/accountMails.js';
+import {formatFailure, toSmtpFailure} from '../../mail/smtpErrors.js';
 import {createId} from '../records.js';
 import {calculateHash} from '../secrets.js';
 import {consumeAttempt} from './rateLimits.js';
@@ -42,11 +43,16 @@ export async function requestCode(context, {email}) {
       to: email,
       ...composeCodeMail({code, lifetimeMinutes: CODE_LIFETIME_MINUTES}),
     })
-    .catch(error =>
+    .catch(error => {
+      // A reply may quote the message.
+      const text = formatFailure(toSmtpFailure(error)).replaceAll(
+        code,
+        '[code]',
+      );
       logger.error(
-        `Sending the sign-in code failed for userId=${user.id}: ${error.code}`,
-      ),
-    );
+        `Sending the sign-in code failed for userId=${user.id}: ${text}`,
+      );
+    });
 }
 
 /** Uses up the mailed code and returns its user. Call it outside a transaction, so that failed attempts count. */

@@ -72,6 +72,9 @@ export const COMPANY_FIELDS = {
     'status',
     'senderId',
     'documentIds',
+    'kind',
+    'failureReason',
+    'failureDetail',
   ],
   reminders: [
     'mailId',

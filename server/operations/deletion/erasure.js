@@ -44,6 +44,7 @@ async function eraseMember(context, {id, memberId}) {
 
   announceChange(context, 'members', EVERYONE);
   announceChange(context, 'timeEntries', FINANCE_TEAM);
+  announceChange(context, 'notifications', FINANCE_TEAM);
   announceDeletionChange(context);
 }
 

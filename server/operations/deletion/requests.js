@@ -4,10 +4,6 @@ import {WITHDRAWAL_DAYS} from '@kaambahi/domain/members/erasure';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {ADMIN_ROLES, isAdmin} from '@kaambahi/domain/roles';
 import _ from 'lodash';
-import {
-  composeDeletionAlertMail,
-  composeDeletionReceiptMail,
-} from '../../mail/deletionMails.js';
 import {announceChange} from '../changes.js';
 import {recordHistory} from '../history.js';
 import {queueMail} from '../mail/queue.js';
@@ -28,19 +24,17 @@ export const listDeletionRequests = ({store, orgId}, query) =>
 export const getDeletionRequest = async ({store, orgId}, {id}) =>
   requireRecord(await store.deletionRequests.find(orgId, id));
 
-async function queueDeletionMails(context, member, eraseAfter) {
-  const {store, orgId, member: requester} = context;
-  const organisation = await store.organisations.find(orgId);
-  await queueMail(context, {
-    recipient: member.email,
-    ...composeDeletionReceiptMail({organisation, eraseAfter}),
-  });
+/** Mails `member`, and the admins who are neither `member` nor the actor. */
+async function queueDeletionMails(
+  context,
+  member,
+  {memberKind, adminKind, params},
+) {
+  const {store, orgId, member: actor} = context;
+  await queueMail(context, {kind: memberKind, recipient: member.email, params});
   const admins = await store.members.list(orgId, {role: 'admin', active: true});
-  for (const admin of _.reject(admins, {id: requester.id})) {
-    await queueMail(context, {
-      recipient: admin.email,
-      ...composeDeletionAlertMail({organisation, eraseAfter}),
-    });
+  for (const {email} of _.differenceBy(admins, [actor, member], 'id')) {
+    await queueMail(context, {kind: adminKind, recipient: email, params});
   }
 }
 
@@ -65,7 +59,11 @@ export async function requestDeletion(context, {memberId = context.member.id}) {
   });
   await store.deletionRequests.insert(deletionRequest);
   await recordHistory(context, memberId, 'deletion_requested');
-  await queueDeletionMails(context, member, deletionRequest.eraseAfter);
+  await queueDeletionMails(context, member, {
+    memberKind: 'deletion_receipt',
+    adminKind: 'deletion_alert',
+    params: {deletionRequestId: deletionRequest.id},
+  });
   announceDeletionChange(context);
   return deletionRequest;
 }

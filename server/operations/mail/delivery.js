@@ -1,56 +1,139 @@
+import {isTemporaryFailure} from '@kaambahi/domain/emails';
+import {isBusinessRefusal} from '@kaambahi/domain/refusals/index';
+import {formatFailure, toSmtpFailure} from '../../mail/smtpErrors.js';
 import {runInTransaction} from '../context.js';
-import {dispatchReminder} from '../reminders/dispatch.js';
+import {MAIL_KINDS} from './kinds/index.js';
 import {buildMessage} from './message.js';
-import {saveMailStatus} from './status.js';
+import {
+  markDelayed,
+  markFailed,
+  markSent,
+  markWithdrawn,
+  NO_FAILURE,
+} from './status.js';
 
-// A 5xx at AUTH or MAIL FROM is a fault in our settings, so that mail keeps waiting.
-const isMailRejected = error =>
-  ['RCPT TO', 'DATA'].includes(error.command) && error.responseCode >= 500;
+/** False once the mail has an outcome, or a retry has given it another job. */
+const isWaitingForJob = (mail, job) =>
+  mail?.status === 'waiting' && mail.requeueCount === job.requeueCount;
 
-const commitStatus = (context, mail, status) =>
-  runInTransaction(context, transaction =>
-    saveMailStatus(transaction, mail, status),
-  );
-
-async function hasCancelledDocument({store, orgId}, {documentIds}) {
-  const documents = await store.documents.listByIds(orgId, documentIds);
-  return documents.some(({status}) => status === 'cancelled');
+/** Returns null if the mail is no longer needed. */
+async function findCurrentParams(context, mail) {
+  try {
+    return await MAIL_KINDS[mail.kind].refreshParams(context, mail);
+  } catch (error) {
+    if (isBusinessRefusal(error)) {
+      return null;
+    }
+    throw error;
+  }
 }
 
-async function dispatchMail(context, mail) {
-  // The invoice may have been cancelled while its request for payment waited.
-  if (await hasCancelledDocument(context, mail)) {
-    await commitStatus(context, mail, 'failed');
-    return;
+/** Composes the job's mail and marks it dispatched. Returns its content, or null when it must not be sent. */
+async function claimMail(context, job) {
+  const {store, orgId, now} = context;
+  const mail = await store.mails.lock(orgId, job.id);
+  if (!isWaitingForJob(mail, job)) {
+    return null;
   }
-  await context.mailer.sendMail(await buildMessage(context, mail));
-  await commitStatus(context, mail, 'sent');
+  const {compose, isSentAtMostOnce} = MAIL_KINDS[mail.kind];
+  if (isSentAtMostOnce && mail.dispatchedAt) {
+    await markFailed(context, mail, {reason: 'interrupted'});
+    return null;
+  }
+  const params = await findCurrentParams(context, mail);
+  if (!params) {
+    await markWithdrawn(context, {...mail, ...NO_FAILURE});
+    return null;
+  }
+
+  const content = await compose(context, params);
+  const {subject, documentIds = []} = content;
+  await store.mails.update({
+    ...mail,
+    params,
+    subject,
+    documentIds,
+    dispatchedAt: now,
+  });
+  return {...content, recipient: mail.recipient};
+}
+
+const sendMessage = ({mailer}, message) =>
+  mailer.sendMail(message).then(
+    () => ({isSent: true}),
+    error => ({failure: toSmtpFailure(error)}),
+  );
+
+/** Returns `{isSent: true}`, `{failure}`, or `{}` when nothing is left to send. */
+async function attemptDelivery(context, job) {
+  try {
+    const content = await runInTransaction(context, transaction =>
+      claimMail(transaction, job),
+    );
+    return content
+      ? await sendMessage(context, await buildMessage(context, content))
+      : {};
+  } catch (error) {
+    if (isBusinessRefusal(error)) {
+      return {failure: {reason: 'outdated', detail: error.detail}};
+    }
+    context.logger.error(
+      {stack: (error.cause ?? error).stack},
+      `Composing mail id=${job.id} failed`,
+    );
+    return {failure: {reason: 'internal_error'}};
+  }
+}
+
+/** Returns whether the job must run again. */
+async function saveFailure(context, job, failure) {
+  const mail = await context.store.mails.lock(context.orgId, job.id);
+  if (!isWaitingForJob(mail, job)) {
+    return false;
+  }
+  const isRetried =
+    isTemporaryFailure(failure.reason) &&
+    MAIL_KINDS[mail.kind].isRetried &&
+    !job.isLastAttempt;
+  if (isRetried) {
+    await markDelayed(context, mail, failure);
+  } else {
+    await markFailed(context, mail, failure);
+  }
+  return isRetried;
+}
+
+async function saveSuccess(context, job) {
+  const mail = await context.store.mails.lock(context.orgId, job.id);
+  // Its recipient may have been erased meanwhile.
+  if (mail) {
+    await markSent(context, mail);
+  }
 }
 
 /** Sends a queued mail. Throws when the job runner should try again. */
-export async function deliverMail(jobContext, {id, isLastAttempt}) {
-  const {store, orgId} = jobContext;
-  const mail = await store.mails.find(orgId, id);
-  if (mail?.status !== 'waiting') {
-    return;
-  }
-  const sender =
-    mail.senderId && (await store.members.find(orgId, mail.senderId));
+export async function deliverMail(
+  jobContext,
+  {id, requeueCount = 0, isLastAttempt},
+) {
+  const {store, orgId, logger} = jobContext;
+  const job = {id, requeueCount, isLastAttempt};
+  const senderId = (await store.mails.find(orgId, id))?.senderId;
+  const sender = senderId ? await store.members.find(orgId, senderId) : null;
   const context = {...jobContext, member: sender};
-  const reminder = await store.reminders.findByMail(orgId, id);
 
-  try {
-    await (reminder
-      ? dispatchReminder(context, reminder)
-      : dispatchMail(context, mail));
-  } catch (error) {
-    if (isLastAttempt || isMailRejected(error)) {
-      await commitStatus(context, mail, 'failed');
-      return;
-    }
-    // SMTP errors quote addresses, and the runner stores what is thrown.
-    throw new Error(
-      `Delivery of mail id=${id} failed: ${error.code ?? error.message}`,
+  const {isSent, failure} = await attemptDelivery(context, job);
+  if (isSent) {
+    await runInTransaction(context, transaction =>
+      saveSuccess(transaction, job),
     );
+  } else if (failure) {
+    logger.warn(`Mail id=${id} was not sent: ${formatFailure(failure)}`);
+    const isRetried = await runInTransaction(context, transaction =>
+      saveFailure(transaction, job, failure),
+    );
+    if (isRetried) {
+      throw new Error(`Mail id=${id} is delayed: reason=${failure.reason}`);
+    }
   }
 }

@@ -1,10 +1,9 @@
 import {getDocumentPdf} from '../documents/pdf.js';
 
-/** Builds the mailer's message from a stored mail. `extraFiles` are attached after its PDFs. */
+/** Builds the mailer's message from a composed mail. `files` are attached after the documents' PDFs. */
 export async function buildMessage(
   context,
-  {recipient, subject, text, html, documentIds},
-  extraFiles = [],
+  {recipient, subject, text, html, documentIds = [], files = []},
 ) {
   const {store, orgId, member: sender} = context;
   const organisation = await store.organisations.find(orgId);
@@ -18,7 +17,7 @@ export async function buildMessage(
     subject: subject.replaceAll('=?', '= ?'),
     text,
     html,
-    attachments: [...pdfs, ...extraFiles].map(({name, contentType, bytes}) => ({
+    attachments: [...pdfs, ...files].map(({name, contentType, bytes}) => ({
       filename: name,
       contentType,
       content: Buffer.from(bytes),

@@ -1,16 +1,80 @@
+import {addMinutes} from '@kaambahi/domain/calendar';
+import {isUndelivered} from '@kaambahi/domain/emails';
+import _ from 'lodash';
+import {runInTransaction} from '../context.js';
 import {buildRecord} from '../records.js';
+import {MAIL_KINDS} from './kinds/index.js';
+import {markWithdrawn, NO_FAILURE, saveMail} from './status.js';
 
-/** Queues `{recipient, subject, text, html, documentIds?}` in the caller's transaction. */
-export async function queueMail(context, fields) {
-  const {store, jobs, member, orgId, now} = context;
+// Longer than a mail job's retries can last.
+const MAX_WAITING_MINUTES = 3 * 24 * 60;
+
+const enqueueDelivery = (context, mail) =>
+  context.jobs.enqueueJob(
+    context,
+    'mail',
+    _.pick(mail, ['orgId', 'id', 'requeueCount']),
+  );
+
+async function withdrawUndeliveredCopies(context, {kind, recipient, params}) {
+  const {store, orgId} = context;
+  const mails = await store.mails.listUndelivered(orgId, {
+    kinds: [kind],
+    recipient,
+  });
+  for (const {id} of mails.filter(mail => _.isEqual(mail.params, params))) {
+    const copy = await store.mails.lock(orgId, id);
+    if (isUndelivered(copy)) {
+      await markWithdrawn(context, copy);
+    }
+  }
+}
+
+/** Queues a mail of one of MAIL_KINDS in the caller's transaction, and returns it. */
+export async function queueMail(context, {kind, recipient, params = {}}) {
+  const {store, member, now} = context;
+  const {compose, isToClient} = MAIL_KINDS[kind];
+  const {subject, documentIds = []} = await compose(context, params);
   const mail = buildRecord(context, {
-    documentIds: [],
-    ...fields,
+    kind,
+    recipient,
+    params,
+    subject,
+    documentIds,
     senderId: member?.id ?? null,
     status: 'waiting',
+    ...NO_FAILURE,
+    dispatchedAt: null,
+    requeueCount: 0,
     createdAt: now,
   });
+  // A client's thread shows each of their mails, so none replaces another.
+  if (!isToClient) {
+    await withdrawUndeliveredCopies(context, mail);
+  }
   await store.mails.insert(mail);
-  await jobs.enqueueJob(context, 'mail', {orgId, id: mail.id});
+  await enqueueDelivery(context, mail);
   return mail;
 }
+
+/** Saves the locked `mail` as waiting, with a new job that supersedes any earlier one. */
+export async function requeueMail(context, mail) {
+  const requeuedMail = {
+    ...mail,
+    status: 'waiting',
+    requeueCount: mail.requeueCount + 1,
+    createdAt: context.now,
+  };
+  await saveMail(context, requeuedMail);
+  await enqueueDelivery(context, requeuedMail);
+}
+
+/** A mail loses its job when its last attempt is interrupted, or when pg-boss drops the job after 14 days. */
+export const requeueAbandonedMails = context =>
+  runInTransaction(context, async transaction => {
+    const {store, orgId, now} = transaction;
+    const instant = addMinutes(now, -MAX_WAITING_MINUTES);
+    for (const mail of await store.mails.lockWaitingSince(orgId, instant)) {
+      await requeueMail(transaction, mail);
+    }
+  });

@@ -1,16 +1,12 @@
 import {advanceRule} from '@kaambahi/domain/recurring/rules';
 import {buildRunFields} from '@kaambahi/domain/recurring/template';
-import {Refusal} from '@kaambahi/domain/refusals/index';
+import {isBusinessRefusal} from '@kaambahi/domain/refusals/index';
 import {runInTransaction} from '../context.js';
 import {createDraft} from '../documents/drafts.js';
 import {issueInvoice} from '../documents/invoices.js';
 import {notifyFinanceTeam} from '../financeNotifications.js';
 import {resolveNotifications} from '../notifications.js';
 import {lockRule, saveRule} from './rules.js';
-
-// A 5xx refusal is an outage, which the job's retry handles.
-const isBusinessRefusal = error =>
-  error instanceof Refusal && error.status < 500;
 
 // A refused draft is attempted by every daily job, and only the last outcome matters.
 const resolveEarlierAttempts = (context, rule) =>

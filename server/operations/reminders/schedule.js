@@ -1,6 +1,7 @@
 import {isOfficeTime} from '@kaambahi/domain/reminders/officeHours';
 import {runInTransaction} from '../context.js';
 import {logEmail} from '../mail/clientEmails.js';
+import {runRecurringRules} from '../recurring/runs.js';
 import {getHeldInvoiceIds} from './invoices.js';
 import {iteratePlans, listPlans} from './plans.js';
 import {queueReminder} from './queue.js';
@@ -29,13 +30,15 @@ export async function sendScheduledReminders(context) {
   if (!schedule.enabled || !isOfficeTime(context.now)) {
     return;
   }
+  const errors = [];
+  // After downtime the daily job may still be issuing invoices that these reminders must cover.
+  await runRecurringRules(context).catch(error => errors.push(error));
   const criteria = {
     schedule,
     heldInvoiceIds: await getHeldInvoiceIds(context),
     today: context.today,
   };
 
-  const errors = [];
   for await (const {client, status} of iteratePlans(context, criteria)) {
     if (status === 'due') {
       await runInTransaction(context, transaction =>
@@ -46,7 +49,7 @@ export async function sendScheduledReminders(context) {
   if (errors.length > 0) {
     throw new AggregateError(
       errors,
-      `${errors.length} reminder(s) of orgId=${context.orgId} failed`,
+      `The reminder run of orgId=${context.orgId} had ${errors.length} error(s)`,
     );
   }
 }

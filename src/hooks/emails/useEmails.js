@@ -1,8 +1,20 @@
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {emailActions} from '~redux/actions/emailActions';
+import {mailById, undeliveredMails} from '~redux/queries/mailQueries';
 import {useActions} from '../data/useActions';
+import {useQuery} from '../data/useQuery';
+import {useStableValue} from '../data/useStableValue';
+import {useUncachedList} from '../data/useUncachedList';
 import {useForm} from '../forms/useForm';
+
+export function useMail(id) {
+  const {data, request} = useQuery(mailById, id);
+  return {mail: data, request};
+}
+
+export const useUndeliveredMails = (filter = {}) =>
+  useUncachedList(undeliveredMails, useStableValue(filter));
 
 export const useEmailActions = () => useActions(emailActions);
 

@@ -12,7 +12,7 @@ export function useMemberAccess(member) {
   return {
     async resendInvitation() {
       await actions.resendInvitation(id);
-      dialogs.showToast({message: t('members.invitation.sent', {email})});
+      dialogs.showToast({message: t('members.invitation.queued', {email})});
     },
 
     /** Resolves to false if the user cancels. */

@@ -2,6 +2,8 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import MailX from 'lucide-react-native/icons/mail-x';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -62,4 +64,10 @@ export const NOTIFICATION_KINDS = {
     tone: 'warning',
     getRoute: getFailedRunRoute,
   },
+  mail_delayed: {
+    icon: MailWarning,
+    tone: 'warning',
+    getRoute: toRecordRoute('Mail'),
+  },
+  mail_failed: {icon: MailX, tone: 'danger', getRoute: toRecordRoute('Mail')},
 };

@@ -15,6 +15,9 @@ export function useNotificationText() {
         actor: getMemberName(actorId) || t('comments.unknownAuthor'),
         amount: params.amount && formatRupees(params.amount),
         date: params.date && formatDate(params.date),
+        reason:
+          params.failureReason &&
+          t(`emails.failures.${params.failureReason}.reason`),
         weekStart: params.weekStart && formatDate(params.weekStart),
       },
     });

@@ -6,9 +6,9 @@ import {
   reminderSchedule,
 } from '~redux/actions/reminderActions';
 import {useActions} from '../data/useActions';
-import {usePages} from '../data/usePages';
 import {useQuery} from '../data/useQuery';
 import {useRequest} from '../data/useRequest';
+import {useUncachedList} from '../data/useUncachedList';
 
 const PREVIEW_RESOURCES = ['documents', 'paymentReports', 'bankLines'];
 
@@ -33,19 +33,5 @@ export function useReminderSchedule() {
 export const useRecipientCounts = () => useQuery(recipientCounts).data;
 
 /** Returns the list of overdue clients, with what the next run would do. `filter` must be stable. */
-export function useRecipientList(filter) {
-  const {position, nextPageError, refetchPages, fetchNextPage} = usePages(
-    reminderRecipients,
-    filter,
-    1,
-  );
-  const request = useRequest(refetchPages, reminderRecipients.revisionNames);
-  const error = request.error ?? nextPageError;
-
-  return {
-    records: position?.records ?? [],
-    hasMore: Boolean(position?.next) && !error,
-    loadMore: fetchNextPage,
-    request: {...request, error, hasData: position !== undefined},
-  };
-}
+export const useRecipientList = filter =>
+  useUncachedList(reminderRecipients, filter);

@@ -4,11 +4,16 @@ import {sendWrite} from '../cache/requests';
 const sendEmail = request =>
   sendWrite(['comments'], services => request(services.emails));
 
+const changeMail = request =>
+  sendWrite(['mails', 'comments'], services => request(services.emails));
+
 export const emailActions = {
   emailDocument: (documentId, fields) =>
     sendEmail(service => service.sendDocument(documentId, fields)),
   emailClient: (clientId, fields) =>
     sendEmail(service => service.sendMessage(clientId, fields)),
-  retryEmail: (commentId, fields) =>
-    sendEmail(service => service.retry(commentId, fields)),
+  retryMail: (id, fields) => changeMail(service => service.retry(id, fields)),
+  withdrawMail: id => changeMail(service => service.withdraw(id)),
+  retryDelayedMails: () => changeMail(service => service.retryDelayed()),
+  sendTestMail: () => changeMail(service => service.sendTest()),
 };

@@ -1,6 +1,6 @@
-import _ from 'lodash';
 import {createQuery} from '../cache/queries';
 import {sendRead, sendWrite} from '../cache/requests';
+import {createUncachedList} from '../queries/uncachedList';
 
 // Everything that decides who is reminded of what. A reminder is logged as a comment.
 const PLAN_RESOURCES = [
@@ -24,20 +24,11 @@ export const recipientCounts = createQuery({
   request: services => services.reminders.countRecipients(),
 });
 
-/** A source for `usePages`. It is not cached. */
-export const reminderRecipients = {
+export const reminderRecipients = createUncachedList({
   name: 'reminderRecipients',
-  revisionNames: PLAN_RESOURCES,
-
-  fetchPage: (filter, previous) => async dispatch => {
-    const {items, next} = await dispatch(
-      sendRead(services =>
-        services.reminders.listRecipients({...filter, after: previous?.next}),
-      ),
-    );
-    return {next, records: _.unionBy(previous?.records, items, 'id')};
-  },
-};
+  dependsOn: PLAN_RESOURCES,
+  request: (services, query) => services.reminders.listRecipients(query),
+});
 
 export const reminderActions = {
   fetchPreview: params =>

@@ -10,6 +10,7 @@ import {UNKNOWN_MAILBOX} from '../../support/smtpServer.js';
 import {
   ADMIN,
   ADMIN_RECORD,
+  FINANCE,
   FINANCE_RECORD,
   PERSONAL_RECORD,
   PROJECT_RECORD,
@@ -32,12 +33,17 @@ const withOwnComment =
     body,
   });
 
-async function createRetrySample({server, admin, client}) {
+async function createFailedEmail({server, admin, client}) {
   rejectUnknownMailbox(server);
-  const email = await sendMessage(admin, client, {to: UNKNOWN_MAILBOX});
-  await waitForEmailStatus(admin, email, 'failed');
-  return {params: {id: email.id}, body: {to: ADDRESS}};
+  const comment = await sendMessage(admin, client, {to: UNKNOWN_MAILBOX});
+  await waitForEmailStatus(admin, comment, 'failed');
+  return comment;
 }
+
+const withFailedEmail = (idField, body) => async company => ({
+  params: {id: (await createFailedEmail(company))[idField]},
+  body,
+});
 
 async function createNotificationSample({projectMember}) {
   const {items} = await projectMember.get('/notifications');
@@ -70,7 +76,23 @@ export const MESSAGE_POLICY = {
       body: {to: ADDRESS, subject: 'Hello', message: 'Shall we meet?'},
     }),
   ],
-  'POST /comments/:id/retry': [FINANCE_RECORD, createRetrySample],
+  'POST /comments/:id/retry': [
+    FINANCE_RECORD,
+    withFailedEmail('id', {to: ADDRESS}),
+  ],
+
+  'GET /mails/undelivered': [FINANCE, withNoInput],
+  'POST /mails/test': [ADMIN, withNoInput],
+  'POST /mails/retry': [ADMIN, withNoInput],
+  'GET /mails/:id': [
+    FINANCE_RECORD,
+    ({loggedEmail}) => ({params: {id: loggedEmail.mailId}}),
+  ],
+  'POST /mails/:id/retry': [
+    FINANCE_RECORD,
+    withFailedEmail('mailId', {to: ADDRESS}),
+  ],
+  'POST /mails/:id/withdraw': [FINANCE_RECORD, withFailedEmail('mailId')],
 
   'GET /notifications': [STAFF, withNoInput],
   'GET /notifications/counts': [STAFF, withNoInput],

@@ -20,7 +20,9 @@ export async function startServerProcess(settings, command = NODE_COMMAND) {
   child.stdout.on('data', chunk => {
     output += chunk;
   });
-  const waitForLog = text => waitUntil(() => output.includes(text));
+  /** Resolves with the first line that contains `text`. */
+  const waitForLog = text =>
+    waitUntil(() => output.split('\n').find(line => line.includes(text)));
   const hasExited = () => child.exitCode !== null || child.signalCode !== null;
 
   async function killProcess() {

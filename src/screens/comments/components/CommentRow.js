@@ -10,7 +10,7 @@ import {LoggedEmail} from '~screens/emails/components/LoggedEmail';
 import {sizes, spacing} from '~theme';
 import {CommentMenuButton} from './CommentMenuButton';
 
-export const CommentRow = memo(({comment, onEdit, onRetry}) => {
+export const CommentRow = memo(({comment, onEdit}) => {
   const {t} = useTranslation();
   const member = useCurrentMember();
   const getMemberName = useMemberName();
@@ -46,11 +46,7 @@ export const CommentRow = memo(({comment, onEdit, onRetry}) => {
         )}
       </View>
       {email ? (
-        <LoggedEmail
-          email={email}
-          message={body}
-          onRetry={() => onRetry(comment)}
-        />
+        <LoggedEmail mailId={comment.mailId} email={email} message={body} />
       ) : (
         <AppText selectable>{body}</AppText>
       )}

@@ -9,7 +9,6 @@ import {getPagingProps} from '~components/lists/paging';
 import {useTranslation} from '~context/TranslationContext';
 import {useCommentList} from '~hooks/comments/useComments';
 import {useDayLabel} from '~hooks/useDayLabel';
-import {RetryEmailSheet} from '~screens/emails/components/RetryEmailSheet';
 import {sizes, spacing} from '~theme';
 import {CommentComposer} from './CommentComposer';
 import {CommentRow} from './CommentRow';
@@ -33,9 +32,8 @@ export const CommentThread = ({
   const list = useCommentList({parentType, parentId});
   const getDayLabel = useDayLabel();
   const {listProps, handleHeaderLayout, scrollToNewest} = useThreadScroll();
-  // Sheets are kept here, because the list may unmount a row while its sheet is open.
+  // The sheet is kept here, because the list may unmount its row while it is open.
   const [editedComment, setEditedComment] = useState(null);
-  const [retriedComment, setRetriedComment] = useState(null);
   const {records, request} = list;
 
   const renderItem = ({item: comment, index}) => (
@@ -43,11 +41,7 @@ export const CommentThread = ({
       {getDate(comment) !== getDate(records[index - 1]) && (
         <DaySeparator label={getDayLabel(getDate(comment))} />
       )}
-      <CommentRow
-        comment={comment}
-        onEdit={setEditedComment}
-        onRetry={setRetriedComment}
-      />
+      <CommentRow comment={comment} onEdit={setEditedComment} />
     </View>
   );
 
@@ -92,12 +86,6 @@ export const CommentThread = ({
         <EditCommentSheet
           comment={editedComment}
           onClose={() => setEditedComment(null)}
-        />
-      )}
-      {retriedComment && (
-        <RetryEmailSheet
-          comment={retriedComment}
-          onClose={() => setRetriedComment(null)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import {isUndelivered} from '@kaambahi/domain/emails';
 import {useNavigation} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -7,19 +8,14 @@ import {AppText, Icon, StatusPill, TextButton} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 import {isTextLarge, sizes, spacing} from '~theme';
+import {buildMailPill} from '../mailPill';
 
-const STATUS_TONES = {
-  waiting: 'warning',
-  sent: 'success',
-  failed: 'danger',
-  withdrawn: 'neutral',
-};
-
-export const LoggedEmail = ({email, message, onRetry}) => {
+export const LoggedEmail = ({mailId, email, message}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {to, subject, status, document} = email;
-  const hasFailed = status === 'failed';
+  const {to, subject, status, failureReason, document} = email;
+  const canRetry = isUndelivered(email);
+  const pill = buildMailPill(t, email);
   const openDocument = () =>
     navigation.navigate(DOCUMENT_TYPES[document.type].detailScreen, {
       id: document.id,
@@ -35,19 +31,21 @@ export const LoggedEmail = ({email, message, onRetry}) => {
           style={styles.recipient}>
           {t('emails.recipient', {to})}
         </AppText>
-        <StatusPill
-          label={t(`emails.statuses.${status}`)}
-          tone={STATUS_TONES[status]}
-        />
+        <StatusPill {...pill} />
       </View>
       <AppText variant="bodyMedium">{subject}</AppText>
       {message ? <AppText selectable>{message}</AppText> : null}
-      {status === 'withdrawn' && (
+      {failureReason ? (
+        <AppText variant="caption" tone={pill.tone}>
+          {t(`emails.failures.${failureReason}.reason`)}
+        </AppText>
+      ) : null}
+      {status === 'withdrawn' && !failureReason && (
         <AppText variant="caption" color="textSecondary">
           {t('emails.withdrawnHint')}
         </AppText>
       )}
-      {(document || hasFailed) && (
+      {(document || canRetry) && (
         <View style={styles.actions}>
           {document && (
             <TextButton
@@ -56,12 +54,12 @@ export const LoggedEmail = ({email, message, onRetry}) => {
               onPress={openDocument}
             />
           )}
-          {hasFailed && (
+          {canRetry && (
             <TextButton
               icon={RotateCw}
-              tone="danger"
+              tone={pill.tone}
               label={t('emails.retry.action')}
-              onPress={onRetry}
+              onPress={() => navigation.navigate('Mail', {id: mailId})}
             />
           )}
         </View>

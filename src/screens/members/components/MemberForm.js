@@ -20,7 +20,7 @@ export const MemberForm = ({member}) => {
     member,
     onSaved({email}) {
       dialogs.showToast({
-        message: t(member ? 'members.saved' : 'members.invitation.sent', {
+        message: t(member ? 'members.saved' : 'members.invitation.queued', {
           email,
         }),
       });

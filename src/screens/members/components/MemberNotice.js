@@ -1,15 +1,13 @@
 import {formatInstant} from '@kaambahi/domain/dateFormats';
-import Mail from 'lucide-react-native/icons/mail';
 import {Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useWithdrawDeletionRequest} from '~hooks/members/useDeletionRequests';
-import {useMemberAccess} from '~hooks/members/useMemberAccess';
+import {InvitationNotice} from './InvitationNotice';
 
 /** Shows a pending deletion or invitation, with its action. */
 export const MemberNotice = ({member, deletionRequest}) => {
   const {t} = useTranslation();
   const withdrawRequest = useWithdrawDeletionRequest();
-  const {resendInvitation} = useMemberAccess(member);
 
   if (deletionRequest) {
     return (
@@ -26,17 +24,5 @@ export const MemberNotice = ({member, deletionRequest}) => {
       />
     );
   }
-  if (member.isInvited) {
-    return (
-      <Notice
-        icon={Mail}
-        message={t('members.invitation.pending')}
-        action={{
-          label: t('members.invitation.resend'),
-          onPress: resendInvitation,
-        }}
-      />
-    );
-  }
-  return null;
+  return member.isInvited ? <InvitationNotice member={member} /> : null;
 };

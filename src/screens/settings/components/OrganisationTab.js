@@ -6,6 +6,7 @@ import {
 import Building from 'lucide-react-native/icons/building';
 import Hash from 'lucide-react-native/icons/hash';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Mail from 'lucide-react-native/icons/mail';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Percent from 'lucide-react-native/icons/percent';
 import {Card} from '~components';
@@ -73,6 +74,12 @@ export const OrganisationTab = () => {
           subtitle={taxRates.map(rate => `${rate}%`).join(', ')}
         />
         <ReminderSettingsLink />
+        <SettingsLink
+          screen="MailSettings"
+          icon={Mail}
+          title={t('emails.settings.title')}
+          subtitle={t('emails.settings.subtitle')}
+        />
       </Card>
       <TeamSection />
       <ExportSection />

@@ -1,0 +1,37 @@
+import _ from 'lodash';
+import {recordDocumentHistory} from '../history.js';
+import {documentKind, messageKind} from './clients.js';
+import {DELETION_KINDS} from './deletion.js';
+import {invitationKind, testKind} from './organisation.js';
+import {reminderKind} from './reminders.js';
+
+const DEFAULTS = {
+  // Mail to a client is open to managers, and a retry may change its address.
+  isToClient: false,
+  // Whether a temporary failure is attempted again without a member's retry.
+  isRetried: true,
+  // Whether an attempt with no outcome fails the mail, instead of being repeated.
+  isSentAtMostOnce: false,
+  // Returns the params for an attempt. A Refusal withdraws the mail as no longer needed.
+  refreshParams: (context, mail) => mail.params,
+  recordSent: (context, mail) =>
+    recordDocumentHistory(context, mail.documentIds, 'emailed'),
+};
+
+/**
+ * Every kind of queued mail. `compose(context, params)` runs in a transaction,
+ * when the mail is queued and at each attempt, and returns `{subject, text,
+ * html, documentIds?, files?}`. At an attempt, its Refusal fails the mail.
+ * `params` and the subject are stored, so they must hold no member's name.
+ */
+export const MAIL_KINDS = _.mapValues(
+  {
+    document: documentKind,
+    message: messageKind,
+    reminder: reminderKind,
+    invitation: invitationKind,
+    test: testKind,
+    ...DELETION_KINDS,
+  },
+  kind => ({...DEFAULTS, ...kind}),
+);

@@ -1,0 +1,12 @@
+import {composeReminder} from '../../reminders/composition.js';
+import {refreshReminder} from '../../reminders/refresh.js';
+import {recordDocumentHistory} from '../history.js';
+
+export const reminderKind = {
+  isToClient: true,
+  isSentAtMostOnce: true,
+  refreshParams: refreshReminder,
+  compose: composeReminder,
+  recordSent: (context, {params}) =>
+    recordDocumentHistory(context, params.invoiceIds, 'reminded'),
+};

@@ -1,0 +1,105 @@
+import {isUndelivered} from '@kaambahi/domain/emails';
+import {undeliveredMailListing} from '@kaambahi/domain/listings/mails';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import _ from 'lodash';
+import {fetchPage} from '../paging.js';
+import {requireRecord} from '../records.js';
+import {canViewMail, listVisibleKinds} from './access.js';
+import {MAIL_KINDS} from './kinds/index.js';
+import {queueMail, requeueMail} from './queue.js';
+import {markWithdrawn, NO_FAILURE, resolveMailNotifications} from './status.js';
+
+const VISIBLE_FIELDS = [
+  'id',
+  'kind',
+  'recipient',
+  'subject',
+  'senderId',
+  'status',
+  'failureReason',
+  'failureDetail',
+  'createdAt',
+];
+
+const presentMail = mail => ({
+  ..._.pick(mail, VISIBLE_FIELDS),
+  isToClient: MAIL_KINDS[mail.kind].isToClient,
+});
+
+const requireVisibleMail = ({member}, mail) =>
+  requireRecord(mail && canViewMail(member, mail) ? mail : null);
+
+export async function getMail(context, {id}) {
+  const mail = await context.store.mails.find(context.orgId, id);
+  return presentMail(requireVisibleMail(context, mail));
+}
+
+export const listUndeliveredMails = ({store, orgId, member}, query) =>
+  fetchPage(undeliveredMailListing, query, async filter => {
+    const kinds = listVisibleKinds(member);
+    const mails = await store.mails.listUndelivered(orgId, {...filter, kinds});
+    return mails.map(presentMail);
+  });
+
+async function lockUndeliveredMail(context, id) {
+  const {store, orgId} = context;
+  const mail = requireVisibleMail(context, await store.mails.lock(orgId, id));
+  if (!isUndelivered(mail)) {
+    throw new Refusal('email_not_failed');
+  }
+  if (mail.dispatchedAt) {
+    throw new Refusal('email_in_progress');
+  }
+  return mail;
+}
+
+// The writes below answer with no address, because erasure would not find it in their stored responses.
+
+/** The member who retries becomes the sender. */
+export async function retryMail(context, {id, to}) {
+  const current = await lockUndeliveredMail(context, id);
+  const {isToClient, refreshParams, compose} = MAIL_KINDS[current.kind];
+  const mail = {
+    ...current,
+    ...NO_FAILURE,
+    recipient: to ?? current.recipient,
+    senderId: context.member.id,
+    createdAt: context.now,
+  };
+  if (!isToClient && mail.recipient !== current.recipient) {
+    throw new Refusal('email_recipient_fixed');
+  }
+
+  const {subject} = await compose(context, await refreshParams(context, mail));
+  await requeueMail(context, {...mail, subject});
+  await resolveMailNotifications(context, mail);
+  return {id, status: 'waiting'};
+}
+
+export async function withdrawMail(context, {id}) {
+  await markWithdrawn(context, await lockUndeliveredMail(context, id));
+  return {id, status: 'withdrawn'};
+}
+
+/** Ends the back-off of every delayed mail, for when its cause has been fixed. */
+export async function retryDelayedMails(context) {
+  const {store, orgId, member} = context;
+  const mails = await store.mails.listUndelivered(orgId, {
+    kinds: listVisibleKinds(member),
+  });
+  let count = 0;
+  for (const {id} of _.sortBy(_.filter(mails, {status: 'waiting'}), 'id')) {
+    const mail = await store.mails.lock(orgId, id);
+    if (mail.status === 'waiting' && !mail.dispatchedAt) {
+      await requeueMail(context, mail);
+      count += 1;
+    }
+  }
+  return {count};
+}
+
+export async function sendTestMail(context) {
+  const recipient = context.member.email;
+  const {id, status} = await queueMail(context, {kind: 'test', recipient});
+  return {id, status};
+}

@@ -1,0 +1,64 @@
+import {emailRetrySchema} from '@kaambahi/domain/schemas/emails';
+import {
+  Button,
+  ButtonRow,
+  FormPage,
+  SubmitButton,
+  TextField,
+} from '~components';
+import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
+import {useEmailActions} from '~hooks/emails/useEmails';
+import {useForm} from '~hooks/forms/useForm';
+import {MailNotice} from './MailNotice';
+import {MailSummary} from './MailSummary';
+
+export const RetryMailPage = ({mail, request}) => {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {retryMail, withdrawMail} = useEmailActions();
+  const form = useForm({
+    schema: emailRetrySchema,
+    initialValues: {to: mail.recipient},
+    onSubmit: fields => retryMail(mail.id, fields),
+  });
+
+  async function confirmWithdrawal() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('emails.withdrawal.title'),
+      message: t('emails.withdrawal.message'),
+      confirmLabel: t('emails.withdrawal.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await withdrawMail(mail.id);
+    }
+  }
+
+  return (
+    <FormPage
+      form={form}
+      title={t('emails.detailTitle')}
+      request={request}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('emails.withdrawal.action')}
+            onPress={confirmWithdrawal}
+          />
+          <SubmitButton label={t('emails.retry.submit')} />
+        </ButtonRow>
+      }>
+      <MailNotice mail={mail} />
+      <MailSummary
+        mail={mail}
+        recipientField={
+          mail.isToClient ? (
+            <TextField name="to" preset="email" label={t('emails.to')} />
+          ) : null
+        }
+      />
+    </FormPage>
+  );
+};
