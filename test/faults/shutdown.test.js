@@ -68,3 +68,16 @@ describe('SIGTERM during a database outage', () => {
     assert.equal(await server.waitForExitCode(), 0);
   });
 });
+
+describe('SIGTERM to `npm run server`', () => {
+  it('stops the server, and npm exits with code 0', async t => {
+    const deployment = await createDeployment();
+    t.after(deployment.stop);
+    const npm = await deployment.startServer({}, ['npm', 'run', 'server']);
+
+    await npm.requestShutdown();
+
+    assert.equal(await npm.waitForExitCode(), 0);
+    await assert.rejects(openConnection(npm), {code: 'ECONNREFUSED'});
+  });
+});
