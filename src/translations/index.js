@@ -16,6 +16,7 @@ import gstReturns from './en/gstReturns.json';
 import home from './en/home.json';
 import imports from './en/imports.json';
 import items from './en/items.json';
+import links from './en/links.json';
 import members from './en/members.json';
 import menu from './en/menu.json';
 import notifications from './en/notifications.json';
@@ -52,6 +53,7 @@ const english = {
   home,
   imports,
   items,
+  links,
   members,
   menu,
   notifications,

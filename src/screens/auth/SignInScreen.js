@@ -1,10 +1,12 @@
 import {signInSchema} from '@kaambahi/domain/schemas/accounts';
 import {useRef} from 'react';
+import {View} from 'react-native';
 import {Form, FormError, Notice, SubmitButton, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '~hooks/forms/useForm';
 import {useSession, useSessionActions} from '~hooks/useSession';
 import {PasswordLinks} from './components/PasswordLinks';
+import {PrivacyLink} from './components/PrivacyLink';
 import {SsoButton} from './components/SsoButton';
 import {WelcomePage} from './components/WelcomePage';
 
@@ -43,7 +45,10 @@ export const SignInScreen = () => {
         <SubmitButton label={t('auth.signIn')} />
       </Form>
       <SsoButton />
-      <PasswordLinks email={form.values.email} />
+      <View>
+        <PasswordLinks email={form.values.email} />
+        <PrivacyLink />
+      </View>
     </WelcomePage>
   );
 };

@@ -2,18 +2,13 @@ import {formatPhone} from '@kaambahi/domain/phone';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
-import {Linking} from 'react-native';
 import {ListRow, Section} from '~components';
-import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useOpenLink} from '~hooks/useOpenLink';
 
 export const ClientContactSection = ({client: {contactName, phone, email}}) => {
   const {t} = useTranslation();
-  const dialogs = useDialogs();
-  const openLink = url =>
-    Linking.openURL(url).catch(() =>
-      dialogs.showToast({message: t('clients.noAppForLink'), tone: 'danger'}),
-    );
+  const openLink = useOpenLink();
 
   if (!contactName && !phone && !email) {
     return null;

@@ -1,16 +1,13 @@
 import {memo, useEffect, useRef, useState} from 'react';
-import {Linking} from 'react-native';
-import {useDialogs} from '~context/DialogContext';
 import {useTheme} from '~context/ThemeContext';
-import {useTranslation} from '~context/TranslationContext';
+import {useOpenLink} from '~hooks/useOpenLink';
 import {textVariants} from '~theme';
 import {RichTextFrame, toPageColors, usePageFontScale} from './RichTextFrame';
 
 /** Displays rich text at the height of its content. */
 export const RichTextView = memo(({html, label}) => {
-  const {t} = useTranslation();
   const {colors} = useTheme();
-  const dialogs = useDialogs();
+  const openLink = useOpenLink();
   const fontScale = usePageFontScale();
   const frameRef = useRef(null);
   const [height, setHeight] = useState(textVariants.body.lineHeight);
@@ -28,18 +25,10 @@ export const RichTextView = memo(({html, label}) => {
     }
   }, [colors, fontScale, html, readyCount]);
 
-  const openLink = ({url}) =>
-    Linking.openURL(url).catch(() =>
-      dialogs.showToast({
-        message: t('proposals.richText.linkFailed'),
-        tone: 'danger',
-      }),
-    );
-
   const handlers = {
     ready: () => setReadyCount(count => count + 1),
     resized: message => setHeight(message.height),
-    linkPressed: openLink,
+    linkPressed: message => openLink(message.url),
   };
 
   return (

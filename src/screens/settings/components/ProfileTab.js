@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useState} from 'react';
 import {Card, ListRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useOpenPrivacyPolicy} from '~hooks/useOpenPrivacyPolicy';
 import {useCurrentMember} from '~hooks/useSession';
 import {MemberIdentity} from '~screens/members/components/MemberIdentity';
 import {AppearanceSection} from './AppearanceSection';
@@ -15,6 +17,7 @@ export const ProfileTab = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const member = useCurrentMember();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -39,6 +42,13 @@ export const ProfileTab = () => {
       </Card>
       <AppearanceSection />
       <Section isList title={t('settings.privacy')}>
+        <ListRow
+          showsChevron
+          icon={ShieldCheck}
+          title={t('links.privacyPolicy')}
+          subtitle={t('links.opensInBrowser')}
+          onPress={openPrivacyPolicy}
+        />
         <ListRow
           showsChevron
           icon={UserX}
