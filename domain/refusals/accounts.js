@@ -35,6 +35,7 @@ export const ACCOUNT_REFUSALS = {
   },
   last_admin: {
     status: 409,
-    message: 'Make someone else an admin first. There must always be one.',
+    message:
+      'Make someone else an admin first. There must always be one who has signed in.',
   },
 };

@@ -22,3 +22,25 @@ export const composeDeletionAlertMail = ({organisation, eraseAfter}) =>
       'To see who it is, hand over their open tasks or withdraw the request, open Settings in the Kaambahi app, then Organisation, then Deletion requests.',
     ],
   });
+
+export const composeWithdrawalReceiptMail = ({organisation, member}) =>
+  composeMail({
+    heading: 'Kaambahi',
+    subject: 'Your Kaambahi data will not be deleted',
+    blocks: [
+      `An admin of ${organisation.name} has withdrawn the request to delete your data, so nothing will be deleted.`,
+      member.active
+        ? 'You can sign in again. If you still want your data deleted, ask again under Settings in the app.'
+        : 'Your account stays closed. If you still want your data deleted, ask an admin.',
+    ],
+  });
+
+export const composeWithdrawalAlertMail = ({organisation, member}) =>
+  composeMail({
+    heading: 'Kaambahi',
+    subject: `A data deletion was withdrawn at ${organisation.name}`,
+    blocks: [
+      `An admin has withdrawn the request to delete the data of ${member.name}, so nothing will be deleted.`,
+      member.active ? 'They can sign in again.' : 'Their account stays closed.',
+    ],
+  });

@@ -52,8 +52,13 @@ export async function inviteMember(context, fields) {
     id: createId(),
     email: fields.email,
   });
-  if (await store.members.findByUser(user.id)) {
-    throw new Refusal('member_email_taken');
+  const holder = await store.members.findByUser(user.id);
+  if (holder) {
+    const canReactivate = holder.orgId === context.orgId && !holder.active;
+    throw new Refusal(
+      'member_email_taken',
+      canReactivate ? {deactivatedMemberId: holder.id} : {},
+    );
   }
 
   const member = buildRecord(context, {...fields, userId: user.id});
@@ -86,6 +91,17 @@ async function assertNoDeletionRequest({store, orgId}, memberId) {
   }
 }
 
+const isActiveAdmin = member => member.active && isAdmin(member);
+
+/** An invitee does not count, because their address may be mistyped. */
+async function assertAdminRemains({store, orgId}) {
+  const admins = await store.members.list(orgId, {role: 'admin', active: true});
+  const invitees = await store.members.listInvited(orgId);
+  if (_.differenceBy(admins, invitees, 'id').length === 0) {
+    throw new Refusal('last_admin');
+  }
+}
+
 export async function updateMember(context, {id, ...changes}) {
   const {store, orgId, afterCommit, liveUpdates} = context;
   // Locked so that two admins cannot demote each other at once.
@@ -95,12 +111,8 @@ export async function updateMember(context, {id, ...changes}) {
   const member = {...current, ...changes};
   await store.members.update(member);
 
-  const activeAdmins = await store.members.list(orgId, {
-    role: 'admin',
-    active: true,
-  });
-  if (activeAdmins.length === 0) {
-    throw new Refusal('last_admin');
+  if (isActiveAdmin(current) && !isActiveAdmin(member)) {
+    await assertAdminRemains(context);
   }
   if (member.role !== current.role) {
     await recordHistory(context, id, 'role_changed', {

@@ -30,6 +30,22 @@ describeApi('deletion requests', server => {
     return deletionRequest;
   }
 
+  it('mails a withdrawal to the member and the other admins', async () => {
+    const colleague = await addMember(server, admin, 'admin');
+
+    await withdrawRequest(await requestDeletion(admin, leaver));
+
+    for (const fields of [
+      {to: leaver.email, subject: 'Your Kaambahi data will not be deleted'},
+      {
+        to: colleague.email,
+        subject: 'A data deletion was withdrawn at Test Studio LLP',
+      },
+    ]) {
+      assert.ok(await waitUntil(() => _.find(server.mailbox.messages, fields)));
+    }
+  });
+
   it('is for the caller by default, and due in seven days', async () =>
     assertFields(await leaver.post('/deletion-requests'), {
       memberId: leaver.member.id,

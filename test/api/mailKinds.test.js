@@ -20,7 +20,12 @@ import {describeApi} from '../support/suites.js';
 const PROJECT_DIRECTORY = new URL('../../', import.meta.url);
 const to = 'accounts@client.example';
 
-/** For each kind, the request by which `admin` causes such a mail. `colleague` is another admin. */
+async function withdrawDeletion({admin, leaver}) {
+  const {id} = await requestDeletion(admin, leaver);
+  await admin.delete(`/deletion-requests/${id}`);
+}
+
+/** For each kind, the request by which `admin`, one of two admins, causes such a mail. */
 const REQUESTS = {
   document: async ({admin}) =>
     admin.post(`/documents/${(await createInvoice(admin)).id}/email`, {to}),
@@ -39,6 +44,8 @@ const REQUESTS = {
   test: ({admin}) => admin.post('/mails/test'),
   deletion_receipt: ({admin, leaver}) => requestDeletion(admin, leaver),
   deletion_alert: ({admin, leaver}) => requestDeletion(admin, leaver),
+  withdrawal_receipt: withdrawDeletion,
+  withdrawal_alert: withdrawDeletion,
 };
 
 const readProjectFile = path =>
@@ -84,10 +91,10 @@ describeApi('a refused mail', server => {
   /** Returns the admin who asked for a mail of `kind`, and the mail once it has failed. */
   async function failMail(testContext, kind) {
     const admin = await createAdmin(server);
-    const colleague = await addMember(server, admin, 'admin');
+    await addMember(server, admin, 'admin');
     const leaver = await addMember(server, admin, 'member');
     const mock = rejectAllMail(testContext, server, '550 5.1.1 No such user');
-    await REQUESTS[kind]({admin, colleague, leaver});
+    await REQUESTS[kind]({admin, leaver});
     const mail = await waitForUndeliveredMail(admin, {kind});
     mock.restore();
     return {admin, mail};

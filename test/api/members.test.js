@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
-import {addMember, createAdmin, signIn} from '../support/accounts.js';
+import {
+  addMember,
+  createAdmin,
+  generateEmail,
+  signIn,
+} from '../support/accounts.js';
 import {assertFields} from '../support/apiClient.js';
 import {describeApi} from '../support/suites.js';
 
@@ -85,7 +90,36 @@ describeApi('members', server => {
     await assert.rejects(signIn(server, member), {code: 'account_deactivated'});
   });
 
+  const inviteAdmin = (api, email) =>
+    api.post('/members', {name: 'Tara', email, role: 'admin'});
+
+  it('names the deactivated member whose address is invited again', async () => {
+    const leaver = await addMember(server, admin, 'member');
+    await updateMember(leaver, {active: false});
+
+    await assert.rejects(inviteAdmin(admin, leaver.email), {
+      code: 'member_email_taken',
+      params: {deactivatedMemberId: leaver.member.id},
+    });
+  });
+
+  it("does not name another organisation's deactivated member", async () => {
+    const leaver = await addMember(server, admin, 'member');
+    await updateMember(leaver, {active: false});
+
+    await assert.rejects(inviteAdmin(await createAdmin(server), leaver.email), {
+      code: 'member_email_taken',
+      params: {},
+    });
+  });
+
   for (const changes of [{role: 'manager'}, {active: false}]) {
+    it(`rejects ${JSON.stringify(changes)} while the other admin has never signed in`, async () => {
+      await inviteAdmin(admin, generateEmail('invitee'));
+
+      await assert.rejects(updateMember(admin, changes), {code: 'last_admin'});
+    });
+
     it(`rejects ${JSON.stringify(changes)} for the last admin`, async () => {
       await assert.rejects(updateMember(admin, changes), {
         status: 409,

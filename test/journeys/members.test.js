@@ -140,3 +140,25 @@ test('a reactivated member can sign in again', async ({app, server}) => {
   await app.expectText('Meera Nair can sign in again');
   expect((await signIn(server, leaver)).member.id).toBe(leaver.member.id);
 });
+
+test('inviting a deactivated member reactivates them in the chosen role', async ({
+  app,
+}) => {
+  const path = `/members/${leaver.member.id}`;
+  await admin.patch(path, {role: 'admin', active: false, hourlyCost: 500});
+  await app.signIn(admin);
+  await app.openMenuEntry('Members');
+  await app.tapButton('Invite member');
+  await app.fillField('Name', 'Meera Nair');
+  await app.fillField('E-mail', leaver.email);
+
+  await app.tapButton('Send invitation');
+  await app.tapDialogButton('Reactivate');
+
+  await app.expectText('Meera Nair can sign in again');
+  expect(await admin.get(path)).toMatchObject({
+    active: true,
+    role: 'member',
+    hourlyCost: '500.00',
+  });
+});

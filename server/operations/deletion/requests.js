@@ -77,6 +77,11 @@ export async function withdrawDeletionRequest(context, {id}) {
   }
   await store.deletionRequests.remove(orgId, id);
   await recordHistory(context, memberId, 'deletion_withdrawn');
-  await updateMember(context, {id: memberId, active: wasActive});
+  const member = await updateMember(context, {id: memberId, active: wasActive});
+  await queueDeletionMails(context, member, {
+    memberKind: 'withdrawal_receipt',
+    adminKind: 'withdrawal_alert',
+    params: {memberId},
+  });
   announceDeletionChange(context);
 }

@@ -1,15 +1,41 @@
 import {memberSchema} from '@kaambahi/domain/schemas/members';
+import _ from 'lodash';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecordForm} from '../forms/useRecordForm';
 import {useCurrentMember} from '../useSession';
-import {useMemberActions} from './useMembers';
+import {useMemberActions, useMemberName} from './useMembers';
 
 export function useMemberForm({member, onSaved}) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const currentMember = useCurrentMember();
-  const {inviteMember, updateMember} = useMemberActions();
+  const getMemberName = useMemberName();
+  const {inviteMember, resendInvitation, updateMember} = useMemberActions();
+
+  const confirmReactivation = (id, {role}) =>
+    dialogs.confirm({
+      title: t('members.reactivation.title', {name: getMemberName(id)}),
+      message: t('members.reactivation.message', {
+        role: t(`menu.roles.${role}`),
+      }),
+      confirmLabel: t('members.reactivation.action'),
+    });
+
+  async function inviteOrReactivate(fields) {
+    try {
+      return await inviteMember(fields);
+    } catch (error) {
+      const id = error.params?.deactivatedMemberId;
+      if (!id || !(await confirmReactivation(id, fields))) {
+        throw error;
+      }
+      // A field that was left blank keeps its earlier value.
+      const changes = _.omitBy(_.omit(fields, ['id', 'email']), _.isNil);
+      const reactivated = await updateMember(id, {...changes, active: true});
+      return reactivated.isInvited ? resendInvitation(id) : reactivated;
+    }
+  }
 
   function confirmSave({role}) {
     const isOwnDemotion = member?.id === currentMember.id && role !== 'admin';
@@ -28,7 +54,7 @@ export function useMemberForm({member, onSaved}) {
     record: member,
     schema: memberSchema,
     defaultValues: {name: '', email: '', role: 'member', hourlyCost: ''},
-    createRecord: inviteMember,
+    createRecord: inviteOrReactivate,
     updateRecord: updateMember,
     confirmSave,
     onSaved,

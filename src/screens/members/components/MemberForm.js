@@ -18,11 +18,12 @@ export const MemberForm = ({member}) => {
   const dialogs = useDialogs();
   const form = useMemberForm({
     member,
-    onSaved({email}) {
+    onSaved({name, email, isInvited}) {
+      const additionKey = isInvited
+        ? 'members.invitation.queued'
+        : 'members.reactivation.done';
       dialogs.showToast({
-        message: t(member ? 'members.saved' : 'members.invitation.queued', {
-          email,
-        }),
+        message: t(member ? 'members.saved' : additionKey, {name, email}),
       });
       navigation.goBack();
     },
