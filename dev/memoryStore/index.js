@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {createAccountStores} from './accounts.js';
 import {createAdjustmentStores} from './adjustments.js';
 import {createBankLineStores} from './bankLines.js';
+import {createClientDuplicateStores} from './clientDuplicates.js';
 import {createClientStores} from './clients.js';
 import {createCommentStores} from './comments.js';
 import {createDataExportStores} from './dataExport.js';
@@ -36,6 +37,7 @@ function createSubjectStores(snapshot) {
     ...createAccountStores(getTable),
     ...createAdjustmentStores(getTable),
     ...createBankLineStores(getTable),
+    ...createClientDuplicateStores(getTable),
     ...createClientStores(getTable),
     ...createCommentStores(getTable),
     ...createDataExportStores(getTable),

@@ -3,6 +3,9 @@ import {
   clientChangesSchema,
   clientSchema,
 } from '@kaambahi/domain/schemas/clients';
+import {gstinField, nameField} from '@kaambahi/domain/schemas/fields';
+import {z} from 'zod';
+import {listDuplicateClients} from '../operations/clientDuplicates.js';
 import {
   countClients,
   createClient,
@@ -13,6 +16,7 @@ import {
 import {booleanParameter, createListQuery} from './listQuery.js';
 
 const clientQuery = createListQuery({archived: booleanParameter});
+const duplicateQuery = z.object({name: nameField, gstin: gstinField}).partial();
 
 export const clientRoutes = [
   {
@@ -35,6 +39,13 @@ export const clientRoutes = [
     path: '/clients/counts',
     roles: ALL_ROLES,
     run: countClients,
+  },
+  {
+    method: 'get',
+    path: '/clients/duplicates',
+    roles: FINANCE_ROLES,
+    query: duplicateQuery,
+    run: listDuplicateClients,
   },
   {method: 'get', path: '/clients/:id', roles: ALL_ROLES, run: getClient},
   {

@@ -1,5 +1,6 @@
 import {createAdjustmentStore} from './adjustments.js';
 import {createBankLineStore} from './bankLines.js';
+import {createClientDuplicateStore} from './clientDuplicates.js';
 import {createClientStore} from './clients.js';
 import {createCommentStore} from './comments.js';
 import {createCounterStore} from './counters.js';
@@ -42,6 +43,7 @@ const createSubjectStores = db => ({
   connection: db.connection,
   adjustments: createAdjustmentStore(db),
   bankLines: createBankLineStore(db),
+  clientDuplicates: createClientDuplicateStore(db),
   clients: createClientStore(db),
   comments: createCommentStore(db),
   counters: createCounterStore(db),

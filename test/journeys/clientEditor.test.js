@@ -123,3 +123,67 @@ test('an edit keeps a concurrent change to another field', async ({
     contactName: 'Lata Menon',
   });
 });
+
+test('a branch with the same GSTIN is saved once confirmed', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await startNewClient(app, admin, VALID_GSTIN);
+  await createClient(admin, {
+    name: 'Head office',
+    gstin: VALID_GSTIN,
+    stateCode: '27',
+  });
+
+  await app.tapButton('Save client');
+  await app.expectText('“Head office” has the same GSTIN.');
+  await app.tapDialogButton('Save as a separate client');
+
+  await app.expectText('Client saved');
+  expect((await admin.get('/clients')).items).toHaveLength(2);
+});
+
+test("an invoice's new client can be an archived one of that name", async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const {id} = await createClient(admin, {
+    name: 'Acme Pvt. Ltd.',
+    archived: true,
+  });
+  await app.signIn(admin);
+  await app.openMenuEntry('Invoices');
+  await app.getButton('New invoice').first().click();
+  await app.page.getByRole('button', {name: /^Client:/}).click();
+  await app.tapDialogButton('New client');
+  await app.fillField('Client name', 'ACME pvt ltd');
+  await app.fillField('GSTIN', VALID_GSTIN);
+
+  await app.tapButton('Save client');
+  await app.tapDialogButton('Restore and use that client');
+
+  await app.expectText('Acme Pvt. Ltd.');
+  expect((await admin.get('/clients')).items).toMatchObject([
+    {id, archived: false},
+  ]);
+});
+
+test("renaming a client to another's name asks first", async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await createClient(admin, {name: 'Acme'});
+  await createClient(admin, {name: 'Bela'});
+  await app.signIn(admin);
+  await app.openMenuEntry('Clients');
+  await app.tapText('Bela');
+  await app.tapButton('Edit client');
+  await app.fillField('Client name', 'Acme');
+
+  await app.tapButton('Save client');
+
+  await app.expectText('“Acme” has the same name.');
+});

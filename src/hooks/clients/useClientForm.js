@@ -1,12 +1,20 @@
 import {formatPhone} from '@kaambahi/domain/phone';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import {useClientActions} from './useClients';
+import {useConfirmDuplicate} from './useConfirmDuplicate';
 import {useConfirmGstin} from './useConfirmGstin';
 import {useRecordForm} from '../forms/useRecordForm';
 
-export function useClientForm({client, initialName = '', onSaved}) {
+/** `onExistingChosen(client)` runs when the user takes an existing client in place of a duplicate. */
+export function useClientForm({
+  client,
+  initialName = '',
+  onSaved,
+  onExistingChosen = onSaved,
+}) {
   const {createClient, updateClient} = useClientActions();
   const confirmGstin = useConfirmGstin(client?.gstin);
+  const confirmDuplicate = useConfirmDuplicate({client, onExistingChosen});
 
   return useRecordForm({
     record: client,
@@ -25,7 +33,8 @@ export function useClientForm({client, initialName = '', onSaved}) {
     formattedValues: {phone: client?.phone && formatPhone(client.phone)},
     createRecord: createClient,
     updateRecord: updateClient,
-    confirmSave: ({gstin}) => confirmGstin(gstin),
+    confirmSave: async (fields, id) =>
+      (await confirmGstin(fields.gstin)) && confirmDuplicate(id, fields),
     onSaved,
   });
 }

@@ -6,7 +6,7 @@ import {useForm} from './useForm';
 
 /**
  * Returns a form that edits `record`, or creates one when there is none.
- * `defaultValues` names the fields. `confirmSave(fields)` can stop the save.
+ * `defaultValues` names the fields. `confirmSave(fields, id)` can stop the save.
  * `formattedValues` overrides the initial text of fields that are stored in another form.
  */
 export function useRecordForm({
@@ -37,7 +37,7 @@ export function useRecordForm({
     ),
     async onSubmit(values) {
       const fields = _.pick(values, Object.keys(defaultValues));
-      if (await confirmSave(fields)) {
+      if (await confirmSave(fields, openedRecord?.id ?? newId)) {
         onSaved(await saveRecord(fields));
       }
     },

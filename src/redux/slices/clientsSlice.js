@@ -1,5 +1,6 @@
 import {clientListing} from '@kaambahi/domain/listings/clients';
 import {createQuery} from '../cache/queries';
+import {sendRead} from '../cache/requests';
 import {createResource} from '../cache/resource';
 
 export const clients = createResource({
@@ -17,6 +18,9 @@ export const clientCounts = createQuery({
 });
 
 export const clientActions = {
+  fetchClient: clients.fetchRecord,
+  fetchDuplicates: query =>
+    sendRead(services => services.clients.listDuplicates(query)),
   createClient: fields => clients.saveRecord(service => service.create(fields)),
   updateClient: (id, changes) =>
     clients.saveRecord(service => service.update(id, changes)),

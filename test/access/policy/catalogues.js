@@ -25,6 +25,10 @@ const createInvoiceImportSample = () => ({
 export const CATALOGUE_POLICY = {
   'GET /clients': [STAFF, withNoInput],
   'GET /clients/counts': [STAFF, withNoInput],
+  'GET /clients/duplicates': [
+    FINANCE,
+    ({client}) => ({query: {name: client.name}}),
+  ],
   'POST /clients': [FINANCE, withBody({name: 'Konkan Foods', stateCode: '27'})],
   'GET /clients/:id': [PROJECT_RECORD, withRecord('client')],
   'PATCH /clients/:id': [

@@ -12,6 +12,7 @@ export const ClientForm = ({title, client}) => {
   const dialogs = useDialogs();
   const form = useClientForm({
     client,
+    onExistingChosen: ({id}) => navigation.replace('Client', {id}),
     onSaved({id}) {
       dialogs.showToast({message: t('clients.saved')});
       if (client) {
