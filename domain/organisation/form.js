@@ -6,7 +6,11 @@ import {
 } from '../documents/numbering.js';
 import {formatPhone} from '../phone.js';
 import {dateField} from '../schemas/fields.js';
-import {organisationSchema, sequenceField} from '../schemas/organisation.js';
+import {
+  getOrganisationSchema,
+  organisationSchema,
+  sequenceField,
+} from '../schemas/organisation.js';
 import {pickChanges} from '../schemas/parsing.js';
 
 /** The form's fields for each document type, and the organisation's map from year to sequence. */
@@ -80,13 +84,14 @@ function checkNumberLengths(values, context) {
   }
 }
 
-export const numberingFormSchema = organisationSchema
-  .safeExtend({
-    today: dateField,
-    invoiceSequence: sequenceField,
-    quoteSequence: sequenceField,
-  })
-  .superRefine(checkNumberLengths);
+export const getNumberingFormSchema = stored =>
+  getOrganisationSchema(stored)
+    .safeExtend({
+      today: dateField,
+      invoiceSequence: sequenceField,
+      quoteSequence: sequenceField,
+    })
+    .superRefine(checkNumberLengths);
 
 /** Returns the PATCH body that takes `organisation` to the form's parsed `fields`. */
 export function toOrganisationChanges(organisation, fields) {
@@ -101,4 +106,19 @@ export function toOrganisationChanges(organisation, fields) {
     }
   }
   return changes;
+}
+
+/**
+ * Returns the PATCH body that records an invoice sequence which the numbering form left at its
+ * default, or null. It must follow the form's own changes, because a new prefix may move a series
+ * past imported numbers only while no sequence is given.
+ */
+export function toSequenceConfirmation(savedOrganisation, fields) {
+  if (!fields.invoiceSequence) {
+    return null;
+  }
+  const financialYear = getYearLabel(fields);
+  return financialYear in savedOrganisation.nextInvoiceSeq
+    ? null
+    : {nextInvoiceSeq: {[financialYear]: fields.invoiceSequence}};
 }

@@ -3,10 +3,11 @@ import {describe, it} from 'node:test';
 import {organisationSchema} from '../schemas/organisation.js';
 import {
   NUMBER_SERIES,
-  numberingFormSchema,
+  getNumberingFormSchema,
   previewNextNumber,
   toOrganisationChanges,
   toOrganisationFormValues,
+  toSequenceConfirmation,
 } from './form.js';
 
 const [INVOICE_SERIES] = NUMBER_SERIES;
@@ -20,6 +21,7 @@ const ORGANISATION = {
   nextInvoiceSeq: {'26-27': 8},
   nextQuoteSeq: {},
 };
+const numberingFormSchema = getNumberingFormSchema(ORGANISATION);
 const VALUES = toOrganisationFormValues(ORGANISATION, '2027-01-07');
 
 const previewInvoiceNumber = edits =>
@@ -53,6 +55,29 @@ describe('the organisation form', () => {
     assert.deepEqual(getChanges(numberingFormSchema, {quoteSequence: '42'}), {
       nextQuoteSeq: {'26-27': 42},
     }));
+
+  it('confirms a first invoice number that was left at 1', () =>
+    assert.deepEqual(
+      toSequenceConfirmation(
+        {nextInvoiceSeq: {}},
+        {...VALUES, invoiceSequence: 1},
+      ),
+      {nextInvoiceSeq: {'26-27': 1}},
+    ));
+
+  it('confirms nothing once the year has a sequence', () =>
+    assert.equal(
+      toSequenceConfirmation(ORGANISATION, {...VALUES, invoiceSequence: 1}),
+      null,
+    ));
+
+  it('accepts a stored account number that is no longer valid', () => {
+    const stored = {bankAccountNumber: 'abcdefg', bankIfsc: 'HDFC0001234'};
+
+    assert.ok(
+      getNumberingFormSchema(stored).safeParse({...VALUES, ...stored}).success,
+    );
+  });
 
   it('rejects a number of 17 characters at its prefix', () => {
     const {error} = numberingFormSchema.safeParse({

@@ -19,6 +19,7 @@ import {
 import {gstinMatchesState} from './gstinRule.js';
 import {createIntegerField, percentField} from './numberFields.js';
 import {
+  addRuleForNewValues,
   createChangesSchema,
   createListField,
   requireValidFields,
@@ -42,12 +43,15 @@ const upiIdField = shortTextField
     'Enter a UPI ID like company@okhdfcbank.',
   );
 
+const ACCOUNT_NUMBER_ERROR = 'An account number has 6 to 20 digits.';
+
 const accountNumberField = shortTextField
   .transform(removeSeparators)
-  .refine(
-    text => /^[0-9A-Za-z]{6,20}$/.test(text),
-    'An account number has 6 to 20 digits.',
-  );
+  .refine(text => /^[0-9A-Za-z]{6,20}$/.test(text), ACCOUNT_NUMBER_ERROR);
+
+// A bank's virtual account numbers have letters as well.
+const hasValidAccountNumber = ({bankAccountNumber}) =>
+  !bankAccountNumber || bankAccountNumber.replace(/\D/g, '').length >= 6;
 
 const ifscField = shortTextField
   .overwrite(removeSeparators)
@@ -75,7 +79,7 @@ const openingSequenceFields = {
   nextQuoteSeq: sequencesField.optional(),
 };
 
-export const organisationSchema = z
+const organisationFieldsSchema = z
   .object({
     name: nameField,
     gstin: allowBlank(gstinField),
@@ -108,6 +112,17 @@ export const organisationSchema = z
     error: 'Clients need the IFSC to pay into this account.',
     ...requireValidFields('bankAccountNumber', 'bankIfsc'),
   });
+
+export const getOrganisationSchema = addRuleForNewValues(
+  organisationFieldsSchema,
+  {
+    fieldNames: ['bankAccountNumber'],
+    isValid: hasValidAccountNumber,
+    error: ACCOUNT_NUMBER_ERROR,
+  },
+);
+
+export const organisationSchema = getOrganisationSchema();
 
 export const organisationSetupSchema = organisationSchema.safeExtend({
   adminName: allowBlank(nameField),

@@ -58,3 +58,25 @@ export const requireValidFields = (...fieldNames) => ({
 /** Returns the `fields` that differ from `record`, so that an edit overwrites nothing else. */
 export const pickChanges = (record, fields) =>
   _.pickBy(fields, (value, name) => !_.isEqual(value, record[name]));
+
+/**
+ * Adds a rule that stored records may break, with its error at the last of `fieldNames`. Returns
+ * `getSchema(stored?)`, whose schema exempts `stored` for as long as those fields are unchanged.
+ */
+export function addRuleForNewValues(schema, {fieldNames, isValid, error}) {
+  const refineSchema = isAccepted =>
+    schema.refine(isAccepted, {
+      path: [_.last(fieldNames)],
+      error,
+      ...requireValidFields(...fieldNames),
+    });
+  const strictSchema = refineSchema(isValid);
+
+  return stored =>
+    !stored || isValid(stored)
+      ? strictSchema
+      : refineSchema(
+          values =>
+            isValid(values) || _.isMatch(values, _.pick(stored, fieldNames)),
+        );
+}

@@ -1,6 +1,6 @@
 import {itemListing} from '@kaambahi/domain/listings/items';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import {itemSchema} from '@kaambahi/domain/schemas/items';
+import {getItemSchema} from '@kaambahi/domain/schemas/items';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from './changes.js';
@@ -35,7 +35,7 @@ export async function createItem(context, fields) {
 export async function updateItem(context, {id, ...changes}) {
   const {store, orgId} = context;
   const current = requireRecord(await store.items.lock(orgId, id));
-  const item = applyChanges(itemSchema, current, changes);
+  const item = applyChanges(getItemSchema(current), current, changes);
   await store.items.update(item);
   announceChange(context, 'items', FINANCE_TEAM);
   return item;

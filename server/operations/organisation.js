@@ -1,12 +1,13 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
-import {organisationSchema} from '@kaambahi/domain/schemas/organisation';
+import {getOrganisationSchema} from '@kaambahi/domain/schemas/organisation';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
 import {announceChange, EVERYONE} from './changes.js';
 import {recalculateDrafts} from './documents/drafts.js';
 import {findMediaByUrl, IMAGE_TYPES} from './media.js';
 import {getNumbering, setOpeningSequences} from './numbering.js';
+import {reportPaymentDetailChanges} from './paymentDetails.js';
 import {buildRecord, createId} from './records.js';
 
 const MEMBER_VISIBLE_FIELDS = [
@@ -85,7 +86,11 @@ export async function updateOrganisation(
 ) {
   const {store, orgId} = context;
   const current = await store.organisations.lock(orgId);
-  const organisation = applyChanges(organisationSchema, current, changes);
+  const organisation = applyChanges(
+    getOrganisationSchema(current),
+    current,
+    changes,
+  );
   await assertGstinAvailable(context, organisation);
   await assertOwnLogo(context, changes.logoUrl);
   const {startedSeries} = await getNumbering(context);
@@ -105,6 +110,7 @@ export async function updateOrganisation(
   ) {
     await recalculateDrafts(context, organisation);
   }
+  await reportPaymentDetailChanges(context, current, organisation);
   announceChange(context, 'organisation', EVERYONE);
   return getOrganisation(context);
 }

@@ -9,6 +9,7 @@ import {
   getOrganisation,
   updateOrganisation,
 } from '../operations/organisation.js';
+import {listOrganisationHistory} from '../operations/paymentDetails.js';
 
 export const organisationRoutes = [
   {
@@ -31,5 +32,11 @@ export const organisationRoutes = [
     roles: ADMIN_ROLES,
     body: organisationChangesSchema,
     run: updateOrganisation,
+  },
+  {
+    method: 'get',
+    path: '/organisation/history',
+    roles: ADMIN_ROLES,
+    run: listOrganisationHistory,
   },
 ];

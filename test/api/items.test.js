@@ -12,6 +12,34 @@ describeApi('items', server => {
     admin = await createAdmin(server);
   });
 
+  for (const fields of [
+    {kind: 'service', hsnSac: '12'},
+    {kind: 'service', hsnSac: '847130'},
+    {kind: 'product', hsnSac: '84713'},
+  ]) {
+    it(`refuses code ${fields.hsnSac} for a ${fields.kind}`, () =>
+      assertFieldError(createItem(admin, fields), 'hsnSac'));
+  }
+
+  it('refuses to make a service of a product that keeps its HSN code', async () => {
+    const {id} = await createItem(admin, {kind: 'product', hsnSac: '8471'});
+
+    await assertFieldError(
+      admin.patch(`/items/${id}`, {kind: 'service'}),
+      'hsnSac',
+    );
+  });
+
+  it('edits an item whose stored code is no longer accepted', async () => {
+    const item = await createItem(admin, {kind: 'service'});
+    await server.parts.store.items.update({...item, hsnSac: '12'});
+
+    assertFields(await admin.patch(`/items/${item.id}`, {active: false}), {
+      active: false,
+      hsnSac: '12',
+    });
+  });
+
   it('returns decimals as strings', async () => {
     const {id} = await createItem(admin, {
       unitPrice: '₹1,250.5',

@@ -46,6 +46,8 @@ const REQUESTS = {
   deletion_alert: ({admin, leaver}) => requestDeletion(admin, leaver),
   withdrawal_receipt: withdrawDeletion,
   withdrawal_alert: withdrawDeletion,
+  payment_details_alert: ({admin}) =>
+    admin.patch('/organisation', {upiId: 'studio@examplebank'}),
 };
 
 const readProjectFile = path =>

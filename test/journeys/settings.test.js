@@ -186,3 +186,17 @@ test('an admin types a tax rate that is not offered', async ({app, server}) => {
   await app.expectText('GST 9.25%');
   expect((await admin.get('/organisation')).taxRates).toContain('9.25');
 });
+
+test('saving the default first invoice number ends that setup step', async ({
+  app,
+  server,
+}) => {
+  const step = 'Check your first invoice number';
+  await app.signIn(await createAdmin(server));
+  await app.tapText(step);
+
+  await app.tapButton('Save');
+
+  await app.expectText('Invite your team');
+  await expect(app.getText(step)).toHaveCount(0);
+});

@@ -1,5 +1,5 @@
 import {LAWFUL_GST_RATES} from '@kaambahi/domain/gst/rates';
-import {itemSchema} from '@kaambahi/domain/schemas/items';
+import {getItemSchema} from '@kaambahi/domain/schemas/items';
 import _ from 'lodash';
 import {quoteText, RowError} from '../../spreadsheets/cells.js';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
@@ -58,7 +58,7 @@ function readItem(cells, stored, {knownRates, fallbackRate}) {
     );
   }
   const unitPrice = readUnitPrice(cells, item.gstRate) ?? item.unitPrice;
-  return parseFields(itemSchema, {...item, unitPrice}, LABELS);
+  return parseFields(getItemSchema(stored), {...item, unitPrice}, LABELS);
 }
 
 export async function planItems(context, {rows}, {defaultGstRate}) {

@@ -1,4 +1,4 @@
-import {itemSchema} from '@kaambahi/domain/schemas/items';
+import {getItemSchema} from '@kaambahi/domain/schemas/items';
 import {useItemActions} from './useItems';
 import {useRecordForm} from '../forms/useRecordForm';
 import {useOrganisation} from '../useSession';
@@ -11,7 +11,7 @@ export function useItemForm({item, onSaved}) {
 
   return useRecordForm({
     record: item,
-    schema: itemSchema,
+    schema: getItemSchema(item),
     defaultValues: {
       kind: 'service',
       name: '',

@@ -1,3 +1,4 @@
+import {createQuery} from '../cache/queries';
 import {sendRead, sendWrite} from '../cache/requests';
 import {fetchSession} from './sessionActions';
 import {organisationReceived} from '../slices/sessionSlice';
@@ -9,7 +10,14 @@ const updateOrganisation = changes => async dispatch => {
     ),
   );
   dispatch(organisationReceived(organisation));
+  return organisation;
 };
+
+export const organisationHistory = createQuery({
+  name: 'organisationHistory',
+  dependsOn: ['organisation'],
+  request: async services => (await services.organisation.listHistory()).items,
+});
 
 export const organisationActions = {
   createOrganisation: fields => (dispatch, getState, services) =>

@@ -1,3 +1,4 @@
+import {PAYMENT_DETAIL_FIELDS} from '@kaambahi/domain/organisation/paymentDetails';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -5,7 +6,7 @@ import {FormPage, Section, SectionTitle, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useSetupForm} from '~hooks/organisation/useSetupForm';
 import {useSignOut} from '~hooks/auth/useSignOut';
-import {BANK_FIELD_NAMES, BankFields} from './components/BankFields';
+import {BankFields} from './components/BankFields';
 import {CollapsibleFields} from './components/CollapsibleFields';
 import {CompanyFields} from './components/CompanyFields';
 import {
@@ -49,7 +50,7 @@ export const SetupScreen = () => {
         icon={Landmark}
         title={t('organisation.sections.bank')}
         subtitle={t('organisation.hints.bank')}
-        fieldNames={BANK_FIELD_NAMES}>
+        fieldNames={PAYMENT_DETAIL_FIELDS}>
         <BankFields />
       </CollapsibleFields>
       <CollapsibleFields

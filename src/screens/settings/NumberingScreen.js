@@ -1,6 +1,6 @@
 import {
+  getNumberingFormSchema,
   NUMBER_SERIES,
-  numberingFormSchema,
 } from '@kaambahi/domain/organisation/form';
 import {Page, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -21,7 +21,7 @@ export const NumberingScreen = () => {
     return <Page isCompact title={title} request={request} />;
   }
   return (
-    <OrganisationFormPage title={title} schema={numberingFormSchema}>
+    <OrganisationFormPage title={title} getSchema={getNumberingFormSchema}>
       {NUMBER_SERIES.map(series => (
         <SeriesSection key={series.type} series={series} />
       ))}

@@ -52,6 +52,7 @@ export const ORGANISATION_POLICY = {
   ],
   'GET /organisation': [STAFF, withNoInput],
   'PATCH /organisation': [ADMIN, withBody({termsDays: 45})],
+  'GET /organisation/history': [ADMIN, withNoInput],
   'GET /export': [ADMIN, withNoInput],
 
   'POST /media': [FINANCE, () => ({file: PNG_BYTES})],

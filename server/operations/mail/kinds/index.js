@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {recordDocumentHistory} from '../history.js';
 import {documentKind, messageKind} from './clients.js';
 import {DELETION_KINDS} from './deletion.js';
-import {invitationKind, testKind} from './organisation.js';
+import {invitationKind, paymentDetailsKind, testKind} from './organisation.js';
 import {reminderKind} from './reminders.js';
 
 const DEFAULTS = {
@@ -30,6 +30,7 @@ export const MAIL_KINDS = _.mapValues(
     message: messageKind,
     reminder: reminderKind,
     invitation: invitationKind,
+    payment_details_alert: paymentDetailsKind,
     test: testKind,
     ...DELETION_KINDS,
   },

@@ -4,6 +4,7 @@ import {
   composeInvitationMail,
   composeTestMail,
 } from '../../../mail/accountMails.js';
+import {composePaymentDetailsMail} from '../../../mail/paymentDetailsMail.js';
 
 export const invitationKind = {
   async refreshParams({store, orgId}, {params}) {
@@ -25,4 +26,14 @@ export const testKind = {
   isRetried: false,
   compose: async ({store, orgId}) =>
     composeTestMail({organisation: await store.organisations.find(orgId)}),
+};
+
+export const paymentDetailsKind = {
+  compose: async ({store, orgId}, {changes, authorId, changedAt}) =>
+    composePaymentDetailsMail({
+      organisation: await store.organisations.find(orgId),
+      author: await store.members.find(orgId, authorId),
+      changes,
+      changedAt,
+    }),
 };

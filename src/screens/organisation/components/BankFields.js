@@ -2,14 +2,6 @@ import {TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 
-export const BANK_FIELD_NAMES = [
-  'upiId',
-  'bankName',
-  'bankAccountName',
-  'bankAccountNumber',
-  'bankIfsc',
-];
-
 export const BankFields = () => {
   const {t} = useTranslation();
   const hasAccountNumber = useFormSelector(({values}) =>

@@ -1,4 +1,4 @@
-import {organisationSchema} from '@kaambahi/domain/schemas/organisation';
+import {getOrganisationSchema} from '@kaambahi/domain/schemas/organisation';
 import {useNavigation} from '@react-navigation/native';
 import {FormPage} from '~components';
 import {useDialogs} from '~context/DialogContext';
@@ -6,14 +6,14 @@ import {useTranslation} from '~context/TranslationContext';
 import {useOrganisationForm} from '~hooks/settings/useOrganisationForm';
 
 export const OrganisationFormPage = ({
-  schema = organisationSchema,
+  getSchema = getOrganisationSchema,
   ...pageProps
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const form = useOrganisationForm({
-    schema,
+    getSchema,
     onSaved() {
       dialogs.showToast({message: t('settings.saved')});
       navigation.goBack();
