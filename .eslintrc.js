@@ -65,6 +65,13 @@ const hermesRules = {
   ],
 };
 
+// These would act on both taps of a double tap, because they bypass TapGuard.
+const unguardedControlSelectors = [
+  'ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/Pressable|Touchable|Button$|^Switch$|TapGesture/]',
+  'JSXOpeningElement[name.name=/^(AppText|Text|Svg|G|Path|Rect|Circle)$/] > JSXAttribute[name.name="onPress"]',
+  'JSXAttribute[name.name=/^(onClick|onPressIn|onPressOut|onTouchEnd|onResponderRelease)$/]',
+];
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -107,6 +114,20 @@ module.exports = {
             importNames: ['useTranslation'],
             message: 'Import it from ~context/TranslationContext.',
           },
+        ],
+      },
+    },
+    {
+      files: ['src/**'],
+      excludedFiles: ['Touchable.js', 'SwitchControl.js'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          ...unguardedControlSelectors.map(selector => ({
+            selector,
+            message:
+              'Use Touchable or SwitchControl from ~components, which act once on a double tap.',
+          })),
         ],
       },
     },

@@ -1,6 +1,7 @@
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {TapGuard} from '~components/buttons/TapGuard';
 import {DeviceContext} from '~context/DeviceContext';
 import {useLoadedStore} from '~hooks/data/useLoadedStore';
 import {DialogProvider} from '~providers/DialogProvider';
@@ -44,7 +45,9 @@ export const App = ({device}) => (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <TranslationProvider>
-          <AppContent device={device} />
+          <TapGuard>
+            <AppContent device={device} />
+          </TapGuard>
         </TranslationProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -68,5 +68,6 @@ export {SearchBox} from './lists/SearchBox';
 
 export {BottomSheet} from './overlays/BottomSheet';
 export {SideMenu} from './overlays/SideMenu';
+export {ToastSlot} from './overlays/ToastSlot';
 
 export {PdfViewer} from './pdf/PdfViewer';

@@ -1,11 +1,11 @@
 import _ from 'lodash';
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {ActionSheet} from '~components/overlays/ActionSheet';
 import {ConfirmDialog} from '~components/overlays/ConfirmDialog';
 import {OverlayHost} from '~components/overlays/OverlayHost';
 import {PromptDialog} from '~components/overlays/PromptDialog';
-import {Toast} from '~components/overlays/Toast';
 import {DialogContext} from '~context/DialogContext';
+import {useToastState} from './useToastState';
 
 /**
  * Hosts dialogs, sheets and toasts. Their content renders here, so mount it
@@ -13,8 +13,7 @@ import {DialogContext} from '~context/DialogContext';
  */
 export const DialogProvider = ({children}) => {
   const [openDialogs, setOpenDialogs] = useState([]);
-  const [toast, setToast] = useState(null);
-  const hideToast = useCallback(() => setToast(null), []);
+  const {toast, showToast} = useToastState();
 
   const dialogs = useMemo(() => {
     const openDialog = (Dialog, options) =>
@@ -39,19 +38,18 @@ export const DialogProvider = ({children}) => {
         await action?.onPress?.();
         return action?.value ?? null;
       },
-      showToast: options => setToast({id: _.uniqueId(), options}),
+      showToast,
     };
-  }, []);
+  }, [showToast]);
 
   return (
     <DialogContext value={dialogs}>
-      <OverlayHost>
+      <OverlayHost toast={toast}>
         {children}
         {openDialogs.map(({id, Dialog, options, onResolve}) => (
           <Dialog key={id} {...options} onResolve={onResolve} />
         ))}
       </OverlayHost>
-      {toast && <Toast key={toast.id} {...toast.options} onHide={hideToast} />}
     </DialogContext>
   );
 };

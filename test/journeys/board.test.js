@@ -143,9 +143,23 @@ test('undoing "Move to" restores the position', async ({app, server}) => {
   await app.tapDialogButton('Done');
   await expectTitles(team, 'done', ['Wireframes']);
 
-  await app.tapText('Moved to Done. Tap to undo.');
+  await app.tapButton('Undo');
 
   await expectTitles(team, 'todo', TITLES);
+});
+
+test('the undo toast leaves Back uncovered', async ({app, page, server}) => {
+  const team = await openBoard(app, server);
+  const {x, y, width, height} = await app.getButton('Back').boundingBox();
+  await app.tapButton('Move Wireframes');
+  await app.tapDialogButton('Done');
+  await expect(page.getByRole('status')).toContainText('Moved to Done');
+
+  // By position, because a click on a locator would wait for the toast to hide.
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+
+  await expect(page.getByRole('heading', {name: 'Projects'})).toBeVisible();
+  await expectTitles(team, 'done', ['Wireframes']);
 });
 
 test('a card reordered offline is sent on reconnecting', async ({

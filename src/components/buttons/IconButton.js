@@ -15,6 +15,7 @@ export const IconButton = ({
   color = 'text',
   isMain,
   isDisabled,
+  isRepeatable,
   badgeCount,
 }) => {
   const {colors} = useTheme();
@@ -26,6 +27,7 @@ export const IconButton = ({
       aria-label={label}
       aria-busy={isPending}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={handlePress}
       style={[
         styles.button,

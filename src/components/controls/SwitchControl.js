@@ -1,19 +1,22 @@
 import {memo} from 'react';
-import {Pressable, StyleSheet, Switch, View} from 'react-native';
+import {StyleSheet, Switch, View} from 'react-native';
+import {useTapGuard} from '~context/TapGuardContext';
 import {useTheme} from '~context/ThemeContext';
 import {sizes, spacing} from '~theme';
+import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../content/AppText';
 import {ControlFrame} from './ControlFrame';
 
 export const SwitchControl = memo(
   ({label, hint, value, onChange, isDisabled, error, containerRef}) => {
     const {colors} = useTheme();
+    const guardTap = useTapGuard();
 
     return (
       <ControlFrame error={error} containerRef={containerRef}>
         <View style={styles.row}>
           {/* Widens the touch target. Screen readers use the Switch itself. */}
-          <Pressable
+          <Touchable
             aria-hidden
             tabIndex={-1}
             disabled={isDisabled}
@@ -25,13 +28,13 @@ export const SwitchControl = memo(
                 {hint}
               </AppText>
             ) : null}
-          </Pressable>
+          </Touchable>
           <Switch
             accessibilityLabel={label}
             accessibilityHint={hint}
             value={Boolean(value)}
             disabled={isDisabled}
-            onValueChange={onChange}
+            onValueChange={isOn => guardTap(() => onChange(isOn))}
             thumbColor={colors.switchThumb}
             trackColor={{false: colors.outline, true: colors.primary}}
           />

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useFrame} from '~context/FrameContext';
 import {useTheme} from '~context/ThemeContext';
+import {ToastSlot} from '../overlays/ToastSlot';
 import {Footer} from './Footer';
 import {FrameFooter} from './FrameFooter';
 import {Header} from './Header';
@@ -66,6 +67,7 @@ export const Page = ({
           </ScrollArea>
         )}
       </View>
+      <ToastSlot />
       <FrameFooter />
       {hasFooter && <Footer>{footer}</Footer>}
       <View

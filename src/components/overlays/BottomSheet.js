@@ -9,6 +9,7 @@ import {AppText} from '../content/AppText';
 import {Footer} from '../frame/Footer';
 import {ScrollArea} from '../frame/ScrollArea';
 import {Overlay} from './Overlay';
+import {ToastSlot} from './ToastSlot';
 
 export const BottomSheet = ({
   isOpen = true,
@@ -31,6 +32,7 @@ export const BottomSheet = ({
   return (
     <Overlay placement="bottom" label={title} onClose={onClose}>
       <View style={[styles.container, {paddingTop: insets.top + spacing.lg}]}>
+        <ToastSlot />
         <View
           style={[
             styles.sheet,

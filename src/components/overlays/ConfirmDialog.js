@@ -7,6 +7,7 @@ import {Button} from '../buttons/Button';
 import {ButtonRow} from '../buttons/ButtonRow';
 import {AppText} from '../content/AppText';
 import {Overlay} from './Overlay';
+import {ToastSlot} from './ToastSlot';
 
 export const ConfirmDialog = ({
   title,
@@ -29,6 +30,7 @@ export const ConfirmDialog = ({
           styles.container,
           {marginTop: insets.top, marginBottom: insets.bottom},
         ]}>
+        <ToastSlot />
         <View
           style={[
             styles.card,

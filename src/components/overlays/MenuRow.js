@@ -1,6 +1,7 @@
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {sizes, spacing} from '~theme';
+import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../content/AppText';
 import {Icon} from '../content/Icon';
 import {StatusPill} from '../content/StatusPill';
@@ -10,13 +11,10 @@ export const MenuRow = ({entry, onPress}) => {
   const {colors} = useTheme();
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       onPress={onPress}
-      style={({pressed}) => [
-        styles.row,
-        pressed && {backgroundColor: colors.pressed},
-      ]}>
+      style={styles.row}
+      pressedStyle={{backgroundColor: colors.pressed}}>
       {icon && (
         <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />
       )}
@@ -31,7 +29,7 @@ export const MenuRow = ({entry, onPress}) => {
         ) : null}
       </View>
       {count > 0 && <StatusPill label={count} tone="warning" />}
-    </Pressable>
+    </Touchable>
   );
 };
 

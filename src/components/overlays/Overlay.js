@@ -2,31 +2,12 @@ import {
   NavigationContext,
   NavigationRouteContext,
 } from '@react-navigation/native';
-import {
-  useCallback,
-  useContext,
-  useId,
-  useLayoutEffect,
-  useSyncExternalStore,
-} from 'react';
+import {useContext, useId, useLayoutEffect} from 'react';
 import {Keyboard} from 'react-native';
 import {useFormContext} from '~context/FormContext';
 import {useOverlayHost} from '~context/OverlayContext';
 import {FormProvider} from '../forms/FormProvider';
-
-// Unlike useIsFocused, this also works outside a navigator, where dialogs live.
-function useIsOwnerFocused(navigation) {
-  const subscribe = useCallback(
-    listener => {
-      const removers = ['focus', 'blur'].map(event =>
-        navigation?.addListener(event, listener),
-      );
-      return () => removers.forEach(removeListener => removeListener?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
+import {useIsScreenFocused} from './useIsScreenFocused';
 
 const Portal = ({label, placement, onClose, children}) => {
   const id = useId();
@@ -57,7 +38,7 @@ export const Overlay = ({children, ...layerProps}) => {
   const route = useContext(NavigationRouteContext);
   // Provided again, so that a closing sheet keeps the values that it last showed.
   const form = useFormContext();
-  const isOwnerFocused = useIsOwnerFocused(navigation);
+  const isOwnerFocused = useIsScreenFocused();
 
   if (!isOwnerFocused) {
     return null;

@@ -1,15 +1,20 @@
+import _ from 'lodash';
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {OverlayContext} from '~context/OverlayContext';
+import {ToastContext} from '~context/ToastContext';
 import {useIsMotionReduced} from '~hooks/useIsMotionReduced';
 import {OverlayLayer} from './OverlayLayer';
+
+/** Orders layers and toasts by when they opened. */
+export const getNextSequenceNumber = () => Number(_.uniqueId());
 
 /**
  * Stacks every Overlay above `children`, in the order of opening. It replaces
  * Modal, because iOS cannot present a second modal, a share sheet or a picker
  * while one is presented or dismissing.
  */
-export const OverlayHost = ({children}) => {
+export const OverlayHost = ({toast, children}) => {
   const [layers, setLayers] = useState([]);
   const isMotionReduced = useIsMotionReduced();
 
@@ -18,8 +23,10 @@ export const OverlayHost = ({children}) => {
       renderLayer: layer =>
         setLayers(current =>
           current.some(other => other.id === layer.id)
-            ? current.map(other => (other.id === layer.id ? layer : other))
-            : [...current, layer],
+            ? current.map(other =>
+                other.id === layer.id ? {...other, ...layer} : other,
+              )
+            : [...current, {...layer, sequenceNumber: getNextSequenceNumber()}],
         ),
       closeLayer: id =>
         setLayers(current =>
@@ -35,6 +42,10 @@ export const OverlayHost = ({children}) => {
     [],
   );
   const topLayer = layers.findLast(layer => !layer.isClosing);
+  // A layer that opens later leaves the toast behind it, or its controls would move when the toast hides.
+  const toastLayer = layers.findLast(
+    layer => !layer.isClosing && layer.sequenceNumber < toast?.sequenceNumber,
+  );
 
   return (
     <OverlayContext value={host}>
@@ -42,16 +53,21 @@ export const OverlayHost = ({children}) => {
         style={styles.app}
         collapsable={false}
         aria-hidden={Boolean(topLayer)}>
-        {children}
+        <ToastContext value={toastLayer ? null : toast}>
+          {children}
+        </ToastContext>
       </View>
       {layers.map(layer => (
-        <OverlayLayer
+        <ToastContext
           key={layer.id}
-          layer={layer}
-          isTop={layer === topLayer}
-          isAnimated={!isMotionReduced}
-          onClosed={removeLayer}
-        />
+          value={layer === toastLayer ? toast : null}>
+          <OverlayLayer
+            layer={layer}
+            isTop={layer === topLayer}
+            isAnimated={!isMotionReduced}
+            onClosed={removeLayer}
+          />
+        </ToastContext>
       ))}
     </OverlayContext>
   );

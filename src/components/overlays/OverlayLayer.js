@@ -4,13 +4,13 @@ import {
   BackHandler,
   Easing,
   Platform,
-  Pressable,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {sizes} from '~theme';
+import {Touchable} from '../buttons/Touchable';
 import {KeyboardSafeView} from '../frame/KeyboardSafeView';
 
 const OPENING = {toValue: 1, duration: 240, easing: Easing.out(Easing.cubic)};
@@ -79,10 +79,10 @@ export const OverlayLayer = ({layer, isTop, isAnimated, onClosed}) => {
         ]}>
         {/* A dialog needs an answer: a stray tap must not discard a prompt's text. */}
         {isTop && placement !== 'center' && (
-          <Pressable
+          <Touchable
             aria-hidden
             tabIndex={-1}
-            onPress={() => onClose()}
+            onPress={onClose}
             style={styles.scrim}
           />
         )}
@@ -98,7 +98,7 @@ export const OverlayLayer = ({layer, isTop, isAnimated, onClosed}) => {
 
 const styles = StyleSheet.create({
   layer: {position: 'absolute', inset: 0, overflow: 'hidden'},
-  // Absorbs the second tap of a double tap, which would reach the screen below.
+  // Its owner is unmounted, so its controls must not act.
   closing: {pointerEvents: 'box-only'},
   scrim: {flex: 1},
   passThrough: {flex: 1, pointerEvents: 'box-none'},

@@ -10,6 +10,7 @@ import {Avatar} from '../content/Avatar';
 import {Divider} from '../content/Divider';
 import {MenuRow} from './MenuRow';
 import {Overlay} from './Overlay';
+import {ToastSlot} from './ToastSlot';
 
 export const SideMenu = ({
   isOpen = true,
@@ -89,6 +90,7 @@ export const SideMenu = ({
               </View>
             ))}
         </ScrollView>
+        <ToastSlot />
         {footerEntry && (
           <>
             <Divider />

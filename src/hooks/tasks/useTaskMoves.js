@@ -41,7 +41,10 @@ export function useTaskMoves() {
       if (status !== task.status) {
         dialogs.showToast({
           message: t('tasks.moved', {status: t(`tasks.statuses.${status}`)}),
-          onPress: () => restoreTask(task),
+          action: {
+            label: t('tasks.undoMove'),
+            onPress: () => restoreTask(task),
+          },
         });
       }
     }

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {z} from 'zod';
-import {Button, FormSheet, SelectField} from '~components';
+import {Button, FormSheet, Page, SelectField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useForm} from '~hooks/forms/useForm';
 import {
@@ -22,7 +22,11 @@ const schema = z.object({method: z.string()});
 const DialogTrigger = ({openDialog}) => {
   const dialogs = useDialogs();
 
-  return <Button label="Open" onPress={() => openDialog(dialogs)} />;
+  return (
+    <Page>
+      <Button label="Open" onPress={() => openDialog(dialogs)} />
+    </Page>
+  );
 };
 
 const PaymentSheet = ({onClose}) => {

@@ -8,6 +8,7 @@ import {
 } from '@testing-library/react-native';
 import {Text} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {TapGuard} from '~components/buttons/TapGuard';
 import {DialogProvider} from '~providers/DialogProvider';
 import {TranslationProvider} from '~providers/TranslationProvider';
 
@@ -23,18 +24,20 @@ const PreviousScreen = () => <Text>Previous screen</Text>;
 export const renderScreen = element =>
   renderAsync(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
-      <DialogProvider>
-        <NavigationContainer
-          initialState={{
-            index: 1,
-            routes: [{name: 'Previous'}, {name: 'Current'}],
-          }}>
-          <Stack.Navigator screenOptions={{headerShown: false}}>
-            <Stack.Screen name="Previous" component={PreviousScreen} />
-            <Stack.Screen name="Current">{() => element}</Stack.Screen>
-          </Stack.Navigator>
-        </NavigationContainer>
-      </DialogProvider>
+      <TapGuard>
+        <DialogProvider>
+          <NavigationContainer
+            initialState={{
+              index: 1,
+              routes: [{name: 'Previous'}, {name: 'Current'}],
+            }}>
+            <Stack.Navigator screenOptions={{headerShown: false}}>
+              <Stack.Screen name="Previous" component={PreviousScreen} />
+              <Stack.Screen name="Current">{() => element}</Stack.Screen>
+            </Stack.Navigator>
+          </NavigationContainer>
+        </DialogProvider>
+      </TapGuard>
     </SafeAreaProvider>,
     {wrapper: TranslationProvider},
   );

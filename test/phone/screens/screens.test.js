@@ -2,6 +2,7 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {fireEvent, screen} from '@testing-library/react-native/pure';
 import _ from 'lodash';
+import {ToastSlot} from '~components';
 import {getAvailableScreens} from '~routes/screens';
 import {i18n} from '~translations';
 import {listScreenParams} from '../../support/screenParams';
@@ -30,6 +31,7 @@ const listTabs = () => screen.queryAllByRole('tab');
 function expectCleanScreen() {
   expect(findTreeProblems(screen.toJSON())).toEqual([]);
   expect(screen.queryAllByText(i18n.t('common.retry')).length).toBe(0);
+  expect(screen.UNSAFE_queryAllByType(ToastSlot).length).toBeGreaterThan(0);
 }
 
 let serverProcess;

@@ -5,6 +5,7 @@ import {
   Card,
   KeyboardSafeView,
   ScrollArea,
+  ToastSlot,
   Wordmark,
 } from '~components';
 import {useTheme} from '~context/ThemeContext';
@@ -29,6 +30,7 @@ export const WelcomePage = ({children}) => {
           </View>
           <Card style={styles.card}>{children}</Card>
         </ScrollArea>
+        <ToastSlot />
       </SafeAreaView>
     </KeyboardSafeView>
   );

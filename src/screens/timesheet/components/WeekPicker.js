@@ -32,6 +32,7 @@ export const WeekPicker = ({date, onChange}) => {
   return (
     <View style={styles.row}>
       <IconButton
+        isRepeatable
         icon={ChevronLeft}
         label={t('timesheet.previousWeek')}
         onPress={() => onChange(addWeeks(date, -1))}
@@ -48,6 +49,7 @@ export const WeekPicker = ({date, onChange}) => {
         </AppText>
       </Touchable>
       <IconButton
+        isRepeatable
         icon={ChevronRight}
         label={t('timesheet.nextWeek')}
         onPress={() => onChange(addWeeks(date, 1))}
