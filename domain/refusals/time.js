@@ -24,6 +24,11 @@ export const TIME_REFUSALS = {
     status: 409,
     message: 'Stop the timer before changing its date or duration.',
   },
+  timer_stopped: {
+    status: 409,
+    message:
+      'This timer was already stopped on another device, so its time was kept. You can delete the entry in your timesheet.',
+  },
   timer_unconfirmed: {
     status: 409,
     message:

@@ -30,6 +30,8 @@ const entryQuery = createListQuery({
   running: booleanParameter,
 });
 
+const removalQuery = z.object({running: booleanParameter.optional()});
+
 const summaryQuery = z.object({projectId: idField});
 
 export const timeEntryRoutes = [
@@ -72,6 +74,7 @@ export const timeEntryRoutes = [
     method: 'delete',
     path: '/time-entries/:id',
     roles: ALL_ROLES,
+    query: removalQuery,
     run: deleteTimeEntry,
   },
   {

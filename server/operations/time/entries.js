@@ -101,8 +101,12 @@ export async function updateTimeEntry(context, {id, ...changes}) {
   return entry;
 }
 
-export async function deleteTimeEntry(context, {id}) {
+/** With `running`, deletes only a timer, so that a stale device cannot delete the entry that it became. */
+export async function deleteTimeEntry(context, {id, running}) {
   const entry = await lockEditableEntry(context, id);
+  if (running && !isTimerRunning(entry)) {
+    throw new Refusal('timer_stopped');
+  }
   await context.store.timeEntries.remove(entry);
   await announceEntryChange(context, entry);
 }

@@ -3,18 +3,18 @@ import {formatDuration} from '@kaambahi/domain/time/durations';
 import _ from 'lodash';
 import {useSelector} from 'react-redux';
 import {useTranslation} from '~context/TranslationContext';
-import {clients} from '~redux/slices/clientsSlice';
+import {isTimerDiscard} from '~redux/queue/operations';
+import {selectParentName} from '~redux/slices/commentsSlice';
 import {projects} from '~redux/slices/projectsSlice';
 import {tasks} from '~redux/slices/tasksSlice';
 
-// The record's own copy of a name outlives the member's access to the project.
+// The record's own copy of a name outlives the member's access to its source.
 const selectParentNames = (state, record) =>
   _.compact([
     projects.selectEntities(state)[record.projectId]?.name ??
       record.projectName,
-    tasks.selectEntities(state)[record.taskId ?? record.parentId]?.title ??
-      record.taskTitle,
-    clients.selectEntities(state)[record.parentId]?.name,
+    tasks.selectEntities(state)[record.taskId]?.title ?? record.taskTitle,
+    selectParentName(state, record) ?? record.parentName,
   ]).join(' · ');
 
 const SUMMARISERS = {
@@ -46,9 +46,10 @@ export function useOperationSummary(operation) {
   const {resource, method, record} = operation;
   const parentNames = useSelector(state => selectParentNames(state, record));
   const {title, detail, typedText} = SUMMARISERS[resource](operation, t);
+  const labelKey = isTimerDiscard(operation) ? 'discard' : method;
 
   return {
-    label: t(`unsent.labels.${resource}.${method}`),
+    label: t(`unsent.labels.${resource}.${labelKey}`),
     title,
     subtitle: _.compact([parentNames, detail]).join(' · '),
     typedText,

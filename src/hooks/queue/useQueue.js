@@ -7,6 +7,7 @@ import {
   selectSenderStatus,
   selectUnsentOperations,
 } from '~redux/queue/queueSlice';
+import {selectCanSaveAsNew} from '~redux/queue/savingAsNew';
 import {useActions} from '../data/useActions';
 
 const SLOW_SEND_MS = 2000;
@@ -16,6 +17,9 @@ export const useQueueActions = () => useActions(queueActions);
 export const useRefusedOperations = () => useSelector(selectRefusedOperations);
 
 export const useUnsentOperations = () => useSelector(selectUnsentOperations);
+
+export const useCanSaveAsNew = operation =>
+  useSelector(state => selectCanSaveAsNew(state, operation));
 
 /** `isDelayed` stays false during a quick send, so that a save does not flash the banner. */
 export function useQueueStatus() {

@@ -91,7 +91,7 @@ const updateEntry = (openedEntry, changes) => async (dispatch, getState) => {
 const deleteEntry = entry => async (dispatch, getState) => {
   assertWeekUnlocked(selectOwnWeek(getState(), entry.date));
   assertUnbilled(entry);
-  await dispatch(timeEntries.queueRemove(entry.id));
+  await dispatch(timeEntries.queueRemove(entry.id, entry));
 };
 
 /** Never refused here. The server returns the minutes that do not fit. */

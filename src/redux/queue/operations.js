@@ -42,6 +42,9 @@ export const mergeChanges = (operation, changes, localChanges) => ({
 
 export const isCreate = operation => operation.method === 'create';
 
+export const isTimerDiscard = ({method, record}) =>
+  method === 'remove' && Boolean(record.timerStartedAt);
+
 /** Returns the values of foreign keys, such as `taskId`, in a body or a filter. */
 export const getReferencedIds = fields =>
   _.filter(fields, (value, name) => name.endsWith('Id'));

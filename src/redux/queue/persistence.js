@@ -7,6 +7,7 @@ import {
   selectAllOperations,
   selectIsQueueLoaded,
 } from './queueSlice';
+import {dropSupersededChanges} from './superseding';
 
 export const persistQueue = queueStorage =>
   persistReducer(
@@ -33,7 +34,9 @@ const readIfNotLoaded =
       return;
     }
     try {
-      dispatch(queueLoaded(await persistence.queueStorage.readOperations()));
+      const operations = await persistence.queueStorage.readOperations();
+      // Version 1.0.0 stored superseded changes.
+      dispatch(queueLoaded(dropSupersededChanges(operations)));
     } catch (error) {
       throw createStorageError('storage_read_failed', error);
     }

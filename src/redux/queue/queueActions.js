@@ -8,16 +8,17 @@ import {
   recoverQueue,
 } from './persistence';
 import {findResource} from './replay';
+import {requeueAsCreate} from './savingAsNew';
 import {replaceOperation, requeueOperation} from './transitions';
 
 function reviseOperation(operation, changes, state) {
   const revised = mergeChanges(operation, changes);
-  return isCreate(revised)
-    ? {
-        ...revised,
-        ...describeCreate(findResource(revised), revised.fields, state),
-      }
-    : revised;
+  if (!isCreate(revised)) {
+    return revised;
+  }
+  const {record} = describeCreate(findResource(revised), revised.fields, state);
+  // The earlier record supplies names whose source has left the cache.
+  return {...revised, record: _.defaults(record, revised.record)};
 }
 
 export const clearMemberQueue = memberId =>
@@ -39,6 +40,13 @@ export const queueActions = {
         requeueOperation(operations, key, operation =>
           reviseOperation(operation, changes, getState()),
         ),
+      ),
+    ),
+
+  saveOperationAsNew: (key, changes) => (dispatch, getState) =>
+    dispatch(
+      commitQueueChange(operations =>
+        requeueAsCreate(operations, key, changes, getState()),
       ),
     ),
 

@@ -97,8 +97,12 @@ function createQueuedWrites(resource) {
       return record;
     },
 
-    queueRemove: id => (dispatch, getState) =>
-      dispatch(enqueueOperation(describeChange(getState(), 'remove', id))),
+    /** `shownRecord` is what the member chose to remove, if the cache may have changed since. */
+    queueRemove: (id, shownRecord) => (dispatch, getState) => {
+      const properties = describeChange(getState(), 'remove', id);
+      const record = shownRecord ?? properties.record;
+      return dispatch(enqueueOperation({...properties, record}));
+    },
 
     /** `results` holds a create body for each record that replaces `recordId`. */
     queueAction:

@@ -1,7 +1,13 @@
 import _ from 'lodash';
 import {RESOURCES} from '../resources';
 import {resourcesChanged, writeConfirmed} from '../slices/syncSlice';
-import {buildOperation, describeCreate} from './operations';
+import {completeOperation} from './completion';
+import {
+  buildOperation,
+  describeCreate,
+  isCreate,
+  isTimerDiscard,
+} from './operations';
 import {applyQueueChange} from './persistence';
 import {refuseOperation, replaceOperation} from './transitions';
 
@@ -12,11 +18,15 @@ const RETRYABLE_STATUSES = [401, 408, 429, 502, 503, 504];
 export const findResource = operation =>
   _.find(RESOURCES, {name: operation.resource});
 
-function callService(services, {key, resource, method, recordId, fields}) {
+function callService(services, operation) {
+  const {key, resource, method, recordId, fields} = operation;
   const service = services[resource];
   const config = {headers: {'Idempotency-Key': key}};
   if (method === 'create') {
     return service.create(fields, config);
+  }
+  if (isTimerDiscard(operation)) {
+    return service.discardTimer(recordId, config);
   }
   return method === 'remove'
     ? service.remove(recordId, config)
@@ -50,7 +60,7 @@ const handleSuccess = (operation, response) => async (dispatch, getState) => {
   dispatch(writeConfirmed([]));
   await dispatch(
     applyQueueChange(operations =>
-      replaceOperation(operations, operation.key, refusedCreates),
+      completeOperation(operations, operation, {records, refusedCreates}),
     ),
   );
 };
@@ -77,6 +87,12 @@ const handleFailure = (operation, error) => async dispatch => {
       ),
     );
     throw error;
+  }
+  // A refusal suggests that the cached record is out of date.
+  if (!isCreate(operation)) {
+    await dispatch(
+      findResource(operation).fetchRecord(operation.recordId),
+    ).catch(_.noop);
   }
   const problem = _.pick(error, ['status', 'code', 'detail', 'params']);
   await dispatch(

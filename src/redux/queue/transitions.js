@@ -5,6 +5,7 @@ import {
   isCreate,
   mergeChanges,
 } from './operations';
+import {dropSupersededChanges} from './superseding';
 
 // Each transition takes the list of operations and returns the next one.
 
@@ -15,7 +16,7 @@ export const replaceOperation = (operations, key, replacements) =>
     operation.key === key ? replacements : operation,
   );
 
-const convertToCreates = ({memberId, queuedAt, results}, problem) =>
+export const convertToCreates = ({memberId, queuedAt, results}, problem) =>
   results.map(result =>
     buildOperation(memberId, {...result, queuedAt, problem}),
   );
@@ -51,7 +52,7 @@ function mergeIntoCreate(create, operation) {
     : [mergeChanges(create, operation.fields, operation.localChanges)];
 }
 
-/** Leaves one create, with the latest values, for each record that the server never had. */
+/** Returns one of `creates`, with the latest values, for each record that the server never had. */
 function mergeByRecord(refusedOperations) {
   const createsById = new Map();
   const others = [];
@@ -71,7 +72,7 @@ function mergeByRecord(refusedOperations) {
       others.push(operation);
     }
   }
-  return [...createsById.values(), ...others];
+  return {creates: [...createsById.values()], others};
 }
 
 /** Appends `operation`, or merges it into the refused create of its record. */
@@ -89,7 +90,25 @@ export function appendOperation(operations, operation) {
         refusedCreate.key,
         mergeIntoCreate(refusedCreate, operation),
       )
-    : [...operations, operation];
+    : dropSupersededChanges([...operations, operation]);
+}
+
+function refuseCreate(operations, create, problem) {
+  const dependents = findDependents(operations, create);
+  const {creates, others} = mergeByRecord([
+    {...create, problem},
+    ...dependents.map(dependent => ({
+      ...dependent,
+      problem: DEPENDENCY_PROBLEM,
+    })),
+  ]);
+  // The others keep their positions, which say which change to a record is the later.
+  const markedOperations = operations.flatMap(operation =>
+    dependents.includes(operation)
+      ? _.filter(others, {key: operation.key})
+      : operation,
+  );
+  return replaceOperation(markedOperations, create.key, creates);
 }
 
 /** Marks the operation at `key`, and its dependents, as refused. */
@@ -106,18 +125,19 @@ export function refuseOperation(operations, key, problem) {
       convertToCreates(refused, problem),
     );
   }
-  const dependents = findDependents(operations, refused);
-  return replaceOperation(
-    _.difference(operations, dependents),
-    key,
-    mergeByRecord([
-      {...refused, problem},
-      ...dependents.map(dependent => ({
-        ...dependent,
-        problem: DEPENDENCY_PROBLEM,
-      })),
-    ]),
+  return dropSupersededChanges(
+    isCreate(refused)
+      ? refuseCreate(operations, refused, problem)
+      : replaceOperation(operations, key, [{...refused, problem}]),
   );
+}
+
+/** Time on a task follows that task to another project. */
+function followProject(dependent, {record: {projectId, projectName}}) {
+  const {fields} = dependent;
+  return fields?.taskId && fields.projectId !== projectId
+    ? mergeChanges(dependent, {projectId}, {projectName})
+    : dependent;
 }
 
 /** Moves the operation at `key`, as `revise` returns it, and its dependents to the end of the queue. */
@@ -127,10 +147,12 @@ export function requeueOperation(operations, key, revise = _.identity) {
     return operations;
   }
   const dependents = findDependents(operations, refused);
+  const revised = revise(refused);
   return [
     ..._.difference(operations, [refused], dependents),
-    ...[revise(refused), ...dependents].map(
-      ({problem, serverErrorCount, ...operation}) => operation,
-    ),
+    ...[
+      revised,
+      ...dependents.map(dependent => followProject(dependent, revised)),
+    ].map(({problem, serverErrorCount, ...operation}) => operation),
   ];
 }

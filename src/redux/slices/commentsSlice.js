@@ -1,7 +1,14 @@
 import {commentListing} from '@kaambahi/domain/listings/comments';
 import {MAX_PAGE_SIZE} from '@kaambahi/domain/limits';
 import {createQueuedResource} from '../queue/queuedResource';
+import {clients} from './clientsSlice';
 import {selectMember} from './sessionSlice';
+import {tasks} from './tasksSlice';
+
+/** A queued comment keeps a copy, because its task or client may leave the cache before it is refused. */
+export const selectParentName = (state, {parentId}) =>
+  tasks.selectEntities(state)[parentId]?.title ??
+  clients.selectEntities(state)[parentId]?.name;
 
 export const comments = createQueuedResource({
   name: 'comments',
@@ -14,12 +21,19 @@ export const comments = createQueuedResource({
     email: null,
     createdAt: new Date().toISOString(),
     editedAt: null,
+    parentName: selectParentName(state, fields),
     ...fields,
   }),
 });
 
+const updateComment = (id, changes) => (dispatch, getState) => {
+  const comment = comments.selectEntities(getState())[id];
+  const parentName = comment && selectParentName(getState(), comment);
+  return dispatch(comments.queueUpdate(id, changes, {parentName}));
+};
+
 export const commentActions = {
   createComment: comments.queueCreate,
-  updateComment: comments.queueUpdate,
+  updateComment,
   deleteComment: comments.queueRemove,
 };

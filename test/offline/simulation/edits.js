@@ -1,7 +1,6 @@
 import {addMinutes} from '@kaambahi/domain/calendar';
-import {ENTRY_FIELDS} from '@kaambahi/domain/time/entries';
-import {splitTimer} from '@kaambahi/domain/time/timer';
 import _ from 'lodash';
+import {timeActions} from '~redux/actions/timeActions';
 import {comments} from '~redux/slices/commentsSlice';
 import {tasks} from '~redux/slices/tasksSlice';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
@@ -15,7 +14,7 @@ import {timeEntries} from '~redux/slices/timeEntriesSlice';
 // The last day of 2026-W53 and the first of 2027-W01.
 const DATES = ['2027-01-03', '2027-01-04'];
 // 21:00 in India on the first date, so that a long timer crosses both midnight and the week.
-const TIMER_START = '2027-01-03T15:30:00.000Z';
+export const TIMER_START = '2027-01-03T15:30:00.000Z';
 
 export const TEXT_FIELDS = {
   tasks: 'title',
@@ -86,36 +85,39 @@ async function removeEntry(step) {
 export const findTimer = device =>
   _.find(listRecords(device, timeEntries), 'timerStartedAt');
 
+export const buildStopEdit = (timer, random) => ({
+  resource: 'timeEntries',
+  method: 'stop',
+  recordId: timer.id,
+  marker: timer.note,
+  minutes: random.pickItem([45, 360]),
+});
+
 export async function stopTimer({device, random}) {
   const timer = findTimer(device);
-  const minutes = random.pickItem([45, 360]);
-  const stoppedAt = addMinutes(timer.timerStartedAt, minutes);
+  const edit = buildStopEdit(timer, random);
   await device.dispatch(
-    timeEntries.queueAction({
-      method: 'stop',
-      recordId: timer.id,
-      fields: {stoppedAt},
-      results: splitTimer(timer, stoppedAt).map(entry =>
-        _.pick(entry, ['id', ...ENTRY_FIELDS]),
-      ),
-    }),
+    timeActions.stopTimer(
+      timer,
+      addMinutes(timer.timerStartedAt, edit.minutes),
+    ),
   );
-  return {
-    resource: 'timeEntries',
-    method: 'stop',
-    recordId: timer.id,
-    marker: timer.note,
-    minutes,
-  };
+  return edit;
 }
 
-async function startTimer(step) {
+export async function startTimer(step) {
   const edit = await createRecord(step, timeEntries, {
     projectId: step.project.id,
     timerStartedAt: TIMER_START,
     billable: false,
   });
   return {...edit, method: 'start'};
+}
+
+// A cleared cache hides the running timer, and another start would end it early.
+export function canStartTimer(savedEdits) {
+  const counts = _.countBy(savedEdits, 'method');
+  return counts.start === counts.stop;
 }
 
 function toggleTimer(step) {
@@ -125,9 +127,7 @@ function toggleTimer(step) {
   if (findTimer(step.device)) {
     return stopTimer(step);
   }
-  // A cleared cache hides the running timer, and another start would end it early.
-  const counts = _.countBy(step.savedEdits, 'method');
-  return counts.start === counts.stop ? startTimer(step) : undefined;
+  return canStartTimer(step.savedEdits) ? startTimer(step) : undefined;
 }
 
 export const EDITS = [
@@ -136,6 +136,7 @@ export const EDITS = [
   createComment,
   createEntry,
   createEntry,
+  updateEntry,
   updateEntry,
   removeEntry,
   toggleTimer,

@@ -5,6 +5,7 @@ import {createApiClient} from '../../support/apiClient.js';
 import {failAsFullDisk} from '../support/androidStorage.js';
 import {revokeSession} from '../support/testDevice.js';
 import {EDITS} from './edits.js';
+import {discardStaleTimer, sendTimerLate} from './timerEvents.js';
 
 // Each event takes the simulation and the actor, `{device, account, usesTimer}`, whose turn it is.
 
@@ -101,6 +102,8 @@ export const EVENTS = [
   ...Array(3).fill(sendQueue),
   ...Array(2).fill(toggleWeekLock),
   ...Array(2).fill(toggleConnection),
+  ...Array(2).fill(discardStaleTimer),
+  sendTimerLate,
   saveOnFullDisk,
   restartApp,
   crashDuringSend,

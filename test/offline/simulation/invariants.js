@@ -21,23 +21,35 @@ const listAppliedWrites = deliveries =>
     'key',
   );
 
+const listRefusedBodies = device =>
+  device.getRefused().map(({fields}) => JSON.stringify(fields));
+
+/** A device's later edit to a record replaces one that was refused. */
+function isSuperseded(edit, savedEdits) {
+  const {device, recordId} = edit;
+  const lastEdit = _.findLast(
+    savedEdits,
+    other => other.recordId === recordId && other.device === device,
+  );
+  return (
+    lastEdit !== edit &&
+    device.proxy.deliveries.some(
+      ({status, url, body}) =>
+        status > 401 &&
+        (url.endsWith(recordId) || body?.includes(`"id":"${recordId}"`)),
+    )
+  );
+}
+
 function assertTextEditIsKept(edit, {savedEdits, appliedWrites, records}) {
-  const {marker, device, resource, recordId} = edit;
+  const {marker, device, resource} = edit;
   const outcomeCount = [
     ..._.map(appliedWrites, 'body'),
-    ...device.getRefused().map(({fields}) => JSON.stringify(fields)),
+    ...listRefusedBodies(device),
   ].filter(body => body?.includes(marker)).length;
-  // A later edit is merged into a refused create, and replaces its text.
-  const isSuperseded =
-    _.findLast(
-      savedEdits,
-      other => other.recordId === recordId && other.device === device,
-    ) !== edit &&
-    device.proxy.deliveries.some(
-      ({status, body}) => status > 401 && body?.includes(`"id":"${recordId}"`),
-    );
   assert.ok(
-    outcomeCount === 1 || (outcomeCount === 0 && isSuperseded),
+    outcomeCount === 1 ||
+      (outcomeCount === 0 && isSuperseded(edit, savedEdits)),
     `${resource} ${edit.method} ${marker} has outcomeCount=${outcomeCount}`,
   );
   assert.ok(
@@ -45,10 +57,12 @@ function assertTextEditIsKept(edit, {savedEdits, appliedWrites, records}) {
   );
 }
 
-function assertRemovalIsKept({device, resource, recordId}, {records}) {
+function assertRemovalIsKept(edit, {savedEdits, records}) {
+  const {device, resource, recordId} = edit;
   assert.ok(
     !_.some(records[resource], {id: recordId}) ||
-      _.some(device.getRefused(), {method: 'remove', recordId}),
+      _.some(device.getRefused(), {method: 'remove', recordId}) ||
+      isSuperseded(edit, savedEdits),
     `The removal of recordId=${recordId} was lost`,
   );
 }
@@ -98,6 +112,28 @@ function assertServerMatchesWrites({savedEdits, appliedWrites, records}) {
   assert.deepEqual(omitTimers(texts), omitTimers(expectedTexts));
 }
 
+/** An edit that is applied, or could be retried, after a device's later edit would reverse that one. */
+function assertEditsKeepTheirOrder(device, {savedEdits, appliedWrites}) {
+  const bodies = [
+    ..._.map(appliedWrites, 'body'),
+    // Reversed, because the member may retry them in any order.
+    ...listRefusedBodies(device).reverse(),
+  ];
+  const updates = savedEdits.filter(
+    edit => edit.device === device && edit.method === 'update',
+  );
+  _.forEach(_.groupBy(updates, 'recordId'), (edits, recordId) => {
+    const positions = edits
+      .map(({marker}) => bodies.findIndex(body => body?.includes(marker)))
+      .filter(position => position >= 0);
+    assert.deepEqual(
+      positions,
+      _.sortBy(positions),
+      `An earlier edit follows a later one for recordId=${recordId}`,
+    );
+  });
+}
+
 async function assertDeviceMatchesServer({device, account}) {
   const records = await fetchRecords(account);
   assert.deepEqual(device.getUnsent(), []);
@@ -127,6 +163,7 @@ export async function assertInvariants(simulation) {
     'A save that was reported as failed was sent',
   );
   for (const actor of actors) {
+    assertEditsKeepTheirOrder(actor.device, outcome);
     await assertDeviceMatchesServer(actor);
   }
 }

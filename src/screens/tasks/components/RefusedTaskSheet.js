@@ -2,9 +2,10 @@ import {FormSheet} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useTaskForm} from '~hooks/tasks/useTaskForm';
 import {TaskFields} from './TaskFields';
+import {TaskProjectField} from './TaskProjectField';
 
 /** Edits a task that the server refused, before it is sent again. */
-export const RefusedTaskSheet = ({record, onSave, onClose}) => {
+export const RefusedTaskSheet = ({title, record, isNew, onSave, onClose}) => {
   const {t} = useTranslation();
   const form = useTaskForm({
     task: record,
@@ -15,9 +16,10 @@ export const RefusedTaskSheet = ({record, onSave, onClose}) => {
   return (
     <FormSheet
       form={form}
-      title={t('tasks.edit')}
+      title={title}
       submitLabel={t('tasks.save')}
       onClose={onClose}>
+      {isNew && <TaskProjectField selectedLabel={record.projectName} />}
       <TaskFields />
     </FormSheet>
   );

@@ -6,8 +6,8 @@ import {useTranslation} from '~context/TranslationContext';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 import {useCachedProject} from '~hooks/projects/useProjects';
 import {useTaskForm} from '~hooks/tasks/useTaskForm';
-import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TaskFields} from './TaskFields';
+import {TaskProjectField} from './TaskProjectField';
 
 /** Returns null unless the member can change the project's members. */
 function useAddMemberAction(projectId) {
@@ -40,12 +40,6 @@ export const TaskForm = ({title, task, presets}) => {
   });
   const addMemberAction = useAddMemberAction(form.values.projectId);
 
-  function clearUnavailableAssignee(projectId, project) {
-    if (!project.memberIds.includes(form.values.assigneeId)) {
-      form.setValue('assigneeId', null);
-    }
-  }
-
   return (
     <FormPage
       form={form}
@@ -53,9 +47,7 @@ export const TaskForm = ({title, task, presets}) => {
       subtitle={fixedProject?.name}
       submitLabel={t('tasks.save')}>
       <Card>
-        {!fixedProjectId && (
-          <ProjectField name="projectId" onChange={clearUnavailableAssignee} />
-        )}
+        {!fixedProjectId && <TaskProjectField />}
         <TaskFields addMemberAction={addMemberAction} />
       </Card>
     </FormPage>

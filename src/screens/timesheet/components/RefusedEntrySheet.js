@@ -3,7 +3,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useEntryForm} from '~hooks/time/useEntryForm';
 import {EntryFields} from './EntryFields';
 
-export const RefusedEntrySheet = ({record, onSave, onClose}) => {
+export const RefusedEntrySheet = ({title, record, onSave, onClose}) => {
   const {t} = useTranslation();
   const form = useEntryForm(record, async ({changes}) => {
     await onSave(changes);
@@ -13,7 +13,7 @@ export const RefusedEntrySheet = ({record, onSave, onClose}) => {
   return (
     <FormSheet
       form={form}
-      title={t('time.sheet.saved.title')}
+      title={title}
       submitLabel={t('time.save')}
       onClose={onClose}>
       <EntryFields entry={record} />

@@ -1,23 +1,29 @@
-import {useQueueActions} from '~hooks/queue/useQueue';
+import {useTranslation} from '~context/TranslationContext';
+import {useCanSaveAsNew, useQueueActions} from '~hooks/queue/useQueue';
 import {RefusedTaskSheet} from '~screens/tasks/components/RefusedTaskSheet';
 import {RefusedEntrySheet} from '~screens/timesheet/components/RefusedEntrySheet';
 import {RefusedCommentSheet} from './RefusedCommentSheet';
 
-const SHEETS = {
-  tasks: RefusedTaskSheet,
-  comments: RefusedCommentSheet,
-  timeEntries: RefusedEntrySheet,
+const EDITORS = {
+  tasks: {Sheet: RefusedTaskSheet, titleKey: 'tasks.edit'},
+  comments: {Sheet: RefusedCommentSheet, titleKey: 'unsent.editComment'},
+  timeEntries: {Sheet: RefusedEntrySheet, titleKey: 'time.sheet.saved.title'},
 };
 
 /** Edits what a refused operation holds, and queues it again. */
 export const OperationEditor = ({operation, onClose}) => {
-  const {editOperation} = useQueueActions();
-  const Sheet = SHEETS[operation.resource];
+  const {t} = useTranslation();
+  const {editOperation, saveOperationAsNew} = useQueueActions();
+  const savesAsNew = useCanSaveAsNew(operation);
+  const saveOperation = savesAsNew ? saveOperationAsNew : editOperation;
+  const {Sheet, titleKey} = EDITORS[operation.resource];
 
   return (
     <Sheet
+      title={t(savesAsNew ? 'unsent.saveAsNew' : titleKey)}
       record={operation.record}
-      onSave={changes => editOperation(operation.key, changes)}
+      isNew={savesAsNew || operation.method === 'create'}
+      onSave={changes => saveOperation(operation.key, changes)}
       onClose={onClose}
     />
   );

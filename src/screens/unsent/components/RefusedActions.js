@@ -1,10 +1,11 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {StyleSheet, View} from 'react-native';
 import {TextButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useQueueActions} from '~hooks/queue/useQueue';
+import {useCanSaveAsNew, useQueueActions} from '~hooks/queue/useQueue';
 import {spacing} from '~theme';
 
 // A running timer has no duration to edit until it is stopped.
@@ -15,6 +16,7 @@ export const RefusedActions = ({operation, onEdit}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {retryOperation, discardOperation} = useQueueActions();
+  const canSaveAsNew = useCanSaveAsNew(operation);
 
   async function confirmDiscard() {
     const isConfirmed = await dialogs.confirm({
@@ -32,8 +34,8 @@ export const RefusedActions = ({operation, onEdit}) => {
     <View style={styles.actions}>
       {isEditable(operation) && (
         <TextButton
-          label={t('common.edit')}
-          icon={Pencil}
+          label={t(canSaveAsNew ? 'unsent.saveAsNew' : 'common.edit')}
+          icon={canSaveAsNew ? CopyPlus : Pencil}
           onPress={() => onEdit(operation)}
         />
       )}

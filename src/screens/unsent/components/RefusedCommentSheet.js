@@ -3,7 +3,7 @@ import {FormSheet, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecordForm} from '~hooks/forms/useRecordForm';
 
-export const RefusedCommentSheet = ({record, onSave, onClose}) => {
+export const RefusedCommentSheet = ({title, record, onSave, onClose}) => {
   const {t} = useTranslation();
   const form = useRecordForm({
     record,
@@ -16,7 +16,7 @@ export const RefusedCommentSheet = ({record, onSave, onClose}) => {
   return (
     <FormSheet
       form={form}
-      title={t('unsent.editComment')}
+      title={title}
       submitLabel={t('common.save')}
       onClose={onClose}>
       <TextField
