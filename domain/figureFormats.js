@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import _ from 'lodash';
 
 const RUPEE_UNITS = [
@@ -17,4 +18,4 @@ export function formatCompactRupees(amount) {
 
 /** Formats 0.6667 as `66.7%`, and a rate with nothing to divide by (null) as a dash. */
 export const formatRate = rate =>
-  rate === null ? '–' : `${_.round(rate * 100, 1)}%`;
+  rate === null ? '–' : `${Big(rate).times(100).round(1)}%`;

@@ -16,6 +16,7 @@ for (const [amount, expected] of [
 
 for (const [rate, expected] of [
   [0.6667, '66.7%'],
+  [23 / 80, '28.8%'],
   [0, '0%'],
   [null, '–'],
 ]) {

@@ -1,8 +1,18 @@
 import _ from 'lodash';
 
-/** Returns a fraction with four decimals, or null when `whole` is zero. */
-const calculateRate = (part, whole) =>
-  whole === 0 ? null : _.round(part / whole, 4);
+const calculateRate = (part, whole) => (whole === 0 ? null : part / whole);
+
+// These rates are exact, or null with nothing to divide by. Display them, because a second rounding can be wrong.
+export const getUtilisation = ({billableMinutes, minutes}) =>
+  calculateRate(billableMinutes, minutes);
+
+export const getCompletionRate = ({completedCount, taskCount}) =>
+  calculateRate(completedCount, taskCount);
+
+export const getOnTimeRate = ({onTimeCount, lateCount}) =>
+  calculateRate(onTimeCount, onTimeCount + lateCount);
+
+const roundRate = rate => (rate === null ? null : _.round(rate, 4));
 
 /** Totals rows of `{minutes, billableMinutes}`. */
 export function summariseHours(rows) {
@@ -12,7 +22,7 @@ export function summariseHours(rows) {
     minutes,
     billableMinutes,
     nonBillableMinutes: minutes - billableMinutes,
-    utilisation: calculateRate(billableMinutes, minutes),
+    utilisation: roundRate(getUtilisation({billableMinutes, minutes})),
   };
 }
 
@@ -20,16 +30,16 @@ export function summariseHours(rows) {
 export function summariseTasks(rows) {
   const completedCount = _.sumBy(rows, 'completedCount');
   const openCount = _.sumBy(rows, 'openCount');
-  const onTimeCount = _.sumBy(rows, 'onTimeCount');
-  const lateCount = _.sumBy(rows, 'lateCount');
-  const taskCount = completedCount + openCount;
-  return {
-    taskCount,
+  const counts = {
+    taskCount: completedCount + openCount,
     completedCount,
     openCount,
-    onTimeCount,
-    lateCount,
-    completionRate: calculateRate(completedCount, taskCount),
-    onTimeRate: calculateRate(onTimeCount, onTimeCount + lateCount),
+    onTimeCount: _.sumBy(rows, 'onTimeCount'),
+    lateCount: _.sumBy(rows, 'lateCount'),
+  };
+  return {
+    ...counts,
+    completionRate: roundRate(getCompletionRate(counts)),
+    onTimeRate: roundRate(getOnTimeRate(counts)),
   };
 }

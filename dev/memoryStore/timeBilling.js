@@ -43,11 +43,11 @@ export function createTimeBillingStores(getTable) {
   const listApprovedEntries = (orgId, filter) =>
     _.filter(listUnbilledEntries(orgId, filter), 'approved');
 
-  const addUnbilledWork = project => ({
+  const addUnbilledWork = (project, to) => ({
     ...project,
     clientName: findById('clients', project.clientId).name,
     work: sumByFields(
-      listApprovedEntries(project.orgId, {projectId: project.id}),
+      listApprovedEntries(project.orgId, {projectId: project.id, to}),
       ['memberId', 'taskId'],
     ),
   });
@@ -60,11 +60,11 @@ export function createTimeBillingStores(getTable) {
       lockApprovedEntries: listApprovedEntries,
       sumUnbilled: (orgId, filter) =>
         sumByFields(listUnbilledEntries(orgId, filter), WORK_FIELDS),
-      listUnbilledProjects: orgId =>
+      listUnbilledProjects: (orgId, {to}) =>
         getTable('projects')
           .list({orgId})
           .filter(isBillable)
-          .map(addUnbilledWork)
+          .map(project => addUnbilledWork(project, to))
           .filter(({work}) => work.length > 0),
       findLatestInvoice: (orgId, projectId) =>
         findLatest(documents.list({orgId, projectId}), holdsTime),

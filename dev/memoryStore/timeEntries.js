@@ -45,8 +45,12 @@ export function createTimeEntryStores(getTable) {
         const others = _.reject(entries.list({weekId, date}), {id});
         return week && {status: week.status, loggedMinutes: sumMinutes(others)};
       },
-      sumByMember(orgId, projectId) {
-        const matches = entries.list({orgId, projectId});
+      sumByMember(orgId, projectId, taskId) {
+        const matches = entries.list({
+          orgId,
+          projectId,
+          ...(taskId && {taskId}),
+        });
         return _.map(
           _.groupBy(_.filter(matches, 'minutes'), 'memberId'),
           (group, memberId) => ({memberId, ...sumEntries(group)}),

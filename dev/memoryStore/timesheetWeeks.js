@@ -50,6 +50,11 @@ export function createTimesheetWeekStores(getTable) {
       memberName: name,
       status: week.status,
       minutes: sumMinutes(listEntries(week)),
+      invitedAt: getTable('history').find({
+        recordId: id,
+        action: 'member_invited',
+      })?.createdAt,
+      firstWeekStart: _.min(_.map(weeks.list({memberId: id}), 'startDate')),
     };
   }
 

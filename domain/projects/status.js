@@ -12,6 +12,16 @@ export const TASK_PRIORITIES = ['low', 'normal', 'high'];
 export const isProjectOpen = project =>
   OPEN_PROJECT_STATUSES.includes(project.status);
 
+/** Returns a project's `statusBeforeArchive` once its status is `status`. */
+export function resolveStatusBeforeArchive(project, status) {
+  if (status !== 'archived') {
+    return null;
+  }
+  return project.status === 'archived'
+    ? project.statusBeforeArchive
+    : project.status;
+}
+
 /** An unfinished task of a completed or archived project is not open. */
 export const isTaskOpen = task =>
   task.status !== 'done' && OPEN_PROJECT_STATUSES.includes(task.projectStatus);

@@ -38,6 +38,12 @@ export const TIME_REFUSALS = {
     status: 409,
     message: 'This week is {{status}}, so its time is locked.',
   },
+  week_in_future: {
+    status: 422,
+    field: 'date',
+    message:
+      'The week of {{week}} has not started, so it cannot hold time yet.',
+  },
   week_not_own: {status: 403, message: 'You can submit only your own week.'},
   week_has_running_timer: {
     status: 409,

@@ -32,10 +32,16 @@ const memberIdsField = createListField(createIdField('Choose a member.'), {
   maxMessage: `A project can have at most ${MAX_MEMBER_COUNT} members.`,
 }).transform(ids => _.uniq(ids));
 
+const rateChangesField = z.record(
+  idField,
+  allowBlank(amountField),
+  'Send rates by member id.',
+);
+
 /** Rates by member id. A blank rate is dropped, so that the project's applies. */
-const memberRatesField = z
-  .record(idField, allowBlank(amountField), 'Send rates by member id.')
-  .transform(rates => _.omitBy(rates, _.isNull));
+const memberRatesField = rateChangesField.transform(rates =>
+  _.omitBy(rates, _.isNull),
+);
 
 export const projectRatesSchema = z.object({
   hourlyRate: allowBlank(amountField),
@@ -60,4 +66,18 @@ export const projectSchema = z
     ...requireValidFields('startDate', 'endDate'),
   });
 
-export const projectChangesSchema = createChangesSchema(projectSchema);
+/** Unlike `memberIds` and `memberRates`, the added fields keep what others changed meanwhile. */
+export const projectChangesSchema = createChangesSchema(projectSchema)
+  .extend({
+    addMemberIds: memberIdsField.optional(),
+    removeMemberIds: memberIdsField.optional(),
+    changeMemberRates: rateChangesField.optional(),
+  })
+  .refine(
+    changes =>
+      _.isEmpty(_.intersection(changes.addMemberIds, changes.removeMemberIds)),
+    {
+      path: ['removeMemberIds'],
+      error: 'A member cannot be both added and removed.',
+    },
+  );

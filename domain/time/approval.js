@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {Refusal} from '../refusals/index.js';
 import {isAdmin} from '../roles.js';
-import {assertWeekUnlocked} from './entries.js';
+import {assertWeekStarted, assertWeekUnlocked} from './entries.js';
 import {getWeekRange} from './weeks.js';
 
 // Here a week has `projects`: `{id, memberIds}` for each project with time in it.
@@ -51,13 +51,21 @@ export function assertSubmittable(week, timer) {
   }
 }
 
-export function applySubmission(week, timer) {
+export function applySubmission(week, timer, today) {
+  assertWeekStarted(week, today);
   assertSubmittable(week, timer);
-  return {...week, status: 'submitted', approverId: null, reason: null};
+  return {
+    ...week,
+    status: 'submitted',
+    approverId: null,
+    reason: null,
+    previousReason: week.reason,
+  };
 }
 
-export function applyApproval(week, member) {
+export function applyApproval(week, member, today) {
   assertDecidable(week, member);
+  assertWeekStarted(week, today);
   if (!canApproveWeek(week, member)) {
     throw new Refusal('week_already_signed_off');
   }

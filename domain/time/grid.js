@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {sumMinutes} from './entries.js';
+import {getActivityKey, sumMinutes} from './entries.js';
 import {listWeekDates} from './weeks.js';
 
 const ROW_FIELDS = [
@@ -9,8 +9,6 @@ const ROW_FIELDS = [
   'taskTitle',
   'billable',
 ];
-
-const getRowKey = ({projectId, taskId}) => `${projectId}/${taskId}`;
 
 const groupByDates = (entries, dates) =>
   dates.map(date => {
@@ -25,7 +23,7 @@ export const groupByDay = (entries, date) =>
 /** Returns a row for each project and task in `entries`, with its days in the week of `date`. */
 export function buildGridRows(entries, date) {
   const dates = listWeekDates(date);
-  const rows = _.map(_.groupBy(entries, getRowKey), (rowEntries, key) => {
+  const rows = _.map(_.groupBy(entries, getActivityKey), (rowEntries, key) => {
     const days = groupByDates(rowEntries, dates);
     return {
       key,

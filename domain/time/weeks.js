@@ -60,7 +60,10 @@ export const buildOpenWeek = (memberId, date) => ({
   approvedProjectIds: [],
   approverId: null,
   reason: null,
+  previousReason: null,
 });
+
+export const isInFutureWeek = (date, today) => date > getWeekRange(today).to;
 
 export const isWeekLocked = ({status}) =>
   status === 'submitted' || status === 'approved';
@@ -70,3 +73,8 @@ export const isWeekReturned = ({reason}) => reason !== null;
 
 export const hasUnsubmittedTime = week =>
   !isWeekLocked(week) && week.minutes > 0;
+
+/** A returned week needs an answer even when all its time has been removed. */
+export const needsSubmission = (week, today) =>
+  (hasUnsubmittedTime(week) || isWeekReturned(week)) &&
+  !isInFutureWeek(week.startDate, today);

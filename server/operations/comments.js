@@ -51,9 +51,9 @@ export const buildComment = (context, fields) =>
     kind: 'note',
     mailId: null,
     email: null,
+    createdAt: context.now,
     ...fields,
     authorId: context.member?.id ?? null,
-    createdAt: context.now,
     editedAt: null,
   });
 
@@ -93,15 +93,18 @@ async function lockOwnNote(context, id) {
   return comment;
 }
 
-export async function createComment(context, fields) {
-  const {store, orgId} = context;
+export async function createComment(context, {writtenAt, ...fields}) {
+  const {store, orgId, now} = context;
   const isOnTask = fields.parentType === 'task';
   if (isOnTask) {
     // Locked so that a concurrent deletion gives 404, not a foreign key violation.
     await store.tasks.lock(orgId, fields.parentId);
   }
   const parent = await requireVisibleParent(context, fields);
-  const note = buildComment(context, fields);
+  const note = buildComment(context, {
+    ...fields,
+    createdAt: _.min([writtenAt, now]),
+  });
 
   await store.comments.insert(note);
   if (isOnTask) {

@@ -32,7 +32,7 @@ const entryQuery = createListQuery({
 
 const removalQuery = z.object({running: booleanParameter.optional()});
 
-const summaryQuery = z.object({projectId: idField});
+const summaryQuery = z.object({projectId: idField, taskId: idField.optional()});
 
 export const timeEntryRoutes = [
   {

@@ -17,6 +17,7 @@ const toValues = project => [
   project.startDate,
   project.endDate,
   project.memberRates,
+  project.statusBeforeArchive,
 ];
 
 export const createProjectStore = db => ({
@@ -83,15 +84,16 @@ export const createProjectStore = db => ({
   insert: project =>
     db.execute(
       `INSERT INTO projects (org_id, id, client_id, name, status, member_ids, budget_hours,
-         hourly_rate, start_date, end_date, member_rates)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+         hourly_rate, start_date, end_date, member_rates, status_before_archive)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
       toValues(project),
     ),
 
   update: project =>
     db.execute(
       `UPDATE projects SET client_id = $3, name = $4, status = $5, member_ids = $6,
-         budget_hours = $7, hourly_rate = $8, start_date = $9, end_date = $10, member_rates = $11
+         budget_hours = $7, hourly_rate = $8, start_date = $9, end_date = $10, member_rates = $11,
+         status_before_archive = $12
        WHERE org_id = $1 AND id = $2`,
       toValues(project),
     ),

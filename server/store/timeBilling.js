@@ -35,7 +35,7 @@ export const createTimeBillingStore = db => ({
     ),
 
   /** Lists unarchived client projects with approved, unbilled `work`, summed by member and task. */
-  listUnbilledProjects: orgId =>
+  listUnbilledProjects: (orgId, {to}) =>
     db.queryPreparedRows(
       `SELECT p.id, p.name, to_json(p.member_ids) AS member_ids, p.hourly_rate, p.member_rates,
          (SELECT name FROM clients WHERE id = p.client_id) AS client_name,
@@ -44,6 +44,7 @@ export const createTimeBillingStore = db => ({
          SELECT e.member_id AS "memberId", e.task_id AS "taskId", sum(e.minutes) AS minutes
          FROM time_entries e
          WHERE e.org_id = $1 AND e.project_id = p.id AND e.billable AND NOT e.billed
+           AND e.date <= $2
            -- Few weeks are unapproved, so this is faster than a join.
            AND e.week_id NOT IN (
              SELECT id FROM timesheet_weeks
@@ -51,7 +52,7 @@ export const createTimeBillingStore = db => ({
          GROUP BY 1, 2) s
        WHERE p.org_id = $1 AND p.client_id IS NOT NULL AND p.status <> 'archived'
        GROUP BY p.id`,
-      [orgId],
+      [orgId, to],
     ),
 
   /** Returns the project's last uncancelled document that has billed time. */

@@ -90,14 +90,15 @@ export const createTimeEntryStore = db => ({
       [weekId, date, id],
     ),
 
-  sumByMember: (orgId, projectId) =>
+  sumByMember: (orgId, projectId, taskId) =>
     db.queryRows(
       `SELECT member_id, sum(minutes) AS minutes,
          coalesce(sum(minutes) FILTER (WHERE billable), 0) AS billable_minutes
        FROM time_entries
        WHERE org_id = $1 AND project_id = $2 AND minutes IS NOT NULL
+         AND ($3::uuid IS NULL OR task_id = $3)
        GROUP BY member_id`,
-      [orgId, projectId],
+      [orgId, projectId, taskId],
     ),
 
   insert: entry =>

@@ -80,7 +80,10 @@ export const createTimesheetWeekStore = db => ({
   listUnsubmitted: (orgId, {startDate, managerId}) =>
     db.queryRows(
       `SELECT m.id AS member_id, m.name AS member_name, coalesce(w.status, 'open') AS status,
-         (SELECT coalesce(sum(minutes), 0) FROM time_entries WHERE week_id = w.id) AS minutes
+         (SELECT coalesce(sum(minutes), 0) FROM time_entries WHERE week_id = w.id) AS minutes,
+         (SELECT min(created_at) FROM history
+          WHERE record_id = m.id::text AND action = 'member_invited') AS invited_at,
+         (SELECT min(start_date) FROM timesheet_weeks WHERE member_id = m.id) AS first_week_start
        FROM members m
        LEFT JOIN timesheet_weeks w ON w.member_id = m.id AND w.start_date = $2
        WHERE m.org_id = $1 AND m.active AND coalesce(w.status, 'open') IN ('open', 'rejected')
@@ -104,10 +107,11 @@ export const createTimesheetWeekStore = db => ({
   save: week =>
     db.send(
       `INSERT INTO timesheet_weeks (org_id, id, member_id, start_date, status,
-         approved_project_ids, approver_id, reason)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+         approved_project_ids, approver_id, reason, previous_reason)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
        ON CONFLICT (id) DO UPDATE
-       SET status = $5, approved_project_ids = $6, approver_id = $7, reason = $8`,
+       SET status = $5, approved_project_ids = $6, approver_id = $7, reason = $8,
+         previous_reason = $9`,
       [
         week.orgId,
         week.id,
@@ -117,6 +121,7 @@ export const createTimesheetWeekStore = db => ({
         week.approvedProjectIds,
         week.approverId,
         week.reason,
+        week.previousReason,
       ],
     ),
 });

@@ -6,5 +6,6 @@ export const createTimeEntryService = http => ({
     http.post(`/time-entries/${id}/stop`, fields, config),
   discardTimer: (id, config) =>
     http.delete(`/time-entries/${id}`, {...config, params: {running: true}}),
-  getSummary: projectId => http.get('/time-entries/summary', {projectId}),
+  getSummary: (projectId, taskId) =>
+    http.get('/time-entries/summary', {projectId, taskId}),
 });

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import _ from 'lodash';
 import {generateGstin} from '../support/accounts.js';
 import {PAYMENT_DETAILS} from '../support/paymentLinks.js';
+import {START_TIME} from '../support/server.js';
 import {describePostgres} from '../support/suites.js';
 import {startTimer} from '../support/time.js';
 import {
@@ -161,9 +162,13 @@ describePostgres('bad values', server => {
 
   it('gives no server error for a timer that spans the allowed years', async () => {
     const {projectMember, project} = company;
-    const instants = ['2000-01-01T00:00:00+23:59', '2099-12-31T23:59:59-23:59'];
+    const earliest = '2000-01-01T00:00:00+23:59';
+    const latest = '2099-12-31T23:59:59-23:59';
 
-    for (const [startedAt, stoppedAt] of [instants, [...instants].reverse()]) {
+    for (const [startedAt, stoppedAt] of [
+      [earliest, latest],
+      [START_TIME, earliest],
+    ]) {
       const {id} = await startTimer(projectMember, project, startedAt);
       const {status} = await projectMember.send(
         'POST',

@@ -12,7 +12,7 @@ import {createCompany} from './support/company.js';
 import {sendSample} from './support/requests.js';
 import {listFieldPaths, POLICY_ROUTES} from './support/routes.js';
 
-const REFERENCE_FIELD = /((?<!upi)Id|Ids|Url|memberRates)$/;
+const REFERENCE_FIELD = /((?<!upi)Id|Ids|Url|[mM]emberRates)$/;
 // Only a draft's lines can bill time. Elsewhere the field is dropped.
 const DROPPED_REFERENCE = /(credit-notes|recurring-rules).*timeLineId$/;
 
@@ -31,6 +31,8 @@ async function createReferences(company) {
     memberId,
     memberIds: [memberId],
     memberRates: {[memberId]: 100},
+    addMemberIds: [memberId],
+    changeMemberRates: {[memberId]: 100},
     assigneeId: memberId,
     clientId: client.id,
     projectId: project.id,
@@ -61,6 +63,8 @@ const listReferencePaths = route =>
     .filter(
       path =>
         REFERENCE_FIELD.test(path) &&
+        // Removing someone who is not on the project changes nothing.
+        path !== 'body.removeMemberIds' &&
         !DROPPED_REFERENCE.test(`${route.name} ${path}`),
     );
 

@@ -86,6 +86,16 @@ describeApi('approving a week that spans two managers', server => {
     });
   });
 
+  it('keeps the earlier reason when it is submitted again', async () => {
+    await decideWeek(manager, 'reject', {reason: 'Too long'});
+    await submitWeek(member);
+
+    assertFields(await manager.get(getWeekPath(member)), {
+      reason: null,
+      previousReason: 'Too long',
+    });
+  });
+
   it('requires a reason for a rejection', () =>
     assertFieldError(decideWeek(manager, 'reject', {reason: ' '}), 'reason'));
 

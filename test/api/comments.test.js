@@ -41,6 +41,26 @@ describeApi('comments', server => {
     });
   });
 
+  const addDatedComment = writtenAt =>
+    assignee.post('/comments', {
+      parentType: 'task',
+      parentId: task.id,
+      body: 'Done',
+      writtenAt,
+    });
+
+  it('dates a comment when it was written', async () => {
+    const writtenAt = '2027-01-05T04:00:00.000Z';
+
+    assertFields(await addDatedComment(writtenAt), {createdAt: writtenAt});
+  });
+
+  it('dates no comment in the future', async () => {
+    assertFields(await addDatedComment('2027-02-01T00:00:00.000Z'), {
+      createdAt: START_TIME,
+    });
+  });
+
   it('pages one thread, newest first', async () => {
     await addNote(admin, client);
     for (const body of ['First', 'Second', 'Third']) {

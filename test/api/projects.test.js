@@ -40,6 +40,14 @@ describeApi('projects', server => {
     });
   });
 
+  it('remembers its status while it is archived', async () => {
+    const path = `/projects/${(await createProject(admin, {status: 'completed'})).id}`;
+    await admin.patch(path, {status: 'archived'});
+    await admin.patch(path, {name: 'Store'});
+
+    assertFields(await admin.get(path), {statusBeforeArchive: 'completed'});
+  });
+
   for (const [field, value] of Object.entries({
     name: ' ',
     status: 'paused',

@@ -14,6 +14,19 @@ describeApi('time entries', server => {
     ({admin, manager, member, project, task} = await createTimeTeam(server));
   });
 
+  it("totals a task's time for a manager who is not on its project", async () => {
+    await logTime(member, project, {taskId: task.id, minutes: 180});
+    await logTime(member, project);
+    const outsider = await addMember(server, admin, 'manager');
+
+    assertFields(
+      await outsider.get(
+        `/time-entries/summary?projectId=${project.id}&taskId=${task.id}`,
+      ),
+      {minutes: 180},
+    );
+  });
+
   it('derives the ISO week from the date', async () => {
     const entry = await logTime(member, project, {
       date: '2027-01-01',

@@ -5,9 +5,10 @@ import {
   readWeekStatus,
   submitWeek,
 } from '../support/time.js';
+import {createProject} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
 
-let manager, member, project, task;
+let admin, manager, member, project, task;
 
 async function submitWeekOf(date) {
   await logTime(member, project, {taskId: task.id, date});
@@ -15,7 +16,7 @@ async function submitWeekOf(date) {
 }
 
 test.beforeEach(async ({app, server}) => {
-  ({manager, member, project, task} = await createTimeTeam(server));
+  ({admin, manager, member, project, task} = await createTimeTeam(server));
   await submitWeekOf('2027-01-07');
   await app.signIn(manager);
 });
@@ -62,11 +63,39 @@ test('approves only the selected weeks', async ({app, page}) => {
   ]);
 });
 
-test('shows who has not submitted last week', async ({app}) => {
+test('opens last week of someone who has not submitted it', async ({app}) => {
   await logTime(member, project, {date: '2026-12-30'});
   await app.openMenuEntry('Approvals');
 
   await app.tapFilter('Not submitted');
+  await app.tapText('Logged, not submitted');
 
-  await app.expectText('Logged, not submitted');
+  await app.expectText('1h billable');
+});
+
+test('lists a week that waits for another approver under Approved', async ({
+  app,
+}) => {
+  const otherProject = await createProject(admin, {
+    memberIds: [member.member.id],
+  });
+  await logTime(member, otherProject, {date: '2026-12-30'});
+  await submitWeekOf('2026-12-30');
+  await manager.post(`${getWeekPath(member, '2026-12-30')}/approve`);
+  await app.openMenuEntry('Approvals');
+
+  await app.tapFilter('Approved');
+
+  await app.expectText('Waiting for others');
+});
+
+test('shows why a resubmitted week was sent back', async ({app}) => {
+  await manager.post(`${getWeekPath(member)}/reject`, {
+    reason: 'Monday is missing',
+  });
+  await submitWeek(member);
+
+  await app.tapText('1 week to approve');
+
+  await app.expectText('Monday is missing');
 });

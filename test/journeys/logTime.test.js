@@ -1,5 +1,6 @@
 import {addMember, createAdmin} from '../support/accounts.js';
 import {createTimeTeam, logTime} from '../support/time.js';
+import {createProject, createTask} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
 
 const SUMMARY_URL = /summary/;
@@ -79,4 +80,24 @@ test('a project without a cached summary shows its total offline', async ({
   await openTimeTabOffline(app, project);
 
   await app.expectText('Total1h 35m');
+});
+
+test('Recent work tells same-named tasks apart by project', async ({
+  app,
+  server,
+}) => {
+  const {manager, member, project, task} = await createTimeTeam(server);
+  const otherProject = await createProject(manager, {
+    name: 'Store',
+    memberIds: [member.member.id],
+  });
+  const otherTask = await createTask(manager, {projectId: otherProject.id});
+  await logTime(member, otherProject, {taskId: otherTask.id});
+  await logTime(member, project, {taskId: task.id});
+  await app.signIn(member);
+  await app.tapButton('Log time');
+
+  await app.tapFilter(`${task.title} · Store`);
+
+  await expect(app.getButton('Project: Store')).toBeVisible();
 });

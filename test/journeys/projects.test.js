@@ -1,6 +1,8 @@
+import {addMember} from '../support/accounts.js';
 import {createClient, createInvoice} from '../support/billing.js';
 import {createProjectTeam} from '../support/projectTeam.js';
 import {TODAY} from '../support/server.js';
+import {logTime} from '../support/time.js';
 import {getCard, openProject} from './support/boardSteps.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -160,4 +162,17 @@ test('My tasks lists the most urgent first', async ({app}) => {
     'Page A',
   ]);
   await app.expectAccessible();
+});
+
+test("a manager who is not on the project sees a task's total time", async ({
+  app,
+  server,
+}) => {
+  const task = await team.addTask();
+  await logTime(team.member, team.project, {taskId: task.id, minutes: 180});
+  await openProject(app, await addMember(server, team.admin, 'manager'));
+
+  await getCard(app.page, task.title).click();
+
+  await app.expectText('Time · 3h');
 });

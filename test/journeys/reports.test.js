@@ -91,14 +91,15 @@ test('a member sees only their own hours and tasks', async ({app, server}) => {
   const meera = await addMember(server, admin, 'member');
   const {projectId} = await createTask(admin, {assigneeId: meera.member.id});
   const entry = {projectId, date: TODAY, minutes: 90};
-  await meera.post('/time-entries', {...entry, billable: true});
+  await meera.post('/time-entries', {...entry, minutes: 60, billable: true});
+  await meera.post('/time-entries', {...entry, minutes: 50, billable: false});
   await admin.post('/time-entries', {...entry, billable: false});
 
   await openReports(app, meera);
 
   await expect(app.page.getByRole('tab')).toHaveText(['Hours', 'Tasks']);
   await expect(
-    app.page.getByRole('img', {name: 'Utilisation: 100%'}),
+    app.page.getByRole('img', {name: 'Utilisation: 54.5%'}),
   ).toBeVisible();
   await app.expectAccessible();
 });

@@ -78,6 +78,18 @@ test('sends the minutes that a full day cannot take to Needs attention', async (
   await expect.poll(() => listMinutes(member)).toEqual([40, 1400, 20]);
 });
 
+test('does not report a stop on a full day as logged', async ({app}) => {
+  await logTime(member, project, {minutes: 1440});
+  await startTimer(member, project, toIndiaInstant('11:00'));
+  await app.expectText('24h');
+
+  await app.tapButton('Stop timer');
+
+  await app.expectText(
+    'Timer stopped. Its 1h could not be logged, and needs your attention.',
+  );
+});
+
 test('does not submit a week whose time needs attention', async ({app}) => {
   await logTime(member, project, {minutes: 1440});
   await startTimer(member, project, toIndiaInstant('11:00'));

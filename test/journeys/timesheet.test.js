@@ -217,3 +217,34 @@ test('Home leads to an old week that was rejected', async ({app}) => {
 
   await app.expectText('2h 15m');
 });
+
+test('a rejected week is submitted after its time is removed', async ({
+  app,
+}) => {
+  const {id} = await logTime(member, project);
+  await submitWeek(member);
+  await manager.post(`${getWeekPath(member)}/reject`, {
+    reason: 'You were on leave',
+  });
+  await member.delete(`/time-entries/${id}`);
+  await app.openMenuEntry('Timesheet');
+  await app.expectText('No time logged in this week.');
+
+  await app.tapButton('Submit week');
+  await app.tapDialogButton('Submit');
+
+  await expect.poll(() => readWeekStatus(member)).toBe('submitted');
+});
+
+test('an approved entry that is opened from its task says why it is locked', async ({
+  app,
+}) => {
+  await logTime(member, project, {taskId: task.id, date: '2026-10-05'});
+  await submitWeek(member, '2026-10-05');
+  await manager.post(`${getWeekPath(member, '2026-10-05')}/approve`);
+  await app.tapText(task.title);
+
+  await app.tapText('5 Oct 2026');
+
+  await app.expectText('This week is locked');
+});

@@ -141,6 +141,34 @@ test('an entry on a project archived meanwhile moves to another project', async 
   await expect.poll(sumServerMinutes).toBe(90);
 });
 
+test("an edit to an archived project's task is saved as new in another project", async ({
+  app,
+  server,
+}) => {
+  const {manager, member, project, task} = await createTimeTeam(server);
+  await createProject(manager, {
+    name: 'Support',
+    memberIds: [member.member.id],
+  });
+  await app.signIn(member);
+  await app.tapText(task.title);
+  await app.tapButton('Edit task');
+  await app.setOffline(true);
+  await app.fillField('Title', 'Draw the sitemap');
+  await app.tapButton('Save task');
+  await manager.patch(`/projects/${project.id}`, {status: 'archived'});
+  await openNeedsAttention(app);
+
+  await app.tapButton('Save as new');
+  await app.chooseOption('Project', 'Support');
+  await app.tapDialogButton('Save task');
+
+  await app.expectText('Everything has been sent.');
+  expect((await member.get('/tasks?open=true')).items).toMatchObject([
+    {title: 'Draw the sitemap', projectName: 'Support'},
+  ]);
+});
+
 test('a refused entry is discarded after a confirmation', async ({
   app,
   server,

@@ -1,4 +1,6 @@
 import {canManageProject} from '@kaambahi/domain/projects/access';
+import {toAbsoluteChanges} from '@kaambahi/domain/projects/memberChanges';
+import {resolveStatusBeforeArchive} from '@kaambahi/domain/projects/status';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import {projectSchema} from '@kaambahi/domain/schemas/projects';
@@ -55,7 +57,11 @@ export async function createProject(context, fields) {
   await requireActiveMembers(context, memberIds);
   await requireRatedMembers(context, fields);
 
-  const project = buildRecord(context, {...fields, memberIds});
+  const project = buildRecord(context, {
+    ...fields,
+    memberIds,
+    statusBeforeArchive: null,
+  });
   await context.store.projects.insert(project);
   announceProjectChange(
     context,
@@ -72,14 +78,22 @@ export async function updateProject(context, {id, ...changes}) {
   if (!canManageProject(member, current)) {
     throw new Refusal('project_manager_required');
   }
-  const project = applyChanges(projectSchema, current, changes);
+  const project = applyChanges(
+    projectSchema,
+    current,
+    toAbsoluteChanges(current, changes),
+  );
+  project.statusBeforeArchive = resolveStatusBeforeArchive(
+    current,
+    project.status,
+  );
   if (project.clientId && project.clientId !== current.clientId) {
     await requireActiveClient(context, project.clientId);
   }
   const addedIds = _.difference(project.memberIds, current.memberIds);
   const removedIds = _.difference(current.memberIds, project.memberIds);
   await requireActiveMembers(context, addedIds);
-  await requireRatedMembers(context, changes);
+  await requireRatedMembers(context, project);
 
   await store.projects.update(project);
   await store.tasks.unassignUnfinished(orgId, id, removedIds);

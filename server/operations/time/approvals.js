@@ -69,6 +69,7 @@ export async function submitWeek(context, {id}) {
   const week = applySubmission(
     current,
     await store.timeEntries.findRunning(current.memberId),
+    context.today,
   );
   await notifyOfWeek(
     context,
@@ -81,7 +82,7 @@ export async function submitWeek(context, {id}) {
 
 export async function approveWeek(context, {id}) {
   const current = await lockWeek(context, id);
-  const week = applyApproval(current, context.member);
+  const week = applyApproval(current, context.member, context.today);
   if (week.status === 'approved') {
     await notifyOfWeek(context, week, 'week_approved');
   } else {

@@ -1,4 +1,8 @@
-import {buildOpenWeek, getWeekId} from '@kaambahi/domain/time/weeks';
+import {
+  buildOpenWeek,
+  getWeekId,
+  isInFutureWeek,
+} from '@kaambahi/domain/time/weeks';
 import {buildRecord} from '../records.js';
 
 export const buildEntry = (context, fields) =>
@@ -11,13 +15,17 @@ export const buildEntry = (context, fields) =>
   });
 
 /** Returns the day that `entry` must fit, creating its week if needed. The caller holds the member's lock. */
-export async function loadDay({store}, entry) {
+export async function loadDay({store, today}, entry) {
+  const {orgId, memberId, date} = entry;
+  const isFutureWeek = isInFutureWeek(date, today);
   const day = await store.timeEntries.findDay(entry);
   if (day) {
-    return {week: {status: day.status}, loggedMinutes: day.loggedMinutes};
+    const {status, loggedMinutes} = day;
+    return {week: {status}, isFutureWeek, loggedMinutes};
   }
-  const {orgId, memberId, date} = entry;
   const week = {...buildOpenWeek(memberId, date), orgId};
-  await store.timesheetWeeks.save(week);
-  return {week, loggedMinutes: 0};
+  if (!isFutureWeek) {
+    await store.timesheetWeeks.save(week);
+  }
+  return {week, isFutureWeek, loggedMinutes: 0};
 }

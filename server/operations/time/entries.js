@@ -11,6 +11,7 @@ import {summariseShares} from '@kaambahi/domain/time/shares';
 import {getTimerFields} from '@kaambahi/domain/time/timer';
 import {fetchPage} from '../paging.js';
 import {requireVisibleProject} from '../projects/access.js';
+import {requireRecord} from '../records.js';
 import {
   announceEntryChange,
   announceTimeChange,
@@ -33,12 +34,16 @@ export const getTimeEntry = async (context, {id}) =>
     await context.store.timeEntries.find(context.orgId, id),
   );
 
-/** Totals a project's time. A member sees no other person's share. */
-export async function getTimeSummary(context, {projectId}) {
+/** Totals the time on a project, or on one of its tasks. A member sees no other person's share. */
+export async function getTimeSummary(context, {projectId, taskId}) {
   const {store, orgId, member} = context;
   await requireVisibleProject(context, projectId);
+  if (taskId) {
+    const task = await store.tasks.find(orgId, taskId);
+    requireRecord(task?.projectId === projectId, 'time_task_mismatch');
+  }
   const summary = summariseShares(
-    await store.timeEntries.sumByMember(orgId, projectId),
+    await store.timeEntries.sumByMember(orgId, projectId, taskId),
   );
   return {
     ...summary,

@@ -1,11 +1,13 @@
+import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {timesheetWeekListing} from '@kaambahi/domain/listings/timesheetWeeks';
 import {addFields} from '@kaambahi/domain/objects';
+import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {canApproveWeek, isWeekApprover} from '@kaambahi/domain/time/approval';
 import {
   addWeeks,
   buildOpenWeek,
   getWeekId,
-  getWeekStart,
+  getWeekRange,
   parseWeekId,
 } from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
@@ -41,17 +43,59 @@ async function buildEmptyWeek({store, orgId}, id) {
   };
 }
 
+const loadWeek = async (context, id) =>
+  (await context.store.timesheetWeeks.find(context.orgId, id)) ??
+  buildEmptyWeek(context, id);
+
+const isOwnerOrApprover = (week, member) =>
+  week.memberId === member.id || isWeekApprover(week, member);
+
 export async function requireVisibleWeek(context, id) {
-  const {store, orgId, member} = context;
-  const week =
-    (await store.timesheetWeeks.find(orgId, id)) ??
-    (await buildEmptyWeek(context, id));
-  const isVisible = week.memberId === member.id || isWeekApprover(week, member);
-  return requireRecord(isVisible && week);
+  const week = await loadWeek(context, id);
+  return requireRecord(isOwnerOrApprover(week, context.member) && week);
 }
 
-export const getWeek = async (context, {id}) =>
-  presentWeek(await requireVisibleWeek(context, id), context.member);
+/** The owner has no invitation, and a member may log time from before theirs. */
+const getJoiningDate = ({invitedAt, firstWeekStart}, today) =>
+  _.min([invitedAt && getIndiaDate(invitedAt), firstWeekStart, today]);
+
+/** Lists who has not submitted the week of `date`, which is last week by default. */
+export async function listUnsubmittedWeeks(
+  {store, orgId, member, today},
+  {date = addWeeks(today, -1)},
+) {
+  const {from: startDate, to: endDate} = getWeekRange(date);
+  const rows = await store.timesheetWeeks.listUnsubmitted(orgId, {
+    startDate,
+    ...getViewerScope(member),
+  });
+  const items = _.sortBy(rows, row => row.memberName.toLowerCase())
+    .filter(row => getJoiningDate(row, today) <= endDate)
+    .map(({invitedAt, firstWeekStart, ...week}) => ({
+      ...week,
+      id: getWeekId(week.memberId, startDate),
+      startDate,
+    }));
+  return {items, next: null};
+}
+
+async function isListedAsUnsubmitted(context, {id, startDate}) {
+  const {items} = await listUnsubmittedWeeks(context, {date: startDate});
+  return _.some(items, {id});
+}
+
+/** A manager may also open a week that they see as unsubmitted, but not read another approver's reason. */
+export async function getWeek(context, {id}) {
+  const {member} = context;
+  const week = await loadWeek(context, id);
+  if (isOwnerOrApprover(week, member)) {
+    return presentWeek(week, member);
+  }
+  requireRecord(
+    hasFinanceRole(member) && (await isListedAsUnsubmitted(context, week)),
+  );
+  return presentWeek({...week, reason: null, previousReason: null}, member);
+}
 
 export async function listWeeks(
   {store, orgId, member},
@@ -66,24 +110,4 @@ export async function listWeeks(
     }),
   );
   return {...page, items: page.items.map(week => presentWeek(week, member))};
-}
-
-/** Lists who has not submitted the week of `date`, which is last week by default. */
-export async function listUnsubmittedWeeks(
-  {store, orgId, member, today},
-  {date = addWeeks(today, -1)},
-) {
-  const startDate = getWeekStart(date);
-  const weeks = await store.timesheetWeeks.listUnsubmitted(orgId, {
-    startDate,
-    ...getViewerScope(member),
-  });
-  const items = _.sortBy(weeks, week => week.memberName.toLowerCase()).map(
-    week => ({
-      ...week,
-      id: getWeekId(week.memberId, startDate),
-      startDate,
-    }),
-  );
-  return {items, next: null};
 }

@@ -11,16 +11,20 @@ import _ from 'lodash';
 import {insertDraft} from '../documents/drafts.js';
 import {createId, requireRecord} from '../records.js';
 import {reserveTime} from './reservations.js';
-import {loadLineDefaults} from './unbilled.js';
+import {getLastBillableDate, loadLineDefaults} from './unbilled.js';
 
-async function lockCharges({store, orgId}, project, {from, to, groupBy}) {
+async function lockCharges(
+  {store, orgId, today},
+  project,
+  {from, to, groupBy},
+) {
   if (!project.clientId) {
     throw new Refusal('project_client_missing');
   }
   const entries = await store.timeBilling.lockApprovedEntries(orgId, {
     projectId: project.id,
     from,
-    to,
+    to: getLastBillableDate(today, to),
   });
   if (entries.length === 0) {
     throw new Refusal('no_hours_to_bill');

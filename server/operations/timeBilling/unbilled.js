@@ -1,6 +1,7 @@
 import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import {canManageProject} from '@kaambahi/domain/projects/access';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
+import {getWeekRange} from '@kaambahi/domain/time/weeks';
 import {
   calculateWorkValue,
   hasRates,
@@ -8,6 +9,10 @@ import {
 import {getLineDefaults} from '@kaambahi/domain/timeBilling/lineDefaults';
 import _ from 'lodash';
 import {requireVisibleProject} from '../projects/access.js';
+
+/** Limits a period's last day, `to`, because version 1.0.0 let future weeks be approved. */
+export const getLastBillableDate = (today, to) =>
+  _.min([to, getWeekRange(today).to]);
 
 export async function loadLineDefaults(
   {store, orgId},
@@ -35,11 +40,15 @@ export async function loadLineDefaults(
 
 /** Returns what Bill time would put on a draft. `pendingMinutes` are billable but not yet approved. */
 export async function getProjectUnbilledTime(context, {id, from, to}) {
-  const {store, orgId} = context;
+  const {store, orgId, today} = context;
   const project = await requireVisibleProject(context, id);
   const organisation = await store.organisations.find(orgId);
   const [work, pendingWork] = _.partition(
-    await store.timeBilling.sumUnbilled(orgId, {projectId: id, from, to}),
+    await store.timeBilling.sumUnbilled(orgId, {
+      projectId: id,
+      from,
+      to: getLastBillableDate(today, to),
+    }),
     'approved',
   );
   return {
@@ -62,9 +71,11 @@ const summariseProject = project => ({
  * Totals the approved, billable, unbilled hours of every project, the most valuable
  * first. `unratedProjects` cannot be billed until the caller sets a rate.
  */
-export async function getUnbilledTime({store, orgId, member}) {
+export async function getUnbilledTime({store, orgId, member, today}) {
   const [ratedRows, unratedRows] = _.partition(
-    await store.timeBilling.listUnbilledProjects(orgId),
+    await store.timeBilling.listUnbilledProjects(orgId, {
+      to: getLastBillableDate(today),
+    }),
     project => hasRates(project, project.work),
   );
   const projects = ratedRows

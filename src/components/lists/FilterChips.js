@@ -40,9 +40,9 @@ export const FilterChips = ({options, value, onChange}) => (
     keyboardShouldPersistTaps="handled"
     style={styles.scroller}
     contentContainerStyle={styles.chips}>
-    {options.map(option => (
+    {options.map((option, index) => (
       <Chip
-        key={option.label}
+        key={index}
         option={option}
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: sizes.border,
   },
-  message: {flex: 1, paddingVertical: spacing.sm},
+  message: {flex: 1, marginVertical: spacing.sm},
 });

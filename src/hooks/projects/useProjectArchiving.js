@@ -8,7 +8,7 @@ export function useProjectArchiving(project) {
   const {updateProject} = useProjectActions();
 
   async function saveStatus(status, messageKey) {
-    await updateProject(project.id, {status});
+    await updateProject(project, {status});
     dialogs.showToast({message: t(messageKey)});
   }
 
@@ -23,6 +23,10 @@ export function useProjectArchiving(project) {
         await saveStatus('archived', 'projects.archive.done');
       }
     },
-    restoreProject: () => saveStatus('active', 'projects.restore.done'),
+    restoreProject: () =>
+      saveStatus(
+        project.statusBeforeArchive ?? 'active',
+        'projects.restore.done',
+      ),
   };
 }

@@ -1,13 +1,28 @@
+import {canManageProject} from '@kaambahi/domain/projects/access';
 import {projectSchema} from '@kaambahi/domain/schemas/projects';
+import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useRecordForm} from '../forms/useRecordForm';
 import {useCurrentMember} from '../useSession';
 import {useToday} from '../useToday';
-import {useProjectActions} from './useProjects';
+import {useProjectActions, useProjectUpdate} from './useProjects';
 
 export function useProjectForm({project, onSaved}) {
-  const {createProject, updateProject} = useProjectActions();
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {createProject} = useProjectActions();
+  const updateProject = useProjectUpdate(project);
   const member = useCurrentMember();
   const today = useToday();
+
+  const confirmLeaving = () =>
+    dialogs.confirm({
+      title: t('projects.leave.title'),
+      message: t('projects.leave.message', {name: project.name}),
+      confirmLabel: t('projects.leave.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
 
   return useRecordForm({
     record: project,
@@ -24,6 +39,8 @@ export function useProjectForm({project, onSaved}) {
     },
     createRecord: createProject,
     updateRecord: updateProject,
+    confirmSave: fields =>
+      !project || canManageProject(member, fields) || confirmLeaving(),
     onSaved,
   });
 }

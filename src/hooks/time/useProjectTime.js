@@ -2,6 +2,7 @@ import {addShare, calculateShareChange} from '@kaambahi/domain/time/shares';
 import {createSelector} from '@reduxjs/toolkit';
 import _ from 'lodash';
 import {shallowEqual, useSelector} from 'react-redux';
+import {taskTimeSummary} from '~redux/queries/timeQueries';
 import {selectSenderStatus} from '~redux/queue/queueSlice';
 import {selectMember} from '~redux/slices/sessionSlice';
 import {selectIsOnline} from '~redux/slices/syncSlice';
@@ -49,4 +50,9 @@ export function useProjectTimeSummary(projectId) {
   const {data, request} = useQuery(projectTimeSummary, projectId);
   const unsentShare = useUnsentShare(projectId);
   return {summary: data && addShare(data, unsentShare), request};
+}
+
+export function useTaskTimeSummary({id: taskId, projectId}) {
+  const {data, request} = useQuery(taskTimeSummary, {projectId, taskId});
+  return {summary: data, request};
 }

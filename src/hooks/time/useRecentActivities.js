@@ -1,5 +1,5 @@
 import {isProjectOpen} from '@kaambahi/domain/projects/status';
-import {getActivityName} from '@kaambahi/domain/time/entries';
+import {getActivityKey} from '@kaambahi/domain/time/entries';
 import {createSelector} from '@reduxjs/toolkit';
 import _ from 'lodash';
 import {useSelector} from 'react-redux';
@@ -14,10 +14,10 @@ const isLater = (entry, other) =>
 function findLatestEntries(entries) {
   const entriesByActivity = new Map();
   for (const entry of entries) {
-    const name = getActivityName(entry);
-    const latestEntry = entriesByActivity.get(name);
+    const key = getActivityKey(entry);
+    const latestEntry = entriesByActivity.get(key);
     if (!latestEntry || isLater(entry, latestEntry)) {
-      entriesByActivity.set(name, entry);
+      entriesByActivity.set(key, entry);
     }
   }
   return [...entriesByActivity.values()];

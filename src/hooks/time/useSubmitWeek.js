@@ -13,6 +13,7 @@ export function useSubmitWeek() {
     checkSubmission(week);
     const isConfirmed = await dialogs.confirm({
       title: t('timesheet.submit.title', {
+        context: week.minutes === 0 ? 'empty' : undefined,
         duration: formatDuration(week.minutes),
       }),
       message: t('timesheet.submit.message', {

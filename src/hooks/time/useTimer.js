@@ -1,5 +1,5 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {ACTIVITY_FIELDS, sumMinutes} from '@kaambahi/domain/time/entries';
+import {ACTIVITY_FIELDS} from '@kaambahi/domain/time/entries';
 import _ from 'lodash';
 import {useSelector} from 'react-redux';
 import {useDialogs} from '~context/DialogContext';
@@ -16,17 +16,25 @@ export function useTimer() {
   const confirmStopTime = useConfirmStopTime();
   const timer = useSelector(selectRunningTimer);
 
+  function reportStop({acceptedMinutes, refusedMinutes}) {
+    const durations = {
+      duration: formatDuration(acceptedMinutes),
+      refusedDuration: formatDuration(refusedMinutes),
+    };
+    if (refusedMinutes === 0) {
+      dialogs.showToast({message: t('time.logged', durations)});
+    } else {
+      const key = acceptedMinutes > 0 ? 'time.partlyLogged' : 'time.notLogged';
+      dialogs.showToast({message: t(key, durations), tone: 'warning'});
+    }
+  }
+
   async function stopTimer(tappedAt = new Date().toISOString()) {
     const stoppedAt = await confirmStopTime(timer, tappedAt);
     if (!stoppedAt) {
       return false;
     }
-    const entries = await actions.stopTimer(timer, stoppedAt);
-    dialogs.showToast({
-      message: t('time.logged', {
-        duration: formatDuration(sumMinutes(entries)),
-      }),
-    });
+    reportStop(await actions.stopTimer(timer, stoppedAt));
     return true;
   }
 

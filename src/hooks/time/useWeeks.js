@@ -5,8 +5,8 @@ import {
   addWeeks,
   buildOpenWeek,
   getWeekRange,
-  hasUnsubmittedTime,
   isWeekReturned,
+  needsSubmission,
 } from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
 import {useMemo} from 'react';
@@ -85,9 +85,12 @@ export function useOwnWeek(date) {
 
 /** Returns the member's returned weeks, then their latest past weeks that were never submitted. */
 export function useWeeksToSubmit(previousWeek) {
+  const today = useToday();
   const {records} = useWeekList({memberId: previousWeek.memberId});
   const [returnedWeeks, openWeeks] = _.partition(
-    _.unionBy([previousWeek], records, 'id').filter(hasUnsubmittedTime),
+    _.unionBy([previousWeek], records, 'id').filter(week =>
+      needsSubmission(week, today),
+    ),
     isWeekReturned,
   );
   const pastWeeks = openWeeks.filter(
@@ -111,6 +114,14 @@ export function useCarriedOverRows(week, previousWeek) {
       ),
     [week, previousWeek, projectsById],
   );
+}
+
+/** Returns the `week` of a saved entry. It `isLoading` only if it is too old to be kept on the device. */
+export function useEntryWeek(entry) {
+  const today = useToday();
+  const {record: week, request} = useRecord(timesheetWeeks, entry.weekId);
+  const isOld = entry.date < getFirstOfflineDate(today);
+  return {week, isLoading: !week && isOld && request.isLoading};
 }
 
 /** Returns anyone's week, with the entries that the member may see. */

@@ -1,3 +1,4 @@
+import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {assertSubmittable} from '@kaambahi/domain/time/approval';
 import {
@@ -6,6 +7,7 @@ import {
   assertUnbilled,
   assertWeekUnlocked,
   ENTRY_FIELDS,
+  getAvailableMinutes,
   isTimerRunning,
   sumMinutes,
 } from '@kaambahi/domain/time/entries';
@@ -14,6 +16,7 @@ import {
   buildOpenWeek,
   getWeekId,
   getWeekStart,
+  isInFutureWeek,
 } from '@kaambahi/domain/time/weeks';
 import {createSelector} from '@reduxjs/toolkit';
 import _ from 'lodash';
@@ -43,18 +46,19 @@ function selectOwnWeek(state, date) {
   return cachedWeek ?? buildOpenWeek(memberId, date);
 }
 
-// These apply the server's rules to the cache, so that a bad entry is refused offline too.
-function checkDay(state, entry) {
-  const {id, date} = entry;
-  assertEntryFits(entry, {
-    week: selectOwnWeek(state, date),
-    loggedMinutes: sumMinutes(
-      selectOwnEntries(state).filter(
-        other => other.date === date && other.id !== id,
-      ),
+const selectDay = (state, {id, date}) => ({
+  week: selectOwnWeek(state, date),
+  isFutureWeek: isInFutureWeek(date, getIndiaDate(new Date())),
+  loggedMinutes: sumMinutes(
+    selectOwnEntries(state).filter(
+      other => other.date === date && other.id !== id,
     ),
-  });
-}
+  ),
+});
+
+// These apply the server's rules to the cache, so that a bad entry is refused offline too.
+const checkDay = (state, entry) =>
+  assertEntryFits(entry, selectDay(state, entry));
 
 function checkProject(state, projectId) {
   const project = projects.selectEntities(state)[projectId];
@@ -94,16 +98,28 @@ const deleteEntry = entry => async (dispatch, getState) => {
   await dispatch(timeEntries.queueRemove(entry.id, entry));
 };
 
-/** Never refused here. The server returns the minutes that do not fit. */
-const stopTimer = (timer, stoppedAt) =>
-  timeEntries.queueAction({
-    method: 'stop',
-    recordId: timer.id,
-    fields: {stoppedAt, timerStartedAt: timer.timerStartedAt},
-    results: splitTimer(timer, stoppedAt).map(entry =>
-      _.pick(entry, ['id', ...ENTRY_FIELDS]),
-    ),
-  });
+/**
+ * Never refused here, because the server returns the minutes that do not fit.
+ * Resolves with the `acceptedMinutes` and `refusedMinutes` that the cache predicts.
+ */
+const stopTimer = (timer, stoppedAt) => async (dispatch, getState) => {
+  const entries = splitTimer(timer, stoppedAt);
+  const acceptedMinutes = _.sumBy(entries, entry =>
+    Math.min(entry.minutes, getAvailableMinutes(selectDay(getState(), entry))),
+  );
+  await dispatch(
+    timeEntries.queueAction({
+      method: 'stop',
+      recordId: timer.id,
+      fields: {stoppedAt, timerStartedAt: timer.timerStartedAt},
+      results: entries.map(entry => _.pick(entry, ['id', ...ENTRY_FIELDS])),
+    }),
+  );
+  return {
+    acceptedMinutes,
+    refusedMinutes: sumMinutes(entries) - acceptedMinutes,
+  };
+};
 
 // Refused edits count too, because the lock would stop them from being corrected.
 const selectUnsentEntries = state => [

@@ -19,7 +19,7 @@ export const comments = createQueuedResource({
     kind: 'note',
     authorId: selectMember(state).id,
     email: null,
-    createdAt: new Date().toISOString(),
+    createdAt: fields.writtenAt ?? new Date().toISOString(),
     editedAt: null,
     parentName: selectParentName(state, fields),
     ...fields,
@@ -33,7 +33,8 @@ const updateComment = (id, changes) => (dispatch, getState) => {
 };
 
 export const commentActions = {
-  createComment: comments.queueCreate,
+  createComment: fields =>
+    comments.queueCreate({...fields, writtenAt: new Date().toISOString()}),
   updateComment,
   deleteComment: comments.queueRemove,
 };

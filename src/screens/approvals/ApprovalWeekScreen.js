@@ -17,6 +17,7 @@ const WeekReview = ({week, entries}) => {
   const hiddenProjects = week.projects.filter(
     ({id}) => !entries.some(entry => entry.projectId === id),
   );
+  const isAllHidden = entries.length === 0 && hiddenProjects.length > 0;
   const isUnreviewed = week.canApprove && week.approvedProjectIds.length === 0;
 
   const showEntry = entry =>
@@ -36,6 +37,13 @@ const WeekReview = ({week, entries}) => {
     <>
       <WeekSummary week={week} />
       {!isUnreviewed && <WeekNotice week={week} />}
+      {week.status === 'submitted' && week.previousReason ? (
+        <Notice
+          tone="warning"
+          title={t('approvals.previousReason')}
+          message={week.previousReason}
+        />
+      ) : null}
       {hiddenProjects.length > 0 && (
         <Notice
           tone="neutral"
@@ -44,11 +52,13 @@ const WeekReview = ({week, entries}) => {
           })}
         />
       )}
-      <WeekEntries
-        startDate={week.startDate}
-        entries={entries}
-        onOpen={showEntry}
-      />
+      {!isAllHidden && (
+        <WeekEntries
+          startDate={week.startDate}
+          entries={entries}
+          onOpen={showEntry}
+        />
+      )}
     </>
   );
 };

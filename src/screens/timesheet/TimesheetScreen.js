@@ -1,10 +1,9 @@
 import {
   getWeekStart,
-  hasUnsubmittedTime,
   isWeekLocked,
+  needsSubmission,
 } from '@kaambahi/domain/time/weeks';
 import {Button, Page, RequestState} from '~components';
-import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useSubmitWeek} from '~hooks/time/useSubmitWeek';
 import {useCarriedOverRows, useOwnWeek} from '~hooks/time/useWeeks';
@@ -17,7 +16,6 @@ import {useEntrySheet} from './useEntrySheet';
 
 export const TimesheetScreen = ({navigation, route}) => {
   const {t} = useTranslation();
-  const dialogs = useDialogs();
   const today = useToday();
   const {week, previousWeek, request} = useOwnWeek(route.params?.date ?? today);
   const carriedOverRows = useCarriedOverRows(week, previousWeek);
@@ -27,11 +25,6 @@ export const TimesheetScreen = ({navigation, route}) => {
   const isCurrent = week.startDate === getWeekStart(today);
 
   const logTime = () => openEntry({date: isCurrent ? today : week.startDate});
-  const explainLock = () =>
-    dialogs.alert({
-      title: t('timesheet.locked.title'),
-      message: t(`timesheet.locked.${week.status}`),
-    });
 
   return (
     <Page
@@ -43,7 +36,7 @@ export const TimesheetScreen = ({navigation, route}) => {
       onCreate={isLocked ? undefined : logTime}
       createLabel={t('time.log')}
       footer={
-        hasUnsubmittedTime(week) && (
+        needsSubmission(week, today) && (
           <Button
             variant="primary"
             label={t('timesheet.submit.action')}
@@ -63,7 +56,7 @@ export const TimesheetScreen = ({navigation, route}) => {
           startDate={week.startDate}
           entries={week.entries}
           carriedOverRows={isLocked ? [] : carriedOverRows}
-          onOpen={isLocked ? explainLock : openEntry}
+          onOpen={openEntry}
           onAdd={isLocked ? undefined : openEntry}
           emptyAction={
             isLocked ? undefined : {label: t('time.logFirst'), onPress: logTime}

@@ -1,32 +1,22 @@
-import {useCallback, useState} from 'react';
-import {useDialogs} from '~context/DialogContext';
-import {useTranslation} from '~context/TranslationContext';
+import {useState} from 'react';
 import {EntrySheet} from './components/EntrySheet';
 import {NewEntrySheet} from './components/NewEntrySheet';
+import {SavedEntrySheet} from './components/SavedEntrySheet';
+
+function getSheet({id, minutes, projectId}) {
+  if (id && minutes) {
+    return SavedEntrySheet;
+  }
+  return projectId ? EntrySheet : NewEntrySheet;
+}
 
 /** `openEntry` takes a saved entry, or the first values of a new one. The caller renders `entrySheet`. */
 export function useEntrySheet() {
-  const {t} = useTranslation();
-  const dialogs = useDialogs();
   const [entry, setEntry] = useState(null);
+  const Sheet = entry && getSheet(entry);
 
-  const openEntry = useCallback(
-    values => {
-      if (values.billed) {
-        dialogs.alert({
-          title: t('timeBilling.entryLocked.title'),
-          message: t('timeBilling.entryLocked.message'),
-        });
-      } else {
-        setEntry(values);
-      }
-    },
-    [dialogs, t],
-  );
-
-  const Sheet = entry?.projectId ? EntrySheet : NewEntrySheet;
   return {
-    openEntry,
+    openEntry: setEntry,
     entrySheet: entry && <Sheet entry={entry} onClose={() => setEntry(null)} />,
   };
 }

@@ -1,26 +1,33 @@
+import {isAdmin} from '@kaambahi/domain/roles';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import {useState} from 'react';
 import {EmptyState, RecordList, SearchBox} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useWeekList} from '~hooks/time/useWeeks';
+import {useAllWeeks, useWeekList} from '~hooks/time/useWeeks';
+import {useCurrentMember} from '~hooks/useSession';
 import {WeekRow} from './WeekRow';
 
-export const DecidedWeeks = ({status}) => {
+const SearchableWeeks = ({status, query, onSearch, leadingWeeks = []}) => {
   const {t} = useTranslation();
-  const [query, setQuery] = useState('');
   const list = useWeekList({status, q: query});
+  const partialPill = {label: t('approvals.partlyApproved'), tone: 'info'};
 
   return (
     <RecordList
-      list={list}
+      list={{...list, records: [...leadingWeeks, ...list.records]}}
       header={
         <SearchBox
           value={query}
-          onChange={setQuery}
+          onChange={onSearch}
           placeholder={t('approvals.search')}
         />
       }
-      renderRow={week => <WeekRow week={week} />}
+      renderRow={week => (
+        <WeekRow
+          week={week}
+          pill={week.status === 'submitted' ? partialPill : undefined}
+        />
+      )}
       emptyState={
         <EmptyState
           icon={ClipboardCheck}
@@ -29,4 +36,26 @@ export const DecidedWeeks = ({status}) => {
       }
     />
   );
+};
+
+/** Starts with the weeks that the manager has signed off, and that wait for another approver. */
+const ManagerApprovedWeeks = props => {
+  const member = useCurrentMember();
+  const {records} = useAllWeeks({status: 'submitted', q: props.query});
+  const signedWeeks = records.filter(
+    week => !week.canApprove && week.memberId !== member.id,
+  );
+
+  return <SearchableWeeks {...props} leadingWeeks={signedWeeks} />;
+};
+
+export const DecidedWeeks = ({status}) => {
+  const member = useCurrentMember();
+  const [query, setQuery] = useState('');
+  const Weeks =
+    status === 'approved' && !isAdmin(member)
+      ? ManagerApprovedWeeks
+      : SearchableWeeks;
+
+  return <Weeks status={status} query={query} onSearch={setQuery} />;
 };

@@ -1,11 +1,9 @@
-import {isAdmin} from '@kaambahi/domain/roles';
 import {addWeeks, getWeekStart} from '@kaambahi/domain/time/weeks';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {Card, EmptyState, RecordList} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useUnsubmittedWeekList} from '~hooks/time/useWeeks';
-import {useCurrentMember} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
 import {WeekPicker} from '~screens/timesheet/components/WeekPicker';
 import {WeekRow} from './WeekRow';
@@ -15,8 +13,6 @@ export const UnsubmittedWeeks = () => {
   const today = useToday();
   const [date, setDate] = useState(addWeeks(getWeekStart(today), -1));
   const list = useUnsubmittedWeekList(date);
-  // A manager may not open a week that has no time on their projects.
-  const rowProps = isAdmin(useCurrentMember()) ? {} : {onPress: undefined};
 
   return (
     <RecordList
@@ -32,7 +28,6 @@ export const UnsubmittedWeeks = () => {
           subtitle={t(
             `approvals.unsubmitted.${week.minutes === 0 ? 'empty' : week.status}`,
           )}
-          {...rowProps}
         />
       )}
       emptyState={

@@ -1,5 +1,5 @@
 import {getActivityName, isTimerRunning} from '@kaambahi/domain/time/entries';
-import {hasUnsubmittedTime, isWeekLocked} from '@kaambahi/domain/time/weeks';
+import {isWeekLocked, needsSubmission} from '@kaambahi/domain/time/weeks';
 import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -76,7 +76,7 @@ const HoursCard = memo(({onOpenEntry}) => {
               icon: Plus,
               onPress: () => onOpenEntry({date: today}),
             },
-            hasUnsubmittedTime(week) && {
+            needsSubmission(week, today) && {
               label: t('timesheet.submit.action'),
               icon: Send,
               onPress: () => submitWeek(week),

@@ -1,4 +1,5 @@
 import {formatRate} from '@kaambahi/domain/figureFormats';
+import {getUtilisation} from '@kaambahi/domain/performance';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import Clock from 'lucide-react-native/icons/clock';
 import {EmptyState} from '~components';
@@ -17,7 +18,7 @@ export const HoursReport = ({report}) => {
     values: SERIES_FIELDS.map(field => row[field]),
     caption: t('reports.hours.barCaption', {
       duration: formatDuration(row.billableMinutes),
-      rate: formatRate(row.utilisation),
+      rate: formatRate(getUtilisation(row)),
     }),
   });
 
@@ -28,7 +29,7 @@ export const HoursReport = ({report}) => {
     <>
       <RateSection
         title={t('reports.hours.utilisation')}
-        rate={totals.utilisation}
+        rate={getUtilisation(totals)}
         figures={SERIES_FIELDS.map(field => ({
           label: getLabel(field),
           value: formatDuration(totals[field]),

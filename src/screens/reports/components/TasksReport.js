@@ -1,4 +1,5 @@
 import {formatRate} from '@kaambahi/domain/figureFormats';
+import {getCompletionRate, getOnTimeRate} from '@kaambahi/domain/performance';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import {EmptyState} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -21,8 +22,8 @@ export const TasksReport = ({report}) => {
     values: COMPLETION_FIELDS.map(field => row[field]),
     caption: t('reports.tasks.barCaption', {
       context: row.onTimeRate === null ? 'noOnTimeRate' : undefined,
-      completionRate: formatRate(row.completionRate),
-      onTimeRate: formatRate(row.onTimeRate),
+      completionRate: formatRate(getCompletionRate(row)),
+      onTimeRate: formatRate(getOnTimeRate(row)),
     }),
   });
 
@@ -33,13 +34,13 @@ export const TasksReport = ({report}) => {
     <>
       <RateSection
         title={t('reports.tasks.completionRate')}
-        rate={totals.completionRate}
+        rate={getCompletionRate(totals)}
         figures={COMPLETION_FIELDS.map(getFigure)}
         definition={t('reports.tasks.completionDefinition')}
       />
       <RateSection
         title={t('reports.tasks.onTimeRate')}
-        rate={totals.onTimeRate}
+        rate={getOnTimeRate(totals)}
         figures={ON_TIME_FIELDS.map(getFigure)}
         definition={t('reports.tasks.onTimeDefinition')}
       />

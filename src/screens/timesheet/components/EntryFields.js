@@ -2,10 +2,12 @@ import {
   isBillableByDefault,
   isTimerRunning,
 } from '@kaambahi/domain/time/entries';
+import {getWeekRange} from '@kaambahi/domain/time/weeks';
 import {memo} from 'react';
 import {DateField, SwitchField, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useToday} from '~hooks/useToday';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TaskField} from '~screens/tasks/components/TaskField';
 import {DurationField} from './DurationField';
@@ -13,6 +15,7 @@ import {RecentActivityChips} from './RecentActivityChips';
 
 export const EntryFields = memo(({entry}) => {
   const {t} = useTranslation();
+  const today = useToday();
   const values = useFormSelector(form => form.values);
   const setValues = useFormSelector(form => form.setValues);
   const isFinished = !isTimerRunning(entry);
@@ -42,7 +45,13 @@ export const EntryFields = memo(({entry}) => {
         projectId={values.projectId}
         selectedLabel={values.taskId && entry.taskTitle}
       />
-      {isFinished && <DateField name="date" label={t('time.fields.date')} />}
+      {isFinished && (
+        <DateField
+          name="date"
+          label={t('time.fields.date')}
+          maximumDate={getWeekRange(today).to}
+        />
+      )}
       <TextField isOptional name="note" label={t('time.fields.note')} />
       <SwitchField name="billable" label={t('time.billable')} />
     </>

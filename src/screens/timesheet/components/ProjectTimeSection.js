@@ -1,10 +1,9 @@
 import {canManageProject} from '@kaambahi/domain/projects/access';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {StyleSheet, View} from 'react-native';
-import {AppText, DetailRow, ListRow} from '~components';
+import {AppText, DetailRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useIsOnline} from '~hooks/data/useIsOnline';
-import {useMemberName} from '~hooks/members/useMembers';
 import {
   useLoggedMinutes,
   useProjectTimeSummary,
@@ -12,6 +11,7 @@ import {
 import {useCurrentMember} from '~hooks/useSession';
 import {spacing} from '~theme';
 import {useEntrySheet} from '../useEntrySheet';
+import {MemberShareRow} from './MemberShareRow';
 import {TimeSection} from './TimeSection';
 
 const BillableTotals = ({summary: {minutes, billableMinutes}}) => {
@@ -58,7 +58,6 @@ const CachedTotal = ({project}) => {
 export const ProjectTimeSection = ({project}) => {
   const {t} = useTranslation();
   const member = useCurrentMember();
-  const getMemberName = useMemberName();
   const {summary, request} = useProjectTimeSummary(project.id);
   const {entrySheet, openEntry} = useEntrySheet();
   const isOnline = useIsOnline();
@@ -81,13 +80,8 @@ export const ProjectTimeSection = ({project}) => {
         ) : (
           <CachedTotal project={project} />
         )}
-        {shares.map(({memberId, minutes}) => (
-          <ListRow
-            key={memberId}
-            avatarName={getMemberName(memberId)}
-            title={getMemberName(memberId)}
-            value={formatDuration(minutes)}
-          />
+        {shares.map(share => (
+          <MemberShareRow key={share.memberId} share={share} />
         ))}
       </TimeSection>
       {entrySheet}

@@ -6,6 +6,18 @@ import {AppText, FilterChips} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecentActivities} from '~hooks/time/useRecentActivities';
+import {joinDetails} from './EntryRow';
+
+/** Adds the project to a task whose title is not unique among `activities`. */
+function getChipLabel(activity, activities) {
+  const name = getActivityName(activity);
+  const isAmbiguous = activities.some(
+    other => other !== activity && getActivityName(other) === name,
+  );
+  return isAmbiguous
+    ? joinDetails([activity.taskTitle, activity.projectName])
+    : name;
+}
 
 const ActivityChips = memo(({activities}) => {
   const {t} = useTranslation();
@@ -18,7 +30,7 @@ const ActivityChips = memo(({activities}) => {
       <FilterChips
         options={activities.map(value => ({
           value,
-          label: getActivityName(value),
+          label: getChipLabel(value, activities),
         }))}
         value={_.find(activities, _.pick(values, ['projectId', 'taskId']))}
         onChange={({projectId, taskId, billable}) =>

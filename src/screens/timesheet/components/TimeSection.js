@@ -12,6 +12,7 @@ export const TimeSection = ({
   scope,
   request,
   isEmpty,
+  emptyMessage,
   hasMore,
   onAdd,
   children,
@@ -24,7 +25,11 @@ export const TimeSection = ({
     onPress: () => navigation.push('TimeEntries', scope),
   };
   const content = isEmpty ? (
-    <EmptyState isCompact icon={Clock} message={t('time.empty')} />
+    <EmptyState
+      isCompact
+      icon={Clock}
+      message={emptyMessage ?? t('time.empty')}
+    />
   ) : (
     children
   );

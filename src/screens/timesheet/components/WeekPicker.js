@@ -52,6 +52,7 @@ export const WeekPicker = ({date, onChange}) => {
         isRepeatable
         icon={ChevronRight}
         label={t('timesheet.nextWeek')}
+        isDisabled={date >= currentStart}
         onPress={() => onChange(addWeeks(date, 1))}
       />
       {isListOpen && (

@@ -1,0 +1,74 @@
+import {addMember} from '../support/accounts.js';
+import {createProjectTeam} from '../support/projectTeam.js';
+import {openProject} from './support/boardSteps.js';
+import {expect, test} from './support/fixtures.js';
+
+let team;
+
+const readProject = () => team.admin.get(`/projects/${team.project.id}`);
+
+test.beforeEach(async ({app, server}) => {
+  team = await createProjectTeam(server, {hourlyRate: 1500});
+  await openProject(app, team.manager);
+});
+
+async function untickMember(app, name) {
+  await app.tapTab('Overview');
+  await app.tapButton('Edit project');
+  await app.page.getByRole('button', {name: /^Members:/}).click();
+  await app.page.getByRole('checkbox', {name}).click();
+  await app.tapDialogButton('Done');
+}
+
+test('saving keeps a member whom an admin added meanwhile', async ({
+  app,
+  server,
+}) => {
+  const {member} = await addMember(server, team.admin, 'member');
+  await untickMember(app, 'Meera Nair');
+  await team.updateProject({memberIds: [...team.project.memberIds, member.id]});
+
+  await app.tapButton('Save project');
+
+  await app.expectText('Project saved');
+  expect((await readProject()).memberIds).toEqual([
+    team.manager.member.id,
+    member.id,
+  ]);
+});
+
+test('saving rates keeps a rate that was set meanwhile', async ({app}) => {
+  const managerId = team.manager.member.id;
+  await app.tapTab('Billing');
+  await app.tapButton('Edit rates');
+  await app.fillField('Meera Nair', '900');
+  await team.updateProject({memberRates: {[managerId]: 2000}});
+
+  await app.tapButton('Save rates');
+
+  await expect
+    .poll(async () => (await readProject()).memberRates)
+    .toEqual({[managerId]: '2000.00', [team.memberId]: '900.00'});
+});
+
+test('a manager is asked before removing themselves', async ({app}) => {
+  await untickMember(app, 'Vikram Shetty');
+
+  await app.tapButton('Save project');
+  await app.expectText('Remove yourself from this project?');
+  await app.tapDialogButton('Remove me');
+
+  await app.expectText('Project saved');
+  expect((await readProject()).memberIds).toEqual([team.memberId]);
+});
+
+test('restoring a completed project leaves it completed', async ({app}) => {
+  await app.tapTab('Overview');
+  await team.updateProject({status: 'completed'});
+  await team.updateProject({status: 'archived'});
+
+  await app.tapButton('Restore');
+
+  await app.expectText('Project restored');
+  expect((await readProject()).status).toBe('completed');
+});
