@@ -2,6 +2,10 @@ import assert from 'node:assert/strict';
 import {mock, test} from 'node:test';
 import {renderDocumentPdf} from '@kaambahi/domain/print/document';
 import {createFontLibrary} from '@kaambahi/domain/print/fonts';
+import {
+  getFontName,
+  splitScriptRuns,
+} from '@kaambahi/domain/print/text/scripts';
 import _ from 'lodash';
 import {buildDocument, readFont} from './fixtures.js';
 import {assertIncludes, printDocument} from './helpers.js';
@@ -45,8 +49,56 @@ test('Urdu words run right to left around a number', async () => {
 });
 
 test('emoji are dropped and trade marks kept', async () => {
-  const {text} = await printDocument({terms: 'Go 🚀👨‍👩‍👧🇮🇳 Saral™ ©'});
+  const {text} = await printDocument({terms: 'Go 🤷🏽‍♂️🚀👨‍👩‍👧🇮🇳 Saral™ ©'});
   assertIncludes(text, 'Go Saral™ ©');
+});
+
+for (const terms of [
+  '10 kΩ, 4.7 μF ✓',
+  'ΔT ≤ 5 ℃, ⌀12 mm, CO₂, 10⁶, ⅓',
+  '① Αθήνα ② Москва',
+  '₩ ₫ ₱ ₦ ₪ ₿',
+  '★ ☐ ☑ ✔ ✗ ➤ ■ ⇒ ↑ ☎',
+]) {
+  test(`"${terms}" prints`, async () => {
+    const {text} = await printDocument({terms});
+
+    assertIncludes(text, terms);
+  });
+}
+
+test('the ohm sign prints as the Greek letter that it normalises to', async () => {
+  const {text} = await printDocument({terms: '50 \u2126'});
+
+  assertIncludes(text, '50 \u03A9');
+});
+
+test('emoji that mean yes and no print as marks', async () => {
+  const {text} = await printDocument({terms: '✅ Design ❌ Hosting'});
+
+  assertIncludes(text, '✓ Design ✗ Hosting');
+});
+
+test('a character that either Latin font has goes to a font that has it', async () => {
+  const fonts = await createFontLibrary(readFont).loadFontsForText('Ω');
+  const listFontNames = character =>
+    fonts
+      .filter(({font}) => font.hasGlyphForCodePoint(character.codePointAt(0)))
+      .map(({name}) => name);
+
+  function isMisrouted(character) {
+    const [{script}] = splitScriptRuns(character);
+    const fontNames = listFontNames(character);
+    return (
+      fontNames.length > 0 &&
+      !fontNames.includes(getFontName(script, 'Regular'))
+    );
+  }
+
+  const characters = _.range(0x20, 0x3000).map(code =>
+    String.fromCharCode(code),
+  );
+  assert.deepEqual(characters.filter(isMisrouted), []);
 });
 
 test('pasted tabs, hyphens and arrows print', async () => {

@@ -1,11 +1,12 @@
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const BREAKING_SPACE = /[^\S\n\u00A0\uFEFF]/g;
+// Older pictographs that are text by default, such as ©, ✔ and ☎, are in the fonts and stay.
 const EMOJI =
-  /(?![©®™])[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\u20E3]\uFE0F?\u200D?/gu;
+  /(?:\p{Emoji_Presentation}|(?![\u00A9-\u2BFF])\p{Extended_Pictographic}|\u20E3)\uFE0F?(?:\u200D\p{Extended_Pictographic}\uFE0F?)*/gu;
 // The two joiners are kept because they select Indic and Urdu letter forms.
 const INVISIBLE =
-  /(?!\n|\u200C|\u200D)[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
+  /(?!\n|\u200C|\u200D)[\p{Cc}\p{Surrogate}\p{Default_Ignorable_Code_Point}]/gu;
 // Dotted, full-width and mathematical Latin letters, which Poppins lacks.
 const LATIN_VARIANT =
   /[\u1E00-\u1EFF\uFB00-\uFB06\uFF01-\uFF5E\u{1D400}-\u{1D7FF}]/gu;
@@ -23,6 +24,9 @@ const SYMBOL_SUBSTITUTES = {
   '▪': '•',
   '◦': '•',
   '№': 'No.',
+  '✅': '✓',
+  '❌': '✗',
+  '❎': '✗',
 };
 const SYMBOL = new RegExp(Object.keys(SYMBOL_SUBSTITUTES).join('|'), 'g');
 
