@@ -56,7 +56,7 @@ export {SubmitButton} from './forms/SubmitButton';
 export {Banner} from './frame/Banner';
 export {KeyboardSafeView} from './frame/KeyboardSafeView';
 export {Page} from './frame/Page';
-export {RequestState} from './frame/RequestState';
+export {RefreshNotice, RequestState} from './frame/RequestState';
 export {ScrollArea} from './frame/ScrollArea';
 export {Wordmark} from './frame/Wordmark';
 

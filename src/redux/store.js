@@ -46,6 +46,7 @@ export async function loadStore(device) {
   const services = createServices({
     device,
     isOnline: () => selectIsOnline(store.getState()),
+    onOnline: () => store.dispatch(connectivityChanged(true)),
     onSessionExpired: () => store.dispatch(expireSession()),
   });
   const persistence = {

@@ -28,6 +28,7 @@ import {createRecurringRuleService} from './recurringRuleService';
 import {createReminderService} from './reminderService';
 import {createReportService} from './reportService';
 import {createStatementService} from './statementService';
+import {createSyncService} from './syncService';
 import {createTaskService} from './taskService';
 import {createTimeBillingService} from './timeBillingService';
 import {createTimeEntryService} from './timeEntryService';
@@ -62,14 +63,15 @@ const SERVICE_FACTORIES = {
   reminders: createReminderService,
   reports: createReportService,
   statements: createStatementService,
+  sync: createSyncService,
   tasks: createTaskService,
   timeBilling: createTimeBillingService,
   timeEntries: createTimeEntryService,
   timesheetWeeks: createTimesheetWeekService,
 };
 
-export function createServices({device, isOnline, onSessionExpired}) {
-  const http = createHttpClient({device, isOnline, onSessionExpired});
+export function createServices({device, ...callbacks}) {
+  const http = createHttpClient({device, ...callbacks});
   return _.mapValues(SERVICE_FACTORIES, createService =>
     createService(http, device),
   );

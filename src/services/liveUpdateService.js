@@ -7,7 +7,7 @@ export const createLiveUpdateService = (http, {apiUrl}) => ({
    * `onRejected` runs when the server ends or refuses the connection, and
    * should renew the access token. Returns a function that disconnects.
    */
-  connect({onConnected, onChanged, onRejected}) {
+  connect({onConnected, onChanged, onFailed, onRejected}) {
     // socket.io would read a path in the URL as a namespace.
     const [, origin, basePath] = apiUrl.match(/^(\w+:\/\/[^/]+)(.*?)\/*$/);
     const socket = io(origin, {
@@ -29,6 +29,7 @@ export const createLiveUpdateService = (http, {apiUrl}) => ({
 
     socket.on('connect', onConnected);
     socket.on('changed', ({resources}) => onChanged(resources));
+    socket.on('connect_error', onFailed);
     socket.on('connect_error', reconnectIfRejected);
     socket.on('disconnect', reconnectIfRejected);
 

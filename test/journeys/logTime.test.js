@@ -2,8 +2,9 @@ import {addMember, createAdmin} from '../support/accounts.js';
 import {createTimeTeam, logTime} from '../support/time.js';
 import {createProject, createTask} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
+import {abortReads, hasRead} from './support/reads.js';
 
-const SUMMARY_URL = /summary/;
+const SUMMARY_PATH = '/time-entries/summary';
 
 async function openTimeTabOffline(app, project) {
   await app.setOffline(true);
@@ -54,7 +55,7 @@ test("an unopened project's time summary is available offline", async ({
   const {manager, member, project} = await createTimeTeam(server);
   await logTime(member, project, {minutes: 95});
   const summaryRequest = page.waitForEvent('requestfinished', request =>
-    SUMMARY_URL.test(request.url()),
+    hasRead(request, SUMMARY_PATH),
   );
   await app.signIn(manager);
   await summaryRequest;
@@ -72,7 +73,7 @@ test('a project without a cached summary shows its total offline', async ({
 }) => {
   const {manager, member, project} = await createTimeTeam(server);
   await logTime(member, project, {minutes: 95});
-  await page.route(SUMMARY_URL, route => route.abort());
+  await abortReads(page, SUMMARY_PATH);
   await app.signIn(manager);
   await app.openMenuEntry('Projects');
   await app.expectText(project.name);

@@ -10,6 +10,7 @@ import {
 } from '../support/time.js';
 import {createTask} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
+import {listReads} from './support/reads.js';
 
 const WEEK_START = '2026-12-21';
 
@@ -88,15 +89,15 @@ test('the bell sends no request when a screen opens', async ({app, server}) => {
   await app.page.routeWebSocket(/socket\.io/, _.noop);
   await app.signIn(assignee);
   await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
-  const urls = [];
-  app.page.on('request', request => urls.push(request.url()));
+  const reads = [];
+  app.page.on('request', request => reads.push(...listReads(request)));
 
   await app.openMenuEntry('Projects');
   await app.tapButton('Back');
   await app.openMenuEntry('Clients');
 
   await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
-  expect(urls.filter(url => url.includes('/notifications/counts'))).toEqual([]);
+  expect(_.filter(reads, {path: '/notifications/counts'})).toEqual([]);
 });
 
 test('a rejection opens its week', async ({app, server}) => {

@@ -79,7 +79,7 @@ test('setup finishes when resubmitted after a lost connection', async ({
   server,
 }) => {
   await startSetup(app, server);
-  await page.route('**/api/auth/session', route => route.abort(), {times: 1});
+  await page.route('**/api/batch', route => route.abort(), {times: 1});
   await app.tapButton('Save and continue');
   await expect(page.getByRole('alert')).toContainText('did not answer');
 

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import {after, before, beforeEach, describe, it} from 'node:test';
 import _ from 'lodash';
 import {comments} from '~redux/slices/commentsSlice';
-import {fetchWorkingSet} from '~redux/actions/syncActions';
 import {createCompany} from '../access/support/company.js';
 import {findLeaks, findCanaryValues} from '../access/support/canaryValues.js';
 import {startTestServer} from '../support/server.js';
@@ -14,7 +13,7 @@ const flushCache = (dispatch, getState, services) =>
 
 /** Refreshes the working set, and returns all that the device holds in memory and on disk. */
 async function readSyncedDevice(device) {
-  await device.dispatch(fetchWorkingSet());
+  await device.refreshCache();
   await device.dispatch(flushCache);
   return [
     JSON.stringify(device.select(_.identity)),
@@ -87,8 +86,8 @@ describe('canary values on a device', () => {
   it('caches nothing from a retry that follows a demotion', async t => {
     const {admin, otherManager, task} = company;
     const device = await signInDevice(t, otherManager);
-    device.proxy.chooseFault = ({method}) =>
-      method === 'GET' ? FAULTS.none : FAULTS.lostResponse;
+    device.proxy.chooseFault = ({url}) =>
+      url === '/batch' ? FAULTS.none : FAULTS.lostResponse;
     await device.dispatch(
       comments.queueCreate({
         parentType: 'task',

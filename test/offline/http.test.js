@@ -3,6 +3,7 @@ import {it, mock} from 'node:test';
 import {addMinutes} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 import {createHttpClient} from '~services/http';
+import {assertFields} from '../support/apiClient.js';
 import {START_TIME} from '../support/server.js';
 import {createStatusFault, FAULTS} from './support/faultyProxy.js';
 import {describeOffline} from './support/offlineSuite.js';
@@ -18,6 +19,9 @@ describeOffline('the HTTP client', fixture => {
     const http = createHttpClient({
       device: {apiUrl: proxy.url, keychain: createKeychain(tokens)},
       isOnline: () => isOnline,
+      onOnline() {
+        isOnline = true;
+      },
       onSessionExpired,
     });
     await http.credentials.restoreTokens();
@@ -34,7 +38,7 @@ describeOffline('the HTTP client', fixture => {
     const {http, proxy} = await createAdminClient();
     expireAccessTokens();
 
-    await Promise.all(_.times(8, () => http.get('/clients')));
+    await Promise.all(_.times(8, () => http.post('/notifications/read')));
 
     assert.equal(_.filter(proxy.deliveries, {url: '/auth/refresh'}).length, 1);
   });
@@ -87,6 +91,46 @@ describeOffline('the HTTP client', fixture => {
     await assert.rejects(http.post('/clients', CLIENT), {code: 'offline'});
 
     assert.equal(await countClients(), 0);
+  });
+
+  it('sends a request if the server answers, although the device reports no link', async () => {
+    const {http, proxy} = await createAdminClient({isOnline: false});
+    proxy.isReachableOffline = true;
+
+    await http.post('/clients', CLIENT);
+
+    assert.equal(await countClients(), 1);
+  });
+
+  it('sends parallel reads as one request, and identical ones once', async () => {
+    const {http, proxy} = await createAdminClient();
+
+    await Promise.all(
+      ['/clients', '/items', '/clients'].map(path => http.get(path)),
+    );
+
+    assert.deepEqual(JSON.parse(_.last(proxy.deliveries).body).reads, [
+      {path: '/clients'},
+      {path: '/items'},
+    ]);
+  });
+
+  it('reuses the body of a read that has not changed', async () => {
+    const {http} = await createAdminClient();
+
+    assert.equal(await http.get('/projects'), await http.get('/projects'));
+  });
+
+  it('rejects only the refused read of a batch', async () => {
+    const {http} = await createAdminClient();
+
+    const [refused, answered] = await Promise.allSettled([
+      http.get(`/clients/${fixture.project.id}`),
+      http.get('/clients'),
+    ]);
+
+    assertFields(refused.reason, {status: 404, code: 'not_found'});
+    assert.deepEqual(answered.value.items, []);
   });
 
   it("reports the server's reason for a refused download", async () => {

@@ -4,7 +4,6 @@ import _ from 'lodash';
 import {comments} from '~redux/slices/commentsSlice';
 import {tasks} from '~redux/slices/tasksSlice';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
-import {fetchWorkingSet} from '~redux/actions/syncActions';
 import {assertFields} from '../support/apiClient.js';
 import {waitUntil} from '../support/waitUntil.js';
 import {createStatusFault, FAULTS} from './support/faultyProxy.js';
@@ -29,8 +28,8 @@ describeOffline('queue replay', fixture => {
   }
 
   function dropWrites() {
-    fixture.device.proxy.chooseFault = ({method}) =>
-      method === 'GET' ? FAULTS.none : FAULTS.lostRequest;
+    fixture.device.proxy.chooseFault = ({url}) =>
+      url === '/batch' ? FAULTS.none : FAULTS.lostRequest;
     fixture.device.setOnline(true);
   }
 
@@ -104,7 +103,7 @@ describeOffline('queue replay', fixture => {
     await device.dispatch(timeEntries.queueUpdate(id, {minutes: 30}));
     await staff.patch(`/time-entries/${id}`, {note: 'From the tablet'});
 
-    await device.dispatch(fetchWorkingSet());
+    await device.refreshCache();
 
     assertFields(device.select(timeEntries.selectEntities)[id], {
       minutes: 30,

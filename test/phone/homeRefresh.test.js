@@ -4,6 +4,7 @@ import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 import {useRequest} from '~hooks/data/useRequest';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
+import {sessionSlice} from '~redux/slices/sessionSlice';
 import {syncSlice} from '~redux/slices/syncSlice';
 
 const RESOURCE_NAMES = ['documents'];
@@ -13,7 +14,7 @@ const navigation = {isFocused: () => true, addListener: () => () => {}};
 async function renderHomeRefresh(loadSection) {
   const services = {auth: {getSession: () => Promise.reject(SESSION_ERROR)}};
   const store = configureStore({
-    reducer: {sync: syncSlice.reducer},
+    reducer: {session: sessionSlice.reducer, sync: syncSlice.reducer},
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({thunk: {extraArgument: services}}),
   });

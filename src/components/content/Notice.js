@@ -5,7 +5,14 @@ import {TextButton} from '../buttons/TextButton';
 import {AppText} from './AppText';
 import {Icon, TONE_ICONS} from './Icon';
 
-export const Notice = ({title, message, tone = 'info', icon, action}) => {
+export const Notice = ({
+  title,
+  message,
+  tone = 'info',
+  icon,
+  action,
+  style,
+}) => {
   const {tones} = useTheme();
 
   return (
@@ -15,6 +22,7 @@ export const Notice = ({title, message, tone = 'info', icon, action}) => {
         styles.notice,
         !isTextLarge() && styles.row,
         {backgroundColor: tones[tone].tint},
+        style,
       ]}>
       <Icon icon={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View style={!isTextLarge() && styles.texts}>

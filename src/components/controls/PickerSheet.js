@@ -7,7 +7,7 @@ import {spacing} from '~theme';
 import {Button} from '../buttons/Button';
 import {Divider} from '../content/Divider';
 import {EmptyState} from '../content/EmptyState';
-import {RequestState} from '../frame/RequestState';
+import {RefreshNotice, RequestState} from '../frame/RequestState';
 import {getPagingProps} from '../lists/paging';
 import {SearchBox} from '../lists/SearchBox';
 import {BottomSheet} from '../overlays/BottomSheet';
@@ -26,12 +26,14 @@ function filterOptions(options, query) {
 
 /**
  * Picks from static `options`, or from a remote `list` that `onSearch` filters.
+ * If `options` come from a request, pass it as `request`.
  * `onSelect` receives the value, then the option or the list's record.
  */
 export const PickerSheet = ({
   title,
   options,
   list,
+  request = list?.request,
   toOption = toNamedOption,
   onSearch,
   selectedValues = [],
@@ -99,7 +101,7 @@ export const PickerSheet = ({
       footer={footer}
       onClose={closeSheet}>
       {isSearchable && (
-        <View style={styles.search}>
+        <View style={styles.header}>
           <SearchBox
             value={query}
             onChange={changeQuery}
@@ -107,6 +109,7 @@ export const PickerSheet = ({
           />
         </View>
       )}
+      <RefreshNotice request={request} style={styles.header} />
       <FlatList
         data={shownOptions}
         keyExtractor={option => String(option.value)}
@@ -122,8 +125,8 @@ export const PickerSheet = ({
         )}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
-          list && !list.request.hasData ? (
-            <RequestState request={list.request} />
+          request && !request.hasData ? (
+            <RequestState request={request} />
           ) : (
             emptyState
           )
@@ -135,5 +138,5 @@ export const PickerSheet = ({
 };
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  header: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
 });

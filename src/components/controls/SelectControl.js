@@ -8,6 +8,7 @@ export const SelectControl = memo(
     onChange,
     options,
     list,
+    request,
     toOption,
     onSearch,
     createAction,
@@ -32,6 +33,7 @@ export const SelectControl = memo(
             title={buttonProps.label}
             options={options}
             list={list}
+            request={request}
             toOption={toOption}
             onSearch={onSearch}
             createAction={createAction}

@@ -50,23 +50,37 @@ export const RequestState = ({request: {isLoading, error, reload}}) => {
   );
 };
 
-export const hasRefreshFailed = request =>
+// The frame's banner reports being offline, which matters to a list only if records may be missing.
+export const hasRefreshNotice = request =>
   Boolean(
-    request?.hasData && request.error && request.error.code !== 'offline',
+    request?.hasData &&
+    request.error &&
+    (request.error.code !== 'offline' || request.isPartial),
   );
 
-/** Reports a failed refresh of cached data. The frame's banner reports being offline. */
-export const RefreshNotice = ({request}) => {
+/** Reports that cached data could not be refreshed or completed. */
+export const RefreshNotice = ({request, style}) => {
   const {t} = useTranslation();
 
-  if (!hasRefreshFailed(request)) {
+  if (!hasRefreshNotice(request)) {
     return null;
+  }
+  if (request.error.code === 'offline') {
+    return (
+      <Notice
+        tone="neutral"
+        icon={WifiOff}
+        message={t('common.partlyCached')}
+        style={style}
+      />
+    );
   }
   return (
     <Notice
       tone="neutral"
       message={t('common.refreshFailed')}
       action={{label: t('common.retry'), onPress: request.reload}}
+      style={style}
     />
   );
 };

@@ -4,7 +4,7 @@ import {useTheme} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
 import {PullToRefresh} from '../frame/PullToRefresh';
 import {
-  hasRefreshFailed,
+  hasRefreshNotice,
   RefreshNotice,
   RequestState,
 } from '../frame/RequestState';
@@ -62,7 +62,7 @@ export const RecordList = ({
       refreshControl={<PullToRefresh reload={request.reload} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={(header || hasRefreshFailed(request)) && styles.header}>
+        <View style={(header || hasRefreshNotice(request)) && styles.header}>
           <RefreshNotice request={request} />
           {header}
         </View>

@@ -9,6 +9,9 @@ import {useStableValue} from './useStableValue';
 /**
  * Returns the cached records that match `filter` at once, and refreshes them.
  * Pass `loadsAllPages` for a bounded list that a screen needs whole.
+ *
+ * An empty list has `request.hasData` only if the server has said that it is empty.
+ * `request.isPartial` means that more records may match than the cache holds.
  */
 export function useRecordList(
   resource,
@@ -26,7 +29,9 @@ export function useRecordList(
   );
   const request = useRequest(refetchPages, resource.revisionNames);
   const entities = useFocusedSelector(resource.selectEntities);
-  const hasWorkingSet = useFocusedSelector(resource.selectHasWorkingSet);
+  const isSyncedWhole = useFocusedSelector(state =>
+    resource.selectIsComplete(state, stableFilter),
+  );
   const error = request.error ?? nextPageError;
   const hasMore = Boolean(position?.next) && !error;
 
@@ -50,11 +55,12 @@ export function useRecordList(
   const hasData =
     records.length > 0 ||
     position !== undefined ||
-    (hasWorkingSet && isConnectionError(error));
+    (isSyncedWhole && isConnectionError(error));
+  const isPartial = !isSyncedWhole && (!position || Boolean(position.next));
   return {
     records,
     hasMore,
     loadMore: fetchNextPage,
-    request: {...request, error, hasData},
+    request: {...request, error, hasData, isPartial},
   };
 }

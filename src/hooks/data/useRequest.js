@@ -1,8 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
+import {coalesceCalls} from '~redux/cache/coalesceCalls';
 import {selectRevision} from '~redux/slices/syncSlice';
-import {coalesceCalls} from './coalesceCalls';
 import {runAfterNextFrame} from './runAfterNextFrame';
 
 /**
@@ -41,6 +41,7 @@ export function useRequest(load, resourceNames) {
       const unsubscribe = store.subscribe(() => {
         if (getRevision() !== loadedRevision) {
           loadedRevision = getRevision();
+          cancelFirstLoad();
           requestReload();
         }
       });

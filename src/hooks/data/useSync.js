@@ -1,8 +1,11 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {allResourcesChanged, selectIsOnline} from '~redux/slices/syncSlice';
-import {startLiveUpdates} from '~redux/actions/syncActions';
+import {
+  startConnectionChecks,
+  startLiveUpdates,
+} from '~redux/actions/connectionActions';
+import {selectIsOnline} from '~redux/slices/syncSlice';
 import {useCurrentMember} from '../useSession';
 
 function subscribeToAppState(onChange) {
@@ -12,7 +15,7 @@ function subscribeToAppState(onChange) {
 
 const isAppVisible = () => AppState.currentState !== 'background';
 
-/** Keeps the cache current while the app is online and visible. */
+/** While the app is visible, keeps the cache current or, offline, checks for a connection. */
 export function useSync() {
   const dispatch = useDispatch();
   const {id: memberId, role} = useCurrentMember() ?? {};
@@ -20,10 +23,12 @@ export function useSync() {
   const isVisible = useSyncExternalStore(subscribeToAppState, isAppVisible);
 
   useEffect(() => {
-    if (!memberId || !isOnline || !isVisible) {
+    if (!isVisible) {
       return undefined;
     }
-    dispatch(allResourcesChanged());
-    return dispatch(startLiveUpdates());
+    if (!isOnline) {
+      return dispatch(startConnectionChecks());
+    }
+    return memberId && dispatch(startLiveUpdates());
   }, [dispatch, memberId, role, isOnline, isVisible]);
 }

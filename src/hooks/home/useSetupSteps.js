@@ -30,7 +30,9 @@ function selectLacksPaymentDetails(state) {
 
 const PENDING_SELECTORS = {
   bank: selectLacksPaymentDetails,
-  import: createCacheCheck(clients, _.isEmpty),
+  import: state =>
+    clients.selectIsComplete(state, {archived: false}) &&
+    _.isEmpty(clients.selectEntities(state)),
   numbering: state =>
     selectHasIssuedNothing(state) &&
     _.isEmpty(selectSession(state).organisation?.nextInvoiceSeq),

@@ -1,19 +1,28 @@
 import {MAX_PAGE_SIZE} from '@kaambahi/domain/limits';
+import {isProjectOpen} from '@kaambahi/domain/projects/status';
 import {sortByUrgency} from '@kaambahi/domain/projects/tasks';
 import {useMemo} from 'react';
 import {taskActions, tasks} from '~redux/slices/tasksSlice';
 import {useActions} from '../data/useActions';
 import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
+import {useCachedProject} from '../projects/useProjects';
 import {useCurrentMember} from '../useSession';
 
 /** Returns every task that matches `filter`, which must name a project or an assignee. */
-export const useTaskList = filter =>
+const useTaskList = filter =>
   useRecordList(
     tasks,
     {...filter, limit: MAX_PAGE_SIZE},
     {loadsAllPages: true},
   );
+
+export function useProjectTaskList(projectId) {
+  const project = useCachedProject(projectId);
+  // Selects the same tasks, and places the list within the working set's.
+  const openFilter = project && isProjectOpen(project) && {projectOpen: true};
+  return useTaskList({projectId, ...openFilter});
+}
 
 export function useTask(id) {
   const {record, request} = useRecord(tasks, id);

@@ -9,25 +9,38 @@ import {
   signedOut,
 } from '../slices/sessionSlice';
 
-/** Enters the app as `member`, who is null before setup. */
-export const enterSession = member => async (dispatch, getState, services) => {
-  const organisation = member && (await services.organisation.get());
+const storeSession = session => async (dispatch, getState, services) => {
+  const {member} = session;
   const previous = selectMember(getState());
   // The cache and the local files hold what one member could see in one role.
   if (previous?.id !== member?.id || previous?.role !== member?.role) {
     await Promise.allSettled([services.media.clearFiles()]);
+    services.sync.clearResponses();
     dispatch(cacheCleared());
   }
-  dispatch(sessionReceived({member, organisation}));
+  dispatch(sessionReceived(session));
+};
+
+/** Enters the app as `member`, who is null before setup. */
+export const enterSession = member => async (dispatch, getState, services) => {
+  const organisation = member && (await services.organisation.get());
+  await dispatch(storeSession({member, organisation}));
 };
 
 export const fetchSession = () => async (dispatch, getState, services) => {
-  const {member} = await services.auth.getSession();
-  await dispatch(enterSession(member));
+  // Requested together, so that they share a batch.
+  const [{member}, organisation] = await Promise.all([
+    services.auth.getSession(),
+    selectMember(getState()) && services.organisation.get(),
+  ]);
+  await dispatch(
+    organisation ? storeSession({member, organisation}) : enterSession(member),
+  );
 };
 
 const endSession = endAction => async (dispatch, getState, services) => {
   const cleanups = [services.auth.clearTokens(), services.media.clearFiles()];
+  services.sync.clearResponses();
   dispatch(endAction);
   dispatch(cacheCleared());
   await Promise.allSettled([...cleanups, services.persistence.flush()]);

@@ -1,26 +1,17 @@
-import {getIndiaDate} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 import {RESOURCES} from '../resources';
 import {fetchSession} from './sessionActions';
 import {documents} from '../slices/documentsSlice';
-import {members} from '../slices/membersSlice';
 import {selectWorkableProjects} from '../slices/projectsSlice';
 import {selectSession} from '../slices/sessionSlice';
-import {allResourcesChanged, resourcesChanged} from '../slices/syncSlice';
+import {
+  selectIsSynced,
+  selectRevision,
+  syncCompleted,
+} from '../slices/syncSlice';
 import {projectTimeSummary, timeEntries} from '../slices/timeEntriesSlice';
 
-const SESSION_RESOURCES = ['members', 'organisation'];
 const MAX_TIME_SUMMARY_COUNT = 8;
-
-const fetchResourceSets = resources => async (dispatch, getState) => {
-  const {member} = selectSession(getState());
-  const today = getIndiaDate(new Date());
-  await Promise.all(
-    resources.map(resource =>
-      dispatch(resource.fetchWorkingSet(member, today)),
-    ),
-  );
-};
 
 // An issued document prints the logo that it was issued with, which may be an earlier one.
 const fetchLogos = () => (dispatch, getState, services) => {
@@ -39,64 +30,72 @@ const fetchTimeSummaries = () => (dispatch, getState) => {
     timeEntries.selectEntities(getState()),
     'projectId',
   );
-  const projects = _.sortBy(
-    selectWorkableProjects(getState()),
+  const projects = _.sortBy(selectWorkableProjects(getState()), [
     ({id}) => -(entryCounts[id] ?? 0),
-  );
-  return Promise.allSettled(
+    'id',
+  ]);
+  return Promise.all(
     _.take(projects, MAX_TIME_SUMMARY_COUNT).map(({id}) =>
       dispatch(projectTimeSummary.fetchData(id)),
     ),
   );
 };
 
-const fetchSessionAndLogos = () => async dispatch => {
-  await dispatch(fetchSession());
-  await dispatch(fetchLogos());
-};
+/** Returns a thunk creator that runs `fetchData` if one of `revisionNames` has changed since it last succeeded. */
+const createSync =
+  ({name, revisionNames, fetchData}) =>
+  () =>
+  async (dispatch, getState) => {
+    if (!selectIsSynced(getState(), {name, revisionNames})) {
+      const revision = selectRevision(getState(), revisionNames);
+      await dispatch(fetchData());
+      dispatch(syncCompleted({name, revision}));
+    }
+  };
 
-/** Replaces the cache with what the member needs offline. */
-export const fetchWorkingSet = () => async dispatch => {
-  await dispatch(fetchSession());
-  await dispatch(fetchResourceSets(RESOURCES));
-  await dispatch(fetchLogos());
-  await dispatch(fetchTimeSummaries());
-};
+export const syncSession = createSync({
+  name: 'session',
+  revisionNames: ['members', 'organisation'],
+  fetchData: fetchSession,
+});
 
-/** Keeps the cache current. Returns a function that stops it. */
-export const startLiveUpdates = () => (dispatch, getState, services) => {
-  // A failure here needs no message: each screen reports its own request.
-  const runInBackground = thunk =>
-    dispatch(thunk).then(
-      () => true,
-      () => false,
-    );
-  const initialFetch = runInBackground(fetchWorkingSet());
-  let connectionCount = 0;
+const syncLogos = createSync({
+  name: 'logos',
+  revisionNames: ['organisation'],
+  fetchData: fetchLogos,
+});
 
-  return services.liveUpdates.connect({
-    async onConnected() {
-      // Changes made while disconnected were not announced.
-      dispatch(allResourcesChanged());
-      connectionCount += 1;
-      if (connectionCount > 1 || !(await initialFetch)) {
-        runInBackground(fetchWorkingSet());
+const syncTimeSummaries = createSync({
+  name: 'timeSummaries',
+  revisionNames: projectTimeSummary.revisionNames,
+  fetchData: fetchTimeSummaries,
+});
+
+/** Brings up to date whatever may have changed since it was last synced. Rejects if any of it fails. */
+export const syncCache = today => async (dispatch, getState) => {
+  const listStaleResources = () =>
+    RESOURCES.filter(resource => resource.selectIsStale(getState()));
+  const syncResource = resource => dispatch(resource.syncWorkingSet(today));
+
+  await Promise.all([
+    dispatch(syncSession()),
+    Promise.allSettled(listStaleResources().map(syncResource)),
+  ]);
+
+  // Those shared one request. Retries go one at a time, so that a slow network finishes each before its timeout.
+  const errors = [];
+  for (const resource of listStaleResources()) {
+    await syncResource(resource).catch(error => {
+      // Without a response, the rest would fail too.
+      if (!error.status) {
+        throw error;
       }
-    },
-    onRejected: () => runInBackground(fetchSession()),
-    onChanged(resourceNames) {
-      dispatch(resourcesChanged(resourceNames));
-      if (resourceNames.some(name => SESSION_RESOURCES.includes(name))) {
-        runInBackground(fetchSessionAndLogos());
-      }
-      // The member has joined or left a project.
-      if (resourceNames.includes('access')) {
-        runInBackground(fetchWorkingSet());
-      }
-      // Screens read members' names from the cache, with no request of their own.
-      if (resourceNames.includes('members')) {
-        runInBackground(fetchResourceSets([members]));
-      }
-    },
-  });
+      errors.push(error);
+    });
+  }
+
+  await Promise.all([dispatch(syncLogos()), dispatch(syncTimeSummaries())]);
+  if (errors.length > 0) {
+    throw errors[0];
+  }
 };

@@ -1,12 +1,12 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {createTransform, persistReducer} from 'redux-persist';
 
-// Android fails to read large AsyncStorage rows. This stays under 512 KB with the ids added.
-const MAX_ROW_BYTES = 400 * 1024;
+// Android fails to read large AsyncStorage rows. This stays under 512 KB with a slice's other fields.
+const MAX_ROW_BYTES = 480_000;
 const WRITE_THROTTLE_MS = 300;
 
 // Raise it when a cached record's shape changes: the stored cache is then discarded.
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 
 const encoder = new TextEncoder();
 
@@ -15,9 +15,7 @@ const byteCounts = new WeakMap();
 
 function countStoredBytes(value) {
   if (!byteCounts.has(value)) {
-    // redux-persist encodes the JSON twice, which doubles every escape.
-    const json = JSON.stringify(JSON.stringify(value));
-    byteCounts.set(value, encoder.encode(json).length);
+    byteCounts.set(value, encoder.encode(JSON.stringify(value)).length);
   }
   return byteCounts.get(value);
 }
@@ -33,21 +31,29 @@ export function takeWithinRowSize(values) {
   });
 }
 
+// redux-persist would encode each slice twice, which escapes every quote.
+const createJsonStorage = storage => ({
+  getItem: async key => JSON.parse(await storage.getItem(key)),
+  setItem: (key, value) => storage.setItem(key, JSON.stringify(value)),
+});
+
 /**
  * Stores a slice in its own row. The slice sits under `cache`, because a
  * transform sees one top-level key at a time.
  */
-export const persistCache = (storage, {name, reducer, trimForStorage}) =>
+export const persistCache = (storage, {name, reducer, toStored, fromStored}) =>
   persistReducer(
     {
       key: name,
-      storage,
+      storage: createJsonStorage(storage),
+      serialize: false,
+      deserialize: false,
       version: CACHE_VERSION,
       // By default, a read slower than five seconds discards the cache.
       timeout: 0,
       throttle: WRITE_THROTTLE_MS,
       transforms: [
-        createTransform(trimForStorage, null, {whitelist: ['cache']}),
+        createTransform(toStored, fromStored, {whitelist: ['cache']}),
       ],
       migrate: async stored =>
         stored?._persist?.version === CACHE_VERSION ? stored : undefined,

@@ -25,7 +25,7 @@ const {reducer, actions} = createSlice({
 export const queryCache = {
   name: 'queries',
   reducer,
-  trimForStorage: ({results}) => ({results: takeWithinRowSize(results)}),
+  toStored: ({results}) => ({results: takeWithinRowSize(results)}),
 };
 
 /**

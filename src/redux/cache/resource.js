@@ -1,32 +1,25 @@
-import {MAX_PAGE_SIZE} from '@kaambahi/domain/limits';
+import {getIndiaDate} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
-import {selectOpenFilters} from '../slices/syncSlice';
+import {selectMember} from '../slices/sessionSlice';
+import {
+  selectIsSynced,
+  selectOpenFilters,
+  selectRevision,
+  syncCompleted,
+} from '../slices/syncSlice';
 import {sendRead, sendWrite} from './requests';
-import {createResourceSlice} from './resourceSlice';
-import {takeWithinRowSize} from './persistence';
-
-async function listRecords(service, {limit, ...filter}) {
-  const records = [];
-  let after;
-  do {
-    const page = await service.list({
-      ...filter,
-      after,
-      limit: Math.min(limit - records.length, MAX_PAGE_SIZE),
-    });
-    records.push(...page.items);
-    after = page.next;
-  } while (after && records.length < limit);
-  return records;
-}
+import {createResourceSlice, INVALID_DIGEST} from './resourceSlice';
+import {fromStoredSlice, toStoredSlice} from './resourceStorage';
+import {findCompleteList, findFirstPage} from './syncedLists';
+import {listUnlistedRecentIds, planWorkingSetUpdate} from './workingSet';
 
 /**
  * Builds the slice, selectors and thunks of the resource at `services[name]`.
  *
  * - `listing`: its filter and order, from domain/listings.
- * - `cacheLimit`: how many records are stored on the device.
+ * - `cacheLimit`: the `limit` of each working set filter that has none.
  * - `dependsOn`: other resources whose changes affect its records.
- * - `getWorkingSetFilters(member, today)`: the lists to keep for offline use.
+ * - `getWorkingSetFilters(member, today)`: the lists to keep for offline use, most important first.
  * - `mergeListedRecord(cached, listed)`, `hasDetails(record)`: for lists of partial records.
  */
 export function createResource({
@@ -44,6 +37,68 @@ export function createResource({
     mergeListedRecord,
   });
   const selectSlice = state => state[name].cache;
+  // `access` changes when the member joins or leaves a project.
+  const revisionNames = [name, 'access', ...dependsOn];
+
+  function selectFilters(state, today = getIndiaDate(new Date())) {
+    // The session can end during a sync.
+    const member = selectMember(state);
+    const filters = member ? getWorkingSetFilters(member, today) : [];
+    return filters.map(filter => ({limit: cacheLimit, ...filter}));
+  }
+
+  async function requestDiff(services, state, today) {
+    const sentSlice = selectSlice(state);
+    const filters = selectFilters(state, today);
+    const diff = await services.sync.diffWorkingSet(name, {
+      filters,
+      ids: listUnlistedRecentIds(listing, sentSlice),
+      digests: sentSlice.digests,
+    });
+    const revision = selectRevision(state, revisionNames);
+    return {revision, sentSlice, filters, diff};
+  }
+
+  const syncWorkingSet = today => async (dispatch, getState) => {
+    const {revision, ...exchange} = await dispatch(
+      sendRead(services => requestDiff(services, getState(), today)),
+    );
+    const update = planWorkingSetUpdate({
+      ...exchange,
+      listing,
+      slice: selectSlice(getState()),
+      openFilters: selectOpenFilters(getState(), name),
+    });
+    dispatch(actions.workingSetReceived(update));
+    dispatch(syncCompleted({name, revision}));
+  };
+
+  const fetchListedPage = (filter, previous) => async dispatch => {
+    const page = await dispatch(
+      sendRead(services =>
+        services[name].list({...filter, after: previous?.next}),
+      ),
+    );
+    dispatch(
+      actions.pageReceived({
+        ...page,
+        filter,
+        previousRecord: previous?.lastRecord,
+      }),
+    );
+    return {next: page.next, lastRecord: _.last(page.items)};
+  };
+
+  /** A list that starts within the working set downloads only its changes. */
+  const fetchFirstPage = filter => async (dispatch, getState) => {
+    const findSyncedPage = () =>
+      findFirstPage(selectSlice(getState()).syncedLists, filter);
+    if (findSyncedPage()) {
+      await dispatch(syncWorkingSet());
+    }
+    // The list may have outgrown the working set since the previous sync.
+    return findSyncedPage() ?? dispatch(fetchListedPage(filter));
+  };
 
   return {
     name,
@@ -51,39 +106,26 @@ export function createResource({
     reducer,
     actions,
     hasDetails,
-    revisionNames: [name, ...dependsOn],
+    revisionNames,
+    syncWorkingSet,
+    toStored: slice => toStoredSlice(listing, slice),
+    fromStored: fromStoredSlice,
     selectEntities: state => selectSlice(state).entities,
-    selectHasWorkingSet: state => selectSlice(state).hasWorkingSet,
+    selectHasWorkingSet: state => selectSlice(state).syncedLists !== null,
 
-    /** Keeps the most recently opened records first. */
-    trimForStorage(slice) {
-      const records = _.compact(
-        _.union(slice.recentIds, slice.ids).map(id => slice.entities[id]),
-      );
-      const keptRecords = takeWithinRowSize(records.slice(0, cacheLimit));
-      return {
-        ...slice,
-        ids: _.map(keptRecords, 'id'),
-        entities: _.keyBy(keptRecords, 'id'),
-      };
-    },
+    /** True when the cache holds every record that matches `filter`. */
+    selectIsComplete: (state, filter) =>
+      findCompleteList(selectSlice(state).syncedLists, filter) !== undefined,
+
+    /** True when the member has a working set, and it may differ from the server's. */
+    selectIsStale: state =>
+      selectFilters(state).length > 0 &&
+      (!selectIsSynced(state, {name, revisionNames}) ||
+        selectSlice(state).digests.includes(INVALID_DIGEST)),
 
     /** Returns the position that the next call takes as `previous`. */
-    fetchPage: (filter, previous) => async dispatch => {
-      const page = await dispatch(
-        sendRead(services =>
-          services[name].list({...filter, after: previous?.next}),
-        ),
-      );
-      dispatch(
-        actions.pageReceived({
-          ...page,
-          filter,
-          previousRecord: previous?.lastRecord,
-        }),
-      );
-      return {next: page.next, lastRecord: _.last(page.items)};
-    },
+    fetchPage: (filter, previous) =>
+      previous ? fetchListedPage(filter, previous) : fetchFirstPage(filter),
 
     fetchRecord: id => async dispatch => {
       try {
@@ -98,30 +140,6 @@ export function createResource({
         }
         throw error;
       }
-    },
-
-    fetchWorkingSet: (member, today) => async (dispatch, getState) => {
-      const previousEntities = selectSlice(getState()).entities;
-      const lists = await Promise.all(
-        getWorkingSetFilters(member, today).map(filter =>
-          dispatch(
-            sendRead(services =>
-              listRecords(services[name], {limit: cacheLimit, ...filter}),
-            ),
-          ),
-        ),
-      );
-      // An open list replaces its own records, and keeps its scroll position.
-      const openFilters = selectOpenFilters(getState(), name);
-      const replacedRecords = _.reject(previousEntities, record =>
-        openFilters.some(filter => listing.matchesFilter(record, filter)),
-      );
-      dispatch(
-        actions.workingSetReceived({
-          records: lists.flat(),
-          previousIds: _.map(replacedRecords, 'id'),
-        }),
-      );
     },
 
     /** `request(service)` is a write that responds with the record. */

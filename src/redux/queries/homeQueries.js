@@ -11,15 +11,11 @@ export const pendingReturnCheck = createQuery({
     if (!period) {
       return false;
     }
-    const {months} = await services.gstReturns.listFiledMonths();
-    if (months.includes(period.months[0])) {
-      return false;
-    }
-    const {totals} = await services.reports.get(
-      'revenue',
-      _.pick(period, ['from', 'to']),
-    );
-    return totals.invoiceCount > 0;
+    const [{months}, {totals}] = await Promise.all([
+      services.gstReturns.listFiledMonths(),
+      services.reports.get('revenue', _.pick(period, ['from', 'to'])),
+    ]);
+    return !months.includes(period.months[0]) && totals.invoiceCount > 0;
   },
 });
 

@@ -1,14 +1,19 @@
+import {addDays} from '@kaambahi/domain/calendar';
 import {documentListing} from '@kaambahi/domain/listings/documents';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {createQuery} from '../cache/queries';
 import {createResource} from '../cache/resource';
 
-const WORKING_SET_FILTERS = [
-  {type: 'invoice', detailed: true, limit: 50},
-  {type: 'invoice', unpaid: true, detailed: true, limit: 100},
-  {type: 'quote', detailed: true, limit: 30},
-  {type: 'credit_note', detailed: true, limit: 10},
-];
+// The overdue invoices and the drafts are those that Home shows.
+const listWorkingSetFilters = today =>
+  [
+    {type: 'invoice', limit: 50},
+    {type: 'invoice', unpaid: true, dueTo: addDays(today, -1), limit: 50},
+    {type: 'invoice', status: 'draft', to: today, limit: 20},
+    {type: 'quote', limit: 30},
+    {type: 'credit_note', limit: 10},
+    {type: 'invoice', unpaid: true, limit: 100},
+  ].map(filter => ({...filter, detailed: true}));
 
 // A list row has no lines. The cached ones are kept unless the row shows that they are outdated.
 function mergeListedRecord(cached, listed) {
@@ -22,8 +27,8 @@ export const documents = createResource({
   listing: documentListing,
   cacheLimit: 200,
   dependsOn: ['payments', 'clients', 'organisation'],
-  getWorkingSetFilters: member =>
-    hasFinanceRole(member) ? WORKING_SET_FILTERS : [],
+  getWorkingSetFilters: (member, today) =>
+    hasFinanceRole(member) ? listWorkingSetFilters(today) : [],
   mergeListedRecord,
   hasDetails: document => document.lines !== undefined,
 });

@@ -1,11 +1,16 @@
 import {createSlice} from '@reduxjs/toolkit';
 import _ from 'lodash';
+import {cacheCleared} from '../cache/actions';
 
 function incrementRevisions(state, resourceNames) {
   resourceNames.forEach(name => {
     state.revisions[name] = (state.revisions[name] ?? 0) + 1;
   });
 }
+
+const sumRevisions = (state, resourceNames) =>
+  state.globalRevision +
+  _.sumBy(resourceNames, name => state.revisions[name] ?? 0);
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -14,6 +19,7 @@ export const syncSlice = createSlice({
     writeCount: 0,
     globalRevision: 0,
     revisions: {},
+    syncedRevisions: {},
     openLists: {},
   },
   reducers: {
@@ -36,16 +42,26 @@ export const syncSlice = createSlice({
     allResourcesChanged(state) {
       state.globalRevision += 1;
     },
+    /** `revision` is the one at which the sync's request was sent. */
+    syncCompleted(state, {payload: {name, revision}}) {
+      state.syncedRevisions[name] = revision;
+    },
   },
+  extraReducers: builder =>
+    builder.addCase(cacheCleared, state => {
+      state.syncedRevisions = {};
+      // Invalidates reads in flight, which were made for another member or role.
+      state.writeCount += 1;
+    }),
   selectors: {
     selectIsOnline: state => state.isOnline,
     selectWriteCount: state => state.writeCount,
     selectOpenFilters: (state, name) =>
       _.map(_.filter(state.openLists, {name}), 'filter'),
     /** Grows whenever one of `resourceNames` may have changed on the server. */
-    selectRevision: (state, resourceNames) =>
-      state.globalRevision +
-      _.sumBy(resourceNames, name => state.revisions[name] ?? 0),
+    selectRevision: sumRevisions,
+    selectIsSynced: (state, {name, revisionNames}) =>
+      state.syncedRevisions[name] === sumRevisions(state, revisionNames),
   },
 });
 
@@ -54,6 +70,7 @@ export const {
   resourcesChanged,
   writeConfirmed,
   allResourcesChanged,
+  syncCompleted,
   listOpened,
   listClosed,
 } = syncSlice.actions;
@@ -62,4 +79,5 @@ export const {
   selectWriteCount,
   selectOpenFilters,
   selectRevision,
+  selectIsSynced,
 } = syncSlice.selectors;

@@ -26,7 +26,7 @@ export const tasks = createQueuedResource({
   getWorkingSetFilters: member => [
     {open: true, assigneeId: member.id},
     {open: true},
-    {projectOpen: true, status: 'done', limit: 200},
+    {projectOpen: true},
   ],
   buildUnsentRecord,
 });

@@ -50,6 +50,7 @@ export const timeEntries = createQueuedResource({
   name: 'timeEntries',
   listing: timeEntryListing,
   cacheLimit: 500,
+  dependsOn: ['projects', 'tasks'],
   getWorkingSetFilters: (member, today) => [
     {memberId: member.id, running: true},
     {memberId: member.id, from: getFirstOfflineDate(today)},

@@ -2,13 +2,16 @@ import {timesheetWeekListing} from '@kaambahi/domain/listings/timesheetWeeks';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {createQuery} from '../cache/queries';
 import {createResource} from '../cache/resource';
+import {getFirstOfflineDate} from './timeEntriesSlice';
 
 export const timesheetWeeks = createResource({
   name: 'timesheetWeeks',
   listing: timesheetWeekListing,
   cacheLimit: 150,
-  getWorkingSetFilters: member => [
-    {memberId: member.id, limit: 26},
+  dependsOn: ['timeEntries', 'projects', 'members'],
+  getWorkingSetFilters: (member, today) => [
+    {memberId: member.id, from: getFirstOfflineDate(today)},
+    {memberId: member.id, limit: 50},
     ...(hasFinanceRole(member) ? [{canApprove: true, limit: 100}] : []),
   ],
 });

@@ -23,7 +23,7 @@ export const NotificationsScreen = () => {
       subtitle={
         unreadCount > 0
           ? t('notifications.unread', {unreadCount})
-          : t('notifications.allRead')
+          : list.request.hasData && t('notifications.allRead')
       }
       list={list}
       renderRow={notification => (

@@ -25,7 +25,7 @@ export const MyTasksScreen = ({navigation}) => {
   const options = FILTER_KEYS.map(key => ({
     value: key,
     label: t(key === 'all' ? 'common.all' : `tasks.statuses.${key}`),
-    count: tasksByFilter[key].length,
+    count: list.request.isPartial ? undefined : tasksByFilter[key].length,
   }));
   const openEditor = () =>
     navigation.navigate('TaskEditor', {assigneeId: member.id});

@@ -1,23 +1,36 @@
 import {throwAsLedgerError} from './ApiError';
+import {createBatchReader} from './batching';
 import {createCredentials} from './credentials';
 import {addIdempotencyKeys} from './idempotency';
 import {createTransport} from './transport';
 
-export function createHttpClient({device, isOnline, onSessionExpired}) {
-  const sendRequest = createTransport({apiUrl: device.apiUrl, isOnline});
+export function createHttpClient({
+  device,
+  isOnline,
+  onOnline,
+  onSessionExpired,
+}) {
+  const {sendRequest, checkConnection} = createTransport({
+    apiUrl: device.apiUrl,
+    isOnline,
+    onOnline,
+  });
   const credentials = createCredentials({
     keychain: device.keychain,
     sendRequest,
     onSessionExpired,
   });
+  const {get, clearResponses} = createBatchReader(credentials.sendAuthorised);
   const sendWrite = addIdempotencyKeys(credentials.sendAuthorised);
   const post = (url, data, config) =>
     sendWrite({method: 'post', url, data, ...config});
 
   return {
     credentials,
+    checkConnection,
+    clearResponses,
+    get,
     post,
-    get: (url, params) => credentials.sendAuthorised({url, params}),
     patch: (url, data, config) =>
       sendWrite({method: 'patch', url, data, ...config}),
     delete: (url, config) => sendWrite({method: 'delete', url, ...config}),

@@ -3,6 +3,7 @@ import axios from 'axios';
 import {ApiError} from './ApiError';
 
 const TIMEOUT_MS = 20_000;
+const CONNECTION_CHECK_TIMEOUT_MS = 3000;
 
 // A captive portal or a proxy can answer with any status, but not with this header.
 const isFromApi = response => Boolean(response?.headers['kaambahi-api']);
@@ -16,8 +17,7 @@ const parseProblem = ({config, data}) =>
     ? JSON.parse(new TextDecoder().decode(data))
     : data;
 
-/** Returns `sendRequest(config)`, which resolves with the body or rejects with an ApiError. */
-export function createTransport({apiUrl, isOnline}) {
+export function createTransport({apiUrl, isOnline, onOnline}) {
   const client = axios.create({
     baseURL: apiUrl,
     timeout: TIMEOUT_MS,
@@ -25,8 +25,21 @@ export function createTransport({apiUrl, isOnline}) {
     validateStatus: null,
   });
 
-  return async function sendRequest(config) {
-    if (!isOnline()) {
+  /** Goes online if the server answers, because iOS can still report no link after the app resumes. */
+  async function checkConnection() {
+    const response = await client
+      .get('/health', {timeout: CONNECTION_CHECK_TIMEOUT_MS})
+      .catch(() => null);
+    if (isFromApi(response)) {
+      onOnline();
+    }
+    return isOnline();
+  }
+
+  /** Resolves with the body, or rejects with an ApiError. */
+  async function sendRequest(config) {
+    // A separate check, so that `offline` still proves that nothing was sent.
+    if (!isOnline() && !(await checkConnection())) {
       throw new ApiError({code: 'offline'});
     }
     const response = await client.request(config).catch(() => null);
@@ -41,5 +54,7 @@ export function createTransport({apiUrl, isOnline}) {
       });
     }
     return response.data;
-  };
+  }
+
+  return {sendRequest, checkConnection};
 }

@@ -17,11 +17,13 @@ const NETWORK_FAULTS = [
   ...[429, 500, 503].map(createStatusFault),
 ];
 
+// Signing in reads the organisation in a batch.
+const isSignInRequest = ({url, body}) =>
+  url === '/auth/login' || (url === '/batch' && !body.includes('/sync/'));
+
 function enableFaults({device}, random) {
-  device.proxy.chooseFault = ({method, url}) =>
-    method !== 'GET' &&
-    url !== '/auth/login' &&
-    random.nextBoolean(FAULT_PROBABILITY)
+  device.proxy.chooseFault = request =>
+    !isSignInRequest(request) && random.nextBoolean(FAULT_PROBABILITY)
       ? random.pickItem(NETWORK_FAULTS)
       : FAULTS.none;
 }

@@ -57,6 +57,14 @@ export async function startFaultyProxy(apiUrl, deliveries = []) {
     };
   }
 
+  function findFault(request) {
+    // The app asks for this only while its device reports no link.
+    if (request.url === '/health') {
+      return proxy.isReachableOffline ? FAULTS.none : FAULTS.lostRequest;
+    }
+    return proxy.chooseFault?.(request) ?? FAULTS.none;
+  }
+
   const server = createServer(async (incoming, outgoing) => {
     const request = {
       method: incoming.method,
@@ -69,8 +77,7 @@ export async function startFaultyProxy(apiUrl, deliveries = []) {
       ]),
       body: (await readText(incoming)) || undefined,
     };
-    const fault = proxy.chooseFault?.(request) ?? FAULTS.none;
-    const response = await fault(() => forwardRequest(request));
+    const response = await findFault(request)(() => forwardRequest(request));
     if (response) {
       outgoing.writeHead(response.status, response.headers).end(response.body);
     } else {
@@ -83,6 +90,7 @@ export async function startFaultyProxy(apiUrl, deliveries = []) {
     url: `http://127.0.0.1:${server.address().port}`,
     deliveries,
     chooseFault: null,
+    isReachableOffline: false,
 
     /** Applies one of `faults` to each of the next requests under `urlPrefix`. */
     injectFaults(urlPrefix, ...faults) {

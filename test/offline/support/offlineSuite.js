@@ -1,7 +1,6 @@
 import {after, afterEach, before, beforeEach, describe} from 'node:test';
 import _ from 'lodash';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
-import {fetchWorkingSet} from '~redux/actions/syncActions';
 import {addMember, createAdmin} from '../../support/accounts.js';
 import {START_TIME, startTestServer, TODAY} from '../../support/server.js';
 import {createProject} from '../../support/work.js';
@@ -15,7 +14,7 @@ async function createFixture(server) {
   const entryFields = {projectId: project.id, date: TODAY, minutes: 90};
   const device = await startTestDevice(server);
   await device.signIn(staff);
-  await device.dispatch(fetchWorkingSet());
+  await device.refreshCache();
   device.setOnline(false);
 
   return {

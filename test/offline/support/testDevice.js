@@ -6,11 +6,11 @@ import {
   selectUnsentOperations,
 } from '~redux/queue/queueSlice';
 import {sessionActions} from '~redux/actions/sessionActions';
-import {comments} from '~redux/slices/commentsSlice';
-import {selectMember} from '~redux/slices/sessionSlice';
-import {connectivityChanged} from '~redux/slices/syncSlice';
-import {tasks} from '~redux/slices/tasksSlice';
-import {timeEntries} from '~redux/slices/timeEntriesSlice';
+import {syncCache} from '~redux/actions/syncActions';
+import {
+  allResourcesChanged,
+  connectivityChanged,
+} from '~redux/slices/syncSlice';
 import {loadStore} from '~redux/store';
 import {PASSWORD} from '../../support/accounts.js';
 import {TODAY} from '../../support/server.js';
@@ -86,15 +86,11 @@ export async function startTestDevice(server, deliveries) {
     signIn: ({email}) =>
       device.dispatch(sessionActions.signIn({email, password: PASSWORD})),
 
-    /** Fetches the working sets of the queued resources. */
-    refreshCache: () =>
-      Promise.all(
-        [tasks, comments, timeEntries].map(resource =>
-          device.dispatch(
-            resource.fetchWorkingSet(device.select(selectMember), TODAY),
-          ),
-        ),
-      ),
+    /** Syncs all of the cache, as the app does after it reconnects. */
+    refreshCache() {
+      device.dispatch(allResourcesChanged());
+      return device.dispatch(syncCache(TODAY));
+    },
 
     /** Resolves once the sender is idle or in backoff. */
     waitForSender: () =>

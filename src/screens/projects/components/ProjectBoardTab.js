@@ -1,15 +1,22 @@
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
-import {EmptyState, RequestState, ScrollArea} from '~components';
+import {StyleSheet} from 'react-native';
+import {EmptyState, RefreshNotice, RequestState, ScrollArea} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useTaskList} from '~hooks/tasks/useTasks';
+import {useProjectTaskList} from '~hooks/tasks/useTasks';
+import {spacing} from '~theme';
 import {Board} from './board/Board';
 
 export const ProjectBoardTab = ({projectId, onCreate, ...boardProps}) => {
   const {t} = useTranslation();
-  const {records, request} = useTaskList({projectId});
+  const {records, request} = useProjectTaskList(projectId);
 
   if (records.length > 0) {
-    return <Board {...boardProps} tasks={records} />;
+    return (
+      <>
+        <RefreshNotice request={request} style={styles.notice} />
+        <Board {...boardProps} tasks={records} />
+      </>
+    );
   }
   return (
     <ScrollArea>
@@ -27,3 +34,7 @@ export const ProjectBoardTab = ({projectId, onCreate, ...boardProps}) => {
     </ScrollArea>
   );
 };
+
+const styles = StyleSheet.create({
+  notice: {marginHorizontal: spacing.lg, marginTop: spacing.md},
+});

@@ -2,7 +2,7 @@ import {isAdmin} from '@kaambahi/domain/roles';
 import {useState} from 'react';
 import {SelectControl} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useCachedProject, useProjectList} from '~hooks/projects/useProjects';
+import {useProject, useProjectList} from '~hooks/projects/useProjects';
 import {useFormField} from '~hooks/forms/useFormField';
 import {useCurrentMember} from '~hooks/useSession';
 
@@ -28,7 +28,10 @@ export const ProjectField = ({
     memberId: isAdmin(member) ? undefined : member.id,
     q: query,
   });
-  const selectedProject = useCachedProject(field.value);
+  const {project, request} = useProject(field.value);
+  const missingLabel = t(
+    request.error ? 'common.unavailable' : 'common.loading',
+  );
 
   return (
     <SelectControl
@@ -38,7 +41,9 @@ export const ProjectField = ({
       {...field}
       list={list}
       toOption={toProjectOption}
-      selectedLabel={field.value && (selectedProject?.name ?? selectedLabel)}
+      selectedLabel={
+        field.value && (project?.name ?? selectedLabel ?? missingLabel)
+      }
       emptyMessage={t('projects.noneOpen')}
       onSearch={setQuery}
     />

@@ -2,13 +2,13 @@ import _ from 'lodash';
 import {useMemo} from 'react';
 import {SelectField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useTaskList} from '~hooks/tasks/useTasks';
+import {useProjectTaskList} from '~hooks/tasks/useTasks';
 import {useCurrentMember} from '~hooks/useSession';
 
 const ProjectTaskField = ({projectId, ...fieldProps}) => {
   const {t} = useTranslation();
   const member = useCurrentMember();
-  const {records} = useTaskList({projectId});
+  const {records, request} = useProjectTaskList(projectId);
   const options = useMemo(
     () =>
       _.sortBy(records, [
@@ -26,6 +26,7 @@ const ProjectTaskField = ({projectId, ...fieldProps}) => {
     <SelectField
       {...fieldProps}
       options={options}
+      request={request}
       emptyMessage={t('tasks.noneInProject')}
     />
   );
