@@ -1,4 +1,5 @@
 import {addMinutes} from '@kaambahi/domain/calendar';
+import {sumMinutes} from '@kaambahi/domain/time/entries';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
 import {
   buildStopEdit,
@@ -33,6 +34,10 @@ export async function sendTimerLate(simulation, {device, account, usesTimer}) {
     device,
     ...(await startTimer({device, project, marker})),
   });
+  // A request in flight can end the session, which hides the timer.
+  if (!findTimer(device)) {
+    return;
+  }
   savedEdits.push({device, ...(await stopTimer({device, random}))});
 
   // A locked week refuses it.
@@ -56,9 +61,10 @@ export async function discardStaleTimer(
     return;
   }
   const edit = buildStopEdit(timer, random);
-  await account.post(`/time-entries/${timer.id}/stop`, {
+  const {items} = await account.post(`/time-entries/${timer.id}/stop`, {
     stoppedAt: addMinutes(timer.timerStartedAt, edit.minutes),
   });
-  savedEdits.push({device, ...edit});
+  // Any leftovers belong to the other device.
+  savedEdits.push({device, ...edit, minutes: sumMinutes(items)});
   await device.dispatch(timeEntries.queueRemove(timer.id));
 }
