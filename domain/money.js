@@ -17,6 +17,8 @@ export const addMoney = (left, right) => roundMoney(Big(left).plus(right));
 export const subtractMoney = (left, right) =>
   roundMoney(Big(left).minus(right));
 
+export const negateMoney = amount => subtractMoney(ZERO, amount);
+
 export const calculatePercentage = (amount, percent) =>
   roundMoney(Big(amount).times(percent).times('0.01'));
 
@@ -25,9 +27,27 @@ export const isGreater = (left, right) => Big(left).gt(right);
 export const minMoney = (left, right) =>
   isGreater(left, right) ? right : left;
 
+export const maxMoney = (left, right) =>
+  isGreater(left, right) ? left : right;
+
 export const isPositive = amount => Big(amount).gt(0);
 
 export const isZero = amount => Big(amount).eq(0);
+
+/** Hands out `amount` to each of `limits` in turn, and returns what each one gets. */
+export function fillInOrder(amount, limits) {
+  let remaining = amount;
+  return limits.map(limit => {
+    const share = minMoney(remaining, limit);
+    remaining = subtractMoney(remaining, share);
+    return share;
+  });
+}
+
+/** Whole paise are exact as numbers, and quicker to add in a search. `amount` has two decimals. */
+export const toPaise = amount => Number(amount.replace('.', ''));
+
+export const fromPaise = paise => roundMoney(Big(paise).div(100));
 
 // Not Intl: Hermes takes number formats from the operating system, so they vary.
 function formatSigned(amount, symbol) {

@@ -1,8 +1,17 @@
+import _ from 'lodash';
 import {formatDate} from './dateFormats.js';
 import {assertIssued} from './documents/status.js';
-import {formatRupees, isPositive, subtractMoney, sumMoneyBy} from './money.js';
+import {assertDatedSince, isStanding} from './ledger/allocations.js';
+import {assertNotFutureDated, assertPaymentFits} from './ledger/payments.js';
+import {filterByReference} from './ledger/references.js';
+import {
+  formatRupees,
+  isPositive,
+  subtractMoney,
+  sumMoneyBy,
+  ZERO,
+} from './money.js';
 import {Refusal} from './refusals/index.js';
-import {removeSeparators} from './text.js';
 
 /** For each invoice. */
 export const MAX_WAITING_REPORT_COUNT = 10;
@@ -17,29 +26,42 @@ export function assertPayable(invoice) {
   }
 }
 
+export function assertReportFits(invoice, {amount, date}, today) {
+  assertPayable(invoice);
+  assertNotFutureDated({date}, today);
+  assertDatedSince(invoice, date, today);
+  assertPaymentFits(invoice, {amount, tds: ZERO});
+}
+
 /** Zero or negative when `waitingReports` cover the whole balance. */
 export const calculateUnreportedBalance = (invoice, waitingReports) =>
   subtractMoney(invoice.balance, sumMoneyBy(waitingReports, 'amount'));
 
-const normaliseReference = reference =>
-  removeSeparators(reference ?? '').toUpperCase();
-
-/** Ignores case, spaces and hyphens, which vary with who typed the reference. */
-export const findByReference = (records, reference) =>
-  records.find(
-    record =>
-      normaliseReference(record.reference) === normaliseReference(reference),
-  );
-
-/** `payments` are one invoice's, of any method. A voided one frees its reference. */
+/** `payments` are one invoice's. On a link, even a short reference is taken only once. */
 export function assertReferenceUnused(payments, reference) {
-  const standingPayments = payments.filter(payment => !payment.voidedAt);
-  const duplicate = findByReference(standingPayments, reference);
+  const [duplicate] = filterByReference(payments.filter(isStanding), reference);
   if (duplicate) {
     throw new Refusal('payment_reference_recorded', {
       amount: formatRupees(duplicate.amount),
+      number: duplicate.invoiceNumber,
     });
   }
+}
+
+/**
+ * Returns those of the waiting `reports` with the reference of `transfer` whose money it records. A
+ * client may report one transfer on several invoices, so a part of it settles only its own report.
+ */
+export function selectSettledReports(reports, transfer, {isIdentified}) {
+  if (isIdentified && transfer.isWhole) {
+    return reports;
+  }
+  const ownReports = reports.filter(({invoiceId}) =>
+    _.some(transfer.allocations, {invoiceId}),
+  );
+  return isIdentified && ownReports.length === 0
+    ? _.take(_.filter(reports, {amount: transfer.amount}))
+    : ownReports;
 }
 
 /** A form submitted twice is harmless. The same reference with other values is not. */

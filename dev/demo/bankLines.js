@@ -1,6 +1,6 @@
 import {addDays} from '@kaambahi/domain/calendar';
+import {proposeFullPayment} from '@kaambahi/domain/ledger/tds';
 import {sumMoneyBy} from '@kaambahi/domain/money';
-import {proposeFullPayment} from '@kaambahi/domain/payments/tds';
 
 /** Imports a statement whose deposits show each kind of suggestion. */
 export async function seedBankLines({
@@ -16,7 +16,7 @@ export async function seedBankLines({
     limit: 3,
   });
   const [report] = await store.paymentReports.list(orgId, {status: 'waiting'});
-  const [payment] = await store.payments.list(orgId, {
+  const [payment] = await store.receipts.list(orgId, {
     clientId: clients.marina.id,
   });
   const amountAfterTds = sumMoneyBy(

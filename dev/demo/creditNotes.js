@@ -15,7 +15,7 @@ export async function seedCreditNotes({
     const date = addDays(today, -daysAgo);
     return manager.callRoute(
       'post /invoices/:id/credit-notes',
-      {id, date, reason, lines: [{...lines[0], qty}]},
+      {invoiceId: id, date, reason, lines: [{...lines[0], qty}]},
       date,
     );
   }
@@ -28,7 +28,13 @@ export async function seedCreditNotes({
   });
   await manager.callRoute(
     'post /credit-notes/:id/refund',
-    {id, amount: total, date, method: 'bank', reference: 'NEFT804598211'},
+    {
+      creditNoteId: id,
+      amount: total,
+      date,
+      method: 'bank',
+      reference: 'NEFT804598211',
+    },
     date,
   );
   await creditFirstLine({

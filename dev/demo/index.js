@@ -2,6 +2,7 @@ import {
   createContext,
   runInTransaction,
 } from '../../server/operations/context.js';
+import {seedAdvances} from './advances.js';
 import {seedBankLines} from './bankLines.js';
 import {seedCatalogues} from './catalogues.js';
 import {seedComments} from './comments.js';
@@ -30,6 +31,7 @@ const SEED_STEPS = [
   seedReceipts,
   seedCreditNotes,
   seedTimeBilling,
+  seedAdvances,
   seedBankLines,
   seedGstReturns,
 ];

@@ -1,6 +1,6 @@
 import {addDays} from '@kaambahi/domain/calendar';
+import {proposeFullPayment} from '@kaambahi/domain/ledger/tds';
 import {calculatePercentage} from '@kaambahi/domain/money';
-import {proposeFullPayment} from '@kaambahi/domain/payments/tds';
 import _ from 'lodash';
 
 const TDS_RATE = '10';

@@ -13,6 +13,10 @@ export function createClientStores(getTable) {
         ...client,
         balanceDue: sumMoneyBy(documents, 'balance'),
         creditOwed: sumMoneyBy(documents, 'unusedCredit'),
+        unappliedAmount: sumMoneyBy(
+          getTable('receipts').list({clientId: client.id}),
+          'unapplied',
+        ),
       };
     });
   const findClient = (orgId, id) => listClients({orgId, id})[0] ?? null;

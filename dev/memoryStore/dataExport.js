@@ -15,6 +15,16 @@ export function createDataExportStores(getTable) {
       })),
     );
 
+  const addClientName = row => ({
+    ...row,
+    clientName: findName('clients', row.clientId),
+  });
+  const listAllocations = orgId =>
+    listRows('allocations', orgId).map(row => ({
+      ...addClientName(row),
+      invoiceNumber: getTable('documents').find({id: row.invoiceId})?.number,
+    }));
+
   // Any other file holds the table of its name, unchanged.
   const readers = {
     organisations: orgId => getTable('organisations').list({id: orgId}),
@@ -42,13 +52,9 @@ export function createDataExportStores(getTable) {
         'taxSummary',
       ),
     document_counters: orgId => listRows('counters', orgId),
-    payments: orgId =>
-      listRows('payments', orgId).map(payment => ({
-        ...payment,
-        clientName: findName('clients', payment.clientId),
-        invoiceNumber: getTable('documents').find({id: payment.invoiceId})
-          .number,
-      })),
+    receipts: orgId => listRows('receipts', orgId).map(addClientName),
+    payments: orgId => _.filter(listAllocations(orgId), {kind: 'payment'}),
+    adjustments: orgId => _.reject(listAllocations(orgId), {kind: 'payment'}),
     tasks: orgId =>
       listRows('tasks', orgId).map(task => ({...task, sortOrder: task.order})),
     time_entries: orgId =>

@@ -1,7 +1,7 @@
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
-import {isOverdue} from '@kaambahi/domain/documents/status';
+import {getListedStatus, isOverdue} from '@kaambahi/domain/documents/status';
 import {documentListing} from '@kaambahi/domain/listings/documents';
-import {isPositive} from '@kaambahi/domain/money';
+import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {selectPage} from './table.js';
 
@@ -10,6 +10,7 @@ const SUMMARY_FIELDS = [
   'orgId',
   'type',
   'status',
+  'outcome',
   'number',
   'clientId',
   'clientName',
@@ -27,10 +28,30 @@ const SUMMARY_FIELDS = [
   'validUntil',
   'recurringId',
   'sourceQuoteId',
+  'replacesId',
   'isImported',
   'originalInvoiceId',
   'originalInvoice',
 ];
+
+const BALANCE_FIELDS = [
+  'status',
+  'outcome',
+  'amountPaid',
+  'amountTds',
+  'amountAdjusted',
+  'amountWrittenOff',
+  'balance',
+  'unusedCredit',
+];
+
+export const addCreditedTaxable = (documents, invoice) => ({
+  ...invoice,
+  creditedTaxable: sumMoneyBy(
+    documents.list({originalInvoiceId: invoice.id, status: 'issued'}),
+    'subtotal',
+  ),
+});
 
 export function createDocumentStores(getTable) {
   const documents = getTable('documents');
@@ -56,6 +77,11 @@ export function createDocumentStores(getTable) {
     documents: {
       find: findDocument,
       lock: findDocument,
+      findSummary: (orgId, id) => listSummaries({orgId, id})[0] ?? null,
+      lockSummaries: (orgId, ids) =>
+        ids
+          .flatMap(id => listSummaries({orgId, id}))
+          .map(invoice => addCreditedTaxable(documents, invoice)),
       listByIds: (orgId, ids) => ids.flatMap(id => listDocuments({orgId, id})),
       lockDrafts: orgId => listDocuments({orgId, status: 'draft'}),
       lockLapsedQuotes: (orgId, today) =>
@@ -72,7 +98,7 @@ export function createDocumentStores(getTable) {
         selectPage(documentListing, listSummaries({orgId}, today), filter),
       countByStatus: (orgId, type) =>
         _.map(
-          _.countBy(documents.list({orgId, type}), 'status'),
+          _.countBy(documents.list({orgId, type}), getListedStatus),
           (documentCount, status) => ({status, documentCount}),
         ),
       countUnpaid(orgId, type, today) {
@@ -85,6 +111,8 @@ export function createDocumentStores(getTable) {
       insert: documents.insert,
       updateDraft: updateDocument,
       updateState: updateDocument,
+      updateBalance: document =>
+        documents.update({id: document.id}, _.pick(document, BALANCE_FIELDS)),
       remove(orgId, id) {
         getTable('recurringRules').update(
           {templateDocId: id},

@@ -1,6 +1,6 @@
 import _ from 'lodash';
 import {createAccountStores} from './accounts.js';
-import {createAdjustmentStores} from './adjustments.js';
+import {createAllocationStores} from './allocations.js';
 import {createBankLineStores} from './bankLines.js';
 import {createClientDuplicateStores} from './clientDuplicates.js';
 import {createClientStores} from './clients.js';
@@ -11,22 +11,21 @@ import {createDocumentStores} from './documents.js';
 import {createGstReturnStores} from './gstReturns.js';
 import {createImportStores} from './imports.js';
 import {createItemStores} from './items.js';
+import {createLedgerStores} from './ledger.js';
 import {createMailStores} from './mails.js';
 import {createNotificationStores} from './notifications.js';
 import {createOrganisationStores} from './organisations.js';
 import {createPaymentLinkStores} from './paymentLinks.js';
 import {createPaymentReportStores} from './paymentReports.js';
-import {createPaymentStores} from './payments.js';
 import {createProjectStores} from './projects.js';
+import {createReceiptStores} from './receipts.js';
 import {createReceivableStores} from './receivables.js';
 import {createRecurringRuleStores} from './recurringRules.js';
 import {createReminderStores} from './reminders.js';
 import {createReportStores} from './reports.js';
 import {createSsoStores} from './sso.js';
-import {createStatementStores} from './statements.js';
 import {createTable} from './table.js';
 import {createTaskStores} from './tasks.js';
-import {createTdsStores} from './tds.js';
 import {createTimeBillingStores} from './timeBilling.js';
 import {createTimeEntryStores} from './timeEntries.js';
 import {createTimesheetWeekStores} from './timesheetWeeks.js';
@@ -35,7 +34,7 @@ function createSubjectStores(snapshot) {
   const getTable = name => createTable(snapshot, name);
   return {
     ...createAccountStores(getTable),
-    ...createAdjustmentStores(getTable),
+    ...createAllocationStores(getTable),
     ...createBankLineStores(getTable),
     ...createClientDuplicateStores(getTable),
     ...createClientStores(getTable),
@@ -46,21 +45,20 @@ function createSubjectStores(snapshot) {
     ...createGstReturnStores(getTable),
     ...createImportStores(getTable),
     ...createItemStores(getTable),
+    ...createLedgerStores(getTable),
     ...createMailStores(getTable),
     ...createNotificationStores(getTable),
     ...createOrganisationStores(getTable),
     ...createPaymentLinkStores(getTable),
     ...createPaymentReportStores(getTable),
-    ...createPaymentStores(getTable),
     ...createProjectStores(getTable),
+    ...createReceiptStores(getTable),
     ...createReceivableStores(getTable),
     ...createRecurringRuleStores(getTable),
     ...createReminderStores(getTable),
     ...createReportStores(getTable),
     ...createSsoStores(getTable),
-    ...createStatementStores(getTable),
     ...createTaskStores(getTable),
-    ...createTdsStores(getTable),
     ...createTimeBillingStores(getTable),
     ...createTimeEntryStores(getTable),
     ...createTimesheetWeekStores(getTable),

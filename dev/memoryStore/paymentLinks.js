@@ -6,6 +6,8 @@ export function createPaymentLinkStores(getTable) {
       find: (orgId, id) => links.find({orgId, id}),
       findByInvoice: (orgId, invoiceId) => links.find({orgId, invoiceId}),
       findByToken: token => links.find({token}),
+      move: (orgId, fromInvoiceId, invoiceId) =>
+        links.update({orgId, invoiceId: fromInvoiceId}, {invoiceId}),
       insert: links.insert,
     },
   };

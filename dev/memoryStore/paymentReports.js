@@ -1,4 +1,5 @@
 import {paymentReportListing} from '@kaambahi/domain/listings/paymentReports';
+import _ from 'lodash';
 import {selectPage} from './table.js';
 
 export function createPaymentReportStores(getTable) {
@@ -10,6 +11,9 @@ export function createPaymentReportStores(getTable) {
         ...report,
         invoiceNumber: invoice.number,
         invoiceBalance: invoice.balance,
+        clientId: invoice.clientId,
+        replacementId:
+          getTable('documents').find({replacesId: invoice.id})?.id ?? null,
         clientName: getTable('clients').find({id: invoice.clientId}).name,
       };
     });
@@ -20,8 +24,15 @@ export function createPaymentReportStores(getTable) {
       list: (orgId, filter) =>
         selectPage(paymentReportListing, listReports({orgId}), filter),
       insert: reports.insert,
-      saveResolution: ({id, status, paymentId}) =>
-        reports.update({id}, {status, paymentId}),
+      listWaitingByClient: (orgId, clientId) =>
+        _.filter(listReports({orgId, status: 'waiting'}), {clientId}),
+      saveResolution: ({id, status, receiptId, paymentId}) =>
+        reports.update({id}, {status, receiptId, paymentId}),
+      moveWaiting: (orgId, fromInvoiceId, invoiceId) =>
+        reports.update(
+          {orgId, invoiceId: fromInvoiceId, status: 'waiting'},
+          {invoiceId},
+        ),
     },
   };
 }

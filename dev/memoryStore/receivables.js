@@ -1,8 +1,9 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {isOverdue} from '@kaambahi/domain/documents/status';
-import {matchesRange, matchesSearch} from '@kaambahi/domain/listings/listing';
+import {matchesSearch} from '@kaambahi/domain/listings/listing';
 import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
+import {addCreditedTaxable} from './documents.js';
 
 const OPEN_INVOICE_FIELDS = [
   'id',
@@ -42,16 +43,6 @@ export function createReceivableStores(getTable) {
     }));
   }
 
-  function sumPayments(orgId, {from, to}) {
-    const payments = getTable('payments')
-      .list({orgId, voidedAt: null})
-      .filter(({date}) => matchesRange(date, from, to));
-    return {
-      amount: sumMoneyBy(payments, 'amount'),
-      paymentCount: payments.length,
-    };
-  }
-
   const listClientBalances = (orgId, {q, after, limit}, today) =>
     _.map(groupUnpaidInvoices(orgId, 'clientId'), (invoices, id) => ({
       ..._.pick(getTable('clients').find({id}), ['id', 'name', 'archived']),
@@ -61,28 +52,35 @@ export function createReceivableStores(getTable) {
         'balance',
       ),
       invoiceCount: invoices.length,
+      unappliedAmount: sumMoneyBy(
+        getTable('receipts').list({clientId: id}),
+        'unapplied',
+      ),
     }))
       .filter(client => matchesSearch([client.name], q))
       .filter(client => !after || compareBalances(client, after) > 0)
       .sort(compareBalances)
       .slice(0, limit);
 
-  function listOpenInvoices(orgId, {clientId, limit}) {
-    const invoices = groupUnpaidInvoices(orgId, 'clientId')[clientId];
-    const listCreditNotes = originalInvoiceId =>
-      getTable('documents').list({originalInvoiceId, status: 'issued'});
+  function listOpenInvoices(orgId, {clientId, includedIds, limit}) {
+    const invoices = getTable('documents')
+      .list({orgId, clientId})
+      .filter(
+        ({id, balance}) => isPositive(balance) || _.includes(includedIds, id),
+      );
     return _.sortBy(invoices, ['date', 'id'])
       .slice(0, limit)
-      .map(invoice => ({
-        ..._.pick(invoice, OPEN_INVOICE_FIELDS),
-        creditedTaxable: sumMoneyBy(listCreditNotes(invoice.id), 'subtotal'),
-      }));
+      .map(invoice =>
+        addCreditedTaxable(
+          getTable('documents'),
+          _.pick(invoice, OPEN_INVOICE_FIELDS),
+        ),
+      );
   }
 
   return {
     receivables: {
       sumBalancesByAge,
-      sumPayments,
       listOpenInvoices,
       listClientBalances,
     },

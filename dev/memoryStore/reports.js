@@ -1,14 +1,8 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 import {matchesRange} from '@kaambahi/domain/listings/listing';
-import {subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
-
-const sumSigned = (rows, field) =>
-  subtractMoney(
-    sumMoneyBy(_.filter(rows, {sign: 1}), field),
-    sumMoneyBy(_.filter(rows, {sign: -1}), field),
-  );
+import {sumSigned} from './table.js';
 
 function countOutcomes(tasks) {
   const [openTasks, completedTasks] = _.partition(tasks, 'isOpen');

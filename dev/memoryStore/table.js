@@ -1,4 +1,5 @@
 import {compareRecords, filterAndSort} from '@kaambahi/domain/listings/listing';
+import {subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 
@@ -50,3 +51,9 @@ export const selectPage = (listing, rows, {after, limit, ...filter}) =>
   filterAndSort(listing, rows, filter)
     .filter(row => !after || compareRecords(listing, row, after) > 0)
     .slice(0, limit);
+
+export const sumSigned = (rows, field) =>
+  subtractMoney(
+    sumMoneyBy(_.filter(rows, {sign: 1}), field),
+    sumMoneyBy(_.filter(rows, {sign: -1}), field),
+  );

@@ -1,61 +1,135 @@
 import _ from 'lodash';
-import {addMoney, formatRupees, isPositive, sumMoneyBy} from '../money.js';
+import {addDays} from '../calendar.js';
+import {getSettledAmount} from '../ledger/allocations.js';
+import {
+  getReferenceDigits,
+  isSameReference,
+  mayIdentifyTransfer,
+} from '../ledger/references.js';
+import {
+  addMoney,
+  formatRupees,
+  isGreater,
+  isPositive,
+  subtractMoney,
+  sumMoneyBy,
+} from '../money.js';
 import {Refusal} from '../refusals/index.js';
-import {countDaysApart, getPayerKey, sharesReference} from './narration.js';
+import {
+  countDaysApart,
+  findUtr,
+  getPayerKey,
+  sharesReference,
+} from './narration.js';
 
+/** A receipt dated further from a deposit is considered only if it has its reference. */
+export const MAX_RECORDING_GAP_DAYS = 45;
 const MAX_REPORT_DELAY_DAYS = 3;
+const MAX_REPEAT_GAP_DAYS = 5;
 
-function assertOpen({status}) {
+export function assertLineOpen({status}) {
   if (status !== 'open') {
     throw new Refusal('bank_line_resolved', {status});
   }
 }
 
-/** Returns `line` after a confirmation. It stays open for a positive `remainder`. */
-export function applyConfirmation(line, {clientId, allocations, remainder}) {
-  assertOpen(line);
-  const total = addMoney(sumMoneyBy(allocations, 'amount'), remainder);
-  if (total !== line.unmatchedAmount) {
-    throw new Refusal('deposit_not_allocated', {
-      total: formatRupees(total),
-      amount: formatRupees(line.unmatchedAmount),
+export function assertWithinDeposit(unmatchedAmount, amount) {
+  if (isGreater(amount, unmatchedAmount)) {
+    throw new Refusal('amount_exceeds_deposit', {
+      amount: formatRupees(unmatchedAmount),
     });
   }
+}
+
+/** Returns `line` with `amount` more of it accounted for. It stays open for any remainder. */
+export function addMatchedAmount(line, {clientId, amount}) {
+  assertWithinDeposit(line.unmatchedAmount, amount);
+  const unmatchedAmount = subtractMoney(line.unmatchedAmount, amount);
   return {
     ...line,
-    status: isPositive(remainder) ? 'open' : 'confirmed',
-    unmatchedAmount: remainder,
+    status: isPositive(unmatchedAmount) ? 'open' : 'confirmed',
+    unmatchedAmount,
     clientId,
     payerKey: getPayerKey(line.narration),
   };
 }
 
-/** Reopens `line` for the amount of its voided `payment`, and forgets its payer. */
-export const reverseConfirmation = (line, payment) => ({
+/** Reopens `line` for an `amount` that was voided, and forgets its payer. */
+export const removeMatchedAmount = (line, amount) => ({
   ...line,
   status: 'open',
-  unmatchedAmount: addMoney(line.unmatchedAmount, payment.amount),
+  unmatchedAmount: addMoney(line.unmatchedAmount, amount),
   clientId: null,
   payerKey: null,
 });
+
+/** Returns the part of `line` that a confirmation records as new money, after linking `receipts`. */
+export function calculateNewAmount(line, receipts, confirmation) {
+  const {allocations, remainder, onAccount} = confirmation;
+  const otherAmount = addMoney(sumMoneyBy(receipts, 'amount'), remainder);
+  const total = addMoney(otherAmount, sumMoneyBy(allocations, 'amount'));
+  const isExplained = onAccount
+    ? isGreater(line.unmatchedAmount, total)
+    : line.unmatchedAmount === total;
+  if (!isExplained || remainder === line.unmatchedAmount) {
+    throw new Refusal('deposit_not_allocated', {
+      total: formatRupees(total),
+      amount: formatRupees(line.unmatchedAmount),
+    });
+  }
+  return subtractMoney(line.unmatchedAmount, otherAmount);
+}
+
+export const getLineReference = line => findUtr(line) ?? line.reference;
+
+/** A user who types another reference says that the one read from the line is not the transfer's. */
+export const applyTypedReference = (line, {reference}) =>
+  !reference || isSameReference(reference, getLineReference(line))
+    ? line
+    : {...line, narration: '', reference};
 
 export const isReportedNear = (deposit, report) =>
   countDaysApart(deposit, report) <= MAX_REPORT_DELAY_DAYS;
 
 /**
- * Returns those of a client's waiting `reports` that describe `line`: by its
- * reference or, as references get mistyped, by the amount and date of an allocation.
+ * Returns the one of a client's waiting `reports` that describes `line`. Only a line
+ * with no reference of its own is matched by the amount and date of an allocation.
  */
-export function selectReports(line, allocations, reports) {
-  const byReference = reports.filter(report => sharesReference(line, report));
-  const byAmount = reports.filter(
-    report =>
-      isReportedNear(line, report) &&
-      allocations.some(
-        ({invoiceId, amount, tds}) =>
-          invoiceId === report.invoiceId &&
-          [amount, addMoney(amount, tds)].includes(report.amount),
-      ),
+export function findLineReport(line, allocations, reports) {
+  const fitsAllocation = report =>
+    isReportedNear(line, report) &&
+    allocations.some(
+      allocation =>
+        allocation.invoiceId === report.invoiceId &&
+        [allocation.amount, getSettledAmount(allocation)].includes(
+          report.amount,
+        ),
+    );
+  const hasReference = mayIdentifyTransfer(getLineReference(line));
+  return (
+    reports.find(report => sharesReference(line, report)) ??
+    reports.find(report => !hasReference && fitsAllocation(report))
   );
-  return _.uniqBy([...byReference, ...byAmount], 'invoiceId');
 }
+
+/** Returns the filter for the receipts that `lines` may repeat. */
+export function getReceiptFilter(lines) {
+  const dates = _.map(lines, 'date');
+  return {
+    from: addDays(_.min(dates), -MAX_RECORDING_GAP_DAYS),
+    to: addDays(_.max(dates), MAX_RECORDING_GAP_DAYS),
+    referenceDigits: lines
+      .map(getLineReference)
+      .filter(mayIdentifyTransfer)
+      .map(getReferenceDigits),
+  };
+}
+
+/**
+ * True if `line` is a second copy of the deposit that `receipt` came from. An account number
+ * can pass for a UTR in every one of a payer's deposits, so the two must also be close in time.
+ */
+export const repeatsDeposit = (line, receipt) =>
+  ![null, line.id].includes(receipt.bankLineId) &&
+  countDaysApart(line, receipt) <= MAX_REPEAT_GAP_DAYS &&
+  isSameReference(getLineReference(line), receipt.reference);

@@ -1,4 +1,3 @@
-import {formatDate} from '../dateFormats.js';
 import {ISSUED_STATUSES} from '../documents/status.js';
 import {
   addMoney,
@@ -20,19 +19,6 @@ export function splitCredit({balance}, total) {
     balance: subtractMoney(balance, appliedAmount),
     unusedCredit: subtractMoney(total, appliedAmount),
   };
-}
-
-/** Checks that `date` is from the date of `document` to `today`. */
-export function assertDatedSince(document, date, today) {
-  if (date > today) {
-    throw new Refusal('date_in_future');
-  }
-  if (date < document.date) {
-    throw new Refusal('date_before_document', {
-      number: document.number,
-      date: formatDate(document.date),
-    });
-  }
 }
 
 function assertNotCancelled({status, number}) {

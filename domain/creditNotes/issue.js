@@ -2,9 +2,9 @@ import _ from 'lodash';
 import {getFinancialYear} from '../calendar.js';
 import {NEW_DRAFT_STATE} from '../documents/draft.js';
 import {assertIssued, assertNotImported} from '../documents/status.js';
+import {assertDatedSince} from '../ledger/allocations.js';
 import {formatRupees, isGreater, isPositive, isZero} from '../money.js';
 import {Refusal} from '../refusals/index.js';
-import {assertDatedSince} from './credit.js';
 import {calculateCreditTotals, calculateRemainder} from './totals.js';
 
 const GST_YEAR_START_MONTH = 4;
@@ -50,9 +50,9 @@ function assertTotalAcceptable(
   }
 }
 
-/** Returns a note that lacks only its id and number. `notes` are the invoice's uncancelled ones. */
+/** Returns a note that lacks only its number. `notes` are the invoice's uncancelled ones. */
 export function buildCreditNote(fields, {invoice, notes, today}) {
-  const {date, reason, expectedTotal} = fields;
+  const {id, date, reason, expectedTotal} = fields;
   assertIssued(invoice);
   assertNotImported(invoice);
   assertDatedSince(invoice, date, today);
@@ -62,6 +62,7 @@ export function buildCreditNote(fields, {invoice, notes, today}) {
     ...NEW_DRAFT_STATE,
     ..._.pick(invoice, INHERITED_FIELDS),
     ...totals,
+    id,
     type: 'credit_note',
     status: 'issued',
     date,

@@ -1,3 +1,4 @@
+import _ from 'lodash';
 import {
   addMoney,
   formatRupees,
@@ -18,14 +19,27 @@ function getPaymentStatus(total, balance) {
   return balance === total ? 'issued' : 'partially_paid';
 }
 
-/** The one definition of an issued invoice's balance and status. */
+/** Says how an invoice came to have no balance: `paid`, `credited` or `written_off`. */
+function getOutcome({amountPaid, amountAdjusted, amountWrittenOff}) {
+  if (isPositive(amountWrittenOff)) {
+    return 'written_off';
+  }
+  return isPositive(amountAdjusted) && isZero(amountPaid) ? 'credited' : 'paid';
+}
+
+/** Derives an issued invoice's balance, status and outcome from what has settled it. */
 export function recalculateBalance(invoice) {
   const {total, amountPaid, amountTds, amountAdjusted} = invoice;
   const balance = subtractMoney(
     total,
     sumMoney([amountPaid, amountTds, amountAdjusted]),
   );
-  return {...invoice, balance, status: getPaymentStatus(total, balance)};
+  return {
+    ...invoice,
+    balance,
+    status: getPaymentStatus(total, balance),
+    outcome: isZero(balance) ? getOutcome(invoice) : null,
+  };
 }
 
 /** Returns `{kind, amount}` for each non-zero part of total − balance. */
@@ -42,61 +56,32 @@ export const listSettlements = ({
     {kind: 'written_off', amount: amountWrittenOff},
   ].filter(({amount}) => isPositive(amount));
 
-function assertPaymentFits({balance}, amount, tds) {
-  if (isGreater(amount, balance)) {
-    throw new Refusal('payment_exceeds_balance', {
-      balance: formatRupees(balance),
-    });
-  }
-  const maxTds = subtractMoney(balance, amount);
-  if (isGreater(tds, maxTds)) {
-    throw new Refusal('tds_exceeds_balance', {
-      balance: formatRupees(balance),
-      maxTds: formatRupees(maxTds),
-    });
-  }
-}
+// The fields of an invoice to which each kind of allocation adds its `amount`.
+const AMOUNT_FIELDS_BY_KIND = {
+  payment: ['amountPaid'],
+  opening: ['amountPaid'],
+  tds: [],
+  credit: ['amountAdjusted'],
+  write_off: ['amountAdjusted', 'amountWrittenOff'],
+};
 
-export function applyPayment(invoice, payment, today) {
-  if (invoice.type !== 'invoice') {
-    throw new Refusal('payment_requires_invoice');
-  }
-  assertIssued(invoice);
-  if (payment.date > today) {
-    throw new Refusal('payment_future_dated');
-  }
-  const tds = payment.tds ?? ZERO;
-  assertPaymentFits(invoice, payment.amount, tds);
-  return recalculateBalance({
-    ...invoice,
-    amountPaid: addMoney(invoice.amountPaid, payment.amount),
-    amountTds: addMoney(invoice.amountTds, tds),
-  });
-}
-
-export function reversePayment(invoice, payment) {
-  if (payment.voidedAt) {
-    throw new Refusal('payment_already_voided');
-  }
-  return recalculateBalance({
-    ...invoice,
-    amountPaid: subtractMoney(invoice.amountPaid, payment.amount),
-    amountTds: subtractMoney(invoice.amountTds, payment.tds ?? ZERO),
-  });
-}
-
-const addAdjustedAmount = (invoice, kind, amount) =>
+const combineAllocation = (invoice, {kind, amount, tds}, combineAmounts) =>
   recalculateBalance({
     ...invoice,
-    amountAdjusted: addMoney(invoice.amountAdjusted, amount),
-    amountWrittenOff: addMoney(
-      invoice.amountWrittenOff,
-      kind === 'write_off' ? amount : ZERO,
+    ..._.mapValues(_.pick(invoice, AMOUNT_FIELDS_BY_KIND[kind]), sum =>
+      combineAmounts(sum, amount),
     ),
+    amountTds: combineAmounts(invoice.amountTds, tds),
   });
 
-/** Lowers the balance by applied credit or a write-off. */
-export function applyAdjustment(invoice, {kind, amount}) {
+export const addAllocation = (invoice, allocation) =>
+  combineAllocation(invoice, allocation, addMoney);
+
+export const removeAllocation = (invoice, allocation) =>
+  combineAllocation(invoice, allocation, subtractMoney);
+
+/** Checks that applied money or credit, a write-off or TDS of `amount` fits the balance. */
+export function assertWithinBalance(invoice, amount) {
   assertIssued(invoice);
   if (isGreater(amount, invoice.balance)) {
     throw new Refusal('adjustment_exceeds_balance', {
@@ -104,11 +89,7 @@ export function applyAdjustment(invoice, {kind, amount}) {
       balance: formatRupees(invoice.balance),
     });
   }
-  return addAdjustedAmount(invoice, kind, amount);
 }
-
-export const reverseAdjustment = (invoice, {kind, amount}) =>
-  addAdjustedAmount(invoice, kind, subtractMoney(ZERO, amount));
 
 /** Returns the code of the refusal that stops `invoice` being cancelled, or null. */
 export function getCancellationBlocker(invoice, {hasPayments, hasCreditNotes}) {
@@ -118,7 +99,9 @@ export function getCancellationBlocker(invoice, {hasPayments, hasCreditNotes}) {
   if (hasCreditNotes) {
     return 'invoice_has_credit_notes';
   }
-  return isPositive(invoice.amountAdjusted) ? 'invoice_has_adjustments' : null;
+  return [invoice.amountAdjusted, invoice.amountTds].some(isPositive)
+    ? 'invoice_has_adjustments'
+    : null;
 }
 
 export function applyCancellation(invoice, settlements) {
@@ -127,5 +110,11 @@ export function applyCancellation(invoice, settlements) {
   if (refusalCode) {
     throw new Refusal(refusalCode, {number: invoice.number});
   }
-  return {...invoice, status: 'cancelled', balance: ZERO, pdfUrl: null};
+  return {
+    ...invoice,
+    status: 'cancelled',
+    outcome: null,
+    balance: ZERO,
+    pdfUrl: null,
+  };
 }

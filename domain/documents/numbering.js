@@ -8,6 +8,7 @@ const NUMBER_IN_TEXT = /[\w/-]{1,16}\/\d{4,}/g;
 const WORD_JOINER = '\u2060';
 
 export const CREDIT_NOTE_PREFIX = 'CN';
+export const VOUCHER_PREFIXES = {receipt_voucher: 'RV', refund_voucher: 'RF'};
 
 export function getNumberPrefix(organisation, type) {
   const prefixes = {

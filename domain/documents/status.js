@@ -7,6 +7,7 @@ export const DOCUMENT_TYPES = ['invoice', 'quote', 'credit_note'];
 /** Statuses of an invoice that counts towards revenue and balances. */
 export const ISSUED_STATUSES = ['issued', 'partially_paid', 'paid'];
 
+/** Every result of `getListedStatus`. */
 export const DOCUMENT_STATUSES = [
   'draft',
   ...ISSUED_STATUSES,
@@ -15,7 +16,19 @@ export const DOCUMENT_STATUSES = [
   'accepted',
   'declined',
   'expired',
+  'credited',
+  'written_off',
 ];
+
+/** The status by which a document is listed: an invoice with no balance goes by its outcome. */
+export const getListedStatus = ({status, outcome}) => outcome ?? status;
+
+/** What a client is told of an invoice with no balance. They are not told of a write-off. */
+export const OUTCOME_LABELS = {
+  paid: 'Paid',
+  credited: 'Credited',
+  written_off: 'Closed',
+};
 
 export const isDraft = document => document.status === 'draft';
 

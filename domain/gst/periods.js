@@ -54,3 +54,9 @@ export function getDuePeriod(today) {
     ? {...getReturnPeriod('month', today, -1), dueDate}
     : null;
 }
+
+/** Returns `date`, or the first day of the next open month if its own is filed. */
+export const getFirstOpenDate = (date, filedMonths) =>
+  filedMonths.includes(getMonth(date))
+    ? getFirstOpenDate(getMonthRange(date, 1).from, filedMonths)
+    : date;

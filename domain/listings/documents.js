@@ -1,4 +1,5 @@
 import {isCreditable} from '../creditNotes/credit.js';
+import {getListedStatus} from '../documents/status.js';
 import {isPositive} from '../money.js';
 import {matchesFields, matchesRange, matchesSearch} from './listing.js';
 
@@ -8,7 +9,6 @@ export const documentListing = {
   matchesFilter: (document, filter) =>
     matchesFields(document, filter, [
       'type',
-      'status',
       'clientId',
       'projectId',
       'recurringId',
@@ -17,6 +17,7 @@ export const documentListing = {
       'validUntil',
       'overdue',
     ]) &&
+    (!filter.status || filter.status === getListedStatus(document)) &&
     (filter.unpaid === undefined ||
       filter.unpaid === isPositive(document.balance)) &&
     (filter.hasUnusedCredit === undefined ||

@@ -1,4 +1,4 @@
-import {getTypeTitle} from './titles.js';
+import {getReceiptTitle, getTypeTitle} from './titles.js';
 
 const MAX_BUYER_LENGTH = 40;
 
@@ -25,3 +25,15 @@ export const getStatementFileName = ({buyer, from, to}) =>
   toPdfFileName(
     `Statement ${buyer.name.slice(0, MAX_BUYER_LENGTH)} ${from} to ${to}`,
   );
+
+export function getReceiptFileName(receipt, refund) {
+  const {voucherNumber, date, voidedAt} = refund ?? receipt;
+  return toPdfFileName(
+    [
+      voidedAt ? 'Void' : '',
+      getReceiptTitle(receipt, refund),
+      voucherNumber ?? date,
+      receipt.clientName.slice(0, MAX_BUYER_LENGTH),
+    ].join(' '),
+  );
+}

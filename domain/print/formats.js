@@ -1,19 +1,23 @@
 import Big from 'big.js';
+import _ from 'lodash';
 import {toWords} from 'to-words/en-IN';
 import {formatUnitQuantity} from '../documents/quantities.js';
+import {roundMoney} from '../money.js';
 
 const CRORE = 1e7;
 
-/** Spells a whole-rupee total. 100 crore is One Hundred Crore, not One Arab. */
+/** Spells an amount. 100 crore is One Hundred Crore, not One Arab. */
 export function formatTotalInWords(total) {
-  const croreCount = Math.floor(total / CRORE);
-  const remainder = total % CRORE;
-  const parts = [
+  const [rupees, paise] = roundMoney(total).split('.').map(Number);
+  const croreCount = Math.floor(rupees / CRORE);
+  const remainder = rupees % CRORE;
+  const words = _.compact([
     croreCount > 0 && `${toWords(croreCount)} Crore`,
     (remainder > 0 || croreCount === 0) && toWords(remainder),
-    Number(total) === 1 ? 'Rupee Only' : 'Rupees\u00A0Only',
-  ];
-  return parts.filter(Boolean).join(' ');
+    rupees === 1 ? 'Rupee' : 'Rupees',
+    paise > 0 && `and ${toWords(paise)} ${paise === 1 ? 'Paisa' : 'Paise'}`,
+  ]);
+  return `${words.join(' ')}\u00A0Only`;
 }
 
 /** Formats `18.00` as `18%`. */
@@ -26,3 +30,11 @@ export const formatHours = minutes =>
 /** Formats a line's quantity as `2.5 kg`, or as `1:20 hours` for billed time. */
 export const formatQuantity = ({qty, unit, minutes}) =>
   minutes ? `${formatHours(minutes)} hours` : formatUnitQuantity({qty, unit});
+
+export const METHOD_PHRASES = {
+  bank: 'by bank',
+  upi: 'by UPI',
+  cash: 'in cash',
+  card: 'by card',
+  link: 'by payment link',
+};

@@ -1,3 +1,4 @@
+import _ from 'lodash';
 import {formatDate} from '../dateFormats.js';
 import {
   formatRupees,
@@ -28,7 +29,7 @@ const TOTAL_LABELS = {
   payment: 'Received',
   tds: 'TDS deducted',
   refund: 'Refunded',
-  write_off: 'Written off',
+  write_off: 'Adjustments',
 };
 
 function describeClosingBalance({closingBalance, to}) {
@@ -71,10 +72,16 @@ function layoutSummary(pdf, statement) {
   ];
 }
 
-const describeUnusedCredit = ({creditOwed, unpaidInvoices}) =>
-  unpaidInvoices.length > 0 && isPositive(creditOwed)
-    ? `The balance already allows for ${formatRupees(creditOwed)} of credit that has not been set against an invoice yet.`
+function formatAccountCredit({creditOwed, unappliedAmount, unpaidInvoices}) {
+  const phrases = _.compact([
+    isPositive(unappliedAmount) &&
+      `${formatRupees(unappliedAmount)} received on account`,
+    isPositive(creditOwed) && `${formatRupees(creditOwed)} of credit`,
+  ]);
+  return unpaidInvoices.length > 0 && phrases.length > 0
+    ? `The balance already allows for ${phrases.join(' and ')} that has not been set against an invoice yet.`
     : null;
+}
 
 const layoutStatement = (pdf, statement, logo) =>
   joinSections([
@@ -96,7 +103,7 @@ const layoutStatement = (pdf, statement, logo) =>
     layoutSummary(pdf, statement),
     layoutEntries(pdf, statement),
     layoutUnpaidInvoices(pdf, statement),
-    layoutNote(pdf, 'Unused credit', describeUnusedCredit(statement)),
+    layoutNote(pdf, 'On your account', formatAccountCredit(statement)),
   ]);
 
 /** Renders a client's statement as PDF bytes. `logo` and `fonts` are as for `renderDocumentPdf`. */

@@ -13,3 +13,11 @@ export const getTypeTitle = document => TYPE_TITLES[document.type];
 
 export const getDocumentTitle = document =>
   isTaxInvoice(document) ? 'Tax Invoice' : getTypeTitle(document);
+
+/** `refund` is one of the refunds of `receipt`, for its voucher. */
+export function getReceiptTitle({voucherNumber}, refund) {
+  if (refund) {
+    return 'Refund Voucher';
+  }
+  return voucherNumber ? 'Receipt Voucher' : 'Receipt';
+}

@@ -8,6 +8,11 @@ export const BANK_LINE_REFUSALS = {
     message:
       'An invoice or payment has changed since this was suggested, so nothing was recorded. Check the deposit again.',
   },
+  amount_exceeds_deposit: {
+    status: 422,
+    field: 'amount',
+    message: 'The deposit has only {{amount}} to allocate.',
+  },
   deposit_not_allocated: {
     status: 422,
     field: 'allocations',

@@ -5,7 +5,8 @@ export const CREDIT_NOTE_REFUSALS = {
   },
   invoice_has_adjustments: {
     status: 409,
-    message: 'Undo the credit or write-off on {{number}} before cancelling it.',
+    message:
+      'Undo the credit, TDS or write-off on {{number}} before cancelling it.',
   },
   invoice_fully_credited: {
     status: 422,

@@ -60,6 +60,6 @@ export const DOCUMENT_REFUSALS = {
   },
   invoice_has_payments: {
     status: 409,
-    message: 'Void the payments on {{number}} before cancelling it.',
+    message: 'Void or unapply the payments on {{number}} before cancelling it.',
   },
 };

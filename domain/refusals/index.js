@@ -43,8 +43,8 @@ export const REFUSALS = {
 
 /** An expected rejection of a request, with a message for the user. */
 export class Refusal extends Error {
-  constructor(code, params = {}, {fields, cause} = {}) {
-    const {status, message, field} = REFUSALS[code];
+  constructor(code, params = {}, {fields, cause, ...overrides} = {}) {
+    const {status, message, field} = {...REFUSALS[code], ...overrides};
     const detail = message.replace(/{{(\w+)}}/g, (match, name) => params[name]);
     super(detail, {cause});
     this.name = 'Refusal';

@@ -12,7 +12,7 @@ export const PAYMENT_LINK_REFUSALS = {
     status: 409,
     field: 'reference',
     message:
-      'A payment of {{amount}} with this reference is already recorded on this invoice.',
+      'A payment of {{amount}} with this reference is already recorded on {{number}}.',
   },
   payment_reference_reported: {
     status: 409,

@@ -3,6 +3,11 @@ export const REMINDER_REFUSALS = {
     status: 409,
     message: 'Nothing is left to pay, so there is nothing to remind them of.',
   },
+  reminder_covered: {
+    status: 409,
+    message:
+      'This client’s money on account or credit covers what is due. Apply it instead.',
+  },
   reminder_payment_waiting: {
     status: 409,
     message:

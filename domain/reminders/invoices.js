@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {isOverdue} from '../documents/status.js';
+import {fillInOrder, subtractMoney, sumMoneyBy} from '../money.js';
 
 // Eight PDFs, each with the largest logo, still fit the usual 25 MB limit of a mail.
 export const MAX_LISTED_INVOICE_COUNT = 8;
@@ -22,3 +23,21 @@ export function selectRemindedInvoices(unpaidInvoices, {invoiceId, today}) {
   );
   return overdueInvoices.length > 0 ? overdueInvoices : unpaidInvoices;
 }
+
+/** Gives each of a client's unpaid `invoices` the `coveredAmount` that their money on account and credit would settle. */
+export function coverInvoices(invoices, accountCredit) {
+  const amounts = fillInOrder(accountCredit, _.map(invoices, 'balance'));
+  return invoices.map((invoice, index) => ({
+    ...invoice,
+    coveredAmount: amounts[index],
+  }));
+}
+
+export const isCovered = ({balance, coveredAmount}) =>
+  balance === coveredAmount;
+
+export const sumUncovered = invoices =>
+  subtractMoney(
+    sumMoneyBy(invoices, 'balance'),
+    sumMoneyBy(invoices, 'coveredAmount'),
+  );

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {addDays} from '../calendar.js';
+import {isCovered} from './invoices.js';
 import {skipSunday} from './officeHours.js';
 
 export const DEFAULT_SCHEDULE = {
@@ -62,7 +63,12 @@ export function planReminder(
   if (!client.email) {
     return buildSkip('no_email');
   }
-  const unheldInvoices = invoices.filter(({id}) => !heldInvoiceIds.has(id));
+  if (invoices.every(isCovered)) {
+    return buildSkip('covered');
+  }
+  const unheldInvoices = _.reject(invoices, isCovered).filter(
+    ({id}) => !heldInvoiceIds.has(id),
+  );
   if (unheldInvoices.length === 0) {
     return buildSkip('payment_waiting');
   }

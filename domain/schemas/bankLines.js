@@ -1,13 +1,13 @@
 import _ from 'lodash';
 import {z} from 'zod';
-import {formatRupees, isGreater, ZERO} from '../money.js';
-import {allowBlank, idField} from './fields.js';
+import {ZERO} from '../money.js';
+import {allowBlank, idField, shortTextField} from './fields.js';
 import {amountField} from './numberFields.js';
-import {createListField, requireValidFields} from './parsing.js';
+import {requireValidFields} from './parsing.js';
 import {
-  allocatedAmountSchema,
   allocationSchema,
-  MAX_ALLOCATION_COUNT,
+  createAllocationsField,
+  onAccountField,
 } from './receipts.js';
 
 export const BANK_LINE_STATUSES = ['open', 'confirmed', 'ignored'];
@@ -21,23 +21,25 @@ const hasDistinctTargets = allocations =>
   _.uniqBy(allocations, ({paymentId, invoiceId}) => paymentId ?? invoiceId)
     .length === allocations.length;
 
-/** A suggestion as it was listed, or as the user edited it. */
-export const confirmationSchema = z.object({
-  clientId: idField.optional(),
-  allocations: createListField(depositAllocationSchema, {
-    max: MAX_ALLOCATION_COUNT,
-    emptyMessage: 'Choose at least one invoice.',
-    maxMessage: `One deposit can pay at most ${MAX_ALLOCATION_COUNT} invoices.`,
-  }).refine(hasDistinctTargets, 'List each invoice only once.'),
-  remainder: allowBlank(amountField, ZERO),
-});
-
-export const createAllocationFormSchema = unmatchedAmount =>
-  allocatedAmountSchema.refine(
-    ({amount}) => !isGreater(amount, unmatchedAmount),
-    {
-      ...requireValidFields('amount'),
-      path: ['amount'],
-      error: `The deposit has only ${formatRupees(unmatchedAmount)} to allocate.`,
-    },
-  );
+/**
+ * A suggestion as it was listed, or as the user edited it. `receiptIds`, and allocations with a
+ * `paymentId`, are linked as they stand. The rest becomes a new receipt.
+ */
+export const confirmationSchema = z
+  .object({
+    id: idField.optional(),
+    clientId: idField.optional(),
+    receiptIds: createAllocationsField(idField).default([]),
+    allocations: createAllocationsField(depositAllocationSchema)
+      .refine(hasDistinctTargets, 'List each invoice only once.')
+      .default([]),
+    onAccount: onAccountField,
+    reference: allowBlank(shortTextField),
+    replacesId: allowBlank(idField),
+    remainder: allowBlank(amountField, ZERO),
+  })
+  .refine(({clientId, allocations}) => clientId || allocations.length > 0, {
+    ...requireValidFields('clientId', 'allocations'),
+    path: ['clientId'],
+    error: 'Choose a client.',
+  });

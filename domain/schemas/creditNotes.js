@@ -7,6 +7,7 @@ import {
   booleanField,
   createIdField,
   dateField,
+  idField,
   reasonField,
   shortTextField,
 } from './fields.js';
@@ -16,6 +17,7 @@ import {PAYMENT_METHODS} from './payments.js';
 
 export const creditNoteSchema = z
   .object({
+    id: idField.optional(),
     date: dateField,
     reason: reasonField,
     whole: booleanField.default(false),
@@ -39,7 +41,8 @@ export const creditNoteSchema = z
     },
   );
 
-const adjustmentSchema = z.object({
+export const adjustmentSchema = z.object({
+  id: idField.optional(),
   amount: positiveAmountField,
   date: allowBlank(dateField),
 });

@@ -1,10 +1,21 @@
 import {z} from 'zod';
 import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../limits.js';
-import {allowBlank, createTextField, emailField, noteField} from './fields.js';
+import {
+  allowBlank,
+  createTextField,
+  emailField,
+  idField,
+  noteField,
+} from './fields.js';
 
 export const documentEmailSchema = z.object({
   to: emailField,
   message: allowBlank(noteField),
+});
+
+/** With `refundId`, the refund voucher is sent in place of the receipt. */
+export const receiptEmailSchema = documentEmailSchema.extend({
+  refundId: allowBlank(idField),
 });
 
 export const clientEmailSchema = z.object({

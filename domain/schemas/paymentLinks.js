@@ -1,9 +1,10 @@
 import {z} from 'zod';
 import {MAX_NAME_LENGTH} from '../limits.js';
 import {removeInvisibleCharacters, removeSeparators} from '../text.js';
-import {createTextField, dateField} from './fields.js';
+import {createTextField, dateField, idField} from './fields.js';
 import {positiveAmountField} from './numberFields.js';
 import {tdsField} from './payments.js';
+import {allocationsField, onAccountField} from './receipts.js';
 
 const REFERENCE_MESSAGE = 'Enter the UTR or transaction ID.';
 
@@ -18,5 +19,13 @@ export const linkPaymentSchema = z.object({
     .refine(text => removeSeparators(text) !== '', REFERENCE_MESSAGE),
 });
 
-/** What a manager confirms. */
-export const linkSettlementSchema = linkPaymentSchema.extend({tds: tdsField});
+export const linkSettlementSchema = linkPaymentSchema.extend({
+  id: idField.optional(),
+  tds: tdsField,
+});
+
+/** Corrects a report. Without `allocations`, its own invoice takes the money, with `tds`. */
+export const reportConfirmationSchema = linkSettlementSchema.partial().extend({
+  allocations: allocationsField.optional(),
+  onAccount: onAccountField,
+});

@@ -29,3 +29,5 @@ export const paymentSchema = z.object({
 });
 
 export const voidSchema = z.object({reason: reasonField});
+
+export const unapplySchema = z.object({reason: allowBlank(reasonField)});

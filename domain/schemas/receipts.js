@@ -1,10 +1,16 @@
 import _ from 'lodash';
 import {z} from 'zod';
-import {formatRupees, sumMoneyBy} from '../money.js';
-import {createIdField} from './fields.js';
-import {positiveAmountField} from './numberFields.js';
+import {isZero} from '../money.js';
+import {
+  allowBlank,
+  createIdField,
+  idField,
+  shortTextField,
+  stateCodeField,
+} from './fields.js';
+import {percentField, positiveAmountField} from './numberFields.js';
 import {createListField, requireValidFields} from './parsing.js';
-import {paymentSchema} from './payments.js';
+import {paymentSchema, tdsField} from './payments.js';
 
 export const MAX_ALLOCATION_COUNT = 500;
 
@@ -15,29 +21,55 @@ export const allocationSchema = paymentSchema.pick(ALLOCATION_FIELDS);
 const hasDistinctInvoices = allocations =>
   _.uniqBy(allocations, 'invoiceId').length === allocations.length;
 
-const allocationsField = createListField(allocationSchema, {
-  max: MAX_ALLOCATION_COUNT,
-  emptyMessage: 'Choose at least one invoice.',
-  maxMessage: `One transfer can pay at most ${MAX_ALLOCATION_COUNT} invoices.`,
-}).refine(hasDistinctInvoices, 'List each invoice only once.');
-
-export const receiptSchema = paymentSchema.omit(ALLOCATION_FIELDS).extend({
-  clientId: createIdField('Choose a client.'),
-  allocations: allocationsField,
-});
-
-const sumAllocations = ({allocations}) => sumMoneyBy(allocations, 'amount');
-
-/** A form's `amount`, all of which its `allocations` must take. */
-export const allocatedAmountSchema = z
-  .object({amount: positiveAmountField, allocations: allocationsField})
-  .refine(values => values.amount === sumAllocations(values), {
-    ...requireValidFields('amount', 'allocations'),
-    path: ['amount'],
-    error: ({input}) =>
-      `The invoices add up to ${formatRupees(sumAllocations(input))}, which must equal the amount received.`,
+export const createAllocationsField = schema =>
+  createListField(schema, {
+    max: MAX_ALLOCATION_COUNT,
+    maxMessage: `One transfer can pay at most ${MAX_ALLOCATION_COUNT} invoices.`,
   });
 
-export const receiptFormSchema = allocatedAmountSchema.safeExtend(
-  receiptSchema.shape,
+export const allocationsField = createAllocationsField(allocationSchema).refine(
+  hasDistinctInvoices,
+  'List each invoice only once.',
 );
+
+export const ON_ACCOUNT_KINDS = ['advance', 'excess'];
+
+/** What to do with the money that a transfer's allocations leave. Only an advance has details. */
+export const onAccountField = allowBlank(
+  z
+    .object(
+      {
+        kind: z.enum(ON_ACCOUNT_KINDS, 'Say what this money is.'),
+        gstRate: allowBlank(percentField),
+        placeOfSupply: allowBlank(stateCodeField),
+        tds: tdsField,
+        description: allowBlank(shortTextField),
+      },
+      'Say what this money is.',
+    )
+    .refine(({kind, tds}) => kind === 'advance' || isZero(tds), {
+      ...requireValidFields('kind', 'tds'),
+      path: ['tds'],
+      error: 'Only an advance can have TDS of its own.',
+    }),
+);
+
+/** Without `amount`, the transfer is the sum of its allocations. */
+export const receiptSchema = paymentSchema
+  .omit(ALLOCATION_FIELDS)
+  .extend({
+    clientId: createIdField('Choose a client.'),
+    amount: allowBlank(positiveAmountField),
+    allocations: allocationsField.default([]),
+    onAccount: onAccountField,
+    replacesId: allowBlank(idField),
+  })
+  .refine(({amount, allocations}) => amount || allocations.length > 0, {
+    ...requireValidFields('amount', 'allocations'),
+    path: ['amount'],
+    error: 'Enter the amount received.',
+  });
+
+export const applicationSchema = allocationSchema.extend({
+  id: idField.optional(),
+});

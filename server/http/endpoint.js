@@ -1,5 +1,6 @@
 import {createContext, runInTransaction} from '../operations/context.js';
 import {authoriseRequest, PUBLIC} from './access.js';
+import {explainCreateFailure} from './duplicates.js';
 import {runOnce} from './idempotency.js';
 import {readInput} from './input.js';
 import {sendJson} from './responses.js';
@@ -8,9 +9,20 @@ import {sendJson} from './responses.js';
 export const isTransactionalRoute = ({method, roles, isTransactional}) =>
   isTransactional ?? (method !== 'get' && roles !== PUBLIC);
 
+async function runWrite(context, {route, request, input}) {
+  try {
+    return await runInTransaction(context, transaction =>
+      runOnce(transaction, {route, request, input}),
+    );
+  } catch (error) {
+    throw await explainCreateFailure(context, {route, input, error});
+  }
+}
+
 /**
- * Builds the Express handler of a route:
- * `{method, path, roles, run, params?, query?, body?, bodyFormat?, status?, send?, isTransactional?}`.
+ * Builds the Express handler of a route: `{method, path, roles, run, params?, query?, body?,
+ * bodyFormat?, status?, send?, isTransactional?, pathIdName?, getCreated?}`. `getCreated` is the
+ * operation that reads the record which the route makes under its body's `id`.
  */
 export function createHandler(parts, route) {
   const {status = 200, send = sendJson} = route;
@@ -21,9 +33,7 @@ export function createHandler(parts, route) {
     const input = await readInput(route, request, response);
     const context = createContext(parts, caller);
     const result = isTransactional
-      ? await runInTransaction(context, transaction =>
-          runOnce(transaction, {route, request, input}),
-        )
+      ? await runWrite(context, {route, request, input})
       : await route.run(context, input);
     await send(response.status(status), result);
   };

@@ -73,6 +73,9 @@ export async function readInput(route, request, response) {
       )),
     ...(route.body && parseInput(route.body, body)),
     ...(route.bodyFormat === 'multipart' && {file: getUploadedFile(request)}),
-    ...params.data,
+    // Renamed on a route whose body brings the id of a new record.
+    ..._.mapKeys(params.data, (value, name) =>
+      name === 'id' ? (route.pathIdName ?? name) : name,
+    ),
   };
 }

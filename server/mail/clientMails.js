@@ -1,7 +1,8 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {OUTCOME_LABELS} from '@kaambahi/domain/documents/status';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {formatPhone} from '@kaambahi/domain/phone';
-import {getTypeTitle} from '@kaambahi/domain/print/titles';
+import {getReceiptTitle, getTypeTitle} from '@kaambahi/domain/print/titles';
 import _ from 'lodash';
 import {composeMail} from './layout.js';
 
@@ -18,6 +19,7 @@ function listDocumentFacts(document) {
     ['Total', formatRupees(total)],
     type === 'invoice' &&
       balance !== total && ['Balance due', formatRupees(balance)],
+    document.outcome && ['Status', OUTCOME_LABELS[document.outcome]],
   ]);
 }
 
@@ -36,6 +38,32 @@ export function composeDocumentMail({document, message, paymentUrl}) {
       paymentUrl && {label: 'View and pay', url: paymentUrl},
       {footer: formatFooter(seller)},
     ]),
+  });
+}
+
+/** With `refund`, the mail is about that refund's voucher. */
+export function composeReceiptMail({receipt, refund, seller, buyer, message}) {
+  const {voucherNumber, amount, date, reference} = refund ?? receipt;
+  const title = getReceiptTitle(receipt, refund);
+  const opening = refund
+    ? 'We have refunded your advance.'
+    : 'Thank you for your payment.';
+  const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\n${opening} Our ${title.toLowerCase()} is attached.`;
+  return composeMail({
+    heading: seller.name,
+    subject: `${title} ${voucherNumber ?? `for ${formatRupees(amount)}`} from ${seller.name}`,
+    blocks: [
+      message || greeting,
+      {
+        facts: _.compact([
+          voucherNumber && [title, voucherNumber],
+          ['Date', formatDate(date)],
+          reference && ['Reference', reference],
+          [refund ? 'Refunded' : 'Received', formatRupees(amount)],
+        ]),
+      },
+      {footer: formatFooter(seller)},
+    ],
   });
 }
 

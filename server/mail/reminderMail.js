@@ -1,9 +1,15 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {isOverdue} from '@kaambahi/domain/documents/status';
-import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
+import {
+  formatRupees,
+  isPositive,
+  negateMoney,
+  sumMoneyBy,
+} from '@kaambahi/domain/money';
 import {
   MAX_LISTED_INVOICE_COUNT,
+  sumUncovered,
   takeAttachedInvoices,
   takeListedInvoices,
 } from '@kaambahi/domain/reminders/invoices';
@@ -15,6 +21,19 @@ const CLOSING =
   'If you have already paid, thank you, and please ignore this reminder. If anything needs clearing up, reply to this e-mail and we will be glad to help.';
 
 const formatBalance = invoices => formatRupees(sumMoneyBy(invoices, 'balance'));
+
+/** Asks only for what the client's money on account and credit do not cover. */
+function listAmountFacts(invoices, label) {
+  const covered = sumMoneyBy(invoices, 'coveredAmount');
+  const dueFact = [label, formatRupees(sumUncovered(invoices))];
+  return isPositive(covered)
+    ? [
+        ['Unpaid', formatBalance(invoices)],
+        ['Already on your account', formatRupees(negateMoney(covered))],
+        dueFact,
+      ]
+    : [dueFact];
+}
 
 function formatDueDate({dueDate}, today) {
   const dayCount = countDaysBetween(dueDate, today);
@@ -37,7 +56,7 @@ function describeOneInvoice([invoice], today) {
           ['Invoice', number],
           ['Date', formatDate(date)],
           balance !== total && ['Invoice total', formatRupees(total)],
-          ['Balance due', formatRupees(balance)],
+          ...listAmountFacts([invoice], 'Balance due'),
         ]),
       },
       paymentUrl && {label: 'View and pay', url: paymentUrl},
@@ -80,7 +99,7 @@ function describeSeveralInvoices(invoices, today) {
       `This is a gentle reminder that ${invoices.length} of our invoices are still unpaid.`,
       describeAttachments(invoices),
     ],
-    blocks: [{rows}, {facts: [['Total due', formatBalance(invoices)]]}],
+    blocks: [{rows}, {facts: listAmountFacts(invoices, 'Total due')}],
   };
 }
 

@@ -10,10 +10,21 @@ import {fetchPage} from './paging.js';
 import {getViewerFilter, requireVisibleClient} from './projects/access.js';
 import {buildRecord, requireRecord} from './records.js';
 
-const FINANCE_FIELDS = ['balanceDue', 'creditOwed', 'tdsRate'];
+const MEMBER_VISIBLE_FIELDS = [
+  'id',
+  'orgId',
+  'name',
+  'contactName',
+  'email',
+  'phone',
+  'gstin',
+  'stateCode',
+  'billingAddress',
+  'archived',
+];
 
 const presentClient = (viewer, client) =>
-  hasFinanceRole(viewer) ? client : _.omit(client, FINANCE_FIELDS);
+  hasFinanceRole(viewer) ? client : _.pick(client, MEMBER_VISIBLE_FIELDS);
 
 export const listClients = ({store, orgId, member}, query) =>
   fetchPage(clientListing, query, async filter => {
@@ -40,7 +51,7 @@ export async function createClient(context, fields) {
   const client = buildRecord(context, fields);
   await context.store.clients.insert(client);
   announceChange(context, 'clients', FINANCE_TEAM);
-  return {...client, balanceDue: ZERO, creditOwed: ZERO};
+  return {...client, balanceDue: ZERO, creditOwed: ZERO, unappliedAmount: ZERO};
 }
 
 export async function updateClient(context, {id, ...changes}) {

@@ -13,7 +13,7 @@ import _ from 'lodash';
 export async function takeDocumentNumber(
   {store, orgId},
   organisation,
-  {type, date},
+  {type, date, prefix = getNumberPrefix(organisation, type)},
 ) {
   const financialYear = getFinancialYear(date, organisation.fyStartMonth).label;
   const sequence = await store.counters.takeSequence({
@@ -22,7 +22,7 @@ export async function takeDocumentNumber(
     financialYear,
   });
   const number = formatDocumentNumber({
-    prefix: getNumberPrefix(organisation, type),
+    prefix,
     financialYear,
     sequence,
   });

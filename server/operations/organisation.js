@@ -5,6 +5,7 @@ import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
 import {announceChange, EVERYONE} from './changes.js';
 import {recalculateDrafts} from './documents/drafts.js';
+import {assertPrefixesUnused} from './ledger/vouchers.js';
 import {findMediaByUrl, IMAGE_TYPES} from './media.js';
 import {getNumbering, setOpeningSequences} from './numbering.js';
 import {reportPaymentDetailChanges} from './paymentDetails.js';
@@ -93,6 +94,7 @@ export async function updateOrganisation(
   );
   await assertGstinAvailable(context, organisation);
   await assertOwnLogo(context, changes.logoUrl);
+  await assertPrefixesUnused(context, changes);
   const {startedSeries} = await getNumbering(context);
   if (
     organisation.fyStartMonth !== current.fyStartMonth &&

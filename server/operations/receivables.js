@@ -1,5 +1,6 @@
 import {AGEING_BUCKETS, AGEING_THRESHOLDS} from '@kaambahi/domain/ageing';
 import {getMonthRange} from '@kaambahi/domain/calendar';
+import {removeAllocation} from '@kaambahi/domain/documents/balance';
 import {subtractMoney, sumMoneyBy, ZERO} from '@kaambahi/domain/money';
 import {MAX_ALLOCATION_COUNT} from '@kaambahi/domain/schemas/receipts';
 import _ from 'lodash';
@@ -9,9 +10,10 @@ import {requireRecord} from './records.js';
 const EMPTY_BUCKET = {balance: ZERO, invoiceCount: 0};
 
 export async function getReceivables({store, orgId, today}) {
-  const [rows, collected] = await Promise.all([
+  const [rows, collected, unapplied] = await Promise.all([
     store.receivables.sumBalancesByAge(orgId, today, AGEING_THRESHOLDS),
-    store.receivables.sumPayments(orgId, getMonthRange(today)),
+    store.ledger.sumCollected(orgId, getMonthRange(today)),
+    store.ledger.sumUnapplied(orgId),
   ]);
   const buckets = Object.fromEntries(
     AGEING_BUCKETS.map((name, bucketIndex) => [
@@ -27,11 +29,15 @@ export async function getReceivables({store, orgId, today}) {
     outstanding,
     overdue: subtractMoney(outstanding, buckets.notDue.balance),
     collectedThisMonth: collected.amount,
+    unapplied: unapplied.amount,
     ageing: _.mapValues(buckets, 'balance'),
     counts: {
       outstanding: unpaidCount,
       overdue: unpaidCount - buckets.notDue.invoiceCount,
       collectedThisMonth: collected.paymentCount,
+      receiptsThisMonth: collected.receiptCount,
+      unapplied: unapplied.receiptCount,
+      applicable: unapplied.applicableCount,
       ..._.mapValues(buckets, 'invoiceCount'),
     },
   };
@@ -42,11 +48,27 @@ export const listClientBalances = ({store, orgId, today}, query) =>
     store.receivables.listClientBalances(orgId, filter, today),
   );
 
-/** Returns the client, and as many of its oldest unpaid invoices as one receipt can pay. */
-export const listOpenInvoices = async ({store, orgId}, {id}) => ({
-  client: requireRecord(await store.clients.find(orgId, id)),
-  items: await store.receivables.listOpenInvoices(orgId, {
+/**
+ * Returns the client, and as many of its oldest unpaid invoices as one receipt can pay.
+ * With `replacesId`, they are as they would be without that receipt.
+ */
+export async function listOpenInvoices({store, orgId}, {id, replacesId}) {
+  const client = requireRecord(await store.clients.find(orgId, id));
+  const {shares} = replacesId
+    ? requireRecord(await store.receipts.find(orgId, replacesId))
+    : {shares: []};
+  const sharesByInvoice = _.groupBy(shares, 'invoiceId');
+  const invoices = await store.receivables.listOpenInvoices(orgId, {
     clientId: id,
+    includedIds: Object.keys(sharesByInvoice),
     limit: MAX_ALLOCATION_COUNT,
-  }),
-});
+  });
+  const removeShare = (invoice, share) =>
+    removeAllocation(invoice, {...share, kind: 'payment'});
+  return {
+    client,
+    items: invoices.map(invoice =>
+      _.reduce(sharesByInvoice[invoice.id], removeShare, invoice),
+    ),
+  };
+}

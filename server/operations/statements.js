@@ -1,26 +1,21 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {listLedgerEntries} from '@kaambahi/domain/ledger/entries';
 import {getStatementFileName} from '@kaambahi/domain/print/fileName';
 import {renderStatementPdf} from '@kaambahi/domain/print/statement';
 import {buildStatement} from '@kaambahi/domain/statements';
-import _ from 'lodash';
 import {findMediaByUrl, PDF_TYPE} from './media.js';
 import {requireRecord} from './records.js';
 
 /** A period that is still running ends today. */
 export async function getStatement({store, orgId, today}, {id, from, to}) {
   const client = requireRecord(await store.clients.find(orgId, id));
-  const filter = {clientId: id, to};
-  const records = {
-    documents: await store.statements.listDocuments(orgId, filter),
-    payments: _.reject(await store.payments.list(orgId, filter), 'voidedAt'),
-    adjustments: await store.statements.listAdjustments(orgId, filter),
-  };
+  const entries = listLedgerEntries(await store.ledger.listByClient(orgId, id));
   return {
     clientId: id,
     clientName: client.name,
     from,
     to: from <= today && today < to ? today : to,
-    ...buildStatement(records, from),
+    ...buildStatement(entries, {from, to}),
   };
 }
 
@@ -36,6 +31,7 @@ export async function getStatementPdf(context, {id, from, to}) {
     ...snapshotParties(organisation, client),
     date: today,
     creditOwed: client.creditOwed,
+    unappliedAmount: client.unappliedAmount,
     unpaidInvoices: isCurrent
       ? await store.receivables.listOpenInvoices(orgId, {clientId: id})
       : [],

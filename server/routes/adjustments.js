@@ -1,5 +1,6 @@
 import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
+  adjustmentSchema,
   creditApplicationSchema,
   refundSchema,
   writeOffSchema,
@@ -8,11 +9,12 @@ import {dateField, idField} from '@kaambahi/domain/schemas/fields';
 import {voidSchema} from '@kaambahi/domain/schemas/payments';
 import {
   applyCredit,
-  listAdjustments,
+  recordTds,
   refundCredit,
   voidAdjustment,
   writeOffBalance,
-} from '../operations/credits/adjustments.js';
+} from '../operations/ledger/adjustments.js';
+import {getAdjustment, listAdjustments} from '../operations/ledger/reading.js';
 import {createListQuery} from './listQuery.js';
 
 const adjustmentQuery = createListQuery({
@@ -34,25 +36,41 @@ export const adjustmentRoutes = [
   {
     method: 'post',
     path: '/credit-notes/:id/apply',
+    pathIdName: 'creditNoteId',
     roles: FINANCE_ROLES,
     body: creditApplicationSchema,
     run: applyCredit,
+    getCreated: getAdjustment,
     status: 201,
   },
   {
     method: 'post',
     path: '/credit-notes/:id/refund',
+    pathIdName: 'creditNoteId',
     roles: FINANCE_ROLES,
     body: refundSchema,
     run: refundCredit,
+    getCreated: getAdjustment,
     status: 201,
   },
   {
     method: 'post',
     path: '/invoices/:id/write-off',
+    pathIdName: 'invoiceId',
     roles: ADMIN_ROLES,
     body: writeOffSchema,
     run: writeOffBalance,
+    getCreated: getAdjustment,
+    status: 201,
+  },
+  {
+    method: 'post',
+    path: '/invoices/:id/tds',
+    pathIdName: 'invoiceId',
+    roles: FINANCE_ROLES,
+    body: adjustmentSchema,
+    run: recordTds,
+    getCreated: getAdjustment,
     status: 201,
   },
   {

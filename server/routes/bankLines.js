@@ -15,6 +15,7 @@ import {
   ignoreBankLine,
   restoreBankLine,
 } from '../operations/bankLines/status.js';
+import {getReceipt} from '../operations/ledger/reading.js';
 import {spreadsheetQuery} from '../spreadsheets/query.js';
 import {createListQuery} from './listQuery.js';
 
@@ -49,9 +50,11 @@ export const bankLineRoutes = [
   {
     method: 'post',
     path: '/bank-lines/:id/confirm',
+    pathIdName: 'lineId',
     roles: FINANCE_ROLES,
     body: confirmationSchema,
     run: confirmBankLine,
+    getCreated: getReceipt,
   },
   {
     method: 'post',

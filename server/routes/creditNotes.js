@@ -1,18 +1,21 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {creditNoteSchema} from '@kaambahi/domain/schemas/creditNotes';
 import {cancellationSchema} from '@kaambahi/domain/schemas/documents';
+import {getDocument} from '../operations/documents/reading.js';
 import {
   cancelCreditNote,
   issueCreditNote,
-} from '../operations/credits/creditNotes.js';
+} from '../operations/ledger/creditNotes.js';
 
 export const creditNoteRoutes = [
   {
     method: 'post',
     path: '/invoices/:id/credit-notes',
+    pathIdName: 'invoiceId',
     roles: FINANCE_ROLES,
     body: creditNoteSchema,
     run: issueCreditNote,
+    getCreated: getDocument,
     status: 201,
   },
   {

@@ -3,11 +3,13 @@ import {
   clientEmailSchema,
   documentEmailSchema,
   emailRetrySchema,
+  receiptEmailSchema,
 } from '@kaambahi/domain/schemas/emails';
 import {emailField} from '@kaambahi/domain/schemas/fields';
 import {
   emailClient,
   emailDocument,
+  emailReceipt,
   retryEmail,
 } from '../operations/mail/clientEmails.js';
 import {
@@ -27,6 +29,14 @@ export const emailRoutes = [
     roles: FINANCE_ROLES,
     body: documentEmailSchema,
     run: emailDocument,
+    status: 201,
+  },
+  {
+    method: 'post',
+    path: '/receipts/:id/email',
+    roles: FINANCE_ROLES,
+    body: receiptEmailSchema,
+    run: emailReceipt,
     status: 201,
   },
   {

@@ -3,8 +3,10 @@ import {idField} from '@kaambahi/domain/schemas/fields';
 import {
   linkSettlementSchema,
   PAYMENT_REPORT_STATUSES,
+  reportConfirmationSchema,
 } from '@kaambahi/domain/schemas/paymentLinks';
 import {z} from 'zod';
+import {getPayment, getReceipt} from '../operations/ledger/reading.js';
 import {getOrCreatePaymentLink} from '../operations/paymentLinks/links.js';
 import {
   getPaymentReport,
@@ -36,6 +38,7 @@ export const paymentLinkRoutes = [
     roles: FINANCE_ROLES,
     body: linkSettlementSchema,
     run: settlePaymentLink,
+    getCreated: getPayment,
     status: 201,
   },
   {
@@ -54,9 +57,11 @@ export const paymentLinkRoutes = [
   {
     method: 'post',
     path: '/payment-reports/:id/confirm',
+    pathIdName: 'reportId',
     roles: FINANCE_ROLES,
-    body: linkSettlementSchema.partial(),
+    body: reportConfirmationSchema,
     run: confirmPaymentReport,
+    getCreated: getReceipt,
   },
   {
     method: 'post',

@@ -1,12 +1,13 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {dateField, idField} from '@kaambahi/domain/schemas/fields';
-import {paymentSchema, voidSchema} from '@kaambahi/domain/schemas/payments';
 import {
-  getPayment,
-  listPayments,
-  recordPayment,
-  voidPayment,
-} from '../operations/payments.js';
+  paymentSchema,
+  unapplySchema,
+  voidSchema,
+} from '@kaambahi/domain/schemas/payments';
+import {recordPayment} from '../operations/ledger/payments.js';
+import {getPayment, listPayments} from '../operations/ledger/reading.js';
+import {unapplyPayment, voidPayment} from '../operations/ledger/voids.js';
 import {createListQuery} from './listQuery.js';
 
 const paymentQuery = createListQuery({
@@ -31,6 +32,7 @@ export const paymentRoutes = [
     roles: FINANCE_ROLES,
     body: paymentSchema,
     run: recordPayment,
+    getCreated: getPayment,
     status: 201,
   },
   {method: 'get', path: '/payments/:id', roles: FINANCE_ROLES, run: getPayment},
@@ -40,5 +42,12 @@ export const paymentRoutes = [
     roles: FINANCE_ROLES,
     body: voidSchema,
     run: voidPayment,
+  },
+  {
+    method: 'post',
+    path: '/payments/:id/unapply',
+    roles: FINANCE_ROLES,
+    body: unapplySchema,
+    run: unapplyPayment,
   },
 ];

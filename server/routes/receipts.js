@@ -1,27 +1,106 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
-import {voidSchema} from '@kaambahi/domain/schemas/payments';
-import {receiptSchema} from '@kaambahi/domain/schemas/receipts';
+import {refundSchema} from '@kaambahi/domain/schemas/creditNotes';
 import {
+  dateField,
+  idField,
+  shortTextField,
+} from '@kaambahi/domain/schemas/fields';
+import {voidSchema} from '@kaambahi/domain/schemas/payments';
+import {
+  applicationSchema,
+  receiptSchema,
+} from '@kaambahi/domain/schemas/receipts';
+import {z} from 'zod';
+import {sendFile} from '../http/responses.js';
+import {
+  applyAccountCredit,
+  applyReceipt,
+  refundReceipt,
+} from '../operations/ledger/onAccount.js';
+import {getReceiptPdf} from '../operations/ledger/pdf.js';
+import {
+  getAdjustment,
+  getPayment,
   getReceipt,
-  recordReceipt,
-  voidReceipt,
-} from '../operations/receipts.js';
+  listReceipts,
+} from '../operations/ledger/reading.js';
+import {recordReceipt} from '../operations/ledger/receipts.js';
+import {getRecordedTransfer} from '../operations/ledger/references.js';
+import {voidReceipt} from '../operations/ledger/voids.js';
+import {booleanParameter, createListQuery} from './listQuery.js';
+
+const receiptQuery = createListQuery({
+  clientId: idField,
+  unapplied: booleanParameter,
+  advance: booleanParameter,
+  from: dateField,
+  to: dateField,
+});
 
 export const receiptRoutes = [
+  {
+    method: 'get',
+    path: '/receipts',
+    roles: FINANCE_ROLES,
+    query: receiptQuery,
+    run: listReceipts,
+  },
   {
     method: 'post',
     path: '/receipts',
     roles: FINANCE_ROLES,
     body: receiptSchema,
     run: recordReceipt,
+    getCreated: getReceipt,
     status: 201,
   },
   {method: 'get', path: '/receipts/:id', roles: FINANCE_ROLES, run: getReceipt},
+  {
+    method: 'get',
+    path: '/receipts/:id/pdf',
+    roles: FINANCE_ROLES,
+    query: z.object({refundId: idField.optional()}),
+    run: getReceiptPdf,
+    send: sendFile,
+  },
   {
     method: 'post',
     path: '/receipts/:id/void',
     roles: FINANCE_ROLES,
     body: voidSchema,
     run: voidReceipt,
+  },
+  {
+    method: 'post',
+    path: '/receipts/:id/apply',
+    pathIdName: 'receiptId',
+    roles: FINANCE_ROLES,
+    body: applicationSchema,
+    run: applyReceipt,
+    getCreated: getPayment,
+    status: 201,
+  },
+  {
+    method: 'post',
+    path: '/receipts/:id/refund',
+    pathIdName: 'receiptId',
+    roles: FINANCE_ROLES,
+    body: refundSchema,
+    run: refundReceipt,
+    getCreated: getAdjustment,
+    status: 201,
+  },
+  {
+    method: 'post',
+    path: '/invoices/:id/apply-account',
+    roles: FINANCE_ROLES,
+    run: applyAccountCredit,
+  },
+  {
+    method: 'get',
+    path: '/clients/:id/transfer',
+    roles: FINANCE_ROLES,
+    query: z.object({reference: shortTextField}),
+    run: getRecordedTransfer,
   },
 ];

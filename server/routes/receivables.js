@@ -1,4 +1,6 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {idField} from '@kaambahi/domain/schemas/fields';
+import {z} from 'zod';
 import {
   getReceivables,
   listClientBalances,
@@ -24,6 +26,7 @@ export const receivableRoutes = [
     method: 'get',
     path: '/clients/:id/open-invoices',
     roles: FINANCE_ROLES,
+    query: z.object({replacesId: idField.optional()}),
     run: listOpenInvoices,
   },
 ];

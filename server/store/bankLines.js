@@ -73,28 +73,4 @@ export const createBankLineStore = db => ({
        WHERE org_id = $1 AND id = $2`,
       [orgId, id, status, unmatchedAmount, clientId, payerKey],
     ),
-
-  linkPayments: (orgId, id, paymentIds) =>
-    db.execute(
-      `INSERT INTO bank_line_payments (org_id, bank_line_id, payment_id)
-       SELECT $1, $2, unnest($3::uuid[])`,
-      [orgId, id, paymentIds],
-    ),
-
-  /** Returns `{bankLineId}`, or null if the payment was not linked. */
-  unlinkPayment: (orgId, paymentId) =>
-    db.queryRow(
-      'DELETE FROM bank_line_payments WHERE org_id = $1 AND payment_id = $2 RETURNING bank_line_id',
-      [orgId, paymentId],
-    ),
-
-  listLinkedPayments: (orgId, ids) =>
-    db.queryRows(
-      `SELECT l.bank_line_id, p.id, p.invoice_id, d.number AS invoice_number, p.amount, p.tds
-       FROM bank_line_payments l
-       JOIN payments p ON p.id = l.payment_id
-       JOIN documents d ON d.id = p.invoice_id
-       WHERE l.org_id = $1 AND l.bank_line_id = ANY($2) ORDER BY p.id`,
-      [orgId, ids],
-    ),
 });

@@ -6,7 +6,9 @@ const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gst
   (SELECT coalesce(sum(d.balance), 0.00) FROM documents d
    WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.balance > 0) AS balance_due,
   (SELECT coalesce(sum(d.unused_credit), 0.00) FROM documents d
-   WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.unused_credit > 0) AS credit_owed`;
+   WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.unused_credit > 0) AS credit_owed,
+  (SELECT coalesce(sum(r.unapplied), 0.00) FROM receipts r
+   WHERE r.org_id = c.org_id AND r.client_id = c.id AND r.unapplied > 0) AS unapplied_amount`;
 
 const TRIGRAM_LENGTH = 3;
 
@@ -37,6 +39,18 @@ const SEARCH_CLIENTS = `
 export const selectClientIdsByName = parameter => `
   SELECT id FROM clients
   WHERE org_id = $1 AND search_text LIKE (SELECT lower(${parameter})) AND name ILIKE ${parameter}`;
+
+/** Returns an array literal, or null without `q`. As a subquery, the ids would be compared one by one for every row. */
+export async function findClientIdArray(db, orgId, q) {
+  if (!q) {
+    return null;
+  }
+  const {ids} = await db.queryRow(
+    `SELECT ARRAY(${selectClientIdsByName('$2')})::text AS ids`,
+    [orgId, toContainsPattern(q)],
+  );
+  return ids;
+}
 
 const toValues = client => [
   client.orgId,

@@ -1,5 +1,10 @@
 const BATCH_SIZE = 250;
 
+const selectAllocations = condition => `
+  SELECT a.*, (SELECT name FROM clients WHERE id = a.client_id) AS client_name,
+    (SELECT number FROM documents WHERE id = a.invoice_id) AS invoice_number
+  FROM allocations a WHERE org_id = $1 AND ${condition} ORDER BY date, id`;
+
 // Keyed by the name of the CSV file.
 const QUERIES = {
   organisations: 'SELECT * FROM organisations WHERE id = $1',
@@ -38,17 +43,15 @@ const QUERIES = {
     'SELECT * FROM recurring_rules WHERE org_id = $1 ORDER BY created_at, id',
   filed_months: 'SELECT * FROM filed_months WHERE org_id = $1 ORDER BY month',
 
-  payments: `
-    SELECT p.*, c.name AS client_name, d.number AS invoice_number
-    FROM payments p JOIN clients c ON c.id = p.client_id JOIN documents d ON d.id = p.invoice_id
-    WHERE p.org_id = $1 ORDER BY p.date, p.id`,
-  adjustments: 'SELECT * FROM adjustments WHERE org_id = $1 ORDER BY date, id',
+  receipts: `
+    SELECT r.*, c.name AS client_name FROM receipts r JOIN clients c ON c.id = r.client_id
+    WHERE r.org_id = $1 ORDER BY r.date, r.id`,
+  payments: selectAllocations("kind = 'payment'"),
+  adjustments: selectAllocations("kind <> 'payment'"),
   payment_links: 'SELECT * FROM payment_links WHERE org_id = $1 ORDER BY id',
   payment_reports:
     'SELECT * FROM payment_reports WHERE org_id = $1 ORDER BY id',
   bank_lines: 'SELECT * FROM bank_lines WHERE org_id = $1 ORDER BY date, id',
-  bank_line_payments:
-    'SELECT * FROM bank_line_payments WHERE org_id = $1 ORDER BY bank_line_id',
 
   projects: 'SELECT * FROM projects WHERE org_id = $1 ORDER BY name, id',
   tasks:

@@ -5,11 +5,14 @@ import {toContainsPattern} from './database.js';
 const CLIENT_NAME =
   "coalesce(d.buyer ->> 'name', (SELECT name FROM clients WHERE id = d.client_id))";
 
-export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.number, d.client_id, d.date,
+export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.outcome, d.number, d.client_id, d.date,
   d.due_date, d.subtotal, d.total, d.amount_paid, d.amount_tds, d.amount_adjusted,
   d.amount_written_off, d.balance, d.unused_credit, d.is_imported, d.original_invoice_id,
   d.original_invoice, d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
-  ${CLIENT_NAME} AS client_name`;
+  d.replaces_id, ${CLIENT_NAME} AS client_name`;
+
+export const CREDITED_TAXABLE = `(SELECT coalesce(sum(n.subtotal), 0.00) FROM documents n
+  WHERE n.original_invoice_id = d.id AND n.status = 'issued') AS credited_taxable`;
 
 const NEWEST_FIRST = 'ORDER BY d.date DESC, d.id DESC';
 
@@ -17,7 +20,8 @@ const FROM_PAGE = `
   FROM documents d
   WHERE d.org_id = $1
     AND ($2::text IS NULL OR d.type = $2)
-    AND ($3::text IS NULL OR d.status = $3)
+    AND ($3::text IS NULL OR CASE WHEN $3 IN ('paid', 'credited', 'written_off')
+      THEN d.status = 'paid' AND d.outcome = $3 ELSE d.status = $3 END)
     AND ($4::uuid IS NULL OR d.client_id = $4)
     AND ($5::boolean IS NULL OR (d.balance > 0) = $5)
     AND ($6::boolean IS NULL OR (d.balance > 0 AND d.due_date < $7) = $6)
@@ -78,8 +82,8 @@ export const createDocumentListQueries = db => ({
 
   countByStatus: (orgId, type) =>
     db.queryPreparedRows(
-      `SELECT status, count(*) AS document_count
-       FROM documents WHERE org_id = $1 AND type = $2 GROUP BY status`,
+      `SELECT coalesce(outcome, status) AS status, count(*) AS document_count
+       FROM documents WHERE org_id = $1 AND type = $2 GROUP BY documents.status, outcome`,
       [orgId, type],
     ),
 

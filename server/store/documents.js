@@ -1,4 +1,10 @@
-import {createDocumentListQueries, SUMMARY_COLUMNS} from './documentLists.js';
+import _ from 'lodash';
+import {toRow} from './database.js';
+import {
+  createDocumentListQueries,
+  CREDITED_TAXABLE,
+  SUMMARY_COLUMNS,
+} from './documentLists.js';
 
 const SELECT_DOCUMENT = `
   SELECT ${SUMMARY_COLUMNS}, d.place_of_supply, d.tax_treatment, d.discount, d.cgst, d.sgst,
@@ -6,38 +12,24 @@ const SELECT_DOCUMENT = `
     d.intro_html, d.reason, d.timesheet_names
   FROM documents d`;
 
-const toValues = document => [
-  document.orgId,
-  document.id,
-  document.type,
-  document.status,
-  document.number,
-  document.clientId,
-  document.date,
-  document.dueDate,
-  document.placeOfSupply,
-  document.taxTreatment,
-  document.discount,
-  document.subtotal,
-  document.cgst,
-  document.sgst,
-  document.igst,
-  document.roundOff,
-  document.total,
-  document.amountPaid,
-  document.balance,
-  document.pdfUrl,
-  document.terms,
-  JSON.stringify(document.taxSummary),
-  JSON.stringify(document.lines),
-  document.seller,
-  document.buyer,
-  document.projectId,
-  document.validUntil,
-  document.introHtml,
-  document.recurringId,
-  document.sourceQuoteId,
-];
+const BALANCE_COLUMNS = `status, outcome, amount_paid, amount_tds, amount_adjusted,
+  amount_written_off, balance, unused_credit`;
+const STATE_COLUMNS = `${BALANCE_COLUMNS}, pdf_url, project_id`;
+const COLUMNS = `org_id, id, type, number, client_id, date, due_date, place_of_supply, tax_treatment,
+  discount, subtotal, cgst, sgst, igst, round_off, total, terms, tax_summary, lines, seller, buyer,
+  valid_until, intro_html, recurring_id, source_quote_id, replaces_id, is_imported,
+  original_invoice_id, original_invoice, reason, ${STATE_COLUMNS}`;
+
+// Left out of a change of state, which would otherwise send them for nothing.
+const CONTENT_FIELDS = ['lines', 'introHtml', 'terms', 'seller', 'buyer'];
+
+const updateColumns = (db, columns, document) =>
+  db.send(
+    `UPDATE documents
+     SET (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(NULL::documents, $3))
+     WHERE org_id = $1 AND id = $2`,
+    [document.orgId, document.id, toRow(document)],
+  );
 
 export const createDocumentStore = db => ({
   ...createDocumentListQueries(db),
@@ -52,6 +44,20 @@ export const createDocumentStore = db => ({
     db.queryRow(
       `${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = $2 FOR NO KEY UPDATE`,
       [orgId, id],
+    ),
+
+  findSummary: (orgId, id) =>
+    db.queryRow(
+      `SELECT ${SUMMARY_COLUMNS} FROM documents d WHERE d.org_id = $1 AND d.id = $2`,
+      [orgId, id],
+    ),
+
+  /** Locks in id order. Returns summaries, each with `creditedTaxable`. */
+  lockSummaries: (orgId, ids) =>
+    db.queryPreparedRows(
+      `SELECT ${SUMMARY_COLUMNS}, ${CREDITED_TAXABLE} FROM documents d
+       WHERE d.org_id = $1 AND d.id = ANY($2) ORDER BY d.id FOR NO KEY UPDATE`,
+      [orgId, ids],
     ),
 
   lockDrafts: orgId =>
@@ -94,57 +100,20 @@ export const createDocumentStore = db => ({
 
   insert: document =>
     db.send(
-      `INSERT INTO documents (org_id, id, type, status, number, client_id, date, due_date,
-         place_of_supply, tax_treatment, discount, subtotal, cgst, sgst, igst, round_off, total,
-         amount_paid, balance, pdf_url, terms, tax_summary, lines, seller, buyer, project_id,
-         valid_until, intro_html, recurring_id, source_quote_id, is_imported, original_invoice_id,
-         original_invoice, reason, unused_credit)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18,
-         $19, $20, $21, $22, $23, $24, $25, $26, $27, $28, $29, $30, $31, $32, $33, $34, $35)`,
-      [
-        ...toValues(document),
-        document.isImported,
-        document.originalInvoiceId,
-        document.originalInvoice,
-        document.reason,
-        document.unusedCredit,
-      ],
+      `INSERT INTO documents (${COLUMNS})
+       SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::documents, $1)`,
+      [toRow(document)],
     ),
 
   /** A trigger rejects this once the stored row has a number. */
-  updateDraft: document =>
-    db.send(
-      `UPDATE documents SET type = $3, status = $4, number = $5, client_id = $6, date = $7,
-         due_date = $8, place_of_supply = $9, tax_treatment = $10, discount = $11, subtotal = $12,
-         cgst = $13, sgst = $14, igst = $15, round_off = $16, total = $17, amount_paid = $18,
-         balance = $19, pdf_url = $20, terms = $21, tax_summary = $22, lines = $23, seller = $24,
-         buyer = $25, project_id = $26, valid_until = $27, intro_html = $28, recurring_id = $29,
-         source_quote_id = $30
-       WHERE org_id = $1 AND id = $2`,
-      toValues(document),
-    ),
+  updateDraft: document => updateColumns(db, COLUMNS, document),
 
   /** Saves the fields that may still change after numbering. */
   updateState: document =>
-    db.send(
-      `UPDATE documents SET status = $3, amount_paid = $4, balance = $5, pdf_url = $6,
-         project_id = $7, amount_tds = $8, amount_adjusted = $9, amount_written_off = $10,
-         unused_credit = $11
-       WHERE org_id = $1 AND id = $2`,
-      [
-        document.orgId,
-        document.id,
-        document.status,
-        document.amountPaid,
-        document.balance,
-        document.pdfUrl,
-        document.projectId,
-        document.amountTds,
-        document.amountAdjusted,
-        document.amountWrittenOff,
-        document.unusedCredit,
-      ],
-    ),
+    updateColumns(db, STATE_COLUMNS, _.omit(document, CONTENT_FIELDS)),
+
+  updateBalance: document =>
+    updateColumns(db, BALANCE_COLUMNS, _.omit(document, CONTENT_FIELDS)),
 
   remove: (orgId, id) =>
     db.send('DELETE FROM documents WHERE org_id = $1 AND id = $2', [orgId, id]),

@@ -36,8 +36,8 @@ export function createImportStore(db) {
       db.queryRows(
         `SELECT d.number, d.status, d.client_id, d.buyer ->> 'name' AS client_name, d.date, d.total,
            d.balance, d.is_imported,
-           d.total - d.amount_paid + (SELECT coalesce(sum(p.amount), 0) FROM payments p
-             WHERE p.invoice_id = d.id AND p.voided_at IS NULL) AS opening_balance
+           d.total - (SELECT coalesce(sum(amount), 0) FROM allocations
+             WHERE invoice_id = d.id AND kind = 'opening') AS opening_balance
          FROM documents d
          WHERE d.org_id = $1 AND upper(d.number) IN (SELECT upper(unnest($2::text[])))`,
         [orgId, numbers],
@@ -81,11 +81,11 @@ export function createImportStore(db) {
     /** An imported invoice has no lines and no tax, so its subtotal is its total. */
     insertInvoices: invoices =>
       executeInBatches(
-        `INSERT INTO documents (org_id, id, status, number, client_id, date, due_date,
+        `INSERT INTO documents (org_id, id, status, outcome, number, client_id, date, due_date,
            place_of_supply, total, amount_paid, balance, seller, buyer, subtotal, type, is_imported,
            tax_treatment, discount, cgst, sgst, igst, round_off, tax_summary, lines)
          SELECT d.*, d.total, 'invoice', true, 'none', 0, 0, 0, 0, 0, '[]', '[]'
-         FROM json_to_recordset($1) AS d("orgId" uuid, id uuid, status text, number text,
+         FROM json_to_recordset($1) AS d("orgId" uuid, id uuid, status text, outcome text, number text,
            "clientId" uuid, date date, "dueDate" date, "placeOfSupply" text, total numeric,
            "amountPaid" numeric, balance numeric, seller jsonb, buyer jsonb)`,
         invoices,

@@ -1,4 +1,4 @@
-import {createAdjustmentStore} from './adjustments.js';
+import {createAllocationStore} from './allocations.js';
 import {createBankLineStore} from './bankLines.js';
 import {createClientDuplicateStore} from './clientDuplicates.js';
 import {createClientStore} from './clients.js';
@@ -13,6 +13,7 @@ import {createHistoryStore} from './history.js';
 import {createIdempotencyKeyStore} from './idempotencyKeys.js';
 import {createImportStore} from './imports.js';
 import {createItemStore} from './items.js';
+import {createLedgerStore} from './ledger.js';
 import {createMailStore} from './mails.js';
 import {createMediaStore} from './media.js';
 import {createMemberStore} from './members.js';
@@ -20,8 +21,8 @@ import {createNotificationStore} from './notifications.js';
 import {createOrganisationStore} from './organisations.js';
 import {createPaymentLinkStore} from './paymentLinks.js';
 import {createPaymentReportStore} from './paymentReports.js';
-import {createPaymentStore} from './payments.js';
 import {createProjectStore} from './projects.js';
+import {createReceiptStore} from './receipts.js';
 import {createReceivableStore} from './receivables.js';
 import {createRecurringRuleStore} from './recurringRules.js';
 import {createReminderStore} from './reminders.js';
@@ -29,9 +30,7 @@ import {createReportStore} from './reports.js';
 import {createSessionStore} from './sessions.js';
 import {createSignInCodeStore} from './signInCodes.js';
 import {createSsoStore} from './sso.js';
-import {createStatementStore} from './statements.js';
 import {createTaskStore} from './tasks.js';
-import {createTdsStore} from './tds.js';
 import {createTimeBillingStore} from './timeBilling.js';
 import {createTimeEntryStore} from './timeEntries.js';
 import {createTimesheetWeekStore} from './timesheetWeeks.js';
@@ -41,7 +40,7 @@ import {createUserStore} from './users.js';
 const createSubjectStores = db => ({
   // Lets the job queue insert within the caller's transaction.
   connection: db.connection,
-  adjustments: createAdjustmentStore(db),
+  allocations: createAllocationStore(db),
   bankLines: createBankLineStore(db),
   clientDuplicates: createClientDuplicateStore(db),
   clients: createClientStore(db),
@@ -55,6 +54,7 @@ const createSubjectStores = db => ({
   idempotencyKeys: createIdempotencyKeyStore(db),
   imports: createImportStore(db),
   items: createItemStore(db),
+  ledger: createLedgerStore(db),
   mails: createMailStore(db),
   media: createMediaStore(db),
   members: createMemberStore(db),
@@ -62,8 +62,8 @@ const createSubjectStores = db => ({
   organisations: createOrganisationStore(db),
   paymentLinks: createPaymentLinkStore(db),
   paymentReports: createPaymentReportStore(db),
-  payments: createPaymentStore(db),
   projects: createProjectStore(db),
+  receipts: createReceiptStore(db),
   receivables: createReceivableStore(db),
   recurringRules: createRecurringRuleStore(db),
   reminders: createReminderStore(db),
@@ -71,9 +71,7 @@ const createSubjectStores = db => ({
   sessions: createSessionStore(db),
   signInCodes: createSignInCodeStore(db),
   sso: createSsoStore(db),
-  statements: createStatementStore(db),
   tasks: createTaskStore(db),
-  tds: createTdsStore(db),
   timeBilling: createTimeBillingStore(db),
   timeEntries: createTimeEntryStore(db),
   timesheetWeeks: createTimesheetWeekStore(db),

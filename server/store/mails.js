@@ -1,12 +1,9 @@
-import _ from 'lodash';
+import {toRow} from './database.js';
 
 const MUTABLE_COLUMNS = `sender_id, recipient, params, subject, document_ids, status, failure_reason,
   failure_detail, dispatched_at, requeue_count, created_at`;
 const COLUMNS = `org_id, id, kind, ${MUTABLE_COLUMNS}`;
 const SELECT_MAILS = `SELECT ${COLUMNS} FROM mails`;
-
-const toRowJson = mail =>
-  JSON.stringify(_.mapKeys(mail, (value, name) => _.snakeCase(name)));
 
 export const createMailStore = db => ({
   find: (orgId, id) =>
@@ -43,7 +40,7 @@ export const createMailStore = db => ({
     db.execute(
       `INSERT INTO mails (${COLUMNS})
        SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::mails, $1)`,
-      [toRowJson(mail)],
+      [toRow(mail)],
     ),
 
   update: mail =>
@@ -51,6 +48,6 @@ export const createMailStore = db => ({
       `UPDATE mails
        SET (${MUTABLE_COLUMNS}) = (SELECT ${MUTABLE_COLUMNS} FROM jsonb_populate_record(NULL::mails, $3))
        WHERE org_id = $1 AND id = $2`,
-      [mail.orgId, mail.id, toRowJson(mail)],
+      [mail.orgId, mail.id, toRow(mail)],
     ),
 });

@@ -14,6 +14,12 @@ export const createPaymentLinkStore = db => ({
   findByToken: token =>
     db.queryRow('SELECT * FROM payment_links WHERE token = $1', [token]),
 
+  move: (orgId, fromInvoiceId, toInvoiceId) =>
+    db.execute(
+      'UPDATE payment_links SET invoice_id = $3 WHERE org_id = $1 AND invoice_id = $2',
+      [orgId, fromInvoiceId, toInvoiceId],
+    ),
+
   insert: ({orgId, id, invoiceId, token, createdAt}) =>
     db.execute(
       `INSERT INTO payment_links (org_id, id, invoice_id, token, created_at)

@@ -1,7 +1,8 @@
 import {toContainsPattern} from './database.js';
 
 const SELECT_REPORT = `
-  SELECT r.*, d.number AS invoice_number, d.balance AS invoice_balance, c.name AS client_name
+  SELECT r.*, d.number AS invoice_number, d.balance AS invoice_balance, c.name AS client_name,
+    d.client_id, (SELECT id FROM documents WHERE replaces_id = d.id) AS replacement_id
   FROM payment_reports r
   JOIN documents d ON d.id = r.invoice_id
   JOIN clients c ON c.id = d.client_id`;
@@ -51,9 +52,24 @@ export const createPaymentReportStore = db => ({
       ],
     ),
 
-  saveResolution: ({orgId, id, status, paymentId}) =>
+  listWaitingByClient: (orgId, clientId) =>
+    db.queryPreparedRows(
+      `${SELECT_REPORT} WHERE r.org_id = $1 AND r.status = 'waiting' AND d.client_id = $2
+       ORDER BY r.created_at, r.id`,
+      [orgId, clientId],
+    ),
+
+  saveResolution: ({orgId, id, status, receiptId, paymentId}) =>
     db.execute(
-      'UPDATE payment_reports SET status = $3, payment_id = $4 WHERE org_id = $1 AND id = $2',
-      [orgId, id, status, paymentId],
+      `UPDATE payment_reports SET status = $3, receipt_id = $4, payment_id = $5
+       WHERE org_id = $1 AND id = $2`,
+      [orgId, id, status, receiptId, paymentId],
+    ),
+
+  moveWaiting: (orgId, fromInvoiceId, toInvoiceId) =>
+    db.execute(
+      `UPDATE payment_reports SET invoice_id = $3
+       WHERE org_id = $1 AND invoice_id = $2 AND status = 'waiting'`,
+      [orgId, fromInvoiceId, toInvoiceId],
     ),
 });

@@ -1,5 +1,6 @@
 import {selectClientIdsByName} from './clients.js';
 import {toContainsPattern} from './database.js';
+import {CREDITED_TAXABLE} from './documentLists.js';
 
 export const createReceivableStore = db => ({
   /** `bucketIndex` is the number of `thresholds` that the days past due have reached. */
@@ -15,31 +16,24 @@ export const createReceivableStore = db => ({
       [orgId, today, thresholds],
     ),
 
-  sumPayments: (orgId, {from, to}) =>
-    db.queryRow(
-      `SELECT coalesce(sum(amount), 0.00) AS amount, count(*) AS payment_count
-       FROM payments
-       WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND voided_at IS NULL`,
-      [orgId, from, to],
-    ),
-
-  /** Oldest first. */
-  listOpenInvoices: (orgId, {clientId, limit}) =>
+  /** Oldest first. Those in `includedIds` are listed even with no balance. */
+  listOpenInvoices: (orgId, {clientId, includedIds, limit}) =>
     db.queryRows(
       `SELECT d.id, d.type, d.status, d.number, d.date, d.due_date, d.subtotal, d.total,
          d.amount_paid, d.amount_tds, d.amount_adjusted, d.balance, d.is_imported,
-         (SELECT coalesce(sum(n.subtotal), 0.00) FROM documents n
-          WHERE n.original_invoice_id = d.id AND n.status = 'issued') AS credited_taxable
-       FROM documents d WHERE d.org_id = $1 AND d.client_id = $2 AND d.balance > 0
+         ${CREDITED_TAXABLE}
+       FROM documents d WHERE d.org_id = $1 AND d.client_id = $2 AND (d.balance > 0 OR d.id = ANY($4))
        ORDER BY d.date, d.id LIMIT $3`,
-      [orgId, clientId, limit],
+      [orgId, clientId, limit, includedIds],
     ),
 
   listClientBalances: (orgId, {q, after, limit}, today) =>
     db.queryRows(
       `SELECT c.id, c.name, c.archived, b.balance_due, b.invoice_count,
          (SELECT coalesce(sum(balance) FILTER (WHERE due_date < $2), 0.00) FROM documents
-          WHERE org_id = $1 AND client_id = c.id AND balance > 0) AS overdue
+          WHERE org_id = $1 AND client_id = c.id AND balance > 0) AS overdue,
+         (SELECT coalesce(sum(unapplied), 0.00) FROM receipts
+          WHERE org_id = $1 AND client_id = c.id AND unapplied > 0) AS unapplied_amount
        FROM (
          SELECT client_id, sum(balance) AS balance_due, count(*) AS invoice_count
          FROM documents

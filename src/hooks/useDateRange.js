@@ -1,5 +1,6 @@
 import {getPresetRanges} from '@kaambahi/domain/dateRanges';
 import {useState} from 'react';
+import _ from 'lodash';
 import {useOrganisation} from './useSession';
 import {useToday} from './useToday';
 
@@ -10,9 +11,13 @@ export function usePresetRanges(yearStartMonth) {
 }
 
 /** Holds either a preset, which follows today's date, or a custom range. */
-export function useDateRange(initialPreset, yearStartMonth) {
+export function useDateRange(initialPresetOrRange, yearStartMonth) {
   const presetRanges = usePresetRanges(yearStartMonth);
-  const [selection, setSelection] = useState({preset: initialPreset});
+  const [selection, setSelection] = useState(
+    _.isString(initialPresetOrRange)
+      ? {preset: initialPresetOrRange}
+      : {range: initialPresetOrRange},
+  );
 
   return {
     yearStartMonth,

@@ -8,6 +8,7 @@ import {notifications} from './slices/notificationsSlice';
 import {paymentReports} from './slices/paymentReportsSlice';
 import {payments} from './slices/paymentsSlice';
 import {projects} from './slices/projectsSlice';
+import {receipts} from './slices/receiptsSlice';
 import {recurringRules} from './slices/recurringRulesSlice';
 import {tasks} from './slices/tasksSlice';
 import {timeEntries} from './slices/timeEntriesSlice';
@@ -19,6 +20,7 @@ export const RESOURCES = [
   items,
   members,
   payments,
+  receipts,
   projects,
   tasks,
   timeEntries,

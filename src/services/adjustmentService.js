@@ -6,5 +6,7 @@ export const createAdjustmentService = http => ({
     http.postToLedger(`/credit-notes/${noteId}/refund`, fields),
   writeOff: (invoiceId, fields) =>
     http.postToLedger(`/invoices/${invoiceId}/write-off`, fields),
+  recordTds: (invoiceId, fields) =>
+    http.postToLedger(`/invoices/${invoiceId}/tds`, fields),
   void: (id, reason) => http.post(`/adjustments/${id}/void`, {reason}),
 });

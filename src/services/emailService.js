@@ -1,5 +1,6 @@
 export const createEmailService = http => ({
   sendDocument: (id, fields) => http.post(`/documents/${id}/email`, fields),
+  sendReceipt: (id, fields) => http.post(`/receipts/${id}/email`, fields),
   sendMessage: (id, fields) => http.post(`/clients/${id}/email`, fields),
   sendTest: () => http.post('/mails/test'),
   get: id => http.get(`/mails/${id}`),

@@ -1,5 +1,6 @@
 export const createReceivableService = http => ({
   getSummary: () => http.get('/receivables'),
   listClients: query => http.get('/receivables/clients', query),
-  listOpenInvoices: clientId => http.get(`/clients/${clientId}/open-invoices`),
+  listOpenInvoices: (clientId, query) =>
+    http.get(`/clients/${clientId}/open-invoices`, query),
 });

@@ -60,7 +60,6 @@ const SERVER_FIELDS = {
 
 /** Fields that one route may set, and another may not. */
 const FIELDS_BY_ROUTE = [
-  [/:id/, {id: FORGED_ID}],
   [
     / \/(documents|invoices|quotes)/,
     {status: 'paid', seller: {name: 'Forged'}},
@@ -76,10 +75,11 @@ const FIELDS_BY_ROUTE = [
   [/ \/deletion-requests/, {status: 'done'}],
 ];
 
-const getForgedFields = ({name}) =>
+const getForgedFields = ({name, getCreated}) =>
   Object.assign(
     {},
     SERVER_FIELDS,
+    name.includes(':id') && !getCreated && {id: FORGED_ID},
     ...FIELDS_BY_ROUTE.filter(([pattern]) => pattern.test(name)).map(_.last),
   );
 

@@ -5,6 +5,7 @@ import {FAILURE_REASONS} from '@kaambahi/domain/emails';
 import _ from 'lodash';
 import {MAIL_KINDS} from '../../server/operations/mail/kinds/index.js';
 import {addMember, createAdmin, generateEmail} from '../support/accounts.js';
+import {recordExcess} from '../support/advances.js';
 import {createClient, createInvoice} from '../support/billing.js';
 import {requestDeletion} from '../support/deletion.js';
 import {
@@ -29,6 +30,10 @@ async function withdrawDeletion({admin, leaver}) {
 const REQUESTS = {
   document: async ({admin}) =>
     admin.post(`/documents/${(await createInvoice(admin)).id}/email`, {to}),
+  async receipt({admin}) {
+    const {id} = await recordExcess(admin, await createClient(admin));
+    await admin.post(`/receipts/${id}/email`, {to});
+  },
   message: async ({admin}) => sendMessage(admin, await createClient(admin)),
   async reminder({admin}) {
     const client = await createClient(admin);

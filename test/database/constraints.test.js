@@ -42,10 +42,11 @@ describePostgres('constraints and triggers', server => {
     'DELETE FROM documents WHERE number IS NOT NULL',
     "UPDATE history SET action = 'changed'",
     'DELETE FROM history',
-    'UPDATE payments SET amount = 1',
-    "UPDATE payments SET method = 'cash'",
-    "UPDATE payments SET reference = 'Changed'",
-    'DELETE FROM payments',
+    'UPDATE allocations SET amount = 1',
+    "UPDATE receipts SET method = 'cash'",
+    "UPDATE receipts SET reference = 'Changed'",
+    'DELETE FROM allocations',
+    'DELETE FROM receipts',
     "UPDATE media SET bytes = ''",
   ]) {
     it(`rejects ${statement}`, () =>
@@ -67,24 +68,52 @@ describePostgres('constraints and triggers', server => {
     await admin.post(`/payments/${id}/void`, {reason: 'Mistake'});
 
     await assert.rejects(
-      runSql(server, 'UPDATE payments SET voided_at = NULL WHERE id = $1', [
+      runSql(server, 'UPDATE allocations SET voided_at = NULL WHERE id = $1', [
         id,
       ]),
       IMMUTABLE,
     );
   });
 
-  it('rejects an amount paid above the total', () =>
+  for (const assignments of [
+    'amount_paid = total + 0.01, balance = 0',
+    "balance = 0, status = 'banana'",
+    "balance = 0, status = 'paid', outcome = 'paid'",
+    "status = 'issued'",
+    "amount_paid = total, balance = 0, status = 'paid', outcome = 'paid'",
+  ]) {
+    it(`rejects SET ${assignments} on a partially paid invoice`, () =>
+      assert.rejects(updateDocument(invoice, assignments), {code: '23514'}));
+  }
+
+  for (const statement of [
+    'UPDATE receipts SET unapplied = 1 WHERE voided_at IS NULL',
+    "UPDATE allocations SET voided_at = now(), void_kind = 'void', void_date = date WHERE voided_at IS NULL",
+  ]) {
+    it(`rejects the imbalance of ${statement}`, () =>
+      assert.rejects(
+        runSql(server, statement),
+        /differs from its allocations/,
+      ));
+  }
+
+  it('freezes a column that a later migration adds', () =>
     assert.rejects(
-      updateDocument(invoice, 'amount_paid = total + 0.01, balance = 0'),
-      {code: '23514'},
+      runSql(
+        server,
+        "ALTER TABLE documents ADD COLUMN added text; UPDATE documents SET added = 'Changed'",
+      ),
+      IMMUTABLE,
     ));
 
   it('rejects a duplicate number', async () => {
     const draft = await createDraft(admin);
 
     await assert.rejects(
-      updateDocument(draft, "status = 'issued', number = 'INV/26-27/0001'"),
+      updateDocument(
+        draft,
+        "status = 'issued', balance = total, number = 'INV/26-27/0001'",
+      ),
       {
         constraint: 'documents_number_is_unique',
       },

@@ -115,7 +115,7 @@ describePostgres('credit notes in the database', server => {
     const {id} = await refundCredit(admin, await createUnusedCredit(admin), 1);
 
     await assert.rejects(
-      runSql(server, 'DELETE FROM adjustments WHERE id = $1', [id]),
+      runSql(server, 'DELETE FROM allocations WHERE id = $1', [id]),
       /immutable/,
     );
   });

@@ -42,8 +42,21 @@ const OMISSIONS = {
     'documents.tax_summary',
     'documents.timesheet_names',
     'mails.params',
-    'payments.search_text',
+    'allocations.search_text',
+    'receipts.search_text',
+    'unbalanced_documents',
+    'unbalanced_receipts',
   ],
+};
+
+// The table `allocations` is exported as two files.
+const FIELDS_BY_TABLE = {
+  ...EXPORTED_FIELDS,
+  allocations: [...EXPORTED_FIELDS.payments, ...EXPORTED_FIELDS.adjustments],
+};
+const SOURCES_BY_FILE = {
+  payments: "(SELECT * FROM allocations WHERE kind = 'payment') a",
+  adjustments: "(SELECT * FROM allocations WHERE kind <> 'payment') a",
 };
 
 describePostgres('data export coverage', server => {
@@ -75,7 +88,7 @@ describePostgres('data export coverage', server => {
       .filter(({table}) => !omittedNames.includes(table))
       .filter(
         ({table, column}) =>
-          !EXPORTED_FIELDS[table]?.includes(_.camelCase(column)),
+          !FIELDS_BY_TABLE[table]?.includes(_.camelCase(column)),
       )
       .map(({table, column}) => `${table}.${column}`);
 
@@ -92,7 +105,7 @@ describePostgres('data export coverage', server => {
     for (const tableName of tableNames) {
       const [{count}] = await runSql(
         server,
-        `SELECT count(*) FROM ${tableName} WHERE org_id = $1`,
+        `SELECT count(*) FROM ${SOURCES_BY_FILE[tableName] ?? tableName} WHERE org_id = $1`,
         [orgId],
       );
       assert.equal(

@@ -57,7 +57,7 @@ describePostgres('quote locks and triggers', server => {
     "valid_until = '2028-01-01'",
     "intro_html = 'Changed'",
     'source_quote_id = id',
-    'recurring_id = NULL',
+    'recurring_id = id',
   ]) {
     it(`rejects SET ${assignment} on a numbered document`, async () => {
       const {id} = await createSentQuote(admin);

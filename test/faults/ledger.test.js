@@ -64,7 +64,7 @@ describe(`${INVOICE_COUNT} invoices on two servers under injected faults`, () =>
   });
 
   it('stores exactly the acknowledged payments', async () => {
-    const rows = await runSql(deployment, 'SELECT id, amount FROM payments');
+    const rows = await runSql(deployment, 'SELECT id, amount FROM allocations');
 
     assert.deepEqual(
       mapFieldById(rows, 'amount'),

@@ -51,7 +51,7 @@ test('a report reaches an open Home and is confirmed', async ({app}) => {
   await app.tapText('1 payment to confirm');
   await app.tapText('Reported');
   await app.expectAccessible();
-  await app.tapDialogButton('Confirm');
+  await app.tapButton('Confirm');
   await app.expectText('No payments are waiting to be confirmed.');
   await app.tapButton('Back');
 
@@ -65,7 +65,7 @@ test('dismissing a report keeps the balance', async ({app}) => {
 
   await app.tapText('1 payment to confirm');
   await app.tapText('Reported');
-  await app.tapDialogButton('Dismiss');
+  await app.tapButton('Dismiss');
   await app.tapDialogButton('Dismiss report');
 
   await app.expectText('No payments are waiting to be confirmed.');

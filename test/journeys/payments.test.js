@@ -52,7 +52,7 @@ test('voiding a payment restores the balance', async ({app, server}) => {
   await openInvoice(app, admin, invoice);
 
   await app.tapButton('Actions for the payment of ₹2,360.00');
-  await app.tapButton('Void payment');
+  await app.tapText('Void payment');
   await app.fillField('Reason', 'Cheque bounced');
   await app.tapButton('Void payment');
 
@@ -70,7 +70,7 @@ test('a payment blocks cancelling its invoice', async ({app, server}) => {
   await chooseMenuAction(app, 'Cancel invoice');
 
   await app.expectText(
-    'Void the payments on INV/26-27/0001 before cancelling it.',
+    'Void or unapply the payments on INV/26-27/0001 before cancelling it.',
   );
 });
 

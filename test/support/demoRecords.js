@@ -14,7 +14,9 @@ const FINANCE_PATHS = {
   acceptedQuote: '/documents?type=quote&status=accepted',
   creditNote: '/documents?type=credit_note',
   recurringRule: '/recurring-rules',
-  receiptPayment: '/payments',
+  receipt: '/receipts?advance=false',
+  advance: '/receipts?advance=true',
+  paymentReport: '/payment-reports?status=waiting',
   submittedWeek: '/timesheet-weeks?canApprove=true',
   deposit: '/bank-lines?status=open',
   loggedEmail: '/comments?kind=email_logged',
@@ -26,16 +28,13 @@ const PATHS_BY_ROLE = {
   member: WORK_PATHS,
 };
 
-// For the records that no query parameter selects.
-const PREDICATES = {receiptPayment: payment => payment.receiptId};
-
 /** Returns the argument of listScreenParams for `account`, an API client of the demo company. */
 export async function findDemoRecords(account) {
   const {email, member} = account;
   const records = {today: TODAY, email, member};
   for (const [name, path] of _.toPairs(PATHS_BY_ROLE[member?.role])) {
     const {items} = await account.get(path);
-    records[name] = _.find(items, PREDICATES[name]);
+    records[name] = items[0];
     assert.ok(records[name], `GET ${path} returned no ${name} for ${email}`);
   }
   return records;

@@ -6,6 +6,7 @@ import {
   applyOwnCredit,
   formatPaise,
   getBalancePaise,
+  getMaxTdsPaise,
   getUnusedPaise,
   listNotes,
   readPrintedTax,
@@ -138,6 +139,20 @@ async function writeOffBalance(api, model, {index, percent}) {
   }
 }
 
+async function recordTds(api, model, {index, percent}) {
+  const invoice = selectRecord(model.invoices.filter(hasBalance), index);
+  const maxPaise =
+    invoice && Math.min(getBalancePaise(invoice), getMaxTdsPaise(invoice));
+  if (maxPaise) {
+    await postAdjustment(
+      api,
+      `/invoices/${invoice.id}/tds`,
+      {},
+      {invoice, isTds: true, percent, maxPaise},
+    );
+  }
+}
+
 async function voidAdjustment(api, model, {index}) {
   const adjustments = _.flatMap(
     [...model.invoices, ...listNotes(model)],
@@ -156,5 +171,6 @@ export const WEIGHTED_CREDIT_OPERATIONS = [
   [refundCredit, 1],
   [applyCredit, 1],
   [writeOffBalance, 1],
+  [recordTds, 1],
   [voidAdjustment, 1],
 ];

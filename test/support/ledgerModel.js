@@ -2,7 +2,8 @@ import _ from 'lodash';
 
 // An oracle for the books. It counts in integer paise and imports no product code.
 // An invoice holds its `payments`, credit `notes` and `adjustments`. An adjustment
-// is `{paise, invoice?, note?}`: applied credit, a write-off or a refund.
+// is `{paise, invoice?, note?}`: applied credit, a write-off or a refund. An account is what
+// is left of one receipt: `{id, clientId, date, excess, advance, advanceTds, refunded}`, in paise.
 
 const DAY_MS = 86_400_000;
 const TAX_FIELDS = ['taxable', 'cgst', 'sgst', 'igst'];
@@ -33,6 +34,16 @@ export const getBalancePaise = invoice =>
       _.sumBy(invoice.payments, 'tdsPaise') -
       _.sumBy(invoice.adjustments, 'paise')
     : 0;
+
+/** The taxable value that credit notes and earlier TDS leave. */
+export const getMaxTdsPaise = ({tax, notes, payments, adjustments}) =>
+  Math.max(
+    0,
+    tax.taxable -
+      _.sumBy(notes, 'tax.taxable') -
+      _.sumBy(payments, 'tdsPaise') -
+      _.sumBy(_.filter(adjustments, 'isTds'), 'paise'),
+  );
 
 export const getUnusedPaise = note =>
   note.totalPaise - _.sumBy(note.adjustments, 'paise');
@@ -66,17 +77,25 @@ function getBucket({dueDate}, today) {
   return _.findKey(LAST_DAY_BY_BUCKET, lastDay => daysPastDue <= lastDay);
 }
 
-export function calculateSummary({invoices, today}) {
+export const getUnappliedPaise = ({excess, advance, advanceTds}) =>
+  excess + advance + advanceTds;
+
+export function calculateSummary({invoices, accounts, today}) {
   const invoicesByBucket = _.groupBy(invoices, invoice =>
     getBucket(invoice, today),
   );
-  const monthPayments = _.flatMap(invoices, 'payments').filter(({date}) =>
-    date.startsWith(today.slice(0, 7)),
-  );
+  const monthPayments = [
+    ..._.flatMap(invoices, 'payments'),
+    ...accounts.map(({date, excess, advance, refunded}) => ({
+      date,
+      paise: excess + advance + refunded,
+    })),
+  ].filter(({date}) => date.startsWith(today.slice(0, 7)));
   return {
     outstanding: sumBalances(invoices),
     overdue: sumBalances(invoices.filter(({dueDate}) => dueDate < today)),
     collectedThisMonth: formatPaise(_.sumBy(monthPayments, 'paise')),
+    unapplied: formatPaise(_.sumBy(accounts, getUnappliedPaise)),
     ageing: _.mapValues(LAST_DAY_BY_BUCKET, (lastDay, bucket) =>
       sumBalances(invoicesByBucket[bucket]),
     ),
@@ -96,16 +115,25 @@ export const calculateClientBalances = ({invoices}) =>
 export function calculateAccount(model, clientId) {
   const invoices = _.filter(model.invoices, {clientId});
   const creditPaise = _.sumBy(listNotes({invoices}), getUnusedPaise);
+  const unappliedPaise = _.sumBy(
+    _.filter(model.accounts, {clientId}),
+    getUnappliedPaise,
+  );
   return {
     creditOwed: formatPaise(creditPaise),
+    unappliedAmount: formatPaise(unappliedPaise),
     closingBalance: formatPaise(
-      _.sumBy(invoices, getBalancePaise) - creditPaise,
+      _.sumBy(invoices, getBalancePaise) - creditPaise - unappliedPaise,
     ),
   };
 }
 
-export const calculateTds = ({invoices}) =>
-  formatPaise(_.sumBy(_.flatMap(invoices, 'payments'), 'tdsPaise'));
+export const calculateTds = ({invoices, accounts}) =>
+  formatPaise(
+    _.sumBy(_.flatMap(invoices, 'payments'), 'tdsPaise') +
+      _.sumBy(_.filter(_.flatMap(invoices, 'adjustments'), 'isTds'), 'paise') +
+      _.sumBy(accounts, 'advanceTds'),
+  );
 
 export const readPrintedTax = ({subtotal, cgst, sgst, igst}) =>
   _.mapValues({taxable: subtotal, cgst, sgst, igst}, toPaise);

@@ -7,6 +7,7 @@ import {
   applyOwnCredit,
   formatPaise,
   getBalancePaise,
+  getMaxTdsPaise,
   readPrintedTax,
   selectRecord,
   takePercent,
@@ -57,6 +58,7 @@ async function importInvoice(api, model, {index, rupees, dayCount}) {
     clientId,
     dueDate: date,
     totalPaise: rupees * 100,
+    tax: {taxable: rupees * 200},
     isIssued: true,
     isImported: true,
   });
@@ -76,7 +78,10 @@ function planPayment(invoice, {percent, tdsPercent}) {
   const tdsPaise = Math.floor((settledPaise * tdsPercent) / 100);
   const paise = settledPaise - tdsPaise;
   return {
-    isAllowed: paise > 0 && settledPaise <= balancePaise,
+    isAllowed:
+      paise > 0 &&
+      settledPaise <= balancePaise &&
+      tdsPaise <= getMaxTdsPaise(invoice),
     fields: {amount: formatPaise(paise), tds: formatPaise(tdsPaise)},
     amounts: {paise, tdsPaise},
   };
@@ -139,7 +144,7 @@ const sendLinkPayment = async (api, invoice, fields) =>
 
 async function voidPayment(api, model, {index}) {
   const invoicesWithPayments = model.invoices.filter(
-    ({payments}) => payments.length > 0,
+    ({payments}) => payments.length > 0 && !payments[0].advanceUse,
   );
   const invoice = selectRecord(invoicesWithPayments, index);
   if (invoice) {

@@ -1,15 +1,13 @@
 import _ from 'lodash';
-import {addMoney, isPositive} from '../../money.js';
-import {calculateBalanceAfter} from '../../payments/allocations.js';
 import {
-  getNetPaise,
-  listDeductions,
-  prepareInvoice,
+  calculateBalanceAfter,
   TDS_TOLERANCE_PAISE,
-} from './deductions.js';
+} from '../../ledger/allocator.js';
+import {addMoney, isPositive} from '../../money.js';
+import {getNetPaise, listDeductions, prepareInvoice} from './deductions.js';
 import {PENALTIES} from './scores.js';
 
-/** Tracks the invoices and payments that other deposits' first suggestions would use up. */
+/** Tracks the invoices and receipts that other deposits' first suggestions would use up. */
 export function createClaims(ledger) {
   const penaltiesById = new Map();
   const remaindersById = new Map();
@@ -60,7 +58,7 @@ export function createClaims(ledger) {
         )
         .map(({clientId}) => clientId),
 
-    /** `records` are invoices or payments. */
+    /** `records` are invoices or receipts. */
     getPenalty: records =>
       Math.min(
         0,
@@ -69,13 +67,16 @@ export function createClaims(ledger) {
         ),
       ),
 
-    addMatch({allocations}, isCertain) {
-      for (const allocation of allocations) {
-        if (!allocation.paymentId) {
-          reduceBalance(allocation, isCertain);
-        }
+    addMatch({receipts, allocations}, isCertain) {
+      const ids = receipts
+        ? _.map(receipts, 'id')
+        : _.map(allocations, 'invoiceId');
+      if (!receipts) {
+        allocations.forEach(allocation => reduceBalance(allocation, isCertain));
+      }
+      for (const id of ids) {
         penaltiesById.set(
-          allocation.paymentId ?? allocation.invoiceId,
+          id,
           isCertain ? PENALTIES.claimedForCertain : PENALTIES.claimedByGuess,
         );
       }

@@ -1,21 +1,13 @@
 import Big from 'big.js';
 import _ from 'lodash';
-import {roundMoney} from '../../money.js';
+import {proposeTds} from '../../ledger/tds.js';
+import {roundMoney, toPaise} from '../../money.js';
 import {addFields} from '../../objects.js';
-import {proposeTds} from '../../payments/tds.js';
 import {DEDUCTION_SCORES} from './scores.js';
 
 const COMMON_RATES = [0, 10, 2];
 const RARE_RATES = [1, 5, 0.1];
 const ASSUMED_GST_FACTOR = '1.18';
-
-/** Clients round each deduction to a whole rupee. */
-export const TDS_TOLERANCE_PAISE = 99;
-
-/** The search adds whole paise, which are exact as numbers. `amount` has two decimals. */
-export const toPaise = amount => Number(amount.replace('.', ''));
-
-const fromPaise = paise => roundMoney(Big(paise).div(100));
 
 /** Lists the ways in which a client may have deducted TDS, likeliest first. */
 export const listDeductions = _.memoize(tdsRate => {
@@ -59,32 +51,4 @@ export function getNetPaise(invoice, deduction) {
   invoice.netPaiseByKey[deduction.key] ??=
     toPaise(invoice.balance) - toPaise(calculateTds(invoice, deduction));
   return invoice.netPaiseByKey[deduction.key];
-}
-
-/**
- * Returns allocations that settle `invoices` with exactly `paise`. TDS absorbs
- * the client's rounding; the result is null if it cannot.
- */
-export function settleInvoices(invoices, deduction, paise) {
-  const balances = invoices.map(invoice => toPaise(invoice.balance));
-  const totalTds = _.sum(balances) - paise;
-  const exactShares = invoices.map(
-    (invoice, index) => balances[index] - getNetPaise(invoice, deduction),
-  );
-  const shares =
-    _.sum(exactShares) === totalTds
-      ? exactShares
-      : exactShares.map(share => _.round(share, -2));
-  shares[shares.indexOf(_.max(shares))] += totalTds - _.sum(shares);
-
-  const isValid =
-    (totalTds === 0 || _.sum(exactShares) > 0) &&
-    shares.every((share, index) => share >= 0 && share < balances[index]);
-  return isValid
-    ? invoices.map((invoice, index) => ({
-        invoiceId: invoice.id,
-        amount: fromPaise(balances[index] - shares[index]),
-        tds: fromPaise(shares[index]),
-      }))
-    : null;
 }

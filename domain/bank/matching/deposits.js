@@ -1,6 +1,6 @@
 import _ from 'lodash';
+import {toPaise} from '../../money.js';
 import {getPayerKey, listPhrases} from '../narration.js';
-import {toPaise} from './deductions.js';
 import {createNameIndex} from './names.js';
 import {identifyPayers, listReferencedReports} from './payers.js';
 

@@ -4,8 +4,13 @@ import {
   addMoney,
   formatRupees,
   isPositive,
+  isZero,
+  maxMoney,
+  negateMoney,
   subtractMoney,
   sumMoneyBy,
+  toPaise,
+  ZERO,
 } from '../../money.js';
 
 const COUNT_WORDS = {2: 'two', 3: 'three', 4: 'four', 5: 'five', 6: 'six'};
@@ -57,18 +62,35 @@ function explainPart({invoices}, {amount, tds}) {
     : `${formatBriefly(amount)} settles ${subject}${tdsClause}.`;
 }
 
-function explainRecorded({allocations, date}, {amount}) {
-  const subject =
-    allocations.length > 1
-      ? describeInvoices(allocations)
-      : allocations[0].invoiceNumber;
-  return `${formatBriefly(amount)} is already recorded for ${subject}, on ${formatDate(date)}. It will be linked, not paid again.`;
+function formatRecordedUse({allocations}) {
+  if (allocations.length === 0) {
+    return 'on account';
+  }
+  return allocations.length > 1
+    ? `for ${describeInvoices(allocations)}`
+    : `for ${allocations[0].invoiceNumber}`;
 }
+
+function formatDifference(difference) {
+  if (isZero(difference)) {
+    return 'It will be linked, not paid again.';
+  }
+  return isPositive(difference)
+    ? `The bank shows ${formatBriefly(difference)} more.`
+    : `The bank shows ${formatBriefly(negateMoney(difference))} less.`;
+}
+
+const explainRecorded = (match, {amount, difference}) =>
+  `${formatBriefly(amount)} is already recorded ${formatRecordedUse(match)}, on ${formatDate(match.date)}. ${formatDifference(difference)}`;
+
+const explainRepeated = ({date}, {amount}) =>
+  `${formatBriefly(amount)} is already recorded from a deposit with this reference, on ${formatDate(date)}. If this is the same transfer, ignore it.`;
 
 const EXPLAINERS = {
   full: explainFull,
   part: explainPart,
   recorded: explainRecorded,
+  repeated: explainRepeated,
 };
 
 const listReasons = match =>
@@ -82,12 +104,23 @@ const listReasons = match =>
       'Another waiting deposit seems to pay the other part.',
   ]);
 
+/** Returns the `{receiptId, amount}` that would make `receipts` add up to the deposit, or null. */
+function planCorrection(receipts, difference) {
+  const largest = _.maxBy(receipts, ({amount}) => toPaise(amount));
+  const amount = addMoney(largest.amount, difference);
+  return isPositive(amount) && !isZero(difference)
+    ? {receiptId: largest.id, amount}
+    : null;
+}
+
 /** Returns the suggestion that the API sends, and takes back to confirm. */
 export function describeMatch(match, deposit, ledger) {
-  const amount = sumMoneyBy(match.allocations, 'amount');
-  const tds = sumMoneyBy(match.allocations, 'tds');
-  const remainder = subtractMoney(deposit.amount, amount);
-  const explanation = EXPLAINERS[match.kind](match, {amount, tds});
+  const {receipts, allocations} = match;
+  const amount = sumMoneyBy(receipts ?? allocations, 'amount');
+  const tds = sumMoneyBy(allocations, 'tds');
+  const difference = subtractMoney(deposit.amount, amount);
+  const remainder = maxMoney(difference, ZERO);
+  const explanation = EXPLAINERS[match.kind](match, {amount, tds, difference});
   const describeAllocation = allocation => {
     const {number, date, balance} = ledger.invoicesById[allocation.invoiceId];
     return {
@@ -102,14 +135,17 @@ export function describeMatch(match, deposit, ledger) {
     kind: match.kind,
     clientId: match.payer.client.id,
     clientName: match.payer.client.name,
-    allocations:
-      match.kind === 'recorded'
-        ? match.allocations
-        : match.allocations.map(describeAllocation),
+    isSameTransfer: Boolean(match.isSameTransfer),
+    receiptIds: _.map(receipts, 'id'),
+    allocations: receipts ? allocations : allocations.map(describeAllocation),
+    difference,
+    correction:
+      match.kind === 'recorded' ? planCorrection(receipts, difference) : null,
     remainder,
-    explanation: isPositive(remainder)
-      ? `${explanation} ${formatBriefly(remainder)} of the deposit is left over.`
-      : explanation,
+    explanation:
+      isPositive(remainder) && !receipts
+        ? `${explanation} ${formatBriefly(remainder)} of the deposit is left over.`
+        : explanation,
     reasons: listReasons(match),
   };
 }

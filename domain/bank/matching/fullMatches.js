@@ -1,11 +1,7 @@
 import _ from 'lodash';
+import {settleInvoices, TDS_TOLERANCE_PAISE} from '../../ledger/allocator.js';
 import {findCombinations} from './combinations.js';
-import {
-  getNetPaise,
-  listDeductions,
-  settleInvoices,
-  TDS_TOLERANCE_PAISE,
-} from './deductions.js';
+import {getNetPaise, listDeductions} from './deductions.js';
 import {FIT_SCORES, PENALTIES} from './scores.js';
 
 const MAX_SCATTERED_COUNT = 5;
@@ -59,7 +55,11 @@ export function findFullMatches(
       isEarly,
       invoices,
       deduction,
-      allocations: settleInvoices(invoices, deduction, deposit.paise),
+      allocations: settleInvoices(
+        invoices,
+        invoices.map(invoice => getNetPaise(invoice, deduction)),
+        deposit.paise,
+      ),
     };
   }
 

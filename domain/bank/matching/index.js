@@ -7,22 +7,30 @@ import {describeMatch} from './explanation.js';
 import {findInvoiceMatches} from './invoiceMatches.js';
 import {createLedger} from './ledger.js';
 import {createPendingDeposits} from './pending.js';
-import {findRecordedMatches} from './recordedMatches.js';
+import {findRecordedMatches, findRepeatedMatches} from './recordedMatches.js';
 import {CERTAIN_LEAD, CERTAIN_SCORE, MAX_ALTERNATIVE_GAP} from './scores.js';
 
 const MAX_SUGGESTION_COUNT = 4;
 const NOT_FROM_A_CLIENT =
   /\b(INTEREST|INT\.? ?PD|REFUND|REVERSAL|DIVIDEND|SWEEP|LOAN|CASHBACK|FD)\b/i;
 
-const getTargetKey = ({allocations}) =>
-  allocations.map(({paymentId, invoiceId}) => paymentId ?? invoiceId).join();
+const getTargetKey = ({receipts, allocations}) =>
+  String(receipts ? _.map(receipts, 'id') : _.map(allocations, 'invoiceId'));
+
+/** A transfer that is already recorded is never offered for another invoice. */
+function findMatches(deposit, search) {
+  const recordedMatches = [
+    ...findRecordedMatches(deposit, search),
+    ...findRepeatedMatches(deposit, search),
+  ];
+  return _.some(recordedMatches, 'isSameTransfer')
+    ? _.filter(recordedMatches, 'isSameTransfer')
+    : [...recordedMatches, ...findInvoiceMatches(deposit, search)];
+}
 
 function rankMatches(deposit, search) {
   const needsEvidence = NOT_FROM_A_CLIENT.test(deposit.narration);
-  const matches = [
-    ...findRecordedMatches(deposit, search),
-    ...findInvoiceMatches(deposit, search),
-  ]
+  const matches = findMatches(deposit, search)
     .filter(
       match => !needsEvidence || match.payer.isIdentified || match.hasReference,
     )
@@ -53,7 +61,7 @@ const sortNamedFirst = deposits => _.partition(deposits, namesInvoice).flat();
  * Returns a Map from each deposit's id to its suggestions, best first.
  *
  * `lines` are `{id, date, amount, narration, reference}`. `records` holds `clients`,
- * unpaid `invoices` and unlinked `payments` (both oldest first), waiting `reports`,
+ * unpaid `invoices` and standing `receipts` (both oldest first), waiting `reports`,
  * and `payers` confirmed before. `yieldControl` is awaited between small steps, so
  * that a server can answer other requests meanwhile.
  *

@@ -63,13 +63,17 @@ function findIdentifiedMatches(deposit, payer, search) {
   const {unclaimed, pool, claimed} = selectInvoices(deposit, payer, search);
   // If a guess took an invoice wrongly, a rival combination that includes it was not searched.
   const isPoolGuessed = claimed.some(search.claims.isClaimedByGuess);
+  const poolMatches = findPoolMatches(deposit, payer, pool, search);
   return [
-    ...findPoolMatches(deposit, payer, pool, search).map(match => ({
+    ...poolMatches.map(match => ({
       ...match,
       isGuess: match.isGuess || (isPoolGuessed && match.invoices.length > 1),
     })),
     ...findSingleMatches(deposit, payer, claimed),
-    ...(pool.length === 0 ? findFullMatches(deposit, payer, unclaimed) : []),
+    // An advance is for an invoice that was issued after it arrived.
+    ...(hasGoodFit(poolMatches)
+      ? []
+      : findFullMatches(deposit, payer, _.difference(unclaimed, pool))),
   ];
 }
 
@@ -99,7 +103,10 @@ function findUnnamedMatches(deposit, payer, search) {
     : findUnidentifiedMatches(deposit, payer, search);
   return matches.map(match => ({
     ...match,
-    score: match.score + search.getDelayPenalty(deposit, match),
+    // Arriving before the invoice has a penalty of its own.
+    score:
+      match.score +
+      (match.isEarly ? 0 : search.getDelayPenalty(deposit, match)),
   }));
 }
 

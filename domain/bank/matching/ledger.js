@@ -1,42 +1,61 @@
 import _ from 'lodash';
+import {
+  isSameReference,
+  mayIdentifyTransfer,
+  normaliseReference,
+} from '../../ledger/references.js';
+import {toPaise} from '../../money.js';
 import {getReferenceKey, toKey} from '../narration.js';
-import {prepareInvoice, toPaise} from './deductions.js';
+import {prepareInvoice} from './deductions.js';
 import {createNameIndex} from './names.js';
 
 // A shorter number, or one without letters, turns up in narrations by chance.
 const DISTINCTIVE_NUMBER = /^(?=.*\d)(?=.*\D).{5,}$/;
 
-const buildTransfer = payments => ({
-  clientId: payments[0].clientId,
-  date: payments[0].date,
-  reference: payments[0].reference,
-  paise: _.sumBy(payments, payment => toPaise(payment.amount)),
-  payments,
+const buildTransfer = receipts => ({
+  ..._.pick(receipts[0], ['clientId', 'date', 'reference']),
+  paise: _.sumBy(receipts, receipt => toPaise(receipt.amount)),
+  receipts,
 });
 
-/** A receipt is one transfer. Payments entered separately may be one transfer or several. */
-function listTransfers(payments) {
-  const groups = _.groupBy(
-    payments,
-    ({receiptId, clientId, date, reference}) =>
-      receiptId ?? `${clientId}|${date}|${toKey(reference)}`,
-  );
-  return Object.values(groups)
-    .flatMap(group =>
-      group.length > 1 && !group[0].receiptId
-        ? [group, ..._.chunk(group, 1)]
-        : [group],
-    )
-    .map(buildTransfer);
+/** Clients quote an invoice's number with every instalment, so it identifies none of them. */
+function clearOwnNumber(receipt, invoicesByNumber) {
+  const {reference, shares} = receipt;
+  const isOwnNumber =
+    toKey(reference) in invoicesByNumber ||
+    shares.some(share => isSameReference(share.invoiceNumber, reference));
+  return isOwnNumber ? {...receipt, reference: null} : receipt;
 }
 
+function getTransferKey({id, isWhole, clientId, date, reference}) {
+  if (mayIdentifyTransfer(reference)) {
+    return `${clientId}|${normaliseReference(reference)}`;
+  }
+  return isWhole ? id : `${clientId}|${date}|${toKey(reference)}`;
+}
+
+/** Receipts with one reference, or typed on one day, may be one transfer or several. */
+const listTransfers = receipts =>
+  Object.values(_.groupBy(receipts, getTransferKey))
+    .flatMap(group =>
+      group.length > 1 ? [group, ..._.chunk(group, 1)] : [group],
+    )
+    .map(buildTransfer);
+
 /** Indexes the records once, so that no deposit scans them all. */
-export function createLedger({clients, payments, reports, payers, ...records}) {
+export function createLedger({clients, receipts, reports, payers, ...records}) {
   const invoices = records.invoices.map(prepareInvoice);
   const invoicesByClient = _.groupBy(invoices, 'clientId');
   // Copies, because matching fills in a missing `tdsRate`.
   const clientsById = _.keyBy(clients.map(_.clone), 'id');
-  const transfers = listTransfers(payments);
+  const invoicesByNumber = _.groupBy(invoices, ({number}) =>
+    DISTINCTIVE_NUMBER.exec(toKey(number))?.at(0),
+  );
+  const [linkedReceipts, unlinkedReceipts] = _.partition(
+    receipts.map(receipt => clearOwnNumber(receipt, invoicesByNumber)),
+    'bankLineId',
+  );
+  const transfers = listTransfers(unlinkedReceipts);
 
   return {
     clientsById,
@@ -44,9 +63,8 @@ export function createLedger({clients, payments, reports, payers, ...records}) {
     payersByKey: _.groupBy(payers, 'payerKey'),
     invoicesById: _.keyBy(invoices, 'id'),
     invoicesByClient,
-    invoicesByNumber: _.groupBy(invoices, ({number}) =>
-      DISTINCTIVE_NUMBER.exec(toKey(number))?.at(0),
-    ),
+    invoicesByNumber,
+    linkedReceiptsByReference: _.groupBy(linkedReceipts, getReferenceKey),
     transfersByPaise: _.groupBy(transfers, 'paise'),
     transfersByClient: _.groupBy(transfers, 'clientId'),
     transfersByReference: _.groupBy(transfers, getReferenceKey),

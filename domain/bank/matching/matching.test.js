@@ -27,7 +27,7 @@ async function suggestFor(
   fees,
   amount,
   narration = 'NEFT-KAVERI ORGANICS',
-  payments = [],
+  receipts = [],
 ) {
   const deposit = {
     id: 'deposit',
@@ -38,7 +38,7 @@ async function suggestFor(
   const records = {
     clients: CLIENTS,
     invoices: fees.map(buildInvoice),
-    payments,
+    receipts,
     reports: [],
     payers: [],
   };
@@ -109,10 +109,9 @@ describe('explainDeposits', () => {
     const payment = {
       id: 'payment',
       clientId: 'organics',
-      invoiceId: 9,
       date: '2026-09-25',
       amount: '1180.00',
-      tds: '0.00',
+      shares: [{invoiceId: 9, amount: '1180.00', tds: '0.00'}],
     };
 
     const suggestions = await suggestFor([1000], 1180, 'KAVERI ORGANICS', [

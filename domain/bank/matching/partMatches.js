@@ -1,11 +1,7 @@
 import _ from 'lodash';
+import {spreadAmount, TDS_TOLERANCE_PAISE} from '../../ledger/allocator.js';
 import {isPositive, sumMoneyBy} from '../../money.js';
-import {spreadAmount} from '../../payments/allocations.js';
-import {
-  getNetPaise,
-  listDeductions,
-  TDS_TOLERANCE_PAISE,
-} from './deductions.js';
+import {getNetPaise, listDeductions} from './deductions.js';
 import {FIT_SCORES} from './scores.js';
 
 const INSTALMENT_PERCENTAGES = [25, 30, 40, 50, 60, 70, 75];

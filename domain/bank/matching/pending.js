@@ -1,10 +1,7 @@
 import _ from 'lodash';
 import {addDays} from '../../calendar.js';
-import {
-  getNetPaise,
-  listDeductions,
-  TDS_TOLERANCE_PAISE,
-} from './deductions.js';
+import {TDS_TOLERANCE_PAISE} from '../../ledger/allocator.js';
+import {getNetPaise, listDeductions} from './deductions.js';
 import {PAYER_SCORES} from './scores.js';
 
 const MAX_INSTALMENT_GAP_DAYS = 60;

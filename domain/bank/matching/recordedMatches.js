@@ -1,12 +1,11 @@
 import _ from 'lodash';
 import {addDays} from '../../calendar.js';
+import {mayIdentifyTransfer} from '../../ledger/references.js';
+import {MAX_RECORDING_GAP_DAYS, repeatsDeposit} from '../lines.js';
 import {countDaysApart, findUtr, sharesReference} from '../narration.js';
 import {lookUpAll} from './ledger.js';
 import {buildPayer} from './payers.js';
 import {FIT_SCORES, PENALTIES} from './scores.js';
-
-/** A payment dated further from a deposit is not considered. */
-export const MAX_RECORDING_GAP_DAYS = 45;
 
 const SAME_DAYS_GAP = 3;
 const SAME_WEEK_GAP = 10;
@@ -46,24 +45,67 @@ function listEqualTransfers(deposit, {ledger, claims}) {
     : [
         ...transfers,
         ...listUnidentifiedTransfers(deposit, ledger).filter(
-          ({payments}) => !payments.some(claims.isClaimed),
+          ({receipts}) => !receipts.some(claims.isClaimed),
         ),
       ];
 }
 
-/** Matches `deposit` to payments that are already recorded. */
-export function findRecordedMatches(deposit, {ledger, claims}) {
-  const referenced = lookUpAll(
+const findPayer = (deposit, {clientId}, ledger) =>
+  deposit.payers.find(({client}) => client.id === clientId) ??
+  buildPayer(ledger.clientsById[clientId], ['amountOnly']);
+
+/** A reference that is not a UTR, such as a cheque's number, may also be another client's. */
+const isSurelySameTransfer = (deposit, transfer) =>
+  mayIdentifyTransfer(transfer.reference) &&
+  (findUtr(transfer) !== null ||
+    !_.some(deposit.payers, 'isIdentified') ||
+    _.some(deposit.payers, {client: {id: transfer.clientId}}));
+
+function listReferencedTransfers(deposit, ledger) {
+  const transfers = lookUpAll(
     ledger.transfersByReference,
     deposit.phrases,
   ).filter(
     transfer =>
-      transfer.paise <= deposit.paise && sharesReference(deposit, transfer),
+      sharesReference(deposit, transfer) &&
+      (transfer.paise <= deposit.paise ||
+        isSurelySameTransfer(deposit, transfer)),
   );
+  // Of a client's parts with this reference, only those nearest to the deposit are offered.
+  return _.uniqBy(
+    _.sortBy(transfers, ({paise}) => Math.abs(paise - deposit.paise)),
+    'clientId',
+  );
+}
+
+/** Matches `deposit` to a receipt that came from an earlier copy of it. */
+export const findRepeatedMatches = (deposit, {ledger}) =>
+  lookUpAll(ledger.linkedReceiptsByReference, deposit.phrases)
+    .filter(
+      receipt =>
+        repeatsDeposit(deposit, receipt) &&
+        isSurelySameTransfer(deposit, receipt),
+    )
+    .map(receipt => ({
+      kind: 'repeated',
+      payer: findPayer(deposit, receipt, ledger),
+      score: FIT_SCORES.recordedReference,
+      claimPenalty: 0,
+      isGuess: true,
+      hasReference: true,
+      isSameTransfer: true,
+      date: receipt.date,
+      receipts: [receipt],
+      allocations: [],
+    }));
+
+/** Matches `deposit` to receipts that are already recorded, and have no deposit yet. */
+export function findRecordedMatches(deposit, {ledger, claims}) {
+  const referenced = listReferencedTransfers(deposit, ledger);
 
   return _.union(referenced, listEqualTransfers(deposit, {ledger, claims})).map(
     transfer => {
-      const {clientId, payments} = transfer;
+      const {receipts} = transfer;
       const hasReference = referenced.includes(transfer);
       const hasOtherUtr =
         !hasReference && findUtr(transfer) && findUtr(deposit);
@@ -72,17 +114,17 @@ export function findRecordedMatches(deposit, {ledger, claims}) {
         : scoreDates(deposit, transfer);
       return {
         kind: 'recorded',
-        payer:
-          deposit.payers.find(({client}) => client.id === clientId) ??
-          buildPayer(ledger.clientsById[clientId], ['amountOnly']),
+        payer: findPayer(deposit, transfer, ledger),
         score: fitScore + (hasOtherUtr ? PENALTIES.otherUtr : 0),
-        claimPenalty: claims.getPenalty(payments),
+        claimPenalty: claims.getPenalty(receipts),
         isGuess: Boolean(hasOtherUtr) || transfer.paise !== deposit.paise,
         hasReference,
+        isSameTransfer: hasReference && isSurelySameTransfer(deposit, transfer),
         date: transfer.date,
-        allocations: payments.map(payment => ({
-          ..._.pick(payment, ['invoiceId', 'invoiceNumber', 'amount', 'tds']),
-          paymentId: payment.id,
+        receipts,
+        allocations: _.flatMap(receipts, 'shares').map(({id, ...share}) => ({
+          ...share,
+          paymentId: id,
         })),
       };
     },

@@ -32,7 +32,7 @@ const buildDeposit = (date, narration, amount = '1180.00') => ({
 async function suggestForLast(deposits, records, yieldControl) {
   const suggestionsById = await explainDeposits(
     deposits,
-    {clients: CLIENTS, payments: [], reports: [], payers: [], ...records},
+    {clients: CLIENTS, receipts: [], reports: [], payers: [], ...records},
     yieldControl,
   );
   const [{allocations, isCertain}] = suggestionsById.get(_.last(deposits).id);

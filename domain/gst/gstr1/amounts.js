@@ -19,3 +19,11 @@ export const hasAmounts = row =>
 /** Splits `rows` into lists that agree in `fields`. */
 export const groupRows = (rows, fields) =>
   Object.values(_.groupBy(rows, row => fields.map(field => row[field]).join()));
+
+export const sumNetRows = (rows, fields) =>
+  _.sortBy(
+    groupRows(rows, fields)
+      .map(group => ({..._.pick(group[0], fields), ...sumAmounts(group)}))
+      .filter(hasAmounts),
+    fields,
+  );

@@ -98,6 +98,21 @@ const COLUMNS = {
     'Exempted(other than nil rated/non GST supply)': () => 0,
     'Non-GST Supplies': () => 0,
   },
+  // The tool multiplies the "gross" by the rate, so it excludes tax.
+  at: {
+    ...PLACE_COLUMN,
+    ...DIFFERENTIAL_COLUMN,
+    ...RATE_COLUMN,
+    'Gross Advance Received': row => row.taxable,
+    ...CESS_COLUMN,
+  },
+  txpd: {
+    ...PLACE_COLUMN,
+    ...RATE_COLUMN,
+    ...DIFFERENTIAL_COLUMN,
+    'Gross Advance Adjusted': row => row.taxable,
+    ...CESS_COLUMN,
+  },
   hsn: {
     HSN: row => row.hsnSac,
     Description: getBlank,
@@ -137,6 +152,8 @@ export const listCsvSheets = gstr1 =>
       columns: COLUMNS.cdnur,
       rows: listRateRows(gstr1.cdnur),
     },
+    {name: 'at.csv', columns: COLUMNS.at, rows: gstr1.at},
+    {name: 'atadj.csv', columns: COLUMNS.txpd, rows: gstr1.txpd},
     {name: 'exemp.csv', columns: COLUMNS.nil, rows: gstr1.nil},
     {name: 'hsn(b2b).csv', columns: COLUMNS.hsn, rows: gstr1.hsnB2b},
     {name: 'hsn(b2c).csv', columns: COLUMNS.hsn, rows: gstr1.hsnB2c},

@@ -2,6 +2,8 @@
 export const DOCUMENT_NATURES = {
   invoice: {number: 1, name: 'Invoices for outward supply'},
   credit_note: {number: 5, name: 'Credit Note'},
+  receipt_voucher: {number: 6, name: 'Receipt Voucher'},
+  refund_voucher: {number: 8, name: 'Refund Voucher'},
 };
 
 const NIL_SUPPLY_TYPES = {

@@ -1,6 +1,6 @@
 import _ from 'lodash';
 import {isGreater} from '../../money.js';
-import {groupRows, hasAmounts, negateAmounts, sumAmounts} from './amounts.js';
+import {hasAmounts, negateAmounts, sumNetRows} from './amounts.js';
 
 export const isCreditNote = document => document.type === 'credit_note';
 
@@ -37,14 +37,6 @@ const listSignedRates = document =>
     taxTreatment: document.taxTreatment,
     isRegistered: Boolean(document.buyerGstin),
   }));
-
-const sumNetRows = (rows, fields) =>
-  _.sortBy(
-    groupRows(rows, fields)
-      .map(group => ({..._.pick(group[0], fields), ...sumAmounts(group)}))
-      .filter(hasAmounts),
-    fields,
-  );
 
 /**
  * Puts each rate of each uncancelled document into exactly one section. `b2cs` and

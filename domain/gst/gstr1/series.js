@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {DOCUMENT_NATURES} from './labels.js';
 
 function parseNumber({type, status, number}) {
   const [, stem, sequence] = number.match(/^(.*\/)(\d+)$/);
@@ -15,11 +16,11 @@ const isSuccessor = (previous, entry) =>
  * dated in another period ends a run, so that no two returns declare it.
  */
 export function buildSeries(documents) {
-  const entries = _.orderBy(
-    documents.map(parseNumber),
-    ['type', 'stem', 'sequence'],
-    ['desc', 'asc', 'asc'],
-  );
+  const entries = _.sortBy(documents.map(parseNumber), [
+    ({type}) => DOCUMENT_NATURES[type].number,
+    'stem',
+    'sequence',
+  ]);
   const runs = [];
   entries.forEach((entry, index) => {
     if (!isSuccessor(entries[index - 1], entry)) {

@@ -6,6 +6,13 @@ import {negateAmounts, sumAmounts} from './amounts.js';
 const MAX_LISTED_DOCUMENT_COUNT = 100;
 
 const LISTED_FIELDS = ['id', 'type', 'number', 'clientId', 'buyerName'];
+const RECLAIMABLE_FIELDS = [
+  'kind',
+  'date',
+  'receiptId',
+  'voucherNumber',
+  'buyerName',
+];
 
 function calculateTotals(rows) {
   const amounts = sumAmounts(rows);
@@ -66,7 +73,7 @@ function listProblems({gstin, reportedDocuments, excludedDocuments}) {
   ];
 }
 
-/** Returns the problems and totals of a return. Credit notes count negatively. */
+/** Returns the problems and totals of a return. Credit notes and adjusted advances count negatively. */
 export function summariseGstr1(gstr1) {
   const sections = {
     b2b: summariseInvoices(gstr1.b2b),
@@ -75,6 +82,8 @@ export function summariseGstr1(gstr1) {
     cdnr: summariseNotes(gstr1.cdnr),
     cdnur: summariseNotes(gstr1.cdnur),
     nil: summariseRows(gstr1.nil),
+    at: summariseRows(gstr1.at),
+    txpd: summariseRows(gstr1.txpd.map(negateAmounts)),
   };
   const [imported, issuedHere] = _.partition(
     gstr1.excludedDocuments,
@@ -82,9 +91,14 @@ export function summariseGstr1(gstr1) {
   );
   return {
     ..._.pick(gstr1, ['gstin', 'period', 'revision', 'series']),
+    isEmpty: gstr1.series.length === 0 && _.every(sections, {count: 0}),
     problems: listProblems(gstr1),
     totals: calculateTotals(Object.values(sections)),
     sections,
+    reclaimable: gstr1.reclaimable.map(event => ({
+      ..._.pick(event, RECLAIMABLE_FIELDS),
+      ...calculateTotals([event]),
+    })),
     hsnSections: {
       hsnB2b: summariseRows(gstr1.hsnB2b),
       hsnB2c: summariseRows(gstr1.hsnB2c),

@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {groupRows} from './amounts.js';
 import {DOCUMENT_NATURES, getNilLabels} from './labels.js';
 
 // The offline tool writes these two literal values.
@@ -7,14 +8,21 @@ const REGULAR_SUPPLY = {rchrg: 'N', inv_typ: 'R'};
 
 const formatPortalDate = date => date.split('-').reverse().join('-');
 
-const toRateAmounts = (row, taxTreatment) => ({
-  txval: Number(row.taxable),
+const toTaxAmounts = (row, taxTreatment) => ({
   rt: Number(row.gstRate),
   ...(taxTreatment === 'inter_state'
     ? {iamt: Number(row.igst)}
     : {camt: Number(row.cgst), samt: Number(row.sgst)}),
   csamt: 0,
 });
+
+const toRateAmounts = (row, taxTreatment) => ({
+  txval: Number(row.taxable),
+  ...toTaxAmounts(row, taxTreatment),
+});
+
+const getSupplyCode = ({taxTreatment}) =>
+  taxTreatment === 'inter_state' ? 'INTER' : 'INTRA';
 
 const toItems = ({rates, taxTreatment}) =>
   rates.map(row => ({
@@ -55,11 +63,22 @@ const toCdnrGroup = (notes, ctin) => ({
 });
 
 const toB2csRow = row => ({
-  sply_ty: row.taxTreatment === 'inter_state' ? 'INTER' : 'INTRA',
+  sply_ty: getSupplyCode(row),
   typ: 'OE',
   pos: row.placeOfSupply,
   ...toRateAmounts(row, row.taxTreatment),
 });
+
+// `ad_amt` excludes tax.
+const toAdvanceGroups = rows =>
+  groupRows(rows, ['placeOfSupply', 'taxTreatment']).map(group => ({
+    pos: group[0].placeOfSupply,
+    sply_ty: getSupplyCode(group[0]),
+    itms: group.map(row => ({
+      ad_amt: Number(row.taxable),
+      ...toTaxAmounts(row, row.taxTreatment),
+    })),
+  }));
 
 const toNilRow = row => ({
   sply_ty: getNilLabels(row).code,
@@ -110,6 +129,8 @@ export function toUploadJson(gstr1) {
     cdnr: _.map(_.groupBy(gstr1.cdnr, 'buyerGstin'), toCdnrGroup),
     cdnur: gstr1.cdnur.map(note => ({typ: 'B2CL', ...toNote(note)})),
     nil: omitEmpty({inv: gstr1.nil.map(toNilRow)}),
+    at: toAdvanceGroups(gstr1.at),
+    txpd: toAdvanceGroups(gstr1.txpd),
     hsn: omitEmpty({
       hsn_b2b: gstr1.hsnB2b.map(toHsnRow),
       hsn_b2c: gstr1.hsnB2c.map(toHsnRow),

@@ -53,6 +53,10 @@ const layoutSignatureRow = (mainBlocks, signatoryBlocks) =>
     {left: SIDE_LEFT + INSET, blocks: signatoryBlocks},
   ]);
 
+export const layoutSignature = (pdf, seller) => [
+  layoutSignatureRow([], layoutSignatory(pdf, seller)),
+];
+
 /**
  * Lays out the terms, then how to pay beside the room for a signature. Short
  * terms stand beside the signature if there is nothing to pay.

@@ -9,6 +9,7 @@ import {
   sumMoneyBy,
   ZERO,
 } from '../../money.js';
+import {METHOD_PHRASES} from '../formats.js';
 import {indentBlock, joinSections, keepWithNext} from '../layout/blocks.js';
 import {layoutTable} from '../layout/table.js';
 import {layoutText} from '../layout/text.js';
@@ -24,16 +25,8 @@ const ENTRY_TITLES = {
   payment: 'Payment received',
   tds: 'TDS deducted',
   refund: 'Refund paid',
-  write_off: 'Written off',
+  write_off: 'Adjustment',
 };
-const METHOD_PHRASES = {
-  bank: 'by bank',
-  upi: 'by UPI',
-  cash: 'in cash',
-  card: 'by card',
-  link: 'by payment link',
-};
-
 function describeInvoices(numbers) {
   const listed = numbers.slice(0, MAX_LISTED_INVOICE_COUNT).join(', ');
   const unlistedCount = numbers.length - MAX_LISTED_INVOICE_COUNT;
@@ -42,8 +35,20 @@ function describeInvoices(numbers) {
     : `Against ${listed}`;
 }
 
-function describeEntry({kind, number, method, reference, invoiceNumbers}) {
-  const title = _.compact([ENTRY_TITLES[kind], number, METHOD_PHRASES[method]]);
+function describeEntry({
+  kind,
+  number,
+  method,
+  reference,
+  invoiceNumbers,
+  isReversal,
+}) {
+  const title = _.compact([
+    isReversal && 'Reversed:',
+    ENTRY_TITLES[kind],
+    number,
+    METHOD_PHRASES[method],
+  ]);
   return _.compact([
     title.join(' '),
     reference && `Ref. ${reference}`,

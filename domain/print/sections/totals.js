@@ -78,7 +78,7 @@ function layoutAmounts(pdf, document) {
   return layoutSum(pdf, rows, 'Total', document.total);
 }
 
-const layoutTotalInWords = (pdf, total, width) =>
+export const layoutTotalInWords = (pdf, total, width) =>
   [
     ...layoutText(pdf, 'Total in words', width - 2 * INSET, TEXT.secondary),
     ...layoutText(

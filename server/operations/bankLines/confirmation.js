@@ -1,40 +1,38 @@
-import {applyConfirmation, selectReports} from '@kaambahi/domain/bank/lines';
+import {
+  applyTypedReference,
+  assertLineOpen,
+  calculateNewAmount,
+  findLineReport,
+  getReceiptFilter,
+  repeatsDeposit,
+} from '@kaambahi/domain/bank/lines';
 import {
   findUtr,
   inferPaymentMethod,
   sharesReference,
 } from '@kaambahi/domain/bank/narration';
+import {separateRecorded} from '@kaambahi/domain/bank/recordedShares';
+import {buildRecordedRefusal} from '@kaambahi/domain/ledger/references';
+import {
+  isGreater,
+  isPositive,
+  subtractMoney,
+  sumMoneyBy,
+} from '@kaambahi/domain/money';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
-import {lockDocument} from '../documents/reading.js';
-import {resolveReport} from '../paymentLinks/settlement.js';
-import {recordReceipt} from '../receipts.js';
-import {findBankLine, getBankLine} from './reading.js';
-import {lockBankLine, saveBankLine} from './status.js';
+import {lockInvoices, lockLedger} from '../ledger/locks.js';
+import {postOwnCredits, publishLedgerChange} from '../ledger/posting.js';
+import {allocateTransfer, voidReplacedReceipt} from '../ledger/receipts.js';
+import {identifiesTransfer} from '../ledger/references.js';
+import {resolveReport} from '../paymentLinks/reports.js';
+import {requireRecord} from '../records.js';
+import {getBankLine} from './reading.js';
+import {lockBankLine, matchBankLine} from './status.js';
 
-const listAllWaitingReports = ({store, orgId}) =>
-  store.paymentReports.list(orgId, {status: 'waiting'});
-
-/** An invoice's lock guards its reports, so those reported with this reference are locked too. */
-async function lockInvoices(context, line, allocations) {
-  const reports = await listAllWaitingReports(context);
-  const invoiceIds = _.map(
-    [
-      ...allocations,
-      ...reports.filter(report => sharesReference(line, report)),
-    ],
-    'invoiceId',
-  );
-  const invoicesById = {};
-  for (const invoiceId of _.uniq(invoiceIds).sort()) {
-    invoicesById[invoiceId] = await lockDocument(context, invoiceId);
-  }
-  return invoicesById;
-}
-
-function assertAllocationsCurrent({clientId, allocations}, invoicesById) {
+function assertBalancesCurrent({clientId, allocations}, invoicesById) {
   for (const {invoiceId, expectedBalance} of allocations) {
-    const invoice = invoicesById[invoiceId];
+    const invoice = requireRecord(invoicesById[invoiceId]);
     if (invoice.clientId !== clientId) {
       throw new Refusal('invoice_of_other_client');
     }
@@ -44,75 +42,111 @@ function assertAllocationsCurrent({clientId, allocations}, invoicesById) {
   }
 }
 
-/** Returns the payment that `allocation` names or repeats, or undefined if it needs a new one. */
-function findRecordedPayment(line, allocation, unlinkedPayments) {
-  const {paymentId, invoiceId, amount} = allocation;
-  const payment = _.filter(unlinkedPayments, {invoiceId, amount}).find(
-    candidate =>
-      paymentId ? candidate.id === paymentId : sharesReference(line, candidate),
-  );
-  if (paymentId && !payment) {
-    throw new Refusal('suggestion_stale');
+/** Refuses to record again what one of `receipts` already records under the line's reference. */
+async function assertDepositUnrecorded(context, line, receipts, {remainder}) {
+  const recorded = [];
+  for (const receipt of receipts) {
+    const isSameTransfer = receipt.bankLineId
+      ? repeatsDeposit(line, receipt)
+      : sharesReference(line, receipt);
+    if (
+      isSameTransfer &&
+      (await identifiesTransfer(context, receipt.reference))
+    ) {
+      recorded.push(receipt);
+    }
   }
-  return payment;
+  if (isGreater(sumMoneyBy(recorded, 'amount'), remainder)) {
+    throw buildRecordedRefusal(recorded[0]);
+  }
 }
 
-/** Returns a payment for each allocation, recording those that do not exist yet. */
-async function ensurePayments(context, line, allocations, reference) {
+async function recordDeposit(context, line, transfer) {
   const {store, orgId} = context;
-  const unlinkedPayments = await store.bankLines.listUnlinkedPayments(orgId, {
-    invoiceIds: _.map(allocations, 'invoiceId'),
-  });
-  const payments = allocations.map(allocation =>
-    findRecordedPayment(line, allocation, unlinkedPayments),
+  const report = findLineReport(
+    line,
+    transfer.allocations,
+    await store.paymentReports.listWaitingByClient(orgId, transfer.clientId),
   );
-  const newAllocations = allocations.filter(
-    (allocation, index) => !payments[index],
-  );
-  if (newAllocations.length === 0) {
-    return payments;
-  }
-  const receipt = await recordReceipt(context, {
-    clientId: line.clientId,
+  await allocateTransfer(context, await store.organisations.find(orgId), {
+    ...transfer,
     date: line.date,
     method: inferPaymentMethod(line.narration),
-    reference,
-    allocations: newAllocations,
+    reference:
+      transfer.reference ??
+      findUtr(line) ??
+      report?.reference ??
+      line.reference,
+    bankLineId: line.id,
+    isWhole: true,
   });
-  return [..._.compact(payments), ...receipt.items];
 }
 
-/** Records or links the deposit's payments, and settles the reports that describe it. */
-export async function confirmBankLine(context, {id, ...input}) {
-  const {allocations} = input;
-  const invoicesById = await lockInvoices(
-    context,
-    await findBankLine(context, id),
-    allocations,
+/** Confirms the reports whose reference is anywhere in the line, which is more than its receipt keeps. */
+async function settleQuotedReports(context, line, clientId) {
+  const {store, orgId} = context;
+  const receipts = await store.receipts.listStandingByBankLines(orgId, [
+    line.id,
+  ]);
+  const reports = await store.paymentReports.listWaitingByClient(
+    orgId,
+    clientId,
   );
-  const clientId =
-    input.clientId ?? invoicesById[allocations[0].invoiceId].clientId;
-  const confirmation = {...input, clientId};
-  const line = applyConfirmation(await lockBankLine(context, id), confirmation);
-  assertAllocationsCurrent(confirmation, invoicesById);
-
-  const clientReports = (await listAllWaitingReports(context)).filter(
-    report => invoicesById[report.invoiceId]?.clientId === clientId,
-  );
-  const reports = selectReports(line, allocations, clientReports);
-  const reference = findUtr(line) ?? reports[0]?.reference ?? line.reference;
-  const payments = await ensurePayments(context, line, allocations, reference);
-
-  for (const report of reports) {
-    const payment =
-      _.find(payments, {invoiceId: report.invoiceId}) ?? payments[0];
-    await resolveReport(context, report, 'confirmed', payment.id);
+  for (const report of reports.filter(other => sharesReference(line, other))) {
+    const receipt = _.find(receipts, {shares: [{invoiceId: report.invoiceId}]});
+    await resolveReport(context, report, receipt ?? receipts[0]);
   }
-  await context.store.bankLines.linkPayments(
-    context.orgId,
-    id,
-    _.map(payments, 'id'),
+}
+
+async function findClientId({store, orgId}, {allocations: [{invoiceId}]}) {
+  const invoice = await store.documents.findSummary(orgId, invoiceId);
+  return requireRecord(invoice).clientId;
+}
+
+/** Links the deposit to the receipts that record it, and records the rest as a new one. */
+export async function confirmBankLine(context, {lineId, ...fields}) {
+  const {store, orgId} = context;
+  const clientId = fields.clientId ?? (await findClientId(context, fields));
+  const confirmation = {...fields, clientId};
+  await lockLedger(context, clientId);
+  const replaced =
+    confirmation.replacesId &&
+    (await voidReplacedReceipt(context, confirmation));
+  const invoicesById = await lockInvoices(context, confirmation.allocations);
+  const line = await lockBankLine(context, lineId);
+  assertLineOpen(line);
+  assertBalancesCurrent(confirmation, invoicesById);
+
+  const receipts = await store.receipts.listForMatching(orgId, {
+    ...getReceiptFilter([line]),
+    clientId,
+  });
+  const {linkedReceipts, allocations} = separateRecorded(
+    line,
+    confirmation,
+    receipts,
   );
-  await saveBankLine(context, line);
-  return getBankLine(context, {id});
+  const transfer = {...confirmation, allocations};
+  const amount = calculateNewAmount(line, linkedReceipts, transfer);
+  for (const receipt of linkedReceipts) {
+    await store.receipts.updateState({...receipt, bankLineId: lineId});
+  }
+  if (isPositive(amount)) {
+    await assertDepositUnrecorded(
+      context,
+      applyTypedReference(line, confirmation),
+      _.difference(receipts, linkedReceipts),
+      confirmation,
+    );
+    await recordDeposit(context, line, {...transfer, amount});
+  }
+
+  await postOwnCredits(context, replaced?.shares);
+  await settleQuotedReports(context, line, clientId);
+  await matchBankLine(context, lineId, {
+    clientId,
+    amount: subtractMoney(line.unmatchedAmount, confirmation.remainder),
+  });
+  publishLedgerChange(context);
+  return getBankLine(context, line);
 }

@@ -7,15 +7,19 @@ import {suggestMatches} from './suggestions.js';
 async function describeLines(context, lines) {
   const {store, orgId} = context;
   const suggestionsById = await suggestMatches(context, lines);
-  const payments = await store.bankLines.listLinkedPayments(
+  const receipts = await store.receipts.listStandingByBankLines(
     orgId,
     _.map(lines, 'id'),
   );
-  const paymentsByLine = _.groupBy(payments, 'bankLineId');
+  const receiptsByLine = _.groupBy(receipts, 'bankLineId');
   return lines.map(line => ({
     ..._.omit(line, 'payerKey'),
     suggestions: suggestionsById.get(line.id) ?? [],
-    payments: paymentsByLine[line.id] ?? [],
+    receipts: receiptsByLine[line.id] ?? [],
+    payments: _.flatMap(receiptsByLine[line.id], 'shares').map(share => ({
+      ...share,
+      bankLineId: line.id,
+    })),
   }));
 }
 

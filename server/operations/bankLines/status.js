@@ -1,4 +1,7 @@
-import {reverseConfirmation} from '@kaambahi/domain/bank/lines';
+import {
+  addMatchedAmount,
+  removeMatchedAmount,
+} from '@kaambahi/domain/bank/lines';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {requireRecord} from '../records.js';
@@ -28,12 +31,17 @@ export const ignoreBankLine = (context, {id}) =>
 export const restoreBankLine = (context, {id}) =>
   changeStatus(context, id, 'open');
 
-/** Reopens the deposit of a voided `payment`, if it has one. The caller holds its invoice's lock. */
-export async function reopenBankLine(context, payment) {
-  const {store, orgId} = context;
-  const link = await store.bankLines.unlinkPayment(orgId, payment.id);
-  if (link) {
-    const line = await lockBankLine(context, link.bankLineId);
-    await saveBankLine(context, reverseConfirmation(line, payment));
+/** `match` is `{clientId, amount}`. */
+export const matchBankLine = async (context, id, match) =>
+  saveBankLine(
+    context,
+    addMatchedAmount(await lockBankLine(context, id), match),
+  );
+
+/** Reopens the deposit of a receipt, if it has one, for the `amount` that was voided. */
+export async function reopenBankLine(context, {bankLineId}, amount) {
+  if (bankLineId) {
+    const line = await lockBankLine(context, bankLineId);
+    await saveBankLine(context, removeMatchedAmount(line, amount));
   }
 }

@@ -1,7 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
+import {getReceiptFilter} from '@kaambahi/domain/bank/lines';
 import {explainDeposits} from '@kaambahi/domain/bank/matching/index';
-import {MAX_RECORDING_GAP_DAYS} from '@kaambahi/domain/bank/matching/recordedMatches';
-import {addDays} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 
 // How many open deposits are explained together.
@@ -11,14 +10,13 @@ const listOpenLines = ({store, orgId}, after) =>
   store.bankLines.list(orgId, {status: 'open', after, limit: BATCH_SIZE});
 
 async function explainLines({store, orgId}, lines) {
-  const dates = _.map(lines, 'date');
   const deposits = lines.map(line => ({...line, amount: line.unmatchedAmount}));
   const records = {
     invoices: await store.bankLines.listUnpaidInvoices(orgId),
-    payments: await store.bankLines.listUnlinkedPayments(orgId, {
-      from: addDays(_.min(dates), -MAX_RECORDING_GAP_DAYS),
-      to: addDays(_.max(dates), MAX_RECORDING_GAP_DAYS),
-    }),
+    receipts: await store.receipts.listForMatching(
+      orgId,
+      getReceiptFilter(lines),
+    ),
     reports: await store.paymentReports.list(orgId, {status: 'waiting'}),
     payers: await store.bankLines.listPayers(orgId),
     // Read last, so that it has the client of every record above.
@@ -37,15 +35,21 @@ export async function suggestMatches(context, lines) {
   return explainLines(context, _.unionBy(openLines, competingLines, 'id'));
 }
 
-/** Returns the ids of the invoices that any suggestion for an open deposit would pay. */
+/** Nearly any amount could be part of an invoice, so that counts only when nothing fits better. */
+const selectLikelySuggestions = suggestions =>
+  suggestions.filter(
+    ({kind}) =>
+      kind === 'full' || (kind === 'part' && suggestions[0].kind === 'part'),
+  );
+
+/** Returns the ids of the invoices that an open deposit is likely to pay. */
 export async function listSuggestedInvoiceIds(context) {
   const invoiceIds = new Set();
   let lines = await listOpenLines(context);
   while (lines.length > 0) {
     const suggestionsById = await explainLines(context, lines);
     [...suggestionsById.values()]
-      .flat()
-      .filter(({kind}) => kind !== 'recorded')
+      .flatMap(selectLikelySuggestions)
       .flatMap(({allocations}) => allocations)
       .forEach(({invoiceId}) => invoiceIds.add(invoiceId));
     lines = await listOpenLines(context, _.last(lines));

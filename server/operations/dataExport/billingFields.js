@@ -1,3 +1,13 @@
+const ALLOCATION_FIELDS = [
+  'amountInr',
+  'exchangeGainInr',
+  'advanceUse',
+  'returnDate',
+  'voidKind',
+  'voidDate',
+  'voidReturnDate',
+];
+
 export const BILLING_FIELDS = {
   documents: [
     'id',
@@ -35,6 +45,8 @@ export const BILLING_FIELDS = {
     'originalInvoice',
     'seller',
     'buyer',
+    'outcome',
+    'replacesId',
   ],
   document_lines: [
     'documentId',
@@ -80,6 +92,30 @@ export const BILLING_FIELDS = {
     'template',
   ],
   filed_months: ['month'],
+  receipts: [
+    'id',
+    'date',
+    'clientName',
+    'method',
+    'reference',
+    'currency',
+    'originalAmount',
+    'amount',
+    'tds',
+    'unapplied',
+    'receivedInr',
+    'chargesInr',
+    'voucherNumber',
+    'returnDate',
+    'voidedAt',
+    'voidReason',
+    'voidDate',
+    'isWhole',
+    'clientId',
+    'bankLineId',
+    'replacesId',
+    'voucher',
+  ],
   payments: [
     'id',
     'date',
@@ -95,6 +131,7 @@ export const BILLING_FIELDS = {
     'invoiceId',
     'receiptId',
     'gatewayLinkId',
+    ...ALLOCATION_FIELDS,
   ],
   adjustments: [
     'id',
@@ -109,6 +146,10 @@ export const BILLING_FIELDS = {
     'clientId',
     'invoiceId',
     'creditNoteId',
+    'receiptId',
+    'tds',
+    'voucherNumber',
+    ...ALLOCATION_FIELDS,
   ],
   payment_links: ['id', 'invoiceId', 'createdAt'],
   payment_reports: [
@@ -121,6 +162,7 @@ export const BILLING_FIELDS = {
     'invoiceId',
     'linkId',
     'paymentId',
+    'receiptId',
   ],
   bank_lines: [
     'id',
@@ -134,5 +176,4 @@ export const BILLING_FIELDS = {
     'clientId',
     'payerKey',
   ],
-  bank_line_payments: ['bankLineId', 'paymentId'],
 };

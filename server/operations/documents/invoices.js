@@ -6,7 +6,10 @@ import {copyDocumentFields} from '@kaambahi/domain/documents/draft';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
+import {lockDocumentLedger} from '../ledger/locks.js';
+import {listStandingPayments} from '../ledger/reading.js';
 import {resolveFailedRun} from '../notifications.js';
+import {inheritPaymentLink} from '../paymentLinks/links.js';
 import {createRevisedDraft} from '../timeBilling/billing.js';
 import {releaseBilledTime} from '../timeBilling/reservations.js';
 import {freezeDraft} from './freezing.js';
@@ -22,19 +25,22 @@ export async function issueInvoice(context, {id, expectedTotal}) {
     total: invoice.total,
   });
   await resolveFailedRun(context, invoice);
+  if (invoice.replacesId) {
+    await inheritPaymentLink(context, invoice);
+  }
   announceChange(context, 'documents', FINANCE_TEAM);
   return presentDocument(invoice, context.today);
 }
 
 export async function cancelInvoice(context, {id, reason}) {
   const {store, orgId} = context;
-  await store.organisations.lockShared(orgId);
+  await lockDocumentLedger(context, id, 'invoice');
   const current = await lockDocument(context, id, 'invoice');
-  const payments = await store.payments.list(orgId, {invoiceId: id});
+  const payments = await listStandingPayments(context, id);
   const creditNotes = await store.documents.lockCreditNotes(orgId, id);
   const invoice = applyCancellation(current, {
     // Not amountPaid, which an imported invoice can bring without a payment to void.
-    hasPayments: payments.some(payment => !payment.voidedAt),
+    hasPayments: payments.length > 0,
     hasCreditNotes: creditNotes.length > 0,
   });
   // An imported invoice is in no return.
@@ -53,6 +59,7 @@ export async function reviseInvoice(context, {id, reason}) {
   const invoice = await cancelInvoice(context, {id, reason});
   return createRevisedDraft(context, invoice, {
     ...copyDocumentFields(invoice, context.today),
+    replacesId: invoice.id,
     recurringId: invoice.recurringId,
     sourceQuoteId: invoice.sourceQuoteId,
   });

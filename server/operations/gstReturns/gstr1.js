@@ -7,14 +7,15 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import {zipSync} from 'fflate';
 import {buildCsvFile} from '../csv.js';
 import {assertRegistered, getFiling} from './periods.js';
+import {loadReturnRecords} from './records.js';
 
 const MAX_UPLOAD_BYTES = 5_000_000;
 
-async function loadGstr1({store, orgId}, period) {
-  const organisation = await store.organisations.find(orgId);
+async function loadGstr1(context, period) {
+  const organisation = await context.store.organisations.find(context.orgId);
   assertRegistered(organisation);
-  const documents = await store.gstReturns.listDocuments(orgId, period);
-  return buildGstr1({gstin: organisation.gstin, period, documents});
+  const records = await loadReturnRecords(context, period);
+  return buildGstr1({...records, gstin: organisation.gstin});
 }
 
 export const getGstr1Summary = async (context, {period}) => ({

@@ -2,6 +2,7 @@ import {formatMonth} from '@kaambahi/domain/dateFormats';
 import {calculateRevision} from '@kaambahi/domain/gst/gstr1/index';
 import {
   formatPeriod,
+  getFirstOpenDate,
   getMonth,
   getPeriodStatus,
 } from '@kaambahi/domain/gst/periods';
@@ -9,6 +10,7 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
+import {loadReturnRecords} from './records.js';
 
 // Months and quarters overlap, so they share one history, and each entry names its period.
 const HISTORY_RECORD_ID = 'gstr1';
@@ -18,12 +20,18 @@ const FILING_REFUSAL_CODES = {
   filed: 'period_already_filed',
 };
 
+export const isDateFiled = async ({store, orgId}, date) =>
+  Boolean(await store.gstReturns.findFiledMonth(orgId, getMonth(date)));
+
+export const findFirstOpenDate = async ({store, orgId}, date) =>
+  getFirstOpenDate(date, await store.gstReturns.listFiledMonths(orgId));
+
 /**
  * Rejects a `date` in a filed month. The caller holds `organisations.lockShared`,
  * so the month cannot be filed between this check and the commit.
  */
-export async function assertPeriodOpen({store, orgId}, date) {
-  if (await store.gstReturns.findFiledMonth(orgId, getMonth(date))) {
+export async function assertPeriodOpen(context, date) {
+  if (await isDateFiled(context, date)) {
     throw new Refusal('period_filed', {month: formatMonth(date)});
   }
 }
@@ -61,8 +69,8 @@ export async function markPeriodFiled(context, {period, expectedRevision}) {
     throw new Refusal(FILING_REFUSAL_CODES[status], params);
   }
   if (expectedRevision !== null) {
-    const documents = await store.gstReturns.listDocuments(orgId, period);
-    if (calculateRevision(documents) !== expectedRevision) {
+    const records = await loadReturnRecords(context, period);
+    if (calculateRevision(records) !== expectedRevision) {
       throw new Refusal('return_changed', params);
     }
   }

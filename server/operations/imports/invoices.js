@@ -3,6 +3,7 @@ import {sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {createDateParser} from '../../spreadsheets/dates.js';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {postOpeningPayments} from '../ledger/posting.js';
 import {buildRecord} from '../records.js';
 import {createClientDirectory} from './clientDirectory.js';
 import {
@@ -122,6 +123,7 @@ export async function saveInvoices(context, plan) {
       buildInvoice(context, plan.organisation, record),
     );
     await store.imports.insertInvoices(invoices);
+    await postOpeningPayments(context, invoices);
     await store.imports.insertHistory(
       invoices.map(invoice => buildHistoryEvent(context, invoice)),
     );

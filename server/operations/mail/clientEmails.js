@@ -2,6 +2,7 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {buildComment, getComment} from '../comments.js';
 import {lockDocument} from '../documents/reading.js';
+import {getReceipt} from '../ledger/reading.js';
 import {requireRecord} from '../records.js';
 import {queueMail} from './queue.js';
 import {retryMail} from './undelivered.js';
@@ -25,6 +26,16 @@ export async function emailDocument(context, {id, to, message}) {
     kind: 'document',
     recipient: to,
     params: {documentId: id, message},
+  });
+  return logEmail(context, {clientId, mail, message});
+}
+
+export async function emailReceipt(context, {id, refundId, to, message}) {
+  const {clientId} = await getReceipt(context, {id});
+  const mail = await queueMail(context, {
+    kind: 'receipt',
+    recipient: to,
+    params: {receiptId: id, refundId, message},
   });
   return logEmail(context, {clientId, mail, message});
 }

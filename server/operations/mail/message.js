@@ -1,15 +1,25 @@
 import {getDocumentPdf} from '../documents/pdf.js';
+import {getReceiptPdf} from '../ledger/pdf.js';
 
 /** Builds the mailer's message from a composed mail. `files` are attached after the documents' PDFs. */
 export async function buildMessage(
   context,
-  {recipient, subject, text, html, documentIds = [], files = []},
+  {
+    recipient,
+    subject,
+    text,
+    html,
+    documentIds = [],
+    receiptPdfs = [],
+    files = [],
+  },
 ) {
   const {store, orgId, member: sender} = context;
   const organisation = await store.organisations.find(orgId);
-  const pdfs = await Promise.all(
-    documentIds.map(id => getDocumentPdf(context, {id})),
-  );
+  const pdfs = await Promise.all([
+    ...documentIds.map(id => getDocumentPdf(context, {id})),
+    ...receiptPdfs.map(ids => getReceiptPdf(context, ids)),
+  ]);
   return {
     to: recipient,
     replyTo: sender?.email ?? organisation.email,

@@ -1,6 +1,8 @@
 import {assertPayable, hasPaymentDetails} from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
+import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {lockDocument} from '../documents/reading.js';
+import {resolveNotifications} from '../notifications.js';
 import {buildRecord} from '../records.js';
 import {generateSecret} from '../secrets.js';
 
@@ -29,4 +31,21 @@ export async function getOrCreatePaymentLink(context, {id}) {
     (await store.paymentLinks.findByInvoice(orgId, id)) ??
     (await insertLink(context, id));
   return {linkId: link.id, url: getLinkUrl(context, link)};
+}
+
+/** Hands the link and waiting reports of the invoice that `invoice` replaces over to it. */
+export async function inheritPaymentLink(context, invoice) {
+  const {store, orgId} = context;
+  const replaced = await store.documents.findSummary(orgId, invoice.replacesId);
+  // The link would show one client another's invoice.
+  if (replaced.clientId !== invoice.clientId) {
+    return;
+  }
+  await store.paymentLinks.move(orgId, replaced.id, invoice.id);
+  await store.paymentReports.moveWaiting(orgId, replaced.id, invoice.id);
+  await resolveNotifications(context, {
+    recordId: replaced.id,
+    kinds: ['payment_reported'],
+  });
+  announceChange(context, 'paymentReports', FINANCE_TEAM);
 }

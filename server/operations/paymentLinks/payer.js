@@ -1,19 +1,20 @@
-import {applyPayment} from '@kaambahi/domain/documents/balance';
+import {filterByReference} from '@kaambahi/domain/ledger/references';
 import {
-  assertPayable,
   assertReferenceUnused,
+  assertReportFits,
   assertSameReport,
-  findByReference,
   MAX_WAITING_REPORT_COUNT,
 } from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import _ from 'lodash';
 import {consumeAttempt} from '../accounts/rateLimits.js';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {runInTransaction} from '../context.js';
 import {getDocumentPdf} from '../documents/pdf.js';
-import {getDocument, lockDocument} from '../documents/reading.js';
+import {getDocument} from '../documents/reading.js';
 import {notifyFinanceTeam} from '../financeNotifications.js';
+import {lockDocumentLedger, lockInvoice} from '../ledger/locks.js';
+import {listStandingPayments} from '../ledger/reading.js';
+import {assertTransferUnrecorded} from '../ledger/references.js';
 import {findMediaByUrl} from '../media.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {listWaitingReports} from './reports.js';
@@ -33,15 +34,17 @@ export async function getLinkDetails(publicContext, {token}) {
   const {link, context} = await resolveToken(publicContext, token);
   const {store, orgId, today} = context;
   const {invoiceId} = link;
+  const invoice = await getDocument(context, {id: invoiceId});
+  const replaced =
+    invoice.replacesId &&
+    (await store.documents.findSummary(orgId, invoice.replacesId));
   return {
     today,
-    invoice: await getDocument(context, {id: invoiceId}),
+    invoice,
+    replacedNumber: replaced?.clientId === invoice.clientId && replaced.number,
     // Current, not frozen: the account on an old invoice may have been closed.
     organisation: await store.organisations.find(orgId),
-    payments: _.reject(
-      await store.payments.list(orgId, {invoiceId}),
-      'voidedAt',
-    ),
+    payments: await listStandingPayments(context, invoiceId),
     waitingReports: await listWaitingReports(context, invoiceId),
   };
 }
@@ -62,16 +65,22 @@ export async function savePaymentReport(
   {id: linkId, invoiceId},
   fields,
 ) {
-  const {store, orgId, now, today} = context;
-  const invoice = await lockDocument(context, invoiceId);
-  assertPayable(invoice);
-  // Only for its checks: a report changes no balance.
-  applyPayment(invoice, fields, today);
-  const payments = await store.payments.list(orgId, {invoiceId});
-  assertReferenceUnused(payments, fields.reference);
+  const {store, now, today} = context;
+  await lockDocumentLedger(context, invoiceId);
+  const invoice = await lockInvoice(context, invoiceId);
+  assertReportFits(invoice, fields, today);
+  assertReferenceUnused(
+    await listStandingPayments(context, invoiceId),
+    fields.reference,
+  );
+  await assertTransferUnrecorded(context, {
+    ...fields,
+    clientId: invoice.clientId,
+    allocations: [{invoiceId}],
+  });
 
   const waitingReports = await listWaitingReports(context, invoiceId);
-  const duplicate = findByReference(waitingReports, fields.reference);
+  const [duplicate] = filterByReference(waitingReports, fields.reference);
   if (duplicate) {
     assertSameReport(duplicate, fields);
     return;
@@ -88,6 +97,7 @@ export async function savePaymentReport(
       linkId,
       invoiceId,
       status: 'waiting',
+      receiptId: null,
       paymentId: null,
       createdAt: now,
     }),

@@ -1,80 +1,97 @@
 import {
-  assertReferenceUnused,
-  findByReference,
-} from '@kaambahi/domain/paymentLinks';
+  isPositive,
+  maxMoney,
+  minMoney,
+  subtractMoney,
+  ZERO,
+} from '@kaambahi/domain/money';
+import {assertReferenceUnused} from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
-import {announceChange, FINANCE_TEAM} from '../changes.js';
-import {lockDocument} from '../documents/reading.js';
-import {resolveNotifications} from '../notifications.js';
-import {recordPayment} from '../payments.js';
+import {lockDocumentLedger, lockLedgerRecord} from '../ledger/locks.js';
+import {postPayment} from '../ledger/payments.js';
+import {listStandingPayments} from '../ledger/reading.js';
+import {allocateTransfer} from '../ledger/receipts.js';
+import {assertTransferUnrecorded} from '../ledger/references.js';
 import {requireRecord} from '../records.js';
-import {getPaymentReport, listWaitingReports} from './reports.js';
+import {getPaymentReport, resolveReport} from './reports.js';
 
-/** An invoice's lock also guards its reports, so the report is read again under it. */
 async function lockWaitingReport(context, id) {
-  const {invoiceId} = await getPaymentReport(context, {id});
-  await lockDocument(context, invoiceId);
-  const report = await getPaymentReport(context, {id});
+  const report = await lockLedgerRecord(context, getPaymentReport, id);
   if (report.status !== 'waiting') {
     throw new Refusal('payment_report_resolved', {status: report.status});
   }
   return report;
 }
 
-export async function resolveReport(context, report, status, paymentId = null) {
-  const resolvedReport = {...report, status, paymentId};
-  await context.store.paymentReports.saveResolution(resolvedReport);
-  if (_.isEmpty(await listWaitingReports(context, report.invoiceId))) {
-    await resolveNotifications(context, {
-      recordId: report.invoiceId,
-      kinds: ['payment_reported'],
-    });
-  }
-  announceChange(context, 'paymentReports', FINANCE_TEAM);
-  return resolvedReport;
-}
-
-/** The caller holds the invoice's lock. */
-async function recordLinkPayment(context, {linkId, invoiceId}, fields) {
-  const payments = await context.store.payments.list(context.orgId, {
-    invoiceId,
-  });
-  assertReferenceUnused(payments, fields.reference);
-  return recordPayment(context, {
+async function postLinkPayment(context, organisation, {link, ...fields}) {
+  const {invoiceId} = link;
+  assertReferenceUnused(
+    await listStandingPayments(context, invoiceId),
+    fields.reference,
+  );
+  return postPayment(context, organisation, {
     ...fields,
     invoiceId,
     method: 'link',
-    gatewayLinkId: linkId,
+    link,
   });
 }
 
-/** Records the payment, and confirms a waiting report with the same reference. */
 export async function settlePaymentLink(context, {linkId, ...fields}) {
-  const {invoiceId} = requireRecord(
+  const link = requireRecord(
     await context.store.paymentLinks.find(context.orgId, linkId),
   );
-  await lockDocument(context, invoiceId);
-  const payment = await recordLinkPayment(context, {linkId, invoiceId}, fields);
-
-  const waitingReports = await listWaitingReports(context, invoiceId);
-  const report = findByReference(waitingReports, fields.reference);
-  if (report) {
-    await resolveReport(context, report, 'confirmed', payment.id);
-  }
-  return payment;
+  const organisation = await lockDocumentLedger(context, link.invoiceId);
+  return postLinkPayment(context, organisation, {...fields, link});
 }
 
-/** `corrections` apply to the payment. The report keeps what the payer typed. */
-export async function confirmPaymentReport(context, {id, ...corrections}) {
-  const report = await lockWaitingReport(context, id);
-  const payment = await recordLinkPayment(context, report, {
-    ..._.pick(report, ['amount', 'date', 'reference']),
+/** Gives the report's own invoice as much as it can take beside `tds`. */
+function allocateToOwnInvoice({invoiceId, invoiceBalance}, {amount, tds}) {
+  const share = minMoney(amount, subtractMoney(invoiceBalance, tds));
+  return isPositive(share) || isPositive(tds)
+    ? [{invoiceId, amount: maxMoney(share, ZERO), tds}]
+    : [];
+}
+
+/** Returns the id of the receipt. */
+async function postReportedTransfer(context, report, corrections) {
+  const organisation = await context.store.organisations.find(context.orgId);
+  const fields = {
+    ..._.pick(report, ['clientId', 'amount', 'date', 'reference']),
     ...corrections,
-  });
-  await resolveReport(context, report, 'confirmed', payment.id);
-  return getPaymentReport(context, {id});
+    link: {id: report.linkId, invoiceId: report.invoiceId},
+  };
+  if (!fields.allocations && !fields.onAccount) {
+    return (await postLinkPayment(context, organisation, fields)).receiptId;
+  }
+
+  const transfer = {
+    ...fields,
+    method: 'link',
+    allocations: fields.allocations ?? allocateToOwnInvoice(report, fields),
+    // Otherwise the client may have reported each invoice's part of one transfer.
+    isWhole: Boolean(fields.onAccount) || fields.allocations.length > 1,
+  };
+  assertReferenceUnused(
+    await listStandingPayments(context, report.invoiceId),
+    transfer.reference,
+  );
+  await assertTransferUnrecorded(context, transfer);
+  return (await allocateTransfer(context, organisation, transfer)).receipt.id;
+}
+
+/** `corrections` apply to the receipt. The report keeps what the payer typed. */
+export async function confirmPaymentReport(
+  context,
+  {reportId, ...corrections},
+) {
+  const report = await lockWaitingReport(context, reportId);
+  const receiptId = await postReportedTransfer(context, report, corrections);
+  const receipt = await context.store.receipts.find(context.orgId, receiptId);
+  await resolveReport(context, report, receipt);
+  return getPaymentReport(context, report);
 }
 
 export const dismissPaymentReport = async (context, {id}) =>
-  resolveReport(context, await lockWaitingReport(context, id), 'dismissed');
+  resolveReport(context, await lockWaitingReport(context, id));

@@ -1,4 +1,6 @@
+import {sumMoneyBy} from '@kaambahi/domain/money';
 import {Refusal} from '@kaambahi/domain/refusals/index';
+import {coverInvoices, isCovered} from '@kaambahi/domain/reminders/invoices';
 import _ from 'lodash';
 import {listSuggestedInvoiceIds} from '../bankLines/suggestions.js';
 
@@ -11,33 +13,55 @@ export async function getHeldInvoiceIds(context) {
   return new Set([..._.map(reports, 'invoiceId'), ...suggestedIds]);
 }
 
-/** Returns `{invoices, heldInvoices}`. A client is reminded only of the first. */
+/** Lists the clients' unpaid invoices, each client's by due date, with their `coveredAmount`. */
+export async function listUnpaidInvoices({store, orgId}, clientIds) {
+  const invoices = await store.reminders.listUnpaidInvoices(orgId, clientIds);
+  const creditsByClient = _.groupBy(
+    await store.ledger.listAccountCredits(orgId, clientIds),
+    'clientId',
+  );
+  return _.flatMap(
+    _.groupBy(invoices, 'clientId'),
+    (clientInvoices, clientId) =>
+      coverInvoices(
+        clientInvoices,
+        sumMoneyBy(creditsByClient[clientId] ?? [], 'amount'),
+      ),
+  );
+}
+
+/** Returns `{invoices, heldInvoices, coveredInvoices}`. A client is reminded only of the first. */
 export async function separateHeldInvoices(context, unpaidInvoices) {
   const heldIds = await getHeldInvoiceIds(context);
-  const [heldInvoices, invoices] = _.partition(unpaidInvoices, ({id}) =>
+  const [coveredInvoices, owedInvoices] = _.partition(
+    unpaidInvoices,
+    isCovered,
+  );
+  const [heldInvoices, invoices] = _.partition(owedInvoices, ({id}) =>
     heldIds.has(id),
   );
-  return {invoices, heldInvoices};
+  return {invoices, heldInvoices, coveredInvoices};
 }
 
 export async function requireRemindableInvoices(context, unpaidInvoices) {
-  const {invoices, heldInvoices} = await separateHeldInvoices(
+  const {invoices, heldInvoices, coveredInvoices} = await separateHeldInvoices(
     context,
     unpaidInvoices,
   );
-  if (invoices.length === 0) {
-    throw new Refusal(
-      heldInvoices.length > 0
-        ? 'reminder_payment_waiting'
-        : 'reminder_not_needed',
-    );
+  if (invoices.length > 0) {
+    return invoices;
   }
-  return invoices;
+  if (heldInvoices.length > 0) {
+    throw new Refusal('reminder_payment_waiting');
+  }
+  throw new Refusal(
+    coveredInvoices.length > 0 ? 'reminder_covered' : 'reminder_not_needed',
+  );
 }
 
 /** Returns those of a reminder's invoices that still have a balance. */
-export async function listStillUnpaid({store, orgId}, {clientId, invoiceIds}) {
+export async function listStillUnpaid(context, {clientId, invoiceIds}) {
   const ids = new Set(invoiceIds);
-  const invoices = await store.reminders.listUnpaidInvoices(orgId, [clientId]);
+  const invoices = await listUnpaidInvoices(context, [clientId]);
   return invoices.filter(({id}) => ids.has(id));
 }

@@ -10,23 +10,23 @@ import {getLastReminderDate} from '@kaambahi/domain/reminders/schedule';
 import _ from 'lodash';
 import {logEmail} from '../mail/clientEmails.js';
 import {requireRecord} from '../records.js';
-import {requireRemindableInvoices, separateHeldInvoices} from './invoices.js';
+import {
+  listUnpaidInvoices,
+  requireRemindableInvoices,
+  separateHeldInvoices,
+} from './invoices.js';
 import {queueReminder} from './queue.js';
 
-const listRemindedInvoices = async (
-  {store, orgId, today},
-  clientId,
-  invoiceId,
-) =>
-  selectRemindedInvoices(
-    await store.reminders.listUnpaidInvoices(orgId, [clientId]),
-    {invoiceId, today},
-  );
+const listRemindedInvoices = async (context, clientId, invoiceId) =>
+  selectRemindedInvoices(await listUnpaidInvoices(context, [clientId]), {
+    invoiceId,
+    today: context.today,
+  });
 
 export async function previewReminder(context, {id, invoiceId}) {
   const {store, orgId} = context;
   const client = requireRecord(await store.clients.find(orgId, id));
-  const {invoices, heldInvoices} = await separateHeldInvoices(
+  const {invoices, heldInvoices, coveredInvoices} = await separateHeldInvoices(
     context,
     await listRemindedInvoices(context, id, invoiceId),
   );
@@ -37,6 +37,8 @@ export async function previewReminder(context, {id, invoiceId}) {
     invoices: takeListedInvoices(invoices),
     invoiceCount: invoices.length,
     balance: sumMoneyBy(invoices, 'balance'),
+    coveredAmount: sumMoneyBy(invoices, 'coveredAmount'),
+    coveredInvoiceIds: _.map(coveredInvoices, 'id'),
     heldCount: heldInvoices.length,
     hasReportedPayment: heldInvoices.some(invoice =>
       _.some(reports, {invoiceId: invoice.id}),

@@ -1,6 +1,7 @@
 import {isOverdue} from '@kaambahi/domain/documents/status';
 import {planReminder} from '@kaambahi/domain/reminders/schedule';
 import _ from 'lodash';
+import {listUnpaidInvoices} from './invoices.js';
 
 const CLIENT_BATCH_SIZE = 200;
 
@@ -8,7 +9,8 @@ const CLIENT_BATCH_SIZE = 200;
  * Returns the reminder plan, with its `client`, of each overdue client that
  * `filter` selects. `criteria` is `{schedule, heldInvoiceIds, today}`.
  */
-export async function listPlans({store, orgId}, criteria, filter) {
+export async function listPlans(context, criteria, filter) {
+  const {store, orgId} = context;
   const {today} = criteria;
   const clients = await store.reminders.listOverdueClients(orgId, {
     ...filter,
@@ -16,7 +18,7 @@ export async function listPlans({store, orgId}, criteria, filter) {
     limit: CLIENT_BATCH_SIZE,
   });
   const clientIds = _.map(clients, 'id');
-  const invoices = await store.reminders.listUnpaidInvoices(orgId, clientIds);
+  const invoices = await listUnpaidInvoices(context, clientIds);
   const reminders = await store.reminders.listByClients(orgId, clientIds);
   const invoicesByClient = _.groupBy(
     invoices.filter(invoice => isOverdue(invoice, today)),

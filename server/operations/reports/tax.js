@@ -1,26 +1,63 @@
+import {getMonthRange} from '@kaambahi/domain/calendar';
 import {sumTax} from '@kaambahi/domain/documents/breakdown';
-import {sumMoneyBy} from '@kaambahi/domain/money';
+import {
+  listAdvanceEvents,
+  placeAdvanceEvent,
+} from '@kaambahi/domain/gst/advanceEvents';
+import {
+  negateAmounts,
+  sumAmounts,
+  sumNetRows,
+} from '@kaambahi/domain/gst/gstr1/amounts';
+import {matchesRange} from '@kaambahi/domain/listings/listing';
+import _ from 'lodash';
+import {loadAdvances} from '../gstReturns/records.js';
 
 const addTaxTotal = amounts => ({...amounts, tax: sumTax(amounts)});
 
+const sumRows = rows => addTaxTotal(sumAmounts(rows));
+
+/** Advances received less advances adjusted, as the monthly returns declare them. */
+function sumAdvancesByRate(advances, {from, to}) {
+  const {at = [], txpd = []} = _.groupBy(
+    advances
+      .flatMap(listAdvanceEvents)
+      .filter(({date}) => matchesRange(date, from, to))
+      .map(event => placeAdvanceEvent(event, getMonthRange(event.date).from)),
+    'section',
+  );
+  const rows = sumNetRows([...at, ...txpd.map(negateAmounts)], ['gstRate']);
+  return _.sortBy(rows, row => Number(row.gstRate));
+}
+
+const listAdvanceCsvRows = ({advances, totalsWithAdvances}) => [
+  ...advances.map(row => ({...row, label: `Advances at ${row.gstRate}`})),
+  {...totalsWithAdvances, label: 'Total with advances'},
+];
+
 export const taxReport = {
-  async getFigures({store, orgId}, range) {
-    const rows = await store.reports.sumTaxByRate(orgId, range);
+  async getFigures(context, range) {
+    const rows = await context.store.reports.sumTaxByRate(context.orgId, range);
+    const advances = sumAdvancesByRate(
+      await loadAdvances(context, range),
+      range,
+    );
     return {
-      totals: addTaxTotal({
-        taxable: sumMoneyBy(rows, 'taxable'),
-        cgst: sumMoneyBy(rows, 'cgst'),
-        sgst: sumMoneyBy(rows, 'sgst'),
-        igst: sumMoneyBy(rows, 'igst'),
-      }),
+      totals: sumRows(rows),
       rates: rows.map(addTaxTotal),
+      advances: advances.map(addTaxTotal),
+      totalsWithAdvances: sumRows([...rows, ...advances]),
     };
   },
 
-  listCsvRows: ({rates, totals}) => [...rates, totals],
+  listCsvRows: figures => [
+    ...figures.rates,
+    {...figures.totals, label: 'Total'},
+    ...(figures.advances.length > 0 ? listAdvanceCsvRows(figures) : []),
+  ],
 
   csvColumns: {
-    'GST rate (%)': row => row.gstRate ?? 'Total',
+    'GST rate (%)': row => row.label ?? row.gstRate,
     'Taxable value (INR)': row => row.taxable,
     'CGST (INR)': row => row.cgst,
     'SGST/UTGST (INR)': row => row.sgst,

@@ -1,5 +1,5 @@
+import {getTaxQuarter} from '@kaambahi/domain/ledger/taxQuarters';
 import {sumMoneyBy} from '@kaambahi/domain/money';
-import {getTaxQuarter} from '@kaambahi/domain/payments/taxQuarters';
 import _ from 'lodash';
 
 const summariseTds = rows => ({
@@ -42,7 +42,7 @@ function summariseQuarters(rows) {
 
 export const tdsReport = {
   async getFigures({store, orgId}, range) {
-    const rows = await store.tds.sumByClientAndQuarter(orgId, range);
+    const rows = await store.ledger.sumTdsByClientAndQuarter(orgId, range);
     const quarters = summariseQuarters(rows);
     return {
       totals: summariseTds(quarters),

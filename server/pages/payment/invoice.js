@@ -78,9 +78,9 @@ export function renderInvoice({invoice}) {
 }
 
 export const renderPayments = ({invoice, payments}) =>
-  (payments.length > 0 || !isZero(invoice.amountAdjusted)) &&
+  (payments.length > 0 || listDeductions(invoice).length > 0) &&
   html`<section class="card">
-    <h2>${payments.length > 0 ? 'Payments received' : 'Credits'}</h2>
+    <h2>${payments.length > 0 ? 'Payments received' : 'Adjustments'}</h2>
     <ul class="ledger">
       ${payments.map(renderPayment)}
       ${listDeductions(invoice).map(renderAmountRow)}

@@ -1,8 +1,15 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {OUTCOME_LABELS} from '@kaambahi/domain/documents/status';
+import {formatRupees} from '@kaambahi/domain/money';
 import {html} from '../html.js';
 
-function describeStatus({status, balance, total, dueDate, overdue}) {
+const OUTCOME_NOTES = {
+  paid: 'This invoice is settled in full. Thank you.',
+  credited: 'A credit note covers this invoice. Nothing is due.',
+  written_off: 'This invoice is closed. No payment is being requested.',
+};
+
+function describeStatus({status, outcome, balance, total, dueDate, overdue}) {
   if (status === 'cancelled') {
     return {
       tone: 'neutral',
@@ -10,11 +17,11 @@ function describeStatus({status, balance, total, dueDate, overdue}) {
       note: 'This invoice was cancelled. Please do not pay it.',
     };
   }
-  if (!isPositive(balance)) {
+  if (outcome) {
     return {
-      tone: 'success',
-      label: 'Paid',
-      note: 'This invoice is settled in full. Thank you.',
+      tone: outcome === 'paid' ? 'success' : 'neutral',
+      label: OUTCOME_LABELS[outcome],
+      note: OUTCOME_NOTES[outcome],
     };
   }
   const totalText = balance === total ? '' : `Of ${formatRupees(total)}. `;
@@ -25,7 +32,7 @@ function describeStatus({status, balance, total, dueDate, overdue}) {
   };
 }
 
-export function renderSummary({invoice, pagePath}) {
+export function renderSummary({invoice, replacedNumber, pagePath}) {
   const {tone, label, note} = describeStatus(invoice);
 
   return html`<section class="card">
@@ -36,6 +43,7 @@ export function renderSummary({invoice, pagePath}) {
       </div>
       <p class="figure">${formatRupees(invoice.balance)}</p>
       <p>${note}</p>
+      ${replacedNumber && html`<p>It replaces ${replacedNumber}, which was cancelled.</p>`}
     </div>
     ${!invoice.isImported && html`<a class="button" href="${pagePath}/pdf">Download PDF</a>`}
   </section>`;

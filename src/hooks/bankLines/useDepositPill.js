@@ -1,3 +1,4 @@
+import {formatRupees} from '@kaambahi/domain/money';
 import {useTranslation} from '~context/TranslationContext';
 
 const TONES = {
@@ -7,23 +8,38 @@ const TONES = {
   unmatched: 'neutral',
   confirmed: 'success',
   ignored: 'neutral',
+  restIgnored: 'neutral',
 };
 
-function getDepositState({status, suggestions: [best]}) {
+function getDepositState({
+  status,
+  amount,
+  unmatchedAmount,
+  suggestions: [best],
+}) {
+  if (status === 'ignored' && unmatchedAmount !== amount) {
+    return 'restIgnored';
+  }
   if (status !== 'open') {
     return status;
   }
-  if (!best?.isCertain) {
-    return best ? 'possible' : 'unmatched';
+  if (!best) {
+    return 'unmatched';
   }
-  return best.kind === 'recorded' ? 'recorded' : 'certain';
+  if (best.isSameTransfer || (best.isCertain && best.kind === 'recorded')) {
+    return 'recorded';
+  }
+  return best.isCertain ? 'certain' : 'possible';
 }
 
 export function useDepositPill(line) {
   const {t} = useTranslation();
   const state = getDepositState(line);
   return {
-    label: t(`bankLines.pills.${state}`, {count: line.suggestions.length}),
+    label: t(`bankLines.pills.${state}`, {
+      count: line.suggestions.length,
+      amount: formatRupees(line.unmatchedAmount),
+    }),
     tone: TONES[state],
   };
 }

@@ -1,7 +1,7 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
-import {isOverdue} from '@kaambahi/domain/documents/status';
-import {isPositive} from '@kaambahi/domain/money';
+import {getListedStatus, isOverdue} from '@kaambahi/domain/documents/status';
+import {isPositive, isZero} from '@kaambahi/domain/money';
 import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '../useToday';
 
@@ -31,24 +31,11 @@ function describeDueDate(t, dayCount) {
     : t('documents.due.daysLate', {count: -dayCount});
 }
 
-// The stored status is `paid` however the balance reached zero.
-function getInvoiceStatus({
-  status,
-  amountPaid,
-  amountAdjusted,
-  amountWrittenOff,
-}) {
-  if (!isPositive(amountAdjusted)) {
-    return status;
-  }
-  if (status === 'paid' && isPositive(amountWrittenOff)) {
-    return 'written_off';
-  }
-  if (isPositive(amountPaid)) {
-    return status;
-  }
-  return status === 'paid' ? 'credited' : 'issued';
-}
+// Credit or a write-off alone does not make an invoice partially paid.
+const getInvoiceStatus = invoice =>
+  invoice.status === 'partially_paid' && isZero(invoice.amountPaid)
+    ? 'issued'
+    : getListedStatus(invoice);
 
 const describeInvoice = (t, invoice, today) => ({
   status: isOverdue(invoice, today) ? 'overdue' : getInvoiceStatus(invoice),

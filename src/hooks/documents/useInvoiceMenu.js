@@ -6,6 +6,7 @@ import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FileMinus from 'lucide-react-native/icons/file-minus';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '../useSession';
@@ -40,10 +41,16 @@ export function useInvoiceMenu(invoice, creditNotes, openSheet) {
       icon: FileMinus,
       onPress: () => navigation.navigate('NewCreditNote', {invoiceId}),
     },
+    hasBalance && {
+      label: t('payments.adjustments.tds.title'),
+      description: t('payments.adjustments.tds.description'),
+      icon: Landmark,
+      onPress: () => openSheet('tds'),
+    },
     hasBalance &&
       isAdmin(member) && {
-        label: t('creditNotes.write_off.title'),
-        description: t('creditNotes.write_off.description'),
+        label: t('payments.adjustments.write_off.title'),
+        description: t('payments.adjustments.write_off.description'),
         icon: Eraser,
         onPress: () => openSheet('writeOff'),
       },

@@ -6,6 +6,7 @@ import {useDocumentActions} from './useDocuments';
 import {useLedgerConnection} from '../data/useLedgerConnection';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useIssueWarning} from '../gstReturns/useIssueWarning';
+import {useAccountCredit} from '../payments/useAccountCredit';
 
 /** The step that numbers a draft invoice. `total` is the total that the user sees. */
 export function useIssueStep() {
@@ -14,6 +15,7 @@ export function useIssueStep() {
   const assertConnected = useLedgerConnection();
   const getIssueWarning = useIssueWarning();
   const promptForCode = useCodePrompt();
+  const {offerCredit} = useAccountCredit();
   const {issueInvoice} = useDocumentActions();
 
   async function requestMissingCode(lines) {
@@ -37,8 +39,11 @@ export function useIssueStep() {
   }
 
   async function issueDraft(id, total) {
-    const {number} = await issueInvoice(id, total);
-    dialogs.showToast({message: t('documents.issue.done', {number})});
+    const invoice = await issueInvoice(id, total);
+    dialogs.showToast({
+      message: t('documents.issue.done', {number: invoice.number}),
+    });
+    await offerCredit(invoice);
   }
 
   return {

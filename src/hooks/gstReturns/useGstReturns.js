@@ -1,4 +1,4 @@
-import {getMonth} from '@kaambahi/domain/gst/periods';
+import {getFirstOpenDate, getMonth} from '@kaambahi/domain/gst/periods';
 import {
   downloadGstr1,
   filedMonths,
@@ -14,10 +14,15 @@ export function useGstr1Summary(period) {
   return {summary: data, request};
 }
 
+export const useFiledMonths = () => useQuery(filedMonths).data?.months ?? [];
+
 export function useIsDateFiled(date) {
-  const {data} = useQuery(filedMonths);
-  return Boolean(date && data?.months.includes(getMonth(date)));
+  const months = useFiledMonths();
+  return Boolean(date && months.includes(getMonth(date)));
 }
+
+export const useFirstOpenDate = date =>
+  getFirstOpenDate(date, useFiledMonths());
 
 /** Returns `shareGstr1(period, format)`, where `format` is `json` or `zip`. */
 export const useShareGstr1 = () => useShareDownload(downloadGstr1);

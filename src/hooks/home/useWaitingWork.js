@@ -7,6 +7,7 @@ import {useBankLineCounts} from '../bankLines/useBankLines';
 import {useQuery} from '../data/useQuery';
 import {useDocumentList} from '../documents/useDocuments';
 import {useWaitingReports} from '../paymentLinks/usePaymentLinks';
+import {useReceivables} from '../receivables/useReceivables';
 import {useWeekList} from '../time/useWeeks';
 import {useUnbilledTime} from '../timeBilling/useTimeBilling';
 import {useCurrentMember, useOrganisation} from '../useSession';
@@ -31,6 +32,7 @@ function useAbandonedWeeks() {
 export function useWaitingWork() {
   const today = useToday();
   const depositCounts = useBankLineCounts();
+  const {summary} = useReceivables();
   const {unbilled} = useUnbilledTime();
 
   return {
@@ -38,6 +40,7 @@ export function useWaitingWork() {
     abandonedWeeks: nullIfEmpty(useAbandonedWeeks()),
     reportList: nullIfEmptyList(useWaitingReports()),
     depositCounts: depositCounts?.open > 0 ? depositCounts : null,
+    onAccount: summary?.counts.applicable > 0 ? summary : null,
     unbilled: unbilled?.projects.length > 0 ? unbilled : null,
     unratedProjects: nullIfEmpty(unbilled?.unratedProjects),
     draftList: nullIfEmptyList(

@@ -2,8 +2,6 @@ import {paymentActions, payments} from '~redux/slices/paymentsSlice';
 import {useActions} from '../data/useActions';
 import {useRecordList} from '../data/useRecordList';
 
-export const usePaymentList = filter => useRecordList(payments, filter);
-
 export const useInvoicePayments = invoiceId =>
   useRecordList(payments, {invoiceId}, {loadsAllPages: true}).records;
 

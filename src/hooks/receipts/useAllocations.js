@@ -1,15 +1,15 @@
 import {
+  isGreater,
   isPositive,
   subtractMoney,
+  sumMoney,
   sumMoneyBy,
   ZERO,
 } from '@kaambahi/domain/money';
-import {
-  buildAllocation,
-  spreadAmount,
-} from '@kaambahi/domain/payments/allocations';
 import {parseAmount} from '@kaambahi/domain/schemas/payments';
 import _ from 'lodash';
+import {getSettledAmount} from '@kaambahi/domain/ledger/allocations';
+import {buildAllocation, spreadAmount} from '@kaambahi/domain/ledger/allocator';
 import {useFormSelector} from '~context/FormContext';
 
 /** Edits the `allocations` of the enclosing form, whose `amount` is the money received. */
@@ -41,7 +41,14 @@ export function useAllocations({invoices, tdsRate, onAdjust, onSpread}) {
     amount,
     allocations,
     unallocated,
+    canSpreadMore:
+      isPositive(unallocated) &&
+      isGreater(
+        sumMoneyBy(invoices, 'balance'),
+        sumMoney(allocations.map(getSettledAmount)),
+      ),
     removeAllocation,
+    clearAllocations: () => saveAllocations([]),
 
     toggleInvoice: invoiceId =>
       _.some(allocations, {invoiceId})

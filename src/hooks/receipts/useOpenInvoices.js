@@ -1,13 +1,8 @@
 import {openInvoices} from '~redux/queries/receivableQueries';
 import {useQuery} from '../data/useQuery';
 
-/** Returns a client's unpaid invoices, oldest first, and the client's usual TDS rate. */
-export function useOpenInvoices(clientId) {
-  const {data, request} = useQuery(openInvoices, clientId);
-  return {
-    client: data?.client,
-    invoices: data?.items,
-    tdsRate: data?.client.tdsRate,
-    request,
-  };
+/** Returns a client and their unpaid invoices, oldest first, as they would be without the receipt `replacesId`. */
+export function useOpenInvoices(clientId, replacesId) {
+  const {data, request} = useQuery(openInvoices, {clientId, replacesId});
+  return {client: data?.client, invoices: data?.items, request};
 }

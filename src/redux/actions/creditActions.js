@@ -2,8 +2,9 @@ import {MAX_PAGE_SIZE} from '@kaambahi/domain/limits';
 import {createQuery} from '../cache/queries';
 import {sendWrite} from '../cache/requests';
 
-// Every adjustment changes a document's balance or unused credit.
-const sendDocumentWrite = request => sendWrite(['documents'], request);
+// An adjustment changes a document's balance or unused credit, or a receipt.
+const sendDocumentWrite = request =>
+  sendWrite(['documents', 'payments'], request);
 
 async function listAllAdjustments(services, filter) {
   const {items, next} = await services.adjustments.list({
@@ -38,6 +39,10 @@ export const creditActions = {
   writeOffBalance: (invoiceId, fields) =>
     sendDocumentWrite(({adjustments}) =>
       adjustments.writeOff(invoiceId, fields),
+    ),
+  recordTds: (invoiceId, fields) =>
+    sendDocumentWrite(({adjustments}) =>
+      adjustments.recordTds(invoiceId, fields),
     ),
   voidAdjustment: (id, reason) =>
     sendDocumentWrite(({adjustments}) => adjustments.void(id, reason)),

@@ -10,6 +10,8 @@ const changeMail = request =>
 export const emailActions = {
   emailDocument: (documentId, fields) =>
     sendEmail(service => service.sendDocument(documentId, fields)),
+  emailReceipt: (receiptId, fields) =>
+    sendEmail(service => service.sendReceipt(receiptId, fields)),
   emailClient: (clientId, fields) =>
     sendEmail(service => service.sendMessage(clientId, fields)),
   retryMail: (id, fields) => changeMail(service => service.retry(id, fields)),

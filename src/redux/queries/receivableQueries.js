@@ -11,8 +11,8 @@ export const receivablesSummary = createQuery({
 export const openInvoices = createQuery({
   name: 'openInvoices',
   dependsOn: ['documents', 'payments', 'clients'],
-  request: (services, clientId) =>
-    services.receivables.listOpenInvoices(clientId),
+  request: (services, {clientId, ...query}) =>
+    services.receivables.listOpenInvoices(clientId, query),
 });
 
 const firstBalancePage = createQuery({

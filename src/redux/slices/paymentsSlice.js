@@ -1,11 +1,11 @@
-import {paymentListing} from '@kaambahi/domain/listings/payments';
+import {allocationListing} from '@kaambahi/domain/listings/allocations';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {sendWrite} from '../cache/requests';
 import {createResource} from '../cache/resource';
 
 export const payments = createResource({
   name: 'payments',
-  listing: paymentListing,
+  listing: allocationListing,
   cacheLimit: 200,
   getWorkingSetFilters: member => (hasFinanceRole(member) ? [{}] : []),
 });
@@ -15,8 +15,10 @@ export const paymentActions = {
     payments.saveRecord(service => service.create(fields)),
   voidPayment: (id, reason) =>
     payments.saveRecord(service => service.void(id, reason)),
-  recordReceipt: fields =>
-    sendWrite(['payments'], services => services.receipts.create(fields)),
-  voidReceipt: (id, reason) =>
-    sendWrite(['payments'], services => services.receipts.void(id, reason)),
+  unapplyPayment: (id, reason) =>
+    payments.saveRecord(service => service.unapply(id, reason)),
+  applyAccountCredit: invoiceId =>
+    sendWrite(['payments'], services =>
+      services.payments.applyAccount(invoiceId),
+    ),
 };

@@ -1,6 +1,5 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import Landmark from 'lucide-react-native/icons/landmark';
-import {AllocateDepositScreen} from './AllocateDepositScreen';
 import {DepositScreen} from './DepositScreen';
 import {DepositsScreen} from './DepositsScreen';
 import {StatementImportScreen} from './StatementImportScreen';
@@ -13,11 +12,6 @@ export const bankLineScreens = [
     menu: {labelKey: 'bankLines.title', icon: Landmark, group: 'billing'},
   },
   {name: 'Deposit', component: DepositScreen, roles: FINANCE_ROLES},
-  {
-    name: 'AllocateDeposit',
-    component: AllocateDepositScreen,
-    roles: FINANCE_ROLES,
-  },
   {
     name: 'StatementImport',
     component: StatementImportScreen,

@@ -1,8 +1,13 @@
-import {isPositive} from '@kaambahi/domain/money';
+import {useState} from 'react';
+import _ from 'lodash';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import {AppText, Card, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useActiveAdjustments} from '~hooks/creditNotes/useCredits';
+import {
+  useActiveAdjustments,
+  useCreditActions,
+} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {DocumentDetails} from '~screens/documents/components/detail/DocumentDetails';
 import {DocumentHistory} from '~screens/documents/components/detail/DocumentHistory';
@@ -11,8 +16,11 @@ import {DocumentPage} from '~screens/documents/components/detail/DocumentPage';
 import {LinkRow} from '~screens/documents/components/detail/LinkRow';
 import {StatusCard} from '~screens/documents/components/detail/StatusCard';
 import {AdjustmentRow} from './components/AdjustmentRow';
-import {UnusedCreditButtons} from './components/UnusedCreditButtons';
 import {useCancelNoteAction} from '~hooks/creditNotes/useCancelNoteAction';
+import {
+  SourceButtons,
+  SourceSheets,
+} from '../payments/components/SourceButtons';
 
 const NoteSections = ({note, adjustments}) => {
   const {t} = useTranslation();
@@ -46,12 +54,35 @@ const NoteSections = ({note, adjustments}) => {
   );
 };
 
+/** Describes the unused credit of `note` for SourceButtons. */
+function useCreditSource(note) {
+  const {t} = useTranslation();
+  const {applyCredit, refundCredit} = useCreditActions();
+
+  return (
+    note && {
+      ..._.pick(note, ['clientId', 'date']),
+      available: note.unusedCredit,
+      refundable: note.unusedCredit,
+      summary: t('creditNotes.unused', {
+        amount: formatRupees(note.unusedCredit),
+        number: note.number,
+      }),
+      applyTextKey: 'payments.adjustments.credit',
+      apply: fields => applyCredit(note.id, fields),
+      refund: fields => refundCredit(note.id, fields),
+    }
+  );
+}
+
 export const CreditNoteScreen = ({route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const {document: note, request} = useDocument(id);
   const adjustments = useActiveAdjustments({creditNoteId: id});
   const cancelAction = useCancelNoteAction(note, adjustments);
+  const source = useCreditSource(note);
+  const [sheetName, setSheetName] = useState(null);
 
   return (
     <DocumentPage
@@ -61,13 +92,20 @@ export const CreditNoteScreen = ({route}) => {
       menuActions={[cancelAction]}
       footer={
         note &&
-        isPositive(note.unusedCredit) && <UnusedCreditButtons note={note} />
+        isPositive(note.unusedCredit) && (
+          <SourceButtons source={source} onOpenSheet={setSheetName} />
+        )
       }>
       <StatusCard document={note} />
       <NoteSections note={note} adjustments={adjustments} />
       <DocumentDetails document={note} />
       <DocumentLines document={note} />
       <DocumentHistory documentId={id} />
+      <SourceSheets
+        source={source}
+        sheetName={sheetName}
+        onClose={() => setSheetName(null)}
+      />
     </DocumentPage>
   );
 };

@@ -27,6 +27,8 @@ import {InvoiceLinks} from './components/detail/InvoiceLinks';
 import {StatusCard} from './components/detail/StatusCard';
 import {useInvoiceMenu} from '~hooks/documents/useInvoiceMenu';
 import {useIssueStep} from '~hooks/documents/useIssueStep';
+import {AccountCreditNotice} from '../payments/components/AccountCreditNotice';
+import {TdsSheet} from '../payments/components/TdsSheet';
 
 export const InvoiceScreen = ({route}) => {
   const {t} = useTranslation();
@@ -69,11 +71,15 @@ export const InvoiceScreen = ({route}) => {
       ) : (
         <WaitingReportsSection invoiceId={id} />
       )}
+      {invoice && isPositive(invoice.balance) && (
+        <AccountCreditNotice invoice={invoice} />
+      )}
       <InvoicePayments invoiceId={id} />
       <InvoiceCreditNotes notes={notes} />
-      {invoice && isPositive(invoice.amountAdjusted) && (
-        <InvoiceAdjustments invoiceId={id} />
-      )}
+      {invoice &&
+        [invoice.amountAdjusted, invoice.amountTds].some(isPositive) && (
+          <InvoiceAdjustments invoiceId={id} />
+        )}
       <InvoiceLinks invoice={invoice} />
       <DocumentDetails document={invoice} />
       {!invoice?.isImported && <DocumentLines document={invoice} />}
@@ -84,6 +90,9 @@ export const InvoiceScreen = ({route}) => {
       </Deferred>
       {sheetName === 'payment' && (
         <PaymentSheet invoice={invoice} onClose={closeSheet} />
+      )}
+      {sheetName === 'tds' && (
+        <TdsSheet invoice={invoice} onClose={closeSheet} />
       )}
       {sheetName === 'writeOff' && (
         <WriteOffSheet invoice={invoice} onClose={closeSheet} />

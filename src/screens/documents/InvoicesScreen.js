@@ -7,6 +7,8 @@ const STATUS_FILTERS = {
   unpaid: {unpaid: true},
   overdue: {overdue: true},
   paid: {status: 'paid'},
+  credited: {status: 'credited'},
+  written_off: {status: 'written_off'},
   cancelled: {status: 'cancelled'},
 };
 

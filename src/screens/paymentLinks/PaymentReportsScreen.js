@@ -4,13 +4,11 @@ import {ListPage} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useWaitingReports} from '~hooks/paymentLinks/usePaymentLinks';
 import {PaymentReportRow} from './components/PaymentReportRow';
-import {PaymentReportSheet} from './components/PaymentReportSheet';
 
 /** Params: `{invoiceId?}`. */
 export const PaymentReportsScreen = ({route}) => {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const [openReport, setOpenReport] = useState(null);
   const list = useWaitingReports({...route.params, q: query});
 
   return (
@@ -18,21 +16,13 @@ export const PaymentReportsScreen = ({route}) => {
       title={t('paymentLinks.reports.title')}
       subtitle={t('paymentLinks.reports.subtitle')}
       list={list}
-      renderRow={report => (
-        <PaymentReportRow report={report} onOpen={setOpenReport} />
-      )}
+      renderRow={report => <PaymentReportRow report={report} />}
       search={{
         value: query,
         onChange: setQuery,
         placeholder: t('paymentLinks.reports.search'),
       }}
-      empty={{icon: CircleCheck, message: t('paymentLinks.reports.empty')}}>
-      {openReport && (
-        <PaymentReportSheet
-          report={openReport}
-          onClose={() => setOpenReport(null)}
-        />
-      )}
-    </ListPage>
+      empty={{icon: CircleCheck, message: t('paymentLinks.reports.empty')}}
+    />
   );
 };

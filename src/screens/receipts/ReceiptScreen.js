@@ -1,16 +1,95 @@
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {isInFiledReturn} from '@kaambahi/domain/gst/advanceEvents';
+import {isPositive} from '@kaambahi/domain/money';
 import {Page} from '~components';
+import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useOpenInvoices} from '~hooks/receipts/useOpenInvoices';
-import {ReceiptForm} from './components/ReceiptForm';
+import {useFiledMonths} from '~hooks/gstReturns/useGstReturns';
+import {useUndoAction} from '~hooks/payments/useUndoAction';
+import {useReceipt, useReceiptActions} from '~hooks/receipts/useReceipts';
+import {
+  SourceButtons,
+  SourceSheets,
+} from '../payments/components/SourceButtons';
+import {ReceiptDetails} from './components/ReceiptDetails';
+import {ReceiptSummary} from './components/ReceiptSummary';
+import {ReceiptUses} from './components/ReceiptUses';
+import {VoucherSection} from './components/VoucherSection';
+import {useReceiptSource} from './useReceiptSource';
 
-/** Records one transfer against a client's invoices. Params: `{clientId}`. */
+function useReceiptMenu(receipt) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const createUndoAction = useUndoAction();
+  const {voidReceipt} = useReceiptActions();
+  const filedMonths = useFiledMonths();
+  if (!receipt || receipt.voidedAt) {
+    return null;
+  }
+
+  const {id, clientId} = receipt;
+  const actions = [
+    {
+      label: t('receipts.correct.title'),
+      description: t('receipts.correct.description'),
+      icon: Pencil,
+      onPress: () =>
+        navigation.navigate('ReceiptEditor', {clientId, replacesId: id}),
+    },
+    createUndoAction({
+      textKey: 'receipts.void',
+      params: {
+        context: isInFiledReturn(receipt, filedMonths) ? 'filed' : undefined,
+      },
+      submitReason: reason => voidReceipt(id, reason),
+    }),
+  ];
+  return {
+    icon: EllipsisVertical,
+    label: t('common.moreActions'),
+    onPress: () => dialogs.chooseAction({title: t('receipts.name'), actions}),
+  };
+}
+
+/** Params: `{id}`. */
 export const ReceiptScreen = ({route}) => {
   const {t} = useTranslation();
-  const {client, invoices, request} = useOpenInvoices(route.params.clientId);
+  const {record: receipt, request} = useReceipt(route.params.id);
+  const source = useReceiptSource(receipt);
+  const menuAction = useReceiptMenu(receipt);
+  const [sheetName, setSheetName] = useState(null);
 
-  return request.hasData ? (
-    <ReceiptForm client={client} invoices={invoices} />
-  ) : (
-    <Page isCompact title={t('payments.record')} request={request} />
+  if (!receipt) {
+    return <Page isCompact title={t('receipts.name')} request={request} />;
+  }
+  return (
+    <Page
+      isCompact
+      title={receipt.voucherNumber ?? t('receipts.name')}
+      subtitle={receipt.clientName}
+      request={request}
+      actions={[menuAction]}
+      footer={
+        source &&
+        isPositive(source.available) && (
+          <SourceButtons source={source} onOpenSheet={setSheetName} />
+        )
+      }>
+      <ReceiptSummary receipt={receipt} />
+      <ReceiptUses receipt={receipt} />
+      {receipt.voucher && <VoucherSection voucher={receipt.voucher} />}
+      <ReceiptDetails receipt={receipt} />
+      {source && (
+        <SourceSheets
+          source={source}
+          sheetName={sheetName}
+          onClose={() => setSheetName(null)}
+        />
+      )}
+    </Page>
   );
 };

@@ -14,6 +14,7 @@ import {PayerPicker} from '~screens/receipts/components/PayerPicker';
 import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 import {AgeingBars} from './components/AgeingBars';
 import {ClientBalanceRow} from './components/ClientBalanceRow';
+import {OnAccountCard} from './components/OnAccountCard';
 import {ReceivableTiles} from './components/ReceivableTiles';
 
 export const ReceivablesScreen = ({navigation}) => {
@@ -27,6 +28,7 @@ export const ReceivablesScreen = ({navigation}) => {
   const header = summary && (
     <>
       <ReceivableTiles summary={summary} />
+      {isPositive(summary.unapplied) && <OnAccountCard summary={summary} />}
       <WaitingReportsSection />
       {hasOutstanding && (
         <>
@@ -43,7 +45,7 @@ export const ReceivablesScreen = ({navigation}) => {
       subtitle={
         summary && t('receivables.asOf', {date: formatDate(summary.date)})
       }
-      onCreate={hasOutstanding ? () => setIsPickingPayer(true) : undefined}
+      onCreate={() => setIsPickingPayer(true)}
       createLabel={t('payments.record')}
       header={header}
       list={{...clients, request: combineRequests([request, clients.request])}}
@@ -60,10 +62,7 @@ export const ReceivablesScreen = ({navigation}) => {
         },
       }}>
       {isPickingPayer && (
-        <PayerPicker
-          debtors={clients}
-          onClose={() => setIsPickingPayer(false)}
-        />
+        <PayerPicker onClose={() => setIsPickingPayer(false)} />
       )}
       {remindedId && (
         <ReminderSheet

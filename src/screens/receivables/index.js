@@ -1,6 +1,5 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import {CollectedScreen} from './CollectedScreen';
 import {ReceivablesScreen} from './ReceivablesScreen';
 
 export const receivableScreens = [
@@ -10,5 +9,4 @@ export const receivableScreens = [
     roles: FINANCE_ROLES,
     menu: {labelKey: 'receivables.title', icon: HandCoins, group: 'billing'},
   },
-  {name: 'Collected', component: CollectedScreen, roles: FINANCE_ROLES},
 ];

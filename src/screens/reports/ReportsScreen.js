@@ -1,8 +1,8 @@
-import {TAX_YEAR_START_MONTH} from '@kaambahi/domain/payments/taxQuarters';
 import {listReportNames} from '@kaambahi/domain/reports';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
+import {TAX_YEAR_START_MONTH} from '@kaambahi/domain/ledger/taxQuarters';
 import {Button, Page, RequestState, Tabs} from '~components';
 import {DateRangeControl} from '~components/dateRange/DateRangeControl';
 import {useTranslation} from '~context/TranslationContext';

@@ -11,14 +11,14 @@ import {StatementSummary} from './components/StatementSummary';
 
 const renderRow = entry => <StatementRow entry={entry} />;
 
-const getEntryKey = ({kind, recordId}) => `${kind}:${recordId}`;
+const getEntryKey = ({kind, recordId, date}) => `${kind}:${recordId}:${date}`;
 
-/** Params: `{clientId}`. */
+/** Params: `{clientId, range?}`. */
 export const StatementScreen = ({route}) => {
   const {t} = useTranslation();
-  const {clientId} = route.params;
+  const {clientId, range} = route.params;
   const {client} = useClient(clientId);
-  const dateRange = useDateRange('thisYear');
+  const dateRange = useDateRange(range ?? 'thisYear');
   const {statement, request} = useStatement(clientId, dateRange.range);
   const shareStatement = useShareStatement();
   const entries = statement?.entries ?? [];

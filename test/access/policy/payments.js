@@ -1,4 +1,10 @@
-import {createInvoice, recordPayment} from '../../support/billing.js';
+import {recordAdvance, recordExcess} from '../../support/advances.js';
+import {UTR} from '../../support/bank.js';
+import {
+  createClient,
+  createInvoice,
+  recordPayment,
+} from '../../support/billing.js';
 import {createUnusedCredit, refundCredit} from '../../support/creditNotes.js';
 import {buildReceipt, createLakhInvoice} from '../../support/receipts.js';
 import {TODAY} from '../../support/server.js';
@@ -22,11 +28,23 @@ async function createPaymentSample({admin}) {
   return {body: {invoiceId: id, amount: 100, date: TODAY, method: 'bank'}};
 }
 
-async function createCreditApplicationSample({admin}) {
-  const {id, clientId} = await createUnusedCredit(admin);
-  const invoice = await createInvoice(admin, {clientId});
-  return {params: {id}, body: {invoiceId: invoice.id, amount: 100}};
-}
+const createAdvance = async admin =>
+  recordAdvance(admin, await createClient(admin));
+
+const createCoveredInvoice = async admin =>
+  createInvoice(admin, {
+    clientId: (
+      await recordExcess(admin, await createClient(admin), {amount: 100})
+    ).clientId,
+  });
+
+const createApplicationSample =
+  createSource =>
+  async ({admin}) => {
+    const {id, clientId} = await createSource(admin);
+    const invoice = await createInvoice(admin, {clientId});
+    return {params: {id}, body: {invoiceId: invoice.id, amount: 100}};
+  };
 
 export const PAYMENT_POLICY = {
   'GET /payments': [FINANCE, withNoInput],
@@ -37,6 +55,37 @@ export const PAYMENT_POLICY = {
     withNewRecord(createPayment, REASON),
   ],
 
+  'POST /payments/:id/unapply': [
+    FINANCE_RECORD,
+    withNewRecord(createPayment, REASON),
+  ],
+
+  'GET /receipts': [FINANCE, withNoInput],
+  'GET /receipts/:id/pdf': [FINANCE_RECORD, withNewRecord(createAdvance)],
+  'POST /receipts/:id/email': [
+    FINANCE_RECORD,
+    withNewRecord(createAdvance, {to: 'accounts@client.example'}),
+  ],
+  'POST /receipts/:id/apply': [
+    FINANCE_RECORD,
+    createApplicationSample(createAdvance),
+  ],
+  'POST /receipts/:id/refund': [
+    FINANCE_RECORD,
+    withNewRecord(createAdvance, {amount: 100, method: 'bank'}),
+  ],
+  'GET /clients/:id/transfer': [
+    FINANCE_RECORD,
+    withRecord('client', {query: {reference: UTR}}),
+  ],
+  'POST /invoices/:id/apply-account': [
+    FINANCE_RECORD,
+    withNewRecord(createCoveredInvoice),
+  ],
+  'POST /invoices/:id/tds': [
+    FINANCE_RECORD,
+    withNewRecord(createInvoice, {amount: 100}),
+  ],
   'POST /receipts': [
     FINANCE_RECORD,
     async ({admin}) => ({body: await createReceiptBody(admin)}),
@@ -50,7 +99,7 @@ export const PAYMENT_POLICY = {
   'GET /adjustments': [FINANCE, withNoInput],
   'POST /credit-notes/:id/apply': [
     FINANCE_RECORD,
-    createCreditApplicationSample,
+    createApplicationSample(createUnusedCredit),
   ],
   'POST /credit-notes/:id/refund': [
     FINANCE_RECORD,

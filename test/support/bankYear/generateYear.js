@@ -85,14 +85,21 @@ function recordByHand(
   utr,
   random,
 ) {
+  const id = `payment-${invoice.id}`;
   return {
-    id: `payment-${invoice.id}`,
+    id,
     clientId: invoice.clientId,
-    invoiceId: invoice.id,
-    invoiceNumber: invoice.number,
     date: addDays(date, random.pickItem(_.range(-1, 5))),
     amount: toMoney(amount),
-    tds: toMoney(tds),
+    shares: [
+      {
+        id,
+        invoiceId: invoice.id,
+        invoiceNumber: invoice.number,
+        amount: toMoney(amount),
+        tds: toMoney(tds),
+      },
+    ],
     reference: random.nextBoolean(0.5) ? utr : null,
   };
 }
@@ -113,7 +120,7 @@ function generateClientDeposit(transfer, random) {
       random,
     ),
     allocations,
-    payment: kind === 'recorded' && recordByHand(transfer, utr, random),
+    receipt: kind === 'recorded' && recordByHand(transfer, utr, random),
     report: isReported && {
       invoiceId: invoices[0].id,
       amount,
@@ -158,14 +165,16 @@ export function generateYear(seed) {
       generateUnrelatedDeposit(invoices, random),
     ),
   ].map((deposit, index) => ({...deposit, id: `deposit-${index}`}));
-  const payments = _.sortBy(_.compact(_.map(deposits, 'payment')), 'date');
+  const receipts = _.sortBy(_.compact(_.map(deposits, 'receipt')), 'date');
 
   return {
     deposits,
     records: {
       clients: clients.map(client => _.pick(client, ['id', 'name', 'tdsRate'])),
-      invoices: invoices.filter(({id}) => !_.some(payments, {invoiceId: id})),
-      payments,
+      invoices: invoices.filter(
+        ({id}) => !_.some(receipts, {shares: [{invoiceId: id}]}),
+      ),
+      receipts,
       reports: _.compact(_.map(deposits, 'report')),
       payers: [],
     },

@@ -1,9 +1,12 @@
 import {assertCanEmail} from '@kaambahi/domain/emails';
+import {assertReceiptStanding} from '@kaambahi/domain/ledger/onAccount';
 import {
   composeDocumentMail,
   composeMessageMail,
+  composeReceiptMail,
 } from '../../../mail/clientMails.js';
 import {lockDocument} from '../../documents/reading.js';
+import {getReceiptParties, loadPrintedReceipt} from '../../ledger/pdf.js';
 import {getPaymentUrl} from '../paymentUrl.js';
 
 export const documentKind = {
@@ -15,6 +18,20 @@ export const documentKind = {
     return {
       ...composeDocumentMail({document, message, paymentUrl}),
       documentIds: [documentId],
+    };
+  },
+};
+
+export const receiptKind = {
+  isToClient: true,
+  async compose(context, {receiptId, refundId, message}) {
+    const ids = {id: receiptId, refundId};
+    const {receipt, refund} = await loadPrintedReceipt(context, ids);
+    assertReceiptStanding(refund ?? receipt);
+    const {seller, buyer} = await getReceiptParties(context, receipt);
+    return {
+      ...composeReceiptMail({receipt, refund, seller, buyer, message}),
+      receiptPdfs: [ids],
     };
   },
 };

@@ -1,6 +1,6 @@
 import _ from 'lodash';
 import {recordDocumentHistory} from '../history.js';
-import {documentKind, messageKind} from './clients.js';
+import {documentKind, messageKind, receiptKind} from './clients.js';
 import {DELETION_KINDS} from './deletion.js';
 import {invitationKind, paymentDetailsKind, testKind} from './organisation.js';
 import {reminderKind} from './reminders.js';
@@ -21,12 +21,13 @@ const DEFAULTS = {
 /**
  * Every kind of queued mail. `compose(context, params)` runs in a transaction,
  * when the mail is queued and at each attempt, and returns `{subject, text,
- * html, documentIds?, files?}`. At an attempt, its Refusal fails the mail.
+ * html, documentIds?, receiptPdfs?, files?}`. At an attempt, its Refusal fails the mail.
  * `params` and the subject are stored, so they must hold no member's name.
  */
 export const MAIL_KINDS = _.mapValues(
   {
     document: documentKind,
+    receipt: receiptKind,
     message: messageKind,
     reminder: reminderKind,
     invitation: invitationKind,

@@ -4,7 +4,7 @@ import {Button, Notice, Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useBankLineActions} from '~hooks/bankLines/useBankLines';
 import {DepositSummary} from './DepositSummary';
-import {LinkedPayments} from './LinkedPayments';
+import {LinkedReceipts} from './LinkedReceipts';
 import {OtherActions} from './OtherActions';
 import {SuggestionButtons} from './SuggestionButtons';
 import {getSuggestionKey, SuggestionList} from './SuggestionList';
@@ -19,11 +19,11 @@ export const DepositPage = ({line, ...pageProps}) => {
   const selected = suggestions.find(suggestion =>
     selectedKey
       ? getSuggestionKey(suggestion) === selectedKey
-      : suggestion.isCertain,
+      : suggestion.isCertain || suggestion.isSameTransfer,
   );
 
   const footers = {
-    open: suggestions.length > 0 && (
+    open: suggestions.some(({kind}) => kind !== 'repeated') && (
       <SuggestionButtons
         line={line}
         suggestion={selected}
@@ -38,7 +38,7 @@ export const DepositPage = ({line, ...pageProps}) => {
   return (
     <Page {...pageProps} footer={footers[status]}>
       <DepositSummary line={line} />
-      {line.payments.length > 0 && <LinkedPayments payments={line.payments} />}
+      {line.receipts.length > 0 && <LinkedReceipts receipts={line.receipts} />}
       {suggestions.length > 0 && (
         <SuggestionList
           suggestions={suggestions}

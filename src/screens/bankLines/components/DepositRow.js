@@ -40,16 +40,18 @@ const ConfirmButton = ({line, suggestion}) => {
         name: suggestion.clientName,
       })}
       style={styles.button}
-      onPress={() => confirmDeposit(line.id, suggestion)}
+      onPress={() => confirmDeposit(line, suggestion)}
     />
   );
 };
 
-/** Only a certain suggestion is named, explained and confirmed in the list. */
+/** A guess is neither named nor explained in the list, and only a certain match is confirmed there. */
 export const DepositRow = memo(({line}) => {
   const navigation = useNavigation();
   const pill = useDepositPill(line);
-  const suggestion = _.find(line.suggestions, 'isCertain');
+  const suggestion = line.suggestions.find(
+    ({isCertain, isSameTransfer}) => isCertain || isSameTransfer,
+  );
 
   return (
     <>
@@ -62,7 +64,9 @@ export const DepositRow = memo(({line}) => {
         />
         {suggestion && <Explanation line={line} suggestion={suggestion} />}
       </Touchable>
-      {suggestion && <ConfirmButton line={line} suggestion={suggestion} />}
+      {suggestion?.isCertain && (
+        <ConfirmButton line={line} suggestion={suggestion} />
+      )}
     </>
   );
 });

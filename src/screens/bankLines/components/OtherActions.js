@@ -6,22 +6,8 @@ import {Card, ListRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useBankLineActions} from '~hooks/bankLines/useBankLines';
-import {useClientBalances} from '~hooks/receivables/useReceivables';
 import {useAsyncPress} from '~hooks/useAsyncPress';
 import {PayerPicker} from '~screens/receipts/components/PayerPicker';
-
-const DepositorPicker = ({id, onClose}) => {
-  const debtors = useClientBalances();
-
-  return (
-    <PayerPicker
-      debtors={debtors}
-      screen="AllocateDeposit"
-      params={{id}}
-      onClose={onClose}
-    />
-  );
-};
 
 export const OtherActions = ({line: {id}}) => {
   const {t} = useTranslation();
@@ -54,7 +40,10 @@ export const OtherActions = ({line: {id}}) => {
         />
       </Card>
       {isPicking && (
-        <DepositorPicker id={id} onClose={() => setIsPicking(false)} />
+        <PayerPicker
+          params={{lineId: id}}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );

@@ -1,7 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import {isPositive} from '@kaambahi/domain/money';
 import {Button, ButtonRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useConfirmDeposit} from '~hooks/bankLines/useConfirmDeposit';
+
+const ALLOCATION_FIELDS = ['invoiceId', 'amount', 'tds'];
 
 /** `suggestion` is undefined until the user has chosen one. */
 export const SuggestionButtons = ({line, suggestion, onConfirmed}) => {
@@ -9,27 +13,53 @@ export const SuggestionButtons = ({line, suggestion, onConfirmed}) => {
   const navigation = useNavigation();
   const confirmDeposit = useConfirmDeposit();
 
-  function openEditor() {
-    const {clientId, allocations} = suggestion;
-    navigation.navigate('AllocateDeposit', {
-      id: line.id,
-      clientId,
-      allocations,
+  const openEditor = params =>
+    navigation.navigate('ReceiptEditor', {
+      lineId: line.id,
+      clientId: suggestion.clientId,
+      ...params,
     });
-  }
+
+  const editAllocations = () =>
+    openEditor({
+      values: {
+        allocations: suggestion.allocations.map(allocation =>
+          _.pick(allocation, ALLOCATION_FIELDS),
+        ),
+      },
+    });
 
   async function confirmSuggestion() {
-    await confirmDeposit(line.id, suggestion);
+    await confirmDeposit(line, suggestion);
     onConfirmed();
   }
 
+  if (suggestion?.correction) {
+    const {receiptId, amount} = suggestion.correction;
+    return (
+      <ButtonRow>
+        {isPositive(suggestion.difference) && (
+          <Button
+            variant="secondary"
+            label={t('bankLines.linkPart')}
+            onPress={confirmSuggestion}
+          />
+        )}
+        <Button
+          variant="main"
+          label={t('bankLines.correct')}
+          onPress={() => openEditor({replacesId: receiptId, values: {amount}})}
+        />
+      </ButtonRow>
+    );
+  }
   return (
     <ButtonRow>
       <Button
         variant="secondary"
         label={t('common.edit')}
-        isDisabled={!suggestion || suggestion.kind === 'recorded'}
-        onPress={openEditor}
+        isDisabled={!suggestion || suggestion.receiptIds.length > 0}
+        onPress={editAllocations}
       />
       <Button
         variant="main"

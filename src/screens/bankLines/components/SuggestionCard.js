@@ -65,7 +65,7 @@ export const SuggestionCard = ({suggestion, isSelected, onPress}) => {
           {reasons.join(' ')}
         </AppText>
       </View>
-      <Divider />
+      {allocations.length > 0 && <Divider />}
       {allocations.slice(0, MAX_ROW_COUNT).map(allocation => (
         <InvoiceShare
           key={allocation.paymentId ?? allocation.invoiceId}

@@ -5,7 +5,8 @@ import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 import {SuggestionCard} from './SuggestionCard';
 
-export const getSuggestionKey = ({allocations}) => JSON.stringify(allocations);
+export const getSuggestionKey = ({receiptIds, allocations}) =>
+  JSON.stringify([receiptIds, allocations]);
 
 export const SuggestionList = ({suggestions, selected, onSelect}) => {
   const {t} = useTranslation();

@@ -5,9 +5,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import {useState} from 'react';
 import {Card, DetailRow} from '~components';
+import {ActionStrip} from '~components/content/ActionStrip';
+import {HeadlineAmount} from '~components/content/HeadlineAmount';
 import {useTranslation} from '~context/TranslationContext';
-import {ActionStrip} from '~screens/documents/components/ActionStrip';
-import {HeadlineAmount} from '~screens/documents/components/HeadlineAmount';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';
 import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 
@@ -15,7 +15,12 @@ export const ClientAccount = ({client}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [sheetName, setSheetName] = useState(null);
-  const {id: clientId, balanceDue, creditOwed = ZERO} = client;
+  const {
+    id: clientId,
+    balanceDue,
+    creditOwed = ZERO,
+    unappliedAmount = ZERO,
+  } = client;
   const closeSheet = () => setSheetName(null);
 
   const actions = [
@@ -45,6 +50,16 @@ export const ClientAccount = ({client}) => {
           label={t('clients.creditOwed')}
           value={formatRupees(creditOwed)}
           onPress={() => navigation.navigate('CreditNotes', {clientId})}
+        />
+      )}
+      {isPositive(unappliedAmount) && (
+        <DetailRow
+          tone="warning"
+          label={t('receipts.onAccount')}
+          value={formatRupees(unappliedAmount)}
+          onPress={() =>
+            navigation.push('Receipts', {clientId, filterKey: 'unapplied'})
+          }
         />
       )}
       <ActionStrip actions={actions} />

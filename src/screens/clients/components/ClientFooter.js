@@ -1,4 +1,3 @@
-import {isPositive, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,15 +17,16 @@ export const ClientFooter = ({client, documentType}) => {
     });
 
   const createLabel = t(`documents.types.${documentType}.new`);
-  const canRecordPayment =
-    documentType === 'invoice' && isPositive(client.balanceDue ?? ZERO);
+  const canRecordPayment = documentType === 'invoice';
 
   return (
     <ButtonRow>
       {canRecordPayment && (
         <RecordPaymentButton
           variant="secondary"
-          onPress={() => navigation.navigate('Receipt', {clientId: client.id})}
+          onPress={() =>
+            navigation.navigate('ReceiptEditor', {clientId: client.id})
+          }
         />
       )}
       {client.archived ? (

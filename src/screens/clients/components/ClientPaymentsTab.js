@@ -1,17 +1,17 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import {EmptyState, RecordList} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {usePaymentList} from '~hooks/payments/usePayments';
-import {PaymentRow} from '~screens/payments/components/PaymentRow';
+import {useReceiptList} from '~hooks/receipts/useReceipts';
+import {ReceiptRow} from '../../receipts/components/ReceiptRow';
 
 export const ClientPaymentsTab = ({client}) => {
   const {t} = useTranslation();
-  const list = usePaymentList({clientId: client.id});
+  const list = useReceiptList({clientId: client.id});
 
   return (
     <RecordList
       list={list}
-      renderRow={payment => <PaymentRow payment={payment} />}
+      renderRow={receipt => <ReceiptRow hidesClient receipt={receipt} />}
       emptyState={
         <EmptyState icon={Wallet} message={t('clients.noPayments')} />
       }

@@ -1,8 +1,8 @@
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {TextField} from '~components';
+import {StateField} from '~components/forms/StateField';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
-import {StateField} from './StateField';
 
 /** Binds `gstin` and `stateCode`. The form's `onSubmit` should call useConfirmGstin. */
 export const GstinStateFields = ({gstinHint, stateHint}) => {

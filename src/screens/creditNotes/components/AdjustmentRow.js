@@ -6,7 +6,7 @@ import _ from 'lodash';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '~hooks/useSession';
-import {UndoAdjustmentButton} from './UndoAdjustmentButton';
+import {UndoAdjustmentButton} from '../../payments/components/UndoAdjustmentButton';
 
 /** Applied credit links an invoice and a note. This returns the one that is not on screen. */
 const getCounterpart = (adjustment, documentType) =>
@@ -42,7 +42,7 @@ export const AdjustmentRow = ({adjustment, documentType}) => {
 
   return (
     <ListRow
-      title={t(`creditNotes.${kind}.name`)}
+      title={t(`payments.adjustments.${kind}.name`)}
       amount={amount}
       subtitle={_.compact(details).join(' · ')}
       caption={formatDate(date)}

@@ -12,6 +12,7 @@ import {DateField, FormPage, Notice, SegmentedField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
+import {useCreateOnce} from '~hooks/forms/useCreateOnce';
 import {useErrorMessage} from '~hooks/useErrorMessage';
 import {useForm} from '~hooks/forms/useForm';
 import {useToday} from '~hooks/useToday';
@@ -27,6 +28,9 @@ export const CreditNoteForm = ({invoice, notes}) => {
   const today = useToday();
   const getErrorMessage = useErrorMessage();
   const {issueCreditNote} = useCreditActions();
+  const {createOnce} = useCreateOnce(({number, total, reason}) =>
+    [number, formatRupees(total), reason].join(' · '),
+  );
   const form = useForm({
     schema: creditNoteFormSchema,
     initialValues: buildCreditFormValues(invoice, notes, today),
@@ -44,11 +48,14 @@ export const CreditNoteForm = ({invoice, notes}) => {
   };
 
   async function submitNote(fields) {
-    const {id, number} = await issueCreditNote(invoice.id, {
-      ...fields,
-      // What remains can change while the form is open.
-      expectedTotal: fields.whole ? totals?.total : null,
-    });
+    const {id, number} = await createOnce(newId =>
+      issueCreditNote(invoice.id, {
+        ...fields,
+        id: newId,
+        // What remains can change while the form is open.
+        expectedTotal: fields.whole ? totals?.total : null,
+      }),
+    );
     dialogs.showToast({message: t('documents.issue.done', {number})});
     navigation.replace('CreditNote', {id});
   }

@@ -18,7 +18,7 @@ export const InvoiceCreditNotes = ({notes}) => {
   ) : null;
 };
 
-/** Write-offs, and credit from the notes of other invoices. */
+/** Write-offs, TDS on its own, and credit from the notes of other invoices. */
 export const InvoiceAdjustments = ({invoiceId}) => {
   const {t} = useTranslation();
   const adjustments = _.reject(

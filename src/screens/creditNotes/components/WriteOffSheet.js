@@ -4,8 +4,8 @@ import {FormSheet, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useToday} from '~hooks/useToday';
-import {useAdjustmentSheet} from '~hooks/creditNotes/useAdjustmentSheet';
-import {AmountAndDateFields} from './AmountAndDateFields';
+import {useAdjustmentSheet} from '~hooks/payments/useAdjustmentSheet';
+import {AmountAndDateFields} from '../../payments/components/AmountAndDateFields';
 
 export const WriteOffSheet = ({invoice, onClose}) => {
   const {t} = useTranslation();
@@ -13,7 +13,7 @@ export const WriteOffSheet = ({invoice, onClose}) => {
   const {writeOffBalance} = useCreditActions();
   const {id, number, balance} = invoice;
   const sheetProps = useAdjustmentSheet({
-    kind: 'write_off',
+    textKey: 'payments.adjustments.write_off',
     schema: writeOffSchema,
     initialValues: {amount: balance, date: today, reason: ''},
     saveAdjustment: fields => writeOffBalance(id, fields),
@@ -26,13 +26,13 @@ export const WriteOffSheet = ({invoice, onClose}) => {
       subtitle={t('payments.balance', {amount: formatRupees(balance), number})}>
       <AmountAndDateFields
         maximumAmount={balance}
-        dateLabel={t('creditNotes.write_off.date')}
+        dateLabel={t('payments.adjustments.write_off.date')}
         minimumDate={invoice.date}
       />
       <TextField
         name="reason"
         label={t('creditNotes.reason')}
-        hint={t('creditNotes.write_off.hint')}
+        hint={t('payments.adjustments.write_off.hint')}
       />
     </FormSheet>
   );

@@ -10,6 +10,9 @@ import {
 } from '~hooks/documents/useDocuments';
 import {DocumentRow} from './DocumentRow';
 
+// These have a chip only once there is such a document.
+const RARE_STATUSES = ['credited', 'written_off'];
+
 /**
  * `statusFilters` maps each chip's key to its API filter. A list narrowed by
  * `filter` has no chips, because their counts cover every document.
@@ -47,11 +50,18 @@ export const DocumentList = ({
   const chips = {
     value: statusKey,
     onChange: setStatusKey,
-    options: Object.keys(statusFilters).map(key => ({
-      value: key,
-      label: t(`documents.status.${key}`),
-      count: counts?.[key],
-    })),
+    options: Object.keys(statusFilters)
+      .filter(
+        key =>
+          !RARE_STATUSES.includes(key) ||
+          counts?.[key] > 0 ||
+          key === statusKey,
+      )
+      .map(key => ({
+        value: key,
+        label: t(`documents.status.${key}`),
+        count: counts?.[key],
+      })),
   };
 
   const groupSubtitle = filter?.unpaid

@@ -8,16 +8,16 @@ import {useEmailActions, useEmailForm} from '~hooks/emails/useEmails';
 import {useClient} from '~hooks/clients/useClients';
 import {useCurrentMember} from '~hooks/useSession';
 
-const EmailForm = ({title, client, document, onClose}) => {
+const EmailForm = ({title, client, attachment, onClose}) => {
   const {t} = useTranslation();
   const member = useCurrentMember();
-  const {emailDocument, emailClient} = useEmailActions();
+  const {emailClient} = useEmailActions();
   const form = useEmailForm({
-    schema: document ? documentEmailSchema : clientEmailSchema,
+    schema: attachment ? documentEmailSchema : clientEmailSchema,
     initialValues: {to: client.email ?? '', subject: '', message: ''},
     sendEmail: fields =>
-      document
-        ? emailDocument(document.id, fields)
+      attachment
+        ? attachment.sendEmail(fields)
         : emailClient(client.id, fields),
     onQueued: onClose,
   });
@@ -27,7 +27,7 @@ const EmailForm = ({title, client, document, onClose}) => {
       form={form}
       title={title}
       subtitle={
-        document ? t('emails.attached', {number: document.number}) : client.name
+        attachment ? t('emails.attached', {name: attachment.name}) : client.name
       }
       submitLabel={t('emails.send')}
       onClose={onClose}>
@@ -37,29 +37,29 @@ const EmailForm = ({title, client, document, onClose}) => {
         label={t('emails.to')}
         hint={t('emails.replyHint', {email: member.email})}
       />
-      {!document && <TextField name="subject" label={t('emails.subject')} />}
+      {!attachment && <TextField name="subject" label={t('emails.subject')} />}
       <TextField
         name="message"
         preset="multiline"
         label={t('emails.message')}
-        hint={document && t('emails.documentHint')}
-        isOptional={Boolean(document)}
+        hint={attachment && t('emails.documentHint')}
+        isOptional={Boolean(attachment)}
       />
     </FormSheet>
   );
 };
 
-/** E-mails `document` with its PDF, or without one a plain message, to the client. */
-export const EmailSheet = ({document, clientId, onClose}) => {
+/** E-mails the client a plain message, or the PDF that `attachment`, `{type, name, sendEmail(fields)}`, describes. */
+export const EmailSheet = ({attachment, clientId, onClose}) => {
   const {t} = useTranslation();
   const {client, request} = useClient(clientId);
-  const title = t(`emails.titles.${document?.type ?? 'message'}`);
+  const title = t(`emails.titles.${attachment?.type ?? 'message'}`);
 
   return client ? (
     <EmailForm
       title={title}
       client={client}
-      document={document}
+      attachment={attachment}
       onClose={onClose}
     />
   ) : (

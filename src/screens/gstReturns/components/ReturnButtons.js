@@ -3,7 +3,7 @@ import {Button, ButtonRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
 export const ReturnButtons = ({
-  summary: {filing, series},
+  summary: {filing, isEmpty},
   onExport,
   onFile,
 }) => {
@@ -22,7 +22,7 @@ export const ReturnButtons = ({
         variant="main"
         icon={Share2}
         label={t('gstReturns.export.action')}
-        isDisabled={series.length === 0}
+        isDisabled={isEmpty}
         onPress={onExport}
       />
     </ButtonRow>

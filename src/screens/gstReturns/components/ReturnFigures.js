@@ -1,10 +1,15 @@
+import _ from 'lodash';
 import {formatPeriod} from '@kaambahi/domain/gst/periods';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import {EmptyState, ListRow, Section} from '~components';
+import {TaxRows} from '~components/content/TaxRows';
 import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from '~screens/reports/components/Footnote';
+import {ReclaimableSection} from './ReclaimableSection';
 import {SectionTotals} from './SectionTotals';
-import {TaxRows} from './TaxRows';
+
+const isUnusedAdvanceSection = ({count}, name) =>
+  count === 0 && ['at', 'txpd'].includes(name);
 
 export const ReturnFigures = ({summary}) => {
   const {t} = useTranslation();
@@ -22,7 +27,7 @@ export const ReturnFigures = ({summary}) => {
 
   return (
     <>
-      {series.length === 0 ? (
+      {summary.isEmpty ? (
         <EmptyState
           icon={FileCheck}
           message={t(emptyKey, {period: formatPeriod(period)})}
@@ -34,26 +39,31 @@ export const ReturnFigures = ({summary}) => {
           </Section>
           <SectionTotals
             title={t('gstReturns.sections.title')}
-            sections={sections}
+            sections={_.omitBy(sections, isUnusedAdvanceSection)}
           />
           <SectionTotals
             title={t('gstReturns.sections.hsnTitle')}
             sections={hsnSections}
           />
-          <Section isList title={t('gstReturns.series.title')}>
-            {series.map(({type, from, to, count, cancelledCount}) => (
-              <ListRow
-                key={from}
-                title={t(`gstReturns.series.${type}`, {count})}
-                subtitle={t('gstReturns.series.range', {count, from, to})}
-                value={
-                  cancelledCount > 0 &&
-                  t('gstReturns.series.cancelled', {count: cancelledCount})
-                }
-              />
-            ))}
-          </Section>
+          {series.length > 0 && (
+            <Section isList title={t('gstReturns.series.title')}>
+              {series.map(({type, from, to, count, cancelledCount}) => (
+                <ListRow
+                  key={from}
+                  title={t(`gstReturns.series.${type}`, {count})}
+                  subtitle={t('gstReturns.series.range', {count, from, to})}
+                  value={
+                    cancelledCount > 0 &&
+                    t('gstReturns.series.cancelled', {count: cancelledCount})
+                  }
+                />
+              ))}
+            </Section>
+          )}
         </>
+      )}
+      {summary.reclaimable.length > 0 && (
+        <ReclaimableSection events={summary.reclaimable} />
       )}
       {Object.entries(excludedCounts).map(
         ([reason, count]) =>

@@ -1,6 +1,7 @@
 import {getMonthRange} from '@kaambahi/domain/calendar';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import {FigureTile, TileGrid} from '~components';
@@ -30,7 +31,14 @@ function describeOutstanding(t, {summary, request}) {
   }
   return {
     value: formatRupees(summary.outstanding),
-    caption: t('home.money.overdueCount', {count: summary.counts.overdue}),
+    caption: _.compact([
+      t('home.money.overdueCount', {count: summary.counts.overdue}),
+      isPositive(summary.unapplied) &&
+        summary.counts.applicable === 0 &&
+        t('receipts.onAccountAmount', {
+          amount: formatRupees(summary.unapplied),
+        }),
+    ]).join('\n'),
     captionTone: isPositive(summary.overdue) ? 'danger' : undefined,
   };
 }

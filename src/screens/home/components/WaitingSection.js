@@ -5,6 +5,7 @@ import {formatDuration} from '@kaambahi/domain/time/durations';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
+import {PiggyBank} from 'lucide-react-native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
@@ -52,6 +53,15 @@ const describeDeposits = (t, {open, openAmount}) => ({
   title: t('bankLines.waiting', {count: open}),
   subtitle: t('bankLines.waitingInBank', {amount: formatRupees(openAmount)}),
   screen: 'Deposits',
+});
+
+const describeOnAccount = (t, {counts, unapplied}) => ({
+  icon: PiggyBank,
+  iconTone: 'success',
+  title: t('home.waiting.onAccount', {count: counts.applicable}),
+  subtitle: t('receipts.onAccountAmount', {amount: formatRupees(unapplied)}),
+  screen: 'Receipts',
+  params: {filterKey: 'unapplied'},
 });
 
 const describeUnbilled = (t, {value, minutes, projects}) => ({
@@ -112,6 +122,7 @@ const ROW_DESCRIBERS = {
   abandonedWeeks: describeAbandonedWeeks,
   reportList: describeReports,
   depositCounts: describeDeposits,
+  onAccount: describeOnAccount,
   unbilled: describeUnbilled,
   unratedProjects: describeUnrated,
   draftList: describeDrafts,

@@ -1,11 +1,13 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {memo} from 'react';
+import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
 /** With `hidesInvoice`, for one invoice's list, the reference is the title. */
-export const PaymentReportRow = memo(({report, hidesInvoice, onOpen}) => {
+export const PaymentReportRow = memo(({report, hidesInvoice}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
 
   return (
     <ListRow
@@ -14,7 +16,12 @@ export const PaymentReportRow = memo(({report, hidesInvoice, onOpen}) => {
       pill={{label: t('paymentLinks.reports.pill'), tone: 'warning'}}
       subtitle={hidesInvoice ? undefined : report.invoiceNumber}
       caption={formatDate(report.date)}
-      onPress={() => onOpen(report)}
+      onPress={() =>
+        navigation.navigate('ReceiptEditor', {
+          clientId: report.clientId,
+          reportId: report.id,
+        })
+      }
     />
   );
 });

@@ -1,16 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import {formatDate} from '@kaambahi/domain/dateFormats';
 import {Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useInvoicePayments} from '~hooks/payments/usePayments';
-import {InvoicePaymentRow} from './InvoicePaymentRow';
+import {PaymentRow} from './PaymentRow';
 
 export const InvoicePayments = ({invoiceId}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const payments = useInvoicePayments(invoiceId);
 
   return payments.length > 0 ? (
     <Section isList title={t('payments.title')}>
       {payments.map(payment => (
-        <InvoicePaymentRow key={payment.id} payment={payment} />
+        <PaymentRow
+          key={payment.id}
+          payment={payment}
+          title={t(`payments.methods.${payment.method}`)}
+          subtitle={_.compact([
+            formatDate(payment.date),
+            payment.voidReason ?? payment.reference,
+          ]).join(' · ')}
+          onPress={() => navigation.push('Receipt', {id: payment.receiptId})}
+        />
       ))}
     </Section>
   ) : null;

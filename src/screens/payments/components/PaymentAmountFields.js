@@ -6,13 +6,13 @@ import {
   subtractMoney,
   ZERO,
 } from '@kaambahi/domain/money';
-import {calculateBalanceAfter} from '@kaambahi/domain/payments/allocations';
-import {getTdsBase, proposeTdsForAmount} from '@kaambahi/domain/payments/tds';
 import {parseAmount} from '@kaambahi/domain/schemas/payments';
 import _ from 'lodash';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {calculateBalanceAfter} from '@kaambahi/domain/ledger/allocator';
+import {getTdsBase, proposeTdsForAmount} from '@kaambahi/domain/ledger/tds';
 import {
   AmountField,
   AppText,

@@ -1,26 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import {proposeFullPayment} from '@kaambahi/domain/ledger/tds';
 import {formatRupees} from '@kaambahi/domain/money';
-import {proposeFullPayment} from '@kaambahi/domain/payments/tds';
 import {paymentSchema} from '@kaambahi/domain/schemas/payments';
-import {FormSheet} from '~components';
+import {FormSheet, Notice} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useRecordId} from '~hooks/data/useRecordId';
+import {useForm} from '~hooks/forms/useForm';
+import {useCreateMoneyOnce} from '~hooks/payments/useCreateMoneyOnce';
+import {usePaymentActions} from '~hooks/payments/usePayments';
 import {useProposedValues} from '~hooks/receipts/useProposedValues';
 import {useTdsBasis} from '~hooks/receipts/useTdsBasis';
-import {useForm} from '~hooks/forms/useForm';
-import {usePaymentActions} from '~hooks/payments/usePayments';
+import {useTransferQuestions} from '~hooks/receipts/useTransferQuestions';
 import {useToday} from '~hooks/useToday';
 import {PaymentAmountFields} from './PaymentAmountFields';
-import {TransferFields} from './TransferFields';
+import {MethodField, ReceivedDateField, ReferenceField} from './TransferFields';
 
 export const PaymentSheet = ({invoice, onClose}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const dialogs = useDialogs();
-  const id = useRecordId();
   const today = useToday();
+  const {id, createOnce} = useCreateMoneyOnce();
+  const {confirmDate, confirmAnotherPart} = useTransferQuestions();
   const {recordPayment} = usePaymentActions();
   const tdsBasis = useTdsBasis(invoice.id, invoice);
   const proposal = proposeFullPayment(tdsBasis.invoice, tdsBasis.tdsRate);
+  const {clientId} = invoice;
+
   const form = useForm({
     schema: paymentSchema,
     initialValues: {
@@ -32,14 +39,34 @@ export const PaymentSheet = ({invoice, onClose}) => {
       reference: '',
     },
     async onSubmit(fields) {
-      const {amount} = await recordPayment(fields);
-      dialogs.showToast({
-        message: t('payments.recorded', {amount: formatRupees(amount)}),
-      });
-      onClose();
+      const isConfirmed =
+        (await confirmAnotherPart({
+          ...fields,
+          clientId,
+          allocations: [fields],
+        })) && (await confirmDate(fields.date, [invoice]));
+      if (isConfirmed) {
+        const {amount} = await createOnce(() => recordPayment(fields));
+        dialogs.showToast({
+          message: t('payments.recorded', {amount: formatRupees(amount)}),
+        });
+        onClose();
+      }
     },
   });
   useProposedValues(form, proposal);
+
+  function openReceiptEditor() {
+    onClose();
+    navigation.navigate('ReceiptEditor', {
+      clientId,
+      invoiceId: invoice.id,
+      values: _.pick(form.values, ['amount', 'date', 'method', 'reference']),
+    });
+  }
+
+  const exceedsBalance =
+    form.errors.amount && form.submitError?.code === 'payment_exceeds_balance';
 
   return (
     <FormSheet
@@ -52,7 +79,18 @@ export const PaymentSheet = ({invoice, onClose}) => {
       submitLabel={t('payments.save')}
       onClose={onClose}>
       <PaymentAmountFields {...tdsBasis} />
-      <TransferFields />
+      {exceedsBalance && (
+        <Notice
+          message={t('payments.larger.message')}
+          action={{
+            label: t('payments.larger.action'),
+            onPress: openReceiptEditor,
+          }}
+        />
+      )}
+      <ReceivedDateField />
+      <MethodField />
+      <ReferenceField onLeave={onClose} />
     </FormSheet>
   );
 };

@@ -1,30 +1,64 @@
+import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
 import {PAYMENT_METHODS} from '@kaambahi/domain/schemas/payments';
-import {DateField, SegmentedField, TextField} from '~components';
+import {DateField, SegmentedField, TextButton, TextField} from '~components';
+import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
 
-export const TransferFields = () => {
+export const ReceivedDateField = () => {
   const {t} = useTranslation();
   const today = useToday();
+  return (
+    <DateField name="date" label={t('payments.date')} maximumDate={today} />
+  );
+};
+
+export const MethodField = ({label}) => {
+  const {t} = useTranslation();
+  return (
+    <SegmentedField
+      name="method"
+      label={label ?? t('payments.method')}
+      options={PAYMENT_METHODS.map(value => ({
+        value,
+        label: t(`payments.methods.${value}`),
+      }))}
+    />
+  );
+};
+
+/** When the reference is refused as already recorded, it leads to that receipt, after `onLeave`. */
+export const ReferenceField = ({isOptional = true, onLeave}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const receiptId = useFormSelector(
+    form => form.errors.reference && form.submitError?.params?.receiptId,
+  );
+
+  function openReceipt() {
+    onLeave?.();
+    navigation.push('Receipt', {id: receiptId});
+  }
 
   return (
-    <>
-      <DateField name="date" label={t('payments.date')} maximumDate={today} />
-      <SegmentedField
-        name="method"
-        label={t('payments.method')}
-        options={PAYMENT_METHODS.map(value => ({
-          value,
-          label: t(`payments.methods.${value}`),
-        }))}
-      />
+    <View>
       <TextField
-        isOptional
+        isOptional={isOptional}
         name="reference"
         preset="verbatim"
         label={t('payments.reference')}
         placeholder={t('payments.referencePlaceholder')}
       />
-    </>
+      {receiptId && (
+        <TextButton
+          label={t('payments.openRecorded')}
+          onPress={openReceipt}
+          style={styles.link}
+        />
+      )}
+    </View>
   );
 };
+
+const styles = StyleSheet.create({link: {alignSelf: 'flex-start'}});

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {useMemo, useState} from 'react';
+import {isPositive} from '@kaambahi/domain/money';
 import {EmptyState, FieldError, Section, TextButton} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
@@ -64,7 +65,13 @@ export const AllocationEditor = ({invoices, tdsRate, onAdjust, onSpread}) => {
         {allocations.length === 0 && (
           <EmptyState
             isCompact
-            message={t('receipts.empty', {count: invoices.length})}
+            message={t('receipts.empty', {
+              count: invoices.length,
+              context:
+                invoices.length > 0 && isPositive(editor.amount)
+                  ? 'unused'
+                  : undefined,
+            })}
           />
         )}
         {shownIndexes.slice(0, -1).map(renderRow)}
@@ -75,9 +82,15 @@ export const AllocationEditor = ({invoices, tdsRate, onAdjust, onSpread}) => {
           />
         )}
         {shownIndexes.slice(-1).map(renderRow)}
+        {allocations.length > 0 && (
+          <TextButton
+            label={t('receipts.keepOnAccount')}
+            onPress={editor.clearAllocations}
+          />
+        )}
       </Section>
       <FieldError name="allocations" />
-      <AllocationTotals editor={editor} invoices={invoices} />
+      <AllocationTotals editor={editor} />
       {isPicking && (
         <OpenInvoicePicker
           invoices={invoices}

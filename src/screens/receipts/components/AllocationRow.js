@@ -1,7 +1,7 @@
 import {formatRupees, isPositive, isZero} from '@kaambahi/domain/money';
-import {calculateBalanceAfter} from '@kaambahi/domain/payments/allocations';
 import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
+import {calculateBalanceAfter} from '@kaambahi/domain/ledger/allocator';
 import {FieldError, IconButton, ListRow} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';

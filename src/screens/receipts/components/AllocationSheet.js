@@ -1,12 +1,11 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {calculateBalanceAfter} from '@kaambahi/domain/ledger/allocator';
+import {assertPaymentFits} from '@kaambahi/domain/ledger/payments';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
-import {calculateBalanceAfter} from '@kaambahi/domain/payments/allocations';
-import {assertPaymentAllowed} from '@kaambahi/domain/payments/receipts';
 import {allocationSchema} from '@kaambahi/domain/schemas/receipts';
 import {Button, ButtonRow, FormSheet, SubmitButton} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '~hooks/forms/useForm';
-import {useToday} from '~hooks/useToday';
 import {PaymentAmountFields} from '~screens/payments/components/PaymentAmountFields';
 
 export const AllocationSheet = ({
@@ -18,12 +17,11 @@ export const AllocationSheet = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const today = useToday();
   const form = useForm({
     schema: allocationSchema,
     initialValues: allocation,
     onSubmit(changes) {
-      assertPaymentAllowed(invoice, {...changes, date: today}, today);
+      assertPaymentFits(invoice, changes);
       onSave(changes);
       onClose();
     },

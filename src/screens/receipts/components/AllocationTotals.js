@@ -3,49 +3,47 @@ import {
   formatRupees,
   isGreater,
   isPositive,
-  isZero,
-  subtractMoney,
+  negateMoney,
   sumMoneyBy,
   ZERO,
 } from '@kaambahi/domain/money';
 import {Card, DetailRow, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
-const DifferenceNotice = ({editor, invoices}) => {
+/** Money that every invoice leaves needs no notice: it goes on account. */
+const DifferenceNotice = ({
+  editor: {unallocated, canSpreadMore, spreadOldestFirst},
+}) => {
   const {t} = useTranslation();
-  const {amount, unallocated, spreadOldestFirst} = editor;
-  const totalDue = sumMoneyBy(invoices, 'balance');
+  const action = {label: t('receipts.spread'), onPress: spreadOldestFirst};
 
-  if (isGreater(amount, totalDue)) {
-    const message = t('receipts.exceedsDue', {amount: formatRupees(totalDue)});
-    return <Notice tone="warning" message={message} />;
+  if (isGreater(ZERO, unallocated)) {
+    const amount = formatRupees(negateMoney(unallocated));
+    return (
+      <Notice
+        tone="warning"
+        message={t('receipts.overallocated', {amount})}
+        action={action}
+      />
+    );
   }
-  return (
+  return canSpreadMore ? (
     <Notice
-      tone="warning"
-      message={
-        isPositive(unallocated)
-          ? t('receipts.unallocated', {amount: formatRupees(unallocated)})
-          : t('receipts.overallocated', {
-              amount: formatRupees(subtractMoney(ZERO, unallocated)),
-            })
-      }
-      action={{label: t('receipts.spread'), onPress: spreadOldestFirst}}
+      message={t('receipts.unallocated', {amount: formatRupees(unallocated)})}
+      action={action}
     />
-  );
+  ) : null;
 };
 
 /** `editor` is the result of `useAllocations`. */
-export const AllocationTotals = ({editor, invoices}) => {
+export const AllocationTotals = ({editor}) => {
   const {t} = useTranslation();
   const amount = sumMoneyBy(editor.allocations, 'amount');
   const tds = sumMoneyBy(editor.allocations, 'tds');
 
   return (
     <>
-      {!isZero(editor.unallocated) && (
-        <DifferenceNotice editor={editor} invoices={invoices} />
-      )}
+      <DifferenceNotice editor={editor} />
       {isPositive(tds) && (
         <Card>
           <DetailRow

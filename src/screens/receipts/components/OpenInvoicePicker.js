@@ -1,8 +1,7 @@
-import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
 import {useMemo} from 'react';
 import {PickerSheet} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {toInvoiceOption} from '../../payments/components/invoiceOption';
 
 export const OpenInvoicePicker = ({
   invoices,
@@ -12,15 +11,7 @@ export const OpenInvoicePicker = ({
 }) => {
   const {t} = useTranslation();
   const options = useMemo(
-    () =>
-      invoices.map(({id, number, date, balance}) => ({
-        value: id,
-        label: number,
-        description: t('receipts.invoiceSummary', {
-          date: formatDate(date),
-          balance: formatRupees(balance),
-        }),
-      })),
+    () => invoices.map(invoice => toInvoiceOption(t, invoice)),
     [invoices, t],
   );
 

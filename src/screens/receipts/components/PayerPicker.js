@@ -1,30 +1,40 @@
-import {formatRupees} from '@kaambahi/domain/money';
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {PickerSheet} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useClientList} from '~hooks/clients/useClients';
+import {useClientBalances} from '~hooks/receivables/useReceivables';
 
-/** Asks who paid, then opens `screen` with `params` and their `clientId`. `debtors` are listed before a search. */
-export const PayerPicker = ({debtors, screen = 'Receipt', params, onClose}) => {
+/** Asks who paid, then opens the receipt form with `params`. Before a search, clients who owe come first. */
+export const PayerPicker = ({params, onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const matches = useClientList({q: query});
+  const debtors = useClientBalances();
+  const clients = useClientList(query ? {q: query} : {archived: false});
+  const records = query
+    ? clients.records
+    : _.unionBy(debtors.records, clients.records, 'id');
   const toOption = ({id, name, balanceDue}) => ({
     value: id,
     label: name,
-    description: t('receipts.due', {balance: formatRupees(balanceDue)}),
+    description:
+      isPositive(balanceDue) &&
+      t('receipts.due', {balance: formatRupees(balanceDue)}),
   });
 
   return (
     <PickerSheet
       title={t('receipts.payer')}
-      list={query ? matches : debtors}
-      emptyMessage={t('receipts.noDebtors')}
+      list={{...clients, records}}
+      emptyMessage={t('receipts.noClients')}
       toOption={toOption}
       onSearch={setQuery}
-      onSelect={clientId => navigation.navigate(screen, {...params, clientId})}
+      onSelect={clientId =>
+        navigation.navigate('ReceiptEditor', {...params, clientId})
+      }
       onClose={onClose}
     />
   );

@@ -1,54 +1,118 @@
-import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
-import {AmountField, Card, FormPage, Section} from '~components';
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
+import {
+  AmountField,
+  ButtonRow,
+  Card,
+  DetailRow,
+  FormPage,
+  Notice,
+  Section,
+  SubmitButton,
+} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useReceiptForm} from '~hooks/receipts/useReceiptForm';
-import {TransferFields} from '~screens/payments/components/TransferFields';
+import {
+  MethodField,
+  ReceivedDateField,
+  ReferenceField,
+} from '../../payments/components/TransferFields';
+import {useReceiptForm} from '../useReceiptForm';
+import {useTransferOrigin} from '../useTransferOrigin';
 import {AllocationEditor} from './AllocationEditor';
+import {DismissReportButton} from './DismissReportButton';
+import {OnAccountSection} from './OnAccountSection';
+import {ReportNotice} from './ReportNotice';
 
-export const ReceiptForm = ({client, invoices}) => {
+function leaveForm(navigation, {line, replaced}, receipt) {
+  if (line) {
+    // Past the deposit's own screen too.
+    navigation.pop(2);
+  } else if (replaced) {
+    navigation.popTo('Receipt', {id: receipt.id});
+  } else if (receipt.onAccount) {
+    navigation.replace('Receipt', {id: receipt.id});
+  } else {
+    navigation.goBack();
+  }
+}
+
+export const ReceiptForm = props => {
+  const {client, invoices, line, report, replaced} = props;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
+  const origin = useTransferOrigin({line, report});
   const {form, handleAmountChange, handleAdjust, handleSpread} = useReceiptForm(
     {
-      client,
-      invoices,
-      onSaved({amount}) {
+      ...props,
+      origin,
+      onSaved(receipt) {
         dialogs.showToast({
-          message: t('payments.recorded', {amount: formatRupees(amount)}),
+          message: t('payments.recorded', {
+            amount: formatRupees(receipt.amount),
+          }),
         });
-        navigation.goBack();
+        leaveForm(navigation, props, receipt);
       },
     },
   );
+  const textKey = replaced
+    ? 'receipts.correct'
+    : `receipts.origins.${origin.kind}`;
 
   return (
     <FormPage
       form={form}
-      title={t('payments.record')}
+      title={t(`${textKey}.title`)}
       subtitle={client.name}
-      submitLabel={t('payments.save')}>
+      footer={
+        <ButtonRow>
+          {report && <DismissReportButton report={report} />}
+          <SubmitButton label={t(`${textKey}.save`)} />
+        </ButtonRow>
+      }>
+      {report && <ReportNotice report={report} />}
+      {replaced && (
+        <Notice
+          message={t('receipts.correct.message', {
+            context: replaced.voucherNumber && 'advance',
+            amount: formatRupees(replaced.amount),
+            number: replaced.voucherNumber,
+          })}
+        />
+      )}
       <Card>
         <AmountField
-          autoFocus
+          autoFocus={form.values.amount === ''}
           name="amount"
           label={t('receipts.amount')}
-          hint={t('receipts.amountHint', {
-            balance: formatRupees(client.balanceDue),
+          hint={t(`receipts.origins.${origin.kind}.amountHint`, {
+            context: invoices.length > 0 ? 'due' : undefined,
+            balance: formatRupees(sumMoneyBy(invoices, 'balance')),
           })}
           onChange={handleAmountChange}
         />
+        {report && <ReferenceField isOptional={false} />}
       </Card>
-      <AllocationEditor
-        invoices={invoices}
-        tdsRate={client.tdsRate}
-        onAdjust={handleAdjust}
-        onSpread={handleSpread}
-      />
+      {invoices.length + form.values.allocations.length > 0 && (
+        <AllocationEditor
+          invoices={invoices}
+          tdsRate={client.tdsRate}
+          onAdjust={handleAdjust}
+          onSpread={handleSpread}
+        />
+      )}
+      <OnAccountSection client={client} />
       <Section title={t('receipts.details')}>
-        <TransferFields />
+        {line ? (
+          <DetailRow label={t('payments.date')} value={formatDate(line.date)} />
+        ) : (
+          <ReceivedDateField />
+        )}
+        {origin.kind === 'typed' && <MethodField />}
+        {!report && <ReferenceField />}
       </Section>
     </FormPage>
   );

@@ -43,13 +43,13 @@ export const ReceivableTiles = ({summary}) => {
       />
       <FigureTile
         label={t('receivables.figures.collectedThisMonth')}
-        caption={t('receivables.paymentCount', {
-          count: counts.collectedThisMonth,
+        caption={t('receivables.receiptCount', {
+          count: counts.receiptsThisMonth,
         })}
         value={formatRupees(summary.collectedThisMonth)}
         icon={Wallet}
         tone="success"
-        onPress={() => navigation.navigate('Collected', {date})}
+        onPress={() => navigation.navigate('Receipts', {date})}
       />
     </TileGrid>
   );

@@ -5,10 +5,10 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
+import {ActionStrip} from '~components/content/ActionStrip';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecurringRuleActions} from '~hooks/recurring/useRecurringRules';
-import {ActionStrip} from '~screens/documents/components/ActionStrip';
 
 export const RuleActions = ({rule: {id, active}}) => {
   const {t} = useTranslation();

@@ -1,10 +1,10 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
 import {Card, DetailRow, Divider} from '~components';
+import {HeadlineAmount} from '~components/content/HeadlineAmount';
 import {useTranslation} from '~context/TranslationContext';
 import {useRuleTotals} from '~hooks/recurring/useRecurringRules';
 import {useRuleStatus} from '~hooks/recurring/useRuleStatus';
-import {HeadlineAmount} from '~screens/documents/components/HeadlineAmount';
 import {RuleActions} from './RuleActions';
 
 export const RuleSummary = ({rule}) => {

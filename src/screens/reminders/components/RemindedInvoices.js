@@ -1,4 +1,10 @@
-import {formatRupees, subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
+import {
+  formatRupees,
+  isPositive,
+  negateMoney,
+  subtractMoney,
+  sumMoneyBy,
+} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {StyleSheet, View} from 'react-native';
 import {AppText, DetailRow, Divider} from '~components';
@@ -14,6 +20,7 @@ export const RemindedInvoices = ({preview}) => {
   const {invoices, invoiceCount, balance, pdfCount, hasPaymentLinks} = preview;
   const visibleInvoices = invoices.slice(0, VISIBLE_INVOICE_COUNT);
   const hiddenCount = invoiceCount - visibleInvoices.length;
+  const hasCredit = isPositive(preview.coveredAmount);
   const enclosures = _.compact([
     pdfCount > 0 && t('reminders.pdfs', {count: pdfCount}),
     hasPaymentLinks
@@ -38,12 +45,18 @@ export const RemindedInvoices = ({preview}) => {
           )}
         />
       )}
+      {hasCredit && (
+        <DetailRow
+          label={t('receipts.onAccount')}
+          value={formatRupees(negateMoney(preview.coveredAmount))}
+        />
+      )}
       <Divider />
-      {invoiceCount > 1 && (
+      {(invoiceCount > 1 || hasCredit) && (
         <DetailRow
           isStrong
           label={t('reminders.total')}
-          value={formatRupees(balance)}
+          value={formatRupees(subtractMoney(balance, preview.coveredAmount))}
         />
       )}
       <AppText variant="caption" color="textSecondary">

@@ -1,9 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {PiggyBank} from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import {BottomSheet, EmptyState, RequestState} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {usePaymentActions} from '~hooks/payments/usePayments';
 import {useReminderPreview} from '~hooks/reminders/useReminders';
 import {ReminderForm} from './ReminderForm';
 
@@ -11,6 +14,7 @@ import {ReminderForm} from './ReminderForm';
 export const ReminderSheet = ({clientId, invoiceId, onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {applyAccountCredit} = usePaymentActions();
   const {preview, request} = useReminderPreview({clientId, invoiceId});
 
   if (preview?.invoiceCount > 0) {
@@ -33,10 +37,33 @@ export const ReminderSheet = ({clientId, invoiceId, onClose}) => {
       );
     },
   };
-  const emptyState =
-    preview?.heldCount > 0
-      ? {icon: Hourglass, message: t('reminders.allHeld'), action: reviewAction}
+  const applyAction = {
+    label: t('reminders.applyCredit'),
+    icon: Check,
+    async onPress() {
+      for (const id of preview.coveredInvoiceIds) {
+        await applyAccountCredit(id);
+      }
+      onClose();
+    },
+  };
+
+  function getEmptyState() {
+    if (preview.heldCount > 0) {
+      return {
+        icon: Hourglass,
+        message: t('reminders.allHeld'),
+        action: reviewAction,
+      };
+    }
+    return preview.coveredInvoiceIds.length > 0
+      ? {
+          icon: PiggyBank,
+          message: t('reminders.allCovered'),
+          action: applyAction,
+        }
       : {icon: CircleCheck, message: t('reminders.allPaid')};
+  }
 
   return (
     <BottomSheet
@@ -44,7 +71,7 @@ export const ReminderSheet = ({clientId, invoiceId, onClose}) => {
       subtitle={preview?.clientName}
       onClose={onClose}>
       {preview ? (
-        <EmptyState isCompact {...emptyState} />
+        <EmptyState isCompact {...getEmptyState()} />
       ) : (
         <RequestState request={request} />
       )}

@@ -9,6 +9,7 @@ import {
   EmptyState,
   FigureTile,
   Section,
+  SectionTitle,
   TileGrid,
 } from '~components';
 import {ColumnChart} from '~components/charts/ColumnChart';
@@ -42,13 +43,10 @@ const TaxFigures = ({title, amounts}) => {
   );
 };
 
-export const TaxReport = ({report: {totals, rates}}) => {
+const InvoiceTax = ({report: {totals, rates}}) => {
   const {t} = useTranslation();
   const {chartColors} = useTheme();
 
-  if (rates.length === 0) {
-    return <EmptyState icon={Percent} message={t('reports.tax.empty')} />;
-  }
   return (
     <>
       <TileGrid>
@@ -87,6 +85,42 @@ export const TaxReport = ({report: {totals, rates}}) => {
       {rates.length > 1 && (
         <TaxFigures title={t('reports.tax.allRates')} amounts={totals} />
       )}
+    </>
+  );
+};
+
+const AdvanceTax = ({report: {advances, totalsWithAdvances}}) => {
+  const {t} = useTranslation();
+
+  return (
+    <>
+      <SectionTitle title={t('reports.tax.advances.title')} />
+      {advances.map(row => (
+        <TaxFigures
+          key={row.gstRate}
+          title={t('reports.tax.advances.atRate', {rate: row.gstRate})}
+          amounts={row}
+        />
+      ))}
+      <Footnote>{t('reports.tax.advances.definition')}</Footnote>
+      <TaxFigures
+        title={t('reports.tax.advances.total')}
+        amounts={totalsWithAdvances}
+      />
+    </>
+  );
+};
+
+export const TaxReport = ({report}) => {
+  const {t} = useTranslation();
+  const {rates, advances} = report;
+
+  return rates.length + advances.length === 0 ? (
+    <EmptyState icon={Percent} message={t('reports.tax.empty')} />
+  ) : (
+    <>
+      {rates.length > 0 && <InvoiceTax report={report} />}
+      {advances.length > 0 && <AdvanceTax report={report} />}
     </>
   );
 };

@@ -16,7 +16,7 @@ import {Footnote} from './Footnote';
 
 const PAGE_SIZE = 20;
 
-const ClientsSection = ({title, clients, total}) => {
+const ClientsSection = ({title, clients, total, range}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
@@ -34,7 +34,9 @@ const ClientsSection = ({title, clients, total}) => {
               amount: formatRupees(received),
             })}
             amount={tds}
-            onPress={() => navigation.navigate('Statement', {clientId: id})}
+            onPress={() =>
+              navigation.navigate('Statement', {clientId: id, range})
+            }
           />
         ))}
       {clients.length > rowCount && (
@@ -50,7 +52,7 @@ const ClientsSection = ({title, clients, total}) => {
   );
 };
 
-export const TdsReport = ({report: {totals, quarters, clients}}) => {
+export const TdsReport = ({report: {from, to, totals, quarters, clients}}) => {
   const {t} = useTranslation();
 
   if (quarters.length === 0) {
@@ -75,6 +77,7 @@ export const TdsReport = ({report: {totals, quarters, clients}}) => {
       <Footnote>{t('reports.tds.definition')}</Footnote>
       {quarters.map(({taxYear, quarter, tds, clients: quarterClients}) => (
         <ClientsSection
+          range={{from, to}}
           key={`${taxYear}:${quarter}`}
           title={t(`reports.tds.quarters.${quarter}`, {taxYear})}
           clients={quarterClients}
@@ -83,6 +86,7 @@ export const TdsReport = ({report: {totals, quarters, clients}}) => {
       ))}
       {quarters.length > 1 && clients.length > 1 && (
         <ClientsSection
+          range={{from, to}}
           title={t('reports.tds.wholePeriod')}
           clients={clients}
           total={totals.tds}

@@ -8,9 +8,9 @@ import {useTranslation} from '~context/TranslationContext';
 
 const CREDIT_NOTE_KINDS = ['credit_note', 'refund'];
 
-function getDestination({kind, recordId, documentId, invoiceNumbers}) {
-  if (invoiceNumbers.length > 1) {
-    return ['ReceiptPayments', {receiptId: recordId}];
+function getDestination({kind, receiptId, documentId}) {
+  if (receiptId) {
+    return ['Receipt', {id: receiptId}];
   }
   const screenName = CREDIT_NOTE_KINDS.includes(kind)
     ? 'CreditNote'
@@ -26,7 +26,13 @@ export const StatementRow = memo(({entry}) => {
     invoiceNumbers.length > 1
       ? t('receivables.invoiceCount', {count: invoiceNumbers.length})
       : invoiceNumbers[0];
-  const titleParts = [t(`statements.kinds.${kind}`), number ?? invoicesText];
+  const name = t(
+    `statements.kinds.${kind === 'payment' && number ? 'advance' : kind}`,
+  );
+  const titleParts = [
+    entry.isReversal ? t('statements.reversal', {name}) : name,
+    number ?? invoicesText,
+  ];
 
   return (
     <ListRow

@@ -6,11 +6,12 @@ import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
+import {ActionStrip} from '~components/content/ActionStrip';
 import {useTranslation} from '~context/TranslationContext';
 import {useShareDocument} from '~hooks/documents/useDocumentPdf';
+import {useEmailActions} from '~hooks/emails/useEmails';
 import {useSharePaymentLink} from '~hooks/paymentLinks/useSharePaymentLink';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';
-import {ActionStrip} from '../ActionStrip';
 
 /** Every way in which `document` can reach its client. */
 export const SharingActions = ({document}) => {
@@ -18,6 +19,7 @@ export const SharingActions = ({document}) => {
   const navigation = useNavigation();
   const shareDocument = useShareDocument();
   const sharePaymentLink = useSharePaymentLink(document);
+  const {emailDocument} = useEmailActions();
   const [isEmailOpen, setIsEmailOpen] = useState(false);
   const hasPdf = !document.isImported;
 
@@ -49,7 +51,11 @@ export const SharingActions = ({document}) => {
       {actions.some(Boolean) && <ActionStrip actions={actions} />}
       {isEmailOpen && (
         <EmailSheet
-          document={document}
+          attachment={{
+            type: document.type,
+            name: document.number,
+            sendEmail: fields => emailDocument(document.id, fields),
+          }}
           clientId={document.clientId}
           onClose={() => setIsEmailOpen(false)}
         />

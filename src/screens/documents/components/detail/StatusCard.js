@@ -1,8 +1,8 @@
 import {isPositive} from '@kaambahi/domain/money';
 import {AppText, Card} from '~components';
+import {HeadlineAmount} from '~components/content/HeadlineAmount';
 import {useTranslation} from '~context/TranslationContext';
 import {useDocumentStatus} from '~hooks/documents/useDocumentStatus';
-import {HeadlineAmount} from '../HeadlineAmount';
 import {Settlement} from './Settlement';
 import {SharingActions} from './SharingActions';
 

@@ -1,10 +1,10 @@
 import {getStateTaxLabel} from '@kaambahi/domain/gst/states';
 import {memo, useCallback, useEffect, useRef, useState} from 'react';
+import {StateField} from '~components/forms/StateField';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
 import {ClientField} from '~screens/clients/components/ClientField';
-import {StateField} from '~screens/clients/components/StateField';
 
 /** The place of supply follows the client until the user sets it. */
 export const RecipientFields = memo(({savedClientName, taxTreatment}) => {

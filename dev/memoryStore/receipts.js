@@ -1,0 +1,68 @@
+import {getReferenceDigits} from '@kaambahi/domain/ledger/references';
+import {matchesRange} from '@kaambahi/domain/listings/listing';
+import {receiptListing} from '@kaambahi/domain/listings/receipts';
+import _ from 'lodash';
+import {selectPage} from './table.js';
+
+const SHARE_FIELDS = ['id', 'invoiceId', 'amount', 'tds'];
+const STATE_FIELDS = [
+  'amount',
+  'receivedInr',
+  'chargesInr',
+  'unapplied',
+  'bankLineId',
+  'voidedAt',
+  'voidReason',
+  'voidDate',
+];
+
+export function createReceiptStores(getTable) {
+  const receipts = getTable('receipts');
+  const allocations = getTable('allocations');
+
+  const listShares = receiptId =>
+    _.sortBy(
+      allocations.list({receiptId, kind: 'payment', voidedAt: null}),
+      'id',
+    ).map(payment => ({
+      ..._.pick(payment, SHARE_FIELDS),
+      invoiceNumber: getTable('documents').find({id: payment.invoiceId}).number,
+    }));
+
+  const listReceipts = match =>
+    _.sortBy(receipts.list(match), 'id').map(receipt => ({
+      ...receipt,
+      clientName: getTable('clients').find({id: receipt.clientId}).name,
+      shares: listShares(receipt.id),
+    }));
+
+  const listSummaries = match =>
+    listReceipts(match).map(receipt => _.omit(receipt, 'voucher'));
+
+  const listStanding = match => listSummaries({...match, voidedAt: null});
+
+  return {
+    receipts: {
+      find: (orgId, id) => listReceipts({orgId, id})[0] ?? null,
+      list: (orgId, filter) =>
+        selectPage(receiptListing, listSummaries({orgId}), filter),
+      listStandingByDigits: (orgId, clientId, digits) =>
+        listStanding({orgId, clientId}).filter(
+          ({reference}) => getReferenceDigits(reference) === digits,
+        ),
+      listStandingByBankLines: (orgId, bankLineIds) =>
+        bankLineIds.flatMap(bankLineId => listStanding({orgId, bankLineId})),
+      listForMatching: (orgId, {clientId, from, to, referenceDigits}) =>
+        _.sortBy(listStanding(_.pickBy({orgId, clientId})), 'date').filter(
+          ({bankLineId, date, reference}) =>
+            (!bankLineId && matchesRange(date, from, to)) ||
+            referenceDigits.includes(getReferenceDigits(reference)),
+        ),
+      // Returns more than the range needs, which its callers allow.
+      listAdvances: orgId => _.filter(receipts.list({orgId}), 'returnDate'),
+      insert: receipts.insert,
+      updateState: receipt =>
+        receipts.update({id: receipt.id}, _.pick(receipt, STATE_FIELDS)),
+    },
+  };
+}

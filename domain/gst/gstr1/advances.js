@@ -1,0 +1,70 @@
+import _ from 'lodash';
+import {isStanding} from '../../ledger/allocations.js';
+import {matchesRange} from '../../listings/listing.js';
+import {
+  isVoucherCancelled,
+  listAdvanceEvents,
+  placeAdvanceEvent,
+} from '../advanceEvents.js';
+import {sumNetRows} from './amounts.js';
+
+const ROW_FIELDS = ['placeOfSupply', 'taxTreatment', 'gstRate'];
+
+const isInPeriod = (date, {from, to}) =>
+  date !== null && matchesRange(date, from, to);
+
+/** Returns the sums `at` and `txpd`, and the `reclaimable` events that the accountant must settle. */
+export function buildAdvanceSections(advances, period) {
+  const {
+    at = [],
+    txpd = [],
+    reclaimable = [],
+  } = _.groupBy(
+    advances
+      .flatMap(listAdvanceEvents)
+      .filter(({date}) => isInPeriod(date, period))
+      .map(event => placeAdvanceEvent(event, period.from)),
+    'section',
+  );
+  return {
+    at: sumNetRows(at, ROW_FIELDS),
+    txpd: sumNetRows(txpd, ROW_FIELDS),
+    reclaimable,
+  };
+}
+
+/** Lists the period's receipt and refund vouchers as `{type, number, status}`. */
+export function listVouchers(advances, period) {
+  const toVouchers = (records, type, isCancelled) =>
+    records
+      .filter(
+        ({voucherNumber, returnDate}) =>
+          voucherNumber && isInPeriod(returnDate, period),
+      )
+      .map(record => ({
+        type,
+        number: record.voucherNumber,
+        status: isCancelled(record) ? 'cancelled' : 'issued',
+      }));
+  return [
+    ...toVouchers(advances, 'receipt_voucher', isVoucherCancelled),
+    ...toVouchers(
+      _.flatMap(advances, 'allocations'),
+      'refund_voucher',
+      refund => !isStanding(refund),
+    ),
+  ];
+}
+
+/** Counts every voucher, use and void that has touched the period. */
+export function countAdvanceChanges(advances, period) {
+  const dates = advances.flatMap(advance => [
+    advance.returnDate,
+    isVoucherCancelled(advance) ? advance.returnDate : advance.voidDate,
+    ..._.filter(advance.allocations, 'advanceUse').flatMap(use => [
+      use.returnDate,
+      use.voidReturnDate,
+    ]),
+  ]);
+  return dates.filter(date => isInPeriod(date, period)).length;
+}

@@ -1,0 +1,75 @@
+import _ from 'lodash';
+import {formatDate} from '../dateFormats.js';
+import {
+  addMoney,
+  formatRupees,
+  isGreater,
+  isPositive,
+  sumMoneyBy,
+} from '../money.js';
+import {Refusal} from '../refusals/index.js';
+import {removeSeparators} from '../text.js';
+
+const MIN_DIGIT_COUNT = 6;
+// What people type in front of the reference itself.
+const LEADING_LABELS =
+  /^(UTR|NEFT|RTGS|IMPS|UPI|TXN|REF|CHEQUE|CHQ|NO|[.:#/])+/;
+
+/** Ignores case, spaces, hyphens and a label, which vary with who typed the reference. */
+export const normaliseReference = reference =>
+  removeSeparators(reference ?? '')
+    .toUpperCase()
+    .replace(LEADING_LABELS, '');
+
+export const getReferenceDigits = reference =>
+  (reference ?? '').replace(/\D/g, '');
+
+/** A shorter reference, such as "cash" or "part 2", may be used again. */
+export const mayIdentifyTransfer = reference =>
+  getReferenceDigits(reference).length >= MIN_DIGIT_COUNT;
+
+export const isSameReference = (left, right) =>
+  Boolean(left && right) &&
+  normaliseReference(left) === normaliseReference(right);
+
+export const filterByReference = (records, reference) =>
+  records.filter(record => isSameReference(record.reference, reference));
+
+const hasKnownTotal = ({isWhole, bankLineId}) => isWhole || bankLineId !== null;
+
+/**
+ * Checks that `transfer` can be another part of `receipts`, which are its client's
+ * standing ones with the same reference.
+ */
+export function assertAnotherPart({amount, allocations}, receipts) {
+  const repeatedShare = _.flatMap(receipts, 'shares').find(({invoiceId}) =>
+    _.some(allocations, {invoiceId}),
+  );
+  if (repeatedShare) {
+    throw new Refusal('payment_reference_recorded', {
+      amount: formatRupees(repeatedShare.amount),
+      number: repeatedShare.invoiceNumber,
+    });
+  }
+
+  const whole = _.maxBy(receipts.filter(hasKnownTotal), receipt =>
+    Number(receipt.originalAmount),
+  );
+  // A share that was voided leaves room to record it again.
+  const total = addMoney(sumMoneyBy(receipts, 'amount'), amount);
+  if (whole && isGreater(total, whole.originalAmount)) {
+    throw buildRecordedRefusal(whole);
+  }
+}
+
+/** Its `receiptId` lets the app open the receipt, to apply what is left of it. */
+export const buildRecordedRefusal = ({id, amount, date, unapplied}) =>
+  new Refusal(
+    isPositive(unapplied) ? 'transfer_partly_applied' : 'transfer_recorded',
+    {
+      receiptId: id,
+      amount: formatRupees(amount),
+      date: formatDate(date),
+      unapplied: formatRupees(unapplied),
+    },
+  );

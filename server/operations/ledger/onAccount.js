@@ -1,0 +1,120 @@
+import {assertWithinBalance} from '@kaambahi/domain/documents/balance';
+import {assertDatedSince} from '@kaambahi/domain/ledger/allocations';
+import {
+  getEarliestUseDate,
+  planAccountUses,
+  planApplication,
+  planRefund,
+} from '@kaambahi/domain/ledger/onAccount';
+import {assertPaymentFits} from '@kaambahi/domain/ledger/payments';
+import {deductFromReceipt} from '@kaambahi/domain/ledger/receipts';
+import {assertTdsWithinTaxable} from '@kaambahi/domain/ledger/tds';
+import {ZERO} from '@kaambahi/domain/money';
+import {assertPayable} from '@kaambahi/domain/paymentLinks';
+import {Refusal} from '@kaambahi/domain/refusals/index';
+import _ from 'lodash';
+import {getDocument} from '../documents/reading.js';
+import {findFirstOpenDate} from '../gstReturns/periods.js';
+import {applyCredit} from './adjustments.js';
+import {lockDocumentLedger, lockInvoice, lockLedgerRecord} from './locks.js';
+import {
+  buildAllocationRecord,
+  postAllocation,
+  publishLedgerChange,
+  recordAllocationHistory,
+} from './posting.js';
+import {getAdjustment, getPayment, getReceipt} from './reading.js';
+import {takeVoucherNumber} from './vouchers.js';
+
+const listUses = ({items, refunds}) => [...items, ...refunds];
+
+const findReturnDate = (context, receipt, date) =>
+  findFirstOpenDate(
+    context,
+    getEarliestUseDate(receipt, listUses(receipt), date),
+  );
+
+/** Settles an invoice from a receipt's unapplied money. `amount` includes an advance's TDS. */
+export async function applyReceipt(context, {receiptId, ...fields}) {
+  const receipt = await lockLedgerRecord(context, getReceipt, receiptId);
+  const invoice = await lockInvoice(context, fields.invoiceId);
+  if (invoice.clientId !== receipt.clientId) {
+    throw new Refusal('invoice_of_other_client');
+  }
+  const payment = buildAllocationRecord(context, {
+    ...fields,
+    ..._.pick(receipt, ['clientId', 'date', 'method', 'reference']),
+    ...planApplication(receipt, listUses(receipt), fields),
+    kind: 'payment',
+    receiptId,
+    returnDate: await findReturnDate(context, receipt, invoice.date),
+  });
+  assertWithinBalance(invoice, fields.amount);
+  assertTdsWithinTaxable(invoice, payment.advanceUse?.tds ?? ZERO, 'amount');
+  assertPaymentFits(invoice, payment);
+
+  await context.store.receipts.updateState(deductFromReceipt(receipt, payment));
+  await postAllocation(context, invoice, payment);
+  await recordAllocationHistory(context, payment, 'applied');
+  publishLedgerChange(context);
+  return getPayment(context, payment);
+}
+
+const takeRefundNumber = async (context, date) =>
+  takeVoucherNumber(
+    context,
+    await context.store.organisations.find(context.orgId),
+    {type: 'refund_voucher', date},
+  );
+
+export async function refundReceipt(context, {receiptId, ...fields}) {
+  const {store, today} = context;
+  const receipt = await lockLedgerRecord(context, getReceipt, receiptId);
+  const plan = planRefund(receipt, listUses(receipt), fields.amount);
+  const date = fields.date ?? today;
+  assertDatedSince(receipt, date, today);
+  const refund = buildAllocationRecord(context, {
+    ...fields,
+    ...plan,
+    kind: 'refund',
+    clientId: receipt.clientId,
+    receiptId,
+    date,
+    returnDate: await findReturnDate(context, receipt, date),
+    voucherNumber: plan.advanceUse && (await takeRefundNumber(context, date)),
+  });
+
+  await store.receipts.updateState(deductFromReceipt(receipt, refund));
+  await store.allocations.insertMany([refund]);
+  await recordAllocationHistory(context, refund, 'recorded');
+  publishLedgerChange(context);
+  return getAdjustment(context, refund);
+}
+
+/** Settles as much of an invoice as the client's credit, and then their money, covers. Oldest go first. */
+export async function applyAccountCredit(context, {id: invoiceId}) {
+  const {store, orgId, today} = context;
+  await lockDocumentLedger(context, invoiceId, 'invoice');
+  const invoice = await store.documents.findSummary(orgId, invoiceId);
+  assertPayable(invoice);
+  const {clientId} = invoice;
+  const notes = await store.documents.list(
+    orgId,
+    {clientId, hasUnusedCredit: true},
+    today,
+  );
+  const receipts = await store.receipts.list(orgId, {
+    clientId,
+    unapplied: true,
+  });
+  const uses = planAccountUses(invoice, {notes, receipts});
+  if (uses.length === 0) {
+    throw new Refusal('nothing_to_apply');
+  }
+
+  for (const use of uses) {
+    const applySource = use.creditNoteId ? applyCredit : applyReceipt;
+    await applySource(context, {...use, invoiceId, tds: ZERO});
+  }
+  return getDocument(context, {id: invoiceId});
+}

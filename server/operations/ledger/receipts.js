@@ -1,0 +1,146 @@
+import {
+  assertAllocationsFit,
+  assertNotFutureDated,
+} from '@kaambahi/domain/ledger/payments';
+import {
+  assertTransferExplained,
+  completeReceipt,
+} from '@kaambahi/domain/ledger/receipts';
+import {sumMoneyBy} from '@kaambahi/domain/money';
+import _ from 'lodash';
+import {matchBankLine} from '../bankLines/status.js';
+import {recordHistory} from '../history.js';
+import {settleMatchingReports} from '../paymentLinks/reports.js';
+import {buildRecord, createId, requireRecord} from '../records.js';
+import {lockInvoices, lockLedger} from './locks.js';
+import {
+  buildAllocationRecord,
+  postAllocation,
+  postOwnCredits,
+  publishLedgerChange,
+  recordAllocationHistory,
+} from './posting.js';
+import {getReceipt} from './reading.js';
+import {assertTransferUnrecorded} from './references.js';
+import {postReceiptVoid} from './voids.js';
+import {issueReceiptVoucher} from './vouchers.js';
+
+const CORRECTION_REASON = 'Corrected';
+
+const RECEIPT_FIELDS = [
+  'id',
+  'clientId',
+  'date',
+  'method',
+  'reference',
+  'amount',
+  'allocations',
+  'isWhole',
+  'bankLineId',
+  'replacesId',
+];
+
+/** The first payment takes the receipt's id, so the id that a form made names both. */
+const buildPayments = (context, receipt, {allocations, link}) =>
+  allocations.map((allocation, index) =>
+    buildAllocationRecord(context, {
+      ..._.pick(receipt, ['clientId', 'date', 'method', 'reference']),
+      ..._.pick(allocation, ['invoiceId', 'amount', 'tds']),
+      id: index === 0 ? receipt.id : createId(),
+      kind: 'payment',
+      receiptId: receipt.id,
+      gatewayLinkId: link?.invoiceId === allocation.invoiceId ? link.id : null,
+    }),
+  );
+
+/**
+ * The one way in which money enters the ledger. The caller holds the ledger's lock, and has
+ * checked the transfer's reference and its allocations. Returns `{receipt, payments}`.
+ */
+export async function postTransfer(
+  context,
+  transfer,
+  {organisation, invoicesById},
+) {
+  assertNotFutureDated(transfer, context.today);
+  assertTransferExplained(transfer);
+  const receipt = buildRecord(
+    context,
+    completeReceipt({
+      ..._.pick(transfer, RECEIPT_FIELDS),
+      ...(transfer.onAccount?.kind === 'advance' &&
+        (await issueReceiptVoucher(context, organisation, transfer))),
+    }),
+  );
+  await context.store.receipts.insert(receipt);
+  if (transfer.onAccount) {
+    await recordHistory(
+      context,
+      receipt.id,
+      `${transfer.onAccount.kind}_recorded`,
+      {amount: receipt.unapplied},
+    );
+  }
+
+  const payments = buildPayments(context, receipt, transfer);
+  for (const payment of payments) {
+    await postAllocation(context, invoicesById[payment.invoiceId], payment);
+    await recordAllocationHistory(context, payment, 'recorded');
+  }
+  await settleMatchingReports(context, transfer, {
+    ...receipt,
+    shares: payments,
+  });
+  publishLedgerChange(context);
+  return {receipt, payments};
+}
+
+/** Locks and checks the transfer's invoices, then posts it. The caller holds the ledger's lock. */
+export async function allocateTransfer(context, organisation, transfer) {
+  const invoicesById = await lockInvoices(context, transfer.allocations);
+  assertAllocationsFit(transfer, invoicesById);
+  if (transfer.allocations.length === 0) {
+    requireRecord(
+      await context.store.clients.find(context.orgId, transfer.clientId),
+      'unknown_client',
+    );
+  }
+  return postTransfer(context, transfer, {organisation, invoicesById});
+}
+
+/** Voids the receipt that `transfer` corrects, and returns it as it stood. Call `postOwnCredits` last. */
+export async function voidReplacedReceipt(context, transfer) {
+  const replaced = await getReceipt(context, {id: transfer.replacesId});
+  requireRecord(replaced.clientId === transfer.clientId);
+  await lockInvoices(context, [...replaced.shares, ...transfer.allocations]);
+  await postReceiptVoid(context, replaced, CORRECTION_REASON);
+  return replaced;
+}
+
+export async function recordReceipt(context, fields) {
+  const transfer = {
+    ...fields,
+    amount: fields.amount ?? sumMoneyBy(fields.allocations, 'amount'),
+    isWhole: true,
+  };
+  const organisation = await lockLedger(context, transfer.clientId);
+  const replaced =
+    transfer.replacesId && (await voidReplacedReceipt(context, transfer));
+  const bankLineId = replaced?.bankLineId ?? null;
+  if (bankLineId) {
+    // The deposit bounds the corrected amount.
+    await matchBankLine(context, bankLineId, transfer);
+  } else {
+    await assertTransferUnrecorded(context, transfer);
+  }
+
+  const {receipt, payments} = await allocateTransfer(context, organisation, {
+    ...transfer,
+    bankLineId,
+  });
+  await postOwnCredits(context, replaced?.shares);
+  const saved = await getReceipt(context, receipt);
+  const itemsById = _.keyBy(saved.items, 'id');
+  // In the order of the request's allocations.
+  return {...saved, items: payments.map(({id}) => itemsById[id])};
+}

@@ -1,0 +1,107 @@
+import {findClientIdArray} from './clients.js';
+import {toContainsPattern, toRow} from './database.js';
+
+const STATE_COLUMNS = `amount, received_inr, charges_inr, unapplied, bank_line_id, voided_at,
+  void_reason, void_date`;
+const SUMMARY_COLUMNS = `id, org_id, client_id, date, method, reference, currency, original_amount,
+  tds, is_whole, replaces_id, voucher_number, return_date, ${STATE_COLUMNS}`;
+const COLUMNS = `${SUMMARY_COLUMNS}, voucher`;
+
+// `shares` are a receipt's standing payments.
+const DERIVED_COLUMNS = `
+  (SELECT name FROM clients WHERE id = r.client_id) AS client_name,
+  (SELECT coalesce(json_agg(json_build_object('id', a.id, 'invoiceId', a.invoice_id,
+     'invoiceNumber', (SELECT number FROM documents WHERE id = a.invoice_id),
+     'amount', a.amount::text, 'tds', a.tds::text) ORDER BY a.id), '[]')
+   FROM allocations a
+   WHERE a.receipt_id = r.id AND a.kind = 'payment' AND a.voided_at IS NULL) AS shares`;
+
+const SELECT_SUMMARIES = `SELECT ${SUMMARY_COLUMNS}, ${DERIVED_COLUMNS} FROM receipts r WHERE org_id = $1`;
+const SELECT_STANDING = `${SELECT_SUMMARIES} AND voided_at IS NULL`;
+// The expression of the index receipts_by_reference.
+const REFERENCE_DIGITS = "regexp_replace(reference, '[^0-9]', '', 'g')";
+
+const LIST_RECEIPTS = `${SELECT_SUMMARIES}
+    AND ($2::uuid IS NULL OR client_id = $2)
+    AND ($3::boolean IS NULL OR (unapplied > 0) = $3)
+    AND ($4::boolean IS NULL OR (voucher_number IS NOT NULL) = $4)
+    AND ($5::date IS NULL OR date >= $5)
+    AND ($6::date IS NULL OR date <= $6)
+    AND ($7::text IS NULL OR search_text LIKE lower($7) OR client_id = ANY($8)
+      OR id IN (SELECT receipt_id FROM allocations
+                WHERE search_text LIKE lower($7) AND kind = 'payment' AND voided_at IS NULL))
+    AND ($9::date IS NULL OR (date, id) < ($9, $10))
+  ORDER BY date DESC, id DESC LIMIT $11`;
+
+export const createReceiptStore = db => ({
+  find: (orgId, id) =>
+    db.queryRow(
+      `SELECT ${COLUMNS}, ${DERIVED_COLUMNS} FROM receipts r WHERE org_id = $1 AND id = $2`,
+      [orgId, id],
+    ),
+
+  /** This and the other lists leave out `voucher`. */
+  list: async (orgId, filter) =>
+    db.queryRows(LIST_RECEIPTS, [
+      orgId,
+      filter.clientId,
+      filter.unapplied,
+      filter.advance,
+      filter.from,
+      filter.to,
+      toContainsPattern(filter.q),
+      await findClientIdArray(db, orgId, filter.q),
+      filter.after?.date,
+      filter.after?.id,
+      filter.limit,
+    ]),
+
+  listStandingByDigits: (orgId, clientId, referenceDigits) =>
+    db.queryPreparedRows(
+      `${SELECT_STANDING} AND client_id = $2 AND ${REFERENCE_DIGITS} = $3 ORDER BY id`,
+      [orgId, clientId, referenceDigits],
+    ),
+
+  listStandingByBankLines: (orgId, bankLineIds) =>
+    db.queryRows(`${SELECT_STANDING} AND bank_line_id = ANY($2) ORDER BY id`, [
+      orgId,
+      bankLineIds,
+    ]),
+
+  /** Lists those in the range that have no bank line, and any with one of `referenceDigits`. */
+  listForMatching: (orgId, {clientId, from, to, referenceDigits}) =>
+    db.queryRows(
+      `${SELECT_STANDING}
+         AND ($2::uuid IS NULL OR client_id = $2)
+         AND (bank_line_id IS NULL AND date BETWEEN $3 AND $4 OR ${REFERENCE_DIGITS} = ANY($5))
+       ORDER BY date, id`,
+      [orgId, clientId, from, to, referenceDigits],
+    ),
+
+  /** Lists the advances that were received, used, unapplied or voided in the range's returns. */
+  listAdvances: (orgId, {from, to}) =>
+    db.queryRows(
+      `SELECT ${COLUMNS} FROM receipts
+       WHERE org_id = $1 AND return_date <= $3
+         AND (return_date >= $2 OR void_date BETWEEN $2 AND $3 OR id IN (
+           SELECT receipt_id FROM allocations
+           WHERE org_id = $1 AND return_date <= $3 AND coalesce(void_return_date, return_date) >= $2))
+       ORDER BY id`,
+      [orgId, from, to],
+    ),
+
+  insert: receipt =>
+    db.send(
+      `INSERT INTO receipts (${COLUMNS})
+       SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::receipts, $1)`,
+      [toRow(receipt)],
+    ),
+
+  updateState: receipt =>
+    db.send(
+      `UPDATE receipts
+       SET (${STATE_COLUMNS}) = (SELECT ${STATE_COLUMNS} FROM jsonb_populate_record(NULL::receipts, $3))
+       WHERE org_id = $1 AND id = $2`,
+      [receipt.orgId, receipt.id, toRow(receipt)],
+    ),
+});

@@ -1,0 +1,19 @@
+import {
+  downloadReceiptPdf,
+  receiptActions,
+  receipts,
+} from '~redux/slices/receiptsSlice';
+import {useActions} from '../data/useActions';
+import {useRecord} from '../data/useRecord';
+import {useRecordList} from '../data/useRecordList';
+import {useShareDownload} from '../useShareDownload';
+
+export const useReceiptList = filter => useRecordList(receipts, filter);
+
+/** A receipt that was cached from a list has no `items`, `refunds` or `voucher` until it loads. */
+export const useReceipt = id => useRecord(receipts, id);
+
+export const useReceiptActions = () => useActions(receiptActions);
+
+/** Returns `shareReceipt(receipt, refund?)`. */
+export const useShareReceipt = () => useShareDownload(downloadReceiptPdf);

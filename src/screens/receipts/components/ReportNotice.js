@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {isReportedNear} from '@kaambahi/domain/bank/lines';
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {isStanding} from '@kaambahi/domain/ledger/allocations';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {Notice} from '~components';
+import {useTranslation} from '~context/TranslationContext';
+import {useInvoicePayments} from '~hooks/payments/usePayments';
+
+/** Says what to check before confirming a client's report. */
+export const ReportNotice = ({report}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {
+    invoiceId,
+    invoiceNumber: number,
+    invoiceBalance,
+    replacementId,
+  } = report;
+  // Its reference may be mistyped, in which case nothing else connects the two.
+  const similarPayment = useInvoicePayments(invoiceId).find(
+    payment =>
+      isStanding(payment) &&
+      payment.amount === report.amount &&
+      isReportedNear(payment, report),
+  );
+
+  if (replacementId) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('paymentLinks.review.replaced', {number})}
+        action={{
+          label: t('paymentLinks.review.openReplacement'),
+          onPress: () => navigation.replace('Invoice', {id: replacementId}),
+        }}
+      />
+    );
+  }
+  if (similarPayment) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('paymentLinks.review.similar', {
+          number,
+          amount: formatRupees(similarPayment.amount),
+          date: formatDate(similarPayment.date),
+        })}
+      />
+    );
+  }
+  return isPositive(invoiceBalance) ? (
+    <Notice
+      message={t('paymentLinks.review.advice', {
+        number,
+        balance: formatRupees(invoiceBalance),
+      })}
+    />
+  ) : (
+    <Notice
+      tone="warning"
+      message={t('paymentLinks.review.noBalance', {number})}
+    />
+  );
+};

@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import _ from 'lodash';
+import {
+  assertWithinDeposit,
+  getLineReference,
+} from '@kaambahi/domain/bank/lines';
+import {subtractMoney} from '@kaambahi/domain/money';
+import {useBankLineActions} from '~hooks/bankLines/useBankLines';
+import {usePaymentLinkActions} from '~hooks/paymentLinks/usePaymentLinks';
+import {useReceiptActions} from '~hooks/receipts/useReceipts';
+
+/**
+ * Returns what differs between money that is typed, read from a deposit `line` or
+ * reported by the client: `{kind, values, invoiceId?, saveTransfer(transfer)}`.
+ */
+export function useTransferOrigin({line, report}) {
+  const {recordReceipt} = useReceiptActions();
+  const {confirmLine} = useBankLineActions();
+  const {confirmReport} = usePaymentLinkActions();
+  // As opened, so that a retry after a lost response repeats the same request.
+  const [depositAmount] = useState(line?.unmatchedAmount);
+
+  function confirmDeposit({amount, ...transfer}) {
+    assertWithinDeposit(depositAmount, amount);
+    return confirmLine(line.id, {
+      ..._.omit(transfer, ['date', 'method']),
+      remainder: subtractMoney(depositAmount, amount),
+    });
+  }
+
+  if (line) {
+    return {
+      kind: 'deposit',
+      values: {
+        amount: depositAmount,
+        date: line.date,
+        reference: getLineReference(line),
+      },
+      saveTransfer: confirmDeposit,
+    };
+  }
+  if (report) {
+    return {
+      kind: 'report',
+      values: _.pick(report, ['amount', 'date', 'reference']),
+      invoiceId: report.invoiceId,
+      saveTransfer: transfer =>
+        confirmReport(
+          report.id,
+          _.omit(transfer, ['clientId', 'method', 'replacesId']),
+        ),
+    };
+  }
+  return {kind: 'typed', values: {}, saveTransfer: recordReceipt};
+}
