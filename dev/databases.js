@@ -5,29 +5,36 @@ export const DATABASE_URL =
   process.env.DATABASE_URL ||
   'postgres://postgres:postgres@localhost:5432/kaambahi_dev';
 
-function getDatabaseUrl(name) {
+export function getDatabaseUrl(name) {
   const url = new URL(DATABASE_URL);
   url.pathname = name;
   return url.href;
 }
 
-async function runMaintenanceQuery(text, values) {
+/** Runs `work` with a client of the `postgres` database on the server at DATABASE_URL. */
+export async function runMaintenanceSession(work) {
   const client = new pg.Client({
     connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,
   });
   await client.connect();
   try {
-    return await client.query(text, values);
+    return await work(client);
   } finally {
     await client.end();
   }
 }
 
-const createDatabase = name =>
+const runMaintenanceQuery = (text, values) =>
+  runMaintenanceSession(client => client.query(text, values));
+
+export const createDatabase = (name, templateName = 'template0') =>
   runMaintenanceQuery(
-    `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`,
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${templateName}`,
   );
+
+export const dropDatabase = name =>
+  runMaintenanceQuery(`DROP DATABASE ${name} WITH (FORCE)`);
 
 export async function createDevDatabaseIfMissing() {
   const name = decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1));
@@ -40,12 +47,9 @@ export async function createDevDatabaseIfMissing() {
   }
 }
 
-/** Creates an empty database on the server at DATABASE_URL. */
-export async function createTemporaryDatabase() {
+/** Creates a database on the server at DATABASE_URL: a copy of `templateName`, or else an empty one. */
+export async function createTemporaryDatabase(templateName) {
   const name = `kaambahi_temp_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
-  return {
-    url: getDatabaseUrl(name),
-    drop: () => runMaintenanceQuery(`DROP DATABASE ${name} WITH (FORCE)`),
-  };
+  await createDatabase(name, templateName);
+  return {url: getDatabaseUrl(name), drop: () => dropDatabase(name)};
 }

@@ -2,6 +2,10 @@ import {fileURLToPath} from 'node:url';
 import {runner} from 'node-pg-migrate';
 import {CONNECTION_TIMEOUT_MS} from './pool.js';
 
+export const MIGRATION_DIRECTORY = fileURLToPath(
+  new URL('../migrations', import.meta.url),
+);
+
 /** Applies pending migrations: all of them, or only the first `count`. */
 export const migrateDatabase = (databaseUrl, logger, count = Infinity) =>
   runner({
@@ -10,7 +14,7 @@ export const migrateDatabase = (databaseUrl, logger, count = Infinity) =>
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     },
     count,
-    dir: fileURLToPath(new URL('../migrations', import.meta.url)),
+    dir: MIGRATION_DIRECTORY,
     direction: 'up',
     migrationsTable: 'migrations',
     singleTransaction: true,

@@ -1,10 +1,10 @@
 import pino from 'pino';
-import {createTemporaryDatabase} from '../../dev/databases.js';
 import {createMailbox} from '../../dev/mailbox.js';
 import {createMemoryParts} from '../../dev/memoryParts.js';
 import {createPostgresParts} from '../../server/postgresParts.js';
 import {createRuntime} from '../../server/runtime.js';
 import {createApiClient} from './apiClient.js';
+import {createMigratedDatabase} from './templateDatabase.js';
 
 export const TODAY = '2027-01-07';
 export const START_TIME = `${TODAY}T06:30:00.000Z`;
@@ -26,7 +26,7 @@ export async function startTestServer({
 } = {}) {
   const logger = overrides.logger ?? pino({level: 'error'});
   const database =
-    storeKind === 'postgres' ? await createTemporaryDatabase() : null;
+    storeKind === 'postgres' ? await createMigratedDatabase() : null;
   const runtime = await createRuntime({
     ...(database
       ? await createPostgresParts(database.url, logger)
