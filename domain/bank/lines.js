@@ -18,9 +18,10 @@ import {Refusal} from '../refusals/index.js';
 import {
   countDaysApart,
   findUtr,
-  getPayerKey,
+  removeParty,
   sharesReference,
 } from './narration.js';
+import {getPayerKey} from './payerKeys.js';
 
 /** A receipt dated further from a deposit is considered only if it has its reference. */
 export const MAX_RECORDING_GAP_DAYS = 45;
@@ -50,7 +51,7 @@ export function addMatchedAmount(line, {clientId, amount}) {
     status: isPositive(unmatchedAmount) ? 'open' : 'confirmed',
     unmatchedAmount,
     clientId,
-    payerKey: getPayerKey(line.narration),
+    payerKey: getPayerKey(line),
   };
 }
 
@@ -80,7 +81,8 @@ export function calculateNewAmount(line, receipts, confirmation) {
   return subtractMoney(line.unmatchedAmount, otherAmount);
 }
 
-export const getLineReference = line => findUtr(line) ?? line.reference;
+export const getLineReference = line =>
+  findUtr(line) ?? removeParty(line.reference);
 
 /** A user who types another reference says that the one read from the line is not the transfer's. */
 export const applyTypedReference = (line, {reference}) =>

@@ -4,20 +4,17 @@ import {countDaysBetween} from '../calendar.js';
 const MAX_PHRASE_TOKEN_COUNT = 6;
 const MAX_REFERENCE_AGE_DAYS = 10;
 const CHEQUE_NUMBER_LENGTH = 6;
-const MIN_PAYER_KEY_LENGTH = 4;
 
 // NEFT has 16 characters, RTGS 22, and IMPS and UPI 12 digits.
-const UTR = /\b(?=[A-Z\d]*\d{6})([A-Z][A-Z\d]{15,21}|\d{12})\b(?!@)/;
+const UTR = /\b(?=[A-Z\d]*\d{6})([A-Z][A-Z\d]{15,21}|\d{12})\b(?!@)/g;
+const UTR_CHANNELS = [
+  {name: /\b(NEFT|RTGS)/i, utrShape: /^[A-Z]/},
+  {name: /\b(UPI|IMPS)\b/i, utrShape: /^\d/},
+];
+const PARTY_CLAUSE = /\bTRANSFER (FROM|TO) \d+[^/]*\/?/i;
 const FINANCIAL_YEAR = /(20)?\d\d-\d\d[/-]/g;
 const SERIAL_LIST =
   /\b(?:INVOICE|INV|BILL)S?\W{0,3}(?:NOS?\W{0,3})?(?:\d{1,6}\b(?:[ ,&+]|AND){0,5})+/g;
-const BANKING_WORDS = new Set(
-  `ACH ADVANCE AND ATTN BILL BILLS BY CASH CHEQUE CHQ CLEARING CLG CMS CR CREDIT CTS DEP DEPOSIT
-   FEE FEES FOR FROM FT FUND FUNDS IFT IMPS INB INF INFT INV INVOICE INWARD MICR MMT NACH NEFT NO
-   PART PAY PAYMENT PMT REF RETAINER RTGS TO TPT TRANSFER TRF UPI UTR VENDOR`.split(
-    /\s+/,
-  ),
-);
 
 /** Splits `text` into upper-case runs of letters and runs of digits. */
 export const splitTokens = text =>
@@ -26,15 +23,35 @@ export const splitTokens = text =>
 /** Drops case and punctuation, which banks change freely. */
 export const toKey = text => splitTokens(text).join('');
 
-/** Returns the transfer's unique transaction reference (UTR), or null. */
-export const findUtr = ({narration = '', reference}) =>
-  UTR.exec(
-    `${reference?.replace(/^0+(?=.{12})/, '')} ${narration}`.toUpperCase(),
-  )?.[0] ?? null;
+/** SBI's reference column also has the payer's account and name, which recur in every transfer. */
+export const removeParty = reference =>
+  reference?.replace(PARTY_CLAUSE, '').trim() || null;
+
+const listUtrs = text => text.toUpperCase().match(UTR) ?? [];
+
+/**
+ * Returns the transfer's unique transaction reference (UTR), or null. Where the two fields
+ * disagree, the narration has the payer's number and the reference the bank's own.
+ */
+export function findUtr({narration = '', reference}) {
+  const [referenced] = listUtrs(reference?.replace(/^0+(?=.{12})/, '') ?? '');
+  const narrated = listUtrs(narration);
+  if (narrated.includes(referenced)) {
+    return referenced;
+  }
+  const channel = UTR_CHANNELS.find(({name}) => name.test(narration));
+  return (
+    narrated.find(utr => channel?.utrShape.test(utr)) ??
+    referenced ??
+    narrated[0] ??
+    null
+  );
+}
 
 /** Returns the keys of all short runs of tokens, among which a number or reference is looked up. */
-export function listPhrases({narration, reference}) {
-  const tokens = splitTokens(`${narration} ${reference ?? ''}`);
+export function listPhrases(line) {
+  const reference = removeParty(line.reference);
+  const tokens = splitTokens(`${line.narration} ${reference ?? ''}`);
   const phrases = tokens.flatMap((token, start) =>
     _.times(MAX_PHRASE_TOKEN_COUNT, offset =>
       tokens.slice(start, start + offset + 1).join(''),
@@ -70,17 +87,6 @@ export const listInvoiceSerials = narration =>
     narration.toUpperCase().replace(FINANCIAL_YEAR, '').match(SERIAL_LIST),
     text => text.match(/\d+/g).map(Number),
   );
-
-/** Returns the first name-like field of `narration`, which recurs in the payer's later deposits. */
-export function getPayerKey(narration) {
-  const isNameWord = word => !/\d/.test(word) && !BANKING_WORDS.has(word);
-  const keys = narration
-    .toUpperCase()
-    .split(/[-/*:]|@\w*/)
-    .filter(field => !/\bBANK\b/.test(field))
-    .map(field => toKey(field.split(/[ .,]/).filter(isNameWord).join('')));
-  return keys.find(key => key.length >= MIN_PAYER_KEY_LENGTH) ?? null;
-}
 
 export function inferPaymentMethod(narration) {
   if (/\bUPI\b/i.test(narration)) {

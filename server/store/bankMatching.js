@@ -16,10 +16,13 @@ export const createBankMatchingQueries = db => ({
       [orgId],
     ),
 
+  /** A key that a migration emptied comes with the texts to derive it from. */
   listPayers: orgId =>
     db.queryRows(
-      `SELECT DISTINCT payer_key, client_id FROM bank_lines
-       WHERE org_id = $1 AND payer_key IS NOT NULL ORDER BY client_id`,
+      `SELECT DISTINCT payer_key, client_id,
+         CASE WHEN payer_key = '' THEN narration END AS narration,
+         CASE WHEN payer_key = '' THEN reference END AS reference
+       FROM bank_lines WHERE org_id = $1 AND payer_key IS NOT NULL ORDER BY client_id`,
       [orgId],
     ),
 });

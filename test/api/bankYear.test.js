@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import _ from 'lodash';
-import {gradeYear} from '../support/bankYear/gradeYear.js';
+import {gradeSecondHalf, gradeYear} from '../support/bankYear/gradeYear.js';
 
 const {payments, unrelated} = await gradeYear(1);
 
@@ -9,6 +9,15 @@ describe('a generated year of 500 deposits', () => {
   it('has the right first suggestion for 95% of client payments', () => {
     assert.equal(payments.length, 450);
     assert.ok(_.filter(payments, 'isFirstRight').length >= 0.95 * 450);
+  });
+
+  it('marks no wrong suggestion as certain once payers are remembered', async () => {
+    const grades = Object.values(await gradeSecondHalf(1)).flat();
+
+    assert.deepEqual(
+      _.filter(grades, {isCertain: true, isFirstRight: false}),
+      [],
+    );
   });
 
   it('marks no wrong suggestion as certain', () => {

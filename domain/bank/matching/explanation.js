@@ -20,11 +20,11 @@ const CLUE_REASONS = {
   invoiceNumber: 'The narration has the invoice number.',
   confirmedBefore: 'You have confirmed this payer for this client before.',
   sharedPayer: 'This payer has paid for more than one client.',
-  samePayer: 'Another deposit from this payer names an invoice of this client.',
-  name: 'The narration names this client.',
-  similarName: 'The narration has only part of this client’s name.',
+  samePayer: 'Another deposit from this payer points to this client.',
+  name: 'The statement names this client.',
+  similarName: 'The statement has only part of this client’s name.',
   amountOnly:
-    'Only the amount matches. The narration does not name this client.',
+    'Only the amount matches. The statement does not name this client.',
 };
 
 const formatBriefly = amount => formatRupees(amount).replace(/\.00$/, '');

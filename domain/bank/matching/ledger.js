@@ -6,6 +6,7 @@ import {
 } from '../../ledger/references.js';
 import {toPaise} from '../../money.js';
 import {getReferenceKey, toKey} from '../narration.js';
+import {getPayerKey} from '../payerKeys.js';
 import {prepareInvoice} from './deductions.js';
 import {createNameIndex} from './names.js';
 
@@ -60,7 +61,10 @@ export function createLedger({clients, receipts, reports, payers, ...records}) {
   return {
     clientsById,
     findClientsByName: createNameIndex(clients),
-    payersByKey: _.groupBy(payers, 'payerKey'),
+    payersByKey: _.groupBy(
+      payers,
+      payer => payer.payerKey || getPayerKey(payer),
+    ),
     invoicesById: _.keyBy(invoices, 'id'),
     invoicesByClient,
     invoicesByNumber,

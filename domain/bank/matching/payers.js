@@ -1,10 +1,7 @@
 import _ from 'lodash';
 import {isReportedNear} from '../lines.js';
-import {
-  getPayerKey,
-  listInvoiceSerials,
-  sharesReference,
-} from '../narration.js';
+import {listInvoiceSerials, sharesReference} from '../narration.js';
+import {getNameSearchText, isNameKey} from '../payerKeys.js';
 import {lookUpAll} from './ledger.js';
 import {IDENTIFIED_SCORE, PAYER_SCORES} from './scores.js';
 
@@ -40,18 +37,36 @@ function listInvoiceClues(deposit, ledger, referencedReports) {
   return buildClues('reportedAmount', listInvoices(byAmount));
 }
 
-function listNameClues({narration}, ledger) {
-  const payers = ledger.payersByKey[getPayerKey(narration)] ?? [];
-  return [
-    ...payers.map(({clientId}) => ({
-      kind: payers.length === 1 ? 'confirmedBefore' : 'sharedPayer',
-      clientId,
-    })),
-    ...ledger.findClientsByName(narration).map(({clientId, isDistinctive}) => ({
+/**
+ * A remembered payer identifies a client only if nothing points to another. A name that
+ * was cut short, such as KAVERI, may also be that of any client whose name it begins.
+ */
+function listRememberedClues(deposit, ledger, nameClues) {
+  const key = deposit.payerKeys.find(
+    candidate => ledger.payersByKey[candidate],
+  );
+  if (!key) {
+    return [];
+  }
+  const clientIds = _.uniq(_.map(ledger.payersByKey[key], 'clientId'));
+  const rivalClues = nameClues.filter(
+    ({kind}) => kind === 'name' || isNameKey(key),
+  );
+  const isShared = _.union(clientIds, _.map(rivalClues, 'clientId')).length > 1;
+  return clientIds.map(clientId => ({
+    kind: isShared ? 'sharedPayer' : 'confirmedBefore',
+    clientId,
+  }));
+}
+
+function listNameClues(deposit, ledger) {
+  const nameClues = ledger
+    .findClientsByName(getNameSearchText(deposit))
+    .map(({clientId, isDistinctive}) => ({
       kind: isDistinctive ? 'name' : 'similarName',
       clientId,
-    })),
-  ];
+    }));
+  return [...listRememberedClues(deposit, ledger, nameClues), ...nameClues];
 }
 
 export function buildPayer(client, clueKinds, namedInvoices = []) {

@@ -1,5 +1,6 @@
 import {addDays} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
+import {generatePayer} from './narrations.js';
 
 export const YEAR_START = '2026-04-01';
 
@@ -19,7 +20,8 @@ const RETAINER_FEES = [25_000, 40_000, 50_000, 75_000];
 
 export const toMoney = rupees => rupees.toFixed(2);
 
-function generateClients({nextBoolean, pickItem}) {
+function generateClients(random) {
+  const {nextBoolean, pickItem} = random;
   const names = new Set();
   while (names.size < CLIENT_COUNT) {
     names.add(
@@ -32,7 +34,7 @@ function generateClients({nextBoolean, pickItem}) {
     return {
       id: `client-${index}`,
       name,
-      payerName: PROPRIETORS[index] ?? name,
+      payer: generatePayer(PROPRIETORS[index] ?? name, random),
       actualTdsRate,
       tdsRate: actualTdsRate && nextBoolean(0.5) ? actualTdsRate : null,
       retainerFee: nextBoolean(0.3) ? pickItem(RETAINER_FEES) : null,

@@ -2,7 +2,7 @@ import {addDays} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 import {createRandom} from '../../offline/simulation/random.js';
 import {generateCompany, toMoney, YEAR_START} from './company.js';
-import {generateNarration, generateUtr} from './narrations.js';
+import {generateBankTexts, generatePayer, generateUtr} from './narrations.js';
 
 // Simulates how clients pay. It must import nothing from the matcher or the TDS rules.
 
@@ -115,10 +115,7 @@ function generateClientDeposit(transfer, random) {
     kind,
     date,
     amount,
-    narration: generateNarration(
-      {payerName: client.payerName, invoices, utr},
-      random,
-    ),
+    ...generateBankTexts({payer: client.payer, invoices, utr}, random),
     allocations,
     receipt: kind === 'recorded' && recordByHand(transfer, utr, random),
     report: isReported && {
@@ -133,8 +130,8 @@ function generateClientDeposit(transfer, random) {
 /** One in ten has exactly the amount of some invoice. */
 function generateUnrelatedDeposit(invoices, random) {
   const {nextBoolean, pickItem} = random;
-  const payer = {
-    payerName: pickItem(STRANGERS),
+  const transfer = {
+    payer: generatePayer(pickItem(STRANGERS), random),
     invoices: [],
     utr: generateUtr(random),
   };
@@ -143,9 +140,9 @@ function generateUnrelatedDeposit(invoices, random) {
     kind: 'unrelated',
     date: addDays(YEAR_START, pickItem(_.range(365))),
     amount: nextBoolean(0.1) ? pickItem(invoices).total : toMoney(amount),
-    narration: nextBoolean(0.3)
-      ? pickItem(BANK_CREDITS)
-      : generateNarration(payer, random),
+    ...(nextBoolean(0.3)
+      ? {narration: pickItem(BANK_CREDITS)}
+      : generateBankTexts(transfer, random)),
     allocations: [],
   };
 }
