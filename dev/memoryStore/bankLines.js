@@ -35,15 +35,15 @@ export function createBankLineStores(getTable) {
         ),
       }),
       insertMany: (orgId, deposits) =>
-        deposits.forEach(deposit =>
-          lines.insert({
+        lines.replaceAll(
+          deposits.map(deposit => ({
             ...deposit,
             orgId,
             status: 'open',
             unmatchedAmount: deposit.amount,
             clientId: null,
             payerKey: null,
-          }),
+          })),
         ),
       updateState: line =>
         lines.update({id: line.id}, _.pick(line, STATE_FIELDS)),

@@ -1,13 +1,14 @@
-import {addMoney, subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
+import {subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
 
 export function createImportStores(getTable) {
   const documents = getTable('documents');
-  const getOpeningBalance = ({id, total, amountPaid}) =>
-    addMoney(
-      subtractMoney(total, amountPaid),
+  const importedNumbers = getTable('importedNumbers');
+  const getOpeningBalance = ({id, total}) =>
+    subtractMoney(
+      total,
       sumMoneyBy(
-        getTable('payments').list({invoiceId: id, voidedAt: null}),
+        getTable('allocations').list({invoiceId: id, kind: 'opening'}),
         'amount',
       ),
     );
@@ -28,14 +29,28 @@ export function createImportStores(getTable) {
             openingBalance: getOpeningBalance(document),
           }));
       },
-      listNumbers: (orgId, prefix) =>
-        _.map(documents.list({orgId, isImported: true}), 'number').filter(
-          number => number.toUpperCase().startsWith(prefix),
-        ),
       saveClients: clients => getTable('clients').replaceAll(clients),
       saveItems: items => getTable('items').replaceAll(items),
       insertInvoices: invoices => documents.replaceAll(invoices),
       insertHistory: events => getTable('history').replaceAll(events),
+    },
+    importedFiles: {insert: record => getTable('imports').insert(record)},
+    importedNumbers: {
+      insertMany: (orgId, importId, numbers) =>
+        importedNumbers.replaceAll(
+          numbers.map(row => ({
+            ...row,
+            orgId,
+            importId,
+            id: `${importId}:${row.number}`,
+          })),
+        ),
+      countKnown: (orgId, numbers) =>
+        _.intersection(_.map(importedNumbers.list({orgId}), 'number'), numbers)
+          .length,
+      findInSeries: (orgId, {prefix, financialYear, sequence}) =>
+        importedNumbers.find({orgId, prefix, financialYear, sequence}),
+      listByPrefix: (orgId, prefix) => importedNumbers.list({orgId, prefix}),
     },
   };
 }

@@ -62,9 +62,14 @@ export const IMPORT_REFUSALS = {
     field: 'mapping',
     message: 'The file has no such sheet or column, or the field is unknown.',
   },
+  number_already_used: {
+    status: 409,
+    message:
+      'The next number, {{number}}, was already used in your old software. An admin must choose a new prefix in Settings → Numbering.',
+  },
   series_reaches_imported_number: {
     status: 409,
     message:
-      'The imported invoice {{number}} would be numbered again. Choose a next number after it, or another prefix.',
+      '{{number}} was used in your old software, and would be issued again. Choose a next number after it, or another prefix.',
   },
 };

@@ -6,6 +6,7 @@ import _ from 'lodash';
 import {announceChange, EVERYONE} from './changes.js';
 import {recalculateDrafts} from './documents/drafts.js';
 import {assertPrefixesUnused} from './ledger/vouchers.js';
+import {avoidUsedNumbers} from './imports/usedNumbers.js';
 import {findMediaByUrl, IMAGE_TYPES} from './media.js';
 import {getNumbering, setOpeningSequences} from './numbering.js';
 import {reportPaymentDetailChanges} from './paymentDetails.js';
@@ -95,10 +96,10 @@ export async function updateOrganisation(
   await assertGstinAvailable(context, organisation);
   await assertOwnLogo(context, changes.logoUrl);
   await assertPrefixesUnused(context, changes);
-  const {startedSeries} = await getNumbering(context);
+  const numbering = await getNumbering(context);
   if (
     organisation.fyStartMonth !== current.fyStartMonth &&
-    startedSeries.length > 0
+    numbering.startedSeries.length > 0
   ) {
     throw new Refusal('financial_year_fixed');
   }
@@ -106,6 +107,11 @@ export async function updateOrganisation(
   await store.organisations.update(organisation);
   await setOpeningSequences(context, 'invoice', nextInvoiceSeq);
   await setOpeningSequences(context, 'quote', nextQuoteSeq);
+  await avoidUsedNumbers(
+    context,
+    {...current, ...numbering},
+    {...organisation, ...(await getNumbering(context))},
+  );
   if (
     organisation.gstin !== current.gstin ||
     organisation.stateCode !== current.stateCode

@@ -25,7 +25,9 @@ export const bankLineRoutes = [
     path: '/bank-statements',
     roles: FINANCE_ROLES,
     bodyFormat: 'multipart',
-    query: spreadsheetQuery,
+    query: spreadsheetQuery.extend({
+      overdraft: z.stringbool('Use true or false.').optional(),
+    }),
     run: importStatement,
   },
   {

@@ -1,5 +1,10 @@
 import {MAX_AMOUNT} from '@kaambahi/domain/limits';
-import {parseDecimal, roundMoney, ZERO} from '@kaambahi/domain/money';
+import {
+  parseDecimal,
+  roundMoney,
+  subtractMoney,
+  ZERO,
+} from '@kaambahi/domain/money';
 import _ from 'lodash';
 
 const MAX_QUOTED_LENGTH = 60;
@@ -7,11 +12,14 @@ const SIDES = {
   d: 'debit',
   dr: 'debit',
   debit: 'debit',
+  db: 'debit',
+  withdrawal: 'debit',
   c: 'credit',
   cr: 'credit',
   credit: 'credit',
+  deposit: 'credit',
 };
-const SIDE_SUFFIX = / ?\(?(dr|cr)\.?\)?$/i;
+const SIDE_MARK = /^(dr|cr)\b\.? ?| ?\(?(dr|cr)\.?\)?$/i;
 const ACCOUNTING_ZERO = /^(₹ ?)?([-–—]|nil)$/i;
 const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+\d+$/i;
 
@@ -45,10 +53,20 @@ export function assertNotShortened(text, label) {
 
 const normaliseNumber = text =>
   text
+    .replace(/^\(-\)/, '-')
     .replace(/^(₹ ?)?\((.*)\)$/, '-$2')
     .replace(/^([\d,.]+)-$/, '-$1')
     .replace(/^-[, ]+/, '-')
+    .replace(/^\+ ?/, '')
     .replace(/(?<=\d) (?=\d)/g, ',');
+
+const parseDigits = text =>
+  parseDecimal(normaliseNumber(text.replace(SIDE_MARK, '')));
+
+function findSide(text) {
+  const [mark] = SIDE_MARK.exec(text) ?? [];
+  return mark ? parseSide(mark) : null;
+}
 
 /**
  * Parses `₹1,23,456.50`, `(500)` or `2,360.00 Dr` into `{amount, side}`. `amount`
@@ -63,10 +81,17 @@ export function parseAmountCell(text, label) {
   if (FOREIGN_CURRENCY.test(text)) {
     throw new RowError(`${subject} is not in rupees.`);
   }
-  const decimal = parseDecimal(normaliseNumber(text.replace(SIDE_SUFFIX, '')));
-  if (!decimal?.round(2).eq(decimal)) {
+  const decimal = parseDigits(text);
+  if (!decimal) {
     throw new RowError(
-      `${subject} is not a clear amount. Write it like 5,323.54, with a point before at most two decimals.`,
+      /\d/.test(text)
+        ? `${subject} is not a clear amount. Write it like 5,323.54, with a point before the paise.`
+        : `${subject} is not an amount.`,
+    );
+  }
+  if (!decimal.round(2).eq(decimal)) {
+    throw new RowError(
+      `${subject} has a fraction of a paisa. Round it to at most two decimals.`,
     );
   }
   if (decimal.abs().gt(MAX_AMOUNT)) {
@@ -74,6 +99,18 @@ export function parseAmountCell(text, label) {
   }
   return {
     amount: roundMoney(decimal),
-    side: parseSide(SIDE_SUFFIX.exec(text)?.[1] ?? ''),
+    side: findSide(text),
   };
+}
+
+/** Like parseAmountCell, for a figure that only serves as a check: other text gives null. */
+export function findAmount(text) {
+  const decimal = /\d/.test(text) && parseDigits(text);
+  return decimal ? {amount: roundMoney(decimal), side: findSide(text)} : null;
+}
+
+/** Returns the amount in `text`, negated if it is marked with `negativeSide`, or null. */
+export function findSignedAmount(text, negativeSide) {
+  const {amount = null, side} = findAmount(text) ?? {};
+  return side === negativeSide ? subtractMoney(ZERO, amount) : amount;
 }

@@ -6,16 +6,22 @@ const MAX_SHEET_INDEX = 65_535;
 const MAPPING_MESSAGE =
   'Send a JSON object that maps each field to a column index or null.';
 
-const mappingParameter = z
-  .string(MAPPING_MESSAGE)
-  .transform(text => _.attempt(JSON.parse, text))
-  .pipe(
-    z.record(
-      z.string(),
-      z.int(MAPPING_MESSAGE).min(0, MAPPING_MESSAGE).nullable(),
-      MAPPING_MESSAGE,
-    ),
-  );
+/** A query parameter whose text is JSON that fits `schema`. */
+export const createJsonParameter = (schema, message) =>
+  z
+    .string(message)
+    .transform(text => _.attempt(JSON.parse, text))
+    .refine(value => !_.isError(value), message)
+    .pipe(schema);
+
+const mappingParameter = createJsonParameter(
+  z.record(
+    z.string(),
+    z.int(MAPPING_MESSAGE).min(0, MAPPING_MESSAGE).nullable(),
+    MAPPING_MESSAGE,
+  ),
+  MAPPING_MESSAGE,
+);
 
 /** The query of a route that takes a spreadsheet. */
 export const spreadsheetQuery = z.object({

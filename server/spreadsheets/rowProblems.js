@@ -46,8 +46,8 @@ export function createProblemFinder({sheet, rowIndex: headerIndex}, rows) {
     return null;
   }
 
-  function findSplittingProblem({rowIndex, texts}) {
-    if (sheet.misquotedRowIndexes.has(rowIndex)) {
+  function findSplittingProblem({row, texts}) {
+    if (sheet.misquotedRowIndexes.has(row - 1)) {
       return 'A quotation mark is not closed properly, so the rows after this one may have been read as part of it.';
     }
     if (

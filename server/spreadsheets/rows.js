@@ -1,8 +1,11 @@
 import _ from 'lodash';
 import {createProblemFinder} from './rowProblems.js';
 
-const TOTAL_LABEL = /^(grand |sub ?-?)?totals?( ?:)?$/i;
-const FIGURE = /^(inr|rs\.?)?[^\p{L}]*(dr|cr)?$/iu;
+const TOTAL_LABEL = /^(grand |page |transactions? |sub ?-?)?totals?( ?:-?)?$/i;
+const FIGURE = /^(inr|rs\.?)?[^\p{L}]*((dr|cr)\.?)?$/iu;
+const CONTENT = /[\p{L}\p{N}?\uFFFD]/u;
+
+export const TOTAL_REASON = 'Is a total.';
 
 /** Removes padding, a whole number's `.0`, and the `'123` and `="123"` wrappers that keep a cell as text. */
 export const cleanCell = text =>
@@ -20,39 +23,52 @@ function isTotalRow(filledCells) {
   return labels.length === 1 && TOTAL_LABEL.test(labels[0]);
 }
 
-function isDataRow(texts, headerTexts) {
+function classifyRow(texts, headerTexts) {
   const filledCells = _.compact(texts.map(text => text.trim()));
-  return (
-    filledCells.some(text => /[\p{L}\p{N}?\uFFFD]/u.test(text)) &&
-    !isTotalRow(filledCells) &&
-    !_.isEqual(texts, headerTexts)
-  );
+  if (isTotalRow(filledCells)) {
+    return {isTotal: true, skipReason: TOTAL_REASON};
+  }
+  return _.isEqual(texts, headerTexts)
+    ? {skipReason: 'Repeats the column names.'}
+    : {};
 }
 
-/** Returns `{rowIndex, texts}` below the header, without empty, total and repeated header rows. */
-export const listDataRows = ({sheet, rowIndex: headerIndex}) =>
-  sheet.rows
-    .map((texts, rowIndex) => ({rowIndex, texts}))
-    .slice(headerIndex + 1)
-    .filter(({texts}) => isDataRow(texts, sheet.rows[headerIndex]));
+/**
+ * Returns `{row, texts, amountTexts?, isTotal?, skipReason?}` for each row below the header,
+ * except empty ones and rules. Totals and repeated headers have a `skipReason`.
+ */
+export function listFilledRows({sheet, rowIndex, firstDataIndex}) {
+  const {rows, amountRows = []} = sheet;
+  return _.range(firstDataIndex, rows.length, 1)
+    .filter(index => rows[index].some(text => CONTENT.test(text)))
+    .map(index => ({
+      row: index + 1,
+      texts: rows[index],
+      amountTexts: amountRows[index],
+      ...classifyRow(rows[index], rows[rowIndex]),
+    }));
+}
 
-/** Returns `{row, cells, problem}` for each of `dataRows`. An unmapped field's cell is empty. */
-export function mapRows(header, dataRows, mapping, columns) {
-  const {amountRows = []} = header.sheet;
-  const rows = dataRows.map(({rowIndex, texts}) => ({
-    rowIndex,
-    texts,
-    cells: _.mapValues(mapping, (index, field) => {
-      const text =
-        (columns[field].isAmount && amountRows[rowIndex]?.[index]) ||
-        texts[index];
-      return text ? cleanCell(text) : '';
-    }),
+export function readCell({texts, amountTexts}, index, {isAmount}) {
+  const text = (isAmount && amountTexts?.[index]) || texts[index];
+  return text ? cleanCell(text) : '';
+}
+
+/** Adds `cells` and `problem` to each of `filledRows`. An unmapped field's cell is empty. */
+export function mapRows(header, filledRows, mapping, columns) {
+  const rows = filledRows.map(row => ({
+    ...row,
+    cells: _.mapValues(mapping, (index, field) =>
+      readCell(row, index, columns[field]),
+    ),
   }));
   const findProblem = createProblemFinder(header, rows);
   return rows.map(row => ({
-    row: row.rowIndex + 1,
+    row: row.row,
+    texts: row.texts,
     cells: row.cells,
-    problem: findProblem(row),
+    isTotal: row.isTotal,
+    skipReason: row.skipReason,
+    problem: row.skipReason ? null : findProblem(row),
   }));
 }

@@ -14,6 +14,9 @@ const QUERIES = {
   clients: 'SELECT * FROM clients WHERE org_id = $1 ORDER BY name, id',
   items: 'SELECT * FROM items WHERE org_id = $1 ORDER BY name, id',
   history: 'SELECT * FROM history WHERE org_id = $1 ORDER BY id',
+  imports: 'SELECT * FROM imports WHERE org_id = $1 ORDER BY created_at, id',
+  imported_numbers:
+    'SELECT * FROM imported_numbers WHERE org_id = $1 ORDER BY number, import_id',
 
   comments: 'SELECT * FROM comments WHERE org_id = $1 ORDER BY created_at, id',
   mails: `

@@ -43,16 +43,6 @@ export function createImportStore(db) {
         [orgId, numbers],
       ),
 
-    listNumbers: async (orgId, prefix) =>
-      _.map(
-        await db.queryRows(
-          `SELECT number FROM documents
-           WHERE org_id = $1 AND is_imported AND starts_with(upper(number), $2)`,
-          [orgId, prefix],
-        ),
-        'number',
-      ),
-
     saveClients: clients =>
       executeInBatches(
         `INSERT INTO clients (org_id, id, name, contact_name, email, phone, gstin, state_code,

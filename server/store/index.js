@@ -11,6 +11,8 @@ import {createDocumentStore} from './documents.js';
 import {createGstReturnStore} from './gstReturns.js';
 import {createHistoryStore} from './history.js';
 import {createIdempotencyKeyStore} from './idempotencyKeys.js';
+import {createImportedFileStore} from './importedFiles.js';
+import {createImportedNumberStore} from './importedNumbers.js';
 import {createImportStore} from './imports.js';
 import {createItemStore} from './items.js';
 import {createLedgerStore} from './ledger.js';
@@ -52,6 +54,8 @@ const createSubjectStores = db => ({
   gstReturns: createGstReturnStore(db),
   history: createHistoryStore(db),
   idempotencyKeys: createIdempotencyKeyStore(db),
+  importedFiles: createImportedFileStore(db),
+  importedNumbers: createImportedNumberStore(db),
   imports: createImportStore(db),
   items: createItemStore(db),
   ledger: createLedgerStore(db),

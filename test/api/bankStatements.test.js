@@ -23,7 +23,7 @@ const REFUSED_ROWS = {
     '05/09/2026,NEFT,,"5323,54"',
     /“5323,54” is not a clear amount/,
   ],
-  'an impossible date': ['31/02/2026,NEFT,,100', /not a day-first date/],
+  'an impossible date': ['31/02/2026,NEFT,,100', /does not exist/],
   'a missing date': [',NEFT,,100', /no date/],
   'a future date': ['05/09/2027,NEFT,,100', /in the future/],
   'both sides filled': ['05/09/2026,NEFT,50,100', /both a deposit and/],
@@ -53,7 +53,7 @@ describeApi('bank statements', server => {
       it(`reads ${name} as ${format}`, async () => {
         const report = await importStatement(admin, file);
 
-        assertFields(report, {created: 2, skipped: 1, problems: []});
+        assertFields(report, {created: 2, withdrawalCount: 1, problems: []});
         assert.deepEqual(
           (await listLines(admin)).map(line =>
             _.pick(line, ['date', 'amount', 'narration']),
@@ -108,6 +108,42 @@ describeApi('bank statements', server => {
       assert.equal(report.depositTotal, '700.00');
     });
   }
+
+  it('counts every row', async () => {
+    await importStatement(admin, [HEADER, '03/09/2026,CASH,,5']);
+
+    const report = await importStatement(admin, [
+      HEADER,
+      '03/09/2026,CASH,,5',
+      '04/09/2026,NEFT,,700',
+      '05/09/2026,RENT,50,',
+      '31/09/2026,NEFT,,100',
+      'Total,,50,805',
+      'Thank you for banking with us',
+    ]);
+
+    assertFields(report, {
+      created: 1,
+      updated: 0,
+      unchanged: 1,
+      skipped: 3,
+      refused: 1,
+    });
+  });
+
+  it('keeps the column names of an account that the user calls an overdraft', async () => {
+    const report = await importStatement(
+      admin,
+      [
+        `${HEADER},Balance`,
+        '04/09/2026,RENT,50,,1050',
+        '05/09/2026,KAVERI,,700,350',
+      ],
+      {overdraft: true},
+    );
+
+    assert.equal(report.depositTotal, '700.00');
+  });
 
   it('stores nothing for a preview', async () => {
     await sendStatement(admin, buildStatement([{}]), {dryRun: true});

@@ -64,12 +64,61 @@ describeApi('importing clients', server => {
     });
   });
 
-  it('renames the client that has the same GSTIN', async () => {
+  it('matches a GSTIN under another spelling of the legal name', async () => {
     const {id} = await createClient(admin, {gstin: KAVERI_GSTIN});
+    const name = 'M/s Kaveri Organics Private Limited';
 
-    await importLines(['Name,GSTIN', `Kaveri Foods,${KAVERI_GSTIN}`]);
+    await importLines(['Name,GSTIN', `${name},${KAVERI_GSTIN}`]);
 
-    assertFields(await getFirstClient(), {id, name: 'Kaveri Foods'});
+    assertFields(await getFirstClient(), {id, name});
+  });
+
+  it('keeps branches that share a GSTIN apart', async () => {
+    const report = await importLines([
+      'Name,GSTIN',
+      `Acme Mysuru,${KAVERI_GSTIN}`,
+      `Acme Hubballi,${KAVERI_GSTIN}`,
+    ]);
+
+    assertFields(report, {created: 2, refused: 0});
+  });
+
+  it('leaves a head office alone when its branch is imported', async () => {
+    const client = await createClient(admin, {gstin: KAVERI_GSTIN});
+
+    await importLines([
+      'Name,GSTIN,Address',
+      `Kaveri Organics Mysuru,${KAVERI_GSTIN},2 Palace Road`,
+    ]);
+
+    assert.deepEqual(await admin.get(`/clients/${client.id}`), client);
+  });
+
+  it('names the client whose GSTIN a new one shares', async () => {
+    await createClient(admin, {gstin: KAVERI_GSTIN});
+
+    const {rows} = await importLines([
+      'Name,GSTIN',
+      `Kaveri Foods,${KAVERI_GSTIN}`,
+    ]);
+
+    assertFields(rows.created[0], {sharesGstinWith: 'Kaveri Organics'});
+  });
+
+  it('names a client that would change, with its old and new values', async () => {
+    await createClient(admin, {email: 'old@kaveri.example'});
+
+    const {rows} = await importLines([
+      'Name,Email',
+      'KAVERI ORGANICS,new@kaveri.example',
+    ]);
+
+    assertFields(rows.updated[0], {
+      name: 'Kaveri Organics',
+      changes: [
+        {field: 'email', from: 'old@kaveri.example', to: 'new@kaveri.example'},
+      ],
+    });
   });
 
   it('keeps registrations in two states apart', async () => {

@@ -7,7 +7,11 @@ import {
   importFile,
   listRecords,
 } from '../support/imports.js';
-import {buildXlsx} from '../support/spreadsheets.js';
+import {
+  buildFormattedCell,
+  buildWorkbook,
+  buildXlsx,
+} from '../support/spreadsheets.js';
 import {describeApi} from '../support/suites.js';
 
 const HEADER = 'Name;Price;GST %;Tax inclusive';
@@ -42,6 +46,34 @@ describeApi('importing items', server => {
     await importFile(admin, 'items', buildXlsx({Items: rows}));
 
     assertFields(await getFirstItem(), {unitPrice: '3.30', gstRate: '18'});
+  });
+
+  for (const [columns, cells, gstRate] of [
+    ['Taxable;Taxability Type', 'false;', '0'],
+    ['Exemption Reason', 'BOOKS', '0'],
+    ['CGST %;SGST %', '2.5;2.5', '5'],
+  ]) {
+    it(`prefers the rate in "${columns}" to the default`, async () => {
+      await importFile(
+        admin,
+        'items',
+        [`Name;Price;${columns}`, `Atlas;350;${cells}`],
+        {defaultGstRate: 18},
+      );
+
+      assertFields(await getFirstItem(), {gstRate});
+    });
+  }
+
+  it('refuses a percentage cell of 10%, which is not the rate 0.1%', async () => {
+    const rows = [
+      HEADER.split(';'),
+      ['Design', 100, buildFormattedCell(0.1, '0%')],
+    ];
+
+    const report = await importFile(admin, 'items', buildWorkbook(rows));
+
+    assertOnlyProblem(report, 2, /“10%” is not a known rate/);
   });
 
   for (const price of [

@@ -7,7 +7,7 @@ import {buildXlsx} from '../support/spreadsheets.js';
 
 const COLUMNS = {
   name: {names: ['Name'], isRequired: true},
-  amount: {names: ['Amount']},
+  amount: {names: ['Amount', 'Pending Amount'], isExpected: true},
 };
 const HEADER = ['Name', 'Amount'];
 
@@ -24,6 +24,8 @@ describe('reading a spreadsheet', () => {
     'other letter case': ' NAME ;amount (₹)\n Acme ; 1,23,456.50',
     'title, empty and total rows':
       'Dues, by name\n\nName;Amount\n;\nAcme;1,23,456.50\nTotal;₹1,23,456.50',
+    'a unit in a column’s name': 'Name;Amount in INR\nAcme;1,23,456.50',
+    'a header on two rows': 'Name;Pending\n;Amount\nAcme;1,23,456.50',
     'a cover sheet': buildXlsx({
       Cover: [['Our dues']],
       Dues: [HEADER, ['Acme', '1,23,456.50']],
@@ -47,6 +49,27 @@ describe('reading a spreadsheet', () => {
 
     assert.equal(readCells(file)[0].name, '2026-04-01');
   });
+
+  it('accepts a trailing delimiter on every row, above any number of notes', () => {
+    const {rows} = readContent('Name,Amount\nAcme,5,\nNote one\nNote two');
+
+    assert.equal(rows[0].problem, null);
+  });
+
+  for (const [form, content, expected] of [
+    ['every usual column', 'Name,Amount,Colour\nAcme,5,Red', true],
+    ['no unknown column', 'Sl No,Name\n1,Acme', true],
+    ['an unknown column in place of a usual one', 'Name,Rakam\nAcme,5', false],
+    [
+      'two sheets of one table',
+      buildXlsx({May: [HEADER, ['Acme', 5]], June: [HEADER, ['Beta', 6]]}),
+      false,
+    ],
+  ]) {
+    it(`gives isRecognised=${expected} for a layout with ${form}`, () => {
+      assert.equal(readContent(content).layout.isRecognised, expected);
+    });
+  }
 
   it('follows a mapping', () => {
     const cells = readCells('Amount,Grahak\n5,Acme', {
@@ -85,6 +108,20 @@ describe('reading a spreadsheet', () => {
   ]) {
     it(`refuses ${form}`, () =>
       assert.throws(() => readContent(content), {code}));
+  }
+
+  for (const [text, message] of [
+    ['31/11/2026', /does not exist: November 2026 has 30 days/],
+    ['29-Feb-26', /does not exist: February 2026 has 28 days/],
+    ['2026-09-31', /does not exist: September 2026 has 30 days/],
+    ['13/13/2026', /no month 13/],
+    ['12/25/2026', /has its month first/],
+    ['05/09/1926', /has the year 1926/],
+    ['next week', /is not a date/],
+  ]) {
+    it(`names what is wrong with the date ${text}`, () => {
+      assert.throws(() => createDateParser([text])(text, 'Date'), {message});
+    });
   }
 
   for (const text of [

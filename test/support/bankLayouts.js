@@ -74,6 +74,25 @@ export const BANK_LAYOUTS = {
     '"Unless the constituent notifies the bank, this statement is taken as correct.',
     'Legend :',
   ],
+  Baroda: [
+    'TRAN DATE,,NARRATION,CHQ.NO.,WITHDRAWAL(DR),,DEPOSIT(CR),BALANCE(INR)',
+    `21/09/2026,,${UPI},,,,2360.00, 225366.50Cr`,
+    '12/09/2026,,POS STATIONERY,,450.00,,, 223006.50Cr',
+    `05/09/2026,,${NEFT},,,,123456.50, 223456.50Cr`,
+    '01/10/2026 09:30,,,,,,,Page 1 of 1',
+  ],
+  PNB: [
+    'Txn No.,Txn Date,Description,Cheque No.,Dr Amount,Cr Amount,Balance',
+    `S3,21/09/2026,${UPI},,,2360.0,225366.50 Cr.,`,
+    'S2,12/09/2026,POS STATIONERY,,450.0,,223006.50 Cr.,',
+    `S1,05/09/2026,${NEFT},,,123456.5,223456.50 Cr.,`,
+  ],
+  Kotak: [
+    'Sl. No.,Date,Description,Chq / Ref number,Amount,Dr / Cr,Balance,Dr / Cr',
+    `1,05-09-2026,${NEFT},NEFTINW-0912345678,"1,23,456.50",CR,"1,000.00",DR`,
+    '2,12-09-2026,POS STATIONERY,,450.00,DR,"1,450.00",DR',
+    `3,21-09-2026,${UPI},UPI-625400000001,"2,360.00",CR,910.00,CR`,
+  ],
   'Axis business': [
     'S.No,Transaction Date (dd/mm/yyyy),Value Date (dd/mm/yyyy),Particulars,Amount(INR),Debit/Credit,Balance(INR),Cheque Number,Branch Name(SOL)',
     '1,,,OPENING BALANCE,"\t0.00",,"\t-,12,34,567.00",,',

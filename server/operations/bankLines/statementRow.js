@@ -1,67 +1,44 @@
+import {findUtr} from '@kaambahi/domain/bank/narration';
 import {MAX_NAME_LENGTH} from '@kaambahi/domain/limits';
-import {isPositive} from '@kaambahi/domain/money';
-import {
-  parseAmountCell,
-  parseSide,
-  quoteText,
-  RowError,
-} from '../../spreadsheets/cells.js';
+import {findAmount, quoteText, RowError} from '../../spreadsheets/cells.js';
 
 const MAX_NARRATION_LENGTH = 1000;
-const DATE_SHAPE = /\d[-/. ]+(\d\d?|[a-z]{3,9})[-/., ]+\d/i;
-const LEADING_DATE = new RegExp(`^\\d{0,3}${DATE_SHAPE.source}`, 'i');
+const DATE_SHAPE = String.raw`\d{1,4}[-/. ]+(\d\d?|[a-z]{3,9})[-/., ]+\d{1,4}`;
+const DATE_CELL = new RegExp(String.raw`^${DATE_SHAPE}[\d\s:.apmtz+-]*$`, 'i');
+const DATED_LINE = new RegExp(
+  String.raw`\n(.{0,40}[,;\t|])?[ "]{0,20}${DATE_SHAPE}[\d :apm"]{0,20}[,;\t|]`,
+  'i',
+);
+const BALANCE_LABEL =
+  /^\W*((opening|closing) bal(ance)?|(transaction |grand )?totals?( dr\/cr)?|(balance )?([bc]\/f|(brought|carried) forward))\W*$/i;
 const SUMMARY_LABEL =
-  /^((opening|closing) bal(ance)?|(transaction |grand )?totals?( dr\/cr)?|(balance )?([bc]\/f|(brought|carried) forward))\W*$/i;
+  /^(totals?\W*(of )?(credit|debit|deposit|withdrawal|amount|transaction)|[a-z ]{0,30}\b(balance|summary|limit|lien|count)\b)/i;
+const FOOTER_TEXT =
+  /\b(page (no\W*)?\d|generated|printed|downloaded|helpline|end of statement)/i;
 
-/** False for balance rows, and for the summary and legend below the transactions. */
-export function isTransactionRow({cells, problem}) {
-  const {date, narration, credit, amount} = cells;
-  if (problem) {
-    // An unclosed quote may have swallowed transactions, which must be reported.
-    return Object.values(cells).some(text => DATE_SHAPE.test(text));
+/** False for balance rows, and for the summary, legend and page footers around the transactions. */
+export function isTransactionRow({cells, texts, problem, skipReason}) {
+  const {date, narration, credit, debit, amount} = cells;
+  // An unclosed quote may have swallowed transactions, which must be reported.
+  if (problem && texts.some(text => DATED_LINE.test(text))) {
+    return true;
   }
-  const hasNarratedAmount =
-    /\p{L}/u.test(narration) && /\d/.test(credit + amount);
+  if (skipReason || BALANCE_LABEL.test(narration)) {
+    return false;
+  }
+  const amountTexts = [credit, debit, amount];
+  const hasAmount = amountTexts.some(findAmount);
+  if (DATE_CELL.test(date)) {
+    const isFooter = !hasAmount && FOOTER_TEXT.test(texts.join(' '));
+    return [narration, ...amountTexts].some(Boolean) && !isFooter;
+  }
+  const label = date || narration;
   return (
-    !SUMMARY_LABEL.test(narration) &&
-    (LEADING_DATE.test(date) || hasNarratedAmount)
+    hasAmount &&
+    /\p{L}/u.test(narration) &&
+    !SUMMARY_LABEL.test(label) &&
+    !FOOTER_TEXT.test(label)
   );
-}
-
-const hasValue = ({amount}) => amount !== null && isPositive(amount);
-
-/** Without a withdrawals column, an empty deposit cell is a withdrawal. */
-const lacksAmount = (cells, mapping) =>
-  mapping.credit === null
-    ? cells.amount === ''
-    : mapping.debit !== null && cells.credit === '' && cells.debit === '';
-
-function readSplitColumns(cells) {
-  const credit = parseAmountCell(cells.credit, 'Deposit');
-  if (!hasValue(credit) || credit.side === 'debit') {
-    return null;
-  }
-  if (hasValue(parseAmountCell(cells.debit, 'Withdrawal'))) {
-    throw new RowError(
-      'This row has both a deposit and a withdrawal. Check that the columns are matched correctly.',
-    );
-  }
-  return credit.amount;
-}
-
-/** The direction is in its own column, in a Dr or Cr suffix, or else in the sign. */
-function readSingleColumn(cells, mapping) {
-  const parsed = parseAmountCell(cells.amount, 'Amount');
-  if (!hasValue(parsed)) {
-    return null;
-  }
-  const side = parseSide(cells.side) ?? parsed.side;
-  if (!side && mapping.side !== null) {
-    throw new RowError(
-      `${quoteText(cells.side)} does not say whether this is a deposit. Write CR or DR.`,
-    );
-  }
-  return side === 'debit' ? null : parsed.amount;
 }
 
 function readText(text, label, maxLength) {
@@ -73,22 +50,23 @@ function readText(text, label, maxLength) {
   return text.replace(/\s+/g, ' ');
 }
 
-/** Banks fill an unused reference with zeros or a dash, and Excel rounds a long one to `6.1E+11`. */
-const readReference = text =>
-  /^([0\W]*|[\d.]+E\+\d+)$/i.test(text) ? null : text;
-
-/** Returns `{date, amount, narration, reference}`, or null for a withdrawal. Throws RowError. */
-export function readDeposit(cells, {mapping, parseDate, today}) {
-  if (lacksAmount(cells, mapping)) {
-    throw new RowError('This row has neither a deposit nor a withdrawal.');
-  }
-  const amount =
-    mapping.credit === null
-      ? readSingleColumn(cells, mapping)
-      : readSplitColumns(cells);
-  if (!amount) {
+function readReference(text, narration) {
+  const reference = readText(text, 'The reference', MAX_NAME_LENGTH);
+  // Banks fill an unused reference with zeros or a dash, and Excel rounds a long one to `6.1E+11`.
+  if (/^([^\p{L}1-9]*|[\d.]+E\+\d+)$/iu.test(reference)) {
     return null;
   }
+  // Some give a number of their own there, and the payer's only in the narration.
+  const utr = findUtr({narration, reference});
+  const isInternalNumber =
+    utr &&
+    /^\S*\d{8}\S*$/.test(reference) &&
+    !reference.toUpperCase().includes(utr);
+  return isInternalNumber ? utr : reference;
+}
+
+/** Returns `{date, amount, narration, reference}`. Throws RowError. */
+export function readDeposit(cells, amount, {parseDate, today}) {
   const date = parseDate(cells.date, 'Date');
   if (!date) {
     throw new RowError('This deposit has no date.');
@@ -96,12 +74,15 @@ export function readDeposit(cells, {mapping, parseDate, today}) {
   if (date > today) {
     throw new RowError(`Date ${quoteText(cells.date)} is in the future.`);
   }
+  const narration = readText(
+    cells.narration,
+    'The narration',
+    MAX_NARRATION_LENGTH,
+  );
   return {
     date,
     amount,
-    narration: readText(cells.narration, 'The narration', MAX_NARRATION_LENGTH),
-    reference: readReference(
-      readText(cells.reference, 'The reference', MAX_NAME_LENGTH),
-    ),
+    narration,
+    reference: readReference(cells.reference, narration),
   };
 }

@@ -1,25 +1,12 @@
 import {findDuplicates} from '@kaambahi/domain/bank/duplicates';
-import {sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
-import {createDateParser} from '../../spreadsheets/dates.js';
-import {readTable} from '../../spreadsheets/table.js';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
-import {listRecords, planRows, summariseOutcomes} from '../imports/plan.js';
+import {listRecords, summariseOutcomes} from '../imports/plan.js';
+import {recordImport} from '../imports/records.js';
 import {createId} from '../records.js';
-import {findAccountSuffix} from './account.js';
-import {STATEMENT_COLUMNS} from './columns.js';
-import {isTransactionRow, readDeposit} from './statementRow.js';
+import {readStatement} from './statementFile.js';
 
 const MAX_LISTED_DEPOSIT_COUNT = 10;
-
-function readOutcomes({layout: {mapping}, rows}, today) {
-  const transactionRows = rows.filter(isTransactionRow);
-  const parseDate = createDateParser(_.map(transactionRows, 'cells.date'));
-  return planRows(transactionRows, ({cells}) => {
-    const record = readDeposit(cells, {mapping, parseDate, today});
-    return {action: record ? 'created' : 'skipped', record};
-  });
-}
 
 const mayBeInAccount = (line, accountSuffix) =>
   accountSuffix === null ||
@@ -29,10 +16,8 @@ const mayBeInAccount = (line, accountSuffix) =>
 /** Stores a statement's new deposits. A preview (`dryRun`) makes the same plan. */
 export async function importStatement(context, {dryRun, ...input}) {
   const {store, orgId, today} = context;
-  const table = readTable(input, STATEMENT_COLUMNS);
-  const outcomes = await readOutcomes(table, today);
+  const {outcomes, accountSuffix, summary} = readStatement(input, today);
   const deposits = listRecords(outcomes);
-  const accountSuffix = findAccountSuffix(table.titleRows);
   const dates = _.uniq(_.map(deposits, 'date'));
 
   if (!dryRun) {
@@ -46,6 +31,7 @@ export async function importStatement(context, {dryRun, ...input}) {
   );
   const newDeposits = deposits.filter(deposit => !duplicates.has(deposit));
   if (!dryRun) {
+    await recordImport(context, 'statement', input.file);
     await store.bankLines.insertMany(
       orgId,
       newDeposits.map(deposit => ({...deposit, accountSuffix, id: createId()})),
@@ -53,12 +39,18 @@ export async function importStatement(context, {dryRun, ...input}) {
     announceChange(context, 'bankLines', FINANCE_TEAM);
   }
 
+  const [withdrawals, others] = _.partition(outcomes, 'isWithdrawal');
+  const {skipped, refused, problems, rows} = summariseOutcomes(others);
   return {
     created: newDeposits.length,
+    updated: 0,
     unchanged: duplicates.size,
-    ..._.pick(summariseOutcomes(outcomes), ['skipped', 'refused', 'problems']),
-    depositTotal: sumMoneyBy(deposits, 'amount'),
+    skipped: skipped + withdrawals.length,
+    refused,
+    withdrawalCount: withdrawals.length,
+    problems,
+    rows: {skipped: rows.skipped},
     firstDeposits: newDeposits.slice(0, MAX_LISTED_DEPOSIT_COUNT),
-    layout: table.layout,
+    ...summary,
   };
 }

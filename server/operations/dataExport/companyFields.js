@@ -53,6 +53,14 @@ export const COMPANY_FIELDS = {
     'active',
   ],
   history: ['id', 'createdAt', 'recordId', 'action', 'memberId', 'details'],
+  imports: ['id', 'createdAt', 'kind', 'fileName', 'memberId'],
+  imported_numbers: [
+    'number',
+    'prefix',
+    'financialYear',
+    'sequence',
+    'importId',
+  ],
   comments: [
     'id',
     'createdAt',

@@ -1,6 +1,9 @@
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {quoteText, RowError} from '../../spreadsheets/cells.js';
 
+const LEGAL_WORD =
+  /\b(m\/s|the|and|co|company|pvt|private|ltd|limited|llp)\b|\(p\)|&/gi;
+
 /** Makes `ACME Pvt. Ltd.` equal to `Acme Pvt Ltd`. */
 export const toClientKey = name =>
   name
@@ -8,12 +11,20 @@ export const toClientKey = name =>
     .toLowerCase()
     .replace(/[\s.,'’]/g, '');
 
-/** Finds an organisation's clients by GSTIN or name, including those that earlier rows add. */
+/** Also makes `M/s Acme Private Limited` equal to `Acme`. */
+const toTradeNameKey = name => toClientKey(name.replace(LEGAL_WORD, ''));
+
+/**
+ * Finds an organisation's clients by name and GSTIN, including those that earlier rows add.
+ * Branches share a GSTIN, so another name with the same one is another client.
+ */
 export function createClientDirectory(clients) {
   const clientsByKey = new Map();
   const getKeys = ({name, gstin}) => [
     `name:${toClientKey(name)}`,
-    ...(gstin ? [`gstin:${gstin}`] : []),
+    ...(gstin
+      ? [`gstin:${gstin}`, `branch:${gstin}:${toTradeNameKey(name)}`]
+      : []),
   ];
   const listByKey = key => [...(clientsByKey.get(key) ?? [])];
 
@@ -31,10 +42,10 @@ export function createClientDirectory(clients) {
     if (!gstin) {
       return sameName;
     }
-    const sameGstin = listByKey(`gstin:${gstin}`);
-    if (sameGstin.length > 0) {
+    const sameBranch = listByKey(`branch:${gstin}:${toTradeNameKey(name)}`);
+    if (sameBranch.length > 0) {
       const sameBoth = sameName.filter(client => client.gstin === gstin);
-      return sameBoth.length > 0 ? sameBoth : sameGstin;
+      return sameBoth.length > 0 ? sameBoth : sameBranch;
     }
     // A registration in another state is another client with the same name.
     return sameName.filter(
@@ -57,6 +68,11 @@ export function createClientDirectory(clients) {
     return client;
   }
 
+  function findNameByGstin(gstin) {
+    const [client] = clientsByKey.get(`gstin:${gstin}`) ?? [];
+    return client?.name;
+  }
+
   clients.forEach(client => saveClient(client));
-  return {findClient, saveClient};
+  return {findClient, findNameByGstin, saveClient};
 }

@@ -36,8 +36,11 @@ export async function planClients(context, {rows}, {defaultStateCode}) {
       ? mergeClient(stored, fields)
       : buildClient(context, fields, defaultStateCode);
     const outcome = planRecord({row, stored, record}, rowsById);
+    const sharesGstinWith = stored
+      ? undefined
+      : directory.findNameByGstin(record.gstin);
     directory.saveClient(record, stored);
-    return outcome;
+    return {...outcome, sharesGstinWith};
   });
   return {outcomes};
 }

@@ -1,6 +1,6 @@
 // Column names from Zoho, Vyapar, Tally and hand-kept sheets, most specific first.
 
-const CLIENT_NAMES = [
+export const CLIENT_NAMES = [
   'Client Name',
   'Display Name',
   'Customer Name',
@@ -23,7 +23,7 @@ const CLIENT_NAMES = [
   'Particulars',
 ];
 
-const PARTY_COLUMNS = {
+export const PARTY_COLUMNS = {
   gstin: {
     names: [
       'GSTIN',
@@ -69,11 +69,15 @@ const PARTY_COLUMNS = {
 export const CLIENT_COLUMNS = {
   name: {names: [...CLIENT_NAMES, 'Contact Name'], isRequired: true},
   ...PARTY_COLUMNS,
-  gstin: {names: [...PARTY_COLUMNS.gstin.names, 'GST']},
+  gstin: {isExpected: true, names: [...PARTY_COLUMNS.gstin.names, 'GST']},
   contactName: {names: ['Contact Person', 'First Name', 'Contact Name']},
   lastName: {names: ['Last Name', 'Surname']},
-  email: {names: ['Email', 'Email ID', 'Email Address', 'Mail ID', 'Mail']},
+  email: {
+    isExpected: true,
+    names: ['Email', 'Email ID', 'Email Address', 'Mail ID', 'Mail'],
+  },
   phone: {
+    isExpected: true,
     names: [
       'Mobile Phone',
       'Mobile',
@@ -91,6 +95,7 @@ export const CLIENT_COLUMNS = {
     names: ['Phone', 'Phone No', 'Phone Number', 'Telephone', 'Billing Phone'],
   },
   address: {
+    isExpected: true,
     names: [
       'Billing Address',
       'Address',
@@ -122,6 +127,7 @@ export const ITEM_COLUMNS = {
     ],
   },
   unitPrice: {
+    isExpected: true,
     isAmount: true,
     names: [
       'Unit Price',
@@ -135,6 +141,8 @@ export const ITEM_COLUMNS = {
     ],
   },
   gstRate: {
+    isExpected: true,
+    alternatives: ['igstRate', 'cgstRate'],
     names: [
       'GST Rate',
       'GST %',
@@ -158,6 +166,7 @@ export const ITEM_COLUMNS = {
       'InfGSTIGSTRate',
     ],
   },
+  cgstRate: {names: ['CGST Rate', 'CGST Rate %', 'CGST %']},
   taxInclusive: {
     names: [
       'Inclusive Of Tax',
@@ -166,8 +175,13 @@ export const ITEM_COLUMNS = {
       'Price Includes Tax',
     ],
   },
-  taxability: {names: ['Taxability Type', 'Taxability', 'Taxable']},
+  taxability: {
+    names: ['Taxability Type', 'Taxability', 'Tax Preference', 'Taxable'],
+  },
+  isTaxable: {names: ['Taxable', 'Is Taxable', 'GST Applicable']},
+  exemptionReason: {names: ['Exemption Reason']},
   hsnSac: {
+    isExpected: true,
     names: [
       'HSN/SAC',
       'HSN/SAC Code',
@@ -200,79 +214,4 @@ export const ITEM_COLUMNS = {
   },
   currency: PARTY_COLUMNS.currency,
   status: {names: ['Status', 'Active']},
-};
-
-export const INVOICE_COLUMNS = {
-  number: {
-    isRequired: true,
-    names: [
-      'Invoice Number',
-      'Invoice No',
-      'Invoice No./Txn No.',
-      'Inv No',
-      'Bill No',
-      'Bill Number',
-      'Bill - Name',
-      'Voucher No',
-      'Vch No',
-      'Invoice',
-      'Number',
-      'Ref No',
-    ],
-  },
-  name: {names: CLIENT_NAMES, isRequired: true},
-  date: {
-    names: ['Invoice Date', 'Bill Date', 'Inv Date', 'Voucher Date', 'Date'],
-    isRequired: true,
-  },
-  dueDate: {names: ['Due Date', 'Due On', 'Payment Due Date']},
-  total: {
-    isAmount: true,
-    isRequired: true,
-    alternatives: ['balance'],
-    names: [
-      'Invoice Total',
-      'Grand Total',
-      'Gross Total',
-      'Total',
-      'Total Amount',
-      'Invoice Amount',
-      'Invoice Value',
-      'Bill Amount',
-      'Opening Amount',
-      'Amount',
-    ],
-  },
-  balance: {
-    isAmount: true,
-    names: [
-      'Balance',
-      'Balance Due',
-      'Balance Amount',
-      'Pending Amount',
-      'Amount Due',
-      'Due Amount',
-      'Outstanding Amount',
-      'Amount Outstanding',
-      'Outstanding',
-      'Pending',
-    ],
-  },
-  paid: {
-    isAmount: true,
-    names: [
-      'Received/Paid Amount',
-      'Amount Paid',
-      'Paid Amount',
-      'Amount Received',
-      'Received Amount',
-      'Received',
-      'Paid',
-    ],
-  },
-  side: {names: ['Bill Amount - Dr/Cr', 'Dr/Cr', 'Cr/Dr']},
-  status: {names: ['Invoice Status', 'Payment Status', 'Status']},
-  type: {names: ['Transaction Type', 'Voucher Type', 'Vch Type']},
-  lineItem: {names: ['Item Name', 'Item']},
-  ...PARTY_COLUMNS,
 };

@@ -1,16 +1,27 @@
 import _ from 'lodash';
 import {readTable} from '../../spreadsheets/table.js';
 import {planClients, saveClients} from './clients.js';
-import {CLIENT_COLUMNS, INVOICE_COLUMNS, ITEM_COLUMNS} from './columns.js';
-import {planInvoices, saveInvoices} from './invoices.js';
+import {CLIENT_COLUMNS, ITEM_COLUMNS} from './columns.js';
+import {INVOICE_COLUMNS} from './invoiceColumns.js';
+import {correctInvoiceMapping} from './invoiceMapping.js';
+import {planInvoices} from './invoicePlan.js';
+import {saveInvoices} from './invoices.js';
 import {planItems, saveItems} from './items.js';
 import {summariseOutcomes} from './plan.js';
+import {recordImport} from './records.js';
 
 /** A preview and an import make the same plan. Only an import locks and saves. */
 const createImport =
-  ({columns, lockRecords = _.noop, createPlan, savePlan}) =>
+  ({
+    kind,
+    columns,
+    correctMapping,
+    lockRecords = _.noop,
+    createPlan,
+    savePlan,
+  }) =>
   async (context, {dryRun, ...input}) => {
-    const table = readTable(input, columns);
+    const table = readTable(input, columns, correctMapping);
     if (!dryRun) {
       // Excludes other imports, Issue and changes of numbering until commit.
       await context.store.organisations.lock(context.orgId);
@@ -18,7 +29,8 @@ const createImport =
     }
     const plan = await createPlan(context, table, input);
     if (!dryRun) {
-      await savePlan(context, plan);
+      const importId = await recordImport(context, kind, input.file);
+      await savePlan(context, plan, importId);
     }
     return {
       ...summariseOutcomes(plan.outcomes),
@@ -28,6 +40,7 @@ const createImport =
   };
 
 export const importClients = createImport({
+  kind: 'clients',
   columns: CLIENT_COLUMNS,
   lockRecords: ({store, orgId}) => store.imports.lockClients(orgId),
   createPlan: planClients,
@@ -35,6 +48,7 @@ export const importClients = createImport({
 });
 
 export const importItems = createImport({
+  kind: 'items',
   columns: ITEM_COLUMNS,
   lockRecords: ({store, orgId}) => store.imports.lockItems(orgId),
   createPlan: planItems,
@@ -42,7 +56,9 @@ export const importItems = createImport({
 });
 
 export const importInvoices = createImport({
+  kind: 'invoices',
   columns: INVOICE_COLUMNS,
+  correctMapping: correctInvoiceMapping,
   createPlan: planInvoices,
   savePlan: saveInvoices,
 });

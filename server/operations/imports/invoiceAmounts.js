@@ -1,86 +1,145 @@
+import {TAX_FIELDS} from '@kaambahi/domain/imports/meanings';
 import {
+  addMoney,
+  calculatePercentage,
   formatRupees,
   isGreater,
   isPositive,
+  minMoney,
   subtractMoney,
+  sumMoney,
   ZERO,
 } from '@kaambahi/domain/money';
 import {
+  findAmount,
   parseAmountCell,
   parseSide,
   quoteText,
   RowError,
-  toKeyword,
 } from '../../spreadsheets/cells.js';
+import {isOnAccount} from './invoiceKinds.js';
 
-const PAID_STATUS = /^(fully)?(paid|closed|settled|received|cleared)/;
-const PART_PAID_STATUS = /^part/;
+const MAX_ROUND_OFF = '0.99';
+// TDS explains a shortfall of at most a fifth.
+const MIN_PAID_PERCENT = '79';
 
-export const CREDIT_MESSAGE =
-  'This is an advance or a credit, not an unpaid invoice. After the import, record it as a payment on one of the client’s invoices.';
+const readAmount = (text, label) => parseAmountCell(text, label).amount;
 
-function readDebit(text, label) {
-  const {amount, side} = parseAmountCell(text, label);
-  if (
-    amount &&
-    (isGreater(ZERO, amount) || (side === 'credit' && isPositive(amount)))
-  ) {
-    throw new RowError(CREDIT_MESSAGE);
+const readMagnitude = (text, label) =>
+  readAmount(text, label)?.replace('-', '') ?? null;
+
+/** With both Debit and Credit filled, the credit is what was received. */
+function readTotalAndPaid(cells) {
+  const debit = readAmount(cells.total, 'Total');
+  const credit = readAmount(cells.credit, 'Credit');
+  const paid = readAmount(cells.paid, 'Amount received');
+  if (!isPositive(debit ?? ZERO)) {
+    return {total: credit ?? debit, paid};
   }
-  return amount;
+  const taxes = TAX_FIELDS.map(
+    field => readAmount(cells[field], 'GST') ?? ZERO,
+  );
+  return {total: sumMoney([debit, ...taxes]), paid: paid ?? credit};
 }
 
-function assertDebitSide({side}) {
-  if (parseSide(side) === 'credit') {
-    throw new RowError(CREDIT_MESSAGE);
-  }
-  if (side && !parseSide(side)) {
-    throw new RowError(`${quoteText(side)} is neither Dr nor Cr.`);
-  }
-}
-
-function deriveBalance(cells, total, hasBalanceColumn) {
-  const status = toKeyword(cells.status);
-  if (PAID_STATUS.test(status)) {
+function deriveBalance({cells, status}, {total, paid}, hasBalanceColumn) {
+  if (status === 'paid') {
+    const minPaid = calculatePercentage(total ?? ZERO, MIN_PAID_PERCENT);
+    if (isPositive(paid ?? ZERO) && isGreater(minPaid, paid)) {
+      throw new RowError(
+        `The status is ${quoteText(cells.status)}, but only ${formatRupees(paid)} of ${formatRupees(total)} was received. Correct one of the two.`,
+      );
+    }
     return ZERO;
   }
-  const {amount: paid} = parseAmountCell(cells.paid, 'Amount received');
   if (total === null) {
     throw new RowError('The amount is missing.');
   }
-  if (paid === null && (hasBalanceColumn || PART_PAID_STATUS.test(status))) {
+  const lacksPayment = status === 'partially_paid' && !isPositive(paid ?? ZERO);
+  if (lacksPayment || (paid === null && hasBalanceColumn)) {
     throw new RowError(
       'The balance is missing. Enter what is still owed, or 0 if it is paid.',
     );
   }
-  if (isGreater(paid ?? ZERO, total)) {
+  if (isGreater(paid ?? ZERO, addMoney(total, MAX_ROUND_OFF))) {
     throw new RowError(
       `The amount received, ${formatRupees(paid)}, is more than the total of ${formatRupees(total)}.`,
     );
   }
-  return subtractMoney(total, paid ?? ZERO);
+  return subtractMoney(total, minMoney(paid ?? ZERO, total));
 }
 
-/** Returns `{total, balance}`. A file with only pending amounts gives each as the total too. */
-export function readAmounts(cells, {mapping}) {
-  assertDebitSide(cells);
-  const statedTotal = readDebit(cells.total, 'Total');
-  const balance =
-    readDebit(cells.balance, 'Balance') ??
-    deriveBalance(cells, statedTotal, mapping.balance !== null);
-  if (statedTotal === null && mapping.total !== null && isPositive(balance)) {
-    throw new RowError('The total is missing.');
-  }
-  const total = statedTotal ?? balance;
+function assertBalanceFits({cells, status}, {total, paid, balance}) {
   if (isGreater(balance, total)) {
     throw new RowError(
       `The balance of ${formatRupees(balance)} is more than the total of ${formatRupees(total)}.`,
     );
   }
-  if (isPositive(balance) && PAID_STATUS.test(toKeyword(cells.status))) {
+  if (
+    cells.total &&
+    isGreater(addMoney(balance, paid ?? ZERO), addMoney(total, MAX_ROUND_OFF))
+  ) {
+    throw new RowError(
+      `The balance of ${formatRupees(balance)} and the ${formatRupees(paid)} received add up to more than the total of ${formatRupees(total)}.`,
+    );
+  }
+  if (status === 'paid') {
     throw new RowError(
       `The status is ${quoteText(cells.status)}, but the balance is ${formatRupees(balance)}. Correct one of the two.`,
     );
   }
+}
+
+/** Returns `{total, balance}`. A file with only pending amounts gives each as the total too. */
+export function readInvoiceAmounts(row, {mapping}) {
+  const {cells} = row;
+  if (cells.side && !parseSide(cells.side)) {
+    throw new RowError(`${quoteText(cells.side)} is neither Dr nor Cr.`);
+  }
+  const statedBalance = readAmount(cells.balance, 'Balance');
+  // Beside a balance, a column named Paid may hold Yes, No or a date.
+  const ignoresPaid = statedBalance !== null && !findAmount(cells.paid);
+  const stated = readTotalAndPaid(ignoresPaid ? {...cells, paid: ''} : cells);
+  const balance =
+    statedBalance ?? deriveBalance(row, stated, mapping.balance !== null);
+  const total = stated.total ?? balance;
+  if (isGreater(ZERO, balance)) {
+    throw new RowError(
+      `The amount owed, ${formatRupees(balance)}, is negative.`,
+    );
+  }
+  if (isPositive(balance)) {
+    if (stated.total === null && mapping.total !== null) {
+      throw new RowError('The total is missing.');
+    }
+    assertBalanceFits(row, {total, balance, paid: stated.paid});
+  }
   return {total, balance};
+}
+
+/** Returns the unused amount of an advance or a credit note. */
+export function readCreditAmount({cells, kind, status}) {
+  const {side} = parseAmountCell(cells.balance || cells.total, 'Amount');
+  if (isOnAccount(cells) && (side ?? parseSide(cells.side)) === 'debit') {
+    throw new RowError(
+      'This amount is owed to you, but has no invoice. Give it a number to import it.',
+    );
+  }
+  const balance = readMagnitude(cells.balance, 'Balance');
+  if (balance !== null) {
+    return balance;
+  }
+  const paid = readMagnitude(cells.paid, 'Amount received');
+  const total = [cells.total, cells.credit]
+    .map(text => readMagnitude(text, 'Amount'))
+    .find(amount => amount && isPositive(amount));
+  if (!total && !paid) {
+    throw new RowError('The amount is missing.');
+  }
+  if (kind === 'advance' || !total) {
+    return total ?? paid;
+  }
+  return status === 'paid'
+    ? ZERO
+    : subtractMoney(total, minMoney(paid ?? ZERO, total));
 }

@@ -1,58 +1,141 @@
+import {TAX_FIELDS} from '@kaambahi/domain/imports/meanings';
+import {sumMoney, ZERO} from '@kaambahi/domain/money';
 import _ from 'lodash';
-import {quoteText, RowError, toKeyword} from '../../spreadsheets/cells.js';
+import {
+  findAmount,
+  parseAmountCell,
+  quoteText,
+  RowError,
+  toKeyword,
+} from '../../spreadsheets/cells.js';
+import {MissingDefaultError} from './plan.js';
 import {toNumberKey} from './values.js';
 
-const INVOICE_FIELDS = [
-  'name',
-  'date',
-  'dueDate',
-  'total',
-  'balance',
-  'paid',
-  'status',
-];
+const NUMBERED_KINDS = ['sale', 'credit_note', 'unknown'];
+const IDENTITY_FIELDS = ['name', 'date', 'dueDate', 'status'];
+const AMOUNT_FIELDS = ['total', 'balance', 'paid', 'credit'];
 const MAX_LISTED_ROWS = 5;
-const SALE_TYPE = /sale|invoice|bill|debitnote|^$/;
-const OTHER_TYPE = /return|order|purchase|proforma|cancel/;
+// A line with the highest GST rate, and a rupee of rounding.
+const MAX_TAX_FACTOR = 1.4;
+const MAX_ROUND_OFF = 1;
 
-/** False for the payments, credit notes and orders that a register lists among its invoices. */
-export const isSale = ({type}) =>
-  SALE_TYPE.test(toKeyword(type)) && !OTHER_TYPE.test(toKeyword(type));
+const isSettled = ({status, cells}) =>
+  status === 'paid' ||
+  status === 'void' ||
+  findAmount(cells.balance)?.amount === ZERO;
 
-export const isOnAccount = ({number}) => toKeyword(number) === 'onaccount';
-
-/** Returns each invoice's first row, with the `laterRows` that have the same number. */
-export function groupInvoiceRows(rows) {
-  const groups = _.groupBy(rows, ({row, cells}) =>
-    cells.number && isSale(cells) && !isOnAccount(cells)
-      ? `number:${toNumberKey(cells.number)}`
-      : `row:${row}`,
-  );
-  return Object.values(groups).map(group => {
-    const {row, problem} = _.find(group, 'problem') ?? group[0];
-    return {row, problem, cells: group[0].cells, laterRows: group.slice(1)};
-  });
+/** Numbers restart each year, so a settled invoice is no rival to an unpaid one with its number. */
+function splitReusedNumber(rows) {
+  if (rows.length === 1 || !rows.every(({cells}) => cells.date)) {
+    return [rows];
+  }
+  const documents = Object.values(_.groupBy(rows, 'cells.date'));
+  const unsettled = documents.filter(document => !document.every(isSettled));
+  return unsettled.length <= 1 ? documents : [rows];
 }
 
-/** An export with a row for each line repeats the invoice's figures on every one of them. */
-export function assertRowsAgree({row, cells, laterRows}) {
-  const isConflicting = laterRows.some(later =>
-    INVOICE_FIELDS.some(
-      field =>
-        later.cells[field] &&
-        later.cells[field].toLowerCase() !== cells[field].toLowerCase(),
-    ),
+/** Returns the first row of each document, with its `laterRows`. Any other row stands alone. */
+export function groupInvoiceRows(rows) {
+  const keysByRow = new Map();
+  for (const {row, kind, cells} of rows) {
+    if (cells.number && NUMBERED_KINDS.includes(kind)) {
+      keysByRow.set(row, `${kind}:${toNumberKey(cells.number)}`);
+    } else if (kind === 'line') {
+      keysByRow.set(row, keysByRow.get(row - 1));
+    }
+  }
+  const groups = _.groupBy(rows, ({row}) => keysByRow.get(row) ?? `row:${row}`);
+  return Object.values(groups)
+    .flatMap(splitReusedNumber)
+    .map(([first, ...laterRows]) => ({...first, laterRows}));
+}
+
+const agreeOn = (rows, fields) =>
+  fields.every(field => {
+    const texts = _.compact(rows.map(({cells}) => cells[field].toLowerCase()));
+    return _.uniq(texts).length <= 1;
+  });
+
+/** True if the rows' equal total cannot be that of each line. */
+function provesRepeatedTotal(rows, {headers, mapping}) {
+  const [{cells}] = rows;
+  const [total, lineAmount] = [cells.total, cells.lineAmount].map(text =>
+    Number(findAmount(text)?.amount),
   );
-  // Without a balance, equal amounts may as well be those of two equal lines.
-  const mayHoldLineAmounts =
-    laterRows.length > 0 && cells.lineItem && !cells.balance;
-  if (isConflicting || mayHoldLineAmounts) {
-    const rowNumbers = _.take(
-      [row, ..._.map(laterRows, 'row')],
-      MAX_LISTED_ROWS,
-    );
+  const isZohoLayout =
+    cells.lineItem &&
+    cells.balance &&
+    toKeyword(headers[mapping.total]?.name ?? '') === 'total';
+  return (
+    isZohoLayout ||
+    !agreeOn(rows, ['lineAmount']) ||
+    total > lineAmount * MAX_TAX_FACTOR + MAX_ROUND_OFF
+  );
+}
+
+function sumLines(rows) {
+  const sumField = field => {
+    const texts = _.compact(rows.map(({cells}) => cells[field]));
+    const amounts = texts.map(text => parseAmountCell(text, 'Amount').amount);
+    return [field, amounts.length > 0 ? sumMoney(amounts) : ''];
+  };
+  return Object.fromEntries([...AMOUNT_FIELDS, ...TAX_FIELDS].map(sumField));
+}
+
+/** Returns the cells of a whole document. `sharedNumbers` is the user's reading of its rows. */
+export function mergeRows(group, {layout, sharedNumbers}) {
+  if (group.laterRows.length === 0) {
+    return group.cells;
+  }
+  const damaged = _.find(group.laterRows, 'problem');
+  if (damaged) {
     throw new RowError(
-      `Rows ${rowNumbers.join(', ')} share the number ${quoteText(cells.number)} but do not give one client, date, total and balance. Keep one row for the whole invoice.`,
+      `Row ${damaged.row} is part of this invoice, and cannot be read.`,
     );
   }
+  const rows = [group, ...group.laterRows];
+  const rowNumbers = _.map(_.take(rows, MAX_LISTED_ROWS), 'row');
+  const subject = `Rows ${rowNumbers.join(', ')} share the number ${quoteText(group.cells.number)}`;
+  if (!agreeOn(rows, IDENTITY_FIELDS)) {
+    throw new RowError(
+      `${subject} but differ in client, date or status. Give each invoice its own number.`,
+    );
+  }
+
+  const cells = _.mapValues(
+    group.cells,
+    (text, field) => rows.find(row => row.cells[field])?.cells[field] ?? '',
+  );
+  const amountRows = rows.filter(row =>
+    AMOUNT_FIELDS.some(field => row.cells[field]),
+  );
+  const hasEqualAmounts = agreeOn(amountRows, AMOUNT_FIELDS);
+  const repeatsAmounts =
+    amountRows.length <= 1 ||
+    (hasEqualAmounts &&
+      (sharedNumbers === 'repeats' || provesRepeatedTotal(amountRows, layout)));
+  if (repeatsAmounts) {
+    return cells;
+  }
+  if (sharedNumbers === 'lines') {
+    return {...cells, ...sumLines(rows)};
+  }
+  throw new MissingDefaultError(
+    hasEqualAmounts
+      ? `${subject} and its amount. They could be equal lines of one invoice, or the invoice repeated.`
+      : `${subject} but have different amounts. They could be the lines of one invoice.`,
+    'sharedNumbers',
+  );
 }
+
+/** Returns the outcomes of a document's later rows, given that of its first. */
+export const listLaterOutcomes = ({row, cells, laterRows}, {action, message}) =>
+  laterRows.map(later =>
+    action === 'refused'
+      ? {row: later.row, action, message: later.problem ?? message}
+      : {
+          row: later.row,
+          action: 'skipped',
+          message: `Is part of ${quoteText(cells.number)}, which starts in row ${row}.`,
+        },
+  );

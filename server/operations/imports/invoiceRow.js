@@ -1,20 +1,16 @@
 import {addDays} from '@kaambahi/domain/calendar';
 import {isZero} from '@kaambahi/domain/money';
-import _ from 'lodash';
 import {
   assertNotShortened,
   quoteText,
   RowError,
-  toKeyword,
 } from '../../spreadsheets/cells.js';
-import {explainOtherGroup} from './clientRow.js';
-import {CREDIT_MESSAGE, readAmounts} from './invoiceAmounts.js';
-import {assertRowsAgree, isOnAccount, isSale} from './invoiceGroups.js';
-import {clearPlaceholders, toSingleLine} from './values.js';
+import {isGarbled} from '../../spreadsheets/rowProblems.js';
+import {readCreditAmount, readInvoiceAmounts} from './invoiceAmounts.js';
+import {isOnAccount} from './invoiceKinds.js';
+import {toNumberKey, toSingleLine} from './values.js';
 
 const MAX_NUMBER_LENGTH = 50;
-const DRAFT_STATUS = /^(draft|pendingapproval)/;
-const VOID_STATUS = /^(void|cancel|deleted|writtenoff|writeoff)/;
 
 function readNumber({number}) {
   if (!number) {
@@ -29,13 +25,18 @@ function readNumber({number}) {
   return toSingleLine(number);
 }
 
+function readPastDate(text, {parseDate, today}) {
+  const date = parseDate(text, 'Date');
+  if (date > today) {
+    throw new RowError(`Date ${quoteText(text)} is in the future.`);
+  }
+  return date;
+}
+
 function readDates(cells, {parseDate, today, organisation}) {
-  const date = parseDate(cells.date, 'Date');
+  const date = readPastDate(cells.date, {parseDate, today});
   if (!date) {
     throw new RowError('The invoice date is missing.');
-  }
-  if (date > today) {
-    throw new RowError(`Date ${quoteText(cells.date)} is in the future.`);
   }
   const dueDate =
     parseDate(cells.dueDate, 'Due date') ??
@@ -48,49 +49,69 @@ function readDates(cells, {parseDate, today, organisation}) {
   return {date, dueDate};
 }
 
-function explainOtherRow(cells) {
-  const {number, name, date, total, balance, type} = cells;
-  if (_.compact([number, name, date, total || balance]).length <= 1) {
-    return 'Is a heading, a note or a total, not an invoice.';
+function assertUnderstood({cells, kind, status}) {
+  if (kind === 'line') {
+    throw new RowError(
+      'This row has an amount, but no invoice number, client or date.',
+    );
   }
-  return isSale(cells)
-    ? explainOtherGroup(cells)
-    : `Its type is ${quoteText(type)}, not a sale.`;
+  if (kind === 'unknown') {
+    throw new RowError(
+      `The voucher type ${quoteText(cells.type)} is unknown. Say what it is in the preview.`,
+    );
+  }
+  if (!status) {
+    throw new RowError(
+      `The status ${quoteText(cells.status)} is unknown. Say what it means in the preview.`,
+    );
+  }
 }
 
-/**
- * Returns `{invoice}` for an unpaid invoice, and otherwise `{skipReason, usedNumber?}`.
- * `usedNumber` is the number of a paid or void invoice, which must not be issued again.
- */
-export function readInvoiceRow(group, options) {
-  const {cells} = group;
-  const {number} = cells;
-  const status = toKeyword(cells.status);
-  const statusReason = `${quoteText(number)} has the status ${quoteText(cells.status)}.`;
-  const skipReason = explainOtherRow(cells);
-  if (skipReason) {
-    return {skipReason};
+function readCredit(row, options) {
+  const {cells, kind} = row;
+  const amount = readCreditAmount(row);
+  if (isZero(amount)) {
+    return {skipReason: 'Is a credit that is used up.'};
   }
-  if (isOnAccount(cells)) {
-    throw new RowError(CREDIT_MESSAGE);
+  const number = cells.number && !isOnAccount(cells) ? readNumber(cells) : null;
+  return {
+    credit: {kind, number, date: readPastDate(cells.date, options), amount},
+  };
+}
+
+/** Returns `{invoice}` for an unpaid invoice, `{credit}` for an unused credit, or `{skipReason}`. */
+export function readInvoiceRow(row, options) {
+  const {cells, kind, status} = row;
+  const subject = cells.number ? quoteText(cells.number) : 'It';
+  if (status === 'draft' || status === 'void') {
+    const state = status === 'draft' ? 'a draft' : 'cancelled or written off';
+    return {skipReason: `${subject} is ${state}.`};
   }
-  assertRowsAgree(group);
-  if (DRAFT_STATUS.test(status)) {
-    return {skipReason: statusReason};
+  assertUnderstood(row);
+  if (kind !== 'sale') {
+    return readCredit(row, options);
   }
-  if (VOID_STATUS.test(status)) {
-    return {skipReason: statusReason, usedNumber: number};
-  }
-  const amounts = readAmounts(cells, options.layout);
+  const amounts = readInvoiceAmounts(row, options.layout);
   if (isZero(amounts.balance)) {
-    return {skipReason: `${quoteText(number)} is paid.`, usedNumber: number};
+    return {skipReason: `${subject} is paid.`};
   }
-  const filledCells = clearPlaceholders(cells);
   return {
     invoice: {
-      number: readNumber(filledCells),
-      ...readDates(filledCells, options),
+      number: readNumber(cells),
+      ...readDates(cells, options),
       ...amounts,
     },
   };
 }
+
+const hasNumber = ({number}) =>
+  number &&
+  number.length <= MAX_NUMBER_LENGTH &&
+  !isGarbled(number) &&
+  !isOnAccount({number});
+
+/** Lists `{number, kind}` for each of the firm's own documents in `groups`, whatever its outcome. */
+export const listUsedNumbers = groups =>
+  groups
+    .filter(({kind, cells}) => kind && kind !== 'other' && hasNumber(cells))
+    .map(({kind, cells}) => ({number: toNumberKey(cells.number), kind}));

@@ -8,13 +8,13 @@ import {
 import {omitEmpty, parseIsActive} from './values.js';
 
 const UNTAXED =
-  /^(exempt|nil|none$|nongst|nontaxable|outofscope|zerorated|false$|no$)/;
+  /^(exempt|nil|none$|nongst|nontaxable|notapplicable|outofscope|zerorated|false$|no$)/;
 const TAX_INCLUDED = /^(y|yes|true|1|inclusive|included|withtax)$/;
 const TAX_EXCLUDED = /^(|n|no|false|0|exclusive|excluded|withouttax)$/;
 const SAC_PREFIX = '99';
 
-/** Parses `18`, `18%` or `GST@18%`, and the 0.18 that a cell formatted as a percentage holds. */
-function parseGstRate(text, knownRates) {
+/** Parses `18`, `18%`, `GST@18%` or the fraction 0.18. `factor` turns a CGST rate into the whole one. */
+function parseGstRate(text, knownRates, factor = 1) {
   if (UNTAXED.test(toKeyword(text))) {
     return '0';
   }
@@ -23,7 +23,7 @@ function parseGstRate(text, knownRates) {
     ? [decimal]
     : [decimal, decimal?.times(100)];
   const rate = readings
-    .map(reading => reading?.toFixed())
+    .map(reading => reading?.times(factor).toFixed())
     .find(reading => knownRates.includes(reading));
   if (!rate) {
     throw new RowError(
@@ -33,12 +33,18 @@ function parseGstRate(text, knownRates) {
   return rate;
 }
 
-function readGstRate({gstRate, igstRate, taxability}, knownRates) {
-  const text = gstRate || igstRate;
-  if (text) {
-    return parseGstRate(text, knownRates);
+function readGstRate(cells, knownRates) {
+  const {gstRate, igstRate, cgstRate, taxability, isTaxable} = cells;
+  if (gstRate || igstRate) {
+    return parseGstRate(gstRate || igstRate, knownRates);
   }
-  return UNTAXED.test(toKeyword(taxability)) ? '0' : null;
+  if (cgstRate) {
+    return parseGstRate(cgstRate, knownRates, 2);
+  }
+  const isUntaxed =
+    cells.exemptionReason ||
+    [taxability, isTaxable].some(text => UNTAXED.test(toKeyword(text)));
+  return isUntaxed ? '0' : null;
 }
 
 function readKind(text) {

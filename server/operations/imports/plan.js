@@ -3,8 +3,10 @@ import _ from 'lodash';
 import {RowError} from '../../spreadsheets/cells.js';
 
 const ROWS_PER_TICK = 500;
-const MAX_LISTED_PROBLEMS = 1000;
 const MAX_LISTED_ROWS = 100;
+
+/** For the rows that the user must check one by one. */
+export const MAX_REVIEWED_ROWS = 1000;
 
 /** Refuses a row that the request parameter `option` would complete. */
 export class MissingDefaultError extends RowError {
@@ -16,12 +18,15 @@ export class MissingDefaultError extends RowError {
 
 export const skipRow = message => ({action: 'skipped', message});
 
-function planRowSafely(row, planRow) {
+function decideOutcome(row, readOutcome) {
+  if (row.skipReason) {
+    return skipRow(row.skipReason);
+  }
   if (row.problem) {
     return {action: 'refused', message: row.problem};
   }
   try {
-    return planRow(row);
+    return readOutcome(row);
   } catch (error) {
     if (!(error instanceof RowError)) {
       throw error;
@@ -31,15 +36,18 @@ function planRowSafely(row, planRow) {
 }
 
 /**
- * Returns an outcome for each row: `{row, action, record?, name?, changedFields?, message?}`.
- * `action` is created, updated, unchanged, skipped or refused.
+ * Returns a row's outcome: `{row, action, record?, name?, changes?, message?}`. `action` is
+ * created, updated, unchanged, skipped or refused. `readOutcome(row)` may throw RowError.
  */
-export async function planRows(rows, planRow) {
+export const planRow = (row, readOutcome) => ({
+  row: row.row,
+  ...decideOutcome(row, readOutcome),
+});
+
+export async function planRows(rows, readOutcome) {
   const outcomes = [];
   for (const batch of _.chunk(rows, ROWS_PER_TICK)) {
-    outcomes.push(
-      ...batch.map(row => ({row: row.row, ...planRowSafely(row, planRow)})),
-    );
+    outcomes.push(...batch.map(row => planRow(row, readOutcome)));
     // Lets other requests run during a long file.
     await setImmediate();
   }
@@ -57,19 +65,24 @@ export function planRecord({row, stored, record}, rowsById) {
   const firstRow = rowsById.get(record.id);
   if (firstRow && changedFields.length > 0) {
     throw new RowError(
-      `Repeats row ${firstRow} with different details. Keep one of the two.`,
+      `Repeats row ${firstRow} with different details. Keep one of the two, or give each its own name.`,
     );
   }
   if (firstRow) {
     return skipRow(`Repeats row ${firstRow}.`);
   }
   rowsById.set(record.id, row);
-  const {name} = record;
   if (!stored) {
-    return {action: 'created', name, record};
+    return {action: 'created', name: record.name, record};
   }
-  return changedFields.length > 0
-    ? {action: 'updated', name, record, stored, changedFields}
+  const {name} = stored;
+  const changes = changedFields.map(field => ({
+    field,
+    from: stored[field],
+    to: record[field],
+  }));
+  return changes.length > 0
+    ? {action: 'updated', name, record, stored, changedFields, changes}
     : {action: 'unchanged', name};
 }
 
@@ -93,13 +106,18 @@ export function summariseOutcomes(outcomes) {
         'number',
         'balance',
         'changedFields',
+        'changes',
+        'sharesGstinWith',
         'message',
       ]),
     );
   return {
     ..._.mapValues({...accepted, refused}, 'length'),
-    problems: listRows(refused, MAX_LISTED_PROBLEMS),
-    rows: _.mapValues(accepted, group => listRows(group, MAX_LISTED_ROWS)),
+    problems: listRows(refused, MAX_REVIEWED_ROWS),
+    rows: {
+      ..._.mapValues(accepted, group => listRows(group, MAX_LISTED_ROWS)),
+      updated: listRows(updated, MAX_REVIEWED_ROWS),
+    },
     missingDefaults: _.uniq(_.compact(_.map(refused, 'option'))),
   };
 }

@@ -46,6 +46,9 @@ export function parseFields(schema, fields, labels) {
   }
   const [{path, message}] = result.error.issues;
   const [field] = path;
-  const value = fields[field] ? quoteText(fields[field]) : 'is missing';
-  throw new RowError(`${labels[field]} ${value}: ${message}`);
+  throw new RowError(
+    fields[field]
+      ? `${labels[field]} ${quoteText(fields[field])}: ${message}`
+      : `${labels[field]} is missing.`,
+  );
 }

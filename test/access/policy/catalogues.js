@@ -54,6 +54,7 @@ export const CATALOGUE_POLICY = {
     withNewRecord(createItem, {unitPrice: 950}),
   ],
 
+  'GET /imports/last-numbers': [FINANCE, withNoInput],
   'POST /imports/clients': [
     FINANCE,
     () => ({

@@ -1,0 +1,175 @@
+import {formatDocumentNumber} from '@kaambahi/domain/documents/numbering';
+import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
+import {splitSeriesNumber} from '@kaambahi/domain/imports/series';
+import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
+import _ from 'lodash';
+import {createDateParser} from '../../spreadsheets/dates.js';
+import {createClientDirectory} from './clientDirectory.js';
+import {
+  assertInIndia,
+  buildClient,
+  readIdentity,
+  readStateCode,
+} from './clientRow.js';
+import {
+  groupInvoiceRows,
+  listLaterOutcomes,
+  mergeRows,
+} from './invoiceGroups.js';
+import {classifyRows} from './invoiceKinds.js';
+import {assertSameInvoice} from './invoiceRecord.js';
+import {listUsedNumbers, readInvoiceRow} from './invoiceRow.js';
+import {assertNumberAllowed, planSeries} from './invoiceSeries.js';
+import {createAnswerFinder, listQuestions} from './invoiceTerms.js';
+import {checkFileTotal} from './invoiceTotals.js';
+import {MAX_REVIEWED_ROWS, planRows, skipRow} from './plan.js';
+import {clearPlaceholders, toNumberKey} from './values.js';
+
+async function loadLookups({store, orgId, today}, {rows, layout}, numbers) {
+  // INV/26-27/41 would have been issued here as INV/26-27/0041.
+  const paddedNumbers = _.compact(numbers.map(splitSeriesNumber)).map(
+    formatDocumentNumber,
+  );
+  const documents = await store.imports.listDocumentsByNumbers(
+    orgId,
+    _.union(numbers, paddedNumbers),
+  );
+  return {
+    today,
+    layout,
+    organisation: await store.organisations.find(orgId),
+    counters: await store.counters.list(orgId),
+    directory: createClientDirectory(await store.imports.listClients(orgId)),
+    documentsByNumber: new Map(
+      documents.map(document => [toNumberKey(document.number), document]),
+    ),
+    parseDate: createDateParser(
+      rows.flatMap(({cells}) => [cells.date, cells.dueDate]),
+    ),
+  };
+}
+
+/** Returns `{client, newClient?}`. Call it last, because later rows find the client that it adds. */
+function findOrAddClient(
+  context,
+  {cells, identity},
+  {directory, defaultStateCode},
+) {
+  const stored = directory.findClient(identity);
+  if (stored) {
+    return {client: stored};
+  }
+  assertInIndia(cells);
+  // An invoice's place of supply can differ from its client's state, so it is read last.
+  const stateCode =
+    getGstinStateCode(identity.gstin ?? '') ??
+    readStateCode(cells.billingState || cells.state);
+  const client = buildClient(
+    context,
+    {...identity, stateCode},
+    defaultStateCode,
+  );
+  const sharesGstinWith = directory.findNameByGstin(client.gstin);
+  directory.saveClient(client);
+  return {client, newClient: client, sharesGstinWith};
+}
+
+function planCredit(context, credit, party, lookups) {
+  const {client, newClient} = findOrAddClient(context, party, lookups);
+  const label =
+    credit.kind === 'advance' ? 'an advance' : 'an open credit note';
+  return {
+    ...skipRow(
+      `Is ${label} of ${formatRupees(credit.amount)}, not an unpaid invoice.`,
+    ),
+    credit: {...credit, client},
+    newClient,
+  };
+}
+
+function planInvoice(context, invoice, party, lookups) {
+  const {identity} = party;
+  const {number, balance} = invoice;
+  const summary = {number, balance, name: identity.name};
+  const stored = lookups.documentsByNumber.get(toNumberKey(number));
+  if (stored) {
+    assertSameInvoice(stored, {...invoice, identity}, lookups.directory);
+    return {action: 'unchanged', ...summary};
+  }
+  assertNumberAllowed(number, lookups);
+  const {client, ...addition} = findOrAddClient(context, party, lookups);
+  return {
+    action: 'created',
+    ...summary,
+    ...addition,
+    record: {...invoice, client},
+  };
+}
+
+function planDocument(context, row, lookups) {
+  const {invoice, credit, skipReason} = readInvoiceRow(row, lookups);
+  if (skipReason) {
+    return skipRow(skipReason);
+  }
+  const cells = clearPlaceholders(row.cells);
+  const party = {cells, identity: readIdentity(cells)};
+  return credit
+    ? planCredit(context, credit, party, lookups)
+    : planInvoice(context, invoice, party, lookups);
+}
+
+/**
+ * Besides the `outcomes`, the plan has the file's `credits`, each
+ * `{row, kind, client, number, date, amount}`, and the `numbers` to remember.
+ */
+export async function planInvoices(context, table, input) {
+  const {store, orgId} = context;
+  const findAnswer = createAnswerFinder(input.meanings);
+  const rows = classifyRows(table.rows, findAnswer);
+  const groups = groupInvoiceRows(rows);
+  const usedNumbers = listUsedNumbers(groups);
+  const numbers = _.uniq(_.map(usedNumbers, 'number'));
+  const lookups = {
+    ...(await loadLookups(context, table, numbers)),
+    ..._.pick(input, ['defaultStateCode', 'sharedNumbers']),
+  };
+  const outcomes = await planRows(groups, group => {
+    const cells = mergeRows(group, lookups);
+    return {...planDocument(context, {...group, cells}, lookups), cells};
+  });
+  const laterOutcomes = groups.flatMap((group, index) =>
+    listLaterOutcomes(group, outcomes[index]),
+  );
+
+  const newClients = _.compact(_.map(outcomes, 'newClient'));
+  const credits = _.filter(outcomes, 'credit').map(({row, credit}) => ({
+    row,
+    ...credit,
+  }));
+  const {openings, ...seriesSummary} = planSeries(usedNumbers, lookups);
+  const knownCount = await store.importedNumbers.countKnown(orgId, numbers);
+  return {
+    outcomes: _.sortBy([...outcomes, ...laterOutcomes], 'row'),
+    newClients,
+    credits,
+    numbers,
+    openings,
+    organisation: lookups.organisation,
+    totals: {
+      receivablesTotal: sumMoneyBy(_.filter(outcomes, 'balance'), 'balance'),
+      creditTotal: sumMoneyBy(credits, 'amount'),
+      creditCount: credits.length,
+      credits: _.take(credits, MAX_REVIEWED_ROWS).map(
+        ({client, ...credit}) => ({
+          ...credit,
+          name: client.name,
+        }),
+      ),
+      totalCheck: checkFileTotal(groups, outcomes),
+      questions: listQuestions(rows, findAnswer),
+      clientsCreated: newClients.length,
+      numbersRemembered: numbers.length - knownCount,
+      ...seriesSummary,
+    },
+  };
+}
