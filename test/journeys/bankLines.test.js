@@ -47,7 +47,6 @@ test('a statement is previewed, imported and explained', async ({
     mimeType: 'application/vnd.ms-excel',
     buffer: Buffer.from(BANK_LAYOUTS.SBI.join('\n')),
   });
-  await page.getByRole('button', {name: /preview/i}).click();
   await app.expectText('₹1,25,816.50');
   await app.expectAccessible();
   await app.tapButton('Add 2 deposits');

@@ -11,6 +11,7 @@ const INITIAL_STATE = {
   report: null,
   error: null,
   progress: null,
+  hasSkippedColumns: false,
 };
 
 /**
@@ -23,7 +24,7 @@ export function useImportSteps(sendFile) {
   const updateState = changes =>
     setState(previous => ({...previous, ...changes}));
 
-  async function uploadFile(nextStep, {file, options}) {
+  async function uploadFile(nextStep, {file, options, maySkipColumns}) {
     const dryRun = nextStep !== 'result';
     const onProgress = fraction =>
       setState(previous => ({
@@ -38,7 +39,15 @@ export function useImportSteps(sendFile) {
         options: {...options, dryRun},
         onProgress,
       });
-      updateState({step: nextStep, options, report, layout: report.layout});
+      const skipsColumns = maySkipColumns && report.layout.isRecognised;
+      updateState({
+        options,
+        report,
+        layout: report.layout,
+        ...(skipsColumns
+          ? {step: 'preview', hasSkippedColumns: true}
+          : {step: nextStep}),
+      });
     } catch (error) {
       updateState(
         error.code === 'columns_missing'
@@ -50,8 +59,11 @@ export function useImportSteps(sendFile) {
     }
   }
 
-  const {step, file, options, layout} = state;
+  const {step, file, options, layout, hasSkippedColumns} = state;
   const canGoBack = ['columns', 'preview'].includes(step);
+  const restart = () => setState(INITIAL_STATE);
+  const showColumns = () =>
+    updateState({step: 'columns', hasSkippedColumns: false, error: null});
 
   return {
     ...state,
@@ -61,7 +73,11 @@ export function useImportSteps(sendFile) {
     async pickFile() {
       const picked = await pickers.pickDocument();
       if (picked.status === 'picked') {
-        await uploadFile('columns', {file: picked.file, options: {}});
+        await uploadFile('columns', {
+          file: picked.file,
+          options: {},
+          maySkipColumns: true,
+        });
       }
     },
     selectSheet: sheet => uploadFile('columns', {file, options: {sheet}}),
@@ -72,11 +88,8 @@ export function useImportSteps(sendFile) {
     showPreview: optionChanges =>
       uploadFile('preview', {file, options: {...options, ...optionChanges}}),
     confirmImport: () => uploadFile('result', {file, options}),
-    goBack: () =>
-      updateState({
-        step: IMPORT_STEPS[IMPORT_STEPS.indexOf(step) - 1],
-        error: null,
-      }),
-    restart: () => setState(INITIAL_STATE),
+    showColumns,
+    goBack: step === 'preview' && !hasSkippedColumns ? showColumns : restart,
+    restart,
   };
 }

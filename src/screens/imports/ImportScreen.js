@@ -20,7 +20,7 @@ export const ImportScreen = ({route}) => {
       getFieldLabel={field => t(`imports.fields.${field}`, {context: kind})}
       footer={<Footer kind={kind} steps={steps} onKindChange={setKind} />}>
       {steps.step === 'file' && <FileStep kind={kind} onKindChange={setKind} />}
-      {steps.step === 'preview' && <PreviewStep steps={steps} />}
+      {steps.step === 'preview' && <PreviewStep kind={kind} steps={steps} />}
       {steps.step === 'result' && <ResultStep kind={kind} steps={steps} />}
     </ImportPage>
   );

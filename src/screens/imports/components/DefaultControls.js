@@ -1,4 +1,5 @@
 import {STATE_NAMES} from '@kaambahi/domain/gst/states';
+import {SHARED_NUMBER_READINGS} from '@kaambahi/domain/imports/meanings';
 import _ from 'lodash';
 import {Card, SelectControl} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -16,6 +17,11 @@ export const DefaultControls = ({steps: {report, options, showPreview}}) => {
   const choices = {
     defaultStateCode: STATE_OPTIONS,
     defaultGstRate: taxRates.map(value => ({value, label: `${value}%`})),
+    sharedNumbers: SHARED_NUMBER_READINGS.map(value => ({
+      value,
+      label: t(`imports.defaults.sharedNumbers.${value}`),
+      description: t(`imports.defaults.sharedNumbers.${value}About`),
+    })),
   };
 
   return Object.keys(choices)

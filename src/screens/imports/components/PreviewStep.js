@@ -1,25 +1,36 @@
 import {Button, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {DefaultControls} from './DefaultControls';
-import {ReportRows} from './ReportRows';
+import {FileCard} from './FileCard';
+import {FileChecks} from './FileChecks';
+import {AmountNotices, NumberingNotice} from './InvoiceNotices';
+import {QuestionControls} from './QuestionControls';
+import {CreditRows, ReportRows} from './ReportRows';
 import {ReportSummary} from './ReportSummary';
 
-const hasChanges = ({created, updated, nextNumbers = []}) =>
-  created + updated + nextNumbers.length > 0;
+const hasChanges = ({
+  created,
+  updated,
+  numbersRemembered = 0,
+  nextNumbers = [],
+}) => created + updated + numbersRemembered + nextNumbers.length > 0;
 
-export const PreviewStep = ({steps}) => {
+export const PreviewStep = ({kind, steps}) => {
   const {t} = useTranslation();
-  const {report, mapping} = steps;
+  const {report} = steps;
 
   return (
     <>
       {!hasChanges(report) && <Notice message={t('imports.nothingToImport')} />}
-      {mapping.balance === null && mapping.paid === null && (
-        <Notice tone="warning" message={t('imports.receivables.noBalance')} />
-      )}
-      <ReportSummary report={report} />
+      <QuestionControls steps={steps} />
       <DefaultControls steps={steps} />
+      {kind === 'invoices' && <AmountNotices layout={report.layout} />}
+      <ReportSummary report={report} />
+      <FileChecks report={report} />
+      <NumberingNotice report={report} />
+      <CreditRows report={report} />
       <ReportRows report={report} />
+      <FileCard steps={steps} />
     </>
   );
 };

@@ -1,46 +1,23 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
 import _ from 'lodash';
 import {useState} from 'react';
 import {AppText, Button, ListRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {NoteRow} from './NoteRow';
+import {ReportRow} from './ReportRow';
 
 const ACTIONS = ['refused', 'updated', 'created', 'skipped', 'unchanged'];
 const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 25;
 
-const ReportRow = ({action, entry}) => {
-  const {t} = useTranslation();
-  const {row, name, number, balance, changedFields, message} = entry;
-  const rowLabel = t('imports.row', {row});
-  if (message) {
-    const tone = action === 'refused' ? 'danger' : undefined;
-    return <NoteRow title={rowLabel} note={message} tone={tone} />;
-  }
-  const fields = _.map(changedFields, field => t(`imports.fields.${field}`));
-  return (
-    <ListRow
-      title={name}
-      amount={balance}
-      subtitle={_.compact([
-        rowLabel,
-        number,
-        changedFields && t('imports.changes', {fields: fields.join(', ')}),
-      ]).join(' · ')}
-    />
-  );
-};
-
-const ActionSection = ({action, entries, totalCount}) => {
+const PagedSection = ({title, entries, totalCount, renderEntry}) => {
   const {t} = useTranslation();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   const hasMore = visibleCount < entries.length;
 
   return (
     <>
-      <Section isList title={t(`imports.actions.${action}`)}>
-        {_.take(entries, visibleCount).map(entry => (
-          <ReportRow key={entry.row} action={action} entry={entry} />
-        ))}
+      <Section isList title={title}>
+        {_.take(entries, visibleCount).map(renderEntry)}
       </Section>
       {hasMore && (
         <Button
@@ -58,12 +35,42 @@ const ActionSection = ({action, entries, totalCount}) => {
   );
 };
 
-export const ReportRows = ({report}) =>
-  ACTIONS.filter(action => report[action] > 0).map(action => (
-    <ActionSection
+export const CreditRows = ({report: {credits, creditCount}}) => {
+  const {t} = useTranslation();
+
+  return creditCount > 0 ? (
+    <PagedSection
+      title={t('imports.credits.title')}
+      entries={credits}
+      totalCount={creditCount}
+      renderEntry={({row, kind, name, number, date, amount}) => (
+        <ListRow
+          key={row}
+          title={name}
+          amount={amount}
+          subtitle={_.compact([
+            t(`imports.credits.${kind}`),
+            number,
+            date && formatDate(date),
+          ]).join(' · ')}
+        />
+      )}
+    />
+  ) : null;
+};
+
+export const ReportRows = ({report}) => {
+  const {t} = useTranslation();
+
+  return ACTIONS.filter(action => report[action] > 0).map(action => (
+    <PagedSection
       key={action}
-      action={action}
+      title={t(`imports.actions.${action}`)}
       entries={action === 'refused' ? report.problems : report.rows[action]}
       totalCount={report[action]}
+      renderEntry={entry => (
+        <ReportRow key={entry.row} action={action} entry={entry} />
+      )}
     />
   ));
+};

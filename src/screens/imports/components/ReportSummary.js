@@ -1,3 +1,4 @@
+import {formatRupees} from '@kaambahi/domain/money';
 import {View} from 'react-native';
 import {Amount, AppText, Card, DetailRow, Divider} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -51,6 +52,12 @@ export const ReportSummary = ({report}) => {
             tone={ACTION_TONES[action]}
           />
         ))}
+      {report.creditCount > 0 && (
+        <DetailRow
+          label={t('imports.credits.total')}
+          value={formatRupees(report.creditTotal)}
+        />
+      )}
       {report.clientsCreated > 0 && (
         <DetailRow
           label={t('imports.receivables.newClients')}

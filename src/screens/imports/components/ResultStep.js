@@ -2,7 +2,8 @@ import {IMPORT_KINDS} from '@kaambahi/domain/imports/kinds';
 import {useNavigation} from '@react-navigation/native';
 import {Button, ButtonRow, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {ReportRows} from './ReportRows';
+import {NumberingNotice} from './InvoiceNotices';
+import {CreditRows, ReportRows} from './ReportRows';
 import {ReportSummary} from './ReportSummary';
 
 const LIST_SCREENS = {
@@ -23,6 +24,8 @@ export const ResultStep = ({kind, steps: {report}}) => {
         message={refused > 0 && t('imports.result.refused', {count: refused})}
       />
       <ReportSummary report={report} />
+      <NumberingNotice report={report} />
+      <CreditRows report={report} />
       <ReportRows report={report} />
     </>
   );

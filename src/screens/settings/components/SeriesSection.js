@@ -1,3 +1,8 @@
+import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
+import {
+  formatNextNumber,
+  splitSeriesNumber,
+} from '@kaambahi/domain/imports/series';
 import {
   getYearLabel,
   hasSeriesStarted,
@@ -7,6 +12,7 @@ import {View} from 'react-native';
 import {AppText, Divider, FieldRow, Section, TextField} from '~components';
 import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useLastImportedNumber} from '~hooks/imports/useImports';
 import {useOrganisation} from '~hooks/useSession';
 import {
   PREFIX_FIELD_WIDTH,
@@ -19,6 +25,17 @@ export const SeriesSection = ({series}) => {
   const organisation = useOrganisation();
   const financialYear = getYearLabel(values);
   const hasStarted = hasSeriesStarted(organisation, series, financialYear);
+  const typedNumber = previewNextNumber(values, series);
+  const typed = splitSeriesNumber(typedNumber ?? '');
+  const lastImported = useLastImportedNumber({
+    prefix: typed?.prefix ?? organisation[series.prefixName],
+    financialYear,
+  });
+  const reachesImported = lastImported?.sequence >= typed?.sequence;
+  const nextNumber =
+    reachesImported && !hasStarted
+      ? formatNextNumber({...typed, sequence: lastImported.sequence})
+      : typedNumber;
 
   return (
     <Section title={t(`settings.numbering.${series.type}.title`)}>
@@ -27,8 +44,15 @@ export const SeriesSection = ({series}) => {
           {t(`settings.numbering.${series.type}.preview`)}
         </AppText>
         <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-          {previewNextNumber(values, series) ?? '—'}
+          {nextNumber ?? '—'}
         </AppText>
+        {reachesImported && (
+          <AppText variant="caption" color="textSecondary">
+            {preventNumberBreaks(
+              t('imports.numbering.lastUsed', {number: lastImported.number}),
+            )}
+          </AppText>
+        )}
       </View>
       <Divider />
       <FieldRow minFieldWidth={PREFIX_FIELD_WIDTH}>

@@ -1,0 +1,53 @@
+import {STATE_NAMES} from '@kaambahi/domain/gst/states';
+import {formatRupees} from '@kaambahi/domain/money';
+import {formatPhone} from '@kaambahi/domain/phone';
+import _ from 'lodash';
+import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
+import {NoteRow} from './NoteRow';
+
+const VALUE_FORMATTERS = {
+  stateCode: code => STATE_NAMES[code],
+  phone: phone => formatPhone(phone),
+  unitPrice: price => formatRupees(price),
+  gstRate: rate => `${rate}%`,
+  archived: (isArchived, t) =>
+    t(`imports.values.${isArchived ? 'inactive' : 'active'}`),
+  active: (isActive, t) =>
+    t(`imports.values.${isActive ? 'active' : 'inactive'}`),
+};
+
+function formatChange({field, from, to}, t) {
+  const formatValue = VALUE_FORMATTERS[field] ?? String;
+  const values = {field: t(`imports.fields.${field}`), to: formatValue(to, t)};
+  return (from ?? '') === ''
+    ? t('imports.addition', values)
+    : t('imports.change', {...values, from: formatValue(from, t)});
+}
+
+export const ReportRow = ({action, entry}) => {
+  const {t} = useTranslation();
+  const {
+    row,
+    name,
+    number,
+    balance,
+    changes = [],
+    sharesGstinWith,
+    message,
+  } = entry;
+  const rowLabel = _.compact([t('imports.row', {row}), number]).join(' · ');
+  if (message) {
+    const tone = action === 'refused' ? 'danger' : undefined;
+    return <NoteRow title={rowLabel} note={message} tone={tone} />;
+  }
+  const notes = _.compact([
+    ...changes.map(change => formatChange(change, t)),
+    sharesGstinWith && t('imports.sharesGstin', {name: sharesGstinWith}),
+  ]);
+  if (notes.length === 0) {
+    return <ListRow title={name} amount={balance} subtitle={rowLabel} />;
+  }
+  const heading = balance ? `${rowLabel} · ${formatRupees(balance)}` : rowLabel;
+  return <NoteRow title={name} note={[heading, ...notes].join('\n')} />;
+};
