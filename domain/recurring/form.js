@@ -1,7 +1,8 @@
 import _ from 'lodash';
 import {createChargesFormSchema, toChargeValues} from '../documents/form.js';
 import {ruleFormSchema, templateSchema} from '../schemas/recurringRules.js';
-import {applyRuleChanges, getRuleStatus, startRule} from './rules.js';
+import {applyRuleChanges} from './changes.js';
+import {getRuleStatus, startRule} from './rules.js';
 import {proposeStartDate} from './schedule.js';
 import {getRulePlaceOfSupply} from './template.js';
 

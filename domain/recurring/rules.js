@@ -1,13 +1,11 @@
-import _ from 'lodash';
-import {addDays, splitDate} from '../calendar.js';
+import {addDays} from '../calendar.js';
+import {matchesRange} from '../listings/listing.js';
 import {Refusal} from '../refusals/index.js';
-import {applyChanges} from '../schemas/parsing.js';
-import {ruleSettingsSchema} from '../schemas/recurringRules.js';
-import {deriveAnchorDay, findRunAfter} from './schedule.js';
+import {deriveAnchorDay, findRunAfter, hasProposedStart} from './schedule.js';
 
 export const RULE_STATUSES = ['active', 'paused', 'ended'];
 
-const SCHEDULE_FIELDS = ['frequency', 'startDate', 'anchorDay'];
+export const MAX_DUE_RUN_COUNT = 60;
 
 export function getRuleStatus({active, nextRunDate}) {
   if (nextRunDate === null) {
@@ -18,60 +16,48 @@ export function getRuleStatus({active, nextRunDate}) {
 
 export const applyEnd = rule => ({...rule, active: false, nextRunDate: null});
 
-/** Sets the next run, or ends the rule if its end date or count excludes that run. */
-function scheduleRun(rule, nextRunDate) {
+/** Sets the next run to the first on or after `date`, or ends the rule if its end date or count excludes that run. */
+export function scheduleRunFrom(rule, date) {
+  const nextRunDate = findRunAfter(rule, addDays(date, -1));
+  const skippedRanges = rule.skippedRanges.filter(({to}) => to >= nextRunDate);
+  const skippedRange = skippedRanges.find(({from, to}) =>
+    matchesRange(nextRunDate, from, to),
+  );
+  if (skippedRange) {
+    return scheduleRunFrom(rule, addDays(skippedRange.to, 1));
+  }
   const isPastEnd = rule.endDate !== null && nextRunDate > rule.endDate;
   return isPastEnd || rule.remainingCount === 0
     ? applyEnd(rule)
-    : {...rule, nextRunDate};
+    : {...rule, nextRunDate, skippedRanges};
 }
 
-/** Returns a new rule's `settings` with its first run. */
+/** Returns a new rule's `settings` with its first run. With the proposed start, the invoice has billed a period. */
 export const startRule = (settings, invoiceDate) => ({
   ...settings,
   anchorDay: settings.anchorDay ?? deriveAnchorDay(settings, invoiceDate),
   nextRunDate: settings.startDate,
   lastRunDate: null,
+  unbilledFrom: hasProposedStart(settings, invoiceDate)
+    ? settings.startDate
+    : null,
+  pausedOn: null,
+  skippedRanges: [],
 });
 
 /** Returns the rule as it is after the run on `nextRunDate`. */
 export function advanceRule(rule) {
   const {nextRunDate, remainingCount} = rule;
-  return scheduleRun(
+  const unbilledFrom = findRunAfter(rule, nextRunDate);
+  return scheduleRunFrom(
     {
       ...rule,
       lastRunDate: nextRunDate,
+      unbilledFrom,
       remainingCount: remainingCount === null ? null : remainingCount - 1,
     },
-    findRunAfter(rule, nextRunDate),
+    unbilledFrom,
   );
-}
-
-/** A resumed or rescheduled rule continues from `today`, and never repeats a run. */
-export function applyRuleChanges(current, changes, today) {
-  if (getRuleStatus(current) === 'ended') {
-    throw new Refusal('recurring_rule_ended');
-  }
-  const {startDate = current.startDate} = changes;
-  const anchorDay =
-    changes.anchorDay ??
-    (startDate === current.startDate
-      ? current.anchorDay
-      : splitDate(startDate).day);
-  const rule = applyChanges(ruleSettingsSchema, current, {
-    ...changes,
-    anchorDay,
-  });
-
-  const isResumed = rule.active && !current.active;
-  const isRescheduled = SCHEDULE_FIELDS.some(
-    field => rule[field] !== current[field],
-  );
-  const nextRunDate =
-    isResumed || isRescheduled
-      ? findRunAfter(rule, _.max([addDays(today, -1), rule.lastRunDate]))
-      : rule.nextRunDate;
-  return scheduleRun(rule, nextRunDate);
 }
 
 function listRunsWhile(rule, isIncluded) {
@@ -87,5 +73,20 @@ function listRunsWhile(rule, isIncluded) {
 export const listUpcomingRuns = (rule, maxCount) =>
   listRunsWhile(rule, (date, index) => index < maxCount);
 
-export const countDueRuns = (rule, today) =>
-  listRunsWhile(rule, date => date <= today).length;
+export const listRunsUntil = (rule, lastDate) =>
+  listRunsWhile(rule, date => date <= lastDate);
+
+/** A paused rule keeps the runs that were due when it was paused. */
+export function listDueRuns(rule, today) {
+  const lastDate = rule.active ? today : rule.pausedOn;
+  return lastDate ? listRunsUntil(rule, lastDate) : [];
+}
+
+export const exceedsDueRunLimit = (rule, today) =>
+  rule.active && listDueRuns(rule, today).length > MAX_DUE_RUN_COUNT;
+
+export function assertDueRunLimit(rule, today) {
+  if (exceedsDueRunLimit(rule, today)) {
+    throw new Refusal('too_many_due_runs', {maxCount: MAX_DUE_RUN_COUNT});
+  }
+}

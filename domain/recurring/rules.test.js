@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import fc from 'fast-check';
-import {addDays} from '../calendar.js';
+import {addDays, getMonthRange} from '../calendar.js';
 import {ruleFormSchema, ruleSettingsSchema} from '../schemas/recurringRules.js';
+import {applyRuleChanges, reviewRuleChanges} from './changes.js';
 import {
   advanceRule,
-  applyRuleChanges,
-  countDueRuns,
   getRuleStatus,
+  listDueRuns,
   listUpcomingRuns,
   startRule,
 } from './rules.js';
@@ -61,7 +61,7 @@ describe('run dates', () => {
   });
 
   it('counts the runs that a start in the past will make', () => {
-    assert.equal(countDueRuns(buildRule(), '2027-03-31'), 3);
+    assert.equal(listDueRuns(buildRule(), '2027-03-31').length, 3);
   });
 
   it('finds the same next run as stepping from the start', () => {
@@ -123,6 +123,50 @@ describe('applyRuleChanges', () => {
     assert.equal(rule.nextRunDate, '2027-01-31');
   });
 
+  it('bills every month once, however often the day moves', () => {
+    const moves = fc.array(
+      fc.record({dayCount: fc.nat(45), day: fc.integer({min: 0, max: 30})}),
+    );
+    const property = fc.property(moves, steps => {
+      let rule = advanceRule(buildRule());
+      let today = rule.lastRunDate;
+      for (const {dayCount, day} of steps) {
+        today = addDays(today, dayCount);
+        const startDate = addDays('2027-01-01', day);
+        rule = applyRuleChanges(rule, {startDate}, today);
+        assert.deepEqual(
+          getMonthRange(rule.nextRunDate),
+          getMonthRange(rule.lastRunDate, 1),
+        );
+        rule = listDueRuns(rule, today).reduce(advanceRule, rule);
+      }
+    });
+
+    fc.assert(property, {seed: 1, numRuns: 200});
+  });
+
+  it('starts weekly runs when the billed month runs out', () => {
+    const billed = advanceRule(buildRule({startDate: '2027-01-04'}));
+
+    const rule = applyRuleChanges(billed, {frequency: 'weekly'}, '2027-01-07');
+
+    assert.equal(rule.nextRunDate, '2027-02-01');
+  });
+
+  it('keeps a due run through two pauses', () => {
+    const rule = [
+      [false, '2027-02-01'],
+      [true, '2027-03-10'],
+      [false, '2027-03-10'],
+      [true, '2027-04-10'],
+    ].reduce(
+      (current, [active, today]) => applyRuleChanges(current, {active}, today),
+      buildRule(),
+    );
+
+    assert.deepEqual(listUpcomingRuns(rule, 2), ['2027-01-31', '2027-04-30']);
+  });
+
   it('ends a rule that is resumed after its end date', () => {
     const paused = buildRule({active: false, endDate: '2027-02-28'});
 
@@ -130,6 +174,36 @@ describe('applyRuleChanges', () => {
       getRuleStatus(applyRuleChanges(paused, {active: true}, '2027-03-01')),
       'ended',
     );
+  });
+});
+
+describe('reviewRuleChanges', () => {
+  const dueRule = buildRule({startDate: '2027-01-09'});
+  const reviewStart = (rule, startDate) =>
+    reviewRuleChanges(rule, {startDate}, '2027-01-10');
+
+  it('names the date that would bill a month again', () => {
+    assert.deepEqual(reviewStart(advanceRule(dueRule), '2027-01-15'), {
+      nextRunDate: '2027-02-15',
+      repeatDate: '2027-01-15',
+      skippedDates: [],
+    });
+  });
+
+  it('names the due run that a later start skips', () => {
+    assert.deepEqual(reviewStart(dueRule, '2027-02-15'), {
+      nextRunDate: '2027-02-15',
+      repeatDate: null,
+      skippedDates: ['2027-01-09'],
+    });
+  });
+
+  it('names nothing when a due run moves within its month', () => {
+    assert.deepEqual(reviewStart(dueRule, '2027-01-15'), {
+      nextRunDate: '2027-01-15',
+      repeatDate: null,
+      skippedDates: [],
+    });
   });
 });
 

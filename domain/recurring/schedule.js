@@ -50,10 +50,12 @@ export const proposeStartDate = (invoiceDate, frequency) =>
     1,
   );
 
+export const hasProposedStart = ({frequency, startDate}, invoiceDate) =>
+  startDate === proposeStartDate(invoiceDate, frequency);
+
 /** The proposed start keeps the invoice's day of the month. Any other start keeps its own. */
-export function deriveAnchorDay({frequency, startDate}, invoiceDate) {
+export function deriveAnchorDay(schedule, invoiceDate) {
   const followsInvoice =
-    frequency !== 'weekly' &&
-    startDate === proposeStartDate(invoiceDate, frequency);
-  return splitDate(followsInvoice ? invoiceDate : startDate).day;
+    schedule.frequency !== 'weekly' && hasProposedStart(schedule, invoiceDate);
+  return splitDate(followsInvoice ? invoiceDate : schedule.startDate).day;
 }

@@ -4,6 +4,12 @@ export const RECURRING_RULE_REFUSALS = {
     field: 'templateDocId',
     message: 'Choose one of your invoices to repeat.',
   },
+  too_many_due_runs: {
+    status: 422,
+    field: 'startDate',
+    message:
+      'This would make more than {{maxCount}} invoices at once. Start later.',
+  },
   recurring_rule_ended: {
     status: 409,
     message: 'This recurring bill has ended. Set up a new one from an invoice.',

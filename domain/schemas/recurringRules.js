@@ -52,7 +52,7 @@ export const ruleSchema = ruleSettingsSchema.safeExtend({
 });
 
 export const ruleChangesSchema = createChangesSchema(ruleSettingsSchema).extend(
-  {template: templateChangesField},
+  {template: templateChangesField, continueFrom: dateField.nullish()},
 );
 
 /** Parses the setup form, where `ending` selects the limit that applies. */

@@ -1,4 +1,4 @@
-import {toContainsPattern} from './database.js';
+import {toContainsPattern, toRow} from './database.js';
 
 const SELECT_RULE = `
   SELECT r.*, c.name AS client_name, c.state_code AS client_state_code
@@ -7,20 +7,10 @@ const SELECT_RULE = `
 const STATUS =
   "CASE WHEN r.next_run_date IS NULL THEN 'ended' WHEN r.active THEN 'active' ELSE 'paused' END";
 
-const toValues = rule => [
-  rule.orgId,
-  rule.id,
-  rule.template,
-  rule.frequency,
-  rule.startDate,
-  rule.anchorDay,
-  rule.endDate,
-  rule.remainingCount,
-  rule.autoIssue,
-  rule.active,
-  rule.nextRunDate,
-  rule.lastRunDate,
-];
+const CHANGEABLE_COLUMNS = `client_id, template_doc_id, template, frequency, start_date, anchor_day,
+  end_date, remaining_count, auto_issue, active, next_run_date, last_run_date, unbilled_from,
+  paused_on, skipped_ranges`;
+const COLUMNS = `org_id, id, created_at, ${CHANGEABLE_COLUMNS}`;
 
 export const createRecurringRuleStore = db => ({
   find: (orgId, id) =>
@@ -76,19 +66,16 @@ export const createRecurringRuleStore = db => ({
 
   insert: rule =>
     db.execute(
-      `INSERT INTO recurring_rules (org_id, id, template, frequency, start_date, anchor_day,
-         end_date, remaining_count, auto_issue, active, next_run_date, last_run_date, client_id,
-         template_doc_id, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
-      [...toValues(rule), rule.clientId, rule.templateDocId, rule.createdAt],
+      `INSERT INTO recurring_rules (${COLUMNS})
+       SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::recurring_rules, $1)`,
+      [toRow(rule)],
     ),
 
   update: rule =>
     db.execute(
-      `UPDATE recurring_rules SET template = $3, frequency = $4, start_date = $5, anchor_day = $6,
-         end_date = $7, remaining_count = $8, auto_issue = $9, active = $10, next_run_date = $11,
-         last_run_date = $12
+      `UPDATE recurring_rules SET (${CHANGEABLE_COLUMNS}) =
+         (SELECT ${CHANGEABLE_COLUMNS} FROM jsonb_populate_record(NULL::recurring_rules, $3))
        WHERE org_id = $1 AND id = $2`,
-      toValues(rule),
+      [rule.orgId, rule.id, toRow(rule)],
     ),
 });

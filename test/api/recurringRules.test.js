@@ -92,10 +92,10 @@ describeApi('recurring rules', server => {
     const rule = await createRule(admin, {remainingCount: 3, autoIssue: true});
 
     const edited = await admin.patch(`/recurring-rules/${rule.id}`, {
-      active: false,
+      endDate: '2027-12-31',
     });
 
-    assert.deepEqual(edited, {...rule, active: false});
+    assert.deepEqual(edited, {...rule, endDate: '2027-12-31'});
   });
 
   it('refuses to resume an ended rule', async () => {

@@ -9,6 +9,7 @@ import {
   listRunDates,
   listRuns,
   runDailyJobOn,
+  updateRule,
 } from '../support/recurring.js';
 import {describeApi} from '../support/suites.js';
 
@@ -22,9 +23,6 @@ describeApi('recurring runs', server => {
   async function runJobOn(date) {
     admin = await runDailyJobOn(server, admin, date);
   }
-
-  const updateRule = ({id}, changes) =>
-    admin.patch(`/recurring-rules/${id}`, changes);
 
   // The next number, ABCDE/26-27/10000, has 17 characters.
   const exhaustNumbering = () =>
@@ -111,10 +109,10 @@ describeApi('recurring runs', server => {
 
   it('skips the runs that fell within a pause', async () => {
     const rule = await createRule(admin);
-    await updateRule(rule, {active: false});
+    await updateRule(admin, rule, {active: false});
     await runJobOn('2027-03-10');
 
-    await updateRule(rule, {active: true});
+    await updateRule(admin, rule, {active: true});
     await runJobOn('2027-03-31');
 
     assert.deepEqual(await listRunDates(admin, rule), ['2027-03-31']);
@@ -124,7 +122,9 @@ describeApi('recurring runs', server => {
     const rule = await createRule(admin);
     await runJobOn('2027-01-31');
 
-    await updateRule(rule, {template: {lines: [buildLine({unitPrice: 2000})]}});
+    await updateRule(admin, rule, {
+      template: {lines: [buildLine({unitPrice: 2000})]},
+    });
     await runJobOn('2027-02-28');
 
     assert.deepEqual(_.map(await listRuns(admin, rule), 'total'), [
@@ -209,7 +209,7 @@ describeApi('recurring runs', server => {
   it('runs the other rules when one is refused', async () => {
     await admin.patch('/organisation', {gstin: null});
     const oversizedRule = await createRule(admin, {startDate: '2027-01-20'});
-    await updateRule(oversizedRule, {
+    await updateRule(admin, oversizedRule, {
       template: {lines: [buildLine({qty: 1, unitPrice: '9000000000'})]},
     });
     // Tax takes that rule's total past the limit of a document.

@@ -14,6 +14,9 @@ export async function createRule(api, fields = {}) {
   });
 }
 
+export const updateRule = (api, {id}, changes) =>
+  api.patch(`/recurring-rules/${id}`, changes);
+
 /** Moves the clock to noon on `date`, and returns a new API client for `account`. */
 export function signInOn(server, account, date) {
   server.clock.setTime(`${date}T06:30:00.000Z`);

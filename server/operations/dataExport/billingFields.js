@@ -90,6 +90,9 @@ export const BILLING_FIELDS = {
     'createdAt',
     'templateDocId',
     'template',
+    'unbilledFrom',
+    'pausedOn',
+    'skippedRanges',
   ],
   filed_months: ['month'],
   receipts: [

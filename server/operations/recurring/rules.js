@@ -1,8 +1,9 @@
 import {assertNotImported} from '@kaambahi/domain/documents/status';
 import {recurringRuleListing} from '@kaambahi/domain/listings/recurringRules';
+import {applyRuleChanges} from '@kaambahi/domain/recurring/changes';
 import {
   applyEnd,
-  applyRuleChanges,
+  assertDueRunLimit,
   RULE_STATUSES,
   startRule,
 } from '@kaambahi/domain/recurring/rules';
@@ -53,7 +54,7 @@ async function applyTemplateChanges(context, rule, changes) {
 }
 
 export async function createRule(context, {template, ...fields}) {
-  const {store, orgId, now} = context;
+  const {store, orgId, now, today} = context;
   // Locked so that a draft is not deleted before the rule refers to it.
   const invoice = await store.documents.lock(orgId, fields.templateDocId);
   if (invoice?.type !== 'invoice') {
@@ -68,6 +69,7 @@ export async function createRule(context, {template, ...fields}) {
     template: buildTemplate(invoice, client),
     createdAt: now,
   });
+  assertDueRunLimit(rule, today);
   if (template) {
     rule.template = await applyTemplateChanges(context, rule, template);
   }
@@ -78,8 +80,10 @@ export async function createRule(context, {template, ...fields}) {
 
 export async function updateRule(context, {id, template, ...changes}) {
   const current = await lockRule(context, id);
+  const rule = applyRuleChanges(current, changes, context.today);
+  assertDueRunLimit(rule, context.today);
   return saveRule(context, {
-    ...applyRuleChanges(current, changes, context.today),
+    ...rule,
     template: template
       ? await applyTemplateChanges(context, current, template)
       : current.template,

@@ -13,25 +13,37 @@ import {useForm} from '../forms/useForm';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useToday} from '../useToday';
 import {useRecurringRuleActions} from './useRecurringRules';
+import {useRunQuestions} from './useRunQuestions';
 
 /** Edits `rule`, or creates one from `invoice`. `preview` is the rule that saving would give. */
 export function useRuleForm({rule, invoice, onSaved}) {
   const newId = useRecordId();
   const today = useToday();
   const promptForCode = useCodePrompt();
+  const {askAboutSchedule} = useRunQuestions();
   const {createRule, updateRule} = useRecurringRuleActions();
   // Changes are relative to the rule as opened, so that a run made meanwhile still counts.
   const [openedRule] = useState(rule);
 
-  const saveRule = (settings, template) =>
-    rule
-      ? updateRule(rule.id, {...pickChanges(openedRule, settings), template})
-      : createRule({
-          ...settings,
-          template,
-          id: newId,
-          templateDocId: invoice.id,
-        });
+  async function saveChanges(settings, template) {
+    const changes = pickChanges(openedRule, settings);
+    const answer = await askAboutSchedule(rule, changes);
+    if (answer) {
+      onSaved(await updateRule(rule.id, {...changes, ...answer, template}));
+    }
+  }
+
+  const saveNewRule = async (settings, template) =>
+    onSaved(
+      await createRule({
+        ...settings,
+        template,
+        id: newId,
+        templateDocId: invoice.id,
+      }),
+    );
+
+  const saveRule = rule ? saveChanges : saveNewRule;
 
   async function submitRule(fields) {
     const {lines} = rule?.template ?? invoice;
@@ -41,7 +53,7 @@ export function useRuleForm({rule, invoice, onSaved}) {
       const template = answer.hsnSac && {
         lines: fillMissingCodes(lines, answer.hsnSac),
       };
-      onSaved(await saveRule(pickFormSettings(fields), template));
+      await saveRule(pickFormSettings(fields), template);
     }
   }
 

@@ -9,21 +9,31 @@ import {ActionStrip} from '~components/content/ActionStrip';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecurringRuleActions} from '~hooks/recurring/useRecurringRules';
+import {useRunQuestions} from '~hooks/recurring/useRunQuestions';
 
-export const RuleActions = ({rule: {id, active}}) => {
+export const RuleActions = ({rule}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const {updateRule, endRule} = useRecurringRuleActions();
+  const {askAboutMissedRuns} = useRunQuestions();
+  const {id, active} = rule;
 
   // Resuming after the end date ends the rule, so the response decides the message.
-  const showStatus = rule =>
+  const showStatus = saved =>
     dialogs.showToast({
-      message: t(`recurring.statusChanged.${getRuleStatus(rule)}`),
+      message: t(`recurring.statusChanged.${getRuleStatus(saved)}`),
     });
 
-  const togglePause = async () =>
-    showStatus(await updateRule(id, {active: !active}));
+  const pauseRule = async () =>
+    showStatus(await updateRule(id, {active: false}));
+
+  async function resumeRule() {
+    const answer = await askAboutMissedRuns(rule);
+    if (answer) {
+      showStatus(await updateRule(id, {active: true, ...answer}));
+    }
+  }
 
   async function confirmAndEnd() {
     const isConfirmed = await dialogs.confirm({
@@ -54,7 +64,7 @@ export const RuleActions = ({rule: {id, active}}) => {
         {
           label: t(active ? 'recurring.pause' : 'recurring.resume'),
           icon: active ? Pause : Play,
-          onPress: togglePause,
+          onPress: active ? pauseRule : resumeRule,
         },
         {
           label: t('recurring.end.action'),

@@ -1,10 +1,37 @@
-import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
+import {
+  exceedsDueRunLimit,
+  getRuleStatus,
+  MAX_DUE_RUN_COUNT,
+} from '@kaambahi/domain/recurring/rules';
 import {Card, FormPage, Notice, SwitchField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useRuleForm} from '~hooks/recurring/useRuleForm';
+import {useToday} from '~hooks/useToday';
 import {ScheduleFields} from './ScheduleFields';
 import {SourceInvoice} from './SourceInvoice';
 import {UpcomingRuns} from './UpcomingRuns';
+
+const RulePreview = ({rule}) => {
+  const {t} = useTranslation();
+  const today = useToday();
+
+  if (exceedsDueRunLimit(rule, today)) {
+    return (
+      <Notice
+        tone="danger"
+        message={t('refusals.too_many_due_runs', {maxCount: MAX_DUE_RUN_COUNT})}
+      />
+    );
+  }
+  return rule.active ? (
+    <UpcomingRuns rule={rule} />
+  ) : (
+    <Notice
+      tone="warning"
+      message={t(`recurring.setup.noRuns.${getRuleStatus(rule)}`)}
+    />
+  );
+};
 
 export const RuleForm = ({title, rule, invoice, onSaved}) => {
   const {t} = useTranslation();
@@ -29,13 +56,7 @@ export const RuleForm = ({title, rule, invoice, onSaved}) => {
           )}
         />
       </Card>
-      {preview?.active && <UpcomingRuns rule={preview} />}
-      {preview && !preview.active && (
-        <Notice
-          tone="warning"
-          message={t(`recurring.setup.noRuns.${getRuleStatus(preview)}`)}
-        />
-      )}
+      {preview && <RulePreview rule={preview} />}
     </FormPage>
   );
 };

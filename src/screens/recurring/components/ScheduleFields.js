@@ -1,6 +1,7 @@
 import {RULE_ENDINGS} from '@kaambahi/domain/recurring/form';
 import {
   FREQUENCIES,
+  hasProposedStart,
   proposeStartDate,
 } from '@kaambahi/domain/recurring/schedule';
 import {
@@ -17,9 +18,8 @@ import {useTranslation} from '~context/TranslationContext';
 export const ScheduleFields = ({invoiceDate}) => {
   const {t} = useTranslation();
   const {values, setValue} = useFormContext();
-  const {frequency, startDate, ending} = values;
-  const hasProposedStart =
-    invoiceDate && startDate === proposeStartDate(invoiceDate, frequency);
+  const {startDate, ending} = values;
+  const followsFrequency = invoiceDate && hasProposedStart(values, invoiceDate);
   const proposeStart = nextFrequency =>
     setValue('startDate', proposeStartDate(invoiceDate, nextFrequency));
 
@@ -33,7 +33,7 @@ export const ScheduleFields = ({invoiceDate}) => {
             value,
             label: t(`recurring.frequencies.${value}`),
           }))}
-          onChange={hasProposedStart ? proposeStart : undefined}
+          onChange={followsFrequency ? proposeStart : undefined}
         />
         <DateField name="startDate" label={t('recurring.setup.startDate')} />
       </FieldRow>

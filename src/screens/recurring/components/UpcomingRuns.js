@@ -1,6 +1,6 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {countDueRuns, listUpcomingRuns} from '@kaambahi/domain/recurring/rules';
+import {listDueRuns, listUpcomingRuns} from '@kaambahi/domain/recurring/rules';
 import {AppText, Notice, Section, Timeline} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
@@ -12,7 +12,7 @@ export const UpcomingRuns = ({rule}) => {
   const today = useToday();
   // One extra run shows whether more follow.
   const dates = listUpcomingRuns(rule, SHOWN_RUN_COUNT + 1);
-  const dueCount = countDueRuns(rule, today);
+  const dueCount = listDueRuns(rule, today).length;
 
   const toEvent = (date, index) => ({
     title: formatDate(date),
