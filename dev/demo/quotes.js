@@ -85,7 +85,10 @@ export async function seedQuotes({team: {manager}, clients, items, today}) {
       );
     }
     if (quote.isInvoiced) {
-      await manager.callRoute('post /quotes/:id/convert', {id, to: 'invoice'});
+      await manager.callRoute('post /quotes/:id/convert', {
+        quoteId: id,
+        to: 'invoice',
+      });
     }
   }
 }

@@ -29,6 +29,7 @@ const SUMMARY_FIELDS = [
   'recurringId',
   'sourceQuoteId',
   'replacesId',
+  'version',
   'isImported',
   'originalInvoiceId',
   'originalInvoice',

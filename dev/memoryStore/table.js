@@ -2,6 +2,7 @@ import {compareRecords, filterAndSort} from '@kaambahi/domain/listings/listing';
 import {subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
+import {addVersion} from './versions.js';
 
 /**
  * A table in `snapshot`. Writes replace the row array instead of mutating it,
@@ -19,24 +20,32 @@ export function createTable(snapshot, name) {
       if (row.id && _.some(getRows(), {id: row.id})) {
         throw new Refusal('duplicate_record');
       }
-      snapshot[name] = [...getRows(), row];
+      snapshot[name] = [...getRows(), addVersion(name, row)];
       return row;
     },
 
     update(match, changes) {
       const isMatch = _.iteratee(match);
       snapshot[name] = getRows().map(row =>
-        isMatch(row) ? {...row, ...changes} : row,
+        isMatch(row) ? addVersion(name, {...row, ...changes}, row) : row,
       );
     },
 
     replace(match, row) {
-      snapshot[name] = [..._.reject(getRows(), match), row];
+      const previous = _.find(getRows(), match);
+      snapshot[name] = [
+        ..._.reject(getRows(), match),
+        addVersion(name, row, previous),
+      ];
     },
 
     /** Inserts `rows`, each in place of any row with its id. */
     replaceAll(rows) {
-      snapshot[name] = [..._.differenceBy(getRows(), rows, 'id'), ...rows];
+      const previousById = _.keyBy(getRows(), 'id');
+      snapshot[name] = [
+        ..._.differenceBy(getRows(), rows, 'id'),
+        ...rows.map(row => addVersion(name, row, previousById[row.id])),
+      ];
     },
 
     remove(match) {

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {addDays, countDaysBetween} from '../calendar.js';
+import {FIRST_VERSION} from '../edits/versions.js';
 import {MAX_AMOUNT} from '../limits.js';
 import {isGreater, ZERO} from '../money.js';
 import {Refusal} from '../refusals/index.js';
@@ -8,6 +9,7 @@ import {calculateTotals, getTaxTreatment} from './totals.js';
 
 export const NEW_DRAFT_STATE = {
   status: 'draft',
+  version: FIRST_VERSION,
   number: null,
   amountPaid: ZERO,
   amountTds: ZERO,

@@ -5,7 +5,6 @@ import {isZero} from '../money.js';
 import {documentSchema} from '../schemas/documents.js';
 import {allowBlank} from '../schemas/fields.js';
 import {percentField} from '../schemas/numberFields.js';
-import {pickChanges} from '../schemas/parsing.js';
 import {toFormLine} from './formLines.js';
 import {calculateFormDiscount} from './formTotals.js';
 
@@ -74,10 +73,6 @@ export const toFormValues = draft => ({
   ...toChargeValues(draft),
 });
 
-export function pickDraftChanges(savedFields, fields) {
-  const changes = _.omit(pickChanges(savedFields, fields), 'type');
-  // Given clientId alone, the server would derive a new placeOfSupply.
-  return changes.clientId
-    ? {...changes, placeOfSupply: fields.placeOfSupply}
-    : changes;
-}
+/** Given `clientId` alone, the server would derive a new place of supply. */
+export const addPlaceOfSupply = (changes, {placeOfSupply}) =>
+  changes.clientId ? {...changes, placeOfSupply} : changes;

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {listTaxCharges} from './breakdown.js';
 import {
+  addPlaceOfSupply,
   buildNewFormValues,
   documentFormSchema,
-  pickDraftChanges,
 } from './form.js';
 import {calculateFormTotals} from './formTotals.js';
 
@@ -66,10 +66,10 @@ test('tax charges halve each rate and omit the zero rate', () => {
 });
 
 test('a changed client is sent with the unchanged place of supply', () => {
-  const savedFields = {clientId: 'first', placeOfSupply: '29', terms: null};
+  const fields = {clientId: 'second', placeOfSupply: '29', terms: null};
 
-  assert.deepEqual(
-    pickDraftChanges(savedFields, {...savedFields, clientId: 'second'}),
-    {clientId: 'second', placeOfSupply: '29'},
-  );
+  assert.deepEqual(addPlaceOfSupply({clientId: 'second'}, fields), {
+    clientId: 'second',
+    placeOfSupply: '29',
+  });
 });

@@ -9,6 +9,11 @@ export const GENERAL_REFUSALS = {
     status: 409,
     message: 'This was already saved. Go back to see it.',
   },
+  record_changed: {
+    status: 409,
+    message:
+      'Someone else has changed this since you opened it. Check their changes and try again.',
+  },
   idempotency_key_reused: {
     status: 409,
     message: 'This Idempotency-Key was already used for a different request.',

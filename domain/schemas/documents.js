@@ -24,6 +24,7 @@ import {
   createListField,
   requireValidFields,
 } from './parsing.js';
+import {expectedVersionShape} from './versions.js';
 
 const MAX_INTRO_LENGTH = 50000;
 
@@ -96,14 +97,24 @@ export const documentSchema = z
 
 export const documentChangesSchema = createChangesSchema(documentSchema, [
   'type',
-]).extend({pdfUrl: mediaUrlField.optional()});
+]).extend({pdfUrl: mediaUrlField.optional(), ...expectedVersionShape});
 
-export const issueSchema = z.object({expectedTotal: allowBlank(amountField)});
+export const issueSchema = z.object({
+  expectedTotal: allowBlank(amountField),
+  ...expectedVersionShape,
+});
 
 export const cancellationSchema = z.object({reason: allowBlank(reasonField)});
 
+export const revisionSchema = cancellationSchema.extend({
+  id: idField.optional(),
+});
+
+export const duplicationSchema = z.object({id: idField.optional()});
+
 /** `name` names the project, and is ignored for an invoice. */
 export const conversionSchema = z.object({
+  id: idField.optional(),
   to: z.enum(['invoice', 'project'], 'Choose invoice or project.'),
   name: allowBlank(nameField),
 });

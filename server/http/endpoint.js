@@ -1,6 +1,6 @@
 import {createContext, runInTransaction} from '../operations/context.js';
 import {authoriseRequest, PUBLIC} from './access.js';
-import {explainCreateFailure} from './duplicates.js';
+import {explainWriteFailure} from './conflicts.js';
 import {runOnce} from './idempotency.js';
 import {readInput} from './input.js';
 import {sendJson} from './responses.js';
@@ -15,14 +15,15 @@ async function runWrite(context, {route, request, input}) {
       runOnce(transaction, {route, request, input}),
     );
   } catch (error) {
-    throw await explainCreateFailure(context, {route, input, error});
+    throw await explainWriteFailure(context, {route, input, error});
   }
 }
 
 /**
  * Builds the Express handler of a route: `{method, path, roles, run, params?, query?, body?,
- * bodyFormat?, status?, send?, isTransactional?, pathIdName?, getCreated?}`. `getCreated` is the
- * operation that reads the record which the route makes under its body's `id`.
+ * bodyFormat?, status?, send?, isTransactional?, pathIdName?, getCreated?, getCurrent?}`.
+ * `getCreated` reads the record that the route makes under its body's `id`, and `getCurrent`
+ * the record that its body's `expectedVersion` refers to.
  */
 export function createHandler(parts, route) {
   const {status = 200, send = sendJson} = route;

@@ -6,6 +6,7 @@ import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   documentChangesSchema,
   documentSchema,
+  duplicationSchema,
 } from '@kaambahi/domain/schemas/documents';
 import {dateField, idField} from '@kaambahi/domain/schemas/fields';
 import {z} from 'zod';
@@ -61,6 +62,7 @@ export const documentRoutes = [
     roles: FINANCE_ROLES,
     body: documentSchema,
     run: createDraft,
+    getCreated: getDocument,
     status: 201,
   },
   {
@@ -82,6 +84,7 @@ export const documentRoutes = [
     roles: FINANCE_ROLES,
     body: documentChangesSchema,
     run: updateDocument,
+    getCurrent: getDocument,
   },
   {
     method: 'delete',
@@ -92,8 +95,11 @@ export const documentRoutes = [
   {
     method: 'post',
     path: '/documents/:id/duplicate',
+    pathIdName: 'originalId',
     roles: FINANCE_ROLES,
+    body: duplicationSchema,
     run: duplicateDocument,
+    getCreated: getDocument,
     status: 201,
   },
   {

@@ -2,12 +2,14 @@ import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   cancellationSchema,
   issueSchema,
+  revisionSchema,
 } from '@kaambahi/domain/schemas/documents';
 import {
   cancelInvoice,
   issueInvoice,
   reviseInvoice,
 } from '../operations/documents/invoices.js';
+import {getDocument} from '../operations/documents/reading.js';
 
 export const invoiceRoutes = [
   {
@@ -16,6 +18,7 @@ export const invoiceRoutes = [
     roles: FINANCE_ROLES,
     body: issueSchema,
     run: issueInvoice,
+    getCurrent: getDocument,
   },
   {
     method: 'post',
@@ -27,9 +30,11 @@ export const invoiceRoutes = [
   {
     method: 'post',
     path: '/invoices/:id/revise',
+    pathIdName: 'invoiceId',
     roles: FINANCE_ROLES,
-    body: cancellationSchema,
+    body: revisionSchema,
     run: reviseInvoice,
+    getCreated: getDocument,
     status: 201,
   },
 ];

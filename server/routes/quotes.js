@@ -3,12 +3,16 @@ import {
   conversionSchema,
   issueSchema,
 } from '@kaambahi/domain/schemas/documents';
-import {convertQuote} from '../operations/documents/quoteConversion.js';
+import {
+  convertQuote,
+  getConvertedRecord,
+} from '../operations/documents/quoteConversion.js';
 import {
   acceptQuote,
   declineQuote,
   sendQuote,
 } from '../operations/documents/quotes.js';
+import {getDocument} from '../operations/documents/reading.js';
 
 export const quoteRoutes = [
   {
@@ -17,6 +21,7 @@ export const quoteRoutes = [
     roles: FINANCE_ROLES,
     body: issueSchema,
     run: sendQuote,
+    getCurrent: getDocument,
   },
   {
     method: 'post',
@@ -33,8 +38,10 @@ export const quoteRoutes = [
   {
     method: 'post',
     path: '/quotes/:id/convert',
+    pathIdName: 'quoteId',
     roles: FINANCE_ROLES,
     body: conversionSchema,
     run: convertQuote,
+    getCreated: getConvertedRecord,
   },
 ];

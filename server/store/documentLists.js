@@ -9,7 +9,7 @@ export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.outcome, d.n
   d.due_date, d.subtotal, d.total, d.amount_paid, d.amount_tds, d.amount_adjusted,
   d.amount_written_off, d.balance, d.unused_credit, d.is_imported, d.original_invoice_id,
   d.original_invoice, d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
-  d.replaces_id, ${CLIENT_NAME} AS client_name`;
+  d.replaces_id, d.version, ${CLIENT_NAME} AS client_name`;
 
 export const CREDITED_TAXABLE = `(SELECT coalesce(sum(n.subtotal), 0.00) FROM documents n
   WHERE n.original_invoice_id = d.id AND n.status = 'issued') AS credited_taxable`;

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {useMemo, useState} from 'react';
+import {ChangesSheet} from '~components/changes/ChangesSheet';
 import {ActionSheet} from '~components/overlays/ActionSheet';
 import {ConfirmDialog} from '~components/overlays/ConfirmDialog';
 import {OverlayHost} from '~components/overlays/OverlayHost';
@@ -33,6 +34,7 @@ export const DialogProvider = ({children}) => {
       confirm: options => openDialog(ConfirmDialog, options),
       prompt: options => openDialog(PromptDialog, options),
       alert: options => openDialog(ConfirmDialog, {...options, isAlert: true}),
+      reviewChanges: options => openDialog(ChangesSheet, options),
       chooseAction: async options => {
         const action = await openDialog(ActionSheet, options);
         await action?.onPress?.();

@@ -2,17 +2,22 @@ import {getDocumentFileName} from '@kaambahi/domain/print/fileName';
 import {loadFontLibrary} from './fontLibrary';
 import {createResourceService} from './resourceService';
 
+const toExpectations = ({version, total}) => ({
+  expectedVersion: version,
+  expectedTotal: total,
+});
+
 export const createDocumentService = (http, {files}) => ({
   ...createResourceService(http, '/documents'),
   count: query => http.get('/documents/counts', query),
   getHistory: id => http.get(`/documents/${id}/history`),
-  duplicate: id => http.post(`/documents/${id}/duplicate`),
-  issue: (id, expectedTotal) =>
-    http.postToLedger(`/invoices/${id}/issue`, {expectedTotal}),
+  duplicate: (id, fields) => http.post(`/documents/${id}/duplicate`, fields),
+  issue: draft =>
+    http.postToLedger(`/invoices/${draft.id}/issue`, toExpectations(draft)),
   cancel: (id, reason) => http.post(`/invoices/${id}/cancel`, {reason}),
-  revise: (id, reason) => http.post(`/invoices/${id}/revise`, {reason}),
-  send: (id, expectedTotal) =>
-    http.postToLedger(`/quotes/${id}/send`, {expectedTotal}),
+  revise: (id, fields) => http.post(`/invoices/${id}/revise`, fields),
+  send: draft =>
+    http.postToLedger(`/quotes/${draft.id}/send`, toExpectations(draft)),
   accept: id => http.post(`/quotes/${id}/accept`),
   decline: id => http.post(`/quotes/${id}/decline`),
   convert: (id, target) => http.post(`/quotes/${id}/convert`, target),

@@ -5,6 +5,7 @@ import {initReactI18next} from 'react-i18next';
 import approvals from './en/approvals.json';
 import auth from './en/auth.json';
 import bankLines from './en/bankLines.json';
+import changes from './en/changes.json';
 import clients from './en/clients.json';
 import comments from './en/comments.json';
 import common from './en/common.json';
@@ -42,6 +43,7 @@ const english = {
   approvals,
   auth,
   bankLines,
+  changes,
   clients,
   comments,
   common,

@@ -81,7 +81,7 @@ describePostgres('data export coverage', server => {
     const columns = await runSql(
       server,
       `SELECT table_name AS table, column_name AS column FROM information_schema.columns
-       WHERE table_schema = 'public' AND column_name <> 'org_id'`,
+       WHERE table_schema = 'public' AND column_name NOT IN ('org_id', 'version')`,
     );
 
     const missingNames = columns

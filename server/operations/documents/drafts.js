@@ -6,6 +6,7 @@ import {
   recalculateDraft,
 } from '@kaambahi/domain/documents/draft';
 import {assertDraft} from '@kaambahi/domain/documents/status';
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {addFields} from '@kaambahi/domain/objects';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {documentSchema} from '@kaambahi/domain/schemas/documents';
@@ -74,7 +75,6 @@ async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
 }
 
 async function editDraft(context, current, changes) {
-  assertDraft(current);
   const base = await resetInheritedPlaceOfSupply(context, current, changes);
   const lines = verifyTimeLines(changes.lines ?? current.lines, current.lines);
   const draft = await prepareDraft(
@@ -95,20 +95,27 @@ async function attachPdf(context, current, pdfUrl) {
   if (media?.contentType !== PDF_TYPE) {
     throw new Refusal('unknown_pdf');
   }
-  const document = {...current, pdfUrl};
-  await context.store.documents.updateState(document);
-  return document;
+  await context.store.documents.updateState({...current, pdfUrl});
 }
 
-export async function updateDocument(context, {id, pdfUrl, ...changes}) {
-  let document = await lockDocument(context, id);
-  if (!_.isEmpty(changes)) {
-    document = await editDraft(context, document, changes);
+export async function updateDocument(
+  context,
+  {id, expectedVersion, pdfUrl, ...changes},
+) {
+  const current = await lockDocument(context, id);
+  const isEdit = !_.isEmpty(changes);
+  // Before the version, because no merge can help an edit of a numbered document.
+  if (isEdit) {
+    assertDraft(current);
   }
+  assertVersion(current, expectedVersion);
+  const document = isEdit
+    ? await editDraft(context, current, changes)
+    : current;
   if (pdfUrl) {
-    document = await attachPdf(context, document, pdfUrl);
+    await attachPdf(context, document, pdfUrl);
   }
-  return presentDocument(document, context.today);
+  return getDocument(context, {id});
 }
 
 export async function deleteDraft(context, {id}) {
@@ -120,10 +127,11 @@ export async function deleteDraft(context, {id}) {
   announceChange(context, 'documents', FINANCE_TEAM);
 }
 
-export async function duplicateDocument(context, {id}) {
-  const original = await getDocument(context, {id});
+export async function duplicateDocument(context, {originalId, id}) {
+  const original = await getDocument(context, {id: originalId});
   return createDraft(context, {
     ...copyDocumentFields(original, context.today),
+    id,
     lines: original.lines.map(toPlainLine),
   });
 }

@@ -4,17 +4,22 @@ import {
   assertDraft,
   assertReadyToNumber,
 } from '@kaambahi/domain/documents/status';
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {takeDocumentNumber} from '../numbering.js';
 import {lockDocument} from './reading.js';
 
 /** Returns the draft with its number and both parties. The caller sets its status and saves it. */
-export async function freezeDraft(context, {id, type, expectedTotal}) {
+export async function freezeDraft(
+  context,
+  {id, type, expectedVersion, expectedTotal},
+) {
   const {store, orgId, today} = context;
   // The organisation is locked first, in the same order as updateOrganisation, to avoid a deadlock.
   const organisation = await store.organisations.lockShared(orgId);
   const stored = await lockDocument(context, id, type);
   assertDraft(stored);
+  assertVersion(stored, expectedVersion);
   const draft = recalculateDraft(stored, organisation);
   assertReadyToNumber(draft, {expectedTotal, today});
   if (type === 'invoice') {

@@ -15,9 +15,9 @@ import {releaseBilledTime} from '../timeBilling/reservations.js';
 import {freezeDraft} from './freezing.js';
 import {lockDocument, presentDocument} from './reading.js';
 
-export async function issueInvoice(context, {id, expectedTotal}) {
+export async function issueInvoice(context, {id, ...expectations}) {
   const invoice = recalculateBalance(
-    await freezeDraft(context, {id, type: 'invoice', expectedTotal}),
+    await freezeDraft(context, {id, type: 'invoice', ...expectations}),
   );
   await context.store.documents.updateDraft(invoice);
   await recordHistory(context, id, 'issued', {
@@ -55,10 +55,11 @@ export async function cancelInvoice(context, {id, reason}) {
 }
 
 /** Cancels the invoice and returns a draft copy, which replaces it for its quote or rule. */
-export async function reviseInvoice(context, {id, reason}) {
-  const invoice = await cancelInvoice(context, {id, reason});
+export async function reviseInvoice(context, {invoiceId, id, reason}) {
+  const invoice = await cancelInvoice(context, {id: invoiceId, reason});
   return createRevisedDraft(context, invoice, {
     ...copyDocumentFields(invoice, context.today),
+    id,
     replacesId: invoice.id,
     recurringId: invoice.recurringId,
     sourceQuoteId: invoice.sourceQuoteId,

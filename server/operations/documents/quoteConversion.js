@@ -5,6 +5,7 @@ import {
   suggestProjectName,
   sumQuotedHours,
 } from '@kaambahi/domain/documents/quotes';
+import {Refusal} from '@kaambahi/domain/refusals/index';
 import {parseInput} from '@kaambahi/domain/schemas/parsing';
 import {projectSchema} from '@kaambahi/domain/schemas/projects';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
@@ -12,16 +13,24 @@ import {recordHistory} from '../history.js';
 import {getProject} from '../projects/reading.js';
 import {createProject} from '../projects/writing.js';
 import {createDraft} from './drafts.js';
-import {lockDocument, presentDocument} from './reading.js';
+import {getDocument, lockDocument, presentDocument} from './reading.js';
 
-async function convertToInvoice(context, quote) {
+/** A repeat with the same `id` is refused, as on every route that makes a record. */
+function assertNotRepeated(convertedId, id) {
+  if (id === convertedId) {
+    throw new Refusal('duplicate_record');
+  }
+}
+
+async function convertToInvoice(context, quote, {id}) {
   const {store, orgId, today} = context;
   const invoice = await store.documents.lockInvoiceOfQuote(orgId, quote.id);
   if (invoice) {
+    assertNotRepeated(invoice.id, id);
     return presentDocument(invoice, today);
   }
   await recordHistory(context, quote.id, 'converted_to_invoice');
-  return createDraft(context, buildInvoiceFields(quote, today));
+  return createDraft(context, {...buildInvoiceFields(quote, today), id});
 }
 
 /** Links the quote to the project, and its invoice too unless that names another. */
@@ -35,8 +44,9 @@ async function linkProject(context, quote, projectId) {
   announceChange(context, 'documents', FINANCE_TEAM);
 }
 
-async function convertToProject(context, quote, name) {
+async function convertToProject(context, quote, {id, name}) {
   if (quote.projectId) {
+    assertNotRepeated(quote.projectId, id);
     return getProject(context, {id: quote.projectId});
   }
   // Quoted hours above a budget's limit leave the budget blank.
@@ -46,6 +56,7 @@ async function convertToProject(context, quote, name) {
   const project = await createProject(
     context,
     parseInput(projectSchema, {
+      id,
       name: name ?? suggestProjectName(quote),
       clientId: quote.clientId,
       startDate: context.today,
@@ -59,11 +70,14 @@ async function convertToProject(context, quote, name) {
 }
 
 /** Returns the quote's invoice or project, and creates it on the first call. */
-export async function convertQuote(context, {id, to, name}) {
+export async function convertQuote(context, {quoteId, to, ...fields}) {
   // Locked so that concurrent conversions return the same record.
-  const quote = await lockDocument(context, id, 'quote');
+  const quote = await lockDocument(context, quoteId, 'quote');
   assertAccepted(quote);
   return to === 'invoice'
-    ? convertToInvoice(context, quote)
-    : convertToProject(context, quote, name);
+    ? convertToInvoice(context, quote, fields)
+    : convertToProject(context, quote, fields);
 }
+
+export const getConvertedRecord = (context, {id, to}) =>
+  to === 'invoice' ? getDocument(context, {id}) : getProject(context, {id});

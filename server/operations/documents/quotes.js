@@ -5,8 +5,12 @@ import {freezeDraft} from './freezing.js';
 import {lockDocument, presentDocument} from './reading.js';
 
 /** Numbers and freezes a draft. One whose `validUntil` has passed is expired at once. */
-export async function sendQuote(context, {id, expectedTotal}) {
-  const frozen = await freezeDraft(context, {id, type: 'quote', expectedTotal});
+export async function sendQuote(context, {id, ...expectations}) {
+  const frozen = await freezeDraft(context, {
+    id,
+    type: 'quote',
+    ...expectations,
+  });
   const status = getQuoteStatus({...frozen, status: 'sent'}, context.today);
   const quote = {...frozen, status};
   await context.store.documents.updateDraft(quote);

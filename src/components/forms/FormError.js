@@ -31,5 +31,6 @@ export const FormError = () => {
     }
   }, [message]);
 
-  return message ? <Notice tone="danger" message={message} /> : null;
+  const tone = submitError?.code === 'changes_merged' ? 'warning' : 'danger';
+  return message ? <Notice tone={tone} message={message} /> : null;
 };

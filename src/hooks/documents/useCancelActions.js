@@ -8,6 +8,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useDocumentActions} from './useDocuments';
+import {useCreateOnce} from '../forms/useCreateOnce';
 import {useReasonPrompt} from '../forms/useReasonPrompt';
 import {useFiledCheck} from '../gstReturns/useGstReturns';
 
@@ -19,6 +20,7 @@ export function useCancelActions(invoice, issuedCreditNotes) {
   const promptForReason = useReasonPrompt();
   const checkIsFiled = useFiledCheck();
   const {cancelInvoice, reviseInvoice} = useDocumentActions();
+  const {createOnce} = useCreateOnce();
 
   if (!ISSUED_STATUSES.includes(invoice?.status)) {
     return [];
@@ -62,7 +64,9 @@ export function useCancelActions(invoice, issuedCreditNotes) {
   }
 
   async function submitRevision(reason) {
-    const draft = await reviseInvoice(id, reason);
+    const draft = await createOnce(draftId =>
+      reviseInvoice(id, {id: draftId, reason}),
+    );
     dialogs.showToast({message: t('documents.cancel.done', {number})});
     navigation.navigate('DocumentEditor', {id: draft.id, type: draft.type});
   }

@@ -1,6 +1,8 @@
 import {
+  addPlaceOfSupply,
   buildNewFormValues,
   documentFormSchema,
+  pickEditableFields,
   toFormValues,
 } from '@kaambahi/domain/documents/form';
 import {isBlankLine} from '@kaambahi/domain/documents/formLines';
@@ -8,17 +10,17 @@ import {isDraft} from '@kaambahi/domain/documents/status';
 import {fillMissingCodes} from '@kaambahi/domain/gst/hsnCodes';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {useState} from 'react';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {throwAsLedgerError} from '~services/http/ApiError';
 import {useShareDocument} from './useDocumentPdf';
-import {useDraftSaver} from './useDraftSaver';
-import {useErrorMessage} from '../useErrorMessage';
-import {useForm} from '../forms/useForm';
+import {useDocumentActions} from './useDocuments';
+import {useEditForm} from '../forms/useEditForm';
 import {useOrganisation} from '../useSession';
 import {useToday} from '../useToday';
 import {DOCUMENT_TYPES} from './documentTypes';
 import {useFormTotals} from './useFormTotals';
+import {useSaveAsNewDraft} from './useSaveAsNewDraft';
 
 function showDocument(navigation, {id, type}) {
   const previousRoute = _.nth(navigation.getState().routes, -2);
@@ -40,29 +42,34 @@ export function useDocumentForm({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const getErrorMessage = useErrorMessage();
   const organisation = useOrganisation();
   const today = useToday();
   const shareDocument = useShareDocument();
-  const {saveDraft, saveDraftToIssue} = useDraftSaver(draft);
-  const [initialValues] = useState(() =>
-    draft
-      ? toFormValues(draft)
-      : buildNewFormValues({
-          type,
-          organisation,
-          today,
-          client: initialClient,
-          projectId: initialProjectId,
-        }),
-  );
-  const form = useForm({
+  const {createDraft, updateDocument} = useDocumentActions();
+  const saveAsNewDraft = useSaveAsNewDraft();
+  const form = useEditForm({
+    record: draft,
     schema: documentFormSchema,
-    initialValues,
-    onSubmit: (fields, submission) =>
-      submission.intent === 'issue'
-        ? submitIssue(fields, submission)
-        : submitDraft(fields, submission),
+    toFields: pickEditableFields,
+    toValues: toFormValues,
+    newValues: buildNewFormValues({
+      type,
+      organisation,
+      today,
+      client: initialClient,
+      projectId: initialProjectId,
+    }),
+    createRecord: createDraft,
+    updateRecord: (id, changes, fields) =>
+      updateDocument(id, addPlaceOfSupply(changes, fields)),
+    async onSubmit(fields, submission) {
+      const submit = submission.intent === 'issue' ? submitIssue : submitDraft;
+      try {
+        await submit(fields, submission);
+      } catch (error) {
+        showDocument(navigation, await saveAsNewDraft(fields, error));
+      }
+    },
   });
   const totals = useFormTotals(form.values);
 
@@ -74,9 +81,8 @@ export function useDocumentForm({
     recurring: ({id}) => navigation.navigate('RecurringSetup', {invoiceId: id}),
   };
 
-  async function submitDraft(fields, {intent, markSaved}) {
-    const saved = await saveDraft(fields);
-    markSaved();
+  async function submitDraft(fields, {intent, saveFields}) {
+    const saved = await saveFields(fields);
     if (isDraft(saved)) {
       dialogs.showToast({message: t('documents.editor.draftSaved')});
     }
@@ -90,7 +96,7 @@ export function useDocumentForm({
     return {...fields, lines: fillMissingCodes(fields.lines, hsnSac)};
   }
 
-  async function submitIssue(typedFields, {markSaved}) {
+  async function submitIssue(typedFields, {saveFields}) {
     const answer = await issueStep.requestMissingCode(typedFields.lines);
     if (!answer) {
       return;
@@ -101,21 +107,14 @@ export function useDocumentForm({
     if (!(await issueStep.confirmIssue({...fields, total: totals.total}))) {
       return;
     }
-    const saved = await saveDraftToIssue(fields);
-    markSaved();
+    const saved = await saveFields(fields, {needsReview: true}).catch(
+      throwAsLedgerError,
+    );
     // It is already issued if only the response to an earlier attempt was lost.
     if (isDraft(saved)) {
-      await issueStep.issueDraft(saved.id, totals.total).catch(warnIfChanged);
+      await issueStep.issueDraft({...saved, total: totals.total});
     }
     showDocument(navigation, saved);
-  }
-
-  // This form cannot show another user's edit, but the document's screen does.
-  function warnIfChanged(error) {
-    if (error.code !== 'document_changed') {
-      throw error;
-    }
-    dialogs.showToast({message: getErrorMessage(error), tone: 'warning'});
   }
 
   return {form, totals};

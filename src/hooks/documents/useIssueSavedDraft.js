@@ -13,10 +13,11 @@ export function useIssueSavedDraft(issueStep) {
     const codedDraft = answer.hsnSac
       ? await updateDocument(draft.id, {
           lines: fillMissingCodes(draft.lines, answer.hsnSac),
+          expectedVersion: draft.version,
         })
       : draft;
     if (await issueStep.confirmIssue(codedDraft)) {
-      await issueStep.issueDraft(draft.id, codedDraft.total);
+      await issueStep.issueDraft(codedDraft);
     }
   };
 }

@@ -8,7 +8,7 @@ import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useIssueWarning} from '../gstReturns/useIssueWarning';
 import {useAccountCredit} from '../payments/useAccountCredit';
 
-/** The step that numbers a draft invoice. `total` is the total that the user sees. */
+/** The step that numbers a draft invoice. `draft` has the version and the total that the user sees. */
 export function useIssueStep() {
   const {t} = useTranslation();
   const dialogs = useDialogs();
@@ -38,8 +38,8 @@ export function useIssueStep() {
     });
   }
 
-  async function issueDraft(id, total) {
-    const invoice = await issueInvoice(id, total);
+  async function issueDraft(draft) {
+    const invoice = await issueInvoice(draft);
     dialogs.showToast({
       message: t('documents.issue.done', {number: invoice.number}),
     });

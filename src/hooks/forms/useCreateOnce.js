@@ -1,18 +1,19 @@
+import {useState} from 'react';
+import {v7 as uuidv7} from 'uuid';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useRecordId} from '../data/useRecordId';
 
 /**
- * Returns the `id` that a form makes its record under, and `createOnce(createRecord)`, which
- * passes it that id. If an earlier attempt was saved and only its response was lost, this
- * shows that record, as `formatRecord` words it, and resolves to it.
+ * Returns the `id` of the next record, and `createOnce(createRecord)`, which passes it that id.
+ * If an earlier attempt was saved and only its response was lost, this resolves to that record.
+ * A form, whose values may have changed since, gives `formatRecord` to show what was saved.
  */
 export function useCreateOnce(formatRecord) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
-  const id = useRecordId();
+  const [id, setId] = useState(() => uuidv7());
 
-  async function createOnce(createRecord) {
+  async function findOrCreateRecord(createRecord) {
     try {
       return await createRecord(id);
     } catch (error) {
@@ -20,14 +21,22 @@ export function useCreateOnce(formatRecord) {
       if (!record) {
         throw error;
       }
-      await dialogs.alert({
-        title: t('common.alreadySaved.title'),
-        message: t('common.alreadySaved.message', {
-          summary: formatRecord(record),
-        }),
-      });
+      if (formatRecord) {
+        await dialogs.alert({
+          title: t('common.alreadySaved.title'),
+          message: t('common.alreadySaved.message', {
+            summary: formatRecord(record),
+          }),
+        });
+      }
       return record;
     }
+  }
+
+  async function createOnce(createRecord) {
+    const record = await findOrCreateRecord(createRecord);
+    setId(uuidv7());
+    return record;
   }
 
   return {id, createOnce};

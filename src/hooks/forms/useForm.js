@@ -23,7 +23,7 @@ const collectRejectionErrors = (rejection, values) =>
 
 /**
  * Holds a form's state. `submit(intent)` validates with `schema`, then calls
- * `onSubmit(parsedValues, {intent, reset, markSaved})`. Errors appear after
+ * `onSubmit(parsedValues, {values, intent, reset, markSaved})`. Errors appear after
  * the first submit and then follow each change.
  */
 export function useForm({schema, initialValues, onSubmit}) {
@@ -55,9 +55,10 @@ export function useForm({schema, initialValues, onSubmit}) {
   async function submitValues(values) {
     try {
       await onSubmit(schema.parse(values), {
+        values,
         intent: submissionRef.current.intent,
         reset,
-        markSaved: () => setSavedValues(values),
+        markSaved: setSavedValues,
       });
     } catch (error) {
       setRejection({error, values});

@@ -30,8 +30,8 @@ export function useSendStep() {
     });
   }
 
-  async function issueDraft(id, total) {
-    const {number} = await sendQuote(id, total);
+  async function issueDraft(draft) {
+    const {number} = await sendQuote(draft);
     dialogs.showToast({message: t('proposals.send.done', {number})});
   }
 

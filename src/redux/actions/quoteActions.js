@@ -2,14 +2,15 @@ import {sendWrite} from '../cache/requests';
 import {documents} from '../slices/documentsSlice';
 
 export const quoteActions = {
-  sendQuote: (id, expectedTotal) =>
-    documents.saveRecord(service => service.send(id, expectedTotal)),
+  sendQuote: draft => documents.saveRecord(service => service.send(draft)),
   acceptQuote: id => documents.saveRecord(service => service.accept(id)),
   declineQuote: id => documents.saveRecord(service => service.decline(id)),
-  convertToInvoice: id =>
-    documents.saveRecord(service => service.convert(id, {to: 'invoice'})),
-  convertToProject: (id, name) =>
+  convertToInvoice: (id, fields) =>
+    documents.saveRecord(service =>
+      service.convert(id, {...fields, to: 'invoice'}),
+    ),
+  convertToProject: (id, fields) =>
     sendWrite(['documents', 'projects'], services =>
-      services.documents.convert(id, {to: 'project', name}),
+      services.documents.convert(id, {...fields, to: 'project'}),
     ),
 };

@@ -12,7 +12,15 @@ export const sendRead = request => async (dispatch, getState, services) => {
 /** Sends a write, then makes the screens that show `resourceNames` refetch. */
 export const sendWrite =
   (resourceNames, request) => async (dispatch, getState, services) => {
-    const response = await request(services);
-    dispatch(writeConfirmed(resourceNames));
-    return response;
+    try {
+      const response = await request(services);
+      dispatch(writeConfirmed(resourceNames));
+      return response;
+    } catch (error) {
+      // This confirms an earlier attempt, whose response was lost.
+      if (error.code === 'duplicate_record') {
+        dispatch(writeConfirmed(resourceNames));
+      }
+      throw error;
+    }
   };

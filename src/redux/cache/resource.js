@@ -144,11 +144,19 @@ export function createResource({
 
     /** `request(service)` is a write that responds with the record. */
     saveRecord: request => async dispatch => {
-      const record = await dispatch(
-        sendWrite([name], services => request(services[name])),
-      );
-      dispatch(actions.recordReceived(record));
-      return record;
+      try {
+        const record = await dispatch(
+          sendWrite([name], services => request(services[name])),
+        );
+        dispatch(actions.recordReceived(record));
+        return record;
+      } catch (error) {
+        // The screen shows the other person's change at once.
+        if (error.code === 'record_changed') {
+          dispatch(actions.recordReceived(error.params.record));
+        }
+        throw error;
+      }
     },
 
     deleteRecord: id => async dispatch => {

@@ -18,7 +18,7 @@ const listWorkingSetFilters = today =>
 // A list row has no lines. The cached ones are kept unless the row shows that they are outdated.
 function mergeListedRecord(cached, listed) {
   const isSameVersion =
-    cached.number === listed.number && cached.total === listed.total;
+    cached.number === listed.number && cached.version === listed.version;
   return isSameVersion ? {...cached, ...listed} : listed;
 }
 
@@ -51,12 +51,11 @@ export const documentActions = {
   updateDocument: (id, changes) =>
     documents.saveRecord(service => service.update(id, changes)),
   deleteDraft: documents.deleteRecord,
-  duplicateDocument: id =>
-    documents.saveRecord(service => service.duplicate(id)),
-  issueInvoice: (id, expectedTotal) =>
-    documents.saveRecord(service => service.issue(id, expectedTotal)),
+  duplicateDocument: (id, fields) =>
+    documents.saveRecord(service => service.duplicate(id, fields)),
+  issueInvoice: draft => documents.saveRecord(service => service.issue(draft)),
   cancelInvoice: (id, reason) =>
     documents.saveRecord(service => service.cancel(id, reason)),
-  reviseInvoice: (id, reason) =>
-    documents.saveRecord(service => service.revise(id, reason)),
+  reviseInvoice: (id, fields) =>
+    documents.saveRecord(service => service.revise(id, fields)),
 };

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import _ from 'lodash';
 import {readPdf} from '../../support/pdf.js';
 
 export async function openInvoices(app, account) {
@@ -82,5 +83,10 @@ export async function dropNextResponse(app, method, urlPattern) {
   });
 }
 
+/** Lists drafts, then the highest number first. Ids give no order, because the page's clock is set. */
 export const listDocuments = async account =>
-  (await account.get('/documents?detailed=true')).items;
+  _.orderBy(
+    (await account.get('/documents?detailed=true')).items,
+    'number',
+    'desc',
+  );

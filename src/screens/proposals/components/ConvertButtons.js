@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Button, ButtonRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useCreateOnce} from '~hooks/forms/useCreateOnce';
 import {useQuoteActions} from '~hooks/proposals/useQuotes';
 import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
 
@@ -15,13 +16,17 @@ export const ConvertButtons = ({quote, hasInvoice}) => {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const {convertToInvoice, convertToProject} = useQuoteActions();
+  const {createOnce: createInvoiceOnce} = useCreateOnce();
+  const {createOnce: createProjectOnce} = useCreateOnce(({name}) => name);
   const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_FULL_LABELS);
   const labelOptions = {context: isNarrow ? 'short' : undefined};
 
   async function createInvoice() {
-    const {id} = await convertToInvoice(quote.id);
+    const invoice = await createInvoiceOnce(id =>
+      convertToInvoice(quote.id, {id}),
+    );
     dialogs.showToast({message: t('proposals.convert.invoiceDone')});
-    navigation.navigate('Invoice', {id});
+    navigation.navigate('Invoice', {id: invoice.id});
   }
 
   async function createProject() {
@@ -35,9 +40,11 @@ export const ConvertButtons = ({quote, hasInvoice}) => {
       isRequired: true,
     });
     if (name) {
-      const {id} = await convertToProject(quote.id, name);
+      const project = await createProjectOnce(id =>
+        convertToProject(quote.id, {id, name}),
+      );
       dialogs.showToast({message: t('proposals.convert.projectDone')});
-      navigation.navigate('Project', {id});
+      navigation.navigate('Project', {id: project.id});
     }
   }
 

@@ -18,16 +18,16 @@ export const RecipientFields = memo(({savedClientName, taxTreatment}) => {
     !hasChosenPlace && (!client || client.stateCode === placeOfSupply);
 
   // The client's state can be corrected while this form is open.
-  const clientStateCode = client?.stateCode;
-  const previousStateCodeRef = useRef(clientStateCode);
+  const previousClientRef = useRef(client);
   useEffect(() => {
-    const previousStateCode = previousStateCodeRef.current;
-    previousStateCodeRef.current = clientStateCode;
-    const hasChanged = clientStateCode && clientStateCode !== previousStateCode;
-    if (hasChanged && !hasChosenPlace && placeOfSupply === previousStateCode) {
-      setValue('placeOfSupply', clientStateCode);
+    const previous = previousClientRef.current;
+    previousClientRef.current = client;
+    const hasMoved =
+      client?.id === previous?.id && client?.stateCode !== previous?.stateCode;
+    if (hasMoved && !hasChosenPlace && placeOfSupply === previous.stateCode) {
+      setValue('placeOfSupply', client.stateCode);
     }
-  }, [clientStateCode, hasChosenPlace, placeOfSupply, setValue]);
+  }, [client, hasChosenPlace, placeOfSupply, setValue]);
 
   const markPlaceChosen = useCallback(() => setHasChosenPlace(true), []);
   const followClient = useCallback(

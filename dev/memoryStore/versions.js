@@ -1,0 +1,19 @@
+import {FIRST_VERSION} from '@kaambahi/domain/edits/versions';
+
+// Mirrors the `edit_increments_version` triggers: each table's test of whether an update is an edit.
+const EDIT_TESTS = {
+  documents: (previous, row) =>
+    !row.number && (!row.pdfUrl || row.pdfUrl === previous.pdfUrl),
+};
+
+/** Returns `row` with the version that PostgreSQL would give it. A new row has no `previous`. */
+export function addVersion(tableName, row, previous) {
+  const isEdit = EDIT_TESTS[tableName];
+  if (!isEdit) {
+    return row;
+  }
+  if (!previous) {
+    return {version: FIRST_VERSION, ...row};
+  }
+  return {...row, version: previous.version + (isEdit(previous, row) ? 1 : 0)};
+}

@@ -1,0 +1,38 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatUnitQuantity} from '@kaambahi/domain/documents/quantities';
+import {formatState} from '@kaambahi/domain/gst/states';
+import {formatRupees} from '@kaambahi/domain/money';
+import {parseRichText} from '@kaambahi/domain/print/text/html';
+import _ from 'lodash';
+
+const formatRichText = html =>
+  parseRichText(html)
+    .map(({spans}) => _.map(spans, 'text').join(''))
+    .join('\n');
+
+// By field name, for values that are not shown as they are stored. Each is `(value, t)`.
+const FIELD_FORMATS = {
+  date: formatDate,
+  discount: formatRupees,
+  dueDate: formatDate,
+  introHtml: formatRichText,
+  placeOfSupply: formatState,
+  validUntil: formatDate,
+};
+
+export function formatFieldValue(name, value, t) {
+  if (_.isBoolean(value)) {
+    return t(value ? 'changes.yes' : 'changes.no');
+  }
+  return FIELD_FORMATS[name]?.(value, t) ?? String(value);
+}
+
+export function formatLine(line, t) {
+  const details = _.compact([
+    `${formatUnitQuantity(line)} × ${formatRupees(line.unitPrice)}`,
+    line.gstRate !== '0' && t('documents.lines.gstRate', {rate: line.gstRate}),
+    line.hsnSac && t('documents.lines.hsnSacCode', {code: line.hsnSac}),
+    line.inTimesheet && t('changes.inTimesheet'),
+  ]);
+  return `${line.description}\n${details.join(' · ')}`;
+}
