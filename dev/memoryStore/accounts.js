@@ -3,6 +3,7 @@ import _ from 'lodash';
 export function createAccountStores(getTable) {
   const users = getTable('users');
   const codes = getTable('signInCodes');
+  const devices = getTable('knownDevices');
   const sessions = getTable('sessions');
   const keys = getTable('idempotencyKeys');
 
@@ -18,15 +19,33 @@ export function createAccountStores(getTable) {
 
     signInCodes: {
       replace: code =>
-        codes.replace({userId: code.userId}, {...code, attemptCount: 0}),
-      countAttempt(userId) {
-        const code = codes.find({userId});
+        codes.replace(_.pick(code, ['userId', 'allowance']), {
+          ...code,
+          attemptCount: 0,
+        }),
+      countAttempt(userId, allowance) {
+        const match = {userId, allowance};
+        const code = codes.find(match);
         if (code) {
-          codes.update({userId}, {attemptCount: code.attemptCount + 1});
+          codes.update(match, {attemptCount: code.attemptCount + 1});
         }
-        return codes.find({userId});
+        return codes.find(match);
       },
-      remove: (userId, codeHash) => codes.remove({userId, codeHash}),
+      remove: (userId, allowance, codeHash) =>
+        codes.remove({userId, allowance, codeHash}),
+    },
+
+    knownDevices: {
+      findByEmail: (email, deviceId) =>
+        devices.find({userId: users.find({email})?.id, deviceId}),
+      save: device =>
+        devices.replace(_.pick(device, ['userId', 'deviceId']), device),
+      removeOldest: (userId, keptCount) =>
+        _.orderBy(devices.list({userId}), 'usedAt', 'desc')
+          .slice(keptCount)
+          .forEach(device => devices.remove(device)),
+      removeIdleSince: instant =>
+        devices.remove(device => device.usedAt < instant),
     },
 
     sessions: {

@@ -1,6 +1,7 @@
 // The tables that cascade from users in PostgreSQL.
 const USER_TABLE_NAMES = [
   'sessions',
+  'knownDevices',
   'signInCodes',
   'ssoLinks',
   'idempotencyKeys',

@@ -14,6 +14,11 @@ export const ACCOUNT_REFUSALS = {
     message:
       'That code is wrong or has expired. Check it, or ask for a new one.',
   },
+  new_device_locked_out: {
+    status: 429,
+    message:
+      'Too many attempts. Try again in {{minutes}} min. If they were not yours, ask whoever runs your Kaambahi server to allow this phone:\n{{deviceId}}',
+  },
   sso_not_configured: {status: 401, message: 'Company sign-in is not set up.'},
   invalid_id_token: {
     status: 401,

@@ -9,6 +9,7 @@ import {
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
+const MIN_DEVICE_TOKEN_LENGTH = 32;
 const MAX_ID_TOKEN_LENGTH = 32000;
 
 export const passwordField = z
@@ -28,12 +29,23 @@ export const codeField = z
 
 const deviceNameField = allowBlank(shortTextField);
 
-export const codeRequestSchema = z.object({email: emailField});
+const deviceTokenField = shortTextField
+  .min(
+    MIN_DEVICE_TOKEN_LENGTH,
+    `Use at least ${MIN_DEVICE_TOKEN_LENGTH} random characters.`,
+  )
+  .optional();
+
+export const codeRequestSchema = z.object({
+  email: emailField,
+  deviceToken: deviceTokenField,
+});
 
 export const signInSchema = z.object({
   email: emailField,
   password: passwordField,
   deviceName: deviceNameField,
+  deviceToken: deviceTokenField,
 });
 
 export const setPasswordSchema = z.object({
@@ -41,14 +53,19 @@ export const setPasswordSchema = z.object({
   code: codeField,
   password: newPasswordField,
   deviceName: deviceNameField,
+  deviceToken: deviceTokenField,
 });
 
-export const refreshSchema = z.object({refreshToken: shortTextField});
+export const refreshSchema = z.object({
+  refreshToken: shortTextField,
+  deviceToken: deviceTokenField,
+});
 
 export const ssoSchema = z.object({
   idToken: createTextField(MAX_ID_TOKEN_LENGTH),
   code: codeField.optional(),
   deviceName: deviceNameField,
+  deviceToken: deviceTokenField,
 });
 
 export const ssoCodeSchema = ssoSchema.extend({code: codeField});

@@ -1,4 +1,5 @@
 import {removeExpiredKeys} from '../http/idempotency.js';
+import {removeIdleDevices} from '../operations/accounts/allowances.js';
 import {removeIdleSessions} from '../operations/accounts/sessions.js';
 import {removeExpiredIdTokens} from '../operations/accounts/sso.js';
 import {createContext} from '../operations/context.js';
@@ -18,6 +19,7 @@ const ORGANISATION_TASKS = [
 ];
 const SERVER_TASKS = [
   removeIdleSessions,
+  removeIdleDevices,
   removeExpiredKeys,
   removeExpiredIdTokens,
   removeUnusedPdfs,

@@ -1,6 +1,7 @@
 // Keep this text true of the code, and in step with ios/Kaambahi/PrivacyInfo.xcprivacy.
 import {WITHDRAWAL_DAYS} from '@kaambahi/domain/members/erasure';
 import parseAddresses from 'nodemailer/lib/addressparser';
+import {KNOWN_DEVICE_DAYS} from '../operations/accounts/allowances.js';
 import {MAX_IDLE_DAYS} from '../operations/accounts/sessions.js';
 import {html} from './html.js';
 import {renderLayout} from './layout.js';
@@ -15,7 +16,8 @@ const STORED_DATA = html`<section class="card prose">
     </li>
     <li>
       <strong>Your devices.</strong> The kind of each phone that you sign in on,
-      when you signed in and when you last used it.
+      when you signed in and when you last used it. The app also makes a random
+      code, by which the server tells your sign-in attempts from a stranger's.
     </li>
     <li>
       <strong>Your work.</strong> Tasks, comments, hours, notes, timesheets and
@@ -86,6 +88,7 @@ const RETENTION = html`<section class="card prose">
   <h2>How long it is kept</h2>
   <p>
     A device is forgotten when it is signed out, or after ${MAX_IDLE_DAYS} days
+    without use. Its random code is forgotten after ${KNOWN_DEVICE_DAYS} days
     without use. Your account stays until its deletion is requested, even after
     it is deactivated. Work and billing records stay for as long as the company
     keeps them.

@@ -1,5 +1,5 @@
 export const createErasureMethods = db => ({
-  /** Cascades to the user's sessions, codes, sign-on links and stored responses. */
+  /** Cascades to the user's sessions, devices, codes, sign-on links and stored responses. */
   eraseUser: userId => db.execute('DELETE FROM users WHERE id = $1', [userId]),
 
   /** Also removes the notifications about those mails, which quote the address. */

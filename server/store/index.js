@@ -15,6 +15,7 @@ import {createImportedFileStore} from './importedFiles.js';
 import {createImportedNumberStore} from './importedNumbers.js';
 import {createImportStore} from './imports.js';
 import {createItemStore} from './items.js';
+import {createKnownDeviceStore} from './knownDevices.js';
 import {createLedgerStore} from './ledger.js';
 import {createMailStore} from './mails.js';
 import {createMediaStore} from './media.js';
@@ -58,6 +59,7 @@ const createSubjectStores = db => ({
   importedNumbers: createImportedNumberStore(db),
   imports: createImportStore(db),
   items: createItemStore(db),
+  knownDevices: createKnownDeviceStore(db),
   ledger: createLedgerStore(db),
   mails: createMailStore(db),
   media: createMediaStore(db),

@@ -15,6 +15,7 @@ const OMISSIONS = {
   credentials: [
     'users',
     'sessions',
+    'known_devices',
     'sign_in_codes',
     'sso_links',
     'used_id_tokens',

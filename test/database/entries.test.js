@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import {spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {after, before, describe, it} from 'node:test';
+import _ from 'lodash';
 import {createTemporaryDatabase} from '../../dev/databases.js';
+import {createAdmin, PASSWORD} from '../support/accounts.js';
+import {startTestServer} from '../support/server.js';
 import {startSmtpServer} from '../support/smtpServer.js';
 import {waitUntil} from '../support/waitUntil.js';
 
@@ -29,8 +33,8 @@ describe('production entries', () => {
     await database.drop();
   });
 
-  function startEntry(path, settings = {}) {
-    const child = spawn(process.execPath, [path], {
+  function startEntry(path, settings = {}, args = []) {
+    const child = spawn(process.execPath, [path, ...args], {
       cwd: PROJECT_DIRECTORY,
       env: {
         ...process.env,
@@ -75,6 +79,36 @@ describe('production entries', () => {
 
     assert.equal(await entry.exitCode, 0);
     assert.match(entry.output, /Daily job finished/);
+  });
+
+  it("lets a locked-out new phone in by the operator's command", async t => {
+    const server = await startTestServer();
+    t.after(server.stop);
+    const {email} = await createAdmin(server);
+    const signIn = fields =>
+      server.anonymous.send('POST', '/auth/login', {email, ...fields});
+    const login = {password: PASSWORD, deviceToken: randomUUID()};
+    await Promise.all(_.times(10, () => signIn({password: 'wrong'})));
+    const shownId = _.last((await signIn(login)).body.detail.split('\n'));
+
+    const entry = startEntry(
+      'server/allowDevice.js',
+      {DATABASE_URL: server.databaseUrl},
+      [email, shownId.toLowerCase()],
+    );
+
+    assert.equal(await entry.exitCode, 0);
+    assert.equal((await signIn(login)).status, 200);
+  });
+
+  it('allows no phone for an unknown address', async () => {
+    const entry = startEntry('server/allowDevice.js', {}, [
+      'nobody@firm.example',
+      '0A1B-2C3D-4E5F-6071',
+    ]);
+
+    assert.equal(await entry.exitCode, 1);
+    assert.match(entry.output, /No active member or owner/);
   });
 
   it('names every missing setting', async () => {

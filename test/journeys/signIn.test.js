@@ -90,7 +90,7 @@ test('a revoked session returns to sign-in and says so', async ({
   await app.expectText('You were signed out. Sign in again to continue.');
 });
 
-test('signing out removes tokens and records from the device', async ({
+test('signing out removes session tokens and records from the device', async ({
   app,
   page,
   server,
@@ -107,7 +107,7 @@ test('signing out removes tokens and records from the device', async ({
   await expect(app.getButton('Sign in')).toBeVisible();
   await expect
     .poll(() => readDeviceStorage(page))
-    .not.toMatch(/Token|Kaveri|Tarang|firm\.example/);
+    .not.toMatch(/accessToken|refreshToken|Kaveri|Tarang|firm\.example/);
 });
 
 test('signing out does not wait for an unresponsive server', async ({

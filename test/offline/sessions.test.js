@@ -80,6 +80,41 @@ describeOffline('the queue and the session', fixture => {
     assert.deepEqual(await fixture.listServerEntries(), []);
   });
 
+  const useUpSharedAttempts = () =>
+    Promise.all(
+      _.times(10, () =>
+        fixture.server.anonymous.send('POST', '/auth/login', {
+          email: fixture.staff.email,
+          password: 'wrong',
+        }),
+      ),
+    );
+
+  it('signs in after a sign-out, though others used up the shared attempts', async () => {
+    const {device, staff} = fixture;
+    device.setOnline(true);
+    await device.dispatch(sessionActions.signOut());
+    await useUpSharedAttempts();
+
+    await device.signIn(staff);
+
+    assert.equal(device.select(selectSession).isSignedIn, true);
+  });
+
+  it('becomes a known device at its first refresh after an upgrade', async () => {
+    const {server, device, staff} = fixture;
+    await device.storage.removeItem('deviceToken');
+    await device.restartApp();
+    device.setOnline(true);
+    server.clock.setTime(addMinutes(START_TIME, 16));
+    await device.dispatch(sessionActions.signOut());
+    await useUpSharedAttempts();
+
+    await device.signIn(staff);
+
+    assert.equal(device.select(selectSession).isSignedIn, true);
+  });
+
   it('has wiped the queue, the cache and the tokens when sign-out resolves', async () => {
     const {device, project, staff} = fixture;
     await fixture.queueEntry({note: 'Private note'});

@@ -5,7 +5,11 @@ import {composeCodeMail} from '../../mail/accountMails.js';
 import {formatFailure, toSmtpFailure} from '../../mail/smtpErrors.js';
 import {createId} from '../records.js';
 import {calculateHash} from '../secrets.js';
-import {consumeAttempt} from './rateLimits.js';
+import {
+  consumeAllowance,
+  identifyRequester,
+  logLimitPassed,
+} from './allowances.js';
 
 const CODE_LENGTH = 8;
 const CODE_LIFETIME_MINUTES = 10;
@@ -23,9 +27,10 @@ export async function findEligibleUser({store, settings}, email) {
     : null;
 }
 
-export async function requestCode(context, {email}) {
-  const {store, mailer, logger, rateLimiters, now} = context;
-  await consumeAttempt(rateLimiters.codeRequests, email);
+export async function requestCode(context, {email, deviceToken}) {
+  const {store, mailer, logger, now} = context;
+  const requester = await identifyRequester(context, {email, deviceToken});
+  await consumeAllowance(context, 'codeRequests', requester);
   const user = await findEligibleUser(context, email);
   if (!user) {
     return;
@@ -34,6 +39,7 @@ export async function requestCode(context, {email}) {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   await store.signInCodes.replace({
     userId: user.id,
+    allowance: requester.allowance,
     codeHash: calculateHash(code),
     expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES),
   });
@@ -56,16 +62,25 @@ export async function requestCode(context, {email}) {
 }
 
 /** Uses up the mailed code and returns its user. Call it outside a transaction, so that failed attempts count. */
-export async function redeemCode(context, {email, code}) {
+export async function redeemCode(context, {email, code, deviceToken}) {
   const {store, now} = context;
+  const {allowance} = await identifyRequester(context, {email, deviceToken});
   const user = await findEligibleUser(context, email);
-  const stored = user && (await store.signInCodes.countAttempt(user.id));
+  const stored =
+    user && (await store.signInCodes.countAttempt(user.id, allowance));
+  if (stored?.attemptCount === MAX_ATTEMPT_COUNT + 1) {
+    logLimitPassed(context, {
+      limitName: 'codeAttempts',
+      userId: user.id,
+      allowance,
+    });
+  }
   const isUsable =
     stored &&
     stored.attemptCount <= MAX_ATTEMPT_COUNT &&
     stored.expiresAt > now;
   const removedCount = isUsable
-    ? await store.signInCodes.remove(user.id, calculateHash(code))
+    ? await store.signInCodes.remove(user.id, allowance, calculateHash(code))
     : 0;
   if (removedCount === 0) {
     throw new Refusal('invalid_code');

@@ -3,35 +3,48 @@ import argon2 from '@node-rs/argon2';
 import _ from 'lodash';
 import {runInTransaction} from '../context.js';
 import {generateSecret} from '../secrets.js';
+import {
+  consumeAllowance,
+  identifyRequester,
+  refundPasswordAttempt,
+  resetPasswordAttempts,
+} from './allowances.js';
 import {redeemCode} from './codes.js';
-import {consumeAttempt, resetAttempts} from './rateLimits.js';
 import {revokeUserSessions, startSession} from './sessions.js';
 
 // Verified in place of a missing hash, so that response time does not reveal the account.
 const getDummyHash = _.once(() => argon2.hash(generateSecret()));
 
-export async function signIn(context, {email, password, deviceName}) {
-  const {store, rateLimiters} = context;
-  await consumeAttempt(rateLimiters.passwordAttempts, email);
-  const user = await store.users.findByEmail(email);
+export async function signIn(
+  context,
+  {email, password, deviceName, deviceToken},
+) {
+  const requester = await identifyRequester(context, {email, deviceToken});
+  await consumeAllowance(context, 'passwordAttempts', requester);
+  const user = await context.store.users.findByEmail(email);
   const passwordHash = user?.passwordHash ?? (await getDummyHash());
   if (!(await argon2.verify(passwordHash, password))) {
     throw new Refusal('invalid_credentials');
   }
-  await resetAttempts(rateLimiters.passwordAttempts, email);
-  return startSession(context, {userId: user.id, deviceName});
+  await refundPasswordAttempt(context, requester);
+  return startSession(context, {userId: user.id, deviceName, deviceToken});
 }
 
 export async function setPassword(
   context,
-  {email, code, password, deviceName},
+  {email, code, password, deviceName, deviceToken},
 ) {
-  const user = await redeemCode(context, {email, code});
+  const user = await redeemCode(context, {email, code, deviceToken});
   const passwordHash = await argon2.hash(password);
-  await resetAttempts(context.rateLimiters.passwordAttempts, email);
+  const requester = await identifyRequester(context, {email, deviceToken});
+  await resetPasswordAttempts(context, requester);
   return runInTransaction(context, async transaction => {
     await transaction.store.users.savePasswordHash(user.id, passwordHash);
     await revokeUserSessions(transaction, user.id);
-    return startSession(transaction, {userId: user.id, deviceName});
+    return startSession(transaction, {
+      userId: user.id,
+      deviceName,
+      deviceToken,
+    });
   });
 }

@@ -16,6 +16,11 @@ export const createRateLimiters = createLimiter => ({
     points: 5,
     duration: WINDOW_SECONDS,
   }),
+  limitLogLines: createLimiter({
+    keyPrefix: 'log',
+    points: 1,
+    duration: WINDOW_SECONDS,
+  }),
   paymentReports: createLimiter({
     keyPrefix: 'report',
     points: 10,
@@ -23,20 +28,35 @@ export const createRateLimiters = createLimiter => ({
   }),
 });
 
-/** Subjects are hashed so that the limiter stores no address or token. */
-export async function consumeAttempt(limiter, subject) {
+/**
+ * Returns `{isAllowed, minutes?}`, with the time until a refused attempt may be repeated.
+ * Subjects are hashed so that the limiter stores no address or token.
+ */
+export async function countAttempt(limiter, subject) {
   try {
     await limiter.consume(calculateHash(subject));
+    return {isAllowed: true};
   } catch (rejection) {
     // The limiter rejects with an Error when its store fails, and with its state at the limit.
     if (rejection instanceof Error) {
       throw new Refusal('service_unavailable', {}, {cause: rejection});
     }
-    throw new Refusal('too_many_attempts', {
+    return {
+      isAllowed: false,
       minutes: Math.ceil(rejection.msBeforeNext / MINUTE_MS),
-    });
+    };
   }
 }
+
+export async function consumeAttempt(limiter, subject) {
+  const {isAllowed, minutes} = await countAttempt(limiter, subject);
+  if (!isAllowed) {
+    throw new Refusal('too_many_attempts', {minutes});
+  }
+}
+
+export const refundAttempt = (limiter, subject) =>
+  limiter.reward(calculateHash(subject));
 
 export const resetAttempts = (limiter, subject) =>
   limiter.delete(calculateHash(subject));

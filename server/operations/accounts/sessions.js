@@ -4,6 +4,7 @@ import _ from 'lodash';
 import {runInTransaction} from '../context.js';
 import {createId} from '../records.js';
 import {calculateHash, generateSecret} from '../secrets.js';
+import {registerDevice} from './allowances.js';
 
 const ACCESS_TOKEN_MINUTES = 15;
 export const MAX_IDLE_DAYS = 90;
@@ -33,8 +34,10 @@ async function findOwnMember(store, userId) {
   return member && _.omit(member, 'hourlyCost');
 }
 
-export async function startSession({store, now}, {userId, deviceName}) {
+export async function startSession(context, {userId, deviceName, deviceToken}) {
+  const {store, now} = context;
   const member = await findOwnMember(store, userId);
+  await registerDevice(context, {userId, deviceToken});
   const family = generateSecret();
   const {tokens, tokenFields} = generateTokens(family, now);
   await store.sessions.insert({
@@ -80,7 +83,7 @@ export async function revokeUserSessions(
   afterCommit(() => liveUpdates.disconnectUser(userId));
 }
 
-async function rotateTokens(context, refreshToken) {
+async function rotateTokens(context, {refreshToken, deviceToken}) {
   const {store, now} = context;
   const [family] = refreshToken.split('.');
   const session = await store.sessions.lockByFamilyHash(calculateHash(family));
@@ -106,12 +109,13 @@ async function rotateTokens(context, refreshToken) {
     ...tokenFields,
     previousRefreshHash: presentedHash,
   });
+  await registerDevice(context, {userId: session.userId, deviceToken});
   return {...tokens, member: await findOwnMember(store, session.userId)};
 }
 
-export async function refreshSession(context, {refreshToken}) {
+export async function refreshSession(context, fields) {
   const refreshed = await runInTransaction(context, transaction =>
-    rotateTokens(transaction, refreshToken),
+    rotateTokens(transaction, fields),
   );
   // Thrown after the commit, so that a revocation is kept.
   if (!refreshed) {

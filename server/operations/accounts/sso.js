@@ -18,7 +18,11 @@ export const getAuthConfig = ({identityProvider}) => ({
   clientId: identityProvider?.clientId ?? null,
 });
 
-async function findUserToLink(context, {email, isEmailVerified}, code) {
+async function findUserToLink(
+  context,
+  {email, isEmailVerified},
+  {code, deviceToken},
+) {
   if (!email) {
     throw new Refusal('sso_unknown_user');
   }
@@ -29,13 +33,16 @@ async function findUserToLink(context, {email, isEmailVerified}, code) {
     );
   }
   if (code) {
-    return redeemCode(context, {email, code});
+    return redeemCode(context, {email, code, deviceToken});
   }
-  await requestCode(context, {email});
+  await requestCode(context, {email, deviceToken});
   throw new Refusal('sso_code_required', {email});
 }
 
-export async function signInWithSso(context, {idToken, code, deviceName}) {
+export async function signInWithSso(
+  context,
+  {idToken, code, deviceName, deviceToken},
+) {
   const {identityProvider, store, now} = context;
   if (!identityProvider) {
     throw new Refusal('sso_not_configured');
@@ -43,7 +50,8 @@ export async function signInWithSso(context, {idToken, code, deviceName}) {
   const identity = await identityProvider.verifyIdToken(idToken, now);
   const link = await store.sso.findLink(identity);
   const userId =
-    link?.userId ?? (await findUserToLink(context, identity, code)).id;
+    link?.userId ??
+    (await findUserToLink(context, identity, {code, deviceToken})).id;
 
   return runInTransaction(context, async transaction => {
     const {sso} = transaction.store;
@@ -56,7 +64,7 @@ export async function signInWithSso(context, {idToken, code, deviceName}) {
       throw new Refusal('invalid_id_token');
     }
     await sso.saveLink({...identity, userId});
-    return startSession(transaction, {userId, deviceName});
+    return startSession(transaction, {userId, deviceName, deviceToken});
   });
 }
 

@@ -1,22 +1,26 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import argon2 from '@node-rs/argon2';
-import {consumeAttempt, resetAttempts} from '../accounts/rateLimits.js';
+import {
+  consumeAllowance,
+  resetPasswordAttempts,
+  SIGNED_IN_ALLOWANCE,
+} from '../accounts/allowances.js';
 import {runInTransaction} from '../context.js';
 import {signOutOtherDevices} from './devices.js';
 
 /** Call it outside a transaction, so that no connection is held while hashing. */
 export async function changePassword(context, {currentPassword, newPassword}) {
-  const {store, session, rateLimiters} = context;
+  const {store, session} = context;
   const user = await store.users.find(session.userId);
   if (!user.passwordHash) {
     throw new Refusal('password_not_set');
   }
-  // Shared with sign-in, so that this route gives no extra guesses.
-  await consumeAttempt(rateLimiters.passwordAttempts, user.email);
+  const requester = {email: user.email, allowance: SIGNED_IN_ALLOWANCE};
+  await consumeAllowance(context, 'passwordAttempts', requester);
   if (!(await argon2.verify(user.passwordHash, currentPassword))) {
     throw new Refusal('wrong_current_password');
   }
-  await resetAttempts(rateLimiters.passwordAttempts, user.email);
+  await resetPasswordAttempts(context, requester);
 
   const passwordHash = await argon2.hash(newPassword);
   await runInTransaction(context, async transaction => {

@@ -21,7 +21,10 @@ export function createCredentials({keychain, sendRequest, onSessionExpired}) {
       const {accessToken, refreshToken} = await sendInSession(owner, {
         method: 'post',
         url: '/auth/refresh',
-        data: {refreshToken: owner.tokens.refreshToken},
+        data: {
+          refreshToken: owner.tokens.refreshToken,
+          deviceToken: owner.deviceToken,
+        },
       });
       // Stored before use: a restart with an older token would count as a replay.
       await keychain.writeTokens({accessToken, refreshToken});
@@ -49,15 +52,15 @@ export function createCredentials({keychain, sendRequest, onSessionExpired}) {
     getAccessToken: () => session?.tokens.accessToken,
 
     /** Returns whether the keychain held tokens. */
-    async restoreTokens() {
+    async restoreTokens(deviceToken) {
       const tokens = await keychain.readTokens();
-      session = tokens && {tokens};
+      session = tokens && {tokens, deviceToken};
       return Boolean(tokens);
     },
 
-    async saveTokens(tokens) {
+    async saveTokens(tokens, deviceToken) {
       await keychain.writeTokens(tokens);
-      session = {tokens};
+      session = {tokens, deviceToken};
     },
 
     async clearTokens() {
