@@ -1,15 +1,9 @@
+import {toClientKey} from '@kaambahi/domain/clients';
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {quoteText, RowError} from '../../spreadsheets/cells.js';
 
 const LEGAL_WORD =
   /\b(m\/s|the|and|co|company|pvt|private|ltd|limited|llp)\b|\(p\)|&/gi;
-
-/** Makes `ACME Pvt. Ltd.` equal to `Acme Pvt Ltd`. */
-export const toClientKey = name =>
-  name
-    .normalize()
-    .toLowerCase()
-    .replace(/[\s.,'’]/g, '');
 
 /** Also makes `M/s Acme Private Limited` equal to `Acme`. */
 const toTradeNameKey = name => toClientKey(name.replace(LEGAL_WORD, ''));

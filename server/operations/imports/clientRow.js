@@ -1,3 +1,4 @@
+import {toClientKey} from '@kaambahi/domain/clients';
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {findAddressState, parseState} from '@kaambahi/domain/imports/states';
 import {addFields} from '@kaambahi/domain/objects';
@@ -6,7 +7,6 @@ import _ from 'lodash';
 import {z} from 'zod';
 import {quoteText, RowError, toKeyword} from '../../spreadsheets/cells.js';
 import {buildRecord} from '../records.js';
-import {toClientKey} from './clientDirectory.js';
 import {MissingDefaultError} from './plan.js';
 import {
   assertRupees,

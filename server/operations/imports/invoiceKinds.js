@@ -1,3 +1,4 @@
+import {toClientKey} from '@kaambahi/domain/clients';
 import {
   isGreater,
   isPositive,
@@ -14,7 +15,6 @@ import {
   toKeyword,
 } from '../../spreadsheets/cells.js';
 import {TOTAL_REASON} from '../../spreadsheets/rows.js';
-import {toClientKey} from './clientDirectory.js';
 import {explainOtherGroup} from './clientRow.js';
 import {parseStatus, parseType} from './invoiceTerms.js';
 import {clearPlaceholders} from './values.js';

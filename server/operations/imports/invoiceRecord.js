@@ -1,3 +1,4 @@
+import {toClientKey} from '@kaambahi/domain/clients';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {recalculateBalance} from '@kaambahi/domain/documents/balance';
 import {NEW_DRAFT_STATE} from '@kaambahi/domain/documents/draft';
@@ -5,7 +6,6 @@ import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {formatRupees, subtractMoney, ZERO} from '@kaambahi/domain/money';
 import {quoteText, RowError} from '../../spreadsheets/cells.js';
 import {buildRecord} from '../records.js';
-import {toClientKey} from './clientDirectory.js';
 
 // The other software reported the lines and the tax, so only the debt is kept.
 const IMPORTED_STATE = {
