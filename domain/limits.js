@@ -8,6 +8,7 @@ export const MAX_PAGE_SIZE = 200;
 export const MAX_JSON_BYTES = MEGABYTE;
 export const MAX_IMAGE_BYTES = 2 * MEGABYTE;
 export const MAX_UPLOAD_BYTES = 10 * MEGABYTE;
+export const MAX_ATTACHMENT_COUNT = 10;
 
 // ₹1,000 crore.
 export const MAX_AMOUNT = '10000000000';

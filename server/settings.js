@@ -31,6 +31,7 @@ const environmentSchema = z
     PUBLIC_URL: z
       .url({protocol: /^https?$/, error: 'Expected an http(s) URL'})
       .transform(url => _.trimEnd(url, '/')),
+    STORAGE_LIMIT_MB: createIntegerField(1, 1_000_000).optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: createIntegerField(0, 65535).default(4000),
     OIDC_ISSUER: z

@@ -1,7 +1,8 @@
+import {readFile} from 'node:fs/promises';
 import {addDays} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 
-// A comment is [daysAgo, author, body].
+// A comment is [daysAgo, author, body, attachedFileName?].
 const TASK_THREADS = {
   checkout: [
     [
@@ -13,6 +14,7 @@ const TASK_THREADS = {
       1,
       'member',
       'Yes. I will grey the option out and put the reason right under it.',
+      'checkout.png',
     ],
     [
       0,
@@ -42,12 +44,20 @@ const CLIENT_THREADS = {
   ],
 };
 
+async function uploadFile(actor, name) {
+  const bytes = await readFile(new URL(name, import.meta.url));
+  return actor.callRoute('post /media', {file: {name, bytes}});
+}
+
 async function seedThreads({team, today}, parentType, parents, threads) {
   for (const [parentKey, comments] of Object.entries(threads)) {
-    for (const [daysAgo, author, body] of comments) {
+    for (const [daysAgo, author, body, fileName] of comments) {
+      const attachments = fileName
+        ? [await uploadFile(team[author], fileName)]
+        : [];
       await team[author].callRoute(
         'post /comments',
-        {parentType, parentId: parents[parentKey].id, body},
+        {parentType, parentId: parents[parentKey].id, body, attachments},
         addDays(today, -daysAgo),
       );
     }

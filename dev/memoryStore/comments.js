@@ -1,5 +1,6 @@
 import {commentListing} from '@kaambahi/domain/listings/comments';
 import _ from 'lodash';
+import {listAttachments} from './media.js';
 import {selectPage} from './table.js';
 
 export function createCommentStores(getTable) {
@@ -24,15 +25,12 @@ export function createCommentStores(getTable) {
     };
   }
 
-  // Stands in for ON DELETE CASCADE.
-  const hasParent = ({parentType, parentId}) =>
-    parentType === 'client' || tasks.find({id: parentId});
-
   const listComments = match =>
-    comments
-      .list(match)
-      .filter(hasParent)
-      .map(comment => ({...comment, email: findEmail(comment.mailId)}));
+    comments.list(match).map(comment => ({
+      ...comment,
+      attachments: listAttachments(getTable, comment.id),
+      email: findEmail(comment.mailId),
+    }));
 
   function listViewerNotes(viewerId) {
     const projects = getTable('projects').list({memberIds: [viewerId]});

@@ -32,12 +32,6 @@ export function createDataExportStores(getTable) {
       listRows('mails', orgId).filter(({id}) =>
         getTable('comments').find({mailId: id}),
       ),
-    // Stands in for ON DELETE CASCADE.
-    comments: orgId =>
-      listRows('comments', orgId).filter(
-        ({parentType, parentId}) =>
-          parentType === 'client' || getTable('tasks').find({id: parentId}),
-      ),
     documents: orgId =>
       listRows('documents', orgId).map(document => ({
         ...document,

@@ -13,6 +13,7 @@ import {createImportStores} from './imports.js';
 import {createItemStores} from './items.js';
 import {createLedgerStores} from './ledger.js';
 import {createMailStores} from './mails.js';
+import {createMediaStores} from './media.js';
 import {createNotificationStores} from './notifications.js';
 import {createOrganisationStores} from './organisations.js';
 import {createPaymentLinkStores} from './paymentLinks.js';
@@ -47,6 +48,7 @@ function createSubjectStores(snapshot) {
     ...createItemStores(getTable),
     ...createLedgerStores(getTable),
     ...createMailStores(getTable),
+    ...createMediaStores(getTable),
     ...createNotificationStores(getTable),
     ...createOrganisationStores(getTable),
     ...createPaymentLinkStores(getTable),

@@ -5,7 +5,6 @@ import {selectPage} from './table.js';
 export function createOrganisationStores(getTable) {
   const organisations = getTable('organisations');
   const members = getTable('members');
-  const media = getTable('media');
   const history = getTable('history');
   const findOrganisation = id => organisations.find({id});
 
@@ -36,18 +35,6 @@ export function createOrganisationStores(getTable) {
           ),
       insert: members.insert,
       update: member => members.update({id: member.id}, member),
-    },
-
-    media: {
-      find: (orgId, id) => media.find({orgId, id}),
-      insert: media.insert,
-      removeUnusedPdfs: createdBefore =>
-        media.remove(
-          ({id, contentType, createdAt}) =>
-            contentType === 'application/pdf' &&
-            createdAt < createdBefore &&
-            !getTable('documents').find({pdfUrl: `/media/${id}`}),
-        ),
     },
 
     history: {

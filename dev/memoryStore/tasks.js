@@ -37,7 +37,11 @@ export function createTaskStores(getTable) {
             assigneeIds.includes(task.assigneeId),
           {assigneeId: null},
         ),
-      remove: (orgId, id) => tasks.remove({orgId, id}),
+      remove(orgId, id) {
+        tasks.remove({orgId, id});
+        // Stands in for ON DELETE CASCADE.
+        getTable('comments').remove({orgId, parentId: id});
+      },
     },
   };
 }

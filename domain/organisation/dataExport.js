@@ -1,1 +1,2 @@
-export const getExportFileName = date => `kaambahi-export-${date}.zip`;
+export const getExportFileName = (date, subject = 'export') =>
+  `kaambahi-${subject}-${date}.zip`;

@@ -55,8 +55,8 @@ function layoutDocument(pdf, {document, intro, logo, badge}) {
 }
 
 /**
- * Renders an invoice, quote or credit note as PDF bytes. `logo` is null or bytes
- * that passed `isPrintableImage`; `fonts` comes from `createFontLibrary`.
+ * Renders an invoice, quote or credit note as PDF bytes. `logo` is null or the
+ * bytes of a stored logo; `fonts` comes from `createFontLibrary`.
  */
 export async function renderDocumentPdf({document, logo, fonts}) {
   const intro = parseRichText(document.introHtml ?? '');

@@ -43,6 +43,17 @@ export const GENERAL_REFUSALS = {
     field: 'file',
     message: 'This picture is damaged or has too many pixels. Choose another.',
   },
+  unknown_attachment: {
+    status: 422,
+    field: 'attachments',
+    message:
+      'An attached file is no longer on the server. Remove it and attach it again.',
+  },
+  storage_limit_reached: {
+    status: 409,
+    message:
+      'The company’s {{megabytes}} MB for files is full. Delete old attachments, or ask whoever runs your server to raise the limit.',
+  },
   too_many_attempts: {
     status: 429,
     message: 'Too many attempts. Try again in {{minutes}} min.',

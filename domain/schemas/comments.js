@@ -1,13 +1,24 @@
 import {z} from 'zod';
-import {MAX_NOTE_LENGTH} from '../limits.js';
-import {createTextField, idField, instantField} from './fields.js';
+import {attachmentsField} from './attachments.js';
+import {allowBlank, idField, instantField, noteField} from './fields.js';
+import {createChangesSchema, requireValidFields} from './parsing.js';
 
-export const commentSchema = z.object({
+export const commentContentSchema = z
+  .object({
+    body: allowBlank(noteField, ''),
+    attachments: attachmentsField.default([]),
+  })
+  .refine(({body, attachments}) => body !== '' || attachments.length > 0, {
+    path: ['body'],
+    error: 'Write something first.',
+    ...requireValidFields('body', 'attachments'),
+  });
+
+export const commentSchema = commentContentSchema.safeExtend({
   id: idField.optional(),
   parentType: z.enum(['task', 'client'], 'Use task or client.'),
   parentId: idField,
-  body: createTextField(MAX_NOTE_LENGTH, 'Write something first.'),
   writtenAt: instantField.optional(),
 });
 
-export const commentChangesSchema = commentSchema.pick({body: true});
+export const commentChangesSchema = createChangesSchema(commentContentSchema);

@@ -8,7 +8,7 @@ import {expireQuotes} from '../operations/documents/quoteExpiry.js';
 import {requeueAbandonedMails} from '../operations/mail/queue.js';
 import {runRecurringRules} from '../operations/recurring/runs.js';
 import {sendScheduledReminders} from '../operations/reminders/schedule.js';
-import {removeUnusedPdfs} from '../operations/unusedPdfs.js';
+import {removeUnusedMedia} from '../operations/uploads.js';
 
 // Each task opens its own transactions, and is safe to repeat and to run on two servers at once.
 const ORGANISATION_TASKS = [
@@ -22,7 +22,7 @@ const SERVER_TASKS = [
   removeIdleDevices,
   removeExpiredKeys,
   removeExpiredIdTokens,
-  removeUnusedPdfs,
+  removeUnusedMedia,
 ];
 
 /** Runs every task, even after one fails, then throws if any failed. */

@@ -2,9 +2,12 @@ import {commentListing} from '@kaambahi/domain/listings/comments';
 import {canViewProject} from '@kaambahi/domain/projects/access';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
+import {commentContentSchema} from '@kaambahi/domain/schemas/comments';
+import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
 import {announceChange} from './changes.js';
 import {getClientAudience} from './clients.js';
+import {saveAttachments} from './media.js';
 import {notifyMembers} from './notifications.js';
 import {fetchPage} from './paging.js';
 import {
@@ -51,6 +54,7 @@ export const buildComment = (context, fields) =>
     kind: 'note',
     mailId: null,
     email: null,
+    attachments: [],
     createdAt: context.now,
     ...fields,
     authorId: context.member?.id ?? null,
@@ -93,6 +97,9 @@ async function lockOwnNote(context, id) {
   return comment;
 }
 
+const saveNoteAttachments = (context, {id, attachments}) =>
+  saveAttachments(context, {ownerType: 'comments', ownerId: id}, attachments);
+
 export async function createComment(context, {writtenAt, ...fields}) {
   const {store, orgId, now} = context;
   const isOnTask = fields.parentType === 'task';
@@ -107,19 +114,22 @@ export async function createComment(context, {writtenAt, ...fields}) {
   });
 
   await store.comments.insert(note);
+  const attachments = await saveNoteAttachments(context, note);
   if (isOnTask) {
     await notifyTaskParticipants(context, parent);
   }
   await announceNoteChange(context, note);
-  return note;
+  return {...note, attachments};
 }
 
-export async function updateComment(context, {id, body}) {
+export async function updateComment(context, {id, ...changes}) {
   const current = await lockOwnNote(context, id);
-  if (body === current.body) {
+  const edited = applyChanges(commentContentSchema, current, changes);
+  edited.attachments = await saveNoteAttachments(context, edited);
+  if (_.isEqual(edited, current)) {
     return current;
   }
-  const note = {...current, body, editedAt: context.now};
+  const note = {...edited, editedAt: context.now};
   await context.store.comments.update(note);
   await announceNoteChange(context, note);
   return note;

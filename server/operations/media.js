@@ -1,50 +1,82 @@
-import {MAX_IMAGE_BYTES, MEGABYTE} from '@kaambahi/domain/limits';
-import {isPrintableImage} from '@kaambahi/domain/print/image';
-import {optimiseLogo} from '@kaambahi/domain/print/logo';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
-import {filetypemime} from 'magic-bytes.js';
-import {buildRecord, requireRecord} from './records.js';
+import _ from 'lodash';
 
 const URL_PREFIX = '/media/';
 
 export const PDF_TYPE = 'application/pdf';
 export const IMAGE_TYPES = ['image/png', 'image/jpeg'];
+export const MEDIA_TYPES = [...IMAGE_TYPES, PDF_TYPE];
 
-async function prepareLogo(bytes) {
-  if (bytes.length > MAX_IMAGE_BYTES) {
-    throw new Refusal('request_too_large', {
-      megabytes: MAX_IMAGE_BYTES / MEGABYTE,
-    });
-  }
-  if (!(await isPrintableImage(bytes))) {
-    throw new Refusal('unreadable_image');
-  }
-  return Buffer.from(await optimiseLogo(bytes));
-}
+export const getMediaUrl = ({id}) => `${URL_PREFIX}${id}`;
 
-export async function uploadMedia(context, {file: {bytes}}) {
-  const [contentType] = filetypemime(bytes);
-  const isImage = IMAGE_TYPES.includes(contentType);
-  if (!isImage && contentType !== PDF_TYPE) {
-    throw new Refusal('unsupported_media');
-  }
-  const media = buildRecord(context, {
-    contentType,
-    bytes: isImage ? await prepareLogo(bytes) : bytes,
-    createdAt: context.now,
-  });
-  await context.store.media.insert(media);
-  return {url: `${URL_PREFIX}${media.id}`};
-}
+const getMediaId = url => url.slice(URL_PREFIX.length);
 
-export async function getMedia({store, orgId, member}, {id}) {
-  const {contentType, bytes} = requireRecord(await store.media.find(orgId, id));
-  if (contentType === PDF_TYPE && !hasFinanceRole(member)) {
-    throw new Refusal('not_found');
-  }
-  return {contentType, bytes};
-}
+export const presentAttachment = media => ({
+  url: getMediaUrl(media),
+  ..._.pick(media, ['name', 'contentType', 'size']),
+});
 
+/** An upload belongs to its uploader until a record takes it. */
+export const getUploadOwner = member => ({
+  ownerType: 'members',
+  ownerId: member.id,
+});
+
+/** False for an unused upload, the letterhead's images and a document's own PDF. */
+export const isAttachment = ({ownerType}) =>
+  !['members', 'organisations', 'documents'].includes(ownerType);
+
+/** Checks no access, so `url` must come from a record that the caller may see. */
 export const findMediaByUrl = ({store, orgId}, url) =>
-  store.media.find(orgId, url.slice(URL_PREFIX.length));
+  store.media.find(orgId, getMediaId(url));
+
+/**
+ * Gives the caller's upload at `url` to `owner`, which is `{ownerType, ownerId}`
+ * with a key of MEDIA_OWNERS. Does nothing if `owner` already has the file.
+ */
+export async function attachMedia(
+  context,
+  {
+    owner,
+    url,
+    position = 0,
+    contentTypes = MEDIA_TYPES,
+    refusalCode = 'unknown_attachment',
+    convertBytes,
+  },
+) {
+  const {store, orgId, member} = context;
+  const media = await store.media.lock(orgId, getMediaId(url));
+  if (_.isMatch(media, owner)) {
+    return;
+  }
+  if (
+    !_.isMatch(media, getUploadOwner(member)) ||
+    !contentTypes.includes(media.contentType)
+  ) {
+    throw new Refusal(refusalCode);
+  }
+  const bytes = await convertBytes?.(
+    (await findMediaByUrl(context, url)).bytes,
+  );
+  await store.media.saveOwner({...media, ...owner, position, bytes});
+}
+
+/**
+ * Makes `attachments`, a parsed `attachmentsField`, the files of `owner`, and
+ * deletes its others. Returns them as the API presents them, new ones last.
+ */
+export async function saveAttachments(context, owner, attachments) {
+  const {store, orgId} = context;
+  const urls = _.map(attachments, 'url');
+  const storedFiles = await store.media.list(orgId, owner);
+  const firstPosition = (_.last(storedFiles)?.position ?? -1) + 1;
+  for (const [index, url] of urls.entries()) {
+    await attachMedia(context, {owner, url, position: firstPosition + index});
+  }
+  await store.media.removeMany(
+    orgId,
+    _.difference(_.map(storedFiles, 'id'), urls.map(getMediaId)),
+  );
+  return (await store.media.list(orgId, owner)).map(presentAttachment);
+}

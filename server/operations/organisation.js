@@ -3,11 +3,12 @@ import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {getOrganisationSchema} from '@kaambahi/domain/schemas/organisation';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
+import {optimiseLogo} from '../images.js';
 import {announceChange, EVERYONE} from './changes.js';
 import {recalculateDrafts} from './documents/drafts.js';
 import {assertPrefixesUnused} from './ledger/vouchers.js';
 import {avoidUsedNumbers} from './imports/usedNumbers.js';
-import {findMediaByUrl, IMAGE_TYPES} from './media.js';
+import {attachMedia, IMAGE_TYPES} from './media.js';
 import {getNumbering, setOpeningSequences} from './numbering.js';
 import {reportPaymentDetailChanges} from './paymentDetails.js';
 import {buildRecord, createId} from './records.js';
@@ -29,12 +30,15 @@ async function assertGstinAvailable({store}, {id, gstin}) {
   }
 }
 
-async function assertOwnLogo(context, logoUrl) {
-  if (
-    logoUrl &&
-    !IMAGE_TYPES.includes((await findMediaByUrl(context, logoUrl))?.contentType)
-  ) {
-    throw new Refusal('unknown_logo');
+async function attachLogo(context, logoUrl) {
+  if (logoUrl) {
+    await attachMedia(context, {
+      owner: {ownerType: 'organisations', ownerId: context.orgId},
+      url: logoUrl,
+      contentTypes: IMAGE_TYPES,
+      refusalCode: 'unknown_logo',
+      convertBytes: optimiseLogo,
+    });
   }
 }
 
@@ -74,7 +78,7 @@ export async function createOrganisation(
   );
   const adminContext = {...context, orgId, member};
   await assertGstinAvailable(adminContext, organisation);
-  await assertOwnLogo(adminContext, organisation.logoUrl);
+  await attachLogo(adminContext, organisation.logoUrl);
   await store.organisations.insert(organisation);
   await store.members.insert(member);
   await setOpeningSequences(adminContext, 'invoice', nextInvoiceSeq);
@@ -94,7 +98,7 @@ export async function updateOrganisation(
     changes,
   );
   await assertGstinAvailable(context, organisation);
-  await assertOwnLogo(context, changes.logoUrl);
+  await attachLogo(context, changes.logoUrl);
   await assertPrefixesUnused(context, changes);
   const numbering = await getNumbering(context);
   if (

@@ -32,7 +32,8 @@ const STORED_DATA = html`<section class="card prose">
     </li>
     <li>
       <strong>Mail and files.</strong> E-mails sent from the app, and the
-      pictures and PDFs that you upload.
+      pictures and PDFs that you upload, with their names. A picture is stored
+      without its location and camera details.
     </li>
   </ul>
   <p>
@@ -47,7 +48,7 @@ const RECIPIENTS = html`<section class="card prose">
   <ul>
     <li>
       <strong>Colleagues</strong> see your name, e-mail address and role, and
-      your tasks and comments on the projects that you share.
+      your tasks, comments and attachments on the projects that you share.
     </li>
     <li>
       <strong>Managers</strong> also see every project, billing, reports on your
@@ -75,12 +76,13 @@ const PHONE_DATA = html`<section class="card prose">
   <p>
     The app talks to the server over HTTPS, and keeps your sign-in in the
     phone’s secure storage. To work offline, it keeps a copy of the records that
-    you may see, and your unsent edits, in its private storage. They stay out of
-    phone backups, and are removed when you sign out.
+    you may see, the files that you open and your unsent edits, in its private
+    storage. They stay out of phone backups, and are removed when you sign out.
   </p>
   <p>
-    It reads only the photos and files that you pick. It does not ask for your
-    location, contacts or microphone.
+    It reads only the photos and files that you pick, and uses the camera only
+    when you take a photo to attach. It does not ask for your location, contacts
+    or microphone.
   </p>
 </section>`;
 
@@ -91,7 +93,7 @@ const RETENTION = html`<section class="card prose">
     without use. Its random code is forgotten after ${KNOWN_DEVICE_DAYS} days
     without use. Your account stays until its deletion is requested, even after
     it is deactivated. Work and billing records stay for as long as the company
-    keeps them.
+    keeps them. A file is deleted with the record that it is attached to.
   </p>
 </section>`;
 
@@ -133,10 +135,11 @@ const DELETION = html`<section id="deletion" class="card prose">
       to you.
     </li>
     <li>
-      <strong>Kept.</strong> Your hours and their billing rates, tasks, comments
-      and history, under “Former member”. Issued invoices and mail to clients,
-      as tax and business records. Your name stays wherever it is part of their
-      text.
+      <strong>Kept.</strong> Your hours and their billing rates, tasks,
+      comments, attachments and history, under “Former member”. Issued invoices
+      and mail to clients, as tax and business records. Your name stays wherever
+      it is part of their text. To remove a comment and its attachments, delete
+      it before you make the request.
     </li>
     <li>
       <strong>Out of the server’s reach.</strong> Mail that was already

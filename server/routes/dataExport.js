@@ -1,5 +1,6 @@
 import {ADMIN_ROLES} from '@kaambahi/domain/roles';
 import {sendStream} from '../http/streams.js';
+import {exportAttachments} from '../operations/dataExport/attachments.js';
 import {exportRecords} from '../operations/dataExport/index.js';
 
 export const dataExportRoutes = [
@@ -8,6 +9,13 @@ export const dataExportRoutes = [
     path: '/export',
     roles: ADMIN_ROLES,
     run: exportRecords,
+    send: sendStream,
+  },
+  {
+    method: 'get',
+    path: '/export/attachments',
+    roles: ADMIN_ROLES,
+    run: exportAttachments,
     send: sendStream,
   },
 ];

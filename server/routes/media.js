@@ -1,12 +1,16 @@
-import {ALL_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
+import {noteField} from '@kaambahi/domain/schemas/fields';
+import {z} from 'zod';
 import {sendFile} from '../http/responses.js';
-import {getMedia, uploadMedia} from '../operations/media.js';
+import {getMedia, getThumbnail} from '../operations/mediaAccess.js';
+import {getStorageUsage, uploadMedia} from '../operations/uploads.js';
 
 export const mediaRoutes = [
   {
     method: 'post',
     path: '/media',
-    roles: FINANCE_ROLES,
+    roles: ALL_ROLES,
+    query: z.object({name: noteField.optional()}),
     bodyFormat: 'multipart',
     run: uploadMedia,
     status: 201,
@@ -17,5 +21,18 @@ export const mediaRoutes = [
     roles: ALL_ROLES,
     run: getMedia,
     send: sendFile,
+  },
+  {
+    method: 'get',
+    path: '/media/:id/thumbnail',
+    roles: ALL_ROLES,
+    run: getThumbnail,
+    send: sendFile,
+  },
+  {
+    method: 'get',
+    path: '/organisation/storage',
+    roles: ADMIN_ROLES,
+    run: getStorageUsage,
   },
 ];

@@ -1,6 +1,8 @@
+import {selectAttachments} from './media.js';
+
 const SELECT_COMMENTS = `
   SELECT c.id, c.org_id, c.parent_type, c.parent_id, c.author_id, c.kind, c.body, c.mail_id,
-    c.created_at, c.edited_at,
+    c.created_at, c.edited_at, ${selectAttachments('c.id')},
     (SELECT json_build_object('to', m.recipient, 'subject', m.subject, 'status', m.status,
        'failureReason', m.failure_reason,
        'document', (SELECT json_build_object('id', d.id, 'type', d.type, 'number', d.number)

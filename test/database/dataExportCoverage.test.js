@@ -32,6 +32,7 @@ const OMISSIONS = {
     'socket_io_attachments',
   ],
   privateToMember: ['notifications'],
+  // Attachments have an archive of their own.
   binaryFiles: ['media', 'organisations.logo_url', 'documents.pdf_url'],
   copiesOfExportedData: [
     'clients.search_text',

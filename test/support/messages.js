@@ -26,6 +26,9 @@ export async function createProjectTeam(server) {
 export const addComment = (api, task, body = 'Any news?') =>
   api.post('/comments', {parentType: 'task', parentId: task.id, body});
 
+export const addAttachments = (api, task, attachments) =>
+  api.post('/comments', {parentType: 'task', parentId: task.id, attachments});
+
 export const addNote = (api, client, body = 'Call after 3 pm') =>
   api.post('/comments', {parentType: 'client', parentId: client.id, body});
 

@@ -20,7 +20,7 @@ import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
 import {assertOwnItems} from '../items.js';
-import {findMediaByUrl, PDF_TYPE} from '../media.js';
+import {attachMedia, PDF_TYPE} from '../media.js';
 import {resolveFailedRun} from '../notifications.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {releaseRemovedLines} from '../timeBilling/reservations.js';
@@ -91,10 +91,12 @@ async function editDraft(context, current, changes) {
 }
 
 async function attachPdf(context, current, pdfUrl) {
-  const media = await findMediaByUrl(context, pdfUrl);
-  if (media?.contentType !== PDF_TYPE) {
-    throw new Refusal('unknown_pdf');
-  }
+  await attachMedia(context, {
+    owner: {ownerType: 'documents', ownerId: current.id},
+    url: pdfUrl,
+    contentTypes: [PDF_TYPE],
+    refusalCode: 'unknown_pdf',
+  });
   await context.store.documents.updateState({...current, pdfUrl});
 }
 

@@ -7,7 +7,6 @@ import {
   ADMIN,
   ADMIN_RECORD,
   ALLOWED,
-  FINANCE,
   SIGNED_IN,
   STAFF,
   STAFF_RECORD,
@@ -30,9 +29,11 @@ const inviteMember = admin => admin.post('/members', buildMember());
 const createDeletionRequest = async admin =>
   admin.post('/deletion-requests', {memberId: (await inviteMember(admin)).id});
 
-const uploadLogo = async admin => ({
-  id: _.last((await uploadFile(admin, PNG_BYTES)).split('/')),
-});
+async function uploadLogo(admin) {
+  const logoUrl = await uploadFile(admin, PNG_BYTES);
+  await admin.patch('/organisation', {logoUrl});
+  return {id: _.last(logoUrl.split('/'))};
+}
 
 const withProjectMember = ({projectMember}) => ({
   params: {id: projectMember.member.id},
@@ -53,10 +54,13 @@ export const ORGANISATION_POLICY = {
   'GET /organisation': [STAFF, withNoInput],
   'PATCH /organisation': [ADMIN, withBody({termsDays: 45})],
   'GET /organisation/history': [ADMIN, withNoInput],
+  'GET /organisation/storage': [ADMIN, withNoInput],
   'GET /export': [ADMIN, withNoInput],
+  'GET /export/attachments': [ADMIN, withNoInput],
 
-  'POST /media': [FINANCE, () => ({file: PNG_BYTES})],
+  'POST /media': [STAFF, () => ({file: PNG_BYTES})],
   'GET /media/:id': [STAFF_RECORD, withNewRecord(uploadLogo)],
+  'GET /media/:id/thumbnail': [STAFF_RECORD, withNewRecord(uploadLogo)],
 
   'GET /members': [STAFF, withNoInput],
   'POST /members': [ADMIN, () => ({body: buildMember()})],
