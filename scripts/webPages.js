@@ -3,7 +3,7 @@ import path from 'node:path';
 import {build} from 'rolldown';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
-const PAGE_NAMES = ['pdfViewer', 'richTextEditor'];
+const PAGE_NAMES = ['imageViewer', 'pdfViewer', 'richTextEditor'];
 const SCRIPT_TAG = '<script type="module" src="./main.js"></script>';
 
 export const WEB_PAGES_DIRECTORY = path.join(

@@ -35,9 +35,14 @@ export {SelectControl} from './controls/SelectControl';
 export {SwitchControl} from './controls/SwitchControl';
 export {TextBox} from './controls/TextBox';
 
+export {AttachmentList} from './files/AttachmentList';
+export {AttachmentStrip} from './files/AttachmentStrip';
+export {PdfViewer} from './files/viewers';
+
 export {FieldRow} from './forms/FieldRow';
 export {
   AmountField,
+  AttachmentsField,
   DateField,
   FieldError,
   MultiSelectField,
@@ -69,5 +74,3 @@ export {SearchBox} from './lists/SearchBox';
 export {BottomSheet} from './overlays/BottomSheet';
 export {SideMenu} from './overlays/SideMenu';
 export {ToastSlot} from './overlays/ToastSlot';
-
-export {PdfViewer} from './pdf/PdfViewer';

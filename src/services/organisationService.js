@@ -5,5 +5,8 @@ export const createOrganisationService = http => ({
   create: fields => http.post('/organisation', fields),
   update: changes => http.patch('/organisation', changes),
   listHistory: () => http.get('/organisation/history'),
+  getStorageUsage: () => http.get('/organisation/storage'),
   downloadExport: target => downloadToFile(http, '/export', target),
+  downloadAttachments: target =>
+    downloadToFile(http, '/export/attachments', target),
 });

@@ -17,6 +17,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   row: 56,
+  thumbnail: 76,
   multilineInput: 96,
   field: 140,
   sideMenu: 304,

@@ -3,6 +3,7 @@ import {createInstance} from 'i18next';
 import _ from 'lodash';
 import {initReactI18next} from 'react-i18next';
 import approvals from './en/approvals.json';
+import attachments from './en/attachments.json';
 import auth from './en/auth.json';
 import bankLines from './en/bankLines.json';
 import changes from './en/changes.json';
@@ -41,6 +42,7 @@ import unsent from './en/unsent.json';
 
 const english = {
   approvals,
+  attachments,
   auth,
   bankLines,
   changes,

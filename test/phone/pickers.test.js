@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {entries} from '@dr.pogodin/react-native-fs';
 import {pick} from '@react-native-documents/picker';
-import {launchImageLibrary} from 'react-native-image-picker';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {files} from '~native/files';
 import {pickers} from '~native/pickers';
 
@@ -98,5 +98,57 @@ describe('pickDocument', () => {
   test('rejects on any other error', async () => {
     pick.mockRejectedValueOnce(new Error('No provider'));
     await expect(pickers.pickDocument()).rejects.toThrow('No provider');
+  });
+});
+
+describe('attachments', () => {
+  beforeEach(() => entries.clear());
+
+  function takePhoto() {
+    entries.set('/tmp/1F2E.jpg', Buffer.from('photo'));
+    launchCamera.mockResolvedValueOnce({
+      assets: [{uri: 'file:///tmp/1F2E.jpg', type: 'image/jpg', fileSize: 5}],
+    });
+    return pickers.takePhoto();
+  }
+
+  async function pickPdf() {
+    const uri = 'content://downloads/8';
+    entries.set(uri, Buffer.from('%PDF'));
+    pick.mockResolvedValueOnce([
+      {uri, name: 'Bill.pdf', type: 'application/pdf'},
+    ]);
+    return (await pickers.pickPdf()).files[0];
+  }
+
+  test('takePhoto returns a readable name, the type and the size', async () => {
+    expect((await takePhoto()).files).toMatchObject([
+      {name: 'Photo.jpg', type: 'image/jpeg', size: 5},
+    ]);
+  });
+
+  test('takePhoto keeps the photo where clearFiles removes it', async () => {
+    await takePhoto();
+    await files.clearFiles();
+    expect(entries.size).toBe(0);
+  });
+
+  test('takePhoto reports a device without a camera', async () => {
+    launchCamera.mockResolvedValueOnce({errorCode: 'camera_unavailable'});
+    expect((await pickers.takePhoto()).status).toBe('unavailable');
+  });
+
+  test('pickPhotos limits the selection', async () => {
+    launchImageLibrary.mockResolvedValueOnce({didCancel: true});
+    await pickers.pickPhotos({maxCount: 3});
+    expect(launchImageLibrary).toHaveBeenLastCalledWith(
+      expect.objectContaining({selectionLimit: 3}),
+    );
+  });
+
+  test('pickPdf keeps two files of one name apart', async () => {
+    const [first, second] = [await pickPdf(), await pickPdf()];
+    expect(second.name).toBe('Bill.pdf');
+    expect(second.uri).not.toBe(first.uri);
   });
 });

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useFormField} from '~hooks/forms/useFormField';
 import {AmountControl} from '../controls/AmountControl';
+import {AttachmentsControl} from '../controls/AttachmentsControl';
 import {ControlFrame} from '../controls/ControlFrame';
 import {DateControl} from '../controls/DateControl';
 import {MultiSelectControl} from '../controls/MultiSelectControl';
@@ -20,6 +21,7 @@ function createField(Control) {
 
 export const TextField = createField(TextControl);
 export const AmountField = createField(AmountControl);
+export const AttachmentsField = createField(AttachmentsControl);
 export const SelectField = createField(SelectControl);
 export const MultiSelectField = createField(MultiSelectControl);
 export const DateField = createField(DateControl);

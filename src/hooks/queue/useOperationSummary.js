@@ -26,7 +26,10 @@ const SUMMARISERS = {
     typedText: fields?.description,
   }),
 
-  comments: ({record}) => ({typedText: record.body}),
+  comments: ({record}) => ({
+    detail: _.map(record.attachments, 'name').join(', '),
+    typedText: record.body,
+  }),
 
   timeEntries: ({record}, t) => ({
     title: record.minutes

@@ -37,6 +37,9 @@ export const organisationActions = {
   downloadExport: target => (dispatch, getState, services) =>
     services.organisation.downloadExport(target),
 
+  downloadAttachments: target => (dispatch, getState, services) =>
+    services.organisation.downloadAttachments(target),
+
   fetchLogoBytes: logoUrl => (dispatch, getState, services) =>
     services.media.getBytes(logoUrl),
 

@@ -40,12 +40,13 @@ export function createHttpClient({
     /** For writes that number a document or move money. Without a connection they say "Connect to issue". */
     postToLedger: (url, data) => post(url, data).catch(throwAsLedgerError),
 
-    getBytes: async (url, params) =>
+    getBytes: async (url, params, config) =>
       new Uint8Array(
         await credentials.sendAuthorised({
           url,
           params,
           responseType: 'arraybuffer',
+          ...config,
         }),
       ),
 

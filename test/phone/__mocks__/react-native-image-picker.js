@@ -1,1 +1,3 @@
 export const launchImageLibrary = jest.fn();
+
+export const launchCamera = jest.fn();

@@ -2,7 +2,14 @@ import {formatTime} from '@kaambahi/domain/dateFormats';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Avatar, Card, IconBadge, UnsentMarker} from '~components';
+import {
+  AppText,
+  AttachmentList,
+  Avatar,
+  Card,
+  IconBadge,
+  UnsentMarker,
+} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useCurrentMember} from '~hooks/useSession';
@@ -48,8 +55,9 @@ export const CommentRow = memo(({comment, onEdit}) => {
       {email ? (
         <LoggedEmail mailId={comment.mailId} email={email} message={body} />
       ) : (
-        <AppText selectable>{body}</AppText>
+        body !== '' && <AppText selectable>{body}</AppText>
       )}
+      <AttachmentList attachments={comment.attachments} />
       <UnsentMarker record={comment} />
     </Card>
   );

@@ -1,33 +1,17 @@
-import {commentChangesSchema} from '@kaambahi/domain/schemas/comments';
-import {pickChanges} from '@kaambahi/domain/schemas/parsing';
-import {FormSheet, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useCommentActions} from '~hooks/comments/useComments';
-import {useForm} from '~hooks/forms/useForm';
+import {CommentSheet} from './CommentSheet';
 
 export const EditCommentSheet = ({comment, onClose}) => {
   const {t} = useTranslation();
   const {updateComment} = useCommentActions();
-  const form = useForm({
-    schema: commentChangesSchema,
-    initialValues: {body: comment.body},
-    async onSubmit(fields) {
-      await updateComment(comment.id, pickChanges(comment, fields));
-      onClose();
-    },
-  });
 
   return (
-    <FormSheet
-      form={form}
+    <CommentSheet
       title={t(`comments.${comment.parentType}.edit`)}
-      submitLabel={t('common.save')}
-      onClose={onClose}>
-      <TextField
-        name="body"
-        preset="multiline"
-        label={t(`comments.${comment.parentType}.label`)}
-      />
-    </FormSheet>
+      record={comment}
+      onSave={changes => updateComment(comment.id, changes)}
+      onClose={onClose}
+    />
   );
 };

@@ -1,12 +1,15 @@
 import {MEGABYTE} from '@kaambahi/domain/limits';
+import {formatFileSize} from '@kaambahi/domain/media';
 import Download from 'lucide-react-native/icons/download';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import {AppText, Button, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useDataExport} from '~hooks/settings/useDataExport';
+import {useDataExport, useStorageUsage} from '~hooks/settings/useDataExport';
 
 export const ExportSection = () => {
   const {t} = useTranslation();
-  const {shareExport, byteCount} = useDataExport();
+  const {shareExport, shareAttachments, byteCount} = useDataExport();
+  const usage = useStorageUsage();
 
   return (
     <Section title={t('settings.export.title')}>
@@ -26,6 +29,22 @@ export const ExportSection = () => {
         label={t('settings.export.action')}
         onPress={shareExport}
       />
+      {usage?.attachmentBytes > 0 && (
+        <>
+          <Button
+            variant="secondary"
+            icon={Paperclip}
+            label={t('settings.export.attachments')}
+            onPress={shareAttachments}
+          />
+          <AppText variant="caption" color="textSecondary">
+            {t('settings.export.storage', {
+              used: formatFileSize(usage.usedBytes),
+              limit: usage.limitBytes / MEGABYTE,
+            })}
+          </AppText>
+        </>
+      )}
     </Section>
   );
 };

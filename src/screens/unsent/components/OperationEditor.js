@@ -1,12 +1,12 @@
 import {useTranslation} from '~context/TranslationContext';
 import {useCanSaveAsNew, useQueueActions} from '~hooks/queue/useQueue';
+import {CommentSheet} from '~screens/comments/components/CommentSheet';
 import {RefusedTaskSheet} from '~screens/tasks/components/RefusedTaskSheet';
 import {RefusedEntrySheet} from '~screens/timesheet/components/RefusedEntrySheet';
-import {RefusedCommentSheet} from './RefusedCommentSheet';
 
 const EDITORS = {
   tasks: {Sheet: RefusedTaskSheet, titleKey: 'tasks.edit'},
-  comments: {Sheet: RefusedCommentSheet, titleKey: 'unsent.editComment'},
+  comments: {Sheet: CommentSheet, titleKey: 'unsent.editComment'},
   timeEntries: {Sheet: RefusedEntrySheet, titleKey: 'time.sheet.saved.title'},
 };
 

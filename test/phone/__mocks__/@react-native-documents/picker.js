@@ -2,6 +2,8 @@ import {entries} from '@dr.pogodin/react-native-fs';
 
 export const errorCodes = {OPERATION_CANCELED: 'OPERATION_CANCELED'};
 
+export const types = {pdf: 'application/pdf'};
+
 export const pick = jest.fn();
 
 // Like the library, it reports a failure in its result and does not reject.

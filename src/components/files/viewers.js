@@ -8,9 +8,8 @@ import {useTranslation} from '~context/TranslationContext';
 import {EmptyState} from '../content/EmptyState';
 import {LoadingState} from '../frame/RequestState';
 
-/** Draws the PDF in `bytes`, filling its parent. Use it in a Page with `isScrollable={false}`. */
-export const PdfViewer = ({bytes}) => {
-  const {t} = useTranslation();
+/** Shows `bytes` in a page of webviews/, which gives both platforms pinch zoom. */
+const WebViewer = ({pageName, label, failureMessage, bytes}) => {
   const {WebFrame} = useDevice();
   const backgroundColor = useTheme().colors.background;
   const frameRef = useRef(null);
@@ -40,8 +39,8 @@ export const PdfViewer = ({bytes}) => {
     <View style={styles.fill}>
       <WebFrame
         ref={frameRef}
-        pageName="pdfViewer"
-        accessibilityLabel={t('documents.pdf.label')}
+        pageName={pageName}
+        accessibilityLabel={label}
         onMessage={handleMessage}
         onLoadError={() => setStatus('failed')}
         style={styles.fill}
@@ -49,13 +48,38 @@ export const PdfViewer = ({bytes}) => {
       {status !== 'rendered' && (
         <View style={[StyleSheet.absoluteFill, {backgroundColor}]}>
           {status === 'failed' ? (
-            <EmptyState icon={FileX} message={t('documents.pdf.failed')} />
+            <EmptyState icon={FileX} message={failureMessage} />
           ) : (
             <LoadingState />
           )}
         </View>
       )}
     </View>
+  );
+};
+
+/** Draws the PDF in `bytes`, filling its parent. Use it in a Page with `isScrollable={false}`. */
+export const PdfViewer = ({bytes}) => {
+  const {t} = useTranslation();
+  return (
+    <WebViewer
+      pageName="pdfViewer"
+      label={t('documents.pdf.label')}
+      failureMessage={t('documents.pdf.failed')}
+      bytes={bytes}
+    />
+  );
+};
+
+export const ImageViewer = ({bytes}) => {
+  const {t} = useTranslation();
+  return (
+    <WebViewer
+      pageName="imageViewer"
+      label={t('attachments.image.label')}
+      failureMessage={t('attachments.image.failed')}
+      bytes={bytes}
+    />
   );
 };
 

@@ -1,0 +1,7 @@
+import {createQuery} from '../cache/queries';
+
+export const storageUsage = createQuery({
+  name: 'storageUsage',
+  dependsOn: [],
+  request: services => services.organisation.getStorageUsage(),
+});
