@@ -70,7 +70,9 @@ export async function seedCompany(context) {
     await context.store.members.findByUser(owner.id),
   );
   const bytes = await readFile(new URL('logo.png', import.meta.url));
-  const logo = await admin.callRoute('post /media', {file: {bytes}});
+  const logo = await admin.callRoute('post /media', {
+    file: {name: 'logo.png', bytes},
+  });
   await admin.callRoute('patch /organisation', {logoUrl: logo.url});
 
   const team = {admin};
