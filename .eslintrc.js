@@ -114,6 +114,11 @@ module.exports = {
             importNames: ['useTranslation'],
             message: 'Import it from ~context/TranslationContext.',
           },
+          {
+            name: 'lucide-react-native',
+            message:
+              'Import from lucide-react-native/icons/*: Metro would bundle every icon.',
+          },
         ],
       },
     },

@@ -5,7 +5,7 @@ import {formatDuration} from '@kaambahi/domain/time/durations';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {PiggyBank} from 'lucide-react-native';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileCheck from 'lucide-react-native/icons/file-check';

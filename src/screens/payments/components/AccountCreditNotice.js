@@ -1,4 +1,4 @@
-import {PiggyBank} from 'lucide-react-native';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import {getAccountCredit} from '@kaambahi/domain/ledger/onAccount';
 import {formatRupees, isPositive, minMoney, ZERO} from '@kaambahi/domain/money';
 import {Notice} from '~components';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {Building2} from 'lucide-react-native';
+import Users from 'lucide-react-native/icons/users';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {formatInstant} from '@kaambahi/domain/dateFormats';
@@ -15,7 +15,7 @@ export const ReceiptDetails = ({receipt}) => {
     {
       screen: 'Client',
       id: clientId,
-      icon: Building2,
+      icon: Users,
       title: receipt.clientName,
     },
     bankLineId && {

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {PiggyBank} from 'lucide-react-native';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import {Card, ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 

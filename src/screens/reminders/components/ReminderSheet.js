@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {PiggyBank} from 'lucide-react-native';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
