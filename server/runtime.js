@@ -1,27 +1,22 @@
 import {once} from 'node:events';
-import {readFile} from 'node:fs/promises';
-import {createFontLibrary} from '@kaambahi/domain/print/fonts';
 import {createApp} from './app.js';
 import {createHttpServer} from './http/httpServer.js';
 import {createLiveUpdates} from './http/liveUpdates.js';
 import {createRequestTracker} from './http/requestTracker.js';
 import {defineJobs} from './jobs/definitions.js';
 import {ROUTES} from './routes/index.js';
-
-const FONT_DIRECTORY = new URL('../assets/fonts/', import.meta.url);
+import {createWorkerPools} from './workers/index.js';
 
 /**
  * Assembles a server from the parts that an entry point hands in: `store`,
  * `jobs`, `rateLimiters`, `socketAdapter`, `mailer`, `clock`, `logger`, `settings`
- * and, for single sign-on, `identityProvider`.
+ * and, for single sign-on, `identityProvider`. Servers in one process may share `workers`.
  */
 export async function createRuntime(handedInParts, routes = ROUTES) {
   const parts = {
+    workers: createWorkerPools(handedInParts.logger),
     ...handedInParts,
     routes,
-    fonts: createFontLibrary(fileName =>
-      readFile(new URL(fileName, FONT_DIRECTORY)),
-    ),
     liveUpdates: createLiveUpdates(handedInParts),
   };
   const httpServer = createHttpServer(createApp(parts, routes));

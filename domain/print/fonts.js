@@ -1,7 +1,19 @@
-import {create as parseFont} from 'fontkit';
+import {create as createFont} from 'fontkit';
 import {getFontName, listScripts} from './text/scripts.js';
 
 const WEIGHTS = ['Regular', 'SemiBold'];
+
+/**
+ * pdfkit caches the glyph run of every distinct word, and reads only its glyphs and
+ * positions. The shaper's state would add about 4 KB for each word in an Indian script.
+ */
+function parseFont(bytes) {
+  const font = createFont(bytes);
+  const shapeText = font.layout.bind(font);
+  font.layout = (...args) =>
+    Object.assign(shapeText(...args), {features: null, glyphInfos: null});
+  return font;
+}
 
 /**
  * Creates a cache of parsed fonts, to be shared by every render.

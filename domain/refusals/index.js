@@ -17,6 +17,7 @@ import {RECURRING_RULE_REFUSALS} from './recurringRules.js';
 import {REMINDER_REFUSALS} from './reminders.js';
 import {TIME_REFUSALS} from './time.js';
 import {TIME_BILLING_REFUSALS} from './timeBilling.js';
+import {WORKER_REFUSALS} from './workers.js';
 
 /** Maps each stable code to its HTTP status, its message and the field at fault. */
 export const REFUSALS = {
@@ -39,6 +40,7 @@ export const REFUSALS = {
   ...REMINDER_REFUSALS,
   ...TIME_BILLING_REFUSALS,
   ...TIME_REFUSALS,
+  ...WORKER_REFUSALS,
 };
 
 /** An expected rejection of a request, with a message for the user. */

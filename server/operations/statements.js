@@ -1,9 +1,8 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {listLedgerEntries} from '@kaambahi/domain/ledger/entries';
 import {getStatementFileName} from '@kaambahi/domain/print/fileName';
-import {renderStatementPdf} from '@kaambahi/domain/print/statement';
 import {buildStatement} from '@kaambahi/domain/statements';
-import {findMediaByUrl, PDF_TYPE} from './media.js';
+import {renderPdfFile} from './pdfFiles.js';
 import {requireRecord} from './records.js';
 
 /** A period that is still running ends today. */
@@ -20,7 +19,7 @@ export async function getStatement({store, orgId, today}, {id, from, to}) {
 }
 
 export async function getStatementPdf(context, {id, from, to}) {
-  const {store, orgId, today, fonts} = context;
+  const {store, orgId, today} = context;
   const figures = await getStatement(context, {id, from, to});
   const organisation = await store.organisations.find(orgId);
   const client = await store.clients.find(orgId, id);
@@ -36,11 +35,10 @@ export async function getStatementPdf(context, {id, from, to}) {
       ? await store.receivables.listOpenInvoices(orgId, {clientId: id})
       : [],
   };
-  const {logoUrl} = organisation;
-  const logo = logoUrl && (await findMediaByUrl(context, logoUrl)).bytes;
-  return {
-    name: getStatementFileName(statement),
-    contentType: PDF_TYPE,
-    bytes: await renderStatementPdf({statement, logo, fonts}),
-  };
+  return renderPdfFile(context, {
+    taskName: 'renderStatement',
+    fileName: getStatementFileName(statement),
+    content: {statement},
+    logoUrl: organisation.logoUrl,
+  });
 }

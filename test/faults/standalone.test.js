@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {execSync} from 'node:child_process';
-import {readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import {isBuiltin} from 'node:module';
 import path from 'node:path';
 import {before, describe, it} from 'node:test';
@@ -22,7 +22,12 @@ function isDeclared({workspace, packageName}) {
   return packageName in JSON.parse(readFileSync(manifestPath)).dependencies;
 }
 
-/** Follows the imports of both production entries through the project's own files. */
+const listWorkerModules = () =>
+  readdirSync(path.join(PROJECT_DIRECTORY, 'server/workers')).map(
+    fileName => `./server/workers/${fileName}`,
+  );
+
+/** Follows the imports of the production entries and the worker threads through the project's own files. */
 async function traceImports() {
   const filePaths = [];
   const packageImports = [];
@@ -46,7 +51,7 @@ async function traceImports() {
   };
   await build({
     cwd: PROJECT_DIRECTORY,
-    input: ['./server/main.js', './server/daily.js'],
+    input: ['./server/main.js', './server/daily.js', ...listWorkerModules()],
     plugins: [tracer],
     write: false,
   });

@@ -3,11 +3,15 @@ import {createMailbox} from '../../dev/mailbox.js';
 import {createMemoryParts} from '../../dev/memoryParts.js';
 import {createPostgresParts} from '../../server/postgresParts.js';
 import {createRuntime} from '../../server/runtime.js';
+import {createWorkerPools} from '../../server/workers/index.js';
 import {createApiClient} from './apiClient.js';
 import {createMigratedDatabase} from './templateDatabase.js';
 
 export const TODAY = '2027-01-07';
 export const START_TIME = `${TODAY}T06:30:00.000Z`;
+
+// Shared, so that a test file starts each worker thread at most once.
+const workers = createWorkerPools(pino({level: 'error'}));
 
 function createSettableClock() {
   let time = START_TIME;
@@ -34,6 +38,7 @@ export async function startTestServer({
     mailer: createMailbox(),
     clock: createSettableClock(),
     logger,
+    workers,
     settings: {
       ownerEmails: [],
       mailFrom: 'accounts@firm.example',

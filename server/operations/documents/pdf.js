@@ -1,8 +1,7 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {assertNotImported, isDraft} from '@kaambahi/domain/documents/status';
-import {renderDocumentPdf} from '@kaambahi/domain/print/document';
 import {getDocumentFileName} from '@kaambahi/domain/print/fileName';
-import {findMediaByUrl, PDF_TYPE} from '../media.js';
+import {renderPdfFile} from '../pdfFiles.js';
 import {loadTimesheet} from '../timeBilling/timesheet.js';
 import {getDocument} from './reading.js';
 
@@ -19,15 +18,10 @@ export async function getDocumentPdf(context, {id}) {
   const document = isDraft(stored)
     ? await addCurrentParties(context, stored)
     : stored;
-  const {logoUrl} = document.seller;
-  const logo = logoUrl && (await findMediaByUrl(context, logoUrl)).bytes;
-  return {
-    name: getDocumentFileName(document),
-    contentType: PDF_TYPE,
-    bytes: await renderDocumentPdf({
-      document: {...document, timesheet},
-      logo,
-      fonts: context.fonts,
-    }),
-  };
+  return renderPdfFile(context, {
+    taskName: 'renderDocument',
+    fileName: getDocumentFileName(document),
+    content: {document: {...document, timesheet}},
+    logoUrl: document.seller.logoUrl,
+  });
 }

@@ -1,8 +1,7 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {getReceiptFileName} from '@kaambahi/domain/print/fileName';
-import {renderReceiptPdf} from '@kaambahi/domain/print/receipt';
 import _ from 'lodash';
-import {findMediaByUrl, PDF_TYPE} from '../media.js';
+import {renderPdfFile} from '../pdfFiles.js';
 import {requireRecord} from '../records.js';
 import {getReceipt} from './reading.js';
 
@@ -13,25 +12,6 @@ export const getReceiptParties = async ({store, orgId}, {voucher, clientId}) =>
     await store.organisations.find(orgId),
     await store.clients.find(orgId, clientId),
   );
-
-async function buildPdfFile(context, receipt, refund) {
-  const {seller, buyer} = await getReceiptParties(context, receipt);
-  const logo =
-    seller.logoUrl && (await findMediaByUrl(context, seller.logoUrl)).bytes;
-  const {fonts} = context;
-  return {
-    name: getReceiptFileName(receipt, refund),
-    contentType: PDF_TYPE,
-    bytes: await renderReceiptPdf({
-      receipt,
-      refund,
-      seller,
-      buyer,
-      logo,
-      fonts,
-    }),
-  };
-}
 
 /** Returns `{receipt, refund}`. `refundId` must name one of the receipt's refund vouchers. */
 export async function loadPrintedReceipt(context, {id, refundId}) {
@@ -45,5 +25,11 @@ export async function loadPrintedReceipt(context, {id, refundId}) {
 
 export async function getReceiptPdf(context, ids) {
   const {receipt, refund} = await loadPrintedReceipt(context, ids);
-  return buildPdfFile(context, receipt, refund);
+  const {seller, buyer} = await getReceiptParties(context, receipt);
+  return renderPdfFile(context, {
+    taskName: 'renderReceipt',
+    fileName: getReceiptFileName(receipt, refund),
+    content: {receipt, refund, seller, buyer},
+    logoUrl: seller.logoUrl,
+  });
 }

@@ -16,10 +16,14 @@ export async function buildMessage(
 ) {
   const {store, orgId, member: sender} = context;
   const organisation = await store.organisations.find(orgId);
-  const pdfs = await Promise.all([
-    ...documentIds.map(id => getDocumentPdf(context, {id})),
-    ...receiptPdfs.map(ids => getReceiptPdf(context, ids)),
-  ]);
+  // One at a time, so that a mail takes one slot of a worker's queue.
+  const pdfs = [];
+  for (const id of documentIds) {
+    pdfs.push(await getDocumentPdf(context, {id}));
+  }
+  for (const ids of receiptPdfs) {
+    pdfs.push(await getReceiptPdf(context, ids));
+  }
   return {
     to: recipient,
     replyTo: sender?.email ?? organisation.email,

@@ -1,0 +1,21 @@
+import {findMediaByUrl, PDF_TYPE} from './media.js';
+
+// About 60 ordinary invoice lines.
+const MAX_SMALL_CONTENT_BYTES = 20_000;
+
+/** Renders `content` in a worker thread. `taskName` is an export of workers/pdfTasks.js. */
+export async function renderPdfFile(
+  context,
+  {taskName, fileName, content, logoUrl},
+) {
+  const {smallPdfs, largePdfs} = context.workers;
+  const logo = logoUrl && (await findMediaByUrl(context, logoUrl)).bytes;
+  const contentJson = JSON.stringify(content);
+  const isSmall = Buffer.byteLength(contentJson) <= MAX_SMALL_CONTENT_BYTES;
+  const pool = isSmall ? smallPdfs : largePdfs;
+  return {
+    name: fileName,
+    contentType: PDF_TYPE,
+    bytes: await pool.runTask(taskName, {contentJson, logo}),
+  };
+}

@@ -1,0 +1,20 @@
+import {readFile} from 'node:fs/promises';
+import {renderDocumentPdf} from '@kaambahi/domain/print/document';
+import {createFontLibrary} from '@kaambahi/domain/print/fonts';
+import {renderReceiptPdf} from '@kaambahi/domain/print/receipt';
+import {renderStatementPdf} from '@kaambahi/domain/print/statement';
+
+const FONT_DIRECTORY = new URL('../../assets/fonts/', import.meta.url);
+
+const fonts = createFontLibrary(fileName =>
+  readFile(new URL(fileName, FONT_DIRECTORY)),
+);
+
+const createTask =
+  renderPdf =>
+  ({contentJson, logo}) =>
+    renderPdf({...JSON.parse(contentJson), logo, fonts});
+
+export const renderDocument = createTask(renderDocumentPdf);
+export const renderReceipt = createTask(renderReceiptPdf);
+export const renderStatement = createTask(renderStatementPdf);
