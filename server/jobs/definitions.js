@@ -3,16 +3,22 @@ import {createContext} from '../operations/context.js';
 import {deliverMail} from '../operations/mail/delivery.js';
 import {runDailyJob, runReminderJob} from './daily.js';
 
-/** A job that throws is retried `retryLimit` times; the delay doubles each time. */
+const defineMailJob = (parts, name) => ({
+  name,
+  // 14 doublings from 5 seconds span at least 22 hours, and 34 on average.
+  retryLimit: 14,
+  retryDelaySeconds: 5,
+  run: ({orgId, ...job}, {isLastAttempt}) =>
+    deliverMail(createContext(parts, {orgId}), {...job, isLastAttempt}),
+});
+
+/**
+ * Each name is a queue, whose jobs a server runs one at a time. A job that throws
+ * is retried `retryLimit` times; the delay doubles each time.
+ */
 export const defineJobs = parts => [
-  {
-    name: 'mail',
-    // 14 doublings from 5 seconds span at least 22 hours, and 34 on average.
-    retryLimit: 14,
-    retryDelaySeconds: 5,
-    run: ({orgId, ...job}, {isLastAttempt}) =>
-      deliverMail(createContext(parts, {orgId}), {...job, isLastAttempt}),
-  },
+  defineMailJob(parts, 'mail'),
+  defineMailJob(parts, 'bulk_mail'),
   {
     name: 'daily',
     // In India's time. A scheduled job also runs at start, to catch up.

@@ -72,6 +72,11 @@ export function createPgBossRunner(pool, logger) {
     },
 
     async stopWorkers() {
+      for (const name of workerIds.keys()) {
+        await boss.offWork(name);
+      }
+      // `stop` waits for running jobs, but not for one that is being fetched.
+      await database.waitForQueries();
       await boss.stop({timeout: STOP_TIMEOUT_MS});
       await database.waitForQueries();
     },

@@ -12,7 +12,7 @@ const MAX_WAITING_MINUTES = 3 * 24 * 60;
 const enqueueDelivery = (context, mail) =>
   context.jobs.enqueueJob(
     context,
-    'mail',
+    MAIL_KINDS[mail.kind].queueName,
     _.pick(mail, ['orgId', 'id', 'requeueCount']),
   );
 

@@ -6,6 +6,8 @@ import {invitationKind, paymentDetailsKind, testKind} from './organisation.js';
 import {reminderKind} from './reminders.js';
 
 const DEFAULTS = {
+  // A kind that is queued by the hundred uses `bulk_mail`, so that no other mail waits behind it.
+  queueName: 'mail',
   // Mail to a client is open to managers, and a retry may change its address.
   isToClient: false,
   // Whether a temporary failure is attempted again without a member's retry.

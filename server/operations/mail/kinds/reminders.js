@@ -3,6 +3,7 @@ import {refreshReminder} from '../../reminders/refresh.js';
 import {recordDocumentHistory} from '../history.js';
 
 export const reminderKind = {
+  queueName: 'bulk_mail',
   isToClient: true,
   isSentAtMostOnce: true,
   refreshParams: refreshReminder,
