@@ -19,13 +19,17 @@ export function createContext(
   });
 }
 
-/** Runs `work` with a transactional `store` and an `afterCommit(callback)`. */
+/**
+ * Runs `work` with a transactional `store` and an `afterCommit(callback)`. `work` may run
+ * again after a lock timeout, so any other effect belongs in `afterCommit`.
+ */
 export async function runInTransaction(context, work) {
-  const callbacks = [];
+  let callbacks;
   const afterCommit = callback => callbacks.push(callback);
-  const result = await context.store.runTransaction(store =>
-    work(addFields(context, {store, afterCommit})),
-  );
+  const result = await context.store.runTransaction(store => {
+    callbacks = [];
+    return work(addFields(context, {store, afterCommit}));
+  });
   callbacks.forEach(callback => callback());
   return result;
 }

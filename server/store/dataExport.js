@@ -92,6 +92,8 @@ export const createDataExportStore = db => ({
     await db.queryRows(
       'SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY',
     );
+    // After a lock timeout the transaction would run again, which a download cannot.
+    await db.queryRows('SET LOCAL lock_timeout = 0');
     const {isLocked} = await db.queryRow(
       "SELECT pg_try_advisory_xact_lock(hashtextextended('export:' || $1, 0)) AS is_locked",
       [orgId],

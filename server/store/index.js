@@ -37,7 +37,7 @@ import {createTaskStore} from './tasks.js';
 import {createTimeBillingStore} from './timeBilling.js';
 import {createTimeEntryStore} from './timeEntries.js';
 import {createTimesheetWeekStore} from './timesheetWeeks.js';
-import {runTransaction} from './transaction.js';
+import {createTransactionRunner} from './transaction.js';
 import {createUserStore} from './users.js';
 
 const createSubjectStores = db => ({
@@ -86,13 +86,12 @@ const createSubjectStores = db => ({
 
 export function createPostgresStore(pool) {
   const db = createDatabase(pool);
+  const runTransaction = createTransactionRunner(pool);
   return {
     ...createSubjectStores(db),
     checkConnection: () => db.execute('SELECT 1'),
     close: () => pool.end(),
     runTransaction: work =>
-      runTransaction(pool, transaction =>
-        work(createSubjectStores(transaction)),
-      ),
+      runTransaction(transaction => work(createSubjectStores(transaction))),
   };
 }

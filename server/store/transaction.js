@@ -1,9 +1,17 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import _ from 'lodash';
 import {createDatabase, throwTranslated, throwUnavailable} from './database.js';
 
 const CONSTRAINT_SQLSTATE = /^23/;
+const LOCK_TIMEOUT_SQLSTATE = '55P03';
+const LOCK_TIMEOUT_MS = 100;
+// Of the pool's 10 connections.
+const BLOCKING_SLOT_COUNT = 4;
+const MAX_RETRY_DELAY_MS = 4000;
 // Keeps a loop of writes from running far ahead of the database.
 const MAX_PENDING_REPLIES = 16;
+
+const isLockTimeout = error => error.cause?.code === LOCK_TIMEOUT_SQLSTATE;
 
 /** Only a constraint violation proves a rollback. After any other error the write may be durable. */
 function throwCommitError(error) {
@@ -47,11 +55,14 @@ async function runWork(client, work) {
   }
 }
 
-export async function runTransaction(pool, work) {
+/** With a `lockTimeoutMs` of 0, only the statement timeout limits the wait for a lock. */
+export async function runTransaction(pool, work, lockTimeoutMs = 0) {
   const client = await pool.connect().catch(throwUnavailable);
   let connectionError;
   try {
-    await client.query('BEGIN').catch(throwTranslated);
+    await client
+      .query(`BEGIN; SET LOCAL lock_timeout = ${lockTimeoutMs}`)
+      .catch(throwTranslated);
     const result = await runWork(client, work);
     const {command} = await client.query('COMMIT').catch(throwCommitError);
     if (command !== 'COMMIT') {
@@ -61,7 +72,7 @@ export async function runTransaction(pool, work) {
     }
     return result;
   } catch (error) {
-    if (error.code === 'service_unavailable') {
+    if (error.code === 'service_unavailable' && !isLockTimeout(error)) {
       // ROLLBACK could wait for a second timeout. Closing the connection also rolls back.
       connectionError = error;
     } else {
@@ -74,4 +85,39 @@ export async function runTransaction(pool, work) {
     // Passing an error destroys the connection instead of reusing it.
     client.release(connectionError);
   }
+}
+
+const getRetryDelayMs = retryCount =>
+  _.random(Math.min(LOCK_TIMEOUT_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS));
+
+/**
+ * Returns a `runTransaction(work)` under which waiting for locks cannot exhaust `pool`.
+ * Only a transaction with a slot may block. Any other rolls back at its lock timeout,
+ * backs off without a connection, and runs `work` again.
+ */
+export function createTransactionRunner(pool) {
+  let freeSlotCount = BLOCKING_SLOT_COUNT;
+
+  async function runInSlot(work) {
+    freeSlotCount -= 1;
+    try {
+      return await runTransaction(pool, work);
+    } finally {
+      freeSlotCount += 1;
+    }
+  }
+
+  return async work => {
+    for (let retryCount = 0; freeSlotCount === 0; retryCount += 1) {
+      try {
+        return await runTransaction(pool, work, LOCK_TIMEOUT_MS);
+      } catch (error) {
+        if (!isLockTimeout(error)) {
+          throw error;
+        }
+      }
+      await sleep(getRetryDelayMs(retryCount));
+    }
+    return runInSlot(work);
+  };
 }
