@@ -13,8 +13,8 @@ import {
   ZERO,
 } from '../money.js';
 import {Refusal} from '../refusals/index.js';
-import {completeCreditLines} from './creditLines.js';
-import {listRemainingLines} from './remainingLines.js';
+import {assertLinesFit, completeCreditLines} from './creditLines.js';
+import {listLineRemainders, listRemainingLines} from './remainingLines.js';
 
 const TAX_HEADS = ['cgst', 'sgst', 'igst'];
 const TAX_FIELDS = ['tax', ...TAX_HEADS];
@@ -147,13 +147,14 @@ function calculateNetTotals(lines, taxTreatment) {
  * `notes`. `fields` is `{whole: true}` for all that remains, or `{lines, discount}`.
  */
 export function calculateCreditTotals(invoice, notes, fields) {
-  const remainingLines = listRemainingLines(invoice, notes);
-  const lines = fields.whole
-    ? remainingLines
-    : completeCreditLines(fields, remainingLines);
-  return fitTotals(
-    calculateNetTotals(lines, invoice.taxTreatment),
-    invoice,
-    notes,
-  );
+  const calculateFittedTotals = lines =>
+    fitTotals(calculateNetTotals(lines, invoice.taxTreatment), invoice, notes);
+
+  if (fields.whole) {
+    return calculateFittedTotals(listRemainingLines(invoice, notes));
+  }
+  const remainders = listLineRemainders(invoice, notes);
+  const totals = calculateFittedTotals(completeCreditLines(fields, remainders));
+  assertLinesFit(totals.lines, remainders);
+  return totals;
 }

@@ -76,10 +76,10 @@ function creditInSteps(invoice, steps) {
   for (const {lineIndex, percent} of steps) {
     if (hasRemainder()) {
       const remainingLines = listRemainingLines(invoice, notes);
-      const {gstRate, description, taxable} =
+      const {gstRate, hsnSac, description, taxable} =
         remainingLines[lineIndex % remainingLines.length];
       const unitPrice = calculatePercentage(taxable, percent);
-      const lines = [{gstRate, description, qty: '1', unitPrice}];
+      const lines = [{gstRate, hsnSac, description, qty: '1', unitPrice}];
       notes.push(calculateCreditTotals(invoice, notes, {lines}));
     }
   }
@@ -109,10 +109,10 @@ const assertForAllInvoices = check =>
 describe('credit notes on generated invoices', () => {
   it('equal the invoice when whole', () =>
     assertForAllInvoices(invoice =>
-      assert.deepEqual(
-        calculateCreditTotals(invoice, [], {whole: true}),
-        _.omit(invoice, 'taxTreatment'),
-      ),
+      assert.deepEqual(calculateCreditTotals(invoice, [], {whole: true}), {
+        ..._.omit(invoice, 'taxTreatment'),
+        lines: invoice.lines.map(line => ({...line, returnedQty: line.qty})),
+      }),
     ));
 
   it('add up to the invoice, at each rate and in total', () =>
@@ -157,15 +157,22 @@ describe('credit notes on generated invoices', () => {
 });
 
 describe('listRemainingLines', () => {
-  const line = {qty: '3', unit: 'nos', unitPrice: '100.00', gstRate: '18'};
+  const line = {
+    description: 'Chair',
+    qty: '3',
+    unit: 'nos',
+    unitPrice: '100.00',
+    gstRate: '18',
+  };
 
   for (const [taxable, expected] of [
     ['100.00', ['2', 'nos', '100.00']],
+    ['30.00', ['3', 'nos', '90.00']],
     ['25.00', ['1', null, '275.00']],
   ]) {
     it(`states 3 × 100 less ${taxable} as ${expected[0]} × ${expected[2]}`, () => {
       const [remaining] = listRemainingLines(buildInvoice({lines: [line]}), [
-        {lines: [{...line, taxable}]},
+        {lines: [{...line, qty: '1', unitPrice: taxable, taxable}]},
       ]);
 
       assert.deepEqual(_.at(remaining, ['qty', 'unit', 'unitPrice']), expected);

@@ -29,6 +29,17 @@ export const CREDIT_NOTE_REFUSALS = {
     message:
       'At {{gstRate}}% GST, at most {{taxable}} before tax ({{total}} with tax) is left to credit.',
   },
+  credit_exceeds_quantity: {
+    status: 422,
+    field: 'lines',
+    message:
+      'The quantity of “{{name}}” can be at most {{qty}}, which is what is left of it on the invoice.',
+  },
+  credit_exceeds_line: {
+    status: 422,
+    field: 'lines',
+    message: 'At most {{taxable}} of “{{name}}” is left to credit.',
+  },
   credit_exceeds_invoice: {
     status: 422,
     field: 'lines',

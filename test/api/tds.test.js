@@ -99,7 +99,7 @@ describeApi('payments with TDS', server => {
     await admin.post(`/invoices/${invoice.id}/credit-notes`, {
       date: TODAY,
       reason: 'Overcharged',
-      lines: [buildLine()],
+      lines: [buildLine({qty: 1, unitPrice: 2000})],
     });
 
     const {items} = await admin.get(

@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -12,6 +12,7 @@ import {
 import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {LinesSection} from '~screens/documents/components/LinesSection';
+import {Footnote} from '~screens/reports/components/Footnote';
 import {spacing} from '~theme';
 
 const MIN_FIELD_WIDTH = 110;
@@ -59,25 +60,35 @@ const CreditLine = memo(({line, name, isTaxed, setValue}) => {
   );
 });
 
-export const CreditLineFields = ({isTaxed}) => {
+export const CreditLineFields = ({invoice}) => {
+  const {t} = useTranslation();
   const {values, setValue} = useFormContext();
   const renderLine = (line, index) => (
     <CreditLine
       key={index}
       line={line}
       name={`lines.${index}`}
-      isTaxed={isTaxed}
+      isTaxed={invoice.taxTreatment !== 'none'}
       setValue={setValue}
     />
   );
 
   return (
-    <LinesSection
-      lines={values.lines}
-      renderLine={renderLine}
-      isPinned={line => line.isSelected}>
-      <FieldError name="lines" />
-    </LinesSection>
+    <>
+      <LinesSection
+        lines={values.lines}
+        renderLine={renderLine}
+        isPinned={line => line.isSelected}>
+        <FieldError name="lines" />
+      </LinesSection>
+      <Footnote>
+        {t(
+          isPositive(invoice.discount)
+            ? 'creditNotes.form.discountedHint'
+            : 'creditNotes.form.hint',
+        )}
+      </Footnote>
+    </>
   );
 };
 

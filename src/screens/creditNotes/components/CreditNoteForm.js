@@ -79,9 +79,7 @@ export const CreditNoteForm = ({invoice, notes}) => {
           label: scopeLabels[value],
         }))}
       />
-      {form.values.scope === 'part' && (
-        <CreditLineFields isTaxed={invoice.taxTreatment !== 'none'} />
-      )}
+      {form.values.scope === 'part' && <CreditLineFields invoice={invoice} />}
       {refusal && !form.isSubmitting && !form.errors.lines && (
         <Notice tone="danger" message={getErrorMessage(refusal)} />
       )}
