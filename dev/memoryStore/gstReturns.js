@@ -4,9 +4,11 @@ import _ from 'lodash';
 export function createGstReturnStores(getTable) {
   const documents = getTable('documents');
   const filedMonths = getTable('filedMonths');
+  const returnCodes = getTable('returnCodes');
+  const exportedMonths = getTable('exportedMonths');
 
-  const getInvoiceTotal = ({originalInvoiceId, total}) =>
-    originalInvoiceId ? documents.find({id: originalInvoiceId}).total : total;
+  const findInvoice = ({originalInvoiceId}) =>
+    originalInvoiceId && documents.find({id: originalInvoiceId});
 
   const listDocuments = (orgId, {from, to}) =>
     _(documents.list({orgId}))
@@ -18,7 +20,8 @@ export function createGstReturnStores(getTable) {
         buyerGstin: document.buyer?.gstin ?? null,
         buyerName: document.buyer?.name ?? null,
         invoiceDate: document.originalInvoice?.date ?? document.date,
-        invoiceTotal: getInvoiceTotal(document),
+        invoiceTotal: findInvoice(document)?.total ?? document.total,
+        invoiceLines: findInvoice(document)?.lines ?? null,
       }))
       .sortBy('date', 'number.length', 'number')
       .value();
@@ -26,6 +29,25 @@ export function createGstReturnStores(getTable) {
   return {
     gstReturns: {
       listDocuments,
+
+      listCodes: (orgId, documentIds) =>
+        returnCodes.list(
+          row => row.orgId === orgId && documentIds.includes(row.documentId),
+        ),
+
+      saveCode(orgId, {documentId, lineNumbers, hsnSac}) {
+        for (const lineNumber of lineNumbers) {
+          const key = {orgId, documentId, lineNumber};
+          const revision = (returnCodes.find(key)?.revision ?? 0) + 1;
+          returnCodes.replace(key, {...key, hsnSac, revision});
+        }
+      },
+
+      listExportedMonths: (orgId, months) =>
+        months.flatMap(month => exportedMonths.list({orgId, month})),
+
+      saveExportedMonth: (orgId, row) =>
+        exportedMonths.replace({orgId, month: row.month}, {...row, orgId}),
 
       listFiledMonths: orgId =>
         _.map(filedMonths.list({orgId}), 'month').sort(),

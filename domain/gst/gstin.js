@@ -37,7 +37,9 @@ const REGISTRATION_PATTERNS = [
   /^\d{2}[A-Z]{3}\d{5}(UN|ON|NR)$/, // UN body, other notified person, non-resident
 ];
 
+export const hasGstinLayout = gstin =>
+  REGISTRATION_PATTERNS.some(pattern => pattern.test(gstin.slice(2, 14)));
+
 /** Applies the offline tool's checks. Only the portal knows whether `gstin` is registered. */
 export const isWellFormedGstin = gstin =>
-  REGISTRATION_PATTERNS.some(pattern => pattern.test(gstin.slice(2, 14))) &&
-  hasValidCheckCharacter(gstin);
+  hasGstinLayout(gstin) && hasValidCheckCharacter(gstin);

@@ -3,10 +3,12 @@ import {hsnSacField} from '../schemas/fields.js';
 
 export const HSN_LENGTHS = [4, 6, 8];
 
+export const isReportableCode = code => HSN_LENGTHS.includes(code?.length);
+
 /** Returns the code in `text` if the portal accepts its length, or else null. */
 export function parseReportableCode(text) {
   const code = hsnSacField.safeParse(text).data;
-  return HSN_LENGTHS.includes(code?.length) ? code : null;
+  return isReportableCode(code) ? code : null;
 }
 
 export const listUncodedLineNumbers = lines =>

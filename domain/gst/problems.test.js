@@ -30,7 +30,12 @@ for (const [description, fields, expected] of [
     ['buyer_gstin_mistyped'],
   ],
   ['the seller as buyer', {buyerGstin: SELLER_GSTIN}, ['buyer_gstin_own']],
-  ['no HSN', {hsnSac: null}, ['hsn_missing']],
+  ['no HSN for a consumer', {hsnSac: null}, ['hsn_omitted']],
+  [
+    'no HSN for a registered buyer',
+    {hsnSac: null, buyerGstin: '29AAGCB7383J1Z4'},
+    ['hsn_missing'],
+  ],
   ['a 2-digit HSN', {hsnSac: '99'}, ['hsn_length']],
   ['a 5-digit HSN', {hsnSac: '99831'}, ['hsn_length']],
   ['a 9% rate', {gstRate: '9'}, ['rate_unlawful']],
@@ -44,7 +49,7 @@ it('keeps the line numbers after a skipped line', () => {
   const lines = [null, LINE, {...LINE, hsnSac: ''}];
 
   assert.deepEqual(findDocumentProblems({lines}), [
-    {code: 'hsn_missing', lineNumbers: [3]},
+    {code: 'hsn_omitted', lineNumbers: [3]},
   ]);
 });
 

@@ -20,7 +20,38 @@ export const GST_RETURN_REFUSALS = {
   return_changed: {
     status: 409,
     message:
-      'A document in {{period}} has been issued or cancelled since this return was prepared. Check it and export it again.',
+      '{{period}} has changed since this return was exported or shown. Check it and export it again.',
+  },
+  return_codes_missing: {
+    status: 422,
+    message:
+      'The portal would refuse this file. First add the missing HSN or SAC for {{numbers}}.',
+  },
+  return_gstin_malformed: {
+    status: 422,
+    message:
+      'The portal would refuse this file. First correct the client’s GSTIN on {{numbers}}, or export the CSV files.',
+  },
+  return_own_gstin_malformed: {
+    status: 422,
+    message:
+      'The portal would refuse this file, because your GSTIN, {{gstin}}, is mistyped. An admin can correct it in Settings.',
+  },
+  return_codes_locked: {
+    status: 409,
+    message:
+      'GSTR-1 for {{month}} is filed, so its codes cannot change until an admin unlocks it.',
+  },
+  document_not_in_return: {
+    status: 422,
+    field: 'codes',
+    message: 'Choose an issued invoice or credit note that is not cancelled.',
+  },
+  line_needs_no_code: {
+    status: 422,
+    field: 'codes',
+    message:
+      '{{number}} has no line {{lineNumber}} that lacks a complete code.',
   },
   return_empty: {
     status: 409,

@@ -1,6 +1,9 @@
 import {z} from 'zod';
+import {isReportableCode} from '../gst/hsnCodes.js';
 import {getReturnPeriod} from '../gst/periods.js';
-import {allowBlank, reasonField} from './fields.js';
+import {MAX_LINE_COUNT} from '../limits.js';
+import {allowBlank, hsnSacField, idField, reasonField} from './fields.js';
+import {createListField} from './parsing.js';
 
 const MONTH_MESSAGE = 'Give a month like 2026-11.';
 
@@ -36,4 +39,31 @@ export const filingSchema = createPeriodSchema({
 
 export const unlockingSchema = createPeriodSchema({
   reason: allowBlank(reasonField),
+});
+
+const reportableCodeField = hsnSacField.refine(
+  isReportableCode,
+  'Enter 4, 6 or 8 digits. Codes for services start with 99.',
+);
+
+const createCodeListField = element =>
+  createListField(element, {
+    max: MAX_LINE_COUNT,
+    emptyMessage: 'List at least one line.',
+    maxMessage: `List at most ${MAX_LINE_COUNT} at a time.`,
+  });
+
+export const suppliedCodesSchema = z.object({
+  codes: createCodeListField(
+    z.object({
+      documentId: idField,
+      lineNumbers: createCodeListField(z.int('Number the lines from 1.')),
+      hsnSac: reportableCodeField,
+    }),
+  ),
+});
+
+/** The form has a field for each listed line of one document, and ignores a blank one. */
+export const lineCodesFormSchema = z.object({
+  lineCodes: z.array(allowBlank(reportableCodeField)),
 });

@@ -2,9 +2,11 @@ import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   filingSchema,
   periodSchema,
+  suppliedCodesSchema,
   unlockingSchema,
 } from '@kaambahi/domain/schemas/gstReturns';
 import {sendFile} from '../http/responses.js';
+import {supplyCodes} from '../operations/gstReturns/codes.js';
 import {
   exportCsvArchive,
   exportUploadJson,
@@ -39,6 +41,13 @@ export const gstReturnRoutes = [
     roles: FINANCE_ROLES,
     query: periodSchema,
     run: getGstr1Summary,
+  },
+  {
+    method: 'post',
+    path: '/gst/gstr1/codes',
+    roles: FINANCE_ROLES,
+    body: suppliedCodesSchema,
+    run: supplyCodes,
   },
   {
     method: 'post',

@@ -45,6 +45,10 @@ const QUERIES = {
   recurring_rules:
     'SELECT * FROM recurring_rules WHERE org_id = $1 ORDER BY created_at, id',
   filed_months: 'SELECT * FROM filed_months WHERE org_id = $1 ORDER BY month',
+  exported_months:
+    'SELECT * FROM exported_months WHERE org_id = $1 ORDER BY month',
+  return_codes:
+    'SELECT * FROM return_codes WHERE org_id = $1 ORDER BY document_id, line_number',
 
   receipts: `
     SELECT r.*, c.name AS client_name FROM receipts r JOIN clients c ON c.id = r.client_id

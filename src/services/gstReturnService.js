@@ -16,6 +16,8 @@ export const createGstReturnService = http => ({
     bytes: await http.getBytes(DOWNLOADS[format].path, toPeriodParams(period)),
   }),
 
+  supplyCodes: codes => http.post('/gst/gstr1/codes', {codes}),
+
   markFiled: (period, expectedRevision) =>
     http.post('/gst/gstr1/file', {...toPeriodParams(period), expectedRevision}),
 

@@ -36,7 +36,7 @@ describeApi('GSTR-1 problems and exclusions', server => {
 
   it('groups the documents that share a problem', async () => {
     await issueInvoiceTo(admin, BUYERS.registered, [{}, {hsnSac: null}]);
-    await issueInvoiceTo(admin, BUYERS.unregistered, [{hsnSac: null}]);
+    await issueInvoiceTo(admin, BUYERS.registered, [{hsnSac: null}]);
 
     const [problem] = (await getSummary(admin)).problems;
 

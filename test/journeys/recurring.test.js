@@ -107,6 +107,40 @@ test("a rule's schedule is edited", async ({app, server}) => {
   await app.expectText('7 Feb 2027');
 });
 
+test('Resume asks whether to make a run that was missed', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await openRule(
+    app,
+    admin,
+    await createRule(admin, {startDate: '2027-01-05', active: false}),
+  );
+
+  await app.tapButton('Resume');
+  await app.tapText('Make it');
+
+  await app.expectText('Will be made tonight');
+});
+
+test('moving the day asks before it bills a month again', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const rule = await createRule(admin, {startDate: '2027-01-05'});
+  await runDailyJob(server.parts);
+  await openRule(app, admin, rule);
+
+  await app.tapButton('Dates');
+  await chooseDate(app, 'Start date', '15 January 2027');
+  await app.tapButton('Save');
+  await app.tapText('Bill again on 15 Jan 2027');
+
+  await app.expectText('In 8 days');
+});
+
 test("a line added to a rule raises each run's total", async ({
   app,
   server,

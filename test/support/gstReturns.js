@@ -38,5 +38,11 @@ export const getUpload = (api, month = MONTH) =>
 export const getSummary = (api, month = MONTH) =>
   api.get(`/gst/gstr1/summary?month=${month}`);
 
+/** Supplies `hsnSac` for the first line of `document`. */
+export const supplyCode = (api, document, hsnSac = '998314') =>
+  api.post('/gst/gstr1/codes', {
+    codes: [{documentId: document.id, lineNumbers: [1], hsnSac}],
+  });
+
 export const markFiled = (api, fields = {month: MONTH}) =>
   api.post('/gst/gstr1/file', fields);

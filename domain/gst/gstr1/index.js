@@ -1,33 +1,25 @@
 import _ from 'lodash';
-import {
-  buildAdvanceSections,
-  countAdvanceChanges,
-  listVouchers,
-} from './advances.js';
+import {buildAdvanceSections, listVouchers} from './advances.js';
 import {buildHsnRows} from './hsn.js';
+import {applyReportedLines} from './lines.js';
+import {calculateRevision} from './revisions.js';
 import {buildSections} from './sections.js';
 import {buildSeries} from './series.js';
 
 const CANCELLED = {status: 'cancelled'};
 
-/** Grows with each change to the period's records, because none can be undone without another. */
-export function calculateRevision({period, documents, advances}) {
-  const issuedHere = _.reject(documents, 'isImported');
-  return (
-    issuedHere.length +
-    _.filter(issuedHere, CANCELLED).length +
-    countAdvanceChanges(advances, period)
-  );
-}
-
 /** Builds the return of `gstin` from the invoices, credit notes and advances of `period`. */
-export function buildGstr1({gstin, period, documents, advances}) {
+export function buildGstr1(records) {
+  const {gstin, period, documents, advances, codes} = records;
   const ownAdvances = _.filter(advances, ['voucher.seller.gstin', gstin]);
   const [ownDocuments, otherDocuments] = _.partition(
     documents,
     document => !document.isImported && document.sellerGstin === gstin,
   );
-  const reportedDocuments = _.reject(ownDocuments, CANCELLED);
+  const reportedDocuments = applyReportedLines(
+    _.reject(ownDocuments, CANCELLED),
+    codes,
+  );
   const [registered, unregistered] = _.partition(
     reportedDocuments,
     'buyerGstin',
@@ -35,13 +27,14 @@ export function buildGstr1({gstin, period, documents, advances}) {
   return {
     gstin,
     period,
-    revision: calculateRevision({period, documents, advances}),
+    revision: calculateRevision(records),
     reportedDocuments,
     excludedDocuments: _.reject(otherDocuments, CANCELLED),
     ...buildSections(reportedDocuments),
     ...buildAdvanceSections(ownAdvances, period),
     hsnB2b: buildHsnRows(registered),
-    hsnB2c: buildHsnRows(unregistered),
+    // The schema allows no row without a code. For registered clients, that stops the upload instead.
+    hsnB2c: _.filter(buildHsnRows(unregistered), 'hsnSac'),
     series: buildSeries([
       ...ownDocuments,
       ...listVouchers(ownAdvances, period),

@@ -1,6 +1,10 @@
 import _ from 'lodash';
 import {sumMoney} from '../../money.js';
-import {findDocumentProblems, findSellerProblems} from '../problems.js';
+import {
+  findDocumentProblems,
+  findSellerProblems,
+  isCodeNotice,
+} from '../problems.js';
 import {negateAmounts, sumAmounts} from './amounts.js';
 
 const MAX_LISTED_DOCUMENT_COUNT = 100;
@@ -37,6 +41,11 @@ const summariseNotes = notes => ({
 const attachDocument = (problem, document) => ({
   ...problem,
   ..._.pick(document, LISTED_FIELDS),
+  ...(problem.lineNumbers && {
+    lineCodes: problem.lineNumbers.map(
+      number => document.lines[number - 1].hsnSac,
+    ),
+  }),
 });
 
 /** Groups the problems by code, each with the first documents that have it. */
@@ -89,10 +98,15 @@ export function summariseGstr1(gstr1) {
     gstr1.excludedDocuments,
     'isImported',
   );
+  const [codeNotices, problems] = _.partition(
+    listProblems(gstr1),
+    isCodeNotice,
+  );
   return {
     ..._.pick(gstr1, ['gstin', 'period', 'revision', 'series']),
     isEmpty: gstr1.series.length === 0 && _.every(sections, {count: 0}),
-    problems: listProblems(gstr1),
+    problems,
+    codeNotices,
     totals: calculateTotals(Object.values(sections)),
     sections,
     reclaimable: gstr1.reclaimable.map(event => ({

@@ -95,6 +95,8 @@ export const BILLING_FIELDS = {
     'skippedRanges',
   ],
   filed_months: ['month'],
+  exported_months: ['month', 'gstin', 'revision', 'exportedAt'],
+  return_codes: ['documentId', 'lineNumber', 'hsnSac', 'revision'],
   receipts: [
     'id',
     'date',

@@ -1,34 +1,52 @@
 import {listCsvSheets} from '@kaambahi/domain/gst/gstr1/csvSheets';
 import {buildGstr1} from '@kaambahi/domain/gst/gstr1/index';
+import {listMonthRevisions} from '@kaambahi/domain/gst/gstr1/revisions';
 import {summariseGstr1} from '@kaambahi/domain/gst/gstr1/summary';
+import {assertUploadable} from '@kaambahi/domain/gst/gstr1/uploadChecks';
 import {toUploadJson} from '@kaambahi/domain/gst/gstr1/uploadJson';
 import {formatPeriod, getReturnFileName} from '@kaambahi/domain/gst/periods';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {zipSync} from 'fflate';
+import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {runInTransaction} from '../context.js';
 import {buildCsvFile} from '../csv.js';
-import {assertRegistered, getFiling} from './periods.js';
+import {getFiling, getLastExport} from './periods.js';
 import {loadReturnRecords} from './records.js';
 
 const MAX_UPLOAD_BYTES = 5_000_000;
 
-async function loadGstr1(context, period) {
-  const organisation = await context.store.organisations.find(context.orgId);
-  assertRegistered(organisation);
+export async function getGstr1Summary(context, {period}) {
   const records = await loadReturnRecords(context, period);
-  return buildGstr1({...records, gstin: organisation.gstin});
+  const filing = await getFiling(context, period);
+  return {
+    ...summariseGstr1(buildGstr1(records)),
+    filing,
+    lastExport: await getLastExport(context, records, filing.filedMonths),
+  };
 }
 
-export const getGstr1Summary = async (context, {period}) => ({
-  ...summariseGstr1(await loadGstr1(context, period)),
-  filing: await getFiling(context, period),
-});
+/** Stores the revisions of the `records` that a file was built from, for Mark filed to compare. */
+const recordExport = (context, records) =>
+  runInTransaction(context, async transaction => {
+    const {store, orgId, now} = transaction;
+    for (const revision of listMonthRevisions(records)) {
+      await store.gstReturns.saveExportedMonth(orgId, {
+        ...revision,
+        exportedAt: now,
+      });
+    }
+    announceChange(transaction, 'gstReturns', FINANCE_TEAM);
+  });
 
 export async function exportUploadJson(context, {period}) {
-  const upload = toUploadJson(await loadGstr1(context, period));
-  const bytes = Buffer.from(JSON.stringify(upload));
+  const records = await loadReturnRecords(context, period);
+  const gstr1 = buildGstr1(records);
+  assertUploadable(gstr1);
+  const bytes = Buffer.from(JSON.stringify(toUploadJson(gstr1)));
   if (bytes.length > MAX_UPLOAD_BYTES) {
     throw new Refusal('return_too_large');
   }
+  await recordExport(context, records);
   return {
     name: getReturnFileName(period, 'json'),
     contentType: 'application/json',
@@ -37,11 +55,13 @@ export async function exportUploadJson(context, {period}) {
 }
 
 export async function exportCsvArchive(context, {period}) {
-  const sheets = listCsvSheets(await loadGstr1(context, period));
+  const records = await loadReturnRecords(context, period);
+  const sheets = listCsvSheets(buildGstr1(records));
   if (sheets.length === 0) {
     throw new Refusal('return_empty', {period: formatPeriod(period)});
   }
   const files = sheets.map(sheet => [sheet.name, buildCsvFile(sheet).bytes]);
+  await recordExport(context, records);
   return {
     name: getReturnFileName(period, 'zip'),
     contentType: 'application/zip',

@@ -1,5 +1,8 @@
 import {formatMonth} from '@kaambahi/domain/dateFormats';
-import {calculateRevision} from '@kaambahi/domain/gst/gstr1/index';
+import {
+  calculateRevision,
+  summariseExports,
+} from '@kaambahi/domain/gst/gstr1/revisions';
 import {
   formatPeriod,
   getFirstOpenDate,
@@ -36,12 +39,6 @@ export async function assertPeriodOpen(context, date) {
   }
 }
 
-export function assertRegistered(organisation) {
-  if (!organisation.gstin) {
-    throw new Refusal('gstin_required');
-  }
-}
-
 export const listFiledMonths = async ({store, orgId}) => ({
   months: await store.gstReturns.listFiledMonths(orgId),
 });
@@ -59,20 +56,31 @@ export async function getFiling({store, orgId, today}, period) {
   };
 }
 
+/** Compares `records` with the last export of each of their months that is not among `filedMonths`. */
+export async function getLastExport({store, orgId}, records, filedMonths) {
+  const openMonths = _.difference(records.period.months, filedMonths);
+  return summariseExports(
+    records,
+    await store.gstReturns.listExportedMonths(orgId, openMonths),
+  );
+}
+
 export async function markPeriodFiled(context, {period, expectedRevision}) {
   const {store, orgId} = context;
   const params = {period: formatPeriod(period)};
   // Waits for each issue and cancellation in progress, and makes later ones wait.
-  assertRegistered(await store.organisations.lock(orgId));
+  await store.organisations.lock(orgId);
+  const records = await loadReturnRecords(context, period);
   const {status, filedMonths} = await getFiling(context, period);
   if (status !== 'open') {
     throw new Refusal(FILING_REFUSAL_CODES[status], params);
   }
-  if (expectedRevision !== null) {
-    const records = await loadReturnRecords(context, period);
-    if (calculateRevision(records) !== expectedRevision) {
-      throw new Refusal('return_changed', params);
-    }
+  const lastExport = await getLastExport(context, records, filedMonths);
+  const isUnexpected =
+    expectedRevision !== null &&
+    expectedRevision !== calculateRevision(records);
+  if (lastExport?.isOutdated || isUnexpected) {
+    throw new Refusal('return_changed', params);
   }
 
   await store.gstReturns.insertFiledMonths(

@@ -1,3 +1,5 @@
+import {listCodeHolderIds} from '@kaambahi/domain/gst/gstr1/revisions';
+import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 
 /** Lists the advances that matter to `range`, each with its `allocations`. */
@@ -13,11 +15,21 @@ export async function loadAdvances({store, orgId}, range) {
   }));
 }
 
-export const loadReturnRecords = async (context, period) => ({
-  period,
-  documents: await context.store.gstReturns.listDocuments(
-    context.orgId,
+export async function loadReturnRecords(context, period) {
+  const {store, orgId} = context;
+  const {gstin} = await store.organisations.find(orgId);
+  if (!gstin) {
+    throw new Refusal('gstin_required');
+  }
+  const documents = await store.gstReturns.listDocuments(orgId, period);
+  return {
+    gstin,
     period,
-  ),
-  advances: await loadAdvances(context, period),
-});
+    documents,
+    advances: await loadAdvances(context, period),
+    codes: await store.gstReturns.listCodes(
+      orgId,
+      listCodeHolderIds(documents),
+    ),
+  };
+}

@@ -12,13 +12,29 @@ import {useItemActions} from '../items/useItems';
 import {useOrganisation} from '../useSession';
 import {useProblemText} from './useProblemText';
 
+/** Returns `dialogs.prompt` with the field of an HSN or SAC. */
+export function useCodeDialog() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+
+  return options =>
+    dialogs.prompt({
+      label: t('gstReturns.codePrompt.label'),
+      preset: 'integer',
+      getError: text =>
+        parseReportableCode(text) ? null : t('gstReturns.codePrompt.invalid'),
+      confirmLabel: t('gstReturns.codePrompt.confirm'),
+      ...options,
+    });
+}
+
 /**
  * Returns a function that asks for the HSN or SAC that `lines` lack. It resolves
  * with `{hsnSac}`, with `{}` if none is needed or the user skips it, or with null on cancel.
  */
 export function useCodePrompt() {
   const {t} = useTranslation();
-  const dialogs = useDialogs();
+  const openCodeDialog = useCodeDialog();
   const {gstin} = useOrganisation();
   const getProblemText = useProblemText();
   const store = useStore();
@@ -37,22 +53,15 @@ export function useCodePrompt() {
       return {};
     }
     const item = findUncodedItem(lines);
-    const text = await dialogs.prompt({
+    const text = await openCodeDialog({
       title: t('gstReturns.codePrompt.title'),
       message: t('gstReturns.codePrompt.message', {
         ...getProblemText({code: 'hsn_missing', lineNumbers}),
         count: lineNumbers.length,
         name: lines[lineNumbers[0] - 1].description.split('\n')[0],
       }),
-      label: t('gstReturns.codePrompt.label'),
       hint: item && t('gstReturns.codePrompt.savedToItem', {name: item.name}),
-      preset: 'integer',
       initialValue: findSharedCode(lines) ?? '',
-      getError: typedText =>
-        parseReportableCode(typedText)
-          ? null
-          : t('gstReturns.codePrompt.invalid'),
-      confirmLabel: t('gstReturns.codePrompt.confirm'),
       skipLabel: t('gstReturns.codePrompt.skip'),
     });
     if (text === null) {

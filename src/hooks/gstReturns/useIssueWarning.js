@@ -1,4 +1,4 @@
-import {isBuyerProblem} from '@kaambahi/domain/gst/problems';
+import {isBuyerProblem, isCodeNotice} from '@kaambahi/domain/gst/problems';
 import {useTranslation} from '~context/TranslationContext';
 import {useDraftProblems} from '~hooks/gstReturns/useDraftProblems';
 import {useProblemText} from './useProblemText';
@@ -15,7 +15,11 @@ export function useIssueWarning() {
       return null;
     }
     return {
-      title: t('gstReturns.warnings.title'),
+      title: t(
+        problems.every(isCodeNotice)
+          ? 'gstReturns.warnings.omittedTitle'
+          : 'gstReturns.warnings.title',
+      ),
       message: problems
         .map(problem =>
           t('gstReturns.warnings.problem', getProblemText(problem)),

@@ -2,7 +2,6 @@ import {formatPeriod} from '@kaambahi/domain/gst/periods';
 import {formatRupees} from '@kaambahi/domain/money';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
-import {useRef} from 'react';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {
@@ -20,10 +19,8 @@ export function useReturnSteps() {
   const promptForReason = useReasonPrompt();
   const shareGstr1 = useShareGstr1();
   const {markPeriodFiled, unlockPeriod} = useGstReturnActions();
-  // The summary updates live, so it can be newer than the file that was uploaded.
-  const exportedRevisionsRef = useRef({});
 
-  async function exportReturn({period, problems, revision}) {
+  async function exportReturn({period, problems}) {
     const periodName = formatPeriod(period);
     const format = await dialogs.chooseAction({
       title: t('gstReturns.export.title', {period: periodName}),
@@ -37,7 +34,6 @@ export function useReturnSteps() {
     });
     if (format) {
       await shareGstr1(period, format);
-      exportedRevisionsRef.current[periodName] = revision;
     }
   }
 
@@ -49,10 +45,7 @@ export function useReturnSteps() {
       confirmLabel: t('gstReturns.file.action'),
     });
     if (isConfirmed) {
-      await markPeriodFiled(
-        period,
-        exportedRevisionsRef.current[periodName] ?? revision,
-      );
+      await markPeriodFiled(period, revision);
       dialogs.showToast({
         message: t('gstReturns.file.done', {period: periodName}),
       });
@@ -69,7 +62,6 @@ export function useReturnSteps() {
     };
     return promptForReason(question, async reason => {
       await unlockPeriod(period, reason);
-      delete exportedRevisionsRef.current[periodName];
       dialogs.showToast({
         message: t('gstReturns.unlock.done', {period: periodName}),
       });

@@ -13,12 +13,18 @@ export const filedMonths = createQuery({
   request: services => services.gstReturns.listFiledMonths(),
 });
 
-export const downloadGstr1 =
-  (period, format) => (dispatch, getState, services) =>
-    services.gstReturns.download(period, format);
+// A write, because the server records each export.
+export const downloadGstr1 = (period, format) =>
+  sendWrite(['gstReturns'], services =>
+    services.gstReturns.download(period, format),
+  );
 
 export const gstReturnActions = {
   fetchFiledMonths: () => filedMonths.fetchData(),
+  supplyCodes: codes =>
+    sendWrite(['documents'], services =>
+      services.gstReturns.supplyCodes(codes),
+    ),
   markPeriodFiled: (period, expectedRevision) =>
     sendWrite(['gstReturns'], services =>
       services.gstReturns.markFiled(period, expectedRevision),

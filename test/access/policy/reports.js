@@ -1,3 +1,4 @@
+import {buildLine, createInvoice} from '../../support/billing.js';
 import {ADMIN, FINANCE, STAFF} from './outcomes.js';
 import {withNoInput, withQuery, YEAR} from './samples.js';
 
@@ -13,6 +14,13 @@ const withMonthAfter =
     await foreignAdmin.send('POST', path, body);
     return {body};
   };
+
+async function createCodesSample({admin}) {
+  const {id} = await createInvoice(admin, {lines: [buildLine({hsnSac: null})]});
+  return {
+    body: {codes: [{documentId: id, lineNumbers: [1], hsnSac: '998314'}]},
+  };
+}
 
 export const REPORT_POLICY = {
   'GET /reports/revenue': [FINANCE, withYear],
@@ -31,6 +39,7 @@ export const REPORT_POLICY = {
   'GET /gst/gstr1/csv': [{...FINANCE, foreignAdmin: 409}, withCurrentMonth],
   'GET /gst/gstr1/summary': [FINANCE, withCurrentMonth],
   'GET /gst/filed-months': [FINANCE, withNoInput],
+  'POST /gst/gstr1/codes': [{...FINANCE, foreignAdmin: 422}, createCodesSample],
   'POST /gst/gstr1/file': [FINANCE, withMonthAfter('/gst/gstr1/unlock')],
   'POST /gst/gstr1/unlock': [ADMIN, withMonthAfter('/gst/gstr1/file')],
 };

@@ -1,4 +1,4 @@
-import {formatMonth} from '@kaambahi/domain/dateFormats';
+import {formatInstant, formatMonth} from '@kaambahi/domain/dateFormats';
 import {formatPeriod} from '@kaambahi/domain/gst/periods';
 import {isAdmin} from '@kaambahi/domain/roles';
 import Lock from 'lucide-react-native/icons/lock';
@@ -10,15 +10,28 @@ const NOTICE_STYLES = {
   filed: {tone: 'success', icon: Lock},
   partlyFiled: {tone: 'info', icon: Lock},
   in_progress: {tone: 'info'},
+  outdated: {tone: 'warning'},
+  exported: {tone: 'success'},
   ready: {tone: 'success'},
 };
 
-function getNoticeName({filing: {status, filedMonths}, problems, series}) {
+function getNoticeName({
+  filing: {status, filedMonths},
+  problems,
+  series,
+  lastExport,
+}) {
   if (status !== 'open') {
     return status;
   }
+  if (lastExport?.isOutdated) {
+    return 'outdated';
+  }
   if (filedMonths.length > 0) {
     return 'partlyFiled';
+  }
+  if (lastExport) {
+    return 'exported';
   }
   return problems.length === 0 && series.length > 0 ? 'ready' : null;
 }
@@ -36,6 +49,8 @@ export const FilingNotice = ({summary, onUnlock}) => {
         title={t(`gstReturns.notices.${name}.title`)}
         message={t(`gstReturns.notices.${name}.message`, {
           period: formatPeriod(summary.period),
+          time:
+            summary.lastExport && formatInstant(summary.lastExport.exportedAt),
           months: summary.filing.filedMonths.map(formatMonth).join(', '),
         })}
         action={

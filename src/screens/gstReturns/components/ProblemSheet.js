@@ -1,4 +1,7 @@
-import {isBuyerProblem} from '@kaambahi/domain/gst/problems';
+import {
+  acceptsSuppliedCode,
+  isBuyerProblem,
+} from '@kaambahi/domain/gst/problems';
 import {useNavigation} from '@react-navigation/native';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import {
@@ -13,15 +16,22 @@ import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from '~screens/reports/components/Footnote';
 import {useCompanySettingsAction} from '~hooks/gstReturns/useCompanySettingsAction';
 import {useProblemText} from '~hooks/gstReturns/useProblemText';
+import {SharedCodeButton} from './SharedCodeButton';
 
 const DETAIL_SCREENS = {invoice: 'Invoice', credit_note: 'CreditNote'};
 
-export const ProblemSheet = ({problem: {code, count, documents}, onClose}) => {
+export const ProblemSheet = ({
+  problem: {code, count, documents},
+  title,
+  onEditCodes,
+  onClose,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const getProblemText = useProblemText();
   const settingsAction = useCompanySettingsAction();
   const isClientProblem = isBuyerProblem({code});
+  const isCodeProblem = acceptsSuppliedCode({code});
   const unlistedCount = count - documents.length;
 
   function openRecord(screenName, id) {
@@ -51,14 +61,16 @@ export const ProblemSheet = ({problem: {code, count, documents}, onClose}) => {
           />
         )
       }
-      onPress={() => openRecord(DETAIL_SCREENS[document.type], document.id)}
+      onPress={() =>
+        isCodeProblem
+          ? onEditCodes(document)
+          : openRecord(DETAIL_SCREENS[document.type], document.id)
+      }
     />
   );
 
   return (
-    <BottomSheet
-      title={t(`gstReturns.problems.${code}.title`)}
-      onClose={onClose}>
+    <BottomSheet title={title} onClose={onClose}>
       <AppText>{t(`gstReturns.problems.${code}.remedy`)}</AppText>
       {documents.length === 0 ? (
         settingsAction && (
@@ -66,13 +78,16 @@ export const ProblemSheet = ({problem: {code, count, documents}, onClose}) => {
         )
       ) : (
         <>
+          {isCodeProblem && <SharedCodeButton documents={documents} />}
           <Card isList>{documents.map(renderRow)}</Card>
           {unlistedCount > 0 && (
             <AppText>
               {t('gstReturns.problems.unlisted', {count: unlistedCount})}
             </AppText>
           )}
-          <Footnote>{t('gstReturns.problems.settledAdvice')}</Footnote>
+          {!isCodeProblem && (
+            <Footnote>{t('gstReturns.problems.settledAdvice')}</Footnote>
+          )}
         </>
       )}
     </BottomSheet>

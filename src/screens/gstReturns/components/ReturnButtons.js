@@ -3,7 +3,7 @@ import {Button, ButtonRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
 export const ReturnButtons = ({
-  summary: {filing, isEmpty},
+  summary: {filing, isEmpty, lastExport},
   onExport,
   onFile,
 }) => {
@@ -22,7 +22,8 @@ export const ReturnButtons = ({
         variant="main"
         icon={Share2}
         label={t('gstReturns.export.action')}
-        isDisabled={isEmpty}
+        // Mark filed needs a new export, even of a return that has become empty.
+        isDisabled={isEmpty && !lastExport?.isOutdated}
         onPress={onExport}
       />
     </ButtonRow>

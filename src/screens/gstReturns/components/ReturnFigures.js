@@ -5,6 +5,7 @@ import {EmptyState, ListRow, Section} from '~components';
 import {TaxRows} from '~components/content/TaxRows';
 import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from '~screens/reports/components/Footnote';
+import {ProblemSection} from './ProblemSection';
 import {ReclaimableSection} from './ReclaimableSection';
 import {SectionTotals} from './SectionTotals';
 
@@ -44,6 +45,10 @@ export const ReturnFigures = ({summary}) => {
           <SectionTotals
             title={t('gstReturns.sections.hsnTitle')}
             sections={hsnSections}
+          />
+          <ProblemSection
+            title={t('gstReturns.codes.title')}
+            problems={summary.codeNotices}
           />
           {series.length > 0 && (
             <Section isList title={t('gstReturns.series.title')}>

@@ -1,5 +1,5 @@
 import {getReturnPeriod} from '@kaambahi/domain/gst/periods';
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import {Page, RequestState} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useGstr1Summary} from '~hooks/gstReturns/useGstReturns';
@@ -39,16 +39,23 @@ export const ReturnPage = ({gstin}) => {
       }>
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
       {summary ? (
-        <>
+        <Fragment key={`${period.from} ${period.to}`}>
           {summary.filing.status === 'open' && <DraftsNotice period={period} />}
           <FilingNotice
             summary={summary}
             onUnlock={() => unlockReturn(summary)}
           />
-          <ProblemSection summary={summary} />
+          <ProblemSection
+            title={t(
+              summary.filing.status === 'filed'
+                ? 'gstReturns.problems.filedTitle'
+                : 'gstReturns.problems.title',
+            )}
+            problems={summary.problems}
+          />
           <ReturnFigures summary={summary} />
           <FilingHistory entries={summary.filing.history} />
-        </>
+        </Fragment>
       ) : (
         <RequestState request={request} />
       )}
