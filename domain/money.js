@@ -77,6 +77,10 @@ const UNIT_REMOVERS = {
 const PLAIN_DECIMAL = /^-?(\d+\.?\d*|\.\d+)$/;
 const GROUPED_DECIMAL = /^-?[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?$/;
 
+/** Returns `text` without its rupee sign and grouping, so that part of an amount can be searched for. */
+export const removeAmountFormatting = text =>
+  UNIT_REMOVERS.rupees(text).replace(/,/g, '');
+
 /**
  * Parses a number as people type it: `1,23,456.50`, `₹ 500/-`, `18%`. `unit` is
  * `rupees`, `percent` or `none`. Returns a Big, or null for other text, including

@@ -1,3 +1,4 @@
+import {removeAmountFormatting} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {createBankMatchingQueries} from './bankMatching.js';
 import {toContainsPattern} from './database.js';
@@ -29,16 +30,25 @@ export const createBankLineStore = db => ({
       [orgId, id],
     ),
 
-  list: (orgId, {status, q, after, limit}) =>
+  list: (orgId, {status, q, suggestedIds, after, limit}) =>
     db.queryRows(
       `${SELECT_LINE}
        WHERE b.org_id = $1
          AND ($2::text IS NULL OR b.status = $2)
          AND ($3::text IS NULL OR b.narration ILIKE $3 OR b.reference ILIKE $3 OR c.name ILIKE $3
-           OR b.amount::text LIKE $3)
+           OR b.amount::text LIKE $7 OR b.unmatched_amount::text LIKE $7 OR b.id = ANY($8))
          AND ($4::date IS NULL OR (b.date, b.id) < ($4, $5))
        ORDER BY b.date DESC, b.id DESC LIMIT $6`,
-      [orgId, status, toContainsPattern(q), after?.date, after?.id, limit],
+      [
+        orgId,
+        status,
+        toContainsPattern(q),
+        after?.date,
+        after?.id,
+        limit,
+        toContainsPattern(q && removeAmountFormatting(q)),
+        suggestedIds,
+      ],
     ),
 
   listOnDates: (orgId, dates) =>

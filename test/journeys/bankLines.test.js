@@ -2,6 +2,7 @@ import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
 import _ from 'lodash';
 import {createAdmin} from '../support/accounts.js';
 import {
+  confirmLine,
   createFeeInvoices,
   importDeposit,
   listLines,
@@ -126,4 +127,17 @@ test('Home leads to the waiting deposits', async ({app}) => {
   await app.tapText('1 deposit to confirm');
 
   await app.expectText('₹2,360.00 to confirm');
+});
+
+test('a deposit whose remainder is ignored says how much', async ({app}) => {
+  const {number} = await createInvoice(admin, {clientId: client.id});
+  const line = await importDeposit(admin, {narration: number, amount: '2860'});
+  await confirmLine(admin, line);
+  await openDeposits(app);
+
+  await app.tapText(client.name);
+  await app.tapText('Ignore the ₹500.00 left over');
+  await app.tapFilter('Ignored');
+
+  await app.expectText('₹500.00 ignored');
 });

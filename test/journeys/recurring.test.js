@@ -82,6 +82,20 @@ test('a start in the past says how many runs it will make', async ({
   await expect(app.page.getByText('3 runs are already due.')).toBeVisible();
 });
 
+test('the list of invoices to repeat marks a cancelled one', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await admin.post(`/invoices/${(await createInvoice(admin)).id}/cancel`);
+  await app.signIn(admin);
+  await app.openMenuEntry('Recurring bills');
+
+  await app.getButton('New recurring bill').first().click();
+
+  await app.expectText('INV/26-27/0001 · Cancelled · ₹2,360.00');
+});
+
 test('a rule is paused, then ended', async ({app, server}) => {
   const admin = await createAdmin(server);
   await openRule(app, admin, await createRule(admin));

@@ -1,5 +1,5 @@
 import {addMember, createAdmin} from '../support/accounts.js';
-import {createInvoice} from '../support/billing.js';
+import {createInvoice, recordPayment} from '../support/billing.js';
 import {TODAY} from '../support/server.js';
 import {createTask} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
@@ -102,4 +102,23 @@ test('a member sees only their own hours and tasks', async ({app, server}) => {
     app.page.getByRole('img', {name: 'Utilisation: 54.5%'}),
   ).toBeVisible();
   await app.expectAccessible();
+});
+
+test('a client in the TDS report opens their statement for that quarter', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const date = '2025-11-10';
+  const invoice = await createInvoice(admin, {date});
+  await recordPayment(admin, invoice, {date, amount: 2160, tds: 200});
+  await openReports(app, admin);
+  await app.tapTab('TDS');
+  await app.chooseOption('Period', 'Last financial year');
+
+  await app.tapText(invoice.clientName);
+
+  await expect(
+    app.page.getByRole('button', {name: /^Period:.*1 Oct.*31 Dec 2025/}),
+  ).toBeVisible();
 });

@@ -6,7 +6,7 @@ import _ from 'lodash';
 // How many open deposits are explained together.
 const BATCH_SIZE = 1000;
 
-const listOpenLines = ({store, orgId}, after) =>
+export const listOpenLines = ({store, orgId}, after) =>
   store.bankLines.list(orgId, {status: 'open', after, limit: BATCH_SIZE});
 
 async function explainLines({store, orgId}, lines) {

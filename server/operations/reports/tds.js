@@ -1,3 +1,4 @@
+import {getReturnPeriod} from '@kaambahi/domain/gst/periods';
 import {getTaxQuarter} from '@kaambahi/domain/ledger/taxQuarters';
 import {sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
@@ -28,13 +29,20 @@ const summariseClients = rows =>
     ),
   );
 
-function summariseQuarters(rows) {
+/** Returns the part of `range` that lies in the quarter of `date`. */
+function clipToQuarter(range, date) {
+  const {from, to} = getReturnPeriod('quarter', date);
+  return {from: _.max([from, range.from]), to: _.min([to, range.to])};
+}
+
+function summariseQuarters(rows, range) {
   const getQuarterKey = _.memoize(date => JSON.stringify(getTaxQuarter(date)));
   const rowsByQuarter = _.groupBy(_.sortBy(rows, 'date'), ({date}) =>
     getQuarterKey(date),
   );
   return _.map(rowsByQuarter, quarterRows => ({
     ...getTaxQuarter(quarterRows[0].date),
+    ...clipToQuarter(range, quarterRows[0].date),
     ...summariseTds(quarterRows),
     clients: sortClients(quarterRows.map(row => buildClientRow(row, row))),
   }));
@@ -43,7 +51,7 @@ function summariseQuarters(rows) {
 export const tdsReport = {
   async getFigures({store, orgId}, range) {
     const rows = await store.ledger.sumTdsByClientAndQuarter(orgId, range);
-    const quarters = summariseQuarters(rows);
+    const quarters = summariseQuarters(rows, range);
     return {
       totals: summariseTds(quarters),
       quarters,

@@ -1,5 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
+import {findShownSuggestion} from '@kaambahi/domain/listings/bankLines';
 import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
@@ -49,9 +50,7 @@ const ConfirmButton = ({line, suggestion}) => {
 export const DepositRow = memo(({line}) => {
   const navigation = useNavigation();
   const pill = useDepositPill(line);
-  const suggestion = line.suggestions.find(
-    ({isCertain, isSameTransfer}) => isCertain || isSameTransfer,
-  );
+  const suggestion = findShownSuggestion(line);
 
   return (
     <>

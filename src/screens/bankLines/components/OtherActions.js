@@ -1,3 +1,4 @@
+import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -9,15 +10,19 @@ import {useBankLineActions} from '~hooks/bankLines/useBankLines';
 import {useAsyncPress} from '~hooks/useAsyncPress';
 import {PayerPicker} from '~screens/receipts/components/PayerPicker';
 
-export const OtherActions = ({line: {id}}) => {
+export const OtherActions = ({line: {id, amount, unmatchedAmount}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const {ignoreLine} = useBankLineActions();
   const [isPicking, setIsPicking] = useState(false);
+  const ignoreParams = {
+    context: unmatchedAmount === amount ? undefined : 'rest',
+    amount: formatRupees(unmatchedAmount),
+  };
   const {handlePress: ignoreDeposit} = useAsyncPress(async () => {
     await ignoreLine(id);
-    dialogs.showToast({message: t('bankLines.ignored')});
+    dialogs.showToast({message: t('bankLines.ignored', ignoreParams)});
     navigation.goBack();
   });
 
@@ -34,8 +39,8 @@ export const OtherActions = ({line: {id}}) => {
         <ListRow
           icon={EyeOff}
           iconTone="neutral"
-          title={t('bankLines.ignore')}
-          subtitle={t('bankLines.ignoreHint')}
+          title={t('bankLines.ignore', ignoreParams)}
+          subtitle={t('bankLines.ignoreHint', ignoreParams)}
           onPress={ignoreDeposit}
         />
       </Card>

@@ -1,3 +1,4 @@
+import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 import {formatRupees} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {useState} from 'react';
@@ -11,10 +12,14 @@ export const InvoicePicker = ({filter, ...sheetProps}) => {
   const [query, setQuery] = useState('');
   const list = useDocumentList({type: 'invoice', ...filter, q: query});
 
-  const toOption = ({id, clientName, number, total}) => ({
+  const toOption = ({id, clientName, number, status, total}) => ({
     value: id,
     label: clientName,
-    description: `${number ?? t('documents.status.draft')} · ${formatRupees(total)}`,
+    description: _.compact([
+      number,
+      !ISSUED_STATUSES.includes(status) && t(`documents.status.${status}`),
+      formatRupees(total),
+    ]).join(' · '),
   });
 
   return (

@@ -75,13 +75,13 @@ export const TdsReport = ({report: {from, to, totals, quarters, clients}}) => {
         />
       </TileGrid>
       <Footnote>{t('reports.tds.definition')}</Footnote>
-      {quarters.map(({taxYear, quarter, tds, clients: quarterClients}) => (
+      {quarters.map(({taxYear, quarter, ...figures}) => (
         <ClientsSection
-          range={{from, to}}
           key={`${taxYear}:${quarter}`}
+          range={{from: figures.from, to: figures.to}}
           title={t(`reports.tds.quarters.${quarter}`, {taxYear})}
-          clients={quarterClients}
-          total={tds}
+          clients={figures.clients}
+          total={figures.tds}
         />
       ))}
       {quarters.length > 1 && clients.length > 1 && (
