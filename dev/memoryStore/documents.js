@@ -58,9 +58,21 @@ export function createDocumentStores(getTable) {
   const documents = getTable('documents');
   const counters = getTable('counters');
 
+  function getReplacementFields({id, clientId, status, replacesId}) {
+    const replaced = replacesId && documents.find({id: replacesId, clientId});
+    const replacement =
+      status === 'cancelled' ? documents.find({replacesId: id}) : null;
+    return {
+      replacedNumber: replaced?.number ?? null,
+      replacementId: replacement?.id ?? null,
+      replacementNumber: replacement?.number ?? null,
+    };
+  }
+
   const listDocuments = match =>
     documents.list(match).map(document => ({
       ...document,
+      ...getReplacementFields(document),
       clientName:
         document.buyer?.name ??
         getTable('clients').find({id: document.clientId}).name,

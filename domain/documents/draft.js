@@ -4,6 +4,8 @@ import {FIRST_VERSION} from '../edits/versions.js';
 import {MAX_AMOUNT} from '../limits.js';
 import {isGreater, ZERO} from '../money.js';
 import {Refusal} from '../refusals/index.js';
+import {listCopiedLines} from '../timeBilling/timeLines.js';
+import {applyDiscountPercent} from './percentDiscount.js';
 import {assertNotImported} from './status.js';
 import {calculateTotals, getTaxTreatment} from './totals.js';
 
@@ -26,21 +28,26 @@ export const NEW_DRAFT_STATE = {
   recurringId: null,
   sourceQuoteId: null,
   replacesId: null,
+  replacedNumber: null,
+  replacementId: null,
+  replacementNumber: null,
   isImported: false,
   originalInvoiceId: null,
   originalInvoice: null,
   reason: null,
   timesheetNames: null,
+  discountPercent: null,
 };
 
 /** Recalculates the amounts, and drops the uploaded PDF that showed the old ones. */
 export function recalculateDraft(draft, organisation) {
   const taxTreatment = getTaxTreatment(organisation, draft.placeOfSupply);
-  const totals = calculateTotals({...draft, taxTreatment});
+  const {lines, discount} = applyDiscountPercent(draft);
+  const totals = calculateTotals({lines, discount, taxTreatment});
   if (isGreater(totals.total, MAX_AMOUNT)) {
     throw new Refusal('document_too_large');
   }
-  return {...draft, ...totals, taxTreatment, pdfUrl: null};
+  return {...draft, ...totals, discount, taxTreatment, pdfUrl: null};
 }
 
 /** Defaults an invoice's due date, and clears the fields that the draft's type lacks. */
@@ -75,7 +82,8 @@ export function pickCopiedFields(document) {
     throw new Refusal('credit_note_not_copyable');
   }
   return {
-    ..._.pick(document, ['clientId', 'lines', 'discount', 'terms']),
+    ..._.pick(document, ['clientId', 'discount', 'discountPercent']),
+    lines: listCopiedLines(document),
     // The client's state may have been corrected since `buyer` was frozen.
     placeOfSupply: getChosenPlaceOfSupply(document, document.buyer),
   };
@@ -83,12 +91,13 @@ export function pickCopiedFields(document) {
 
 /** Returns the fields of a new draft like `document`, with as many days to pay or accept. */
 export function copyDocumentFields(document, date) {
-  const {type, introHtml, projectId, dueDate, validUntil} = document;
+  const {type, introHtml, terms, projectId, dueDate, validUntil} = document;
   const dayOffset = countDaysBetween(document.date, date);
   return {
     ...pickCopiedFields(document),
     type,
     introHtml,
+    terms,
     // A quote's project is the result of converting it, which a copy has yet to do.
     projectId: type === 'quote' ? null : projectId,
     date,

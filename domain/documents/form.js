@@ -9,11 +9,15 @@ import {toFormLine} from './formLines.js';
 import {calculateFormDiscount} from './formTotals.js';
 
 const DEFAULT_VALIDITY_DAYS = 30;
-const EDITABLE_FIELDS = _.without(Object.keys(documentSchema.shape), 'id');
+const EDITABLE_FIELDS = _.without(
+  Object.keys(documentSchema.shape),
+  'id',
+  'discountPercent',
+);
 
 export const DISCOUNT_UNITS = ['rupees', 'percent'];
 
-/** Parses the editor's values into the fields of `schema`, with the discount in rupees. */
+/** Parses the editor's values into the fields of `schema`. A percentage also gives its amount. */
 export const createChargesFormSchema = schema =>
   z
     .discriminatedUnion('discountUnit', [
@@ -25,7 +29,11 @@ export const createChargesFormSchema = schema =>
     ])
     .transform(values =>
       values.discountUnit === 'percent'
-        ? {...values, discount: calculateFormDiscount(values)}
+        ? {
+            ...values,
+            discount: calculateFormDiscount(values),
+            discountPercent: values.discount,
+          }
         : values,
     )
     .pipe(schema);
@@ -61,10 +69,10 @@ export const buildNewFormValues = ({
 export const pickEditableFields = draft =>
   documentSchema.parse(_.omit(draft, 'id'));
 
-export const toChargeValues = ({lines, discount, terms}) => ({
+export const toChargeValues = ({lines, discount, discountPercent, terms}) => ({
   lines: lines.map(toFormLine),
-  discount: isZero(discount) ? '' : discount,
-  discountUnit: 'rupees',
+  discount: discountPercent ?? (isZero(discount) ? '' : discount),
+  discountUnit: discountPercent ? 'percent' : 'rupees',
   terms: terms ?? '',
 });
 

@@ -5,6 +5,7 @@ import {
   addPlaceOfSupply,
   buildNewFormValues,
   documentFormSchema,
+  toFormValues,
 } from './form.js';
 import {calculateFormTotals} from './formTotals.js';
 
@@ -52,6 +53,16 @@ test('a percentage discount is parsed as rupees, rounded half up', () => {
   });
 
   assert.equal(documentFormSchema.parse(values).discount, '10.01');
+});
+
+test('a percentage discount reopens as a percentage', () => {
+  const fields = documentFormSchema.parse(
+    buildValues({discount: '10%', discountUnit: 'percent'}),
+  );
+
+  const {discount, discountUnit} = toFormValues(fields);
+
+  assert.deepEqual([discount, discountUnit], ['10', 'percent']);
 });
 
 test('tax charges halve each rate and omit the zero rate', () => {

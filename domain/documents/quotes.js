@@ -34,10 +34,12 @@ export function assertAccepted(quote) {
   }
 }
 
-export const buildInvoiceFields = (quote, today) => ({
+/** A quote's terms are those of an offer, so the invoice takes the organisation's. */
+export const buildInvoiceFields = (quote, {defaultTerms}, today) => ({
   ...pickCopiedFields(quote),
   type: 'invoice',
   date: today,
+  terms: defaultTerms,
   projectId: quote.projectId,
   sourceQuoteId: quote.id,
 });

@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {applyDiscountPercent} from '../documents/percentDiscount.js';
 import {mergeLines} from './mergeLines.js';
 import {mergeWhole} from './values.js';
 
@@ -40,10 +41,27 @@ function mergeValue(sides, path, choices) {
   return mergeWhole(sides, {kind: 'field', path}, choices);
 }
 
+// A discount is one value in two fields. Merged apart, a percentage would silently override an amount.
+const joinDiscount = fields =>
+  fields.discountPercent
+    ? {...fields, discount: `${fields.discountPercent}%`, discountPercent: null}
+    : fields;
+
+const splitDiscount = fields =>
+  fields.discount?.endsWith('%')
+    ? applyDiscountPercent({
+        ...fields,
+        discountPercent: fields.discount.slice(0, -1),
+      })
+    : fields;
+
 /**
  * Merges two edits, `mine` and `theirs`, of the fields in `base`. Returns the merged `value` and
  * the `changes` that `theirs` brings to `mine`, each `{key, kind, path, mine, theirs, isConflict}`.
  * `kind` is `field`, `line` or `lineOrder`. A conflict keeps `mine` unless `choices[key]` is `theirs`.
  */
-export const mergeEdits = ({base, mine, theirs}, choices = {}) =>
-  mergeObject({base, mine, theirs}, [], choices);
+export function mergeEdits({base, mine, theirs}, choices = {}) {
+  const sides = _.mapValues({base, mine, theirs}, joinDiscount);
+  const {value, changes} = mergeObject(sides, [], choices);
+  return {value: splitDiscount(value), changes};
+}

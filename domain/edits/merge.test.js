@@ -73,3 +73,15 @@ test('a map is merged key by key', () => {
 
   assert.deepEqual(value.rates, {b: '20', c: '30'});
 });
+
+test('my discount amount conflicts with their percentage', () => {
+  const {changes} = mergeChanges(
+    {discount: '500.00', discountPercent: null},
+    {discount: '200.00', discountPercent: '10'},
+  );
+
+  assert.deepEqual(
+    changes.map(({mine, theirs, isConflict}) => [mine, theirs, isConflict]),
+    [['500.00', '10%', true]],
+  );
+});

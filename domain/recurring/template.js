@@ -2,10 +2,11 @@ import {addDays, countDaysBetween} from '../calendar.js';
 import {getChosenPlaceOfSupply} from '../documents/draft.js';
 import {calculateTotals, getTaxTreatment} from '../documents/totals.js';
 import {templateSchema} from '../schemas/recurringRules.js';
+import {listCopiedLines} from '../timeBilling/timeLines.js';
 
 /** Copies what each run repeats. A null `placeOfSupply` follows the client's state. */
 export const buildTemplate = (invoice, client) => ({
-  ...templateSchema.parse(invoice),
+  ...templateSchema.parse({...invoice, lines: listCopiedLines(invoice)}),
   projectId: invoice.projectId,
   placeOfSupply: getChosenPlaceOfSupply(invoice, client),
   termsDays: countDaysBetween(invoice.date, invoice.dueDate),

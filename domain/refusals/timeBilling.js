@@ -46,6 +46,12 @@ export const TIME_BILLING_REFUSALS = {
     message:
       "This draft bills the project's hours. Remove those lines to change the project.",
   },
+  time_line_client_changed: {
+    status: 422,
+    field: 'clientId',
+    message:
+      "This draft bills the hours of {{name}}, which is not this client's project. Remove those lines, or change the project's client first.",
+  },
   time_entry_billed: {
     status: 409,
     message: 'This time is on an invoice, so it cannot change.',

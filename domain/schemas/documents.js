@@ -56,11 +56,13 @@ export const linesField = draftLinesField.transform(lines =>
 export const chargesShape = {
   lines: linesField,
   discount: allowBlank(amountField, ZERO),
+  discountPercent: allowBlank(percentField),
   terms: allowBlank(noteField),
 };
 
 export const discountCheck = z.refine(
-  ({lines, discount}) =>
+  ({lines, discount, discountPercent}) =>
+    discountPercent !== null ||
     !isGreater(discount, sumMoney(lines.map(calculateLineAmount))),
   {
     path: ['discount'],
@@ -102,6 +104,10 @@ export const documentChangesSchema = createChangesSchema(documentSchema, [
 export const issueSchema = z.object({
   expectedTotal: allowBlank(amountField),
   ...expectedVersionShape,
+});
+
+export const invoiceIssueSchema = issueSchema.extend({
+  updateRecurring: booleanField.nullish(),
 });
 
 export const cancellationSchema = z.object({reason: allowBlank(reasonField)});

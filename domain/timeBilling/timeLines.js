@@ -21,6 +21,18 @@ export const listTimesheetLineIds = ({lines}) =>
 export const setTimesheetPage = (lines, inTimesheet) =>
   lines.map(line => (isTimeLine(line) ? {...line, inTimesheet} : line));
 
+/** Returns the lines for a copy of `document`, without the names of members erased since its issue. */
+export function listCopiedLines({lines, timesheetNames}) {
+  const descriptions = _.merge(
+    {},
+    ..._.map(timesheetNames, 'erasedDescriptions'),
+  );
+  return lines.map(line => ({
+    ...line,
+    description: descriptions[line.timeLineId] ?? line.description,
+  }));
+}
+
 /** Returns a line of the same amount that bills no entries. Hours that `qty` cannot price exactly become one sum. */
 export function toPlainLine(line) {
   const plainLine = _.omit(line, TIME_LINE_FIELDS);

@@ -1,7 +1,7 @@
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   cancellationSchema,
-  issueSchema,
+  invoiceIssueSchema,
   revisionSchema,
 } from '@kaambahi/domain/schemas/documents';
 import {
@@ -16,7 +16,7 @@ export const invoiceRoutes = [
     method: 'post',
     path: '/invoices/:id/issue',
     roles: FINANCE_ROLES,
-    body: issueSchema,
+    body: invoiceIssueSchema,
     run: issueInvoice,
     getCurrent: getDocument,
   },

@@ -45,7 +45,7 @@ export const createBilledTimeMethods = db => ({
 
   lockDocumentsNaming: (orgId, memberId) =>
     db.queryRows(
-      `SELECT org_id, id, timesheet_names FROM documents
+      `SELECT org_id, id, number, lines, timesheet_names FROM documents
        WHERE org_id = $1 AND timesheet_names @> $2 ORDER BY id FOR NO KEY UPDATE`,
       [orgId, JSON.stringify([{memberId}])],
     ),

@@ -12,8 +12,11 @@ export const createDocumentService = (http, {files}) => ({
   count: query => http.get('/documents/counts', query),
   getHistory: id => http.get(`/documents/${id}/history`),
   duplicate: (id, fields) => http.post(`/documents/${id}/duplicate`, fields),
-  issue: draft =>
-    http.postToLedger(`/invoices/${draft.id}/issue`, toExpectations(draft)),
+  issue: (draft, fields) =>
+    http.postToLedger(`/invoices/${draft.id}/issue`, {
+      ...toExpectations(draft),
+      ...fields,
+    }),
   cancel: (id, reason) => http.post(`/invoices/${id}/cancel`, {reason}),
   revise: (id, fields) => http.post(`/invoices/${id}/revise`, fields),
   send: draft =>

@@ -33,6 +33,18 @@ describeApi('quote conversion', server => {
     return admin.post(`/invoices/${id}/issue`);
   }
 
+  it("gives the invoice the company's terms, not the proposal's", async () => {
+    await admin.patch('/organisation', {defaultTerms: 'Pay by NEFT.'});
+    const proposal = await createAcceptedQuote(admin, {
+      terms: 'Valid for 30 days.',
+    });
+
+    assert.equal(
+      (await convertQuote(admin, proposal, 'invoice')).terms,
+      'Pay by NEFT.',
+    );
+  });
+
   it("taxes the invoice by the client's corrected state", async () => {
     const accepted = await createAcceptedQuote(admin);
     await admin.patch(`/clients/${accepted.clientId}`, {stateCode: '27'});

@@ -5,9 +5,10 @@ import {isTaxed, isTaxInvoice} from '../titles.js';
 const formatOptionalDate = date => date && formatDate(date);
 
 const FACT_LISTERS = {
-  invoice: ({date, dueDate}) => [
+  invoice: ({date, dueDate, replacedNumber}) => [
     ['Invoice date', formatDate(date)],
     ['Due date', formatOptionalDate(dueDate)],
+    ['Replaces', replacedNumber],
   ],
   quote: ({date, validUntil}) => [
     ['Date', formatDate(date)],

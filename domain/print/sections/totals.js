@@ -44,9 +44,13 @@ export function layoutAmountRow(pdf, label, amount, style) {
   ]);
 }
 
-const layoutDiscountRows = (pdf, {subtotal, discount}) => [
+const layoutDiscountRows = (pdf, {subtotal, discount, discountPercent}) => [
   layoutAmountRow(pdf, 'Before discount', addMoney(subtotal, discount)),
-  layoutAmountRow(pdf, 'Discount', subtractMoney(ZERO, discount)),
+  layoutAmountRow(
+    pdf,
+    discountPercent ? `Discount (${discountPercent}%)` : 'Discount',
+    subtractMoney(ZERO, discount),
+  ),
   layoutRule(pdf, ROW_WIDTH),
 ];
 

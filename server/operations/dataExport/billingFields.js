@@ -47,6 +47,7 @@ export const BILLING_FIELDS = {
     'buyer',
     'outcome',
     'replacesId',
+    'discountPercent',
   ],
   document_lines: [
     'documentId',

@@ -6,17 +6,22 @@ import _ from 'lodash';
 import {announceChange, EVERYONE, FINANCE_TEAM} from '../changes.js';
 import {runInTransaction} from '../context.js';
 import {recordHistory} from '../history.js';
-import {eraseTimesheetNames} from '../timeBilling/timesheet.js';
+import {eraseBilledNames, eraseLineNames} from '../timeBilling/erasure.js';
 import {announceDeletionChange} from './requests.js';
 
 /** Colleagues' keys are kept, so that a late retry is still not applied twice. */
-async function redactStoredResponses({store, orgId}, memberId) {
+async function redactStoredResponses({store, orgId}, memberId, billedNames) {
   const rows = await store.deletionRequests.listStoredResponses(
     orgId,
     memberId,
   );
   for (const {userId, key, response} of rows) {
-    const redactedResponse = redactMember(response, memberId);
+    const redactedResponse = redactMember(
+      response.timesheetNames
+        ? {...response, lines: eraseLineNames(response.lines, billedNames)}
+        : response,
+      memberId,
+    );
     if (!_.isEqual(redactedResponse, response)) {
       await store.idempotencyKeys.saveResponse(userId, key, redactedResponse);
     }
@@ -35,10 +40,10 @@ async function eraseMember(context, {id, memberId}) {
   await store.members.update({...member, ...ERASED_MEMBER_FIELDS});
   await store.deletionRequests.eraseUser(member.userId);
   await store.deletionRequests.eraseMails(orgId, member.email);
-  await eraseTimesheetNames(context, memberId);
+  const billedNames = await eraseBilledNames(context, memberId);
   await store.deletionRequests.eraseTimeEntryNotes(orgId, memberId);
   await store.notifications.removeByMember(orgId, memberId);
-  await redactStoredResponses(context, memberId);
+  await redactStoredResponses(context, memberId, billedNames);
   await store.deletionRequests.saveStatus(orgId, id, 'done');
   await recordHistory(context, memberId, 'member_erased');
 

@@ -5,12 +5,12 @@ import {
   NEW_DRAFT_STATE,
   recalculateDraft,
 } from '@kaambahi/domain/documents/draft';
+import {applyChargeChanges} from '@kaambahi/domain/documents/percentDiscount';
 import {assertDraft} from '@kaambahi/domain/documents/status';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {addFields} from '@kaambahi/domain/objects';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {documentSchema} from '@kaambahi/domain/schemas/documents';
-import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import {
   isTimeLine,
   toPlainLine,
@@ -74,15 +74,32 @@ async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
   };
 }
 
+/** Billed hours name their project and its people, so they go to no other client than the project's. */
+async function assertTimeRecipient(
+  {store, orgId},
+  current,
+  {projectId, clientId},
+) {
+  if (projectId !== current.projectId) {
+    throw new Refusal('time_line_project_changed');
+  }
+  if (clientId !== current.clientId) {
+    const project = await store.projects.find(orgId, projectId);
+    if (clientId !== project.clientId) {
+      throw new Refusal('time_line_client_changed', {name: project.name});
+    }
+  }
+}
+
 async function editDraft(context, current, changes) {
   const base = await resetInheritedPlaceOfSupply(context, current, changes);
   const lines = verifyTimeLines(changes.lines ?? current.lines, current.lines);
   const draft = await prepareDraft(
     context,
-    applyChanges(documentSchema, base, {...changes, lines}),
+    applyChargeChanges(documentSchema, base, {...changes, lines}),
   );
-  if (lines.some(isTimeLine) && draft.projectId !== current.projectId) {
-    throw new Refusal('time_line_project_changed');
+  if (lines.some(isTimeLine)) {
+    await assertTimeRecipient(context, current, draft);
   }
   await releaseRemovedLines(context, current, lines);
   await context.store.documents.updateDraft(draft);
@@ -131,10 +148,11 @@ export async function deleteDraft(context, {id}) {
 
 export async function duplicateDocument(context, {originalId, id}) {
   const original = await getDocument(context, {id: originalId});
+  const fields = copyDocumentFields(original, context.today);
   return createDraft(context, {
-    ...copyDocumentFields(original, context.today),
+    ...fields,
     id,
-    lines: original.lines.map(toPlainLine),
+    lines: fields.lines.map(toPlainLine),
   });
 }
 

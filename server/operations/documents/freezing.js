@@ -9,7 +9,7 @@ import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {takeDocumentNumber} from '../numbering.js';
 import {lockDocument} from './reading.js';
 
-/** Returns the draft with its number and both parties. The caller sets its status and saves it. */
+/** Checks that the draft can be numbered. Returns `{draft, organisation}`, with both parties frozen. */
 export async function freezeDraft(
   context,
   {id, type, expectedVersion, expectedTotal},
@@ -26,8 +26,14 @@ export async function freezeDraft(
     await assertPeriodOpen(context, draft.date);
   }
   const client = await store.clients.find(orgId, draft.clientId);
-
-  // Taken last, because other issues wait on the counter. A rollback returns the number.
-  const number = await takeDocumentNumber(context, organisation, draft);
-  return {...draft, ...snapshotParties(organisation, client), number};
+  return {
+    draft: {...draft, ...snapshotParties(organisation, client)},
+    organisation,
+  };
 }
+
+/** Call it after taking every other lock, because other issues wait on the counter. A rollback returns the number. */
+export const numberDraft = async (context, {draft, organisation}) => ({
+  ...draft,
+  number: await takeDocumentNumber(context, organisation, draft),
+});

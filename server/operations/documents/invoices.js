@@ -10,15 +10,26 @@ import {lockDocumentLedger} from '../ledger/locks.js';
 import {listStandingPayments} from '../ledger/reading.js';
 import {resolveFailedRun} from '../notifications.js';
 import {inheritPaymentLink} from '../paymentLinks/links.js';
+import {
+  moveRulesToReplacement,
+  updateInvoiceRules,
+} from '../recurring/following.js';
 import {createRevisedDraft} from '../timeBilling/billing.js';
 import {releaseBilledTime} from '../timeBilling/reservations.js';
-import {freezeDraft} from './freezing.js';
+import {freezeDraft, numberDraft} from './freezing.js';
 import {lockDocument, presentDocument} from './reading.js';
 
-export async function issueInvoice(context, {id, ...expectations}) {
-  const invoice = recalculateBalance(
-    await freezeDraft(context, {id, type: 'invoice', ...expectations}),
-  );
+export async function issueInvoice(
+  context,
+  {id, updateRecurring, ...expectations},
+) {
+  const frozen = await freezeDraft(context, {
+    id,
+    type: 'invoice',
+    ...expectations,
+  });
+  await updateInvoiceRules(context, frozen.draft, updateRecurring);
+  const invoice = recalculateBalance(await numberDraft(context, frozen));
   await context.store.documents.updateDraft(invoice);
   await recordHistory(context, id, 'issued', {
     number: invoice.number,
@@ -54,14 +65,17 @@ export async function cancelInvoice(context, {id, reason}) {
   return presentDocument(invoice, context.today);
 }
 
-/** Cancels the invoice and returns a draft copy, which replaces it for its quote or rule. */
+/** Cancels the invoice and returns a draft copy of the same date, which replaces it for its quote and rules. */
 export async function reviseInvoice(context, {invoiceId, id, reason}) {
   const invoice = await cancelInvoice(context, {id: invoiceId, reason});
-  return createRevisedDraft(context, invoice, {
-    ...copyDocumentFields(invoice, context.today),
+  const draft = await createRevisedDraft(context, invoice, {
+    ...copyDocumentFields(invoice, invoice.date),
     id,
     replacesId: invoice.id,
+    replacedNumber: invoice.number,
     recurringId: invoice.recurringId,
     sourceQuoteId: invoice.sourceQuoteId,
   });
+  await moveRulesToReplacement(context, draft);
+  return draft;
 }

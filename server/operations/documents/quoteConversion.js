@@ -30,7 +30,11 @@ async function convertToInvoice(context, quote, {id}) {
     return presentDocument(invoice, today);
   }
   await recordHistory(context, quote.id, 'converted_to_invoice');
-  return createDraft(context, {...buildInvoiceFields(quote, today), id});
+  const organisation = await store.organisations.find(orgId);
+  return createDraft(context, {
+    ...buildInvoiceFields(quote, organisation, today),
+    id,
+  });
 }
 
 /** Links the quote to the project, and its invoice too unless that names another. */

@@ -1,7 +1,7 @@
 import {applyAnswer, getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
-import {freezeDraft} from './freezing.js';
+import {freezeDraft, numberDraft} from './freezing.js';
 import {lockDocument, presentDocument} from './reading.js';
 
 /** Numbers and freezes a draft. One whose `validUntil` has passed is expired at once. */
@@ -11,8 +11,9 @@ export async function sendQuote(context, {id, ...expectations}) {
     type: 'quote',
     ...expectations,
   });
-  const status = getQuoteStatus({...frozen, status: 'sent'}, context.today);
-  const quote = {...frozen, status};
+  const numbered = await numberDraft(context, frozen);
+  const status = getQuoteStatus({...numbered, status: 'sent'}, context.today);
+  const quote = {...numbered, status};
   await context.store.documents.updateDraft(quote);
   await recordHistory(context, id, 'sent', {
     number: quote.number,

@@ -35,13 +35,10 @@ export async function getLinkDetails(publicContext, {token}) {
   const {store, orgId, today} = context;
   const {invoiceId} = link;
   const invoice = await getDocument(context, {id: invoiceId});
-  const replaced =
-    invoice.replacesId &&
-    (await store.documents.findSummary(orgId, invoice.replacesId));
   return {
     today,
     invoice,
-    replacedNumber: replaced?.clientId === invoice.clientId && replaced.number,
+    replacedNumber: invoice.replacedNumber,
     // Current, not frozen: the account on an old invoice may have been closed.
     organisation: await store.organisations.find(orgId),
     payments: await listStandingPayments(context, invoiceId),

@@ -1,3 +1,4 @@
+import {applyChargeChanges} from '@kaambahi/domain/documents/percentDiscount';
 import {assertNotImported} from '@kaambahi/domain/documents/status';
 import {recurringRuleListing} from '@kaambahi/domain/listings/recurringRules';
 import {applyRuleChanges} from '@kaambahi/domain/recurring/changes';
@@ -12,7 +13,6 @@ import {
   buildTemplate,
 } from '@kaambahi/domain/recurring/template';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import {templateSchema} from '@kaambahi/domain/schemas/recurringRules';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
@@ -47,7 +47,7 @@ export async function saveRule(context, rule) {
 }
 
 async function applyTemplateChanges(context, rule, changes) {
-  const template = applyChanges(templateSchema, rule.template, changes);
+  const template = applyChargeChanges(templateSchema, rule.template, changes);
   // Refuses now what would otherwise fail at the next run.
   await prepareDraft(context, buildRunFields({...rule, template}));
   return template;

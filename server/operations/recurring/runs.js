@@ -50,6 +50,8 @@ async function createUnissuedRun(context, rule) {
 async function attemptRun(context, {id, nextRunDate}, work) {
   try {
     await runInTransaction(context, async transaction => {
+      // First, because a write that holds this lock may be waiting for the rule's.
+      await transaction.store.organisations.lockShared(context.orgId);
       const rule = await lockRule(transaction, id);
       if (rule.active && rule.nextRunDate === nextRunDate) {
         await work(transaction, rule);

@@ -13,6 +13,8 @@ import {createId, requireRecord} from '../records.js';
 import {reserveTime} from './reservations.js';
 import {getLastBillableDate, loadLineDefaults} from './unbilled.js';
 
+const pickTimesheetName = row => _.pick(row, ['memberId', 'memberName']);
+
 async function lockCharges(
   {store, orgId, today},
   project,
@@ -80,9 +82,7 @@ export async function billProjectTime(context, {id, ...options}) {
     })),
     discount: ZERO,
     terms: organisation.defaultTerms,
-    timesheetNames: _.uniqBy(rows, 'memberId').map(row =>
-      _.pick(row, ['memberId', 'memberName']),
-    ),
+    timesheetNames: _.uniqBy(rows, 'memberId').map(pickTimesheetName),
   });
   await reserveTime(context, draft, rows);
   return draft;
@@ -94,7 +94,7 @@ export async function billProjectTime(context, {id, ...options}) {
  */
 export async function createRevisedDraft(context, invoice, fields) {
   const {store, orgId} = context;
-  const {timesheetNames} = invoice;
+  const timesheetNames = invoice.timesheetNames?.map(pickTimesheetName) ?? null;
   const draft = await insertDraft(context, {...fields, timesheetNames});
   if (draft.lines.some(isTimeLine)) {
     const rows = await store.timeBilling.listRows(orgId, invoice.id);

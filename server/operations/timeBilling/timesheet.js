@@ -1,8 +1,6 @@
-import {redactMember} from '@kaambahi/domain/members/erasure';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
 import {listTimesheetLineIds} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
-import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {getDocument} from '../documents/reading.js';
 
 // Ordered by id, not by name, so that erasing a name moves no row.
@@ -31,19 +29,4 @@ export async function loadTimesheet({store, orgId}, document) {
 export async function getDocumentTimesheet(context, {id}) {
   const document = await getDocument(context, {id});
   return {items: await loadTimesheet(context, document), next: null};
-}
-
-/** Removes the member's name from every timesheet page, and drops the uploaded PDFs that show it. */
-export async function eraseTimesheetNames(context, memberId) {
-  const {store, orgId} = context;
-  const documents = await store.timeBilling.lockDocumentsNaming(
-    orgId,
-    memberId,
-  );
-  for (const document of documents) {
-    await store.timeBilling.saveTimesheetNames(
-      redactMember(document, memberId),
-    );
-  }
-  announceChange(context, 'documents', FINANCE_TEAM);
 }

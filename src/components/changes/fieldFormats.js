@@ -13,7 +13,7 @@ const formatRichText = html =>
 // By field name, for values that are not shown as they are stored. Each is `(value, t)`.
 const FIELD_FORMATS = {
   date: formatDate,
-  discount: formatRupees,
+  discount: value => (value.endsWith('%') ? value : formatRupees(value)),
   dueDate: formatDate,
   introHtml: formatRichText,
   placeOfSupply: formatState,

@@ -1,4 +1,4 @@
-import {formatMonth} from '@kaambahi/domain/dateFormats';
+import {formatDate, formatMonth} from '@kaambahi/domain/dateFormats';
 import {getCancellationBlocker} from '@kaambahi/domain/documents/balance';
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 import {isPositive} from '@kaambahi/domain/money';
@@ -79,7 +79,9 @@ export function useCancelActions(invoice, issuedCreditNotes) {
       onPress: () =>
         confirmCancellation(
           {
-            message: t('documents.revise.message'),
+            message: t('documents.revise.message', {
+              date: formatDate(invoice.date),
+            }),
             confirmLabel: t('documents.revise.action'),
           },
           submitRevision,

@@ -7,6 +7,7 @@ import {useLedgerConnection} from '../data/useLedgerConnection';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useIssueWarning} from '../gstReturns/useIssueWarning';
 import {useAccountCredit} from '../payments/useAccountCredit';
+import {useRuleUpdateQuestion} from '../recurring/useRuleUpdateQuestion';
 
 /** The step that numbers a draft invoice. `draft` has the version and the total that the user sees. */
 export function useIssueStep() {
@@ -16,6 +17,7 @@ export function useIssueStep() {
   const getIssueWarning = useIssueWarning();
   const promptForCode = useCodePrompt();
   const {offerCredit} = useAccountCredit();
+  const askAboutRule = useRuleUpdateQuestion();
   const {issueInvoice} = useDocumentActions();
 
   async function requestMissingCode(lines) {
@@ -39,7 +41,11 @@ export function useIssueStep() {
   }
 
   async function issueDraft(draft) {
-    const invoice = await issueInvoice(draft);
+    const answer = await askAboutRule(draft);
+    if (!answer) {
+      return;
+    }
+    const invoice = await issueInvoice(draft, answer);
     dialogs.showToast({
       message: t('documents.issue.done', {number: invoice.number}),
     });

@@ -53,7 +53,8 @@ export const documentActions = {
   deleteDraft: documents.deleteRecord,
   duplicateDocument: (id, fields) =>
     documents.saveRecord(service => service.duplicate(id, fields)),
-  issueInvoice: draft => documents.saveRecord(service => service.issue(draft)),
+  issueInvoice: (draft, fields) =>
+    documents.saveRecord(service => service.issue(draft, fields)),
   cancelInvoice: (id, reason) =>
     documents.saveRecord(service => service.cancel(id, reason)),
   reviseInvoice: (id, fields) =>

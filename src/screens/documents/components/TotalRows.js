@@ -17,7 +17,7 @@ const AmountRow = memo(({amount, ...rowProps}) => (
 /** The tax breakdown. `totals` is a document, or the editor's live totals. */
 export const TotalRows = memo(({totals}) => {
   const {t} = useTranslation();
-  const {subtotal, discount, roundOff, total} = totals;
+  const {subtotal, discount, discountPercent, roundOff, total} = totals;
   const isTaxed = totals.taxTreatment !== 'none';
   const hasDiscount = !isZero(discount);
 
@@ -31,7 +31,10 @@ export const TotalRows = memo(({totals}) => {
       )}
       {hasDiscount && (
         <AmountRow
-          label={t('documents.totals.discount')}
+          label={t('documents.totals.discount', {
+            context: discountPercent && 'percent',
+            discountPercent,
+          })}
           amount={subtractMoney(ZERO, discount)}
         />
       )}

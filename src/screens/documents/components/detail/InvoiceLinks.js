@@ -1,4 +1,6 @@
 import _ from 'lodash';
+import Ban from 'lucide-react-native/icons/ban';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import FileText from 'lucide-react-native/icons/file-text';
 import {Card} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -8,20 +10,49 @@ import {RuleLinkRow} from '~screens/recurring/components/RuleLinkRow';
 import {LinkRow} from './LinkRow';
 import {ProjectLinkRow} from './ProjectLinkRow';
 
-/** The invoice's proposal and project, the rule that made it, and the rules made from it. */
+/** The invoice's proposal, project and rules, and the invoices before and after it by Cancel and edit. */
 export const InvoiceLinks = ({
-  invoice: {id, sourceQuoteId, projectId, recurringId},
+  invoice: {
+    id,
+    sourceQuoteId,
+    projectId,
+    recurringId,
+    replacesId,
+    replacementId,
+    replacementNumber,
+  },
 }) => {
   const {t} = useTranslation();
   const {document: quote} = useDocument(sourceQuoteId);
+  const {document: replaced} = useDocument(replacesId);
   const rules = useRecurringRuleList({templateDocId: id}).records;
   const ruleIds = _.compact([recurringId, ..._.map(rules, 'id')]);
 
-  if (!sourceQuoteId && !projectId && ruleIds.length === 0) {
+  if (
+    !_.some([replacesId, replacementId, sourceQuoteId, projectId, ...ruleIds])
+  ) {
     return null;
   }
   return (
     <Card isList>
+      {replacementId && (
+        <LinkRow
+          screen="Invoice"
+          id={replacementId}
+          icon={FilePen}
+          kind={t('documents.links.replacement')}
+          name={replacementNumber ?? t('documents.types.invoice.draft')}
+        />
+      )}
+      {replacesId && (
+        <LinkRow
+          screen="Invoice"
+          id={replacesId}
+          icon={Ban}
+          kind={t('documents.links.replaced')}
+          name={replaced?.number}
+        />
+      )}
       {sourceQuoteId && (
         <LinkRow
           screen="Proposal"

@@ -10,7 +10,7 @@ export const LinkRow = ({screen, id, kind, name, ...rowProps}) => {
       showsChevron
       title={name ?? kind}
       subtitle={name && kind}
-      onPress={() => navigation.navigate(screen, {id})}
+      onPress={() => navigation.push(screen, {id})}
       {...rowProps}
     />
   );

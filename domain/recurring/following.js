@@ -1,0 +1,31 @@
+import _ from 'lodash';
+import {templateSchema} from '../schemas/recurringRules.js';
+import {getRuleStatus} from './rules.js';
+import {buildTemplate} from './template.js';
+
+/** True if `rule` repeats `invoice`, or repeats or made the invoice that it replaces. */
+export const canFollowInvoice = (rule, {id, replacesId, recurringId}) =>
+  getRuleStatus(rule) !== 'ended' &&
+  (_.compact([id, replacesId]).includes(rule.templateDocId) ||
+    (Boolean(replacesId) && rule.id === recurringId));
+
+/** Returns `rule` with the client and content of `invoice`. A code that only the rule has stays. */
+export function followInvoice(rule, invoice) {
+  const template = buildTemplate(
+    invoice,
+    invoice.buyer ?? {stateCode: rule.clientStateCode},
+  );
+  const ruleLines = _.keyBy(rule.template.lines, 'description');
+  const lines = template.lines.map(line => ({
+    ...line,
+    hsnSac: line.hsnSac ?? ruleLines[line.description]?.hsnSac ?? null,
+  }));
+  return {...rule, clientId: invoice.clientId, template: {...template, lines}};
+}
+
+/** True if following `invoice` would not change `rule`. */
+export function matchesInvoice(rule, invoice) {
+  // Parsed, because an older template lacks the newer fields.
+  const template = {...rule.template, ...templateSchema.parse(rule.template)};
+  return _.isEqual(followInvoice(rule, invoice), {...rule, template});
+}
