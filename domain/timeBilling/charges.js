@@ -1,6 +1,6 @@
 import _ from 'lodash';
 import {calculateTimeAmount} from '../documents/totals.js';
-import {sumMoney} from '../money.js';
+import {isPositive, sumMoney} from '../money.js';
 import {sumMinutes} from '../time/entries.js';
 import {formatDateRange} from '../time/formats.js';
 import {toHourQuantity} from './timeLines.js';
@@ -23,6 +23,9 @@ const getHourlyRate = (project, memberId) =>
 
 export const hasRates = (project, work) =>
   work.every(({memberId}) => getHourlyRate(project, memberId) !== null);
+
+export const isChargeable = (project, {memberId}) =>
+  isPositive(getHourlyRate(project, memberId) ?? 0);
 
 function listUnsortedCharges(project, work, groupBy) {
   const {idField, titleField} = GROUPINGS[groupBy];

@@ -1,7 +1,7 @@
 ALTER TABLE recurring_rules
   -- One period after the last invoice that the rule accounts for. Null if there is none.
   ADD COLUMN unbilled_from date,
-  -- Null for a paused rule that has not run since it was created or migrated.
+  -- Null unless paused. Also null if it was created paused, or paused before this migration.
   ADD COLUMN paused_on date,
   -- [{from, to}]: past pauses that lie after a run that is still due.
   ADD COLUMN skipped_ranges jsonb NOT NULL DEFAULT '[]';

@@ -6,6 +6,7 @@ import {commentRoutes} from './comments.js';
 import {creditNoteRoutes} from './creditNotes.js';
 import {dataExportRoutes} from './dataExport.js';
 import {deletionRequestRoutes} from './deletionRequests.js';
+import {dependentRoutes} from './dependents.js';
 import {documentRoutes} from './documents.js';
 import {emailRoutes} from './emails.js';
 import {gstReturnRoutes} from './gstReturns.js';
@@ -44,6 +45,7 @@ export const ROUTES = [
   ...creditNoteRoutes,
   ...dataExportRoutes,
   ...deletionRequestRoutes,
+  ...dependentRoutes,
   ...documentRoutes,
   ...emailRoutes,
   ...gstReturnRoutes,

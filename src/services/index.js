@@ -6,6 +6,7 @@ import {createClientService} from './clientService';
 import {createCommentService} from './commentService';
 import {createCreditNoteService} from './creditNoteService';
 import {createDeletionRequestService} from './deletionRequestService';
+import {createDependentService} from './dependentService';
 import {createDocumentService} from './documentService';
 import {createEmailService} from './emailService';
 import {createGstReturnService} from './gstReturnService';
@@ -42,6 +43,7 @@ const SERVICE_FACTORIES = {
   comments: createCommentService,
   creditNotes: createCreditNoteService,
   deletionRequests: createDeletionRequestService,
+  dependents: createDependentService,
   documents: createDocumentService,
   emails: createEmailService,
   gstReturns: createGstReturnService,

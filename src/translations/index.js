@@ -12,6 +12,7 @@ import comments from './en/comments.json';
 import common from './en/common.json';
 import creditNotes from './en/creditNotes.json';
 import deletionRequests from './en/deletionRequests.json';
+import dependents from './en/dependents.json';
 import documents from './en/documents.json';
 import emails from './en/emails.json';
 import gstReturns from './en/gstReturns.json';
@@ -51,6 +52,7 @@ const english = {
   common,
   creditNotes,
   deletionRequests,
+  dependents,
   documents,
   emails,
   gstReturns,

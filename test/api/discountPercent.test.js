@@ -5,7 +5,7 @@ import {assertFieldError, assertFields} from '../support/apiClient.js';
 import {buildLine, createDraft, createInvoice} from '../support/billing.js';
 import {convertQuote, createAcceptedQuote} from '../support/quotes.js';
 import {
-  createRule,
+  createRuleFromDraft,
   listRuns,
   runDailyJobOn,
   updateRule,
@@ -19,10 +19,8 @@ const TEN_PERCENT = {discountPercent: 10};
 const NEW_LINES = [buildLine({qty: 1, unitPrice: 150})];
 const FOLLOWED = {discountPercent: '10', discount: '15.00'};
 
-async function createDiscountedRule(api) {
-  const {id} = await createDraft(api, TEN_PERCENT);
-  return createRule(api, {templateDocId: id, startDate: TODAY});
-}
+const createDiscountedRule = api =>
+  createRuleFromDraft(api, TEN_PERCENT, {startDate: TODAY});
 
 describeApi('a percentage discount', server => {
   let admin;

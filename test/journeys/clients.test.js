@@ -109,10 +109,10 @@ test('an archived client moves to the Archived filter', async ({
 });
 
 for (const [label, active] of [
-  ['Archive and pause the bill', false],
-  ['Archive and keep billing', true],
+  ['Pause', false],
+  ['Keep billing', true],
 ]) {
-  test(`"${label}" leaves the rule with active=${active}`, async ({
+  test(`"${label}" after archiving leaves the rule with active=${active}`, async ({
     app,
     server,
   }) => {
@@ -121,12 +121,14 @@ for (const [label, active] of [
     await openClient(app, admin, {name: rule.clientName});
 
     await app.tapButton('Archive client');
+    await app.tapDialogButton('Archive');
     await app.tapDialogButton(label);
 
-    await app.expectText('Client archived');
-    expect(await admin.get(`/recurring-rules/${rule.id}`)).toMatchObject({
-      active,
-    });
+    await expect
+      .poll(() => admin.get(`/recurring-rules/${rule.id}`))
+      .toMatchObject({
+        active,
+      });
   });
 }
 

@@ -6,6 +6,7 @@ import {expect, test} from './support/fixtures.js';
 import {
   chooseDate,
   chooseMenuAction,
+  confirmIssue,
   listDocuments,
   openInvoice,
   startInvoice,
@@ -94,6 +95,27 @@ test('the list of invoices to repeat marks a cancelled one', async ({
   await app.getButton('New recurring bill').first().click();
 
   await app.expectText('INV/26-27/0001 · Cancelled · ₹2,360.00');
+});
+
+test('Cancel and edit passes a new line to the recurring bill', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const invoice = await createInvoice(admin);
+  await createRule(admin, {templateDocId: invoice.id});
+  await openInvoice(app, admin, invoice);
+
+  await chooseMenuAction(app, 'Cancel and edit');
+  await app.expectText('Kaveri Organics (₹2,360.00)');
+  await app.tapDialogButton('Cancel and edit');
+  await typeLine(app, {description: 'Support'});
+  await confirmIssue(app);
+  await app.tapText('Issue, and change the recurring bill');
+  await app.tapText('Monthly · Active');
+
+  await app.expectText('Every month');
+  await app.expectText('₹4,720.00');
 });
 
 test('a rule is paused, then ended', async ({app, server}) => {

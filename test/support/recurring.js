@@ -14,6 +14,12 @@ export async function createRule(api, fields = {}) {
   });
 }
 
+export const createRuleFromDraft = async (api, draftFields, fields) =>
+  createRule(api, {
+    ...fields,
+    templateDocId: (await createDraft(api, draftFields)).id,
+  });
+
 export const updateRule = (api, {id}, changes) =>
   api.patch(`/recurring-rules/${id}`, changes);
 

@@ -9,9 +9,11 @@ import {AppText} from '../content/AppText';
 import {Overlay} from './Overlay';
 import {ToastSlot} from './ToastSlot';
 
+/** `details` is a list of `{label, text}`, shown under the message. */
 export const ConfirmDialog = ({
   title,
   message,
+  details = [],
   confirmLabel,
   cancelLabel,
   isDestructive,
@@ -46,6 +48,14 @@ export const ConfirmDialog = ({
             {message ? (
               <AppText color="textSecondary">{message}</AppText>
             ) : null}
+            {details.map(({label, text}) => (
+              <View accessible key={label}>
+                <AppText variant="bodyMedium">{label}</AppText>
+                <AppText variant="caption" color="textSecondary">
+                  {text}
+                </AppText>
+              </View>
+            ))}
             {children && <View style={styles.input}>{children}</View>}
           </ScrollView>
           <ButtonRow>

@@ -11,12 +11,14 @@ import {useDocumentActions} from './useDocuments';
 import {useCreateOnce} from '../forms/useCreateOnce';
 import {useReasonPrompt} from '../forms/useReasonPrompt';
 import {useFiledCheck} from '../gstReturns/useGstReturns';
+import {useDependents} from '../useDependents';
 
 /** Returns the menu actions that cancel `invoice`, or none unless it is issued. */
 export function useCancelActions(invoice, issuedCreditNotes) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
+  const loadDependents = useDependents();
   const promptForReason = useReasonPrompt();
   const checkIsFiled = useFiledCheck();
   const {cancelInvoice, reviseInvoice} = useDocumentActions();
@@ -27,7 +29,7 @@ export function useCancelActions(invoice, issuedCreditNotes) {
   }
   const {id, number} = invoice;
 
-  async function confirmCancellation(options, submitReason) {
+  async function confirmCancellation({action, ...options}, submitReason) {
     // First, so that nobody voids the payments of an invoice that cannot be cancelled.
     if (!invoice.isImported && (await checkIsFiled(invoice.date))) {
       return dialogs.alert({
@@ -46,21 +48,24 @@ export function useCancelActions(invoice, issuedCreditNotes) {
         message: t(`refusals.${refusalCode}`, {number}),
       });
     }
+    const dependents = await loadDependents(action, id);
     return promptForReason(
       {
         title: t('documents.cancel.title', {number}),
         label: t('documents.cancel.reason'),
         placeholder: t('common.form.optional'),
         cancelLabel: t('documents.cancel.keep'),
+        details: dependents.details,
         ...options,
       },
-      submitReason,
+      reason => submitReason(reason, dependents),
     );
   }
 
-  async function submitCancellation(reason) {
+  async function submitCancellation(reason, dependents) {
     await cancelInvoice(id, reason);
     dialogs.showToast({message: t('documents.cancel.done', {number})});
+    await dependents.offerPause();
   }
 
   async function submitRevision(reason) {
@@ -79,6 +84,7 @@ export function useCancelActions(invoice, issuedCreditNotes) {
       onPress: () =>
         confirmCancellation(
           {
+            action: 'reviseInvoice',
             message: t('documents.revise.message', {
               date: formatDate(invoice.date),
             }),
@@ -94,6 +100,7 @@ export function useCancelActions(invoice, issuedCreditNotes) {
       onPress: () =>
         confirmCancellation(
           {
+            action: 'cancelInvoice',
             message: t('documents.cancel.message'),
             confirmLabel: t('documents.cancel.action'),
           },

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useDependents} from '../useDependents';
 import {useDocumentActions} from './useDocuments';
 
 /** Returns a function that asks, then closes the screen and deletes the draft. */
@@ -8,12 +9,15 @@ export function useDeleteDraft() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
+  const loadDependents = useDependents();
   const {deleteDraft} = useDocumentActions();
 
   return async function confirmAndDelete(id) {
+    const dependents = await loadDependents('deleteDraft', id);
     const isConfirmed = await dialogs.confirm({
       title: t('documents.actions.deleteTitle'),
       message: t('documents.actions.deleteMessage'),
+      details: dependents.details,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -22,6 +26,7 @@ export function useDeleteDraft() {
       navigation.goBack();
       await deleteDraft(id);
       dialogs.showToast({message: t('documents.actions.deleted')});
+      await dependents.offerPause();
     }
   };
 }

@@ -1,13 +1,28 @@
 import {getItemSchema} from '@kaambahi/domain/schemas/items';
+import {useTranslation} from '~context/TranslationContext';
 import {useItemActions} from './useItems';
 import {useRecordForm} from '../forms/useRecordForm';
+import {useDependents} from '../useDependents';
 import {useOrganisation} from '../useSession';
 
 const STANDARD_GST_RATE = '18';
 
 export function useItemForm({item, onSaved}) {
+  const {t} = useTranslation();
   const {createItem, updateItem} = useItemActions();
   const {taxRates} = useOrganisation();
+  const loadDependents = useDependents();
+
+  async function confirmDeactivation({active, name}) {
+    if (active || !item?.active) {
+      return true;
+    }
+    const dependents = await loadDependents('deactivateItem', item.id);
+    return dependents.confirmIfAny({
+      title: t('dependents.deactivateItem.title', {name}),
+      confirmLabel: t('dependents.deactivateItem.confirm'),
+    });
+  }
 
   return useRecordForm({
     record: item,
@@ -23,6 +38,7 @@ export function useItemForm({item, onSaved}) {
     },
     createRecord: createItem,
     updateRecord: updateItem,
+    confirmSave: confirmDeactivation,
     onSaved,
   });
 }

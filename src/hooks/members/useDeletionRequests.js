@@ -7,6 +7,7 @@ import {
 } from '~redux/actions/deletionActions';
 import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
+import {useDependents} from '../useDependents';
 import {useSessionActions} from '../useSession';
 
 export function usePendingDeletionRequests() {
@@ -18,15 +19,21 @@ export function usePendingDeletionRequests() {
 export function useRequestDeletion({member, subject, onRequested}) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
+  const loadDependents = useDependents();
   const {requestDeletion} = useActions(deletionActions);
   const {signOut} = useSessionActions();
 
   return async () => {
+    const dependents =
+      subject === 'own'
+        ? null
+        : await loadDependents('deactivateMember', member.id);
     const isConfirmed = await dialogs.confirm({
       title: t(`deletionRequests.${subject}.question`, {name: member.name}),
       message: t(`deletionRequests.${subject}.warning`, {
         days: WITHDRAWAL_DAYS,
       }),
+      details: dependents?.details,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

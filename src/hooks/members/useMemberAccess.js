@@ -1,11 +1,13 @@
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useDependents} from '../useDependents';
 import {useMemberActions} from './useMembers';
 
 /** Returns the actions that give or end `member`'s access, each with its dialog and toast. */
 export function useMemberAccess(member) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
+  const loadDependents = useDependents();
   const actions = useMemberActions();
   const {id, name, email} = member;
 
@@ -17,9 +19,11 @@ export function useMemberAccess(member) {
 
     /** Resolves to false if the user cancels. */
     async deactivateMember() {
+      const dependents = await loadDependents('deactivateMember', id);
       const isConfirmed = await dialogs.confirm({
         title: t('members.deactivation.title', {name}),
         message: t('members.deactivation.message'),
+        details: dependents.details,
         confirmLabel: t('members.deactivation.action'),
         isDestructive: true,
       });

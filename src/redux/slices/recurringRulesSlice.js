@@ -1,8 +1,6 @@
-import {MAX_PAGE_SIZE} from '@kaambahi/domain/limits';
 import {recurringRuleListing} from '@kaambahi/domain/listings/recurringRules';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {createQuery} from '../cache/queries';
-import {sendRead} from '../cache/requests';
 import {createResource} from '../cache/resource';
 
 export const recurringRules = createResource({
@@ -21,14 +19,6 @@ export const recurringRuleCounts = createQuery({
 });
 
 export const recurringRuleActions = {
-  fetchActiveRules: clientId =>
-    sendRead(services =>
-      services.recurringRules.list({
-        clientId,
-        status: 'active',
-        limit: MAX_PAGE_SIZE,
-      }),
-    ),
   createRule: fields =>
     recurringRules.saveRecord(service => service.create(fields)),
   updateRule: (id, changes) =>

@@ -1,6 +1,7 @@
 import {ACCOUNT_POLICY} from './accounts.js';
 import {CATALOGUE_POLICY} from './catalogues.js';
 import {COLLECTION_POLICY} from './collection.js';
+import {DEPENDENT_POLICY} from './dependents.js';
 import {DOCUMENT_POLICY} from './documents.js';
 import {MESSAGE_POLICY} from './messages.js';
 import {ORGANISATION_POLICY} from './organisation.js';
@@ -20,6 +21,7 @@ export const POLICY = {
   ...ACCOUNT_POLICY,
   ...CATALOGUE_POLICY,
   ...COLLECTION_POLICY,
+  ...DEPENDENT_POLICY,
   ...DOCUMENT_POLICY,
   ...MESSAGE_POLICY,
   ...ORGANISATION_POLICY,

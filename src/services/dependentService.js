@@ -1,0 +1,3 @@
+export const createDependentService = http => ({
+  list: (resource, id) => http.get(`/${resource}/${id}/dependents`),
+});

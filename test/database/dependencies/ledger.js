@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import {applyReceipt, recordExcess} from '../../support/advances.js';
+import {createInvoice} from '../../support/billing.js';
+import {getBalance} from '../../support/paymentLinks.js';
+import {expectUpdate, explainReferences, listAsHistory} from './treatments.js';
+
+async function addPaidInvoice({admin, client}, receipt) {
+  const invoice = await createInvoice(admin, {clientId: client.id});
+  await applyReceipt(admin, receipt, invoice, invoice.total);
+  return invoice;
+}
+
+const ALLOCATION_ACTION = {
+  table: 'allocations',
+  references: listAsHistory('payment_reports.payment_id'),
+};
+
+export const LEDGER_ACTIONS = {
+  'POST /receipts/:id/void': {
+    table: 'receipts',
+    createRecord: ({admin, client}) => recordExcess(admin, client),
+    body: {reason: 'Bounced'},
+    references: {
+      'allocations.receipt_id': expectUpdate(
+        addPaidInvoice,
+        async ({admin}, dependent) =>
+          assert.equal(await getBalance(admin, dependent), dependent.total),
+      ),
+      ...listAsHistory('payment_reports.receipt_id', 'receipts.replaces_id'),
+    },
+  },
+  'POST /payments/:id/void': ALLOCATION_ACTION,
+  'POST /payments/:id/unapply': ALLOCATION_ACTION,
+  'POST /adjustments/:id/void': ALLOCATION_ACTION,
+  'POST /payment-reports/:id/dismiss': {table: 'payment_reports'},
+  'POST /bank-lines/:id/ignore': {
+    table: 'bank_lines',
+    references: explainReferences('Only the remainder is ignored.', [
+      'receipts.bank_line_id',
+    ]),
+  },
+};
