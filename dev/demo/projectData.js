@@ -160,3 +160,23 @@ export const TASK_DESCRIPTIONS = {
     'A photo and a signature. Drivers wear gloves, so keep the buttons large.',
   presentation: 'Bring printed samples of the letterhead and prescription pad.',
 };
+
+// An item is [title, done].
+export const TASK_CHECKLISTS = {
+  checkout: [
+    ['Delivery address', true],
+    ['Choice of payment', true],
+    ['Waiting screen for UPI', false],
+    ['Failed payment and retry', false],
+    ['Walk Lakshmi through it', false],
+  ],
+  productPage: [
+    ['Pack sizes', true],
+    ['Harvest date', true],
+  ],
+  launch: [
+    ['Redirect the old product links', false],
+    ['Place a real order', false],
+    ['Switch the domain', false],
+  ],
+};

@@ -1,6 +1,16 @@
 import {addDays} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
-import {PROJECTS, TASK_DESCRIPTIONS} from './projectData.js';
+import {PROJECTS, TASK_CHECKLISTS, TASK_DESCRIPTIONS} from './projectData.js';
+
+async function seedChecklist(author, task, items = []) {
+  for (const [title, done] of items) {
+    await author.callRoute('post /checklist-items', {
+      taskId: task.id,
+      title,
+      done,
+    });
+  }
+}
 
 /** Returns `{projects, tasks}`, each keyed as in projectData.js. */
 export async function seedProjects({team, clients, today}) {
@@ -36,6 +46,7 @@ export async function seedProjects({team, clients, today}) {
         fields,
         toDate(completedDay ?? -1),
       );
+      await seedChecklist(author, tasks[taskKey], TASK_CHECKLISTS[taskKey]);
     }
   }
   return {projects, tasks};

@@ -15,6 +15,7 @@ export function createDataExportStores(getTable) {
       })),
     );
 
+  const addSortOrder = row => ({...row, sortOrder: row.order});
   const addClientName = row => ({
     ...row,
     clientName: findName('clients', row.clientId),
@@ -49,8 +50,9 @@ export function createDataExportStores(getTable) {
     receipts: orgId => listRows('receipts', orgId).map(addClientName),
     payments: orgId => _.filter(listAllocations(orgId), {kind: 'payment'}),
     adjustments: orgId => _.reject(listAllocations(orgId), {kind: 'payment'}),
-    tasks: orgId =>
-      listRows('tasks', orgId).map(task => ({...task, sortOrder: task.order})),
+    tasks: orgId => listRows('tasks', orgId).map(addSortOrder),
+    checklist_items: orgId =>
+      listRows('checklistItems', orgId).map(addSortOrder),
     time_entries: orgId =>
       listRows('timeEntries', orgId).map(entry => ({
         ...entry,

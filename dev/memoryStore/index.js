@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {createAccountStores} from './accounts.js';
 import {createAllocationStores} from './allocations.js';
 import {createBankLineStores} from './bankLines.js';
+import {createChecklistItemStores} from './checklistItems.js';
 import {createClientDuplicateStores} from './clientDuplicates.js';
 import {createClientStores} from './clients.js';
 import {createCommentStores} from './comments.js';
@@ -37,6 +38,7 @@ function createSubjectStores(snapshot) {
     ...createAccountStores(getTable),
     ...createAllocationStores(getTable),
     ...createBankLineStores(getTable),
+    ...createChecklistItemStores(getTable),
     ...createClientDuplicateStores(getTable),
     ...createClientStores(getTable),
     ...createCommentStores(getTable),

@@ -1,10 +1,15 @@
 import {taskListing} from '@kaambahi/domain/listings/tasks';
+import {
+  sortChecklist,
+  toListedItem,
+} from '@kaambahi/domain/projects/checklists';
 import _ from 'lodash';
 import {matchViewer} from './projects.js';
 import {selectPage} from './table.js';
 
 export function createTaskStores(getTable) {
   const tasks = getTable('tasks');
+  const checklistItems = getTable('checklistItems');
   const listTasks = (match, viewerId) =>
     tasks.list(match).flatMap(task =>
       getTable('projects')
@@ -13,6 +18,9 @@ export function createTaskStores(getTable) {
           ...task,
           projectName: project.name,
           projectStatus: project.status,
+          checklist: sortChecklist(checklistItems.list({taskId: task.id})).map(
+            toListedItem,
+          ),
         })),
     );
   const findTask = (orgId, id) => listTasks({orgId, id})[0] ?? null;
@@ -27,7 +35,7 @@ export function createTaskStores(getTable) {
         _.maxBy(listTasks({orgId, projectId, status}), 'order') ?? null,
       hasTimeEntries: (orgId, taskId) =>
         getTable('timeEntries').find({orgId, taskId}) !== null,
-      insert: tasks.insert,
+      insertMany: newTasks => newTasks.forEach(tasks.insert),
       update: task => tasks.update({id: task.id}, task),
       unassignUnfinished: (orgId, projectId, assigneeIds) =>
         tasks.update(
@@ -41,6 +49,7 @@ export function createTaskStores(getTable) {
         tasks.remove({orgId, id});
         // Stands in for ON DELETE CASCADE.
         getTable('comments').remove({orgId, parentId: id});
+        checklistItems.remove({orgId, taskId: id});
       },
     },
   };

@@ -31,6 +31,16 @@ export const PROJECT_REFUSALS = {
     field: 'assigneeId',
     message: 'Choose an active member of this project.',
   },
+  project_template_unknown: {
+    status: 422,
+    field: 'templateProjectId',
+    message: 'Choose one of your projects.',
+  },
+  checklist_full: {
+    status: 409,
+    message:
+      'A checklist holds at most {{maxCount}} items. Put the rest in another task.',
+  },
   task_has_time: {
     status: 409,
     message:

@@ -27,10 +27,13 @@ const budgetHoursField = createDecimalField({
   .transform(decimal => decimal.toFixed())
   .refine(isPositive, 'Enter hours above zero, or leave this empty.');
 
-const memberIdsField = createListField(createIdField('Choose a member.'), {
-  max: MAX_MEMBER_COUNT,
-  maxMessage: `A project can have at most ${MAX_MEMBER_COUNT} members.`,
-}).transform(ids => _.uniq(ids));
+export const memberIdsField = createListField(
+  createIdField('Choose a member.'),
+  {
+    max: MAX_MEMBER_COUNT,
+    maxMessage: `Choose at most ${MAX_MEMBER_COUNT} members.`,
+  },
+).transform(ids => _.uniq(ids));
 
 const rateChangesField = z.record(
   idField,
@@ -65,6 +68,11 @@ export const projectSchema = z
     error: 'The end date cannot be before the start date.',
     ...requireValidFields('startDate', 'endDate'),
   });
+
+/** `templateProjectId` names an earlier project, whose tasks the new one starts with. */
+export const newProjectSchema = projectSchema.safeExtend({
+  templateProjectId: allowBlank(createIdField('Choose a project.')),
+});
 
 /** Unlike `memberIds` and `memberRates`, the added fields keep what others changed meanwhile. */
 export const projectChangesSchema = createChangesSchema(projectSchema)

@@ -1,6 +1,7 @@
 import {accountRoutes} from './accounts.js';
 import {adjustmentRoutes} from './adjustments.js';
 import {bankLineRoutes} from './bankLines.js';
+import {checklistItemRoutes} from './checklistItems.js';
 import {clientRoutes} from './clients.js';
 import {commentRoutes} from './comments.js';
 import {creditNoteRoutes} from './creditNotes.js';
@@ -40,6 +41,7 @@ export const ROUTES = [
   ...accountRoutes,
   ...adjustmentRoutes,
   ...bankLineRoutes,
+  ...checklistItemRoutes,
   ...clientRoutes,
   ...commentRoutes,
   ...creditNoteRoutes,

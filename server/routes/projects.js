@@ -1,8 +1,8 @@
 import {ALL_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {idField} from '@kaambahi/domain/schemas/fields';
 import {
+  newProjectSchema,
   projectChangesSchema,
-  projectSchema,
 } from '@kaambahi/domain/schemas/projects';
 import {
   countProjects,
@@ -31,7 +31,7 @@ export const projectRoutes = [
     method: 'post',
     path: '/projects',
     roles: FINANCE_ROLES,
-    body: projectSchema,
+    body: newProjectSchema,
     run: createProject,
     status: 201,
   },

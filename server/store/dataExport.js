@@ -63,6 +63,8 @@ const QUERIES = {
   projects: 'SELECT * FROM projects WHERE org_id = $1 ORDER BY name, id',
   tasks:
     'SELECT * FROM tasks WHERE org_id = $1 ORDER BY project_id, sort_order, id',
+  checklist_items:
+    'SELECT * FROM checklist_items WHERE org_id = $1 ORDER BY task_id, sort_order, id',
   time_entries: `
     SELECT e.*, m.name AS member_name, p.name AS project_name
     FROM time_entries e JOIN members m ON m.id = e.member_id JOIN projects p ON p.id = e.project_id

@@ -1,5 +1,6 @@
 import {createAllocationStore} from './allocations.js';
 import {createBankLineStore} from './bankLines.js';
+import {createChecklistItemStore} from './checklistItems.js';
 import {createClientDuplicateStore} from './clientDuplicates.js';
 import {createClientStore} from './clients.js';
 import {createCommentStore} from './comments.js';
@@ -45,6 +46,7 @@ const createSubjectStores = db => ({
   connection: db.connection,
   allocations: createAllocationStore(db),
   bankLines: createBankLineStore(db),
+  checklistItems: createChecklistItemStore(db),
   clientDuplicates: createClientDuplicateStore(db),
   clients: createClientStore(db),
   comments: createCommentStore(db),

@@ -1,25 +1,18 @@
 import {OPEN_PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
-import {toContainsPattern} from './database.js';
+import {selectChecklist} from './checklistItems.js';
+import {toContainsPattern, toRow} from './database.js';
 
 const SELECT_TASKS = `SELECT t.id, t.org_id, t.project_id, t.title, t.description, t.assignee_id,
     t.status, t.priority, t.due_date, t.completed_at, t.sort_order AS "order",
-    p.name AS project_name, p.status AS project_status
+    p.name AS project_name, p.status AS project_status, ${selectChecklist('t.id')}
   FROM tasks t JOIN projects p ON p.id = t.project_id`;
 const SELECT_TASK = `${SELECT_TASKS} WHERE t.org_id = $1 AND t.id = $2`;
 
-const toValues = task => [
-  task.orgId,
-  task.id,
-  task.projectId,
-  task.title,
-  task.description,
-  task.assigneeId,
-  task.status,
-  task.priority,
-  task.dueDate,
-  task.completedAt,
-  task.order,
-];
+const CHANGEABLE_COLUMNS =
+  'title, description, assignee_id, status, priority, due_date, completed_at, sort_order';
+const COLUMNS = `org_id, id, project_id, ${CHANGEABLE_COLUMNS}`;
+
+const toTaskRow = task => toRow({...task, sortOrder: task.order});
 
 export const createTaskStore = db => ({
   find: (orgId, id) => db.queryRow(SELECT_TASK, [orgId, id]),
@@ -70,20 +63,19 @@ export const createTaskStore = db => ({
       [orgId, id],
     )) > 0,
 
-  insert: task =>
+  insertMany: tasks =>
     db.execute(
-      `INSERT INTO tasks (org_id, id, project_id, title, description, assignee_id, status,
-         priority, due_date, completed_at, sort_order)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
-      toValues(task),
+      `INSERT INTO tasks (${COLUMNS})
+       SELECT ${COLUMNS} FROM jsonb_populate_recordset(NULL::tasks, $1)`,
+      [JSON.stringify(tasks.map(toTaskRow))],
     ),
 
   update: task =>
     db.execute(
-      `UPDATE tasks SET title = $4, description = $5, assignee_id = $6, status = $7,
-         priority = $8, due_date = $9, completed_at = $10, sort_order = $11
-       WHERE org_id = $1 AND id = $2 AND project_id = $3`,
-      toValues(task),
+      `UPDATE tasks
+       SET (${CHANGEABLE_COLUMNS}) = (SELECT ${CHANGEABLE_COLUMNS} FROM jsonb_populate_record(NULL::tasks, $3))
+       WHERE org_id = $1 AND id = $2`,
+      [task.orgId, task.id, toTaskRow(task)],
     ),
 
   unassignUnfinished: (orgId, projectId, assigneeIds) =>

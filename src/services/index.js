@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {createAdjustmentService} from './adjustmentService';
 import {createAuthService} from './authService';
 import {createBankLineService} from './bankLineService';
+import {createChecklistItemService} from './checklistItemService';
 import {createClientService} from './clientService';
 import {createCommentService} from './commentService';
 import {createCreditNoteService} from './creditNoteService';
@@ -39,6 +40,7 @@ const SERVICE_FACTORIES = {
   adjustments: createAdjustmentService,
   auth: createAuthService,
   bankLines: createBankLineService,
+  checklistItems: createChecklistItemService,
   clients: createClientService,
   comments: createCommentService,
   creditNotes: createCreditNoteService,

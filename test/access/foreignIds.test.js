@@ -38,6 +38,7 @@ async function createReferences(company) {
     assigneeId: memberId,
     clientId: client.id,
     projectId: project.id,
+    templateProjectId: project.id,
     taskId: task.id,
     parentId: task.id,
     weekId: entry.weekId,

@@ -12,3 +12,10 @@ export async function createTask(api, fields = {}) {
     fields.projectId ?? (await createProject(api, {memberIds})).id;
   return api.post('/tasks', {title: 'Draw wireframes', ...fields, projectId});
 }
+
+export const addChecklistItem = (api, task, fields = {}) =>
+  api.post('/checklist-items', {
+    taskId: task.id,
+    title: 'Proofread',
+    ...fields,
+  });

@@ -24,6 +24,7 @@ export const WORK_FIELDS = {
     'projectId',
     'assigneeId',
   ],
+  checklist_items: ['id', 'title', 'done', 'sortOrder', 'taskId'],
   time_entries: [
     'id',
     'date',

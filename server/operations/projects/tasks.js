@@ -33,12 +33,20 @@ async function lockEditableProject({store, orgId, member}, projectId) {
 }
 
 /** Locks the project before the task, in the same order as `updateProject`. */
-async function lockEditableTask(context, id) {
+export async function lockEditableTask(context, id) {
   const {store, orgId} = context;
   const {projectId} = requireRecord(await store.tasks.find(orgId, id));
   const project = await lockEditableProject(context, projectId);
   return {project, task: requireRecord(await store.tasks.lock(orgId, id))};
 }
+
+export const notifyAssignee = (context, task) =>
+  notifyMembers(context, {
+    memberIds: [task.assigneeId],
+    kind: 'task_assigned',
+    recordId: task.id,
+    params: {title: task.title},
+  });
 
 async function handleAssignment(context, project, task) {
   const assignee = await context.store.members.find(
@@ -48,12 +56,7 @@ async function handleAssignment(context, project, task) {
   if (!assignee?.active || !isProjectMember(assignee, project)) {
     throw new Refusal('task_assignee_unavailable');
   }
-  await notifyMembers(context, {
-    memberIds: [assignee.id],
-    kind: 'task_assigned',
-    recordId: task.id,
-    params: {title: task.title},
-  });
+  await notifyAssignee(context, task);
 }
 
 export const listTasks = ({store, orgId, member}, query) =>
@@ -75,9 +78,14 @@ export async function createTask(context, fields) {
   if (task.assigneeId) {
     await handleAssignment(context, project, task);
   }
-  await store.tasks.insert(task);
+  await store.tasks.insertMany([task]);
   announceChange(context, 'tasks', getProjectAudience(project));
-  return {...task, projectName: project.name, projectStatus: project.status};
+  return {
+    ...task,
+    projectName: project.name,
+    projectStatus: project.status,
+    checklist: [],
+  };
 }
 
 export async function updateTask(context, {id, ...changes}) {

@@ -10,6 +10,7 @@ import {handleProjectDepartures} from '../lostAccess.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {getProjectAudience} from './access.js';
 import {getProject} from './reading.js';
+import {copyTasks} from './templates.js';
 
 async function requireActiveClient({store, orgId}, clientId) {
   const client = requireRecord(
@@ -49,8 +50,8 @@ function announceProjectChange(context, project, affectedIds) {
   announceChange(context, 'clients', {memberIds});
 }
 
-/** `fields` is the output of `projectSchema`. The creator joins the project. */
-export async function createProject(context, fields) {
+/** `fields` is the output of `newProjectSchema`. The creator joins the project. */
+export async function createProject(context, {templateProjectId, ...fields}) {
   const memberIds = _.union(fields.memberIds, [context.member.id]);
   const client =
     fields.clientId && (await requireActiveClient(context, fields.clientId));
@@ -63,6 +64,9 @@ export async function createProject(context, fields) {
     statusBeforeArchive: null,
   });
   await context.store.projects.insert(project);
+  if (templateProjectId) {
+    await copyTasks(context, project, templateProjectId);
+  }
   announceProjectChange(
     context,
     project,

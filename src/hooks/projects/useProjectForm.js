@@ -1,5 +1,8 @@
 import {canManageProject} from '@kaambahi/domain/projects/access';
-import {projectSchema} from '@kaambahi/domain/schemas/projects';
+import {
+  newProjectSchema,
+  projectSchema,
+} from '@kaambahi/domain/schemas/projects';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecordForm} from '../forms/useRecordForm';
@@ -26,9 +29,10 @@ export function useProjectForm({project, onSaved}) {
 
   return useRecordForm({
     record: project,
-    schema: projectSchema,
+    schema: project ? projectSchema : newProjectSchema,
     defaultValues: {
       name: '',
+      templateProjectId: null,
       clientId: null,
       status: 'active',
       memberIds: [member.id],

@@ -26,6 +26,12 @@ const SUMMARISERS = {
     typedText: fields?.description,
   }),
 
+  checklistItems: ({record, fields}, t) => ({
+    title: record.title,
+    detail:
+      _.has(fields, 'done') &&
+      t(fields.done ? 'unsent.ticked' : 'unsent.unticked'),
+  }),
   comments: ({record}) => ({
     detail: _.map(record.attachments, 'name').join(', '),
     typedText: record.body,

@@ -9,7 +9,7 @@ import {useRecordList} from '../data/useRecordList';
 import {useCachedProject} from '../projects/useProjects';
 import {useCurrentMember} from '../useSession';
 
-/** Returns every task that matches `filter`, which must name a project or an assignee. */
+/** Returns every task that matches `filter`, which must name a project or ask for open tasks. */
 const useTaskList = filter =>
   useRecordList(
     tasks,
@@ -23,6 +23,8 @@ export function useProjectTaskList(projectId) {
   const openFilter = project && isProjectOpen(project) && {projectOpen: true};
   return useTaskList({projectId, ...openFilter});
 }
+
+export const useOpenTaskList = () => useTaskList({open: true});
 
 export function useTask(id) {
   const {record, request} = useRecord(tasks, id);

@@ -9,7 +9,7 @@ import {
 } from './persistence';
 import {findResource} from './replay';
 import {requeueAsCreate} from './savingAsNew';
-import {replaceOperation, requeueOperation} from './transitions';
+import {discardOperation, requeueOperation} from './transitions';
 
 function reviseOperation(operation, changes, state) {
   const revised = mergeChanges(operation, changes);
@@ -50,7 +50,6 @@ export const queueActions = {
       ),
     ),
 
-  /** Its dependents stay, so that discarding a task does not discard the time logged on it. */
   discardOperation: key =>
-    commitQueueChange(operations => replaceOperation(operations, key, [])),
+    commitQueueChange(operations => discardOperation(operations, key)),
 };

@@ -120,20 +120,23 @@ function createQueuedWrites(resource) {
 }
 
 /**
- * Builds a resource whose writes go through the offline queue, and resolve once on disk.
+ * Sends the writes of `serverResource` through the offline queue. They resolve once on disk.
  * `buildUnsentRecord(fields, state)` predicts the record that a create's body will make.
  * `isShownWhenRefused(record)` keeps a refused new record among the records, as a running timer needs.
  */
-export function createQueuedResource({
-  buildUnsentRecord,
-  isShownWhenRefused = () => false,
-  ...options
-}) {
-  const serverResource = createResource(options);
+export function addQueue(
+  serverResource,
+  {buildUnsentRecord, isShownWhenRefused = () => false},
+) {
   const resource = {
     ...serverResource,
     ...createOverlaidReads(serverResource, isShownWhenRefused),
+    selectServerEntities: serverResource.selectEntities,
     buildUnsentRecord,
   };
   return {...resource, ...createQueuedWrites(resource)};
 }
+
+/** Takes the options of both `createResource` and `addQueue`. */
+export const createQueuedResource = options =>
+  addQueue(createResource(options), options);

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {RESOURCES} from '../resources';
+import {checklistItems} from '../slices/checklistItems';
 import {resourcesChanged, writeConfirmed} from '../slices/syncSlice';
 import {completeOperation} from './completion';
 import {
@@ -16,7 +17,7 @@ const MAX_SERVER_ERROR_COUNT = 5;
 const RETRYABLE_STATUSES = [401, 408, 429, 502, 503, 504];
 
 export const findResource = operation =>
-  _.find(RESOURCES, {name: operation.resource});
+  _.find([...RESOURCES, checklistItems], {name: operation.resource});
 
 function callService(services, operation) {
   const {key, resource, method, recordId, fields} = operation;

@@ -1,3 +1,4 @@
+import {ITEM_FIELDS} from '@kaambahi/domain/projects/checklists';
 import {ENTRY_FIELDS} from '@kaambahi/domain/time/entries';
 import _ from 'lodash';
 import {describeCreate, mergeChanges} from './operations';
@@ -16,21 +17,21 @@ const COPIED_FIELDS = {
     'completedAt',
     'order',
   ],
+  checklistItems: ITEM_FIELDS,
   comments: ['parentType', 'parentId', 'body'],
   timeEntries: ENTRY_FIELDS,
 };
 
 /** True for a refused update whose record is deleted, out of reach or in an archived project. */
 export function selectCanSaveAsNew(state, operation) {
-  const {method, recordId, problem} = operation;
+  const {resource, method, recordId, problem} = operation;
   // A 404 may instead concern the project that the record was moved to.
   const isMissing =
     problem.status === 404 &&
     !findResource(operation).selectEntities(state)[recordId];
-  return (
-    method === 'update' &&
-    (isMissing || problem.code === 'project_tasks_locked')
-  );
+  const isArchivedTask =
+    resource === 'tasks' && problem.code === 'project_tasks_locked';
+  return method === 'update' && (isMissing || isArchivedTask);
 }
 
 function replaceReferences(operation, oldId, newId) {

@@ -135,7 +135,7 @@ export function refuseOperation(operations, key, problem) {
 /** Time on a task follows that task to another project. */
 function followProject(dependent, {record: {projectId, projectName}}) {
   const {fields} = dependent;
-  return fields?.taskId && fields.projectId !== projectId
+  return fields?.taskId && fields.projectId && fields.projectId !== projectId
     ? mergeChanges(dependent, {projectId}, {projectName})
     : dependent;
 }
@@ -155,4 +155,16 @@ export function requeueOperation(operations, key, revise = _.identity) {
       ...dependents.map(dependent => followProject(dependent, revised)),
     ].map(({problem, serverErrorCount, ...operation}) => operation),
   ];
+}
+
+/** Removes the operation at `key`. A new task takes its checklist along, but not its comments or time. */
+export function discardOperation(operations, key) {
+  const discarded = _.find(operations, {key});
+  if (!discarded) {
+    return operations;
+  }
+  const checklistOperations = _.filter(findDependents(operations, discarded), {
+    resource: 'checklistItems',
+  });
+  return _.difference(operations, [discarded], checklistOperations);
 }

@@ -9,6 +9,7 @@ import {useTaskDeletion} from '~hooks/tasks/useTaskDeletion';
 import {useTask} from '~hooks/tasks/useTasks';
 import {CommentThread} from '~screens/comments/components/CommentThread';
 import {TaskTimeSection} from '~screens/timesheet/components/TaskTimeSection';
+import {ChecklistSection} from './components/checklist/ChecklistSection';
 import {TaskSummary} from './components/TaskSummary';
 
 export const TaskScreen = ({navigation, route}) => {
@@ -45,6 +46,7 @@ export const TaskScreen = ({navigation, route}) => {
         header={
           <>
             <TaskSummary task={task} isEditable={canEditTasks} />
+            <ChecklistSection taskId={id} isEditable={canEditTasks} />
             <TaskTimeSection task={task} />
           </>
         }

@@ -1,6 +1,10 @@
 import {TODAY} from '../../support/server.js';
 import {logApprovedTime} from '../../support/timeBilling.js';
-import {createProject, createTask} from '../../support/work.js';
+import {
+  addChecklistItem,
+  createProject,
+  createTask,
+} from '../../support/work.js';
 import {
   ADMIN_RECORD,
   FINANCE,
@@ -19,6 +23,18 @@ const withNewTask =
     params: {id: (await createTask(admin, {projectId: project.id})).id},
     body,
   });
+
+const withNewItem =
+  body =>
+  async ({admin, project}) => {
+    const task = await createTask(admin, {projectId: project.id});
+    return {params: {id: (await addChecklistItem(admin, task)).id}, body};
+  };
+
+async function createItemSample({admin, project}) {
+  const task = await createTask(admin, {projectId: project.id});
+  return {body: {taskId: task.id, title: 'Proofread'}};
+}
 
 async function createProjectChangeSample({projectManager, projectMember}) {
   const {id} = await createProject(projectManager, {
@@ -57,4 +73,9 @@ export const PROJECT_POLICY = {
   'GET /tasks/:id': [PROJECT_RECORD, withRecord('task')],
   'PATCH /tasks/:id': [PROJECT_TEAM, withNewTask({status: 'done'})],
   'DELETE /tasks/:id': [PROJECT_MANAGERS, withNewTask()],
+
+  'POST /checklist-items': [PROJECT_TEAM, createItemSample],
+  'GET /checklist-items/:id': [PROJECT_RECORD, withNewItem()],
+  'PATCH /checklist-items/:id': [PROJECT_TEAM, withNewItem({done: true})],
+  'DELETE /checklist-items/:id': [PROJECT_TEAM, withNewItem()],
 };

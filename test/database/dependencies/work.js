@@ -78,6 +78,7 @@ export const WORK_ACTIONS = {
         ({member, project}, {id}) => logTime(member, project, {taskId: id}),
       ),
       ...explainReferences('The confirmation says that it is deleted too.', [
+        'checklist_items.task_id',
         'comments.task_id',
       ]),
     },
@@ -88,6 +89,7 @@ export const WORK_ACTIONS = {
       'billed_time.entry_id',
     ]),
   },
+  'DELETE /checklist-items/:id': {table: 'checklist_items'},
   'DELETE /comments/:id': {table: 'comments'},
   'DELETE /deletion-requests/:id': {table: 'deletion_requests'},
   'DELETE /auth/devices': {table: 'sessions'},

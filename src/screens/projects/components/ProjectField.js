@@ -6,7 +6,7 @@ import {useProject, useProjectList} from '~hooks/projects/useProjects';
 import {useFormField} from '~hooks/forms/useFormField';
 import {useCurrentMember} from '~hooks/useSession';
 
-const toProjectOption = project => ({
+export const toProjectOption = project => ({
   value: project.id,
   label: project.name,
   description: project.clientName,

@@ -16,6 +16,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers} from '~hooks/members/useMembers';
 import {useProjectForm} from '~hooks/projects/useProjectForm';
 import {ClientField} from '~screens/clients/components/ClientField';
+import {TemplateField} from './TemplateField';
 
 export const ProjectForm = ({title, project}) => {
   const {t} = useTranslation();
@@ -44,6 +45,7 @@ export const ProjectForm = ({title, project}) => {
           label={t('projects.fields.client')}
           selectedLabel={project?.clientName}
         />
+        {!project && <TemplateField />}
         <MultiSelectField
           name="memberIds"
           label={t('projects.fields.members')}

@@ -3,6 +3,7 @@ import _ from 'lodash';
 import {memo} from 'react';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useChecklistProgress} from '~hooks/tasks/useChecklist';
 import {useDueLabel} from '~hooks/tasks/useDueLabel';
 import {StartTimerButton} from '~screens/timesheet/components/StartTimerButton';
 
@@ -10,8 +11,10 @@ export const TaskRow = memo(({task}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const due = useDueLabel(task);
+  const progress = useChecklistProgress(task.id);
   const details = [
     task.priority === 'high' && t('tasks.priorityLabels.high'),
+    progress.itemCount > 0 && t('tasks.checklist.progress', progress),
     task.projectName,
   ];
 

@@ -1,11 +1,13 @@
 import {useTranslation} from '~context/TranslationContext';
 import {useCanSaveAsNew, useQueueActions} from '~hooks/queue/useQueue';
 import {CommentSheet} from '~screens/comments/components/CommentSheet';
+import {ChecklistItemSheet} from '~screens/tasks/components/checklist/ChecklistItemSheet';
 import {RefusedTaskSheet} from '~screens/tasks/components/RefusedTaskSheet';
 import {RefusedEntrySheet} from '~screens/timesheet/components/RefusedEntrySheet';
 
 const EDITORS = {
   tasks: {Sheet: RefusedTaskSheet, titleKey: 'tasks.edit'},
+  checklistItems: {Sheet: ChecklistItemSheet, titleKey: 'tasks.checklist.edit'},
   comments: {Sheet: CommentSheet, titleKey: 'unsent.editComment'},
   timeEntries: {Sheet: RefusedEntrySheet, titleKey: 'time.sheet.saved.title'},
 };

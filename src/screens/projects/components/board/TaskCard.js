@@ -1,8 +1,10 @@
 import _ from 'lodash';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   Avatar,
+  Icon,
   StatusPill,
   Touchable,
   UnsentMarker,
@@ -10,17 +12,36 @@ import {
 import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
+import {useChecklistProgress} from '~hooks/tasks/useChecklist';
 import {useDueLabel} from '~hooks/tasks/useDueLabel';
 import {isTextLarge, radii, sizes, spacing} from '~theme';
 import {TITLE_LINE_COUNT} from './boardLayout';
 
 const PRIORITY_TONES = {high: 'danger', low: 'neutral'};
 
+const ChecklistBadge = ({progress}) => {
+  const {t} = useTranslation();
+  const tone =
+    progress.doneCount === progress.itemCount ? 'success' : 'neutral';
+
+  return (
+    <View style={styles.badge}>
+      <Icon icon={SquareCheck} size={sizes.iconSmall} tone={tone} />
+      <AppText variant="captionMedium" tone={tone}>
+        {t('tasks.checklist.fraction', progress)}
+      </AppText>
+    </View>
+  );
+};
+
 export const TaskCard = ({task, grip, isLifted, onPress}) => {
   const {t} = useTranslation();
   const {colors, shadows, colorStyles} = useTheme();
   const getMemberName = useMemberName();
   const due = useDueLabel(task);
+  const progress = useChecklistProgress(task.id);
+  const hasChecklist = progress.itemCount > 0;
+  const hasRoomForAvatar = !isTextLarge() && !(hasChecklist && task.isUnsent);
   const assigneeName = task.assigneeId
     ? getMemberName(task.assigneeId)
     : t('tasks.unassigned');
@@ -29,6 +50,7 @@ export const TaskCard = ({task, grip, isLifted, onPress}) => {
     task.title,
     assigneeName,
     due.label,
+    hasChecklist && t('tasks.checklist.progress', progress),
     priorityTone && t(`tasks.priorityLabels.${task.priority}`),
     task.isUnsent && t('common.unsent'),
   ]).join(', ');
@@ -48,7 +70,7 @@ export const TaskCard = ({task, grip, isLifted, onPress}) => {
           {task.title}
         </AppText>
         <View style={styles.details}>
-          {task.assigneeId && !isTextLarge() && (
+          {task.assigneeId && hasRoomForAvatar && (
             <Avatar name={assigneeName} size="small" />
           )}
           <AppText
@@ -59,6 +81,7 @@ export const TaskCard = ({task, grip, isLifted, onPress}) => {
             style={styles.caption}>
             {due.label ?? assigneeName}
           </AppText>
+          {hasChecklist && <ChecklistBadge progress={progress} />}
           {priorityTone && (
             <StatusPill
               label={t(`tasks.priorities.${task.priority}`)}
@@ -90,4 +113,5 @@ const styles = StyleSheet.create({
   besideGrip: {paddingRight: 0},
   details: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   caption: {flexShrink: 1},
+  badge: {flexDirection: 'row', alignItems: 'center', gap: spacing.xxs},
 });

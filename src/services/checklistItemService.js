@@ -1,0 +1,4 @@
+import {createResourceService} from './resourceService';
+
+export const createChecklistItemService = http =>
+  createResourceService(http, '/checklist-items');
