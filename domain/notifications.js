@@ -6,6 +6,7 @@ const WORK_KINDS = [
   'week_approved',
   'week_rejected',
   'week_reopened',
+  'week_reminder',
 ];
 const FINANCE_KINDS = [
   'week_submitted',

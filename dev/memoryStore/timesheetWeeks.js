@@ -54,6 +54,13 @@ export function createTimesheetWeekStores(getTable) {
         recordId: id,
         action: 'member_invited',
       })?.createdAt,
+      remindedAt:
+        _.last(
+          getTable('history').list({
+            recordId: week.id,
+            action: 'week_reminded',
+          }),
+        )?.createdAt ?? null,
       firstWeekStart: _.min(_.map(weeks.list({memberId: id}), 'startDate')),
     };
   }

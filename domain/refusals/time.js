@@ -5,6 +5,14 @@ export const TIME_REFUSALS = {
     message:
       'A day holds at most 24 hours, and {{date}} already has {{logged}}.',
   },
+  cell_has_entries: {
+    status: 409,
+    message: 'Other time was logged here meanwhile. Tap the cell to see it.',
+  },
+  cell_has_note: {
+    status: 409,
+    message: 'This entry has a note. To delete both, open Details.',
+  },
   time_project_archived: {
     status: 409,
     field: 'projectId',
@@ -57,6 +65,10 @@ export const TIME_REFUSALS = {
   week_not_submitted: {
     status: 409,
     message: 'This week is not waiting for approval.',
+  },
+  week_not_awaited: {
+    status: 409,
+    message: 'This week is already submitted, or is not yours to approve.',
   },
   week_already_signed_off: {
     status: 409,

@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {getIndiaDate} from '../calendar.js';
 import {Refusal} from '../refusals/index.js';
 import {isAdmin} from '../roles.js';
 import {assertWeekStarted, assertWeekUnlocked} from './entries.js';
@@ -99,3 +100,7 @@ export function applyReopening(week, admin, reason) {
   }
   return {...clearSignOffs(week, admin, reason), status: 'open'};
 }
+
+/** `week` is listed as unsubmitted. Its owner gets one reminder a day, from anyone else. */
+export const canRemind = (approver, {memberId, remindedAt}, today) =>
+  memberId !== approver.id && (!remindedAt || getIndiaDate(remindedAt) < today);

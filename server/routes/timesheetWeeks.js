@@ -1,5 +1,6 @@
 import {ADMIN_ROLES, ALL_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {dateField, idField} from '@kaambahi/domain/schemas/fields';
+import {memberIdsField} from '@kaambahi/domain/schemas/projects';
 import {
   weekIdField,
   weekReasonSchema,
@@ -12,6 +13,7 @@ import {
   reopenWeek,
   submitWeek,
 } from '../operations/time/approvals.js';
+import {remindUnsubmitted} from '../operations/time/reminders.js';
 import {
   getWeek,
   listUnsubmittedWeeks,
@@ -43,6 +45,13 @@ export const timesheetWeekRoutes = [
     roles: FINANCE_ROLES,
     query: z.object({date: dateField.optional()}),
     run: listUnsubmittedWeeks,
+  },
+  {
+    method: 'post',
+    path: '/timesheet-weeks/reminders',
+    roles: FINANCE_ROLES,
+    body: z.object({date: dateField, memberIds: memberIdsField.optional()}),
+    run: remindUnsubmitted,
   },
   {
     method: 'get',

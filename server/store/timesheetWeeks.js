@@ -83,6 +83,8 @@ export const createTimesheetWeekStore = db => ({
          (SELECT coalesce(sum(minutes), 0) FROM time_entries WHERE week_id = w.id) AS minutes,
          (SELECT min(created_at) FROM history
           WHERE record_id = m.id::text AND action = 'member_invited') AS invited_at,
+         (SELECT max(created_at) FROM history
+          WHERE record_id = m.id || to_char($2::date, '_IYYY-"W"IW') AND action = 'week_reminded') AS reminded_at,
          (SELECT min(start_date) FROM timesheet_weeks WHERE member_id = m.id) AS first_week_start
        FROM members m
        LEFT JOIN timesheet_weeks w ON w.member_id = m.id AND w.start_date = $2

@@ -16,6 +16,7 @@ import {
   waitForUndeliveredMail,
 } from '../support/messages.js';
 import {createOverdueInvoice, sendReminder} from '../support/reminders.js';
+import {TODAY} from '../support/server.js';
 import {describeApi} from '../support/suites.js';
 
 const PROJECT_DIRECTORY = new URL('../../', import.meta.url);
@@ -47,6 +48,11 @@ const REQUESTS = {
       role: 'member',
     }),
   test: ({admin}) => admin.post('/mails/test'),
+  week_reminder: ({admin, leaver}) =>
+    admin.post('/timesheet-weeks/reminders', {
+      date: TODAY,
+      memberIds: [leaver.member.id],
+    }),
   deletion_receipt: ({admin, leaver}) => requestDeletion(admin, leaver),
   deletion_alert: ({admin, leaver}) => requestDeletion(admin, leaver),
   withdrawal_receipt: withdrawDeletion,

@@ -99,3 +99,15 @@ test('shows why a resubmitted week was sent back', async ({app}) => {
 
   await app.expectText('Monday is missing');
 });
+
+test('reminds everyone who has not submitted in one tap', async ({app}) => {
+  await logTime(member, project, {date: '2026-12-30'});
+  await logTime(manager, project, {date: '2026-12-30'});
+  await app.openMenuEntry('Approvals');
+  await app.tapFilter('Not submitted');
+
+  await app.tapButton('Remind everyone');
+
+  await app.expectText('Reminded today');
+  await expect(app.getButton('Remind Test member')).toBeDisabled();
+});

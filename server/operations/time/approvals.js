@@ -18,6 +18,7 @@ const WEEK_KINDS = [
   'week_approved',
   'week_rejected',
   'week_reopened',
+  'week_reminder',
 ];
 
 async function lockWeek(context, id) {

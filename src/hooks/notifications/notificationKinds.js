@@ -54,6 +54,11 @@ export const NOTIFICATION_KINDS = {
     tone: 'warning',
     getRoute: getTimesheetRoute,
   },
+  week_reminder: {
+    icon: CalendarClock,
+    tone: 'warning',
+    getRoute: getTimesheetRoute,
+  },
   payment_reported: {
     icon: Wallet,
     tone: 'success',

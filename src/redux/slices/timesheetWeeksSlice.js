@@ -1,6 +1,7 @@
 import {timesheetWeekListing} from '@kaambahi/domain/listings/timesheetWeeks';
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {createQuery} from '../cache/queries';
+import {sendWrite} from '../cache/requests';
 import {createResource} from '../cache/resource';
 import {getFirstOfflineDate} from './timeEntriesSlice';
 
@@ -22,7 +23,18 @@ export const unsubmittedWeeks = createQuery({
   request: (services, date) => services.timesheetWeeks.listUnsubmitted(date),
 });
 
+/** Takes `{date, memberIds?}`, and resolves with the ids of those reminded. */
+const sendReminders = fields => async dispatch => {
+  const {memberIds} = await dispatch(
+    sendWrite(['timesheetWeeks'], services =>
+      services.timesheetWeeks.remind(fields),
+    ),
+  );
+  return memberIds;
+};
+
 export const approvalActions = {
+  sendReminders,
   approveWeek: id => timesheetWeeks.saveRecord(service => service.approve(id)),
   rejectWeek: (id, reason) =>
     timesheetWeeks.saveRecord(service => service.reject(id, reason)),

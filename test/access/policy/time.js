@@ -41,6 +41,12 @@ const createStopSample = async ({projectMember, project}) => ({
   params: {id: (await startTimer(projectMember, project, START_TIME)).id},
 });
 
+async function createReminderSample({projectMember, project, takeUnusedDate}) {
+  const date = takeUnusedDate();
+  await logTime(projectMember, project, {date});
+  return {body: {date}};
+}
+
 export const TIME_POLICY = {
   'GET /time-entries': [STAFF, withNoInput],
   'GET /time-entries/summary': [
@@ -55,6 +61,7 @@ export const TIME_POLICY = {
 
   'GET /timesheet-weeks': [STAFF, withNoInput],
   'GET /timesheet-weeks/unsubmitted': [FINANCE, withNoInput],
+  'POST /timesheet-weeks/reminders': [FINANCE, createReminderSample],
   'GET /timesheet-weeks/:id': [
     TIME_RECORD,
     ({entry}) => ({params: {id: entry.weekId}}),

@@ -4,12 +4,15 @@ import {documentKind, messageKind, receiptKind} from './clients.js';
 import {DELETION_KINDS} from './deletion.js';
 import {invitationKind, paymentDetailsKind, testKind} from './organisation.js';
 import {reminderKind} from './reminders.js';
+import {weekReminderKind} from './time.js';
 
 const DEFAULTS = {
   // A kind that is queued by the hundred uses `bulk_mail`, so that no other mail waits behind it.
   queueName: 'mail',
   // Mail to a client is open to managers, and a retry may change its address.
   isToClient: false,
+  // Otherwise only admins see a mail to a member.
+  isOpenToManagers: false,
   // Whether a temporary failure is attempted again without a member's retry.
   isRetried: true,
   // Whether an attempt with no outcome fails the mail, instead of being repeated.
@@ -35,6 +38,7 @@ export const MAIL_KINDS = _.mapValues(
     invitation: invitationKind,
     payment_details_alert: paymentDetailsKind,
     test: testKind,
+    week_reminder: weekReminderKind,
     ...DELETION_KINDS,
   },
   kind => ({...DEFAULTS, ...kind}),
