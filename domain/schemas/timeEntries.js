@@ -26,6 +26,19 @@ export const createDurationField = (maxMinutes, maxMessage) =>
         .max(maxMinutes, maxMessage),
     );
 
+/** Parses the text of a timesheet cell into minutes. Zero clears the cell. */
+export const cellDurationField = z
+  .string()
+  .transform(parseDuration)
+  .pipe(
+    z
+      .number('Enter hours like 8, 1.5 or 1:30.')
+      .max(
+        MINUTES_PER_DAY,
+        'A day holds at most 24 hours. For 45 minutes, type 0:45.',
+      ),
+  );
+
 export const activitySchema = z.object({
   projectId: createIdField('Choose a project.'),
   taskId: allowBlank(idField),

@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {getActivityKey, sumMinutes} from './entries.js';
+import {getActivityKey, isTimerRunning, sumMinutes} from './entries.js';
 import {listWeekDates} from './weeks.js';
 
 const ROW_FIELDS = [
@@ -9,6 +9,8 @@ const ROW_FIELDS = [
   'taskTitle',
   'billable',
 ];
+
+const WEEKDAY_COUNT = 5;
 
 const groupByDates = (entries, dates) =>
   dates.map(date => {
@@ -20,7 +22,10 @@ const groupByDates = (entries, dates) =>
 export const groupByDay = (entries, date) =>
   groupByDates(entries, listWeekDates(date));
 
-/** Returns a row for each project and task in `entries`, with its days in the week of `date`. */
+/**
+ * Returns a row for each project and task in `entries`, with its days in the week
+ * of `date`. An entry of another week, or without a date, gives an empty row.
+ */
 export function buildGridRows(entries, date) {
   const dates = listWeekDates(date);
   const rows = _.map(_.groupBy(entries, getActivityKey), (rowEntries, key) => {
@@ -37,3 +42,27 @@ export function buildGridRows(entries, date) {
     row => _.toLower(row.activity.taskTitle),
   ]);
 }
+
+/** Returns the days of `rows` in reading order, each with its `rowKey`, `activity` and `isWeekday`. */
+export const listCells = rows =>
+  rows.flatMap(({key, activity, days}) =>
+    days.map((day, index) => ({
+      ...day,
+      rowKey: key,
+      activity,
+      isWeekday: index < WEEKDAY_COUNT,
+    })),
+  );
+
+/** True when one duration can stand for the cell: it has at most one entry, finished, unbilled and not refused. */
+export const isTypeable = ({entries, refusedEntry}) =>
+  !refusedEntry &&
+  entries.length <= 1 &&
+  !entries.some(entry => isTimerRunning(entry) || entry.billed);
+
+/** Returns the first of `cells` to type in. It skips a weekend that has no time. */
+export const findFirstStop = cells =>
+  cells.find(cell => isTypeable(cell) && (cell.isWeekday || cell.minutes > 0));
+
+export const isEmptyWeekday = cell =>
+  cell.isWeekday && cell.minutes === 0 && isTypeable(cell);

@@ -65,7 +65,7 @@ export {RefreshNotice, RequestState} from './frame/RequestState';
 export {ScrollArea} from './frame/ScrollArea';
 export {Wordmark} from './frame/Wordmark';
 
-export {FilterChips} from './lists/FilterChips';
+export {ActionChips, FilterChips} from './lists/FilterChips';
 export {ListPage} from './lists/ListPage';
 export {ListRow} from './lists/ListRow';
 export {RecordList} from './lists/RecordList';

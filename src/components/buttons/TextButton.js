@@ -6,14 +6,27 @@ import {Icon} from '../content/Icon';
 import {Touchable} from './Touchable';
 
 /** A link-sized button with a full touch target, for headings and notices. */
-export const TextButton = ({label, icon, tone, onPress, style, ...props}) => {
+export const TextButton = ({
+  label,
+  icon,
+  tone,
+  isDisabled,
+  onPress,
+  style,
+  ...props
+}) => {
   const {handlePress, isPending} = useAsyncPress(onPress);
 
   return (
     <Touchable
       aria-busy={isPending}
+      disabled={isDisabled}
       onPress={handlePress}
-      style={[styles.button, isPending && styles.pending, style]}
+      style={[
+        styles.button,
+        (isDisabled || isPending) && styles.disabled,
+        style,
+      ]}
       {...props}>
       {icon && (
         <Icon icon={icon} size={sizes.iconSmall} color="primary" tone={tone} />
@@ -34,5 +47,5 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },
-  pending: {opacity: opacities.disabled},
+  disabled: {opacity: opacities.disabled},
 });

@@ -3,20 +3,18 @@ import {useTheme} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../content/AppText';
+import {Icon} from '../content/Icon';
 
-const Chip = ({option: {label, count}, isSelected, onPress}) => {
+const Chip = ({option: {label, count, icon}, isSelected, ...buttonProps}) => {
   const {colors} = useTheme();
   const chipColors = isSelected
     ? {backgroundColor: colors.primary, borderColor: colors.primary}
     : {backgroundColor: colors.card, borderColor: colors.hairline};
 
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={styles.target}>
+    <Touchable {...buttonProps} style={styles.target}>
       <View style={[styles.chip, chipColors]}>
+        {icon && <Icon icon={icon} color="primary" size={sizes.iconSmall} />}
         <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
           {label}
         </AppText>
@@ -32,23 +30,44 @@ const Chip = ({option: {label, count}, isSelected, onPress}) => {
   );
 };
 
-export const FilterChips = ({options, value, onChange}) => (
+const ChipRow = props => (
   <ScrollView
     horizontal
-    role="radiogroup"
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
     style={styles.scroller}
-    contentContainerStyle={styles.chips}>
+    contentContainerStyle={styles.chips}
+    {...props}
+  />
+);
+
+export const FilterChips = ({options, value, onChange}) => (
+  <ChipRow role="radiogroup">
     {options.map((option, index) => (
       <Chip
         key={index}
+        role="radio"
+        aria-checked={option.value === value}
         option={option}
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}
       />
     ))}
-  </ScrollView>
+  </ChipRow>
+);
+
+/** Each of `actions` is `{label, icon, accessibilityLabel, onPress}`. */
+export const ActionChips = ({actions}) => (
+  <ChipRow>
+    {actions.map((action, index) => (
+      <Chip
+        key={index}
+        aria-label={action.accessibilityLabel}
+        option={action}
+        onPress={action.onPress}
+      />
+    ))}
+  </ChipRow>
 );
 
 const styles = StyleSheet.create({

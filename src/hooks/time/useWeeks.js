@@ -1,6 +1,4 @@
-import {isProjectOpen} from '@kaambahi/domain/projects/status';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
-import {buildGridRows} from '@kaambahi/domain/time/grid';
 import {
   addWeeks,
   buildOpenWeek,
@@ -10,8 +8,6 @@ import {
 } from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
-import {projects} from '~redux/slices/projectsSlice';
 import {getFirstOfflineDate} from '~redux/slices/timeEntriesSlice';
 import {
   timesheetWeeks,
@@ -97,23 +93,6 @@ export function useWeeksToSubmit(previousWeek) {
     week => week.startDate <= previousWeek.startDate,
   );
   return [...returnedWeeks, ..._.take(pastWeeks, MAX_PAST_WEEK_COUNT)];
-}
-
-/** Returns an empty row for each open project and task that only `previousWeek` has. */
-export function useCarriedOverRows(week, previousWeek) {
-  const projectsById = useSelector(projects.selectEntities);
-  return useMemo(
-    () =>
-      _.differenceBy(
-        buildGridRows(previousWeek.entries, week.startDate),
-        buildGridRows(week.entries, week.startDate),
-        'key',
-      ).filter(
-        ({activity: {projectId}}) =>
-          projectsById[projectId] && isProjectOpen(projectsById[projectId]),
-      ),
-    [week, previousWeek, projectsById],
-  );
 }
 
 /** Returns the `week` of a saved entry. It `isLoading` only if it is too old to be kept on the device. */

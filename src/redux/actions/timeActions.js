@@ -1,5 +1,6 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {Refusal} from '@kaambahi/domain/refusals/index';
+import {pickChanges} from '@kaambahi/domain/schemas/parsing';
 import {assertSubmittable} from '@kaambahi/domain/time/approval';
 import {
   assertAcceptsTime,
@@ -11,6 +12,7 @@ import {
   isTimerRunning,
   sumMinutes,
 } from '@kaambahi/domain/time/entries';
+import {isTypeable} from '@kaambahi/domain/time/grid';
 import {getTimerFields, splitTimer} from '@kaambahi/domain/time/timer';
 import {
   buildOpenWeek,
@@ -98,6 +100,33 @@ const deleteEntry = entry => async (dispatch, getState) => {
   await dispatch(timeEntries.queueRemove(entry.id, entry));
 };
 
+/** Gives the timesheet cell of `activity` and `date` a total of `minutes`. Resolves with its entry, if it has one. */
+const saveCell =
+  ({activity, date}, minutes) =>
+  async (dispatch, getState) => {
+    const {projectId, taskId, billable} = activity;
+    const entries = _.filter(selectOwnEntries(getState()), {
+      projectId,
+      taskId,
+      date,
+    });
+    const [entry] = entries;
+    if (!isTypeable({entries})) {
+      throw new Refusal('cell_has_entries');
+    }
+    if (minutes > 0) {
+      return dispatch(
+        entry
+          ? updateEntry(entry, pickChanges(entry, {minutes}))
+          : createEntry({projectId, taskId, billable, date, minutes}),
+      );
+    }
+    if (entry?.note) {
+      throw new Refusal('cell_has_note');
+    }
+    return entry && dispatch(deleteEntry(entry));
+  };
+
 /**
  * Never refused here, because the server returns the minutes that do not fit.
  * Resolves with the `acceptedMinutes` and `refusedMinutes` that the cache predicts.
@@ -148,6 +177,7 @@ export const timeActions = {
   createEntry,
   updateEntry,
   deleteEntry,
+  saveCell,
   stopTimer,
   checkSubmission,
   submitWeek,

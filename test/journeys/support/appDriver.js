@@ -75,6 +75,21 @@ export function createAppDriver(page, server) {
     readLastShared: async () =>
       (await page.waitForFunction(() => window.lastShared)).jsonValue(),
 
+    /** Returns how many taps `runSteps` makes. A key press counts too, unless it is part of a number. */
+    async countTaps(runSteps) {
+      const counter = await page.evaluateHandle(() => {
+        const state = {tapCount: 0};
+        const countEvent = ({key}) => {
+          state.tapCount += /^[\d.]$/.test(key) ? 0 : 1;
+        };
+        window.addEventListener('pointerdown', countEvent, {capture: true});
+        window.addEventListener('keydown', countEvent, {capture: true});
+        return state;
+      });
+      await runSteps();
+      return (await counter.jsonValue()).tapCount;
+    },
+
     async findAxeViolations() {
       const {violations} = await new AxeBuilder({page})
         .exclude('iframe')

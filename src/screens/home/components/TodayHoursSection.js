@@ -7,12 +7,14 @@ import Send from 'lucide-react-native/icons/send';
 import {memo} from 'react';
 import {IconButton, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useRecentActivities} from '~hooks/time/useRecentActivities';
 import {useSubmitWeek} from '~hooks/time/useSubmitWeek';
 import {useTimer} from '~hooks/time/useTimer';
 import {useOwnWeek, useWeeksToSubmit} from '~hooks/time/useWeeks';
 import {useToday} from '~hooks/useToday';
 import {CardActions} from '~screens/timesheet/components/CardActions';
 import {EntryRow} from '~screens/timesheet/components/EntryRow';
+import {RepeatChips} from '~screens/timesheet/components/RepeatChips';
 import {TodaySummary} from '~screens/timesheet/components/TodaySummary';
 import {WeekReminder} from '~screens/timesheet/components/WeekReminder';
 import {useEntrySheet} from '~screens/timesheet/useEntrySheet';
@@ -48,6 +50,7 @@ const HoursCard = memo(({onOpenEntry}) => {
   const {week, previousWeek} = useOwnWeek(today);
   const weeksToSubmit = useWeeksToSubmit(previousWeek);
   const submitWeek = useSubmitWeek();
+  const recentActivities = useRecentActivities();
   const isEditable = !isWeekLocked(week);
   const recentEntries = week.entries
     .filter(entry => entry.date === today && !isTimerRunning(entry))
@@ -68,6 +71,12 @@ const HoursCard = memo(({onOpenEntry}) => {
         <WeekReminder key={weekToSubmit.id} week={weekToSubmit} />
       ))}
       {isEditable && recentEntries.map(renderEntry)}
+      {isEditable && recentActivities.length > 0 && (
+        <RepeatChips
+          entries={recentActivities}
+          onRepeat={fields => onOpenEntry({...fields, date: today})}
+        />
+      )}
       {isEditable && (
         <CardActions
           actions={[

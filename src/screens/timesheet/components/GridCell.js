@@ -24,12 +24,27 @@ const CellContent = ({day, tone}) => {
   );
 };
 
-export const GridCell = ({label, day, isToday, onPress}) => {
-  const {colorStyles} = useTheme();
-  const tone = day.entries.some(isTimerRunning) ? 'warning' : 'info';
+// A dot marks a cell that holds more than its total: a note, or several entries.
+const hasDetails = ({entries}) =>
+  entries.length > 1 || Boolean(entries[0]?.note);
+
+function getTone(day, draft) {
+  if (draft?.error) {
+    return 'danger';
+  }
+  return day.entries.some(isTimerRunning) ? 'warning' : 'info';
+}
+
+/** `draft` is `{text, error?}`, which shows in place of the saved time. */
+export const GridCell = ({label, day, draft, isToday, isSelected, onPress}) => {
+  const {colors, colorStyles} = useTheme();
+  const tone = getTone(day, draft);
   const boxColors =
-    day.entries.length > 0
-      ? [colorStyles.toneFills[tone], colorStyles.borders.transparent]
+    day.entries.length > 0 || draft
+      ? [
+          colorStyles.toneFills[tone],
+          colorStyles.borders[draft?.error ? 'danger' : 'transparent'],
+        ]
       : colorStyles.borders[isToday ? 'outline' : 'hairline'];
 
   if (!onPress) {
@@ -43,8 +58,21 @@ export const GridCell = ({label, day, isToday, onPress}) => {
   }
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.target}>
-      <View style={[styles.box, styles.centred, boxColors]}>
-        <CellContent day={day} tone={tone} />
+      <View
+        style={[
+          styles.box,
+          styles.centred,
+          boxColors,
+          isSelected && [styles.selected, colorStyles.borders.primary],
+        ]}>
+        {draft ? (
+          <GridText tone={tone}>{draft.text}</GridText>
+        ) : (
+          <CellContent day={day} tone={tone} />
+        )}
+        {hasDetails(day) && (
+          <View style={[styles.dot, {backgroundColor: colors.primary}]} />
+        )}
       </View>
     </Touchable>
   );
@@ -60,4 +88,12 @@ const styles = StyleSheet.create({
   },
   centred: {alignItems: 'center', justifyContent: 'center'},
   box: {flex: 1, borderRadius: radii.sm, borderWidth: sizes.border},
+  selected: {borderWidth: sizes.indicator},
+  dot: {
+    position: 'absolute',
+    top: spacing.xxs,
+    right: spacing.xs,
+    padding: spacing.xxs,
+    borderRadius: radii.round,
+  },
 });

@@ -9,7 +9,7 @@ import {useRecentActivities} from '~hooks/time/useRecentActivities';
 import {joinDetails} from './EntryRow';
 
 /** Adds the project to a task whose title is not unique among `activities`. */
-function getChipLabel(activity, activities) {
+export function getChipLabel(activity, activities) {
   const name = getActivityName(activity);
   const isAmbiguous = activities.some(
     other => other !== activity && getActivityName(other) === name,

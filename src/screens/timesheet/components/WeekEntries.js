@@ -8,17 +8,18 @@ import {WeekGrid} from './WeekGrid';
 const LAYOUTS = {byTask: WeekGrid, byDay: DayList};
 
 /** A week's time as a grid or as a list. Without `onAdd`, no time can be added. */
-export const WeekEntries = ({
-  entries,
-  carriedOverRows = [],
-  emptyAction,
-  ...layoutProps
-}) => {
+export const WeekEntries = ({emptyAction, ...layoutProps}) => {
+  const {entries, editor} = layoutProps;
   const {t} = useTranslation();
   const [layout, setLayout] = useState('byTask');
   const Layout = LAYOUTS[layout];
-  const hasRows = entries.length + carriedOverRows.length > 0;
+  const hasRows = (editor?.rows ?? entries).length > 0;
   const isEmpty = layout === 'byTask' ? !hasRows : entries.length === 0;
+
+  function changeLayout(nextLayout) {
+    editor?.finishEditing();
+    setLayout(nextLayout);
+  }
 
   return (
     <>
@@ -29,7 +30,7 @@ export const WeekEntries = ({
             label: t(`timesheet.${value}`),
           }))}
           value={layout}
-          onChange={setLayout}
+          onChange={changeLayout}
         />
       )}
       {isEmpty ? (
@@ -39,11 +40,7 @@ export const WeekEntries = ({
           action={emptyAction}
         />
       ) : (
-        <Layout
-          entries={entries}
-          carriedOverRows={carriedOverRows}
-          {...layoutProps}
-        />
+        <Layout {...layoutProps} />
       )}
     </>
   );

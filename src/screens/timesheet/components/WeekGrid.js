@@ -6,14 +6,17 @@ import {
 import {formatDay, formatWeekday} from '@kaambahi/domain/time/formats';
 import {buildGridRows, groupByDay} from '@kaambahi/domain/time/grid';
 import {DAYS_PER_WEEK} from '@kaambahi/domain/time/weeks';
-import {memo, useMemo} from 'react';
+import _ from 'lodash';
+import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Card, Section} from '~components';
+import {Card} from '~components';
 import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useFirstFrameLimit} from '~hooks/useFirstFrameLimit';
 import {useToday} from '~hooks/useToday';
 import {radii, sizes, spacing} from '~theme';
+import {CardActions} from './CardActions';
 import {GridRow} from './GridRow';
 import {GridText} from './GridText';
 
@@ -47,55 +50,63 @@ const DayTotal = memo(({date, minutes, isToday}) => {
   );
 });
 
+/** `editor` comes from `useGridEditor`, and `selectedRowRef` gets the view of its selected row. */
 export const WeekGrid = ({
   startDate,
   entries,
-  carriedOverRows,
+  editor,
+  selectedRowRef,
   onOpen,
   onAdd,
+  onAddRows,
 }) => {
   const {t} = useTranslation();
   const today = useToday();
   const {width} = useWindowDimensions();
-  const cardStyle = width < MIN_INSET_WIDTH && styles.fullWidth;
   const rowLimit = useFirstFrameLimit(FIRST_FRAME_ROW_COUNT);
-  const rows = useMemo(
-    () => buildGridRows(entries, startDate),
-    [entries, startDate],
-  );
-  const loggedRows = rows.slice(0, rowLimit);
-  const emptyRows = carriedOverRows.slice(0, rowLimit - loggedRows.length);
-  const renderRow = row => (
-    <GridRow
-      key={row.key}
-      row={row}
-      today={today}
-      onOpen={onOpen}
-      onAdd={onAdd}
-    />
-  );
+  const rows = editor?.rows ?? buildGridRows(entries, startDate);
+
+  function renderRow(row) {
+    const drafts = editor?.drafts[row.key];
+    const isSelected = row.key === editor?.cell?.rowKey;
+    // A week can be locked from another device while a row still has drafts.
+    const isEditable = onAdd || isSelected || !_.isEmpty(drafts);
+    return (
+      <GridRow
+        key={row.key}
+        ref={isSelected ? selectedRowRef : undefined}
+        row={row}
+        today={today}
+        drafts={drafts}
+        selectedDate={isSelected ? editor.cell.date : undefined}
+        onSelect={isEditable ? editor.selectCell : undefined}
+        onOpen={onOpen}
+        onAdd={onAdd}
+      />
+    );
+  }
 
   return (
-    <>
-      <Card isList style={cardStyle}>
-        <View style={styles.days}>
-          {groupByDay(entries, startDate).map(({date, minutes}) => (
-            <DayTotal
-              key={date}
-              date={date}
-              minutes={minutes}
-              isToday={date === today}
-            />
-          ))}
-        </View>
-        {loggedRows.map(renderRow)}
-      </Card>
-      {emptyRows.length > 0 && (
-        <Section isList style={cardStyle} title={t('timesheet.carriedOver')}>
-          {emptyRows.map(renderRow)}
-        </Section>
+    <Card isList style={width < MIN_INSET_WIDTH && styles.fullWidth}>
+      <View style={styles.days}>
+        {groupByDay(entries, startDate).map(({date, minutes}) => (
+          <DayTotal
+            key={date}
+            date={date}
+            minutes={minutes}
+            isToday={date === today}
+          />
+        ))}
+      </View>
+      {rows.slice(0, rowLimit).map(renderRow)}
+      {onAddRows && (
+        <CardActions
+          actions={[
+            {label: t('timesheet.addRows'), icon: Plus, onPress: onAddRows},
+          ]}
+        />
       )}
-    </>
+    </Card>
   );
 };
 
