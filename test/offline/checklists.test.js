@@ -3,7 +3,7 @@ import {beforeEach, it} from 'node:test';
 import _ from 'lodash';
 import {queueActions} from '~redux/queue/queueActions';
 import {checklistActions, selectChecklist} from '~redux/slices/checklistItems';
-import {taskActions} from '~redux/slices/tasksSlice';
+import {taskActions, tasks} from '~redux/slices/tasksSlice';
 import {addChecklistItem, createProject, createTask} from '../support/work.js';
 import {describeOffline} from './support/offlineSuite.js';
 
@@ -67,6 +67,12 @@ describeOffline('a checklist edited offline', fixture => {
     await device.sendQueue();
 
     assert.deepEqual(listOnDevice('title'), ['Second', 'Third']);
+  });
+
+  it('accepts a task in a response that release 1.0.0 stored', () => {
+    device.dispatch(tasks.actions.recordReceived(_.omit(task, 'checklist')));
+
+    assert.deepEqual(listOnDevice('title'), []);
   });
 
   it('moves an item', async () => {

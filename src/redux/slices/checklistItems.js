@@ -12,12 +12,13 @@ import {tasks} from './tasksSlice';
 
 const NO_ITEMS = [];
 
+// A retried write can return a task as release 1.0.0 stored it, without `checklist`.
 const selectServerItems = createSelector(
   [tasks.selectServerEntities],
   tasksById =>
     _.keyBy(
       _.flatMap(tasksById, task =>
-        task.checklist.map(item => ({...item, taskId: task.id})),
+        _.map(task.checklist, item => ({...item, taskId: task.id})),
       ),
       'id',
     ),

@@ -27,7 +27,9 @@ export function useGridEditor(week, previousWeek) {
   const minutes = text ? cellDurationField.safeParse(text).data : cell?.minutes;
   const cellsToFill = cells.filter(
     other =>
-      other.rowKey === cell?.rowKey && other !== cell && isEmptyWeekday(other),
+      other.rowKey === cell?.rowKey &&
+      isEmptyWeekday(other) &&
+      !getDraft(drafts, other),
   );
 
   /** Resolves with the outcome of the cell that it leaves: `{entry?, error?}`. */
