@@ -11,10 +11,15 @@ const STATE_FIELDS = [
   'chargesInr',
   'unapplied',
   'bankLineId',
+  'bankReference',
   'voidedAt',
   'voidReason',
   'voidDate',
+  'voidReturnDate',
 ];
+
+const listDigits = ({reference, bankReference}) =>
+  [reference, bankReference].map(getReferenceDigits);
 
 export function createReceiptStores(getTable) {
   const receipts = getTable('receipts');
@@ -47,16 +52,16 @@ export function createReceiptStores(getTable) {
       list: (orgId, filter) =>
         selectPage(receiptListing, listSummaries({orgId}), filter),
       listStandingByDigits: (orgId, clientId, digits) =>
-        listStanding({orgId, clientId}).filter(
-          ({reference}) => getReferenceDigits(reference) === digits,
+        listStanding({orgId, clientId}).filter(receipt =>
+          listDigits(receipt).includes(digits),
         ),
       listStandingByBankLines: (orgId, bankLineIds) =>
         bankLineIds.flatMap(bankLineId => listStanding({orgId, bankLineId})),
       listForMatching: (orgId, {clientId, from, to, referenceDigits}) =>
         _.sortBy(listStanding(_.pickBy({orgId, clientId})), 'date').filter(
-          ({bankLineId, date, reference}) =>
-            (!bankLineId && matchesRange(date, from, to)) ||
-            referenceDigits.includes(getReferenceDigits(reference)),
+          receipt =>
+            (!receipt.bankLineId && matchesRange(receipt.date, from, to)) ||
+            _.intersection(referenceDigits, listDigits(receipt)).length > 0,
         ),
       // Returns more than the range needs, which its callers allow.
       listAdvances: orgId => _.filter(receipts.list({orgId}), 'returnDate'),

@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {addDays} from '../calendar.js';
 import {getSettledAmount} from '../ledger/allocations.js';
 import {
+  getBankReference,
   getReferenceDigits,
   isSameReference,
   mayIdentifyTransfer,
@@ -134,4 +135,4 @@ export function getReceiptFilter(lines) {
 export const repeatsDeposit = (line, receipt) =>
   ![null, line.id].includes(receipt.bankLineId) &&
   countDaysApart(line, receipt) <= MAX_REPEAT_GAP_DAYS &&
-  isSameReference(getLineReference(line), receipt.reference);
+  isSameReference(getLineReference(line), getBankReference(receipt));

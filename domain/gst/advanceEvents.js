@@ -7,7 +7,8 @@ import {getMonth} from './periods.js';
 const TAX_FIELDS = ['taxable', 'cgst', 'sgst', 'igst'];
 
 /** True for a receipt that was voided before its return was filed, so that no return has its tax. */
-export const isVoucherCancelled = ({date, voidDate}) => voidDate === date;
+export const isVoucherCancelled = ({returnDate, voidReturnDate}) =>
+  voidReturnDate === returnDate;
 
 const selectDeclaredUses = allocations =>
   _.filter(allocations, 'advanceUse').filter(
@@ -19,7 +20,7 @@ const selectDeclaredUses = allocations =>
  * `kind` is received, applied, refunded, unapplied or voided, and its `date` picks its return.
  */
 export function listAdvanceEvents(advance) {
-  const {voucher, returnDate, voidDate, allocations} = advance;
+  const {voucher, returnDate, voidReturnDate, allocations} = advance;
   if (isVoucherCancelled(advance) || voucher.taxTreatment === 'none') {
     return [];
   }
@@ -48,8 +49,12 @@ export function listAdvanceEvents(advance) {
     ...unappliedUses.map(use =>
       buildEvent('unapplied', use.voidReturnDate, use.advanceUse),
     ),
-    voidDate &&
-      buildEvent('voided', voidDate, subtractAdvanceUses(voucher, keptUses)),
+    voidReturnDate &&
+      buildEvent(
+        'voided',
+        voidReturnDate,
+        subtractAdvanceUses(voucher, keptUses),
+      ),
   ]).filter(event => event.gstRate !== '0' && hasAmounts(event));
 }
 

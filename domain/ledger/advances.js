@@ -4,12 +4,15 @@ import {snapshotParties} from '../documents/parties.js';
 import {getTaxTreatment} from '../documents/totals.js';
 import {
   addMoney,
+  formatRupees,
+  isGreater,
   roundMoney,
   subtractMoney,
   sumMoney,
   sumMoneyBy,
   ZERO,
 } from '../money.js';
+import {Refusal} from '../refusals/index.js';
 
 export const DEFAULT_ADVANCE_GST_RATE = '18';
 
@@ -40,6 +43,18 @@ export function calculateAdvance({cash, tds, gstRate, taxTreatment}) {
   });
 }
 
+/** TDS is deducted from the value, so the `cash` must at least cover the GST. */
+function assertTdsWithinValue({cash, tds, taxable, gstRate}) {
+  if (isGreater(tds, taxable)) {
+    const maxTds = Big(cash).times(100).div(gstRate).round(0, Big.roundDown);
+    throw new Refusal(
+      'tds_exceeds_taxable',
+      {maxTds: formatRupees(roundMoney(maxTds))},
+      {field: 'onAccount.tds'},
+    );
+  }
+}
+
 /** Returns what the receipt voucher for an advance of `cash` freezes. */
 export function buildVoucher(cash, onAccount, {organisation, client}) {
   const placeOfSupply = onAccount.placeOfSupply ?? client.stateCode;
@@ -49,11 +64,12 @@ export function buildVoucher(cash, onAccount, {organisation, client}) {
     placeOfSupply,
     taxTreatment: getTaxTreatment(organisation, placeOfSupply),
   };
-  return {
+  const advance = {
     ...terms,
     ...calculateAdvance({...terms, cash, tds: onAccount.tds}),
-    ...snapshotParties(organisation, client),
   };
+  assertTdsWithinValue(advance);
+  return {...advance, ...snapshotParties(organisation, client)};
 }
 
 /** Returns the amounts of `voucher` that `allocations` leave. */

@@ -18,6 +18,7 @@ const RECEIPT_DEFAULTS = {
   currency: HOME_CURRENCY,
   chargesInr: ZERO,
   bankLineId: null,
+  bankReference: null,
   replacesId: null,
   voucherNumber: null,
   voucher: null,
@@ -25,11 +26,16 @@ const RECEIPT_DEFAULTS = {
   voidedAt: null,
   voidReason: null,
   voidDate: null,
+  voidReturnDate: null,
 };
 
 /** Returns the part of a transfer that its `allocations` leave. It is negative if they take too much. */
 export const calculateUnallocated = ({amount, allocations}) =>
   subtractMoney(amount, sumMoneyBy(allocations, 'amount'));
+
+/** Money for a single invoice may be only that invoice's part of its transfer. */
+export const isForSingleInvoice = ({allocations, onAccount}) =>
+  !onAccount && allocations.length === 1;
 
 /** Checks that the allocations and `onAccount` explain the whole transfer. */
 export function assertTransferExplained(transfer) {

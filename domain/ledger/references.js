@@ -35,13 +35,45 @@ export const isSameReference = (left, right) =>
 export const filterByReference = (records, reference) =>
   records.filter(record => isSameReference(record.reference, reference));
 
+export const hasReference = (receipt, reference) =>
+  isSameReference(receipt.reference, reference) ||
+  isSameReference(receipt.bankReference, reference);
+
+/** Returns the reference that the bank gave to a receipt with a bank line. */
+export const getBankReference = ({bankReference, reference}) =>
+  bankReference ?? reference;
+
 const hasKnownTotal = ({isWhole, bankLineId}) => isWhole || bankLineId !== null;
 
 /**
  * Checks that `transfer` can be another part of `receipts`, which are its client's
  * standing ones with the same reference.
  */
-export function assertAnotherPart({amount, allocations}, receipts) {
+export function assertAnotherPart({amount, allocations, replacesId}, receipts) {
+  const replaced = _.find(receipts, {id: replacesId});
+  // A correction that adds no money counts nothing twice.
+  if (replaced && !isGreater(amount, replaced.amount)) {
+    return;
+  }
+  const parts = _.without(receipts, replaced);
+  assertInvoicesUnpaidBy(parts, allocations);
+
+  const whole = _.maxBy(parts.filter(hasKnownTotal), part =>
+    Number(part.originalAmount),
+  );
+  // A share that was voided leaves room to record it again.
+  const total = addMoney(sumMoneyBy(parts, 'amount'), amount);
+  if (whole && isGreater(total, whole.originalAmount)) {
+    throw buildRecordedRefusal(whole);
+  }
+  // Money that was unapplied is applied again, not recorded again.
+  const unappliedPart = parts.find(part => isPositive(part.unapplied));
+  if (!whole && unappliedPart) {
+    throw buildRecordedRefusal(unappliedPart);
+  }
+}
+
+function assertInvoicesUnpaidBy(receipts, allocations) {
   const repeatedShare = _.flatMap(receipts, 'shares').find(({invoiceId}) =>
     _.some(allocations, {invoiceId}),
   );
@@ -50,15 +82,6 @@ export function assertAnotherPart({amount, allocations}, receipts) {
       amount: formatRupees(repeatedShare.amount),
       number: repeatedShare.invoiceNumber,
     });
-  }
-
-  const whole = _.maxBy(receipts.filter(hasKnownTotal), receipt =>
-    Number(receipt.originalAmount),
-  );
-  // A share that was voided leaves room to record it again.
-  const total = addMoney(sumMoneyBy(receipts, 'amount'), amount);
-  if (whole && isGreater(total, whole.originalAmount)) {
-    throw buildRecordedRefusal(whole);
   }
 }
 

@@ -3,6 +3,9 @@ CREATE FUNCTION reject_frozen_change() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   changeable jsonb := jsonb_object(TG_ARGV, array_fill(NULL::text, ARRAY[TG_NARGS]));
 BEGIN
+  -- A stored row lacks the columns that were added later with a default, and jsonb_populate_record
+  -- would read them as null. An assignment makes PL/pgSQL rebuild OLD with their defaults.
+  OLD.id := OLD.id;
   IF jsonb_populate_record(NEW, changeable) *<> jsonb_populate_record(OLD, changeable) THEN
     RAISE EXCEPTION 'UPDATE rejected: %.id=% is immutable', TG_TABLE_NAME, OLD.id
       USING ERRCODE = 'integrity_constraint_violation';
@@ -31,6 +34,8 @@ CREATE TABLE receipts (
   -- False for a payment typed on one invoice, which may be only part of its transfer.
   is_whole boolean NOT NULL,
   bank_line_id uuid REFERENCES bank_lines,
+  -- The reference of a bank line that was linked later, which may differ from the one typed.
+  bank_reference text,
   replaces_id uuid REFERENCES receipts,
   voucher_number text,
   -- An advance's parties, rate and tax, as its voucher prints them.
@@ -41,6 +46,7 @@ CREATE TABLE receipts (
   void_reason text,
   -- The day on which the void takes effect. A void dated after the receipt is a reversal.
   void_date date CHECK (void_date >= date),
+  void_return_date date CHECK (void_return_date >= return_date),
   search_text text GENERATED ALWAYS AS (
     lower(coalesce(reference, '') || E'\n' || coalesce(voucher_number, ''))
   ) STORED,
@@ -117,11 +123,13 @@ CREATE TEMPORARY TABLE migrated_payments ON COMMIT DROP AS
   FROM linked;
 
 INSERT INTO receipts (id, org_id, client_id, date, method, reference, currency, original_amount,
-  amount, received_inr, charges_inr, tds, unapplied, is_whole, bank_line_id, voided_at,
-  void_reason, void_date)
+  amount, received_inr, charges_inr, tds, unapplied, is_whole, bank_line_id, bank_reference,
+  voided_at, void_reason, void_date)
 SELECT id, org_id, client_id, date, method, reference, 'INR', original_amount,
   coalesce(standing_amount, original_amount), coalesce(standing_amount, original_amount), 0, 0, 0,
-  is_whole, bank_line_id, voided_at, void_reason, CASE WHEN voided_at IS NOT NULL THEN date END
+  is_whole, bank_line_id,
+  (SELECT nullif(reference, transfers.reference) FROM bank_lines WHERE id = bank_line_id),
+  voided_at, void_reason, CASE WHEN voided_at IS NOT NULL THEN date END
 FROM (
   -- Takes a standing payment if there is one, and otherwise the one that was voided last.
   SELECT DISTINCT ON (new_receipt_id) new_receipt_id AS id, org_id, client_id, date, method,
@@ -192,6 +200,9 @@ CREATE INDEX receipts_by_client ON receipts (client_id, date, id);
 CREATE INDEX receipts_by_bank_line ON receipts (bank_line_id) WHERE bank_line_id IS NOT NULL;
 -- Every spelling of a reference has the same digits.
 CREATE INDEX receipts_by_reference ON receipts (org_id, regexp_replace(reference, '[^0-9]', '', 'g'));
+CREATE INDEX receipts_by_bank_reference
+  ON receipts (org_id, regexp_replace(bank_reference, '[^0-9]', '', 'g'))
+  WHERE bank_reference IS NOT NULL;
 CREATE INDEX receipts_by_search_text ON receipts USING gin (search_text gin_trgm_ops)
   WITH (gin_pending_list_limit = 64);
 CREATE INDEX receipts_unapplied ON receipts (org_id, client_id) INCLUDE (unapplied)
@@ -202,6 +213,8 @@ CREATE UNIQUE INDEX receipts_voucher_number_is_unique ON receipts (org_id, vouch
   WHERE voucher_number IS NOT NULL;
 
 CREATE INDEX allocations_by_date ON allocations (org_id, date, id);
+CREATE INDEX adjustments_by_date ON allocations (org_id, date, id)
+  WHERE kind IN ('credit', 'refund', 'write_off', 'tds');
 CREATE INDEX allocations_by_client ON allocations (client_id, date, id);
 CREATE INDEX allocations_by_invoice ON allocations (invoice_id);
 CREATE INDEX allocations_by_receipt ON allocations (receipt_id);

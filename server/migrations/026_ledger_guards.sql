@@ -62,8 +62,11 @@ BEGIN
   CASE TG_TABLE_NAME
     WHEN 'documents' THEN PERFORM assert_document_balanced(NEW.id);
     WHEN 'receipts' THEN PERFORM assert_receipt_balanced(NEW.id);
-    WHEN 'allocations' THEN PERFORM assert_document_balanced(NEW.invoice_id),
-      assert_document_balanced(NEW.credit_note_id), assert_receipt_balanced(NEW.receipt_id);
+    WHEN 'allocations' THEN
+      PERFORM assert_document_balanced(NEW.invoice_id), assert_document_balanced(NEW.credit_note_id);
+      -- A receipt that this transaction wrote is checked by its own trigger, not once per allocation.
+      PERFORM assert_receipt_balanced(id) FROM receipts
+      WHERE id = NEW.receipt_id AND xmin <> pg_current_xact_id()::xid;
   END CASE;
   RETURN NULL;
 END
@@ -113,7 +116,8 @@ CREATE OR REPLACE TRIGGER numbered_document_is_frozen BEFORE UPDATE ON documents
 
 CREATE TRIGGER receipt_is_frozen BEFORE UPDATE ON receipts FOR EACH ROW
   EXECUTE FUNCTION reject_frozen_change('amount', 'received_inr', 'charges_inr', 'unapplied',
-    'bank_line_id', 'voided_at', 'void_reason', 'void_date', 'search_text');
+    'bank_line_id', 'bank_reference', 'voided_at', 'void_reason', 'void_date', 'void_return_date',
+    'search_text');
 CREATE TRIGGER allocation_is_frozen BEFORE UPDATE ON allocations FOR EACH ROW
   EXECUTE FUNCTION reject_frozen_change('voided_at', 'void_reason', 'void_kind', 'void_date',
     'void_return_date');

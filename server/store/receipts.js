@@ -1,8 +1,8 @@
 import {findClientIdArray} from './clients.js';
 import {toContainsPattern, toRow} from './database.js';
 
-const STATE_COLUMNS = `amount, received_inr, charges_inr, unapplied, bank_line_id, voided_at,
-  void_reason, void_date`;
+const STATE_COLUMNS = `amount, received_inr, charges_inr, unapplied, bank_line_id, bank_reference,
+  voided_at, void_reason, void_date, void_return_date`;
 const SUMMARY_COLUMNS = `id, org_id, client_id, date, method, reference, currency, original_amount,
   tds, is_whole, replaces_id, voucher_number, return_date, ${STATE_COLUMNS}`;
 const COLUMNS = `${SUMMARY_COLUMNS}, voucher`;
@@ -18,19 +18,32 @@ const DERIVED_COLUMNS = `
 
 const SELECT_SUMMARIES = `SELECT ${SUMMARY_COLUMNS}, ${DERIVED_COLUMNS} FROM receipts r WHERE org_id = $1`;
 const SELECT_STANDING = `${SELECT_SUMMARIES} AND voided_at IS NULL`;
-// The expression of the index receipts_by_reference.
-const REFERENCE_DIGITS = "regexp_replace(reference, '[^0-9]', '', 'g')";
+// The expressions are those of the indexes receipts_by_reference and receipts_by_bank_reference.
+const matchDigits =
+  digits => `(regexp_replace(reference, '[^0-9]', '', 'g') = ${digits}
+  OR regexp_replace(bank_reference, '[^0-9]', '', 'g') = ${digits})`;
 
-const LIST_RECEIPTS = `${SELECT_SUMMARIES}
+const selectPage = condition => `(
+  SELECT ${SUMMARY_COLUMNS} FROM receipts
+  WHERE org_id = $1 AND (${condition})
     AND ($2::uuid IS NULL OR client_id = $2)
     AND ($3::boolean IS NULL OR (unapplied > 0) = $3)
     AND ($4::boolean IS NULL OR (voucher_number IS NOT NULL) = $4)
     AND ($5::date IS NULL OR date >= $5)
     AND ($6::date IS NULL OR date <= $6)
-    AND ($7::text IS NULL OR search_text LIKE lower($7) OR client_id = ANY($8)
-      OR id IN (SELECT receipt_id FROM allocations
-                WHERE search_text LIKE lower($7) AND kind = 'payment' AND voided_at IS NULL))
     AND ($9::date IS NULL OR (date, id) < ($9, $10))
+  ORDER BY date DESC, id DESC LIMIT $11)`;
+
+const MATCHES_OWN_TEXT =
+  '$7::text IS NULL OR search_text LIKE lower($7) OR client_id = ANY($8)';
+const MATCHES_PAYMENT_TEXT = `$7 IS NOT NULL AND id IN (
+  SELECT receipt_id FROM allocations
+  WHERE search_text LIKE lower($7) AND kind = 'payment' AND voided_at IS NULL)`;
+
+// A union, because no index serves an OR that spans two tables.
+const LIST_RECEIPTS = `
+  SELECT r.*, ${DERIVED_COLUMNS}
+  FROM (${selectPage(MATCHES_OWN_TEXT)} UNION ${selectPage(MATCHES_PAYMENT_TEXT)}) r
   ORDER BY date DESC, id DESC LIMIT $11`;
 
 export const createReceiptStore = db => ({
@@ -58,7 +71,7 @@ export const createReceiptStore = db => ({
 
   listStandingByDigits: (orgId, clientId, referenceDigits) =>
     db.queryPreparedRows(
-      `${SELECT_STANDING} AND client_id = $2 AND ${REFERENCE_DIGITS} = $3 ORDER BY id`,
+      `${SELECT_STANDING} AND client_id = $2 AND ${matchDigits('$3')} ORDER BY id`,
       [orgId, clientId, referenceDigits],
     ),
 
@@ -73,7 +86,7 @@ export const createReceiptStore = db => ({
     db.queryRows(
       `${SELECT_STANDING}
          AND ($2::uuid IS NULL OR client_id = $2)
-         AND (bank_line_id IS NULL AND date BETWEEN $3 AND $4 OR ${REFERENCE_DIGITS} = ANY($5))
+         AND (bank_line_id IS NULL AND date BETWEEN $3 AND $4 OR ${matchDigits('ANY($5)')})
        ORDER BY date, id`,
       [orgId, clientId, from, to, referenceDigits],
     ),
@@ -83,7 +96,7 @@ export const createReceiptStore = db => ({
     db.queryRows(
       `SELECT ${COLUMNS} FROM receipts
        WHERE org_id = $1 AND return_date <= $3
-         AND (return_date >= $2 OR void_date BETWEEN $2 AND $3 OR id IN (
+         AND (return_date >= $2 OR void_return_date BETWEEN $2 AND $3 OR id IN (
            SELECT receipt_id FROM allocations
            WHERE org_id = $1 AND return_date <= $3 AND coalesce(void_return_date, return_date) >= $2))
        ORDER BY id`,

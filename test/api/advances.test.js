@@ -118,6 +118,17 @@ describeApi('money on account', server => {
       'onAccount.tds',
     ));
 
+  it('refuses more TDS than the value of an advance, and names what fits', () =>
+    assert.rejects(
+      recordAdvance(admin, client, {amount: 1800, onAccount: {tds: 108_000}}),
+      {
+        fields: {
+          'onAccount.tds':
+            'TDS cannot be more than the taxable value. Up to ₹10,000.00 fits.',
+        },
+      },
+    ));
+
   it('keeps what the invoices leave of an overpayment', async () => {
     const {id} = await issueFeeInvoice(admin, client, 1000);
 

@@ -97,6 +97,16 @@ describePostgres('constraints and triggers', server => {
       ));
   }
 
+  it('rejects a refund that its receipt does not allow for', () =>
+    assert.rejects(
+      runSql(
+        server,
+        `INSERT INTO allocations (id, org_id, client_id, kind, receipt_id, date, amount, tds, amount_inr, exchange_gain_inr)
+         SELECT gen_random_uuid(), org_id, client_id, 'refund', id, date, 1, 0, 1, 0 FROM receipts`,
+      ),
+      /differs from its allocations/,
+    ));
+
   it('freezes a column that a later migration adds', () =>
     assert.rejects(
       runSql(

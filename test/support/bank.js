@@ -5,6 +5,7 @@ import {TODAY} from './server.js';
 import {buildCsv} from './spreadsheets.js';
 
 export const UTR = 'HDFCN27007123456';
+export const OTHER_UTR = 'HDFCN27007654321';
 
 const KAVERI_DEPOSIT = {
   date: TODAY,

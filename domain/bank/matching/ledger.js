@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {
+  getBankReference,
   isSameReference,
   mayIdentifyTransfer,
   normaliseReference,
@@ -68,7 +69,9 @@ export function createLedger({clients, receipts, reports, payers, ...records}) {
     invoicesById: _.keyBy(invoices, 'id'),
     invoicesByClient,
     invoicesByNumber,
-    linkedReceiptsByReference: _.groupBy(linkedReceipts, getReferenceKey),
+    linkedReceiptsByReference: _.groupBy(linkedReceipts, receipt =>
+      getReferenceKey({reference: getBankReference(receipt)}),
+    ),
     transfersByPaise: _.groupBy(transfers, 'paise'),
     transfersByClient: _.groupBy(transfers, 'clientId'),
     transfersByReference: _.groupBy(transfers, getReferenceKey),

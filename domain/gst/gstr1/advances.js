@@ -58,13 +58,11 @@ export function listVouchers(advances, period) {
 
 /** Counts every voucher, use and void that has touched the period. */
 export function countAdvanceChanges(advances, period) {
-  const dates = advances.flatMap(advance => [
-    advance.returnDate,
-    isVoucherCancelled(advance) ? advance.returnDate : advance.voidDate,
-    ..._.filter(advance.allocations, 'advanceUse').flatMap(use => [
-      use.returnDate,
-      use.voidReturnDate,
-    ]),
-  ]);
-  return dates.filter(date => isInPeriod(date, period)).length;
+  return advances
+    .flatMap(advance => [
+      advance,
+      ..._.filter(advance.allocations, 'advanceUse'),
+    ])
+    .flatMap(({returnDate, voidReturnDate}) => [returnDate, voidReturnDate])
+    .filter(date => isInPeriod(date, period)).length;
 }

@@ -3,6 +3,7 @@ import {
   assertLineOpen,
   calculateNewAmount,
   findLineReport,
+  getLineReference,
   getReceiptFilter,
   repeatsDeposit,
 } from '@kaambahi/domain/bank/lines';
@@ -12,7 +13,10 @@ import {
   sharesReference,
 } from '@kaambahi/domain/bank/narration';
 import {separateRecorded} from '@kaambahi/domain/bank/recordedShares';
-import {buildRecordedRefusal} from '@kaambahi/domain/ledger/references';
+import {
+  buildRecordedRefusal,
+  getBankReference,
+} from '@kaambahi/domain/ledger/references';
 import {
   isGreater,
   isPositive,
@@ -51,7 +55,7 @@ async function assertDepositUnrecorded(context, line, receipts, {remainder}) {
       : sharesReference(line, receipt);
     if (
       isSameTransfer &&
-      (await identifiesTransfer(context, receipt.reference))
+      (await identifiesTransfer(context, getBankReference(receipt)))
     ) {
       recorded.push(receipt);
     }
@@ -117,8 +121,9 @@ export async function confirmBankLine(context, {lineId, ...fields}) {
   assertLineOpen(line);
   assertBalancesCurrent(confirmation, invoicesById);
 
+  const typedLine = applyTypedReference(line, confirmation);
   const receipts = await store.receipts.listForMatching(orgId, {
-    ...getReceiptFilter([line]),
+    ...getReceiptFilter([line, typedLine]),
     clientId,
   });
   const {linkedReceipts, allocations} = separateRecorded(
@@ -129,12 +134,16 @@ export async function confirmBankLine(context, {lineId, ...fields}) {
   const transfer = {...confirmation, allocations};
   const amount = calculateNewAmount(line, linkedReceipts, transfer);
   for (const receipt of linkedReceipts) {
-    await store.receipts.updateState({...receipt, bankLineId: lineId});
+    await store.receipts.updateState({
+      ...receipt,
+      bankLineId: lineId,
+      bankReference: getLineReference(typedLine),
+    });
   }
   if (isPositive(amount)) {
     await assertDepositUnrecorded(
       context,
-      applyTypedReference(line, confirmation),
+      typedLine,
       _.difference(receipts, linkedReceipts),
       confirmation,
     );

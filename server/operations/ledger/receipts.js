@@ -5,6 +5,7 @@ import {
 import {
   assertTransferExplained,
   completeReceipt,
+  isForSingleInvoice,
 } from '@kaambahi/domain/ledger/receipts';
 import {sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
@@ -25,7 +26,7 @@ import {assertTransferUnrecorded} from './references.js';
 import {postReceiptVoid} from './voids.js';
 import {issueReceiptVoucher} from './vouchers.js';
 
-const CORRECTION_REASON = 'Corrected';
+const CORRECTION = {reason: 'Corrected', isReplaced: true};
 
 const RECEIPT_FIELDS = [
   'id',
@@ -37,6 +38,7 @@ const RECEIPT_FIELDS = [
   'allocations',
   'isWhole',
   'bankLineId',
+  'bankReference',
   'replacesId',
 ];
 
@@ -113,8 +115,23 @@ export async function voidReplacedReceipt(context, transfer) {
   const replaced = await getReceipt(context, {id: transfer.replacesId});
   requireRecord(replaced.clientId === transfer.clientId);
   await lockInvoices(context, [...replaced.shares, ...transfer.allocations]);
-  await postReceiptVoid(context, replaced, CORRECTION_REASON);
+  await postReceiptVoid(context, replaced, CORRECTION);
   return replaced;
+}
+
+/** Voids and replaces a receipt. The new one keeps its deposit, which bounds the corrected amount. */
+async function postCorrection(context, organisation, transfer) {
+  const replaced = await voidReplacedReceipt(context, transfer);
+  if (replaced.bankLineId) {
+    await matchBankLine(context, replaced.bankLineId, transfer);
+  }
+  const posted = await allocateTransfer(context, organisation, {
+    ...transfer,
+    ..._.pick(replaced, ['bankLineId', 'bankReference']),
+    isWhole: replaced.isWhole || !isForSingleInvoice(transfer),
+  });
+  await postOwnCredits(context, replaced.shares);
+  return posted;
 }
 
 export async function recordReceipt(context, fields) {
@@ -124,21 +141,14 @@ export async function recordReceipt(context, fields) {
     isWhole: true,
   };
   const organisation = await lockLedger(context, transfer.clientId);
-  const replaced =
-    transfer.replacesId && (await voidReplacedReceipt(context, transfer));
-  const bankLineId = replaced?.bankLineId ?? null;
-  if (bankLineId) {
-    // The deposit bounds the corrected amount.
-    await matchBankLine(context, bankLineId, transfer);
-  } else {
-    await assertTransferUnrecorded(context, transfer);
-  }
+  await assertTransferUnrecorded(context, transfer);
+  const postReceipt = transfer.replacesId ? postCorrection : allocateTransfer;
+  const {receipt, payments} = await postReceipt(
+    context,
+    organisation,
+    transfer,
+  );
 
-  const {receipt, payments} = await allocateTransfer(context, organisation, {
-    ...transfer,
-    bankLineId,
-  });
-  await postOwnCredits(context, replaced?.shares);
   const saved = await getReceipt(context, receipt);
   const itemsById = _.keyBy(saved.items, 'id');
   // In the order of the request's allocations.

@@ -1,7 +1,7 @@
 import {
   assertAnotherPart,
-  filterByReference,
   getReferenceDigits,
+  hasReference,
   isSameReference,
   mayIdentifyTransfer,
 } from '@kaambahi/domain/ledger/references';
@@ -25,13 +25,13 @@ export async function listTransferParts(context, {clientId, reference}) {
   if (!mayIdentifyTransfer(reference)) {
     return [];
   }
-  const receipts = filterByReference(
-    await store.receipts.listStandingByDigits(
-      orgId,
-      clientId,
-      getReferenceDigits(reference),
-    ),
-    reference,
+  const candidates = await store.receipts.listStandingByDigits(
+    orgId,
+    clientId,
+    getReferenceDigits(reference),
+  );
+  const receipts = candidates.filter(receipt =>
+    hasReference(receipt, reference),
   );
   // Checked last, because it reads every document's number.
   return receipts.length > 0 && (await identifiesTransfer(context, reference))

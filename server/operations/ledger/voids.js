@@ -16,8 +16,15 @@ import {
 } from './posting.js';
 import {getPayment, getReceipt} from './reading.js';
 
-/** Voids `receipt`, as `getReceipt` returned it under the ledger's lock, with all of its payments. */
-export async function postReceiptVoid(context, receipt, reason) {
+/**
+ * Voids `receipt`, as `getReceipt` returned it under the ledger's lock, with all of its payments.
+ * One that `isReplaced` is never reversed, because its month would then count the money twice.
+ */
+export async function postReceiptVoid(
+  context,
+  receipt,
+  {reason, isReplaced = false},
+) {
   const {store, orgId, now, today} = context;
   assertReceiptStanding(receipt);
   if (receipt.refunds.some(isStanding)) {
@@ -29,7 +36,7 @@ export async function postReceiptVoid(context, receipt, reason) {
   );
   const voiding = {
     voidReason: reason,
-    voidDate: isFiled ? today : receipt.date,
+    voidDate: isFiled && !isReplaced ? today : receipt.date,
   };
 
   await lockInvoices(context, receipt.shares);
@@ -44,6 +51,7 @@ export async function postReceiptVoid(context, receipt, reason) {
     ...receipt,
     ...voiding,
     voidedAt: now,
+    voidReturnDate: isFiled ? today : receipt.returnDate,
     unapplied: ZERO,
     bankLineId: null,
   });
@@ -57,7 +65,7 @@ export async function postReceiptVoid(context, receipt, reason) {
 
 export async function voidReceipt(context, {id, reason}) {
   const receipt = await lockLedgerRecord(context, getReceipt, id);
-  await postReceiptVoid(context, receipt, reason);
+  await postReceiptVoid(context, receipt, {reason});
   await postOwnCredits(context, receipt.shares);
   return getReceipt(context, {id});
 }
@@ -89,7 +97,7 @@ export async function voidPayment(context, {id, reason}) {
     throw new Refusal('payment_from_advance', {number: receipt.voucherNumber});
   }
   await (payment.amount === receipt.amount
-    ? postReceiptVoid(context, receipt, reason)
+    ? postReceiptVoid(context, receipt, {reason})
     : postShareVoid(context, {receipt, payment}, reason));
   await postOwnCredit(context, payment.invoiceId);
   return getPayment(context, {id});

@@ -1,3 +1,4 @@
+import {isForSingleInvoice} from '@kaambahi/domain/ledger/receipts';
 import {
   isPositive,
   maxMoney,
@@ -66,12 +67,13 @@ async function postReportedTransfer(context, report, corrections) {
     return (await postLinkPayment(context, organisation, fields)).receiptId;
   }
 
+  const allocations =
+    fields.allocations ?? allocateToOwnInvoice(report, fields);
   const transfer = {
     ...fields,
     method: 'link',
-    allocations: fields.allocations ?? allocateToOwnInvoice(report, fields),
-    // Otherwise the client may have reported each invoice's part of one transfer.
-    isWhole: Boolean(fields.onAccount) || fields.allocations.length > 1,
+    allocations,
+    isWhole: !isForSingleInvoice({...fields, allocations}),
   };
   assertReferenceUnused(
     await listStandingPayments(context, report.invoiceId),

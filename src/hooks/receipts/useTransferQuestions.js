@@ -38,14 +38,13 @@ export function useTransferQuestions() {
     if (!mayIdentifyTransfer(reference)) {
       return true;
     }
-    const parts = _.reject(await listTransferParts(clientId, reference), {
-      id: replacesId,
-    });
+    const receipts = await listTransferParts(clientId, reference);
+    const parts = _.reject(receipts, {id: replacesId});
     // The server answers a retry with what it saved.
     if (parts.length === 0 || _.some(parts, {id})) {
       return true;
     }
-    assertAnotherPart(transfer, parts);
+    assertAnotherPart(transfer, receipts);
     const recorded = sumMoneyBy(parts, 'amount');
     return dialogs.confirm({
       title: t('payments.anotherPart.title'),
