@@ -108,7 +108,9 @@ export const createLedgerStore = db => ({
   findNumberUses: (orgId, stem) =>
     db.queryRow(
       `SELECT
-         EXISTS (SELECT FROM documents WHERE org_id = $1 AND number COLLATE "C" ILIKE $2) AS has_documents,
+         -- EXISTS would scan every number, in the hope of an early match.
+         (SELECT count(*) > 0 FROM documents WHERE org_id = $1 AND number COLLATE "C" ILIKE $2)
+           AS has_documents,
          EXISTS (SELECT FROM receipts WHERE org_id = $1 AND voucher_number LIKE $2
                  UNION ALL
                  SELECT FROM allocations WHERE org_id = $1 AND voucher_number LIKE $2) AS has_vouchers`,
