@@ -149,27 +149,34 @@ describeApi('deposits of money that the ledger knows', server => {
     );
   });
 
-  describe('an advance left among the deposits', () => {
-    let laterInvoice;
+  for (const [share, fee] of [
+    ['all', 50_000],
+    ['40%', 125_000],
+  ]) {
+    describe(`an advance of ${share} of a fee, left among the deposits`, () => {
+      let laterInvoice;
 
-    beforeEach(async () => {
-      await issueFeeInvoice(admin, client, 100_000, '2026-10-01');
-      await importDeposit(admin, {date: '2026-12-20', amount: '54000'});
-      laterInvoice = await issueFeeInvoice(admin, client, 50_000);
+      beforeEach(async () => {
+        await issueFeeInvoice(admin, client, 91_000, '2026-10-01');
+        await importDeposit(admin, {date: '2026-12-20', amount: '54000'});
+        laterInvoice = await issueFeeInvoice(admin, client, fee);
+      });
+
+      it('is offered for the invoice that is issued after it', async () => {
+        const [{suggestions}] = await listLines(admin);
+
+        assert.deepEqual(_.map(suggestions[0].allocations, 'invoiceId'), [
+          laterInvoice.id,
+        ]);
+      });
+
+      it('holds no reminder for an older invoice', async () => {
+        const preview = await admin.get(
+          `/clients/${client.id}/reminder-preview`,
+        );
+
+        assertFields(preview, {balance: '107380.00', heldCount: 0});
+      });
     });
-
-    it('is offered for the invoice that is issued after it', async () => {
-      const [{suggestions}] = await listLines(admin);
-
-      assert.deepEqual(_.map(suggestions[0].allocations, 'invoiceId'), [
-        laterInvoice.id,
-      ]);
-    });
-
-    it('holds no reminder for an older invoice', async () => {
-      const preview = await admin.get(`/clients/${client.id}/reminder-preview`);
-
-      assertFields(preview, {balance: '118000.00', heldCount: 0});
-    });
-  });
+  }
 });

@@ -1,9 +1,13 @@
 import _ from 'lodash';
 import {MAX_ALLOCATION_COUNT} from '../../schemas/receipts.js';
 import {findFullMatches, findSingleMatches, hasGoodFit} from './fullMatches.js';
-import {buildNamedPartMatch, findPartMatches} from './partMatches.js';
+import {
+  buildNamedPartMatch,
+  findAdvanceMatches,
+  findPartMatches,
+} from './partMatches.js';
 import {buildPayer} from './payers.js';
-import {PENALTIES, TRUNCATED_LIST_BONUS} from './scores.js';
+import {FIT_SCORES, PENALTIES, TRUNCATED_LIST_BONUS} from './scores.js';
 
 const MAX_GUESSED_PAYER_COUNT = 12;
 const MAX_GUESSED_COMBINATION_SIZE = 3;
@@ -59,21 +63,47 @@ function findPoolMatches(deposit, payer, pool, {pending, maxSize}) {
     : [...matches, ...findPartMatches(deposit, payer, pool, pending)];
 }
 
+/** Adds matches to `laterInvoices`, which were issued after the deposit arrived, unless one of `poolMatches` fits well. */
+function addEarlyMatches(
+  deposit,
+  payer,
+  {poolMatches, laterInvoices, pending},
+) {
+  if (hasGoodFit(poolMatches)) {
+    return poolMatches;
+  }
+  const fullMatches = findFullMatches(deposit, payer, laterInvoices);
+  const matches = [...poolMatches, ...fullMatches];
+  if (matches.some(({score}) => score > FIT_SCORES.part)) {
+    return matches;
+  }
+  // Any amount could be part of an older invoice, so a usual advance displaces such guesses.
+  const advanceMatches = findAdvanceMatches(
+    deposit,
+    payer,
+    laterInvoices,
+    pending,
+  );
+  return advanceMatches.length > 0 ? advanceMatches : matches;
+}
+
 function findIdentifiedMatches(deposit, payer, search) {
   const {unclaimed, pool, claimed} = selectInvoices(deposit, payer, search);
   // If a guess took an invoice wrongly, a rival combination that includes it was not searched.
   const isPoolGuessed = claimed.some(search.claims.isClaimedByGuess);
-  const poolMatches = findPoolMatches(deposit, payer, pool, search);
-  return [
-    ...poolMatches.map(match => ({
+  const poolMatches = findPoolMatches(deposit, payer, pool, search).map(
+    match => ({
       ...match,
       isGuess: match.isGuess || (isPoolGuessed && match.invoices.length > 1),
-    })),
+    }),
+  );
+  return [
+    ...addEarlyMatches(deposit, payer, {
+      poolMatches,
+      laterInvoices: _.difference(unclaimed, pool),
+      pending: search.pending,
+    }),
     ...findSingleMatches(deposit, payer, claimed),
-    // An advance is for an invoice that was issued after it arrived.
-    ...(hasGoodFit(poolMatches)
-      ? []
-      : findFullMatches(deposit, payer, _.difference(unclaimed, pool))),
   ];
 }
 

@@ -98,3 +98,13 @@ export function findPartMatches(deposit, payer, pool, pending) {
       ]
     : matches;
 }
+
+/** Matches `deposit` to those of the `laterInvoices` of which it is a usual advance, such as half. */
+export const findAdvanceMatches = (deposit, payer, laterInvoices, pending) =>
+  rankParts(deposit, payer, laterInvoices, pending)
+    .filter(({score}) => score > FIT_SCORES.part)
+    .slice(0, MAX_MATCH_COUNT)
+    .map(part => ({
+      ...buildMatch(deposit, payer, [part.invoice], part),
+      isEarly: true,
+    }));
