@@ -2,6 +2,7 @@ import Big from 'big.js';
 import _ from 'lodash';
 import {snapshotParties} from '../documents/parties.js';
 import {getTaxTreatment} from '../documents/totals.js';
+import {LAWFUL_GST_RATES} from '../gst/rates.js';
 import {
   addMoney,
   formatRupees,
@@ -12,6 +13,7 @@ import {
   sumMoneyBy,
   ZERO,
 } from '../money.js';
+import {isTaxed} from '../print/titles.js';
 import {Refusal} from '../refusals/index.js';
 
 export const DEFAULT_ADVANCE_GST_RATE = '18';
@@ -68,6 +70,10 @@ export function buildVoucher(cash, onAccount, {organisation, client}) {
     ...terms,
     ...calculateAdvance({...terms, cash, tds: onAccount.tds}),
   };
+  // A voucher is frozen, and the portal would reject its whole return.
+  if (isTaxed(terms) && !LAWFUL_GST_RATES.includes(terms.gstRate)) {
+    throw new Refusal('advance_rate_unlawful', {gstRate: terms.gstRate});
+  }
   assertTdsWithinValue(advance);
   return {...advance, ...snapshotParties(organisation, client)};
 }

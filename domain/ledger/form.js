@@ -69,7 +69,7 @@ export const receiptFormSchema = z.preprocess(
 );
 
 /** Returns the percentage of the taxable value that `shares` of `invoicesById` bore as TDS, or null for none. */
-export function inferTdsRate(shares, invoicesById) {
+function inferTdsRate(shares, invoicesById) {
   const tds = sumMoneyBy(shares, 'tds');
   const taxable = sumMoney(
     shares.map(share => {
@@ -80,9 +80,19 @@ export function inferTdsRate(shares, invoicesById) {
   return isPositive(tds) ? roundMoney(Big(tds).times(100).div(taxable)) : null;
 }
 
+function toOnAccountValues({voucher, unapplied}) {
+  if (voucher) {
+    return {
+      kind: 'advance',
+      ..._.pick(voucher, ['gstRate', 'placeOfSupply', 'tds', 'description']),
+    };
+  }
+  return isPositive(unapplied) ? {kind: 'excess'} : null;
+}
+
 /** Returns the values with which a form starts to correct `receipt`. An advance's uses are left to apply again. */
 export function toCorrectionValues(receipt) {
-  const {voucher, method, items} = receipt;
+  const {method, items} = receipt;
   const payments = _.reject(items.filter(isStanding), 'advanceUse');
   return {
     ..._.pick(receipt, ['amount', 'date', 'reference']),
@@ -95,10 +105,7 @@ export function toCorrectionValues(receipt) {
         tds: sumMoneyBy(shares, 'tds'),
       }),
     ),
-    onAccount: voucher && {
-      kind: 'advance',
-      ..._.pick(voucher, ['gstRate', 'placeOfSupply', 'tds', 'description']),
-    },
+    onAccount: toOnAccountValues(receipt),
   };
 }
 

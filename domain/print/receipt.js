@@ -23,6 +23,7 @@ import {layoutRecipient} from './sections/party.js';
 import {layoutTaxSummary} from './sections/taxSummary.js';
 import {
   layoutAmountRow,
+  layoutCaptionedText,
   layoutSum,
   layoutTotalInWords,
 } from './sections/totals.js';
@@ -59,6 +60,16 @@ const layoutIncludedTax = (pdf, tax) => [
   ...layoutTaxSummary(pdf, {...tax, taxSummary: [tax]}, MAIN_WIDTH),
 ];
 
+// Not among the facts, whose column is too narrow for a 22-character UTR.
+const layoutReference = (pdf, {reference}) =>
+  reference
+    ? layoutCaptionedText(
+        pdf,
+        {caption: 'Reference', text: reference},
+        MAIN_WIDTH,
+      )
+    : [];
+
 function layoutReceiptTotals(pdf, {record, rows, tax, amountLabel}) {
   const tds = sumMoneyBy(rows, 'tds');
   const deductionRows = isPositive(tds)
@@ -71,6 +82,7 @@ function layoutReceiptTotals(pdf, {record, rows, tax, amountLabel}) {
     [
       tax ? layoutIncludedTax(pdf, tax) : [],
       layoutTotalInWords(pdf, record.amount, MAIN_WIDTH),
+      layoutReference(pdf, record),
     ],
     INSET,
   );
@@ -100,7 +112,7 @@ export function renderReceiptPdf({
   const content = refund
     ? buildRefundContent(receipt, refund)
     : buildReceiptContent(receipt);
-  const {voucherNumber, date, voidedAt} = content.record;
+  const {voucherNumber, date, reference, voidedAt} = content.record;
   const title = getReceiptTitle(receipt, refund);
   const badge = voidedAt ? VOID_BADGE : undefined;
   return renderPdf({
@@ -108,7 +120,7 @@ export function renderReceiptPdf({
     author: seller.name,
     date,
     watermark: badge,
-    data: {seller, buyer, facts: content.facts, rows: content.rows},
+    data: {seller, buyer, reference, facts: content.facts, rows: content.rows},
     fonts,
     layoutContent: pdf =>
       joinSections([

@@ -10,10 +10,7 @@ const isTaxedVoucher = voucher => Boolean(voucher) && isTaxed(voucher);
 const getAdvanceLabel = ({description}) =>
   _.compact(['Advance for services', description]).join(': ');
 
-const listTransferFacts = ({method, reference}) => [
-  ['Paid', _.upperFirst(METHOD_PHRASES[method])],
-  ['Reference', reference],
-];
+const formatMethod = ({method}) => _.upperFirst(METHOD_PHRASES[method]);
 
 /** Lists what the money was for. An advance is shown whole, as its voucher froze it. */
 function listReceiptRows({amount, voucher, items}) {
@@ -46,7 +43,7 @@ export function buildReceiptContent(receipt) {
     amountLabel: 'Received',
     facts: [
       ['Date', formatDate(receipt.date)],
-      ...listTransferFacts(receipt),
+      ['Paid', formatMethod(receipt)],
       [
         'Place of supply',
         isTaxedVoucher(voucher) && formatState(voucher.placeOfSupply),
@@ -77,7 +74,7 @@ export function buildRefundContent(receipt, refund) {
       ['Date', formatDate(refund.date)],
       ['Receipt voucher', receipt.voucherNumber],
       ['Voucher date', formatDate(receipt.date)],
-      ...listTransferFacts(refund),
+      ['Paid', formatMethod(refund)],
       ['Reverse charge', isTaxed(voucher) && 'No'],
     ],
     rows: rows

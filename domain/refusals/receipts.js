@@ -49,6 +49,12 @@ export const RECEIPT_REFUSALS = {
     field: 'tds',
     message: 'An advance brings its own TDS. Add any other TDS on the invoice.',
   },
+  advance_rate_unlawful: {
+    status: 422,
+    field: 'onAccount.gstRate',
+    message:
+      'GSTR-1 has no rate of {{gstRate}}%. If the rate is not known yet, use 18%.',
+  },
   payment_from_advance: {
     status: 409,
     message:

@@ -22,6 +22,7 @@ import {
   getAdjustment,
   getPayment,
   getReceipt,
+  listReceiptHistory,
   listReceipts,
 } from '../operations/ledger/reading.js';
 import {recordReceipt} from '../operations/ledger/receipts.js';
@@ -55,6 +56,12 @@ export const receiptRoutes = [
     status: 201,
   },
   {method: 'get', path: '/receipts/:id', roles: FINANCE_ROLES, run: getReceipt},
+  {
+    method: 'get',
+    path: '/receipts/:id/history',
+    roles: FINANCE_ROLES,
+    run: listReceiptHistory,
+  },
   {
     method: 'get',
     path: '/receipts/:id/pdf',

@@ -17,6 +17,7 @@ export {Icon} from './content/Icon';
 export {IconBadge} from './content/IconBadge';
 export {Notice} from './content/Notice';
 export {ProgressBar} from './content/ProgressBar';
+export {HistorySection} from './content/HistorySection';
 export {Section, SectionTitle} from './content/Section';
 export {StatusPill} from './content/StatusPill';
 export {Tabs} from './content/Tabs';

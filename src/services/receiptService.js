@@ -3,6 +3,7 @@ import {throwAsLedgerError} from './http/ApiError';
 export const createReceiptService = http => ({
   list: query => http.get('/receipts', query),
   get: id => http.get(`/receipts/${id}`),
+  getHistory: id => http.get(`/receipts/${id}/history`),
   listByReference: (clientId, reference) =>
     http
       .get(`/clients/${clientId}/transfer`, {reference})

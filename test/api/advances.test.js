@@ -129,6 +129,11 @@ describeApi('money on account', server => {
       },
     ));
 
+  it('refuses an advance at a rate that GSTR-1 does not accept', () =>
+    assert.rejects(recordAdvance(admin, client, {onAccount: {gstRate: 9}}), {
+      code: 'advance_rate_unlawful',
+    }));
+
   it('keeps what the invoices leave of an overpayment', async () => {
     const {id} = await issueFeeInvoice(admin, client, 1000);
 
@@ -248,6 +253,18 @@ describeApi('money on account', server => {
       refundReceipt(admin, await recordAdvance(admin, client), 1, '2026-11-09'),
       'date',
     );
+  });
+
+  it('keeps a history of who recorded and refunded it', async () => {
+    const advance = await recordAdvance(admin, client);
+    await refundReceipt(admin, advance, 100);
+
+    const {items} = await admin.get(`/receipts/${advance.id}/history`);
+
+    assert.deepEqual(_.map(items, 'action'), [
+      'advance_recorded',
+      'refund_recorded',
+    ]);
   });
 
   it('takes an undone refund back', async () => {

@@ -110,6 +110,15 @@ describeApi('receipts as PDFs', server => {
     );
   });
 
+  it('prints an RTGS reference on one line', async () => {
+    const reference = 'HDFCR52026111012345678';
+    const {id} = await recordAdvance(admin, client, {reference});
+
+    const {text} = await readPdf(await admin.get(`/receipts/${id}/pdf`));
+
+    assert.ok(text.includes(reference));
+  });
+
   it('marks a voided receipt', async () => {
     const receipt = await voidReceipt(admin, await recordExcess(admin, client));
 

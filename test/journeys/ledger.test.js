@@ -3,6 +3,7 @@ import {
   applyReceipt,
   issueFeeInvoice,
   recordAdvance,
+  recordExcess,
 } from '../support/advances.js';
 import {createFeeInvoices, importDeposit, UTR} from '../support/bank.js';
 import {createClient, recordPayment} from '../support/billing.js';
@@ -158,6 +159,19 @@ test('a deposit corrects the receipt that it differs from', async ({app}) => {
 
   await app.expectText('Every deposit is accounted for.');
   expect(await getBalance(admin, invoice)).toBe('0.00');
+});
+
+test('correcting excess money leaves it on account', async ({app}) => {
+  await recordExcess(admin, client);
+  await issueFeeInvoice(admin, client, 30_000);
+  await openReceipts(app);
+  await app.tapText('₹5,000.00 left');
+  await chooseMenuAction(app, 'Correct receipt');
+
+  await app.fillField('Total received', '5,500');
+  await app.tapButton('Save correction');
+
+  await expectAmountRow(app, 'Left to apply', '₹5,500.00');
 });
 
 test('an edited retry after a lost response shows what was saved', async ({

@@ -82,16 +82,18 @@ function layoutAmounts(pdf, document) {
   return layoutSum(pdf, rows, 'Total', document.total);
 }
 
-export const layoutTotalInWords = (pdf, total, width) =>
+export const layoutCaptionedText = (pdf, {caption, text}, width) =>
   [
-    ...layoutText(pdf, 'Total in words', width - 2 * INSET, TEXT.secondary),
-    ...layoutText(
-      pdf,
-      formatTotalInWords(total),
-      width - 2 * INSET,
-      TEXT.strong,
-    ),
+    ...layoutText(pdf, caption, width - 2 * INSET, TEXT.secondary),
+    ...layoutText(pdf, text, width - 2 * INSET, TEXT.strong),
   ].map(line => indentBlock(line, INSET));
+
+export const layoutTotalInWords = (pdf, total, width) =>
+  layoutCaptionedText(
+    pdf,
+    {caption: 'Total in words', text: formatTotalInWords(total)},
+    width,
+  );
 
 /** Lays out tax by rate and the total in words, beside the sum that gives it. */
 export function layoutTotals(pdf, document) {

@@ -55,6 +55,11 @@ export const listReceipts = ({store, orgId}, query) =>
     store.receipts.list(orgId, filter),
   );
 
+export async function listReceiptHistory({store, orgId}, {id}) {
+  requireRecord(await store.receipts.find(orgId, id));
+  return {items: await store.history.listByRecord(orgId, id), next: null};
+}
+
 /** `items` are the receipt's payments, and they and `refunds` include voided ones. */
 export async function getReceipt({store, orgId}, {id}) {
   const receipt = requireRecord(await store.receipts.find(orgId, id));

@@ -15,6 +15,12 @@ export const openInvoices = createQuery({
     services.receivables.listOpenInvoices(clientId, query),
 });
 
+export const receiptHistory = createQuery({
+  name: 'receiptHistory',
+  dependsOn: ['payments'],
+  request: (services, id) => services.receipts.getHistory(id),
+});
+
 const firstBalancePage = createQuery({
   name: 'clientBalances',
   dependsOn: ['documents', 'payments', 'clients'],

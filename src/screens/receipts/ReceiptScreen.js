@@ -4,12 +4,17 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {isInFiledReturn} from '@kaambahi/domain/gst/advanceEvents';
 import {isPositive} from '@kaambahi/domain/money';
-import {Page} from '~components';
+import {HistorySection, Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 import {useFiledMonths} from '~hooks/gstReturns/useGstReturns';
 import {useUndoAction} from '~hooks/payments/useUndoAction';
-import {useReceipt, useReceiptActions} from '~hooks/receipts/useReceipts';
+import {
+  useReceipt,
+  useReceiptActions,
+  useReceiptHistory,
+} from '~hooks/receipts/useReceipts';
 import {
   SourceButtons,
   SourceSheets,
@@ -26,6 +31,7 @@ function useReceiptMenu(receipt) {
   const dialogs = useDialogs();
   const createUndoAction = useUndoAction();
   const {voidReceipt} = useReceiptActions();
+  const assertConnected = useLedgerConnection();
   const filedMonths = useFiledMonths();
   if (!receipt || receipt.voidedAt) {
     return null;
@@ -37,8 +43,10 @@ function useReceiptMenu(receipt) {
       label: t('receipts.correct.title'),
       description: t('receipts.correct.description'),
       icon: Pencil,
-      onPress: () =>
-        navigation.navigate('ReceiptEditor', {clientId, replacesId: id}),
+      onPress() {
+        assertConnected();
+        navigation.navigate('ReceiptEditor', {clientId, replacesId: id});
+      },
     },
     createUndoAction({
       textKey: 'receipts.void',
@@ -59,6 +67,7 @@ function useReceiptMenu(receipt) {
 export const ReceiptScreen = ({route}) => {
   const {t} = useTranslation();
   const {record: receipt, request} = useReceipt(route.params.id);
+  const history = useReceiptHistory(route.params.id);
   const source = useReceiptSource(receipt);
   const menuAction = useReceiptMenu(receipt);
   const [sheetName, setSheetName] = useState(null);
@@ -83,6 +92,7 @@ export const ReceiptScreen = ({route}) => {
       <ReceiptUses receipt={receipt} />
       {receipt.voucher && <VoucherSection voucher={receipt.voucher} />}
       <ReceiptDetails receipt={receipt} />
+      <HistorySection entries={history} />
       {source && (
         <SourceSheets
           source={source}

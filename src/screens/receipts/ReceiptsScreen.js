@@ -17,6 +17,13 @@ const FILTERS = {
 
 const renderRow = receipt => <ReceiptRow receipt={receipt} />;
 
+/** False for a firm that has no money on account, and has never had an advance. */
+function useHasMoneyOnAccount() {
+  const unapplied = useReceiptList(FILTERS.unapplied);
+  const advances = useReceiptList(FILTERS.advance);
+  return unapplied.records.length + advances.records.length > 0;
+}
+
 /** Params: `{filterKey?, clientId?, date?}`. `date` narrows the list to its month. */
 export const ReceiptsScreen = ({route}) => {
   const {t} = useTranslation();
@@ -31,6 +38,7 @@ export const ReceiptsScreen = ({route}) => {
     clientId,
     q: query,
   });
+  const showsFilters = useHasMoneyOnAccount() || filterKey !== 'all';
   const createAction = {
     label: t('payments.record'),
     onPress: () => setIsPickingPayer(true),
@@ -51,14 +59,18 @@ export const ReceiptsScreen = ({route}) => {
         onChange: setQuery,
         placeholder: t('receipts.search'),
       }}
-      filter={{
-        value: filterKey,
-        onChange: setFilterKey,
-        options: Object.keys(FILTERS).map(value => ({
-          value,
-          label: t(`receipts.filters.${value}`),
-        })),
-      }}
+      filter={
+        showsFilters
+          ? {
+              value: filterKey,
+              onChange: setFilterKey,
+              options: Object.keys(FILTERS).map(value => ({
+                value,
+                label: t(`receipts.filters.${value}`),
+              })),
+            }
+          : undefined
+      }
       empty={{
         icon: Wallet,
         message: t(date ? 'receipts.noneInMonth' : 'receipts.none'),

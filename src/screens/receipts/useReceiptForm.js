@@ -57,7 +57,9 @@ export function useReceiptForm({
   const [isAmountTyped, setIsAmountTyped] = useState(
     initialValues.amount !== '',
   );
-  const [isAdjusted, setIsAdjusted] = useState(Boolean(replaced?.voucher));
+  const [isAdjusted, setIsAdjusted] = useState(
+    initialValues.onAccount.kind !== '',
+  );
 
   async function confirmTransfer(transfer) {
     // A bank's own date and amount need no question.

@@ -61,6 +61,7 @@ export const PAYMENT_POLICY = {
   ],
 
   'GET /receipts': [FINANCE, withNoInput],
+  'GET /receipts/:id/history': [FINANCE_RECORD, withNewRecord(createAdvance)],
   'GET /receipts/:id/pdf': [FINANCE_RECORD, withNewRecord(createAdvance)],
   'POST /receipts/:id/email': [
     FINANCE_RECORD,

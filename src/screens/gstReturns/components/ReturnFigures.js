@@ -23,6 +23,7 @@ export const ReturnFigures = ({summary}) => {
     series,
     excludedCounts,
   } = summary;
+  const hasAdvances = sections.at.count + sections.txpd.count > 0;
   const emptyKey =
     filing.status === 'open' ? 'gstReturns.nilReturn' : 'gstReturns.empty';
 
@@ -35,7 +36,10 @@ export const ReturnFigures = ({summary}) => {
         />
       ) : (
         <>
-          <Section title={t('gstReturns.totals')}>
+          <Section
+            title={t('gstReturns.totals', {
+              context: hasAdvances ? 'advances' : undefined,
+            })}>
             <TaxRows amounts={totals} />
           </Section>
           <SectionTotals

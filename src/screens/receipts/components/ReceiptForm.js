@@ -7,7 +7,6 @@ import {
   Card,
   DetailRow,
   FormPage,
-  Notice,
   Section,
   SubmitButton,
 } from '~components';
@@ -21,6 +20,7 @@ import {
 import {useReceiptForm} from '../useReceiptForm';
 import {useTransferOrigin} from '../useTransferOrigin';
 import {AllocationEditor} from './AllocationEditor';
+import {CorrectionNotice} from './CorrectionNotice';
 import {DismissReportButton} from './DismissReportButton';
 import {OnAccountSection} from './OnAccountSection';
 import {ReportNotice} from './ReportNotice';
@@ -74,15 +74,7 @@ export const ReceiptForm = props => {
         </ButtonRow>
       }>
       {report && <ReportNotice report={report} />}
-      {replaced && (
-        <Notice
-          message={t('receipts.correct.message', {
-            context: replaced.voucherNumber && 'advance',
-            amount: formatRupees(replaced.amount),
-            number: replaced.voucherNumber,
-          })}
-        />
-      )}
+      {replaced && <CorrectionNotice receipt={replaced} />}
       <Card>
         <AmountField
           autoFocus={form.values.amount === ''}

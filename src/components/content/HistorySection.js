@@ -1,0 +1,58 @@
+import {formatInstant} from '@kaambahi/domain/dateFormats';
+import {formatRupees} from '@kaambahi/domain/money';
+import {useTranslation} from '~context/TranslationContext';
+import {Section} from './Section';
+import {Timeline} from './Timeline';
+
+const ACTION_TONES = {
+  issued: 'info',
+  cancelled: 'danger',
+  payment_recorded: 'success',
+  payment_voided: 'warning',
+  advance_recorded: 'success',
+  excess_recorded: 'success',
+  receipt_voided: 'danger',
+  credit_note_issued: 'info',
+  credit_note_cancelled: 'danger',
+  credit_recorded: 'success',
+  credit_voided: 'warning',
+  refund_recorded: 'success',
+  refund_voided: 'warning',
+  write_off_recorded: 'warning',
+  write_off_voided: 'warning',
+  sent: 'info',
+  accepted: 'success',
+  declined: 'danger',
+  expired: 'warning',
+  reminded: 'info',
+  emailed: 'info',
+  email_failed: 'danger',
+};
+
+/** The timeline of a document or a receipt. It is hidden while `entries` load, or if there are none. */
+export const HistorySection = ({entries}) => {
+  const {t} = useTranslation();
+
+  const toEvent = ({action, details, memberName, createdAt}) => ({
+    title: t(`documents.history.actions.${action}`, {
+      context: details.tds && 'tds',
+      replace: {
+        ...details,
+        amount: details.amount && formatRupees(details.amount),
+        tds: details.tds && formatRupees(details.tds),
+      },
+    }),
+    caption: [
+      memberName ?? t('documents.history.automatic'),
+      formatInstant(createdAt),
+    ].join(' · '),
+    note: details.reason,
+    tone: ACTION_TONES[action] ?? 'neutral',
+  });
+
+  return entries?.length > 0 ? (
+    <Section title={t('documents.history.title')}>
+      <Timeline events={entries.map(toEvent).reverse()} />
+    </Section>
+  ) : null;
+};
