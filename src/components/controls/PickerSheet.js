@@ -126,7 +126,7 @@ export const PickerSheet = ({
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           request && !request.hasData ? (
-            <RequestState request={request} />
+            <RequestState isCompact request={request} />
           ) : (
             emptyState
           )

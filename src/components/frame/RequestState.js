@@ -25,8 +25,11 @@ export const LoadingState = ({size = 'large'}) => {
   );
 };
 
-/** The loading, offline or error state of a request that has no data. */
-export const RequestState = ({request: {isLoading, error, reload}}) => {
+/** The loading, offline or error state of a request that has no data. Use `isCompact` inside a card. */
+export const RequestState = ({
+  request: {isLoading, error, reload},
+  isCompact,
+}) => {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const action = {label: t('common.retry'), onPress: reload};
@@ -36,12 +39,14 @@ export const RequestState = ({request: {isLoading, error, reload}}) => {
   }
   return error.code === 'offline' ? (
     <EmptyState
+      isCompact={isCompact}
       icon={WifiOff}
       message={t('common.notCached')}
       action={action}
     />
   ) : (
     <EmptyState
+      isCompact={isCompact}
       icon={CircleAlert}
       tone="danger"
       message={getErrorMessage(error)}

@@ -53,7 +53,6 @@ export const useAllWeeks = filter =>
 /** Returns the member's `week` that contains `date`, and the `previousWeek`, with their entries. */
 export function useOwnWeek(date) {
   const memberId = useCurrentMember().id;
-  const today = useToday();
   const {from, to} = getWeekRange(date);
   const filter = {memberId, from: addWeeks(from, -1), to};
   const weekList = useWeekList(filter);
@@ -67,16 +66,10 @@ export function useOwnWeek(date) {
   const week = useWeekWithEntries(from, records);
   const previousWeek = useWeekWithEntries(filter.from, records);
   const request = combineRequests([weekList.request, entryList.request]);
-  // An older week is not kept on the device, so it must not look empty before it has loaded.
-  const isKnown =
-    from >= getFirstOfflineDate(today) ||
-    week.entries.length > 0 ||
-    !(request.isLoading || request.error);
-  return {
-    week,
-    previousWeek,
-    request: {...request, hasData: request.hasData && isKnown},
-  };
+  // A partial list may hold only the previous week's entries.
+  const {hasData, isPartial} = entryList.request;
+  const isKnown = isPartial ? week.entries.length > 0 : hasData;
+  return {week, previousWeek, request: {...request, hasData: isKnown}};
 }
 
 /** Returns the member's returned weeks, then their latest past weeks that were never submitted. */
@@ -107,10 +100,12 @@ export function useEntryWeek(entry) {
 export function useWeek(id) {
   const {record, request} = useRecord(timesheetWeeks, id);
   const entryList = useAllTimeEntries({weekId: id});
+  const combined = combineRequests([request, entryList.request]);
   return {
     week: record,
     entries: entryList.records,
-    request: combineRequests([request, entryList.request]),
+    // A missing entry would pass for one that the member may not see.
+    request: {...combined, hasData: combined.hasData && !combined.isPartial},
   };
 }
 

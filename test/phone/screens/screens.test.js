@@ -1,11 +1,10 @@
-import {fork} from 'node:child_process';
-import {once} from 'node:events';
 import {fireEvent, screen} from '@testing-library/react-native/pure';
 import _ from 'lodash';
 import {ToastSlot} from '~components';
 import {getAvailableScreens} from '~routes/screens';
 import {i18n} from '~translations';
 import {listScreenParams} from '../../support/screenParams';
+import {setUpDemoServer} from './demoServer';
 import {findTreeProblems} from './findTreeProblems';
 import {launchApp} from './launchApp';
 
@@ -34,22 +33,7 @@ function expectCleanScreen() {
   expect(screen.UNSAFE_queryAllByType(ToastSlot).length).toBeGreaterThan(0);
 }
 
-let serverProcess;
-let server;
-
-beforeAll(async () => {
-  serverProcess = fork(require.resolve('./demoServerProcess'));
-  [server] = await once(serverProcess, 'message');
-  jest.useFakeTimers({
-    now: new Date(server.time),
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-  // Responses and socket events update the app at any time, as they do on a phone.
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
-afterAll(() => serverProcess.disconnect());
+const server = setUpDemoServer();
 
 test('the table of params lists exactly the registered screens', () => {
   const registeredNames = _.uniq(_.flatMap(SESSIONS, listScreenNames));

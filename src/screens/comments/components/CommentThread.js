@@ -70,7 +70,7 @@ export const CommentThread = ({
               message={t(`comments.${parentType}.empty`)}
             />
           ) : (
-            <RequestState request={request} />
+            <RequestState isCompact={Boolean(header)} request={request} />
           )
         }
         {...getPagingProps(list)}

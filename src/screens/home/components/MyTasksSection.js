@@ -25,7 +25,7 @@ export const MyTasksSection = () => {
       isList
       title={t('tasks.mine.title')}
       action={records.length > 0 && seeAllAction}>
-      {!request.hasData && <RequestState request={request} />}
+      {!request.hasData && <RequestState isCompact request={request} />}
       {request.hasData && records.length === 0 && (
         <EmptyState
           isCompact

@@ -27,7 +27,7 @@ export const OverdueInvoicesSection = () => {
       isList
       title={t('home.overdue.title')}
       action={records.length > 0 && seeAllAction}>
-      {!request.hasData && <RequestState request={request} />}
+      {!request.hasData && <RequestState isCompact request={request} />}
       {request.hasData && records.length === 0 && (
         <EmptyState
           isCompact

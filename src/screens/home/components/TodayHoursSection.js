@@ -5,7 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import {memo} from 'react';
-import {IconButton, Section} from '~components';
+import {IconButton, RequestState, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useRecentActivities} from '~hooks/time/useRecentActivities';
 import {useSubmitWeek} from '~hooks/time/useSubmitWeek';
@@ -47,7 +47,7 @@ const HoursCard = memo(({onOpenEntry}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const {week, previousWeek} = useOwnWeek(today);
+  const {week, previousWeek, request} = useOwnWeek(today);
   const weeksToSubmit = useWeeksToSubmit(previousWeek);
   const submitWeek = useSubmitWeek();
   const recentActivities = useRecentActivities();
@@ -66,7 +66,11 @@ const HoursCard = memo(({onOpenEntry}) => {
       isList
       title={t('time.today.title')}
       action={{label: t('time.today.seeWeek'), onPress: openTimesheet}}>
-      <TodaySummary week={week} today={today} onPress={openTimesheet} />
+      {request.hasData ? (
+        <TodaySummary week={week} today={today} onPress={openTimesheet} />
+      ) : (
+        <RequestState isCompact request={request} />
+      )}
       {weeksToSubmit.map(weekToSubmit => (
         <WeekReminder key={weekToSubmit.id} week={weekToSubmit} />
       ))}

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import {EmptyState, RequestState, Section} from '~components';
+import {StyleSheet} from 'react-native';
+import {EmptyState, RefreshNotice, RequestState, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useProjectActivity} from '~hooks/time/useProjectActivity';
+import {spacing} from '~theme';
 import {CardActions} from './CardActions';
 
 /** The frame of a project's or task's time. `scope` holds the params of the TimeEntries route. */
@@ -36,7 +38,10 @@ export const TimeSection = ({
 
   return (
     <Section isList title={title} action={hasMore ? seeAllAction : undefined}>
-      {request.hasData ? content : <RequestState request={request} />}
+      {request.hasData ? content : <RequestState isCompact request={request} />}
+      {request.isPartial && (
+        <RefreshNotice request={request} style={styles.notice} />
+      )}
       {activity && (
         <CardActions
           actions={[
@@ -47,3 +52,7 @@ export const TimeSection = ({
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  notice: {margin: spacing.md},
+});
