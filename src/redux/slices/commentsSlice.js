@@ -1,5 +1,4 @@
 import {commentListing} from '@kaambahi/domain/listings/comments';
-import {MAX_PAGE_SIZE} from '@kaambahi/domain/limits';
 import {createQueuedResource} from '../queue/queuedResource';
 import {clients} from './clientsSlice';
 import {selectMember} from './sessionSlice';
@@ -14,7 +13,8 @@ export const comments = createQueuedResource({
   name: 'comments',
   listing: commentListing,
   cacheLimit: 500,
-  getWorkingSetFilters: () => [{limit: MAX_PAGE_SIZE}],
+  dependsOn: ['tasks', 'clients'],
+  getWorkingSetFilters: () => [{}],
   buildUnsentRecord: (fields, state) => ({
     kind: 'note',
     authorId: selectMember(state).id,

@@ -25,8 +25,10 @@ export const TEXT_FIELDS = {
 const listRecords = (device, resource) =>
   _.sortBy(device.select(resource.selectEntities), TEXT_FIELDS[resource.name]);
 
-const pickTask = ({device, random}) =>
-  random.pickItem(listRecords(device, tasks));
+const pickTask = ({device, random, project}) =>
+  random.pickItem(
+    _.filter(listRecords(device, tasks), {projectId: project.id}),
+  );
 
 // Timers are not billable here, and are never edited, so that their minutes must add up.
 const pickEntry = ({device, random}) =>

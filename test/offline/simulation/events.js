@@ -4,6 +4,7 @@ import {queueActions} from '~redux/queue/queueActions';
 import {createApiClient} from '../../support/apiClient.js';
 import {failAsFullDisk} from '../support/androidStorage.js';
 import {revokeSession} from '../support/testDevice.js';
+import {makeColleagueChange} from './colleagueEvents.js';
 import {EDITS} from './edits.js';
 import {discardStaleTimer, sendTimerLate} from './timerEvents.js';
 
@@ -99,6 +100,7 @@ async function toggleWeekLock({random, admin}, {account}) {
 
 export const EVENTS = [
   ...Array(7).fill(saveEdits),
+  ...Array(6).fill(makeColleagueChange),
   ...Array(3).fill(sendQueue),
   ...Array(2).fill(toggleWeekLock),
   ...Array(2).fill(toggleConnection),

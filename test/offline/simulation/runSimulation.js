@@ -5,12 +5,14 @@ import {addMember, createAdmin} from '../../support/accounts.js';
 import {createProject} from '../../support/work.js';
 import {createStatusFault, FAULTS} from '../support/faultyProxy.js';
 import {startTestDevice} from '../support/testDevice.js';
+import {createOtherProject, deleteOtherTasks} from './colleagueEvents.js';
 import {findTimer, stopTimer} from './edits.js';
 import {EVENTS} from './events.js';
 import {assertInvariants} from './invariants.js';
+import {createLiveUpdates} from './liveUpdates.js';
 import {createRandom} from './random.js';
 
-const EVENT_COUNT = 60;
+const EVENT_COUNT = 75;
 const FAULT_PROBABILITY = 0.25;
 const NETWORK_FAULTS = [
   ...Object.values(_.omit(FAULTS, 'none')),
@@ -43,6 +45,14 @@ async function createSimulation(server, seed) {
     usesTimer,
     device: await startTestDevice(server, deliveries),
   });
+  const actors = [
+    await createActor(members[0], false),
+    await createActor(members[0], false),
+    await createActor(members[1], true),
+  ];
+  // The admin's device edits nothing. It holds the balances and documents that members may not see.
+  const observer = await createActor(admin, false);
+  await observer.device.signIn(admin);
   let markerCount = 0;
 
   return {
@@ -51,11 +61,10 @@ async function createSimulation(server, seed) {
     project,
     deliveries,
     accounts: [admin, ...members],
-    actors: [
-      await createActor(members[0], false),
-      await createActor(members[0], false),
-      await createActor(members[1], true),
-    ],
+    actors,
+    observer,
+    otherProject: await createOtherProject(admin),
+    liveUpdates: createLiveUpdates(server, [...actors, observer]),
     random: createRandom(seed),
     savedEdits: [],
     rejectedMarkers: [],
@@ -101,7 +110,7 @@ async function recoverDevice({random, savedEdits}, actor) {
 /** Runs two members on three devices through random edits and faults, then checks the outcome. */
 export async function runSimulation(server, seed) {
   const simulation = await createSimulation(server, seed);
-  const {actors, savedEdits} = simulation;
+  const {actors, observer, savedEdits} = simulation;
   try {
     actors.forEach((actor, index) =>
       enableFaults(actor, createRandom(`${seed}/${index}`)),
@@ -112,15 +121,14 @@ export async function runSimulation(server, seed) {
     for (const actor of actors) {
       await recoverDevice(simulation, actor);
     }
-    for (const {device} of actors) {
-      await device.refreshCache();
-    }
+    await deleteOtherTasks(simulation);
+    await simulation.liveUpdates.syncAndCheckCaches();
     await assertInvariants(simulation);
     return {
       editCount: savedEdits.length,
       refusedCount: _.sumBy(actors, ({device}) => device.getRefused().length),
     };
   } finally {
-    await Promise.all(actors.map(({device}) => device.stop()));
+    await Promise.all([...actors, observer].map(({device}) => device.stop()));
   }
 }
