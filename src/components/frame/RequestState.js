@@ -55,12 +55,14 @@ export const RequestState = ({
   );
 };
 
-// The frame's banner reports being offline, which matters to a list only if records may be missing.
+// The frame's banner reports being offline, which is enough for data that was synced and is complete.
 export const hasRefreshNotice = request =>
   Boolean(
     request?.hasData &&
     request.error &&
-    (request.error.code !== 'offline' || request.isPartial),
+    (request.error.code !== 'offline' ||
+      request.isPartial ||
+      request.isSnapshot),
   );
 
 /** Reports that cached data could not be refreshed or completed. */
@@ -70,7 +72,7 @@ export const RefreshNotice = ({request, style}) => {
   if (!hasRefreshNotice(request)) {
     return null;
   }
-  if (request.error.code === 'offline') {
+  if (request.error.code === 'offline' && request.isPartial) {
     return (
       <Notice
         tone="neutral"

@@ -13,5 +13,7 @@ export function useQuery(query, params) {
     [dispatch, query, stableParams],
   );
   const request = useRequest(load, query.revisionNames);
-  return {data, request: {...request, hasData: data !== undefined}};
+  const hasData = data !== undefined;
+  // Unlike a record, a result is not kept current while its screen is closed.
+  return {data, request: {...request, hasData, isSnapshot: hasData}};
 }

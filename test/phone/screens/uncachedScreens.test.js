@@ -22,6 +22,7 @@ const OFFLINE_TEXTS = [
   'bankLines.subtitle',
   'common.notCached',
   'common.partlyCached',
+  'common.refreshFailed',
   'common.retry',
   'common.unavailable',
   'home.money.unavailable',

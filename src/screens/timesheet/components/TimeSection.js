@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import {StyleSheet} from 'react-native';
-import {EmptyState, RefreshNotice, RequestState, Section} from '~components';
+import {EmptyState, RequestState, Section} from '~components';
+import {hasRefreshNotice, RefreshNotice} from '~components/frame/RequestState';
 import {useTranslation} from '~context/TranslationContext';
 import {useProjectActivity} from '~hooks/time/useProjectActivity';
 import {spacing} from '~theme';
@@ -39,7 +40,7 @@ export const TimeSection = ({
   return (
     <Section isList title={title} action={hasMore ? seeAllAction : undefined}>
       {request.hasData ? content : <RequestState isCompact request={request} />}
-      {request.isPartial && (
+      {hasRefreshNotice(request) && (
         <RefreshNotice request={request} style={styles.notice} />
       )}
       {activity && (
