@@ -15,6 +15,11 @@ export function useUncachedList(source, filter) {
     records: position?.records ?? [],
     hasMore: Boolean(position?.next) && !error,
     loadMore: fetchNextPage,
-    request: {...request, error, hasData: position !== undefined},
+    request: {
+      ...request,
+      error,
+      hasData: position !== undefined,
+      isSnapshot: true,
+    },
   };
 }

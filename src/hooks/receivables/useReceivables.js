@@ -30,6 +30,11 @@ export function useClientBalances() {
     records: records ?? [],
     hasMore: Boolean(position?.next) && !error,
     loadMore: fetchNextPage,
-    request: {...request, error, hasData: records !== undefined},
+    request: {
+      ...request,
+      error,
+      hasData: records !== undefined,
+      isSnapshot: true,
+    },
   };
 }

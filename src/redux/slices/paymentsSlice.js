@@ -7,6 +7,7 @@ export const payments = createResource({
   name: 'payments',
   listing: allocationListing,
   cacheLimit: 200,
+  dependsOn: ['clients'],
   getWorkingSetFilters: member => (hasFinanceRole(member) ? [{}] : []),
 });
 

@@ -9,7 +9,7 @@ export const receipts = createResource({
   name: 'receipts',
   listing: receiptListing,
   cacheLimit: 150,
-  dependsOn: ['payments'],
+  dependsOn: ['payments', 'clients'],
   getWorkingSetFilters: member =>
     hasFinanceRole(member) ? [{limit: 50}, {unapplied: true, limit: 50}] : [],
   // A list row has no payments, refunds or voucher. Every change to them changes the row too.

@@ -23,3 +23,34 @@ test('hides the shared footer only while the keyboard is open', async () => {
   await emitKeyboardEvent('keyboardDidHide');
   expect(footer).toBeVisible();
 });
+
+const renderOfflinePage = requestFields =>
+  renderScreen(
+    <Page
+      title="Clients"
+      request={{
+        hasData: true,
+        error: {code: 'offline'},
+        reload: jest.fn(),
+        ...requestFields,
+      }}
+    />,
+  );
+
+test('says offline that a partial list may have more', async () => {
+  await renderOfflinePage({isPartial: true});
+
+  expect(screen.getByText(/There may be more/)).toBeVisible();
+});
+
+test('says offline that an earlier total may be out of date', async () => {
+  await renderOfflinePage({isSnapshot: true});
+
+  expect(screen.getByText(/may be out of date/)).toBeVisible();
+});
+
+test('adds no notice offline to data that is synced and complete', async () => {
+  await renderOfflinePage({});
+
+  expect(screen.queryByText(/may be/)).toBeNull();
+});
