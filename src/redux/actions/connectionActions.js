@@ -18,8 +18,13 @@ export const startLiveUpdates = () => (dispatch, getState, services) => {
   const runInBackground = thunk => dispatch(thunk).catch(_.noop);
 
   async function syncIfIdle() {
-    // Each queued write would invalidate the response.
-    if (!isStopped && selectSenderStatus(getState()) !== 'sending') {
+    if (isStopped) {
+      return;
+    }
+    // The queue goes first, because each of its writes would invalidate the response.
+    if (selectSenderStatus(getState()) === 'sending') {
+      requestSync();
+    } else {
       await runInBackground(syncCache());
     }
   }
