@@ -3,7 +3,11 @@ import _ from 'lodash';
 import {syncCache} from '~redux/actions/syncActions';
 import {selectSenderStatus} from '~redux/queue/queueSlice';
 import {selectMember} from '~redux/slices/sessionSlice';
-import {allResourcesChanged, resourcesChanged} from '~redux/slices/syncSlice';
+import {
+  allResourcesChanged,
+  resourcesChanged,
+  selectWriteCount,
+} from '~redux/slices/syncSlice';
 import {TODAY} from '../../support/server.js';
 import {isInAudience} from '../support/announcements.js';
 import {assertCacheIsCurrent} from './cacheInvariant.js';
@@ -29,10 +33,25 @@ export function createLiveUpdates(server, actors) {
   const isConnected = ({device}) =>
     device.isOnline && device.select(selectMember);
 
-  // A backoff can end at any time, and its write would change the server during a check.
-  const hasConcurrentWrite = () =>
-    publishChange.mock.callCount() > 0 ||
-    actors.some(({device}) => device.select(selectSenderStatus) === 'sending');
+  async function syncAndCheckCache(actor) {
+    await actor.device.waitForSender();
+    const writeCount = actor.device.select(selectWriteCount);
+    if (!(await trySyncCache(actor.device))) {
+      return;
+    }
+    await assertCacheIsCurrent(actor).catch(error => {
+      // A backoff can end at any time, and its write needs another sync.
+      const hasOverlappedWrite =
+        publishChange.mock.callCount() > 0 ||
+        actor.device.select(selectWriteCount) !== writeCount ||
+        actors.some(
+          ({device}) => device.select(selectSenderStatus) === 'sending',
+        );
+      if (!hasOverlappedWrite) {
+        throw error;
+      }
+    });
+  }
 
   function deliverChanges(actor, changes) {
     const {device, account} = actor;
@@ -52,19 +71,8 @@ export function createLiveUpdates(server, actors) {
       publishChange.mock.resetCalls();
       const [connected, disconnected] = _.partition(actors, isConnected);
       disconnected.forEach(actor => disconnectedActors.add(actor));
-
-      await Promise.all(
-        connected.map(async actor => {
-          deliverChanges(actor, changes);
-          if (await trySyncCache(actor.device)) {
-            await assertCacheIsCurrent(actor).catch(error => {
-              if (!hasConcurrentWrite()) {
-                throw error;
-              }
-            });
-          }
-        }),
-      );
+      connected.forEach(actor => deliverChanges(actor, changes));
+      await Promise.all(connected.map(syncAndCheckCache));
     },
   };
 }

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native/pure';
 import _ from 'lodash';
 import {Provider} from 'react-redux';
-import {EmptyState} from '~components';
+import {EmptyState, Page} from '~components';
 import {syncCache} from '~redux/actions/syncActions';
 import {cacheCleared} from '~redux/cache/actions';
 import {RESOURCES} from '~redux/resources';
@@ -106,7 +106,6 @@ function shrinkCache(ids) {
 /** Returns what the screen says offline, with no list cached, that the phone cannot know. */
 async function findUnfoundedTexts(app, name, params) {
   setOnline(true);
-  await getStore().dispatch(syncCache());
   const online = await readScreen(app, name, params);
 
   setOnline(false);
@@ -117,6 +116,7 @@ async function findUnfoundedTexts(app, name, params) {
   const knownTexts = [
     ...online.texts,
     ..._.flatMap(records, _.values),
+    ..._.map(screen.UNSAFE_queryAllByType(Page), 'props.title'),
     MISSING_FIGURE,
   ];
   return _.difference(
@@ -136,6 +136,7 @@ describe.each(['admin', 'member'])('with no list cached, as %s', role => {
   beforeAll(async () => {
     app = await launchApp(server.url);
     await app.signIn(server.accounts[role]);
+    await getStore().dispatch(syncCache());
   });
 
   afterAll(() => {
