@@ -73,29 +73,20 @@ const syncTimeSummaries = createSync({
 
 /** Brings up to date whatever may have changed since it was last synced. Rejects if any of it fails. */
 export const syncCache = today => async (dispatch, getState) => {
-  const listStaleResources = () =>
-    RESOURCES.filter(resource => resource.selectIsStale(getState()));
   const syncResource = resource => dispatch(resource.syncWorkingSet(today));
-
-  await Promise.all([
+  const resources = RESOURCES.filter(({selectIsStale}) =>
+    selectIsStale(getState()),
+  );
+  const [outcomes] = await Promise.all([
+    Promise.allSettled(resources.map(syncResource)),
     dispatch(syncSession()),
-    Promise.allSettled(listStaleResources().map(syncResource)),
   ]);
 
   // Those shared one request. Retries go one at a time, so that a slow network finishes each before its timeout.
-  const errors = [];
-  for (const resource of listStaleResources()) {
-    await syncResource(resource).catch(error => {
-      // Without a response, the rest would fail too.
-      if (!error.status) {
-        throw error;
-      }
-      errors.push(error);
-    });
+  for (const [resource, {status}] of _.zip(resources, outcomes)) {
+    if (status === 'rejected') {
+      await syncResource(resource);
+    }
   }
-
   await Promise.all([dispatch(syncLogos()), dispatch(syncTimeSummaries())]);
-  if (errors.length > 0) {
-    throw errors[0];
-  }
 };
