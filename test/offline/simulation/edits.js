@@ -1,6 +1,7 @@
 import {addMinutes} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
 import {timeActions} from '~redux/actions/timeActions';
+import {checklistItems} from '~redux/slices/checklistItems';
 import {comments} from '~redux/slices/commentsSlice';
 import {tasks} from '~redux/slices/tasksSlice';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
@@ -18,6 +19,7 @@ export const TIMER_START = '2027-01-03T15:30:00.000Z';
 
 export const TEXT_FIELDS = {
   tasks: 'title',
+  checklistItems: 'title',
   comments: 'body',
   timeEntries: 'note',
 };
@@ -63,6 +65,18 @@ function createComment(step) {
     createRecord(step, comments, {parentType: 'task', parentId: task.id})
   );
 }
+
+function createItem(step) {
+  const task = pickTask(step);
+  return task && createRecord(step, checklistItems, {taskId: task.id});
+}
+
+const updateItem = step =>
+  updateRecord(
+    step,
+    checklistItems,
+    step.random.pickItem(listRecords(step.device, checklistItems)),
+  );
 
 const createEntry = step =>
   createRecord(step, timeEntries, {
@@ -135,6 +149,9 @@ function toggleTimer(step) {
 export const EDITS = [
   createTask,
   updateTask,
+  createItem,
+  createItem,
+  updateItem,
   createComment,
   createEntry,
   createEntry,

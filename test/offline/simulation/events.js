@@ -6,6 +6,7 @@ import {failAsFullDisk} from '../support/androidStorage.js';
 import {revokeSession} from '../support/testDevice.js';
 import {makeColleagueChange} from './colleagueEvents.js';
 import {EDITS} from './edits.js';
+import {toggleItem} from './ticks.js';
 import {discardStaleTimer, sendTimerLate} from './timerEvents.js';
 
 // Each event takes the simulation and the actor, `{device, account, usesTimer}`, whose turn it is.
@@ -101,6 +102,7 @@ async function toggleWeekLock({random, admin}, {account}) {
 export const EVENTS = [
   ...Array(7).fill(saveEdits),
   ...Array(6).fill(makeColleagueChange),
+  ...Array(4).fill(toggleItem),
   ...Array(3).fill(sendQueue),
   ...Array(2).fill(toggleWeekLock),
   ...Array(2).fill(toggleConnection),

@@ -1,14 +1,20 @@
 import assert from 'node:assert/strict';
 import _ from 'lodash';
+import {checklistItems} from '~redux/slices/checklistItems';
 import {comments} from '~redux/slices/commentsSlice';
 import {tasks} from '~redux/slices/tasksSlice';
 import {timeEntries} from '~redux/slices/timeEntriesSlice';
 import {TEXT_FIELDS} from './edits.js';
+import {assertTicksAreKept} from './ticks.js';
 
 async function fetchRecords(api) {
   const listItems = async path => (await api.get(`${path}?limit=200`)).items;
+  const taskRecords = await listItems('/tasks');
   return {
-    tasks: await listItems('/tasks'),
+    tasks: taskRecords,
+    checklistItems: taskRecords.flatMap(({id: taskId, checklist}) =>
+      checklist.map(item => ({...item, taskId})),
+    ),
     comments: await listItems('/comments'),
     timeEntries: await listItems('/time-entries'),
   };
@@ -137,7 +143,7 @@ function assertEditsKeepTheirOrder(device, {savedEdits, appliedWrites}) {
 async function assertDeviceMatchesServer({device, account}) {
   const records = await fetchRecords(account);
   assert.deepEqual(device.getUnsent(), []);
-  for (const resource of [tasks, comments, timeEntries]) {
+  for (const resource of [tasks, checklistItems, comments, timeEntries]) {
     assert.deepEqual(
       device.select(resource.selectEntities),
       _.keyBy(records[resource.name], 'id'),
@@ -155,6 +161,7 @@ export async function assertInvariants(simulation) {
 
   savedEdits.forEach(edit => assertEditIsKept(edit, outcome));
   assertServerMatchesWrites(outcome);
+  assertTicksAreKept(simulation, outcome);
   assert.deepEqual(
     rejectedMarkers.filter(marker =>
       deliveries.some(({body}) => body?.includes(marker)),

@@ -67,6 +67,7 @@ async function createSimulation(server, seed) {
     liveUpdates: createLiveUpdates(server, [...actors, observer]),
     random: createRandom(seed),
     savedEdits: [],
+    savedTicks: [],
     rejectedMarkers: [],
     createMarker: () => `[edit ${++markerCount}]`,
   };
