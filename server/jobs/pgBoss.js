@@ -3,6 +3,8 @@ import {runTransaction} from '../store/transaction.js';
 import {createBackgroundDatabase, toBossDatabase} from './bossDatabase.js';
 
 const STOP_TIMEOUT_MS = 20_000;
+// With a named zone, each check of the schedules stalls the event loop on Intl calls.
+const INDIA_TIME_ZONE = 'UTC+5:30';
 
 /** The job runner on PostgreSQL. Several servers may share its queues. */
 export function createPgBossRunner(pool, logger) {
@@ -32,7 +34,7 @@ export function createPgBossRunner(pool, logger) {
       retryBackoff: true,
     });
     if (cron) {
-      await boss.schedule(name, cron, {}, {tz: 'Asia/Kolkata'});
+      await boss.schedule(name, cron, {}, {tz: INDIA_TIME_ZONE});
     }
   }
 
