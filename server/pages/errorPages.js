@@ -13,6 +13,16 @@ const FAILURE_TEXTS = {
     'Reload this page in a moment. If you were reporting a payment, sending it again will not count it twice.',
 };
 
+const BUSY_TEXTS = {
+  title: 'The PDF is not ready',
+  message: 'The server is busy. Reload this page in a minute.',
+};
+
+const buildLimitTexts = ({minutes}) => ({
+  title: 'This link was opened too often',
+  message: `The link still works. Open it again in ${minutes} min.`,
+});
+
 const renderErrorPage = (context, {title, message}) =>
   renderLayout(context, {
     title,
@@ -28,12 +38,22 @@ export const withErrorPages = handlePage => async (context, input) => {
     if (error.code === 'not_found') {
       return {status: 404, markup: renderErrorPage(context, NOT_FOUND_TEXTS)};
     }
+    if (error.code === 'too_many_attempts') {
+      return {
+        status: 429,
+        headers: {'Retry-After': String(error.params.minutes * 60)},
+        markup: renderErrorPage(context, buildLimitTexts(error.params)),
+      };
+    }
     // The stack only: `input` and pg's details can hold the token.
     const {stack} = error.cause ?? error;
     context.logger.error({stack}, `${handlePage.name} failed`);
     return {
       status: error.status ?? 500,
-      markup: renderErrorPage(context, FAILURE_TEXTS),
+      markup: renderErrorPage(
+        context,
+        error.code === 'server_busy' ? BUSY_TEXTS : FAILURE_TEXTS,
+      ),
     };
   }
 };

@@ -1,3 +1,4 @@
+import {sendFile} from '../http/responses.js';
 import {html} from './html.js';
 
 const PAGE_HEADERS = {
@@ -45,12 +46,19 @@ export const renderLayout = (
       </body>
     </html>`;
 
-/** A route's `send` for `{status, markup}` or `{redirectPath}`. */
-export function sendPage(response, {status = 200, markup, redirectPath}) {
-  response.set(PAGE_HEADERS);
+/** A route's `send` for `{status?, headers?, markup}` or `{redirectPath}`. */
+export function sendPage(
+  response,
+  {status = 200, headers, markup, redirectPath},
+) {
+  response.set({...PAGE_HEADERS, ...headers});
   if (redirectPath) {
     response.redirect(303, redirectPath);
   } else {
     response.status(status).type('html').send(markup.source);
   }
 }
+
+/** A route's `send` for a file, or for the error page that replaces it. */
+export const sendFileOrPage = (response, result) =>
+  result.markup ? sendPage(response, result) : sendFile(response, result);

@@ -4,7 +4,7 @@ import {sendFile} from '../http/responses.js';
 import {getLinkLogo, getLinkPdf} from '../operations/paymentLinks/payer.js';
 import {ASSET_NAMES, readAsset, sendAsset} from '../pages/assets.js';
 import {withErrorPages} from '../pages/errorPages.js';
-import {sendPage} from '../pages/layout.js';
+import {sendFileOrPage, sendPage} from '../pages/layout.js';
 import {showPaymentPage, submitPaymentForm} from '../pages/payment/handlers.js';
 
 // These accept any text, so that a bad token or value gets a page instead of problem JSON.
@@ -40,8 +40,8 @@ export const paymentPageRoutes = [
     path: '/pay/:token/pdf',
     roles: PUBLIC,
     params: tokenParams,
-    run: getLinkPdf,
-    send: sendFile,
+    run: withErrorPages(getLinkPdf),
+    send: sendFileOrPage,
   },
   {
     method: 'get',

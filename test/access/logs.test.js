@@ -59,6 +59,7 @@ describe('the log at its most verbose level', () => {
     secrets.push(code);
     await submitReport(link);
     await admin.send('GET', `${new URL(link.url).pathname}/pdf`);
+    await admin.send('GET', `${new URL(link.url).pathname}/logo`);
     await admin.send('POST', '/auth/login', {email, password: PASSWORD});
     await admin.send('POST', '/auth/login', `{"password": "${PASSWORD}"`);
     await admin.send('PATCH', '/auth/password', {
@@ -90,7 +91,7 @@ describe('the log at its most verbose level', () => {
 
     await sendSecrets();
 
-    assert.match(log, /\/pdf failed[^]*POST \/auth\/password failed/);
+    assert.match(log, /\/logo failed[^]*POST \/auth\/password failed/);
     assertNoSecretLogged();
   });
 

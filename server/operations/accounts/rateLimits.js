@@ -21,6 +21,16 @@ export const createRateLimiters = createLimiter => ({
     points: 1,
     duration: WINDOW_SECONDS,
   }),
+  linkViews: createLimiter({
+    keyPrefix: 'link_view',
+    points: 120,
+    duration: WINDOW_SECONDS,
+  }),
+  linkDownloads: createLimiter({
+    keyPrefix: 'link_download',
+    points: 20,
+    duration: WINDOW_SECONDS,
+  }),
   paymentReports: createLimiter({
     keyPrefix: 'report',
     points: 10,

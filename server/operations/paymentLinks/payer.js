@@ -21,17 +21,21 @@ import {listWaitingReports} from './reports.js';
 
 const TOKEN_PATTERN = /^[\w-]{1,100}$/;
 
-/** A payer has no session: the token selects both the organisation and the invoice. */
-async function resolveToken(publicContext, token) {
+/**
+ * A payer has no session: the token selects both the organisation and the invoice.
+ * The request counts towards the link's limit in the rate limiter `limiterName`.
+ */
+async function resolveToken(publicContext, token, limiterName) {
   const link = requireRecord(
     TOKEN_PATTERN.test(token) &&
       (await publicContext.store.paymentLinks.findByToken(token)),
   );
+  await consumeAttempt(publicContext.rateLimiters[limiterName], link.id);
   return {link, context: {...publicContext, orgId: link.orgId}};
 }
 
 export async function getLinkDetails(publicContext, {token}) {
-  const {link, context} = await resolveToken(publicContext, token);
+  const {link, context} = await resolveToken(publicContext, token, 'linkViews');
   const {store, orgId, today} = context;
   const {invoiceId} = link;
   const invoice = await getDocument(context, {id: invoiceId});
@@ -47,12 +51,16 @@ export async function getLinkDetails(publicContext, {token}) {
 }
 
 export async function getLinkPdf(publicContext, {token}) {
-  const {link, context} = await resolveToken(publicContext, token);
+  const {link, context} = await resolveToken(
+    publicContext,
+    token,
+    'linkDownloads',
+  );
   return getDocumentPdf(context, {id: link.invoiceId});
 }
 
 export async function getLinkLogo(publicContext, {token}) {
-  const {context} = await resolveToken(publicContext, token);
+  const {context} = await resolveToken(publicContext, token, 'linkViews');
   const {logoUrl} = await context.store.organisations.find(context.orgId);
   return findMediaByUrl(context, requireRecord(logoUrl));
 }
@@ -108,8 +116,11 @@ export async function savePaymentReport(
 }
 
 export async function reportPayment(publicContext, {token, ...fields}) {
-  const {link, context} = await resolveToken(publicContext, token);
-  await consumeAttempt(context.rateLimiters.paymentReports, link.id);
+  const {link, context} = await resolveToken(
+    publicContext,
+    token,
+    'paymentReports',
+  );
   await runInTransaction(context, transaction =>
     savePaymentReport(transaction, link, fields),
   );
