@@ -1,10 +1,19 @@
 import {bankLineListing} from '@kaambahi/domain/listings/bankLines';
 import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
+import {calculateHash} from '../../server/operations/secrets.js';
 import {addCreditedTaxable} from './documents.js';
 import {selectPage} from './table.js';
 
 const STATE_FIELDS = ['status', 'unmatchedAmount', 'clientId', 'payerKey'];
+const MATCHED_TABLES = [
+  'documents',
+  'receipts',
+  'allocations',
+  'paymentReports',
+  'bankLines',
+  'clients',
+];
 
 export function createBankLineStores(getTable) {
   const lines = getTable('bankLines');
@@ -48,6 +57,12 @@ export function createBankLineStores(getTable) {
       updateState: line =>
         lines.update({id: line.id}, _.pick(line, STATE_FIELDS)),
 
+      getMatchingVersion: orgId =>
+        calculateHash(
+          JSON.stringify(
+            MATCHED_TABLES.map(name => getTable(name).list({orgId})),
+          ),
+        ),
       listClients: orgId => clients.list({orgId}),
       listUnpaidInvoices: orgId =>
         _.sortBy(documents.list({orgId}), ['date', 'id'])

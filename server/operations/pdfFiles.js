@@ -13,9 +13,6 @@ export async function renderPdfFile(
   const contentJson = JSON.stringify(content);
   const isSmall = Buffer.byteLength(contentJson) <= MAX_SMALL_CONTENT_BYTES;
   const pool = isSmall ? smallPdfs : largePdfs;
-  return {
-    name: fileName,
-    contentType: PDF_TYPE,
-    bytes: await pool.runTask(taskName, {contentJson, logo}),
-  };
+  const {bytes} = await pool.runTask(taskName, {contentJson, logo});
+  return {name: fileName, contentType: PDF_TYPE, bytes};
 }

@@ -1,20 +1,30 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
-import {listLedgerEntries} from '@kaambahi/domain/ledger/entries';
 import {getStatementFileName} from '@kaambahi/domain/print/fileName';
-import {buildStatement} from '@kaambahi/domain/statements';
+import {calculateStatement} from '../workers/ledgerTasks.js';
 import {renderPdfFile} from './pdfFiles.js';
 import {requireRecord} from './records.js';
 
+// A ledger this short takes a few milliseconds, so it does not queue behind bank matching.
+const MAX_INLINE_ROW_COUNT = 500;
+
 /** A period that is still running ends today. */
-export async function getStatement({store, orgId, today}, {id, from, to}) {
+export async function getStatement(
+  {store, workers, orgId, today},
+  {id, from, to},
+) {
   const client = requireRecord(await store.clients.find(orgId, id));
-  const entries = listLedgerEntries(await store.ledger.listByClient(orgId, id));
+  const rows = await store.ledger.listByClient(orgId, id);
+  const input = {rows, period: {from, to}};
+  const figures =
+    rows.length <= MAX_INLINE_ROW_COUNT
+      ? calculateStatement(input)
+      : await workers.ledger.runTask('calculateStatement', input);
   return {
     clientId: id,
     clientName: client.name,
     from,
     to: from <= today && today < to ? today : to,
-    ...buildStatement(entries, {from, to}),
+    ...figures,
   };
 }
 

@@ -2,6 +2,25 @@ import {CREDITED_TAXABLE} from './documentLists.js';
 
 /** The records that deposits are matched against. */
 export const createBankMatchingQueries = db => ({
+  /**
+   * Returns a value that changes whenever a record that matching reads does. PostgreSQL gives
+   * each version of a row its own xmin and ctid, so no writer has to update a shared counter.
+   */
+  async getMatchingVersion(orgId) {
+    const {version} = await db.queryRow(
+      `SELECT sum(hashtextextended(xmin::text || ctid::text, 0)) AS version FROM (
+         SELECT xmin, ctid FROM documents WHERE org_id = $1 AND number IS NOT NULL
+         UNION ALL SELECT xmin, ctid FROM receipts WHERE org_id = $1
+         UNION ALL SELECT xmin, ctid FROM allocations WHERE org_id = $1
+         UNION ALL SELECT xmin, ctid FROM payment_reports WHERE org_id = $1
+         UNION ALL SELECT xmin, ctid FROM bank_lines WHERE org_id = $1
+         UNION ALL SELECT xmin, ctid FROM clients WHERE org_id = $1
+       ) row_versions`,
+      [orgId],
+    );
+    return version;
+  },
+
   listClients: orgId =>
     db.queryRows(
       'SELECT id, name, tds_rate FROM clients WHERE org_id = $1 ORDER BY id',

@@ -1,7 +1,9 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import pg from 'pg';
+import {mapBatches} from '../batches.js';
 
+const ROW_BATCH_SIZE = 2000;
 const UNIQUE_VIOLATION = '23505';
 const REFUSAL_CODES_BY_CONSTRAINT = {
   documents_number_is_unique: 'number_taken',
@@ -33,10 +35,12 @@ export function throwTranslated(error) {
   throw error;
 }
 
-function toRecords({fields, rows}) {
+async function toRecords({fields, rows}) {
   const fieldNames = fields.map(field => toFieldName(field.name));
   // pg's query object outlives minor garbage collections, so the rows are moved out of it.
-  return rows.splice(0).map(row => _.zipObject(fieldNames, row));
+  const batches = _.chunk(rows.splice(0), ROW_BATCH_SIZE);
+  const toRecord = row => _.zipObject(fieldNames, row);
+  return _.flatten(await mapBatches(batches, batch => batch.map(toRecord)));
 }
 
 /**
@@ -62,7 +66,7 @@ export function createDatabase(connection, deferReply = _.identity) {
 
     /** Returns the first row, or null. */
     queryRow: async (text, values) =>
-      toRecords(await runPrepared(text, values))[0] ?? null,
+      (await toRecords(await runPrepared(text, values)))[0] ?? null,
 
     /** Returns the number of rows affected. */
     execute: async (text, values) => (await runPrepared(text, values)).rowCount,

@@ -20,6 +20,13 @@ const POOL_OPTIONS = {
     heapMb: 448,
     idleSeconds: 30,
   },
+  ledger: {
+    moduleUrl: getModuleUrl('ledgerTasks.js'),
+    maxWaitingCount: 8,
+    timeoutSeconds: 120,
+    heapMb: 384,
+    idleSeconds: 60,
+  },
 };
 
 export const createWorkerPools = logger =>

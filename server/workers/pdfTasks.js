@@ -12,8 +12,9 @@ const fonts = createFontLibrary(fileName =>
 
 const createTask =
   renderPdf =>
-  ({contentJson, logo}) =>
-    renderPdf({...JSON.parse(contentJson), logo, fonts});
+  async ({contentJson, logo}) => ({
+    bytes: await renderPdf({...JSON.parse(contentJson), logo, fonts}),
+  });
 
 export const renderDocument = createTask(renderDocumentPdf);
 export const renderReceipt = createTask(renderReceiptPdf);

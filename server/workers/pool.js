@@ -1,9 +1,10 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import createLimiter from 'p-limit';
 import {Piscina} from 'piscina';
+import {decodeMessage, encodeMessage, listTransferables} from './messages.js';
 
 const THREAD_ENTRY = new URL('thread.js', import.meta.url).href;
-// Half of Node's default, which keeps a busy thread about 15 MB smaller.
+// Half of Node's default, to keep a busy thread small.
 const YOUNG_HEAP_MB = 24;
 
 function throwTranslated(cause) {
@@ -41,8 +42,22 @@ export function createWorkerPool(
   // Tasks wait here, so that a timeout counts from its task's start.
   const queueTask = createLimiter(1);
 
+  async function runInThread(name, input) {
+    const task = {moduleUrl, name, message: await encodeMessage(input)};
+    const {message, refusal} = await piscina
+      .run(task, {
+        transferList: listTransferables(task.message),
+        signal: AbortSignal.timeout(timeoutSeconds * 1000),
+      })
+      .catch(throwTranslated);
+    if (refusal) {
+      throw new Refusal(refusal.code, refusal.params, {fields: refusal.fields});
+    }
+    return decodeMessage(message);
+  }
+
   return {
-    /** `input` and the result are structured clones. Rejects with a 503 Refusal if the queue is full. */
+    /** `input` and the result are objects that can be cloned. Rejects with a 503 Refusal if the queue is full. */
     async runTask(name, input) {
       if (queueTask.pendingCount >= maxWaitingCount) {
         const cause = new Error(
@@ -50,18 +65,7 @@ export function createWorkerPool(
         );
         throw new Refusal('server_busy', {}, {cause});
       }
-      const {result, refusal} = await queueTask(() =>
-        piscina.run(
-          {moduleUrl, name, input},
-          {signal: AbortSignal.timeout(timeoutSeconds * 1000)},
-        ),
-      ).catch(throwTranslated);
-      if (refusal) {
-        throw new Refusal(refusal.code, refusal.params, {
-          fields: refusal.fields,
-        });
-      }
-      return result;
+      return queueTask(() => runInThread(name, input));
     },
   };
 }

@@ -109,7 +109,7 @@ describeApi('suggestions for deposits', server => {
     const [invoice] = await createFeeInvoices(admin, client, [2000, 9000]);
     await importDeposit(admin);
 
-    const context = {store: server.parts.store, orgId: client.orgId};
+    const context = {...server.parts, orgId: client.orgId};
 
     assert.deepEqual(await listSuggestedInvoiceIds(context), [invoice.id]);
   });

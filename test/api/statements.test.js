@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
+import _ from 'lodash';
 import {createAdmin} from '../support/accounts.js';
 import {assertFieldError, assertFields} from '../support/apiClient.js';
 import {createClient, createDraft, recordPayment} from '../support/billing.js';
+import {sendImport} from '../support/imports.js';
 import {PAYMENT_DETAILS} from '../support/paymentLinks.js';
 import {readPdf} from '../support/pdf.js';
 import {
@@ -13,6 +15,7 @@ import {
 import {THIS_YEAR} from '../support/reports.js';
 import {TODAY} from '../support/server.js';
 import {describeApi} from '../support/suites.js';
+import {spyOnPool} from '../support/workers.js';
 
 const NOVEMBER = {from: '2026-11-01', to: '2026-11-30'};
 
@@ -135,5 +138,18 @@ describeApi('client statements', server => {
 
   it('does not ask for payment of a past period’s balance', async () => {
     assert.doesNotMatch(await fetchPdfText(NOVEMBER), /How to pay|Unpaid/);
+  });
+
+  it('calculates a long ledger in a worker thread', async t => {
+    await sendImport(admin, 'invoices', [
+      'Number,Client,Date,Total',
+      ..._.times(500, index => `OLD-${index},${client.name},${TODAY},100`),
+    ]);
+    const poolMock = spyOnPool(t, server, 'ledger');
+
+    const {closingBalance} = await fetchStatement(admin, client.id, THIS_YEAR);
+
+    assert.equal(closingBalance, '286000.00');
+    assert.equal(poolMock.callCount(), 1);
   });
 });

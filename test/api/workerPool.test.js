@@ -28,7 +28,22 @@ function openGate(gate) {
 
 describe('a worker pool', () => {
   it('runs a task in another thread', async () => {
-    assert.notEqual(await createSamplePool().runTask('getThreadId'), threadId);
+    const result = await createSamplePool().runTask('getThreadId');
+
+    assert.ok(result.threadId > threadId);
+  });
+
+  it('passes long arrays and other fields unchanged', async () => {
+    const input = {
+      records: _.times(2500, index => ({index, name: null})),
+      emptyList: [],
+      options: {isPreview: true},
+    };
+
+    assert.deepEqual(
+      await createSamplePool().runTask('echoInput', input),
+      input,
+    );
   });
 
   it("rejects with a task's Refusal", async () => {
@@ -48,7 +63,7 @@ describe('a worker pool', () => {
   it('refuses a task at once while its queue is full', async () => {
     const pool = createSamplePool();
     const gate = createGate();
-    const acceptedTasks = _.times(3, () => pool.runTask('waitForGate', gate));
+    const acceptedTasks = _.times(3, () => pool.runTask('waitForGate', {gate}));
 
     await assert.rejects(pool.runTask('getThreadId'), {
       status: 503,
@@ -62,7 +77,7 @@ describe('a worker pool', () => {
   it('stops a task at its timeout', async () => {
     const pool = createSamplePool({timeoutSeconds: 1});
 
-    await assert.rejects(pool.runTask('waitForGate', createGate()), {
+    await assert.rejects(pool.runTask('waitForGate', {gate: createGate()}), {
       status: 503,
       code: 'processing_timed_out',
     });

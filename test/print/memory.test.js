@@ -24,7 +24,7 @@ test('15,000 distinct Hindi words print within a 64 MB heap', async () => {
     buildLine({description: words.join(' ')}),
   );
 
-  const bytes = await pool.runTask('renderDocument', {
+  const {bytes} = await pool.runTask('renderDocument', {
     contentJson: JSON.stringify({document: buildDocument({lines})}),
     logo: null,
   });

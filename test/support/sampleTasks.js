@@ -1,10 +1,12 @@
 import {threadId} from 'node:worker_threads';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 
-export const getThreadId = () => threadId;
+export const getThreadId = () => ({threadId});
+
+export const echoInput = input => input;
 
 /** Blocks the thread until the shared Int32Array `gate` is no longer zero. */
-export function waitForGate(gate) {
+export function waitForGate({gate}) {
   Atomics.wait(gate, 0, 0);
 }
 

@@ -29,18 +29,13 @@ const listCombinations = invoices =>
  * Returns `findByAmount(paise)`, which lists groups of one client's unclaimed invoices that it may
  * settle. To save memory, groups of several invoices are kept only for the amounts of `deposits`.
  */
-export async function createAmountIndex(
-  deposits,
-  {ledger, claims},
-  yieldControl,
-) {
+export function createAmountIndex(deposits, {ledger, claims}) {
   const {invoicesByClient, clientsById} = ledger;
   const depositRupees = new Set(
     _.map(deposits, 'paise').flatMap(listNearbyRupees),
   );
   const groupsByRupees = new Map();
   for (const [clientId, invoices] of Object.entries(invoicesByClient)) {
-    await yieldControl();
     const deductions = _.reject(
       listDeductions(clientsById[clientId].tdsRate),
       'isRare',

@@ -57,7 +57,7 @@ function createAliasFinder(deposits) {
 }
 
 /** Returns `lines` in date order, each with its `paise`, `phrases`, `payerKeys` and possible `payers`. */
-export async function prepareDeposits(lines, ledger, yieldControl) {
+export function prepareDeposits(lines, ledger) {
   const deposits = _.sortBy(lines, ['date', 'id']).map(line => ({
     ...line,
     paise: toPaise(line.amount),
@@ -68,13 +68,11 @@ export async function prepareDeposits(lines, ledger, yieldControl) {
     deposits.flatMap(deposit => listReferencedReports(deposit, ledger)),
   );
   for (const deposit of deposits) {
-    await yieldControl();
     deposit.payers = identifyPayers(deposit, ledger, referencedReports);
   }
 
   const listAliasClues = createAliasFinder(deposits);
   for (const deposit of _.reject(deposits, hasIdentifiedPayer)) {
-    await yieldControl();
     const aliasClues = listAliasClues(deposit);
     if (aliasClues.length > 0) {
       deposit.payers = identifyPayers(

@@ -62,16 +62,15 @@ const sortNamedFirst = deposits => _.partition(deposits, namesInvoice).flat();
  *
  * `lines` are `{id, date, amount, narration, reference}`. `records` holds `clients`,
  * unpaid `invoices` and standing `receipts` (both oldest first), waiting `reports`,
- * and `payers` confirmed before. `yieldControl` is awaited between small steps, so
- * that a server can answer other requests meanwhile.
+ * and `payers` confirmed before.
  *
  * Deposits are explained together, so that equal retainers each get their own
  * invoice. Certain matches claim theirs first, then the others in date order.
  */
-export async function explainDeposits(lines, records, yieldControl = _.noop) {
+export function explainDeposits(lines, records) {
   const ledger = createLedger(records);
   const claims = createClaims(ledger);
-  const deposits = await prepareDeposits(lines, ledger, yieldControl);
+  const deposits = prepareDeposits(lines, ledger);
   const suggestionsById = new Map();
 
   function acceptMatches(deposit, matches) {
@@ -95,7 +94,6 @@ export async function explainDeposits(lines, records, yieldControl = _.noop) {
   const delaySamples = [];
   const identified = deposits.filter(hasIdentifiedPayer);
   for (const deposit of sortNamedFirst(identified)) {
-    await yieldControl();
     const matches = rankMatches(deposit, firstSearch);
     const [best] = matches;
     if (best?.kind === 'full' && !best.isGuess) {
@@ -118,10 +116,9 @@ export async function explainDeposits(lines, records, yieldControl = _.noop) {
     getDelayPenalty: createDelayScorer(delaySamples),
     findByAmount: pendingDeposits.every(hasIdentifiedPayer)
       ? null
-      : await createAmountIndex(pendingDeposits, firstSearch, yieldControl),
+      : createAmountIndex(pendingDeposits, firstSearch),
   };
   for (const deposit of sortNamedFirst(pendingDeposits)) {
-    await yieldControl();
     acceptMatches(deposit, rankMatches(deposit, secondSearch));
   }
   return suggestionsById;

@@ -23,7 +23,7 @@ function buildInvoice(fee, index) {
 }
 
 /** Returns the suggestions for one deposit, given an invoice for each of `fees`. */
-async function suggestFor(
+function suggestFor(
   fees,
   amount,
   narration = 'NEFT-KAVERI ORGANICS',
@@ -42,7 +42,7 @@ async function suggestFor(
     reports: [],
     payers: [],
   };
-  return (await explainDeposits([deposit], records)).get('deposit');
+  return explainDeposits([deposit], records).get('deposit');
 }
 
 const listInvoiceIds = ({allocations}) => _.map(allocations, 'invoiceId');
@@ -55,57 +55,52 @@ describe('explainDeposits', () => {
     'KAVERIORGANICSPVTLTD',
     'M/S Kaveri Organics Private Limited',
   ]) {
-    it(`recognises the payer ${name}`, async () => {
+    it(`recognises the payer ${name}`, () => {
       assert.ok(
-        (await suggestFor([1000], 1180, `NEFT/N1/${name}/AXIS BANK`))[0]
-          .isCertain,
+        suggestFor([1000], 1180, `NEFT/N1/${name}/AXIS BANK`)[0].isCertain,
       );
     });
   }
 
   for (const name of ['KAVERI', 'KAVERI SCRAP', 'R IYER']) {
-    it(`only guesses for the payer ${name}`, async () => {
+    it(`only guesses for the payer ${name}`, () => {
       assert.equal(
-        (await suggestFor([1000], 1180, `NEFT-${name}`))[0].isCertain,
+        suggestFor([1000], 1180, `NEFT-${name}`)[0].isCertain,
         false,
       );
     });
   }
 
   for (const note of ['INV/26-27/0002', 'inv26270002', 'BILL NO 2']) {
-    it(`follows the invoice number in ${note}`, async () => {
-      const [best] = await suggestFor(
-        [1000, 1000],
-        1180,
-        `KAVERI ORGANICS-${note}`,
-      );
+    it(`follows the invoice number in ${note}`, () => {
+      const [best] = suggestFor([1000, 1000], 1180, `KAVERI ORGANICS-${note}`);
 
       assert.deepEqual(listInvoiceIds(best), [2]);
     });
   }
 
-  it('offers no invoice of one client for the deposit of another', async () => {
-    assert.deepEqual(await suggestFor([1000], 1180, 'NEFT-KAVERI MOTORS'), []);
+  it('offers no invoice of one client for the deposit of another', () => {
+    assert.deepEqual(suggestFor([1000], 1180, 'NEFT-KAVERI MOTORS'), []);
   });
 
-  it('offers nothing for interest that happens to equal an invoice', async () => {
-    assert.deepEqual(await suggestFor([1000], 1180, 'CREDIT INTEREST'), []);
+  it('offers nothing for interest that happens to equal an invoice', () => {
+    assert.deepEqual(suggestFor([1000], 1180, 'CREDIT INTEREST'), []);
   });
 
-  it('offers equal invoices oldest first, and neither as certain', async () => {
-    const suggestions = await suggestFor([1000, 1000], 1180);
+  it('offers equal invoices oldest first, and neither as certain', () => {
+    const suggestions = suggestFor([1000, 1000], 1180);
 
     assert.deepEqual(suggestions.map(listInvoiceIds), [[1], [2]]);
     assert.equal(_.some(suggestions, 'isCertain'), false);
   });
 
-  it('offers both one invoice and two that add up to it', async () => {
-    const suggestions = await suggestFor([1000, 2000, 3000], 3540);
+  it('offers both one invoice and two that add up to it', () => {
+    const suggestions = suggestFor([1000, 2000, 3000], 3540);
 
     assert.deepEqual(suggestions.map(listInvoiceIds), [[3], [1, 2]]);
   });
 
-  it('is not certain of an invoice when an equal payment was recorded that week', async () => {
+  it('is not certain of an invoice when an equal payment was recorded that week', () => {
     const payment = {
       id: 'payment',
       clientId: 'organics',
@@ -114,47 +109,42 @@ describe('explainDeposits', () => {
       shares: [{invoiceId: 9, amount: '1180.00', tds: '0.00'}],
     };
 
-    const suggestions = await suggestFor([1000], 1180, 'KAVERI ORGANICS', [
-      payment,
-    ]);
+    const suggestions = suggestFor([1000], 1180, 'KAVERI ORGANICS', [payment]);
 
     assert.deepEqual(_.map(suggestions, 'kind'), ['recorded', 'full']);
     assert.equal(_.some(suggestions, 'isCertain'), false);
   });
 
-  it('lets TDS absorb rounding to a rupee', async () => {
-    assert.equal(
-      (await suggestFor([10_555], 11_399))[0].allocations[0].tds,
-      '1056.00',
-    );
+  it('lets TDS absorb rounding to a rupee', () => {
+    assert.equal(suggestFor([10_555], 11_399)[0].allocations[0].tds, '1056.00');
   });
 
-  it('finds TDS that was deducted on the GST too', async () => {
+  it('finds TDS that was deducted on the GST too', () => {
     assert.match(
-      (await suggestFor([1000], 1062))[0].explanation,
+      suggestFor([1000], 1062)[0].explanation,
       /10% TDS of ₹118, deducted on the GST too/,
     );
   });
 
-  it('says what a part payment leaves', async () => {
+  it('says what a part payment leaves', () => {
     assert.equal(
-      (await suggestFor([1000], 500))[0].explanation,
+      suggestFor([1000], 500)[0].explanation,
       '₹500 is part of INV/26-27/0001, and leaves ₹680 due.',
     );
   });
 
-  it('finds the oldest 40 of 300 open invoices', async () => {
+  it('finds the oldest 40 of 300 open invoices', () => {
     const fees = _.times(300, index => 10_000 + index * 150);
 
-    const [best] = await suggestFor(fees, _.sum(fees.slice(0, 40)) * 1.18);
+    const [best] = suggestFor(fees, _.sum(fees.slice(0, 40)) * 1.18);
 
     assert.deepEqual(listInvoiceIds(best), _.range(1, 41));
   });
 
-  it('is not certain of a combination among many invoices', async () => {
+  it('is not certain of a combination among many invoices', () => {
     const fees = _.times(100, index => 10_000 + index * index * 50);
 
-    const suggestions = await suggestFor(fees, (fees[70] + fees[99]) * 1.18);
+    const suggestions = suggestFor(fees, (fees[70] + fees[99]) * 1.18);
 
     assert.equal(suggestions[0].isCertain, false);
   });

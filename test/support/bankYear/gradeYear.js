@@ -21,8 +21,8 @@ const isRight = (deposit, {kind, allocations}) =>
     ),
   );
 
-async function gradeDeposits({deposits, records}) {
-  const suggestionsById = await explainDeposits(
+function gradeDeposits({deposits, records}) {
+  const suggestionsById = explainDeposits(
     deposits.map(deposit =>
       _.pick(deposit, ['id', 'date', 'amount', 'narration', 'reference']),
     ),
