@@ -1,4 +1,5 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
+import {pickVisibleFields} from './fields/visibility.js';
 
 async function findCreatedRecord(context, route, input) {
   try {
@@ -13,9 +14,13 @@ async function findCreatedRecord(context, route, input) {
 
 /** Returns the error to answer a failed write with. A conflict carries the saved `record`. */
 export async function explainWriteFailure(context, {route, input, error}) {
+  const buildConflict = (code, record) =>
+    new Refusal(code, {
+      record: pickVisibleFields(route, context.member, record),
+    });
+
   if (error.code === 'record_changed') {
-    const record = await route.getCurrent(context, input);
-    return new Refusal('record_changed', {record});
+    return buildConflict(error.code, await route.getCurrent(context, input));
   }
   // A saved `id` shows a retry, which explains the refusal better than the rule that its first
   // copy made it break.
@@ -24,5 +29,5 @@ export async function explainWriteFailure(context, {route, input, error}) {
     input.id &&
     error.status < 500 &&
     (await findCreatedRecord(context, route, input));
-  return record ? new Refusal('duplicate_record', {record}) : error;
+  return record ? buildConflict('duplicate_record', record) : error;
 }

@@ -1,6 +1,7 @@
 import {createContext, runInTransaction} from '../operations/context.js';
 import {authoriseRequest, PUBLIC} from './access.js';
 import {explainWriteFailure} from './conflicts.js';
+import {pickVisibleFields} from './fields/visibility.js';
 import {runOnce} from './idempotency.js';
 import {readInput} from './input.js';
 import {sendJson} from './responses.js';
@@ -21,9 +22,9 @@ async function runWrite(context, {route, request, input}) {
 
 /**
  * Builds the Express handler of a route: `{method, path, roles, run, params?, query?, body?,
- * bodyFormat?, status?, send?, isTransactional?, pathIdName?, getCreated?, getCurrent?}`.
+ * bodyFormat?, status?, send?, isTransactional?, pathIdName?, getCreated?, getCurrent?, fields?}`.
  * `getCreated` reads the record that the route makes under its body's `id`, and `getCurrent`
- * the record that its body's `expectedVersion` refers to.
+ * the record that its body's `expectedVersion` refers to. `fields` comes from routes/fields/.
  */
 export function createHandler(parts, route) {
   const {status = 200, send = sendJson} = route;
@@ -36,6 +37,9 @@ export function createHandler(parts, route) {
     const result = isTransactional
       ? await runWrite(context, {route, request, input})
       : await route.run(context, input);
-    await send(response.status(status), result);
+    await send(
+      response.status(status),
+      pickVisibleFields(route, context.member, result),
+    );
   };
 }

@@ -11,8 +11,11 @@ import express from 'express';
 import _ from 'lodash';
 import multer from 'multer';
 import {z} from 'zod';
+import {PUBLIC} from './access.js';
+import {assertKnownFields} from './fields/unknownFields.js';
 
 const uuidParams = z.record(z.string(), idField);
+const emptySchema = z.object({});
 
 // Keyed by a route's `bodyFormat`.
 const BODY_FORMATS = {
@@ -55,6 +58,27 @@ function getUploadedFile({file}) {
   return {name: file.originalname, bytes: file.buffer};
 }
 
+function parseQuery(
+  {method, roles, bodyFormat, query: schema = emptySchema},
+  query,
+) {
+  // Mail and chat programs add tracking parameters to the links that people open.
+  const isLink =
+    roles === PUBLIC && (method === 'get' || bodyFormat === 'form');
+  if (!isLink) {
+    assertKnownFields(schema, query);
+  }
+  return parseInput(
+    schema,
+    _.omitBy(query, value => _.trim(value) === ''),
+  );
+}
+
+function parseBody({body: schema = emptySchema, fields}, body) {
+  assertKnownFields(schema, body, fields?.all);
+  return parseInput(schema, body);
+}
+
 /** Validates the path, query and body, and merges them into an operation's input. */
 export async function readInput(route, request, response) {
   const params = (route.params ?? uuidParams).safeParse({...request.params});
@@ -62,16 +86,10 @@ export async function readInput(route, request, response) {
     throw new Refusal('not_found');
   }
   const body =
-    route.body || route.bodyFormat
-      ? await readBody(route, request, response)
-      : {};
+    route.method === 'get' ? {} : await readBody(route, request, response);
   return {
-    ...(route.query &&
-      parseInput(
-        route.query,
-        _.omitBy(request.query, value => _.trim(value) === ''),
-      )),
-    ...(route.body && parseInput(route.body, body)),
+    ...parseQuery(route, request.query),
+    ...parseBody(route, body),
     ...(route.bodyFormat === 'multipart' && {file: getUploadedFile(request)}),
     // Renamed on a route whose body brings the id of a new record.
     ..._.mapKeys(params.data, (value, name) =>

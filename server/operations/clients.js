@@ -1,6 +1,5 @@
 import {clientListing} from '@kaambahi/domain/listings/clients';
 import {ZERO} from '@kaambahi/domain/money';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
@@ -10,36 +9,15 @@ import {fetchPage} from './paging.js';
 import {getViewerFilter, requireVisibleClient} from './projects/access.js';
 import {buildRecord, requireRecord} from './records.js';
 
-const MEMBER_VISIBLE_FIELDS = [
-  'id',
-  'orgId',
-  'name',
-  'contactName',
-  'email',
-  'phone',
-  'gstin',
-  'stateCode',
-  'billingAddress',
-  'archived',
-];
-
-const presentClient = (viewer, client) =>
-  hasFinanceRole(viewer) ? client : _.pick(client, MEMBER_VISIBLE_FIELDS);
-
 export const listClients = ({store, orgId, member}, query) =>
-  fetchPage(clientListing, query, async filter => {
-    const clients = await store.clients.list(orgId, {
-      ...filter,
-      ...getViewerFilter(member),
-    });
-    return clients.map(client => presentClient(member, client));
-  });
+  fetchPage(clientListing, query, filter =>
+    store.clients.list(orgId, {...filter, ...getViewerFilter(member)}),
+  );
 
 export const countClients = ({store, orgId, member}) =>
   store.clients.count(orgId, getViewerFilter(member));
 
-export const getClient = async (context, {id}) =>
-  presentClient(context.member, await requireVisibleClient(context, id));
+export const getClient = (context, {id}) => requireVisibleClient(context, id);
 
 /** Returns who may see the client: finance roles, and the members of its projects. */
 export async function getClientAudience({store, orgId}, clientId) {

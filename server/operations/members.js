@@ -11,11 +11,7 @@ import {fetchPage} from './paging.js';
 import {buildRecord, createId, requireRecord} from './records.js';
 import {stopTimerOnDeactivation} from './time/timer.js';
 
-/** Only admins see `hourlyCost` and `isInvited`. */
-async function presentMembers({store, orgId, member: viewer}, members) {
-  if (!isAdmin(viewer)) {
-    return members.map(member => _.omit(member, 'hourlyCost'));
-  }
+async function presentMembers({store, orgId}, members) {
   const invitedIds = new Set(
     _.map(await store.members.listInvited(orgId), 'id'),
   );

@@ -10,6 +10,7 @@ import {deletionRequestRoutes} from './deletionRequests.js';
 import {dependentRoutes} from './dependents.js';
 import {documentRoutes} from './documents.js';
 import {emailRoutes} from './emails.js';
+import {attachFields} from './fields/index.js';
 import {gstReturnRoutes} from './gstReturns.js';
 import {importRoutes} from './imports.js';
 import {invoiceRoutes} from './invoices.js';
@@ -76,4 +77,4 @@ export const ROUTES = [
   ...timeBillingRoutes,
   ...timeEntryRoutes,
   ...timesheetWeekRoutes,
-];
+].map(attachFields);

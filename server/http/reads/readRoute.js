@@ -2,6 +2,7 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import {match} from 'path-to-regexp';
 import {assertRole, PUBLIC} from '../access.js';
+import {pickVisibleFields} from '../fields/visibility.js';
 import {readInput} from '../input.js';
 
 const getPathMatcher = _.memoize(match);
@@ -23,5 +24,9 @@ export async function readRoute(context, path, query) {
     params: getPathMatcher(route.path)(path).params,
     query: _.mapValues(_.omitBy(query, _.isNil), String),
   });
-  return route.run(context, input);
+  return pickVisibleFields(
+    route,
+    context.member,
+    await route.run(context, input),
+  );
 }

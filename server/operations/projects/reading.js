@@ -3,29 +3,20 @@ import {
   OPEN_PROJECT_STATUSES,
   PROJECT_STATUSES,
 } from '@kaambahi/domain/projects/status';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
 import _ from 'lodash';
 import {fetchPage} from '../paging.js';
 import {getViewerFilter, requireVisibleProject} from './access.js';
 
-/** Adds `loggedMinutes`, and hides from members what only managers need. */
-async function presentProjects({store, orgId, member}, projects) {
+async function presentProjects({store, orgId}, projects) {
   const totals = await store.projects.sumLoggedMinutes(
     orgId,
     _.map(projects, 'id'),
   );
   const totalsByProject = _.keyBy(totals, 'projectId');
-  return projects.map(
-    ({hourlyRate, memberRates, statusBeforeArchive, ...project}) => ({
-      ...project,
-      ...(hasFinanceRole(member) && {
-        hourlyRate,
-        memberRates,
-        statusBeforeArchive,
-      }),
-      loggedMinutes: totalsByProject[project.id]?.minutes ?? 0,
-    }),
-  );
+  return projects.map(project => ({
+    ...project,
+    loggedMinutes: totalsByProject[project.id]?.minutes ?? 0,
+  }));
 }
 
 export async function listProjects(context, query) {

@@ -6,7 +6,9 @@ export const buildPath = (pattern, params) =>
 
 function encodeBody({bodyFormat}, {body, file}) {
   if (bodyFormat === 'multipart') {
-    return buildUpload(file, 'upload');
+    const upload = buildUpload(file, 'upload');
+    _.forOwn(body, (value, name) => upload.append(name, value));
+    return upload;
   }
   return bodyFormat === 'form'
     ? new URLSearchParams(body)

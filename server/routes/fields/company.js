@@ -1,0 +1,48 @@
+import {defineFields} from '../../http/fields/visibility.js';
+
+const SESSION_FIELDS = defineFields({
+  everyone: `accessToken refreshToken member.id member.orgId member.userId member.name
+    member.email member.role member.active member.version`,
+});
+
+const MEMBER_FIELDS = defineFields({
+  everyone: 'id orgId version userId name email role active',
+  admin: 'hourlyCost isInvited',
+});
+
+export const COMPANY_FIELDS_BY_PATH = {
+  '/auth': SESSION_FIELDS,
+  '/auth/config': defineFields({everyone: 'issuer clientId'}),
+  '/auth/devices': defineFields({
+    everyone: 'id deviceName createdAt refreshedAt isCurrent',
+  }),
+  '/deletion-requests': defineFields({
+    everyone:
+      'id orgId memberId userId requesterId wasActive status requestedAt eraseAfter',
+  }),
+  '/mails': defineFields({
+    finance: `id kind recipient subject senderId status failureReason failureDetail createdAt
+      isToClient`,
+  }),
+  '/media': defineFields({everyone: 'url'}),
+  '/members': MEMBER_FIELDS,
+  '/members/:id/open-tasks': defineFields({admin: 'count'}),
+  '/notifications': defineFields({
+    everyone: `id orgId memberId actorId kind recordId read createdAt params.title
+      params.weekStart`,
+    finance: 'params.*',
+  }),
+  '/notifications/counts': defineFields({everyone: 'unread'}),
+  '/notifications/read': defineFields({everyone: 'unread'}),
+  '/organisation': defineFields({
+    everyone: 'id name gstin stateCode address logoUrl fyStartMonth',
+    finance: `version email phone invoicePrefix quotePrefix termsDays defaultTerms signatoryName
+      upiId bankName bankAccountName bankAccountNumber bankIfsc taxRates nextInvoiceSeq.*
+      nextQuoteSeq.* startedSeries.*`,
+  }),
+  '/profile': MEMBER_FIELDS,
+
+  // These hold the results of other routes, each filtered by its own fields.
+  '/batch': defineFields({everyone: 'results.*'}),
+  '/sync': defineFields({everyone: 'buckets.* positions.*'}),
+};
