@@ -69,7 +69,7 @@ export async function seedComments(demo) {
   await seedThreads(demo, 'task', tasks, TASK_THREADS);
   await seedThreads(demo, 'client', clients, CLIENT_THREADS);
   await team.manager.callRoute('post /documents/:id/email', {
-    id: _.findLast(invoices, {clientId: clients.kaveri.id}).id,
+    documentId: _.findLast(invoices, {clientId: clients.kaveri.id}).id,
     to: clients.kaveri.email,
     message:
       'Dear Lakshmi,\nHere is another copy of our latest invoice, as you asked.',

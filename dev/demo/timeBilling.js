@@ -15,12 +15,12 @@ export async function seedTimeBilling({team, projects, today}) {
   });
   const {id} = await manager.callRoute('post /projects/:id/invoice', {
     ...options,
-    id: projects.driverApp.id,
+    projectId: projects.driverApp.id,
     groupBy: 'person',
   });
   await manager.callRoute('post /invoices/:id/issue', {id});
   await manager.callRoute('post /projects/:id/invoice', {
     ...options,
-    id: projects.website.id,
+    projectId: projects.website.id,
   });
 }

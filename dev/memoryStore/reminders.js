@@ -50,7 +50,10 @@ export function createReminderStores(getTable) {
         return schedule && _.omit(schedule, 'orgId');
       },
       saveSchedule: (orgId, schedule) =>
-        schedules.replace({orgId}, {...schedule, orgId}),
+        schedules.replace(
+          {orgId},
+          {...schedule, orgId, version: schedule.version + 1},
+        ),
       findExclusion: (orgId, clientId) => exclusions.find({orgId, clientId}),
       insertExclusion: (orgId, clientId) =>
         exclusions.replace({clientId}, {orgId, clientId}),

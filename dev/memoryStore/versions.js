@@ -1,9 +1,17 @@
 import {FIRST_VERSION} from '@kaambahi/domain/edits/versions';
+import _ from 'lodash';
 
 // Mirrors the `edit_increments_version` triggers: each table's test of whether an update is an edit.
 const EDIT_TESTS = {
+  clients: _.stubTrue,
   documents: (previous, row) =>
     !row.number && (!row.pdfUrl || row.pdfUrl === previous.pdfUrl),
+  items: _.stubTrue,
+  members: _.stubTrue,
+  organisations: _.stubTrue,
+  projects: _.stubTrue,
+  recurringRules: _.stubTrue,
+  reminderSchedules: _.stubTrue,
 };
 
 /** Returns `row` with the version that PostgreSQL would give it. A new row has no `previous`. */

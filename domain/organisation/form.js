@@ -30,6 +30,10 @@ export const NUMBER_SERIES = [
 ];
 
 const FIELD_NAMES = Object.keys(organisationSchema.shape);
+const INTEGER_TEXT_FIELDS = [
+  'termsDays',
+  ..._.map(NUMBER_SERIES, 'sequenceName'),
+];
 
 export const getYearLabel = ({today, fyStartMonth}) =>
   getFinancialYear(today, fyStartMonth).label;
@@ -40,20 +44,25 @@ const getNextSequence = (organisation, series, financialYear) =>
 export const hasSeriesStarted = (organisation, {type}, financialYear) =>
   _.some(organisation.startedSeries, {type, financialYear});
 
-export function toOrganisationFormValues(organisation, today) {
+/** Returns `organisation` as the numbering form's schema would parse it. */
+export function toOrganisationFields(organisation, today) {
   const financialYear = getYearLabel({...organisation, today});
   const sequences = NUMBER_SERIES.map(series => [
     series.sequenceName,
-    String(getNextSequence(organisation, series, financialYear)),
+    getNextSequence(organisation, series, financialYear),
   ]);
   return {
-    ..._.mapValues(_.pick(organisation, FIELD_NAMES), value => value ?? ''),
+    ..._.pick(organisation, FIELD_NAMES),
     ...Object.fromEntries(sequences),
-    phone: formatPhone(organisation.phone ?? ''),
-    termsDays: String(organisation.termsDays),
     today,
   };
 }
+
+export const toOrganisationFormValues = fields => ({
+  ..._.mapValues(fields, value => value ?? ''),
+  ..._.mapValues(_.pick(fields, INTEGER_TEXT_FIELDS), String),
+  phone: formatPhone(fields.phone ?? ''),
+});
 
 /** Returns the series' next number, or null while its prefix or sequence is invalid. */
 export function previewNextNumber(values, {prefixName, sequenceName}) {

@@ -6,6 +6,7 @@ import {
   getNumberingFormSchema,
   previewNextNumber,
   toOrganisationChanges,
+  toOrganisationFields,
   toOrganisationFormValues,
   toSequenceConfirmation,
 } from './form.js';
@@ -22,7 +23,9 @@ const ORGANISATION = {
   nextQuoteSeq: {},
 };
 const numberingFormSchema = getNumberingFormSchema(ORGANISATION);
-const VALUES = toOrganisationFormValues(ORGANISATION, '2027-01-07');
+const VALUES = toOrganisationFormValues(
+  toOrganisationFields(ORGANISATION, '2027-01-07'),
+);
 
 const previewInvoiceNumber = edits =>
   previewNextNumber({...VALUES, ...edits}, INVOICE_SERIES);

@@ -1,10 +1,9 @@
 import _ from 'lodash';
-import {createChargesFormSchema, toChargeValues} from '../documents/form.js';
+import {createChargesFormSchema} from '../documents/form.js';
 import {ruleFormSchema, templateSchema} from '../schemas/recurringRules.js';
 import {applyRuleChanges} from './changes.js';
 import {getRuleStatus, startRule} from './rules.js';
 import {proposeStartDate} from './schedule.js';
-import {getRulePlaceOfSupply} from './template.js';
 
 export const RULE_ENDINGS = ['never', 'date', 'count'];
 
@@ -54,8 +53,3 @@ export function previewRule(values, {rule, invoice, today}) {
 }
 
 export const templateFormSchema = createChargesFormSchema(templateSchema);
-
-export const toTemplateValues = rule => ({
-  ...toChargeValues(rule.template),
-  placeOfSupply: getRulePlaceOfSupply(rule),
-});

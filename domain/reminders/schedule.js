@@ -1,9 +1,11 @@
 import _ from 'lodash';
 import {addDays} from '../calendar.js';
+import {FIRST_VERSION} from '../edits/versions.js';
 import {isCovered} from './invoices.js';
 import {skipSunday} from './officeHours.js';
 
 export const DEFAULT_SCHEDULE = {
+  version: FIRST_VERSION,
   enabled: false,
   firstAfterDays: 3,
   intervalDays: 7,

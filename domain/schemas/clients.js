@@ -13,6 +13,7 @@ import {
 import {gstinMatchesState} from './gstinRule.js';
 import {percentField} from './numberFields.js';
 import {createChangesSchema} from './parsing.js';
+import {expectedVersionShape} from './versions.js';
 
 export const clientSchema = z
   .object({
@@ -29,4 +30,5 @@ export const clientSchema = z
   })
   .check(gstinMatchesState);
 
-export const clientChangesSchema = createChangesSchema(clientSchema);
+export const clientChangesSchema =
+  createChangesSchema(clientSchema).extend(expectedVersionShape);

@@ -99,7 +99,7 @@ export const documentSchema = z
 
 export const documentChangesSchema = createChangesSchema(documentSchema, [
   'type',
-]).extend({pdfUrl: mediaUrlField.optional(), ...expectedVersionShape});
+]).extend({pdfUrl: mediaUrlField.nullish(), ...expectedVersionShape});
 
 export const issueSchema = z.object({
   expectedTotal: allowBlank(amountField),

@@ -9,6 +9,7 @@ import {
 } from './fields.js';
 
 export const documentEmailSchema = z.object({
+  id: idField.optional(),
   to: emailField,
   message: allowBlank(noteField),
 });
@@ -19,10 +20,13 @@ export const receiptEmailSchema = documentEmailSchema.extend({
 });
 
 export const clientEmailSchema = z.object({
+  id: idField.optional(),
   to: emailField,
   subject: createTextField(MAX_NAME_LENGTH, 'Enter a subject.'),
   message: createTextField(MAX_NOTE_LENGTH, 'Write a message.'),
 });
+
+export const testMailSchema = z.object({id: idField.optional()});
 
 /** Without `to`, the e-mail goes to the same address again. */
 export const emailRetrySchema = z.object({to: emailField.optional()});

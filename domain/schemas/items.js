@@ -10,6 +10,7 @@ import {
 } from './fields.js';
 import {amountField, percentField} from './numberFields.js';
 import {addRuleForNewValues, createChangesSchema} from './parsing.js';
+import {expectedVersionShape} from './versions.js';
 
 export const ITEM_KINDS = ['service', 'product'];
 
@@ -42,4 +43,5 @@ export const getItemSchema = addRuleForNewValues(itemFieldsSchema, {
 
 export const itemSchema = getItemSchema();
 
-export const itemChangesSchema = createChangesSchema(itemSchema);
+export const itemChangesSchema =
+  createChangesSchema(itemSchema).extend(expectedVersionShape);

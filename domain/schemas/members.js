@@ -10,6 +10,7 @@ import {
 } from './fields.js';
 import {amountField} from './numberFields.js';
 import {createChangesSchema} from './parsing.js';
+import {expectedVersionShape} from './versions.js';
 
 export const memberSchema = z.object({
   id: idField.optional(),
@@ -20,7 +21,9 @@ export const memberSchema = z.object({
   active: booleanField.default(true),
 });
 
-export const memberChangesSchema = createChangesSchema(memberSchema, ['email']);
+export const memberChangesSchema = createChangesSchema(memberSchema, [
+  'email',
+]).extend(expectedVersionShape);
 
 export const taskReassignmentSchema = z.object({
   assigneeId: createIdField('Choose who takes the tasks.'),

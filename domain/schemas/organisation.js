@@ -9,6 +9,7 @@ import {
   createTextField,
   emailField,
   gstinField,
+  idField,
   mediaUrlField,
   nameField,
   noteField,
@@ -24,6 +25,7 @@ import {
   createListField,
   requireValidFields,
 } from './parsing.js';
+import {expectedVersionShape} from './versions.js';
 
 const prefixField = createTextField(5, 'Enter a prefix.')
   .toUpperCase()
@@ -125,10 +127,11 @@ export const getOrganisationSchema = addRuleForNewValues(
 export const organisationSchema = getOrganisationSchema();
 
 export const organisationSetupSchema = organisationSchema.safeExtend({
+  id: idField.optional(),
   adminName: allowBlank(nameField),
   ...openingSequenceFields,
 });
 
 export const organisationChangesSchema = createChangesSchema(
   organisationSchema,
-).extend(openingSequenceFields);
+).extend({...openingSequenceFields, ...expectedVersionShape});

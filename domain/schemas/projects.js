@@ -15,6 +15,7 @@ import {
   createListField,
   requireValidFields,
 } from './parsing.js';
+import {expectedVersionShape} from './versions.js';
 
 const MAX_MEMBER_COUNT = 200;
 
@@ -35,16 +36,10 @@ export const memberIdsField = createListField(
   },
 ).transform(ids => _.uniq(ids));
 
-const rateChangesField = z.record(
-  idField,
-  allowBlank(amountField),
-  'Send rates by member id.',
-);
-
 /** Rates by member id. A blank rate is dropped, so that the project's applies. */
-const memberRatesField = rateChangesField.transform(rates =>
-  _.omitBy(rates, _.isNull),
-);
+const memberRatesField = z
+  .record(idField, allowBlank(amountField), 'Send rates by member id.')
+  .transform(rates => _.omitBy(rates, _.isNull));
 
 export const projectRatesSchema = z.object({
   hourlyRate: allowBlank(amountField),
@@ -74,18 +69,5 @@ export const newProjectSchema = projectSchema.safeExtend({
   templateProjectId: allowBlank(createIdField('Choose a project.')),
 });
 
-/** Unlike `memberIds` and `memberRates`, the added fields keep what others changed meanwhile. */
-export const projectChangesSchema = createChangesSchema(projectSchema)
-  .extend({
-    addMemberIds: memberIdsField.optional(),
-    removeMemberIds: memberIdsField.optional(),
-    changeMemberRates: rateChangesField.optional(),
-  })
-  .refine(
-    changes =>
-      _.isEmpty(_.intersection(changes.addMemberIds, changes.removeMemberIds)),
-    {
-      path: ['removeMemberIds'],
-      error: 'A member cannot be both added and removed.',
-    },
-  );
+export const projectChangesSchema =
+  createChangesSchema(projectSchema).extend(expectedVersionShape);

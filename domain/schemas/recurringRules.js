@@ -10,6 +10,7 @@ import {
 } from './fields.js';
 import {createIntegerField} from './numberFields.js';
 import {createChangesSchema, requireValidFields} from './parsing.js';
+import {expectedVersionShape} from './versions.js';
 
 const MAX_RUN_COUNT = 1000;
 
@@ -52,7 +53,11 @@ export const ruleSchema = ruleSettingsSchema.safeExtend({
 });
 
 export const ruleChangesSchema = createChangesSchema(ruleSettingsSchema).extend(
-  {template: templateChangesField, continueFrom: dateField.nullish()},
+  {
+    template: templateChangesField,
+    continueFrom: dateField.nullish(),
+    ...expectedVersionShape,
+  },
 );
 
 /** Parses the setup form, where `ending` selects the limit that applies. */

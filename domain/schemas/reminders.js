@@ -7,11 +7,13 @@ import {
   noteField,
 } from './fields.js';
 import {createIntegerField} from './numberFields.js';
+import {expectedVersionShape} from './versions.js';
 
 export const reminderQuerySchema = z.object({invoiceId: allowBlank(idField)});
 
 /** Without `to`, the reminder goes to the client's address. */
 export const reminderSchema = reminderQuerySchema.extend({
+  id: idField.optional(),
   to: emailField.optional(),
   message: allowBlank(noteField),
 });
@@ -23,7 +25,7 @@ export const reminderTimingSchema = z.object({
 });
 
 export const reminderScheduleChangesSchema = reminderTimingSchema
-  .extend({enabled: booleanField})
+  .extend({enabled: booleanField, ...expectedVersionShape})
   .partial();
 
 export const reminderExclusionSchema = z.object({isExcluded: booleanField});

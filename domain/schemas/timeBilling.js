@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {DEFAULT_GROUPING, GROUPING_NAMES} from '../timeBilling/charges.js';
-import {allowBlank, booleanField, dateField, hsnSacField} from './fields.js';
+import {
+  allowBlank,
+  booleanField,
+  dateField,
+  hsnSacField,
+  idField,
+} from './fields.js';
 import {percentField} from './numberFields.js';
 import {requireValidFields} from './parsing.js';
 
@@ -14,6 +20,7 @@ export const billingPeriodSchema = z
 
 /** A missing `gstRate`, `hsnSac` or `timesheet` comes from `getLineDefaults`. */
 export const billTimeSchema = billingPeriodSchema.safeExtend({
+  id: idField.optional(),
   groupBy: allowBlank(
     z.enum(GROUPING_NAMES, 'Choose task, person or single.'),
     DEFAULT_GROUPING,

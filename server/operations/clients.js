@@ -1,5 +1,5 @@
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {clientListing} from '@kaambahi/domain/listings/clients';
-import {ZERO} from '@kaambahi/domain/money';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
@@ -29,18 +29,19 @@ export async function createClient(context, fields) {
   const client = buildRecord(context, fields);
   await context.store.clients.insert(client);
   announceChange(context, 'clients', FINANCE_TEAM);
-  return {...client, balanceDue: ZERO, creditOwed: ZERO, unappliedAmount: ZERO};
+  return getClient(context, client);
 }
 
-export async function updateClient(context, {id, ...changes}) {
+export async function updateClient(context, {id, expectedVersion, ...changes}) {
   const {store, orgId} = context;
   // Locked so that concurrent edits to different fields both survive.
   const current = requireRecord(await store.clients.lock(orgId, id));
+  assertVersion(current, expectedVersion);
   const client = applyChanges(clientSchema, current, changes);
   await store.clients.update(client);
   if (client.stateCode !== current.stateCode) {
     await moveClientDrafts(context, client, current.stateCode);
   }
   announceChange(context, 'clients', await getClientAudience(context, id));
-  return client;
+  return getClient(context, client);
 }

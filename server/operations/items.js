@@ -1,3 +1,4 @@
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {itemListing} from '@kaambahi/domain/listings/items';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {getItemSchema} from '@kaambahi/domain/schemas/items';
@@ -29,14 +30,15 @@ export async function createItem(context, fields) {
   const item = buildRecord(context, fields);
   await context.store.items.insert(item);
   announceChange(context, 'items', FINANCE_TEAM);
-  return item;
+  return getItem(context, item);
 }
 
-export async function updateItem(context, {id, ...changes}) {
+export async function updateItem(context, {id, expectedVersion, ...changes}) {
   const {store, orgId} = context;
   const current = requireRecord(await store.items.lock(orgId, id));
+  assertVersion(current, expectedVersion);
   const item = applyChanges(getItemSchema(current), current, changes);
   await store.items.update(item);
   announceChange(context, 'items', FINANCE_TEAM);
-  return item;
+  return getItem(context, item);
 }

@@ -1,3 +1,4 @@
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {memberListing} from '@kaambahi/domain/listings/members';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {isAdmin, isDemotion} from '@kaambahi/domain/roles';
@@ -98,12 +99,13 @@ async function assertAdminRemains({store, orgId}) {
   }
 }
 
-export async function updateMember(context, {id, ...changes}) {
+export async function updateMember(context, {id, expectedVersion, ...changes}) {
   const {store, orgId, afterCommit, liveUpdates} = context;
   // Locked so that two admins cannot demote each other at once.
   await store.organisations.lock(orgId);
   const current = requireRecord(await store.members.find(orgId, id));
   await assertNoDeletionRequest(context, id);
+  assertVersion(current, expectedVersion);
   const member = {...current, ...changes};
   await store.members.update(member);
 
@@ -136,5 +138,7 @@ export async function updateMember(context, {id, ...changes}) {
   return getMember(context, member);
 }
 
-export const updateProfile = (context, {name}) =>
-  updateMember(context, {id: context.member.id, name});
+export const getProfile = context => getMember(context, context.member);
+
+export const updateProfile = (context, {name, expectedVersion}) =>
+  updateMember(context, {id: context.member.id, name, expectedVersion});

@@ -1,5 +1,5 @@
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {getOrganisationSchema} from '@kaambahi/domain/schemas/organisation';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
@@ -11,17 +11,7 @@ import {avoidUsedNumbers} from './imports/usedNumbers.js';
 import {attachMedia, IMAGE_TYPES} from './media.js';
 import {getNumbering, setOpeningSequences} from './numbering.js';
 import {reportPaymentDetailChanges} from './paymentDetails.js';
-import {buildRecord, createId} from './records.js';
-
-const MEMBER_VISIBLE_FIELDS = [
-  'id',
-  'name',
-  'gstin',
-  'stateCode',
-  'address',
-  'logoUrl',
-  'fyStartMonth',
-];
+import {buildRecord, createId, requireRecord} from './records.js';
 
 async function assertGstinAvailable({store}, {id, gstin}) {
   const holder = gstin && (await store.organisations.findByGstin(gstin));
@@ -44,10 +34,12 @@ async function attachLogo(context, logoUrl) {
 
 export async function getOrganisation(context) {
   const organisation = await context.store.organisations.find(context.orgId);
-  if (!hasFinanceRole(context.member)) {
-    return _.pick(organisation, MEMBER_VISIBLE_FIELDS);
-  }
   return {...organisation, ...(await getNumbering(context))};
+}
+
+export function getOwnOrganisation(context, {id}) {
+  requireRecord(id === context.orgId);
+  return getOrganisation(context);
 }
 
 export async function createOrganisation(
@@ -63,7 +55,7 @@ export async function createOrganisation(
     throw new Refusal('forbidden');
   }
 
-  const orgId = createId();
+  const orgId = fields.id ?? createId();
   const organisation = {...fields, id: orgId};
   const member = buildRecord(
     {orgId},
@@ -88,10 +80,11 @@ export async function createOrganisation(
 
 export async function updateOrganisation(
   context,
-  {nextInvoiceSeq, nextQuoteSeq, ...changes},
+  {expectedVersion, nextInvoiceSeq, nextQuoteSeq, ...changes},
 ) {
   const {store, orgId} = context;
   const current = await store.organisations.lock(orgId);
+  assertVersion(current, expectedVersion);
   const organisation = applyChanges(
     getOrganisationSchema(current),
     current,

@@ -32,6 +32,7 @@ export const clientRoutes = [
     roles: FINANCE_ROLES,
     body: clientSchema,
     run: createClient,
+    getCreated: getClient,
     status: 201,
   },
   {
@@ -54,5 +55,6 @@ export const clientRoutes = [
     roles: FINANCE_ROLES,
     body: clientChangesSchema,
     run: updateClient,
+    getCurrent: getClient,
   },
 ];

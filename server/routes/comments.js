@@ -34,6 +34,7 @@ export const commentRoutes = [
     roles: ALL_ROLES,
     body: commentSchema,
     run: createComment,
+    getCreated: getComment,
     status: 201,
   },
   {method: 'get', path: '/comments/:id', roles: ALL_ROLES, run: getComment},

@@ -5,6 +5,7 @@ import {idField} from '@kaambahi/domain/schemas/fields';
 import {z} from 'zod';
 import {
   getDeletionRequest,
+  getOwnDeletionRequest,
   listDeletionRequests,
   requestDeletion,
   withdrawDeletionRequest,
@@ -30,6 +31,7 @@ export const deletionRequestRoutes = [
     roles: ALL_ROLES,
     body: deletionRequestSchema,
     run: requestDeletion,
+    getCreated: getOwnDeletionRequest,
     status: 201,
   },
   {

@@ -4,8 +4,10 @@ import {
   documentEmailSchema,
   emailRetrySchema,
   receiptEmailSchema,
+  testMailSchema,
 } from '@kaambahi/domain/schemas/emails';
 import {emailField} from '@kaambahi/domain/schemas/fields';
+import {getComment} from '../operations/comments.js';
 import {
   emailClient,
   emailDocument,
@@ -26,25 +28,31 @@ export const emailRoutes = [
   {
     method: 'post',
     path: '/documents/:id/email',
+    pathIdName: 'documentId',
     roles: FINANCE_ROLES,
     body: documentEmailSchema,
     run: emailDocument,
+    getCreated: getComment,
     status: 201,
   },
   {
     method: 'post',
     path: '/receipts/:id/email',
+    pathIdName: 'receiptId',
     roles: FINANCE_ROLES,
     body: receiptEmailSchema,
     run: emailReceipt,
+    getCreated: getComment,
     status: 201,
   },
   {
     method: 'post',
     path: '/clients/:id/email',
+    pathIdName: 'clientId',
     roles: FINANCE_ROLES,
     body: clientEmailSchema,
     run: emailClient,
+    getCreated: getComment,
     status: 201,
   },
   {
@@ -65,7 +73,9 @@ export const emailRoutes = [
     method: 'post',
     path: '/mails/test',
     roles: ADMIN_ROLES,
+    body: testMailSchema,
     run: sendTestMail,
+    getCreated: getMail,
     status: 201,
   },
   {

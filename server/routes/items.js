@@ -28,6 +28,7 @@ export const itemRoutes = [
     roles: FINANCE_ROLES,
     body: itemSchema,
     run: createItem,
+    getCreated: getItem,
     status: 201,
   },
   {method: 'get', path: '/items/counts', roles: FINANCE_ROLES, run: countItems},
@@ -38,5 +39,6 @@ export const itemRoutes = [
     roles: FINANCE_ROLES,
     body: itemChangesSchema,
     run: updateItem,
+    getCurrent: getItem,
   },
 ];

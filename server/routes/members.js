@@ -36,6 +36,7 @@ export const memberRoutes = [
     roles: ADMIN_ROLES,
     body: memberSchema,
     run: inviteMember,
+    getCreated: getMember,
     status: 201,
   },
   {method: 'get', path: '/members/:id', roles: ALL_ROLES, run: getMember},
@@ -45,6 +46,7 @@ export const memberRoutes = [
     roles: ADMIN_ROLES,
     body: memberChangesSchema,
     run: updateMember,
+    getCurrent: getMember,
   },
   {
     method: 'post',

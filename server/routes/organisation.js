@@ -7,6 +7,7 @@ import {SIGNED_IN} from '../http/access.js';
 import {
   createOrganisation,
   getOrganisation,
+  getOwnOrganisation,
   updateOrganisation,
 } from '../operations/organisation.js';
 import {listOrganisationHistory} from '../operations/paymentDetails.js';
@@ -18,6 +19,7 @@ export const organisationRoutes = [
     roles: SIGNED_IN,
     body: organisationSetupSchema,
     run: createOrganisation,
+    getCreated: getOwnOrganisation,
     status: 201,
   },
   {
@@ -32,6 +34,7 @@ export const organisationRoutes = [
     roles: ADMIN_ROLES,
     body: organisationChangesSchema,
     run: updateOrganisation,
+    getCurrent: getOrganisation,
   },
   {
     method: 'get',

@@ -3,7 +3,7 @@ import {
   passwordChangeSchema,
   profileSchema,
 } from '@kaambahi/domain/schemas/profile';
-import {updateProfile} from '../operations/members.js';
+import {getProfile, updateProfile} from '../operations/members.js';
 import {
   listDevices,
   signOutDevice,
@@ -18,6 +18,7 @@ export const profileRoutes = [
     roles: ALL_ROLES,
     body: profileSchema,
     run: updateProfile,
+    getCurrent: getProfile,
   },
   {
     method: 'patch',

@@ -33,6 +33,7 @@ export const projectRoutes = [
     roles: FINANCE_ROLES,
     body: newProjectSchema,
     run: createProject,
+    getCreated: getProject,
     status: 201,
   },
   {
@@ -48,5 +49,6 @@ export const projectRoutes = [
     roles: FINANCE_ROLES,
     body: projectChangesSchema,
     run: updateProject,
+    getCurrent: getProject,
   },
 ];

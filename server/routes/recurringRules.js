@@ -37,6 +37,7 @@ export const recurringRuleRoutes = [
     roles: FINANCE_ROLES,
     body: ruleSchema,
     run: createRule,
+    getCreated: getRule,
     status: 201,
   },
   {
@@ -57,6 +58,7 @@ export const recurringRuleRoutes = [
     roles: FINANCE_ROLES,
     body: ruleChangesSchema,
     run: updateRule,
+    getCurrent: getRule,
   },
   {
     method: 'post',

@@ -5,6 +5,7 @@ import {
   reminderScheduleChangesSchema,
   reminderSchema,
 } from '@kaambahi/domain/schemas/reminders';
+import {getComment} from '../operations/comments.js';
 import {previewReminder, remindClient} from '../operations/reminders/manual.js';
 import {
   countRecipients,
@@ -26,9 +27,11 @@ export const reminderRoutes = [
   {
     method: 'post',
     path: '/clients/:id/reminders',
+    pathIdName: 'clientId',
     roles: FINANCE_ROLES,
     body: reminderSchema,
     run: remindClient,
+    getCreated: getComment,
     status: 201,
   },
   {
@@ -43,6 +46,7 @@ export const reminderRoutes = [
     roles: ADMIN_ROLES,
     body: reminderScheduleChangesSchema,
     run: updateSchedule,
+    getCurrent: getSchedule,
   },
   {
     method: 'get',

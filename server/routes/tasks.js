@@ -32,6 +32,7 @@ export const taskRoutes = [
     roles: ALL_ROLES,
     body: taskSchema,
     run: createTask,
+    getCreated: getTask,
     status: 201,
   },
   {method: 'get', path: '/tasks/:id', roles: ALL_ROLES, run: getTask},

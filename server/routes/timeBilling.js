@@ -3,6 +3,7 @@ import {
   billingPeriodSchema,
   billTimeSchema,
 } from '@kaambahi/domain/schemas/timeBilling';
+import {getDocument} from '../operations/documents/reading.js';
 import {billProjectTime} from '../operations/timeBilling/billing.js';
 import {getProjectMargin} from '../operations/timeBilling/margin.js';
 import {getDocumentTimesheet} from '../operations/timeBilling/timesheet.js';
@@ -28,9 +29,11 @@ export const timeBillingRoutes = [
   {
     method: 'post',
     path: '/projects/:id/invoice',
+    pathIdName: 'projectId',
     roles: FINANCE_ROLES,
     body: billTimeSchema,
     run: billProjectTime,
+    getCreated: getDocument,
     status: 201,
   },
   {

@@ -48,6 +48,7 @@ export const timeEntryRoutes = [
     roles: ALL_ROLES,
     body: timeEntrySchema,
     run: createTimeEntry,
+    getCreated: getTimeEntry,
     status: 201,
   },
   {

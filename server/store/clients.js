@@ -2,7 +2,7 @@ import {compactPhoneSearch} from '@kaambahi/domain/listings/clients';
 import {toContainsPattern} from './database.js';
 
 const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gstin,
-  c.state_code, c.billing_address, c.archived, c.tds_rate,
+  c.state_code, c.billing_address, c.archived, c.tds_rate, c.version,
   (SELECT coalesce(sum(d.balance), 0.00) FROM documents d
    WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.balance > 0) AS balance_due,
   (SELECT coalesce(sum(d.unused_credit), 0.00) FROM documents d

@@ -5,18 +5,23 @@ const SELECT_REMINDERS = `
 export const createReminderStore = db => ({
   findSchedule: orgId =>
     db.queryRow(
-      `SELECT enabled, first_after_days, interval_days, max_count
+      `SELECT version, enabled, first_after_days, interval_days, max_count
        FROM reminder_schedules WHERE org_id = $1`,
       [orgId],
     ),
 
-  saveSchedule: (orgId, {enabled, firstAfterDays, intervalDays, maxCount}) =>
+  /** The first row follows the `version` of the default schedule. */
+  saveSchedule: (
+    orgId,
+    {version, enabled, firstAfterDays, intervalDays, maxCount},
+  ) =>
     db.execute(
-      `INSERT INTO reminder_schedules (org_id, enabled, first_after_days, interval_days, max_count)
-       VALUES ($1, $2, $3, $4, $5)
+      `INSERT INTO reminder_schedules (org_id, enabled, first_after_days, interval_days, max_count,
+         version)
+       VALUES ($1, $2, $3, $4, $5, $6 + 1)
        ON CONFLICT (org_id) DO UPDATE
        SET enabled = $2, first_after_days = $3, interval_days = $4, max_count = $5`,
-      [orgId, enabled, firstAfterDays, intervalDays, maxCount],
+      [orgId, enabled, firstAfterDays, intervalDays, maxCount, version],
     ),
 
   findExclusion: (orgId, clientId) =>

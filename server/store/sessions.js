@@ -13,7 +13,8 @@ export const createSessionStore = db => ({
     db.queryRow(
       `SELECT s.id, s.user_id, s.access_expires_at,
          (SELECT json_build_object('id', m.id, 'orgId', m.org_id, 'userId', m.user_id,
-            'name', m.name, 'email', m.email, 'role', m.role, 'active', m.active)
+            'name', m.name, 'email', m.email, 'role', m.role, 'active', m.active,
+            'version', m.version)
           FROM members m WHERE m.user_id = s.user_id) AS member
        FROM sessions s WHERE s.access_hash = $1`,
       [accessHash],

@@ -33,8 +33,6 @@ async function createReferences(company) {
     memberId,
     memberIds: [memberId],
     memberRates: {[memberId]: 100},
-    addMemberIds: [memberId],
-    changeMemberRates: {[memberId]: 100},
     assigneeId: memberId,
     clientId: client.id,
     projectId: project.id,
@@ -123,7 +121,9 @@ describeApi("another organisation's ids", server => {
     it(`${route.name} can neither overwrite nor read a record by reusing its id`, async () => {
       const id = randomUUID();
       const sample = await route.createSample(otherCompany);
-      await sendSample(server, route, otherCompany.admin, {
+      const owner =
+        (await route.createCaller?.(otherCompany)) ?? otherCompany.admin;
+      await sendSample(server, route, owner, {
         ...sample,
         body: {...sample.body, id},
       });

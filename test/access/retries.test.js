@@ -1,13 +1,34 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {before, it} from 'node:test';
+import {before, it, test} from 'node:test';
 import _ from 'lodash';
-import {describePostgres} from '../support/suites.js';
+import {describeApi} from '../support/suites.js';
 import {createCompany} from './support/company.js';
 import {sendSample} from './support/requests.js';
 import {getAllowedCaller, POLICY_ROUTES} from './support/routes.js';
 
-describePostgres('a create that is sent again with its id', server => {
+// POST routes that take no `id`, by reason.
+const EXEMPT_ROUTES = {
+  changesExistingRecords:
+    /\/(accept|apply-account|approve|cancel|codes|decline|dismiss|end|file|ignore|invitation|issue|read|reject|reopen|restore|retry|send|stop|submit|unapply|unlock|void|withdraw)$/,
+  findsEarlierResult:
+    /\/(bank-statements|imports\/\w+|payment-link|pay\/:token|timesheet-weeks\/reminders)$/,
+  removedIfUnused: /\/media$/,
+  makesNoRecord: /^\/(auth\/|batch$)/,
+};
+
+test('every POST route takes an id, or is listed as exempt', () => {
+  const unprotectedRoutes = POLICY_ROUTES.filter(
+    ({method, path, getCreated}) =>
+      method === 'post' &&
+      !getCreated &&
+      !_.some(EXEMPT_ROUTES, pattern => pattern.test(path)),
+  );
+
+  assert.deepEqual(_.map(unprotectedRoutes, 'name'), []);
+});
+
+describeApi('a create that is sent again with its id', server => {
   let company;
 
   before(async () => {
@@ -18,8 +39,11 @@ describePostgres('a create that is sent again with its id', server => {
     it(`${route.name} answers with what was saved`, async () => {
       const id = randomUUID();
       const {body, ...sample} = await route.createSample(company);
+      const caller =
+        (await route.createCaller?.(company)) ??
+        getAllowedCaller(company, route);
       const sendRequest = () =>
-        sendSample(server, route, getAllowedCaller(company, route), {
+        sendSample(server, route, caller, {
           ...sample,
           body: {...body, id},
         });

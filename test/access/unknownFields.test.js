@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
 import {before, it} from 'node:test';
 import _ from 'lodash';
 import {describePostgres} from '../support/suites.js';
@@ -11,6 +12,11 @@ import {
   WRITE_ROUTES,
 } from './support/routes.js';
 
+// By route, the fields that the 1.0.0 app and its queue sent in that release's journeys.
+const RELEASED_REQUESTS = JSON.parse(
+  await readFile(new URL('fixtures/release1Requests.json', import.meta.url)),
+);
+
 const isLink = ({allowedCallers, method, bodyFormat}) =>
   allowedCallers.includes('nobody') &&
   (method === 'get' || bodyFormat === 'form');
@@ -22,6 +28,8 @@ const listUnknownPaths = route =>
       .filter(path => !path.endsWith('.0'))
       .map(path => path.replace(/\w+$/, 'unknown')),
   );
+
+const buildFields = paths => _.zipObjectDeep(paths, paths);
 
 const listUnknownFields = ({body}) =>
   Object.keys(
@@ -60,7 +68,7 @@ describePostgres('an unknown field', server => {
     it(`in the body of ${route.name} is refused, at every depth`, async () => {
       const sample = await route.createSample(company);
       const paths = listUnknownPaths(route);
-      const body = _.merge(_.zipObjectDeep(paths, paths), sample.body);
+      const body = _.merge(buildFields(paths), sample.body);
 
       const response = await sendRequest(route, {...sample, body});
 
@@ -68,6 +76,22 @@ describePostgres('an unknown field', server => {
         [response.status, listUnknownFields(response).sort()],
         [422, paths.sort()],
       );
+    });
+  }
+
+  for (const [name, pathsByPart] of Object.entries(RELEASED_REQUESTS)) {
+    it(`is no field that the 1.0.0 app sends to ${name}`, async () => {
+      const route = _.find(POLICY_ROUTES, {name});
+      const parts = _.mapValues(pathsByPart, paths =>
+        buildFields(paths.split(' ')),
+      );
+
+      const response = await sendRequest(route, {
+        ...(await route.createSample(company)),
+        ...parts,
+      });
+
+      assert.deepEqual(listUnknownFields(response), []);
     });
   }
 

@@ -1,12 +1,83 @@
 import assert from 'node:assert/strict';
-import {before, it} from 'node:test';
+import {readFile} from 'node:fs/promises';
+import {before, it, test} from 'node:test';
 import _ from 'lodash';
 import {describeApi} from '../support/suites.js';
 import {createCompany} from './support/company.js';
 import {sendSample} from './support/requests.js';
-import {getAllowedCaller, POLICY_ROUTES} from './support/routes.js';
+import {
+  getAllowedCaller,
+  listFieldPaths,
+  POLICY_ROUTES,
+} from './support/routes.js';
 
 const UNSEEN_VERSION = 1000000;
+
+const VERSIONED_ROUTES = _.filter(POLICY_ROUTES, 'getCurrent');
+
+// PATCH routes where the last write wins, by reason.
+const EXEMPT_PATHS = {
+  queued: [
+    '/checklist-items/:id',
+    '/comments/:id',
+    '/tasks/:id',
+    '/time-entries/:id',
+  ],
+  notAnEditForm: [
+    '/auth/password',
+    '/members/:id/open-tasks',
+    '/reminder-schedule/clients/:id',
+  ],
+};
+
+// No form merges these under their own names.
+const UNLABELLED_FIELDS = [
+  'anchorDay',
+  'archived',
+  'continueFrom',
+  'discountPercent',
+  'enabled',
+  'expectedTotal',
+  'expectedVersion',
+  'lines',
+  'logoUrl',
+  'nextInvoiceSeq',
+  'nextQuoteSeq',
+  'pdfUrl',
+  'taxRates',
+  'template',
+  'updateRecurring',
+];
+
+test('every PATCH route takes expectedVersion, or is listed as exempt', () => {
+  const unversionedRoutes = _.reject(
+    _.filter(POLICY_ROUTES, {method: 'patch'}),
+    'getCurrent',
+  );
+
+  assert.deepEqual(
+    _.xor(_.map(unversionedRoutes, 'path'), Object.values(EXEMPT_PATHS).flat()),
+    [],
+  );
+});
+
+test('changes.json names every field that someone else can change', async () => {
+  const file = new URL(
+    '../../src/translations/en/changes.json',
+    import.meta.url,
+  );
+  const {fields: labels} = JSON.parse(await readFile(file));
+  const fieldNames = VERSIONED_ROUTES.flatMap(route =>
+    listFieldPaths(route.body),
+  )
+    .filter(path => !path.includes('.0'))
+    .map(path => _.last(path.split('.')));
+
+  assert.deepEqual(
+    _.difference(fieldNames, Object.keys(labels), UNLABELLED_FIELDS),
+    [],
+  );
+});
 
 describeApi('a write with expectedVersion', server => {
   let company;
@@ -18,16 +89,16 @@ describeApi('a write with expectedVersion', server => {
   /** Returns the saved `record` that a sample of `route` changes, and a function that sends that sample. */
   async function prepareWrite(route) {
     const {body, ...sample} = await route.createSample(company);
-    const sendVersion = expectedVersion =>
+    const sendVersion = (expectedVersion, fields = body) =>
       sendSample(server, route, getAllowedCaller(company, route), {
         ...sample,
-        body: {...body, expectedVersion},
+        body: {...fields, expectedVersion},
       });
     const refusal = await sendVersion(UNSEEN_VERSION);
     return {refusal, record: refusal.body.params?.record, sendVersion};
   }
 
-  for (const route of _.filter(POLICY_ROUTES, 'getCurrent')) {
+  for (const route of VERSIONED_ROUTES) {
     it(`${route.name} refuses another version, and answers with the record`, async () => {
       const {refusal, record} = await prepareWrite(route);
 
@@ -46,6 +117,14 @@ describeApi('a write with expectedVersion', server => {
       assert.equal(saved.version, record.version + increment);
     });
 
+    it(`${route.name} accepts the whole record as its body`, async () => {
+      const {record, sendVersion} = await prepareWrite(route);
+
+      const {status, body} = await sendVersion(record.version, record);
+
+      assert.equal(status, 200, body.detail);
+    });
+
     it(`${route.name} applies one of two simultaneous writes`, async () => {
       const {record, sendVersion} = await prepareWrite(route);
 
@@ -55,6 +134,24 @@ describeApi('a write with expectedVersion', server => {
       ]);
 
       assert.deepEqual(_.map(responses, 'status').sort(), [200, 409]);
+    });
+  }
+
+  const createRoutes = POLICY_ROUTES.filter(
+    ({getCreated, path}) =>
+      getCreated && _.some(VERSIONED_ROUTES, {path: `${path}/:id`}),
+  );
+
+  for (const route of createRoutes) {
+    it(`${route.name} answers with the first version`, async () => {
+      const {body} = await sendSample(
+        server,
+        route,
+        getAllowedCaller(company, route),
+        await route.createSample(company),
+      );
+
+      assert.equal(body.version, 1);
     });
   }
 });

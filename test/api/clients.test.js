@@ -65,6 +65,7 @@ describeApi('clients', server => {
 
     assert.deepEqual(await admin.get(`/clients/${client.id}`), {
       ...client,
+      version: 2,
       phone: null,
     });
   });

@@ -122,7 +122,10 @@ describeApi('deletion requests', server => {
     await withdrawRequest(deletionRequest);
     await runErasure(server, deletionRequest);
 
-    assert.deepEqual((await signIn(server, leaver)).member, leaver.member);
+    assert.deepEqual((await signIn(server, leaver)).member, {
+      ...leaver.member,
+      version: 3,
+    });
   });
 
   it('keeps a deactivated member inactive on withdrawal', async () => {

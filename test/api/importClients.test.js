@@ -60,6 +60,7 @@ describeApi('importing clients', server => {
 
     assert.deepEqual(await getFirstClient(), {
       ...client,
+      version: 2,
       email: 'a@acme.example',
     });
   });

@@ -31,7 +31,11 @@ describeApi('importing items', server => {
 
     await importLine('design;1500;');
 
-    assertFields(await getFirstItem(), {...item, unitPrice: '1500.00'});
+    assertFields(await getFirstItem(), {
+      ...item,
+      version: 2,
+      unitPrice: '1500.00',
+    });
   });
 
   it('applies the default rate before taking tax out of a price', async () => {

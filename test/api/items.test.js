@@ -69,6 +69,7 @@ describeApi('items', server => {
 
     assert.deepEqual(await admin.get(`/items/${item.id}`), {
       ...item,
+      version: 2,
       unit: 'day',
     });
   });

@@ -77,6 +77,7 @@ describeApi('organisation', server => {
 
     assert.deepEqual(await admin.patch('/organisation', {name: 'Renamed'}), {
       ...original,
+      version: 2,
       name: 'Renamed',
     });
   });

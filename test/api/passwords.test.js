@@ -121,14 +121,14 @@ describeApi('codes and passwords', server => {
     });
   }
 
-  for (const [path, limit] of [
+  for (const [path, limit, fields] of [
     ['/auth/code', 5],
-    ['/auth/login', 10],
+    ['/auth/login', 10, {password: 'wrong'}],
   ]) {
     it(`limits ${path} to ${limit} attempts, for an unknown address too`, async () => {
       const responses = await repeatRequest(limit + 1, path, {
         email: generateEmail('unknown'),
-        password: 'wrong',
+        ...fields,
       });
 
       const limited = _.filter(responses, {status: 429});

@@ -34,6 +34,7 @@ describeApi('projects', server => {
 
     assert.deepEqual(await admin.get(`/projects/${project.id}`), {
       ...project,
+      version: 2,
       name: 'Store',
       budgetHours: '37.5',
       hourlyRate: '2000.00',

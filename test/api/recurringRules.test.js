@@ -95,7 +95,7 @@ describeApi('recurring rules', server => {
       endDate: '2027-12-31',
     });
 
-    assert.deepEqual(edited, {...rule, endDate: '2027-12-31'});
+    assert.deepEqual(edited, {...rule, version: 2, endDate: '2027-12-31'});
   });
 
   it('refuses to resume an ended rule', async () => {

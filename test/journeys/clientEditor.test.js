@@ -1,6 +1,7 @@
 import {createAdmin} from '../support/accounts.js';
 import {createClient} from '../support/billing.js';
 import {expect, test} from './support/fixtures.js';
+import {dropNextResponse, expectAlert} from './support/invoiceSteps.js';
 
 const VALID_GSTIN = '27AAPFU0939F1ZV';
 const MISTYPED_GSTIN = '27AAPFU0938F1ZV';
@@ -117,11 +118,31 @@ test('an edit keeps a concurrent change to another field', async ({
   await admin.patch(`/clients/${client.id}`, {contactName: 'Lata Menon'});
 
   await app.tapButton('Save client');
+  await app.saveWithChange('Lata Menon');
 
   expect(await readSavedClient(app, admin)).toMatchObject({
     phone: '+919845012345',
     contactName: 'Lata Menon',
   });
+});
+
+test('an edit after a lost response updates the same client', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await startNewClient(app, admin, VALID_GSTIN);
+  await dropNextResponse(app, 'POST', '**/clients');
+  await app.tapButton('Save client');
+  await expectAlert(app, 'The server did not answer.');
+
+  await app.fillField('Client name', 'Sahyadri Freight');
+  await app.tapButton('Save client');
+
+  await app.expectText('Client saved');
+  expect((await admin.get('/clients')).items).toMatchObject([
+    {name: 'Sahyadri Freight'},
+  ]);
 });
 
 test('a branch with the same GSTIN is saved once confirmed', async ({

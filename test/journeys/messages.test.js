@@ -14,7 +14,11 @@ import {
 import {START_TIME} from '../support/server.js';
 import {UNKNOWN_MAILBOX} from '../support/smtpServer.js';
 import {expect, test} from './support/fixtures.js';
-import {expectAlert, openInvoice} from './support/invoiceSteps.js';
+import {
+  dropNextResponse,
+  expectAlert,
+  openInvoice,
+} from './support/invoiceSteps.js';
 
 async function openClient(app, account, client) {
   await app.signIn(account);
@@ -126,6 +130,25 @@ test("a member sees a client's notes, but no money, editing or e-mail", async ({
   await app.expectText('Call after 3 pm');
   await expect(app.getText('Our rates')).toBeHidden();
   await expect(app.getButton('Write an e-mail')).toBeHidden();
+});
+
+test('an e-mail that is readdressed after a lost response is sent once', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await openInvoice(app, admin, await createInvoice(admin));
+  await app.tapButton('E-mail');
+  await app.fillField('To', 'payables@kaveri.example');
+  await dropNextResponse(app, 'POST', '**/email');
+  await app.tapButton('Send e-mail');
+  await expectAlert(app, 'The server did not answer.');
+
+  await app.fillField('To', 'accounts@kaveri.example');
+  await app.tapButton('Send e-mail');
+
+  await app.expectText(/Your first try went through.*payables@kaveri/s);
+  expect(await listComments(admin)).toHaveLength(1);
 });
 
 test('an invoice is e-mailed once its address is valid', async ({

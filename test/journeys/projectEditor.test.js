@@ -29,6 +29,7 @@ test('saving keeps a member whom an admin added meanwhile', async ({
   await team.updateProject({memberIds: [...team.project.memberIds, member.id]});
 
   await app.tapButton('Save project');
+  await app.saveWithChange(member.name);
 
   await app.expectText('Project saved');
   expect((await readProject()).memberIds).toEqual([
@@ -45,6 +46,7 @@ test('saving rates keeps a rate that was set meanwhile', async ({app}) => {
   await team.updateProject({memberRates: {[managerId]: 2000}});
 
   await app.tapButton('Save rates');
+  await app.saveWithChange('Rate for Vikram Shetty₹2,000.00');
 
   await expect
     .poll(async () => (await readProject()).memberRates)

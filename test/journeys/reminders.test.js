@@ -113,6 +113,20 @@ test('a change of timing changes who would be mailed', async ({app}) => {
   await app.expectText('Next on 30 Jan 2027');
 });
 
+test("a change of timing keeps another admin's", async ({app}) => {
+  await openReminderSettings(app);
+  await app.tapButton('Change timing');
+  await app.fillField('Start at', '30');
+  await admin.patch('/reminder-schedule', {maxCount: 9});
+
+  await app.tapDialogButton('Save');
+  await app.saveWithChange('Reminders before stopping9');
+
+  await expect
+    .poll(() => admin.get('/reminder-schedule'))
+    .toMatchObject({firstAfterDays: 30, maxCount: 9});
+});
+
 test('an admin excludes one client', async ({app}) => {
   await openReminderSettings(app);
   await app.tapText(client.name);

@@ -1,6 +1,5 @@
 import {addMinutes} from '@kaambahi/domain/calendar';
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import _ from 'lodash';
 import {runInTransaction} from '../context.js';
 import {createId} from '../records.js';
 import {calculateHash, generateSecret} from '../secrets.js';
@@ -31,7 +30,7 @@ async function findOwnMember(store, userId) {
   if (member && !member.active) {
     throw new Refusal('account_deactivated');
   }
-  return member && _.omit(member, 'hourlyCost');
+  return member;
 }
 
 export async function startSession(context, {userId, deviceName, deviceToken}) {

@@ -24,6 +24,11 @@ export const listDeletionRequests = ({store, orgId}, query) =>
 export const getDeletionRequest = async ({store, orgId}, {id}) =>
   requireRecord(await store.deletionRequests.find(orgId, id));
 
+export async function getOwnDeletionRequest(context, {id}) {
+  const request = await getDeletionRequest(context, {id});
+  return requireRecord(request.requesterId === context.member.id && request);
+}
+
 /** Mails `member`, and the admins who are neither `member` nor the actor. */
 async function queueDeletionMails(
   context,
@@ -38,7 +43,10 @@ async function queueDeletionMails(
   }
 }
 
-export async function requestDeletion(context, {memberId = context.member.id}) {
+export async function requestDeletion(
+  context,
+  {id, memberId = context.member.id},
+) {
   const {store, orgId, member: requester, now} = context;
   if (memberId !== requester.id && !isAdmin(requester)) {
     throw new Refusal('forbidden');
@@ -49,6 +57,7 @@ export async function requestDeletion(context, {memberId = context.member.id}) {
   await updateMember(context, {id: memberId, active: false});
 
   const deletionRequest = buildRecord(context, {
+    id,
     memberId,
     userId: member.userId,
     requesterId: requester.id,

@@ -131,7 +131,8 @@ export async function updateDocument(
   const document = isEdit
     ? await editDraft(context, current, changes)
     : current;
-  if (pdfUrl) {
+  // A record that is sent back whole brings its old PDF, which an edit has outdated.
+  if (pdfUrl && pdfUrl !== current.pdfUrl) {
     await attachPdf(context, document, pdfUrl);
   }
   return getDocument(context, {id});

@@ -59,7 +59,7 @@ export async function planRows(rows, readOutcome) {
  * the first row of each record, so that a later row never overwrites an earlier one.
  */
 export function planRecord({row, stored, record}, rowsById) {
-  const changedFields = _.keys(stored).filter(
+  const changedFields = _.intersection(_.keys(stored), _.keys(record)).filter(
     field => stored[field] !== record[field],
   );
   const firstRow = rowsById.get(record.id);

@@ -7,8 +7,9 @@ import {requireRecord} from '../records.js';
 import {queueMail} from './queue.js';
 import {retryMail} from './undelivered.js';
 
-export async function logEmail(context, {clientId, mail, message}) {
+export async function logEmail(context, {id, clientId, mail, message}) {
   const comment = buildComment(context, {
+    id,
     parentType: 'client',
     parentId: clientId,
     kind: 'email_logged',
@@ -20,34 +21,40 @@ export async function logEmail(context, {clientId, mail, message}) {
   return context.store.comments.find(context.orgId, comment.id);
 }
 
-export async function emailDocument(context, {id, to, message}) {
-  const {clientId} = await lockDocument(context, id);
+export async function emailDocument(context, {documentId, id, to, message}) {
+  const {clientId} = await lockDocument(context, documentId);
   const mail = await queueMail(context, {
     kind: 'document',
     recipient: to,
-    params: {documentId: id, message},
+    params: {documentId, message},
   });
-  return logEmail(context, {clientId, mail, message});
+  return logEmail(context, {id, clientId, mail, message});
 }
 
-export async function emailReceipt(context, {id, refundId, to, message}) {
-  const {clientId} = await getReceipt(context, {id});
+export async function emailReceipt(
+  context,
+  {receiptId, id, refundId, to, message},
+) {
+  const {clientId} = await getReceipt(context, {id: receiptId});
   const mail = await queueMail(context, {
     kind: 'receipt',
     recipient: to,
-    params: {receiptId: id, refundId, message},
+    params: {receiptId, refundId, message},
   });
-  return logEmail(context, {clientId, mail, message});
+  return logEmail(context, {id, clientId, mail, message});
 }
 
-export async function emailClient(context, {id, to, subject, message}) {
-  requireRecord(await context.store.clients.find(context.orgId, id));
+export async function emailClient(
+  context,
+  {clientId, id, to, subject, message},
+) {
+  requireRecord(await context.store.clients.find(context.orgId, clientId));
   const mail = await queueMail(context, {
     kind: 'message',
     recipient: to,
     params: {subject, message},
   });
-  return logEmail(context, {clientId: id, mail, message});
+  return logEmail(context, {id, clientId, mail, message});
 }
 
 export async function retryEmail(context, {id, to}) {

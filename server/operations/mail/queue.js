@@ -31,11 +31,12 @@ async function withdrawUndeliveredCopies(context, {kind, recipient, params}) {
 }
 
 /** Queues a mail of one of MAIL_KINDS in the caller's transaction, and returns it. */
-export async function queueMail(context, {kind, recipient, params = {}}) {
+export async function queueMail(context, {id, kind, recipient, params = {}}) {
   const {store, member, now} = context;
   const {compose, isToClient} = MAIL_KINDS[kind];
   const {subject, documentIds = []} = await compose(context, params);
   const mail = buildRecord(context, {
+    id,
     kind,
     recipient,
     params,

@@ -98,8 +98,8 @@ export async function retryDelayedMails(context) {
   return {count};
 }
 
-export async function sendTestMail(context) {
+export async function sendTestMail(context, {id}) {
   const recipient = context.member.email;
-  const {id, status} = await queueMail(context, {kind: 'test', recipient});
-  return {id, status};
+  const mail = await queueMail(context, {id, kind: 'test', recipient});
+  return _.pick(mail, ['id', 'status']);
 }

@@ -1,5 +1,5 @@
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {canManageProject} from '@kaambahi/domain/projects/access';
-import {toAbsoluteChanges} from '@kaambahi/domain/projects/memberChanges';
 import {resolveStatusBeforeArchive} from '@kaambahi/domain/projects/status';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
@@ -20,7 +20,6 @@ async function requireActiveClient({store, orgId}, clientId) {
   if (client.archived) {
     throw new Refusal('project_client_archived');
   }
-  return client;
 }
 
 async function requireActiveMembers({store, orgId}, memberIds) {
@@ -53,8 +52,9 @@ function announceProjectChange(context, project, affectedIds) {
 /** `fields` is the output of `newProjectSchema`. The creator joins the project. */
 export async function createProject(context, {templateProjectId, ...fields}) {
   const memberIds = _.union(fields.memberIds, [context.member.id]);
-  const client =
-    fields.clientId && (await requireActiveClient(context, fields.clientId));
+  if (fields.clientId) {
+    await requireActiveClient(context, fields.clientId);
+  }
   await requireActiveMembers(context, memberIds);
   await requireRatedMembers(context, fields);
 
@@ -72,21 +72,21 @@ export async function createProject(context, {templateProjectId, ...fields}) {
     project,
     _.without(memberIds, context.member.id),
   );
-  return {...project, clientName: client?.name ?? null, loggedMinutes: 0};
+  return getProject(context, project);
 }
 
-export async function updateProject(context, {id, ...changes}) {
+export async function updateProject(
+  context,
+  {id, expectedVersion, ...changes},
+) {
   const {store, orgId, member} = context;
   // Task writes share this lock, so none can assign a member who is being removed.
   const current = requireRecord(await store.projects.lock(orgId, id));
   if (!canManageProject(member, current)) {
     throw new Refusal('project_manager_required');
   }
-  const project = applyChanges(
-    projectSchema,
-    current,
-    toAbsoluteChanges(current, changes),
-  );
+  assertVersion(current, expectedVersion);
+  const project = applyChanges(projectSchema, current, changes);
   project.statusBeforeArchive = resolveStatusBeforeArchive(
     current,
     project.status,

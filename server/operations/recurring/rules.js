@@ -1,5 +1,6 @@
 import {applyChargeChanges} from '@kaambahi/domain/documents/percentDiscount';
 import {assertNotImported} from '@kaambahi/domain/documents/status';
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {recurringRuleListing} from '@kaambahi/domain/listings/recurringRules';
 import {applyRuleChanges} from '@kaambahi/domain/recurring/changes';
 import {
@@ -43,7 +44,7 @@ export const lockRule = async ({store, orgId}, id) =>
 export async function saveRule(context, rule) {
   await context.store.recurringRules.update(rule);
   announceChange(context, 'recurringRules', FINANCE_TEAM);
-  return rule;
+  return getRule(context, rule);
 }
 
 async function applyTemplateChanges(context, rule, changes) {
@@ -78,8 +79,12 @@ export async function createRule(context, {template, ...fields}) {
   return getRule(context, rule);
 }
 
-export async function updateRule(context, {id, template, ...changes}) {
+export async function updateRule(
+  context,
+  {id, expectedVersion, template, ...changes},
+) {
   const current = await lockRule(context, id);
+  assertVersion(current, expectedVersion);
   const rule = applyRuleChanges(current, changes, context.today);
   assertDueRunLimit(rule, context.today);
   return saveRule(context, {

@@ -51,24 +51,27 @@ export async function previewReminder(context, {id, invoiceId}) {
   };
 }
 
-export async function remindClient(context, {id, invoiceId, to, message}) {
+export async function remindClient(
+  context,
+  {clientId, id, invoiceId, to, message},
+) {
   const {store, orgId} = context;
-  const client = requireRecord(await store.clients.find(orgId, id));
+  const client = requireRecord(await store.clients.find(orgId, clientId));
   const recipient = to ?? client.email;
   if (!recipient) {
     throw new Refusal('reminder_requires_email');
   }
 
-  await store.reminders.lockByClient(id);
+  await store.reminders.lockByClient(clientId);
   const invoices = await requireRemindableInvoices(
     context,
-    await listRemindedInvoices(context, id, invoiceId),
+    await listRemindedInvoices(context, clientId, invoiceId),
   );
   const mail = await queueReminder(context, {
-    clientId: id,
+    clientId,
     invoices,
     to: recipient,
     message,
   });
-  return logEmail(context, {clientId: id, mail, message});
+  return logEmail(context, {id, clientId, mail, message});
 }

@@ -1,3 +1,4 @@
+import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {clientListing} from '@kaambahi/domain/listings/clients';
 import {sumMoneyBy} from '@kaambahi/domain/money';
 import {getNextRunDate} from '@kaambahi/domain/reminders/officeHours';
@@ -15,13 +16,14 @@ const announceScheduleChange = context =>
 export const getSchedule = async ({store, orgId}) =>
   (await store.reminders.findSchedule(orgId)) ?? DEFAULT_SCHEDULE;
 
-export async function updateSchedule(context, changes) {
+export async function updateSchedule(context, {expectedVersion, ...changes}) {
   const {store, orgId} = context;
   await store.organisations.lock(orgId);
-  const schedule = {...(await getSchedule(context)), ...changes};
-  await store.reminders.saveSchedule(orgId, schedule);
+  const current = await getSchedule(context);
+  assertVersion(current, expectedVersion);
+  await store.reminders.saveSchedule(orgId, {...current, ...changes});
   announceScheduleChange(context);
-  return schedule;
+  return getSchedule(context);
 }
 
 export async function updateExclusion(context, {id, isExcluded}) {

@@ -55,25 +55,26 @@ function resolveLineSettings(options, defaults) {
 }
 
 /** Creates a draft of the project's approved, billable, unbilled hours, and reserves them. */
-export async function billProjectTime(context, {id, ...options}) {
+export async function billProjectTime(context, {projectId, id, ...options}) {
   const {store, orgId, today} = context;
   // Erasure holds this lock, so it cannot miss the names that are copied here.
   const organisation = await store.organisations.lockShared(orgId);
   // A simultaneous request waits here, and then finds the entries billed.
-  const project = requireRecord(await store.projects.lock(orgId, id));
+  const project = requireRecord(await store.projects.lock(orgId, projectId));
   const charges = await lockCharges(context, project, options);
   const lineSettings = resolveLineSettings(
     options,
-    await loadLineDefaults(context, organisation, id),
+    await loadLineDefaults(context, organisation, projectId),
   );
   const rows = charges.flatMap(({timeLineId, work}) =>
     work.map(entry => ({...entry, timeLineId})),
   );
 
   const draft = await insertDraft(context, {
+    id,
     type: 'invoice',
     clientId: project.clientId,
-    projectId: id,
+    projectId,
     date: today,
     lines: charges.map(charge => ({
       ...buildTimeLine(project, charge),

@@ -4,10 +4,11 @@ import {COMMENT_FIELDS, PROJECT_PATHS} from './work.js';
 const DOCUMENT_PATHS = `id orgId version type status outcome overdue number clientId clientName
   projectId date dueDate validUntil placeOfSupply introHtml terms reason seller.* buyer.* pdfUrl
   lines.itemId lines.description lines.hsnSac lines.unit lines.qty lines.unitPrice lines.gstRate
-  lines.timeLineId lines.minutes lines.inTimesheet lines.taxable lines.tax timesheetNames.*
-  discount subtotal taxTreatment taxSummary.* cgst sgst igst roundOff total
+  lines.timeLineId lines.minutes lines.inTimesheet lines.taxable lines.tax lines.returnedQty
+  timesheetNames.* discount discountPercent subtotal taxTreatment taxSummary.* cgst sgst igst roundOff total
   amountPaid amountTds amountAdjusted amountWrittenOff balance unusedCredit
-  recurringId sourceQuoteId replacesId isImported originalInvoiceId originalInvoice.*`;
+  recurringId sourceQuoteId replacesId replacedNumber replacementId replacementNumber
+  isImported originalInvoiceId originalInvoice.*`;
 
 const DOCUMENT_FIELDS = defineFields({finance: DOCUMENT_PATHS});
 
@@ -22,7 +23,7 @@ const ALLOCATION_FIELDS = defineFields({
 const BANK_LINE_PATHS = `id orgId accountSuffix date narration reference amount unmatchedAmount
   status clientId clientName payments.* receipts.* suggestions.*`;
 
-const SUGGESTION_PATHS = `kind isSameTransfer difference correction explanation reasons
+const SUGGESTION_PATHS = `kind isCertain isSameTransfer difference correction explanation reasons
   allocations.invoiceNumber allocations.invoiceDate`;
 
 export const BILLING_FIELDS_BY_PATH = {
@@ -66,7 +67,8 @@ export const BILLING_FIELDS_BY_PATH = {
   '/receipts': defineFields({
     finance: `id orgId clientId clientName date returnDate method reference currency amount
       originalAmount tds receivedInr chargesInr unapplied refundable isWhole bankLineId replacesId
-      voucherNumber voucher.* shares.* items.* refunds.* voidedAt voidReason voidDate`,
+      voucherNumber voucher.* shares.* items.* refunds.* bankReference
+      voidedAt voidReason voidDate voidReturnDate`,
   }),
   '/receipts/:id/apply': ALLOCATION_FIELDS,
   '/receipts/:id/email': COMMENT_FIELDS,

@@ -24,7 +24,7 @@ export const COMPANY_FIELDS_BY_PATH = {
     finance: `id kind recipient subject senderId status failureReason failureDetail createdAt
       isToClient`,
   }),
-  '/media': defineFields({everyone: 'url'}),
+  '/media': defineFields({everyone: 'url name contentType size'}),
   '/members': MEMBER_FIELDS,
   '/members/:id/open-tasks': defineFields({admin: 'count'}),
   '/notifications': defineFields({

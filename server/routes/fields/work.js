@@ -4,6 +4,8 @@ import {defineFields} from '../../http/fields/visibility.js';
 const nestPaths = (parentName, paths) =>
   paths.replace(/\S+/g, `${parentName}.$&`);
 
+const CHECKLIST_ITEM_PATHS = 'id orgId taskId title done order';
+
 const ENTRY_PATHS = `id orgId memberId projectId projectName taskId taskTitle weekId date minutes
   note billable billed timerStartedAt autoStopped`;
 
@@ -16,8 +18,8 @@ const defineReportFields = figurePaths =>
 
 export const COMMENT_FIELDS = defineFields({
   // A note's `email` is null.
-  everyone:
-    'id orgId parentType parentId authorId kind body createdAt editedAt mailId email',
+  everyone: `id orgId parentType parentId authorId kind body createdAt editedAt mailId email
+    attachments.url attachments.name attachments.contentType attachments.size`,
   finance: 'email.*',
 });
 
@@ -28,6 +30,7 @@ export const PROJECT_PATHS = {
 };
 
 export const WORK_FIELDS_BY_PATH = {
+  '/checklist-items': defineFields({everyone: CHECKLIST_ITEM_PATHS}),
   '/comments': COMMENT_FIELDS,
   '/projects': defineFields(PROJECT_PATHS),
   '/projects/counts': defineFields({
@@ -41,7 +44,7 @@ export const WORK_FIELDS_BY_PATH = {
   ),
   '/tasks': defineFields({
     everyone: `id orgId projectId projectName projectStatus title description assigneeId status
-      priority dueDate completedAt order`,
+      priority dueDate completedAt order ${nestPaths('checklist', CHECKLIST_ITEM_PATHS)}`,
   }),
   // A write that ends a timer answers with `items` and `leftovers`.
   '/time-entries': defineFields({

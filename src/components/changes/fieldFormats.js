@@ -2,7 +2,9 @@ import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatUnitQuantity} from '@kaambahi/domain/documents/quantities';
 import {formatState} from '@kaambahi/domain/gst/states';
 import {formatRupees} from '@kaambahi/domain/money';
+import {formatPhone} from '@kaambahi/domain/phone';
 import {parseRichText} from '@kaambahi/domain/print/text/html';
+import dayjs from 'dayjs';
 import _ from 'lodash';
 
 const formatRichText = html =>
@@ -10,13 +12,33 @@ const formatRichText = html =>
     .map(({spans}) => _.map(spans, 'text').join(''))
     .join('\n');
 
+const formatPercent = rate => `${rate}%`;
+
 // By field name, for values that are not shown as they are stored. Each is `(value, t)`.
 const FIELD_FORMATS = {
   date: formatDate,
   discount: value => (value.endsWith('%') ? value : formatRupees(value)),
   dueDate: formatDate,
+  endDate: formatDate,
+  frequency: (frequency, t) => t(`recurring.frequencies.${frequency}`),
+  fyStartMonth: month =>
+    dayjs()
+      .month(month - 1)
+      .format('MMMM'),
+  gstRate: formatPercent,
+  hourlyCost: formatRupees,
+  hourlyRate: formatRupees,
   introHtml: formatRichText,
+  kind: (kind, t) => t(`items.kinds.${kind}.name`),
+  memberRates: formatRupees,
+  phone: formatPhone,
   placeOfSupply: formatState,
+  role: (role, t) => t(`menu.roles.${role}`),
+  startDate: formatDate,
+  stateCode: formatState,
+  status: (status, t) => t(`projects.statuses.${status}`),
+  tdsRate: formatPercent,
+  unitPrice: formatRupees,
   validUntil: formatDate,
 };
 

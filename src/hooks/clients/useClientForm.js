@@ -30,7 +30,7 @@ export function useClientForm({
       email: '',
       phone: '',
     },
-    formattedValues: {phone: client?.phone && formatPhone(client.phone)},
+    formatValues: ({phone}) => ({phone: phone && formatPhone(phone)}),
     createRecord: createClient,
     updateRecord: updateClient,
     confirmSave: async (fields, id) =>

@@ -60,7 +60,7 @@ export function useDocumentForm({
       projectId: initialProjectId,
     }),
     createRecord: createDraft,
-    updateRecord: (id, changes, fields) =>
+    updateRecord: (id, changes, {fields}) =>
       updateDocument(id, addPlaceOfSupply(changes, fields)),
     async onSubmit(fields, submission) {
       const submit = submission.intent === 'issue' ? submitIssue : submitDraft;

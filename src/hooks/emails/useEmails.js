@@ -6,6 +6,7 @@ import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
 import {useStableValue} from '../data/useStableValue';
 import {useUncachedList} from '../data/useUncachedList';
+import {useCreateOnce} from '../forms/useCreateOnce';
 import {useForm} from '../forms/useForm';
 
 export function useMail(id) {
@@ -22,12 +23,15 @@ export const useEmailActions = () => useActions(emailActions);
 export function useEmailForm({schema, initialValues, sendEmail, onQueued}) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
+  const {createOnce} = useCreateOnce(
+    ({email}) => `${email.to} · ${email.subject}`,
+  );
 
   return useForm({
     schema,
     initialValues,
     async onSubmit(fields) {
-      const {email} = await sendEmail(fields);
+      const {email} = await createOnce(id => sendEmail({...fields, id}));
       dialogs.showToast({message: t('emails.queued', {to: email.to})});
       onQueued();
     },

@@ -9,13 +9,13 @@ import {v7 as uuidv7} from 'uuid';
  */
 export function createRecordSaver(record, toFields) {
   const id = record?.id ?? uuidv7();
-  // The `{version, fields}` that the user's edits start from. Undefined until the record exists.
+  // The `{record, fields}` that the user's edits start from. Undefined until the record exists.
   let base;
   // Every attempt since `base`. The server may hold any whose response was lost.
   let attempts = [];
 
-  function setBase({version}, fields) {
-    base = {version, fields};
+  function setBase(saved, fields) {
+    base = {record: saved, fields};
     attempts = [];
   }
 
@@ -25,20 +25,29 @@ export function createRecordSaver(record, toFields) {
     (!base && saved.version === FIRST_VERSION) ||
     attempts.some(fields => _.isEmpty(pickChanges(toFields(saved), fields)));
 
-  const sendFields = (fields, {createRecord, updateRecord}) =>
-    base
-      ? updateRecord(
-          id,
-          {...pickChanges(base.fields, fields), expectedVersion: base.version},
-          fields,
-        )
-      : createRecord({...fields, id});
+  const getBaseFields = () => base?.fields ?? {};
+
+  const getChanges = fields => pickChanges(getBaseFields(), fields);
+
+  function sendFields(fields, {createRecord, updateRecord, extraFields}) {
+    if (!base) {
+      return createRecord({...fields, ...extraFields, id});
+    }
+    // A record whose edits are queued has no version.
+    const {version} = base.record;
+    const changes = {
+      ...getChanges(fields),
+      ...extraFields,
+      ...(version && {expectedVersion: version}),
+    };
+    return updateRecord(id, changes, {fields, record: base.record});
+  }
 
   /** If someone else has changed the record, rejects with an error that holds it as `params.record`. */
-  async function saveFields(fields, actions) {
+  async function saveFields(fields, options) {
     attempts.push(fields);
     try {
-      const saved = await sendFields(fields, actions);
+      const saved = await sendFields(fields, options);
       setBase(saved, fields);
       return saved;
     } catch (error) {
@@ -47,12 +56,12 @@ export function createRecordSaver(record, toFields) {
         throw error;
       }
       rebase(saved);
-      return saveFields(fields, actions);
+      return saveFields(fields, options);
     }
   }
 
   if (record) {
     rebase(record);
   }
-  return {id, saveFields, rebase, getBaseFields: () => base?.fields ?? {}};
+  return {id, saveFields, rebase, getBaseFields, getChanges};
 }

@@ -13,9 +13,10 @@ import {useForm} from './useForm';
  *
  * - `toFields(record)`: the record as `schema` would parse it. `toValues(fields)`: those as form values.
  * - `newValues`: the initial values without a record.
- * - `createRecord(fields)`, `updateRecord(id, changes, fields)`: resolve to the saved record.
- * - `onSubmit(fields, {id, intent, saveFields})`: calls `saveFields(fields, {needsReview?})`, which
- *   resolves to the saved record. With `needsReview`, a merge always returns to the form unsaved.
+ * - `createRecord(fields)`, `updateRecord(id, changes, {fields, record})`: resolve to the saved record.
+ * - `onSubmit(fields, {id, intent, getChanges, saveFields})`: calls `saveFields(fields, options?)`,
+ *   which resolves to the saved record. `options.extraFields` are sent too, but never merged.
+ *   With `options.needsReview`, a merge always returns to the form unsaved.
  */
 export function useEditForm({
   record,
@@ -39,6 +40,7 @@ export function useEditForm({
       onSubmit(parsedFields, {
         id: saver.id,
         intent,
+        getChanges: saver.getChanges,
         saveFields: (fields, options) =>
           saveEdit({fields, values}, {...options, markSaved}),
       }),
@@ -73,6 +75,7 @@ export function useEditForm({
       const saved = await saver.saveFields(edit.fields, {
         createRecord,
         updateRecord,
+        extraFields: options.extraFields,
       });
       options.markSaved(edit.values);
       return saved;

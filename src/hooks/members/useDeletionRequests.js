@@ -8,6 +8,7 @@ import {
 import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
 import {useDependents} from '../useDependents';
+import {useCreateOnce} from '../forms/useCreateOnce';
 import {useSessionActions} from '../useSession';
 
 export function usePendingDeletionRequests() {
@@ -22,6 +23,7 @@ export function useRequestDeletion({member, subject, onRequested}) {
   const loadDependents = useDependents();
   const {requestDeletion} = useActions(deletionActions);
   const {signOut} = useSessionActions();
+  const {createOnce} = useCreateOnce();
 
   return async () => {
     const dependents =
@@ -40,7 +42,7 @@ export function useRequestDeletion({member, subject, onRequested}) {
     if (!isConfirmed) {
       return;
     }
-    await requestDeletion(member.id);
+    await createOnce(id => requestDeletion({id, memberId: member.id}));
     if (subject === 'own') {
       await signOut({discardsQueue: true});
     } else {

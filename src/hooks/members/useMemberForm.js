@@ -2,6 +2,7 @@ import {memberSchema} from '@kaambahi/domain/schemas/members';
 import _ from 'lodash';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useCreateOnce} from '../forms/useCreateOnce';
 import {useRecordForm} from '../forms/useRecordForm';
 import {useCurrentMember} from '../useSession';
 import {useMemberActions, useMemberName} from './useMembers';
@@ -12,6 +13,8 @@ export function useMemberForm({member, onSaved}) {
   const currentMember = useCurrentMember();
   const getMemberName = useMemberName();
   const {inviteMember, resendInvitation, updateMember} = useMemberActions();
+  // An invitation that was sent cannot be edited into one for another address.
+  const {createOnce} = useCreateOnce(({name, email}) => `${name} · ${email}`);
 
   const confirmReactivation = (id, {role}) =>
     dialogs.confirm({
@@ -24,7 +27,7 @@ export function useMemberForm({member, onSaved}) {
 
   async function inviteOrReactivate(fields) {
     try {
-      return await inviteMember(fields);
+      return await createOnce(id => inviteMember({...fields, id}));
     } catch (error) {
       const id = error.params?.deactivatedMemberId;
       if (!id || !(await confirmReactivation(id, fields))) {

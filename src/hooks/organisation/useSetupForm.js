@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useConfirmGstin} from '../clients/useConfirmGstin';
+import {useRecordId} from '../data/useRecordId';
 import {useForm} from '../forms/useForm';
 import {useOrganisationActions} from './useOrganisationActions';
 import {useSaveFirstLogo} from './useSaveFirstLogo';
@@ -34,18 +35,19 @@ export function useSetupForm() {
   const {createOrganisation, finishSetup} = useOrganisationActions();
   const confirmGstin = useConfirmGstin();
   const saveLogo = useSaveFirstLogo();
+  const id = useRecordId();
   const [logoFile, setLogoFile] = useState(null);
 
   async function saveOrganisation(fields) {
     try {
-      await createOrganisation(fields);
+      await createOrganisation({...fields, id});
       // Media belongs to an organisation, so the logo cannot go first.
       if (logoFile) {
         await saveLogo(logoFile);
       }
     } catch (error) {
       // An earlier submit can have created it and then lost the connection.
-      if (error.code !== 'organisation_exists') {
+      if (!['duplicate_record', 'organisation_exists'].includes(error.code)) {
         throw error;
       }
       await dialogs.alert({

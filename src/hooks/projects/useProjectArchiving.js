@@ -10,7 +10,7 @@ export function useProjectArchiving(project) {
   const {updateProject} = useProjectActions();
 
   async function saveStatus(status, messageKey) {
-    await updateProject(project, {status});
+    await updateProject(project.id, {status});
     dialogs.showToast({message: t(messageKey)});
   }
 

@@ -8,13 +8,12 @@ import {useTranslation} from '~context/TranslationContext';
 import {useRecordForm} from '../forms/useRecordForm';
 import {useCurrentMember} from '../useSession';
 import {useToday} from '../useToday';
-import {useProjectActions, useProjectUpdate} from './useProjects';
+import {useProjectActions} from './useProjects';
 
 export function useProjectForm({project, onSaved}) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
-  const {createProject} = useProjectActions();
-  const updateProject = useProjectUpdate(project);
+  const {createProject, updateProject} = useProjectActions();
   const member = useCurrentMember();
   const today = useToday();
 

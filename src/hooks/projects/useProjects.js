@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {
   projectActions,
@@ -27,10 +26,3 @@ export const useCachedProject = id =>
 export const useWorkableProjects = () => useSelector(selectWorkableProjects);
 
 export const useProjectActions = () => useActions(projectActions);
-
-/** Returns a form's `updateRecord`, which sends members and rates relative to `project` as it was opened. */
-export function useProjectUpdate(project) {
-  const {updateProject} = useProjectActions();
-  const [openedProject] = useState(project);
-  return (id, changes) => updateProject(openedProject, changes);
-}

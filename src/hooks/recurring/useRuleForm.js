@@ -5,61 +5,54 @@ import {
   previewRule,
   toRuleValues,
 } from '@kaambahi/domain/recurring/form';
-import {pickChanges} from '@kaambahi/domain/schemas/parsing';
 import {ruleFormSchema} from '@kaambahi/domain/schemas/recurringRules';
-import {useState} from 'react';
-import {useRecordId} from '../data/useRecordId';
-import {useForm} from '../forms/useForm';
+import {useEditForm} from '../forms/useEditForm';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useToday} from '../useToday';
 import {useRecurringRuleActions} from './useRecurringRules';
 import {useRunQuestions} from './useRunQuestions';
 
+/** Replaces `hsnSac` by a template in which the uncoded `lines` have it. */
+const applyCode = ({hsnSac, ...fields}, {lines}) =>
+  hsnSac
+    ? {...fields, template: {lines: fillMissingCodes(lines, hsnSac)}}
+    : fields;
+
 /** Edits `rule`, or creates one from `invoice`. `preview` is the rule that saving would give. */
 export function useRuleForm({rule, invoice, onSaved}) {
-  const newId = useRecordId();
   const today = useToday();
   const promptForCode = useCodePrompt();
   const {askAboutSchedule} = useRunQuestions();
   const {createRule, updateRule} = useRecurringRuleActions();
-  // Changes are relative to the rule as opened, so that a run made meanwhile still counts.
-  const [openedRule] = useState(rule);
 
-  async function saveChanges(settings, template) {
-    const changes = pickChanges(openedRule, settings);
-    const answer = await askAboutSchedule(rule, changes);
-    if (answer) {
-      onSaved(await updateRule(rule.id, {...changes, ...answer, template}));
-    }
-  }
-
-  const saveNewRule = async (settings, template) =>
-    onSaved(
-      await createRule({
-        ...settings,
-        template,
-        id: newId,
-        templateDocId: invoice.id,
-      }),
-    );
-
-  const saveRule = rule ? saveChanges : saveNewRule;
-
-  async function submitRule(fields) {
+  async function submitRule(fields, {getChanges, saveFields}) {
+    const settings = pickFormSettings(fields);
     const {lines} = rule?.template ?? invoice;
     // Nobody reviews an automatically issued run, so its codes are settled here.
-    const answer = fields.autoIssue ? await promptForCode(lines) : {};
-    if (answer) {
-      const template = answer.hsnSac && {
-        lines: fillMissingCodes(lines, answer.hsnSac),
-      };
-      await saveRule(pickFormSettings(fields), template);
+    const codeAnswer = fields.autoIssue ? await promptForCode(lines) : {};
+    if (!codeAnswer) {
+      return;
     }
+    const scheduleAnswer = rule
+      ? await askAboutSchedule(rule, getChanges(settings))
+      : {};
+    if (!scheduleAnswer) {
+      return;
+    }
+    const extraFields = {...scheduleAnswer, hsnSac: codeAnswer.hsnSac};
+    // A merged schedule has other runs, so its questions must be asked again.
+    onSaved(await saveFields(settings, {extraFields, needsReview: true}));
   }
 
-  const form = useForm({
+  const form = useEditForm({
+    record: rule,
     schema: ruleFormSchema,
-    initialValues: rule ? toRuleValues(rule) : buildNewRuleValues(invoice),
+    toValues: toRuleValues,
+    newValues: invoice && buildNewRuleValues(invoice),
+    createRecord: fields =>
+      createRule({...applyCode(fields, invoice), templateDocId: invoice.id}),
+    updateRecord: (id, changes, {record}) =>
+      updateRule(id, applyCode(changes, record.template)),
     onSubmit: submitRule,
   });
 

@@ -1,24 +1,27 @@
+import {toChargeValues} from '@kaambahi/domain/documents/form';
 import {fillMissingCodes} from '@kaambahi/domain/gst/hsnCodes';
-import {
-  templateFormSchema,
-  toTemplateValues,
-} from '@kaambahi/domain/recurring/form';
-import {pickChanges} from '@kaambahi/domain/schemas/parsing';
-import {useState} from 'react';
-import {useForm} from '../forms/useForm';
+import {templateFormSchema} from '@kaambahi/domain/recurring/form';
+import {getRulePlaceOfSupply} from '@kaambahi/domain/recurring/template';
+import {templateSchema} from '@kaambahi/domain/schemas/recurringRules';
+import {useEditForm} from '../forms/useEditForm';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useRecurringRuleActions} from './useRecurringRules';
 
 export function useTemplateForm({rule, onSaved}) {
   const promptForCode = useCodePrompt();
   const {updateRule} = useRecurringRuleActions();
-  const [openedTemplate] = useState(rule.template);
-  const [initialValues] = useState(() => toTemplateValues(rule));
 
-  return useForm({
+  return useEditForm({
+    record: rule,
     schema: templateFormSchema,
-    initialValues,
-    async onSubmit(fields) {
+    toFields: ({template}) => templateSchema.parse(template),
+    toValues: template => ({
+      ...toChargeValues(template),
+      placeOfSupply: getRulePlaceOfSupply(rule),
+    }),
+    updateRecord: (id, {expectedVersion, ...template}) =>
+      updateRule(id, {expectedVersion, template}),
+    async onSubmit(fields, {saveFields}) {
       const answer = rule.autoIssue ? await promptForCode(fields.lines) : {};
       if (!answer) {
         return;
@@ -26,9 +29,7 @@ export function useTemplateForm({rule, onSaved}) {
       const lines = answer.hsnSac
         ? fillMissingCodes(fields.lines, answer.hsnSac)
         : fields.lines;
-      await updateRule(rule.id, {
-        template: pickChanges(openedTemplate, {...fields, lines}),
-      });
+      await saveFields({...fields, lines});
       onSaved();
     },
   });

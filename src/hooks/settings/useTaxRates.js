@@ -10,14 +10,30 @@ import {useOrganisation} from '../useSession';
 export function useTaxRates() {
   const {t} = useTranslation();
   const dialogs = useDialogs();
-  const {taxRates} = useOrganisation();
+  const organisation = useOrganisation();
+  const {taxRates} = organisation;
   const {updateOrganisation} = useOrganisationActions();
   const [isSaving, setIsSaving] = useState(false);
 
-  async function saveRates(rates, message) {
+  /** If someone else has changed the list, this applies `changeRates` to theirs. */
+  async function sendRates(changeRates, saved) {
+    try {
+      await updateOrganisation({
+        taxRates: changeRates(saved.taxRates),
+        expectedVersion: saved.version,
+      });
+    } catch (error) {
+      if (error.code !== 'record_changed') {
+        throw error;
+      }
+      await sendRates(changeRates, error.params.record);
+    }
+  }
+
+  async function saveRates(changeRates, message) {
     setIsSaving(true);
     try {
-      await updateOrganisation({taxRates: rates});
+      await sendRates(changeRates, organisation);
       dialogs.showToast({message});
     } finally {
       setIsSaving(false);
@@ -29,10 +45,13 @@ export function useTaxRates() {
     suggestedRates: _.difference(LAWFUL_GST_RATES, taxRates),
     isSaving,
     addRate: rate =>
-      saveRates([...taxRates, rate], t('settings.taxRates.added', {rate})),
+      saveRates(
+        rates => _.union(rates, [rate]),
+        t('settings.taxRates.added', {rate}),
+      ),
     removeRate: rate =>
       saveRates(
-        _.without(taxRates, rate),
+        rates => _.without(rates, rate),
         t('settings.taxRates.removed', {rate}),
       ),
   };

@@ -1,11 +1,16 @@
+import {formatRupees} from '@kaambahi/domain/money';
 import {billTimeSchema} from '@kaambahi/domain/schemas/timeBilling';
 import {DEFAULT_GROUPING} from '@kaambahi/domain/timeBilling/charges';
 import {timeBillingActions} from '~redux/actions/timeBillingActions';
 import {useActions} from '../data/useActions';
+import {useCreateOnce} from '../forms/useCreateOnce';
 import {useForm} from '../forms/useForm';
 
 export function useBillTimeForm({projectId, defaults, onSaved}) {
   const {billTime} = useActions(timeBillingActions);
+  const {createOnce} = useCreateOnce(
+    ({clientName, total}) => `${clientName} · ${formatRupees(total)}`,
+  );
 
   return useForm({
     schema: billTimeSchema,
@@ -16,6 +21,7 @@ export function useBillTimeForm({projectId, defaults, onSaved}) {
       from: null,
       to: null,
     },
-    onSubmit: async options => onSaved(await billTime(projectId, options)),
+    onSubmit: async options =>
+      onSaved(await createOnce(id => billTime(projectId, {...options, id}))),
   });
 }

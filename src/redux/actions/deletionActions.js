@@ -20,9 +20,9 @@ export const pendingDeletionRequests = createQuery({
 });
 
 export const deletionActions = {
-  requestDeletion: memberId =>
+  requestDeletion: fields =>
     sendWrite(CHANGED_RESOURCES, services =>
-      services.deletionRequests.create({memberId}),
+      services.deletionRequests.create(fields),
     ),
   withdrawDeletionRequest: id =>
     sendWrite(CHANGED_RESOURCES, services =>

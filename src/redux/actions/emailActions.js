@@ -17,5 +17,5 @@ export const emailActions = {
   retryMail: (id, fields) => changeMail(service => service.retry(id, fields)),
   withdrawMail: id => changeMail(service => service.withdraw(id)),
   retryDelayedMails: () => changeMail(service => service.retryDelayed()),
-  sendTestMail: () => changeMail(service => service.sendTest()),
+  sendTestMail: fields => changeMail(service => service.sendTest(fields)),
 };

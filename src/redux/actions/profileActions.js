@@ -19,6 +19,7 @@ export const profileActions = {
     );
     dispatch(members.actions.recordReceived(member));
     await dispatch(fetchSession());
+    return member;
   },
   changePassword: fields =>
     sendDeviceWrite(service => service.changePassword(fields)),

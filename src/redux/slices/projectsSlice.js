@@ -1,6 +1,5 @@
 import {projectListing} from '@kaambahi/domain/listings/projects';
 import {canWorkOnProject} from '@kaambahi/domain/projects/access';
-import {toRelativeChanges} from '@kaambahi/domain/projects/memberChanges';
 import {isProjectOpen} from '@kaambahi/domain/projects/status';
 import {createSelector} from '@reduxjs/toolkit';
 import _ from 'lodash';
@@ -40,10 +39,6 @@ export const projectCounts = createQuery({
 export const projectActions = {
   createProject: fields =>
     projects.saveRecord(service => service.create(fields)),
-
-  /** `project` is the version that the member changed. */
-  updateProject: (project, changes) =>
-    projects.saveRecord(service =>
-      service.update(project.id, toRelativeChanges(project, changes)),
-    ),
+  updateProject: (id, changes) =>
+    projects.saveRecord(service => service.update(id, changes)),
 };

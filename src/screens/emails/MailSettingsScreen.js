@@ -5,6 +5,7 @@ import {AppText, Button, Card, ListPage, SectionTitle} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useEmailActions, useUndeliveredMails} from '~hooks/emails/useEmails';
+import {useCreateOnce} from '~hooks/forms/useCreateOnce';
 import {useCurrentMember} from '~hooks/useSession';
 import {UndeliveredMailRow} from './components/UndeliveredMailRow';
 
@@ -14,10 +15,11 @@ export const MailSettingsScreen = ({navigation}) => {
   const {email} = useCurrentMember();
   const list = useUndeliveredMails();
   const {sendTestMail, retryDelayedMails} = useEmailActions();
+  const {createOnce} = useCreateOnce();
 
   async function handleSendTest() {
-    const {id} = await sendTestMail();
-    navigation.navigate('Mail', {id});
+    const mail = await createOnce(id => sendTestMail({id}));
+    navigation.navigate('Mail', {id: mail.id});
   }
 
   const retryAction = {

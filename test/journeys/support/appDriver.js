@@ -46,6 +46,12 @@ export function createAppDriver(page, server) {
       await sheet.getByRole('radio', {name: option}).first().click();
     },
 
+    /** Saves past the sheet of someone else's changes, once it shows `text`. */
+    async saveWithChange(text) {
+      await expect(page.getByRole('dialog').last()).toContainText(text);
+      await app.tapDialogButton('Save');
+    },
+
     async openMenuEntry(label) {
       await app.tapButton('Open menu');
       await page

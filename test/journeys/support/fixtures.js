@@ -3,6 +3,7 @@ import {servePreviewBuild} from '../../../dev/preview/server.js';
 import {START_TIME, startTestServer} from '../../support/server.js';
 import {createAppDriver} from './appDriver.js';
 import {collectPageProblems} from './pageProblems.js';
+import {collectRequestProblems} from './requestProblems.js';
 
 export {expect};
 
@@ -31,9 +32,10 @@ export const test = base.extend({
 
   app: async ({page, server}, provide) => {
     const pageProblems = await collectPageProblems(page);
+    const requestProblems = collectRequestProblems(page);
     const app = createAppDriver(page, server);
     await app.setTime(START_TIME);
     await provide(app);
-    expect(pageProblems).toEqual([]);
+    expect([...pageProblems, ...requestProblems]).toEqual([]);
   },
 });

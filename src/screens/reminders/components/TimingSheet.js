@@ -3,18 +3,20 @@ import _ from 'lodash';
 import {FormSheet, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useReminderActions} from '~hooks/reminders/useReminders';
-import {useForm} from '~hooks/forms/useForm';
+import {useEditForm} from '~hooks/forms/useEditForm';
 
 export const TIMING_FIELDS = Object.keys(reminderTimingSchema.shape);
 
 export const TimingSheet = ({schedule, onClose}) => {
   const {t} = useTranslation();
   const {updateSchedule} = useReminderActions();
-  const form = useForm({
+  const form = useEditForm({
+    record: schedule,
     schema: reminderTimingSchema,
-    initialValues: _.mapValues(_.pick(schedule, TIMING_FIELDS), String),
-    async onSubmit(timing) {
-      await updateSchedule(timing);
+    toValues: timing => _.mapValues(_.pick(timing, TIMING_FIELDS), String),
+    updateRecord: (id, changes) => updateSchedule(changes),
+    async onSubmit(timing, {saveFields}) {
+      await saveFields(timing);
       onClose();
     },
   });

@@ -2,18 +2,17 @@ import {profileSchema} from '@kaambahi/domain/schemas/profile';
 import {FormSheet, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useProfileActions} from '~hooks/settings/useProfileActions';
-import {useForm} from '~hooks/forms/useForm';
+import {useRecordForm} from '~hooks/forms/useRecordForm';
 
-export const NameSheet = ({name, onClose}) => {
+export const NameSheet = ({member, onClose}) => {
   const {t} = useTranslation();
   const {updateProfile} = useProfileActions();
-  const form = useForm({
+  const form = useRecordForm({
+    record: member,
     schema: profileSchema,
-    initialValues: {name},
-    async onSubmit(fields) {
-      await updateProfile(fields);
-      onClose();
-    },
+    defaultValues: {name: ''},
+    updateRecord: (id, changes) => updateProfile(changes),
+    onSaved: onClose,
   });
 
   return (

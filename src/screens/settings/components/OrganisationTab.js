@@ -1,7 +1,7 @@
 import {
   NUMBER_SERIES,
   previewNextNumber,
-  toOrganisationFormValues,
+  toOrganisationFields,
 } from '@kaambahi/domain/organisation/form';
 import Building from 'lucide-react-native/icons/building';
 import Hash from 'lucide-react-native/icons/hash';
@@ -30,7 +30,7 @@ export const OrganisationTab = () => {
   const {gstin, upiId, bankName, bankAccountNumber, termsDays, taxRates} =
     organisation;
   const number = previewNextNumber(
-    toOrganisationFormValues(organisation, today),
+    toOrganisationFields(organisation, today),
     INVOICE_SERIES,
   );
 

@@ -61,7 +61,7 @@ export const ProfileTab = () => {
         />
       </Section>
       {openSheet === 'name' && (
-        <NameSheet name={member.name} onClose={closeSheet} />
+        <NameSheet member={member} onClose={closeSheet} />
       )}
       {openSheet === 'password' && <PasswordSheet onClose={closeSheet} />}
     </>

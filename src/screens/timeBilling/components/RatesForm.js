@@ -5,7 +5,7 @@ import {AmountField, AppText, Card, FormPage, Section} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
-import {useProjectUpdate} from '~hooks/projects/useProjects';
+import {useProjectActions} from '~hooks/projects/useProjects';
 import {useRecordForm} from '~hooks/forms/useRecordForm';
 
 export const RatesForm = ({project}) => {
@@ -13,7 +13,7 @@ export const RatesForm = ({project}) => {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const getMemberName = useMemberName();
-  const updateProject = useProjectUpdate(project);
+  const {updateProject} = useProjectActions();
   const form = useRecordForm({
     record: project,
     schema: projectRatesSchema,

@@ -1,0 +1,63 @@
+import {match} from 'path-to-regexp';
+import {ROUTES} from '../../../server/routes/index.js';
+
+// A button sets each of these to a value of the user's choice, whatever it was before.
+const SWITCH_FIELDS = [
+  'active',
+  'archived',
+  'continueFrom',
+  'enabled',
+  'hsnSac',
+  'logoUrl',
+  'pdfUrl',
+  'status',
+];
+
+function findRoute(request) {
+  const {pathname} = new URL(request.url());
+  return ROUTES.find(
+    ({method, path}) =>
+      method === request.method().toLowerCase() &&
+      match(`/api${path}`)(pathname),
+  );
+}
+
+function findMissingField({path, getCreated, getCurrent}, request) {
+  if (!getCreated && !getCurrent) {
+    return null;
+  }
+  const body = request.postDataJSON() ?? {};
+  if (getCreated) {
+    return body.id ? null : 'id';
+  }
+  const fieldNames = Object.keys(body);
+  const isSwitch =
+    fieldNames.length > 0 &&
+    fieldNames.every(name => SWITCH_FIELDS.includes(name));
+  // Inviting a deactivated member again replaces their details on purpose.
+  const isReactivation = path === '/members/:id' && body.active;
+  return body.expectedVersion || isSwitch || isReactivation
+    ? null
+    : 'expectedVersion';
+}
+
+/** Returns an array that collects the page's creates without `id`, edits without `expectedVersion`, and unknown fields. */
+export function collectRequestProblems(page) {
+  const problems = [];
+  page.on('request', request => {
+    const route = request.method() !== 'GET' && findRoute(request);
+    const missingField = route && findMissingField(route, request);
+    if (missingField) {
+      problems.push(`${request.method()} ${route.path} has no ${missingField}`);
+    }
+  });
+  page.on('response', async response => {
+    // A refused read is otherwise hidden behind the cache, or inside a batch.
+    if (response.status() === 422 || response.url().endsWith('/batch')) {
+      // The body is gone once the page has navigated.
+      const text = await response.text().catch(() => '');
+      problems.push(...(text.match(/\S+ is not a field/g) ?? []));
+    }
+  });
+  return problems;
+}
