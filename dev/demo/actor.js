@@ -7,15 +7,21 @@ import {ROUTES} from '../../server/routes/index.js';
  */
 export const createActor = (context, member) => ({
   ...member,
-  callRoute(routeName, input = {}, date = context.today) {
+  async callRoute(routeName, input = {}, date = context.today) {
     const route = ROUTES.find(
       ({method, path}) => `${method} ${path}` === routeName,
     );
     const now = date === context.today ? context.now : `${date}T06:00:00.000Z`;
     const schema = route.body ?? route.query;
-    return route.run(
-      {...context, member, orgId: member.orgId, now, today: date},
-      {...input, ...(schema && parseInput(schema, input))},
-    );
+    const actorContext = {
+      ...context,
+      member,
+      orgId: member.orgId,
+      now,
+      today: date,
+    };
+    const validInput = {...input, ...(schema && parseInput(schema, input))};
+    const preparedInput = await route.prepareInput?.(actorContext, validInput);
+    return route.run(actorContext, preparedInput ?? validInput);
   },
 });

@@ -146,6 +146,8 @@ export function createDocumentStores(getTable) {
         });
         return sequence;
       },
+      lock: ({orgId, type, financialYear}) =>
+        counters.find({orgId, type, financialYear}),
       saveNextSequence: ({nextSequence, ...series}) =>
         counters.replace(series, {
           ...series,

@@ -15,6 +15,7 @@ export function createImportStores(getTable) {
 
   return {
     imports: {
+      lockByOrganisation: _.noop,
       lockClients: _.noop,
       lockItems: _.noop,
       listClients: orgId => getTable('clients').list({orgId}),

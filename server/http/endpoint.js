@@ -22,7 +22,8 @@ async function runWrite(context, {route, request, input}) {
 
 /**
  * Builds the Express handler of a route: `{method, path, roles, run, params?, query?, body?,
- * bodyFormat?, status?, send?, isTransactional?, pathIdName?, getCreated?, getCurrent?, fields?}`.
+ * bodyFormat?, status?, send?, isTransactional?, pathIdName?, getCreated?, getCurrent?, fields?,
+ * prepareInput?}`. `prepareInput` does slow work before the transaction, and returns `run`'s input.
  * `getCreated` reads the record that the route makes under its body's `id`, and `getCurrent`
  * the record that its body's `expectedVersion` refers to. `fields` comes from routes/fields/.
  */
@@ -32,8 +33,10 @@ export function createHandler(parts, route) {
 
   return async (request, response) => {
     const caller = await authoriseRequest(parts, route, request);
-    const input = await readInput(route, request, response);
+    const validInput = await readInput(route, request, response);
     const context = createContext(parts, caller);
+    const input =
+      (await route.prepareInput?.(context, validInput)) ?? validInput;
     const result = isTransactional
       ? await runWrite(context, {route, request, input})
       : await route.run(context, input);

@@ -10,26 +10,24 @@ import {
   getBankLine,
   listBankLines,
 } from '../operations/bankLines/reading.js';
-import {importStatement} from '../operations/bankLines/statements.js';
+import {statementImport} from '../operations/bankLines/statements.js';
 import {
   ignoreBankLine,
   restoreBankLine,
 } from '../operations/bankLines/status.js';
 import {getReceipt} from '../operations/ledger/reading.js';
 import {spreadsheetQuery} from '../spreadsheets/query.js';
+import {createImportRoute} from './importRoute.js';
 import {createListQuery} from './listQuery.js';
 
 export const bankLineRoutes = [
-  {
-    method: 'post',
+  createImportRoute({
     path: '/bank-statements',
-    roles: FINANCE_ROLES,
-    bodyFormat: 'multipart',
     query: spreadsheetQuery.extend({
       overdraft: z.stringbool('Use true or false.').optional(),
     }),
-    run: importStatement,
-  },
+    definition: statementImport,
+  }),
   {
     method: 'get',
     path: '/bank-lines',

@@ -8,13 +8,12 @@ import {percentField} from '@kaambahi/domain/schemas/numberFields';
 import {organisationSchema} from '@kaambahi/domain/schemas/organisation';
 import _ from 'lodash';
 import {z} from 'zod';
-import {
-  importClients,
-  importInvoices,
-  importItems,
-} from '../operations/imports/index.js';
+import {clientImport} from '../operations/imports/clients.js';
+import {invoiceImport} from '../operations/imports/invoices.js';
+import {itemImport} from '../operations/imports/items.js';
 import {listLastUsedNumbers} from '../operations/imports/usedNumbers.js';
 import {createJsonParameter, spreadsheetQuery} from '../spreadsheets/query.js';
+import {createImportRoute} from './importRoute.js';
 
 const stateQuery = spreadsheetQuery.extend({
   defaultStateCode: stateCodeField.optional(),
@@ -42,28 +41,19 @@ export const importRoutes = [
     query: z.object({prefix: organisationSchema.shape.invoicePrefix}),
     run: listLastUsedNumbers,
   },
-  {
-    method: 'post',
+  createImportRoute({
     path: '/imports/clients',
-    roles: FINANCE_ROLES,
-    bodyFormat: 'multipart',
     query: stateQuery,
-    run: importClients,
-  },
-  {
-    method: 'post',
+    definition: clientImport,
+  }),
+  createImportRoute({
     path: '/imports/items',
-    roles: FINANCE_ROLES,
-    bodyFormat: 'multipart',
     query: spreadsheetQuery.extend({defaultGstRate: percentField.optional()}),
-    run: importItems,
-  },
-  {
-    method: 'post',
+    definition: itemImport,
+  }),
+  createImportRoute({
     path: '/imports/invoices',
-    roles: FINANCE_ROLES,
-    bodyFormat: 'multipart',
     query: invoiceQuery,
-    run: importInvoices,
-  },
+    definition: invoiceImport,
+  }),
 ];

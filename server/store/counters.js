@@ -15,6 +15,16 @@ export const createCounterStore = db => ({
     return sequence;
   },
 
+  /** Creates the counter if it is missing, because only a row can be locked. */
+  lock: ({orgId, type, financialYear}) =>
+    db.queryRow(
+      `INSERT INTO document_counters AS c (org_id, type, financial_year, next_sequence, has_started)
+       VALUES ($1, $2, $3, 1, false)
+       ON CONFLICT (org_id, type, financial_year) DO UPDATE SET has_started = c.has_started
+       RETURNING *`,
+      [orgId, type, financialYear],
+    ),
+
   saveNextSequence: ({orgId, type, financialYear, nextSequence}) =>
     db.execute(
       `INSERT INTO document_counters (org_id, type, financial_year, next_sequence, has_started)

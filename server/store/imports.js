@@ -11,6 +11,13 @@ export function createImportStore(db) {
   }
 
   return {
+    /** Serialises imports, so that two files cannot both find a record missing. */
+    lockByOrganisation: orgId =>
+      db.execute(
+        "SELECT pg_advisory_xact_lock(hashtextextended('imports:' || $1, 0))",
+        [orgId],
+      ),
+
     lockClients: orgId =>
       db.execute(
         'SELECT FROM clients WHERE org_id = $1 ORDER BY id FOR NO KEY UPDATE',

@@ -20,6 +20,13 @@ const POOL_OPTIONS = {
     heapMb: 448,
     idleSeconds: 30,
   },
+  imports: {
+    moduleUrl: getModuleUrl('importTasks.js'),
+    maxWaitingCount: 8,
+    timeoutSeconds: 60,
+    heapMb: 512,
+    idleSeconds: 30,
+  },
   ledger: {
     moduleUrl: getModuleUrl('ledgerTasks.js'),
     maxWaitingCount: 8,

@@ -1,64 +1,48 @@
-import _ from 'lodash';
-import {readTable} from '../../spreadsheets/table.js';
-import {planClients, saveClients} from './clients.js';
-import {CLIENT_COLUMNS, ITEM_COLUMNS} from './columns.js';
-import {INVOICE_COLUMNS} from './invoiceColumns.js';
-import {correctInvoiceMapping} from './invoiceMapping.js';
-import {planInvoices} from './invoicePlan.js';
-import {saveInvoices} from './invoices.js';
-import {planItems, saveItems} from './items.js';
-import {summariseOutcomes} from './plan.js';
 import {recordImport} from './records.js';
 
-/** A preview and an import make the same plan. Only an import locks and saves. */
-const createImport =
-  ({
+/** Adds the file's parsed `content` and its `lookupKeys` to `input.file`. It needs no transaction. */
+export async function parseUpload({workers, today}, {kind}, input) {
+  const {content, ...lookupKeys} = await workers.imports.runTask('parseFile', {
     kind,
-    columns,
-    correctMapping,
-    lockRecords = _.noop,
-    createPlan,
-    savePlan,
-  }) =>
-  async (context, {dryRun, ...input}) => {
-    const table = readTable(input, columns, correctMapping);
-    if (!dryRun) {
-      // Excludes other imports, Issue and changes of numbering until commit.
-      await context.store.organisations.lock(context.orgId);
-      await lockRecords(context);
-    }
-    const plan = await createPlan(context, table, input);
-    if (!dryRun) {
-      const importId = await recordImport(context, kind, input.file);
-      await savePlan(context, plan, importId);
-    }
-    return {
-      ...summariseOutcomes(plan.outcomes),
-      ...plan.totals,
-      layout: table.layout,
-    };
-  };
+    input,
+    today,
+  });
+  return {...input, file: {...input.file, content, lookupKeys}};
+}
 
-export const importClients = createImport({
-  kind: 'clients',
-  columns: CLIENT_COLUMNS,
-  lockRecords: ({store, orgId}) => store.imports.lockClients(orgId),
-  createPlan: planClients,
-  savePlan: saveClients,
-});
+async function createPlan(context, {kind, loadLookups}, {file, ...options}) {
+  const {workers, orgId, today} = context;
+  return workers.imports.runTask('planImport', {
+    ...options,
+    ...(await loadLookups(context, file.lookupKeys)),
+    kind,
+    context: {orgId, today},
+    content: file.content,
+  });
+}
 
-export const importItems = createImport({
-  kind: 'items',
-  columns: ITEM_COLUMNS,
-  lockRecords: ({store, orgId}) => store.imports.lockItems(orgId),
-  createPlan: planItems,
-  savePlan: saveItems,
-});
+/**
+ * Imports an upload that parseUpload has read, and returns the report. A preview (`dryRun`)
+ * makes the same plan, but locks and saves nothing.
+ *
+ * `definition` is `{kind, lockRecords?, loadLookups, confirmPlan?, savePlan}`. `kind` names its
+ * planner in workers/importTasks.js. `confirmPlan` returns false if the plan is already stale.
+ */
+export async function runImport(context, definition, {dryRun, ...input}) {
+  const {store, orgId} = context;
+  const {kind, lockRecords, confirmPlan = () => true, savePlan} = definition;
+  if (dryRun) {
+    return (await createPlan(context, definition, input)).report;
+  }
 
-export const importInvoices = createImport({
-  kind: 'invoices',
-  columns: INVOICE_COLUMNS,
-  correctMapping: correctInvoiceMapping,
-  createPlan: planInvoices,
-  savePlan: saveInvoices,
-});
+  // The shared lock excludes a change of numbering, but neither payments nor Issue.
+  await store.organisations.lockShared(orgId);
+  await store.imports.lockByOrganisation(orgId);
+  await lockRecords?.(context);
+  let plan;
+  do {
+    plan = await createPlan(context, definition, input);
+  } while (!(await confirmPlan(context, plan)));
+  await savePlan(context, plan, await recordImport(context, kind, input.file));
+  return plan.report;
+}

@@ -1,4 +1,3 @@
-import {formatDocumentNumber} from '@kaambahi/domain/documents/numbering';
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {splitSeriesNumber} from '@kaambahi/domain/imports/series';
 import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
@@ -11,43 +10,34 @@ import {
   readIdentity,
   readStateCode,
 } from './clientRow.js';
-import {
-  groupInvoiceRows,
-  listLaterOutcomes,
-  mergeRows,
-} from './invoiceGroups.js';
-import {classifyRows} from './invoiceKinds.js';
+import {listLaterOutcomes, mergeRows} from './invoiceGroups.js';
 import {assertSameInvoice} from './invoiceRecord.js';
-import {listUsedNumbers, readInvoiceRow} from './invoiceRow.js';
+import {readInvoiceRow} from './invoiceRow.js';
 import {assertNumberAllowed, planSeries} from './invoiceSeries.js';
-import {createAnswerFinder, listQuestions} from './invoiceTerms.js';
 import {checkFileTotal} from './invoiceTotals.js';
-import {MAX_REVIEWED_ROWS, planRows, skipRow} from './plan.js';
+import {
+  listRecords,
+  MAX_REVIEWED_ROWS,
+  planRows,
+  skipRow,
+  summariseOutcomes,
+} from './plan.js';
 import {clearPlaceholders, toNumberKey} from './values.js';
 
-async function loadLookups({store, orgId, today}, {rows, layout}, numbers) {
-  // INV/26-27/41 would have been issued here as INV/26-27/0041.
-  const paddedNumbers = _.compact(numbers.map(splitSeriesNumber)).map(
-    formatDocumentNumber,
-  );
-  const documents = await store.imports.listDocumentsByNumbers(
-    orgId,
-    _.union(numbers, paddedNumbers),
-  );
-  return {
-    today,
-    layout,
-    organisation: await store.organisations.find(orgId),
-    counters: await store.counters.list(orgId),
-    directory: createClientDirectory(await store.imports.listClients(orgId)),
-    documentsByNumber: new Map(
-      documents.map(document => [toNumberKey(document.number), document]),
-    ),
-    parseDate: createDateParser(
-      rows.flatMap(({cells}) => [cells.date, cells.dueDate]),
-    ),
-  };
-}
+const buildLookups = (
+  {today},
+  {dateTexts, layout},
+  {clients, documents, ...others},
+) => ({
+  ...others,
+  today,
+  layout,
+  directory: createClientDirectory(clients),
+  documentsByNumber: new Map(
+    documents.map(document => [toNumberKey(document.number), document]),
+  ),
+  parseDate: createDateParser(dateTexts),
+});
 
 /** Returns `{client, newClient?}`. Call it last, because later rows find the client that it adds. */
 function findOrAddClient(
@@ -119,21 +109,13 @@ function planDocument(context, row, lookups) {
 }
 
 /**
- * Besides the `outcomes`, the plan has the file's `credits`, each
- * `{row, kind, client, number, date, amount}`, and the `numbers` to remember.
+ * Plans the `content` that readInvoiceFile returned. Besides the invoices' `records`, the plan has the
+ * file's `credits`, each `{row, kind, client, number, date, amount}`, and the `numbers` to remember.
  */
-export async function planInvoices(context, table, input) {
-  const {store, orgId} = context;
-  const findAnswer = createAnswerFinder(input.meanings);
-  const rows = classifyRows(table.rows, findAnswer);
-  const groups = groupInvoiceRows(rows);
-  const usedNumbers = listUsedNumbers(groups);
-  const numbers = _.uniq(_.map(usedNumbers, 'number'));
-  const lookups = {
-    ...(await loadLookups(context, table, numbers)),
-    ..._.pick(input, ['defaultStateCode', 'sharedNumbers']),
-  };
-  const outcomes = await planRows(groups, group => {
+export function planInvoices(context, content, stored) {
+  const {groups, usedNumbers, numbers, questions} = content;
+  const lookups = buildLookups(context, content, stored);
+  const outcomes = planRows(groups, group => {
     const cells = mergeRows(group, lookups);
     return {...planDocument(context, {...group, cells}, lookups), cells};
   });
@@ -147,15 +129,15 @@ export async function planInvoices(context, table, input) {
     ...credit,
   }));
   const {openings, ...seriesSummary} = planSeries(usedNumbers, lookups);
-  const knownCount = await store.importedNumbers.countKnown(orgId, numbers);
   return {
-    outcomes: _.sortBy([...outcomes, ...laterOutcomes], 'row'),
+    records: listRecords(outcomes),
     newClients,
     credits,
-    numbers,
+    numbers: numbers.map(number => ({number, ...splitSeriesNumber(number)})),
     openings,
     organisation: lookups.organisation,
-    totals: {
+    report: {
+      ...summariseOutcomes(_.sortBy([...outcomes, ...laterOutcomes], 'row')),
       receivablesTotal: sumMoneyBy(_.filter(outcomes, 'balance'), 'balance'),
       creditTotal: sumMoneyBy(credits, 'amount'),
       creditCount: credits.length,
@@ -166,10 +148,11 @@ export async function planInvoices(context, table, input) {
         }),
       ),
       totalCheck: checkFileTotal(groups, outcomes),
-      questions: listQuestions(rows, findAnswer),
+      questions,
       clientsCreated: newClients.length,
-      numbersRemembered: numbers.length - knownCount,
+      numbersRemembered: numbers.length - lookups.knownNumberCount,
       ...seriesSummary,
+      layout: content.layout,
     },
   };
 }

@@ -1,12 +1,10 @@
-import {splitSeriesNumber} from '@kaambahi/domain/imports/series';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {postOpeningPayments} from '../ledger/posting.js';
 import {buildRecord} from '../records.js';
 import {buildInvoice} from './invoiceRecord.js';
-import {listRecords} from './plan.js';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 250;
 
 const buildHistoryEvent = (context, {id, balance}) =>
   buildRecord(context, {
@@ -17,11 +15,29 @@ const buildHistoryEvent = (context, {id, balance}) =>
     createdAt: context.now,
   });
 
-export async function saveInvoices(context, plan, importId) {
+const loadLookups = async ({store, orgId}, {numbers, documentNumbers}) => ({
+  organisation: await store.organisations.find(orgId),
+  // Read before the documents, so that a number issued meanwhile counts as ahead in its series.
+  counters: await store.counters.list(orgId),
+  documents: await store.imports.listDocumentsByNumbers(orgId, documentNumbers),
+  clients: await store.imports.listClients(orgId),
+  knownNumberCount: await store.importedNumbers.countKnown(orgId, numbers),
+});
+
+/** Makes Issue wait in the series that the plan opens. Returns false if one has started since planning. */
+async function lockOpenedSeries({store, orgId}, {openings}) {
+  const counters = [];
+  for (const opening of openings) {
+    counters.push(await store.counters.lock({orgId, ...opening}));
+  }
+  return !_.some(counters, 'hasStarted');
+}
+
+async function saveInvoices(context, plan, importId) {
   const {store, orgId} = context;
   await store.imports.saveClients(plan.newClients);
   // Built in batches, because a whole document is many times larger than its row.
-  for (const records of _.chunk(listRecords(plan.outcomes), BATCH_SIZE)) {
+  for (const records of _.chunk(plan.records, BATCH_SIZE)) {
     const invoices = records.map(record =>
       buildInvoice(context, plan.organisation, record),
     );
@@ -31,11 +47,7 @@ export async function saveInvoices(context, plan, importId) {
       invoices.map(invoice => buildHistoryEvent(context, invoice)),
     );
   }
-  await store.importedNumbers.insertMany(
-    orgId,
-    importId,
-    plan.numbers.map(number => ({number, ...splitSeriesNumber(number)})),
-  );
+  await store.importedNumbers.insertMany(orgId, importId, plan.numbers);
   for (const opening of plan.openings) {
     await store.counters.saveNextSequence({orgId, ...opening});
   }
@@ -43,3 +55,10 @@ export async function saveInvoices(context, plan, importId) {
     announceChange(context, resource, FINANCE_TEAM);
   }
 }
+
+export const invoiceImport = {
+  kind: 'invoices',
+  loadLookups,
+  confirmPlan: lockOpenedSeries,
+  savePlan: saveInvoices,
+};

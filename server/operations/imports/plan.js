@@ -1,8 +1,6 @@
-import {setImmediate} from 'node:timers/promises';
 import _ from 'lodash';
 import {RowError} from '../../spreadsheets/cells.js';
 
-const ROWS_PER_TICK = 500;
 const MAX_LISTED_ROWS = 100;
 
 /** For the rows that the user must check one by one. */
@@ -44,15 +42,8 @@ export const planRow = (row, readOutcome) => ({
   ...decideOutcome(row, readOutcome),
 });
 
-export async function planRows(rows, readOutcome) {
-  const outcomes = [];
-  for (const batch of _.chunk(rows, ROWS_PER_TICK)) {
-    outcomes.push(...batch.map(row => planRow(row, readOutcome)));
-    // Lets other requests run during a long file.
-    await setImmediate();
-  }
-  return outcomes;
-}
+export const planRows = (rows, readOutcome) =>
+  rows.map(row => planRow(row, readOutcome));
 
 /**
  * Compares `record` with the `stored` one that its row matched. `rowsById` holds
