@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {z} from 'zod';
 import {addDays} from '../calendar.js';
 import {isZero} from '../money.js';
-import {documentSchema} from '../schemas/documents.js';
+import {documentSchema, lineSchema} from '../schemas/documents.js';
 import {allowBlank} from '../schemas/fields.js';
 import {percentField} from '../schemas/numberFields.js';
 import {toFormLine} from './formLines.js';
@@ -65,9 +65,15 @@ export const buildNewFormValues = ({
   terms: organisation.defaultTerms ?? '',
 });
 
+// A draft that was stored before the limit on its text must still open.
+const storedDraftSchema = z.object({
+  ...documentSchema.shape,
+  lines: z.array(lineSchema),
+});
+
 /** Returns the fields of a saved draft that the editor can change. */
 export const pickEditableFields = draft =>
-  documentSchema.parse(_.omit(draft, 'id'));
+  storedDraftSchema.parse(_.omit(draft, 'id'));
 
 export const toChargeValues = ({lines, discount, discountPercent, terms}) => ({
   lines: lines.map(toFormLine),

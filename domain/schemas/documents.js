@@ -1,6 +1,12 @@
+import _ from 'lodash';
 import {z} from 'zod';
 import {calculateLineAmount} from '../documents/totals.js';
-import {MAX_LINE_COUNT, MAX_NOTE_LENGTH} from '../limits.js';
+import {
+  MAX_INTRO_LENGTH,
+  MAX_LINE_COUNT,
+  MAX_LINES_TEXT_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '../limits.js';
 import {isGreater, sumMoney, ZERO} from '../money.js';
 import {toPlainLine} from '../timeBilling/timeLines.js';
 import {
@@ -26,8 +32,6 @@ import {
 } from './parsing.js';
 import {expectedVersionShape} from './versions.js';
 
-const MAX_INTRO_LENGTH = 50000;
-
 export const lineSchema = z.object({
   itemId: allowBlank(idField),
   description: createTextField(MAX_NOTE_LENGTH, 'Describe this line.'),
@@ -45,7 +49,13 @@ const draftLinesField = createListField(lineSchema, {
   max: MAX_LINE_COUNT,
   emptyMessage: 'Add at least one line.',
   maxMessage: `A document can have at most ${MAX_LINE_COUNT} lines.`,
-});
+}).refine(
+  lines => _.sumBy(lines, 'description.length') <= MAX_LINES_TEXT_LENGTH,
+  {
+    error: `The descriptions can have at most ${MAX_LINES_TEXT_LENGTH} characters in all. Shorten them, or split the document.`,
+    when: ({issues}) => issues.length === 0,
+  },
+);
 
 /** Lines that cannot bill time entries, as in a template or a credit note. */
 export const linesField = draftLinesField.transform(lines =>
