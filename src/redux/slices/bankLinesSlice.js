@@ -1,17 +1,14 @@
 import {bankLineListing} from '@kaambahi/domain/listings/bankLines';
-import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {createQuery} from '../cache/queries';
 import {sendWrite} from '../cache/requests';
 import {createResource} from '../cache/resource';
 import {resourcesChanged} from './syncSlice';
 
+// No working set, because listing open lines makes the server match them after every payment.
 export const bankLines = createResource({
   name: 'bankLines',
   listing: bankLineListing,
-  cacheLimit: 100,
   dependsOn: ['documents', 'payments', 'paymentReports', 'clients'],
-  getWorkingSetFilters: member =>
-    hasFinanceRole(member) ? [{status: 'open'}] : [],
 });
 
 export const bankLineCounts = createQuery({
