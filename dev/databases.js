@@ -28,9 +28,12 @@ export async function runMaintenanceSession(work) {
 const runMaintenanceQuery = (text, values) =>
   runMaintenanceSession(client => client.query(text, values));
 
-export const createDatabase = (name, templateName = 'template0') =>
+export const createDatabase = (
+  name,
+  {templateName = 'template0', strategy = 'WAL_LOG'} = {},
+) =>
   runMaintenanceQuery(
-    `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${templateName}`,
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${templateName} STRATEGY ${strategy}`,
   );
 
 export const dropDatabase = name =>
@@ -47,9 +50,9 @@ export async function createDevDatabaseIfMissing() {
   }
 }
 
-/** Creates a database on the server at DATABASE_URL: a copy of `templateName`, or else an empty one. */
-export async function createTemporaryDatabase(templateName) {
+/** Creates a database on the server at DATABASE_URL: a copy of `options.templateName`, or else an empty one. */
+export async function createTemporaryDatabase(options) {
   const name = `kaambahi_temp_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name, templateName);
-  return {url: getDatabaseUrl(name), drop: () => dropDatabase(name)};
+  await createDatabase(name, options);
+  return {name, url: getDatabaseUrl(name), drop: () => dropDatabase(name)};
 }

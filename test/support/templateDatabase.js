@@ -68,5 +68,5 @@ export const createMigratedDatabase = () =>
     await client.query(
       `COMMENT ON DATABASE ${name} IS '${new Date().toISOString()}'`,
     );
-    return createTemporaryDatabase(name);
+    return createTemporaryDatabase({templateName: name});
   });
