@@ -27,7 +27,7 @@ import {timesheetScreens} from '~screens/timesheet';
 import {unsentScreens} from '~screens/unsent';
 
 // Each is `{name, component, roles, options?}`, and the first one opens first. One with
-// `menu: {labelKey, icon, group}` is also listed in the menu, in this order.
+// `menu: {labelKey, icon, group}` is also listed in the menu, in this order. LOOK.md limits the menu's size.
 const MEMBER_SCREENS = [
   ...homeScreens,
   ...taskScreens,

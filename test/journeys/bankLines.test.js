@@ -12,6 +12,7 @@ import {BANK_LAYOUTS} from '../support/bankLayouts.js';
 import {createClient, createInvoice} from '../support/billing.js';
 import {START_TIME} from '../support/server.js';
 import {expect, test} from './support/fixtures.js';
+import {openBankDeposits} from './support/navigationSteps.js';
 
 let admin;
 let client;
@@ -24,7 +25,7 @@ test.beforeEach(async ({server}) => {
 
 async function openDeposits(app) {
   await app.signIn(admin);
-  await app.openMenuEntry('Bank deposits');
+  await openBankDeposits(app);
 }
 
 test('a statement is previewed, imported and explained', async ({

@@ -14,10 +14,11 @@ import {
   openInvoice,
   readSharedPdf,
 } from './support/invoiceSteps.js';
+import {openCreditNotes} from './support/navigationSteps.js';
 
 async function openCreditNote(app, account, {number}) {
   await app.signIn(account);
-  await app.openMenuEntry('Credit notes');
+  await openCreditNotes(app);
   await app.tapText(number);
 }
 
@@ -42,7 +43,7 @@ test('part of an invoice is credited from the list of notes', async ({
   const admin = await createAdmin(server);
   const invoice = await createInvoice(admin);
   await app.signIn(admin);
-  await app.openMenuEntry('Credit notes');
+  await openCreditNotes(app);
 
   await app.getButton('New credit note').first().click();
   await app.tapFilter(invoice.clientName);

@@ -1,5 +1,6 @@
 import {createTimeTeam, logTime} from '../support/time.js';
 import {expect, test} from './support/fixtures.js';
+import {openMembers} from './support/navigationSteps.js';
 
 test("an admin approves a deactivated member's unsubmitted week", async ({
   app,
@@ -9,7 +10,7 @@ test("an admin approves a deactivated member's unsubmitted week", async ({
   await logTime(member, project);
   await admin.patch(`/members/${member.member.id}`, {active: false});
   await app.signIn(admin);
-  await app.openMenuEntry('Members');
+  await openMembers(app);
   await app.tapFilter('Deactivated');
   await app.tapText(member.member.name);
 

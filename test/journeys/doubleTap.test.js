@@ -7,6 +7,7 @@ import {
 import {createClient} from '../support/billing.js';
 import {createTimeTeam, listMinutes, toIndiaInstant} from '../support/time.js';
 import {expect, test} from './support/fixtures.js';
+import {openBankDeposits} from './support/navigationSteps.js';
 
 /** Taps one position twice, with the device's clock paused while `waitForEffect` runs in between. */
 async function doubleTap(page, locator, waitForEffect) {
@@ -48,7 +49,7 @@ test('a double tap on Confirm spares the deposit that moves under the finger', a
   await importDeposit(admin, {amount: '11800'});
   await importDeposit(admin, {amount: '23600'});
   await app.signIn(admin);
-  await app.openMenuEntry('Bank deposits');
+  await openBankDeposits(app);
   const confirmButtons = page.getByRole('button', {name: /^Confirm ₹/});
   await expect(confirmButtons).toHaveCount(2);
 

@@ -18,6 +18,7 @@ import {
   startInvoice,
   typeLine,
 } from './support/invoiceSteps.js';
+import {openCreditNotes} from './support/navigationSteps.js';
 
 const getPartialText = (app, text) =>
   app.page.getByText(text).filter({visible: true});
@@ -233,7 +234,7 @@ test('a credit note of a filed month cannot be cancelled', async ({
   );
   await markFiled(admin);
   await app.signIn(admin);
-  await app.openMenuEntry('Credit notes');
+  await openCreditNotes(app);
   await app.tapText(note.number);
 
   await chooseMenuAction(app, 'Cancel credit note');

@@ -36,7 +36,7 @@ test.beforeEach(async ({server}) => {
 
 async function openReceipts(app) {
   await app.signIn(admin);
-  await app.openMenuEntry('Receipts');
+  await openReceipts(app);
 }
 
 const chooseKind = (app, name) =>

@@ -6,6 +6,7 @@ import {
 } from '../support/accounts.js';
 import {createTask} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
+import {openMembers} from './support/navigationSteps.js';
 import {openMember, openSettings} from './support/settingsSteps.js';
 
 let admin;
@@ -23,7 +24,7 @@ const expectPendingRequest = async () =>
 
 test('an admin invites a manager with an hourly cost', async ({app}) => {
   await app.signIn(admin);
-  await app.openMenuEntry('Members');
+  await openMembers(app);
   await app.tapButton('Invite member');
 
   await app.fillField('Name', 'Vikram Shetty');
@@ -85,7 +86,7 @@ test("an admin requests a leaver's deletion", async ({app}) => {
 
 test('an admin withdraws a pending request', async ({app, server}) => {
   await leaver.post('/deletion-requests');
-  await openSettings(app, admin, 'Organisation');
+  await openSettings(app, admin, 'Team');
   await app.tapText('Deletion requests');
   await app.expectText('Their own request');
   await app.expectAccessible();
@@ -103,7 +104,7 @@ test('an admin who steps down loses the admin screens at once', async ({
   page,
 }) => {
   await admin.patch(`/members/${leaver.member.id}`, {role: 'admin'});
-  await openSettings(app, leaver, 'Organisation');
+  await openSettings(app, leaver, 'Team');
   await app.tapText('Members and roles');
   await app.tapText('Meera Nair');
   await app.tapButton('Edit member');
@@ -131,7 +132,7 @@ test('an admin resends an invitation', async ({app, server}) => {
 test('a reactivated member can sign in again', async ({app, server}) => {
   await admin.patch(`/members/${leaver.member.id}`, {active: false});
   await app.signIn(admin);
-  await app.openMenuEntry('Members');
+  await openMembers(app);
   await app.tapFilter('Deactivated');
   await app.tapText('Meera Nair');
 
@@ -147,7 +148,7 @@ test('inviting a deactivated member reactivates them in the chosen role', async 
   const path = `/members/${leaver.member.id}`;
   await admin.patch(path, {role: 'admin', active: false, hourlyCost: 500});
   await app.signIn(admin);
-  await app.openMenuEntry('Members');
+  await openMembers(app);
   await app.tapButton('Invite member');
   await app.fillField('Name', 'Meera Nair');
   await app.fillField('E-mail', leaver.email);

@@ -6,14 +6,14 @@ import {AppText} from '../content/AppText';
 import {Icon} from '../content/Icon';
 import {StatusPill} from '../content/StatusPill';
 
-export const MenuRow = ({entry, onPress}) => {
+export const MenuRow = ({entry, isCompact, onPress}) => {
   const {label, description, icon, count, isDestructive} = entry;
   const {colors} = useTheme();
 
   return (
     <Touchable
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, isCompact && styles.compact]}
       pressedStyle={{backgroundColor: colors.pressed}}>
       {icon && (
         <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  compact: {minHeight: sizes.touchTarget},
   texts: {flex: 1},
 });

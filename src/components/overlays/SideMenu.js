@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import {Fragment} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '~context/ThemeContext';
@@ -12,6 +13,7 @@ import {MenuRow} from './MenuRow';
 import {Overlay} from './Overlay';
 import {ToastSlot} from './ToastSlot';
 
+/** Each of `groups` is a list of entries. The rows are as low as a touch target may be, so that most phones need no scrolling. */
 export const SideMenu = ({
   isOpen = true,
   onClose,
@@ -26,6 +28,7 @@ export const SideMenu = ({
   const renderEntry = entry => (
     <MenuRow
       key={entry.label}
+      isCompact
       entry={entry}
       onPress={() => {
         onClose();
@@ -49,18 +52,18 @@ export const SideMenu = ({
             styles.profile,
             {
               backgroundColor: colors.header,
-              paddingTop: insets.top + spacing.lg,
+              paddingTop: insets.top + spacing.sm,
             },
           ]}>
           <Avatar name={profile.name} isAccent />
           <View style={styles.names}>
-            <AppText variant="button" color="onHeader" numberOfLines={2}>
+            <AppText variant="button" color="onHeader" numberOfLines={1}>
               {profile.name}
             </AppText>
             <AppText
               variant="caption"
               color="onHeaderSecondary"
-              numberOfLines={2}>
+              numberOfLines={1}>
               {profile.subtitle}
             </AppText>
           </View>
@@ -71,24 +74,13 @@ export const SideMenu = ({
             onPress={onClose}
           />
         </View>
-        <ScrollView contentContainerStyle={styles.groups}>
-          {groups
-            .filter(group => group.entries.length > 0)
-            .map((group, index) => (
-              <View key={index}>
-                {group.title ? (
-                  <AppText
-                    variant="captionMedium"
-                    color="textSecondary"
-                    role="heading"
-                    aria-level={2}
-                    style={styles.groupTitle}>
-                    {group.title}
-                  </AppText>
-                ) : null}
-                {group.entries.map(renderEntry)}
-              </View>
-            ))}
+        <ScrollView>
+          {groups.map((entries, index) => (
+            <Fragment key={index}>
+              {index > 0 && <Divider />}
+              <View style={styles.group}>{entries.map(renderEntry)}</View>
+            </Fragment>
+          ))}
         </ScrollView>
         <ToastSlot />
         {footerEntry && (
@@ -107,15 +99,10 @@ const styles = StyleSheet.create({
   profile: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
   names: {flex: 1, marginLeft: spacing.md},
-  groups: {gap: spacing.sm, paddingVertical: spacing.sm},
-  groupTitle: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xxs,
-  },
+  group: {paddingVertical: spacing.xs},
 });

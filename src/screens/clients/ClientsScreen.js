@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {ListPage} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useImportMenuAction} from '~hooks/imports/useImportMenuAction';
 import {useImportAction} from '~hooks/imports/useImports';
 import {useClientCounts, useClientList} from '~hooks/clients/useClients';
 import {useCurrentMember} from '~hooks/useSession';
@@ -18,6 +19,7 @@ export const ClientsScreen = ({navigation}) => {
   const list = useClientList({...FILTERS[filterKey], q: query});
   const counts = useClientCounts();
   const importAction = useImportAction('clients');
+  const importMenuAction = useImportMenuAction('clients');
   const openEditor = () => navigation.navigate('ClientEditor');
   const filterOptions = Object.keys(FILTERS).map(key => ({
     value: key,
@@ -29,6 +31,7 @@ export const ClientsScreen = ({navigation}) => {
     <ListPage
       title={t('clients.title')}
       subtitle={t(canEdit ? 'clients.subtitle' : 'projects.clients.subtitle')}
+      actions={[canEdit && importMenuAction]}
       createLabel={t('clients.new')}
       onCreate={canEdit ? openEditor : undefined}
       search={{

@@ -1,4 +1,9 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileMinus from 'lucide-react-native/icons/file-minus';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
+import {useImportMenuAction} from '~hooks/imports/useImportMenuAction';
 import {DocumentList} from './components/DocumentList';
 
 const STATUS_FILTERS = {
@@ -13,11 +18,34 @@ const STATUS_FILTERS = {
 };
 
 /** Params: `{filterKey?, filter?, title?}`. */
-export const InvoicesScreen = ({route}) => (
-  <DocumentList
-    type="invoice"
-    icon={ReceiptIndianRupee}
-    statusFilters={STATUS_FILTERS}
-    {...route.params}
-  />
-);
+export const InvoicesScreen = ({route, navigation}) => {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const actions = [
+    {
+      icon: FileMinus,
+      label: t('documents.types.credit_note.title'),
+      onPress: () => navigation.navigate('CreditNotes'),
+    },
+    useImportMenuAction('invoices'),
+  ];
+  const menuAction = {
+    icon: EllipsisVertical,
+    label: t('common.moreActions'),
+    onPress: () =>
+      dialogs.chooseAction({
+        title: t('documents.types.invoice.title'),
+        actions,
+      }),
+  };
+
+  return (
+    <DocumentList
+      type="invoice"
+      icon={ReceiptIndianRupee}
+      statusFilters={STATUS_FILTERS}
+      actions={[!route.params?.filter && menuAction]}
+      {...route.params}
+    />
+  );
+};

@@ -7,6 +7,6 @@ export const gstReturnScreens = [
     name: 'Gstr1',
     component: Gstr1Screen,
     roles: FINANCE_ROLES,
-    menu: {labelKey: 'gstReturns.title', icon: FileCheck, group: 'insights'},
+    menu: {labelKey: 'gstReturns.title', icon: FileCheck, group: 'company'},
   },
 ];

@@ -2,6 +2,7 @@ import Package from 'lucide-react-native/icons/package';
 import {useState} from 'react';
 import {ListPage} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useImportMenuAction} from '~hooks/imports/useImportMenuAction';
 import {useImportAction} from '~hooks/imports/useImports';
 import {useItemCounts, useItemList} from '~hooks/items/useItems';
 import {ItemRow} from './components/ItemRow';
@@ -15,6 +16,7 @@ export const ItemsScreen = ({navigation}) => {
   const list = useItemList({...FILTERS[filterKey], q: query});
   const counts = useItemCounts();
   const importAction = useImportAction('items');
+  const importMenuAction = useImportMenuAction('items');
   const openEditor = () => navigation.navigate('ItemEditor');
   const filterOptions = Object.keys(FILTERS).map(key => ({
     value: key,
@@ -26,6 +28,7 @@ export const ItemsScreen = ({navigation}) => {
     <ListPage
       title={t('items.title')}
       subtitle={t('items.subtitle')}
+      actions={[importMenuAction]}
       createLabel={t('items.new')}
       onCreate={openEditor}
       search={{

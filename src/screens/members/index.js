@@ -1,5 +1,4 @@
 import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
-import UserCog from 'lucide-react-native/icons/user-cog';
 import {DataDeletionScreen} from './DataDeletionScreen';
 import {DeletionRequestsScreen} from './DeletionRequestsScreen';
 import {MemberEditorScreen} from './MemberEditorScreen';
@@ -7,12 +6,7 @@ import {MemberScreen} from './MemberScreen';
 import {MembersScreen} from './MembersScreen';
 
 export const memberScreens = [
-  {
-    name: 'Members',
-    component: MembersScreen,
-    roles: ADMIN_ROLES,
-    menu: {labelKey: 'members.title', icon: UserCog, group: 'company'},
-  },
+  {name: 'Members', component: MembersScreen, roles: ADMIN_ROLES},
   {name: 'Member', component: MemberScreen, roles: ADMIN_ROLES},
   {name: 'MemberEditor', component: MemberEditorScreen, roles: ADMIN_ROLES},
   {name: 'DataDeletion', component: DataDeletionScreen, roles: ALL_ROLES},

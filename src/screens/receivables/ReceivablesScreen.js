@@ -14,6 +14,7 @@ import {PayerPicker} from '~screens/receipts/components/PayerPicker';
 import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 import {AgeingBars} from './components/AgeingBars';
 import {ClientBalanceRow} from './components/ClientBalanceRow';
+import {MoneyReceivedLinks} from './components/MoneyReceivedLinks';
 import {OnAccountCard} from './components/OnAccountCard';
 import {ReceivableTiles} from './components/ReceivableTiles';
 
@@ -25,7 +26,7 @@ export const ReceivablesScreen = ({navigation}) => {
   const [remindedId, setRemindedId] = useState(null);
   const hasOutstanding = summary && isPositive(summary.outstanding);
 
-  const header = summary && (
+  const figures = summary && (
     <>
       <ReceivableTiles summary={summary} />
       {isPositive(summary.unapplied) && <OnAccountCard summary={summary} />}
@@ -47,7 +48,12 @@ export const ReceivablesScreen = ({navigation}) => {
       }
       onCreate={() => setIsPickingPayer(true)}
       createLabel={t('payments.record')}
-      header={header}
+      header={
+        <>
+          <MoneyReceivedLinks />
+          {figures}
+        </>
+      }
       list={{...clients, request: combineRequests([request, clients.request])}}
       renderRow={client => (
         <ClientBalanceRow client={client} onRemind={setRemindedId} />

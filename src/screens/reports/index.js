@@ -7,6 +7,6 @@ export const reportScreens = [
     name: 'Reports',
     component: ReportsScreen,
     roles: ALL_ROLES,
-    menu: {labelKey: 'reports.title', icon: ChartColumn, group: 'insights'},
+    menu: {labelKey: 'reports.title', icon: ChartColumn, group: 'company'},
   },
 ];

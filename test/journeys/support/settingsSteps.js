@@ -1,4 +1,5 @@
 import {createAdmin} from '../../support/accounts.js';
+import {openMembers} from './navigationSteps.js';
 
 export async function openSettings(app, api, tabName) {
   await app.signIn(api);
@@ -16,6 +17,6 @@ export async function openOrganisationSetting(app, server, title) {
 
 export async function openMember(app, admin, name) {
   await app.signIn(admin);
-  await app.openMenuEntry('Members');
+  await openMembers(app);
   await app.tapText(name);
 }

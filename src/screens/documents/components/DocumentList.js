@@ -24,6 +24,7 @@ export const DocumentList = ({
   filterKey = 'all',
   filter,
   title,
+  actions,
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -79,6 +80,7 @@ export const DocumentList = ({
     <ListPage
       title={title ?? typeTitle}
       subtitle={title ? groupSubtitle : t(`documents.types.${type}.subtitle`)}
+      actions={actions}
       createLabel={createAction.label}
       onCreate={createAction.onPress}
       list={list}

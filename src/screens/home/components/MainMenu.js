@@ -1,6 +1,5 @@
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {useNavigation} from '@react-navigation/native';
-import _ from 'lodash';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {SideMenu} from '~components';
 import {useScreenList} from '~context/ScreenListContext';
@@ -8,7 +7,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useSession} from '~hooks/useSession';
 import {useSignOut} from '~hooks/auth/useSignOut';
 
-const MENU_GROUPS = ['work', 'billing', 'catalogues', 'insights', 'company'];
+const MENU_GROUPS = ['work', 'billing', 'catalogues', 'company'];
 
 export const MainMenu = ({onClose}) => {
   const {t} = useTranslation();
@@ -17,16 +16,15 @@ export const MainMenu = ({onClose}) => {
   const screens = useScreenList();
   const signOut = useSignOut();
 
-  const groups = MENU_GROUPS.map(group => ({
-    title: t(`menu.groups.${group}`),
-    entries: screens
+  const groups = MENU_GROUPS.map(group =>
+    screens
       .filter(({menu}) => menu?.group === group)
       .map(({name, menu}) => ({
         label: t(menu.labelKey),
         icon: menu.icon,
         onPress: () => navigation.navigate(name),
       })),
-  }));
+  );
 
   return (
     <SideMenu
@@ -34,12 +32,8 @@ export const MainMenu = ({onClose}) => {
         name: member.name,
         subtitle: `${t(`menu.roles.${member.role}`)} · ${organisation.name}`,
       }}
-      // A member has too few entries to need headings.
-      groups={
-        hasFinanceRole(member)
-          ? groups
-          : [{entries: _.flatMap(groups, 'entries')}]
-      }
+      // A member has too few entries to need groups.
+      groups={hasFinanceRole(member) ? groups : [groups.flat()]}
       footerEntry={{
         label: t('auth.signOut.action'),
         icon: LogOut,
