@@ -10,7 +10,7 @@ export function usePresetRanges(yearStartMonth) {
   return getPresetRanges(useToday(), yearStartMonth ?? fyStartMonth);
 }
 
-/** Holds either a preset, which follows today's date, or a custom range. */
+/** Holds a preset, which follows today's date, a custom range, or neither. */
 export function useDateRange(initialPresetOrRange, yearStartMonth) {
   const presetRanges = usePresetRanges(yearStartMonth);
   const [selection, setSelection] = useState(

@@ -6,6 +6,7 @@ import {
   createInvoice,
   recordPayment,
 } from '../support/billing.js';
+import {createProject} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
 import {openInvoices} from './support/invoiceSteps.js';
 
@@ -23,6 +24,49 @@ test('a status chip counts and filters its invoices', async ({app, server}) => {
   await expect(getNumbers(app)).toHaveText(['INV/26-27/0001']);
   await app.expectText('3 days late');
   await app.expectAccessible();
+});
+
+test('a period narrows the list until the filters are cleared', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await createInvoice(admin, {date: '2026-12-31'});
+  await createInvoice(admin, {date: '2027-01-01'});
+  await openInvoices(app, admin);
+
+  await app.tapButton('Any date');
+  await app.tapFilter('Last month');
+  await expect(getNumbers(app)).toHaveText(['INV/26-27/0001']);
+
+  await app.tapButton('Last month');
+  await app.tapFilter('Last financial year');
+  await app.tapButton('Clear filters');
+  await expect(getNumbers(app)).toHaveCount(2);
+});
+
+test('a completed project narrows the list to its invoices', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const {id: clientId} = await createClient(admin);
+  const project = await createProject(admin, {
+    clientId,
+    name: 'Harvest campaign',
+    status: 'completed',
+  });
+  await createInvoice(admin, {clientId, projectId: project.id});
+  await createInvoice(admin, {clientId});
+  await openInvoices(app, admin);
+
+  await app.tapButton('Any project');
+  await app.tapFilter('Harvest campaign');
+  await expect(getNumbers(app)).toHaveText(['INV/26-27/0001']);
+
+  await app.tapButton('Harvest campaign');
+  await app.tapFilter('Any project');
+  await expect(getNumbers(app)).toHaveCount(2);
 });
 
 for (const query of ['pune', '0002']) {

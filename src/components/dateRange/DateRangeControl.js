@@ -1,12 +1,8 @@
-import {formatDate} from '@kaambahi/domain/dateFormats';
-import _ from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from '~context/TranslationContext';
-import {usePresetRanges} from '~hooks/useDateRange';
 import {SelectControl} from '../controls/SelectControl';
 import {DateRangeSheet} from './DateRangeSheet';
-
-const CUSTOM = 'custom';
+import {CUSTOM_RANGE, useRangeOptions} from './useRangeOptions';
 
 /** Takes what `useDateRange` returns. */
 export const DateRangeControl = ({
@@ -17,18 +13,8 @@ export const DateRangeControl = ({
   setRange,
 }) => {
   const {t} = useTranslation();
-  const presetRanges = usePresetRanges(yearStartMonth);
+  const {options, formatRange} = useRangeOptions(yearStartMonth);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const formatRange = dates =>
-    t('reports.range.dates', _.mapValues(dates, formatDate));
-  const options = [
-    ..._.map(presetRanges, (presetRange, value) => ({
-      value,
-      label: t(`reports.range.presets.${value}`),
-      description: formatRange(presetRange),
-    })),
-    {value: CUSTOM, label: t('reports.range.custom')},
-  ];
 
   return (
     <>
@@ -36,9 +22,9 @@ export const DateRangeControl = ({
         label={t('reports.range.label')}
         hint={formatRange(range)}
         options={options}
-        value={preset ?? CUSTOM}
+        value={preset ?? CUSTOM_RANGE}
         onChange={value =>
-          value === CUSTOM ? setIsSheetOpen(true) : setPreset(value)
+          value === CUSTOM_RANGE ? setIsSheetOpen(true) : setPreset(value)
         }
       />
       {isSheetOpen && (

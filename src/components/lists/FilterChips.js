@@ -14,7 +14,13 @@ const Chip = ({option: {label, count, icon}, isSelected, ...buttonProps}) => {
   return (
     <Touchable {...buttonProps} style={styles.target}>
       <View style={[styles.chip, chipColors]}>
-        {icon && <Icon icon={icon} color="primary" size={sizes.iconSmall} />}
+        {icon && (
+          <Icon
+            icon={icon}
+            color={isSelected ? 'onPrimary' : 'primary'}
+            size={sizes.iconSmall}
+          />
+        )}
         <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
           {label}
         </AppText>
@@ -56,7 +62,7 @@ export const FilterChips = ({options, value, onChange}) => (
   </ChipRow>
 );
 
-/** Each of `actions` is `{label, icon, accessibilityLabel, onPress}`. */
+/** Each of `actions` is `{label, icon, accessibilityLabel, isSelected, onPress}`. */
 export const ActionChips = ({actions}) => (
   <ChipRow>
     {actions.map((action, index) => (
@@ -64,6 +70,7 @@ export const ActionChips = ({actions}) => (
         key={index}
         aria-label={action.accessibilityLabel}
         option={action}
+        isSelected={action.isSelected}
         onPress={action.onPress}
       />
     ))}

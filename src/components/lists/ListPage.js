@@ -11,7 +11,10 @@ import {SearchBox} from './SearchBox';
 // The rows that fit the first frame. FlatList adds more once it has measured them.
 const ROW_COUNT_BELOW_HEADER = 4;
 
-/** The first of `filter.options` counts as unfiltered. */
+/**
+ * The first of `filter.options` counts as unfiltered. `extraFilter` is
+ * `{control, isSet, onClear}`, and its control stands under the chips.
+ */
 export const ListPage = ({
   list,
   renderRow,
@@ -19,17 +22,22 @@ export const ListPage = ({
   header,
   search,
   filter,
+  extraFilter,
   empty,
   children,
   ...pageProps
 }) => {
   const {t} = useTranslation();
   const defaultFilter = filter?.options[0].value;
-  const isFiltered = Boolean(search?.value) || filter?.value !== defaultFilter;
+  const isFiltered =
+    Boolean(search?.value) ||
+    filter?.value !== defaultFilter ||
+    extraFilter?.isSet;
 
   function clearFilters() {
     search?.onChange('');
     filter?.onChange(defaultFilter);
+    extraFilter?.onClear();
   }
 
   const emptyState = isFiltered ? (
@@ -45,7 +53,12 @@ export const ListPage = ({
   const filters = (search || filter) && (
     <View style={styles.filters}>
       {search && <SearchBox {...search} />}
-      {filter && <FilterChips {...filter} />}
+      {(filter || extraFilter) && (
+        <View>
+          {filter && <FilterChips {...filter} />}
+          {extraFilter?.control}
+        </View>
+      )}
     </View>
   );
 

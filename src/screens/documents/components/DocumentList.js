@@ -8,6 +8,8 @@ import {
   useDocumentCounts,
   useDocumentList,
 } from '~hooks/documents/useDocuments';
+import {useDateRange} from '~hooks/useDateRange';
+import {DocumentFilterChips} from './DocumentFilterChips';
 import {DocumentRow} from './DocumentRow';
 
 // These have a chip only once there is such a document.
@@ -30,8 +32,12 @@ export const DocumentList = ({
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [statusKey, setStatusKey] = useState(filterKey);
+  const dateRange = useDateRange();
+  const [project, setProject] = useState(null);
   const list = useDocumentList({
     type,
+    ...dateRange.range,
+    projectId: project?.id,
     ...statusFilters[statusKey],
     ...filter,
     q: query,
@@ -48,6 +54,20 @@ export const DocumentList = ({
         ..._.pick(filter, ['clientId', 'projectId']),
       }),
   };
+  const extraFilter = {
+    control: (
+      <DocumentFilterChips
+        dateRange={dateRange}
+        project={project}
+        onProjectChange={setProject}
+      />
+    ),
+    isSet: Boolean(dateRange.range || project),
+    onClear() {
+      dateRange.setPreset(null);
+      setProject(null);
+    },
+  };
   const chips = {
     value: statusKey,
     onChange: setStatusKey,
@@ -61,7 +81,7 @@ export const DocumentList = ({
       .map(key => ({
         value: key,
         label: t(`documents.status.${key}`),
-        count: counts?.[key],
+        count: extraFilter.isSet ? undefined : counts?.[key],
       })),
   };
 
@@ -91,6 +111,7 @@ export const DocumentList = ({
         placeholder: t('documents.list.search'),
       }}
       filter={filter ? undefined : chips}
+      extraFilter={filter ? undefined : extraFilter}
       empty={
         filter
           ? {icon, message: t('documents.list.noneInGroup')}
