@@ -22,6 +22,7 @@ import {
   startInvoice,
   typeLine,
 } from './support/invoiceSteps.js';
+import {openReceipts} from './support/navigationSteps.js';
 
 let admin;
 let client;
@@ -34,7 +35,7 @@ test.beforeEach(async ({server}) => {
   });
 });
 
-async function openReceipts(app) {
+async function signInToReceipts(app) {
   await app.signIn(admin);
   await openReceipts(app);
 }
@@ -43,7 +44,7 @@ const chooseKind = (app, name) =>
   app.page.getByRole('radio', {name, exact: true}).click();
 
 test('an advance is recorded, and its voucher shared', async ({app, page}) => {
-  await openReceipts(app);
+  await signInToReceipts(app);
   await app.getButton('Record payment').first().click();
   await page.getByRole('radio', {name: client.name}).click();
   await app.fillField('Total received', '1,08,000');
@@ -164,7 +165,7 @@ test('a deposit corrects the receipt that it differs from', async ({app}) => {
 test('correcting excess money leaves it on account', async ({app}) => {
   await recordExcess(admin, client);
   await issueFeeInvoice(admin, client, 30_000);
-  await openReceipts(app);
+  await signInToReceipts(app);
   await app.tapText('₹5,000.00 left');
   await chooseMenuAction(app, 'Correct receipt');
 
