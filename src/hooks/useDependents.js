@@ -6,6 +6,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {dependentActions} from '~redux/actions/dependentActions';
 import {useActions} from './data/useActions';
 import {useRecurringRuleActions} from './recurring/useRecurringRules';
+import {useErrorMessage} from './useErrorMessage';
 
 const MAX_NAME_COUNT = 3;
 
@@ -19,6 +20,7 @@ const MAX_NAME_COUNT = 3;
 export function useDependents() {
   const {t} = useTranslation();
   const dialogs = useDialogs();
+  const getErrorMessage = useErrorMessage();
   const {fetchDependents} = useActions(dependentActions);
   const {updateRule} = useRecurringRuleActions();
 
@@ -43,11 +45,20 @@ export function useDependents() {
       confirmLabel: t('recurring.pause'),
       cancelLabel: t('dependents.pause.keep'),
     });
-    if (isConfirmed) {
+    if (!isConfirmed) {
+      return;
+    }
+    // Reported here, because the action's screen may have closed.
+    try {
       await Promise.all(
         rules.records.map(({id}) => updateRule(id, {active: false})),
       );
       dialogs.showToast({message: t('recurring.statusChanged.paused')});
+    } catch (error) {
+      dialogs.showToast({
+        message: t('dependents.pause.failed', {reason: getErrorMessage(error)}),
+        tone: 'danger',
+      });
     }
   }
 

@@ -1,4 +1,5 @@
 import {addMember} from '../support/accounts.js';
+import {createClient, createDraft} from '../support/billing.js';
 import {createProjectTeam} from '../support/projectTeam.js';
 import {openProject} from './support/boardSteps.js';
 import {expect, test} from './support/fixtures.js';
@@ -73,4 +74,19 @@ test('restoring a completed project leaves it completed', async ({app}) => {
 
   await app.expectText('Project restored');
   expect((await readProject()).status).toBe('completed');
+});
+
+test("changing the client first names the project's draft", async ({app}) => {
+  const {admin, client, project} = team;
+  await createDraft(admin, {clientId: client.id, projectId: project.id});
+  await createClient(admin, {name: 'Marina Clinics'});
+  await app.tapTab('Overview');
+  await app.tapButton('Edit project');
+  await app.chooseOption('Client', 'Marina Clinics');
+
+  await app.tapButton('Save project');
+  await app.expectText('7 Jan 2027 (₹2,360.00)');
+  await app.tapDialogButton('Change client');
+
+  await app.expectText('Project saved');
 });

@@ -8,6 +8,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useRecordForm} from '../forms/useRecordForm';
 import {useCurrentMember} from '../useSession';
 import {useToday} from '../useToday';
+import {useProjectDependents} from './useProjectDependents';
 import {useProjectActions} from './useProjects';
 
 export function useProjectForm({project, onSaved}) {
@@ -16,6 +17,7 @@ export function useProjectForm({project, onSaved}) {
   const {createProject, updateProject} = useProjectActions();
   const member = useCurrentMember();
   const today = useToday();
+  const {confirmChanges, offerPause} = useProjectDependents(project);
 
   const confirmLeaving = () =>
     dialogs.confirm({
@@ -25,6 +27,14 @@ export function useProjectForm({project, onSaved}) {
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
     });
+
+  async function confirmSave(fields) {
+    const isLeaving = project && !canManageProject(member, fields);
+    if (isLeaving && !(await confirmLeaving())) {
+      return false;
+    }
+    return confirmChanges(fields);
+  }
 
   return useRecordForm({
     record: project,
@@ -42,8 +52,10 @@ export function useProjectForm({project, onSaved}) {
     },
     createRecord: createProject,
     updateRecord: updateProject,
-    confirmSave: fields =>
-      !project || canManageProject(member, fields) || confirmLeaving(),
-    onSaved,
+    confirmSave,
+    async onSaved(saved) {
+      onSaved(saved);
+      await offerPause();
+    },
   });
 }
