@@ -5,7 +5,7 @@ import {expect, test} from './support/fixtures.js';
 const SAFE_AREA_INSETS = {top: 47, bottom: 34};
 const TOUCH_TARGET_SIZE = 44;
 // Lower it when an entry takes the free row.
-const FREE_ROW_COUNT = 0;
+const FREE_ROW_COUNT = 1;
 
 const SPECIFIED_MODULES = [
   'Timesheet',
