@@ -2,6 +2,7 @@ import {isCreditable} from '../creditNotes/credit.js';
 import {getListedStatus} from '../documents/status.js';
 import {isPositive} from '../money.js';
 import {matchesFields, matchesRange, matchesSearch} from './listing.js';
+import {matchesSearchAmount} from './searchAmount.js';
 
 export const documentListing = {
   sortFields: ['date', 'id'],
@@ -26,5 +27,6 @@ export const documentListing = {
       filter.creditable === isCreditable(document)) &&
     matchesRange(document.date, filter.from, filter.to) &&
     matchesRange(document.dueDate, filter.dueFrom, filter.dueTo) &&
-    matchesSearch([document.number, document.clientName], filter.q),
+    (matchesSearch([document.number, document.clientName], filter.q) ||
+      matchesSearchAmount([document.total, document.balance], filter.q)),
 };

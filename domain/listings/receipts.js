@@ -1,5 +1,13 @@
 import {isPositive} from '../money.js';
 import {matchesFields, matchesRange, matchesSearch} from './listing.js';
+import {matchesSearchAmount} from './searchAmount.js';
+
+const listSearchTexts = ({reference, voucherNumber, clientName, shares}) => [
+  reference,
+  voucherNumber,
+  clientName,
+  ...shares.map(share => share.invoiceNumber),
+];
 
 export const receiptListing = {
   sortFields: ['date', 'id'],
@@ -11,13 +19,6 @@ export const receiptListing = {
     (filter.advance === undefined ||
       filter.advance === Boolean(receipt.voucherNumber)) &&
     matchesRange(receipt.date, filter.from, filter.to) &&
-    matchesSearch(
-      [
-        receipt.reference,
-        receipt.voucherNumber,
-        receipt.clientName,
-        ...receipt.shares.map(share => share.invoiceNumber),
-      ],
-      filter.q,
-    ),
+    (matchesSearch(listSearchTexts(receipt), filter.q) ||
+      matchesSearchAmount([receipt.amount], filter.q)),
 };

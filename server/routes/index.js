@@ -29,6 +29,7 @@ import {receivableRoutes} from './receivables.js';
 import {recurringRuleRoutes} from './recurringRules.js';
 import {reminderRoutes} from './reminders.js';
 import {reportRoutes} from './reports.js';
+import {searchRoutes} from './search.js';
 import {ssoRoutes} from './sso.js';
 import {statementRoutes} from './statements.js';
 import {syncRoutes} from './sync.js';
@@ -69,6 +70,7 @@ export const ROUTES = [
   ...recurringRuleRoutes,
   ...reminderRoutes,
   ...reportRoutes,
+  ...searchRoutes,
   ...ssoRoutes,
   ...statementRoutes,
   ...syncRoutes,

@@ -1,3 +1,4 @@
+import {parseSearchAmount} from '@kaambahi/domain/listings/searchAmount';
 import {selectClientIdsByName} from './clients.js';
 import {toContainsPattern} from './database.js';
 
@@ -32,6 +33,7 @@ const FROM_PAGE = `
     AND ($12::text IS NULL OR d.buyer_search_text LIKE lower($12)
       -- The C collation folds only the case of ASCII letters, and is several times faster.
       OR d.number COLLATE "C" ILIKE $12
+      OR d.total = $23 OR (d.status = 'partially_paid' AND d.balance = $23)
       -- With IN, the planner would expect half of the drafts to match, and use no search index.
       OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(${selectClientIdsByName('$12')}))))
     AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
@@ -78,6 +80,7 @@ export const createDocumentListQueries = db => ({
       filter.hasUnusedCredit,
       filter.creditable,
       filter.limit,
+      parseSearchAmount(filter.q),
     ]),
 
   countByStatus: (orgId, type) =>

@@ -1,3 +1,4 @@
+import {parseSearchAmount} from '@kaambahi/domain/listings/searchAmount';
 import {findClientIdArray} from './clients.js';
 import {toContainsPattern, toRow} from './database.js';
 
@@ -35,7 +36,7 @@ const selectPage = condition => `(
   ORDER BY date DESC, id DESC LIMIT $11)`;
 
 const MATCHES_OWN_TEXT =
-  '$7::text IS NULL OR search_text LIKE lower($7) OR client_id = ANY($8)';
+  '$7::text IS NULL OR search_text LIKE lower($7) OR client_id = ANY($8) OR amount = $12';
 const MATCHES_PAYMENT_TEXT = `$7 IS NOT NULL AND id IN (
   SELECT receipt_id FROM allocations
   WHERE search_text LIKE lower($7) AND kind = 'payment' AND voided_at IS NULL)`;
@@ -67,6 +68,7 @@ export const createReceiptStore = db => ({
       filter.after?.date,
       filter.after?.id,
       filter.limit,
+      parseSearchAmount(filter.q),
     ]),
 
   listStandingByDigits: (orgId, clientId, referenceDigits) =>

@@ -44,5 +44,6 @@ export const COMPANY_FIELDS_BY_PATH = {
 
   // These hold the results of other routes, each filtered by its own fields.
   '/batch': defineFields({everyone: 'results.*'}),
+  '/search': defineFields({everyone: 'items.*'}),
   '/sync': defineFields({everyone: 'buckets.* positions.*'}),
 };

@@ -1,5 +1,5 @@
 import {SIGNED_IN, STAFF} from './outcomes.js';
-import {withBody} from './samples.js';
+import {withBody, withQuery} from './samples.js';
 
 export const SYNC_POLICY = {
   'POST /batch': [
@@ -7,6 +7,7 @@ export const SYNC_POLICY = {
     withBody({reads: [{path: '/clients'}, {path: '/documents'}]}),
     {isReadOnly: true},
   ],
+  'GET /search': [STAFF, withQuery({q: 'a'})],
   'GET /sync/:resource': [
     STAFF,
     ({client}) => ({
