@@ -4,7 +4,6 @@ import _ from 'lodash';
 import {simpleParser} from 'mailparser';
 import {generateEmail} from '../support/accounts.js';
 import {createClient, createInvoice} from '../support/billing.js';
-import {runSql} from '../support/database.js';
 import {sendMessage, waitForEmailStatus} from '../support/messages.js';
 import {readPdf} from '../support/pdf.js';
 import {UNKNOWN_MAILBOX} from '../support/smtpServer.js';
@@ -53,12 +52,7 @@ describe('e-mail to clients through pg-boss and SMTP', () => {
     const to = generateEmail('client');
     await smtp.stop();
     const comment = await sendMessage(admin, client, {to});
-    await runSql(
-      server,
-      "UPDATE pgboss.job SET retry_limit = 1 WHERE data ->> 'id' = $1",
-      [comment.mailId],
-    );
-    await skipRetryDelay(server);
+    await skipRetryDelay(server, {retryLimit: 1});
     await waitForEmailStatus(admin, comment, 'failed');
     await smtp.start();
 

@@ -23,11 +23,13 @@ export async function startServerWithSmtp() {
 }
 
 /** Waits for a job to fail, then makes its next attempt due. */
-export const skipRetryDelay = server =>
+export const skipRetryDelay = (server, {retryLimit = null} = {}) =>
   waitUntil(async () => {
     const jobs = await runSql(
       server,
-      "UPDATE pgboss.job SET start_after = now() WHERE state = 'retry' RETURNING id",
+      `UPDATE pgboss.job SET start_after = now(), retry_limit = coalesce($1, retry_limit)
+       WHERE state = 'retry' RETURNING id`,
+      [retryLimit],
     );
     return jobs.length > 0;
   });
