@@ -114,7 +114,7 @@ test('leaves without asking when onSubmit navigates', async () => {
 });
 
 test('leaves without asking after markSaved', async () => {
-  await submitName('Nimbus', (_, {markSaved}) => markSaved());
+  await submitName('Nimbus', (_, {values, markSaved}) => markSaved(values));
   await pressButton('Back');
 
   expect(screen.getByText('Previous screen')).toBeOnTheScreen();
