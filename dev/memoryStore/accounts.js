@@ -56,7 +56,9 @@ export function createAccountStores(getTable) {
         return (
           session && {
             ...session,
-            member: member && _.omit(member, 'hourlyCost'),
+            member:
+              member &&
+              _.omit(member, ['billingRate', 'hourlyCost', 'earlierCosts']),
           }
         );
       },

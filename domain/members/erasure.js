@@ -10,6 +10,8 @@ export const ERASED_MEMBER_FIELDS = {
   name: 'Former member',
   email: null,
   hourlyCost: null,
+  earlierCosts: [],
+  billingRate: null,
 };
 
 export const isErased = member => member.userId === null;

@@ -4,6 +4,7 @@ import {
   allowBlank,
   booleanField,
   createIdField,
+  dateField,
   emailField,
   idField,
   nameField,
@@ -17,7 +18,9 @@ export const memberSchema = z.object({
   name: nameField,
   email: emailField,
   role: z.enum(ALL_ROLES, 'Choose a role.'),
+  billingRate: allowBlank(amountField),
   hourlyCost: allowBlank(amountField),
+  hourlyCostFrom: allowBlank(dateField),
   active: booleanField.default(true),
 });
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import _ from 'lodash';
-import {calculateLineAmount} from '../documents/totals.js';
-import {addMoney, isPositive, subtractMoney, sumMoney} from '../money.js';
+import {calculateWorkCost} from '../members/costs.js';
+import {addMoney, isPositive, subtractMoney, sumMoneyBy} from '../money.js';
 import {sumMinutes} from '../time/entries.js';
 
 function subtractCost(revenue, cost) {
@@ -13,21 +13,23 @@ function subtractCost(revenue, cost) {
 }
 
 /**
- * `work` is every logged hour, as `{minutes, hourlyCost}` by member.
+ * `work` is every logged hour, with its `hourlyCost`. Erased members' work has none,
+ * and `erasedCosts` holds what it cost, as `{minutes, cost}`.
  * `uninvoiced` is the value of the billable hours that no issued invoice holds.
  */
-export function calculateMargin({revenue, uninvoiced, work}) {
-  const [costedWork, uncostedWork] = _.partition(work, 'hourlyCost');
-  const cost = sumMoney(
-    costedWork.map(({minutes, hourlyCost}) =>
-      calculateLineAmount({minutes, unitPrice: hourlyCost}),
-    ),
+export function calculateMargin({revenue, uninvoiced, work, erasedCosts}) {
+  const cost = addMoney(
+    calculateWorkCost(work),
+    sumMoneyBy(erasedCosts, 'cost'),
   );
   return {
     revenue,
     uninvoiced,
     cost,
-    uncostedMinutes: sumMinutes(uncostedWork),
+    uncostedMinutes: Math.max(
+      0,
+      sumMinutes(_.reject(work, 'hourlyCost')) - sumMinutes(erasedCosts),
+    ),
     current: subtractCost(revenue, cost),
     expected: subtractCost(addMoney(revenue, uninvoiced), cost),
   };

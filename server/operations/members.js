@@ -1,5 +1,6 @@
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {memberListing} from '@kaambahi/domain/listings/members';
+import {applyCostChange} from '@kaambahi/domain/members/costs';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {isAdmin, isDemotion} from '@kaambahi/domain/roles';
 import _ from 'lodash';
@@ -58,7 +59,11 @@ export async function inviteMember(context, fields) {
     );
   }
 
-  const member = buildRecord(context, {...fields, userId: user.id});
+  const member = buildRecord(context, {
+    ..._.omit(fields, 'hourlyCostFrom'),
+    userId: user.id,
+    earlierCosts: [],
+  });
   await store.members.insert(member);
   await recordHistory(context, member.id, 'member_invited', {
     role: member.role,
@@ -99,14 +104,24 @@ async function assertAdminRemains({store, orgId}) {
   }
 }
 
+function applyMemberChanges(current, {hourlyCostFrom, ...changes}, today) {
+  const member = {...current, ...changes};
+  const {hourlyCost} = member;
+  if (hourlyCost === current.hourlyCost && !hourlyCostFrom) {
+    return member;
+  }
+  const from = hourlyCostFrom ?? today;
+  return {...member, ...applyCostChange(current, {hourlyCost, from})};
+}
+
 export async function updateMember(context, {id, expectedVersion, ...changes}) {
-  const {store, orgId, afterCommit, liveUpdates} = context;
+  const {store, orgId, today, afterCommit, liveUpdates} = context;
   // Locked so that two admins cannot demote each other at once.
   await store.organisations.lock(orgId);
   const current = requireRecord(await store.members.find(orgId, id));
   await assertNoDeletionRequest(context, id);
   assertVersion(current, expectedVersion);
-  const member = {...current, ...changes};
+  const member = applyMemberChanges(current, changes, today);
   await store.members.update(member);
 
   if (isActiveAdmin(current) && !isActiveAdmin(member)) {

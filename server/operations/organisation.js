@@ -65,7 +65,9 @@ export async function createOrganisation(
       email,
       role: 'admin',
       active: true,
+      billingRate: null,
       hourlyCost: null,
+      earlierCosts: [],
     },
   );
   const adminContext = {...context, orgId, member};

@@ -73,6 +73,8 @@ const QUERIES = {
     'SELECT * FROM timesheet_weeks WHERE org_id = $1 ORDER BY start_date, member_id',
   billed_time:
     'SELECT * FROM billed_time WHERE org_id = $1 ORDER BY document_id, entry_id',
+  erased_costs:
+    'SELECT * FROM erased_costs WHERE org_id = $1 ORDER BY project_id, month_start',
 };
 
 async function* readThroughCursor(db, query, values) {

@@ -1,15 +1,7 @@
-import {toContainsPattern} from './database.js';
+import {toContainsPattern, toRow} from './database.js';
 
-const toValues = member => [
-  member.orgId,
-  member.id,
-  member.userId,
-  member.name,
-  member.email,
-  member.role,
-  member.active,
-  member.hourlyCost,
-];
+const COLUMNS =
+  'user_id, name, email, role, active, billing_rate, hourly_cost, earlier_costs';
 
 export const createMemberStore = db => ({
   find: (orgId, id) =>
@@ -52,16 +44,16 @@ export const createMemberStore = db => ({
 
   insert: member =>
     db.execute(
-      `INSERT INTO members (org_id, id, user_id, name, email, role, active, hourly_cost)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
-      toValues(member),
+      `INSERT INTO members (org_id, id, ${COLUMNS})
+       SELECT org_id, id, ${COLUMNS} FROM jsonb_populate_record(NULL::members, $1)`,
+      [toRow(member)],
     ),
 
   update: member =>
     db.execute(
-      `UPDATE members SET user_id = $3, name = $4, email = $5, role = $6, active = $7,
-         hourly_cost = $8
+      `UPDATE members
+       SET (${COLUMNS}) = (SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::members, $3))
        WHERE org_id = $1 AND id = $2`,
-      toValues(member),
+      [member.orgId, member.id, toRow(member)],
     ),
 });

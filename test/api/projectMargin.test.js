@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {before, beforeEach, it} from 'node:test';
 import {createAdmin} from '../support/accounts.js';
 import {assertFields} from '../support/apiClient.js';
+import {requestDeletion, runErasure} from '../support/deletion.js';
 import {TODAY} from '../support/server.js';
 import {describeApi} from '../support/suites.js';
 import {getWeekPath} from '../support/time.js';
@@ -34,6 +35,46 @@ describeApi("a project's margin", server => {
     assertFields(await team.readMargin(), {
       uninvoiced: '2750.00',
       current: {amount: '-800.00', percent: null},
+    });
+  });
+
+  it('stays as it was after a raise', async () => {
+    await team.admin.patch(`/members/${team.memberId}`, {hourlyCost: 900});
+
+    assert.equal((await team.readMargin()).cost, '800.00');
+  });
+
+  it('takes a backdated raise from its date', async () => {
+    await team.admin.patch(`/members/${team.memberId}`, {
+      hourlyCost: 900,
+      hourlyCostFrom: '2027-01-05',
+    });
+
+    assert.equal((await team.readMargin()).cost, '1100.00');
+  });
+
+  it('stays as it was after its members are erased', async () => {
+    await team.admin.patch(`/members/${team.manager.member.id}`, {
+      hourlyCost: '1000.01',
+    });
+    const expected = await team.readMargin();
+
+    await runErasure(server, await requestDeletion(team.admin, team.member));
+    await runErasure(server, await requestDeletion(team.admin, team.manager));
+
+    assert.deepEqual(await team.readMargin(), expected);
+  });
+
+  it('keeps no rate of an erased member', async () => {
+    const path = `/members/${team.memberId}`;
+    await team.admin.patch(path, {hourlyCost: 900, billingRate: 2000});
+
+    await runErasure(server, await requestDeletion(team.admin, team.member));
+
+    assertFields(await team.admin.get(path), {
+      billingRate: null,
+      hourlyCost: null,
+      earlierCosts: [],
     });
   });
 

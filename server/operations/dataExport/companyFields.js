@@ -20,7 +20,16 @@ export const COMPANY_FIELDS = {
     'bankIfsc',
     'taxRates',
   ],
-  members: ['id', 'name', 'email', 'role', 'active', 'hourlyCost'],
+  members: [
+    'id',
+    'name',
+    'email',
+    'role',
+    'active',
+    'billingRate',
+    'hourlyCost',
+    'earlierCosts',
+  ],
   deletion_requests: [
     'id',
     'memberId',

@@ -61,4 +61,5 @@ export const WORK_FIELDS = {
     'minutes',
     'released',
   ],
+  erased_costs: ['projectId', 'monthStart', 'minutes', 'cost'],
 };

@@ -5,6 +5,7 @@ import {
 import _ from 'lodash';
 import {announceChange, EVERYONE, FINANCE_TEAM} from '../changes.js';
 import {runInTransaction} from '../context.js';
+import {saveErasedCosts} from '../costs.js';
 import {recordHistory} from '../history.js';
 import {eraseBilledNames, eraseLineNames} from '../timeBilling/erasure.js';
 import {announceDeletionChange} from './requests.js';
@@ -37,6 +38,7 @@ async function eraseMember(context, {id, memberId}) {
   }
 
   const member = await store.members.find(orgId, memberId);
+  await saveErasedCosts(context, member);
   await store.members.update({...member, ...ERASED_MEMBER_FIELDS});
   await store.deletionRequests.eraseUser(member.userId);
   await store.deletionRequests.eraseMails(orgId, member.email);

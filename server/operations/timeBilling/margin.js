@@ -3,6 +3,7 @@ import {calculateWorkValue} from '@kaambahi/domain/timeBilling/charges';
 import {calculateMargin} from '@kaambahi/domain/timeBilling/margin';
 import {isTimeLine} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
+import {loadCosts} from '../costs.js';
 import {requireVisibleProject} from '../projects/access.js';
 
 async function calculateUninvoicedValue({store, orgId}, project) {
@@ -20,14 +21,9 @@ export async function getProjectMargin(context, {id}) {
   const {store, orgId} = context;
   const project = await requireVisibleProject(context, id);
   const {revenue} = await store.timeBilling.sumRevenue(orgId, id);
-  const membersById = _.keyBy(await store.members.list(orgId, {}), 'id');
-  const shares = await store.timeEntries.sumByMember(orgId, id);
   return calculateMargin({
     revenue,
     uninvoiced: await calculateUninvoicedValue(context, project),
-    work: shares.map(({memberId, minutes}) => ({
-      minutes,
-      hourlyCost: membersById[memberId].hourlyCost,
-    })),
+    ...(await loadCosts(context, {projectId: id})),
   });
 }

@@ -7,7 +7,8 @@ const SESSION_FIELDS = defineFields({
 
 const MEMBER_FIELDS = defineFields({
   everyone: 'id orgId version userId name email role active',
-  admin: 'hourlyCost isInvited',
+  finance: 'billingRate',
+  admin: 'hourlyCost earlierCosts.* isInvited',
 });
 
 export const COMPANY_FIELDS_BY_PATH = {

@@ -16,6 +16,7 @@ const formatPercent = rate => `${rate}%`;
 
 // By field name, for values that are not shown as they are stored. Each is `(value, t)`.
 const FIELD_FORMATS = {
+  billingRate: formatRupees,
   date: formatDate,
   discount: value => (value.endsWith('%') ? value : formatRupees(value)),
   dueDate: formatDate,

@@ -56,7 +56,15 @@ export function useMemberForm({member, onSaved}) {
   return useRecordForm({
     record: member,
     schema: memberSchema,
-    defaultValues: {name: '', email: '', role: 'member', hourlyCost: ''},
+    defaultValues: {
+      name: '',
+      email: '',
+      role: 'member',
+      billingRate: '',
+      hourlyCost: '',
+      hourlyCostFrom: null,
+    },
+    toFields: record => ({...record, hourlyCostFrom: null}),
     createRecord: inviteOrReactivate,
     updateRecord: updateMember,
     confirmSave,

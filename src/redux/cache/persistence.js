@@ -6,7 +6,7 @@ const MAX_ROW_BYTES = 480_000;
 const WRITE_THROTTLE_MS = 300;
 
 // Raise it when a cached record's shape changes: the stored cache is then discarded.
-const CACHE_VERSION = 3;
+const CACHE_VERSION = 4;
 
 const encoder = new TextEncoder();
 

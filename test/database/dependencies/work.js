@@ -59,7 +59,10 @@ export const WORK_ACTIONS = {
         expectNamed('unbilledTime', addEntry),
         expectNamed('timers', addTimer),
       ],
-      ...listAsHistory('timesheet_weeks.approved_project_ids'),
+      ...listAsHistory(
+        'erased_costs.project_id',
+        'timesheet_weeks.approved_project_ids',
+      ),
     },
   },
   'PATCH /members/:id': {

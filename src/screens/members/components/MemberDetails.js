@@ -1,11 +1,11 @@
-import {formatRupees} from '@kaambahi/domain/money';
 import {useState} from 'react';
-import {AppText, Button, Card, DetailRow, Divider, Section} from '~components';
+import {AppText, Button, Card, Divider, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useOpenTaskCount} from '~hooks/members/useMembers';
 import {AccessSection} from './AccessSection';
 import {MemberIdentity} from './MemberIdentity';
 import {MemberNotice} from './MemberNotice';
+import {RateRows} from './RateRows';
 import {ReassignmentSheet} from './ReassignmentSheet';
 import {UnsubmittedWeeksSection} from './UnsubmittedWeeksSection';
 
@@ -21,14 +21,7 @@ export const MemberDetails = ({member, deletionRequest, isEditable}) => {
       <Card>
         <MemberIdentity member={member} />
         <Divider />
-        <DetailRow
-          label={t('members.fields.hourlyCost')}
-          value={
-            member.hourlyCost
-              ? formatRupees(member.hourlyCost)
-              : t('members.notSet')
-          }
-        />
+        <RateRows member={member} />
       </Card>
       {hasOpenTasks && (
         <Section title={t('members.tasks.count', {count: openTaskCount})}>

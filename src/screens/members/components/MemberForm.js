@@ -1,14 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  AmountField,
-  Card,
-  FormPage,
-  SegmentedField,
-  TextField,
-} from '~components';
+import {Card, FormPage, SegmentedField, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberForm} from '~hooks/members/useMemberForm';
+import {RateFields} from './RateFields';
 
 const ROLES_BY_ACCESS = ['member', 'manager', 'admin'];
 
@@ -55,13 +50,8 @@ export const MemberForm = ({member}) => {
             label: t(`menu.roles.${value}`),
           }))}
         />
-        <AmountField
-          isOptional
-          name="hourlyCost"
-          label={t('members.fields.hourlyCost')}
-          hint={t('members.hints.hourlyCost')}
-        />
       </Card>
+      <RateFields member={member} />
     </FormPage>
   );
 };
