@@ -21,6 +21,9 @@ export const getIndiaDateTime = instant =>
 
 export const getIndiaDate = instant => getIndiaDateTime(instant).slice(0, 10);
 
+export const getIndiaHour = instant =>
+  Number(getIndiaDateTime(instant).slice(11, 13));
+
 export const addMinutes = (instant, minuteCount) =>
   new Date(new Date(instant).getTime() + minuteCount * MINUTE_MS).toISOString();
 

@@ -19,3 +19,20 @@ const FINANCE_KINDS = [
 /** A demoted manager no longer sees the notifications of the former role. */
 export const getVisibleKinds = member =>
   hasFinanceRole(member) ? [...WORK_KINDS, ...FINANCE_KINDS] : WORK_KINDS;
+
+// A failure and an approver's reminder always notify.
+export const OPTIONAL_KINDS = [
+  'task_assigned',
+  'task_commented',
+  'week_approved',
+  'week_rejected',
+  'week_reopened',
+  'week_submitted',
+  'payment_reported',
+];
+
+export const DEFAULT_NOTIFICATION_SETTINGS = {
+  digestEnabled: true,
+  mutedKinds: [],
+  lastDigestDate: null,
+};

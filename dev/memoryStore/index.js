@@ -17,6 +17,7 @@ import {createLedgerStores} from './ledger.js';
 import {createMailStores} from './mails.js';
 import {createMediaStores} from './media.js';
 import {createNotificationStores} from './notifications.js';
+import {createNotificationSettingsStores} from './notificationSettings.js';
 import {createOrganisationStores} from './organisations.js';
 import {createPaymentLinkStores} from './paymentLinks.js';
 import {createPaymentReportStores} from './paymentReports.js';
@@ -54,6 +55,7 @@ function createSubjectStores(snapshot) {
     ...createMailStores(getTable),
     ...createMediaStores(getTable),
     ...createNotificationStores(getTable),
+    ...createNotificationSettingsStores(getTable),
     ...createOrganisationStores(getTable),
     ...createPaymentLinkStores(getTable),
     ...createPaymentReportStores(getTable),

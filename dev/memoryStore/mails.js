@@ -12,7 +12,9 @@ export function createMailStores(getTable) {
       listUndelivered: (orgId, {kinds, ...filter}) =>
         selectPage(
           undeliveredMailListing,
-          mails.list({orgId}).filter(({kind}) => kinds.includes(kind)),
+          mails
+            .list({orgId})
+            .filter(({kind}) => !kinds || kinds.includes(kind)),
           filter,
         ),
       lockWaitingSince: (orgId, instant) =>

@@ -1,12 +1,10 @@
-import {addDays, getIndiaDate, getIndiaDateTime} from '../calendar.js';
+import {addDays, getIndiaDate, getIndiaHour} from '../calendar.js';
 
 // Scheduled reminders leave in India's office hours, Monday to Saturday.
 const OPENING_HOUR = 10;
 const CLOSING_HOUR = 18;
 
 export const REMINDER_CRON = `0 ${OPENING_HOUR} * * 1-6`;
-
-const getIndiaHour = instant => Number(getIndiaDateTime(instant).slice(11, 13));
 
 const isSunday = date => new Date(date).getUTCDay() === 0;
 

@@ -4,6 +4,7 @@ import {removeIdleSessions} from '../operations/accounts/sessions.js';
 import {removeExpiredIdTokens} from '../operations/accounts/sso.js';
 import {createContext} from '../operations/context.js';
 import {eraseDueMembers} from '../operations/deletion/erasure.js';
+import {queueDigests} from '../operations/digest/schedule.js';
 import {expireQuotes} from '../operations/documents/quoteExpiry.js';
 import {requeueAbandonedMails} from '../operations/mail/queue.js';
 import {runRecurringRules} from '../operations/recurring/runs.js';
@@ -49,3 +50,5 @@ export const runDailyJob = parts =>
   runJob(parts, ORGANISATION_TASKS, SERVER_TASKS);
 
 export const runReminderJob = parts => runJob(parts, [sendScheduledReminders]);
+
+export const runDigestJob = parts => runJob(parts, [queueDigests]);

@@ -1,7 +1,8 @@
+import {DIGEST_CRON} from '@kaambahi/domain/digest';
 import {REMINDER_CRON} from '@kaambahi/domain/reminders/officeHours';
 import {createContext} from '../operations/context.js';
 import {deliverMail} from '../operations/mail/delivery.js';
-import {runDailyJob, runReminderJob} from './daily.js';
+import {runDailyJob, runDigestJob, runReminderJob} from './daily.js';
 
 const defineMailJob = (parts, name) => ({
   name,
@@ -26,6 +27,13 @@ export const defineJobs = parts => [
     retryLimit: 5,
     retryDelaySeconds: 60,
     run: () => runDailyJob(parts),
+  },
+  {
+    name: 'digest',
+    cron: DIGEST_CRON,
+    retryLimit: 5,
+    retryDelaySeconds: 60,
+    run: () => runDigestJob(parts),
   },
   {
     name: 'reminders',

@@ -14,8 +14,8 @@ const toHtmlText = text => _.escape(text).replace(/\r?\n/g, '<br>');
 
 /**
  * Builds a mail's subject, text and HTML. A block is a paragraph (a string),
- * `{highlight}`, `{facts: [[label, value]]}`, `{rows: [{title, caption, value,
- * link?}]}`, `{footer}` or a link, `{label, url}`. All of them are escaped.
+ * `{subheading}`, `{highlight}`, `{facts: [[label, value]]}`, `{rows: [{title, caption,
+ * value, link?}]}`, `{footer}` or a link, `{label, url}`. All of them are escaped.
  */
 export const composeMail = ({heading, subject, blocks}) => ({
   subject,
@@ -43,6 +43,9 @@ function renderTextBlock(block) {
   if (typeof block === 'string') {
     return block;
   }
+  if (block.subheading) {
+    return block.subheading.toUpperCase();
+  }
   if (block.facts) {
     return block.facts.map(fact => fact.join(': ')).join('\n');
   }
@@ -67,6 +70,9 @@ const renderHtmlRow = ({title, caption, value, link}) =>
 function renderHtmlBlock(block) {
   if (typeof block === 'string') {
     return `<p>${toHtmlText(block)}</p>`;
+  }
+  if (block.subheading) {
+    return `<h2 style="margin:22px 0 6px;font-size:17px;font-weight:600">${_.escape(block.subheading)}</h2>`;
   }
   if (block.highlight) {
     return `<p style="padding:14px;border-radius:10px;background:${COLORS.background};font-size:26px;font-weight:700;letter-spacing:2px;text-align:center">${toHtmlText(block.highlight)}</p>`;

@@ -10,8 +10,8 @@ const announceToMember = (context, memberId) =>
 
 /**
  * Notifies each of `memberIds` once, in the caller's transaction, skipping the
- * actor, inactive members and null ids. `params` must hold no member's name,
- * because erasure does not rewrite it.
+ * actor, null ids, inactive members and those who muted `kind`. `params` must
+ * hold no member's name, because erasure does not rewrite it.
  */
 export async function notifyMembers(
   context,
@@ -19,23 +19,29 @@ export async function notifyMembers(
 ) {
   const {store, orgId, member, now} = context;
   const actorId = member?.id ?? null;
+  const candidateIds = _.without(_.compact(memberIds), actorId);
+  if (candidateIds.length === 0) {
+    return;
+  }
 
-  for (const memberId of _.without(_.uniq(_.compact(memberIds)), actorId)) {
-    const recipient = await store.members.find(orgId, memberId);
-    if (recipient?.active) {
-      await store.notifications.insert(
-        buildRecord(context, {
-          memberId,
-          actorId,
-          kind,
-          recordId,
-          params,
-          read: false,
-          createdAt: now,
-        }),
-      );
-      announceToMember(context, memberId);
-    }
+  const recipients = await store.notificationSettings.listRecipients(
+    orgId,
+    candidateIds,
+    kind,
+  );
+  for (const {id: memberId} of recipients) {
+    await store.notifications.insert(
+      buildRecord(context, {
+        memberId,
+        actorId,
+        kind,
+        recordId,
+        params,
+        read: false,
+        createdAt: now,
+      }),
+    );
+    announceToMember(context, memberId);
   }
 }
 

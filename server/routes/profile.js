@@ -1,5 +1,6 @@
 import {ALL_ROLES} from '@kaambahi/domain/roles';
 import {
+  notificationSettingsSchema,
   passwordChangeSchema,
   profileSchema,
 } from '@kaambahi/domain/schemas/profile';
@@ -9,6 +10,10 @@ import {
   signOutDevice,
   signOutOtherDevices,
 } from '../operations/profile/devices.js';
+import {
+  getNotificationSettings,
+  updateNotificationSettings,
+} from '../operations/profile/notificationSettings.js';
 import {changePassword} from '../operations/profile/password.js';
 
 export const profileRoutes = [
@@ -19,6 +24,19 @@ export const profileRoutes = [
     body: profileSchema,
     run: updateProfile,
     getCurrent: getProfile,
+  },
+  {
+    method: 'get',
+    path: '/profile/notifications',
+    roles: ALL_ROLES,
+    run: getNotificationSettings,
+  },
+  {
+    method: 'patch',
+    path: '/profile/notifications',
+    roles: ALL_ROLES,
+    body: notificationSettingsSchema,
+    run: updateNotificationSettings,
   },
   {
     method: 'patch',

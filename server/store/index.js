@@ -23,6 +23,7 @@ import {createMailStore} from './mails.js';
 import {createMediaStore} from './media.js';
 import {createMemberStore} from './members.js';
 import {createNotificationStore} from './notifications.js';
+import {createNotificationSettingsStore} from './notificationSettings.js';
 import {createOrganisationStore} from './organisations.js';
 import {createPaymentLinkStore} from './paymentLinks.js';
 import {createPaymentReportStore} from './paymentReports.js';
@@ -69,6 +70,7 @@ const createSubjectStores = db => ({
   media: createMediaStore(db),
   members: createMemberStore(db),
   notifications: createNotificationStore(db),
+  notificationSettings: createNotificationSettingsStore(db),
   organisations: createOrganisationStore(db),
   paymentLinks: createPaymentLinkStore(db),
   paymentReports: createPaymentReportStore(db),

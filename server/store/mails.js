@@ -20,7 +20,7 @@ export const createMailStore = db => ({
     db.queryRows(
       `${SELECT_MAILS}
        WHERE org_id = $1 AND status IN ('waiting', 'failed') AND failure_reason IS NOT NULL
-         AND kind = ANY($2)
+         AND ($2::text[] IS NULL OR kind = ANY($2))
          AND ($3::text IS NULL OR recipient = $3)
          AND ($4::uuid IS NULL OR id < $4)
        ORDER BY id DESC LIMIT $5`,

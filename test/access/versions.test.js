@@ -26,6 +26,7 @@ const EXEMPT_PATHS = {
   notAnEditForm: [
     '/auth/password',
     '/members/:id/open-tasks',
+    '/profile/notifications',
     '/reminder-schedule/clients/:id',
   ],
 };

@@ -8,6 +8,7 @@ import {addMember, createAdmin, generateEmail} from '../support/accounts.js';
 import {recordExcess} from '../support/advances.js';
 import {createClient, createInvoice} from '../support/billing.js';
 import {requestDeletion} from '../support/deletion.js';
+import {runDigestJobOn} from '../support/digest.js';
 import {
   listUnreadNotifications,
   rejectAllMail,
@@ -18,6 +19,7 @@ import {
 import {createOverdueInvoice, sendReminder} from '../support/reminders.js';
 import {TODAY} from '../support/server.js';
 import {describeApi} from '../support/suites.js';
+import {createTask} from '../support/work.js';
 
 const PROJECT_DIRECTORY = new URL('../../', import.meta.url);
 const to = 'accounts@client.example';
@@ -53,6 +55,10 @@ const REQUESTS = {
       date: TODAY,
       memberIds: [leaver.member.id],
     }),
+  async digest({server, admin, leaver}) {
+    await createTask(admin, {assigneeId: leaver.member.id});
+    await runDigestJobOn(server, admin);
+  },
   deletion_receipt: ({admin, leaver}) => requestDeletion(admin, leaver),
   deletion_alert: ({admin, leaver}) => requestDeletion(admin, leaver),
   withdrawal_receipt: withdrawDeletion,
@@ -107,7 +113,7 @@ describeApi('a refused mail', server => {
     await addMember(server, admin, 'admin');
     const leaver = await addMember(server, admin, 'member');
     const mock = rejectAllMail(testContext, server, '550 5.1.1 No such user');
-    await REQUESTS[kind]({admin, leaver});
+    await REQUESTS[kind]({server, admin, leaver});
     const mail = await waitForUndeliveredMail(admin, {kind});
     mock.restore();
     return {admin, mail};

@@ -31,7 +31,7 @@ const OMISSIONS = {
     'rate_limits',
     'socket_io_attachments',
   ],
-  privateToMember: ['notifications'],
+  privateToMember: ['notifications', 'notification_settings'],
   // Attachments have an archive of their own.
   binaryFiles: ['media', 'organisations.logo_url', 'documents.pdf_url'],
   copiesOfExportedData: [

@@ -103,6 +103,7 @@ export const listScreenParams = ({
   DataDeletion: [{memberId: member?.id}],
   DeletionRequests: WITHOUT_PARAMS,
   Settings: WITHOUT_PARAMS,
+  NotificationSettings: WITHOUT_PARAMS,
   CompanySettings: WITHOUT_PARAMS,
   BankSettings: WITHOUT_PARAMS,
   TermsSettings: WITHOUT_PARAMS,

@@ -45,6 +45,7 @@ async function eraseMember(context, {id, memberId}) {
   const billedNames = await eraseBilledNames(context, memberId);
   await store.deletionRequests.eraseTimeEntryNotes(orgId, memberId);
   await store.notifications.removeByMember(orgId, memberId);
+  await store.notificationSettings.remove(orgId, memberId);
   await redactStoredResponses(context, memberId, billedNames);
   await store.deletionRequests.saveStatus(orgId, id, 'done');
   await recordHistory(context, memberId, 'member_erased');

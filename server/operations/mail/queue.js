@@ -22,7 +22,8 @@ async function withdrawUndeliveredCopies(context, {kind, recipient, params}) {
     kinds: [kind],
     recipient,
   });
-  for (const {id} of mails.filter(mail => _.isEqual(mail.params, params))) {
+  const {isCopy} = MAIL_KINDS[kind];
+  for (const {id} of mails.filter(mail => isCopy(mail.params, params))) {
     const copy = await store.mails.lock(orgId, id);
     if (isUndelivered(copy)) {
       await markWithdrawn(context, copy);

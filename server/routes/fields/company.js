@@ -42,6 +42,7 @@ export const COMPANY_FIELDS_BY_PATH = {
       nextQuoteSeq.* startedSeries.*`,
   }),
   '/profile': MEMBER_FIELDS,
+  '/profile/notifications': defineFields({everyone: 'digestEnabled kinds.*'}),
 
   // These hold the results of other routes, each filtered by its own fields.
   '/batch': defineFields({everyone: 'results.*'}),

@@ -21,6 +21,10 @@ export const profileActions = {
     await dispatch(fetchSession());
     return member;
   },
+  updateNotificationSettings: changes =>
+    sendWrite(['notificationSettings'], services =>
+      services.profile.updateNotificationSettings(changes),
+    ),
   changePassword: fields =>
     sendDeviceWrite(service => service.changePassword(fields)),
   signOutDevice: id => sendDeviceWrite(service => service.signOutDevice(id)),

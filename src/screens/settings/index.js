@@ -2,6 +2,7 @@ import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
 import Settings from 'lucide-react-native/icons/settings';
 import {BankSettingsScreen} from './BankSettingsScreen';
 import {CompanySettingsScreen} from './CompanySettingsScreen';
+import {NotificationSettingsScreen} from './NotificationSettingsScreen';
 import {NumberingScreen} from './NumberingScreen';
 import {SettingsScreen} from './SettingsScreen';
 import {TaxRatesScreen} from './TaxRatesScreen';
@@ -13,6 +14,11 @@ export const settingsScreens = [
     component: SettingsScreen,
     roles: ALL_ROLES,
     menu: {labelKey: 'settings.title', icon: Settings, group: 'company'},
+  },
+  {
+    name: 'NotificationSettings',
+    component: NotificationSettingsScreen,
+    roles: ALL_ROLES,
   },
   {
     name: 'CompanySettings',

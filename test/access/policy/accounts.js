@@ -84,4 +84,9 @@ export const ACCOUNT_POLICY = {
   'DELETE /auth/devices': [STAFF, withNoInput],
   'DELETE /auth/devices/:id': [PERSONAL_RECORD, createDeviceSample],
   'PATCH /profile': [STAFF, withBody({name: 'New name'})],
+  'GET /profile/notifications': [STAFF, withNoInput],
+  'PATCH /profile/notifications': [
+    STAFF,
+    withBody({digestEnabled: false, kinds: {week_approved: false}}),
+  ],
 };

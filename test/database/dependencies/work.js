@@ -39,6 +39,9 @@ const MEMBER_REFERENCES = {
     'notifications.member_id',
     'timesheet_weeks.approver_id',
   ),
+  ...explainReferences('An inactive member gets no notification or digest.', [
+    'notification_settings.member_id',
+  ]),
 };
 
 export const WORK_ACTIONS = {

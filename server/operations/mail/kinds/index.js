@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {recordDocumentHistory} from '../history.js';
 import {documentKind, messageKind, receiptKind} from './clients.js';
 import {DELETION_KINDS} from './deletion.js';
+import {digestKind} from './digest.js';
 import {invitationKind, paymentDetailsKind, testKind} from './organisation.js';
 import {reminderKind} from './reminders.js';
 import {weekReminderKind} from './time.js';
@@ -17,6 +18,8 @@ const DEFAULTS = {
   isRetried: true,
   // Whether an attempt with no outcome fails the mail, instead of being repeated.
   isSentAtMostOnce: false,
+  // Compares the params of two mails to one member. A new mail withdraws its undelivered copies.
+  isCopy: _.isEqual,
   // Returns the params for an attempt. A Refusal withdraws the mail as no longer needed.
   refreshParams: (context, mail) => mail.params,
   recordSent: (context, mail) =>
@@ -39,6 +42,7 @@ export const MAIL_KINDS = _.mapValues(
     payment_details_alert: paymentDetailsKind,
     test: testKind,
     week_reminder: weekReminderKind,
+    digest: digestKind,
     ...DELETION_KINDS,
   },
   kind => ({...DEFAULTS, ...kind}),

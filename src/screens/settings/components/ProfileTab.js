@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -12,6 +13,7 @@ import {MemberIdentity} from '~screens/members/components/MemberIdentity';
 import {AppearanceSection} from './AppearanceSection';
 import {NameSheet} from './NameSheet';
 import {PasswordSheet} from './PasswordSheet';
+import {SettingsLink} from './SettingsLink';
 
 export const ProfileTab = () => {
   const {t} = useTranslation();
@@ -38,6 +40,12 @@ export const ProfileTab = () => {
           icon={KeyRound}
           title={t('settings.password.title')}
           onPress={() => setOpenSheet('password')}
+        />
+        <SettingsLink
+          screen="NotificationSettings"
+          icon={BellRing}
+          title={t('settings.notifications.title')}
+          subtitle={t('settings.notifications.subtitle')}
         />
       </Card>
       <AppearanceSection />
