@@ -6,7 +6,11 @@ import {
   reminderSchema,
 } from '@kaambahi/domain/schemas/reminders';
 import {getComment} from '../operations/comments.js';
-import {previewReminder, remindClient} from '../operations/reminders/manual.js';
+import {
+  prepareReminder,
+  previewReminder,
+  remindClient,
+} from '../operations/reminders/manual.js';
 import {
   countRecipients,
   getSchedule,
@@ -30,6 +34,7 @@ export const reminderRoutes = [
     pathIdName: 'clientId',
     roles: FINANCE_ROLES,
     body: reminderSchema,
+    prepareInput: prepareReminder,
     run: remindClient,
     getCreated: getComment,
     status: 201,

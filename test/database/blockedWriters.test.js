@@ -2,13 +2,20 @@ import assert from 'node:assert/strict';
 import {afterEach, beforeEach, it, mock} from 'node:test';
 import _ from 'lodash';
 import {createAdmin} from '../support/accounts.js';
+import {buildStatement, sendStatement} from '../support/bank.js';
 import {createClient, createDraft} from '../support/billing.js';
+import {runSql} from '../support/database.js';
 import {holdLock, listBlockedStatements} from '../support/locks.js';
+import {createDebtor, sendReminder} from '../support/reminders.js';
 import {describePostgres} from '../support/suites.js';
 import {waitUntil} from '../support/waitUntil.js';
 
 // More than the pool has connections.
 const WRITER_COUNT = 12;
+
+const LIST_IDLE_TRANSACTIONS = `
+  SELECT query FROM pg_stat_activity
+  WHERE datname = current_database() AND state = 'idle in transaction'`;
 
 describePostgres('writers that wait for a lock', server => {
   let admin, releaseLock, issuePromises;
@@ -80,5 +87,25 @@ describePostgres('writers that wait for a lock', server => {
         index => `INV/26-27/${_.padStart(index + 1, 4, '0')}`,
       ),
     );
+  });
+});
+
+describePostgres('a reminder that waits for bank matching', server => {
+  it('holds no connection', async testContext => {
+    const {admin, client} = await createDebtor(server);
+    await sendStatement(admin, buildStatement([{amount: '17.00'}]));
+    let idleTransactions;
+    testContext.mock.method(
+      server.parts.workers.ledger,
+      'runTask',
+      async () => {
+        idleTransactions = await runSql(server, LIST_IDLE_TRANSACTIONS);
+        return {entries: []};
+      },
+    );
+
+    await sendReminder(admin, client);
+
+    assert.deepEqual(idleTransactions, []);
   });
 });

@@ -8,6 +8,7 @@ import {
 } from '@kaambahi/domain/reminders/invoices';
 import {getLastReminderDate} from '@kaambahi/domain/reminders/schedule';
 import _ from 'lodash';
+import {listSuggestedInvoiceIds} from '../bankLines/suggestions.js';
 import {logEmail} from '../mail/clientEmails.js';
 import {requireRecord} from '../records.js';
 import {
@@ -49,6 +50,12 @@ export async function previewReminder(context, {id, invoiceId}) {
       await store.reminders.listByClients(orgId, [id]),
     ),
   };
+}
+
+/** Caches the bank suggestions, so that remindClient holds no connection while deposits are matched. */
+export async function prepareReminder(context, input) {
+  await listSuggestedInvoiceIds(context);
+  return input;
 }
 
 export async function remindClient(
