@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {it} from 'node:test';
 import _ from 'lodash';
 import {timeActions} from '~redux/actions/timeActions';
+import {queueActions} from '~redux/queue/queueActions';
 import {
   listMinutes,
   logTime,
@@ -15,11 +16,11 @@ const FRIDAY = '2027-01-01';
 const SATURDAY = '2027-01-02';
 
 describeOffline('a timer on two devices', fixture => {
-  const startOffline = time =>
+  const startOffline = (time, date = FRIDAY) =>
     fixture.queueEntry({
       date: null,
       minutes: null,
-      timerStartedAt: toIndiaInstant(time, FRIDAY),
+      timerStartedAt: toIndiaInstant(time, date),
     });
 
   const stopOffline = (timer, time) =>
@@ -39,6 +40,18 @@ describeOffline('a timer on two devices', fixture => {
     await fixture.device.refreshCache();
     await stopTimer(fixture.staff, timer, toIndiaInstant('12:00', FRIDAY));
     return timer;
+  }
+
+  /** This device's start sends Friday's timer to its Needs attention, and the other device then saves its own stop. */
+  async function stopLongTimerOnBothDevices() {
+    const {id} = await startOnOtherDevice('10:00', FRIDAY);
+    await startOffline('10:00', SATURDAY);
+    await fixture.device.sendQueue();
+    return logTime(fixture.staff, fixture.project, {
+      id,
+      date: FRIDAY,
+      minutes: 60,
+    });
   }
 
   /** Sends the queue, and returns the minutes of the finished entries and of those in Needs attention. */
@@ -99,6 +112,42 @@ describeOffline('a timer on two devices', fixture => {
       saved: [],
       refused: [840, 600],
     });
+  });
+
+  it('does not offer an hour that the other device saved from Needs attention', async () => {
+    const timer = await startOffline('10:00');
+    await fixture.device.sendQueue();
+    fixture.device.setOnline(false);
+    await stopOffline(timer, '11:00');
+    const {leftovers} = await startOnOtherDevice('10:00', SATURDAY);
+    await fixture.staff.post('/time-entries', {
+      ...leftovers[0].fields,
+      minutes: 60,
+    });
+
+    assert.deepEqual(await sendAndListMinutes(), {saved: [60], refused: []});
+  });
+
+  it('does not save an hour from Needs attention that the other device has saved', async () => {
+    await stopLongTimerOnBothDevices();
+    const [{key}] = fixture.device.getRefused();
+
+    await fixture.device.dispatch(
+      queueActions.editOperation(key, {minutes: 60}),
+    );
+
+    assert.deepEqual((await sendAndListMinutes()).saved, [60]);
+  });
+
+  it('sends an edit of that hour while its copy is in Needs attention', async () => {
+    const entry = await stopLongTimerOnBothDevices();
+    await fixture.device.refreshCache();
+
+    await fixture.device.dispatch(
+      timeActions.updateEntry(entry, {minutes: 90}),
+    );
+
+    assert.deepEqual((await sendAndListMinutes()).saved, [90]);
   });
 
   it("keeps the other device's entry when its stale timer is discarded", async () => {

@@ -38,7 +38,11 @@ async function finishTimer(context, timer, stoppedAt) {
     }
     if (leftover) {
       result.leftovers.push({
-        fields: _.pick(leftover, ENTRY_FIELDS),
+        fields: {
+          ..._.pick(leftover, ENTRY_FIELDS),
+          // Another device's stop makes an entry with the same id, so only one of them is saved.
+          ...(!accepted && {id: leftover.id}),
+        },
         problem: refusal.toProblem(),
       });
     }

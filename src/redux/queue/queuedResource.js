@@ -23,12 +23,17 @@ function requireMember(state) {
   return member;
 }
 
-const enqueueOperation = properties => async (dispatch, getState) => {
-  const operation = buildOperation(requireMember(getState()).id, properties);
-  await dispatch(
-    commitQueueChange(operations => appendOperation(operations, operation)),
-  );
-};
+const enqueueOperation =
+  (resource, properties) => async (dispatch, getState) => {
+    const operation = buildOperation(requireMember(getState()).id, properties);
+    const isOnServer =
+      operation.recordId in resource.selectServerEntities(getState());
+    await dispatch(
+      commitQueueChange(operations =>
+        appendOperation(operations, operation, {isOnServer}),
+      ),
+    );
+  };
 
 function createOverlaidReads(resource, isShownWhenRefused) {
   const selectOperations = createOperationSelector(
@@ -82,7 +87,7 @@ function createQueuedWrites(resource) {
     queueCreate: fields => async (dispatch, getState) => {
       requireMember(getState());
       const properties = describeCreate(resource, fields, getState());
-      await dispatch(enqueueOperation(properties));
+      await dispatch(enqueueOperation(resource, properties));
       return properties.record;
     },
 
@@ -91,7 +96,12 @@ function createQueuedWrites(resource) {
       const record = {...properties.record, ...fields, ...localChanges};
       if (!_.isEmpty(fields)) {
         await dispatch(
-          enqueueOperation({...properties, record, fields, localChanges}),
+          enqueueOperation(resource, {
+            ...properties,
+            record,
+            fields,
+            localChanges,
+          }),
         );
       }
       return record;
@@ -101,7 +111,7 @@ function createQueuedWrites(resource) {
     queueRemove: (id, shownRecord) => (dispatch, getState) => {
       const properties = describeChange(getState(), 'remove', id);
       const record = shownRecord ?? properties.record;
-      return dispatch(enqueueOperation({...properties, record}));
+      return dispatch(enqueueOperation(resource, {...properties, record}));
     },
 
     /** `results` holds a create body for each record that replaces `recordId`. */
@@ -113,7 +123,9 @@ function createQueuedWrites(resource) {
         const results = bodies.map(body =>
           describeCreate(resource, body, getState()),
         );
-        await dispatch(enqueueOperation({...properties, fields, results}));
+        await dispatch(
+          enqueueOperation(resource, {...properties, fields, results}),
+        );
         return _.map(results, 'record');
       },
   };

@@ -53,7 +53,7 @@ const handleSuccess = (operation, response) => async (dispatch, getState) => {
 
   const refusedCreates = leftovers.map(({fields, problem}) =>
     buildOperation(operation.memberId, {
-      ...describeCreate(resource, _.omit(fields, 'id'), getState()),
+      ...describeCreate(resource, fields, getState()),
       problem,
     }),
   );

@@ -75,8 +75,11 @@ function mergeByRecord(refusedOperations) {
   return {creates: [...createsById.values()], others};
 }
 
-/** Appends `operation`, or merges it into the refused create of its record. */
-export function appendOperation(operations, operation) {
+/**
+ * Appends `operation`, or merges it into the refused create of a record that the server lacks.
+ * `isOnServer` can be true despite such a create, if another device saved the same timer's entry.
+ */
+export function appendOperation(operations, operation, {isOnServer}) {
   const refusedCreate = operations.find(
     other =>
       other.problem &&
@@ -84,7 +87,7 @@ export function appendOperation(operations, operation) {
       other.recordId === operation.recordId &&
       other.memberId === operation.memberId,
   );
-  return refusedCreate
+  return refusedCreate && !isOnServer
     ? replaceOperation(
         operations,
         refusedCreate.key,
