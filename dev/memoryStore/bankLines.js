@@ -43,11 +43,12 @@ export function createBankLineStores(getTable) {
           'unmatchedAmount',
         ),
       }),
-      insertMany: (orgId, deposits) =>
+      insertMany: (orgId, importId, deposits) =>
         lines.replaceAll(
           deposits.map(deposit => ({
             ...deposit,
             orgId,
+            importId,
             status: 'open',
             unmatchedAmount: deposit.amount,
             clientId: null,

@@ -148,12 +148,12 @@ export function createDocumentStores(getTable) {
       },
       lock: ({orgId, type, financialYear}) =>
         counters.find({orgId, type, financialYear}),
-      saveNextSequence: ({nextSequence, ...series}) =>
+      saveNextSequence: ({nextSequence, chosenSequence, ...series}) =>
         counters.replace(series, {
           ...series,
           hasStarted: false,
           ...counters.find(series),
-          nextSequence,
+          ..._.pickBy({nextSequence, chosenSequence}),
         }),
     },
   };

@@ -1,17 +1,27 @@
-import {subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
+import {importListing} from '@kaambahi/domain/listings/imports';
 import _ from 'lodash';
+import {
+  addImportDetails,
+  createImportedRecordStore,
+} from './importedRecords.js';
+import {selectPage} from './table.js';
 
 export function createImportStores(getTable) {
   const documents = getTable('documents');
   const importedNumbers = getTable('importedNumbers');
-  const getOpeningBalance = ({id, total}) =>
-    subtractMoney(
-      total,
-      sumMoneyBy(
-        getTable('allocations').list({invoiceId: id, kind: 'opening'}),
-        'amount',
-      ),
-    );
+  const imports = getTable('imports');
+  const listImports = (match, filter) =>
+    selectPage(importListing, imports.list(match), filter).map(record => ({
+      ...record,
+      memberName: getTable('members').find({id: record.memberId}).name,
+    }));
+
+  function listNumbersByImport(orgId, importId) {
+    const countsByNumber = _.countBy(importedNumbers.list({orgId}), 'number');
+    return importedNumbers
+      .list({orgId, importId})
+      .map(row => ({...row, isShared: countsByNumber[row.number] > 1}));
+  }
 
   return {
     imports: {
@@ -24,18 +34,22 @@ export function createImportStores(getTable) {
         return documents
           .list({orgId})
           .filter(({number}) => numberSet.has(number?.toUpperCase()))
-          .map(document => ({
-            ...document,
-            clientName: document.buyer.name,
-            openingBalance: getOpeningBalance(document),
-          }));
+          .map(document => addImportDetails(getTable, document));
       },
       saveClients: clients => getTable('clients').replaceAll(clients),
       saveItems: items => getTable('items').replaceAll(items),
       insertInvoices: invoices => documents.replaceAll(invoices),
       insertHistory: events => getTable('history').replaceAll(events),
     },
-    importedFiles: {insert: record => getTable('imports').insert(record)},
+    importedFiles: {
+      find: (orgId, id) => listImports({orgId, id}, {})[0] ?? null,
+      list: (orgId, filter) => listImports({orgId}, filter),
+      insert: record =>
+        imports.insert({...record, undoneAt: null, keptCount: null}),
+      saveUndo: ({id, undoneAt, keptCount}) =>
+        imports.update({id}, {undoneAt, keptCount}),
+    },
+    importedRecords: createImportedRecordStore(getTable),
     importedNumbers: {
       insertMany: (orgId, importId, numbers) =>
         importedNumbers.replaceAll(
@@ -51,6 +65,13 @@ export function createImportStores(getTable) {
           .length,
       findInSeries: (orgId, {prefix, financialYear, sequence}) =>
         importedNumbers.find({orgId, prefix, financialYear, sequence}),
+      listByImport: listNumbersByImport,
+      removeByImport: (orgId, importId, keptNumbers) =>
+        importedNumbers.remove(
+          row =>
+            _.isMatch(row, {orgId, importId}) &&
+            !keptNumbers.includes(row.number),
+        ),
       listByPrefix: (orgId, prefix) => importedNumbers.list({orgId, prefix}),
     },
   };

@@ -1,4 +1,5 @@
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
+import {isOpeningMoney} from '@kaambahi/domain/ledger/openingMoney';
 import {getReferenceDigits} from '@kaambahi/domain/ledger/references';
 import {getTaxQuarter} from '@kaambahi/domain/ledger/taxQuarters';
 import {matchesRange} from '@kaambahi/domain/listings/listing';
@@ -62,12 +63,16 @@ export function createLedgerStores(getTable) {
   ];
 
   function sumCollected(orgId, range) {
-    const rows = listSignedRows(receipts.list({orgId}), range);
+    const rows = listSignedRows(
+      _.reject(receipts.list({orgId}), isOpeningMoney),
+      range,
+    );
     return {
       amount: sumSigned(rows, 'receivedInr'),
       receiptCount: _.filter(rows, {sign: 1}).length,
       paymentCount: allocations
         .list({orgId, kind: 'payment', voidedAt: null})
+        .filter(payment => !isOpeningMoney(payment))
         .filter(({date}) => matchesRange(date, range.from, range.to)).length,
     };
   }

@@ -1,3 +1,4 @@
+import {isOpeningMoney} from '@kaambahi/domain/ledger/openingMoney';
 import {getReferenceDigits} from '@kaambahi/domain/ledger/references';
 import {matchesRange} from '@kaambahi/domain/listings/listing';
 import {receiptListing} from '@kaambahi/domain/listings/receipts';
@@ -44,7 +45,8 @@ export function createReceiptStores(getTable) {
   const listSummaries = match =>
     listReceipts(match).map(receipt => _.omit(receipt, 'voucher'));
 
-  const listStanding = match => listSummaries({...match, voidedAt: null});
+  const listStanding = match =>
+    _.reject(listSummaries({...match, voidedAt: null}), isOpeningMoney);
 
   return {
     receipts: {

@@ -1,12 +1,14 @@
 import _ from 'lodash';
 import {isPositive, isZero, negateMoney, sumMoneyBy} from '../money.js';
 import {getSettledAmount} from './allocations.js';
+import {isOpeningMoney} from './openingMoney.js';
 
 /** In the order that they are listed within one day. */
 export const ENTRY_KINDS = [
   'invoice',
   'credit_note',
   'earlier_payment',
+  'earlier_credit',
   'payment',
   'tds',
   'refund',
@@ -84,7 +86,7 @@ function listReceiptEntries(receipt, allPayments = []) {
     ...buildEntries(receipt, {
       ..._.pick(receipt, ['amount', 'method', 'reference']),
       ...buildSource(payments),
-      kind: 'payment',
+      kind: isOpeningMoney(receipt) ? 'earlier_credit' : 'payment',
     }),
     ...buildEntries(receipt, {
       ...buildSource(deductions),

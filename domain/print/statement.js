@@ -26,6 +26,7 @@ const TOTAL_LABELS = {
   invoice: 'Invoiced',
   credit_note: 'Credit notes',
   earlier_payment: 'Earlier payments',
+  earlier_credit: 'Earlier credit',
   payment: 'Received',
   tds: 'TDS deducted',
   refund: 'Refunded',

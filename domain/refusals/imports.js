@@ -62,6 +62,15 @@ export const IMPORT_REFUSALS = {
     field: 'mapping',
     message: 'The file has no such sheet or column, or the field is unknown.',
   },
+  nothing_to_undo: {
+    status: 409,
+    message: 'Nothing is left of this import that can be undone.',
+  },
+  receipt_imported: {
+    status: 409,
+    message:
+      'This was brought forward from your old software, so it cannot be printed or corrected here. To change it, void it and import it again.',
+  },
   number_already_used: {
     status: 409,
     message:

@@ -46,6 +46,9 @@ export async function setOpeningSequences(context, type, sequences = {}) {
       type,
       financialYear,
       nextSequence,
+      // A form sends back the number that it showed, which an import may have set.
+      chosenSequence:
+        nextSequence === counter?.nextSequence ? null : nextSequence,
     });
   }
 }

@@ -2,7 +2,7 @@ import {
   MEANINGS,
   SHARED_NUMBER_READINGS,
 } from '@kaambahi/domain/imports/meanings';
-import {FINANCE_ROLES} from '@kaambahi/domain/roles';
+import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {stateCodeField} from '@kaambahi/domain/schemas/fields';
 import {percentField} from '@kaambahi/domain/schemas/numberFields';
 import {organisationSchema} from '@kaambahi/domain/schemas/organisation';
@@ -11,9 +11,12 @@ import {z} from 'zod';
 import {clientImport} from '../operations/imports/clients.js';
 import {invoiceImport} from '../operations/imports/invoices.js';
 import {itemImport} from '../operations/imports/items.js';
+import {listImports} from '../operations/imports/records.js';
+import {getImport, undoImport} from '../operations/imports/undo.js';
 import {listLastUsedNumbers} from '../operations/imports/usedNumbers.js';
 import {createJsonParameter, spreadsheetQuery} from '../spreadsheets/query.js';
 import {createImportRoute} from './importRoute.js';
+import {createListQuery} from './listQuery.js';
 
 const stateQuery = spreadsheetQuery.extend({
   defaultStateCode: stateCodeField.optional(),
@@ -40,6 +43,20 @@ export const importRoutes = [
     roles: FINANCE_ROLES,
     query: z.object({prefix: organisationSchema.shape.invoicePrefix}),
     run: listLastUsedNumbers,
+  },
+  {
+    method: 'get',
+    path: '/imports',
+    roles: ADMIN_ROLES,
+    query: createListQuery({}),
+    run: listImports,
+  },
+  {method: 'get', path: '/imports/:id', roles: ADMIN_ROLES, run: getImport},
+  {
+    method: 'post',
+    path: '/imports/:id/undo',
+    roles: ADMIN_ROLES,
+    run: undoImport,
   },
   createImportRoute({
     path: '/imports/clients',

@@ -67,14 +67,18 @@ export const createBankLineStore = db => ({
       [orgId],
     ),
 
-  insertMany: (orgId, deposits) =>
+  insertMany: (orgId, importId, deposits) =>
     db.execute(
       `INSERT INTO bank_lines (org_id, id, date, amount, narration, reference, account_suffix,
-         status, unmatched_amount)
-       SELECT $1, d.*, 'open', d.amount
+         status, unmatched_amount, import_id)
+       SELECT $1, d.*, 'open', d.amount, $8
        FROM unnest($2::uuid[], $3::date[], $4::numeric[], $5::text[], $6::text[], $7::text[])
          AS d (id, date, amount, narration, reference, account_suffix)`,
-      [orgId, ...INSERTED_FIELDS.map(field => _.map(deposits, field))],
+      [
+        orgId,
+        ...INSERTED_FIELDS.map(field => _.map(deposits, field)),
+        importId,
+      ],
     ),
 
   updateState: ({orgId, id, status, unmatchedAmount, clientId, payerKey}) =>

@@ -25,11 +25,20 @@ export const createCounterStore = db => ({
       [orgId, type, financialYear],
     ),
 
-  saveNextSequence: ({orgId, type, financialYear, nextSequence}) =>
+  /** Without `chosenSequence`, the stored one is kept. */
+  saveNextSequence: ({
+    orgId,
+    type,
+    financialYear,
+    nextSequence,
+    chosenSequence,
+  }) =>
     db.execute(
-      `INSERT INTO document_counters (org_id, type, financial_year, next_sequence, has_started)
-       VALUES ($1, $2, $3, $4, false)
-       ON CONFLICT (org_id, type, financial_year) DO UPDATE SET next_sequence = $4`,
-      [orgId, type, financialYear, nextSequence],
+      `INSERT INTO document_counters AS c
+         (org_id, type, financial_year, next_sequence, has_started, chosen_sequence)
+       VALUES ($1, $2, $3, $4, false, $5)
+       ON CONFLICT (org_id, type, financial_year)
+         DO UPDATE SET next_sequence = $4, chosen_sequence = coalesce($5, c.chosen_sequence)`,
+      [orgId, type, financialYear, nextSequence, chosenSequence],
     ),
 });

@@ -32,6 +32,21 @@ export const createImportedNumberStore = db => ({
       [orgId, prefix, financialYear, sequence],
     ),
 
+  /** `isShared` is true if another import also remembers the number. */
+  listByImport: (orgId, importId) =>
+    db.queryRows(
+      `SELECT number, financial_year, sequence, count(*) > 1 AS is_shared
+       FROM imported_numbers WHERE org_id = $1
+       GROUP BY number, financial_year, sequence HAVING bool_or(import_id = $2)`,
+      [orgId, importId],
+    ),
+
+  removeByImport: (orgId, importId, keptNumbers) =>
+    db.execute(
+      'DELETE FROM imported_numbers WHERE org_id = $1 AND import_id = $2 AND number <> ALL($3)',
+      [orgId, importId, keptNumbers],
+    ),
+
   listByPrefix: (orgId, prefix) =>
     db.queryRows(
       `SELECT DISTINCT number, prefix, financial_year, sequence FROM imported_numbers

@@ -2,6 +2,10 @@ import _ from 'lodash';
 
 const BATCH_SIZE = 500;
 
+/** The balance of the imported invoice `d` when it arrived. */
+export const OPENING_BALANCE = `d.total - (SELECT coalesce(sum(amount), 0) FROM allocations
+  WHERE invoice_id = d.id AND kind = 'opening') AS opening_balance`;
+
 export function createImportStore(db) {
   /** Binds each batch of `records` to $1, as a JSON array. */
   async function executeInBatches(text, records) {
@@ -38,13 +42,12 @@ export function createImportStore(db) {
         [orgId],
       ),
 
-    /** Ignores letter case. `openingBalance` is an imported invoice's balance when it arrived. */
+    /** Ignores letter case. */
     listDocumentsByNumbers: (orgId, numbers) =>
       db.queryRows(
         `SELECT d.number, d.status, d.client_id, d.buyer ->> 'name' AS client_name, d.date, d.total,
-           d.balance, d.is_imported,
-           d.total - (SELECT coalesce(sum(amount), 0) FROM allocations
-             WHERE invoice_id = d.id AND kind = 'opening') AS opening_balance
+           d.due_date, d.balance, d.is_imported, ${OPENING_BALANCE},
+           (SELECT undone_at IS NOT NULL FROM imports WHERE id = d.import_id) AS is_import_undone
          FROM documents d
          WHERE d.org_id = $1 AND upper(d.number) IN (SELECT upper(unnest($2::text[])))`,
         [orgId, numbers],
@@ -79,12 +82,12 @@ export function createImportStore(db) {
     insertInvoices: invoices =>
       executeInBatches(
         `INSERT INTO documents (org_id, id, status, outcome, number, client_id, date, due_date,
-           place_of_supply, total, amount_paid, balance, seller, buyer, subtotal, type, is_imported,
-           tax_treatment, discount, cgst, sgst, igst, round_off, tax_summary, lines)
+           place_of_supply, total, amount_paid, balance, seller, buyer, import_id, subtotal, type,
+           is_imported, tax_treatment, discount, cgst, sgst, igst, round_off, tax_summary, lines)
          SELECT d.*, d.total, 'invoice', true, 'none', 0, 0, 0, 0, 0, '[]', '[]'
          FROM json_to_recordset($1) AS d("orgId" uuid, id uuid, status text, outcome text, number text,
            "clientId" uuid, date date, "dueDate" date, "placeOfSupply" text, total numeric,
-           "amountPaid" numeric, balance numeric, seller jsonb, buyer jsonb)`,
+           "amountPaid" numeric, balance numeric, seller jsonb, buyer jsonb, "importId" uuid)`,
         invoices,
       ),
 

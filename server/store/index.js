@@ -15,6 +15,7 @@ import {createHistoryStore} from './history.js';
 import {createIdempotencyKeyStore} from './idempotencyKeys.js';
 import {createImportedFileStore} from './importedFiles.js';
 import {createImportedNumberStore} from './importedNumbers.js';
+import {createImportedRecordStore} from './importedRecords.js';
 import {createImportStore} from './imports.js';
 import {createItemStore} from './items.js';
 import {createKnownDeviceStore} from './knownDevices.js';
@@ -62,6 +63,7 @@ const createSubjectStores = db => ({
   idempotencyKeys: createIdempotencyKeyStore(db),
   importedFiles: createImportedFileStore(db),
   importedNumbers: createImportedNumberStore(db),
+  importedRecords: createImportedRecordStore(db),
   imports: createImportStore(db),
   items: createItemStore(db),
   knownDevices: createKnownDeviceStore(db),

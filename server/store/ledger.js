@@ -24,7 +24,7 @@ const selectSignedRows = (rows, columns) => `
   SELECT -1, void_date, ${columns} FROM ${rows} AND void_date BETWEEN $2 AND $3 AND void_date > date`;
 
 const SIGNED_RECEIPTS = selectSignedRows(
-  'receipts WHERE org_id = $1',
+  "receipts WHERE org_id = $1 AND method <> 'opening'",
   'received_inr',
 );
 
@@ -60,8 +60,8 @@ export const createLedgerStore = db => ({
       `SELECT coalesce(sum(sign * received_inr), 0.00) AS amount,
          count(*) FILTER (WHERE sign = 1) AS receipt_count,
          (SELECT count(*) FROM allocations
-          WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND kind = 'payment' AND voided_at IS NULL)
-           AS payment_count
+          WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND kind = 'payment' AND voided_at IS NULL
+            AND method <> 'opening') AS payment_count
        FROM (${SIGNED_RECEIPTS}) r`,
       [orgId, from, to],
     ),

@@ -5,7 +5,8 @@ import {toContainsPattern, toRow} from './database.js';
 const STATE_COLUMNS = `amount, received_inr, charges_inr, unapplied, bank_line_id, bank_reference,
   voided_at, void_reason, void_date, void_return_date`;
 const SUMMARY_COLUMNS = `id, org_id, client_id, date, method, reference, currency, original_amount,
-  tds, is_whole, replaces_id, voucher_number, return_date, ${STATE_COLUMNS}`;
+  tds, is_whole, replaces_id, voucher_number, return_date, opening_kind, import_id, import_key,
+  ${STATE_COLUMNS}`;
 const COLUMNS = `${SUMMARY_COLUMNS}, voucher`;
 
 // `shares` are a receipt's standing payments.
@@ -18,7 +19,8 @@ const DERIVED_COLUMNS = `
    WHERE a.receipt_id = r.id AND a.kind = 'payment' AND a.voided_at IS NULL) AS shares`;
 
 const SELECT_SUMMARIES = `SELECT ${SUMMARY_COLUMNS}, ${DERIVED_COLUMNS} FROM receipts r WHERE org_id = $1`;
-const SELECT_STANDING = `${SELECT_SUMMARIES} AND voided_at IS NULL`;
+// Opening money is not a transfer, so no reference or deposit matches it.
+const SELECT_STANDING = `${SELECT_SUMMARIES} AND voided_at IS NULL AND method <> 'opening'`;
 // The expressions are those of the indexes receipts_by_reference and receipts_by_bank_reference.
 const matchDigits =
   digits => `(regexp_replace(reference, '[^0-9]', '', 'g') = ${digits}

@@ -2,6 +2,7 @@ import {bankLines} from './slices/bankLinesSlice';
 import {clients} from './slices/clientsSlice';
 import {comments} from './slices/commentsSlice';
 import {documents} from './slices/documentsSlice';
+import {imports} from './slices/importsSlice';
 import {items} from './slices/itemsSlice';
 import {members} from './slices/membersSlice';
 import {notifications} from './slices/notificationsSlice';
@@ -30,4 +31,5 @@ export const RESOURCES = [
   comments,
   notifications,
   bankLines,
+  imports,
 ];

@@ -2,8 +2,13 @@ import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import _ from 'lodash';
 import {createAdmin} from '../support/accounts.js';
-import {createDraft} from '../support/billing.js';
-import {sendImport} from '../support/imports.js';
+import {createDraft, recordPayment} from '../support/billing.js';
+import {
+  createInvoiceImport,
+  listRecords,
+  sendImport,
+  undoImport,
+} from '../support/imports.js';
 import {describePostgres} from '../support/suites.js';
 
 const FILES = {
@@ -31,6 +36,22 @@ describePostgres('simultaneous imports', server => {
       assert.equal(_.sumBy(reports, 'created'), 1);
     });
   }
+
+  it('is undone wholly before or after a payment', async () => {
+    const record = await createInvoiceImport(admin);
+    const [invoice] = await listRecords(admin, 'invoices');
+
+    const [payment, undo] = await Promise.allSettled([
+      recordPayment(admin, invoice, {amount: 100}),
+      undoImport(admin, record),
+    ]);
+
+    const {status} = await admin.get(`/documents/${invoice.id}`);
+    assert.deepEqual(
+      [status, undo.value.keptCount],
+      payment.status === 'fulfilled' ? ['partially_paid', 1] : ['cancelled', 0],
+    );
+  });
 
   it('runs wholly before or after the first Issue', async () => {
     const draft = await createDraft(admin);

@@ -59,6 +59,12 @@ describe('imports made with release 1.0.0', () => {
     ]);
   });
 
+  it('knows the invoices of an import, so that it can be undone', async () => {
+    const {items} = await admin.get('/imports');
+
+    assert.equal(_.sumBy(items, 'recordCount'), 3);
+  });
+
   it('still recognises a payer who was remembered by name', async () => {
     assert.equal(await isPayerRemembered(NAMED_NARRATION), true);
   });

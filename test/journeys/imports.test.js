@@ -1,4 +1,6 @@
 import {createAdmin} from '../support/accounts.js';
+import {refundReceipt} from '../support/advances.js';
+import {createInvoiceImport, listRecords} from '../support/imports.js';
 import {buildXlsx} from '../support/spreadsheets.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -125,4 +127,24 @@ test('Import more goes on from clients to items', async ({app, server}) => {
   await app.tapButton('Import more');
 
   await app.expectText('Import items');
+});
+
+test('an undo says first what goes and what stays', async ({app, server}) => {
+  const admin = await createAdmin(server);
+  await createInvoiceImport(admin);
+  await refundReceipt(admin, (await listRecords(admin, 'receipts'))[0], 100);
+  await app.signIn(admin);
+  await app.openMenuEntry('Items');
+  await app.tapButton('Import');
+  await app.tapButton('Past imports');
+  await app.tapText('2 records');
+  await app.expectText('Cancel 1 invoice');
+  await app.expectText('1 record stays');
+  await app.expectAccessible();
+
+  await app.tapButton('Undo import');
+  await app.tapDialogButton('Undo import');
+
+  await app.expectText('Partly undone');
+  await expect(app.getButton('Undo import')).toHaveCount(0);
 });

@@ -23,7 +23,7 @@ const FINANCE_PATHS = {
 };
 
 const PATHS_BY_ROLE = {
-  admin: FINANCE_PATHS,
+  admin: {...FINANCE_PATHS, pastImport: '/imports'},
   manager: FINANCE_PATHS,
   member: WORK_PATHS,
 };

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import _ from 'lodash';
 import {buildUpload} from './apiClient.js';
 
 export const KAVERI_GSTIN = '29AAACK1234A1Z5';
@@ -29,4 +30,20 @@ export function assertOnlyProblem({problems}, row, pattern) {
     [row],
   );
   assert.match(problems[0].message, pattern);
+}
+
+export const getLatestImport = async api =>
+  (await api.get('/imports')).items[0];
+
+export const undoImport = (api, {id}) => api.post(`/imports/${id}/undo`);
+
+/** Imports an unpaid invoice and an advance for a new client, and returns the import. */
+export async function createInvoiceImport(api) {
+  const name = _.uniqueId('Malabar Spices ');
+  await sendImport(api, 'invoices', [
+    'Number,Client,State,Date,Balance',
+    `${_.uniqueId('OLD-')},${name},29,20/02/2026,5000`,
+    `${_.uniqueId('ADV-')},${name},29,20/02/2026,300 Cr`,
+  ]);
+  return getLatestImport(api);
 }

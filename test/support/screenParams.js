@@ -28,6 +28,7 @@ export const listScreenParams = ({
   submittedWeek,
   deposit,
   loggedEmail,
+  pastImport,
 }) => ({
   SignIn: WITHOUT_PARAMS,
   RequestCode: [{purpose: 'reset', email}],
@@ -61,6 +62,8 @@ export const listScreenParams = ({
   Items: WITHOUT_PARAMS,
   ItemEditor: [undefined, ...byId(item)],
   Import: WITHOUT_PARAMS,
+  PastImports: WITHOUT_PARAMS,
+  PastImport: byId(pastImport),
 
   Invoices: WITHOUT_PARAMS,
   Invoice: byId(draftInvoice, unpaidInvoice, paidInvoice),

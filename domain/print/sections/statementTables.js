@@ -22,6 +22,7 @@ const ENTRY_TITLES = {
   invoice: 'Invoice',
   credit_note: 'Credit note',
   earlier_payment: 'Earlier payments, brought forward',
+  earlier_credit: 'Credit brought forward',
   payment: 'Payment received',
   tds: 'TDS deducted',
   refund: 'Refund paid',

@@ -8,9 +8,9 @@ export const statementImport = {
   loadLookups: async ({store, orgId}, {dates}) => ({
     storedLines: await store.bankLines.listOnDates(orgId, dates),
   }),
-  async savePlan(context, {records}) {
+  async savePlan(context, {records}, importId) {
     for (const batch of _.chunk(records, BATCH_SIZE)) {
-      await context.store.bankLines.insertMany(context.orgId, batch);
+      await context.store.bankLines.insertMany(context.orgId, importId, batch);
     }
     announceChange(context, 'bankLines', FINANCE_TEAM);
   },

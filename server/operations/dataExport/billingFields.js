@@ -48,6 +48,7 @@ export const BILLING_FIELDS = {
     'outcome',
     'replacesId',
     'discountPercent',
+    'importId',
   ],
   document_lines: [
     'documentId',
@@ -75,7 +76,13 @@ export const BILLING_FIELDS = {
     'sgst',
     'igst',
   ],
-  document_counters: ['type', 'financialYear', 'nextSequence', 'hasStarted'],
+  document_counters: [
+    'type',
+    'financialYear',
+    'nextSequence',
+    'hasStarted',
+    'chosenSequence',
+  ],
   recurring_rules: [
     'id',
     'clientId',
@@ -123,6 +130,9 @@ export const BILLING_FIELDS = {
     'bankReference',
     'replacesId',
     'voucher',
+    'openingKind',
+    'importId',
+    'importKey',
   ],
   payments: [
     'id',
@@ -183,5 +193,6 @@ export const BILLING_FIELDS = {
     'unmatchedAmount',
     'clientId',
     'payerKey',
+    'importId',
   ],
 };

@@ -62,7 +62,16 @@ export const COMPANY_FIELDS = {
     'active',
   ],
   history: ['id', 'createdAt', 'recordId', 'action', 'memberId', 'details'],
-  imports: ['id', 'createdAt', 'kind', 'fileName', 'memberId'],
+  imports: [
+    'id',
+    'createdAt',
+    'kind',
+    'fileName',
+    'memberId',
+    'recordCount',
+    'undoneAt',
+    'keptCount',
+  ],
   imported_numbers: [
     'number',
     'prefix',

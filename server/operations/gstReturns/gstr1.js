@@ -20,6 +20,10 @@ export async function getGstr1Summary(context, {period}) {
   const filing = await getFiling(context, period);
   return {
     ...summariseGstr1(buildGstr1(records)),
+    openingUses: await context.store.importedRecords.listOpeningUses(
+      context.orgId,
+      period,
+    ),
     filing,
     lastExport: await getLastExport(context, records, filing.filedMonths),
   };

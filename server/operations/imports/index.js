@@ -43,6 +43,10 @@ export async function runImport(context, definition, {dryRun, ...input}) {
   do {
     plan = await createPlan(context, definition, input);
   } while (!(await confirmPlan(context, plan)));
-  await savePlan(context, plan, await recordImport(context, kind, input.file));
+  const importId = await recordImport(context, input.file, {
+    kind,
+    recordCount: plan.report.created,
+  });
+  await savePlan(context, plan, importId);
   return plan.report;
 }

@@ -8,6 +8,7 @@ import {
   RowError,
   toKeyword,
 } from '../../spreadsheets/cells.js';
+import {isOnAccount} from './invoiceKinds.js';
 import {MissingDefaultError} from './plan.js';
 import {toNumberKey} from './values.js';
 
@@ -40,6 +41,12 @@ export function groupInvoiceRows(rows) {
   for (const {row, kind, cells} of rows) {
     if (cells.number && NUMBERED_KINDS.includes(kind)) {
       keysByRow.set(row, `${kind}:${toNumberKey(cells.number)}`);
+    } else if (cells.number && kind === 'advance' && !isOnAccount(cells)) {
+      // A reference such as "Adv 1" recurs across clients and dates.
+      keysByRow.set(
+        row,
+        `${kind}:${toNumberKey(cells.number)}:${cells.name}:${cells.date}`,
+      );
     } else if (kind === 'line') {
       keysByRow.set(row, keysByRow.get(row - 1));
     }

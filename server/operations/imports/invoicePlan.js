@@ -1,7 +1,8 @@
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {splitSeriesNumber} from '@kaambahi/domain/imports/series';
-import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
+import {sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
+import {quoteText} from '../../spreadsheets/cells.js';
 import {createDateParser} from '../../spreadsheets/dates.js';
 import {createClientDirectory} from './clientDirectory.js';
 import {
@@ -10,8 +11,9 @@ import {
   readIdentity,
   readStateCode,
 } from './clientRow.js';
+import {planCredits} from './creditPlan.js';
 import {listLaterOutcomes, mergeRows} from './invoiceGroups.js';
-import {assertSameInvoice} from './invoiceRecord.js';
+import {assertSameInvoice, isExactRepeat} from './invoiceRecord.js';
 import {readInvoiceRow} from './invoiceRow.js';
 import {assertNumberAllowed, planSeries} from './invoiceSeries.js';
 import {checkFileTotal} from './invoiceTotals.js';
@@ -24,20 +26,32 @@ import {
 } from './plan.js';
 import {clearPlaceholders, toNumberKey} from './values.js';
 
-const buildLookups = (
+function buildLookups(
   {today},
   {dateTexts, layout},
   {clients, documents, ...others},
-) => ({
-  ...others,
-  today,
-  layout,
-  directory: createClientDirectory(clients),
-  documentsByNumber: new Map(
-    documents.map(document => [toNumberKey(document.number), document]),
-  ),
-  parseDate: createDateParser(dateTexts),
-});
+) {
+  const getNumberKey = ({number}) => toNumberKey(number);
+  const [cancelledImports, numberHolders] = _.partition(documents, {
+    isImported: true,
+    status: 'cancelled',
+  });
+  return {
+    ...others,
+    today,
+    layout,
+    directory: createClientDirectory(clients),
+    documentsByNumber: new Map(
+      numberHolders.map(document => [getNumberKey(document), document]),
+    ),
+    // Those that were cancelled one by one, and not by undoing their import.
+    cancelledByNumber: _.groupBy(
+      _.reject(cancelledImports, 'isImportUndone'),
+      getNumberKey,
+    ),
+    parseDate: createDateParser(dateTexts),
+  };
+}
 
 /** Returns `{client, newClient?}`. Call it last, because later rows find the client that it adds. */
 function findOrAddClient(
@@ -64,17 +78,10 @@ function findOrAddClient(
   return {client, newClient: client, sharesGstinWith};
 }
 
+/** The outcome has no action until planCredits has seen every row. */
 function planCredit(context, credit, party, lookups) {
-  const {client, newClient} = findOrAddClient(context, party, lookups);
-  const label =
-    credit.kind === 'advance' ? 'an advance' : 'an open credit note';
-  return {
-    ...skipRow(
-      `Is ${label} of ${formatRupees(credit.amount)}, not an unpaid invoice.`,
-    ),
-    credit: {...credit, client},
-    newClient,
-  };
+  const {client, ...addition} = findOrAddClient(context, party, lookups);
+  return {...addition, credit: {...credit, client}};
 }
 
 function planInvoice(context, invoice, party, lookups) {
@@ -85,6 +92,16 @@ function planInvoice(context, invoice, party, lookups) {
   if (stored) {
     assertSameInvoice(stored, {...invoice, identity}, lookups.directory);
     return {action: 'unchanged', ...summary};
+  }
+  const repeatsCancelled = _.some(
+    lookups.cancelledByNumber[toNumberKey(number)],
+    cancelled =>
+      isExactRepeat(cancelled, {...invoice, identity}, lookups.directory),
+  );
+  if (repeatsCancelled) {
+    return skipRow(
+      `${quoteText(number)} was imported and then cancelled. Correct the row to import it again.`,
+    );
   }
   assertNumberAllowed(number, lookups);
   const {client, ...addition} = findOrAddClient(context, party, lookups);
@@ -110,20 +127,22 @@ function planDocument(context, row, lookups) {
 
 /**
  * Plans the `content` that readInvoiceFile returned. Besides the invoices' `records`, the plan has the
- * file's `credits`, each `{row, kind, client, number, date, amount}`, and the `numbers` to remember.
+ * receipt fields of its new `openingMoney`, and the `numbers` to remember.
  */
 export function planInvoices(context, content, stored) {
   const {groups, usedNumbers, numbers, questions} = content;
   const lookups = buildLookups(context, content, stored);
-  const outcomes = planRows(groups, group => {
+  const rowOutcomes = planRows(groups, group => {
     const cells = mergeRows(group, lookups);
     return {...planDocument(context, {...group, cells}, lookups), cells};
   });
+  const outcomes = planCredits(rowOutcomes, lookups);
   const laterOutcomes = groups.flatMap((group, index) =>
     listLaterOutcomes(group, outcomes[index]),
   );
 
   const newClients = _.compact(_.map(outcomes, 'newClient'));
+  const openingMoney = _.compact(_.map(outcomes, 'openingMoney'));
   const credits = _.filter(outcomes, 'credit').map(({row, credit}) => ({
     row,
     ...credit,
@@ -132,7 +151,7 @@ export function planInvoices(context, content, stored) {
   return {
     records: listRecords(outcomes),
     newClients,
-    credits,
+    openingMoney,
     numbers: numbers.map(number => ({number, ...splitSeriesNumber(number)})),
     openings,
     organisation: lookups.organisation,
@@ -141,6 +160,7 @@ export function planInvoices(context, content, stored) {
       receivablesTotal: sumMoneyBy(_.filter(outcomes, 'balance'), 'balance'),
       creditTotal: sumMoneyBy(credits, 'amount'),
       creditCount: credits.length,
+      creditsCreated: openingMoney.length,
       credits: _.take(credits, MAX_REVIEWED_ROWS).map(
         ({client, ...credit}) => ({
           ...credit,

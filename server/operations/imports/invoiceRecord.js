@@ -35,6 +35,14 @@ export const buildInvoice = (context, organisation, {client, ...invoice}) =>
     amountPaid: subtractMoney(invoice.total, invoice.balance),
   });
 
+/** True if a row gives exactly what `stored` was imported with. */
+export const isExactRepeat = (stored, invoice, directory) =>
+  stored.openingBalance === invoice.balance &&
+  ['date', 'dueDate', 'total'].every(
+    field => stored[field] === invoice[field],
+  ) &&
+  stored.clientId === directory.findClient(invoice.identity)?.id;
+
 /** A numbered document is frozen, so a row may only repeat it, before or after later payments. */
 export function assertSameInvoice(stored, invoice, directory) {
   const number = quoteText(stored.number);
@@ -54,7 +62,7 @@ export function assertSameInvoice(stored, invoice, directory) {
     [stored.total, invoice.balance].includes(invoice.total);
   if (!isSameAmount) {
     throw new RowError(
-      `${number} was already imported with a total of ${formatRupees(stored.total)}, of which ${formatRupees(stored.balance)} is owed. An import cannot change it: record a payment instead.`,
+      `${number} was already imported with a total of ${formatRupees(stored.total)}, of which ${formatRupees(stored.balance)} is owed. An import cannot change it: record a payment instead, or cancel it and import it again.`,
     );
   }
 }

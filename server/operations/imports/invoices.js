@@ -1,19 +1,21 @@
+import {OPENING_METHOD} from '@kaambahi/domain/ledger/openingMoney';
+import {completeReceipt} from '@kaambahi/domain/ledger/receipts';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {postOpeningPayments} from '../ledger/posting.js';
 import {buildRecord} from '../records.js';
+import {recordBatchHistory} from './history.js';
 import {buildInvoice} from './invoiceRecord.js';
 
 const BATCH_SIZE = 250;
 
-const buildHistoryEvent = (context, {id, balance}) =>
-  buildRecord(context, {
-    recordId: id,
-    action: 'imported',
-    details: {balance},
-    memberId: context.member.id,
-    createdAt: context.now,
-  });
+/** What an invoice import, or its undo, can change. */
+export const INVOICE_IMPORT_RESOURCES = [
+  'documents',
+  'payments',
+  'clients',
+  'organisation',
+];
 
 const loadLookups = async ({store, orgId}, {numbers, documentNumbers}) => ({
   organisation: await store.organisations.find(orgId),
@@ -21,6 +23,7 @@ const loadLookups = async ({store, orgId}, {numbers, documentNumbers}) => ({
   counters: await store.counters.list(orgId),
   documents: await store.imports.listDocumentsByNumbers(orgId, documentNumbers),
   clients: await store.imports.listClients(orgId),
+  openingMoney: await store.importedRecords.listOpeningMoney(orgId),
   knownNumberCount: await store.importedNumbers.countKnown(orgId, numbers),
 });
 
@@ -33,25 +36,49 @@ async function lockOpenedSeries({store, orgId}, {openings}) {
   return !_.some(counters, 'hasStarted');
 }
 
+async function saveOpeningMoney(context, records, importId) {
+  for (const batch of _.chunk(records, BATCH_SIZE)) {
+    const receipts = batch.map(record =>
+      buildRecord(
+        context,
+        completeReceipt({
+          ...record,
+          importId,
+          method: OPENING_METHOD,
+          isWhole: true,
+          allocations: [],
+        }),
+      ),
+    );
+    for (const receipt of receipts) {
+      await context.store.receipts.insert(receipt);
+    }
+    await recordBatchHistory(context, receipts, 'imported', ({amount}) => ({
+      amount,
+    }));
+  }
+}
+
 async function saveInvoices(context, plan, importId) {
   const {store, orgId} = context;
   await store.imports.saveClients(plan.newClients);
   // Built in batches, because a whole document is many times larger than its row.
   for (const records of _.chunk(plan.records, BATCH_SIZE)) {
     const invoices = records.map(record =>
-      buildInvoice(context, plan.organisation, record),
+      buildInvoice(context, plan.organisation, {...record, importId}),
     );
     await store.imports.insertInvoices(invoices);
     await postOpeningPayments(context, invoices);
-    await store.imports.insertHistory(
-      invoices.map(invoice => buildHistoryEvent(context, invoice)),
-    );
+    await recordBatchHistory(context, invoices, 'imported', ({balance}) => ({
+      balance,
+    }));
   }
+  await saveOpeningMoney(context, plan.openingMoney, importId);
   await store.importedNumbers.insertMany(orgId, importId, plan.numbers);
   for (const opening of plan.openings) {
     await store.counters.saveNextSequence({orgId, ...opening});
   }
-  for (const resource of ['documents', 'clients', 'organisation']) {
+  for (const resource of INVOICE_IMPORT_RESOURCES) {
     announceChange(context, resource, FINANCE_TEAM);
   }
 }

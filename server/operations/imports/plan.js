@@ -96,6 +96,7 @@ export function summariseOutcomes(outcomes) {
         'name',
         'number',
         'balance',
+        'creditAmount',
         'changedFields',
         'changes',
         'sharesGstinWith',

@@ -1,4 +1,5 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {assertNotOpeningMoney} from '@kaambahi/domain/ledger/openingMoney';
 import {getReceiptFileName} from '@kaambahi/domain/print/fileName';
 import _ from 'lodash';
 import {renderPdfFile} from '../pdfFiles.js';
@@ -16,6 +17,7 @@ export const getReceiptParties = async ({store, orgId}, {voucher, clientId}) =>
 /** Returns `{receipt, refund}`. `refundId` must name one of the receipt's refund vouchers. */
 export async function loadPrintedReceipt(context, {id, refundId}) {
   const receipt = await getReceipt(context, {id});
+  assertNotOpeningMoney(receipt);
   const vouchers = _.filter(receipt.refunds, 'voucherNumber');
   return {
     receipt,

@@ -1,3 +1,4 @@
+import {assertNotOpeningMoney} from '@kaambahi/domain/ledger/openingMoney';
 import {
   assertAllocationsFit,
   assertNotFutureDated,
@@ -114,6 +115,7 @@ export async function allocateTransfer(context, organisation, transfer) {
 export async function voidReplacedReceipt(context, transfer) {
   const replaced = await getReceipt(context, {id: transfer.replacesId});
   requireRecord(replaced.clientId === transfer.clientId);
+  assertNotOpeningMoney(replaced);
   await lockInvoices(context, [...replaced.shares, ...transfer.allocations]);
   await postReceiptVoid(context, replaced, CORRECTION);
   return replaced;

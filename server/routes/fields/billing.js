@@ -21,7 +21,7 @@ const ALLOCATION_FIELDS = defineFields({
 });
 
 const BANK_LINE_PATHS = `id orgId accountSuffix date narration reference amount unmatchedAmount
-  status clientId clientName payments.* receipts.* suggestions.*`;
+  status importId clientId clientName payments.* receipts.* suggestions.*`;
 
 const SUGGESTION_PATHS = `kind isCertain isSameTransfer difference correction explanation reasons
   allocations.invoiceNumber allocations.invoiceDate`;
@@ -67,7 +67,7 @@ export const BILLING_FIELDS_BY_PATH = {
   '/receipts': defineFields({
     finance: `id orgId clientId clientName date returnDate method reference currency amount
       originalAmount tds receivedInr chargesInr unapplied refundable isWhole bankLineId replacesId
-      voucherNumber voucher.* shares.* items.* refunds.* bankReference
+      voucherNumber voucher.* shares.* items.* refunds.* bankReference openingKind importId importKey
       voidedAt voidReason voidDate voidReturnDate`,
   }),
   '/receipts/:id/apply': ALLOCATION_FIELDS,

@@ -3,7 +3,8 @@ import {sendWrite} from '../cache/requests';
 const CHANGED_RESOURCES = {
   clients: ['clients', 'documents'],
   items: ['items'],
-  invoices: ['documents', 'clients', 'organisation'],
+  invoices: ['documents', 'payments', 'clients', 'organisation'],
+  statement: ['bankLines'],
 };
 
 export const importActions = {
@@ -13,4 +14,7 @@ export const importActions = {
       ? sendFile()
       : dispatch(sendWrite(CHANGED_RESOURCES[kind], sendFile));
   },
+
+  undoImport: ({id, kind}) =>
+    sendWrite(CHANGED_RESOURCES[kind], services => services.imports.undo(id)),
 };

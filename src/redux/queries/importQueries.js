@@ -5,3 +5,9 @@ export const lastImportedNumbers = createQuery({
   dependsOn: ['organisation'],
   request: (services, query) => services.imports.listLastNumbers(query),
 });
+
+export const importDetails = createQuery({
+  name: 'importDetails',
+  dependsOn: ['documents', 'payments', 'paymentReports', 'bankLines'],
+  request: (services, id) => services.imports.get(id),
+});

@@ -39,7 +39,7 @@ function useReceiptMenu(receipt) {
 
   const {id, clientId} = receipt;
   const actions = [
-    {
+    !receipt.openingKind && {
       label: t('receipts.correct.title'),
       description: t('receipts.correct.description'),
       icon: Pencil,

@@ -1,6 +1,14 @@
 import _ from 'lodash';
 import {createClient, createItem} from '../../support/billing.js';
-import {FINANCE, FINANCE_RECORD, PROJECT_RECORD, STAFF} from './outcomes.js';
+import {createInvoiceImport} from '../../support/imports.js';
+import {
+  ADMIN,
+  ADMIN_RECORD,
+  FINANCE,
+  FINANCE_RECORD,
+  PROJECT_RECORD,
+  STAFF,
+} from './outcomes.js';
 import {
   withBody,
   withNewRecord,
@@ -54,6 +62,9 @@ export const CATALOGUE_POLICY = {
     withNewRecord(createItem, {unitPrice: 950}),
   ],
 
+  'GET /imports': [ADMIN, withNoInput],
+  'GET /imports/:id': [ADMIN_RECORD, withNewRecord(createInvoiceImport)],
+  'POST /imports/:id/undo': [ADMIN_RECORD, withNewRecord(createInvoiceImport)],
   'GET /imports/last-numbers': [FINANCE, withNoInput],
   'POST /imports/clients': [
     FINANCE,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {applyReceipt, recordExcess} from '../../support/advances.js';
 import {createInvoice} from '../../support/billing.js';
+import {createInvoiceImport} from '../../support/imports.js';
 import {getBalance} from '../../support/paymentLinks.js';
 import {expectUpdate, explainReferences, listAsHistory} from './treatments.js';
 
@@ -9,6 +10,11 @@ async function addPaidInvoice({admin, client}, receipt) {
   await applyReceipt(admin, receipt, invoice, invoice.total);
   return invoice;
 }
+
+const expectEmptied = listPath =>
+  expectUpdate(undefined, async ({admin}) =>
+    assert.deepEqual((await admin.get(listPath)).items, []),
+  );
 
 const ALLOCATION_ACTION = {
   table: 'allocations',
@@ -33,6 +39,18 @@ export const LEDGER_ACTIONS = {
   'POST /payments/:id/unapply': ALLOCATION_ACTION,
   'POST /adjustments/:id/void': ALLOCATION_ACTION,
   'POST /payment-reports/:id/dismiss': {table: 'payment_reports'},
+  'POST /imports/:id/undo': {
+    table: 'imports',
+    createRecord: ({admin}) => createInvoiceImport(admin),
+    references: {
+      'documents.import_id': expectEmptied('/documents?unpaid=true'),
+      'receipts.import_id': expectEmptied('/receipts?unapplied=true'),
+      ...explainReferences('Its preview says which are removed.', [
+        'bank_lines.import_id',
+        'imported_numbers.import_id',
+      ]),
+    },
+  },
   'POST /bank-lines/:id/ignore': {
     table: 'bank_lines',
     references: explainReferences('Only the remainder is ignored.', [

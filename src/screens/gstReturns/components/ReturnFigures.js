@@ -5,6 +5,7 @@ import {EmptyState, ListRow, Section} from '~components';
 import {TaxRows} from '~components/content/TaxRows';
 import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from '~screens/reports/components/Footnote';
+import {OpeningUsesSection} from './OpeningUsesSection';
 import {ProblemSection} from './ProblemSection';
 import {ReclaimableSection} from './ReclaimableSection';
 import {SectionTotals} from './SectionTotals';
@@ -73,6 +74,9 @@ export const ReturnFigures = ({summary}) => {
       )}
       {summary.reclaimable.length > 0 && (
         <ReclaimableSection events={summary.reclaimable} />
+      )}
+      {!_.isEmpty(summary.openingUses) && (
+        <OpeningUsesSection uses={summary.openingUses} />
       )}
       {Object.entries(excludedCounts).map(
         ([reason, count]) =>

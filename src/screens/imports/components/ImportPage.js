@@ -4,6 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import {useEffect, useRef} from 'react';
 import {Button, Card, ListRow, Notice, Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {usePastImportsAction} from '~hooks/imports/usePastImports';
 import {useErrorMessage} from '~hooks/useErrorMessage';
 import {ColumnsStep} from './ColumnsStep';
 import {StepIndicator} from './StepIndicator';
@@ -57,6 +58,7 @@ export const ImportPage = ({
 }) => {
   const {t} = useTranslation();
   const scrollRef = useRef(null);
+  const pastImportsAction = usePastImportsAction();
   const isBusy = Boolean(steps.progress);
   usePreventRemove(steps.canGoBack && !isBusy, steps.goBack);
   useEffect(() => {
@@ -85,6 +87,7 @@ export const ImportPage = ({
     <Page
       isCompact
       scrollRef={scrollRef}
+      actions={isBusy || steps.canGoBack ? [] : [pastImportsAction]}
       footer={!isBusy && (footers[steps.step] ?? footer)}
       {...pageProps}>
       <StepIndicator step={steps.step} />

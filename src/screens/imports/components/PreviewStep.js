@@ -37,12 +37,15 @@ export const PreviewStep = ({kind, steps}) => {
 
 export const PreviewButton = ({kind, steps}) => {
   const {t} = useTranslation();
-  const {created, updated} = steps.report;
+  const {created, updated, creditsCreated} = steps.report;
 
   return hasChanges(steps.report) ? (
     <Button
       variant="main"
-      label={t(`imports.confirm.${kind}`, {count: created + updated})}
+      label={t(`imports.confirm.${kind}`, {
+        count: created + updated,
+        context: creditsCreated > 0 ? 'credits' : undefined,
+      })}
       onPress={steps.confirmImport}
     />
   ) : (

@@ -1,5 +1,5 @@
 import {STATE_NAMES} from '@kaambahi/domain/gst/states';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatRupees, negateMoney} from '@kaambahi/domain/money';
 import {formatPhone} from '@kaambahi/domain/phone';
 import _ from 'lodash';
 import {ListRow} from '~components';
@@ -32,6 +32,7 @@ export const ReportRow = ({action, entry}) => {
     name,
     number,
     balance,
+    creditAmount,
     changes = [],
     sharesGstinWith,
     message,
@@ -41,13 +42,14 @@ export const ReportRow = ({action, entry}) => {
     const tone = action === 'refused' ? 'danger' : undefined;
     return <NoteRow title={rowLabel} note={message} tone={tone} />;
   }
+  const amount = creditAmount ? negateMoney(creditAmount) : balance;
   const notes = _.compact([
     ...changes.map(change => formatChange(change, t)),
     sharesGstinWith && t('imports.sharesGstin', {name: sharesGstinWith}),
   ]);
   if (notes.length === 0) {
-    return <ListRow title={name} amount={balance} subtitle={rowLabel} />;
+    return <ListRow title={name} amount={amount} subtitle={rowLabel} />;
   }
-  const heading = balance ? `${rowLabel} · ${formatRupees(balance)}` : rowLabel;
+  const heading = amount ? `${rowLabel} · ${formatRupees(amount)}` : rowLabel;
   return <NoteRow title={name} note={[heading, ...notes].join('\n')} />;
 };

@@ -1,39 +1,11 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import _ from 'lodash';
-import {useState} from 'react';
-import {AppText, Button, ListRow, Section} from '~components';
+import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {PagedSection} from './PagedSection';
 import {ReportRow} from './ReportRow';
 
 const ACTIONS = ['refused', 'updated', 'created', 'skipped', 'unchanged'];
-const INITIAL_ROW_COUNT = 5;
-const PAGE_SIZE = 25;
-
-const PagedSection = ({title, entries, totalCount, renderEntry}) => {
-  const {t} = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
-  const hasMore = visibleCount < entries.length;
-
-  return (
-    <>
-      <Section isList title={title}>
-        {_.take(entries, visibleCount).map(renderEntry)}
-      </Section>
-      {hasMore && (
-        <Button
-          variant="quiet"
-          label={t('imports.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-      {!hasMore && totalCount > entries.length && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('imports.unlisted', {count: totalCount - entries.length})}
-        </AppText>
-      )}
-    </>
-  );
-};
 
 export const CreditRows = ({report: {credits, creditCount}}) => {
   const {t} = useTranslation();

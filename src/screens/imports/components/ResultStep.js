@@ -14,13 +14,16 @@ const LIST_SCREENS = {
 
 export const ResultStep = ({kind, steps: {report}}) => {
   const {t} = useTranslation();
-  const {created, updated, refused} = report;
+  const {created, updated, refused, creditsCreated} = report;
 
   return (
     <>
       <Notice
         tone={refused > 0 ? 'warning' : 'success'}
-        title={t(`imports.result.${kind}`, {count: created + updated})}
+        title={t(`imports.result.${kind}`, {
+          count: created + updated,
+          context: creditsCreated > 0 ? 'credits' : undefined,
+        })}
         message={refused > 0 && t('imports.result.refused', {count: refused})}
       />
       <ReportSummary report={report} />

@@ -22,10 +22,13 @@ function buildPill(t, {voidedAt, unapplied, voucherNumber}) {
     : null;
 }
 
-function formatPurpose(t, {voucherNumber, shares, reference}) {
+function formatPurpose(t, {voucherNumber, openingKind, shares, reference}) {
   const numbers = _.uniq(_.map(shares, 'invoiceNumber'));
   if (voucherNumber) {
     return t('receipts.advanceNumber', {number: voucherNumber});
+  }
+  if (openingKind) {
+    return t(`receipts.opening.${openingKind}`);
   }
   if (numbers.length === 0) {
     return reference;

@@ -23,12 +23,14 @@ export const ReceiptSummary = ({receipt}) => {
   const {t} = useTranslation();
   const shareReceipt = useShareReceipt();
   const [isEmailOpen, setIsEmailOpen] = useState(false);
-  const {amount, tds, unapplied, voidedAt} = receipt;
+  const {amount, tds, unapplied, voidedAt, openingKind} = receipt;
 
   return (
     <Card>
       <HeadlineAmount
-        label={t('receipts.received')}
+        label={t(
+          openingKind ? `receipts.opening.${openingKind}` : 'receipts.received',
+        )}
         amount={amount}
         pill={buildPill(t, receipt)}
         caption={formatDate(receipt.date)}
@@ -44,20 +46,22 @@ export const ReceiptSummary = ({receipt}) => {
           value={formatRupees(unapplied)}
         />
       )}
-      <ActionStrip
-        actions={[
-          {
-            icon: Share2,
-            label: t('receipts.share'),
-            onPress: () => shareReceipt(receipt),
-          },
-          !voidedAt && {
-            icon: Mail,
-            label: t('emails.action'),
-            onPress: () => setIsEmailOpen(true),
-          },
-        ]}
-      />
+      {!openingKind && (
+        <ActionStrip
+          actions={[
+            {
+              icon: Share2,
+              label: t('receipts.share'),
+              onPress: () => shareReceipt(receipt),
+            },
+            !voidedAt && {
+              icon: Mail,
+              label: t('emails.action'),
+              onPress: () => setIsEmailOpen(true),
+            },
+          ]}
+        />
+      )}
       {isEmailOpen && (
         <ReceiptEmailSheet
           receipt={receipt}
