@@ -43,6 +43,9 @@ const SEARCH_KINDS = [
   },
 ];
 
+export const findSearchKind = name =>
+  SEARCH_KINDS.find(({kind}) => kind === name);
+
 /** Returns the kinds that `member` may search, in the order of the results. */
 export const listSearchKinds = member =>
   SEARCH_KINDS.filter(({roles}) => roles.includes(member.role));

@@ -20,6 +20,7 @@ import {receivableScreens} from '~screens/receivables';
 import {recurringScreens} from '~screens/recurring';
 import {reminderScreens} from '~screens/reminders';
 import {reportScreens} from '~screens/reports';
+import {searchScreens} from '~screens/search';
 import {settingsScreens} from '~screens/settings';
 import {taskScreens} from '~screens/tasks';
 import {timeBillingScreens} from '~screens/timeBilling';
@@ -52,6 +53,7 @@ const MEMBER_SCREENS = [
   ...paymentLinkScreens,
   ...receiptScreens,
   ...reminderScreens,
+  ...searchScreens,
   ...timeBillingScreens,
   ...unsentScreens,
 ];

@@ -29,6 +29,7 @@ import {createReceivableService} from './receivableService';
 import {createRecurringRuleService} from './recurringRuleService';
 import {createReminderService} from './reminderService';
 import {createReportService} from './reportService';
+import {createSearchService} from './searchService';
 import {createStatementService} from './statementService';
 import {createSyncService} from './syncService';
 import {createTaskService} from './taskService';
@@ -66,6 +67,7 @@ const SERVICE_FACTORIES = {
   recurringRules: createRecurringRuleService,
   reminders: createReminderService,
   reports: createReportService,
+  search: createSearchService,
   statements: createStatementService,
   sync: createSyncService,
   tasks: createTaskService,

@@ -33,6 +33,7 @@ import receivables from './en/receivables.json';
 import recurring from './en/recurring.json';
 import reminders from './en/reminders.json';
 import reports from './en/reports.json';
+import search from './en/search.json';
 import settings from './en/settings.json';
 import statements from './en/statements.json';
 import tasks from './en/tasks.json';
@@ -74,6 +75,7 @@ const english = {
   refusals: _.mapValues(REFUSALS, 'message'),
   reminders,
   reports,
+  search,
   settings,
   statements,
   tasks,

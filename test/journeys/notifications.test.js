@@ -151,3 +151,47 @@ test('opening a task from Home reads its notifications', async ({
     .poll(() => assignee.get('/notifications/counts'))
     .toEqual({unread: 0});
 });
+
+async function openNotificationSettings(app, server) {
+  const {assignee} = await createProjectTeam(server);
+  await app.signIn(assignee);
+  await app.openMenuEntry('Settings');
+  await app.tapText('Choose what reaches you');
+  await app.expectText('Morning digest');
+  return assignee;
+}
+
+test("Profile's switches save the digest and a kind", async ({
+  app,
+  page,
+  server,
+}) => {
+  const member = await openNotificationSettings(app, server);
+
+  await page.getByRole('switch', {name: 'Morning digest'}).click();
+  await page.getByRole('switch', {name: 'My week is approved'}).click();
+
+  await expect
+    .poll(() => member.get('/profile/notifications'))
+    .toMatchObject({
+      digestEnabled: false,
+      kinds: {week_approved: false, week_rejected: true},
+    });
+});
+
+test('a notification switch that cannot be saved moves back', async ({
+  app,
+  page,
+  server,
+}) => {
+  await openNotificationSettings(app, server);
+  await app.setOffline(true);
+  const digestSwitch = page.getByRole('switch', {name: 'Morning digest'});
+
+  await digestSwitch.click();
+
+  await expect(
+    page.getByRole('status').filter({hasText: /connect/i}),
+  ).toBeVisible();
+  await expect(digestSwitch).toBeChecked();
+});

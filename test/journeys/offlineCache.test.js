@@ -3,12 +3,7 @@ import {createClient} from '../support/billing.js';
 import {addComment} from '../support/messages.js';
 import {createTask} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
-
-const waitUntilStored = (page, resourceName, {id}) =>
-  page.waitForFunction(
-    ([key, text]) => localStorage.getItem(key)?.includes(text),
-    [`persist:${resourceName}`, id],
-  );
+import {waitUntilStored} from './support/storage.js';
 
 async function openHome(app, server) {
   const admin = await createAdmin(server);

@@ -38,6 +38,8 @@ export const listScreenParams = ({
 
   Home: WITHOUT_PARAMS,
   Notifications: WITHOUT_PARAMS,
+  Search: WITHOUT_PARAMS,
+  SearchList: [{kind: 'task', q: task?.title}],
   Unsent: WITHOUT_PARAMS,
 
   Projects: WITHOUT_PARAMS,

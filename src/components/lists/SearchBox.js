@@ -15,6 +15,7 @@ export const SearchBox = ({
   value = '',
   onChange,
   placeholder,
+  autoFocus,
   debounceMs = DEBOUNCE_MS,
 }) => {
   const {t} = useTranslation();
@@ -36,6 +37,7 @@ export const SearchBox = ({
       role="searchbox"
       aria-label={label}
       placeholder={label}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,6 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {hasFinanceRole, isAdmin} from '@kaambahi/domain/roles';
-import {memo, useCallback, useState} from 'react';
+import Search from 'lucide-react-native/icons/search';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
@@ -26,13 +27,23 @@ const HomeSections = memo(({isFinanceRole, isAdminRole}) => (
   </>
 ));
 
-export const HomeScreen = () => {
+export const HomeScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {member, organisation} = useSession();
   const today = useToday();
   const request = useHomeRefresh();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = useCallback(() => setIsMenuOpen(true), []);
+  const actions = useMemo(
+    () => [
+      {
+        icon: Search,
+        label: t('search.open'),
+        onPress: () => navigation.navigate('Search'),
+      },
+    ],
+    [navigation, t],
+  );
 
   return (
     <Page
@@ -40,6 +51,7 @@ export const HomeScreen = () => {
       request={request}
       title={t('home.greeting', {name: member.name})}
       subtitle={`${formatDate(today)} · ${organisation.name}`}
+      actions={actions}
       onMenu={openMenu}>
       <HomeSections
         isFinanceRole={hasFinanceRole(member)}

@@ -31,7 +31,11 @@ const OFFLINE_TEXTS = [
 ].map(key => i18n.t(key));
 
 /** The empty states that depend on no list of the server's. */
-const LOCAL_EMPTY_MESSAGES = ['unsent.empty'].map(key => i18n.t(key));
+const LOCAL_EMPTY_MESSAGES = [
+  'search.prompt',
+  'search.prompt_finance',
+  'unsent.empty',
+].map(key => i18n.t(key));
 
 const MISSING_FIGURE = '–';
 

@@ -1,0 +1,3 @@
+export const createSearchService = http => ({
+  list: query => http.get('/search', query),
+});
