@@ -5,13 +5,16 @@
 export const DEPENDENT_ACTIONS = {
   cancelInvoice: {
     resource: 'documents',
-    kinds: ['recurringRules', 'billedTime', 'paymentReports'],
+    kinds: ['recurringRules', 'billedTime', 'billedExpenses', 'paymentReports'],
   },
   reviseInvoice: {
     resource: 'documents',
-    kinds: ['recurringRules', 'billedTime', 'paymentReports'],
+    kinds: ['recurringRules', 'billedTime', 'billedExpenses', 'paymentReports'],
   },
-  deleteDraft: {resource: 'documents', kinds: ['recurringRules', 'billedTime']},
+  deleteDraft: {
+    resource: 'documents',
+    kinds: ['recurringRules', 'billedTime', 'billedExpenses'],
+  },
   archiveClient: {
     resource: 'clients',
     kinds: [
@@ -25,11 +28,18 @@ export const DEPENDENT_ACTIONS = {
   },
   archiveProject: {
     resource: 'projects',
-    kinds: ['recurringRules', 'drafts', 'unbilledTime', 'timers', 'openTasks'],
+    kinds: [
+      'recurringRules',
+      'drafts',
+      'unbilledTime',
+      'openExpenses',
+      'timers',
+      'openTasks',
+    ],
   },
   changeProjectClient: {
     resource: 'projects',
-    kinds: ['recurringRules', 'drafts', 'unbilledTime'],
+    kinds: ['recurringRules', 'drafts', 'unbilledTime', 'openExpenses'],
   },
   deactivateItem: {resource: 'items', kinds: ['recurringRules']},
   deactivateMember: {

@@ -1,6 +1,8 @@
 import {hasFinanceRole} from './roles.js';
 
 const WORK_KINDS = [
+  'expense_approved',
+  'expense_rejected',
   'task_assigned',
   'task_commented',
   'week_approved',

@@ -8,6 +8,7 @@ import {seedCatalogues} from './catalogues.js';
 import {seedComments} from './comments.js';
 import {seedCompany} from './company.js';
 import {seedCreditNotes} from './creditNotes.js';
+import {seedExpenses} from './expenses.js';
 import {seedGstReturns} from './gstReturns.js';
 import {seedInvoices} from './invoices.js';
 import {seedPaymentLinks} from './paymentLinks.js';
@@ -31,6 +32,7 @@ const SEED_STEPS = [
   seedReceipts,
   seedCreditNotes,
   seedTimeBilling,
+  seedExpenses,
   seedAdvances,
   seedBankLines,
   seedGstReturns,

@@ -95,7 +95,7 @@ export const PROJECTS = {
     creator: 'admin',
     members: ['member', 'writer'],
     budgetHours: 90,
-    hourlyRate: 2000,
+    billingType: 'fixed',
     startDay: -60,
     endDay: 12,
     tasks: {
@@ -117,11 +117,23 @@ export const PROJECTS = {
     name: 'Studio operations',
     creator: 'admin',
     members: ['manager', 'member', 'developer', 'writer'],
+    billingType: 'none',
     startDay: -200,
     tasks: {
       portfolio: ['Update the portfolio', 'writer', 'in_progress', null, 'low'],
       hiring: ['Interview design interns', 'admin', 'in_progress', 6],
     },
+  },
+  social: {
+    name: 'Social media retainer',
+    client: 'filterCoffee',
+    creator: 'manager',
+    members: ['writer'],
+    billingType: 'retainer',
+    includedHours: 10,
+    hourlyRate: 1800,
+    startDay: -75,
+    tasks: {posts: ['Weekly posts and replies', 'writer', 'in_progress', null]},
   },
   portal: {
     name: 'Student portal',

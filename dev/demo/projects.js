@@ -21,7 +21,14 @@ export async function seedProjects({team, clients, today}) {
   for (const [projectKey, project] of Object.entries(PROJECTS)) {
     const creator = team[project.creator];
     projects[projectKey] = await creator.callRoute('post /projects', {
-      ..._.pick(project, ['name', 'status', 'budgetHours', 'hourlyRate']),
+      ..._.pick(project, [
+        'name',
+        'status',
+        'budgetHours',
+        'billingType',
+        'includedHours',
+        'hourlyRate',
+      ]),
       clientId: clients[project.client]?.id,
       memberIds: project.members.map(key => team[key].id),
       startDate: toDate(project.startDay),

@@ -27,6 +27,7 @@ const ROUTINES = {
   writer: [
     ['recipes', 'recipes', 'Drafts and edits', [180, 120, 150, 180, 0]],
     ['tagline', 'guidelines', null, [120, 0, 150, 0, 120]],
+    ['posts', 'posts', 'Captions and scheduling', [90, 60, 90, 120, 90]],
     ['portfolio', 'portfolio', 'Case studies', [90, 240, 90, 180, 210]],
   ],
   manager: [

@@ -27,6 +27,8 @@ export function createCostStores(getTable) {
       // An entry is the finest split, so it needs no `splitDates`.
       sumMinutes: (orgId, filter) =>
         _.filter(listRows('timeEntries', orgId, filter), 'minutes'),
+      sumExpenses: (orgId, filter) =>
+        _.filter(listRows('expenses', orgId, filter), {status: 'approved'}),
       sumErased: (orgId, filter) =>
         sumByProject(
           listRows('erasedCosts', orgId, filter, 'monthStart'),

@@ -10,6 +10,7 @@ import {createCostStores} from './costs.js';
 import {createDataExportStores} from './dataExport.js';
 import {createDeletionRequestStores} from './deletionRequests.js';
 import {createDocumentStores} from './documents.js';
+import {createExpenseStores} from './expenses.js';
 import {createGstReturnStores} from './gstReturns.js';
 import {createImportStores} from './imports.js';
 import {createItemStores} from './items.js';
@@ -48,6 +49,7 @@ function createSubjectStores(snapshot) {
     ...createDataExportStores(getTable),
     ...createDeletionRequestStores(getTable),
     ...createDocumentStores(getTable),
+    ...createExpenseStores(getTable),
     ...createGstReturnStores(getTable),
     ...createImportStores(getTable),
     ...createItemStores(getTable),

@@ -1,12 +1,17 @@
+import {getMonthRange} from '@kaambahi/domain/calendar';
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
+import {matchesRange} from '@kaambahi/domain/listings/listing';
 import {subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
+import {getFirstBillableDate} from '@kaambahi/domain/timeBilling/readyToBill';
 import _ from 'lodash';
 import {createBilledTimeMethods} from './billedTime.js';
+import {listUnbilledExpenses} from './expenses.js';
 
 const WORK_FIELDS = [
   'memberId',
   'memberName',
+  'billingRate',
   'taskId',
   'taskTitle',
   'approved',
@@ -30,12 +35,13 @@ export function createTimeBillingStores(getTable) {
   const listUnbilledEntries = (orgId, {projectId, from, to}) =>
     getTable('timeEntries')
       .list({orgId, projectId, billable: true, billed: false})
-      .filter(({date}) => (!from || date >= from) && (!to || date <= to))
+      .filter(({date}) => matchesRange(date, from, to))
       .filter(entry => entry.minutes !== null)
       .map(entry => ({
         ..._.pick(entry, ['memberId', 'taskId', 'date', 'minutes']),
         entryId: entry.id,
         memberName: findById('members', entry.memberId).name,
+        billingRate: findById('members', entry.memberId).billingRate,
         taskTitle: findById('tasks', entry.taskId)?.title ?? null,
         approved:
           findById('timesheetWeeks', entry.weekId).status === 'approved',
@@ -43,14 +49,52 @@ export function createTimeBillingStores(getTable) {
   const listApprovedEntries = (orgId, filter) =>
     _.filter(listUnbilledEntries(orgId, filter), 'approved');
 
-  const addUnbilledWork = (project, to) => ({
-    ...project,
-    clientName: findById('clients', project.clientId).name,
-    work: sumByFields(
-      listApprovedEntries(project.orgId, {projectId: project.id, to}),
-      ['memberId', 'taskId'],
-    ),
-  });
+  function sumMonth(entries, monthStart) {
+    const billedEntries = _.filter(entries, 'billed');
+    const unbilledMinutes = sumMinutes(_.filter(entries, {approved: true}));
+    return {
+      monthStart,
+      minutes: sumMinutes(billedEntries) + unbilledMinutes,
+      unbilledMinutes,
+      billedMinutes: sumMinutes(
+        billedEntries.map(({id}) =>
+          getTable('billedTime').find({entryId: id, released: false}),
+        ),
+      ),
+      pendingMinutes: sumMinutes(_.filter(entries, {approved: false})),
+    };
+  }
+
+  function sumMonths(orgId, filter) {
+    const billedEntries = getTable('timeEntries')
+      .list({orgId, projectId: filter.projectId, billed: true})
+      .filter(({date}) => matchesRange(date, filter.from));
+    const entries = _.sortBy(
+      [...billedEntries, ...listUnbilledEntries(orgId, filter)],
+      'date',
+    );
+    return _.map(
+      _.groupBy(entries, ({date}) => getMonthRange(date).from),
+      sumMonth,
+    );
+  }
+
+  function addUnbilledRecords(project, {from, to}) {
+    const {orgId, id: projectId} = project;
+    const timeFilter = {
+      projectId,
+      from: getFirstBillableDate(project, from),
+      to,
+    };
+    return {
+      ...project,
+      clientName: findById('clients', project.clientId).name,
+      work: sumByFields(listApprovedEntries(orgId, timeFilter), WORK_FIELDS),
+      months: sumMonths(orgId, timeFilter),
+      expenses: listUnbilledExpenses(getTable, orgId, {projectId, from, to}),
+    };
+  }
+
   const holdsTime = ({id}) =>
     getTable('billedTime').find({documentId: id, released: false});
 
@@ -60,12 +104,12 @@ export function createTimeBillingStores(getTable) {
       lockApprovedEntries: listApprovedEntries,
       sumUnbilled: (orgId, filter) =>
         sumByFields(listUnbilledEntries(orgId, filter), WORK_FIELDS),
-      listUnbilledProjects: (orgId, {to}) =>
+      sumMonths,
+      listUnbilledProjects: (orgId, period) =>
         getTable('projects')
           .list({orgId})
           .filter(isBillable)
-          .map(project => addUnbilledWork(project, to))
-          .filter(({work}) => work.length > 0),
+          .map(project => addUnbilledRecords(project, period)),
       findLatestInvoice: (orgId, projectId) =>
         findLatest(documents.list({orgId, projectId}), holdsTime),
       findLatestInvoiceOfAnyProject: orgId =>

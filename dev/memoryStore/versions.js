@@ -6,6 +6,7 @@ const EDIT_TESTS = {
   clients: _.stubTrue,
   documents: (previous, row) =>
     !row.number && (!row.pdfUrl || row.pdfUrl === previous.pdfUrl),
+  expenses: (previous, row) => row.status === 'submitted',
   items: _.stubTrue,
   members: _.stubTrue,
   organisations: _.stubTrue,

@@ -70,3 +70,7 @@ export function findQuotedRate({lines, discount}) {
   const prices = _.uniq(_.map(lines.filter(isPricedHourly), 'unitPrice'));
   return prices.length === 1 && isZero(discount) ? prices[0] : null;
 }
+
+/** An invoice of the whole quote covers its hours, however they were priced. */
+export const suggestBillingType = ({lines}, {hasInvoice}) =>
+  !hasInvoice && lines.some(isPricedHourly) ? 'hourly' : 'fixed';

@@ -3,12 +3,15 @@ import _ from 'lodash';
 const toContentKey = line =>
   JSON.stringify(_.sortBy(Object.entries(_.omitBy(line, _.isNil)), 0));
 
+// The id of the hours or the expense that a line bills.
+const getBilledId = line => line.timeLineId ?? line.expenseId;
+
 // Saved lines have no ids, so two lines are taken as one if a key is equal. The surest key is first.
 const KEY_FUNCTIONS = [
-  line => line.timeLineId,
+  getBilledId,
   (line, index) => `${index} ${toContentKey(line)}`,
   toContentKey,
-  line => !line.timeLineId && line.description,
+  line => !getBilledId(line) && line.description,
 ];
 
 /** Returns the index in `baseLines` of each of `lines`, or undefined where no key matches. */
@@ -36,7 +39,7 @@ function matchLines(baseLines, lines) {
   lines.forEach((line, index) => {
     const baseLine = baseLines[nextBaseIndex];
     const isVacant = baseLine && !baseIndexes.includes(nextBaseIndex);
-    if (isVacant && !baseLine.timeLineId && !line.timeLineId) {
+    if (isVacant && !getBilledId(baseLine) && !getBilledId(line)) {
       baseIndexes[index] ??= nextBaseIndex;
     }
     if (baseIndexes[index] !== undefined) {

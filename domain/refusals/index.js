@@ -4,6 +4,7 @@ import {COMMENT_REFUSALS} from './comments.js';
 import {CREDIT_NOTE_REFUSALS} from './creditNotes.js';
 import {DELETION_REQUEST_REFUSALS} from './deletionRequests.js';
 import {DOCUMENT_REFUSALS} from './documents.js';
+import {EXPENSE_REFUSALS} from './expenses.js';
 import {GENERAL_REFUSALS} from './general.js';
 import {GST_RETURN_REFUSALS} from './gstReturns.js';
 import {IMPORT_REFUSALS} from './imports.js';
@@ -27,6 +28,7 @@ export const REFUSALS = {
   ...CREDIT_NOTE_REFUSALS,
   ...DELETION_REQUEST_REFUSALS,
   ...DOCUMENT_REFUSALS,
+  ...EXPENSE_REFUSALS,
   ...GENERAL_REFUSALS,
   ...GST_RETURN_REFUSALS,
   ...IMPORT_REFUSALS,

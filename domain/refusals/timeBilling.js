@@ -15,7 +15,7 @@ export const TIME_BILLING_REFUSALS = {
   no_hours_to_bill: {
     status: 409,
     message:
-      'There are no hours to bill. Hours must be billable, approved and not on another invoice.',
+      'There are no hours to bill. Hours must be billable, approved, not on another invoice, and not covered by a price or a fee.',
   },
   time_gst_rate_missing: {
     status: 422,
@@ -44,13 +44,13 @@ export const TIME_BILLING_REFUSALS = {
     status: 422,
     field: 'projectId',
     message:
-      "This draft bills the project's hours. Remove those lines to change the project.",
+      "This draft bills the project's hours or expenses. Remove those lines to change the project.",
   },
   time_line_client_changed: {
     status: 422,
     field: 'clientId',
     message:
-      "This draft bills the hours of {{name}}, which is not this client's project. Remove those lines, or change the project's client first.",
+      "This draft bills the hours or expenses of {{name}}, which is not this client's project. Remove those lines, or change the project's client first.",
   },
   time_entry_billed: {
     status: 409,

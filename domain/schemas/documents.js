@@ -30,6 +30,7 @@ import {
   createListField,
   requireValidFields,
 } from './parsing.js';
+import {billingTypeField, includedHoursField} from './projects.js';
 import {expectedVersionShape} from './versions.js';
 
 export const lineSchema = z.object({
@@ -43,6 +44,7 @@ export const lineSchema = z.object({
   timeLineId: idField.nullish(),
   minutes: z.int('Use whole minutes.').positive('Use whole minutes.').nullish(),
   inTimesheet: booleanField.optional(),
+  expenseId: idField.nullish(),
 });
 
 const draftLinesField = createListField(lineSchema, {
@@ -57,7 +59,7 @@ const draftLinesField = createListField(lineSchema, {
   },
 );
 
-/** Lines that cannot bill time entries, as in a template or a credit note. */
+/** Lines that cannot bill time entries or expenses, as in a template or a credit note. */
 export const linesField = draftLinesField.transform(lines =>
   lines.map(toPlainLine),
 );
@@ -128,9 +130,13 @@ export const revisionSchema = cancellationSchema.extend({
 
 export const duplicationSchema = z.object({id: idField.optional()});
 
-/** `name` names the project, and is ignored for an invoice. */
+/** An invoice uses only `id`. A project takes what is missing from the quote. */
 export const conversionSchema = z.object({
   id: idField.optional(),
   to: z.enum(['invoice', 'project'], 'Choose invoice or project.'),
   name: allowBlank(nameField),
+  billingType: allowBlank(billingTypeField),
+  includedHours: allowBlank(includedHoursField),
+  // Not defaulted to null, which asks for no rate.
+  hourlyRate: allowBlank(amountField).unwrap().optional(),
 });

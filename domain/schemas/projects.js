@@ -1,6 +1,7 @@
 import _ from 'lodash';
 import {z} from 'zod';
 import {isPositive} from '../money.js';
+import {BILLING_TYPES, isRetainer} from '../projects/billingTypes.js';
 import {PROJECT_STATUSES} from '../projects/status.js';
 import {
   allowBlank,
@@ -19,14 +20,35 @@ import {expectedVersionShape} from './versions.js';
 
 const MAX_MEMBER_COUNT = 200;
 
-const budgetHoursField = createDecimalField({
-  scale: 2,
-  max: 1000000,
-  formatMessage: 'Enter hours like 120 or 37.5.',
-  rangeMessage: 'A budget can be at most 10,00,000 hours.',
-})
-  .transform(decimal => decimal.toFixed())
-  .refine(isPositive, 'Enter hours above zero, or leave this empty.');
+const createHoursField = rangeMessage =>
+  createDecimalField({
+    scale: 2,
+    max: 1000000,
+    formatMessage: 'Enter hours like 120 or 37.5.',
+    rangeMessage,
+  }).transform(decimal => decimal.toFixed());
+
+const budgetHoursField = createHoursField(
+  'A budget can be at most 10,00,000 hours.',
+).refine(isPositive, 'Enter hours above zero, or leave this empty.');
+
+export const billingTypeField = z.enum(
+  BILLING_TYPES,
+  'Choose hourly, fixed, retainer or none.',
+);
+
+export const includedHoursField = createHoursField(
+  'A retainer can include at most 10,00,000 hours.',
+);
+
+const includedHoursCheck = z.refine(
+  project => !isRetainer(project) || project.includedHours !== null,
+  {
+    path: ['includedHours'],
+    error: 'Enter the hours that the fee includes each month.',
+    ...requireValidFields('billingType', 'includedHours'),
+  },
+);
 
 export const memberIdsField = createListField(
   createIdField('Choose a member.'),
@@ -54,6 +76,9 @@ export const projectSchema = z
     status: z.enum(PROJECT_STATUSES, 'Choose a status.').default('active'),
     memberIds: memberIdsField.default([]),
     budgetHours: allowBlank(budgetHoursField),
+    billingType: billingTypeField.default('hourly'),
+    includedHours: allowBlank(includedHoursField),
+    billableFrom: allowBlank(dateField),
     ...projectRatesSchema.shape,
     startDate: dateField,
     endDate: allowBlank(dateField),
@@ -62,7 +87,20 @@ export const projectSchema = z
     path: ['endDate'],
     error: 'The end date cannot be before the start date.',
     ...requireValidFields('startDate', 'endDate'),
-  });
+  })
+  .check(includedHoursCheck);
+
+/** What converting a proposal asks about its project. */
+export const quotedProjectSchema = z
+  .object(
+    _.pick(projectSchema.shape, [
+      'name',
+      'billingType',
+      'includedHours',
+      'hourlyRate',
+    ]),
+  )
+  .check(includedHoursCheck);
 
 /** `templateProjectId` names an earlier project, whose tasks the new one starts with. */
 export const newProjectSchema = projectSchema.safeExtend({

@@ -29,4 +29,5 @@ export const billTimeSchema = billingPeriodSchema.safeExtend({
   // Not defaulted to null, which asks for no code.
   hsnSac: allowBlank(hsnSacField).unwrap().optional(),
   timesheet: allowBlank(booleanField),
+  includeExpenses: allowBlank(booleanField, true),
 });

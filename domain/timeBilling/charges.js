@@ -1,12 +1,14 @@
 import _ from 'lodash';
 import {calculateTimeAmount} from '../documents/totals.js';
 import {isPositive, sumMoney} from '../money.js';
+import {isProjectMember} from '../projects/access.js';
+import {isHourly} from '../projects/billingTypes.js';
 import {sumMinutes} from '../time/entries.js';
 import {formatDateRange} from '../time/formats.js';
 import {toHourQuantity} from './timeLines.js';
 
-// "Work" is a list of time entries, or of their sums, each with `memberId`, `taskId`
-// and `minutes`. A "charge" is the part of it that one invoice line bills.
+// "Work" is a list of time entries, or of their sums, each with `memberId`, `taskId`, `minutes`
+// and the member's default `billingRate`. A "charge" is the part of it that one invoice line bills.
 
 const GROUPINGS = {
   task: {idField: 'taskId', titleField: 'taskTitle'},
@@ -18,25 +20,41 @@ export const GROUPING_NAMES = Object.keys(GROUPINGS);
 export const DEFAULT_GROUPING = 'task';
 
 /** Returns null if neither the member nor the project has a rate. */
-const getHourlyRate = (project, memberId) =>
-  project.memberRates[memberId] ?? project.hourlyRate;
+const getHourlyRate = (project, {memberId, billingRate}) =>
+  project.memberRates[memberId] ?? project.hourlyRate ?? billingRate ?? null;
+
+/** Returns by member id the rates that apply in place of the project's: its own for a member, or the defaults of `members`. */
+export function listPersonalRates(project, members) {
+  if (!isHourly(project)) {
+    return {};
+  }
+  const defaultRates = members
+    .filter(
+      member => isProjectMember(member, project) && project.hourlyRate === null,
+    )
+    .map(({id, billingRate}) => [id, getHourlyRate(project, {billingRate})]);
+  return {
+    ..._.pickBy(Object.fromEntries(defaultRates)),
+    ...project.memberRates,
+  };
+}
 
 export const hasRates = (project, work) =>
-  work.every(({memberId}) => getHourlyRate(project, memberId) !== null);
+  work.every(item => getHourlyRate(project, item) !== null);
 
-export const isChargeable = (project, {memberId}) =>
-  isPositive(getHourlyRate(project, memberId) ?? 0);
+export const isChargeable = (project, item) =>
+  isPositive(getHourlyRate(project, item) ?? 0);
 
 function listUnsortedCharges(project, work, groupBy) {
   const {idField, titleField} = GROUPINGS[groupBy];
   const groups = _.groupBy(
     work,
-    item => `${item[idField]} ${getHourlyRate(project, item.memberId)}`,
+    item => `${item[idField]} ${getHourlyRate(project, item)}`,
   );
   const charges = _.map(groups, (group, key) => ({
     key,
     title: group[0][titleField] ?? null,
-    unitPrice: getHourlyRate(project, group[0].memberId),
+    unitPrice: getHourlyRate(project, group[0]),
     minutes: sumMinutes(group),
     work: group,
   }));

@@ -14,18 +14,28 @@ function subtractCost(revenue, cost) {
 
 /**
  * `work` is every logged hour, with its `hourlyCost`. Erased members' work has none,
- * and `erasedCosts` holds what it cost, as `{minutes, cost}`.
- * `uninvoiced` is the value of the billable hours that no issued invoice holds.
+ * and `erasedCosts` holds what it cost, as `{minutes, cost}`. `expenses` are the approved ones.
+ * `uninvoiced` is the value of the billable hours and expenses that no issued invoice holds.
  */
-export function calculateMargin({revenue, uninvoiced, work, erasedCosts}) {
-  const cost = addMoney(
+export function calculateMargin({
+  revenue,
+  uninvoiced,
+  work,
+  erasedCosts,
+  expenses,
+}) {
+  const timeCost = addMoney(
     calculateWorkCost(work),
     sumMoneyBy(erasedCosts, 'cost'),
   );
+  const expenseCost = sumMoneyBy(expenses, 'amount');
+  const cost = addMoney(timeCost, expenseCost);
   return {
     revenue,
     uninvoiced,
     cost,
+    timeCost,
+    expenseCost,
     uncostedMinutes: Math.max(
       0,
       sumMinutes(_.reject(work, 'hourlyCost')) - sumMinutes(erasedCosts),

@@ -33,9 +33,9 @@ export function listCopiedLines({lines, timesheetNames}) {
   }));
 }
 
-/** Returns a line of the same amount that bills no entries. Hours that `qty` cannot price exactly become one sum. */
+/** Returns a line of the same amount that bills no entries and no expense. Hours that `qty` cannot price exactly become one sum. */
 export function toPlainLine(line) {
-  const plainLine = _.omit(line, TIME_LINE_FIELDS);
+  const plainLine = _.omit(line, [...TIME_LINE_FIELDS, 'expenseId']);
   if (!line.minutes || line.qty !== toHourQuantity(line.minutes)) {
     return plainLine;
   }

@@ -23,8 +23,15 @@ function listDocumentFacts(document) {
   ]);
 }
 
+function formatBillsNote({mailed, omitted}) {
+  if (omitted.length > 0) {
+    return `The bills for the expenses are too large for one e-mail, which leaves out ${omitted.length} of ${mailed.length + omitted.length}. Reply if you need the rest.`;
+  }
+  return mailed.length > 0 ? 'The bills for the expenses are attached.' : null;
+}
+
 /** A `message` replaces the default greeting. */
-export function composeDocumentMail({document, message, paymentUrl}) {
+export function composeDocumentMail({document, message, paymentUrl, bills}) {
   const {seller, buyer, number} = document;
   const title = getTypeTitle(document);
   const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\nOur ${title.toLowerCase()} is attached. If you have a question about it, reply to this e-mail.`;
@@ -35,6 +42,7 @@ export function composeDocumentMail({document, message, paymentUrl}) {
     blocks: _.compact([
       message || greeting,
       {facts: listDocumentFacts(document)},
+      formatBillsNote(bills),
       paymentUrl && {label: 'View and pay', url: paymentUrl},
       {footer: formatFooter(seller)},
     ]),

@@ -4,7 +4,7 @@ import {
   listMonthlyCosts,
 } from '@kaambahi/domain/members/costs';
 
-/** Returns the `work` and `erasedCosts` that match `{projectId?, from?, to?}`. Each row has its `projectId`. */
+/** Returns the `work`, `erasedCosts` and `expenses` that match `{projectId?, from?, to?}`. Each row has its `projectId`. */
 export async function loadCosts({store, orgId}, filter) {
   const members = await store.members.list(orgId, {});
   const work = await store.costs.sumMinutes(
@@ -15,6 +15,7 @@ export async function loadCosts({store, orgId}, filter) {
   return {
     work: addHourlyCosts(members, work),
     erasedCosts: await store.costs.sumErased(orgId, filter),
+    expenses: await store.costs.sumExpenses(orgId, filter),
   };
 }
 

@@ -1,6 +1,7 @@
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import {createThumbnail} from '../images.js';
 import {getComment} from './comments.js';
+import {getExpense} from './expenses/reading.js';
 import {getMediaUrl, IMAGE_TYPES} from './media.js';
 import {requireRecord} from './records.js';
 
@@ -19,6 +20,7 @@ export const MEDIA_OWNERS = {
   organisations: canReadLetterhead,
   documents: ({member}) => hasFinanceRole(member),
   comments: (context, {ownerId}) => getComment(context, {id: ownerId}),
+  expenses: (context, {ownerId}) => getExpense(context, {id: ownerId}),
 };
 
 export async function getMedia(context, {id}) {

@@ -10,6 +10,7 @@ import {deletionRequestRoutes} from './deletionRequests.js';
 import {dependentRoutes} from './dependents.js';
 import {documentRoutes} from './documents.js';
 import {emailRoutes} from './emails.js';
+import {expenseRoutes} from './expenses.js';
 import {attachFields} from './fields/index.js';
 import {gstReturnRoutes} from './gstReturns.js';
 import {importRoutes} from './imports.js';
@@ -52,6 +53,7 @@ export const ROUTES = [
   ...dependentRoutes,
   ...documentRoutes,
   ...emailRoutes,
+  ...expenseRoutes,
   ...gstReturnRoutes,
   ...importRoutes,
   ...invoiceRoutes,

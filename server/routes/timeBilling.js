@@ -17,6 +17,7 @@ export const timeBillingRoutes = [
     method: 'get',
     path: '/unbilled-time',
     roles: FINANCE_ROLES,
+    query: billingPeriodSchema,
     run: getUnbilledTime,
   },
   {

@@ -15,6 +15,14 @@ export const createCostStore = db => ({
       [orgId, projectId, from, to, splitDates],
     ),
 
+  sumExpenses: (orgId, {projectId, from, to}) =>
+    db.queryRows(
+      `SELECT project_id, sum(amount) AS amount FROM expenses
+       WHERE org_id = $1 AND status = 'approved' AND ${matchFilter('date')}
+       GROUP BY project_id`,
+      [orgId, projectId, from, to],
+    ),
+
   sumErased: (orgId, {projectId, from, to}) =>
     db.queryRows(
       `SELECT project_id, sum(minutes) AS minutes, sum(cost) AS cost FROM erased_costs

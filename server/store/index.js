@@ -10,6 +10,7 @@ import {createDatabase} from './database.js';
 import {createDataExportStore} from './dataExport.js';
 import {createDeletionRequestStore} from './deletionRequests.js';
 import {createDocumentStore} from './documents.js';
+import {createExpenseStore} from './expenses.js';
 import {createGstReturnStore} from './gstReturns.js';
 import {createHistoryStore} from './history.js';
 import {createIdempotencyKeyStore} from './idempotencyKeys.js';
@@ -58,6 +59,7 @@ const createSubjectStores = db => ({
   dataExport: createDataExportStore(db),
   deletionRequests: createDeletionRequestStore(db),
   documents: createDocumentStore(db),
+  expenses: createExpenseStore(db),
   gstReturns: createGstReturnStore(db),
   history: createHistoryStore(db),
   idempotencyKeys: createIdempotencyKeyStore(db),

@@ -1,24 +1,12 @@
 import {OPEN_PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
-import {toContainsPattern} from './database.js';
+import {toContainsPattern, toRow} from './database.js';
 
 const SELECT_PROJECTS = `SELECT p.*, c.name AS client_name
   FROM projects p LEFT JOIN clients c ON c.id = p.client_id`;
 const SELECT_PROJECT = `${SELECT_PROJECTS} WHERE p.org_id = $1 AND p.id = $2`;
 
-const toValues = project => [
-  project.orgId,
-  project.id,
-  project.clientId,
-  project.name,
-  project.status,
-  project.memberIds,
-  project.budgetHours,
-  project.hourlyRate,
-  project.startDate,
-  project.endDate,
-  project.memberRates,
-  project.statusBeforeArchive,
-];
+const COLUMNS = `client_id, name, status, status_before_archive, member_ids, budget_hours,
+  billing_type, included_hours, billable_from, hourly_rate, member_rates, start_date, end_date`;
 
 export const createProjectStore = db => ({
   find: (orgId, id) => db.queryRow(SELECT_PROJECT, [orgId, id]),
@@ -83,18 +71,16 @@ export const createProjectStore = db => ({
 
   insert: project =>
     db.execute(
-      `INSERT INTO projects (org_id, id, client_id, name, status, member_ids, budget_hours,
-         hourly_rate, start_date, end_date, member_rates, status_before_archive)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
-      toValues(project),
+      `INSERT INTO projects (org_id, id, ${COLUMNS})
+       SELECT org_id, id, ${COLUMNS} FROM jsonb_populate_record(NULL::projects, $1)`,
+      [toRow(project)],
     ),
 
   update: project =>
     db.execute(
-      `UPDATE projects SET client_id = $3, name = $4, status = $5, member_ids = $6,
-         budget_hours = $7, hourly_rate = $8, start_date = $9, end_date = $10, member_rates = $11,
-         status_before_archive = $12
+      `UPDATE projects
+       SET (${COLUMNS}) = (SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::projects, $3))
        WHERE org_id = $1 AND id = $2`,
-      toValues(project),
+      [project.orgId, project.id, toRow(project)],
     ),
 });

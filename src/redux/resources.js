@@ -3,6 +3,7 @@ import {clients} from './slices/clientsSlice';
 import {comments} from './slices/commentsSlice';
 import {documents} from './slices/documentsSlice';
 import {imports} from './slices/importsSlice';
+import {expenses} from './slices/expensesSlice';
 import {items} from './slices/itemsSlice';
 import {members} from './slices/membersSlice';
 import {notifications} from './slices/notificationsSlice';
@@ -32,4 +33,5 @@ export const RESOURCES = [
   notifications,
   bankLines,
   imports,
+  expenses,
 ];

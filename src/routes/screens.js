@@ -5,6 +5,7 @@ import {clientScreens} from '~screens/clients';
 import {creditNoteScreens} from '~screens/creditNotes';
 import {documentScreens} from '~screens/documents';
 import {emailScreens} from '~screens/emails';
+import {expenseScreens} from '~screens/expenses';
 import {gstReturnScreens} from '~screens/gstReturns';
 import {homeScreens} from '~screens/home';
 import {importScreens} from '~screens/imports';
@@ -49,6 +50,7 @@ const MEMBER_SCREENS = [
   ...memberScreens,
   ...settingsScreens,
   ...emailScreens,
+  ...expenseScreens,
   ...notificationScreens,
   ...paymentLinkScreens,
   ...receiptScreens,

@@ -10,6 +10,7 @@ import {createDeletionRequestService} from './deletionRequestService';
 import {createDependentService} from './dependentService';
 import {createDocumentService} from './documentService';
 import {createEmailService} from './emailService';
+import {createExpenseService} from './expenseService';
 import {createGstReturnService} from './gstReturnService';
 import {createHttpClient} from './http';
 import {createImportService} from './importService';
@@ -49,6 +50,7 @@ const SERVICE_FACTORIES = {
   dependents: createDependentService,
   documents: createDocumentService,
   emails: createEmailService,
+  expenses: createExpenseService,
   gstReturns: createGstReturnService,
   imports: createImportService,
   items: createItemService,

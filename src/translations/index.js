@@ -15,6 +15,7 @@ import deletionRequests from './en/deletionRequests.json';
 import dependents from './en/dependents.json';
 import documents from './en/documents.json';
 import emails from './en/emails.json';
+import expenses from './en/expenses.json';
 import gstReturns from './en/gstReturns.json';
 import home from './en/home.json';
 import imports from './en/imports.json';
@@ -56,6 +57,7 @@ const english = {
   dependents,
   documents,
   emails,
+  expenses,
   gstReturns,
   home,
   imports,

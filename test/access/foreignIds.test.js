@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {before, it} from 'node:test';
 import _ from 'lodash';
+import {createExpense} from '../support/expenses.js';
 import {PDF_BYTES, PNG_BYTES, uploadFile} from '../support/media.js';
 import {convertQuote, createAcceptedQuote} from '../support/quotes.js';
 import {createRule} from '../support/recurring.js';
@@ -14,8 +15,9 @@ import {sendSample} from './support/requests.js';
 import {listFieldPaths, POLICY_ROUTES} from './support/routes.js';
 
 const REFERENCE_FIELD = /((?<!upi)Id|Ids|Url|[mM]emberRates)$/;
-// Only a draft's lines can bill time. Elsewhere the field is dropped.
-const DROPPED_REFERENCE = /(credit-notes|recurring-rules).*timeLineId$/;
+// Only a draft's lines can bill time or an expense. Elsewhere the field is dropped.
+const DROPPED_REFERENCE =
+  /(credit-notes|recurring-rules).*(timeLineId|expenseId)$/;
 
 /** Maps each reference field to a real record of `company`, which a filter by that field finds there. */
 async function createReferences(company) {
@@ -50,6 +52,7 @@ async function createReferences(company) {
       .originalInvoiceId,
     sourceQuoteId: quote.id,
     timeLineId: lines[0].timeLineId,
+    expenseId: (await createExpense(projectMember, project)).id,
     receiptId,
     receiptIds: [receiptId],
     replacesId: receiptId,

@@ -23,6 +23,8 @@ describeApi("a project's margin", server => {
       revenue: '2250.00',
       uninvoiced: '500.00',
       cost: '800.00',
+      timeCost: '800.00',
+      expenseCost: '0.00',
       uncostedMinutes: 30,
       current: {amount: '1450.00', percent: 64},
       expected: {amount: '1950.00', percent: 71},

@@ -88,6 +88,7 @@ describeApi('billing time', server => {
 
     assert.deepEqual(await team.manager.get('/unbilled-time'), {
       minutes: 90,
+      expenseCount: 0,
       value: '2250.00',
       projects: [
         {
@@ -95,6 +96,7 @@ describeApi('billing time', server => {
           name: 'Website redesign',
           clientName: 'Kaveri Organics',
           minutes: 90,
+          expenseCount: 0,
           value: '2250.00',
         },
       ],

@@ -1,5 +1,6 @@
 import {PDF_BYTES, PNG_BYTES} from '../support/media.js';
 import {createProjectTeam, listComments} from '../support/messages.js';
+import {attachFile} from './support/attachmentSteps.js';
 import {expect, test} from './support/fixtures.js';
 
 const PHOTO = {name: 'Shopfront.png', mimeType: 'image/png', buffer: PNG_BYTES};
@@ -17,13 +18,6 @@ test.beforeEach(async ({app, server}) => {
   await app.signIn(team.assignee);
   await app.tapText(team.task.title);
 });
-
-async function attachFile(app, source, file) {
-  const chooserOpened = app.page.waitForEvent('filechooser');
-  await app.tapButton('Attach a photo or PDF');
-  await app.tapButton(source);
-  await (await chooserOpened).setFiles(file);
-}
 
 test('a comment carries a photo and a PDF, which open and share', async ({
   app,

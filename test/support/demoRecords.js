@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import _ from 'lodash';
 import {TODAY} from './server.js';
 
-const WORK_PATHS = {client: '/clients', project: '/projects', task: '/tasks'};
+const WORK_PATHS = {
+  client: '/clients',
+  project: '/projects',
+  task: '/tasks',
+  expense: '/expenses?status=submitted',
+};
 
 const FINANCE_PATHS = {
   ...WORK_PATHS,

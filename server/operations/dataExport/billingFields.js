@@ -65,6 +65,7 @@ export const BILLING_FIELDS = {
     'minutes',
     'itemId',
     'timeLineId',
+    'expenseId',
   ],
   document_taxes: [
     'documentId',

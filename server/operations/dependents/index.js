@@ -6,6 +6,7 @@ import {
   findUnappliedReceipts,
   findWaitingReports,
 } from './billing.js';
+import {findBilledExpenses, findOpenExpenses} from './expenses.js';
 import {
   findBilledTime,
   findManagedProjects,
@@ -23,6 +24,7 @@ const FINDERS = {
   documents: {
     recurringRules: (context, {id}) => findRules(context, {templateDocId: id}),
     billedTime: findBilledTime,
+    billedExpenses: findBilledExpenses,
     paymentReports: (context, {id, limit}) =>
       findWaitingReports(context, {invoiceId: id, limit}),
   },
@@ -49,6 +51,7 @@ const FINDERS = {
     drafts: (context, {id, limit}) =>
       findDocuments(context, {projectId: id, status: 'draft', limit}, 'total'),
     unbilledTime: findUnbilledTime,
+    openExpenses: findOpenExpenses,
     timers: findTimerOwners,
     openTasks: (context, {id, limit}) =>
       findOpenTasks(context, {projectId: id, limit}),

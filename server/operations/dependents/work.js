@@ -4,8 +4,10 @@ import {sumMinutes} from '@kaambahi/domain/time/entries';
 import {formatWeek} from '@kaambahi/domain/time/formats';
 import {hasUnsubmittedTime} from '@kaambahi/domain/time/weeks';
 import {isChargeable} from '@kaambahi/domain/timeBilling/charges';
+import {selectExpected} from '@kaambahi/domain/timeBilling/readyToBill';
 import _ from 'lodash';
 import {presentWeek} from '../time/weeks.js';
+import {loadUnbilled} from '../timeBilling/unbilled.js';
 
 // Hours are named as one sum, under the id of the record that holds them.
 const toTimeDependents = (id, work) =>
@@ -16,13 +18,16 @@ export async function findBilledTime({store, orgId}, {id}) {
   return toTimeDependents(id, _.reject(rows, 'released'));
 }
 
-export async function findUnbilledTime({store, orgId}, {id}) {
-  const project = await store.projects.find(orgId, id);
-  const work = await store.timeBilling.sumUnbilled(orgId, {projectId: id});
-  return toTimeDependents(
-    id,
-    work.filter(item => isChargeable(project, item)),
+export async function findUnbilledTime(context, {id}) {
+  const project = await context.store.projects.find(context.orgId, id);
+  const {work, excess} = selectExpected(
+    project,
+    await loadUnbilled(context, project),
   );
+  return toTimeDependents(id, [
+    ...work.filter(item => isChargeable(project, item)),
+    ...excess,
+  ]);
 }
 
 export async function findTimerOwners({store, orgId}, {id}) {

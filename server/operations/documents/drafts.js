@@ -8,16 +8,17 @@ import {
 import {applyChargeChanges} from '@kaambahi/domain/documents/percentDiscount';
 import {assertDraft} from '@kaambahi/domain/documents/status';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
+import {
+  isProjectLine,
+  verifyProjectLines,
+} from '@kaambahi/domain/expenses/lines';
 import {addFields} from '@kaambahi/domain/objects';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {documentSchema} from '@kaambahi/domain/schemas/documents';
-import {
-  isTimeLine,
-  toPlainLine,
-  verifyTimeLines,
-} from '@kaambahi/domain/timeBilling/timeLines';
+import {toPlainLine} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {releaseExpenses} from '../expenses/reservations.js';
 import {recordHistory} from '../history.js';
 import {assertOwnItems} from '../items.js';
 import {attachMedia, PDF_TYPE} from '../media.js';
@@ -46,7 +47,7 @@ export async function prepareDraft(context, draft) {
   return completeDraft({...draft, introHtml}, {organisation, client});
 }
 
-/** The caller reserves the entries of any time lines in `fields`. */
+/** The caller reserves the entries and expenses that the lines of `fields` bill. */
 export async function insertDraft(context, fields) {
   const draft = await prepareDraft(
     context,
@@ -58,9 +59,12 @@ export async function insertDraft(context, fields) {
   return presentDocument(draft, context.today);
 }
 
-/** Refuses time lines, because a new draft holds no entries. */
+/** Refuses time and expense lines, because a new draft holds neither. */
 export const createDraft = (context, fields) =>
-  insertDraft(context, {...fields, lines: verifyTimeLines(fields.lines, [])});
+  insertDraft(context, {
+    ...fields,
+    lines: verifyProjectLines(fields.lines, []),
+  });
 
 // A place of supply that was the previous client's state follows the new client.
 async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
@@ -74,7 +78,7 @@ async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
   };
 }
 
-/** Billed hours name their project and its people, so they go to no other client than the project's. */
+/** Billed hours and expenses name their project and its people, so they go to no other client than the project's. */
 async function assertTimeRecipient(
   {store, orgId},
   current,
@@ -93,15 +97,19 @@ async function assertTimeRecipient(
 
 async function editDraft(context, current, changes) {
   const base = await resetInheritedPlaceOfSupply(context, current, changes);
-  const lines = verifyTimeLines(changes.lines ?? current.lines, current.lines);
+  const lines = verifyProjectLines(
+    changes.lines ?? current.lines,
+    current.lines,
+  );
   const draft = await prepareDraft(
     context,
     applyChargeChanges(documentSchema, base, {...changes, lines}),
   );
-  if (lines.some(isTimeLine)) {
+  if (lines.some(isProjectLine)) {
     await assertTimeRecipient(context, current, draft);
   }
   await releaseRemovedLines(context, current, lines);
+  await releaseExpenses(context, current, lines);
   await context.store.documents.updateDraft(draft);
   announceChange(context, 'documents', FINANCE_TEAM);
   return draft;
@@ -142,6 +150,7 @@ export async function deleteDraft(context, {id}) {
   const draft = await lockDocument(context, id);
   assertDraft(draft);
   await releaseRemovedLines(context, draft, []);
+  await releaseExpenses(context, draft);
   await context.store.documents.remove(context.orgId, id);
   await resolveFailedRun(context, draft);
   announceChange(context, 'documents', FINANCE_TEAM);

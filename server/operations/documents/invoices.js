@@ -4,6 +4,7 @@ import {
 } from '@kaambahi/domain/documents/balance';
 import {copyDocumentFields} from '@kaambahi/domain/documents/draft';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {releaseExpenses} from '../expenses/reservations.js';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
 import {lockDocumentLedger} from '../ledger/locks.js';
@@ -60,6 +61,7 @@ export async function cancelInvoice(context, {id, reason}) {
   }
   await store.documents.updateState(invoice);
   await releaseBilledTime(context, id);
+  await releaseExpenses(context, invoice);
   await recordHistory(context, id, 'cancelled', {reason});
   announceChange(context, 'documents', FINANCE_TEAM);
   return presentDocument(invoice, context.today);

@@ -38,21 +38,26 @@ async function convertToInvoice(context, quote, {id}) {
 }
 
 /** Links the quote to the project, and its invoice too unless that names another. */
-async function linkProject(context, quote, projectId) {
-  const {store, orgId} = context;
+async function linkProject(context, {quote, invoice}, projectId) {
+  const {store} = context;
   await store.documents.updateState({...quote, projectId});
-  const invoice = await store.documents.lockInvoiceOfQuote(orgId, quote.id);
   if (invoice && !invoice.projectId) {
     await store.documents.updateState({...invoice, projectId});
   }
   announceChange(context, 'documents', FINANCE_TEAM);
 }
 
-async function convertToProject(context, quote, {id, name}) {
+async function convertToProject(
+  context,
+  quote,
+  {id, name, billingType, includedHours, hourlyRate = findQuotedRate(quote)},
+) {
+  const {store, orgId} = context;
   if (quote.projectId) {
     assertNotRepeated(quote.projectId, id);
     return getProject(context, {id: quote.projectId});
   }
+  const invoice = await store.documents.lockInvoiceOfQuote(orgId, quote.id);
   // Quoted hours above a budget's limit leave the budget blank.
   const budget = projectSchema.shape.budgetHours.safeParse(
     sumQuotedHours(quote),
@@ -65,10 +70,13 @@ async function convertToProject(context, quote, {id, name}) {
       clientId: quote.clientId,
       startDate: context.today,
       budgetHours: budget.data,
-      hourlyRate: findQuotedRate(quote),
+      // The quote's invoice covers the project's hours.
+      billingType: billingType ?? (invoice ? 'fixed' : 'hourly'),
+      includedHours,
+      hourlyRate,
     }),
   );
-  await linkProject(context, quote, project.id);
+  await linkProject(context, {quote, invoice}, project.id);
   await recordHistory(context, quote.id, 'converted_to_project');
   return project;
 }

@@ -1,7 +1,8 @@
 import {getDocumentPdf} from '../documents/pdf.js';
 import {getReceiptPdf} from '../ledger/pdf.js';
+import {findMediaByUrl} from '../media.js';
 
-/** Builds the mailer's message from a composed mail. `files` are attached after the documents' PDFs. */
+/** Builds the mailer's message from a composed mail. `files` and the stored `mediaUrls` are attached after the documents' PDFs. */
 export async function buildMessage(
   context,
   {
@@ -12,6 +13,7 @@ export async function buildMessage(
     documentIds = [],
     receiptPdfs = [],
     files = [],
+    mediaUrls = [],
   },
 ) {
   const {store, orgId, member: sender} = context;
@@ -24,6 +26,10 @@ export async function buildMessage(
   for (const ids of receiptPdfs) {
     pdfs.push(await getReceiptPdf(context, ids));
   }
+  const storedFiles = [];
+  for (const url of mediaUrls) {
+    storedFiles.push(await findMediaByUrl(context, url));
+  }
   return {
     to: recipient,
     replyTo: sender?.email ?? organisation.email,
@@ -31,10 +37,12 @@ export async function buildMessage(
     subject: subject.replaceAll('=?', '= ?'),
     text,
     html,
-    attachments: [...pdfs, ...files].map(({name, contentType, bytes}) => ({
-      filename: name,
-      contentType,
-      content: Buffer.from(bytes),
-    })),
+    attachments: [...pdfs, ...files, ...storedFiles].map(
+      ({name, contentType, bytes}) => ({
+        filename: name,
+        contentType,
+        content: Buffer.from(bytes),
+      }),
+    ),
   };
 }

@@ -1,44 +1,80 @@
+import {buildExpenseLine} from '@kaambahi/domain/expenses/lines';
 import {MAX_LINE_COUNT} from '@kaambahi/domain/limits';
 import {ZERO} from '@kaambahi/domain/money';
+import {billsHours, isRetainer} from '@kaambahi/domain/projects/billingTypes';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {
   buildTimeLine,
   groupCharges,
-  hasRates,
 } from '@kaambahi/domain/timeBilling/charges';
+import {
+  getFirstBillableDate,
+  isPriced,
+  selectReady,
+} from '@kaambahi/domain/timeBilling/readyToBill';
+import {
+  assignExcessWork,
+  buildExcessLine,
+} from '@kaambahi/domain/timeBilling/retainers';
 import {isTimeLine} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import {insertDraft} from '../documents/drafts.js';
+import {reserveExpenses} from '../expenses/reservations.js';
 import {createId, requireRecord} from '../records.js';
 import {reserveTime} from './reservations.js';
 import {getLastBillableDate, loadLineDefaults} from './unbilled.js';
 
 const pickTimesheetName = row => _.pick(row, ['memberId', 'memberName']);
 
-async function lockCharges(
-  {store, orgId, today},
-  project,
-  {from, to, groupBy},
-) {
-  if (!project.clientId) {
-    throw new Refusal('project_client_missing');
-  }
-  const entries = await store.timeBilling.lockApprovedEntries(orgId, {
+/** Returns what is ready, with the locked time `entries` of the period. */
+async function lockReady({store, orgId, today}, project, options) {
+  const filter = {
     projectId: project.id,
-    from,
-    to: getLastBillableDate(today, to),
+    from: options.from,
+    to: getLastBillableDate(today, options.to),
+  };
+  const timeFilter = {
+    ...filter,
+    from: getFirstBillableDate(project, options.from),
+  };
+  const entries = billsHours(project)
+    ? await store.timeBilling.lockApprovedEntries(orgId, timeFilter)
+    : [];
+  const ready = selectReady(project, {
+    work: entries,
+    months: isRetainer(project)
+      ? await store.timeBilling.sumMonths(orgId, timeFilter)
+      : [],
+    expenses: options.includeExpenses
+      ? await store.expenses.lockUnbilled(orgId, filter)
+      : [],
   });
-  if (entries.length === 0) {
+  return {...ready, entries};
+}
+
+/** Returns `{line, work}` for each time line of the draft. */
+function planTimeLines(project, {work, excess, entries}, groupBy) {
+  const planLine = buildLine => charge => ({
+    line: {...buildLine(project, charge), timeLineId: createId()},
+    work: charge.work,
+  });
+  // A week that was approved after the lock adds to `excess`, but has no entries here.
+  const excessCharges = excess
+    .map(charge => assignExcessWork(charge, entries))
+    .filter(({minutes}) => minutes > 0);
+  return [
+    ...groupCharges(project, work, groupBy).map(planLine(buildTimeLine)),
+    ...excessCharges.map(planLine(buildExcessLine)),
+  ];
+}
+
+function assertLineCount(lineCount) {
+  if (lineCount === 0) {
     throw new Refusal('no_hours_to_bill');
   }
-  if (!hasRates(project, entries)) {
-    throw new Refusal('project_rate_missing');
-  }
-  const charges = groupCharges(project, entries, groupBy);
-  if (charges.length > MAX_LINE_COUNT) {
+  if (lineCount > MAX_LINE_COUNT) {
     throw new Refusal('too_many_time_lines', {maxCount: MAX_LINE_COUNT});
   }
-  return charges.map(charge => ({...charge, timeLineId: createId()}));
 }
 
 function resolveLineSettings(options, defaults) {
@@ -54,19 +90,31 @@ function resolveLineSettings(options, defaults) {
   };
 }
 
-/** Creates a draft of the project's approved, billable, unbilled hours, and reserves them. */
+/** Creates a draft of the hours and expenses that are ready on the project, and reserves them. */
 export async function billProjectTime(context, {projectId, id, ...options}) {
   const {store, orgId, today} = context;
   // Erasure holds this lock, so it cannot miss the names that are copied here.
   const organisation = await store.organisations.lockShared(orgId);
   // A simultaneous request waits here, and then finds the entries billed.
   const project = requireRecord(await store.projects.lock(orgId, projectId));
-  const charges = await lockCharges(context, project, options);
-  const lineSettings = resolveLineSettings(
+  if (!project.clientId) {
+    throw new Refusal('project_client_missing');
+  }
+  const ready = await lockReady(context, project, options);
+  if (!isPriced(project, ready)) {
+    throw new Refusal('project_rate_missing');
+  }
+  const timeLines = planTimeLines(project, ready, options.groupBy);
+  assertLineCount(timeLines.length + ready.expenses.length);
+  const {inTimesheet, ...taxFields} = resolveLineSettings(
     options,
     await loadLineDefaults(context, organisation, projectId),
   );
-  const rows = charges.flatMap(({timeLineId, work}) =>
+  const lines = [
+    ...timeLines.map(({line}) => ({...line, inTimesheet})),
+    ...ready.expenses.map(expense => buildExpenseLine(project, expense)),
+  ];
+  const rows = timeLines.flatMap(({line: {timeLineId}, work}) =>
     work.map(entry => ({...entry, timeLineId})),
   );
 
@@ -76,22 +124,19 @@ export async function billProjectTime(context, {projectId, id, ...options}) {
     clientId: project.clientId,
     projectId,
     date: today,
-    lines: charges.map(charge => ({
-      ...buildTimeLine(project, charge),
-      ...lineSettings,
-      timeLineId: charge.timeLineId,
-    })),
+    lines: lines.map(line => ({...line, ...taxFields})),
     discount: ZERO,
     terms: organisation.defaultTerms,
     timesheetNames: _.uniqBy(rows, 'memberId').map(pickTimesheetName),
   });
   await reserveTime(context, draft, rows);
+  await reserveExpenses(context, draft);
   return draft;
 }
 
 /**
- * Creates the draft that replaces `invoice`, and moves its entries there. This
- * transaction must have cancelled `invoice`, so that it holds the entries' locks.
+ * Creates the draft that replaces `invoice`, and moves its entries and expenses there.
+ * This transaction must have cancelled `invoice`, so that it holds their locks.
  */
 export async function createRevisedDraft(context, invoice, fields) {
   const {store, orgId} = context;
@@ -101,5 +146,6 @@ export async function createRevisedDraft(context, invoice, fields) {
     const rows = await store.timeBilling.listRows(orgId, invoice.id);
     await reserveTime(context, draft, rows);
   }
+  await reserveExpenses(context, draft);
   return draft;
 }

@@ -1,19 +1,25 @@
+import {isProjectLine} from '@kaambahi/domain/expenses/lines';
 import {addMoney, sumMoneyBy} from '@kaambahi/domain/money';
-import {calculateWorkValue} from '@kaambahi/domain/timeBilling/charges';
 import {calculateMargin} from '@kaambahi/domain/timeBilling/margin';
-import {isTimeLine} from '@kaambahi/domain/timeBilling/timeLines';
+import {
+  selectExpected,
+  summariseReady,
+} from '@kaambahi/domain/timeBilling/readyToBill';
 import _ from 'lodash';
 import {loadCosts} from '../costs.js';
 import {requireVisibleProject} from '../projects/access.js';
+import {loadUnbilled} from './unbilled.js';
 
-async function calculateUninvoicedValue({store, orgId}, project) {
-  const work = await store.timeBilling.sumUnbilled(orgId, {
-    projectId: project.id,
-  });
+async function calculateUninvoicedValue(context, project) {
+  const {store, orgId} = context;
+  const expected = selectExpected(
+    project,
+    await loadUnbilled(context, project),
+  );
   const drafts = await store.timeBilling.listDrafts(orgId, project.id);
   return addMoney(
-    calculateWorkValue(project, work),
-    sumMoneyBy(_.flatMap(drafts, 'lines').filter(isTimeLine), 'taxable'),
+    summariseReady(project, expected).value,
+    sumMoneyBy(_.flatMap(drafts, 'lines').filter(isProjectLine), 'taxable'),
   );
 }
 

@@ -1,12 +1,17 @@
 import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import {canManageProject} from '@kaambahi/domain/projects/access';
+import {isHourly, isRetainer} from '@kaambahi/domain/projects/billingTypes';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
 import {getWeekRange} from '@kaambahi/domain/time/weeks';
-import {
-  calculateWorkValue,
-  hasRates,
-} from '@kaambahi/domain/timeBilling/charges';
 import {getLineDefaults} from '@kaambahi/domain/timeBilling/lineDefaults';
+import {
+  getFirstBillableDate,
+  isPriced,
+  selectExpected,
+  selectReady,
+  summariseReady,
+  sumReadyMinutes,
+} from '@kaambahi/domain/timeBilling/readyToBill';
 import _ from 'lodash';
 import {requireVisibleProject} from '../projects/access.js';
 
@@ -38,57 +43,89 @@ export async function loadLineDefaults(
   return getLineDefaults({...sources, latestInvoice});
 }
 
-/** Returns what Bill time would put on a draft. `pendingMinutes` are billable but not yet approved. */
+/** Returns the project's unbilled records, and its `pendingWork`, which is billable but not yet approved. */
+export async function loadUnbilled({store, orgId}, project, {from, to} = {}) {
+  const filter = {projectId: project.id, from, to};
+  const timeFilter = {...filter, from: getFirstBillableDate(project, from)};
+  const [work, pendingWork] = _.partition(
+    isHourly(project)
+      ? await store.timeBilling.sumUnbilled(orgId, timeFilter)
+      : [],
+    'approved',
+  );
+  return {
+    work,
+    pendingWork,
+    months: isRetainer(project)
+      ? await store.timeBilling.sumMonths(orgId, timeFilter)
+      : [],
+    expenses: await store.expenses.listUnbilled(orgId, filter),
+  };
+}
+
+/** Returns what Bill time would put on a draft. `pendingMinutes` will be ready too once they are approved. */
 export async function getProjectUnbilledTime(context, {id, from, to}) {
   const {store, orgId, today} = context;
   const project = await requireVisibleProject(context, id);
   const organisation = await store.organisations.find(orgId);
-  const [work, pendingWork] = _.partition(
-    await store.timeBilling.sumUnbilled(orgId, {
-      projectId: id,
-      from,
-      to: getLastBillableDate(today, to),
-    }),
-    'approved',
-  );
+  const unbilled = await loadUnbilled(context, project, {
+    from,
+    to: getLastBillableDate(today, to),
+  });
+  const ready = selectReady(project, unbilled);
   return {
-    minutes: sumMinutes(work),
-    value: calculateWorkValue(project, work),
-    pendingMinutes: sumMinutes(pendingWork),
-    work: work.map(item => _.omit(item, 'approved')),
+    ...ready,
+    ...summariseReady(project, ready),
+    work: ready.work.map(item => _.omit(item, 'approved')),
+    months: unbilled.months,
+    pendingMinutes:
+      sumReadyMinutes(selectExpected(project, unbilled)) -
+      sumReadyMinutes(ready),
     defaults: await loadLineDefaults(context, organisation, id),
   };
 }
 
-const summariseProject = project => ({
-  id: project.id,
-  name: project.name,
-  clientName: project.clientName,
-  minutes: sumMinutes(project.work),
-});
+/** Returns `{project, ready}` for each unarchived client project with anything ready in the period, from one query. */
+export async function listReadyProjects({store, orgId, today}, {from, to}) {
+  const projects = await store.timeBilling.listUnbilledProjects(orgId, {
+    from,
+    to: getLastBillableDate(today, to),
+  });
+  return projects
+    .map(({work, months, expenses, ...project}) => ({
+      project,
+      ready: selectReady(project, {work, months, expenses}),
+    }))
+    .filter(({ready}) => !_.every(ready, _.isEmpty));
+}
+
+const pickProjectNames = project =>
+  _.pick(project, ['id', 'name', 'clientName']);
 
 /**
- * Totals the approved, billable, unbilled hours of every project, the most valuable
- * first. `unratedProjects` cannot be billed until the caller sets a rate.
+ * Totals what is ready to bill on every project, the most valuable first.
+ * `unratedProjects` cannot be billed until the caller sets a rate.
  */
-export async function getUnbilledTime({store, orgId, member, today}) {
+export async function getUnbilledTime(context, period) {
   const [ratedRows, unratedRows] = _.partition(
-    await store.timeBilling.listUnbilledProjects(orgId, {
-      to: getLastBillableDate(today),
-    }),
-    project => hasRates(project, project.work),
+    await listReadyProjects(context, period),
+    ({project, ready}) => isPriced(project, ready),
   );
   const projects = ratedRows
-    .map(project => ({
-      ...summariseProject(project),
-      value: calculateWorkValue(project, project.work),
+    .map(({project, ready}) => ({
+      ...pickProjectNames(project),
+      ...summariseReady(project, ready),
     }))
     .filter(({value}) => isPositive(value));
   const unratedProjects = unratedRows
-    .filter(project => canManageProject(member, project))
-    .map(summariseProject);
+    .filter(({project}) => canManageProject(context.member, project))
+    .map(({project, ready}) => ({
+      ...pickProjectNames(project),
+      minutes: sumReadyMinutes(ready),
+    }));
   return {
     minutes: sumMinutes(projects),
+    expenseCount: _.sumBy(projects, 'expenseCount'),
     value: sumMoneyBy(projects, 'value'),
     projects: _.sortBy(projects, [({value}) => -value, 'id']),
     unratedProjects: _.sortBy(unratedProjects, [({minutes}) => -minutes, 'id']),

@@ -3,7 +3,7 @@ import {COMMENT_FIELDS, PROJECT_PATHS} from './work.js';
 
 const DOCUMENT_PATHS = `id orgId version type status outcome overdue number clientId clientName
   projectId date dueDate validUntil placeOfSupply introHtml terms reason seller.* buyer.* pdfUrl
-  lines.itemId lines.description lines.hsnSac lines.unit lines.qty lines.unitPrice lines.gstRate
+  lines.itemId lines.description lines.hsnSac lines.unit lines.qty lines.unitPrice lines.gstRate lines.expenseId
   lines.timeLineId lines.minutes lines.inTimesheet lines.taxable lines.tax lines.returnedQty
   timesheetNames.* discount discountPercent subtotal taxTreatment taxSummary.* cgst sgst igst roundOff total
   amountPaid amountTds amountAdjusted amountWrittenOff balance unusedCredit

@@ -4,6 +4,8 @@ import {defineFields} from '../../http/fields/visibility.js';
 const nestPaths = (parentName, paths) =>
   paths.replace(/\S+/g, `${parentName}.$&`);
 
+const ATTACHMENT_PATHS = nestPaths('attachments', 'url name contentType size');
+
 const CHECKLIST_ITEM_PATHS = 'id orgId taskId title done order';
 
 const ENTRY_PATHS = `id orgId memberId projectId projectName taskId taskTitle weekId date minutes
@@ -19,19 +21,26 @@ const defineReportFields = figurePaths =>
 export const COMMENT_FIELDS = defineFields({
   // A note's `email` is null.
   everyone: `id orgId parentType parentId authorId kind body createdAt editedAt mailId email
-    attachments.url attachments.name attachments.contentType attachments.size`,
+    ${ATTACHMENT_PATHS}`,
   finance: 'email.*',
 });
 
 export const PROJECT_PATHS = {
   everyone: `id orgId name clientId clientName status memberIds budgetHours startDate endDate
     loggedMinutes`,
-  finance: 'version hourlyRate memberRates.* statusBeforeArchive',
+  finance: `version billingType includedHours billableFrom hourlyRate memberRates.*
+    statusBeforeArchive`,
 };
 
 export const WORK_FIELDS_BY_PATH = {
   '/checklist-items': defineFields({everyone: CHECKLIST_ITEM_PATHS}),
   '/comments': COMMENT_FIELDS,
+  '/expenses': defineFields({
+    everyone: `id orgId version projectId projectName memberId memberName date amount description
+      billable billed status approverId approverName reason canApprove canReject canEdit
+      ${ATTACHMENT_PATHS}`,
+    finance: 'invoiceId invoiceNumber',
+  }),
   '/projects': defineFields(PROJECT_PATHS),
   '/projects/counts': defineFields({
     everyone: `open ${PROJECT_STATUSES.join(' ')}`,

@@ -16,7 +16,11 @@ const formatPercent = rate => `${rate}%`;
 
 // By field name, for values that are not shown as they are stored. Each is `(value, t)`.
 const FIELD_FORMATS = {
+  amount: formatRupees,
+  attachments: files => _.map(files, 'name').join(', '),
+  billableFrom: formatDate,
   billingRate: formatRupees,
+  billingType: (type, t) => t(`projects.billingTypes.${type}.name`),
   date: formatDate,
   discount: value => (value.endsWith('%') ? value : formatRupees(value)),
   dueDate: formatDate,

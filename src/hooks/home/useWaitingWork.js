@@ -6,6 +6,7 @@ import {selectInactiveMemberIds} from '~redux/slices/membersSlice';
 import {useBankLineCounts} from '../bankLines/useBankLines';
 import {useQuery} from '../data/useQuery';
 import {useDocumentList} from '../documents/useDocuments';
+import {useExpenseList} from '../expenses/useExpenses';
 import {useWaitingReports} from '../paymentLinks/usePaymentLinks';
 import {useReceivables} from '../receivables/useReceivables';
 import {useWeekList} from '../time/useWeeks';
@@ -37,6 +38,7 @@ export function useWaitingWork() {
 
   return {
     weekList: nullIfEmptyList(useWeekList({canApprove: true})),
+    expenseList: nullIfEmptyList(useExpenseList({canApprove: true})),
     abandonedWeeks: nullIfEmpty(useAbandonedWeeks()),
     reportList: nullIfEmptyList(useWaitingReports()),
     depositCounts: depositCounts?.open > 0 ? depositCounts : null,

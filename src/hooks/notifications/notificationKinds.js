@@ -5,6 +5,7 @@ import ListTodo from 'lucide-react-native/icons/list-todo';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Receipt from 'lucide-react-native/icons/receipt-indian-rupee';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Wallet from 'lucide-react-native/icons/wallet';
 
@@ -28,6 +29,16 @@ const getFailedRunRoute = ({recordId, params}) =>
     : {name: 'RecurringRule', params: {id: recordId}};
 
 export const NOTIFICATION_KINDS = {
+  expense_approved: {
+    icon: Receipt,
+    tone: 'success',
+    getRoute: toRecordRoute('Expense'),
+  },
+  expense_rejected: {
+    icon: Receipt,
+    tone: 'danger',
+    getRoute: toRecordRoute('Expense'),
+  },
   task_assigned: {
     icon: ListTodo,
     tone: 'info',

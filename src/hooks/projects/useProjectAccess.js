@@ -8,11 +8,13 @@ import {useCurrentMember} from '../useSession';
 export function useProjectAccess(project) {
   const member = useCurrentMember();
   if (!project) {
-    return {canManage: false, canEditTasks: false};
+    return {canManage: false, canEditTasks: false, canAddExpenses: false};
   }
+  const canWork =
+    canWorkOnProject(member, project) && project.status !== 'archived';
   return {
     canManage: canManageProject(member, project),
-    canEditTasks:
-      canWorkOnProject(member, project) && project.status !== 'archived',
+    canEditTasks: canWork,
+    canAddExpenses: canWork,
   };
 }

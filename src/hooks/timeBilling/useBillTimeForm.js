@@ -18,6 +18,7 @@ export function useBillTimeForm({projectId, defaults, onSaved}) {
       ...defaults,
       hsnSac: defaults.hsnSac ?? '',
       groupBy: DEFAULT_GROUPING,
+      includeExpenses: true,
       from: null,
       to: null,
     },

@@ -1,5 +1,5 @@
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {hasRates} from '@kaambahi/domain/timeBilling/charges';
+import {isPriced} from '@kaambahi/domain/timeBilling/readyToBill';
 import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
@@ -21,14 +21,14 @@ export function useBillingBlocker(project, unbilled) {
   if (!project || !unbilled) {
     return null;
   }
-  if (!project.clientId) {
+  if (!project.clientId && project.billingType !== 'none') {
     return {
       icon: Building,
       message: t('timeBilling.blockers.noClient'),
       action: buildAction('timeBilling.blockers.chooseClient', 'ProjectEditor'),
     };
   }
-  if (!hasRates(project, unbilled.work)) {
+  if (!isPriced(project, unbilled)) {
     return {
       icon: IndianRupee,
       message: t('timeBilling.blockers.noRate', {
@@ -37,11 +37,12 @@ export function useBillingBlocker(project, unbilled) {
       action: buildAction('timeBilling.blockers.setRate', 'ProjectRates'),
     };
   }
-  if (unbilled.minutes === 0) {
+  if (unbilled.minutes === 0 && unbilled.expenseCount === 0) {
     const reason = unbilled.pendingMinutes > 0 ? 'notApproved' : 'noHours';
     return {
       icon: Clock,
       message: t(`timeBilling.blockers.${reason}`, {
+        context: project.billingType,
         duration: formatDuration(unbilled.pendingMinutes),
       }),
     };

@@ -4,7 +4,7 @@ import {documents} from '../slices/documentsSlice';
 export const timeBillingActions = {
   billTime: (projectId, options) => async dispatch => {
     const draft = await dispatch(
-      sendWrite(['documents', 'timeEntries'], services =>
+      sendWrite(['documents', 'timeEntries', 'expenses'], services =>
         services.timeBilling.createDraft(projectId, options),
       ),
     );

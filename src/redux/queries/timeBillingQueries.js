@@ -5,6 +5,8 @@ const UNBILLED_DEPENDENCIES = [
   'timesheetWeeks',
   'projects',
   'documents',
+  'expenses',
+  'members',
 ];
 
 export const unbilledTime = createQuery({
@@ -15,14 +17,14 @@ export const unbilledTime = createQuery({
 
 export const projectUnbilledTime = createQuery({
   name: 'projectUnbilledTime',
-  dependsOn: UNBILLED_DEPENDENCIES,
+  dependsOn: [...UNBILLED_DEPENDENCIES, 'timeEntries'],
   request: (services, {projectId, ...period}) =>
     services.timeBilling.getProjectUnbilled(projectId, period),
 });
 
 export const projectMargin = createQuery({
   name: 'projectMargin',
-  dependsOn: ['projects', 'documents', 'members', 'timeEntries'],
+  dependsOn: ['projects', 'documents', 'members', 'timeEntries', 'expenses'],
   request: (services, projectId) => services.timeBilling.getMargin(projectId),
 });
 

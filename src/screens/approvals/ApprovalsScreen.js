@@ -2,27 +2,39 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FilterChips, Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useExpenseList} from '~hooks/expenses/useExpenses';
 import {useWeekList} from '~hooks/time/useWeeks';
+import {WaitingExpenses} from '~screens/expenses/components/WaitingExpenses';
 import {sizes, spacing} from '~theme';
 import {ApproveButton} from './components/ApproveButton';
 import {DecidedWeeks} from './components/DecidedWeeks';
 import {UnsubmittedWeeks} from './components/UnsubmittedWeeks';
 import {WaitingWeeks} from './components/WaitingWeeks';
 
-const FILTERS = ['waiting', 'unsubmitted', 'approved', 'rejected'];
+const FILTERS = ['waiting', 'expenses', 'unsubmitted', 'approved', 'rejected'];
 
-export const ApprovalsScreen = () => {
+const getKnownCount = ({records, request, hasMore}) =>
+  request.hasData && !hasMore ? records.length : undefined;
+
+/** Params: `{filterKey?}`. */
+export const ApprovalsScreen = ({route}) => {
   const {t} = useTranslation();
-  const [filter, setFilter] = useState('waiting');
+  const [filter, setFilter] = useState(route.params?.filterKey ?? 'waiting');
   const [selectedIds, setSelectedIds] = useState([]);
   const waitingList = useWeekList({canApprove: true});
-  const {records, request, hasMore} = waitingList;
-  const isCountKnown = request.hasData && !hasMore;
+  const {records} = waitingList;
+  const expenseList = useExpenseList({canApprove: true});
+  const showsExpenses = filter === 'expenses' || expenseList.records.length > 0;
+  const filters = FILTERS.filter(key => key !== 'expenses' || showsExpenses);
+  const counts = {
+    waiting: getKnownCount(waitingList),
+    expenses: getKnownCount(expenseList),
+  };
 
   return (
     <Page
       title={t('approvals.title')}
-      subtitle={t('approvals.subtitle')}
+      subtitle={t('approvals.subtitle', {context: filter})}
       isScrollable={false}
       footer={
         filter === 'waiting' &&
@@ -32,11 +44,10 @@ export const ApprovalsScreen = () => {
       }>
       <View style={styles.filters}>
         <FilterChips
-          options={FILTERS.map(value => ({
+          options={filters.map(value => ({
             value,
             label: t(`approvals.filters.${value}`),
-            count:
-              value === 'waiting' && isCountKnown ? records.length : undefined,
+            count: counts[value],
           }))}
           value={filter}
           onChange={setFilter}
@@ -49,6 +60,7 @@ export const ApprovalsScreen = () => {
           onSelect={setSelectedIds}
         />
       )}
+      {filter === 'expenses' && <WaitingExpenses list={expenseList} />}
       {filter === 'unsubmitted' && <UnsubmittedWeeks />}
       {filter === 'approved' && <DecidedWeeks status="approved" />}
       {filter === 'rejected' && <DecidedWeeks status="rejected" />}

@@ -9,6 +9,7 @@ import {
   InvoiceAdjustments,
   InvoiceCreditNotes,
 } from '~screens/creditNotes/components/InvoiceCredits';
+import {BilledExpensesSection} from '~screens/expenses/components/BilledExpensesSection';
 import {WriteOffSheet} from '~screens/creditNotes/components/WriteOffSheet';
 import {ReturnWarnings} from '~screens/gstReturns/components/ReturnWarnings';
 import {WaitingReportsSection} from '~screens/paymentLinks/components/WaitingReportsSection';
@@ -85,6 +86,7 @@ export const InvoiceScreen = ({route}) => {
       {!invoice?.isImported && <DocumentLines document={invoice} />}
       <Deferred>
         <BilledTimeSection invoice={invoice} />
+        <BilledExpensesSection invoice={invoice} />
         <DocumentTerms document={invoice} />
         <DocumentHistory documentId={id} />
       </Deferred>

@@ -1,5 +1,6 @@
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import Copy from 'lucide-react-native/icons/copy';
+import {useState} from 'react';
 import {Button, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useInvoiceOfQuote} from '~hooks/proposals/useQuotes';
@@ -15,6 +16,7 @@ import {StatusCard} from '~screens/documents/components/detail/StatusCard';
 import {useEditCopy} from '~hooks/documents/useEditCopy';
 import {AnswerButtons} from './components/AnswerButtons';
 import {ConvertButtons} from './components/ConvertButtons';
+import {ProjectSheet} from './components/ProjectSheet';
 import {ProposalLinks} from './components/ProposalLinks';
 import {RichTextView} from './components/RichTextView';
 import {useSendStep} from '~hooks/proposals/useSendStep';
@@ -27,6 +29,7 @@ export const ProposalScreen = ({route}) => {
   const today = useToday();
   const sendStep = useSendStep();
   const editCopy = useEditCopy();
+  const [isConverting, setIsConverting] = useState(false);
 
   function renderFooter() {
     switch (getQuoteStatus(quote, today)) {
@@ -36,7 +39,11 @@ export const ProposalScreen = ({route}) => {
         return <AnswerButtons quote={quote} />;
       case 'accepted':
         return invoice && quote.projectId ? null : (
-          <ConvertButtons quote={quote} hasInvoice={Boolean(invoice)} />
+          <ConvertButtons
+            quote={quote}
+            hasInvoice={Boolean(invoice)}
+            onConvertToProject={() => setIsConverting(true)}
+          />
         );
       default:
         return (
@@ -70,6 +77,13 @@ export const ProposalScreen = ({route}) => {
       <DocumentLines document={quote} />
       <DocumentTerms document={quote} />
       <DocumentHistory documentId={id} />
+      {isConverting && (
+        <ProjectSheet
+          quote={quote}
+          hasInvoice={Boolean(invoice)}
+          onClose={() => setIsConverting(false)}
+        />
+      )}
     </DocumentPage>
   );
 };

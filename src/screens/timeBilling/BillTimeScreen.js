@@ -14,7 +14,7 @@ export const BillTimeScreen = ({route}) => {
   const blocker = useBillingBlocker(project, unbilled);
 
   return project && unbilled && !blocker ? (
-    <BillTimeForm project={project} defaults={unbilled.defaults} />
+    <BillTimeForm project={project} unbilled={unbilled} />
   ) : (
     <Page
       isCompact

@@ -3,6 +3,7 @@ import {CATALOGUE_POLICY} from './catalogues.js';
 import {COLLECTION_POLICY} from './collection.js';
 import {DEPENDENT_POLICY} from './dependents.js';
 import {DOCUMENT_POLICY} from './documents.js';
+import {EXPENSE_POLICY} from './expenses.js';
 import {MESSAGE_POLICY} from './messages.js';
 import {ORGANISATION_POLICY} from './organisation.js';
 import {PAYMENT_POLICY} from './payments.js';
@@ -23,6 +24,7 @@ export const POLICY = {
   ...COLLECTION_POLICY,
   ...DEPENDENT_POLICY,
   ...DOCUMENT_POLICY,
+  ...EXPENSE_POLICY,
   ...MESSAGE_POLICY,
   ...ORGANISATION_POLICY,
   ...PAYMENT_POLICY,

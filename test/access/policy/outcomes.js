@@ -26,6 +26,8 @@ export const STAFF_RECORD = {...STAFF, foreignAdmin: 404};
 export const FINANCE_RECORD = {...FINANCE, foreignAdmin: 404};
 export const ADMIN_RECORD = {...ADMIN, foreignAdmin: 404};
 export const PROJECT_RECORD = {...STAFF_RECORD, otherMember: 404};
+export const PROJECT_TEAM = {...PROJECT_RECORD, otherManager: 403};
+export const PROJECT_MANAGERS = {...FINANCE_RECORD, otherManager: 403};
 
 // For requests that name a record of `projectMember`.
 export const TIME_RECORD = {...PROJECT_RECORD, otherManager: 404};

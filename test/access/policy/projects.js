@@ -9,13 +9,12 @@ import {
   ADMIN_RECORD,
   FINANCE,
   FINANCE_RECORD,
+  PROJECT_MANAGERS,
   PROJECT_RECORD,
+  PROJECT_TEAM,
   STAFF,
 } from './outcomes.js';
 import {withBody, withNoInput, withRecord} from './samples.js';
-
-const PROJECT_TEAM = {...PROJECT_RECORD, otherManager: 403};
-const PROJECT_MANAGERS = {...FINANCE_RECORD, otherManager: 403};
 
 const withNewTask =
   body =>

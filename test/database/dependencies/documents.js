@@ -5,6 +5,7 @@ import {
   creditAmount,
   refundCredit,
 } from '../../support/creditNotes.js';
+import {createApprovedExpense} from '../../support/expenses.js';
 import {
   createLink,
   fetchPage,
@@ -23,6 +24,7 @@ import {
 
 async function createTimeDraft(team) {
   await logApprovedTime(team, team.member, [{}]);
+  await createApprovedExpense(team);
   return team.billTime();
 }
 
@@ -39,6 +41,7 @@ async function addLink({admin}, invoice) {
 const INVOICE_REFERENCES = {
   'recurring_rules.template_doc_id': expectNamed('recurringRules', addRule),
   'billed_time.document_id': expectNamed('billedTime'),
+  'expenses.invoice_id': expectNamed('billedExpenses'),
   'payment_reports.invoice_id': expectNamed(
     'paymentReports',
     async (team, invoice) => submitReport(await addLink(team, invoice)),
@@ -95,6 +98,7 @@ export const DOCUMENT_ACTIONS = {
       ...OTHER_DOCUMENTS_REFERENCES,
       'recurring_rules.template_doc_id': expectNamed('recurringRules', addRule),
       'billed_time.document_id': expectNamed('billedTime'),
+      'expenses.invoice_id': expectNamed('billedExpenses'),
     },
   },
   'POST /credit-notes/:id/cancel': {

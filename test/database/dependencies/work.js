@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {createDraft} from '../../support/billing.js';
+import {createExpense} from '../../support/expenses.js';
 import {createRuleFromDraft} from '../../support/recurring.js';
 import {logTime, startTimer, toIndiaInstant} from '../../support/time.js';
 import {
@@ -32,6 +33,8 @@ const MEMBER_REFERENCES = {
     'comments.author_id',
     'deletion_requests.member_id',
     'deletion_requests.requester_id',
+    'expenses.approver_id',
+    'expenses.member_id',
     'history.member_id',
     'imports.member_id',
     'mails.sender_id',
@@ -56,6 +59,9 @@ export const WORK_ACTIONS = {
       ),
       'documents.project_id': expectNamed('drafts', ({admin}, {id}) =>
         createDraft(admin, {projectId: id}),
+      ),
+      'expenses.project_id': expectNamed('openExpenses', ({member}, project) =>
+        createExpense(member, project),
       ),
       'tasks.project_id': expectNamed('openTasks', team => team.addTask()),
       'time_entries.project_id': [
@@ -96,6 +102,7 @@ export const WORK_ACTIONS = {
     ]),
   },
   'DELETE /checklist-items/:id': {table: 'checklist_items'},
+  'DELETE /expenses/:id': {table: 'expenses'},
   'DELETE /comments/:id': {table: 'comments'},
   'DELETE /deletion-requests/:id': {table: 'deletion_requests'},
   'DELETE /auth/devices': {table: 'sessions'},

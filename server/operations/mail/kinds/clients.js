@@ -1,5 +1,7 @@
 import {assertCanEmail} from '@kaambahi/domain/emails';
+import {selectMailedBills} from '@kaambahi/domain/expenses/bills';
 import {assertReceiptStanding} from '@kaambahi/domain/ledger/onAccount';
+import _ from 'lodash';
 import {
   composeDocumentMail,
   composeMessageMail,
@@ -9,15 +11,24 @@ import {lockDocument} from '../../documents/reading.js';
 import {getReceiptParties, loadPrintedReceipt} from '../../ledger/pdf.js';
 import {getPaymentUrl} from '../paymentUrl.js';
 
+async function loadBills({store, orgId}, {id, lines}) {
+  const expenses = _.some(lines, 'expenseId')
+    ? await store.expenses.list(orgId, {invoiceId: id})
+    : [];
+  return selectMailedBills(expenses);
+}
+
 export const documentKind = {
   isToClient: true,
   async compose(context, {documentId, message}) {
     const document = await lockDocument(context, documentId);
     assertCanEmail(document);
     const paymentUrl = await getPaymentUrl(context, document);
+    const bills = await loadBills(context, document);
     return {
-      ...composeDocumentMail({document, message, paymentUrl}),
+      ...composeDocumentMail({document, message, paymentUrl, bills}),
       documentIds: [documentId],
+      mediaUrls: _.map(bills.mailed, 'url'),
     };
   },
 };

@@ -12,11 +12,13 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Receipt from 'lucide-react-native/icons/receipt-indian-rupee';
 import UserX from 'lucide-react-native/icons/user-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {ListRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useWaitingWork} from '~hooks/home/useWaitingWork';
+import {formatReadyQuantity} from '~screens/timeBilling/readyLabels';
 
 // With more pages to load, the count is a lower bound.
 const getCountOptions = ({records, hasMore}) => ({
@@ -37,6 +39,16 @@ const describeWeeks = (t, list) => ({
   }),
   screen: 'ApprovalWeek',
   params: {id: list.records[0].id},
+});
+
+const buildExpensesRow = (t, list) => ({
+  icon: Receipt,
+  iconTone: 'warning',
+  title: t('expenses.waiting', getCountOptions(list)),
+  subtitle: _.uniq(_.map(list.records, 'memberName')).join(', '),
+  ...(list.records.length === 1
+    ? {screen: 'Expense', params: {id: list.records[0].id}}
+    : {screen: 'Approvals', params: {filterKey: 'expenses'}}),
 });
 
 const describeReports = (t, list) => ({
@@ -64,10 +76,12 @@ const describeOnAccount = (t, {counts, unapplied}) => ({
   params: {filterKey: 'unapplied'},
 });
 
-const describeUnbilled = (t, {value, minutes, projects}) => ({
+const describeUnbilled = (t, {value, projects, ...quantities}) => ({
   icon: Clock,
   iconTone: 'info',
-  title: t('home.waiting.unbilled', {duration: formatDuration(minutes)}),
+  title: t('home.waiting.unbilled', {
+    quantity: formatReadyQuantity(t, quantities),
+  }),
   subtitle: t('timeBilling.ready.value', {value: formatRupees(value)}),
   ...(projects.length === 1
     ? {screen: 'BillTime', params: {projectId: projects[0].id}}
@@ -119,6 +133,7 @@ const describeReturn = (t, period) => ({
 
 const ROW_DESCRIBERS = {
   weekList: describeWeeks,
+  expenseList: buildExpensesRow,
   abandonedWeeks: describeAbandonedWeeks,
   reportList: describeReports,
   depositCounts: describeDeposits,

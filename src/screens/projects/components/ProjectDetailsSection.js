@@ -1,5 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatRupees} from '@kaambahi/domain/money';
+import {billsHours} from '@kaambahi/domain/projects/billingTypes';
 import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {DetailRow, Section, StatusPill} from '~components';
@@ -9,7 +10,7 @@ import {PROJECT_STATUS_TONES} from '../projectTones';
 export const ProjectDetailsSection = ({project, isEditable}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id, status, clientId, endDate, hourlyRate} = project;
+  const {id, status, clientId, endDate, billingType, hourlyRate} = project;
   const editAction = {
     label: t('projects.edit'),
     icon: Pencil,
@@ -39,9 +40,19 @@ export const ProjectDetailsSection = ({project, isEditable}) => {
         value={endDate && formatDate(endDate)}
       />
       <DetailRow
-        label={t('projects.fields.hourlyRate')}
-        value={hourlyRate && formatRupees(hourlyRate)}
+        label={t('projects.fields.billingType')}
+        value={
+          clientId &&
+          billingType &&
+          t(`projects.billingTypes.${billingType}.name`)
+        }
       />
+      {billsHours(project) && (
+        <DetailRow
+          label={t('projects.fields.hourlyRate', {context: billingType})}
+          value={hourlyRate && formatRupees(hourlyRate)}
+        />
+      )}
       <DetailRow
         label={t('projects.fields.client')}
         value={project.clientName ?? t('projects.internal')}

@@ -1,10 +1,8 @@
 import {PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
 import {useNavigation} from '@react-navigation/native';
 import {
-  AmountField,
   Card,
   DateField,
-  FieldRow,
   FormPage,
   MultiSelectField,
   Section,
@@ -16,6 +14,8 @@ import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers} from '~hooks/members/useMembers';
 import {useProjectForm} from '~hooks/projects/useProjectForm';
 import {ClientField} from '~screens/clients/components/ClientField';
+import {BillableFromField} from './BillableFromField';
+import {BillingFields} from './BillingFields';
 import {TemplateField} from './TemplateField';
 
 export const ProjectForm = ({title, project}) => {
@@ -76,21 +76,17 @@ export const ProjectForm = ({title, project}) => {
           label={t('projects.fields.endDate')}
           minimumDate={form.values.startDate}
         />
-        <FieldRow>
-          <TextField
-            isOptional
-            name="budgetHours"
-            label={t('projects.fields.budgetHours')}
-            preset="decimal"
-            suffix={t('projects.hoursSuffix')}
-          />
-          <AmountField
-            isOptional
-            name="hourlyRate"
-            label={t('projects.fields.hourlyRate')}
-            hint={t('projects.hints.hourlyRate')}
-          />
-        </FieldRow>
+        <TextField
+          isOptional
+          name="budgetHours"
+          label={t('projects.fields.budgetHours')}
+          preset="decimal"
+          suffix={t('projects.hoursSuffix')}
+        />
+      </Section>
+      <Section title={t('projects.sections.billing')}>
+        <BillingFields />
+        {project && <BillableFromField project={project} />}
       </Section>
     </FormPage>
   );

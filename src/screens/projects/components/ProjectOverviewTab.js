@@ -16,6 +16,7 @@ import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 import {useProjectArchiving} from '~hooks/projects/useProjectArchiving';
 import {useCurrentMember} from '~hooks/useSession';
 import {ProjectDocumentsSection} from '~screens/documents/components/ProjectDocumentsSection';
+import {ProjectExpensesLink} from '~screens/expenses/components/ProjectExpensesLink';
 import {BudgetCard} from './BudgetCard';
 import {ProjectDetailsSection} from './ProjectDetailsSection';
 
@@ -49,6 +50,7 @@ export const ProjectOverviewTab = ({project}) => {
       )}
       <BudgetCard project={project} />
       <ProjectDetailsSection project={project} isEditable={canManage} />
+      <ProjectExpensesLink projectId={project.id} />
       <Section isList title={t('projects.fields.members')}>
         {members.length === 0 && (
           <EmptyState

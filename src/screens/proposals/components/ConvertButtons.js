@@ -1,5 +1,3 @@
-import {suggestProjectName} from '@kaambahi/domain/documents/quotes';
-import {MAX_NAME_LENGTH} from '@kaambahi/domain/limits';
 import {useNavigation} from '@react-navigation/native';
 import {Button, ButtonRow} from '~components';
 import {useDialogs} from '~context/DialogContext';
@@ -7,45 +5,28 @@ import {useTranslation} from '~context/TranslationContext';
 import {useCreateOnce} from '~hooks/forms/useCreateOnce';
 import {useQuoteActions} from '~hooks/proposals/useQuotes';
 import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
+import {useOfferFixedPrice} from './useOfferFixedPrice';
 
 // Below this width, the two full labels do not fit one row.
 const MIN_WIDTH_FOR_FULL_LABELS = 390;
 
-export const ConvertButtons = ({quote, hasInvoice}) => {
+export const ConvertButtons = ({quote, hasInvoice, onConvertToProject}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const {convertToInvoice, convertToProject} = useQuoteActions();
+  const {convertToInvoice} = useQuoteActions();
   const {createOnce: createInvoiceOnce} = useCreateOnce();
-  const {createOnce: createProjectOnce} = useCreateOnce(({name}) => name);
+  const offerFixedPrice = useOfferFixedPrice(quote);
   const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_FULL_LABELS);
   const labelOptions = {context: isNarrow ? 'short' : undefined};
 
   async function createInvoice() {
+    await offerFixedPrice();
     const invoice = await createInvoiceOnce(id =>
       convertToInvoice(quote.id, {id}),
     );
     dialogs.showToast({message: t('proposals.convert.invoiceDone')});
     navigation.navigate('Invoice', {id: invoice.id});
-  }
-
-  async function createProject() {
-    const name = await dialogs.prompt({
-      title: t('proposals.convert.toProject'),
-      message: t('proposals.convert.projectMessage'),
-      label: t('proposals.convert.projectName'),
-      confirmLabel: t('proposals.convert.createProject'),
-      initialValue: suggestProjectName(quote),
-      maxLength: MAX_NAME_LENGTH,
-      isRequired: true,
-    });
-    if (name) {
-      const project = await createProjectOnce(id =>
-        convertToProject(quote.id, {id, name}),
-      );
-      dialogs.showToast({message: t('proposals.convert.projectDone')});
-      navigation.navigate('Project', {id: project.id});
-    }
   }
 
   return (
@@ -54,7 +35,7 @@ export const ConvertButtons = ({quote, hasInvoice}) => {
         <Button
           variant="secondary"
           label={t('proposals.convert.toProject', labelOptions)}
-          onPress={createProject}
+          onPress={onConvertToProject}
         />
       )}
       {!hasInvoice && (

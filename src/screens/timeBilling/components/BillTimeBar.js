@@ -6,6 +6,7 @@ import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {spacing} from '~theme';
+import {getBillingLabel} from '../readyLabels';
 
 /** The value of the project's unbilled hours, if any. Mount it for finance roles only. */
 export const BillTimeBar = ({project}) => {
@@ -24,7 +25,7 @@ export const BillTimeBar = ({project}) => {
       </AppText>
       <TextButton
         tone="info"
-        label={t('timeBilling.title')}
+        label={getBillingLabel(t, unbilled)}
         onPress={() => navigation.navigate('BillTime', {projectId: project.id})}
       />
     </View>

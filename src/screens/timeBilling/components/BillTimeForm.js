@@ -14,12 +14,14 @@ import {useTranslation} from '~context/TranslationContext';
 import {useBillTimeForm} from '~hooks/timeBilling/useBillTimeForm';
 import {useOrganisation} from '~hooks/useSession';
 import {GstRateField} from '~screens/items/components/GstRateField';
+import {getBillingLabel} from '../readyLabels';
 import {ChargesPreview} from './ChargesPreview';
 
 // Keeps the two tax fields side by side in a card on a 320-point screen.
 const MIN_TAX_FIELD_WIDTH = 112;
 
-export const BillTimeForm = ({project, defaults}) => {
+export const BillTimeForm = ({project, unbilled}) => {
+  const {defaults} = unbilled;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
@@ -32,24 +34,33 @@ export const BillTimeForm = ({project, defaults}) => {
       navigation.replace('Invoice', {id});
     },
   });
-  const {from, to, groupBy} = form.values;
+  const {from, to, groupBy, includeExpenses} = form.values;
+  const hasExpenses = unbilled.expenseCount > 0;
+  const context = hasExpenses ? 'expenses' : undefined;
 
   return (
     <FormPage
       form={form}
-      title={t('timeBilling.title')}
+      title={getBillingLabel(t, unbilled)}
       subtitle={`${project.name} · ${project.clientName}`}
       submitLabel={t('timeBilling.form.create')}
       confirmsDiscard={form.values.hsnSac !== (defaults.hsnSac ?? '')}>
-      <SegmentedField
-        name="groupBy"
-        label={t('timeBilling.form.groupBy')}
-        options={GROUPING_NAMES.map(value => ({
-          value,
-          label: t(`timeBilling.groupings.${value}`),
-        }))}
+      {unbilled.work.length > 0 && (
+        <SegmentedField
+          name="groupBy"
+          label={t('timeBilling.form.groupBy')}
+          options={GROUPING_NAMES.map(value => ({
+            value,
+            label: t(`timeBilling.groupings.${value}`),
+          }))}
+        />
+      )}
+      <ChargesPreview
+        project={project}
+        period={{from, to}}
+        groupBy={groupBy}
+        includeExpenses={includeExpenses}
       />
-      <ChargesPreview project={project} period={{from, to}} groupBy={groupBy} />
       <Card>
         {gstin && (
           <FieldRow minFieldWidth={MIN_TAX_FIELD_WIDTH}>
@@ -66,23 +77,32 @@ export const BillTimeForm = ({project, defaults}) => {
           <DateField
             isClearable
             name="from"
-            label={t('timeBilling.form.from')}
+            label={t('timeBilling.form.from', {context})}
             placeholder={t('timeBilling.form.anyDate')}
             maximumDate={to}
           />
           <DateField
             isClearable
             name="to"
-            label={t('timeBilling.form.to')}
+            label={t('timeBilling.form.to', {context})}
             placeholder={t('timeBilling.form.anyDate')}
             minimumDate={from}
           />
         </FieldRow>
-        <SwitchField
-          name="timesheet"
-          label={t('timeBilling.timesheet.attach')}
-          hint={t('timeBilling.timesheet.hint')}
-        />
+        {hasExpenses && (
+          <SwitchField
+            name="includeExpenses"
+            label={t('timeBilling.form.includeExpenses')}
+            hint={t('timeBilling.form.expensesHint')}
+          />
+        )}
+        {unbilled.minutes > 0 && (
+          <SwitchField
+            name="timesheet"
+            label={t('timeBilling.timesheet.attach')}
+            hint={t('timeBilling.timesheet.hint')}
+          />
+        )}
       </Card>
     </FormPage>
   );

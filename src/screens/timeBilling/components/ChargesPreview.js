@@ -1,7 +1,8 @@
+import {formatDate, formatMonth} from '@kaambahi/domain/dateFormats';
 import {calculateLineAmount} from '@kaambahi/domain/documents/totals';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
-import {groupCharges, sumCharges} from '@kaambahi/domain/timeBilling/charges';
+import {groupCharges} from '@kaambahi/domain/timeBilling/charges';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
 import {StyleSheet, View} from 'react-native';
@@ -19,11 +20,26 @@ import {spacing} from '~theme';
 
 const MAX_ROW_COUNT = 6;
 
-const ChargesTotal = ({charges, unbilled: {minutes, pendingMinutes}}) => {
+const buildChargeRow = (charge, key, title) => ({
+  key,
+  title,
+  subtitle: `${formatDuration(charge.minutes)} × ${formatRupees(charge.unitPrice)}`,
+  amount: calculateLineAmount(charge),
+});
+
+const buildExpenseRow = ({id, description, date, amount}) => ({
+  key: id,
+  title: description,
+  subtitle: formatDate(date),
+  amount,
+});
+
+const ChargesTotal = ({rows, charges, unbilled: {minutes, pendingMinutes}}) => {
   const {t} = useTranslation();
   const isSplitByRate = _.uniqBy(charges, 'title').length < charges.length;
   const notes = _.compact([
-    t('timeBilling.form.hours', {duration: formatDuration(minutes)}),
+    minutes > 0 &&
+      t('timeBilling.form.hours', {duration: formatDuration(minutes)}),
     pendingMinutes > 0 &&
       t('timeBilling.ready.pending', {
         duration: formatDuration(pendingMinutes),
@@ -36,54 +52,70 @@ const ChargesTotal = ({charges, unbilled: {minutes, pendingMinutes}}) => {
       <DetailRow
         isStrong
         label={t('timeBilling.form.total')}
-        value={formatRupees(sumCharges(charges))}
+        value={formatRupees(sumMoneyBy(rows, 'amount'))}
       />
-      <AppText variant="caption" color="textSecondary">
-        {notes.join(' ')}
-      </AppText>
+      {notes.length > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {notes.join(' ')}
+        </AppText>
+      )}
     </View>
   );
 };
 
 /** The lines that a draft for `period` would have. */
-export const ChargesPreview = ({project, period, groupBy}) => {
+export const ChargesPreview = ({project, period, groupBy, includeExpenses}) => {
   const {t} = useTranslation();
   const {unbilled, request} = useProjectUnbilledTime(project.id, period);
-  const charges = groupCharges(project, unbilled?.work ?? [], groupBy);
-  const hiddenCharges = charges.slice(MAX_ROW_COUNT);
 
-  if (charges.length === 0) {
+  if (!unbilled) {
     return (
       <Card>
-        {unbilled ? (
-          <EmptyState
-            isCompact
-            icon={Clock}
-            message={t('timeBilling.form.emptyPeriod')}
-          />
-        ) : (
-          <RequestState request={request} />
-        )}
+        <RequestState request={request} />
+      </Card>
+    );
+  }
+  const charges = groupCharges(project, unbilled.work, groupBy);
+  const rows = [
+    ...charges.map(charge =>
+      buildChargeRow(charge, charge.key, charge.title ?? project.name),
+    ),
+    ..._.filter(unbilled.excess, 'unitPrice').map(charge =>
+      buildChargeRow(
+        charge,
+        charge.monthStart,
+        t('timeBilling.retainer.excess', {
+          month: formatMonth(charge.monthStart),
+        }),
+      ),
+    ),
+    ...(includeExpenses ? unbilled.expenses.map(buildExpenseRow) : []),
+  ];
+  const hiddenRows = rows.slice(MAX_ROW_COUNT);
+
+  if (rows.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          isCompact
+          icon={Clock}
+          message={t('timeBilling.form.emptyPeriod')}
+        />
       </Card>
     );
   }
   return (
     <Card isList>
-      {charges.slice(0, MAX_ROW_COUNT).map(charge => (
-        <ListRow
-          key={charge.key}
-          title={charge.title ?? project.name}
-          subtitle={`${formatDuration(charge.minutes)} × ${formatRupees(charge.unitPrice)}`}
-          amount={calculateLineAmount(charge)}
-        />
+      {rows.slice(0, MAX_ROW_COUNT).map(({key, ...row}) => (
+        <ListRow key={key} {...row} />
       ))}
-      {hiddenCharges.length > 0 && (
+      {hiddenRows.length > 0 && (
         <ListRow
-          title={t('timeBilling.form.moreLines', {count: hiddenCharges.length})}
-          amount={sumCharges(hiddenCharges)}
+          title={t('timeBilling.form.moreLines', {count: hiddenRows.length})}
+          amount={sumMoneyBy(hiddenRows, 'amount')}
         />
       )}
-      <ChargesTotal charges={charges} unbilled={unbilled} />
+      <ChargesTotal rows={rows} charges={charges} unbilled={unbilled} />
     </Card>
   );
 };

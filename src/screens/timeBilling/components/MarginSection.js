@@ -49,8 +49,14 @@ const MarginFigures = ({margin}) => {
       />
       <DetailRow
         label={t('timeBilling.margin.cost')}
-        value={formatRupees(margin.cost)}
+        value={formatRupees(margin.timeCost)}
       />
+      {isPositive(margin.expenseCost) && (
+        <DetailRow
+          label={t('expenses.title')}
+          value={formatRupees(margin.expenseCost)}
+        />
+      )}
       <MarginRow
         label={t('timeBilling.margin.current')}
         margin={margin.current}

@@ -1,3 +1,4 @@
+import {billsHours, isRetainer} from '@kaambahi/domain/projects/billingTypes';
 import {isAdmin} from '@kaambahi/domain/roles';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {useNavigation} from '@react-navigation/native';
@@ -13,14 +14,15 @@ import {useTranslation} from '~context/TranslationContext';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {useCurrentMember} from '~hooks/useSession';
 import {useBillingBlocker} from '~hooks/timeBilling/useBillingBlocker';
+import {getBillingLabel} from '../readyLabels';
 import {MarginSection} from './MarginSection';
 import {RatesSection} from './RatesSection';
+import {RetainerSection} from './RetainerSection';
 import {UnbilledFigure} from './UnbilledFigure';
 
-const UnbilledSummary = ({project}) => {
+const UnbilledSummary = ({project, unbilled, request}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {unbilled, request} = useProjectUnbilledTime(project.id);
   const blocker = useBillingBlocker(project, unbilled);
 
   if (!unbilled) {
@@ -34,7 +36,7 @@ const UnbilledSummary = ({project}) => {
       <UnbilledFigure unbilled={unbilled} variant="display" />
       <Button
         variant="primary"
-        label={t('timeBilling.title')}
+        label={getBillingLabel(t, unbilled)}
         onPress={() => navigation.navigate('BillTime', {projectId: project.id})}
       />
       {unbilled.pendingMinutes > 0 && (
@@ -52,13 +54,21 @@ const UnbilledSummary = ({project}) => {
 export const ProjectBillingTab = ({project}) => {
   const {t} = useTranslation();
   const member = useCurrentMember();
+  const {unbilled, request} = useProjectUnbilledTime(project.id);
 
   return (
     <ScrollArea>
+      {isRetainer(project) && unbilled && (
+        <RetainerSection project={project} months={unbilled.months} />
+      )}
       <Section title={t('timeBilling.ready.title')}>
-        <UnbilledSummary project={project} />
+        <UnbilledSummary
+          project={project}
+          unbilled={unbilled}
+          request={request}
+        />
       </Section>
-      <RatesSection project={project} />
+      {billsHours(project) && <RatesSection project={project} />}
       {isAdmin(member) && <MarginSection projectId={project.id} />}
     </ScrollArea>
   );

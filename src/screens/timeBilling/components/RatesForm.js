@@ -1,3 +1,4 @@
+import {isHourly} from '@kaambahi/domain/projects/billingTypes';
 import {projectRatesSchema} from '@kaambahi/domain/schemas/projects';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
@@ -39,22 +40,26 @@ export const RatesForm = ({project}) => {
         <AmountField
           name="hourlyRate"
           label={t('timeBilling.rates.project')}
-          hint={t('timeBilling.rates.projectHint')}
+          hint={t('timeBilling.rates.projectHint', {
+            context: project.billingType,
+          })}
         />
       </Card>
-      <Section title={t('timeBilling.rates.members')}>
-        <AppText variant="caption" color="textSecondary">
-          {t('timeBilling.rates.membersHint')}
-        </AppText>
-        {_.sortBy(memberIds, getMemberName).map(memberId => (
-          <AmountField
-            key={memberId}
-            name={`memberRates.${memberId}`}
-            label={getMemberName(memberId)}
-            placeholder={t('timeBilling.rates.project')}
-          />
-        ))}
-      </Section>
+      {isHourly(project) && (
+        <Section title={t('timeBilling.rates.members')}>
+          <AppText variant="caption" color="textSecondary">
+            {t('timeBilling.rates.membersHint')}
+          </AppText>
+          {_.sortBy(memberIds, getMemberName).map(memberId => (
+            <AmountField
+              key={memberId}
+              name={`memberRates.${memberId}`}
+              label={getMemberName(memberId)}
+              placeholder={t('timeBilling.rates.project')}
+            />
+          ))}
+        </Section>
+      )}
     </FormPage>
   );
 };

@@ -1,10 +1,11 @@
 import {formatRupees} from '@kaambahi/domain/money';
+import {listPersonalRates} from '@kaambahi/domain/timeBilling/charges';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {DetailRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useMemberName} from '~hooks/members/useMembers';
+import {useActiveMembers, useMemberName} from '~hooks/members/useMembers';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 
 export const RatesSection = ({project}) => {
@@ -12,7 +13,8 @@ export const RatesSection = ({project}) => {
   const navigation = useNavigation();
   const getMemberName = useMemberName();
   const {canManage} = useProjectAccess(project);
-  const {id, hourlyRate, memberRates} = project;
+  const {id, hourlyRate} = project;
+  const memberRates = listPersonalRates(project, useActiveMembers());
   const editAction = {
     label: t('timeBilling.rates.edit'),
     icon: Pencil,

@@ -1,16 +1,18 @@
-import {formatDuration} from '@kaambahi/domain/time/durations';
 import {View} from 'react-native';
 import {Amount, AppText} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {formatReadyQuantity} from '../readyLabels';
 
-export const UnbilledFigure = ({unbilled: {value, minutes}}) => {
+export const UnbilledFigure = ({unbilled}) => {
   const {t} = useTranslation();
 
   return (
     <View accessible>
-      <Amount value={value} variant="display" align="left" />
+      <Amount value={unbilled.value} variant="display" align="left" />
       <AppText variant="caption" color="textSecondary">
-        {t('timeBilling.ready.basis', {duration: formatDuration(minutes)})}
+        {t('timeBilling.ready.basis', {
+          quantity: formatReadyQuantity(t, unbilled),
+        })}
       </AppText>
     </View>
   );

@@ -1,8 +1,10 @@
-import {formatDuration} from '@kaambahi/domain/time/durations';
 import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '~components';
+import {useTranslation} from '~context/TranslationContext';
+import {formatReadyQuantity} from '../readyLabels';
 
 export const UnbilledProjectRow = ({project}) => {
+  const {t} = useTranslation();
   const navigation = useNavigation();
 
   return (
@@ -10,7 +12,7 @@ export const UnbilledProjectRow = ({project}) => {
       title={project.name}
       subtitle={project.clientName}
       amount={project.value}
-      caption={formatDuration(project.minutes)}
+      caption={formatReadyQuantity(t, project)}
       onPress={() => navigation.navigate('BillTime', {projectId: project.id})}
     />
   );

@@ -9,14 +9,14 @@ import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
 export const LineTools = memo(
-  ({lineKey, isFirst, isLast, isBlank, billsTime, actions}) => {
+  ({lineKey, isFirst, isLast, isBlank, removalMessage, actions}) => {
     const {t} = useTranslation();
     const dialogs = useDialogs();
 
     const confirmRemoval = () =>
       dialogs.confirm({
         title: t('documents.lines.removeTitle'),
-        message: billsTime ? t('timeBilling.line.removeMessage') : undefined,
+        message: removalMessage,
         confirmLabel: t('common.remove'),
         isDestructive: true,
       });

@@ -28,6 +28,13 @@ const addLineErrors = (form, line, index) => ({
   },
 });
 
+function getRemovalMessage(t, line) {
+  if (isTimeLine(line)) {
+    return t('timeBilling.line.removeMessage');
+  }
+  return line.expenseId ? t('expenses.removeLine') : undefined;
+}
+
 /** Done closes a valid line, or else shows its errors without submitting the form. */
 export const OpenLine = ({index, lineCount, isTaxed, actions}) => {
   const {t} = useTranslation();
@@ -61,7 +68,7 @@ export const OpenLine = ({index, lineCount, isTaxed, actions}) => {
           isFirst={index === 0}
           isLast={index === lineCount - 1}
           isBlank={isBlankLine(line)}
-          billsTime={isTimeLine(line)}
+          removalMessage={getRemovalMessage(t, line)}
           actions={actions}
         />
         <TextButton

@@ -1,0 +1,37 @@
+import _ from 'lodash';
+import {formatDate} from '../dateFormats.js';
+import {Refusal} from '../refusals/index.js';
+import {isTimeLine, verifyTimeLines} from '../timeBilling/timeLines.js';
+
+// An "expense line" is an invoice line that bills the expense `expenseId`.
+
+export const listExpenseIds = lines => _.compact(_.map(lines, 'expenseId'));
+
+/** True for a line that bills a project's hours or one of its expenses. */
+export const isProjectLine = line =>
+  isTimeLine(line) || Boolean(line.expenseId);
+
+export const buildExpenseLine = (project, expense) => ({
+  itemId: null,
+  description: `${expense.description}\n${project.name}, expense of ${formatDate(expense.date)}`,
+  unit: null,
+  qty: '1',
+  unitPrice: expense.amount,
+  expenseId: expense.id,
+});
+
+/** As `verifyTimeLines`. It also throws if a line claims an expense that `savedLines` lack, or that an earlier line has claimed. */
+export function verifyProjectLines(lines, savedLines) {
+  const unclaimedIds = new Set(listExpenseIds(savedLines));
+  return verifyTimeLines(lines, savedLines).map((line, index) => {
+    const {expenseId} = lines[index];
+    if (!expenseId) {
+      return line;
+    }
+    if (!unclaimedIds.has(expenseId)) {
+      throw new Refusal('expense_line_unknown', {lineNumber: index + 1});
+    }
+    unclaimedIds.delete(expenseId);
+    return {...line, expenseId};
+  });
+}

@@ -1,0 +1,46 @@
+import {
+  BILLING_TYPES,
+  billsHours,
+  isRetainer,
+} from '@kaambahi/domain/projects/billingTypes';
+import {AmountField, SelectField, TextField} from '~components';
+import {useFormContext} from '~context/FormContext';
+import {useTranslation} from '~context/TranslationContext';
+
+/** A field that the type does not use stays in view while it has an error. */
+export const BillingFields = () => {
+  const {t} = useTranslation();
+  const {values, errors} = useFormContext();
+  const context = values.billingType;
+
+  return (
+    <>
+      <SelectField
+        name="billingType"
+        label={t('projects.fields.billingType')}
+        hint={t(`projects.billingTypes.${values.billingType}.description`)}
+        options={BILLING_TYPES.map(value => ({
+          value,
+          label: t(`projects.billingTypes.${value}.name`),
+          description: t(`projects.billingTypes.${value}.description`),
+        }))}
+      />
+      {(isRetainer(values) || errors.includedHours) && (
+        <TextField
+          name="includedHours"
+          label={t('projects.fields.includedHours')}
+          preset="decimal"
+          suffix={t('projects.hoursSuffix')}
+        />
+      )}
+      {(billsHours(values) || errors.hourlyRate) && (
+        <AmountField
+          isOptional
+          name="hourlyRate"
+          label={t('projects.fields.hourlyRate', {context})}
+          hint={t('projects.hints.hourlyRate', {context})}
+        />
+      )}
+    </>
+  );
+};
