@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {CURRENCIES, HOME_CURRENCY} from './currencies.js';
 import {removeInvisibleCharacters} from './text.js';
 
 export const ZERO = '0.00';
@@ -49,21 +50,40 @@ export const toPaise = amount => Number(amount.replace('.', ''));
 
 export const fromPaise = paise => roundMoney(Big(paise).div(100));
 
+/** Returns `amount` × `part` ÷ `whole`. */
+export const calculateShare = (amount, part, whole) =>
+  roundMoney(Big(amount).times(part).div(whole));
+
+/** Values `amount` at the rate of a document. One in rupees has no rate. */
+export const convertToRupees = (amount, {exchangeRate}) =>
+  exchangeRate ? roundMoney(Big(amount).times(exchangeRate)) : amount;
+
+const INDIAN_GROUP_START = /\B(?=(\d{2})*\d{3}\.)/g;
+const INTERNATIONAL_GROUP_START = /\B(?=(\d{3})+\.)/g;
+
 // Not Intl: Hermes takes number formats from the operating system, so they vary.
-function formatSigned(amount, symbol) {
+function formatSigned(amount, currency, prefix) {
   const rounded = Big(amount).round(2);
-  const digits = rounded
-    .abs()
-    .toFixed(2)
-    .replace(/\B(?=(\d{2})*\d{3}\.)/g, ',');
-  return `${rounded.lt(0) ? '−' : ''}${symbol}${digits}`;
+  const groupStart =
+    currency === HOME_CURRENCY ? INDIAN_GROUP_START : INTERNATIONAL_GROUP_START;
+  const digits = rounded.abs().toFixed(2).replace(groupStart, ',');
+  return `${rounded.lt(0) ? '−' : ''}${prefix}${digits}`;
 }
 
-/** Formats 118000 as `1,18,000.00`. */
-export const formatAmount = amount => formatSigned(amount, '');
+/** Formats 118000 as `1,18,000.00` in rupees, and as `118,000.00` in another currency. */
+export const formatAmount = (amount, currency = HOME_CURRENCY) =>
+  formatSigned(amount, currency, '');
 
-/** Formats 118000 as `₹1,18,000.00`. */
-export const formatRupees = amount => formatSigned(amount, '₹');
+/** Formats an amount of a client's, as `₹1,18,000.00`, `$118,000.00` or `AED 118,000.00`. */
+export const formatMoney = (amount, currency = HOME_CURRENCY) =>
+  formatSigned(
+    amount,
+    currency,
+    CURRENCIES[currency].symbol ?? `${currency}\u00A0`,
+  );
+
+/** Formats an amount that is always in rupees, such as a company total, a tax or a deposit. */
+export const formatRupees = amount => formatMoney(amount, HOME_CURRENCY);
 
 const MAX_DECIMAL_LENGTH = 40;
 const UNIT_REMOVERS = {

@@ -1,11 +1,12 @@
 import _ from 'lodash';
+import {paysByRemittance} from './clients.js';
 import {formatDate} from './dateFormats.js';
 import {assertIssued} from './documents/status.js';
 import {assertDatedSince, isStanding} from './ledger/allocations.js';
 import {assertNotFutureDated, assertPaymentFits} from './ledger/payments.js';
 import {filterByReference} from './ledger/references.js';
 import {
-  formatRupees,
+  formatMoney,
   isPositive,
   subtractMoney,
   sumMoneyBy,
@@ -16,8 +17,12 @@ import {Refusal} from './refusals/index.js';
 /** For each invoice. */
 export const MAX_WAITING_REPORT_COUNT = 10;
 
-export const hasPaymentDetails = ({upiId, bankAccountNumber}) =>
-  Boolean(upiId || bankAccountNumber);
+/** True if `seller` has a way to be paid that `client` can use. Without `client`, one in India is assumed. */
+export const hasPaymentDetails = (seller, client = {}) =>
+  Boolean(
+    seller.bankAccountNumber ||
+    (paysByRemittance(client) ? seller.foreignPaymentDetails : seller.upiId),
+  );
 
 export function assertPayable(invoice) {
   assertIssued(invoice);
@@ -42,7 +47,7 @@ export function assertReferenceUnused(payments, reference) {
   const [duplicate] = filterByReference(payments.filter(isStanding), reference);
   if (duplicate) {
     throw new Refusal('payment_reference_recorded', {
-      amount: formatRupees(duplicate.amount),
+      amount: formatMoney(duplicate.amount, duplicate.currency),
       number: duplicate.invoiceNumber,
     });
   }
@@ -68,7 +73,7 @@ export function selectSettledReports(reports, transfer, {isIdentified}) {
 export function assertSameReport(report, {amount, date}) {
   if (report.amount !== amount || report.date !== date) {
     throw new Refusal('payment_reference_reported', {
-      amount: formatRupees(report.amount),
+      amount: formatMoney(report.amount, report.currency),
       date: formatDate(report.date),
     });
   }

@@ -5,13 +5,16 @@ export const REPORT_ROLES = {
   revenue: FINANCE_ROLES,
   tax: FINANCE_ROLES,
   tds: FINANCE_ROLES,
+  exports: FINANCE_ROLES,
   hours: ALL_ROLES,
   tasks: ALL_ROLES,
 };
 
-export const listReportNames = member =>
-  Object.keys(REPORT_ROLES).filter(reportName =>
-    REPORT_ROLES[reportName].includes(member.role),
+export const listReportNames = (member, {hasExports = false} = {}) =>
+  Object.keys(REPORT_ROLES).filter(
+    reportName =>
+      REPORT_ROLES[reportName].includes(member.role) &&
+      (hasExports || reportName !== 'exports'),
   );
 
 export const getReportFileName = (reportName, {from, to}) =>

@@ -45,6 +45,9 @@ export function createClientStores(getTable) {
         );
         return {active: active.length, archived: archived.length};
       },
+      hasLedger: (orgId, clientId) =>
+        _.some(getTable('documents').list({orgId, clientId}), 'number') ||
+        Boolean(getTable('receipts').find({orgId, clientId})),
       insert: clients.insert,
       update: client => clients.update({id: client.id}, client),
     },

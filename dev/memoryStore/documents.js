@@ -1,5 +1,9 @@
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
-import {getListedStatus, isOverdue} from '@kaambahi/domain/documents/status';
+import {
+  getListedStatus,
+  isOverdue,
+  ISSUED_STATUSES,
+} from '@kaambahi/domain/documents/status';
 import {documentListing} from '@kaambahi/domain/listings/documents';
 import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
@@ -33,6 +37,13 @@ const SUMMARY_FIELDS = [
   'isImported',
   'originalInvoiceId',
   'originalInvoice',
+  'supplyType',
+  'currency',
+  'exchangeRate',
+  'totalInr',
+  'balanceInr',
+  'unusedCreditInr',
+  'reportSign',
 ];
 
 const BALANCE_FIELDS = [
@@ -43,7 +54,10 @@ const BALANCE_FIELDS = [
   'amountAdjusted',
   'amountWrittenOff',
   'balance',
+  'balanceInr',
   'unusedCredit',
+  'unusedCreditInr',
+  'reportSign',
 ];
 
 export const addCreditedTaxable = (documents, invoice) => ({
@@ -109,6 +123,16 @@ export function createDocumentStores(getTable) {
         listDocuments({orgId, originalInvoiceId, status: 'issued'}),
       list: (orgId, filter, today) =>
         selectPage(documentListing, listSummaries({orgId}, today), filter),
+      listLatestRates: orgId =>
+        _(documents.list({orgId, type: 'invoice'}))
+          .filter(
+            ({exchangeRate, status}) =>
+              exchangeRate && ISSUED_STATUSES.includes(status),
+          )
+          .orderBy(['currency', 'date', 'id'], ['asc', 'desc', 'desc'])
+          .uniqBy('currency')
+          .map(invoice => _.pick(invoice, ['currency', 'exchangeRate', 'date']))
+          .value(),
       countByStatus: (orgId, type) =>
         _.map(
           _.countBy(documents.list({orgId, type}), getListedStatus),

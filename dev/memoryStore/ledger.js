@@ -84,7 +84,7 @@ export function createLedgerStores(getTable) {
     const owesMoney = ({clientId}) =>
       documents.list({clientId}).some(({balance}) => isPositive(balance));
     return {
-      amount: sumMoneyBy(rows, 'unapplied'),
+      amount: sumMoneyBy(rows, 'unappliedInr'),
       receiptCount: rows.length,
       applicableCount: rows.filter(owesMoney).length,
     };

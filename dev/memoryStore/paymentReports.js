@@ -12,6 +12,7 @@ export function createPaymentReportStores(getTable) {
         invoiceNumber: invoice.number,
         invoiceBalance: invoice.balance,
         clientId: invoice.clientId,
+        currency: invoice.currency,
         replacementId:
           getTable('documents').find({replacesId: invoice.id})?.id ?? null,
         clientName: getTable('clients').find({id: invoice.clientId}).name,

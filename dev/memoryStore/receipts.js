@@ -11,6 +11,8 @@ const STATE_FIELDS = [
   'receivedInr',
   'chargesInr',
   'unapplied',
+  'unappliedInr',
+  'certificateNumber',
   'bankLineId',
   'bankReference',
   'voidedAt',

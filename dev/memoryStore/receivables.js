@@ -19,10 +19,14 @@ const OPEN_INVOICE_FIELDS = [
   'amountAdjusted',
   'balance',
   'isImported',
+  'currency',
+  'exchangeRate',
+  'totalInr',
+  'balanceInr',
 ];
 
 const compareBalances = (left, right) =>
-  right.balanceDue - left.balanceDue || right.id.localeCompare(left.id);
+  right.balanceDueInr - left.balanceDueInr || right.id.localeCompare(left.id);
 
 export function createReceivableStores(getTable) {
   const groupUnpaidInvoices = (orgId, getKey) =>
@@ -38,14 +42,20 @@ export function createReceivableStores(getTable) {
       _.sortedLastIndex(thresholds, countDaysBetween(dueDate, today));
     return _.map(groupUnpaidInvoices(orgId, getBucketIndex), invoices => ({
       bucketIndex: getBucketIndex(invoices[0]),
-      balance: sumMoneyBy(invoices, 'balance'),
+      balance: sumMoneyBy(invoices, 'balanceInr'),
       invoiceCount: invoices.length,
     }));
   }
 
   const listClientBalances = (orgId, {q, after, limit}, today) =>
     _.map(groupUnpaidInvoices(orgId, 'clientId'), (invoices, id) => ({
-      ..._.pick(getTable('clients').find({id}), ['id', 'name', 'archived']),
+      ..._.pick(getTable('clients').find({id}), [
+        'id',
+        'name',
+        'archived',
+        'currency',
+      ]),
+      balanceDueInr: sumMoneyBy(invoices, 'balanceInr'),
       balanceDue: sumMoneyBy(invoices, 'balance'),
       overdue: sumMoneyBy(
         invoices.filter(invoice => isOverdue(invoice, today)),

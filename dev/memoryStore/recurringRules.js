@@ -8,8 +8,15 @@ export function createRecurringRuleStores(getTable) {
 
   const listRules = match =>
     rules.list(match).map(rule => {
-      const {name, stateCode} = getTable('clients').find({id: rule.clientId});
-      return {...rule, clientName: name, clientStateCode: stateCode};
+      const client = getTable('clients').find({id: rule.clientId});
+      return {
+        ...rule,
+        clientName: client.name,
+        clientStateCode: client.stateCode,
+        clientGstin: client.gstin,
+        clientGstCategory: client.gstCategory,
+        currency: client.currency,
+      };
     });
   const findRule = (orgId, id) => listRules({orgId, id})[0] ?? null;
 

@@ -10,6 +10,7 @@ const INVOICE_FIELDS = [
   'number',
   'date',
   'dueDate',
+  'currency',
   'total',
   'balance',
   'isImported',
@@ -38,7 +39,7 @@ export function createReminderStores(getTable) {
           .some(document => isOverdue(document, today)),
       );
     return selectPage(clientListing, clients, page).map(client => ({
-      ..._.pick(client, ['id', 'name', 'email']),
+      ..._.pick(client, ['id', 'name', 'email', 'currency']),
       isExcluded: Boolean(exclusions.find({clientId: client.id})),
     }));
   }

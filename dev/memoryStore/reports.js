@@ -4,6 +4,30 @@ import {matchesRange} from '@kaambahi/domain/listings/listing';
 import _ from 'lodash';
 import {sumSigned} from './table.js';
 
+const EXPORT_FIELDS = [
+  'id',
+  'number',
+  'date',
+  'clientId',
+  'taxOption',
+  'currency',
+  'exchangeRate',
+  'total',
+  'totalInr',
+  'balance',
+  'balanceInr',
+];
+const EXPORT_ALLOCATION_FIELDS = [
+  'id',
+  'invoiceId',
+  'receiptId',
+  'date',
+  'reference',
+  'amount',
+  'amountInr',
+  'exchangeGainInr',
+];
+
 function countOutcomes(tasks) {
   const [openTasks, completedTasks] = _.partition(tasks, 'isOpen');
   const [onTimeTasks, lateTasks] = _.partition(
@@ -19,40 +43,66 @@ function countOutcomes(tasks) {
 }
 
 export function createReportStores(getTable) {
-  // The documents that count towards revenue and tax. `sign` multiplies their amounts.
-  const listCountedDocuments = (orgId, {from, to}) =>
+  const listDocuments = (match, {from, to}) =>
     getTable('documents')
-      .list({orgId, isImported: false})
-      .filter(({status}) => ISSUED_STATUSES.includes(status))
-      .filter(({date}) => matchesRange(date, from, to))
-      .map(document => ({
-        ...document,
-        sign: document.type === 'invoice' ? 1 : -1,
-      }));
+      .list(match)
+      .filter(({date}) => matchesRange(date, from, to));
+
+  const listCountedDocuments = (orgId, range) =>
+    _.filter(listDocuments({orgId}, range), 'reportSign').map(document => ({
+      ...document,
+      sign: document.reportSign,
+    }));
 
   const sumRevenueByMonth = (orgId, range) =>
     _(listCountedDocuments(orgId, range))
       .groupBy(({date}) => date.slice(0, 7))
       .map((documents, month) => ({
         month,
-        invoiceCount: _.filter(documents, {type: 'invoice'}).length,
-        revenue: sumSigned(documents, 'subtotal'),
-        billed: sumSigned(documents, 'total'),
+        invoiceCount: _.filter(documents, {sign: 1}).length,
+        revenue: sumSigned(documents, 'subtotalInr'),
+        billed: sumSigned(documents, 'totalInr'),
       }))
       .value();
 
-  const sumTaxByRate = (orgId, range) =>
+  const sumTaxByRateAndOption = (orgId, range) =>
     _(listCountedDocuments(orgId, range))
-      .flatMap(({taxSummary, sign}) => taxSummary.map(row => ({...row, sign})))
-      .groupBy('gstRate')
-      .map((rows, gstRate) => ({
-        gstRate,
+      .flatMap(({taxSummaryInr, taxOption, sign}) =>
+        taxSummaryInr.map(row => ({...row, taxOption, sign})),
+      )
+      .groupBy(row => `${row.gstRate} ${row.taxOption}`)
+      .map(rows => ({
+        ..._.pick(rows[0], ['gstRate', 'taxOption']),
         taxable: sumSigned(rows, 'taxable'),
         cgst: sumSigned(rows, 'cgst'),
         sgst: sumSigned(rows, 'sgst'),
         igst: sumSigned(rows, 'igst'),
       }))
-      .sortBy(row => Number(row.gstRate))
+      .value();
+
+  const listExports = (orgId, range) =>
+    _(listDocuments({orgId, type: 'invoice', supplyType: 'export'}, range))
+      .filter(({status}) => ISSUED_STATUSES.includes(status))
+      .sortBy('date', 'id')
+      .map(invoice => ({
+        ..._.pick(invoice, EXPORT_FIELDS),
+        clientName: invoice.buyer.name,
+        country: invoice.buyer.country,
+      }))
+      .value();
+
+  const listExportAllocations = (orgId, range) =>
+    _(listExports(orgId, range))
+      .flatMap(({id}) =>
+        getTable('allocations').list({invoiceId: id, voidedAt: null}),
+      )
+      .sortBy('date', 'id')
+      .map(allocation => ({
+        ..._.pick(allocation, EXPORT_ALLOCATION_FIELDS),
+        certificateNumber:
+          getTable('receipts').find({id: allocation.receiptId})
+            ?.certificateNumber ?? null,
+      }))
       .value();
 
   const getName = (tableName, id) =>
@@ -94,5 +144,14 @@ export function createReportStores(getTable) {
     return aggregateByMemberAndProject(tasks, memberId, countOutcomes);
   }
 
-  return {reports: {sumRevenueByMonth, sumTaxByRate, sumMinutes, countTasks}};
+  return {
+    reports: {
+      sumRevenueByMonth,
+      sumTaxByRateAndOption,
+      listExports,
+      listExportAllocations,
+      sumMinutes,
+      countTasks,
+    },
+  };
 }

@@ -1,5 +1,4 @@
 import {getMonthRange} from '@kaambahi/domain/calendar';
-import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 import {matchesRange} from '@kaambahi/domain/listings/listing';
 import {subtractMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
@@ -122,19 +121,12 @@ export function createTimeBillingStores(getTable) {
       listDrafts: (orgId, projectId) =>
         documents.list({orgId, projectId, status: 'draft'}),
       sumRevenue(orgId, projectId) {
-        const sumSubtotals = type =>
+        const sumSubtotals = reportSign =>
           sumMoneyBy(
-            documents
-              .list({orgId, projectId, type, isImported: false})
-              .filter(({status}) => ISSUED_STATUSES.includes(status)),
-            'subtotal',
+            documents.list({orgId, projectId, reportSign}),
+            'subtotalInr',
           );
-        return {
-          revenue: subtractMoney(
-            sumSubtotals('invoice'),
-            sumSubtotals('credit_note'),
-          ),
-        };
+        return {revenue: subtractMoney(sumSubtotals(1), sumSubtotals(-1))};
       },
     },
   };

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {addDays} from '../calendar.js';
+import {isForeign} from '../currencies.js';
 import {getSettledAmount} from '../ledger/allocations.js';
 import {
   getBankReference,
@@ -9,6 +10,7 @@ import {
 } from '../ledger/references.js';
 import {
   addMoney,
+  formatMoney,
   formatRupees,
   isGreater,
   isPositive,
@@ -35,11 +37,15 @@ export function assertLineOpen({status}) {
   }
 }
 
-export function assertWithinDeposit(unmatchedAmount, amount) {
+export function assertWithinDeposit(unmatchedAmount, amount, field = 'amount') {
   if (isGreater(amount, unmatchedAmount)) {
-    throw new Refusal('amount_exceeds_deposit', {
-      amount: formatRupees(unmatchedAmount),
-    });
+    throw new Refusal(
+      'amount_exceeds_deposit',
+      {
+        amount: formatRupees(unmatchedAmount),
+      },
+      {field},
+    );
   }
 }
 
@@ -65,11 +71,31 @@ export const removeMatchedAmount = (line, amount) => ({
   payerKey: null,
 });
 
-/** Returns the part of `line` that a confirmation records as new money, after linking `receipts`. */
-export function calculateNewAmount(line, receipts, confirmation) {
-  const {allocations, remainder, onAccount} = confirmation;
-  const otherAmount = addMoney(sumMoneyBy(receipts, 'amount'), remainder);
-  const total = addMoney(otherAmount, sumMoneyBy(allocations, 'amount'));
+/**
+ * Returns the `{amount, receivedInr}` that a confirmation records as new money, after linking
+ * `receipts`. `confirmation` has the client's `currency`, which `amount` is in.
+ */
+export function calculateNewAmounts(line, receipts, confirmation) {
+  const {allocations, remainder, onAccount, chargesInr} = confirmation;
+  const otherAmount = addMoney(sumMoneyBy(receipts, 'receivedInr'), remainder);
+  const receivedInr = subtractMoney(line.unmatchedAmount, otherAmount);
+  const allocated = sumMoneyBy(allocations, 'amount');
+  if (isForeign(confirmation)) {
+    const amount = confirmation.foreignAmount ?? allocated;
+    assertWithinDeposit(line.unmatchedAmount, otherAmount);
+    if (
+      isPositive(amount) !== isPositive(receivedInr) ||
+      remainder === line.unmatchedAmount
+    ) {
+      throw new Refusal('deposit_not_converted', {
+        amount: formatRupees(receivedInr),
+        foreignAmount: formatMoney(amount, confirmation.currency),
+      });
+    }
+    return {amount, receivedInr};
+  }
+
+  const total = subtractMoney(addMoney(otherAmount, allocated), chargesInr);
   const isExplained = onAccount
     ? isGreater(line.unmatchedAmount, total)
     : line.unmatchedAmount === total;
@@ -79,7 +105,7 @@ export function calculateNewAmount(line, receipts, confirmation) {
       amount: formatRupees(line.unmatchedAmount),
     });
   }
-  return subtractMoney(line.unmatchedAmount, otherAmount);
+  return {amount: addMoney(receivedInr, chargesInr), receivedInr};
 }
 
 export const getLineReference = line =>

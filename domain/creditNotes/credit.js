@@ -1,7 +1,8 @@
-import {ISSUED_STATUSES} from '../documents/status.js';
+import {applyStatus, ISSUED_STATUSES} from '../documents/status.js';
+import {valueCredit} from '../ledger/exchange.js';
 import {
   addMoney,
-  formatRupees,
+  formatMoney,
   isGreater,
   minMoney,
   subtractMoney,
@@ -36,15 +37,23 @@ export function deductCredit(note, amount) {
   if (isGreater(amount, note.unusedCredit)) {
     throw new Refusal('credit_exceeds_unused', {
       number: note.number,
-      unusedCredit: formatRupees(note.unusedCredit),
+      unusedCredit: formatMoney(note.unusedCredit, note.currency),
     });
   }
-  return {...note, unusedCredit: subtractMoney(note.unusedCredit, amount)};
+  return {
+    ...note,
+    unusedCredit: subtractMoney(note.unusedCredit, amount),
+    unusedCreditInr: subtractMoney(
+      note.unusedCreditInr,
+      valueCredit(note, amount),
+    ),
+  };
 }
 
-export const restoreCredit = (note, amount) => ({
+export const restoreCredit = (note, {amount, amountInr}) => ({
   ...note,
   unusedCredit: addMoney(note.unusedCredit, amount),
+  unusedCreditInr: addMoney(note.unusedCreditInr, amountInr),
 });
 
 export function assertVoidable(adjustment) {
@@ -64,5 +73,10 @@ export function applyNoteCancellation(note, adjustments) {
   if (!adjustments.every(isOriginalInvoiceCredit)) {
     throw new Refusal('credit_note_in_use', {number: note.number});
   }
-  return {...note, status: 'cancelled', unusedCredit: ZERO, pdfUrl: null};
+  return {
+    ...applyStatus(note, 'cancelled'),
+    unusedCredit: ZERO,
+    unusedCreditInr: ZERO,
+    pdfUrl: null,
+  };
 }

@@ -3,7 +3,7 @@ import _ from 'lodash';
 import {allocateDiscount} from '../documents/discount.js';
 import {calculateLineAmount} from '../documents/totals.js';
 import {
-  formatRupees,
+  formatMoney,
   isGreater,
   isZero,
   roundMoney,
@@ -80,10 +80,15 @@ function addInvoiceCodes(lines, invoiceLines) {
   const findSources = createSourceFinder(invoiceLines);
   const linesByRate = _.groupBy(invoiceLines, 'gstRate');
   return lines.map(line => {
-    const source = _.first(findSources(line) ?? linesByRate[line.gstRate]);
+    const sources = findSources(line) ?? linesByRate[line.gstRate];
+    const source = _.first(sources);
     return {
       ...line,
       hsnSac: line.hsnSac ?? source?.hsnSac ?? null,
+      ..._.pick(
+        _.find(sources, _.pick(line, 'zeroRateKind')) ?? source,
+        'zeroRateKind',
+      ),
     };
   });
 }
@@ -113,7 +118,7 @@ function addReturnedQuantities(lines, remainders) {
   }));
 }
 
-/** Adds `taxable` to each requested line, and the `hsnSac` and `returnedQty` that GSTR-1 needs. */
+/** Adds `taxable` to each requested line, and the `hsnSac`, `zeroRateKind` and `returnedQty` that GSTR-1 needs. */
 export function completeCreditLines({lines, discount}, remainders) {
   const taxableLines = addTaxables(lines, discount, remainders);
   return addInvoiceCodes(
@@ -123,7 +128,7 @@ export function completeCreditLines({lines, discount}, remainders) {
 }
 
 /** Refuses completed `lines` that pass the quantity or value that remains of their sources. */
-export function assertLinesFit(lines, remainders) {
+export function assertLinesFit(lines, remainders, currency) {
   for (const [sources, group] of groupBySources(lines, remainders)) {
     const name = sources[0].description.split('\n')[0];
     const qty = sumField(sources, 'remainingQty');
@@ -138,7 +143,7 @@ export function assertLinesFit(lines, remainders) {
     if (isGreater(sumMoneyBy(group, 'taxable'), taxable)) {
       throw new Refusal('credit_exceeds_line', {
         name,
-        taxable: formatRupees(taxable),
+        taxable: formatMoney(taxable, currency),
       });
     }
   }

@@ -6,6 +6,7 @@ import {dateField, reasonField} from '../schemas/fields.js';
 import {positiveAmountField, quantityField} from '../schemas/numberFields.js';
 import {toPlainLine} from '../timeBilling/timeLines.js';
 import {listRemainingLines, pickLineFields} from './remainingLines.js';
+import {calculateCreditRupeeAmounts} from './rupeeAmounts.js';
 import {calculateCreditTotals} from './totals.js';
 
 export const CREDIT_SCOPES = ['whole', 'part'];
@@ -61,10 +62,17 @@ export function buildCreditFormValues(invoice, notes, today) {
 /** Returns `{totals}`, `{refusal}` if they do not fit the invoice, or `{}` while `values` are incomplete. */
 export function previewCreditNote(invoice, notes, values) {
   const fields = chargesSchema.safeParse(values).data;
+  if (!fields) {
+    return {};
+  }
   try {
-    return fields
-      ? {totals: calculateCreditTotals(invoice, notes, fields)}
-      : {};
+    const totals = calculateCreditTotals(invoice, notes, fields);
+    return {
+      totals: {
+        ...totals,
+        ...calculateCreditRupeeAmounts(invoice, notes, totals),
+      },
+    };
   } catch (error) {
     if (error instanceof Refusal) {
       return {refusal: error};

@@ -1,10 +1,15 @@
 import _ from 'lodash';
 import {getFinancialYear} from '../calendar.js';
 import {NEW_DRAFT_STATE} from '../documents/draft.js';
-import {assertIssued, assertNotImported} from '../documents/status.js';
+import {
+  applyStatus,
+  assertIssued,
+  assertNotImported,
+} from '../documents/status.js';
 import {assertDatedSince} from '../ledger/allocations.js';
-import {formatRupees, isGreater, isPositive, isZero} from '../money.js';
+import {formatMoney, isGreater, isPositive, isZero} from '../money.js';
 import {Refusal} from '../refusals/index.js';
+import {calculateCreditRupeeAmounts} from './rupeeAmounts.js';
 import {calculateCreditTotals, calculateRemainder} from './totals.js';
 
 const GST_YEAR_START_MONTH = 4;
@@ -17,6 +22,10 @@ const INHERITED_FIELDS = [
   'buyer',
   'placeOfSupply',
   'taxTreatment',
+  'supplyType',
+  'taxOption',
+  'currency',
+  'exchangeRate',
 ];
 
 /** The last day to declare a note: 30 November after the supply's year (CGST Act, section 34). */
@@ -36,7 +45,9 @@ function assertTotalAcceptable(
     throw new Refusal('credit_note_empty');
   }
   if (expectedTotal && expectedTotal !== total) {
-    throw new Refusal('credit_note_changed', {total: formatRupees(total)});
+    throw new Refusal('credit_note_changed', {
+      total: formatMoney(total, invoice.currency),
+    });
   }
   // The excess would be owed to a client who never paid it.
   if (
@@ -45,7 +56,7 @@ function assertTotalAcceptable(
   ) {
     throw new Refusal('invoice_written_off', {
       number: invoice.number,
-      balance: formatRupees(invoice.balance),
+      balance: formatMoney(invoice.balance, invoice.currency),
     });
   }
 }
@@ -58,13 +69,14 @@ export function buildCreditNote(fields, {invoice, notes, today}) {
   assertDatedSince(invoice, date, today);
   const totals = calculateCreditTotals(invoice, notes, fields);
   assertTotalAcceptable(totals, {invoice, notes, expectedTotal});
-  return {
+  const rupeeAmounts = calculateCreditRupeeAmounts(invoice, notes, totals);
+  const note = {
     ...NEW_DRAFT_STATE,
     ..._.pick(invoice, INHERITED_FIELDS),
     ...totals,
+    ...rupeeAmounts,
     id,
     type: 'credit_note',
-    status: 'issued',
     date,
     dueDate: null,
     reason,
@@ -73,5 +85,7 @@ export function buildCreditNote(fields, {invoice, notes, today}) {
     originalInvoiceId: invoice.id,
     originalInvoice: _.pick(invoice, ['number', 'date']),
     unusedCredit: totals.total,
+    unusedCreditInr: rupeeAmounts.totalInr,
   };
+  return applyStatus(note, 'issued');
 }

@@ -13,6 +13,7 @@ const LINE_FIELDS = [
   'minutes',
   'unitPrice',
   'gstRate',
+  'zeroRateKind',
   'taxable',
 ];
 

@@ -3,7 +3,7 @@ import {allocateDiscount} from '../documents/discount.js';
 import {calculateLineAmount, calculateTotals} from '../documents/totals.js';
 import {
   addMoney,
-  formatRupees,
+  formatMoney,
   isGreater,
   isZero,
   minMoney,
@@ -51,7 +51,7 @@ function calculateRemainderByRate(invoice, notes) {
 }
 
 /** Caps a rate's tax at `remainder`. The note that exhausts a rate takes its tax to the paisa. */
-function fitRateRow(row, remainder, number) {
+function fitRateRow(row, remainder, {number, currency}) {
   const {gstRate, taxable} = row;
   if (!remainder) {
     throw new Refusal('credit_rate_not_invoiced', {number, gstRate});
@@ -59,8 +59,8 @@ function fitRateRow(row, remainder, number) {
   if (isGreater(taxable, remainder.taxable)) {
     throw new Refusal('credit_exceeds_rate', {
       gstRate,
-      taxable: formatRupees(remainder.taxable),
-      total: formatRupees(addMoney(remainder.taxable, remainder.tax)),
+      taxable: formatMoney(remainder.taxable, currency),
+      total: formatMoney(addMoney(remainder.taxable, remainder.tax), currency),
     });
   }
   const isLast = taxable === remainder.taxable;
@@ -94,12 +94,12 @@ function fitTotals(totals, invoice, notes) {
   }
   const remainderByRate = calculateRemainderByRate(invoice, notes);
   const rateRows = listRateRows(totals).map(row =>
-    fitRateRow(row, remainderByRate[row.gstRate], invoice.number),
+    fitRateRow(row, remainderByRate[row.gstRate], invoice),
   );
   const {subtotal} = totals;
   if (isGreater(subtotal, remainder.subtotal)) {
     throw new Refusal('credit_exceeds_invoice', {
-      taxable: formatRupees(remainder.subtotal),
+      taxable: formatMoney(remainder.subtotal, invoice.currency),
     });
   }
 
@@ -126,7 +126,7 @@ function fitTotals(totals, invoice, notes) {
 }
 
 /** Calculates the totals of `lines` that already have their `taxable`. */
-function calculateNetTotals(lines, taxTreatment) {
+function calculateNetTotals(lines, invoice) {
   const totals = calculateTotals({
     lines: lines.map(({gstRate, taxable}) => ({
       gstRate,
@@ -134,7 +134,7 @@ function calculateNetTotals(lines, taxTreatment) {
       unitPrice: taxable,
     })),
     discount: ZERO,
-    taxTreatment,
+    ..._.pick(invoice, ['currency', 'taxTreatment', 'taxOption']),
   });
   return {
     ...totals,
@@ -148,13 +148,13 @@ function calculateNetTotals(lines, taxTreatment) {
  */
 export function calculateCreditTotals(invoice, notes, fields) {
   const calculateFittedTotals = lines =>
-    fitTotals(calculateNetTotals(lines, invoice.taxTreatment), invoice, notes);
+    fitTotals(calculateNetTotals(lines, invoice), invoice, notes);
 
   if (fields.whole) {
     return calculateFittedTotals(listRemainingLines(invoice, notes));
   }
   const remainders = listLineRemainders(invoice, notes);
   const totals = calculateFittedTotals(completeCreditLines(fields, remainders));
-  assertLinesFit(totals.lines, remainders);
+  assertLinesFit(totals.lines, remainders, invoice.currency);
   return totals;
 }

@@ -1,7 +1,9 @@
 import _ from 'lodash';
+import {getSettledValue} from '../ledger/exchange.js';
 import {
   addMoney,
-  formatRupees,
+  convertToRupees,
+  formatMoney,
   isGreater,
   isPositive,
   isZero,
@@ -10,7 +12,7 @@ import {
   ZERO,
 } from '../money.js';
 import {Refusal} from '../refusals/index.js';
-import {assertIssued} from './status.js';
+import {applyStatus, assertIssued} from './status.js';
 
 function getPaymentStatus(total, balance) {
   if (isZero(balance)) {
@@ -28,19 +30,28 @@ function getOutcome({amountPaid, amountAdjusted, amountWrittenOff}) {
 }
 
 /** Derives an issued invoice's balance, status and outcome from what has settled it. */
-export function recalculateBalance(invoice) {
+function recalculateBalance(invoice) {
   const {total, amountPaid, amountTds, amountAdjusted} = invoice;
   const balance = subtractMoney(
     total,
     sumMoney([amountPaid, amountTds, amountAdjusted]),
   );
   return {
-    ...invoice,
+    ...applyStatus(invoice, getPaymentStatus(total, balance)),
     balance,
-    status: getPaymentStatus(total, balance),
     outcome: isZero(balance) ? getOutcome(invoice) : null,
   };
 }
+
+/** Gives an invoice that has just been numbered or imported its balance. */
+export const openBalance = invoice =>
+  recalculateBalance({
+    ...invoice,
+    balanceInr: convertToRupees(
+      subtractMoney(invoice.total, invoice.amountPaid),
+      invoice,
+    ),
+  });
 
 /** Returns `{kind, amount}` for each non-zero part of total − balance. */
 export const listSettlements = ({
@@ -65,14 +76,21 @@ const AMOUNT_FIELDS_BY_KIND = {
   write_off: ['amountAdjusted', 'amountWrittenOff'],
 };
 
-const combineAllocation = (invoice, {kind, amount, tds}, combineAmounts) =>
-  recalculateBalance({
+function combineAllocation(invoice, allocation, combineAmounts) {
+  const {kind, amount, tds} = allocation;
+  const settledInr = combineAmounts(
+    subtractMoney(invoice.totalInr, invoice.balanceInr),
+    getSettledValue(allocation),
+  );
+  return recalculateBalance({
     ...invoice,
     ..._.mapValues(_.pick(invoice, AMOUNT_FIELDS_BY_KIND[kind]), sum =>
       combineAmounts(sum, amount),
     ),
     amountTds: combineAmounts(invoice.amountTds, tds),
+    balanceInr: subtractMoney(invoice.totalInr, settledInr),
   });
+}
 
 export const addAllocation = (invoice, allocation) =>
   combineAllocation(invoice, allocation, addMoney);
@@ -86,7 +104,7 @@ export function assertWithinBalance(invoice, amount) {
   if (isGreater(amount, invoice.balance)) {
     throw new Refusal('adjustment_exceeds_balance', {
       number: invoice.number,
-      balance: formatRupees(invoice.balance),
+      balance: formatMoney(invoice.balance, invoice.currency),
     });
   }
 }
@@ -111,10 +129,10 @@ export function applyCancellation(invoice, settlements) {
     throw new Refusal(refusalCode, {number: invoice.number});
   }
   return {
-    ...invoice,
-    status: 'cancelled',
+    ...applyStatus(invoice, 'cancelled'),
     outcome: null,
     balance: ZERO,
+    balanceInr: ZERO,
     pdfUrl: null,
   };
 }

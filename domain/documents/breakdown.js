@@ -1,11 +1,12 @@
 import Big from 'big.js';
 import {getStateTaxLabel} from '../gst/states.js';
+import {isReverseCharge, isTaxBorne} from '../gst/supply.js';
 import {isPositive, sumMoney} from '../money.js';
+import {isTaxBilled} from './totals.js';
 
 export const sumTax = ({cgst, sgst, igst}) => sumMoney([cgst, sgst, igst]);
 
-/** Returns `{name, rate, amount}` for each tax that is charged, such as CGST at 9. */
-export function listTaxCharges({taxSummary, taxTreatment, placeOfSupply}) {
+function listTaxes(taxSummary, {taxTreatment, placeOfSupply}) {
   return taxSummary
     .filter(({gstRate}) => isPositive(gstRate))
     .flatMap(({gstRate, cgst, sgst, igst}) => {
@@ -19,3 +20,13 @@ export function listTaxCharges({taxSummary, taxTreatment, placeOfSupply}) {
       ];
     });
 }
+
+/** Returns `{name, rate, amount}` for each tax that is billed, such as CGST at 9. */
+export const listTaxCharges = document =>
+  isTaxBilled(document) ? listTaxes(document.taxSummary, document) : [];
+
+/** As `listTaxCharges`, in rupees, for the tax that the seller bears or the client pays directly. */
+export const listUnbilledTaxes = document =>
+  isTaxBorne(document) || isReverseCharge(document)
+    ? listTaxes(document.taxSummaryInr ?? [], document)
+    : [];

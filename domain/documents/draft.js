@@ -1,13 +1,15 @@
 import _ from 'lodash';
 import {addDays, countDaysBetween} from '../calendar.js';
+import {isForeign} from '../currencies.js';
 import {FIRST_VERSION} from '../edits/versions.js';
+import {assertSupplyChoices, resolveSupply} from '../gst/supply.js';
 import {MAX_AMOUNT} from '../limits.js';
 import {isGreater, ZERO} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 import {listCopiedLines} from '../timeBilling/timeLines.js';
 import {applyDiscountPercent} from './percentDiscount.js';
+import {calculateAmounts} from './rupeeAmounts.js';
 import {assertNotImported} from './status.js';
-import {calculateTotals, getTaxTreatment} from './totals.js';
 
 export const NEW_DRAFT_STATE = {
   status: 'draft',
@@ -18,8 +20,12 @@ export const NEW_DRAFT_STATE = {
   amountAdjusted: ZERO,
   amountWrittenOff: ZERO,
   balance: ZERO,
+  balanceInr: ZERO,
   outcome: null,
   unusedCredit: ZERO,
+  unusedCreditInr: ZERO,
+  reportSign: 0,
+  exchangeRate: null,
   seller: null,
   buyer: null,
   projectId: null,
@@ -40,14 +46,41 @@ export const NEW_DRAFT_STATE = {
 };
 
 /** Recalculates the amounts, and drops the uploaded PDF that showed the old ones. */
-export function recalculateDraft(draft, organisation) {
-  const taxTreatment = getTaxTreatment(organisation, draft.placeOfSupply);
-  const {lines, discount} = applyDiscountPercent(draft);
-  const totals = calculateTotals({lines, discount, taxTreatment});
-  if (isGreater(totals.total, MAX_AMOUNT)) {
+export function recalculateDraft(draft, parties) {
+  const supply = resolveSupply(draft, parties);
+  const {currency = supply.currency} = draft;
+  const keepsRate = isForeign(supply) && currency === supply.currency;
+  const charges = {
+    ...applyDiscountPercent(draft),
+    ...supply,
+    exchangeRate: keepsRate ? draft.exchangeRate : null,
+  };
+  const document = {...charges, ...calculateAmounts(charges), pdfUrl: null};
+  const totals = _.compact([document.total, document.totalInr]);
+  if (totals.some(total => isGreater(total, MAX_AMOUNT))) {
     throw new Refusal('document_too_large');
   }
-  return {...draft, ...totals, discount, taxTreatment, pdfUrl: null};
+  return document;
+}
+
+/** Refuses those of the requested `fields` that `recalculateDraft` would drop. */
+export function assertDraftChoices(fields, parties) {
+  const {client} = parties;
+  assertSupplyChoices(fields, parties);
+  if (!isForeign(client) && Number(fields.exchangeRate ?? 1) !== 1) {
+    throw new Refusal('exchange_rate_unneeded', {name: client.name});
+  }
+}
+
+/** Stops a catalogue price from following a draft to a client with another currency. */
+export function assertPricesKeepCurrency(previous, draft) {
+  if (draft.currency !== previous.currency && _.some(draft.lines, 'itemId')) {
+    throw new Refusal('catalogue_price_in_other_currency', {
+      name: draft.clientName,
+      currency: draft.currency,
+      previousCurrency: previous.currency,
+    });
+  }
 }
 
 /** Defaults an invoice's due date, and clears the fields that the draft's type lacks. */
@@ -67,22 +100,27 @@ export const completeDraft = (draft, {organisation, client}) =>
       ...draft,
       ...getTypeFields(draft, organisation),
       clientName: client.name,
-      placeOfSupply: draft.placeOfSupply ?? client.stateCode,
     },
-    organisation,
+    {organisation, client},
   );
 
 /** Returns null for a place of supply that is the state of `client`, and so follows that state. */
 export const getChosenPlaceOfSupply = ({placeOfSupply}, client) =>
   placeOfSupply === client?.stateCode ? null : placeOfSupply;
 
+/** A copy has no exchange rate, because that belongs to a date. */
 export function pickCopiedFields(document) {
   assertNotImported(document);
   if (document.type === 'credit_note') {
     throw new Refusal('credit_note_not_copyable');
   }
   return {
-    ..._.pick(document, ['clientId', 'discount', 'discountPercent']),
+    ..._.pick(document, [
+      'clientId',
+      'discount',
+      'discountPercent',
+      'taxOption',
+    ]),
     lines: listCopiedLines(document),
     // The client's state may have been corrected since `buyer` was frozen.
     placeOfSupply: getChosenPlaceOfSupply(document, document.buyer),

@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {PAYMENT_DETAIL_FIELDS} from '../organisation/paymentDetails.js';
 
 const SELLER_FIELDS = [
   'name',
@@ -9,11 +10,8 @@ const SELLER_FIELDS = [
   'phone',
   'logoUrl',
   'signatoryName',
-  'upiId',
-  'bankName',
-  'bankAccountName',
-  'bankAccountNumber',
-  'bankIfsc',
+  'lutNumbers',
+  ...PAYMENT_DETAIL_FIELDS,
 ];
 
 const BUYER_FIELDS = [
@@ -21,6 +19,9 @@ const BUYER_FIELDS = [
   'contactName',
   'gstin',
   'stateCode',
+  'gstCategory',
+  'country',
+  'currency',
   'billingAddress',
   'email',
   'phone',

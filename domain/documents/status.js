@@ -1,5 +1,7 @@
+import {isForeign} from '../currencies.js';
 import {formatDate} from '../dateFormats.js';
-import {formatRupees, isPositive} from '../money.js';
+import {assertLutHeld} from '../gst/supply.js';
+import {formatMoney, isPositive} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 
 export const DOCUMENT_TYPES = ['invoice', 'quote', 'credit_note'];
@@ -32,6 +34,22 @@ export const OUTCOME_LABELS = {
 
 export const isDraft = document => document.status === 'draft';
 
+export const lacksExchangeRate = document =>
+  isForeign(document) && !document.exchangeRate;
+
+const REPORT_SIGNS = {invoice: 1, credit_note: -1};
+
+/** Returns what multiplies the document's amounts in revenue and tax: 1, −1 or 0. */
+const getReportSign = ({type, isImported}, status) =>
+  ISSUED_STATUSES.includes(status) && !isImported ? REPORT_SIGNS[type] : 0;
+
+/** Returns `document` with `status`, and the `reportSign` that follows from it. */
+export const applyStatus = (document, status) => ({
+  ...document,
+  status,
+  reportSign: getReportSign(document, status),
+});
+
 export const isOverdue = (document, today) =>
   isPositive(document.balance) && document.dueDate < today;
 
@@ -63,6 +81,16 @@ export function assertReadyToNumber(draft, {expectedTotal, today}) {
     throw new Refusal('document_future_dated', {date: formatDate(draft.date)});
   }
   if (expectedTotal && expectedTotal !== draft.total) {
-    throw new Refusal('document_changed', {total: formatRupees(draft.total)});
+    throw new Refusal('document_changed', {
+      total: formatMoney(draft.total, draft.currency),
+    });
   }
+}
+
+/** Checks what an invoice needs, and a proposal does not. */
+export function assertReadyToIssue(draft, organisation) {
+  if (lacksExchangeRate(draft)) {
+    throw new Refusal('exchange_rate_required', {currency: draft.currency});
+  }
+  assertLutHeld(draft, organisation);
 }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import _ from 'lodash';
+import {isForeign} from '../currencies.js';
 import {
   calculatePercentage,
   roundMoney,
@@ -23,6 +24,10 @@ export function getTaxTreatment(seller, placeOfSupply) {
   }
   return seller.stateCode === placeOfSupply ? 'intra_state' : 'inter_state';
 }
+
+/** False if the client is charged no tax, although the seller or the client may owe some. */
+export const isTaxBilled = ({taxTreatment, taxOption}) =>
+  taxTreatment !== 'none' && (!taxOption || taxOption === 'igst_billed');
 
 /** Returns a Big, rounded to paise. */
 export const calculateTimeAmount = ({minutes, unitPrice}) =>
@@ -50,7 +55,8 @@ function summariseRate(lines, taxTreatment) {
   };
 }
 
-function summariseTax(lines, taxTreatment) {
+/** Sums `lines`, which have their `taxable` and `tax`, by rate. */
+export function summariseTax(lines, taxTreatment) {
   if (taxTreatment === 'none') {
     return [];
   }
@@ -60,16 +66,16 @@ function summariseTax(lines, taxTreatment) {
   return _.sortBy(rows, row => Number(row.gstRate));
 }
 
-/** Calculates every amount of a document. The form, server and PDF all use it. */
-export function calculateTotals({lines, discount, taxTreatment}) {
+/** Calculates every amount that a document bills, in its currency. The form, server and PDF all use it. */
+export function calculateTotals(charges) {
+  const {lines, discount, taxTreatment} = charges;
   const amounts = lines.map(calculateLineAmount);
   const discountShares = allocateDiscount(amounts, discount);
   const taxedLines = lines.map((line, index) => {
     const taxable = subtractMoney(amounts[index], discountShares[index]);
-    const tax =
-      taxTreatment === 'none'
-        ? ZERO
-        : calculatePercentage(taxable, line.gstRate);
+    const tax = isTaxBilled(charges)
+      ? calculatePercentage(taxable, line.gstRate)
+      : ZERO;
     return addFields(line, {taxable, tax});
   });
 
@@ -78,8 +84,9 @@ export function calculateTotals({lines, discount, taxTreatment}) {
   const cgst = sumMoneyBy(taxSummary, 'cgst');
   const sgst = sumMoneyBy(taxSummary, 'sgst');
   const igst = sumMoneyBy(taxSummary, 'igst');
+  const exactTotal = Big(subtotal).plus(sumMoneyBy(taxedLines, 'tax'));
   const total = roundMoney(
-    Big(subtotal).plus(sumMoneyBy(taxedLines, 'tax')).round(0),
+    isForeign(charges) ? exactTotal : exactTotal.round(0),
   );
   const roundOff = subtractMoney(total, sumMoney([subtotal, cgst, sgst, igst]));
 

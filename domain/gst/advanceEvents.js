@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {subtractAdvanceUses} from '../ledger/advances.js';
+import {isAdvanceTaxed, subtractAdvanceUses} from '../ledger/advances.js';
 import {isStanding, isUndoneInLaterReturn} from '../ledger/allocations.js';
 import {hasAmounts, negateAmounts} from './gstr1/amounts.js';
 import {getMonth} from './periods.js';
@@ -21,12 +21,18 @@ const selectDeclaredUses = allocations =>
  */
 export function listAdvanceEvents(advance) {
   const {voucher, returnDate, voidReturnDate, allocations} = advance;
-  if (isVoucherCancelled(advance) || voucher.taxTreatment === 'none') {
+  if (isVoucherCancelled(advance) || !isAdvanceTaxed(voucher)) {
     return [];
   }
   const buildEvent = (kind, date, amounts) => ({
-    ..._.pick(voucher, ['gstRate', 'placeOfSupply', 'taxTreatment']),
+    ..._.pick(voucher, [
+      'gstRate',
+      'placeOfSupply',
+      'taxTreatment',
+      'supplyType',
+    ]),
     ..._.pick(amounts, TAX_FIELDS),
+    ...amounts.inr,
     kind,
     date,
     receiptId: advance.id,

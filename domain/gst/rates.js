@@ -16,3 +16,10 @@ export const LAWFUL_GST_RATES = [
   '6',
   '7.5',
 ];
+
+/** Why a line at 0% bears no tax. GSTR-1 has a column for each. */
+export const ZERO_RATE_KINDS = ['nil', 'exempt', 'non_gst'];
+
+export const isAtZeroRate = ({gstRate}) => gstRate === '0';
+
+export const getZeroRateKind = line => line.zeroRateKind ?? 'nil';

@@ -46,6 +46,9 @@ const UTGST_STATE_CODES = ['04', '26', '31', '35', '38', '97'];
 export const getStateTaxLabel = stateCode =>
   UTGST_STATE_CODES.includes(stateCode) ? 'UTGST' : 'SGST';
 
+/** The portal's state code for an export, and so for a client abroad. */
+export const FOREIGN_STATE_CODE = '96';
+
 /** Formats `29` as `Karnataka (29)`. */
 export const formatState = stateCode =>
-  `${STATE_NAMES[stateCode]} (${stateCode})`;
+  `${stateCode === FOREIGN_STATE_CODE ? 'Outside India' : STATE_NAMES[stateCode]} (${stateCode})`;

@@ -1,10 +1,19 @@
 import Big from 'big.js';
 import _ from 'lodash';
+import {isForeign} from '../currencies.js';
 import {snapshotParties} from '../documents/parties.js';
-import {getTaxTreatment} from '../documents/totals.js';
+import {isTaxBilled} from '../documents/totals.js';
 import {LAWFUL_GST_RATES} from '../gst/rates.js';
 import {
+  assertLutHeld,
+  assertSupplyChoices,
+  isTaxBorne,
+  resolveSupply,
+} from '../gst/supply.js';
+import {
   addMoney,
+  calculatePercentage,
+  calculateShare,
   formatRupees,
   isGreater,
   roundMoney,
@@ -15,6 +24,7 @@ import {
 } from '../money.js';
 import {isTaxed} from '../print/titles.js';
 import {Refusal} from '../refusals/index.js';
+import {assertTdsInRupees} from './tds.js';
 
 export const DEFAULT_ADVANCE_GST_RATE = '18';
 
@@ -34,15 +44,38 @@ function splitGrossAmount(gross, {tds, cgst, igst}) {
   };
 }
 
-/** Works the tax out of the gross, which includes it (CGST Rules, rule 35). */
-export function calculateAdvance({cash, tds, gstRate, taxTreatment}) {
-  const gross = getGrossAmount({cash, tds});
+/** True if the seller owes tax on the advance. */
+export const isAdvanceTaxed = voucher =>
+  isTaxBilled(voucher) || isTaxBorne(voucher);
+
+/** Works any billed tax out of the gross, which includes it (CGST Rules, rule 35). */
+export function calculateAdvance(terms) {
+  const {tds, taxTreatment} = terms;
+  const gstRate = isTaxBilled(terms) ? terms.gstRate : 0;
+  const gross = getGrossAmount(terms);
   const tax = Big(gross).times(gstRate).div(Big(gstRate).plus(100));
   return splitGrossAmount(gross, {
     tds,
     cgst: taxTreatment === 'intra_state' ? roundMoney(tax.div(2)) : ZERO,
     igst: taxTreatment === 'inter_state' ? roundMoney(tax) : ZERO,
   });
+}
+
+/**
+ * Returns the `{taxable, igst}` that a return takes, or null if they are the advance's own.
+ * `cashInr` is the value of its cash. Only an inter-state supply is foreign or has its tax borne.
+ */
+export function calculateAdvanceInr(terms, cashInr) {
+  if (!isForeign(terms) && !isTaxBorne(terms)) {
+    return null;
+  }
+  const {taxable, igst} = calculateAdvance({...terms, cash: cashInr});
+  return {
+    taxable,
+    igst: isTaxBorne(terms)
+      ? calculatePercentage(taxable, terms.gstRate)
+      : igst,
+  };
 }
 
 /** TDS is deducted from the value, so the `cash` must at least cover the GST. */
@@ -57,19 +90,21 @@ function assertTdsWithinValue({cash, tds, taxable, gstRate}) {
   }
 }
 
-/** Returns what the receipt voucher for an advance of `cash` freezes. */
-export function buildVoucher(cash, onAccount, {organisation, client}) {
-  const placeOfSupply = onAccount.placeOfSupply ?? client.stateCode;
+/** Returns what the receipt voucher for an advance of `cash`, worth `cashInr`, freezes. */
+export function buildVoucher({cash, cashInr, date}, onAccount, parties) {
+  const {organisation, client} = parties;
+  assertSupplyChoices(onAccount, parties, 'onAccount.');
   const terms = {
+    ...resolveSupply(onAccount, parties),
     description: onAccount.description,
     gstRate: onAccount.gstRate ?? DEFAULT_ADVANCE_GST_RATE,
-    placeOfSupply,
-    taxTreatment: getTaxTreatment(organisation, placeOfSupply),
+    cash,
+    tds: onAccount.tds,
   };
-  const advance = {
-    ...terms,
-    ...calculateAdvance({...terms, cash, tds: onAccount.tds}),
-  };
+  assertLutHeld({...terms, date}, organisation, 'onAccount.taxOption');
+  assertTdsInRupees(terms, terms.tds, 'onAccount.tds');
+  const inr = calculateAdvanceInr(terms, cashInr);
+  const advance = {...terms, ...calculateAdvance(terms), ...(inr && {inr})};
   // A voucher is frozen, and the portal would reject its whole return.
   if (isTaxed(terms) && !LAWFUL_GST_RATES.includes(terms.gstRate)) {
     throw new Refusal('advance_rate_unlawful', {gstRate: terms.gstRate});
@@ -78,15 +113,18 @@ export function buildVoucher(cash, onAccount, {organisation, client}) {
   return {...advance, ...snapshotParties(organisation, client)};
 }
 
+const subtractUses = (amounts, uses) =>
+  _.mapValues(amounts, (amount, field) =>
+    subtractMoney(amount, sumMoneyBy(uses, field)),
+  );
+
 /** Returns the amounts of `voucher` that `allocations` leave. */
 export function subtractAdvanceUses(voucher, allocations) {
   const uses = _.compact(_.map(allocations, 'advanceUse'));
-  return Object.fromEntries(
-    ADVANCE_FIELDS.map(field => [
-      field,
-      subtractMoney(voucher[field], sumMoneyBy(uses, field)),
-    ]),
-  );
+  return {
+    ...subtractUses(_.pick(voucher, ADVANCE_FIELDS), uses),
+    ...(voucher.inr && {inr: subtractUses(voucher.inr, _.map(uses, 'inr'))}),
+  };
 }
 
 /**
@@ -95,12 +133,15 @@ export function subtractAdvanceUses(voucher, allocations) {
  */
 export function takeFromAdvance(left, gross, {isCashOnly = false} = {}) {
   const takeShare = amount =>
-    roundMoney(Big(amount).times(gross).div(getGrossAmount(left)));
-  return splitGrossAmount(gross, {
-    tds: isCashOnly ? ZERO : takeShare(left.tds),
-    cgst: takeShare(left.cgst),
-    igst: takeShare(left.igst),
-  });
+    calculateShare(amount, gross, getGrossAmount(left));
+  return {
+    ...splitGrossAmount(gross, {
+      tds: isCashOnly ? ZERO : takeShare(left.tds),
+      cgst: takeShare(left.cgst),
+      igst: takeShare(left.igst),
+    }),
+    ...(left.inr && {inr: _.mapValues(left.inr, takeShare)}),
+  };
 }
 
 /** Returns the TDS that a client who deducts `tdsRate` percent of the value withheld from `cash`. */

@@ -12,7 +12,6 @@ const ALLOCATION_DEFAULTS = {
   method: null,
   reference: null,
   tds: ZERO,
-  exchangeGainInr: ZERO,
   reason: null,
   gatewayLinkId: null,
   advanceUse: null,
@@ -25,10 +24,10 @@ const ALLOCATION_DEFAULTS = {
   voidReturnDate: null,
 };
 
+/** `fields` include the result of `valueSettlement` or `valueRefund`. */
 export const completeAllocation = fields => ({
   ...ALLOCATION_DEFAULTS,
   ...fields,
-  amountInr: fields.amount,
 });
 
 export const isStanding = record => !record.voidedAt;

@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {
   addMoney,
   fillInOrder,
-  formatRupees,
+  formatMoney,
   isGreater,
   isPositive,
   minMoney,
@@ -48,7 +48,7 @@ export function planApplication(receipt, allocations, {amount, tds}) {
   assertReceiptStanding(receipt);
   if (isGreater(amount, receipt.unapplied)) {
     throw new Refusal('amount_exceeds_unapplied', {
-      unapplied: formatRupees(receipt.unapplied),
+      unapplied: formatMoney(receipt.unapplied, receipt.currency),
     });
   }
   const {advance} = splitUnapplied(receipt, allocations);
@@ -75,7 +75,7 @@ export function planRefund(receipt, allocations, amount) {
   const refundable = getRefundableAmount(receipt, allocations);
   if (isGreater(amount, refundable)) {
     throw new Refusal('refund_exceeds_cash', {
-      refundable: formatRupees(refundable),
+      refundable: formatMoney(refundable, receipt.currency),
     });
   }
   const {advance, excess} = splitUnapplied(receipt, allocations);

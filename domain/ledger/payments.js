@@ -1,19 +1,20 @@
 import {assertIssued} from '../documents/status.js';
-import {formatRupees, isGreater, subtractMoney} from '../money.js';
+import {formatMoney, isGreater, subtractMoney} from '../money.js';
 import {Refusal} from '../refusals/index.js';
+import {assertSameCurrency} from './exchange.js';
 import {assertTdsWithinTaxable} from './tds.js';
 
-function assertWithinPayableBalance({balance}, {amount, tds}) {
+function assertWithinPayableBalance({balance, currency}, {amount, tds}) {
   if (isGreater(amount, balance)) {
     throw new Refusal('payment_exceeds_balance', {
-      balance: formatRupees(balance),
+      balance: formatMoney(balance, currency),
     });
   }
   const maxTds = subtractMoney(balance, amount);
   if (isGreater(tds, maxTds)) {
     throw new Refusal('tds_exceeds_balance', {
-      balance: formatRupees(balance),
-      maxTds: formatRupees(maxTds),
+      balance: formatMoney(balance, currency),
+      maxTds: formatMoney(maxTds, currency),
     });
   }
 }
@@ -34,14 +35,15 @@ export function assertNotFutureDated({date}, today) {
 }
 
 /** Returns the Refusal that `payment` would meet, or null. */
-function findRefusal(invoice, payment, clientId) {
+function findRefusal(invoice, payment, transfer) {
   if (!invoice) {
     return new Refusal('not_found');
   }
-  if (invoice.clientId !== clientId) {
-    return new Refusal('invoice_of_other_client');
-  }
   try {
+    assertSameCurrency(transfer, invoice);
+    if (invoice.clientId !== transfer.clientId) {
+      return new Refusal('invoice_of_other_client');
+    }
     assertPaymentFits(invoice, payment);
     return null;
   } catch (error) {
@@ -53,12 +55,12 @@ function findRefusal(invoice, payment, clientId) {
 }
 
 /** Throws the first Refusal among a transfer's allocations, with `fields` naming every one at fault. */
-export function assertAllocationsFit({clientId, allocations}, invoicesById) {
+export function assertAllocationsFit(transfer, invoicesById) {
   const fields = {};
   let firstRefusal = null;
-  allocations.forEach((payment, index) => {
+  transfer.allocations.forEach((payment, index) => {
     const invoice = invoicesById[payment.invoiceId];
-    const refusal = findRefusal(invoice, payment, clientId);
+    const refusal = findRefusal(invoice, payment, transfer);
     if (refusal) {
       const [fieldName = 'invoiceId'] = Object.keys(refusal.fields ?? {});
       fields[`allocations.${index}.${fieldName}`] = refusal.detail;

@@ -1,6 +1,8 @@
+import _ from 'lodash';
 import {
   addMoney,
-  formatRupees,
+  calculateShare,
+  formatMoney,
   isGreater,
   isPositive,
   isZero,
@@ -10,13 +12,15 @@ import {
 } from '../money.js';
 import {Refusal} from '../refusals/index.js';
 import {getUsedAmount} from './allocations.js';
-
-export const HOME_CURRENCY = 'INR';
+import {
+  getReceiptValue,
+  resolveReceivedInr,
+  valueAllocations,
+} from './exchange.js';
 
 const RECEIPT_DEFAULTS = {
   reference: null,
-  currency: HOME_CURRENCY,
-  chargesInr: ZERO,
+  certificateNumber: null,
   bankLineId: null,
   bankReference: null,
   replacesId: null,
@@ -42,46 +46,77 @@ export function assertTransferExplained(transfer) {
   const unallocated = calculateUnallocated(transfer);
   if (isGreater(ZERO, unallocated)) {
     throw new Refusal('allocations_exceed_amount', {
-      total: formatRupees(sumMoneyBy(transfer.allocations, 'amount')),
+      total: formatMoney(
+        sumMoneyBy(transfer.allocations, 'amount'),
+        transfer.currency,
+      ),
     });
   }
   if (isPositive(unallocated) && !transfer.onAccount) {
     throw new Refusal('on_account_required', {
-      amount: formatRupees(unallocated),
+      amount: formatMoney(unallocated, transfer.currency),
     });
   }
   if (isZero(unallocated) && transfer.onAccount) {
     throw new Refusal('nothing_on_account', {
-      total: formatRupees(transfer.amount),
+      total: formatMoney(transfer.amount, transfer.currency),
     });
   }
 }
 
-/** Returns a receipt from which its `allocations` are already taken. */
-export function completeReceipt({allocations, ...fields}) {
-  const tds = fields.voucher?.tds ?? ZERO;
+/** Returns `fields` in the client's `currency`, with the rupees received and each allocation's value. */
+export function valueTransfer(fields, currency) {
+  const typed = {...fields, currency, chargesInr: fields.chargesInr ?? ZERO};
+  const transfer = {...typed, receivedInr: resolveReceivedInr(typed)};
+  return {...transfer, allocations: valueAllocations(transfer)};
+}
+
+/** As `calculateUnallocated`, in rupees, for the result of `valueTransfer`. */
+export const calculateUnallocatedInr = transfer =>
+  subtractMoney(
+    getReceiptValue(transfer),
+    sumMoneyBy(transfer.allocations, 'amountInr'),
+  );
+
+/** Turns the result of `valueTransfer` into a receipt from which its `allocations` are already taken. */
+export function completeReceipt(transfer) {
+  const tds = transfer.voucher?.tds ?? ZERO;
   return {
     ...RECEIPT_DEFAULTS,
-    ...fields,
-    originalAmount: fields.amount,
-    receivedInr: fields.amount,
+    ..._.omit(transfer, 'allocations'),
+    originalAmount: transfer.amount,
     tds,
-    unapplied: addMoney(calculateUnallocated({...fields, allocations}), tds),
+    unapplied: addMoney(calculateUnallocated(transfer), tds),
+    unappliedInr: addMoney(calculateUnallocatedInr(transfer), tds),
   };
 }
 
-export const deductFromReceipt = (receipt, allocation) => ({
+const combineUse = (receipt, allocation, combineAmounts) => ({
   ...receipt,
-  unapplied: subtractMoney(receipt.unapplied, getUsedAmount(allocation)),
+  unapplied: combineAmounts(receipt.unapplied, getUsedAmount(allocation)),
+  unappliedInr: combineAmounts(
+    receipt.unappliedInr,
+    getUsedAmount({...allocation, amount: allocation.amountInr}),
+  ),
 });
 
-export const restoreToReceipt = (receipt, allocation) => ({
-  ...receipt,
-  unapplied: addMoney(receipt.unapplied, getUsedAmount(allocation)),
-});
+export const deductFromReceipt = (receipt, allocation) =>
+  combineUse(receipt, allocation, subtractMoney);
 
-/** Returns `receipt` without the money of `payment`, which never came. */
+export const restoreToReceipt = (receipt, allocation) =>
+  combineUse(receipt, allocation, addMoney);
+
+/** Returns `receipt` without the money of `payment`, which never came, and without its share of the charges. */
 export function lowerReceipt(receipt, payment) {
-  const amount = subtractMoney(receipt.amount, payment.amount);
-  return {...receipt, amount, receivedInr: amount};
+  const previousValue = getReceiptValue(receipt);
+  const value = subtractMoney(previousValue, payment.amountInr);
+  const chargesInr = isZero(receipt.chargesInr)
+    ? ZERO
+    : calculateShare(receipt.chargesInr, value, previousValue);
+  return {
+    ...receipt,
+    amount: subtractMoney(receipt.amount, payment.amount),
+    receivedInr: subtractMoney(value, chargesInr),
+    chargesInr,
+  };
 }

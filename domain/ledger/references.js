@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {formatDate} from '../dateFormats.js';
 import {
   addMoney,
-  formatRupees,
+  formatMoney,
   isGreater,
   isPositive,
   sumMoneyBy,
@@ -79,20 +79,20 @@ function assertInvoicesUnpaidBy(receipts, allocations) {
   );
   if (repeatedShare) {
     throw new Refusal('payment_reference_recorded', {
-      amount: formatRupees(repeatedShare.amount),
+      amount: formatMoney(repeatedShare.amount, receipts[0].currency),
       number: repeatedShare.invoiceNumber,
     });
   }
 }
 
 /** Its `receiptId` lets the app open the receipt, to apply what is left of it. */
-export const buildRecordedRefusal = ({id, amount, date, unapplied}) =>
+export const buildRecordedRefusal = ({id, amount, currency, date, unapplied}) =>
   new Refusal(
     isPositive(unapplied) ? 'transfer_partly_applied' : 'transfer_recorded',
     {
       receiptId: id,
-      amount: formatRupees(amount),
+      amount: formatMoney(amount, currency),
       date: formatDate(date),
-      unapplied: formatRupees(unapplied),
+      unapplied: formatMoney(unapplied, currency),
     },
   );

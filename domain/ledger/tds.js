@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {isForeign} from '../currencies.js';
 import {
   calculatePercentage,
   formatRupees,
@@ -63,8 +64,20 @@ export function proposeLateTds(invoice, tdsRate) {
   return isPositive(invoice.amountPaid) ? invoice.balance : null;
 }
 
+/** `record` is an invoice or a voucher. */
+export function assertTdsInRupees(record, tds, field) {
+  if (isForeign(record) && isPositive(tds)) {
+    throw new Refusal(
+      'tds_requires_rupees',
+      {currency: record.currency},
+      {field},
+    );
+  }
+}
+
 /** `fieldName` is the input that holds `tds`. */
 export function assertTdsWithinTaxable(invoice, tds, fieldName = 'tds') {
+  assertTdsInRupees(invoice, tds, fieldName);
   const maxTds = maxMoney(
     subtractMoney(getTdsBase(invoice), invoice.amountTds),
     ZERO,

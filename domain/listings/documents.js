@@ -15,6 +15,7 @@ export const documentListing = {
       'recurringId',
       'sourceQuoteId',
       'originalInvoiceId',
+      'supplyType',
       'validUntil',
       'overdue',
     ]) &&

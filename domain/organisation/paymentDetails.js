@@ -5,6 +5,8 @@ export const PAYMENT_DETAIL_FIELDS = [
   'bankAccountName',
   'bankAccountNumber',
   'bankIfsc',
+  'bankSwift',
+  'foreignPaymentDetails',
 ];
 
 /** Returns a `{field, from, to}` for each of them that differs. */

@@ -7,6 +7,7 @@ import {listDocumentFacts} from './sections/documentFacts.js';
 import {layoutLetterhead} from './sections/letterhead.js';
 import {layoutLineItems} from './sections/lineItems.js';
 import {layoutRecipient} from './sections/party.js';
+import {layoutEndorsement} from './sections/supply.js';
 import {layoutTimesheet} from './sections/timesheet.js';
 import {layoutTotals} from './sections/totals.js';
 import {parseRichText} from './text/html.js';
@@ -41,6 +42,7 @@ function layoutDocument(pdf, {document, intro, logo, badge}) {
       buyer: document.buyer,
       facts: listDocumentFacts(document),
     }),
+    layoutEndorsement(pdf, document),
     layoutRichText(pdf, intro),
     keepLastWithNext(layoutLineItems(pdf, document)),
     layoutTotals(pdf, document),

@@ -1,24 +1,42 @@
 import Big from 'big.js';
 import _ from 'lodash';
 import {toWords} from 'to-words/en-IN';
+import {toWords as toInternationalWords} from 'to-words/en-US';
+import {CURRENCIES, isForeign} from '../currencies.js';
 import {formatUnitQuantity} from '../documents/quantities.js';
 import {roundMoney} from '../money.js';
 
 const CRORE = 1e7;
 
-/** Spells an amount. 100 crore is One Hundred Crore, not One Arab. */
-export function formatTotalInWords(total) {
-  const [rupees, paise] = roundMoney(total).split('.').map(Number);
+/** 100 crore is One Hundred Crore, not One Arab. */
+function listRupeeWords(rupees, paise) {
   const croreCount = Math.floor(rupees / CRORE);
   const remainder = rupees % CRORE;
-  const words = _.compact([
+  return [
     croreCount > 0 && `${toWords(croreCount)} Crore`,
     (remainder > 0 || croreCount === 0) && toWords(remainder),
     rupees === 1 ? 'Rupee' : 'Rupees',
     paise > 0 && `and ${toWords(paise)} ${paise === 1 ? 'Paisa' : 'Paise'}`,
-  ]);
-  return `${words.join(' ')}\u00A0Only`;
+  ];
 }
+
+const listForeignWords = (units, hundredths, {name, pluralName}) => [
+  toInternationalWords(units),
+  hundredths > 0 && `and ${hundredths}/100`,
+  units === 1 && hundredths === 0 ? name : pluralName,
+];
+
+export function formatTotalInWords(total, currency) {
+  const [units, hundredths] = roundMoney(total).split('.').map(Number);
+  const words = isForeign({currency})
+    ? listForeignWords(units, hundredths, CURRENCIES[currency])
+    : listRupeeWords(units, hundredths);
+  return `${_.compact(words).join(' ')}\u00A0Only`;
+}
+
+/** Formats the label of amounts that have no symbol, as `Rate (₹)` or `Rate (USD)`. */
+export const formatAmountLabel = (label, currency) =>
+  `${label} (${isForeign({currency}) ? currency : '₹'})`;
 
 /** Formats `18.00` as `18%`. */
 export const formatPercent = rate => `${Big(rate).toFixed()}%`;
@@ -37,4 +55,12 @@ export const METHOD_PHRASES = {
   cash: 'in cash',
   card: 'by card',
   link: 'by payment link',
+};
+
+/** Tells the client why no tax is in their total, by `taxOption`. */
+export const UNBILLED_TAX_NOTES = {
+  lut: 'Zero-rated under a Letter of Undertaking: no GST is charged.',
+  igst_borne: 'The supplier pays the IGST. It is not part of the total.',
+  reverse_charge:
+    'The recipient pays the GST to the government, under reverse charge. It is not part of the total.',
 };

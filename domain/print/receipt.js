@@ -1,12 +1,9 @@
 import _ from 'lodash';
+import {HOME_CURRENCY} from '../currencies.js';
+import {isTaxBilled} from '../documents/totals.js';
+import {isAdvanceTaxed} from '../ledger/advances.js';
 import {getSettledAmount} from '../ledger/allocations.js';
-import {
-  addMoney,
-  formatAmount,
-  isPositive,
-  negateMoney,
-  sumMoneyBy,
-} from '../money.js';
+import {addMoney, isPositive, negateMoney, sumMoneyBy} from '../money.js';
 import {
   indentBlock,
   joinSections,
@@ -17,6 +14,7 @@ import {layoutTable} from './layout/table.js';
 import {layoutText} from './layout/text.js';
 import {renderPdf} from './pdf.js';
 import {buildReceiptContent, buildRefundContent} from './receiptContent.js';
+import {createAmountColumn} from './sections/amountColumn.js';
 import {layoutSignature} from './sections/closing.js';
 import {layoutLetterhead} from './sections/letterhead.js';
 import {layoutRecipient} from './sections/party.js';
@@ -26,18 +24,16 @@ import {
   layoutCaptionedText,
   layoutSum,
   layoutTotalInWords,
+  layoutUnbilledTaxNote,
 } from './sections/totals.js';
 import {COLORS, INSET, MAIN_WIDTH, SIDE_LEFT, TEXT} from './theme.js';
 import {getReceiptTitle} from './titles.js';
 
 const VOID_BADGE = {label: 'Void', color: COLORS.danger};
 
-function layoutRows(pdf, {rows, amountLabel}) {
-  const createColumn = (label, getAmount) => ({
-    title: `${label} (₹)`,
-    align: 'right',
-    getCell: row => formatAmount(getAmount(row)),
-  });
+function layoutRows(pdf, {record: {currency}, rows, amountLabel}) {
+  const createColumn = (label, getAmount) =>
+    createAmountColumn({label, currency, getAmount});
   const tdsColumns = [
     createColumn('Amount', getSettledAmount),
     createColumn('Less TDS', row => row.tds),
@@ -50,14 +46,18 @@ function layoutRows(pdf, {rows, amountLabel}) {
   return layoutTable(pdf, {columns, records: rows});
 }
 
-const layoutIncludedTax = (pdf, tax) => [
+const layoutAdvanceTax = (pdf, tax) => [
   ...layoutText(
     pdf,
-    'GST included in the advance',
+    isTaxBilled(tax) ? 'GST included in the advance' : 'GST on the advance',
     MAIN_WIDTH,
     TEXT.secondary,
   ).map(line => indentBlock(line, INSET)),
-  ...layoutTaxSummary(pdf, {...tax, taxSummary: [tax]}, MAIN_WIDTH),
+  ...layoutTaxSummary(
+    pdf,
+    {...tax, currency: HOME_CURRENCY, taxSummary: [{...tax, ...tax.inr}]},
+    MAIN_WIDTH,
+  ),
 ];
 
 // Not among the facts, whose column is too narrow for a 22-character UTR.
@@ -71,17 +71,27 @@ const layoutReference = (pdf, {reference}) =>
     : [];
 
 function layoutReceiptTotals(pdf, {record, rows, tax, amountLabel}) {
+  const {amount, currency} = record;
   const tds = sumMoneyBy(rows, 'tds');
   const deductionRows = isPositive(tds)
     ? [
-        layoutAmountRow(pdf, 'Amount', addMoney(record.amount, tds)),
-        layoutAmountRow(pdf, 'TDS deducted', negateMoney(tds)),
+        layoutAmountRow(pdf, {
+          label: 'Amount',
+          amount: addMoney(amount, tds),
+          currency,
+        }),
+        layoutAmountRow(pdf, {
+          label: 'TDS deducted',
+          amount: negateMoney(tds),
+          currency,
+        }),
       ]
     : [];
   const summaryBlocks = joinSections(
     [
-      tax ? layoutIncludedTax(pdf, tax) : [],
-      layoutTotalInWords(pdf, record.amount, MAIN_WIDTH),
+      tax && isAdvanceTaxed(tax) ? layoutAdvanceTax(pdf, tax) : [],
+      tax ? layoutUnbilledTaxNote(pdf, tax) : [],
+      layoutTotalInWords(pdf, record, MAIN_WIDTH),
       layoutReference(pdf, record),
     ],
     INSET,
@@ -91,7 +101,11 @@ function layoutReceiptTotals(pdf, {record, rows, tax, amountLabel}) {
       {left: 0, blocks: summaryBlocks},
       {
         left: SIDE_LEFT,
-        blocks: layoutSum(pdf, deductionRows, amountLabel, record.amount),
+        blocks: layoutSum(pdf, deductionRows, {
+          label: amountLabel,
+          amount,
+          currency,
+        }),
       },
     ]),
   ];

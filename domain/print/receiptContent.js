@@ -1,6 +1,7 @@
 import _ from 'lodash';
 import {formatDate} from '../dateFormats.js';
 import {formatState} from '../gst/states.js';
+import {isReverseCharge} from '../gst/supply.js';
 import {isPositive, subtractMoney, sumMoneyBy, ZERO} from '../money.js';
 import {METHOD_PHRASES} from './formats.js';
 import {isTaxed} from './titles.js';
@@ -9,6 +10,9 @@ const isTaxedVoucher = voucher => Boolean(voucher) && isTaxed(voucher);
 
 const getAdvanceLabel = ({description}) =>
   _.compact(['Advance for services', description]).join(': ');
+
+const formatReverseCharge = voucher =>
+  isReverseCharge(voucher) ? 'Yes' : 'No';
 
 const formatMethod = ({method}) => _.upperFirst(METHOD_PHRASES[method]);
 
@@ -48,7 +52,10 @@ export function buildReceiptContent(receipt) {
         'Place of supply',
         isTaxedVoucher(voucher) && formatState(voucher.placeOfSupply),
       ],
-      ['Reverse charge', isTaxedVoucher(voucher) && 'No'],
+      [
+        'Reverse charge',
+        isTaxedVoucher(voucher) && formatReverseCharge(voucher),
+      ],
     ],
     rows: listReceiptRows(receipt),
     tax: isTaxedVoucher(voucher) ? voucher : null,
@@ -75,7 +82,7 @@ export function buildRefundContent(receipt, refund) {
       ['Receipt voucher', receipt.voucherNumber],
       ['Voucher date', formatDate(receipt.date)],
       ['Paid', formatMethod(refund)],
-      ['Reverse charge', isTaxed(voucher) && 'No'],
+      ['Reverse charge', isTaxed(voucher) && formatReverseCharge(voucher)],
     ],
     rows: rows
       .filter(row => isPositive(row.amount))

@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {formatDate} from '../dateFormats.js';
 import {
-  formatRupees,
+  formatMoney,
   isGreater,
   isPositive,
   subtractMoney,
@@ -33,13 +33,13 @@ const TOTAL_LABELS = {
   write_off: 'Adjustments',
 };
 
-function describeClosingBalance({closingBalance, to}) {
+function describeClosingBalance({closingBalance, to, currency}) {
   const date = formatDate(to);
   if (isPositive(closingBalance)) {
-    return `${formatRupees(closingBalance)} was outstanding on ${date}.`;
+    return `${formatMoney(closingBalance, currency)} was outstanding on ${date}.`;
   }
   if (isGreater(ZERO, closingBalance)) {
-    const credit = formatRupees(subtractMoney(ZERO, closingBalance));
+    const credit = formatMoney(subtractMoney(ZERO, closingBalance), currency);
     return `${credit} stood to your credit on ${date}.`;
   }
   return `Nothing was outstanding on ${date}. Thank you.`;
@@ -47,24 +47,38 @@ function describeClosingBalance({closingBalance, to}) {
 
 /** Lays out how to pay what is due, or else the closing balance as a sentence. */
 function layoutAdvice(pdf, statement) {
-  const {seller, closingBalance, unpaidInvoices, to} = statement;
+  const {seller, buyer, closingBalance, unpaidInvoices, to} = statement;
   const isPayable = unpaidInvoices.length > 0 && isPositive(closingBalance);
-  if (isPayable && hasPaymentDetails(seller)) {
+  if (isPayable && hasPaymentDetails(seller, buyer)) {
     const note = `Statement to ${formatDate(to)}`;
-    return layoutPaymentDetails(pdf, {seller, amount: closingBalance, note});
+    return layoutPaymentDetails(pdf, {
+      seller,
+      buyer,
+      amount: closingBalance,
+      note,
+    });
   }
   const sentence = describeClosingBalance(statement);
   return layoutNote(pdf, 'Your account', sentence, MAIN_WIDTH);
 }
 
 function layoutSummary(pdf, statement) {
+  const {currency} = statement;
   const rows = [
-    layoutAmountRow(pdf, 'Opening balance', statement.openingBalance),
+    layoutAmountRow(pdf, {
+      label: 'Opening balance',
+      amount: statement.openingBalance,
+      currency,
+    }),
     ...listShownTotals(statement).map(([kind, amount]) =>
-      layoutAmountRow(pdf, TOTAL_LABELS[kind], amount),
+      layoutAmountRow(pdf, {label: TOTAL_LABELS[kind], amount, currency}),
     ),
   ];
-  const sum = layoutSum(pdf, rows, 'Balance', statement.closingBalance);
+  const sum = layoutSum(pdf, rows, {
+    label: 'Balance',
+    amount: statement.closingBalance,
+    currency,
+  });
   return [
     layoutColumns([
       {left: 0, blocks: layoutAdvice(pdf, statement)},
@@ -73,11 +87,16 @@ function layoutSummary(pdf, statement) {
   ];
 }
 
-function formatAccountCredit({creditOwed, unappliedAmount, unpaidInvoices}) {
+function formatAccountCredit({
+  creditOwed,
+  unappliedAmount,
+  unpaidInvoices,
+  currency,
+}) {
   const phrases = _.compact([
     isPositive(unappliedAmount) &&
-      `${formatRupees(unappliedAmount)} received on account`,
-    isPositive(creditOwed) && `${formatRupees(creditOwed)} of credit`,
+      `${formatMoney(unappliedAmount, currency)} received on account`,
+    isPositive(creditOwed) && `${formatMoney(creditOwed, currency)} of credit`,
   ]);
   return unpaidInvoices.length > 0 && phrases.length > 0
     ? `The balance already allows for ${phrases.join(' and ')} that has not been set against an invoice yet.`

@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {templateSchema} from '../schemas/recurringRules.js';
 import {getRuleStatus} from './rules.js';
-import {buildTemplate} from './template.js';
+import {buildTemplate, getRuleClient} from './template.js';
 
 /** True if `rule` repeats `invoice`, or repeats or made the invoice that it replaces. */
 export const canFollowInvoice = (rule, {id, replacesId, recurringId}) =>
@@ -11,10 +11,7 @@ export const canFollowInvoice = (rule, {id, replacesId, recurringId}) =>
 
 /** Returns `rule` with the client and content of `invoice`. A code that only the rule has stays. */
 export function followInvoice(rule, invoice) {
-  const template = buildTemplate(
-    invoice,
-    invoice.buyer ?? {stateCode: rule.clientStateCode},
-  );
+  const template = buildTemplate(invoice, invoice.buyer ?? getRuleClient(rule));
   const ruleLines = _.keyBy(rule.template.lines, 'description');
   const lines = template.lines.map(line => ({
     ...line,
@@ -26,6 +23,10 @@ export function followInvoice(rule, invoice) {
 /** True if following `invoice` would not change `rule`. */
 export function matchesInvoice(rule, invoice) {
   // Parsed, because an older template lacks the newer fields.
-  const template = {...rule.template, ...templateSchema.parse(rule.template)};
+  const template = {
+    taxOption: null,
+    ...rule.template,
+    ...templateSchema.parse(rule.template),
+  };
   return _.isEqual(followInvoice(rule, invoice), {...rule, template});
 }

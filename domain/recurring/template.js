@@ -1,6 +1,7 @@
 import {addDays, countDaysBetween} from '../calendar.js';
 import {getChosenPlaceOfSupply} from '../documents/draft.js';
-import {calculateTotals, getTaxTreatment} from '../documents/totals.js';
+import {calculateAmounts} from '../documents/rupeeAmounts.js';
+import {resolveSupply} from '../gst/supply.js';
 import {templateSchema} from '../schemas/recurringRules.js';
 import {listCopiedLines} from '../timeBilling/timeLines.js';
 
@@ -9,6 +10,7 @@ export const buildTemplate = (invoice, client) => ({
   ...templateSchema.parse({...invoice, lines: listCopiedLines(invoice)}),
   projectId: invoice.projectId,
   placeOfSupply: getChosenPlaceOfSupply(invoice, client),
+  taxOption: invoice.taxOption,
   termsDays: countDaysBetween(invoice.date, invoice.dueDate),
 });
 
@@ -25,16 +27,20 @@ export function buildRunFields({id, clientId, nextRunDate, template}) {
   };
 }
 
-export const getRulePlaceOfSupply = ({template, clientStateCode}) =>
-  template.placeOfSupply ?? clientStateCode;
+/** Returns those details of the rule's client that decide its tax and currency. */
+export const getRuleClient = rule => ({
+  stateCode: rule.clientStateCode,
+  gstin: rule.clientGstin,
+  gstCategory: rule.clientGstCategory,
+  currency: rule.currency,
+});
 
 /** Returns the template with the amounts that a run would have today. */
 export function calculateRuleTotals(rule, organisation) {
-  const placeOfSupply = getRulePlaceOfSupply(rule);
+  const {template} = rule;
   const content = {
-    ...rule.template,
-    placeOfSupply,
-    taxTreatment: getTaxTreatment(organisation, placeOfSupply),
+    ...template,
+    ...resolveSupply(template, {organisation, client: getRuleClient(rule)}),
   };
-  return {...content, ...calculateTotals(content)};
+  return {...content, ...calculateAmounts(content)};
 }

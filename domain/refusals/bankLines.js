@@ -13,6 +13,12 @@ export const BANK_LINE_REFUSALS = {
     field: 'amount',
     message: 'The deposit has only {{amount}} to allocate.',
   },
+  deposit_not_converted: {
+    status: 422,
+    field: 'allocations',
+    message:
+      'The deposit has {{amount}} to allocate, which cannot be the value of {{foreignAmount}}.',
+  },
   deposit_not_allocated: {
     status: 422,
     field: 'allocations',

@@ -11,7 +11,7 @@ export const CREDIT_NOTE_REFUSALS = {
   invoice_fully_credited: {
     status: 422,
     field: 'lines',
-    message: 'Nothing of {{number}} is left to credit: ₹0.00 remains.',
+    message: 'Nothing of {{number}} is left to credit.',
   },
   invoice_written_off: {
     status: 409,
@@ -48,7 +48,7 @@ export const CREDIT_NOTE_REFUSALS = {
   credit_note_empty: {
     status: 422,
     field: 'lines',
-    message: 'This credit note comes to ₹0.00. Enter a larger amount.',
+    message: 'This credit note comes to nothing. Enter a larger amount.',
   },
   credit_note_changed: {
     status: 409,

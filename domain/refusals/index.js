@@ -2,6 +2,7 @@ import {ACCOUNT_REFUSALS} from './accounts.js';
 import {BANK_LINE_REFUSALS} from './bankLines.js';
 import {COMMENT_REFUSALS} from './comments.js';
 import {CREDIT_NOTE_REFUSALS} from './creditNotes.js';
+import {CURRENCY_REFUSALS} from './currencies.js';
 import {DELETION_REQUEST_REFUSALS} from './deletionRequests.js';
 import {DOCUMENT_REFUSALS} from './documents.js';
 import {EXPENSE_REFUSALS} from './expenses.js';
@@ -16,6 +17,7 @@ import {QUOTE_REFUSALS} from './quotes.js';
 import {RECEIPT_REFUSALS} from './receipts.js';
 import {RECURRING_RULE_REFUSALS} from './recurringRules.js';
 import {REMINDER_REFUSALS} from './reminders.js';
+import {SUPPLY_REFUSALS} from './supplies.js';
 import {TIME_REFUSALS} from './time.js';
 import {TIME_BILLING_REFUSALS} from './timeBilling.js';
 import {WORKER_REFUSALS} from './workers.js';
@@ -26,6 +28,7 @@ export const REFUSALS = {
   ...BANK_LINE_REFUSALS,
   ...COMMENT_REFUSALS,
   ...CREDIT_NOTE_REFUSALS,
+  ...CURRENCY_REFUSALS,
   ...DELETION_REQUEST_REFUSALS,
   ...DOCUMENT_REFUSALS,
   ...EXPENSE_REFUSALS,
@@ -40,6 +43,7 @@ export const REFUSALS = {
   ...RECEIPT_REFUSALS,
   ...RECURRING_RULE_REFUSALS,
   ...REMINDER_REFUSALS,
+  ...SUPPLY_REFUSALS,
   ...TIME_BILLING_REFUSALS,
   ...TIME_REFUSALS,
   ...WORKER_REFUSALS,

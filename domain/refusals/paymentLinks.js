@@ -8,6 +8,11 @@ export const PAYMENT_LINK_REFUSALS = {
     message:
       'A payment link needs the company’s UPI ID or bank details. An admin can add them in Settings.',
   },
+  remittance_details_missing: {
+    status: 409,
+    message:
+      'This client cannot pay by UPI, so a payment link needs the company’s bank details. An admin can add them in Settings.',
+  },
   payment_reference_recorded: {
     status: 409,
     field: 'reference',

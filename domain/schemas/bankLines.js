@@ -2,8 +2,9 @@ import _ from 'lodash';
 import {z} from 'zod';
 import {ZERO} from '../money.js';
 import {allowBlank, idField, shortTextField} from './fields.js';
-import {amountField} from './numberFields.js';
+import {amountField, positiveAmountField} from './numberFields.js';
 import {requireValidFields} from './parsing.js';
+import {remittanceShape} from './payments.js';
 import {
   allocationSchema,
   createAllocationsField,
@@ -23,7 +24,8 @@ const hasDistinctTargets = allocations =>
 
 /**
  * A suggestion as it was listed, or as the user edited it. `receiptIds`, and allocations with a
- * `paymentId`, are linked as they stand. The rest becomes a new receipt.
+ * `paymentId`, are linked as they stand. The rest becomes a new receipt. In a foreign currency
+ * its amount is `foreignAmount`, or else the sum of its allocations.
  */
 export const confirmationSchema = z
   .object({
@@ -34,6 +36,8 @@ export const confirmationSchema = z
       .refine(hasDistinctTargets, 'List each invoice only once.')
       .default([]),
     onAccount: onAccountField,
+    foreignAmount: allowBlank(positiveAmountField),
+    ..._.omit(remittanceShape, 'receivedInr'),
     reference: allowBlank(shortTextField),
     replacesId: allowBlank(idField),
     remainder: allowBlank(amountField, ZERO),

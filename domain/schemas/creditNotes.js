@@ -54,6 +54,7 @@ export const creditApplicationSchema = adjustmentSchema.extend({
 export const refundSchema = adjustmentSchema.extend({
   method: z.enum(PAYMENT_METHODS, 'Choose how it was refunded.'),
   reference: allowBlank(shortTextField),
+  paidInr: allowBlank(positiveAmountField),
 });
 
 export const writeOffSchema = adjustmentSchema.extend({reason: reasonField});

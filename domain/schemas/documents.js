@@ -1,6 +1,7 @@
 import _ from 'lodash';
 import {z} from 'zod';
 import {calculateLineAmount} from '../documents/totals.js';
+import {getZeroRateKind, isAtZeroRate, ZERO_RATE_KINDS} from '../gst/rates.js';
 import {
   MAX_INTRO_LENGTH,
   MAX_LINE_COUNT,
@@ -20,11 +21,17 @@ import {
   mediaUrlField,
   nameField,
   noteField,
+  placeField,
   reasonField,
-  stateCodeField,
+  taxOptionField,
   unitField,
 } from './fields.js';
-import {amountField, percentField, quantityField} from './numberFields.js';
+import {
+  amountField,
+  exchangeRateField,
+  percentField,
+  quantityField,
+} from './numberFields.js';
 import {
   createChangesSchema,
   createListField,
@@ -33,19 +40,32 @@ import {
 import {billingTypeField, includedHoursField} from './projects.js';
 import {expectedVersionShape} from './versions.js';
 
-export const lineSchema = z.object({
-  itemId: allowBlank(idField),
-  description: createTextField(MAX_NOTE_LENGTH, 'Describe this line.'),
-  hsnSac: allowBlank(hsnSacField),
-  unit: allowBlank(unitField),
-  qty: quantityField,
-  unitPrice: amountField,
-  gstRate: percentField,
-  timeLineId: idField.nullish(),
-  minutes: z.int('Use whole minutes.').positive('Use whole minutes.').nullish(),
-  inTimesheet: booleanField.optional(),
-  expenseId: idField.nullish(),
-});
+const applyZeroRateKind = ({zeroRateKind, ...line}) =>
+  isAtZeroRate(line)
+    ? {...line, zeroRateKind: getZeroRateKind({zeroRateKind})}
+    : line;
+
+export const lineSchema = z
+  .object({
+    itemId: allowBlank(idField),
+    description: createTextField(MAX_NOTE_LENGTH, 'Describe this line.'),
+    hsnSac: allowBlank(hsnSacField),
+    unit: allowBlank(unitField),
+    qty: quantityField,
+    unitPrice: amountField,
+    gstRate: percentField,
+    zeroRateKind: z
+      .enum(ZERO_RATE_KINDS, 'Choose nil, exempt or non_gst.')
+      .nullish(),
+    timeLineId: idField.nullish(),
+    minutes: z
+      .int('Use whole minutes.')
+      .positive('Use whole minutes.')
+      .nullish(),
+    inTimesheet: booleanField.optional(),
+    expenseId: idField.nullish(),
+  })
+  .overwrite(applyZeroRateKind);
 
 const draftLinesField = createListField(lineSchema, {
   max: MAX_LINE_COUNT,
@@ -92,7 +112,9 @@ export const documentSchema = z
     date: dateField,
     dueDate: allowBlank(dateField),
     validUntil: allowBlank(dateField),
-    placeOfSupply: allowBlank(stateCodeField),
+    placeOfSupply: allowBlank(placeField),
+    taxOption: allowBlank(taxOptionField),
+    exchangeRate: allowBlank(exchangeRateField),
     introHtml: allowBlank(createTextField(MAX_INTRO_LENGTH)),
     ...chargesShape,
     lines: draftLinesField,

@@ -1,7 +1,10 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import {z} from 'zod';
+import {COUNTRY_NAMES} from '../countries.js';
+import {CURRENCY_CODES} from '../currencies.js';
 import {GSTIN_PATTERN, normaliseGstin} from '../gst/gstin.js';
-import {STATE_CODES} from '../gst/states.js';
+import {FOREIGN_STATE_CODE, STATE_CODES} from '../gst/states.js';
+import {TAX_OPTIONS} from '../gst/supply.js';
 import {
   MAX_ADDRESS_LENGTH,
   MAX_NAME_LENGTH,
@@ -84,6 +87,30 @@ export const phoneField = shortTextField
   .transform(phone => phone.number);
 
 export const stateCodeField = z.enum(STATE_CODES, 'Choose a state.');
+
+/** A state, or the code for outside India. */
+export const placeField = z.enum(
+  [...STATE_CODES, FOREIGN_STATE_CODE],
+  'Choose a state.',
+);
+
+export const taxOptionField = z.enum(
+  TAX_OPTIONS,
+  `Use one of ${TAX_OPTIONS.join(', ')}.`,
+);
+
+const createCodeField = (codes, message) =>
+  z.string(message).trim().toUpperCase().pipe(z.enum(codes, message));
+
+export const countryField = createCodeField(
+  Object.keys(COUNTRY_NAMES),
+  'Choose a country, by a code like US.',
+);
+
+export const currencyField = createCodeField(
+  CURRENCY_CODES,
+  'Choose one of the listed currencies, like USD.',
+);
 
 export const gstinField = shortTextField
   .transform(normaliseGstin)

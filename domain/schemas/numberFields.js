@@ -1,8 +1,10 @@
 import {z} from 'zod';
+import {EXCHANGE_RATE_SCALE} from '../exchangeRates.js';
 import {MAX_AMOUNT} from '../limits.js';
 import {isPositive, parseDecimal, roundMoney} from '../money.js';
 
 const MAX_QUANTITY = '1000000000';
+const MAX_EXCHANGE_RATE = 10000;
 
 function findDecimalProblem(
   decimal,
@@ -80,3 +82,13 @@ export const percentField = createDecimalField({
   formatMessage: 'Enter a percentage like 18.',
   rangeMessage: 'A percentage can be at most 100.',
 }).transform(decimal => decimal.toFixed());
+
+export const exchangeRateField = createDecimalField({
+  unit: 'rupees',
+  scale: EXCHANGE_RATE_SCALE,
+  max: MAX_EXCHANGE_RATE,
+  formatMessage: 'Enter an exchange rate like 88.4325.',
+  rangeMessage: `An exchange rate can be at most ${MAX_EXCHANGE_RATE}.`,
+})
+  .transform(decimal => decimal.toFixed(EXCHANGE_RATE_SCALE))
+  .refine(isPositive, 'Enter an exchange rate above zero.');

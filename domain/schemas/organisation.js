@@ -27,6 +27,10 @@ import {
 } from './parsing.js';
 import {expectedVersionShape} from './versions.js';
 
+// They are printed in a box that cannot break across pages.
+const MAX_FOREIGN_DETAILS_LENGTH = 600;
+const MAX_FOREIGN_DETAILS_LINE_COUNT = 12;
+
 const prefixField = createTextField(5, 'Enter a prefix.')
   .toUpperCase()
   .regex(
@@ -59,6 +63,31 @@ const ifscField = shortTextField
   .overwrite(removeSeparators)
   .toUpperCase()
   .regex(/^[A-Z]{4}0[A-Z0-9]{6}$/, 'Enter an IFSC like HDFC0001234.');
+
+const swiftField = shortTextField
+  .overwrite(removeSeparators)
+  .toUpperCase()
+  .regex(
+    /^[A-Z]{6}[A-Z0-9]{2}([A-Z0-9]{3})?$/,
+    'Enter a SWIFT code like HDFCINBB, with 8 or 11 characters.',
+  );
+
+const foreignDetailsField = createTextField(MAX_FOREIGN_DETAILS_LENGTH).refine(
+  text => text.split('\n').length <= MAX_FOREIGN_DETAILS_LINE_COUNT,
+  `Use at most ${MAX_FOREIGN_DETAILS_LINE_COUNT} lines.`,
+);
+
+const LUT_YEAR_ERROR = 'Use years from April, like 26-27.';
+
+const lutYearField = z
+  .string()
+  .regex(/^\d\d-\d\d$/)
+  .refine(year => Number(year.slice(3)) === Number(year.slice(0, 2)) + 1);
+
+/** A year whose number is blank is dropped. */
+const lutNumbersField = z
+  .record(lutYearField, allowBlank(createTextField(30)), LUT_YEAR_ERROR)
+  .transform(numbers => _.pickBy(numbers));
 
 const taxRatesField = createListField(percentField, {
   max: 30,
@@ -101,6 +130,9 @@ const organisationFieldsSchema = z
     bankAccountName: allowBlank(nameField),
     bankAccountNumber: allowBlank(accountNumberField),
     bankIfsc: allowBlank(ifscField),
+    bankSwift: allowBlank(swiftField),
+    foreignPaymentDetails: allowBlank(foreignDetailsField),
+    lutNumbers: lutNumbersField.default({}),
     taxRates: taxRatesField.default(DEFAULT_GST_RATES),
   })
   .check(gstinMatchesState)

@@ -3,7 +3,7 @@ import {MAX_NAME_LENGTH} from '../limits.js';
 import {removeInvisibleCharacters, removeSeparators} from '../text.js';
 import {createTextField, dateField, idField} from './fields.js';
 import {positiveAmountField} from './numberFields.js';
-import {tdsField} from './payments.js';
+import {remittanceShape, tdsField} from './payments.js';
 import {allocationsField, onAccountField} from './receipts.js';
 
 const REFERENCE_MESSAGE = 'Enter the UTR or transaction ID.';
@@ -22,6 +22,7 @@ export const linkPaymentSchema = z.object({
 export const linkSettlementSchema = linkPaymentSchema.extend({
   id: idField.optional(),
   tds: tdsField,
+  ...remittanceShape,
 });
 
 /** Corrects a report. Without `allocations`, its own invoice takes the money, with `tds`. */

@@ -3,6 +3,7 @@ import {ZERO} from '../money.js';
 import {
   allowBlank,
   createIdField,
+  currencyField,
   dateField,
   idField,
   reasonField,
@@ -18,6 +19,14 @@ export const parseAmount = text => amountField.safeParse(text).data ?? null;
 
 export const tdsField = allowBlank(amountField, ZERO);
 
+/** What the banks made of a transfer. `receivedInr` is required in a foreign currency. */
+export const remittanceShape = {
+  receivedInr: allowBlank(positiveAmountField),
+  chargesInr: allowBlank(amountField, ZERO),
+  certificateNumber: allowBlank(shortTextField),
+};
+
+/** `currency` is only checked against the client's. */
 export const paymentSchema = z.object({
   id: idField.optional(),
   invoiceId: createIdField('Choose an invoice.'),
@@ -26,6 +35,8 @@ export const paymentSchema = z.object({
   date: dateField,
   method: z.enum(PAYMENT_METHODS, 'Choose how it was paid.'),
   reference: allowBlank(shortTextField),
+  currency: currencyField.optional(),
+  ...remittanceShape,
 });
 
 export const voidSchema = z.object({reason: reasonField});

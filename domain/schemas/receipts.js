@@ -5,12 +5,13 @@ import {
   allowBlank,
   createIdField,
   idField,
+  placeField,
   shortTextField,
-  stateCodeField,
+  taxOptionField,
 } from './fields.js';
 import {percentField, positiveAmountField} from './numberFields.js';
 import {createListField, requireValidFields} from './parsing.js';
-import {paymentSchema, tdsField} from './payments.js';
+import {paymentSchema, remittanceShape, tdsField} from './payments.js';
 
 export const MAX_ALLOCATION_COUNT = 500;
 
@@ -41,7 +42,8 @@ export const onAccountField = allowBlank(
       {
         kind: z.enum(ON_ACCOUNT_KINDS, 'Say what this money is.'),
         gstRate: allowBlank(percentField),
-        placeOfSupply: allowBlank(stateCodeField),
+        placeOfSupply: allowBlank(placeField),
+        taxOption: allowBlank(taxOptionField),
         tds: tdsField,
         description: allowBlank(shortTextField),
       },
@@ -72,4 +74,9 @@ export const receiptSchema = paymentSchema
 
 export const applicationSchema = allocationSchema.extend({
   id: idField.optional(),
+});
+
+/** A blank number removes the stored one. */
+export const certificateSchema = z.object({
+  certificateNumber: remittanceShape.certificateNumber.unwrap(),
 });

@@ -1,6 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {OUTCOME_LABELS} from '@kaambahi/domain/documents/status';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {getReceiptTitle, getTypeTitle} from '@kaambahi/domain/print/titles';
 import _ from 'lodash';
@@ -10,15 +10,16 @@ export const formatFooter = ({name, address, phone}) =>
   _.compact([name, address, phone && formatPhone(phone)]).join('\n');
 
 function listDocumentFacts(document) {
-  const {type, number, date, dueDate, validUntil, total, balance} = document;
+  const {type, number, date, dueDate, validUntil, total, balance, currency} =
+    document;
   return _.compact([
     [getTypeTitle(document), number],
     ['Date', formatDate(date)],
     validUntil && ['Valid until', formatDate(validUntil)],
     isPositive(balance) && ['Due by', formatDate(dueDate)],
-    ['Total', formatRupees(total)],
+    ['Total', formatMoney(total, currency)],
     type === 'invoice' &&
-      balance !== total && ['Balance due', formatRupees(balance)],
+      balance !== total && ['Balance due', formatMoney(balance, currency)],
     document.outcome && ['Status', OUTCOME_LABELS[document.outcome]],
   ]);
 }
@@ -51,7 +52,7 @@ export function composeDocumentMail({document, message, paymentUrl, bills}) {
 
 /** With `refund`, the mail is about that refund's voucher. */
 export function composeReceiptMail({receipt, refund, seller, buyer, message}) {
-  const {voucherNumber, amount, date, reference} = refund ?? receipt;
+  const {voucherNumber, amount, currency, date, reference} = refund ?? receipt;
   const title = getReceiptTitle(receipt, refund);
   const opening = refund
     ? 'We have refunded your advance.'
@@ -59,7 +60,7 @@ export function composeReceiptMail({receipt, refund, seller, buyer, message}) {
   const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\n${opening} Our ${title.toLowerCase()} is attached.`;
   return composeMail({
     heading: seller.name,
-    subject: `${title} ${voucherNumber ?? `for ${formatRupees(amount)}`} from ${seller.name}`,
+    subject: `${title} ${voucherNumber ?? `for ${formatMoney(amount, currency)}`} from ${seller.name}`,
     blocks: [
       message || greeting,
       {
@@ -67,7 +68,7 @@ export function composeReceiptMail({receipt, refund, seller, buyer, message}) {
           voucherNumber && [title, voucherNumber],
           ['Date', formatDate(date)],
           reference && ['Reference', reference],
-          [refund ? 'Refunded' : 'Received', formatRupees(amount)],
+          [refund ? 'Refunded' : 'Received', formatMoney(amount, currency)],
         ]),
       },
       {footer: formatFooter(seller)},

@@ -7,6 +7,8 @@ const FIELD_LABELS = {
   bankAccountName: 'Account holder',
   bankAccountNumber: 'Account number',
   bankIfsc: 'IFSC',
+  bankSwift: 'SWIFT code',
+  foreignPaymentDetails: 'Other ways to pay from abroad',
 };
 
 const formatChange = ({field, from, to}) =>

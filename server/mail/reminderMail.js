@@ -2,7 +2,7 @@ import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {isOverdue} from '@kaambahi/domain/documents/status';
 import {
-  formatRupees,
+  formatMoney,
   isPositive,
   negateMoney,
   sumMoneyBy,
@@ -20,16 +20,21 @@ import {composeMail} from './layout.js';
 const CLOSING =
   'If you have already paid, thank you, and please ignore this reminder. If anything needs clearing up, reply to this e-mail and we will be glad to help.';
 
-const formatBalance = invoices => formatRupees(sumMoneyBy(invoices, 'balance'));
+const formatBalance = invoices =>
+  formatMoney(sumMoneyBy(invoices, 'balance'), invoices[0].currency);
 
 /** Asks only for what the client's money on account and credit do not cover. */
 function listAmountFacts(invoices, label) {
+  const [{currency}] = invoices;
   const covered = sumMoneyBy(invoices, 'coveredAmount');
-  const dueFact = [label, formatRupees(sumUncovered(invoices))];
+  const dueFact = [label, formatMoney(sumUncovered(invoices), currency)];
   return isPositive(covered)
     ? [
         ['Unpaid', formatBalance(invoices)],
-        ['Already on your account', formatRupees(negateMoney(covered))],
+        [
+          'Already on your account',
+          formatMoney(negateMoney(covered), currency),
+        ],
         dueFact,
       ]
     : [dueFact];
@@ -42,7 +47,7 @@ function formatDueDate({dueDate}, today) {
 }
 
 function describeOneInvoice([invoice], today) {
-  const {number, date, dueDate, total, balance, paymentUrl} = invoice;
+  const {number, date, dueDate, total, balance, currency, paymentUrl} = invoice;
   const verb = isOverdue(invoice, today) ? 'was' : 'is';
   return {
     topic: `invoice ${number}`,
@@ -55,7 +60,7 @@ function describeOneInvoice([invoice], today) {
         facts: _.compact([
           ['Invoice', number],
           ['Date', formatDate(date)],
-          balance !== total && ['Invoice total', formatRupees(total)],
+          balance !== total && ['Invoice total', formatMoney(total, currency)],
           ...listAmountFacts([invoice], 'Balance due'),
         ]),
       },
@@ -81,7 +86,7 @@ function describeSeveralInvoices(invoices, today) {
     ...takeListedInvoices(invoices).map(invoice => ({
       title: invoice.number,
       caption: formatDueDate(invoice, today),
-      value: formatRupees(invoice.balance),
+      value: formatMoney(invoice.balance, invoice.currency),
       link: invoice.paymentUrl && {
         label: 'View and pay',
         url: invoice.paymentUrl,

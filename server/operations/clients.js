@@ -1,10 +1,11 @@
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {clientListing} from '@kaambahi/domain/listings/clients';
+import {Refusal} from '@kaambahi/domain/refusals/index';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from './changes.js';
-import {moveClientDrafts} from './documents/drafts.js';
+import {recalculateClientDrafts} from './documents/drafts.js';
 import {fetchPage} from './paging.js';
 import {getViewerFilter, requireVisibleClient} from './projects/access.js';
 import {buildRecord, requireRecord} from './records.js';
@@ -34,14 +35,25 @@ export async function createClient(context, fields) {
 
 export async function updateClient(context, {id, expectedVersion, ...changes}) {
   const {store, orgId} = context;
+  if (changes.currency) {
+    // Issue and every ledger write share this lock, so none can use the old currency meanwhile.
+    await store.organisations.lock(orgId);
+  }
   // Locked so that concurrent edits to different fields both survive.
   const current = requireRecord(await store.clients.lock(orgId, id));
   assertVersion(current, expectedVersion);
   const client = applyChanges(clientSchema, current, changes);
-  await store.clients.update(client);
-  if (client.stateCode !== current.stateCode) {
-    await moveClientDrafts(context, client, current.stateCode);
+  if (
+    client.currency !== current.currency &&
+    (await store.clients.hasLedger(orgId, id))
+  ) {
+    throw new Refusal(
+      'client_currency_fixed',
+      _.pick(current, ['name', 'currency']),
+    );
   }
+  await store.clients.update(client);
+  await recalculateClientDrafts(context, client, current);
   announceChange(context, 'clients', await getClientAudience(context, id));
   return getClient(context, client);
 }

@@ -17,7 +17,7 @@ const SORT_FIELDS = {
   memberId: idField,
   createdAt: instantField,
   order: z.number(),
-  balanceDue: z.string().regex(/^\d{1,20}\.\d\d$/),
+  balanceDueInr: z.string().regex(/^\d{1,20}\.\d\d$/),
 };
 
 const encodeCursor = (record, sortFields) =>

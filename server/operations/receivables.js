@@ -1,9 +1,11 @@
 import {AGEING_BUCKETS, AGEING_THRESHOLDS} from '@kaambahi/domain/ageing';
 import {getMonthRange} from '@kaambahi/domain/calendar';
 import {removeAllocation} from '@kaambahi/domain/documents/balance';
+import {isStanding} from '@kaambahi/domain/ledger/allocations';
 import {subtractMoney, sumMoneyBy, ZERO} from '@kaambahi/domain/money';
 import {MAX_ALLOCATION_COUNT} from '@kaambahi/domain/schemas/receipts';
 import _ from 'lodash';
+import {getReceipt} from './ledger/reading.js';
 import {fetchPage} from './paging.js';
 import {requireRecord} from './records.js';
 
@@ -44,7 +46,7 @@ export async function getReceivables({store, orgId, today}) {
 }
 
 export const listClientBalances = ({store, orgId, today}, query) =>
-  fetchPage({sortFields: ['balanceDue', 'id']}, query, filter =>
+  fetchPage({sortFields: ['balanceDueInr', 'id']}, query, filter =>
     store.receivables.listClientBalances(orgId, filter, today),
   );
 
@@ -52,23 +54,23 @@ export const listClientBalances = ({store, orgId, today}, query) =>
  * Returns the client, and as many of its oldest unpaid invoices as one receipt can pay.
  * With `replacesId`, they are as they would be without that receipt.
  */
-export async function listOpenInvoices({store, orgId}, {id, replacesId}) {
+export async function listOpenInvoices(context, {id, replacesId}) {
+  const {store, orgId} = context;
   const client = requireRecord(await store.clients.find(orgId, id));
-  const {shares} = replacesId
-    ? requireRecord(await store.receipts.find(orgId, replacesId))
-    : {shares: []};
-  const sharesByInvoice = _.groupBy(shares, 'invoiceId');
+  const replaced = replacesId && (await getReceipt(context, {id: replacesId}));
+  const sharesByInvoice = _.groupBy(
+    _.filter(replaced?.items, isStanding),
+    'invoiceId',
+  );
   const invoices = await store.receivables.listOpenInvoices(orgId, {
     clientId: id,
     includedIds: Object.keys(sharesByInvoice),
     limit: MAX_ALLOCATION_COUNT,
   });
-  const removeShare = (invoice, share) =>
-    removeAllocation(invoice, {...share, kind: 'payment'});
   return {
     client,
     items: invoices.map(invoice =>
-      _.reduce(sharesByInvoice[invoice.id], removeShare, invoice),
+      _.reduce(sharesByInvoice[invoice.id], removeAllocation, invoice),
     ),
   };
 }

@@ -22,6 +22,7 @@ export async function getStatement(
   return {
     clientId: id,
     clientName: client.name,
+    currency: client.currency,
     from,
     to: from <= today && today < to ? today : to,
     ...figures,

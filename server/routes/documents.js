@@ -2,6 +2,7 @@ import {
   DOCUMENT_STATUSES,
   DOCUMENT_TYPES,
 } from '@kaambahi/domain/documents/status';
+import {SUPPLY_TYPES} from '@kaambahi/domain/gst/supply';
 import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   documentChangesSchema,
@@ -12,7 +13,7 @@ import {dateField, idField} from '@kaambahi/domain/schemas/fields';
 import {z} from 'zod';
 import {sendFile} from '../http/responses.js';
 import {
-  createDraft,
+  createRequestedDraft,
   deleteDraft,
   duplicateDocument,
   updateDocument,
@@ -23,6 +24,7 @@ import {
   getDocument,
   listDocumentHistory,
   listDocuments,
+  listLatestRates,
 } from '../operations/documents/reading.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
 
@@ -38,6 +40,7 @@ const documentQuery = createListQuery({
   originalInvoiceId: idField,
   hasUnusedCredit: booleanParameter,
   creditable: booleanParameter,
+  supplyType: z.enum(SUPPLY_TYPES),
   validUntil: dateField,
   unpaid: booleanParameter,
   overdue: booleanParameter,
@@ -61,7 +64,7 @@ export const documentRoutes = [
     path: '/documents',
     roles: FINANCE_ROLES,
     body: documentSchema,
-    run: createDraft,
+    run: createRequestedDraft,
     getCreated: getDocument,
     status: 201,
   },
@@ -114,5 +117,11 @@ export const documentRoutes = [
     roles: FINANCE_ROLES,
     run: getDocumentPdf,
     send: sendFile,
+  },
+  {
+    method: 'get',
+    path: '/exchange-rates',
+    roles: FINANCE_ROLES,
+    run: listLatestRates,
   },
 ];

@@ -8,10 +8,12 @@ import {
 import {voidSchema} from '@kaambahi/domain/schemas/payments';
 import {
   applicationSchema,
+  certificateSchema,
   receiptSchema,
 } from '@kaambahi/domain/schemas/receipts';
 import {z} from 'zod';
 import {sendFile} from '../http/responses.js';
+import {saveCertificate} from '../operations/ledger/certificates.js';
 import {
   applyAccountCredit,
   applyReceipt,
@@ -76,6 +78,13 @@ export const receiptRoutes = [
     roles: FINANCE_ROLES,
     body: voidSchema,
     run: voidReceipt,
+  },
+  {
+    method: 'post',
+    path: '/receipts/:id/certificate',
+    roles: FINANCE_ROLES,
+    body: certificateSchema,
+    run: saveCertificate,
   },
   {
     method: 'post',

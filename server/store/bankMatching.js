@@ -23,14 +23,14 @@ export const createBankMatchingQueries = db => ({
 
   listClients: orgId =>
     db.queryRows(
-      'SELECT id, name, tds_rate FROM clients WHERE org_id = $1 ORDER BY id',
+      'SELECT id, name, tds_rate, currency FROM clients WHERE org_id = $1 ORDER BY id',
       [orgId],
     ),
 
   listUnpaidInvoices: orgId =>
     db.queryRows(
       `SELECT d.id, d.client_id, d.number, d.date, d.subtotal, d.total, d.amount_tds, d.balance,
-         d.is_imported, ${CREDITED_TAXABLE}
+         d.is_imported, d.supply_type, d.currency, d.balance_inr, ${CREDITED_TAXABLE}
        FROM documents d WHERE d.org_id = $1 AND d.balance > 0 ORDER BY d.date, d.id`,
       [orgId],
     ),

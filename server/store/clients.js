@@ -1,8 +1,10 @@
 import {compactPhoneSearch} from '@kaambahi/domain/listings/clients';
-import {toContainsPattern} from './database.js';
+import {CLIENT_FIELDS} from '@kaambahi/domain/schemas/clients';
+import {toColumnList, toContainsPattern, toRow} from './database.js';
 
-const COLUMNS = `c.id, c.org_id, c.name, c.contact_name, c.email, c.phone, c.gstin,
-  c.state_code, c.billing_address, c.archived, c.tds_rate, c.version,
+export const CLIENT_COLUMNS = toColumnList(['orgId', ...CLIENT_FIELDS]);
+
+const COLUMNS = `${CLIENT_COLUMNS}, version,
   (SELECT coalesce(sum(d.balance), 0.00) FROM documents d
    WHERE d.org_id = c.org_id AND d.client_id = c.id AND d.balance > 0) AS balance_due,
   (SELECT coalesce(sum(d.unused_credit), 0.00) FROM documents d
@@ -52,20 +54,6 @@ export async function findClientIdArray(db, orgId, q) {
   return ids;
 }
 
-const toValues = client => [
-  client.orgId,
-  client.id,
-  client.name,
-  client.contactName,
-  client.email,
-  client.phone,
-  client.gstin,
-  client.stateCode,
-  client.billingAddress,
-  client.archived,
-  client.tdsRate,
-];
-
 export const createClientStore = db => ({
   find: (orgId, id) =>
     db.queryRow(
@@ -109,19 +97,28 @@ export const createClientStore = db => ({
       [orgId, viewerId],
     ),
 
+  /** True once the client has a numbered document or a receipt. */
+  async hasLedger(orgId, id) {
+    const {hasLedger} = await db.queryRow(
+      `SELECT EXISTS (SELECT FROM documents WHERE org_id = $1 AND client_id = $2 AND number IS NOT NULL)
+         OR EXISTS (SELECT FROM receipts WHERE org_id = $1 AND client_id = $2) AS has_ledger`,
+      [orgId, id],
+    );
+    return hasLedger;
+  },
+
   insert: client =>
     db.execute(
-      `INSERT INTO clients (org_id, id, name, contact_name, email, phone, gstin, state_code,
-         billing_address, archived, tds_rate)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
-      toValues(client),
+      `INSERT INTO clients (${CLIENT_COLUMNS})
+       SELECT ${CLIENT_COLUMNS} FROM jsonb_populate_record(NULL::clients, $1)`,
+      [toRow(client)],
     ),
 
   update: client =>
     db.execute(
-      `UPDATE clients SET name = $3, contact_name = $4, email = $5, phone = $6, gstin = $7,
-         state_code = $8, billing_address = $9, archived = $10, tds_rate = $11
+      `UPDATE clients
+       SET (${CLIENT_COLUMNS}) = (SELECT ${CLIENT_COLUMNS} FROM jsonb_populate_record(NULL::clients, $3))
        WHERE org_id = $1 AND id = $2`,
-      toValues(client),
+      [client.orgId, client.id, toRow(client)],
     ),
 });

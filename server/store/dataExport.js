@@ -34,7 +34,7 @@ const QUERIES = {
     SELECT d.id AS document_id, d.number AS document_number, l.ordinality AS line_number, l.*
     FROM documents d, ROWS FROM (jsonb_to_recordset(d.lines) AS (description text, "hsnSac" text,
       qty text, unit text, "unitPrice" text, "gstRate" text, taxable text, tax text, minutes text,
-      "itemId" text, "timeLineId" text, "expenseId" text)) WITH ORDINALITY l
+      "itemId" text, "timeLineId" text, "expenseId" text, "zeroRateKind" text)) WITH ORDINALITY l
     WHERE d.org_id = $1 ORDER BY d.type, d.date, d.id, l.ordinality`,
   document_taxes: `
     SELECT t.*, d.number AS document_number

@@ -88,3 +88,6 @@ export const toContainsPattern = text =>
 /** Renames a record's fields to column names, for `jsonb_populate_record`. */
 export const toRow = record =>
   _.mapKeys(record, (value, fieldName) => toColumnName(fieldName));
+
+export const toColumnList = fieldNames =>
+  fieldNames.map(fieldName => toColumnName(fieldName)).join(', ');

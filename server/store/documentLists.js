@@ -10,7 +10,8 @@ export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.outcome, d.n
   d.due_date, d.subtotal, d.total, d.amount_paid, d.amount_tds, d.amount_adjusted,
   d.amount_written_off, d.balance, d.unused_credit, d.is_imported, d.original_invoice_id,
   d.original_invoice, d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
-  d.replaces_id, d.version, ${CLIENT_NAME} AS client_name`;
+  d.replaces_id, d.version, d.supply_type, d.currency, d.exchange_rate, d.total_inr, d.balance_inr,
+  d.unused_credit_inr, d.report_sign, ${CLIENT_NAME} AS client_name`;
 
 export const CREDITED_TAXABLE = `(SELECT coalesce(sum(n.subtotal), 0.00) FROM documents n
   WHERE n.original_invoice_id = d.id AND n.status = 'issued') AS credited_taxable`;
@@ -45,6 +46,7 @@ const FROM_PAGE = `
     AND ($20::boolean IS NULL OR (d.unused_credit > 0) = $20)
     AND ($21::boolean IS NULL OR (d.type = 'invoice' AND NOT d.is_imported
       AND d.status NOT IN ('draft', 'cancelled')) = $21)
+    AND ($24::text IS NULL OR d.supply_type = $24)
   ${NEWEST_FIRST} LIMIT $22`;
 
 const LIST_DOCUMENTS = `SELECT ${SUMMARY_COLUMNS} ${FROM_PAGE}`;
@@ -81,7 +83,18 @@ export const createDocumentListQueries = db => ({
       filter.creditable,
       filter.limit,
       parseSearchAmount(filter.q),
+      filter.supplyType,
     ]),
+
+  /** Lists `{currency, exchangeRate, date}` of the latest standing invoice in each foreign currency. */
+  listLatestRates: orgId =>
+    db.queryPreparedRows(
+      `SELECT DISTINCT ON (currency) currency, exchange_rate, date FROM documents
+       WHERE org_id = $1 AND exchange_rate IS NOT NULL
+         AND type = 'invoice' AND status NOT IN ('draft', 'cancelled')
+       ORDER BY currency, date DESC, id DESC`,
+      [orgId],
+    ),
 
   countByStatus: (orgId, type) =>
     db.queryPreparedRows(

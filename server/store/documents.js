@@ -9,7 +9,8 @@ import {
 const SELECT_DOCUMENT = `
   SELECT ${SUMMARY_COLUMNS}, d.place_of_supply, d.tax_treatment, d.discount, d.cgst, d.sgst,
     d.igst, d.round_off, d.pdf_url, d.terms, d.tax_summary, d.lines, d.seller, d.buyer,
-    d.intro_html, d.reason, d.timesheet_names, d.discount_percent,
+    d.intro_html, d.reason, d.timesheet_names, d.discount_percent, d.tax_option, d.unbilled_tax,
+    d.subtotal_inr, d.tax_summary_inr,
     -- Null for another client, who never saw that invoice.
     (SELECT number FROM documents WHERE id = d.replaces_id AND client_id = d.client_id)
       AS replaced_number,
@@ -20,12 +21,13 @@ const SELECT_DOCUMENT = `
   FROM documents d`;
 
 const BALANCE_COLUMNS = `status, outcome, amount_paid, amount_tds, amount_adjusted,
-  amount_written_off, balance, unused_credit`;
+  amount_written_off, balance, balance_inr, unused_credit, unused_credit_inr, report_sign`;
 const STATE_COLUMNS = `${BALANCE_COLUMNS}, pdf_url, project_id`;
 const COLUMNS = `org_id, id, type, number, client_id, date, due_date, place_of_supply, tax_treatment,
   discount, subtotal, cgst, sgst, igst, round_off, total, terms, tax_summary, lines, seller, buyer,
   valid_until, intro_html, recurring_id, source_quote_id, replaces_id, is_imported,
-  original_invoice_id, original_invoice, reason, discount_percent, ${STATE_COLUMNS}`;
+  original_invoice_id, original_invoice, reason, discount_percent, currency, exchange_rate,
+  supply_type, tax_option, unbilled_tax, subtotal_inr, total_inr, tax_summary_inr, ${STATE_COLUMNS}`;
 
 // Left out of a change of state, which would otherwise send them for nothing.
 const CONTENT_FIELDS = ['lines', 'introHtml', 'terms', 'seller', 'buyer'];

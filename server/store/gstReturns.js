@@ -3,7 +3,8 @@ export const createGstReturnStore = db => ({
   listDocuments: (orgId, {from, to}) =>
     db.queryRows(
       `SELECT d.id, d.type, d.status, d.number, d.date, d.client_id, d.is_imported,
-         d.place_of_supply, d.tax_treatment, d.total, d.lines, d.tax_summary,
+         d.place_of_supply, d.tax_treatment, d.supply_type, d.tax_option, d.currency, d.lines,
+         d.total_inr, d.tax_summary_inr,
          d.seller ->> 'gstin' AS seller_gstin, d.buyer ->> 'gstin' AS buyer_gstin,
          d.buyer ->> 'name' AS buyer_name,
          coalesce((d.original_invoice ->> 'date')::date, d.date) AS invoice_date,

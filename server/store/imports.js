@@ -1,4 +1,6 @@
 import _ from 'lodash';
+import {CLIENT_COLUMNS} from './clients.js';
+import {toRow} from './database.js';
 
 const BATCH_SIZE = 500;
 
@@ -35,12 +37,9 @@ export function createImportStore(db) {
       ),
 
     listClients: orgId =>
-      db.queryRows(
-        `SELECT id, org_id, name, contact_name, email, phone, gstin, state_code, billing_address,
-           archived
-         FROM clients WHERE org_id = $1`,
-        [orgId],
-      ),
+      db.queryRows(`SELECT ${CLIENT_COLUMNS} FROM clients WHERE org_id = $1`, [
+        orgId,
+      ]),
 
     /** Ignores letter case. */
     listDocumentsByNumbers: (orgId, numbers) =>
@@ -55,16 +54,11 @@ export function createImportStore(db) {
 
     saveClients: clients =>
       executeInBatches(
-        `INSERT INTO clients (org_id, id, name, contact_name, email, phone, gstin, state_code,
-           billing_address, archived)
-         SELECT * FROM json_to_recordset($1) AS c("orgId" uuid, id uuid, name text,
-           "contactName" text, email text, phone text, gstin text, "stateCode" text,
-           "billingAddress" text, archived boolean)
-         ON CONFLICT (id) DO UPDATE SET name = excluded.name, contact_name = excluded.contact_name,
-           email = excluded.email, phone = excluded.phone, gstin = excluded.gstin,
-           state_code = excluded.state_code, billing_address = excluded.billing_address,
-           archived = excluded.archived`,
-        clients,
+        `INSERT INTO clients (${CLIENT_COLUMNS})
+         SELECT ${CLIENT_COLUMNS} FROM jsonb_populate_recordset(NULL::clients, $1)
+         ON CONFLICT (id) DO UPDATE
+         SET (${CLIENT_COLUMNS}) = (SELECT ${CLIENT_COLUMNS} FROM (SELECT excluded.*) c)`,
+        clients.map(toRow),
       ),
 
     saveItems: items =>
@@ -82,12 +76,15 @@ export function createImportStore(db) {
     insertInvoices: invoices =>
       executeInBatches(
         `INSERT INTO documents (org_id, id, status, outcome, number, client_id, date, due_date,
-           place_of_supply, total, amount_paid, balance, seller, buyer, import_id, subtotal, type,
-           is_imported, tax_treatment, discount, cgst, sgst, igst, round_off, tax_summary, lines)
-         SELECT d.*, d.total, 'invoice', true, 'none', 0, 0, 0, 0, 0, '[]', '[]'
+           place_of_supply, total, amount_paid, balance, seller, buyer, import_id, supply_type, currency,
+           exchange_rate, total_inr, balance_inr, report_sign, subtotal, subtotal_inr, type, is_imported,
+           tax_treatment, discount, cgst, sgst, igst, round_off, tax_summary, tax_summary_inr, lines)
+         SELECT d.*, d.total, d."totalInr", 'invoice', true, 'none', 0, 0, 0, 0, 0, '[]', '[]', '[]'
          FROM json_to_recordset($1) AS d("orgId" uuid, id uuid, status text, outcome text, number text,
            "clientId" uuid, date date, "dueDate" date, "placeOfSupply" text, total numeric,
-           "amountPaid" numeric, balance numeric, seller jsonb, buyer jsonb, "importId" uuid)`,
+           "amountPaid" numeric, balance numeric, seller jsonb, buyer jsonb, "importId" uuid,
+           "supplyType" text, currency text, "exchangeRate" numeric, "totalInr" numeric,
+           "balanceInr" numeric, "reportSign" integer)`,
         invoices,
       ),
 

@@ -68,7 +68,7 @@ export const createLedgerStore = db => ({
 
   sumUnapplied: orgId =>
     db.queryRow(
-      `SELECT coalesce(sum(unapplied), 0.00) AS amount, count(*) AS receipt_count,
+      `SELECT coalesce(sum(unapplied_inr), 0.00) AS amount, count(*) AS receipt_count,
          count(*) FILTER (WHERE (
            SELECT true FROM documents
            WHERE org_id = $1 AND client_id = r.client_id AND balance > 0 LIMIT 1

@@ -2,7 +2,7 @@ import {toContainsPattern} from './database.js';
 
 const SELECT_REPORT = `
   SELECT r.*, d.number AS invoice_number, d.balance AS invoice_balance, c.name AS client_name,
-    d.client_id, (SELECT id FROM documents WHERE replaces_id = d.id) AS replacement_id
+    d.client_id, d.currency, (SELECT id FROM documents WHERE replaces_id = d.id) AS replacement_id
   FROM payment_reports r
   JOIN documents d ON d.id = r.invoice_id
   JOIN clients c ON c.id = d.client_id`;

@@ -3,7 +3,7 @@ import {findClientIdArray} from './clients.js';
 import {toContainsPattern, toRow} from './database.js';
 
 const STATE_COLUMNS = `amount, received_inr, charges_inr, unapplied, bank_line_id, bank_reference,
-  voided_at, void_reason, void_date, void_return_date`;
+  voided_at, void_reason, void_date, void_return_date, unapplied_inr, certificate_number`;
 const SUMMARY_COLUMNS = `id, org_id, client_id, date, method, reference, currency, original_amount,
   tds, is_whole, replaces_id, voucher_number, return_date, opening_kind, import_id, import_key,
   ${STATE_COLUMNS}`;

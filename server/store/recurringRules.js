@@ -1,7 +1,8 @@
 import {toContainsPattern, toRow} from './database.js';
 
 const SELECT_RULE = `
-  SELECT r.*, c.name AS client_name, c.state_code AS client_state_code
+  SELECT r.*, c.name AS client_name, c.state_code AS client_state_code, c.gstin AS client_gstin,
+    c.gst_category AS client_gst_category, c.currency
   FROM recurring_rules r JOIN clients c ON c.id = r.client_id`;
 
 const STATUS =

@@ -52,7 +52,7 @@ export const createReminderStore = db => ({
   /** Clients with a balance that was due before `today`, by name. */
   listOverdueClients: (orgId, {today, id, after, limit}) =>
     db.queryRows(
-      `SELECT c.id, c.name, c.email,
+      `SELECT c.id, c.name, c.email, c.currency,
          EXISTS (SELECT FROM reminder_exclusions WHERE client_id = c.id) AS is_excluded
        FROM clients c
        WHERE c.org_id = $1
@@ -67,7 +67,8 @@ export const createReminderStore = db => ({
   /** Ordered by due date. */
   listUnpaidInvoices: (orgId, clientIds) =>
     db.queryRows(
-      `SELECT id, client_id, number, date, due_date, total, balance, is_imported FROM documents
+      `SELECT id, client_id, number, date, due_date, currency, total, balance, is_imported
+       FROM documents
        WHERE org_id = $1 AND client_id = ANY($2) AND balance > 0 ORDER BY due_date, id`,
       [orgId, clientIds],
     ),

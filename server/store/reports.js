@@ -1,33 +1,56 @@
+const IS_EXPORT_IN_RANGE = `d.org_id = $1 AND d.supply_type = 'export' AND d.date BETWEEN $2 AND $3
+  AND d.type = 'invoice' AND d.status NOT IN ('draft', 'cancelled')`;
+
 export const createReportStore = db => ({
   // Sums by day first, so that to_char runs once per day and not once per document.
   // Keep every column used here in the documents_for_reports index.
   sumRevenueByMonth: (orgId, {from, to}) =>
     db.queryRows(
-      `SELECT to_char(date, 'YYYY-MM') AS month, sum(invoice_count)::integer AS invoice_count,
-         sum(sign * subtotal) AS revenue, sum(sign * total) AS billed
+      `SELECT to_char(date, 'YYYY-MM') AS month,
+         coalesce(sum(document_count) FILTER (WHERE report_sign = 1), 0)::integer AS invoice_count,
+         sum(report_sign * subtotal) AS revenue, sum(report_sign * total) AS billed
        FROM (
-         SELECT date, get_report_sign(type, status, is_imported) AS sign,
-           sum(subtotal) AS subtotal, sum(total) AS total,
-           count(*) FILTER (WHERE type = 'invoice') AS invoice_count
-         FROM documents WHERE org_id = $1 AND date BETWEEN $2 AND $3
-         GROUP BY date, sign
+         SELECT date, report_sign, sum(subtotal_inr) AS subtotal, sum(total_inr) AS total,
+           count(*) AS document_count
+         FROM documents WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND report_sign <> 0
+         GROUP BY date, report_sign
        ) days
-       WHERE sign <> 0 GROUP BY month`,
+       GROUP BY month`,
       [orgId, from, to],
     ),
 
-  sumTaxByRate: (orgId, {from, to}) =>
+  sumTaxByRateAndOption: (orgId, {from, to}) =>
     db.queryRows(
-      `SELECT gst_rate, sum(sign * taxable) AS taxable, sum(sign * cgst) AS cgst,
+      `SELECT gst_rate, tax_option, sum(sign * taxable) AS taxable, sum(sign * cgst) AS cgst,
          sum(sign * sgst) AS sgst, sum(sign * igst) AS igst
        FROM (
-         SELECT gst_rate, report_sign AS sign, sum(taxable) AS taxable, sum(cgst) AS cgst,
-           sum(sgst) AS sgst, sum(igst) AS igst
+         SELECT gst_rate, tax_option, report_sign AS sign, sum(taxable) AS taxable,
+           sum(cgst) AS cgst, sum(sgst) AS sgst, sum(igst) AS igst
          FROM document_taxes
          WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND report_sign <> 0
-         GROUP BY gst_rate, sign
+         GROUP BY gst_rate, tax_option, sign
        ) rates
-       GROUP BY gst_rate ORDER BY gst_rate`,
+       GROUP BY gst_rate, tax_option`,
+      [orgId, from, to],
+    ),
+
+  /** Lists standing export invoices, oldest first. */
+  listExports: (orgId, {from, to}) =>
+    db.queryRows(
+      `SELECT id, number, date, client_id, buyer ->> 'name' AS client_name,
+         buyer ->> 'country' AS country, tax_option, currency, exchange_rate, total, total_inr,
+         balance, balance_inr
+       FROM documents d WHERE ${IS_EXPORT_IN_RANGE} ORDER BY date, id`,
+      [orgId, from, to],
+    ),
+
+  /** Lists the standing allocations to those invoices, oldest first. */
+  listExportAllocations: (orgId, {from, to}) =>
+    db.queryRows(
+      `SELECT a.id, a.invoice_id, a.receipt_id, a.date, a.reference, a.amount, a.amount_inr,
+         a.exchange_gain_inr, (SELECT certificate_number FROM receipts WHERE id = a.receipt_id)
+       FROM documents d JOIN allocations a ON a.invoice_id = d.id
+       WHERE ${IS_EXPORT_IN_RANGE} AND a.voided_at IS NULL ORDER BY a.date, a.id`,
       [orgId, from, to],
     ),
 

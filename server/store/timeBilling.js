@@ -1,4 +1,3 @@
-import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
 import {createBilledTimeMethods} from './billedTime.js';
 import {createUnbilledMethods} from './unbilled.js';
 
@@ -43,10 +42,8 @@ export const createTimeBillingStore = db => ({
   /** Sums the taxable value of the project's invoices, less its credit notes. */
   sumRevenue: (orgId, projectId) =>
     db.queryRow(
-      `SELECT coalesce(sum(CASE type WHEN 'credit_note' THEN -subtotal ELSE subtotal END), 0.00)
-         AS revenue
-       FROM documents
-       WHERE org_id = $1 AND project_id = $2 AND status = ANY($3) AND NOT is_imported`,
-      [orgId, projectId, ISSUED_STATUSES],
+      `SELECT coalesce(sum(report_sign * subtotal_inr), 0.00) AS revenue
+       FROM documents WHERE org_id = $1 AND project_id = $2`,
+      [orgId, projectId],
     ),
 });

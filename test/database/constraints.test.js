@@ -30,6 +30,8 @@ describePostgres('constraints and triggers', server => {
     "place_of_supply = '27'",
     'subtotal = subtotal + 1, total = total + 1',
     "lines = '[]'",
+    "currency = 'USD', exchange_rate = 88",
+    "tax_option = 'lut'",
     "terms = 'Changed'",
     "seller = '{}'",
     "buyer = '{}'",
@@ -80,6 +82,7 @@ describePostgres('constraints and triggers', server => {
     "balance = 0, status = 'banana'",
     "balance = 0, status = 'paid', outcome = 'paid'",
     "status = 'issued'",
+    'balance_inr = 1',
     "amount_paid = total, balance = 0, status = 'paid', outcome = 'paid'",
   ]) {
     it(`rejects SET ${assignments} on a partially paid invoice`, () =>
@@ -122,7 +125,7 @@ describePostgres('constraints and triggers', server => {
     await assert.rejects(
       updateDocument(
         draft,
-        "status = 'issued', balance = total, number = 'INV/26-27/0001'",
+        "status = 'issued', balance = total, balance_inr = total, number = 'INV/26-27/0001'",
       ),
       {
         constraint: 'documents_number_is_unique',

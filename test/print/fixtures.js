@@ -1,8 +1,6 @@
 import {readFile} from 'node:fs/promises';
-import {
-  calculateTotals,
-  getTaxTreatment,
-} from '@kaambahi/domain/documents/totals';
+import {calculateAmounts} from '@kaambahi/domain/documents/rupeeAmounts';
+import {getTaxTreatment} from '@kaambahi/domain/documents/totals';
 import {renderDocumentPdf} from '@kaambahi/domain/print/document';
 import {createFontLibrary} from '@kaambahi/domain/print/fonts';
 
@@ -67,7 +65,7 @@ export function buildDocument(overrides = {}) {
     seller,
     buyer,
   };
-  return {...document, ...calculateTotals(document)};
+  return {...document, ...calculateAmounts(document)};
 }
 
 export const renderDocument = (overrides, logo = null) =>

@@ -1,7 +1,9 @@
 import _ from 'lodash';
+import {isForeign} from '../../currencies.js';
 import {formatDate} from '../../dateFormats.js';
 import {
   addMoney,
+  formatMoney,
   formatRupees,
   isPositive,
   isZero,
@@ -86,7 +88,17 @@ const explainRecorded = (match, {amount, difference}) =>
 const explainRepeated = ({date}, {amount}) =>
   `${formatBriefly(amount)} is already recorded from a deposit with this reference, on ${formatDate(date)}. If this is the same transfer, ignore it.`;
 
+function explainRemittance({invoices}, {amount}) {
+  const [{currency}] = invoices;
+  const value = sumMoneyBy(invoices, 'balanceInr');
+  const opening = `${formatBriefly(amount)} may be ${describeInvoices(invoices)}`;
+  return isForeign({currency})
+    ? `${opening}, ${formatMoney(sumMoneyBy(invoices, 'balance'), currency)}, worth ${formatBriefly(value)} when invoiced.`
+    : `${opening}, less ${formatBriefly(subtractMoney(value, amount))} of bank charges.`;
+}
+
 const EXPLAINERS = {
+  remittance: explainRemittance,
   full: explainFull,
   part: explainPart,
   recorded: explainRecorded,
@@ -116,7 +128,9 @@ function planCorrection(receipts, difference) {
 /** Returns the suggestion that the API sends, and takes back to confirm. */
 export function describeMatch(match, deposit, ledger) {
   const {receipts, allocations} = match;
-  const amount = sumMoneyBy(receipts ?? allocations, 'amount');
+  const isRemittance = match.kind === 'remittance';
+  const matchedAmount = sumMoneyBy(receipts ?? allocations, 'amount');
+  const amount = isRemittance ? deposit.amount : matchedAmount;
   const tds = sumMoneyBy(allocations, 'tds');
   const difference = subtractMoney(deposit.amount, amount);
   const remainder = maxMoney(difference, ZERO);
@@ -135,6 +149,11 @@ export function describeMatch(match, deposit, ledger) {
     kind: match.kind,
     clientId: match.payer.client.id,
     clientName: match.payer.client.name,
+    currency: match.payer.client.currency,
+    chargesInr:
+      isRemittance && !isForeign(match.payer.client)
+        ? subtractMoney(matchedAmount, amount)
+        : ZERO,
     isSameTransfer: Boolean(match.isSameTransfer),
     receiptIds: _.map(receipts, 'id'),
     allocations: receipts ? allocations : allocations.map(describeAllocation),

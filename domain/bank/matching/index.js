@@ -8,6 +8,7 @@ import {findInvoiceMatches} from './invoiceMatches.js';
 import {createLedger} from './ledger.js';
 import {createPendingDeposits} from './pending.js';
 import {findRecordedMatches, findRepeatedMatches} from './recordedMatches.js';
+import {findRemittanceMatches} from './remittances.js';
 import {CERTAIN_LEAD, CERTAIN_SCORE, MAX_ALTERNATIVE_GAP} from './scores.js';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -25,7 +26,11 @@ function findMatches(deposit, search) {
   ];
   return _.some(recordedMatches, 'isSameTransfer')
     ? _.filter(recordedMatches, 'isSameTransfer')
-    : [...recordedMatches, ...findInvoiceMatches(deposit, search)];
+    : [
+        ...recordedMatches,
+        ...findInvoiceMatches(deposit, search),
+        ...findRemittanceMatches(deposit, search),
+      ];
 }
 
 function rankMatches(deposit, search) {

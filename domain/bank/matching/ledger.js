@@ -1,4 +1,6 @@
 import _ from 'lodash';
+import {isForeign} from '../../currencies.js';
+import {isExport} from '../../gst/supply.js';
 import {
   getBankReference,
   isSameReference,
@@ -44,10 +46,22 @@ const listTransfers = receipts =>
     )
     .map(buildTransfer);
 
+/** Returns the invoices that may be paid from abroad, each with the `valuePaise` of its balance, by client and by value. */
+function indexRemittedInvoices(allInvoices) {
+  const invoices = allInvoices
+    .filter(invoice => isForeign(invoice) || isExport(invoice))
+    .map(invoice => ({...invoice, valuePaise: toPaise(invoice.balanceInr)}));
+  return {
+    byClient: _.groupBy(invoices, 'clientId'),
+    byValue: _.sortBy(invoices, 'valuePaise'),
+  };
+}
+
 /** Indexes the records once, so that no deposit scans them all. */
 export function createLedger({clients, receipts, reports, payers, ...records}) {
   const invoices = records.invoices.map(prepareInvoice);
-  const invoicesByClient = _.groupBy(invoices, 'clientId');
+  // A foreign balance is never compared with a deposit's amount.
+  const invoicesByClient = _.groupBy(_.reject(invoices, isForeign), 'clientId');
   // Copies, because matching fills in a missing `tdsRate`.
   const clientsById = _.keyBy(clients.map(_.clone), 'id');
   const invoicesByNumber = _.groupBy(invoices, ({number}) =>
@@ -69,13 +83,14 @@ export function createLedger({clients, receipts, reports, payers, ...records}) {
     invoicesById: _.keyBy(invoices, 'id'),
     invoicesByClient,
     invoicesByNumber,
+    remittedInvoices: indexRemittedInvoices(invoices),
     linkedReceiptsByReference: _.groupBy(linkedReceipts, receipt =>
       getReferenceKey({reference: getBankReference(receipt)}),
     ),
     transfersByPaise: _.groupBy(transfers, 'paise'),
     transfersByClient: _.groupBy(transfers, 'clientId'),
     transfersByReference: _.groupBy(transfers, getReferenceKey),
-    reportsByAmount: _.groupBy(reports, 'amount'),
+    reportsByAmount: _.groupBy(_.reject(reports, isForeign), 'amount'),
     reportsByReference: _.groupBy(reports, getReferenceKey),
   };
 }

@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {isForeign} from '../../currencies.js';
 import {isReportedNear} from '../lines.js';
 import {listInvoiceSerials, sharesReference} from '../narration.js';
 import {getNameSearchText, isNameKey} from '../payerKeys.js';
@@ -75,6 +76,11 @@ export function buildPayer(client, clueKinds, namedInvoices = []) {
   return {client, clueKinds, namedInvoices, score, isIdentified};
 }
 
+/** Returns the deposit's payer who is the client of a record, or else that client as a guess. */
+export const findPayer = (deposit, {clientId}, ledger) =>
+  deposit.payers.find(({client}) => client.id === clientId) ??
+  buildPayer(ledger.clientsById[clientId], ['amountOnly']);
+
 /**
  * Lists the clients who may have made `deposit`, with the invoices that it points to.
  * `referencedReports` already belong to some deposit, so their amounts are no clue.
@@ -119,7 +125,7 @@ export function identifyPayers(
     return buildPayer(
       ledger.clientsById[clientId],
       _.uniq(_.map(clues, 'kind')),
-      _.sortBy([...invoices, ...others], ['date', 'id']),
+      _.sortBy(_.reject([...invoices, ...others], isForeign), ['date', 'id']),
     );
   });
   return _.orderBy(payers, 'score', 'desc').slice(0, MAX_PAYER_COUNT);

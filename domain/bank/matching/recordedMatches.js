@@ -4,7 +4,7 @@ import {mayIdentifyTransfer} from '../../ledger/references.js';
 import {MAX_RECORDING_GAP_DAYS, repeatsDeposit} from '../lines.js';
 import {countDaysApart, findUtr, sharesReference} from '../narration.js';
 import {lookUpAll} from './ledger.js';
-import {buildPayer} from './payers.js';
+import {findPayer} from './payers.js';
 import {FIT_SCORES, PENALTIES} from './scores.js';
 
 const SAME_DAYS_GAP = 3;
@@ -49,10 +49,6 @@ function listEqualTransfers(deposit, {ledger, claims}) {
         ),
       ];
 }
-
-const findPayer = (deposit, {clientId}, ledger) =>
-  deposit.payers.find(({client}) => client.id === clientId) ??
-  buildPayer(ledger.clientsById[clientId], ['amountOnly']);
 
 /** A reference that is not a UTR, such as a cheque's number, may also be another client's. */
 const isSurelySameTransfer = (deposit, transfer) =>

@@ -21,6 +21,7 @@ export const FIT_SCORES = {
   consecutiveInvoices: 34,
   partOfNamedInvoices: 30,
   scatteredInvoices: 30,
+  remittance: 28,
   pairedPart: 26,
   recordedWeeksApart: 20,
   // Among many invoices, some combination fits almost any amount.

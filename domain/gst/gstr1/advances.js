@@ -6,14 +6,18 @@ import {
   listAdvanceEvents,
   placeAdvanceEvent,
 } from '../advanceEvents.js';
-import {sumNetRows} from './amounts.js';
+import {isExport} from '../supply.js';
+import {negateAmounts, sumNetRows} from './amounts.js';
 
 const ROW_FIELDS = ['placeOfSupply', 'taxTreatment', 'gstRate'];
 
 const isInPeriod = (date, {from, to}) =>
   date !== null && matchesRange(date, from, to);
 
-/** Returns the sums `at` and `txpd`, and the `reclaimable` events that the accountant must settle. */
+/**
+ * Returns the sums `at` and `txpd`, and what the accountant must settle: the `reclaimable` events,
+ * and the net `exportAdvances`, for which the portal's schema allows no place of supply.
+ */
 export function buildAdvanceSections(advances, period) {
   const {
     at = [],
@@ -27,8 +31,12 @@ export function buildAdvanceSections(advances, period) {
     'section',
   );
   return {
-    at: sumNetRows(at, ROW_FIELDS),
-    txpd: sumNetRows(txpd, ROW_FIELDS),
+    at: sumNetRows(_.reject(at, isExport), ROW_FIELDS),
+    txpd: sumNetRows(_.reject(txpd, isExport), ROW_FIELDS),
+    exportAdvances: sumNetRows(
+      [...at, ...txpd.map(negateAmounts)].filter(isExport),
+      ROW_FIELDS,
+    ),
     reclaimable,
   };
 }

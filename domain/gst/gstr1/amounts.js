@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {isZero, subtractMoney, sumMoneyBy, ZERO} from '../../money.js';
+import {isReverseCharge} from '../supply.js';
 
 const AMOUNT_FIELDS = ['taxable', 'igst', 'cgst', 'sgst'];
 
@@ -27,3 +28,7 @@ export const sumNetRows = (rows, fields) =>
       .filter(hasAmounts),
     fields,
   );
+
+/** Under reverse charge the value is the seller's, but the tax is the client's. */
+export const omitClientTax = row =>
+  isReverseCharge(row) ? {...row, igst: ZERO, cgst: ZERO, sgst: ZERO} : row;

@@ -2,8 +2,16 @@ import dayjs from 'dayjs';
 import _ from 'lodash';
 import {sumMoney} from '../../money.js';
 import {STATE_NAMES} from '../states.js';
+import {isExport} from '../supply.js';
 import {formatUqc} from '../uqc.js';
-import {DOCUMENT_NATURES, getNilLabels} from './labels.js';
+import {
+  DOCUMENT_NATURES,
+  getExportType,
+  getInvoiceTypeLabels,
+  getNilLabels,
+  getReverseChargeFlag,
+  getUnregisteredType,
+} from './labels.js';
 
 const MAX_RECEIVER_NAME_LENGTH = 99;
 
@@ -11,6 +19,7 @@ const getBlank = () => '';
 const getNumber = row => row.number;
 const getDate = row => dayjs(row.date).format('DD-MMM-YYYY');
 const getTotal = row => row.total;
+const getInvoiceType = row => getInvoiceTypeLabels(row).description;
 
 // The offline tool rejects the whole row for a long name or an unusual character.
 // Starting at a letter or digit also keeps a spreadsheet from evaluating it.
@@ -22,8 +31,10 @@ const getReceiverName = row =>
     .trim();
 
 const PLACE_COLUMN = {
-  'Place Of Supply': ({placeOfSupply}) =>
-    `${placeOfSupply}-${STATE_NAMES[placeOfSupply].replace(/ and /g, ' & ')}`,
+  'Place Of Supply': ({supplyType, placeOfSupply}) =>
+    isExport({supplyType})
+      ? ''
+      : `${placeOfSupply}-${STATE_NAMES[placeOfSupply].replace(/ and /g, ' & ')}`,
 };
 const RATE_COLUMN = {Rate: row => row.gstRate};
 const TAXABLE_COLUMN = {'Taxable Value': row => row.taxable};
@@ -41,7 +52,6 @@ const INVOICE_COLUMNS = {
   'Invoice Number': getNumber,
   'Invoice date': getDate,
   'Invoice Value': getTotal,
-  ...PLACE_COLUMN,
 };
 
 const NOTE_COLUMNS = {
@@ -55,14 +65,16 @@ const COLUMNS = {
   b2b: {
     ...RECIPIENT_COLUMNS,
     ...INVOICE_COLUMNS,
-    'Reverse Charge': () => 'N',
+    ...PLACE_COLUMN,
+    'Reverse Charge': getReverseChargeFlag,
     ...DIFFERENTIAL_COLUMN,
-    'Invoice Type': () => 'Regular B2B',
+    'Invoice Type': getInvoiceType,
     ...OPERATOR_COLUMN,
     ...AMOUNT_COLUMNS,
   },
   b2cl: {
     ...INVOICE_COLUMNS,
+    ...PLACE_COLUMN,
     ...DIFFERENTIAL_COLUMN,
     ...AMOUNT_COLUMNS,
     ...OPERATOR_COLUMN,
@@ -79,24 +91,33 @@ const COLUMNS = {
   cdnr: {
     ...RECIPIENT_COLUMNS,
     ...NOTE_COLUMNS,
-    'Reverse Charge': () => 'N',
-    'Note Supply Type': () => 'Regular B2B',
+    'Reverse Charge': getReverseChargeFlag,
+    'Note Supply Type': getInvoiceType,
     'Note Value': getTotal,
     ...DIFFERENTIAL_COLUMN,
     ...AMOUNT_COLUMNS,
   },
   cdnur: {
-    'UR Type': () => 'B2CL',
+    'UR Type': getUnregisteredType,
     ...NOTE_COLUMNS,
     'Note Value': getTotal,
     ...DIFFERENTIAL_COLUMN,
     ...AMOUNT_COLUMNS,
   },
+  exp: {
+    'Export Type': getExportType,
+    ...INVOICE_COLUMNS,
+    'Port Code': getBlank,
+    'Shipping Bill Number': getBlank,
+    'Shipping Bill Date': getBlank,
+    ...AMOUNT_COLUMNS,
+  },
   nil: {
     Description: row => getNilLabels(row).description,
-    'Nil Rated Supplies': row => row.taxable,
-    'Exempted(other than nil rated/non GST supply)': () => 0,
-    'Non-GST Supplies': () => 0,
+    'Nil Rated Supplies': row => row.taxableByKind.nil,
+    'Exempted(other than nil rated/non GST supply)': row =>
+      row.taxableByKind.exempt,
+    'Non-GST Supplies': row => row.taxableByKind.non_gst,
   },
   // The tool multiplies the "gross" by the rate, so it excludes tax.
   at: {
@@ -152,6 +173,7 @@ export const listCsvSheets = gstr1 =>
       columns: COLUMNS.cdnur,
       rows: listRateRows(gstr1.cdnur),
     },
+    {name: 'exp.csv', columns: COLUMNS.exp, rows: listRateRows(gstr1.exp)},
     {name: 'at.csv', columns: COLUMNS.at, rows: gstr1.at},
     {name: 'atadj.csv', columns: COLUMNS.txpd, rows: gstr1.txpd},
     {name: 'exemp.csv', columns: COLUMNS.nil, rows: gstr1.nil},

@@ -1,3 +1,5 @@
+import {isExport, isReverseCharge, isUnderLut, isZeroRated} from '../supply.js';
+
 /** The portal's number and name for each type of document. */
 export const DOCUMENT_NATURES = {
   invoice: {number: 1, name: 'Invoices for outward supply'},
@@ -18,4 +20,28 @@ export function getNilLabels({taxTreatment, isRegistered}) {
     code: `${code}${isRegistered ? 'B2B' : 'B2C'}`,
     description: `${name} supplies to ${isRegistered ? 'registered' : 'unregistered'} persons`,
   };
+}
+
+/** Returns the portal's code and description for a supply to a registered client. */
+export function getInvoiceTypeLabels(document) {
+  if (!isZeroRated(document)) {
+    return {code: 'R', description: 'Regular B2B'};
+  }
+  return isUnderLut(document)
+    ? {code: 'SEWOP', description: 'SEZ supplies without payment'}
+    : {code: 'SEWP', description: 'SEZ supplies with payment'};
+}
+
+export const getReverseChargeFlag = document =>
+  isReverseCharge(document) ? 'Y' : 'N';
+
+export const getExportType = invoice =>
+  isUnderLut(invoice) ? 'WOPAY' : 'WPAY';
+
+/** Returns the type of a credit note to an unregistered client. */
+export function getUnregisteredType(note) {
+  if (!isExport(note)) {
+    return 'B2CL';
+  }
+  return isUnderLut(note) ? 'EXPWOP' : 'EXPWP';
 }

@@ -1,5 +1,7 @@
 import _ from 'lodash';
 import {createSourceFinder, getReturnedQty} from '../../creditNotes/sources.js';
+import {isForeign} from '../../currencies.js';
+import {allocateDiscount} from '../../documents/discount.js';
 import {isCreditNote} from './sections.js';
 
 function applySuppliedCodes(lines, codes) {
@@ -30,16 +32,36 @@ function listNoteLines({lines, invoiceLines}, invoiceCodes) {
   });
 }
 
-/** Returns `documents` with their lines as the return reports them. `codes` are those supplied for it. */
+/** Shares each rate's rupee value among its lines, so that they add up to it. */
+function convertLines(lines, taxSummaryInr) {
+  const values = new Map(
+    taxSummaryInr.flatMap(({gstRate, taxable}) => {
+      const rateLines = _.filter(lines, {gstRate});
+      return _.zip(
+        rateLines,
+        allocateDiscount(_.map(rateLines, 'taxable'), taxable),
+      );
+    }),
+  );
+  return lines.map(line => ({...line, taxable: values.get(line)}));
+}
+
+/** Returns `documents` in rupees, with their lines as the return reports them. `codes` are those supplied for it. */
 export function applyReportedLines(documents, codes) {
   const codesByDocument = _.groupBy(codes, 'documentId');
   return documents.map(document => {
     const lines = isCreditNote(document)
       ? listNoteLines(document, codesByDocument[document.originalInvoiceId])
       : document.lines;
+    const {totalInr, taxSummaryInr} = document;
     return {
       ...document,
-      lines: applySuppliedCodes(lines, codesByDocument[document.id]),
+      total: totalInr,
+      taxSummary: taxSummaryInr,
+      lines: applySuppliedCodes(
+        isForeign(document) ? convertLines(lines, taxSummaryInr) : lines,
+        codesByDocument[document.id],
+      ),
     };
   });
 }

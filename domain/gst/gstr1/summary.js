@@ -5,6 +5,7 @@ import {
   findSellerProblems,
   isCodeNotice,
 } from '../problems.js';
+import {isReverseCharge, isZeroRated} from '../supply.js';
 import {negateAmounts, sumAmounts} from './amounts.js';
 
 const MAX_LISTED_DOCUMENT_COUNT = 100;
@@ -37,6 +38,15 @@ const summariseNotes = notes => ({
   count: notes.length,
   ...calculateTotals(_.flatMap(notes, 'rates').map(negateAmounts)),
 });
+
+/** Sums those of the `b2b` invoices and `cdnr` notes that match `predicate`. */
+function summariseRegistered({b2b, cdnr}, predicate) {
+  const parts = [
+    summariseInvoices(b2b.filter(predicate)),
+    summariseNotes(cdnr.filter(predicate)),
+  ];
+  return {count: _.sumBy(parts, 'count'), ...calculateTotals(parts)};
+}
 
 const attachDocument = (problem, document) => ({
   ...problem,
@@ -88,6 +98,8 @@ export function summariseGstr1(gstr1) {
     b2b: summariseInvoices(gstr1.b2b),
     b2cl: summariseInvoices(gstr1.b2cl),
     b2cs: summariseRows(gstr1.b2cs),
+    // Left out when empty, as it always is for a firm with only Indian clients.
+    ...(gstr1.exp.length > 0 && {exp: summariseInvoices(gstr1.exp)}),
     cdnr: summariseNotes(gstr1.cdnr),
     cdnur: summariseNotes(gstr1.cdnur),
     nil: summariseRows(gstr1.nil),
@@ -109,6 +121,14 @@ export function summariseGstr1(gstr1) {
     codeNotices,
     totals: calculateTotals(Object.values(sections)),
     sections,
+    includedSupplies: _.pickBy(
+      {
+        sez: summariseRegistered(gstr1, isZeroRated),
+        reverseCharge: summariseRegistered(gstr1, isReverseCharge),
+      },
+      'count',
+    ),
+    exportAdvances: summariseRows(gstr1.exportAdvances),
     reclaimable: gstr1.reclaimable.map(event => ({
       ..._.pick(event, RECLAIMABLE_FIELDS),
       ...calculateTotals([event]),

@@ -1,10 +1,17 @@
 import _ from 'lodash';
+import {isExport} from '../supply.js';
 import {groupRows} from './amounts.js';
-import {DOCUMENT_NATURES, getNilLabels} from './labels.js';
+import {
+  DOCUMENT_NATURES,
+  getExportType,
+  getInvoiceTypeLabels,
+  getNilLabels,
+  getReverseChargeFlag,
+  getUnregisteredType,
+} from './labels.js';
 
 // The offline tool writes these two literal values.
 const TOOL_HEADER = {version: 'GST3.2.4', hash: 'hash'};
-const REGULAR_SUPPLY = {rchrg: 'N', inv_typ: 'R'};
 
 const formatPortalDate = date => date.split('-').reverse().join('-');
 
@@ -42,16 +49,20 @@ const toNote = note => ({
   nt_num: note.number,
   nt_dt: formatPortalDate(note.date),
   val: Number(note.total),
-  pos: note.placeOfSupply,
   itms: toItems(note),
+});
+
+const toRegisteredSupply = document => ({
+  pos: document.placeOfSupply,
+  rchrg: getReverseChargeFlag(document),
+  inv_typ: getInvoiceTypeLabels(document).code,
 });
 
 const toB2bGroup = (invoices, ctin) => ({
   ctin,
   inv: invoices.map(invoice => ({
     ...toInvoice(invoice),
-    pos: invoice.placeOfSupply,
-    ...REGULAR_SUPPLY,
+    ...toRegisteredSupply(invoice),
   })),
 });
 
@@ -59,7 +70,22 @@ const toB2clGroup = (invoices, pos) => ({pos, inv: invoices.map(toInvoice)});
 
 const toCdnrGroup = (notes, ctin) => ({
   ctin,
-  nt: notes.map(note => ({...toNote(note), ...REGULAR_SUPPLY})),
+  nt: notes.map(note => ({...toNote(note), ...toRegisteredSupply(note)})),
+});
+
+// Unlike those of any other section, an export's items are not wrapped in `itm_det`.
+const toExportGroup = (invoices, exportType) => ({
+  exp_typ: exportType,
+  inv: invoices.map(invoice => ({
+    ...toInvoice(invoice),
+    itms: _.map(toItems(invoice), 'itm_det'),
+  })),
+});
+
+const toCdnurNote = note => ({
+  typ: getUnregisteredType(note),
+  ...toNote(note),
+  ...(!isExport(note) && {pos: note.placeOfSupply}),
 });
 
 const toB2csRow = row => ({
@@ -82,9 +108,9 @@ const toAdvanceGroups = rows =>
 
 const toNilRow = row => ({
   sply_ty: getNilLabels(row).code,
-  nil_amt: Number(row.taxable),
-  expt_amt: 0,
-  ngsup_amt: 0,
+  nil_amt: Number(row.taxableByKind.nil),
+  expt_amt: Number(row.taxableByKind.exempt),
+  ngsup_amt: Number(row.taxableByKind.non_gst),
 });
 
 const toHsnRow = (row, index) => ({
@@ -127,7 +153,8 @@ export function toUploadJson(gstr1) {
     b2cl: _.map(_.groupBy(gstr1.b2cl, 'placeOfSupply'), toB2clGroup),
     b2cs: gstr1.b2cs.map(toB2csRow),
     cdnr: _.map(_.groupBy(gstr1.cdnr, 'buyerGstin'), toCdnrGroup),
-    cdnur: gstr1.cdnur.map(note => ({typ: 'B2CL', ...toNote(note)})),
+    cdnur: gstr1.cdnur.map(toCdnurNote),
+    exp: _.map(_.groupBy(gstr1.exp, getExportType), toExportGroup),
     nil: omitEmpty({inv: gstr1.nil.map(toNilRow)}),
     at: toAdvanceGroups(gstr1.at),
     txpd: toAdvanceGroups(gstr1.txpd),

@@ -1,5 +1,12 @@
+import {getLocationName} from '../../clients.js';
 import {formatDate} from '../../dateFormats.js';
 import {formatState} from '../../gst/states.js';
+import {
+  findLutNumber,
+  isExport,
+  isReverseCharge,
+  isUnderLut,
+} from '../../gst/supply.js';
 import {isTaxed, isTaxInvoice} from '../titles.js';
 
 const formatOptionalDate = date => date && formatDate(date);
@@ -21,10 +28,19 @@ const FACT_LISTERS = {
   ],
 };
 
+/** A credit note falls under its invoice's LUT. */
+const findDocumentLut = ({seller, date, originalInvoice}) =>
+  findLutNumber(seller, originalInvoice?.date ?? date);
+
 /** Lists the `[label, value]` pairs that stand beside the client's address. */
 export const listDocumentFacts = document => [
   ...FACT_LISTERS[document.type](document),
   ['Place of supply', isTaxed(document) && formatState(document.placeOfSupply)],
-  // The seller always charges the tax; Rule 46 still requires the statement.
-  ['Reverse charge', isTaxInvoice(document) && 'No'],
+  ['Destination', isExport(document) && getLocationName(document.buyer)],
+  ['LUT', isUnderLut(document) && findDocumentLut(document)],
+  // Rule 46 requires the statement on every tax invoice.
+  [
+    'Reverse charge',
+    isReverseCharge(document) ? 'Yes' : isTaxInvoice(document) && 'No',
+  ],
 ];

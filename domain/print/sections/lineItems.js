@@ -1,18 +1,19 @@
 import _ from 'lodash';
 import {calculateLineAmount} from '../../documents/totals.js';
-import {formatAmount, isPositive, subtractMoney} from '../../money.js';
+import {isZeroRated} from '../../gst/supply.js';
+import {isPositive, subtractMoney} from '../../money.js';
 import {formatPercent, formatQuantity} from '../formats.js';
 import {layoutTable} from '../layout/table.js';
 import {isTaxed} from '../titles.js';
+import {createAmountColumn} from './amountColumn.js';
 
-const DISCOUNT_COLUMN = {
-  title: 'Discount (₹)',
-  align: 'right',
-  getCell: line =>
-    formatAmount(subtractMoney(calculateLineAmount(line), line.taxable)),
-};
+const ZERO_RATE_LABELS = {exempt: 'Exempt', non_gst: 'Non-GST'};
+
+const getDiscount = line =>
+  subtractMoney(calculateLineAmount(line), line.taxable);
 
 export function layoutLineItems(pdf, document) {
+  const {currency} = document;
   const columns = _.compact([
     {title: '#', getCell: (line, index) => String(index + 1)},
     {title: 'Description', minWidth: 130, getCell: line => line.description},
@@ -21,22 +22,25 @@ export function layoutLineItems(pdf, document) {
       getCell: line => line.hsnSac,
     },
     {title: 'Qty', align: 'right', maxWidth: 85, getCell: formatQuantity},
-    {
-      title: 'Rate (₹)',
-      align: 'right',
-      getCell: line => formatAmount(line.unitPrice),
-    },
-    isPositive(document.discount) && DISCOUNT_COLUMN,
+    createAmountColumn({
+      label: 'Rate',
+      currency,
+      getAmount: line => line.unitPrice,
+    }),
+    isPositive(document.discount) &&
+      createAmountColumn({label: 'Discount', currency, getAmount: getDiscount}),
     isTaxed(document) && {
       title: 'GST',
       align: 'right',
-      getCell: line => formatPercent(line.gstRate),
+      getCell: line =>
+        (!isZeroRated(document) && ZERO_RATE_LABELS[line.zeroRateKind]) ||
+        formatPercent(line.gstRate),
     },
-    {
-      title: isTaxed(document) ? 'Taxable (₹)' : 'Amount (₹)',
-      align: 'right',
-      getCell: line => formatAmount(line.taxable),
-    },
+    createAmountColumn({
+      label: isTaxed(document) ? 'Taxable' : 'Amount',
+      currency,
+      getAmount: line => line.taxable,
+    }),
   ]);
   return layoutTable(pdf, {columns, records: document.lines});
 }

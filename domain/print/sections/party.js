@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {getLocationName, isOverseas} from '../../clients.js';
 import {formatState} from '../../gst/states.js';
 import {formatPhone} from '../../phone.js';
 import {layoutCard, layoutColumns} from '../layout/blocks.js';
@@ -33,7 +34,7 @@ function listRegistrationSpans({gstin, stateCode}) {
     : stateSpans;
 }
 
-/** Lays out what follows a party's name: address, contacts, GSTIN and state. */
+/** Lays out what follows a party's name: address, contacts, and GSTIN and state or else country. */
 export function layoutPartyDetails(pdf, party, width) {
   const contacts = _.compact([
     party.contactName,
@@ -42,8 +43,9 @@ export function layoutPartyDetails(pdf, party, width) {
   ]);
   return [
     formatAddress(party.address ?? party.billingAddress),
+    isOverseas(party) ? getLocationName(party) : null,
     contacts.join(SEPARATOR),
-    listRegistrationSpans(party),
+    isOverseas(party) ? null : listRegistrationSpans(party),
   ].flatMap(content => layoutText(pdf, content, width));
 }
 

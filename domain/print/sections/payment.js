@@ -1,3 +1,4 @@
+import {paysByRemittance} from '../../clients.js';
 import {isPositive} from '../../money.js';
 import {hasPaymentDetails} from '../../paymentLinks.js';
 import {
@@ -18,16 +19,27 @@ const INNER_WIDTH = MAIN_WIDTH - 2 * INSET;
 const isPayable = ({type, status, total}) =>
   type === 'invoice' && status !== 'cancelled' && isPositive(total);
 
-const listPaymentFacts = seller => [
+const listPaymentFacts = (seller, buyer) => [
   ['Bank', seller.bankName],
   ['Name', seller.bankAccountName],
   ['Account', seller.bankAccountNumber],
   ['IFSC', seller.bankIfsc],
-  ['UPI ID', seller.upiId],
+  paysByRemittance(buyer)
+    ? ['SWIFT', seller.bankSwift]
+    : ['UPI ID', seller.upiId],
 ];
 
-function layoutUpiCode(pdf, {seller, amount, note}) {
-  if (!seller.upiId || !note) {
+function layoutForeignDetails(pdf, {seller, buyer}) {
+  return paysByRemittance(buyer) && seller.foreignPaymentDetails
+    ? [
+        createSpacer(4),
+        ...layoutText(pdf, seller.foreignPaymentDetails, INNER_WIDTH),
+      ]
+    : [];
+}
+
+function layoutUpiCode(pdf, {seller, buyer, amount, note}) {
+  if (!seller.upiId || !note || paysByRemittance(buyer)) {
     return [];
   }
   const link = buildUpiLink({
@@ -44,12 +56,13 @@ function layoutUpiCode(pdf, {seller, amount, note}) {
   ];
 }
 
-/** Lays out the bank details. With a `note`, it adds a UPI QR code for `amount`. */
-export function layoutPaymentDetails(pdf, {seller, amount, note}) {
-  if (!hasPaymentDetails(seller)) {
+/** Lays out how `buyer` can pay `seller`. With a `note`, a buyer in India also gets a UPI QR code for `amount`. */
+export function layoutPaymentDetails(pdf, payment) {
+  const {seller, buyer} = payment;
+  if (!hasPaymentDetails(seller, buyer)) {
     return [];
   }
-  const upiBlocks = layoutUpiCode(pdf, {seller, amount, note});
+  const upiBlocks = layoutUpiCode(pdf, payment);
   const width = INNER_WIDTH - (upiBlocks.length > 0 ? QR_SIZE + QR_MARGIN : 0);
   const content = layoutColumns([
     {
@@ -57,7 +70,8 @@ export function layoutPaymentDetails(pdf, {seller, amount, note}) {
       blocks: [
         ...layoutText(pdf, 'How to pay', width, TEXT.strong),
         createSpacer(4),
-        ...layoutFacts(pdf, listPaymentFacts(seller), width),
+        ...layoutFacts(pdf, listPaymentFacts(seller, buyer), width),
+        ...layoutForeignDetails(pdf, payment),
       ],
     },
     {left: INNER_WIDTH - QR_SIZE, blocks: upiBlocks},
@@ -67,8 +81,8 @@ export function layoutPaymentDetails(pdf, {seller, amount, note}) {
 
 /** A draft has no number, so it gets no QR code. */
 export function layoutPayment(pdf, document) {
-  const {seller, total, number} = document;
+  const {seller, buyer, total, number} = document;
   return isPayable(document)
-    ? layoutPaymentDetails(pdf, {seller, amount: total, note: number})
+    ? layoutPaymentDetails(pdf, {seller, buyer, amount: total, note: number})
     : [];
 }

@@ -2,7 +2,6 @@ import _ from 'lodash';
 import {countDaysBetween} from '../../calendar.js';
 import {formatDate} from '../../dateFormats.js';
 import {
-  formatAmount,
   isPositive,
   subtractMoney,
   sumMoney,
@@ -14,6 +13,7 @@ import {indentBlock, joinSections, keepWithNext} from '../layout/blocks.js';
 import {layoutTable} from '../layout/table.js';
 import {layoutText} from '../layout/text.js';
 import {CONTENT_WIDTH, INSET, TEXT} from '../theme.js';
+import {createAmountColumn} from './amountColumn.js';
 
 const TITLE_GAP = 4;
 const MAX_LISTED_INVOICE_COUNT = 20;
@@ -58,13 +58,13 @@ function describeEntry({
 }
 
 /** A column of the entries for which `getAmount` is positive. */
-function createSideColumn(title, entries, getAmount) {
-  const formatSide = amount => (isPositive(amount) ? formatAmount(amount) : '');
+function createSideColumn(label, {entries, currency}, getAmount) {
+  const total = sumMoney(entries.map(getAmount).filter(isPositive));
+  const column = createAmountColumn({label, currency, getAmount, total});
   return {
-    title,
-    align: 'right',
-    getCell: entry => formatSide(getAmount(entry)),
-    total: formatAmount(sumMoney(entries.map(getAmount).filter(isPositive))),
+    ...column,
+    getCell: entry =>
+      isPositive(getAmount(entry)) ? column.getCell(entry) : '',
   };
 }
 
@@ -88,16 +88,16 @@ export function layoutEntries(pdf, statement) {
       getCell: describeEntry,
       total: 'Closing balance',
     },
-    createSideColumn('Debit (₹)', entries, ({amount}) => amount),
-    createSideColumn('Credit (₹)', entries, ({amount}) =>
+    createSideColumn('Debit', statement, ({amount}) => amount),
+    createSideColumn('Credit', statement, ({amount}) =>
       subtractMoney(ZERO, amount),
     ),
-    {
-      title: 'Balance (₹)',
-      align: 'right',
-      getCell: ({balance}) => formatAmount(balance),
-      total: formatAmount(closingBalance),
-    },
+    createAmountColumn({
+      label: 'Balance',
+      currency: statement.currency,
+      getAmount: ({balance}) => balance,
+      total: closingBalance,
+    }),
   ];
   return layoutTable(pdf, {columns, records: [opening, ...entries]});
 }
@@ -110,7 +110,7 @@ function describeDueStatus({dueDate}, date) {
   return `Overdue by ${dayCount} ${dayCount === 1 ? 'day' : 'days'}`;
 }
 
-export function layoutUnpaidInvoices(pdf, {unpaidInvoices, date}) {
+export function layoutUnpaidInvoices(pdf, {unpaidInvoices, date, currency}) {
   if (unpaidInvoices.length === 0) {
     return [];
   }
@@ -123,17 +123,17 @@ export function layoutUnpaidInvoices(pdf, {unpaidInvoices, date}) {
       minWidth: 100,
       getCell: invoice => describeDueStatus(invoice, date),
     },
-    {
-      title: 'Amount (₹)',
-      align: 'right',
-      getCell: invoice => formatAmount(invoice.total),
-    },
-    {
-      title: 'Unpaid (₹)',
-      align: 'right',
-      getCell: invoice => formatAmount(invoice.balance),
-      total: formatAmount(sumMoneyBy(unpaidInvoices, 'balance')),
-    },
+    createAmountColumn({
+      label: 'Amount',
+      currency,
+      getAmount: invoice => invoice.total,
+    }),
+    createAmountColumn({
+      label: 'Unpaid',
+      currency,
+      getAmount: invoice => invoice.balance,
+      total: sumMoneyBy(unpaidInvoices, 'balance'),
+    }),
   ];
   const [title] = layoutText(pdf, 'Unpaid invoices', CONTENT_WIDTH, TEXT.name);
   return joinSections(

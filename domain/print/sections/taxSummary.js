@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import {getStateTaxLabel} from '../../gst/states.js';
-import {formatAmount} from '../../money.js';
 import {formatPercent} from '../formats.js';
 import {layoutTable} from '../layout/table.js';
 import {isTaxed} from '../titles.js';
+import {createAmountColumn} from './amountColumn.js';
 
 /** Lists the taxes that a document charges, as `{label, field}`. */
 export const listTaxHeads = ({taxTreatment, placeOfSupply}) =>
@@ -30,11 +30,11 @@ export function layoutTaxSummary(pdf, document, width) {
       title: heads.map(head => head.label).join(' + '),
       getCell: formatHeadRates,
     },
-    ...[{label: 'Taxable', field: 'taxable'}, ...heads].map(
-      ({label, field}) => ({
-        title: `${label} (₹)`,
-        align: 'right',
-        getCell: row => formatAmount(row[field]),
+    ...[{label: 'Taxable', field: 'taxable'}, ...heads].map(({label, field}) =>
+      createAmountColumn({
+        label,
+        currency: document.currency,
+        getAmount: row => row[field],
       }),
     ),
   ];

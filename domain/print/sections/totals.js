@@ -1,11 +1,15 @@
+import {HOME_CURRENCY, isForeign} from '../../currencies.js';
+import {isTaxBilled} from '../../documents/totals.js';
+import {formatExchangeRate} from '../../exchangeRates.js';
+import {isUnderLut} from '../../gst/supply.js';
 import {
   addMoney,
-  formatRupees,
+  formatMoney,
   isPositive,
   subtractMoney,
   ZERO,
 } from '../../money.js';
-import {formatTotalInWords} from '../formats.js';
+import {formatTotalInWords, UNBILLED_TAX_NOTES} from '../formats.js';
 import {
   createSpacer,
   indentBlock,
@@ -30,7 +34,7 @@ import {layoutTaxSummary, listTaxHeads} from './taxSummary.js';
 const ROW_WIDTH = SIDE_WIDTH - 2 * INSET;
 const ROW_GAP = 3;
 
-export function layoutAmountRow(pdf, label, amount, style) {
+export function layoutAmountRow(pdf, {label, amount, currency}, style) {
   const amountStyle = {...(style ?? TEXT.body), align: 'right'};
   return layoutColumns([
     {
@@ -39,24 +43,36 @@ export function layoutAmountRow(pdf, label, amount, style) {
     },
     {
       left: 0,
-      blocks: layoutText(pdf, formatRupees(amount), ROW_WIDTH, amountStyle),
+      blocks: layoutText(
+        pdf,
+        formatMoney(amount, currency),
+        ROW_WIDTH,
+        amountStyle,
+      ),
     },
   ]);
 }
 
-const layoutDiscountRows = (pdf, {subtotal, discount, discountPercent}) => [
-  layoutAmountRow(pdf, 'Before discount', addMoney(subtotal, discount)),
-  layoutAmountRow(
-    pdf,
-    discountPercent ? `Discount (${discountPercent}%)` : 'Discount',
-    subtractMoney(ZERO, discount),
-  ),
+const layoutDiscountRows = (
+  pdf,
+  {subtotal, discount, discountPercent, currency},
+) => [
+  layoutAmountRow(pdf, {
+    label: 'Before discount',
+    amount: addMoney(subtotal, discount),
+    currency,
+  }),
+  layoutAmountRow(pdf, {
+    label: discountPercent ? `Discount (${discountPercent}%)` : 'Discount',
+    amount: subtractMoney(ZERO, discount),
+    currency,
+  }),
   layoutRule(pdf, ROW_WIDTH),
 ];
 
-/** Lays out `rows` in the side column, above their highlighted `total`. */
-export function layoutSum(pdf, rows, label, total) {
-  const totalRow = layoutAmountRow(pdf, label, total, TEXT.heading);
+/** Lays out `rows` in the side column, above their highlighted `total`, which is `{label, amount, currency}`. */
+export function layoutSum(pdf, rows, total) {
+  const totalRow = layoutAmountRow(pdf, total, TEXT.heading);
   return [
     ...rows.flatMap(row => [createSpacer(ROW_GAP), indentBlock(row, INSET)]),
     createSpacer(2 * ROW_GAP),
@@ -70,16 +86,24 @@ export function layoutSum(pdf, rows, label, total) {
 }
 
 function layoutAmounts(pdf, document) {
-  const subtotalLabel = isTaxed(document) ? 'Taxable value' : 'Subtotal';
+  const {currency} = document;
+  const layoutRow = (label, amount) =>
+    layoutAmountRow(pdf, {label, amount, currency});
+  const heads = isTaxBilled(document) ? listTaxHeads(document) : [];
   const rows = [
     ...(isPositive(document.discount) ? layoutDiscountRows(pdf, document) : []),
-    layoutAmountRow(pdf, subtotalLabel, document.subtotal),
-    ...listTaxHeads(document).map(({label, field}) =>
-      layoutAmountRow(pdf, label, document[field]),
+    layoutRow(
+      isTaxed(document) ? 'Taxable value' : 'Subtotal',
+      document.subtotal,
     ),
-    layoutAmountRow(pdf, 'Round-off', document.roundOff),
+    ...heads.map(({label, field}) => layoutRow(label, document[field])),
+    ...(isForeign(document) ? [] : [layoutRow('Round-off', document.roundOff)]),
   ];
-  return layoutSum(pdf, rows, 'Total', document.total);
+  return layoutSum(pdf, rows, {
+    label: 'Total',
+    amount: document.total,
+    currency,
+  });
 }
 
 export const layoutCaptionedText = (pdf, {caption, text}, width) =>
@@ -88,26 +112,75 @@ export const layoutCaptionedText = (pdf, {caption, text}, width) =>
     ...layoutText(pdf, text, width - 2 * INSET, TEXT.strong),
   ].map(line => indentBlock(line, INSET));
 
-export const layoutTotalInWords = (pdf, total, width) =>
+export const layoutTotalInWords = (pdf, {amount, currency}, width) =>
   layoutCaptionedText(
     pdf,
-    {caption: 'Total in words', text: formatTotalInWords(total)},
+    {caption: 'Total in words', text: formatTotalInWords(amount, currency)},
     width,
+  );
+
+function layoutRupeeValue(pdf, document) {
+  if (!document.exchangeRate) {
+    return [];
+  }
+  const rateStyle = {...TEXT.secondary, align: 'right'};
+  return [
+    createSpacer(2 * ROW_GAP),
+    layoutAmountRow(pdf, {
+      label: 'Value in rupees',
+      amount: document.totalInr,
+      currency: HOME_CURRENCY,
+    }),
+    ...layoutText(
+      pdf,
+      `At ${formatExchangeRate(document)}`,
+      ROW_WIDTH,
+      rateStyle,
+    ),
+  ].map(block => indentBlock(block, INSET));
+}
+
+/** Tax is owed in rupees. A foreign draft or proposal that has no rate shows none. */
+function layoutRupeeTax(pdf, document) {
+  const {taxSummaryInr: taxSummary} = document;
+  return taxSummary && !isUnderLut(document)
+    ? layoutTaxSummary(
+        pdf,
+        {...document, taxSummary, currency: HOME_CURRENCY},
+        MAIN_WIDTH,
+      )
+    : [];
+}
+
+export const layoutUnbilledTaxNote = (pdf, {taxOption}) =>
+  layoutText(pdf, UNBILLED_TAX_NOTES[taxOption], MAIN_WIDTH - 2 * INSET).map(
+    line => indentBlock(line, INSET),
   );
 
 /** Lays out tax by rate and the total in words, beside the sum that gives it. */
 export function layoutTotals(pdf, document) {
   const summaryBlocks = joinSections(
     [
-      layoutTaxSummary(pdf, document, MAIN_WIDTH),
-      layoutTotalInWords(pdf, document.total, MAIN_WIDTH),
+      layoutRupeeTax(pdf, document),
+      layoutUnbilledTaxNote(pdf, document),
+      layoutTotalInWords(
+        pdf,
+        {amount: document.total, currency: document.currency},
+        MAIN_WIDTH,
+      ),
     ],
     INSET,
   );
   return [
     layoutColumns([
       {left: 0, blocks: summaryBlocks},
-      {left: SIDE_LEFT, blocks: layoutAmounts(pdf, document)},
+      {
+        left: SIDE_LEFT,
+        blocks: [
+          ...layoutAmounts(pdf, document),
+          ...layoutRupeeValue(pdf, document),
+        ],
+      },
     ]),
   ];
 }

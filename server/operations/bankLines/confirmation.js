@@ -1,7 +1,7 @@
 import {
   applyTypedReference,
   assertLineOpen,
-  calculateNewAmount,
+  calculateNewAmounts,
   findLineReport,
   getLineReference,
   getReceiptFilter,
@@ -27,7 +27,11 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import {lockInvoices, lockLedger} from '../ledger/locks.js';
 import {postOwnCredits, publishLedgerChange} from '../ledger/posting.js';
-import {allocateTransfer, voidReplacedReceipt} from '../ledger/receipts.js';
+import {
+  allocateTransfer,
+  findClientCurrency,
+  voidReplacedReceipt,
+} from '../ledger/receipts.js';
 import {identifiesTransfer} from '../ledger/references.js';
 import {resolveReport} from '../paymentLinks/reports.js';
 import {requireRecord} from '../records.js';
@@ -60,7 +64,7 @@ async function assertDepositUnrecorded(context, line, receipts, {remainder}) {
       recorded.push(receipt);
     }
   }
-  if (isGreater(sumMoneyBy(recorded, 'amount'), remainder)) {
+  if (isGreater(sumMoneyBy(recorded, 'receivedInr'), remainder)) {
     throw buildRecordedRefusal(recorded[0]);
   }
 }
@@ -131,8 +135,12 @@ export async function confirmBankLine(context, {lineId, ...fields}) {
     confirmation,
     receipts,
   );
-  const transfer = {...confirmation, allocations};
-  const amount = calculateNewAmount(line, linkedReceipts, transfer);
+  const currency = await findClientCurrency(context, clientId, [
+    ...Object.values(invoicesById),
+    ...receipts,
+  ]);
+  const transfer = {...confirmation, allocations, currency};
+  const amounts = calculateNewAmounts(line, linkedReceipts, transfer);
   for (const receipt of linkedReceipts) {
     await store.receipts.updateState({
       ...receipt,
@@ -140,14 +148,14 @@ export async function confirmBankLine(context, {lineId, ...fields}) {
       bankReference: getLineReference(typedLine),
     });
   }
-  if (isPositive(amount)) {
+  if (isPositive(amounts.amount)) {
     await assertDepositUnrecorded(
       context,
       typedLine,
       _.difference(receipts, linkedReceipts),
       confirmation,
     );
-    await recordDeposit(context, line, {...transfer, amount});
+    await recordDeposit(context, line, {...transfer, ...amounts});
   }
 
   await postOwnCredits(context, replaced?.shares);

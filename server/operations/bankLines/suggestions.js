@@ -18,13 +18,19 @@ export const listOpenLines = ({store, orgId}, after) =>
 const getVersionKey = async ({store, orgId}) =>
   `${orgId}:${await store.bankLines.getMatchingVersion(orgId)}`;
 
+/** A statement shows only the rupees that reached the bank. */
+async function listBankedReceipts({store, orgId}, lines) {
+  const receipts = await store.receipts.listForMatching(
+    orgId,
+    getReceiptFilter(lines),
+  );
+  return receipts.map(receipt => ({...receipt, amount: receipt.receivedInr}));
+}
+
 const loadMatchInput = async ({store, orgId}, lines) => ({
   deposits: lines.map(line => ({...line, amount: line.unmatchedAmount})),
   invoices: await store.bankLines.listUnpaidInvoices(orgId),
-  receipts: await store.receipts.listForMatching(
-    orgId,
-    getReceiptFilter(lines),
-  ),
+  receipts: await listBankedReceipts({store, orgId}, lines),
   reports: await store.paymentReports.list(orgId, {status: 'waiting'}),
   payers: await store.bankLines.listPayers(orgId),
   // Read last, so that it has the client of every record above.

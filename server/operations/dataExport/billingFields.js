@@ -6,6 +6,7 @@ const ALLOCATION_FIELDS = [
   'voidKind',
   'voidDate',
   'voidReturnDate',
+  'currency',
 ];
 
 export const BILLING_FIELDS = {
@@ -49,6 +50,16 @@ export const BILLING_FIELDS = {
     'replacesId',
     'discountPercent',
     'importId',
+    'supplyType',
+    'taxOption',
+    'unbilledTax',
+    'currency',
+    'exchangeRate',
+    'subtotalInr',
+    'totalInr',
+    'balanceInr',
+    'unusedCreditInr',
+    'reportSign',
   ],
   document_lines: [
     'documentId',
@@ -66,6 +77,7 @@ export const BILLING_FIELDS = {
     'itemId',
     'timeLineId',
     'expenseId',
+    'zeroRateKind',
   ],
   document_taxes: [
     'documentId',
@@ -134,6 +146,8 @@ export const BILLING_FIELDS = {
     'openingKind',
     'importId',
     'importKey',
+    'unappliedInr',
+    'certificateNumber',
   ],
   payments: [
     'id',

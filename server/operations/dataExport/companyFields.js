@@ -1,3 +1,5 @@
+import {CLIENT_FIELDS} from '@kaambahi/domain/schemas/clients';
+
 export const COMPANY_FIELDS = {
   organisations: [
     'id',
@@ -19,6 +21,9 @@ export const COMPANY_FIELDS = {
     'bankAccountNumber',
     'bankIfsc',
     'taxRates',
+    'bankSwift',
+    'foreignPaymentDetails',
+    'lutNumbers',
   ],
   members: [
     'id',
@@ -39,18 +44,7 @@ export const COMPANY_FIELDS = {
     'requestedAt',
     'eraseAfter',
   ],
-  clients: [
-    'id',
-    'name',
-    'contactName',
-    'email',
-    'phone',
-    'gstin',
-    'stateCode',
-    'billingAddress',
-    'tdsRate',
-    'archived',
-  ],
+  clients: CLIENT_FIELDS,
   items: [
     'id',
     'name',

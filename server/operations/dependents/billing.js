@@ -1,11 +1,11 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {calculateRuleTotals} from '@kaambahi/domain/recurring/template';
 import _ from 'lodash';
 
-const toDependent = (id, label, amount) => ({
+const toDependent = ({id, currency}, label, amount) => ({
   id,
-  name: `${label} (${formatRupees(amount)})`,
+  name: `${label} (${formatMoney(amount, currency)})`,
 });
 
 /** `match` is a lodash predicate, which can look inside a rule's template. */
@@ -17,7 +17,7 @@ export async function findRules({store, orgId}, match) {
   });
   return _.filter(rules, match).map(rule =>
     toDependent(
-      rule.id,
+      rule,
       rule.clientName,
       calculateRuleTotals(rule, organisation).total,
     ),
@@ -30,8 +30,12 @@ export async function findDocuments(
   amountField,
 ) {
   const documents = await store.documents.list(orgId, filter, today);
-  return documents.map(({id, number, date, [amountField]: amount}) =>
-    toDependent(id, number ?? formatDate(date), amount),
+  return documents.map(document =>
+    toDependent(
+      document,
+      document.number ?? formatDate(document.date),
+      document[amountField],
+    ),
   );
 }
 
@@ -40,8 +44,8 @@ export async function findUnappliedReceipts({store, orgId}, filter) {
     ...filter,
     unapplied: true,
   });
-  return receipts.map(({id, date, unapplied}) =>
-    toDependent(id, formatDate(date), unapplied),
+  return receipts.map(receipt =>
+    toDependent(receipt, formatDate(receipt.date), receipt.unapplied),
   );
 }
 
@@ -50,7 +54,7 @@ export async function findWaitingReports({store, orgId}, filter) {
     ...filter,
     status: 'waiting',
   });
-  return reports.map(({id, reference, amount}) =>
-    toDependent(id, reference, amount),
+  return reports.map(report =>
+    toDependent(report, report.reference, report.amount),
   );
 }

@@ -1,4 +1,6 @@
 import {
+  assertDraftChoices,
+  assertPricesKeepCurrency,
   completeDraft,
   copyDocumentFields,
   getChosenPlaceOfSupply,
@@ -12,6 +14,7 @@ import {
   isProjectLine,
   verifyProjectLines,
 } from '@kaambahi/domain/expenses/lines';
+import {CLIENT_SUPPLY_FIELDS, resolveSupply} from '@kaambahi/domain/gst/supply';
 import {addFields} from '@kaambahi/domain/objects';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {documentSchema} from '@kaambahi/domain/schemas/documents';
@@ -28,14 +31,15 @@ import {releaseRemovedLines} from '../timeBilling/reservations.js';
 import {sanitizeIntro} from './intro.js';
 import {getDocument, lockDocument, presentDocument} from './reading.js';
 
-/** Checks the draft's references, and returns it with its defaults and amounts. */
-export async function prepareDraft(context, draft) {
+/** Checks the draft's references and its `requestedFields`, and returns it with its defaults and amounts. */
+export async function prepareDraft(context, draft, requestedFields = {}) {
   const {store, orgId} = context;
   const [organisation, client] = await Promise.all([
     store.organisations.find(orgId),
     store.clients.find(orgId, draft.clientId),
   ]);
   requireRecord(client, 'unknown_client');
+  assertDraftChoices(requestedFields, {organisation, client});
   await assertOwnItems(context, draft.lines);
   if (draft.projectId) {
     requireRecord(
@@ -48,10 +52,11 @@ export async function prepareDraft(context, draft) {
 }
 
 /** The caller reserves the entries and expenses that the lines of `fields` bill. */
-export async function insertDraft(context, fields) {
+export async function insertDraft(context, fields, requestedFields) {
   const draft = await prepareDraft(
     context,
     buildRecord(context, addFields(NEW_DRAFT_STATE, fields)),
+    requestedFields,
   );
   await context.store.documents.insert(draft);
   await recordHistory(context, draft.id, 'created');
@@ -60,11 +65,16 @@ export async function insertDraft(context, fields) {
 }
 
 /** Refuses time and expense lines, because a new draft holds neither. */
-export const createDraft = (context, fields) =>
-  insertDraft(context, {
-    ...fields,
-    lines: verifyProjectLines(fields.lines, []),
-  });
+export const createDraft = (context, fields, requestedFields) =>
+  insertDraft(
+    context,
+    {...fields, lines: verifyProjectLines(fields.lines, [])},
+    requestedFields,
+  );
+
+/** Refuses a choice that does not suit the client, where a copy would take the default. */
+export const createRequestedDraft = (context, fields) =>
+  createDraft(context, fields, fields);
 
 // A place of supply that was the previous client's state follows the new client.
 async function resetInheritedPlaceOfSupply({store, orgId}, draft, {clientId}) {
@@ -104,7 +114,11 @@ async function editDraft(context, current, changes) {
   const draft = await prepareDraft(
     context,
     applyChargeChanges(documentSchema, base, {...changes, lines}),
+    changes,
   );
+  if (!changes.lines) {
+    assertPricesKeepCurrency(current, draft);
+  }
   if (lines.some(isProjectLine)) {
     await assertTimeRecipient(context, current, draft);
   }
@@ -166,14 +180,23 @@ export async function duplicateDocument(context, {originalId, id}) {
   });
 }
 
-/** Moves the drafts whose place of supply was the client's previous state. */
-export async function moveClientDrafts(context, client, previousStateCode) {
-  const drafts = _.filter(
-    await context.store.documents.lockDrafts(context.orgId),
-    {clientId: client.id, placeOfSupply: previousStateCode},
-  );
-  for (const draft of drafts) {
-    await editDraft(context, draft, {placeOfSupply: client.stateCode});
+/** Applies an edit of `client` to the drafts whose tax or currency it changes. */
+export async function recalculateClientDrafts(context, client, previousClient) {
+  const {store, orgId} = context;
+  if (_.isMatch(client, _.pick(previousClient, CLIENT_SUPPLY_FIELDS))) {
+    return;
+  }
+  const parties = {organisation: await store.organisations.find(orgId), client};
+  const drafts = await store.documents.lockDrafts(orgId);
+  for (const stored of _.filter(drafts, {clientId: client.id})) {
+    const draft = {
+      ...stored,
+      placeOfSupply: getChosenPlaceOfSupply(stored, previousClient),
+    };
+    if (!_.isMatch(stored, resolveSupply(draft, parties))) {
+      await store.documents.updateDraft(recalculateDraft(draft, parties));
+      announceChange(context, 'documents', FINANCE_TEAM);
+    }
   }
 }
 
@@ -181,7 +204,10 @@ export async function moveClientDrafts(context, client, previousStateCode) {
 export async function recalculateDrafts(context, organisation) {
   const {store, orgId} = context;
   for (const draft of await store.documents.lockDrafts(orgId)) {
-    await store.documents.updateDraft(recalculateDraft(draft, organisation));
+    const client = await store.clients.find(orgId, draft.clientId);
+    await store.documents.updateDraft(
+      recalculateDraft(draft, {organisation, client}),
+    );
   }
   announceChange(context, 'documents', FINANCE_TEAM);
 }

@@ -2,6 +2,7 @@ import {recalculateDraft} from '@kaambahi/domain/documents/draft';
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {
   assertDraft,
+  assertReadyToIssue,
   assertReadyToNumber,
 } from '@kaambahi/domain/documents/status';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
@@ -20,12 +21,13 @@ export async function freezeDraft(
   const stored = await lockDocument(context, id, type);
   assertDraft(stored);
   assertVersion(stored, expectedVersion);
-  const draft = recalculateDraft(stored, organisation);
+  const client = await store.clients.find(orgId, stored.clientId);
+  const draft = recalculateDraft(stored, {organisation, client});
   assertReadyToNumber(draft, {expectedTotal, today});
   if (type === 'invoice') {
+    assertReadyToIssue(draft, organisation);
     await assertPeriodOpen(context, draft.date);
   }
-  const client = await store.clients.find(orgId, draft.clientId);
   return {
     draft: {...draft, ...snapshotParties(organisation, client)},
     organisation,

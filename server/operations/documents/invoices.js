@@ -1,6 +1,6 @@
 import {
   applyCancellation,
-  recalculateBalance,
+  openBalance,
 } from '@kaambahi/domain/documents/balance';
 import {copyDocumentFields} from '@kaambahi/domain/documents/draft';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
@@ -30,7 +30,7 @@ export async function issueInvoice(
     ...expectations,
   });
   await updateInvoiceRules(context, frozen.draft, updateRecurring);
-  const invoice = recalculateBalance(await numberDraft(context, frozen));
+  const invoice = openBalance(await numberDraft(context, frozen));
   await context.store.documents.updateDraft(invoice);
   await recordHistory(context, id, 'issued', {
     number: invoice.number,
@@ -73,6 +73,7 @@ export async function reviseInvoice(context, {invoiceId, id, reason}) {
   const draft = await createRevisedDraft(context, invoice, {
     ...copyDocumentFields(invoice, invoice.date),
     id,
+    exchangeRate: invoice.exchangeRate,
     replacesId: invoice.id,
     replacedNumber: invoice.number,
     recurringId: invoice.recurringId,

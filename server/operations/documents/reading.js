@@ -46,3 +46,8 @@ export async function listDocumentHistory({store, orgId}, {id}) {
   requireRecord(await store.documents.find(orgId, id));
   return {items: await store.history.listByRecord(orgId, id), next: null};
 }
+
+export const listLatestRates = async ({store, orgId}) => ({
+  items: await store.documents.listLatestRates(orgId),
+  next: null,
+});

@@ -1,3 +1,4 @@
+import {CLIENT_SUPPLY_FIELDS} from '@kaambahi/domain/gst/supply';
 import _ from 'lodash';
 import {createClientDirectory} from './clientDirectory.js';
 import {
@@ -53,7 +54,10 @@ export function planClients(
     report: {...summariseOutcomes(outcomes), layout},
     records: listRecords(outcomes),
     updates: _.filter(outcomes, {action: 'updated'}).map(
-      ({record, stored}) => ({record, previousStateCode: stored.stateCode}),
+      ({record, stored}) => ({
+        record,
+        previous: _.pick(stored, CLIENT_SUPPLY_FIELDS),
+      }),
     ),
   };
 }

@@ -1,19 +1,19 @@
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
-import {moveClientDrafts} from '../documents/drafts.js';
+import {recalculateClientDrafts} from '../documents/drafts.js';
 
-async function moveDrafts(context, updates) {
-  const moves = updates.filter(
-    ({record, previousStateCode}) => record.stateCode !== previousStateCode,
+async function recalculateDrafts(context, updates) {
+  const changes = updates.filter(
+    ({record, previous}) => !_.isMatch(record, previous),
   );
-  if (moves.length === 0) {
+  if (changes.length === 0) {
     return;
   }
   const drafts = await context.store.documents.lockDrafts(context.orgId);
   const draftClientIds = new Set(_.map(drafts, 'clientId'));
-  for (const {record, previousStateCode} of moves) {
+  for (const {record, previous} of changes) {
     if (draftClientIds.has(record.id)) {
-      await moveClientDrafts(context, record, previousStateCode);
+      await recalculateClientDrafts(context, record, previous);
     }
   }
 }
@@ -34,7 +34,7 @@ export const clientImport = {
   }),
   async savePlan(context, {records, updates}) {
     await context.store.imports.saveClients(records);
-    await moveDrafts(context, updates);
+    await recalculateDrafts(context, updates);
     announceChange(context, 'clients', await getAudience(context, updates));
   },
 };

@@ -1,9 +1,15 @@
 import {toClientKey} from '@kaambahi/domain/clients';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {recalculateBalance} from '@kaambahi/domain/documents/balance';
+import {openBalance} from '@kaambahi/domain/documents/balance';
 import {NEW_DRAFT_STATE} from '@kaambahi/domain/documents/draft';
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
-import {formatRupees, subtractMoney, ZERO} from '@kaambahi/domain/money';
+import {resolveSupply} from '@kaambahi/domain/gst/supply';
+import {
+  convertToRupees,
+  formatRupees,
+  subtractMoney,
+  ZERO,
+} from '@kaambahi/domain/money';
 import {quoteText, RowError} from '../../spreadsheets/cells.js';
 import {buildRecord} from '../records.js';
 
@@ -14,7 +20,10 @@ const IMPORTED_STATE = {
   isImported: true,
   taxTreatment: 'none',
   lines: [],
+  taxOption: null,
   taxSummary: [],
+  taxSummaryInr: [],
+  unbilledTax: ZERO,
   discount: ZERO,
   cgst: ZERO,
   sgst: ZERO,
@@ -25,13 +34,15 @@ const IMPORTED_STATE = {
 };
 
 export const buildInvoice = (context, organisation, {client, ...invoice}) =>
-  recalculateBalance({
+  openBalance({
+    ...resolveSupply({}, {organisation, client}),
     ...IMPORTED_STATE,
     ...buildRecord(context, invoice),
     ...snapshotParties(organisation, client),
     clientId: client.id,
-    placeOfSupply: client.stateCode,
     subtotal: invoice.total,
+    subtotalInr: convertToRupees(invoice.total, invoice),
+    totalInr: convertToRupees(invoice.total, invoice),
     amountPaid: subtractMoney(invoice.total, invoice.balance),
   });
 

@@ -1,5 +1,6 @@
+import {HOME_CURRENCY} from '@kaambahi/domain/currencies';
 import {OPENING_METHOD} from '@kaambahi/domain/ledger/openingMoney';
-import {completeReceipt} from '@kaambahi/domain/ledger/receipts';
+import {completeReceipt, valueTransfer} from '@kaambahi/domain/ledger/receipts';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {postOpeningPayments} from '../ledger/posting.js';
@@ -41,13 +42,18 @@ async function saveOpeningMoney(context, records, importId) {
     const receipts = batch.map(record =>
       buildRecord(
         context,
-        completeReceipt({
-          ...record,
-          importId,
-          method: OPENING_METHOD,
-          isWhole: true,
-          allocations: [],
-        }),
+        completeReceipt(
+          valueTransfer(
+            {
+              ...record,
+              importId,
+              method: OPENING_METHOD,
+              isWhole: true,
+              allocations: [],
+            },
+            HOME_CURRENCY,
+          ),
+        ),
       ),
     );
     for (const receipt of receipts) {

@@ -9,6 +9,12 @@ import {
   assertDatedSince,
   getSettledAmount,
 } from '@kaambahi/domain/ledger/allocations';
+import {
+  assertSameCurrency,
+  valueCredit,
+  valueRefund,
+  valueSettlement,
+} from '@kaambahi/domain/ledger/exchange';
 import {restoreToReceipt} from '@kaambahi/domain/ledger/receipts';
 import {assertTdsWithinTaxable} from '@kaambahi/domain/ledger/tds';
 import {ZERO} from '@kaambahi/domain/money';
@@ -60,6 +66,7 @@ export async function applyCredit(context, fields) {
   await lockDocumentLedger(context, fields.creditNoteId, 'credit_note');
   const invoice = await lockDocument(context, fields.invoiceId, 'invoice');
   const note = await lockDocument(context, fields.creditNoteId);
+  assertSameCurrency(note, invoice);
   if (invoice.clientId !== note.clientId) {
     throw new Refusal('credit_for_other_client', {clientName: note.clientName});
   }
@@ -67,20 +74,33 @@ export async function applyCredit(context, fields) {
     deductCredit(note, fields.amount),
   );
   assertWithinBalance(invoice, fields.amount);
-  const credit = buildAdjustment(context, {...fields, kind: 'credit'}, [
-    note,
-    invoice,
-  ]);
+  const values = valueSettlement(invoice, {
+    amount: fields.amount,
+    amountInr: valueCredit(note, fields.amount),
+  });
+  const credit = buildAdjustment(
+    context,
+    {...fields, ...values, kind: 'credit'},
+    [note, invoice],
+  );
   await postAllocation(context, invoice, credit);
   return publishAdjustment(context, credit, 'recorded');
 }
 
-export async function refundCredit(context, fields) {
+export async function refundCredit(context, {paidInr, ...fields}) {
   const {store} = context;
   await lockDocumentLedger(context, fields.creditNoteId, 'credit_note');
   const note = await lockDocument(context, fields.creditNoteId);
   await store.documents.updateBalance(deductCredit(note, fields.amount));
-  const refund = buildAdjustment(context, {...fields, kind: 'refund'}, [note]);
+  const values = valueRefund(note, {
+    amountInr: valueCredit(note, fields.amount),
+    paidInr,
+  });
+  const refund = buildAdjustment(
+    context,
+    {...fields, ...values, kind: 'refund'},
+    [note],
+  );
   await store.allocations.insertMany([refund]);
   return publishAdjustment(context, refund, 'recorded');
 }
@@ -91,7 +111,11 @@ async function adjustInvoice(context, fields) {
   const invoice = await lockInvoice(context, fields.invoiceId);
   assertWithinBalance(invoice, getSettledAmount(fields));
   assertTdsWithinTaxable(invoice, fields.tds, 'amount');
-  const adjustment = buildAdjustment(context, fields, [invoice]);
+  const adjustment = buildAdjustment(
+    context,
+    {...fields, ...valueSettlement(invoice, fields)},
+    [invoice],
+  );
   await postAllocation(context, invoice, adjustment);
   return publishAdjustment(context, adjustment, 'recorded');
 }
@@ -109,10 +133,10 @@ export const recordTds = (context, fields) =>
 
 async function restoreSource(context, adjustment) {
   const {store, orgId} = context;
-  const {creditNoteId, receiptId, amount} = adjustment;
+  const {creditNoteId, receiptId} = adjustment;
   if (creditNoteId) {
     const note = await lockDocument(context, creditNoteId);
-    await store.documents.updateBalance(restoreCredit(note, amount));
+    await store.documents.updateBalance(restoreCredit(note, adjustment));
   } else if (receiptId) {
     const receipt = await store.receipts.find(orgId, receiptId);
     await store.receipts.updateState(restoreToReceipt(receipt, adjustment));

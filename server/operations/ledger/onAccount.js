@@ -1,6 +1,12 @@
 import {assertWithinBalance} from '@kaambahi/domain/documents/balance';
 import {assertDatedSince} from '@kaambahi/domain/ledger/allocations';
 import {
+  assertSameCurrency,
+  valueRefund,
+  valueSettlement,
+  valueUnapplied,
+} from '@kaambahi/domain/ledger/exchange';
+import {
   getEarliestUseDate,
   planAccountUses,
   planApplication,
@@ -38,13 +44,19 @@ const findReturnDate = (context, receipt, date) =>
 export async function applyReceipt(context, {receiptId, ...fields}) {
   const receipt = await lockLedgerRecord(context, getReceipt, receiptId);
   const invoice = await lockInvoice(context, fields.invoiceId);
+  assertSameCurrency(receipt, invoice);
   if (invoice.clientId !== receipt.clientId) {
     throw new Refusal('invoice_of_other_client');
   }
+  const plan = planApplication(receipt, listUses(receipt), fields);
   const payment = buildAllocationRecord(context, {
     ...fields,
     ..._.pick(receipt, ['clientId', 'date', 'method', 'reference']),
-    ...planApplication(receipt, listUses(receipt), fields),
+    ...plan,
+    ...valueSettlement(invoice, {
+      amount: plan.amount,
+      amountInr: valueUnapplied(receipt, plan.amount),
+    }),
     kind: 'payment',
     receiptId,
     returnDate: await findReturnDate(context, receipt, invoice.date),
@@ -67,7 +79,7 @@ const takeRefundNumber = async (context, date) =>
     {type: 'refund_voucher', date},
   );
 
-export async function refundReceipt(context, {receiptId, ...fields}) {
+export async function refundReceipt(context, {receiptId, paidInr, ...fields}) {
   const {store, today} = context;
   const receipt = await lockLedgerRecord(context, getReceipt, receiptId);
   const plan = planRefund(receipt, listUses(receipt), fields.amount);
@@ -76,6 +88,10 @@ export async function refundReceipt(context, {receiptId, ...fields}) {
   const refund = buildAllocationRecord(context, {
     ...fields,
     ...plan,
+    ...valueRefund(receipt, {
+      amountInr: valueUnapplied(receipt, plan.amount),
+      paidInr,
+    }),
     kind: 'refund',
     clientId: receipt.clientId,
     receiptId,

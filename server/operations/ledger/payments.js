@@ -1,3 +1,4 @@
+import {assertSameCurrency} from '@kaambahi/domain/ledger/exchange';
 import {assertPaymentFits} from '@kaambahi/domain/ledger/payments';
 import {lockDocumentLedger, lockInvoice} from './locks.js';
 import {postTransfer} from './receipts.js';
@@ -13,10 +14,12 @@ export async function postPayment(context, organisation, fields) {
     isWhole: false,
   };
   await assertTransferUnrecorded(context, transfer);
+  assertSameCurrency(fields, invoice);
   assertPaymentFits(invoice, fields);
 
   const {payments} = await postTransfer(context, transfer, {
     organisation,
+    currency: invoice.currency,
     invoicesById: {[invoice.id]: invoice},
   });
   return {

@@ -4,7 +4,13 @@ import {
   removeAllocation,
 } from '@kaambahi/domain/documents/balance';
 import {completeAllocation} from '@kaambahi/domain/ledger/allocations';
-import {isPositive, minMoney} from '@kaambahi/domain/money';
+import {valueCredit, valueSettlement} from '@kaambahi/domain/ledger/exchange';
+import {
+  isPositive,
+  minMoney,
+  subtractMoney,
+  ZERO,
+} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {isDateFiled} from '../gstReturns/periods.js';
@@ -45,6 +51,10 @@ export async function postOwnCredit(context, invoiceId, date = context.today) {
         creditNoteId: note.id,
         amount,
         date,
+        ...valueSettlement(invoice, {
+          amount,
+          amountInr: valueCredit(note, amount),
+        }),
       });
       await store.documents.updateBalance(deductCredit(note, amount));
       invoice = await postAllocation(context, invoice, credit);
@@ -103,13 +113,14 @@ export const postOpeningPayments = (context, invoices) =>
   context.store.allocations.insertMany(
     invoices
       .filter(({amountPaid}) => isPositive(amountPaid))
-      .map(({id, clientId, date, amountPaid}) =>
+      .map(invoice =>
         buildAllocationRecord(context, {
           kind: 'opening',
-          invoiceId: id,
-          clientId,
-          date,
-          amount: amountPaid,
+          ..._.pick(invoice, ['clientId', 'date', 'currency']),
+          invoiceId: invoice.id,
+          amount: invoice.amountPaid,
+          amountInr: subtractMoney(invoice.totalInr, invoice.balanceInr),
+          exchangeGainInr: ZERO,
         }),
       ),
   );

@@ -1,5 +1,10 @@
 import {assertNotOpeningMoney} from '@kaambahi/domain/ledger/openingMoney';
 import {
+  assertSameCurrency,
+  resolveReceivedInr,
+  valueSettlement,
+} from '@kaambahi/domain/ledger/exchange';
+import {
   assertAllocationsFit,
   assertNotFutureDated,
 } from '@kaambahi/domain/ledger/payments';
@@ -7,6 +12,7 @@ import {
   assertTransferExplained,
   completeReceipt,
   isForSingleInvoice,
+  valueTransfer,
 } from '@kaambahi/domain/ledger/receipts';
 import {sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
@@ -35,7 +41,11 @@ const RECEIPT_FIELDS = [
   'date',
   'method',
   'reference',
+  'currency',
   'amount',
+  'receivedInr',
+  'chargesInr',
+  'certificateNumber',
   'allocations',
   'isWhole',
   'bankLineId',
@@ -44,11 +54,12 @@ const RECEIPT_FIELDS = [
 ];
 
 /** The first payment takes the receipt's id, so the id that a form made names both. */
-const buildPayments = (context, receipt, {allocations, link}) =>
+const buildPayments = (context, receipt, {allocations, link}, invoicesById) =>
   allocations.map((allocation, index) =>
     buildAllocationRecord(context, {
       ..._.pick(receipt, ['clientId', 'date', 'method', 'reference']),
       ..._.pick(allocation, ['invoiceId', 'amount', 'tds']),
+      ...valueSettlement(invoicesById[allocation.invoiceId], allocation),
       id: index === 0 ? receipt.id : createId(),
       kind: 'payment',
       receiptId: receipt.id,
@@ -62,9 +73,10 @@ const buildPayments = (context, receipt, {allocations, link}) =>
  */
 export async function postTransfer(
   context,
-  transfer,
-  {organisation, invoicesById},
+  fields,
+  {organisation, currency, invoicesById},
 ) {
+  const transfer = valueTransfer(fields, currency);
   assertNotFutureDated(transfer, context.today);
   assertTransferExplained(transfer);
   const receipt = buildRecord(
@@ -85,7 +97,7 @@ export async function postTransfer(
     );
   }
 
-  const payments = buildPayments(context, receipt, transfer);
+  const payments = buildPayments(context, receipt, transfer, invoicesById);
   for (const payment of payments) {
     await postAllocation(context, invoicesById[payment.invoiceId], payment);
     await recordAllocationHistory(context, payment, 'recorded');
@@ -98,17 +110,33 @@ export async function postTransfer(
   return {receipt, payments};
 }
 
+/** Reads the client only if none of `records`, which are invoices or receipts, is theirs. */
+export async function findClientCurrency({store, orgId}, clientId, records) {
+  const record =
+    _.find(records, {clientId}) ?? (await store.clients.find(orgId, clientId));
+  return record?.currency;
+}
+
 /** Locks and checks the transfer's invoices, then posts it. The caller holds the ledger's lock. */
 export async function allocateTransfer(context, organisation, transfer) {
   const invoicesById = await lockInvoices(context, transfer.allocations);
-  assertAllocationsFit(transfer, invoicesById);
-  if (transfer.allocations.length === 0) {
-    requireRecord(
-      await context.store.clients.find(context.orgId, transfer.clientId),
-      'unknown_client',
-    );
-  }
-  return postTransfer(context, transfer, {organisation, invoicesById});
+  const currency = await findClientCurrency(
+    context,
+    transfer.clientId,
+    invoicesById,
+  );
+  assertAllocationsFit({...transfer, currency}, invoicesById);
+  requireRecord(currency, 'unknown_client');
+  assertSameCurrency(
+    transfer,
+    {name: 'this client’s account', currency},
+    'currency',
+  );
+  return postTransfer(context, transfer, {
+    organisation,
+    currency,
+    invoicesById,
+  });
 }
 
 /** Voids the receipt that `transfer` corrects, and returns it as it stood. Call `postOwnCredits` last. */
@@ -125,11 +153,15 @@ export async function voidReplacedReceipt(context, transfer) {
 async function postCorrection(context, organisation, transfer) {
   const replaced = await voidReplacedReceipt(context, transfer);
   if (replaced.bankLineId) {
-    await matchBankLine(context, replaced.bankLineId, transfer);
+    await matchBankLine(context, replaced.bankLineId, {
+      clientId: transfer.clientId,
+      amount: resolveReceivedInr({...transfer, currency: replaced.currency}),
+    });
   }
   const posted = await allocateTransfer(context, organisation, {
     ...transfer,
     ..._.pick(replaced, ['bankLineId', 'bankReference']),
+    certificateNumber: transfer.certificateNumber ?? replaced.certificateNumber,
     isWhole: replaced.isWhole || !isForSingleInvoice(transfer),
   });
   await postOwnCredits(context, replaced.shares);

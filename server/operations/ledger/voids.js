@@ -2,7 +2,7 @@ import {isInFiledReturn} from '@kaambahi/domain/gst/advanceEvents';
 import {isStanding} from '@kaambahi/domain/ledger/allocations';
 import {assertReceiptStanding} from '@kaambahi/domain/ledger/onAccount';
 import {lowerReceipt, restoreToReceipt} from '@kaambahi/domain/ledger/receipts';
-import {ZERO} from '@kaambahi/domain/money';
+import {subtractMoney, ZERO} from '@kaambahi/domain/money';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {reopenBankLine} from '../bankLines/status.js';
 import {recordHistory} from '../history.js';
@@ -53,9 +53,10 @@ export async function postReceiptVoid(
     voidedAt: now,
     voidReturnDate: isFiled ? today : receipt.returnDate,
     unapplied: ZERO,
+    unappliedInr: ZERO,
     bankLineId: null,
   });
-  await reopenBankLine(context, receipt, receipt.amount);
+  await reopenBankLine(context, receipt, receipt.receivedInr);
   await recordHistory(context, receipt.id, 'receipt_voided', {
     amount: receipt.amount,
     reason,
@@ -83,8 +84,13 @@ async function postShareVoid(context, {receipt, payment}, reason) {
     voidKind: 'void',
     voidReason: reason,
   });
-  await context.store.receipts.updateState(lowerReceipt(receipt, payment));
-  await reopenBankLine(context, receipt, payment.amount);
+  const lowered = lowerReceipt(receipt, payment);
+  await context.store.receipts.updateState(lowered);
+  await reopenBankLine(
+    context,
+    receipt,
+    subtractMoney(receipt.receivedInr, lowered.receivedInr),
+  );
   await recordAllocationHistory(context, voided, 'voided');
   publishLedgerChange(context);
 }

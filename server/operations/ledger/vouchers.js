@@ -1,6 +1,9 @@
 import {VOUCHER_PREFIXES} from '@kaambahi/domain/documents/numbering';
 import {buildVoucher} from '@kaambahi/domain/ledger/advances';
-import {calculateUnallocated} from '@kaambahi/domain/ledger/receipts';
+import {
+  calculateUnallocated,
+  calculateUnallocatedInr,
+} from '@kaambahi/domain/ledger/receipts';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import {findFirstOpenDate} from '../gstReturns/periods.js';
@@ -32,8 +35,13 @@ export const takeVoucherNumber = async (context, organisation, {type, date}) =>
 export async function issueReceiptVoucher(context, organisation, transfer) {
   const {clientId, date, onAccount} = transfer;
   const client = await context.store.clients.find(context.orgId, clientId);
+  const advance = {
+    date,
+    cash: calculateUnallocated(transfer),
+    cashInr: calculateUnallocatedInr(transfer),
+  };
   return {
-    voucher: buildVoucher(calculateUnallocated(transfer), onAccount, {
+    voucher: buildVoucher(advance, onAccount, {
       organisation,
       client,
     }),

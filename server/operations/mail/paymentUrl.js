@@ -6,7 +6,8 @@ import {getOrCreatePaymentLink} from '../paymentLinks/links.js';
 export async function getPaymentUrl(context, document) {
   const organisation = await context.store.organisations.find(context.orgId);
   const isPayable =
-    isPositive(document.balance) && hasPaymentDetails(organisation);
+    isPositive(document.balance) &&
+    hasPaymentDetails(organisation, document.buyer);
   return isPayable
     ? (await getOrCreatePaymentLink(context, document)).url
     : null;

@@ -1,3 +1,4 @@
+import {paysByRemittance} from '@kaambahi/domain/clients';
 import {assertPayable, hasPaymentDetails} from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
@@ -22,9 +23,16 @@ async function insertLink(context, invoiceId) {
 /** Returns `{linkId, url}` for the invoice `id`, which has at most one link. Needs a transaction. */
 export async function getOrCreatePaymentLink(context, {id}) {
   const {store, orgId} = context;
-  assertPayable(await lockDocument(context, id, 'invoice'));
-  if (!hasPaymentDetails(await store.organisations.find(orgId))) {
-    throw new Refusal('payment_details_missing');
+  const invoice = await lockDocument(context, id, 'invoice');
+  assertPayable(invoice);
+  if (
+    !hasPaymentDetails(await store.organisations.find(orgId), invoice.buyer)
+  ) {
+    throw new Refusal(
+      paysByRemittance(invoice.buyer)
+        ? 'remittance_details_missing'
+        : 'payment_details_missing',
+    );
   }
 
   const link =

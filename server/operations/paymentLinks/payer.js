@@ -111,7 +111,11 @@ export async function savePaymentReport(
   await notifyFinanceTeam(context, {
     kind: 'payment_reported',
     recordId: invoiceId,
-    params: {number: invoice.number, amount: fields.amount},
+    params: {
+      number: invoice.number,
+      amount: fields.amount,
+      currency: invoice.currency,
+    },
   });
 }
 

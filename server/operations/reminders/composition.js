@@ -1,3 +1,4 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {
   MAX_LISTED_INVOICE_COUNT,
   takeAttachedInvoices,
@@ -17,6 +18,7 @@ const buildInvoiceListFile = invoices =>
       Invoice: _.property('number'),
       Date: _.property('date'),
       'Due date': _.property('dueDate'),
+      ...(isForeign(invoices[0]) && {Currency: _.property('currency')}),
       Total: _.property('total'),
       'Balance due': _.property('balance'),
     },

@@ -35,6 +35,7 @@ export async function previewReminder(context, {id, invoiceId}) {
   return {
     clientName: client.name,
     to: client.email,
+    currency: client.currency,
     invoices: takeListedInvoices(invoices),
     invoiceCount: invoices.length,
     balance: sumMoneyBy(invoices, 'balance'),
@@ -45,7 +46,10 @@ export async function previewReminder(context, {id, invoiceId}) {
       _.some(reports, {invoiceId: invoice.id}),
     ),
     pdfCount: takeAttachedInvoices(invoices).length,
-    hasPaymentLinks: hasPaymentDetails(await store.organisations.find(orgId)),
+    hasPaymentLinks: hasPaymentDetails(
+      await store.organisations.find(orgId),
+      client,
+    ),
     lastReminderDate: getLastReminderDate(
       await store.reminders.listByClients(orgId, [id]),
     ),

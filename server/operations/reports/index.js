@@ -1,5 +1,6 @@
 import {getReportFileName} from '@kaambahi/domain/reports';
 import {buildCsvFile} from '../csv.js';
+import {exportsReport} from './exports.js';
 import {hoursReport, tasksReport} from './performance.js';
 import {revenueReport} from './revenue.js';
 import {taxReport} from './tax.js';
@@ -10,6 +11,7 @@ const REPORTS = {
   revenue: revenueReport,
   tax: taxReport,
   tds: tdsReport,
+  exports: exportsReport,
   hours: hoursReport,
   tasks: tasksReport,
 };

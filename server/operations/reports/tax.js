@@ -6,6 +6,7 @@ import {
 } from '@kaambahi/domain/gst/advanceEvents';
 import {
   negateAmounts,
+  omitClientTax,
   sumAmounts,
   sumNetRows,
 } from '@kaambahi/domain/gst/gstr1/amounts';
@@ -17,6 +18,19 @@ const addTaxTotal = amounts => ({...amounts, tax: sumTax(amounts)});
 
 const sumRows = rows => addTaxTotal(sumAmounts(rows));
 
+const sortByRate = rows => _.sortBy(rows, row => Number(row.gstRate));
+
+const sumOwnTaxByRate = rows =>
+  sortByRate(
+    _.map(
+      _.groupBy(rows.map(omitClientTax), 'gstRate'),
+      (rateRows, gstRate) => ({
+        gstRate,
+        ...sumAmounts(rateRows),
+      }),
+    ),
+  );
+
 /** Advances received less advances adjusted, as the monthly returns declare them. */
 function sumAdvancesByRate(advances, {from, to}) {
   const {at = [], txpd = []} = _.groupBy(
@@ -27,7 +41,7 @@ function sumAdvancesByRate(advances, {from, to}) {
     'section',
   );
   const rows = sumNetRows([...at, ...txpd.map(negateAmounts)], ['gstRate']);
-  return _.sortBy(rows, row => Number(row.gstRate));
+  return sortByRate(rows);
 }
 
 const listAdvanceCsvRows = ({advances, totalsWithAdvances}) => [
@@ -37,7 +51,10 @@ const listAdvanceCsvRows = ({advances, totalsWithAdvances}) => [
 
 export const taxReport = {
   async getFigures(context, range) {
-    const rows = await context.store.reports.sumTaxByRate(context.orgId, range);
+    const {store, orgId} = context;
+    const rows = sumOwnTaxByRate(
+      await store.reports.sumTaxByRateAndOption(orgId, range),
+    );
     const advances = sumAdvancesByRate(
       await loadAdvances(context, range),
       range,

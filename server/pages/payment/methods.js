@@ -1,3 +1,5 @@
+import {paysByRemittance} from '@kaambahi/domain/clients';
+import {isForeign} from '@kaambahi/domain/currencies';
 import {formatRupees, isGreater} from '@kaambahi/domain/money';
 import {buildUpiLink} from '@kaambahi/domain/print/upiLink';
 import QRCode from 'qrcode';
@@ -15,7 +17,7 @@ export async function renderUpi(
   {invoice, organisation: {upiId, name}},
   amount,
 ) {
-  if (!upiId) {
+  if (!upiId || paysByRemittance(invoice.buyer)) {
     return null;
   }
   const upiLink = buildUpiLink({
@@ -42,6 +44,8 @@ export function renderBankTransfer({invoice, organisation}) {
     ['Name', organisation.bankAccountName ?? organisation.name],
     ['Account', organisation.bankAccountNumber],
     ['IFSC', organisation.bankIfsc],
+    ['SWIFT', paysByRemittance(invoice.buyer) && organisation.bankSwift],
+    ['Currency', isForeign(invoice) && invoice.currency],
     ['Bank', organisation.bankName],
     ['Remark', invoice.number],
   ];
@@ -54,3 +58,13 @@ export function renderBankTransfer({invoice, organisation}) {
     </section>`
   );
 }
+
+export const renderForeignDetails = ({invoice, organisation}) =>
+  paysByRemittance(invoice.buyer) &&
+  organisation.foreignPaymentDetails &&
+  html`<section class="card">
+    <h2>
+      ${organisation.bankAccountNumber ? 'Other ways to pay' : 'How to pay'}
+    </h2>
+    <p class="multiline">${organisation.foreignPaymentDetails}</p>
+  </section>`;

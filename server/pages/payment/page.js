@@ -5,7 +5,11 @@ import {getDocumentTitle} from '@kaambahi/domain/print/titles';
 import {html} from '../html.js';
 import {renderLayout} from '../layout.js';
 import {renderInvoice, renderPayments} from './invoice.js';
-import {renderBankTransfer, renderUpi} from './methods.js';
+import {
+  renderBankTransfer,
+  renderForeignDetails,
+  renderUpi,
+} from './methods.js';
 import {renderReportForm, renderUnsavedReport} from './reportForm.js';
 import {renderSummary, renderWaitingReports} from './summary.js';
 
@@ -28,6 +32,7 @@ const renderContact = ({email, phone}) =>
 const renderSteps = async (view, amount) => [
   await renderUpi(view, amount),
   renderBankTransfer(view),
+  renderForeignDetails(view),
   renderReportForm(view, amount),
 ];
 

@@ -1,9 +1,18 @@
+import {paysByRemittance} from '@kaambahi/domain/clients';
+import {formatAmountLabel} from '@kaambahi/domain/print/formats';
 import {html} from '../html.js';
 
-const FIELDS = [
-  {name: 'amount', label: 'Amount paid (₹)', inputMode: 'decimal'},
+const listFields = ({currency, buyer}) => [
+  {
+    name: 'amount',
+    label: formatAmountLabel('Amount paid', currency),
+    inputMode: 'decimal',
+  },
   {name: 'date', label: 'Paid on', type: 'date'},
-  {name: 'reference', label: 'UTR or transaction ID'},
+  {
+    name: 'reference',
+    label: paysByRemittance(buyer) ? 'Transaction ID' : 'UTR or transaction ID',
+  },
 ];
 
 function renderField(field, value, error) {
@@ -31,9 +40,12 @@ const renderAlert = message =>
     Your report was not sent. ${message}
   </p>`;
 
-export function renderReportForm({today, pagePath, submission}, amount) {
+export function renderReportForm(
+  {invoice, today, pagePath, submission},
+  amount,
+) {
   const {values = {amount, date: today}, refusal} = submission ?? {};
-  const fields = FIELDS.map(field =>
+  const fields = listFields(invoice).map(field =>
     renderField(field, values[field.name], refusal?.fields?.[field.name]),
   );
   const introduction = refusal

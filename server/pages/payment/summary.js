@@ -1,6 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {OUTCOME_LABELS} from '@kaambahi/domain/documents/status';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {html} from '../html.js';
 
 const OUTCOME_NOTES = {
@@ -9,7 +9,15 @@ const OUTCOME_NOTES = {
   written_off: 'This invoice is closed. No payment is being requested.',
 };
 
-function describeStatus({status, outcome, balance, total, dueDate, overdue}) {
+function describeStatus({
+  status,
+  outcome,
+  balance,
+  total,
+  currency,
+  dueDate,
+  overdue,
+}) {
   if (status === 'cancelled') {
     return {
       tone: 'neutral',
@@ -24,7 +32,8 @@ function describeStatus({status, outcome, balance, total, dueDate, overdue}) {
       note: OUTCOME_NOTES[outcome],
     };
   }
-  const totalText = balance === total ? '' : `Of ${formatRupees(total)}. `;
+  const totalText =
+    balance === total ? '' : `Of ${formatMoney(total, currency)}. `;
   return {
     tone: overdue ? 'danger' : 'info',
     label: overdue ? 'Overdue' : 'Due',
@@ -41,7 +50,7 @@ export function renderSummary({invoice, replacedNumber, pagePath}) {
         <h2 class="caption">Balance due</h2>
         <span class="pill ${tone}">${label}</span>
       </div>
-      <p class="figure">${formatRupees(invoice.balance)}</p>
+      <p class="figure">${formatMoney(invoice.balance, invoice.currency)}</p>
       <p>${note}</p>
       ${replacedNumber && html`<p>It replaces ${replacedNumber}, which was cancelled.</p>`}
     </div>
@@ -49,10 +58,10 @@ export function renderSummary({invoice, replacedNumber, pagePath}) {
   </section>`;
 }
 
-const renderWaitingReport = ({amount, date, reference}) =>
+const renderWaitingReport = ({amount, currency, date, reference}) =>
   html`<li>
-    <strong>${formatRupees(amount)}</strong> on ${formatDate(date)}, reference
-    ${reference}
+    <strong>${formatMoney(amount, currency)}</strong> on ${formatDate(date)},
+    reference ${reference}
   </li>`;
 
 export const renderWaitingReports = ({waitingReports, organisation}) =>

@@ -1,3 +1,4 @@
+import {CLIENT_FIELDS} from '@kaambahi/domain/schemas/clients';
 import {defineFields} from '../../http/fields/visibility.js';
 import {COMMENT_FIELDS, PROJECT_PATHS} from './work.js';
 
@@ -8,14 +9,15 @@ const DOCUMENT_PATHS = `id orgId version type status outcome overdue number clie
   timesheetNames.* discount discountPercent subtotal taxTreatment taxSummary.* cgst sgst igst roundOff total
   amountPaid amountTds amountAdjusted amountWrittenOff balance unusedCredit
   recurringId sourceQuoteId replacesId replacedNumber replacementId replacementNumber
-  isImported originalInvoiceId originalInvoice.*`;
+  isImported originalInvoiceId originalInvoice.* supplyType taxOption unbilledTax lines.zeroRateKind
+  currency exchangeRate subtotalInr totalInr taxSummaryInr.* balanceInr unusedCreditInr reportSign`;
 
 const DOCUMENT_FIELDS = defineFields({finance: DOCUMENT_PATHS});
 
 // A payment or an adjustment.
 const ALLOCATION_FIELDS = defineFields({
   finance: `id orgId kind clientId clientName invoiceId invoiceNumber receiptId creditNoteId
-    creditNoteNumber originalInvoiceId amount tds amountInr exchangeGainInr advanceUse.* date
+    creditNoteNumber originalInvoiceId currency amount tds amountInr exchangeGainInr advanceUse.* date
     returnDate method reference reason gatewayLinkId voucherNumber
     voidedAt voidKind voidReason voidDate voidReturnDate`,
 });
@@ -23,7 +25,7 @@ const ALLOCATION_FIELDS = defineFields({
 const BANK_LINE_PATHS = `id orgId accountSuffix date narration reference amount unmatchedAmount
   status importId clientId clientName payments.* receipts.* suggestions.*`;
 
-const SUGGESTION_PATHS = `kind isCertain isSameTransfer difference correction explanation reasons
+const SUGGESTION_PATHS = `kind isCertain isSameTransfer difference correction explanation reasons currency
   allocations.invoiceNumber allocations.invoiceDate`;
 
 export const BILLING_FIELDS_BY_PATH = {
@@ -34,9 +36,9 @@ export const BILLING_FIELDS_BY_PATH = {
     finance: `${BANK_LINE_PATHS} ${SUGGESTION_PATHS}`,
   }),
   '/clients': defineFields({
-    everyone:
-      'id orgId name contactName email phone gstin stateCode billingAddress archived',
-    finance: 'version tdsRate balanceDue creditOwed unappliedAmount',
+    everyone: `id orgId name contactName email phone gstin stateCode billingAddress archived
+      gstCategory country`,
+    finance: `${CLIENT_FIELDS.join(' ')} version balanceDue creditOwed unappliedAmount`,
   }),
   '/clients/counts': defineFields({everyone: 'active archived'}),
   '/clients/:id/email': COMMENT_FIELDS,
@@ -56,7 +58,7 @@ export const BILLING_FIELDS_BY_PATH = {
   '/payment-links': ALLOCATION_FIELDS,
   '/payment-reports': defineFields({
     finance: `id orgId linkId clientId clientName invoiceId invoiceNumber invoiceBalance
-      replacementId amount date reference status paymentId receiptId createdAt`,
+      replacementId currency amount date reference status paymentId receiptId createdAt`,
   }),
   '/payments': ALLOCATION_FIELDS,
   '/projects/:id/invoice': DOCUMENT_FIELDS,
@@ -68,6 +70,7 @@ export const BILLING_FIELDS_BY_PATH = {
     finance: `id orgId clientId clientName date returnDate method reference currency amount
       originalAmount tds receivedInr chargesInr unapplied refundable isWhole bankLineId replacesId
       voucherNumber voucher.* shares.* items.* refunds.* bankReference openingKind importId importKey
+      unappliedInr certificateNumber
       voidedAt voidReason voidDate voidReturnDate`,
   }),
   '/receipts/:id/apply': ALLOCATION_FIELDS,
@@ -78,7 +81,8 @@ export const BILLING_FIELDS_BY_PATH = {
     finance: `id orgId version clientId clientName clientStateCode templateDocId frequency
       startDate anchorDay endDate remainingCount autoIssue active nextRunDate lastRunDate pausedOn
       unbilledFrom skippedRanges.* createdAt template.projectId template.placeOfSupply
-      template.termsDays template.lines.taxable template.lines.tax`,
+      template.termsDays template.lines.taxable template.lines.tax template.taxOption
+      clientGstin clientGstCategory currency`,
   }),
   '/reminder-schedule': defineFields({
     admin: 'version enabled firstAfterDays intervalDays maxCount',

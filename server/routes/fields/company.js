@@ -39,7 +39,7 @@ export const COMPANY_FIELDS_BY_PATH = {
     everyone: 'id name gstin stateCode address logoUrl fyStartMonth',
     finance: `version email phone invoicePrefix quotePrefix termsDays defaultTerms signatoryName
       upiId bankName bankAccountName bankAccountNumber bankIfsc taxRates nextInvoiceSeq.*
-      nextQuoteSeq.* startedSeries.*`,
+      nextQuoteSeq.* startedSeries.* bankSwift foreignPaymentDetails lutNumbers.*`,
   }),
   '/profile': MEMBER_FIELDS,
   '/profile/notifications': defineFields({everyone: 'digestEnabled kinds.*'}),

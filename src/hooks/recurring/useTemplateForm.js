@@ -1,7 +1,6 @@
 import {toChargeValues} from '@kaambahi/domain/documents/form';
 import {fillMissingCodes} from '@kaambahi/domain/gst/hsnCodes';
 import {templateFormSchema} from '@kaambahi/domain/recurring/form';
-import {getRulePlaceOfSupply} from '@kaambahi/domain/recurring/template';
 import {templateSchema} from '@kaambahi/domain/schemas/recurringRules';
 import {useEditForm} from '../forms/useEditForm';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
@@ -17,7 +16,7 @@ export function useTemplateForm({rule, onSaved}) {
     toFields: ({template}) => templateSchema.parse(template),
     toValues: template => ({
       ...toChargeValues(template),
-      placeOfSupply: getRulePlaceOfSupply(rule),
+      placeOfSupply: rule.template.placeOfSupply ?? rule.clientStateCode,
     }),
     updateRecord: (id, {expectedVersion, ...template}) =>
       updateRule(id, {expectedVersion, template}),

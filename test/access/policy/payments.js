@@ -92,6 +92,10 @@ export const PAYMENT_POLICY = {
     async ({admin}) => ({body: await createReceiptBody(admin)}),
   ],
   'GET /receipts/:id': [FINANCE_RECORD, withNewRecord(createReceipt)],
+  'POST /receipts/:id/certificate': [
+    FINANCE_RECORD,
+    withNewRecord(createReceipt, {certificateNumber: 'FIRA-1'}),
+  ],
   'POST /receipts/:id/void': [
     FINANCE_RECORD,
     withNewRecord(createReceipt, REASON),

@@ -1,0 +1,382 @@
+import assert from 'node:assert/strict';
+import {beforeEach, describe, it} from 'node:test';
+import _ from 'lodash';
+import {
+  buildFeeLines,
+  createExportInvoice,
+  GERMAN_CLIENT,
+  LUT_SETTINGS,
+  REMITTANCE,
+  US_CLIENT,
+} from '../support/abroad.js';
+import {createAdmin, generateEmail} from '../support/accounts.js';
+import {
+  applyReceipt,
+  fetchReceipt,
+  recordExcess,
+  voidPayment,
+  voidReceipt,
+} from '../support/advances.js';
+import {assertFields} from '../support/apiClient.js';
+import {confirmLine, importDeposit} from '../support/bank.js';
+import {
+  createClient,
+  createInvoice,
+  recordPayment,
+} from '../support/billing.js';
+import {
+  applyCredit,
+  creditAmount,
+  fetchDocument,
+  refundCredit,
+} from '../support/creditNotes.js';
+import {
+  createLink,
+  fetchPage,
+  listWaitingReports,
+  PAYMENT_DETAILS,
+  submitReport,
+} from '../support/paymentLinks.js';
+import {readPdf} from '../support/pdf.js';
+import {listReceivedMails, sendReminder} from '../support/reminders.js';
+import {getReport, getReportCsvRows, THIS_YEAR} from '../support/reports.js';
+import {TODAY} from '../support/server.js';
+import {describeApi} from '../support/suites.js';
+
+describeApi('money from abroad', server => {
+  let admin;
+  let client;
+  let invoice;
+
+  beforeEach(async () => {
+    admin = await createAdmin(server, {
+      ...LUT_SETTINGS,
+      ...PAYMENT_DETAILS,
+      bankSwift: 'hdfc in bb',
+      foreignPaymentDetails: 'Wise: pay@studio.example',
+    });
+    client = await createClient(admin, {
+      ...US_CLIENT,
+      email: generateEmail('client'),
+    });
+    invoice = await createExportInvoice(admin, {clientId: client.id});
+  });
+
+  const issueInvoice = (fee, exchangeRate) =>
+    createExportInvoice(admin, {
+      clientId: client.id,
+      lines: buildFeeLines(fee),
+      exchangeRate,
+    });
+
+  const issueRupeeExport = async () =>
+    createInvoice(admin, {
+      clientId: (await createClient(admin, {...GERMAN_CLIENT, currency: 'INR'}))
+        .id,
+    });
+
+  describe('a receipt', () => {
+    it('settles the invoice despite the charges, with an exchange gain', async () => {
+      const payment = await recordPayment(admin, invoice, REMITTANCE);
+
+      assertFields(payment, {currency: 'USD', exchangeGainInr: '1668.75'});
+      assertFields(await admin.get('/receivables'), {
+        outstanding: '0.00',
+        collectedThisMonth: '220378.00',
+      });
+    });
+
+    it('leaves the rest of the invoice at the invoice’s rate', async () => {
+      const payment = await recordPayment(admin, invoice, {
+        amount: 1000,
+        receivedInr: 87_000,
+      });
+
+      assertFields(payment, {exchangeGainInr: '-1432.50'});
+      assertFields(await fetchDocument(admin, invoice), {
+        balance: '1500.00',
+        balanceInr: '132648.75',
+      });
+    });
+
+    for (const [code, fields] of [
+      ['rupees_received_required', {}],
+      ['currency_mismatch', {...REMITTANCE, currency: 'EUR'}],
+      ['tds_requires_rupees', {...REMITTANCE, amount: 2400, tds: 100}],
+    ]) {
+      it(`is refused with ${code}`, () =>
+        assert.rejects(recordPayment(admin, invoice, fields), {code}));
+    }
+
+    it('names the balance in the invoice’s currency', () =>
+      assert.rejects(
+        recordPayment(admin, invoice, {...REMITTANCE, amount: 2501}),
+        {detail: 'This is more than the balance of $2,500.00.'},
+      ));
+
+    it('is not applied across currencies', async () => {
+      const receipt = await recordExcess(admin, await createClient(admin));
+
+      await assert.rejects(applyReceipt(admin, receipt, invoice, 100), {
+        code: 'currency_mismatch',
+      });
+    });
+
+    it('in rupees can have charges too', async () => {
+      await recordPayment(admin, await issueRupeeExport(), {chargesInr: 60});
+
+      assertFields(await admin.get('/receivables'), {
+        outstanding: invoice.totalInr,
+        collectedThisMonth: '1940.00',
+      });
+    });
+
+    it('gives its last use what is left of its value', async () => {
+      const receipt = await recordExcess(admin, client, {
+        amount: 3,
+        receivedInr: 250,
+      });
+      const values = [];
+
+      for (const amount of [1, 1, 1]) {
+        values.push(
+          (await applyReceipt(admin, receipt, invoice, amount)).amountInr,
+        );
+      }
+
+      assert.deepEqual(values, ['83.33', '83.33', '83.34']);
+    });
+
+    it('loses a voided share’s rupees and charges', async () => {
+      const other = await issueInvoice(2500, 88);
+      const receipt = await admin.post('/receipts', {
+        clientId: client.id,
+        date: TODAY,
+        method: 'bank',
+        receivedInr: 439_000,
+        chargesInr: 1000,
+        allocations: [invoice, other].map(({id}) => ({
+          invoiceId: id,
+          amount: 2500,
+        })),
+      });
+
+      await voidPayment(admin, receipt.items[0]);
+
+      assertFields(await fetchReceipt(admin, receipt), {
+        amount: '2500.00',
+        receivedInr: '219500.00',
+        chargesInr: '500.00',
+      });
+      assertFields(await admin.get('/receivables'), {
+        outstanding: invoice.totalInr,
+      });
+    });
+
+    it('keeps its certificate through a correction', async () => {
+      const {id} = await recordExcess(admin, client, {
+        ...REMITTANCE,
+        certificateNumber: 'FIRA-7',
+      });
+
+      assertFields(
+        await recordExcess(admin, client, {
+          receivedInr: 220_000,
+          replacesId: id,
+        }),
+        {certificateNumber: 'FIRA-7'},
+      );
+    });
+  });
+
+  describe('credit', () => {
+    let note;
+
+    beforeEach(async () => {
+      await recordPayment(admin, invoice, REMITTANCE);
+      note = await creditAmount(admin, invoice, 500);
+    });
+
+    it('is valued at its own rate against another invoice’s', async () => {
+      assertFields(
+        await applyCredit(admin, note, await issueInvoice(500, 90), 500),
+        {amountInr: '44216.25', exchangeGainInr: '-783.75'},
+      );
+    });
+
+    it('is not refunded without the rupees paid', () =>
+      assert.rejects(refundCredit(admin, note, 500), {
+        code: 'rupees_paid_required',
+      }));
+
+    it('makes a loss if its refund costs more', async () => {
+      const refund = await admin.post(`/credit-notes/${note.id}/refund`, {
+        amount: 500,
+        method: 'bank',
+        paidInr: 45_000,
+      });
+
+      assertFields(refund, {exchangeGainInr: '-783.75'});
+    });
+  });
+
+  describe('a deposit', () => {
+    const importRemittance = fields =>
+      importDeposit(admin, {
+        narration: 'INW REMIT 0701I27012345',
+        amount: '220378.00',
+        ...fields,
+      });
+
+    it('near the invoice’s value is suggested, but never as certain', async () => {
+      const {suggestions} = await importRemittance({
+        narration: `INW BIRCH LABS INC ${invoice.number}`,
+      });
+
+      assert.deepEqual(
+        suggestions.map(({kind, isCertain}) => [kind, isCertain]),
+        [['remittance', false]],
+      );
+    });
+
+    for (const fields of [
+      {amount: '200000.00'},
+      {narration: 'NEFT-R IYER'},
+      {narration: 'NEFT-BIRCH LABS INC', amount: '2500.00'},
+    ]) {
+      it(`with ${JSON.stringify(fields)} is not suggested`, async () => {
+        assert.deepEqual((await importRemittance(fields)).suggestions, []);
+      });
+    }
+
+    it('gives its receipt the rupees received', async () => {
+      const line = await importRemittance();
+
+      const {status, receipts} = await confirmLine(admin, line, {
+        ...line.suggestions[0],
+        chargesInr: 2372,
+      });
+
+      assert.equal(status, 'confirmed');
+      assertFields(receipts[0], {
+        amount: '2500.00',
+        receivedInr: '220378.00',
+        chargesInr: '2372.00',
+      });
+    });
+
+    it('reopens in rupees when its receipt is voided', async () => {
+      const {id, receipts} = await confirmLine(admin, await importRemittance());
+
+      await voidReceipt(admin, receipts[0]);
+
+      assertFields(await admin.get(`/bank-lines/${id}`), {
+        unmatchedAmount: '220378.00',
+      });
+    });
+
+    it('is linked to a receipt that was typed', async () => {
+      const {receiptId} = await recordPayment(admin, invoice, REMITTANCE);
+
+      const {status, receipts} = await confirmLine(
+        admin,
+        await importRemittance(),
+      );
+
+      assert.deepEqual(
+        [status, _.map(receipts, 'id')],
+        ['confirmed', [receiptId]],
+      );
+    });
+
+    it('a little short of a rupee export settles it, with charges', async () => {
+      const rupeeInvoice = await issueRupeeExport();
+
+      await confirmLine(
+        admin,
+        await importRemittance({
+          narration: 'INW LINDE VERLAG GMBH',
+          amount: '1940.00',
+        }),
+      );
+
+      assertFields(await fetchDocument(admin, rupeeInvoice), {
+        status: 'paid',
+        amountTds: '0.00',
+      });
+    });
+  });
+
+  describe('the client', () => {
+    it('is offered SWIFT and other services, and no UPI', async () => {
+      const {html} = await fetchPage((await createLink(admin, invoice)).url);
+
+      assert.match(html, /\$2,500\.00.*HDFCINBB.*Wise: pay@studio\.example/);
+      assert.doesNotMatch(html, /UPI|₹/);
+    });
+
+    it('gets no link that offers only UPI', async () => {
+      await admin.patch('/organisation', {
+        bankAccountNumber: null,
+        foreignPaymentDetails: null,
+      });
+
+      await assert.rejects(createLink(admin, invoice), {
+        code: 'remittance_details_missing',
+      });
+    });
+
+    it('reports a payment in their currency', async () => {
+      await submitReport(await createLink(admin, invoice), {amount: '2,500'});
+      const [report] = await listWaitingReports(admin);
+
+      await admin.post(`/payment-reports/${report.id}/confirm`, REMITTANCE);
+
+      assertFields(await fetchDocument(admin, invoice), {status: 'paid'});
+    });
+
+    it('is reminded in their currency', async () => {
+      await sendReminder(admin, client);
+
+      const [{text}] = await listReceivedMails(server, admin, client);
+
+      assert.match(text, /Balance due: \$2,500\.00/);
+    });
+
+    it('gets a statement in their currency', async () => {
+      const {text} = await readPdf(
+        await admin.get(
+          `/clients/${client.id}/statement/pdf?${new URLSearchParams(THIS_YEAR)}`,
+        ),
+      );
+
+      assert.match(text, /Balance \$2,500\.00.*Debit \(USD\)/);
+      assert.doesNotMatch(text, /UPI|₹/);
+    });
+  });
+
+  describe('the Exports report', () => {
+    it('lists an invoice with its receipt, a later certificate and the gain', async () => {
+      const {receiptId} = await recordPayment(admin, invoice, REMITTANCE);
+      await admin.post(`/receipts/${receiptId}/certificate`, {
+        certificateNumber: 'FIRA-7',
+      });
+
+      const [, row] = await getReportCsvRows(admin, 'exports');
+
+      assert.equal(
+        row.join(),
+        'INV/26-27/0001,2027-01-07,Birch Labs Inc,United States,Under LUT,USD,2500.00,88.4325,221081.25,0.00,0.00,,1668.75,2027-01-07,,FIRA-7,2500.00,222750.00',
+      );
+    });
+
+    it('counts the days since an unpaid export, and lists no other invoice', async () => {
+      await createExportInvoice(admin, {date: '2026-12-28'});
+      await createInvoice(admin);
+
+      const {invoices} = await getReport(admin, 'exports');
+
+      assert.deepEqual(_.map(invoices, 'daysUnpaid'), [10, 0]);
+    });
+  });
+});
