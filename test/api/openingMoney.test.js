@@ -95,6 +95,15 @@ describeApi('opening money', server => {
     );
   });
 
+  it('refuses a credit note whose balance exceeds its total', async () => {
+    const report = await importFile(admin, 'invoices', [
+      `${HEADER},Total`,
+      `${CREDIT_NOTE},500`,
+    ]);
+
+    assertOnlyProblem(report, 2, /more than the total/);
+  });
+
   it('recognises what is left after a use', async () => {
     await applyAdvance(1000);
 

@@ -117,6 +117,17 @@ export function readInvoiceAmounts(row, {mapping}) {
   return {total, balance};
 }
 
+const readCreditTotal = ({total, credit}) =>
+  [total, credit]
+    .map(text => readMagnitude(text, 'Amount'))
+    .find(amount => amount && isPositive(amount));
+
+const assertCreditFits = (row, balance) =>
+  assertBalanceFits(row, {
+    balance,
+    total: readCreditTotal(row.cells) ?? balance,
+  });
+
 /** Returns the unused amount of an advance or a credit note. */
 export function readCreditAmount({cells, kind, status}) {
   const {side} = parseAmountCell(cells.balance || cells.total, 'Amount');
@@ -127,12 +138,14 @@ export function readCreditAmount({cells, kind, status}) {
   }
   const balance = readMagnitude(cells.balance, 'Balance');
   if (balance !== null) {
+    // An advance's total can be that of the invoice that was overpaid.
+    if (kind === 'credit_note' && isPositive(balance)) {
+      assertCreditFits({cells, status}, balance);
+    }
     return balance;
   }
   const paid = readMagnitude(cells.paid, 'Amount received');
-  const total = [cells.total, cells.credit]
-    .map(text => readMagnitude(text, 'Amount'))
-    .find(amount => amount && isPositive(amount));
+  const total = readCreditTotal(cells);
   if (!total && !paid) {
     throw new RowError('The amount is missing.');
   }

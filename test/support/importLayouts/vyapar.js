@@ -84,7 +84,13 @@ export const VYAPAR_LAYOUTS = [
         'Date,Order No,Invoice No,Party Name,Party Phone No.,Transaction Type,Total Amount,Payment Type,Received/Paid Amount,Balance Due,Payment Status,Description',
         [
           SALE,
-          {...SALE, 'Transaction Type': 'Credit Note', 'Total Amount': 500},
+          {
+            ...SALE,
+            'Transaction Type': 'Credit Note',
+            'Total Amount': 500,
+            'Received/Paid Amount': 0,
+            'Balance Due': 500,
+          },
           {
             ...SALE,
             'Invoice No': 8,

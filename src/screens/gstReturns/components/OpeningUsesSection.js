@@ -1,3 +1,4 @@
+import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
 import {useNavigation} from '@react-navigation/native';
 import {ListRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -15,9 +16,10 @@ export const OpeningUsesSection = ({uses}) => {
           <ListRow
             key={use.id}
             title={use.clientName}
-            subtitle={t(
-              `gstReturns.openingUses.${use.openingKind}.${use.kind}`,
-              {number: use.invoiceNumber},
+            subtitle={preventNumberBreaks(
+              t(`gstReturns.openingUses.${use.openingKind}.${use.kind}`, {
+                number: use.invoiceNumber,
+              }),
             )}
             amount={use.amount}
             caption={use.reference}
