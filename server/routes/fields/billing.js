@@ -48,6 +48,10 @@ export const BILLING_FIELDS_BY_PATH = {
   '/credit-notes/:id/refund': ALLOCATION_FIELDS,
   '/documents': DOCUMENT_FIELDS,
   '/documents/:id/email': COMMENT_FIELDS,
+  '/imports/:id': defineFields({
+    admin: `id orgId kind fileName memberId memberName createdAt recordCount undoneAt keptCount
+      undo.*`,
+  }),
   '/invoices': DOCUMENT_FIELDS,
   '/invoices/:id/payment-link': defineFields({finance: 'linkId url'}),
   '/invoices/:id/tds': ALLOCATION_FIELDS,
