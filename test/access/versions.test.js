@@ -15,6 +15,16 @@ const UNSEEN_VERSION = 1000000;
 
 const VERSIONED_ROUTES = _.filter(POLICY_ROUTES, 'getCurrent');
 
+const findUpdateRoute = ({path}) =>
+  _.find(VERSIONED_ROUTES, {path: `${path}/:id`});
+
+const CREATE_ROUTES = _.filter(POLICY_ROUTES, 'getCreated').filter(
+  findUpdateRoute,
+);
+
+// After a lost response, a form sends its create again as an update, and must omit these.
+const CREATE_ONLY_FIELDS = ['templateProjectId'];
+
 // PATCH routes where the last write wins, by reason.
 const EXEMPT_PATHS = {
   queued: [
@@ -60,6 +70,19 @@ test('every PATCH route takes expectedVersion, or is listed as exempt', () => {
     _.xor(_.map(unversionedRoutes, 'path'), Object.values(EXEMPT_PATHS).flat()),
     [],
   );
+});
+
+test('every field of a create is known to its update, or is listed as create-only', () => {
+  const fieldNames = CREATE_ROUTES.flatMap(route => {
+    const {body, fields} = findUpdateRoute(route);
+    return _.difference(
+      listFieldPaths(route.body),
+      listFieldPaths(body),
+      Object.keys(fields.all),
+    );
+  });
+
+  assert.deepEqual(fieldNames, CREATE_ONLY_FIELDS);
 });
 
 test('changes.json names every field that someone else can change', async () => {
@@ -138,12 +161,7 @@ describeApi('a write with expectedVersion', server => {
     });
   }
 
-  const createRoutes = POLICY_ROUTES.filter(
-    ({getCreated, path}) =>
-      getCreated && _.some(VERSIONED_ROUTES, {path: `${path}/:id`}),
-  );
-
-  for (const route of createRoutes) {
+  for (const route of CREATE_ROUTES) {
     it(`${route.name} answers with the first version`, async () => {
       const {body} = await sendSample(
         server,

@@ -3,6 +3,7 @@ import {createClient, createDraft} from '../support/billing.js';
 import {createProjectTeam} from '../support/projectTeam.js';
 import {openProject} from './support/boardSteps.js';
 import {expect, test} from './support/fixtures.js';
+import {dropNextResponse, expectAlert} from './support/invoiceSteps.js';
 
 let team;
 
@@ -52,6 +53,24 @@ test('saving rates keeps a rate that was set meanwhile', async ({app}) => {
   await expect
     .poll(async () => (await readProject()).memberRates)
     .toEqual({[managerId]: '2000.00', [team.memberId]: '900.00'});
+});
+
+test('an edit after a lost response updates the same new project', async ({
+  app,
+}) => {
+  await app.tapButton('Back');
+  await app.tapButton('New project');
+  await app.fillField('Project name', 'Brochure');
+  await dropNextResponse(app, 'POST', '**/projects');
+  await app.tapButton('Save project');
+  await expectAlert(app, 'The server did not answer.');
+
+  await app.fillField('Project name', 'Brochure 2027');
+  await app.tapButton('Save project');
+
+  await expect
+    .poll(async () => (await team.admin.get('/projects?q=Brochure')).items)
+    .toMatchObject([{name: 'Brochure 2027'}]);
 });
 
 test('a manager is asked before removing themselves', async ({app}) => {

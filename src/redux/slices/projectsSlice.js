@@ -39,6 +39,7 @@ export const projectCounts = createQuery({
 export const projectActions = {
   createProject: fields =>
     projects.saveRecord(service => service.create(fields)),
-  updateProject: (id, changes) =>
+  // A new project's form updates it after a lost response, when its tasks are already copied.
+  updateProject: (id, {templateProjectId, ...changes}) =>
     projects.saveRecord(service => service.update(id, changes)),
 };
