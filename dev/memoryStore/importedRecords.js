@@ -65,6 +65,7 @@ export function createImportedRecordStore(getTable) {
       documents.update(matchIds(orgId, ids), {
         status: 'cancelled',
         balance: ZERO,
+        balanceInr: ZERO,
       }),
     listOpeningMoney,
     listOpeningUses: (orgId, {from, to}) =>

@@ -15,7 +15,8 @@ export const createImportedRecordStore = db => ({
 
   cancelInvoices: (orgId, ids) =>
     db.execute(
-      `UPDATE documents SET status = 'cancelled', balance = 0 WHERE org_id = $1 AND id = ANY($2)`,
+      `UPDATE documents SET status = 'cancelled', balance = 0, balance_inr = 0
+       WHERE org_id = $1 AND id = ANY($2)`,
       [orgId, ids],
     ),
 

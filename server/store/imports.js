@@ -78,8 +78,9 @@ export function createImportStore(db) {
         `INSERT INTO documents (org_id, id, status, outcome, number, client_id, date, due_date,
            place_of_supply, total, amount_paid, balance, seller, buyer, import_id, supply_type, currency,
            exchange_rate, total_inr, balance_inr, report_sign, subtotal, subtotal_inr, type, is_imported,
-           tax_treatment, discount, cgst, sgst, igst, round_off, tax_summary, tax_summary_inr, lines)
-         SELECT d.*, d.total, d."totalInr", 'invoice', true, 'none', 0, 0, 0, 0, 0, '[]', '[]', '[]'
+           tax_treatment, discount, cgst, sgst, igst, round_off, tax_summary, tax_summary_inr, lines,
+           unused_credit_inr)
+         SELECT d.*, d.total, d."totalInr", 'invoice', true, 'none', 0, 0, 0, 0, 0, '[]', '[]', '[]', 0
          FROM json_to_recordset($1) AS d("orgId" uuid, id uuid, status text, outcome text, number text,
            "clientId" uuid, date date, "dueDate" date, "placeOfSupply" text, total numeric,
            "amountPaid" numeric, balance numeric, seller jsonb, buyer jsonb, "importId" uuid,

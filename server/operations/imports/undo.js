@@ -40,6 +40,7 @@ async function voidOpeningMoney(context, receipts) {
     await context.store.receipts.updateState({
       ...receipt,
       unapplied: ZERO,
+      unappliedInr: ZERO,
       voidedAt: context.now,
       voidDate: receipt.date,
       voidReason: UNDO_REASON,
