@@ -29,6 +29,8 @@ export const OPTIONAL_KINDS = [
   'week_approved',
   'week_rejected',
   'week_reopened',
+  'expense_approved',
+  'expense_rejected',
   'week_submitted',
   'payment_reported',
 ];

@@ -1,7 +1,16 @@
+import _ from 'lodash';
+import {CURRENCY_CODES, getCurrencySymbol} from '../currencies.js';
 import {MAX_AMOUNT} from '../limits.js';
 import {parseDecimal, roundMoney} from '../money.js';
 
-const FOREIGN_CURRENCY_SIGN = /^[$€£]\s*/;
+const CURRENCY_SIGNS = _.union(
+  CURRENCY_CODES,
+  CURRENCY_CODES.map(getCurrencySymbol),
+);
+const CURRENCY_PREFIX = new RegExp(
+  `^(${CURRENCY_SIGNS.map(_.escapeRegExp).join('|')})`,
+  'i',
+);
 // As in 0042, the end of a document's number.
 const PADDED_SEQUENCE = /^0\d/;
 
@@ -10,7 +19,7 @@ export function parseSearchAmount(searchText) {
   if (!searchText || PADDED_SEQUENCE.test(searchText)) {
     return null;
   }
-  const decimal = parseDecimal(searchText.replace(FOREIGN_CURRENCY_SIGN, ''));
+  const decimal = parseDecimal(searchText.replace(CURRENCY_PREFIX, ''));
   return decimal?.gte('0.01') && decimal.lte(MAX_AMOUNT)
     ? roundMoney(decimal)
     : null;

@@ -10,6 +10,8 @@ for (const text of [
   'Rs. 48380/-',
   '48380 INR',
   '$48,380',
+  'S$48,380',
+  'aed 48,380',
 ]) {
   test(`${text} searches for an amount`, () => {
     assert.equal(parseSearchAmount(text), '48380.00');

@@ -1,6 +1,6 @@
 import {getIndiaDate} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney, formatRupees} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {formatDay, formatWeek} from '@kaambahi/domain/time/formats';
 import {isWeekReturned} from '@kaambahi/domain/time/weeks';
@@ -20,6 +20,10 @@ const NOTIFICATION_FORMATTERS = {
   task_commented: ({actorName, params}) => ({
     title: params.title,
     caption: `${actorName} commented`,
+  }),
+  expense_rejected: ({actorName, params}) => ({
+    title: params.title,
+    caption: `${actorName} rejected this expense`,
   }),
   week_reminder: ({actorName, params}) => ({
     title: formatWeek(params.weekStart),
@@ -77,7 +81,7 @@ const SECTIONS = {
     buildRow: report => ({
       title: report.clientName,
       caption: `Reported on ${report.invoiceNumber}`,
-      value: formatRupees(report.amount),
+      value: formatMoney(report.amount, report.currency),
     }),
   },
   deposits: {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {afterEach, beforeEach, it, mock} from 'node:test';
 import _ from 'lodash';
 import {defineJobs} from '../../server/jobs/definitions.js';
+import {createExportInvoice, LUT_SETTINGS} from '../support/abroad.js';
 import {generateEmail, signIn} from '../support/accounts.js';
 import {importDeposit} from '../support/bank.js';
 import {createInvoice} from '../support/billing.js';
@@ -154,6 +155,15 @@ describeApi('the morning digest', server => {
     assert.match(await readDigest(manager), /Kaveri Organics: ₹1,000.00/);
   });
 
+  it("shows a reported payment in its invoice's currency", async () => {
+    await admin.patch('/organisation', {...PAYMENT_DETAILS, ...LUT_SETTINGS});
+    await submitReport(
+      await createLink(admin, await createExportInvoice(admin)),
+    );
+
+    assert.match(await readDigest(manager), /Birch Labs Inc: \$1,000.00/);
+  });
+
   it('lists an open deposit for a manager', async () => {
     await importDeposit(admin);
 
@@ -297,6 +307,8 @@ describeApi('notification settings', server => {
         week_approved: true,
         week_rejected: true,
         week_reopened: true,
+        expense_approved: true,
+        expense_rejected: true,
       },
     });
   });

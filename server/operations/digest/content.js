@@ -12,6 +12,7 @@ import {listWeeks} from '../time/weeks.js';
 
 // An approval needs no action. The others have sections of their own, which list what is still open.
 const OMITTED_KINDS = [
+  'expense_approved',
   'week_approved',
   'week_rejected',
   'week_reopened',
