@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import {addDays} from './calendar.js';
 
 /** In ascending order. Each bucket ends on the day before the next one starts. */
@@ -22,3 +23,15 @@ export function getBucketDueRange(bucket, today) {
     dueTo: startDay && addDays(today, -startDay),
   };
 }
+
+// FEMA usually allows nine months for an export to be paid.
+const EXPORT_WARNING_MONTH_COUNT = 8;
+
+/** Returns the filter for the unpaid exports that are within a month of that limit, or past it. */
+export const getAgeingExportFilter = today => ({
+  supplyType: 'export',
+  unpaid: true,
+  to: dayjs(today)
+    .subtract(EXPORT_WARNING_MONTH_COUNT, 'month')
+    .format('YYYY-MM-DD'),
+});

@@ -58,6 +58,9 @@ export const calculateShare = (amount, part, whole) =>
 export const convertToRupees = (amount, {exchangeRate}) =>
   exchangeRate ? roundMoney(Big(amount).times(exchangeRate)) : amount;
 
+export const convertFromRupees = (amountInr, {exchangeRate}) =>
+  exchangeRate ? roundMoney(Big(amountInr).div(exchangeRate)) : amountInr;
+
 const INDIAN_GROUP_START = /\B(?=(\d{2})*\d{3}\.)/g;
 const INTERNATIONAL_GROUP_START = /\B(?=(\d{3})+\.)/g;
 

@@ -1,3 +1,4 @@
+import {HOME_CURRENCY} from '@kaambahi/domain/currencies';
 import {projectListing} from '@kaambahi/domain/listings/projects';
 import _ from 'lodash';
 import {selectPage} from './table.js';
@@ -8,11 +9,14 @@ export const matchViewer = viewerId => ({memberIds: _.compact([viewerId])});
 export function createProjectStores(getTable) {
   const projects = getTable('projects');
   const listProjects = match =>
-    projects.list(match).map(project => ({
-      ...project,
-      clientName:
-        getTable('clients').find({id: project.clientId})?.name ?? null,
-    }));
+    projects.list(match).map(project => {
+      const client = getTable('clients').find({id: project.clientId});
+      return {
+        ...project,
+        clientName: client?.name ?? null,
+        currency: client?.currency ?? HOME_CURRENCY,
+      };
+    });
   const findRow = (orgId, id) => projects.find({orgId, id});
 
   return {

@@ -88,6 +88,7 @@ export function createTimeBillingStores(getTable) {
     return {
       ...project,
       clientName: findById('clients', project.clientId).name,
+      currency: findById('clients', project.clientId).currency,
       work: sumByFields(listApprovedEntries(orgId, timeFilter), WORK_FIELDS),
       months: sumMonths(orgId, timeFilter),
       expenses: listUnbilledExpenses(getTable, orgId, {projectId, from, to}),

@@ -63,13 +63,17 @@ export function recalculateDraft(draft, parties) {
   return document;
 }
 
-/** Refuses those of the requested `fields` that `recalculateDraft` would drop. */
-export function assertDraftChoices(fields, parties) {
-  const {client} = parties;
-  assertSupplyChoices(fields, parties);
-  if (!isForeign(client) && Number(fields.exchangeRate ?? 1) !== 1) {
+/** A rate for a client who is billed in rupees means that the caller expected another currency. */
+export function assertRateApplies(exchangeRate, client) {
+  if (!isForeign(client) && Number(exchangeRate ?? 1) !== 1) {
     throw new Refusal('exchange_rate_unneeded', {name: client.name});
   }
+}
+
+/** Refuses those of the requested `fields` that `recalculateDraft` would drop. */
+export function assertDraftChoices(fields, parties) {
+  assertSupplyChoices(fields, parties);
+  assertRateApplies(fields.exchangeRate, parties.client);
 }
 
 /** Stops a catalogue price from following a draft to a client with another currency. */

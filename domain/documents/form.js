@@ -56,6 +56,8 @@ export const buildNewFormValues = ({
   clientId: client?.id ?? null,
   projectId,
   placeOfSupply: client?.stateCode ?? null,
+  taxOption: null,
+  exchangeRate: null,
   date: today,
   ...getDefaultDeadlines(organisation, {type, date: today}),
   introHtml: null,
@@ -87,6 +89,16 @@ export const toFormValues = draft => ({
   ...toChargeValues(draft),
 });
 
-/** Given `clientId` alone, the server would derive a new place of supply. */
-export const addPlaceOfSupply = (changes, {placeOfSupply}) =>
-  changes.clientId ? {...changes, placeOfSupply} : changes;
+const SUPPLY_FIELDS = ['placeOfSupply', 'taxOption', 'exchangeRate'];
+
+/** Returns `fields` with the supply that the editor shows, which replaces any choice that does not suit the client. */
+export const applyShownSupply = (fields, totals) => ({
+  ...fields,
+  ..._.pick(totals, SUPPLY_FIELDS),
+});
+
+/** Given `clientId` alone, the server would reset the supply, and question the prices. */
+export const addClientDependents = (changes, fields) =>
+  changes.clientId
+    ? {..._.pick(fields, [...SUPPLY_FIELDS, 'lines']), ...changes}
+    : changes;

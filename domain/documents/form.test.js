@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {listTaxCharges} from './breakdown.js';
 import {
-  addPlaceOfSupply,
+  addClientDependents,
   buildNewFormValues,
   documentFormSchema,
   toFormValues,
@@ -79,7 +79,7 @@ test('tax charges halve each rate and omit the zero rate', () => {
 test('a changed client is sent with the unchanged place of supply', () => {
   const fields = {clientId: 'second', placeOfSupply: '29', terms: null};
 
-  assert.deepEqual(addPlaceOfSupply({clientId: 'second'}, fields), {
+  assert.deepEqual(addClientDependents({clientId: 'second'}, fields), {
     clientId: 'second',
     placeOfSupply: '29',
   });

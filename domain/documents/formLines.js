@@ -1,4 +1,6 @@
 import _ from 'lodash';
+import {isForeign} from '../currencies.js';
+import {getZeroRateKind} from '../gst/rates.js';
 import {lineSchema} from '../schemas/documents.js';
 
 const STANDARD_GST_RATE = '18';
@@ -9,6 +11,7 @@ export const toFormLine = line => ({
   key: _.uniqueId('line'),
   hsnSac: line.hsnSac ?? '',
   unit: line.unit ?? '',
+  zeroRateKind: getZeroRateKind(line),
 });
 
 export function getDefaultGstRate({gstin, taxRates}) {
@@ -26,9 +29,11 @@ export const buildBlankLine = organisation =>
     gstRate: getDefaultGstRate(organisation),
   });
 
-export const buildItemLine = item =>
+/** The catalogue is in rupees, so a line in another `currency` starts without a price. */
+export const buildItemLine = (item, currency) =>
   toFormLine({
-    ..._.pick(item, ['hsnSac', 'unit', 'unitPrice', 'gstRate']),
+    ..._.pick(item, ['hsnSac', 'unit', 'gstRate']),
+    unitPrice: isForeign({currency}) ? '' : item.unitPrice,
     itemId: item.id,
     description: item.name,
     qty: '1',

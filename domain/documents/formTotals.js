@@ -1,14 +1,14 @@
+import {HOME_CURRENCY, isForeign} from '../currencies.js';
+import {resolveSupply} from '../gst/supply.js';
 import {calculatePercentage, isGreater, sumMoney, ZERO} from '../money.js';
 import {
   amountField,
+  exchangeRateField,
   percentField,
   quantityField,
 } from '../schemas/numberFields.js';
-import {
-  calculateLineAmount,
-  calculateTotals,
-  getTaxTreatment,
-} from './totals.js';
+import {calculateAmounts} from './rupeeAmounts.js';
+import {calculateLineAmount} from './totals.js';
 
 const parseOrZero = (field, text) => field.safeParse(text).data ?? '0';
 
@@ -28,7 +28,7 @@ export function parseFormLine(line) {
   return parsedLines.get(line);
 }
 
-/** Returns the discount in rupees, or zero while it is invalid. */
+/** Returns the discount as an amount, or zero while it is invalid. */
 export function calculateFormDiscount({lines, discount, discountUnit}) {
   if (!discount) {
     return ZERO;
@@ -43,16 +43,25 @@ export function calculateFormDiscount({lines, discount, discountUnit}) {
   return isGreater(amount, linesAmount) ? ZERO : amount;
 }
 
-/** Calculates the amounts of the editor's values, which may be incomplete. */
-export function calculateFormTotals(values, organisation) {
-  const placeOfSupply = values.placeOfSupply ?? organisation.stateCode;
-  const taxTreatment = getTaxTreatment(organisation, placeOfSupply);
-  const discount = calculateFormDiscount(values);
-  const lines = values.lines.map(parseFormLine);
-  return {
-    ...calculateTotals({lines, discount, taxTreatment}),
-    discount,
-    placeOfSupply,
-    taxTreatment,
+/** Stands in until a client is chosen. */
+const buildLocalClient = ({stateCode}) => ({
+  stateCode,
+  gstCategory: 'domestic',
+  currency: HOME_CURRENCY,
+});
+
+/** Calculates the kind of supply and the amounts of the editor's values, which may be incomplete. */
+export function calculateFormTotals(values, organisation, client) {
+  const supply = resolveSupply(values, {
+    organisation,
+    client: client ?? buildLocalClient(organisation),
+  });
+  const typedRate = exchangeRateField.safeParse(values.exchangeRate).data;
+  const charges = {
+    ...supply,
+    exchangeRate: (isForeign(supply) && typedRate) || null,
+    discount: calculateFormDiscount(values),
+    lines: values.lines.map(parseFormLine),
   };
+  return {...charges, ...calculateAmounts(charges)};
 }

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {formatDate} from '../dateFormats.js';
+import {convertFromRupees} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 import {isTimeLine, verifyTimeLines} from '../timeBilling/timeLines.js';
 
@@ -11,12 +12,13 @@ export const listExpenseIds = lines => _.compact(_.map(lines, 'expenseId'));
 export const isProjectLine = line =>
   isTimeLine(line) || Boolean(line.expenseId);
 
-export const buildExpenseLine = (project, expense) => ({
+/** An expense is in rupees, so a foreign draft needs its `exchangeRate`. */
+export const buildExpenseLine = (project, expense, exchangeRate) => ({
   itemId: null,
   description: `${expense.description}\n${project.name}, expense of ${formatDate(expense.date)}`,
   unit: null,
   qty: '1',
-  unitPrice: expense.amount,
+  unitPrice: convertFromRupees(expense.amount, {exchangeRate}),
   expenseId: expense.id,
 });
 

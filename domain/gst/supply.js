@@ -1,4 +1,5 @@
-import {getFinancialYear, splitDate} from '../calendar.js';
+import _ from 'lodash';
+import {getFinancialYear, getMonthRange, splitDate} from '../calendar.js';
 import {isOverseas, isZeroRatedClient} from '../clients.js';
 import {getTaxTreatment} from '../documents/totals.js';
 import {Refusal} from '../refusals/index.js';
@@ -12,7 +13,7 @@ const SUPPLY_TYPES_BY_CATEGORY = {
   overseas: 'export',
 };
 
-const ZERO_RATED_OPTIONS = ['lut', 'igst_billed', 'igst_borne'];
+export const ZERO_RATED_OPTIONS = ['lut', 'igst_billed', 'igst_borne'];
 
 export const SUPPLY_TYPES = Object.values(SUPPLY_TYPES_BY_CATEGORY);
 
@@ -107,6 +108,13 @@ export const getLutYear = date =>
 /** `seller` is the organisation, or a frozen copy of it. */
 export const findLutNumber = (seller, date) =>
   seller.lutNumbers[getLutYear(date)] ?? null;
+
+/** Lists the years that have an LUT, this year, and from January the next, which can be filed ahead. */
+export const listLutYears = ({lutNumbers}, today) =>
+  _.union(
+    Object.keys(lutNumbers),
+    [today, getMonthRange(today, 3).from].map(getLutYear),
+  );
 
 /** `supply` is `{taxOption, date}`. */
 export const lacksLut = (supply, organisation) =>

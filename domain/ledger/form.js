@@ -1,8 +1,10 @@
 import Big from 'big.js';
 import _ from 'lodash';
 import {z} from 'zod';
+import {isForeign} from '../currencies.js';
 import {
-  formatRupees,
+  addMoney,
+  formatMoney,
   isGreater,
   isPositive,
   roundMoney,
@@ -22,18 +24,28 @@ import {calculateUnallocated} from './receipts.js';
 const ON_ACCOUNT_DEFAULTS = {
   kind: '',
   gstRate: DEFAULT_ADVANCE_GST_RATE,
+  taxOption: null,
   tds: '',
   description: '',
 };
 
+/** In rupees, the amount follows from what reached the bank, if that is known. */
+const deriveAmount = (client, {receivedInr, chargesInr}) =>
+  receivedInr &&
+  !isForeign(client) && {amount: addMoney(receivedInr, chargesInr || ZERO)};
+
 export const buildReceiptFormValues = ({client, today, ...values}) => ({
   clientId: client.id,
+  currency: client.currency,
   amount: '',
+  receivedInr: '',
+  chargesInr: '',
   date: today,
   method: 'bank',
   reference: '',
   allocations: [],
   ..._.omitBy(values, _.isNil),
+  ...deriveAmount(client, values),
   onAccount: {
     ...ON_ACCOUNT_DEFAULTS,
     placeOfSupply: client.stateCode,
@@ -46,7 +58,10 @@ export const getUnallocatedValue = ({amount, allocations}) =>
   calculateUnallocated({amount: parseAmount(amount) ?? ZERO, allocations});
 
 /** Drops the values of fields that the form is not showing. */
-function omitHiddenValues(values) {
+function omitHiddenValues(formValues) {
+  const values = isForeign(formValues)
+    ? formValues
+    : {...formValues, receivedInr: null};
   const {onAccount} = values;
   if (!isPositive(getUnallocatedValue(values))) {
     return {...values, onAccount: null};
@@ -64,7 +79,7 @@ export const receiptFormSchema = z.preprocess(
       ...requireValidFields('amount', 'allocations'),
       path: ['amount'],
       error: ({input}) =>
-        `The invoices add up to ${formatRupees(sumMoneyBy(input.allocations, 'amount'))}, which is more than the amount received.`,
+        `The invoices add up to ${formatMoney(sumMoneyBy(input.allocations, 'amount'), input.currency)}, which is more than the amount received.`,
     }),
 );
 
@@ -84,7 +99,13 @@ function toOnAccountValues({voucher, unapplied}) {
   if (voucher) {
     return {
       kind: 'advance',
-      ..._.pick(voucher, ['gstRate', 'placeOfSupply', 'tds', 'description']),
+      ..._.pick(voucher, [
+        'gstRate',
+        'placeOfSupply',
+        'taxOption',
+        'tds',
+        'description',
+      ]),
     };
   }
   return isPositive(unapplied) ? {kind: 'excess'} : null;
@@ -95,7 +116,8 @@ export function toCorrectionValues(receipt) {
   const {method, items} = receipt;
   const payments = _.reject(items.filter(isStanding), 'advanceUse');
   return {
-    ..._.pick(receipt, ['amount', 'date', 'reference']),
+    ..._.pick(receipt, ['amount', 'receivedInr', 'date', 'reference']),
+    chargesInr: isPositive(receipt.chargesInr) ? receipt.chargesInr : '',
     method: method === 'link' ? 'bank' : method,
     allocations: _.map(
       _.groupBy(_.sortBy(payments, 'invoiceNumber'), 'invoiceId'),

@@ -15,7 +15,7 @@ export const CURRENCY_REFUSALS = {
     status: 422,
     field: 'clientId',
     message:
-      'This project’s rates are in {{previousCurrency}}, and {{name}} is billed in {{currency}}. Change or clear the rates too.',
+      'This project’s rates are in {{previousCurrency}}, and would become {{currency}}. Change or clear the rates too.',
   },
   exchange_rate_required: {
     status: 422,

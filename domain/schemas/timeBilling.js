@@ -7,7 +7,7 @@ import {
   hsnSacField,
   idField,
 } from './fields.js';
-import {percentField} from './numberFields.js';
+import {exchangeRateField, percentField} from './numberFields.js';
 import {requireValidFields} from './parsing.js';
 
 export const billingPeriodSchema = z
@@ -30,4 +30,5 @@ export const billTimeSchema = billingPeriodSchema.safeExtend({
   hsnSac: allowBlank(hsnSacField).unwrap().optional(),
   timesheet: allowBlank(booleanField),
   includeExpenses: allowBlank(booleanField, true),
+  exchangeRate: allowBlank(exchangeRateField),
 });

@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {isForeign} from '../currencies.js';
 import {calculateTimeAmount} from '../documents/totals.js';
 import {isPositive, sumMoney} from '../money.js';
 import {isProjectMember} from '../projects/access.js';
@@ -19,9 +20,12 @@ const GROUPINGS = {
 export const GROUPING_NAMES = Object.keys(GROUPINGS);
 export const DEFAULT_GROUPING = 'task';
 
-/** Returns null if neither the member nor the project has a rate. */
+/** Returns null if neither the member nor the project has a rate. A member's default rate is in rupees. */
 const getHourlyRate = (project, {memberId, billingRate}) =>
-  project.memberRates[memberId] ?? project.hourlyRate ?? billingRate ?? null;
+  project.memberRates[memberId] ??
+  project.hourlyRate ??
+  (isForeign(project) ? null : billingRate) ??
+  null;
 
 /** Returns by member id the rates that apply in place of the project's: its own for a member, or the defaults of `members`. */
 export function listPersonalRates(project, members) {

@@ -1,6 +1,13 @@
 import _ from 'lodash';
 import {getMonthRange} from '../calendar.js';
-import {addMoney, sumMoney, sumMoneyBy} from '../money.js';
+import {isForeign} from '../currencies.js';
+import {
+  addMoney,
+  formatMoney,
+  formatRupees,
+  sumMoneyBy,
+  ZERO,
+} from '../money.js';
 import {billsExpenses, isHourly, isRetainer} from '../projects/billingTypes.js';
 import {sumMinutes} from '../time/entries.js';
 import {calculateWorkValue, hasRates, sumCharges} from './charges.js';
@@ -46,7 +53,10 @@ export const isPriced = (project, {work, excess}) =>
 export const sumReadyMinutes = ({work, excess}) =>
   sumMinutes(work) + sumMinutes(excess);
 
-/** `value` is before tax, to the paisa of a draft with the default grouping. Hours without a rate count as zero. */
+/**
+ * `value` is before tax and in the project's currency, as a draft with the default grouping has it. Hours
+ * without a rate count as zero, and so do a foreign project's expenses, which are in rupees.
+ */
 export function summariseReady(project, ready) {
   const timeValue = addMoney(
     calculateWorkValue(project, ready.work),
@@ -55,6 +65,14 @@ export function summariseReady(project, ready) {
   return {
     minutes: sumReadyMinutes(ready),
     expenseCount: ready.expenses.length,
-    value: sumMoney([timeValue, sumMoneyBy(ready.expenses, 'amount')]),
+    value: isForeign(project)
+      ? timeValue
+      : addMoney(timeValue, sumMoneyBy(ready.expenses, 'amount')),
   };
 }
+
+/** Formats the sum of the `value` of `projects` in each currency, as `₹4,000.00 + $250.00`. */
+export const formatReadyValue = projects =>
+  _.map(_.groupBy(projects, 'currency'), (group, currency) =>
+    formatMoney(sumMoneyBy(group, 'value'), currency),
+  ).join(' + ') || formatRupees(ZERO);

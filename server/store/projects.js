@@ -1,7 +1,7 @@
 import {OPEN_PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
 import {toContainsPattern, toRow} from './database.js';
 
-const SELECT_PROJECTS = `SELECT p.*, c.name AS client_name
+const SELECT_PROJECTS = `SELECT p.*, c.name AS client_name, coalesce(c.currency, 'INR') AS currency
   FROM projects p LEFT JOIN clients c ON c.id = p.client_id`;
 const SELECT_PROJECT = `${SELECT_PROJECTS} WHERE p.org_id = $1 AND p.id = $2`;
 

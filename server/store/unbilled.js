@@ -98,7 +98,7 @@ export const createUnbilledMethods = db => ({
            ${selectArrayIf('EXISTS (SELECT FROM expenses WHERE org_id = $1)', PROJECT_EXPENSES)} AS expenses
          FROM projects p
          WHERE p.org_id = $1 AND p.client_id IS NOT NULL AND p.status <> 'archived')
-       SELECT u.*, c.name AS client_name
+       SELECT u.*, c.name AS client_name, c.currency
        FROM unbilled u JOIN clients c ON c.id = u.client_id
        WHERE work::text <> '[]' OR months::text <> '[]' OR expenses::text <> '[]'`,
       [orgId, from, to],

@@ -11,6 +11,7 @@ export const createDocumentService = (http, {files}) => ({
   ...createResourceService(http, '/documents'),
   count: query => http.get('/documents/counts', query),
   getHistory: id => http.get(`/documents/${id}/history`),
+  listLatestRates: () => http.get('/exchange-rates'),
   duplicate: (id, fields) => http.post(`/documents/${id}/duplicate`, fields),
   issue: (draft, fields) =>
     http.postToLedger(`/invoices/${draft.id}/issue`, {

@@ -33,10 +33,12 @@ import receipts from './en/receipts.json';
 import receivables from './en/receivables.json';
 import recurring from './en/recurring.json';
 import reminders from './en/reminders.json';
+import remittances from './en/remittances.json';
 import reports from './en/reports.json';
 import search from './en/search.json';
 import settings from './en/settings.json';
 import statements from './en/statements.json';
+import supplies from './en/supplies.json';
 import tasks from './en/tasks.json';
 import time from './en/time.json';
 import timeBilling from './en/timeBilling.json';
@@ -76,10 +78,12 @@ const english = {
   recurring,
   refusals: _.mapValues(REFUSALS, 'message'),
   reminders,
+  remittances,
   reports,
   search,
   settings,
   statements,
+  supplies,
   tasks,
   time,
   timeBilling,

@@ -1,3 +1,4 @@
+import {HOME_CURRENCY} from '@kaambahi/domain/currencies';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {canManageProject} from '@kaambahi/domain/projects/access';
 import {resolveStatusBeforeArchive} from '@kaambahi/domain/projects/status';
@@ -19,6 +20,29 @@ async function requireActiveClient({store, orgId}, clientId) {
   );
   if (client.archived) {
     throw new Refusal('project_client_archived');
+  }
+}
+
+/** Stops a rate from following the project to a client with another currency. */
+async function assertRatesKeepCurrency({store, orgId}, current, project) {
+  const keepsRate =
+    (project.hourlyRate && project.hourlyRate === current.hourlyRate) ||
+    _.some(project.memberRates, (rate, id) => rate === current.memberRates[id]);
+  if (!keepsRate) {
+    return;
+  }
+  const {currency: previousCurrency} = await store.projects.find(
+    orgId,
+    current.id,
+  );
+  const client =
+    project.clientId && (await store.clients.find(orgId, project.clientId));
+  const currency = client?.currency ?? HOME_CURRENCY;
+  if (currency !== previousCurrency) {
+    throw new Refusal('project_rates_in_other_currency', {
+      currency,
+      previousCurrency,
+    });
   }
 }
 
@@ -93,6 +117,9 @@ export async function updateProject(
   );
   if (project.clientId && project.clientId !== current.clientId) {
     await requireActiveClient(context, project.clientId);
+  }
+  if (project.clientId !== current.clientId) {
+    await assertRatesKeepCurrency(context, current, project);
   }
   const addedIds = _.difference(project.memberIds, current.memberIds);
   const removedIds = _.difference(current.memberIds, project.memberIds);

@@ -1,3 +1,5 @@
+import {isForeign} from '@kaambahi/domain/currencies';
+import {assertRateApplies} from '@kaambahi/domain/documents/draft';
 import {buildExpenseLine} from '@kaambahi/domain/expenses/lines';
 import {MAX_LINE_COUNT} from '@kaambahi/domain/limits';
 import {ZERO} from '@kaambahi/domain/money';
@@ -77,6 +79,14 @@ function assertLineCount(lineCount) {
   }
 }
 
+function resolveExchangeRate(project, {expenses}, {exchangeRate}) {
+  assertRateApplies(exchangeRate, {...project, name: project.clientName});
+  if (isForeign(project) && expenses.length > 0 && !exchangeRate) {
+    throw new Refusal('exchange_rate_required', {currency: project.currency});
+  }
+  return exchangeRate ?? null;
+}
+
 function resolveLineSettings(options, defaults) {
   const {hsnSac = defaults.hsnSac} = options;
   const gstRate = options.gstRate ?? defaults.gstRate;
@@ -96,7 +106,8 @@ export async function billProjectTime(context, {projectId, id, ...options}) {
   // Erasure holds this lock, so it cannot miss the names that are copied here.
   const organisation = await store.organisations.lockShared(orgId);
   // A simultaneous request waits here, and then finds the entries billed.
-  const project = requireRecord(await store.projects.lock(orgId, projectId));
+  requireRecord(await store.projects.lock(orgId, projectId));
+  const project = await store.projects.find(orgId, projectId);
   if (!project.clientId) {
     throw new Refusal('project_client_missing');
   }
@@ -110,9 +121,12 @@ export async function billProjectTime(context, {projectId, id, ...options}) {
     options,
     await loadLineDefaults(context, organisation, projectId),
   );
+  const exchangeRate = resolveExchangeRate(project, ready, options);
   const lines = [
     ...timeLines.map(({line}) => ({...line, inTimesheet})),
-    ...ready.expenses.map(expense => buildExpenseLine(project, expense)),
+    ...ready.expenses.map(expense =>
+      buildExpenseLine(project, expense, exchangeRate),
+    ),
   ];
   const rows = timeLines.flatMap(({line: {timeLineId}, work}) =>
     work.map(entry => ({...entry, timeLineId})),
@@ -124,6 +138,7 @@ export async function billProjectTime(context, {projectId, id, ...options}) {
     clientId: project.clientId,
     projectId,
     date: today,
+    exchangeRate,
     lines: lines.map(line => ({...line, ...taxFields})),
     discount: ZERO,
     terms: organisation.defaultTerms,

@@ -1,5 +1,11 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {isProjectLine} from '@kaambahi/domain/expenses/lines';
-import {addMoney, sumMoneyBy} from '@kaambahi/domain/money';
+import {
+  addMoney,
+  convertToRupees,
+  sumMoneyBy,
+  ZERO,
+} from '@kaambahi/domain/money';
 import {calculateMargin} from '@kaambahi/domain/timeBilling/margin';
 import {
   selectExpected,
@@ -10,6 +16,12 @@ import {loadCosts} from '../costs.js';
 import {requireVisibleProject} from '../projects/access.js';
 import {loadUnbilled} from './unbilled.js';
 
+/** Uses the rate of the latest invoice in `currency`. Without one, the amount cannot be counted. */
+async function estimateRupees({store, orgId}, amount, currency) {
+  const rate = _.find(await store.documents.listLatestRates(orgId), {currency});
+  return rate ? convertToRupees(amount, rate) : ZERO;
+}
+
 async function calculateUninvoicedValue(context, project) {
   const {store, orgId} = context;
   const expected = selectExpected(
@@ -17,10 +29,16 @@ async function calculateUninvoicedValue(context, project) {
     await loadUnbilled(context, project),
   );
   const drafts = await store.timeBilling.listDrafts(orgId, project.id);
-  return addMoney(
+  const value = addMoney(
     summariseReady(project, expected).value,
     sumMoneyBy(_.flatMap(drafts, 'lines').filter(isProjectLine), 'taxable'),
   );
+  return isForeign(project)
+    ? addMoney(
+        await estimateRupees(context, value, project.currency),
+        sumMoneyBy(expected.expenses, 'amount'),
+      )
+    : value;
 }
 
 export async function getProjectMargin(context, {id}) {

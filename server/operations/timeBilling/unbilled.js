@@ -1,3 +1,4 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import {canManageProject} from '@kaambahi/domain/projects/access';
 import {isHourly, isRetainer} from '@kaambahi/domain/projects/billingTypes';
@@ -77,6 +78,7 @@ export async function getProjectUnbilledTime(context, {id, from, to}) {
     ...ready,
     ...summariseReady(project, ready),
     work: ready.work.map(item => _.omit(item, 'approved')),
+    currency: project.currency,
     months: unbilled.months,
     pendingMinutes:
       sumReadyMinutes(selectExpected(project, unbilled)) -
@@ -100,10 +102,11 @@ export async function listReadyProjects({store, orgId, today}, {from, to}) {
 }
 
 const pickProjectNames = project =>
-  _.pick(project, ['id', 'name', 'clientName']);
+  _.pick(project, ['id', 'name', 'clientName', 'currency']);
 
 /**
- * Totals what is ready to bill on every project, the most valuable first.
+ * Totals what is ready to bill on every project, by currency and then the most valuable first.
+ * `value` adds only the rupee projects.
  * `unratedProjects` cannot be billed until the caller sets a rate.
  */
 export async function getUnbilledTime(context, period) {
@@ -116,7 +119,7 @@ export async function getUnbilledTime(context, period) {
       ...pickProjectNames(project),
       ...summariseReady(project, ready),
     }))
-    .filter(({value}) => isPositive(value));
+    .filter(({value, expenseCount}) => isPositive(value) || expenseCount > 0);
   const unratedProjects = unratedRows
     .filter(({project}) => canManageProject(context.member, project))
     .map(({project, ready}) => ({
@@ -126,8 +129,13 @@ export async function getUnbilledTime(context, period) {
   return {
     minutes: sumMinutes(projects),
     expenseCount: _.sumBy(projects, 'expenseCount'),
-    value: sumMoneyBy(projects, 'value'),
-    projects: _.sortBy(projects, [({value}) => -value, 'id']),
+    value: sumMoneyBy(_.reject(projects, isForeign), 'value'),
+    projects: _.sortBy(projects, [
+      isForeign,
+      'currency',
+      ({value}) => -value,
+      'id',
+    ]),
     unratedProjects: _.sortBy(unratedProjects, [({minutes}) => -minutes, 'id']),
   };
 }

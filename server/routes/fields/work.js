@@ -28,7 +28,7 @@ export const COMMENT_FIELDS = defineFields({
 export const PROJECT_PATHS = {
   everyone: `id orgId name clientId clientName status memberIds budgetHours startDate endDate
     loggedMinutes`,
-  finance: `version billingType includedHours billableFrom hourlyRate memberRates.*
+  finance: `version billingType includedHours billableFrom currency hourlyRate memberRates.*
     statusBeforeArchive`,
 };
 

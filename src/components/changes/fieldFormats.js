@@ -1,7 +1,9 @@
+import {COUNTRY_NAMES} from '@kaambahi/domain/countries';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatUnitQuantity} from '@kaambahi/domain/documents/quantities';
+import {getZeroRateKind} from '@kaambahi/domain/gst/rates';
 import {formatState} from '@kaambahi/domain/gst/states';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney, formatRupees} from '@kaambahi/domain/money';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {parseRichText} from '@kaambahi/domain/print/text/html';
 import dayjs from 'dayjs';
@@ -14,15 +16,19 @@ const formatRichText = html =>
 
 const formatPercent = rate => `${rate}%`;
 
-// By field name, for values that are not shown as they are stored. Each is `(value, t)`.
+const formatPrice = (amount, t, currency) => formatMoney(amount, currency);
+
+// By field name, for values that are not shown as they are stored. Each is `(value, t, currency)`.
 const FIELD_FORMATS = {
   amount: formatRupees,
   attachments: files => _.map(files, 'name').join(', '),
   billableFrom: formatDate,
   billingRate: formatRupees,
   billingType: (type, t) => t(`projects.billingTypes.${type}.name`),
+  country: country => COUNTRY_NAMES[country],
   date: formatDate,
-  discount: value => (value.endsWith('%') ? value : formatRupees(value)),
+  discount: (value, t, currency) =>
+    value.endsWith('%') ? value : formatMoney(value, currency),
   dueDate: formatDate,
   endDate: formatDate,
   frequency: (frequency, t) => t(`recurring.frequencies.${frequency}`),
@@ -30,34 +36,38 @@ const FIELD_FORMATS = {
     dayjs()
       .month(month - 1)
       .format('MMMM'),
+  gstCategory: (category, t) => t(`clients.categories.${category}`),
   gstRate: formatPercent,
   hourlyCost: formatRupees,
-  hourlyRate: formatRupees,
+  hourlyRate: formatPrice,
   introHtml: formatRichText,
   kind: (kind, t) => t(`items.kinds.${kind}.name`),
-  memberRates: formatRupees,
+  memberRates: formatPrice,
   phone: formatPhone,
   placeOfSupply: formatState,
   role: (role, t) => t(`menu.roles.${role}`),
   startDate: formatDate,
   stateCode: formatState,
   status: (status, t) => t(`projects.statuses.${status}`),
+  taxOption: (option, t) => t(`supplies.options.${option}.name`),
   tdsRate: formatPercent,
-  unitPrice: formatRupees,
+  unitPrice: formatPrice,
   validUntil: formatDate,
 };
 
-export function formatFieldValue(name, value, t) {
+export function formatFieldValue(name, value, t, currency) {
   if (_.isBoolean(value)) {
     return t(value ? 'changes.yes' : 'changes.no');
   }
-  return FIELD_FORMATS[name]?.(value, t) ?? String(value);
+  return FIELD_FORMATS[name]?.(value, t, currency) ?? String(value);
 }
 
-export function formatLine(line, t) {
+export function formatLine(line, t, currency) {
   const details = _.compact([
-    `${formatUnitQuantity(line)} × ${formatRupees(line.unitPrice)}`,
+    `${formatUnitQuantity(line)} × ${formatMoney(line.unitPrice, currency)}`,
     line.gstRate !== '0' && t('documents.lines.gstRate', {rate: line.gstRate}),
+    getZeroRateKind(line) !== 'nil' &&
+      t(`supplies.zeroRateKinds.${line.zeroRateKind}`),
     line.hsnSac && t('documents.lines.hsnSacCode', {code: line.hsnSac}),
     line.inTimesheet && t('changes.inTimesheet'),
   ]);

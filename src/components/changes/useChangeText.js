@@ -4,7 +4,7 @@ import {useReferenceName} from '~hooks/forms/useReferenceName';
 import {useMemberName} from '~hooks/members/useMembers';
 import {formatFieldValue, formatLine} from './fieldFormats';
 
-function useValueText({kind, path}, value) {
+function useValueText({kind, path, currency}, value) {
   const {t} = useTranslation();
   const getMemberName = useMemberName();
   const name = kind === 'field' ? _.last(path) : kind;
@@ -18,7 +18,7 @@ function useValueText({kind, path}, value) {
   }
   switch (name) {
     case 'line':
-      return formatLine(value, t);
+      return formatLine(value, t, currency);
     case 'lineOrder':
       return _.map(value, 'description').join('\n');
     case 'memberIds':
@@ -29,6 +29,7 @@ function useValueText({kind, path}, value) {
         path[0] === 'memberRates' ? path[0] : name,
         value,
         t,
+        currency,
       );
   }
 }
@@ -43,6 +44,9 @@ export function useChangeText(change) {
     if (kind !== 'field') {
       const isAddition = !change.mine && !change.isConflict;
       return t(`changes.kinds.${isAddition ? 'newLine' : kind}`);
+    }
+    if (path[0] === 'lutNumbers') {
+      return t('changes.fields.lutNumbers', {year: path[1]});
     }
     return path[0] === 'memberRates'
       ? t('changes.fields.memberRates', {name: getMemberName(path[1])})

@@ -1,13 +1,13 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {AppText} from './AppText';
 
-export const Amount = ({value, ...textProps}) => (
+export const Amount = ({value, currency, ...textProps}) => (
   <AppText
     variant="strong"
     align="right"
     numberOfLines={1}
     adjustsFontSizeToFit
     {...textProps}>
-    {formatRupees(value)}
+    {formatMoney(value, currency)}
   </AppText>
 );

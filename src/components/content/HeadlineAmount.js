@@ -6,6 +6,7 @@ import {spacing} from '~theme';
 export const HeadlineAmount = ({
   label,
   amount,
+  currency,
   pill,
   caption,
   captionTone,
@@ -22,6 +23,7 @@ export const HeadlineAmount = ({
       variant="display"
       align="left"
       value={amount}
+      currency={currency}
       style={isCancelled && styles.cancelled}
     />
     {caption && (

@@ -1,5 +1,5 @@
 import {formatInstant} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {useTranslation} from '~context/TranslationContext';
 import {Section} from './Section';
 import {Timeline} from './Timeline';
@@ -30,7 +30,7 @@ const ACTION_TONES = {
 };
 
 /** The timeline of a document or a receipt. It is hidden while `entries` load, or if there are none. */
-export const HistorySection = ({entries}) => {
+export const HistorySection = ({entries, currency}) => {
   const {t} = useTranslation();
 
   const toEvent = ({action, details, memberName, createdAt}) => ({
@@ -38,8 +38,8 @@ export const HistorySection = ({entries}) => {
       context: details.tds && 'tds',
       replace: {
         ...details,
-        amount: details.amount && formatRupees(details.amount),
-        tds: details.tds && formatRupees(details.tds),
+        amount: details.amount && formatMoney(details.amount, currency),
+        tds: details.tds && formatMoney(details.tds, currency),
       },
     }),
     caption: [

@@ -1,28 +1,28 @@
+import {getCurrencySymbol} from '@kaambahi/domain/currencies';
 import {formatAmount} from '@kaambahi/domain/money';
 import {parseAmount} from '@kaambahi/domain/schemas/payments';
 import {memo, useEffect, useState} from 'react';
 import {estimateTextWidth, sizes, spacing, textVariants} from '~theme';
 import {TextControl} from './TextControl';
 
-const SYMBOL = '₹';
 const HORIZONTAL_INSET = 2 * (sizes.border + spacing.md) + spacing.sm;
 
 // Text that is not an amount stays as typed, so that it can be corrected.
-function formatTypedAmount(text) {
+function formatTypedAmount(text, currency) {
   const amount = parseAmount(text);
-  return amount === null ? text : formatAmount(amount);
+  return amount === null ? text : formatAmount(amount, currency);
 }
 
 /** Estimates the width at which an AmountControl shows all of `amount`. */
-export const estimateAmountWidth = amount =>
+export const estimateAmountWidth = (amount, currency) =>
   HORIZONTAL_INSET +
   estimateTextWidth(
-    `${SYMBOL}${formatTypedAmount(amount)}`,
+    `${getCurrencySymbol(currency)}${formatTypedAmount(amount)}`,
     textVariants.input.fontSize,
   );
 
-/** A rupee input. It groups the digits while blurred, and selects its text on focus. */
-export const AmountControl = memo(({value, ...controlProps}) => {
+/** An input of money, by default rupees. It groups the digits while blurred, and selects its text on focus. */
+export const AmountControl = memo(({value, currency, ...controlProps}) => {
   const [isFocused, setIsFocused] = useState(false);
   const [selection, setSelection] = useState();
   const text = String(value ?? '');
@@ -40,8 +40,8 @@ export const AmountControl = memo(({value, ...controlProps}) => {
     <TextControl
       {...controlProps}
       preset="decimal"
-      prefix={SYMBOL}
-      value={isFocused ? text : formatTypedAmount(text)}
+      prefix={getCurrencySymbol(currency)}
+      value={isFocused ? text : formatTypedAmount(text, currency)}
       selection={selection}
       onFocus={handleFocus}
       onBlur={() => setIsFocused(false)}

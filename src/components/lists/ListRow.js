@@ -49,6 +49,7 @@ export const ListRow = ({
   subtitle,
   pill,
   amount,
+  currency,
   value,
   valueTone,
   caption,
@@ -77,7 +78,12 @@ export const ListRow = ({
             {title}
           </AppText>
           {amount ? (
-            <Amount value={amount} tone={valueTone} style={styles.figure} />
+            <Amount
+              value={amount}
+              currency={currency}
+              tone={valueTone}
+              style={styles.figure}
+            />
           ) : null}
           {value ? (
             <AppText

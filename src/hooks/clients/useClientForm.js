@@ -1,5 +1,9 @@
+import {HOME_COUNTRY} from '@kaambahi/domain/countries';
+import {HOME_CURRENCY} from '@kaambahi/domain/currencies';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
+import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
 import {useClientActions} from './useClients';
 import {useConfirmDuplicate} from './useConfirmDuplicate';
 import {useConfirmGstin} from './useConfirmGstin';
@@ -12,15 +16,29 @@ export function useClientForm({
   onSaved,
   onExistingChosen = onSaved,
 }) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
   const {createClient, updateClient} = useClientActions();
   const confirmGstin = useConfirmGstin(client?.gstin);
   const confirmDuplicate = useConfirmDuplicate({client, onExistingChosen});
+
+  const confirmCurrency = ({currency}) =>
+    !client ||
+    currency === client.currency ||
+    dialogs.confirm({
+      title: t('clients.newCurrency.title', {currency}),
+      message: t('clients.newCurrency.message', {currency}),
+      confirmLabel: t('clients.newCurrency.confirm'),
+    });
 
   return useRecordForm({
     record: client,
     schema: clientSchema,
     defaultValues: {
       name: initialName,
+      gstCategory: 'domestic',
+      country: HOME_COUNTRY,
+      currency: HOME_CURRENCY,
       gstin: '',
       // No default: an overlooked state would put the wrong tax on invoices.
       stateCode: null,
@@ -34,7 +52,9 @@ export function useClientForm({
     createRecord: createClient,
     updateRecord: updateClient,
     confirmSave: async (fields, id) =>
-      (await confirmGstin(fields.gstin)) && confirmDuplicate(id, fields),
+      (await confirmGstin(fields.gstin)) &&
+      (await confirmCurrency(fields)) &&
+      confirmDuplicate(id, fields),
     onSaved,
   });
 }

@@ -1,5 +1,6 @@
 import {
-  addPlaceOfSupply,
+  addClientDependents,
+  applyShownSupply,
   buildNewFormValues,
   documentFormSchema,
   pickEditableFields,
@@ -13,6 +14,7 @@ import _ from 'lodash';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {throwAsLedgerError} from '~services/http/ApiError';
+import {useClient} from '../clients/useClients';
 import {useShareDocument} from './useDocumentPdf';
 import {useDocumentActions} from './useDocuments';
 import {useEditForm} from '../forms/useEditForm';
@@ -61,8 +63,9 @@ export function useDocumentForm({
     }),
     createRecord: createDraft,
     updateRecord: (id, changes, {fields}) =>
-      updateDocument(id, addPlaceOfSupply(changes, fields)),
-    async onSubmit(fields, submission) {
+      updateDocument(id, addClientDependents(changes, fields)),
+    async onSubmit(parsedFields, submission) {
+      const fields = applyShownSupply(parsedFields, totals);
       const submit = submission.intent === 'issue' ? submitIssue : submitDraft;
       try {
         await submit(fields, submission);
@@ -71,7 +74,8 @@ export function useDocumentForm({
       }
     },
   });
-  const totals = useFormTotals(form.values);
+  const {client} = useClient(form.values.clientId);
+  const totals = useFormTotals(form.values, client);
 
   // Only `draft` closes the editor, so that the others return to its Issue button.
   const actionsAfterSave = {
@@ -104,7 +108,8 @@ export function useDocumentForm({
     const fields = answer.hsnSac
       ? applyCode(typedFields, answer.hsnSac)
       : typedFields;
-    if (!(await issueStep.confirmIssue({...fields, total: totals.total}))) {
+    const {total, currency} = totals;
+    if (!(await issueStep.confirmIssue({...fields, total, currency}))) {
       return;
     }
     const saved = await saveFields(fields, {needsReview: true}).catch(
@@ -112,10 +117,10 @@ export function useDocumentForm({
     );
     // It is already issued if only the response to an earlier attempt was lost.
     if (isDraft(saved)) {
-      await issueStep.issueDraft({...saved, total: totals.total});
+      await issueStep.issueDraft({...saved, total});
     }
     showDocument(navigation, saved);
   }
 
-  return {form, totals};
+  return {form, totals, client};
 }

@@ -1,3 +1,5 @@
+import {isReverseCharge, listTaxOptions} from '@kaambahi/domain/gst/supply';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -5,12 +7,23 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useDialogs} from '~context/DialogContext';
 import {useFormGetter} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useOrganisation} from '../useSession';
 
 /** Returns the header action that opens the editor's menu. The enclosing form is from useDocumentForm. */
 export function useEditorMenu(type) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const getForm = useFormGetter();
+  const organisation = useOrganisation();
+
+  function offersReverseCharge() {
+    const {client, totals} = getForm();
+    return (
+      client &&
+      !isReverseCharge(totals) &&
+      listTaxOptions({organisation, client}).includes('reverse_charge')
+    );
+  }
 
   const openMenu = () =>
     dialogs.chooseAction({
@@ -31,6 +44,12 @@ export function useEditorMenu(type) {
           icon: Repeat,
           label: t('recurring.make'),
           onPress: () => getForm().submit('recurring'),
+        },
+        offersReverseCharge() && {
+          icon: ArrowLeftRight,
+          label: t('supplies.reverseCharge.action'),
+          description: t('supplies.reverseCharge.description'),
+          onPress: () => getForm().setValue('taxOption', 'reverse_charge'),
         },
       ],
     });

@@ -1,5 +1,6 @@
 import {isCreditable} from '@kaambahi/domain/creditNotes/credit';
 import {calculateRemainder} from '@kaambahi/domain/creditNotes/totals';
+import {isForeign} from '@kaambahi/domain/currencies';
 import {isPositive} from '@kaambahi/domain/money';
 import {isAdmin} from '@kaambahi/domain/roles';
 import {useNavigation} from '@react-navigation/native';
@@ -41,12 +42,13 @@ export function useInvoiceMenu(invoice, creditNotes, openSheet) {
       icon: FileMinus,
       onPress: () => navigation.navigate('NewCreditNote', {invoiceId}),
     },
-    hasBalance && {
-      label: t('payments.adjustments.tds.title'),
-      description: t('payments.adjustments.tds.description'),
-      icon: Landmark,
-      onPress: () => openSheet('tds'),
-    },
+    hasBalance &&
+      !isForeign(invoice) && {
+        label: t('payments.adjustments.tds.title'),
+        description: t('payments.adjustments.tds.description'),
+        icon: Landmark,
+        onPress: () => openSheet('tds'),
+      },
     hasBalance &&
       isAdmin(member) && {
         label: t('payments.adjustments.write_off.title'),

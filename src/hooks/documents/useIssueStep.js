@@ -1,13 +1,16 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {assertReadyToIssue} from '@kaambahi/domain/documents/status';
+import {formatMoney} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useOrganisation} from '../useSession';
 import {useDocumentActions} from './useDocuments';
 import {useLedgerConnection} from '../data/useLedgerConnection';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useIssueWarning} from '../gstReturns/useIssueWarning';
 import {useAccountCredit} from '../payments/useAccountCredit';
 import {useRuleUpdateQuestion} from '../recurring/useRuleUpdateQuestion';
+import {useConfirmRate} from './useExchangeRates';
 
 /** The step that numbers a draft invoice. `draft` has the version and the total that the user sees. */
 export function useIssueStep() {
@@ -18,6 +21,8 @@ export function useIssueStep() {
   const promptForCode = useCodePrompt();
   const {offerCredit} = useAccountCredit();
   const askAboutRule = useRuleUpdateQuestion();
+  const organisation = useOrganisation();
+  const confirmRate = useConfirmRate();
   const {issueInvoice} = useDocumentActions();
 
   async function requestMissingCode(lines) {
@@ -27,13 +32,19 @@ export function useIssueStep() {
 
   async function confirmIssue(draft) {
     assertConnected();
+    assertReadyToIssue(draft, organisation);
+    if (!(await confirmRate(draft))) {
+      return false;
+    }
     const warning = getIssueWarning(draft);
     const paragraphs = [
       warning && t('documents.issue.warning', warning),
       t('documents.issue.message'),
     ];
     return dialogs.confirm({
-      title: t('documents.issue.title', {total: formatRupees(draft.total)}),
+      title: t('documents.issue.title', {
+        total: formatMoney(draft.total, draft.currency),
+      }),
       message: _.compact(paragraphs).join('\n\n'),
       confirmLabel: t('documents.issue.confirm'),
       cancelLabel: t('documents.issue.cancel'),

@@ -53,7 +53,10 @@ export function useEditForm({
       mine: fields,
       theirs: _.pick(toFields(saved), Object.keys(fields)),
     };
-    const {changes} = mergeEdits(sides);
+    const changes = mergeEdits(sides).changes.map(change => ({
+      ...change,
+      currency: saved.currency,
+    }));
     const answer = _.isEmpty(changes)
       ? {isSaving: true}
       : await dialogs.reviewChanges({changes, canSave: !needsReview});

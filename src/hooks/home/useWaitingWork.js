@@ -1,7 +1,13 @@
+import {getAgeingExportFilter} from '@kaambahi/domain/ageing';
 import {getDuePeriod} from '@kaambahi/domain/gst/periods';
+import {getLutYear, isLutRenewalDue} from '@kaambahi/domain/gst/supply';
 import {isAdmin} from '@kaambahi/domain/roles';
 import {useSelector} from 'react-redux';
-import {abandonedWeeks, pendingReturnCheck} from '~redux/queries/homeQueries';
+import {
+  abandonedWeeks,
+  ageingExports,
+  pendingReturnCheck,
+} from '~redux/queries/homeQueries';
 import {selectInactiveMemberIds} from '~redux/slices/membersSlice';
 import {useBankLineCounts} from '../bankLines/useBankLines';
 import {useQuery} from '../data/useQuery';
@@ -11,7 +17,8 @@ import {useWaitingReports} from '../paymentLinks/usePaymentLinks';
 import {useReceivables} from '../receivables/useReceivables';
 import {useWeekList} from '../time/useWeeks';
 import {useUnbilledTime} from '../timeBilling/useTimeBilling';
-import {useCurrentMember, useOrganisation} from '../useSession';
+import {useCurrentMember, useOrganisation, useSession} from '../useSession';
+import {useHasZeroRatedSupplies} from '../useSupplyKinds';
 import {useToday} from '../useToday';
 
 const nullIfEmpty = items => (items?.length > 0 ? items : null);
@@ -27,6 +34,21 @@ function useAbandonedWeeks() {
   const inactiveMemberIds = useSelector(selectInactiveMemberIds);
   const memberIds = isAdmin(useCurrentMember()) ? inactiveMemberIds : [];
   return useQuery(abandonedWeeks, memberIds).data;
+}
+
+function useExportWarnings(today) {
+  const {member, organisation} = useSession();
+  const hasZeroRatedSupplies = useHasZeroRatedSupplies();
+  const filter = hasZeroRatedSupplies ? getAgeingExportFilter(today) : null;
+  const records = useQuery(ageingExports, filter).data;
+  const isLutDue =
+    hasZeroRatedSupplies &&
+    isAdmin(member) &&
+    isLutRenewalDue(organisation, today);
+  return {
+    ageingExports: records?.length > 0 ? {records, filter} : null,
+    missingLutYear: isLutDue ? getLutYear(today) : null,
+  };
 }
 
 /** Returns what waits for a manager or an admin, in display order. A kind with nothing waiting is null. */
@@ -49,5 +71,6 @@ export function useWaitingWork() {
       useDocumentList({type: 'invoice', status: 'draft', to: today}),
     ),
     pendingReturn: usePendingReturn(today),
+    ...useExportWarnings(today),
   };
 }

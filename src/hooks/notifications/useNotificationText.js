@@ -1,5 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 
@@ -13,7 +13,7 @@ export function useNotificationText() {
       replace: {
         ...params,
         actor: getMemberName(actorId) || t('comments.unknownAuthor'),
-        amount: params.amount && formatRupees(params.amount),
+        amount: params.amount && formatMoney(params.amount, params.currency),
         date: params.date && formatDate(params.date),
         reason:
           params.failureReason &&

@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {useDevice} from '~context/DeviceContext';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
@@ -23,7 +23,7 @@ export function useSharePaymentLink(invoice) {
         message: t('paymentLinks.share.message', {
           number: invoice.number,
           seller: organisation.name,
-          amount: formatRupees(invoice.balance),
+          amount: formatMoney(invoice.balance, invoice.currency),
           url,
         }),
       });

@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {useDispatch} from 'react-redux';
 import {getAccountCredit} from '@kaambahi/domain/ledger/onAccount';
 import {
-  formatRupees,
+  formatMoney,
   isPositive,
   minMoney,
   subtractMoney,
@@ -22,7 +22,10 @@ export function useAccountCredit() {
 
   async function applyCredit(invoice) {
     const {balance} = await applyAccountCredit(invoice.id);
-    const amount = formatRupees(subtractMoney(invoice.balance, balance));
+    const amount = formatMoney(
+      subtractMoney(invoice.balance, balance),
+      invoice.currency,
+    );
     dialogs.showToast({message: t('payments.account.done', {amount})});
   }
 
@@ -37,11 +40,11 @@ export function useAccountCredit() {
       isPositive(amount) &&
       (await dialogs.confirm({
         title: t('payments.account.title', {
-          amount: formatRupees(amount),
+          amount: formatMoney(amount, invoice.currency),
         }),
         message: t('payments.account.message', {
           name: client.name,
-          credit: formatRupees(credit),
+          credit: formatMoney(credit, invoice.currency),
         }),
         confirmLabel: t('payments.account.confirm'),
         cancelLabel: t('payments.account.cancel'),

@@ -1,5 +1,5 @@
 import {getUsedAmount} from '@kaambahi/domain/ledger/allocations';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useForm} from '../forms/useForm';
@@ -24,7 +24,7 @@ export function useAdjustmentSheet({
     initialValues,
     async onSubmit(fields) {
       const saved = await createOnce(id => saveAdjustment({...fields, id}));
-      const amount = formatRupees(getUsedAmount(saved));
+      const amount = formatMoney(getUsedAmount(saved), saved.currency);
       dialogs.showToast({message: t(`${textKey}.done`, {amount})});
       onClose();
     },

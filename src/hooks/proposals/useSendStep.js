@@ -1,6 +1,6 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useQuoteActions} from './useQuotes';
@@ -15,12 +15,12 @@ export function useSendStep() {
   const assertConnected = useLedgerConnection();
   const {sendQuote} = useQuoteActions();
 
-  async function confirmIssue({total, validUntil}) {
+  async function confirmIssue({total, currency, validUntil}) {
     assertConnected();
     const hasLapsed =
       getQuoteStatus({status: 'sent', validUntil}, today) === 'expired';
     return dialogs.confirm({
-      title: t('proposals.send.title', {total: formatRupees(total)}),
+      title: t('proposals.send.title', {total: formatMoney(total, currency)}),
       message: hasLapsed
         ? t('proposals.send.lapsedMessage', {date: formatDate(validUntil)})
         : t('proposals.send.message'),

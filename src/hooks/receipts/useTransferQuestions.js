@@ -1,12 +1,15 @@
+import {isForeign} from '@kaambahi/domain/currencies';
+import {getReceiptRate} from '@kaambahi/domain/ledger/remittancePreview';
 import _ from 'lodash';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {
   assertAnotherPart,
   mayIdentifyTransfer,
 } from '@kaambahi/domain/ledger/references';
-import {addMoney, formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
+import {addMoney, formatMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useConfirmRate} from '../documents/useExchangeRates';
 import {useReceiptActions} from './useReceipts';
 
 /** Returns the questions to ask before money is recorded. Each resolves to true if the user goes on. */
@@ -14,6 +17,12 @@ export function useTransferQuestions() {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {listTransferParts} = useReceiptActions();
+  const confirmRate = useConfirmRate();
+
+  const confirmExchange = transfer =>
+    !isForeign(transfer) ||
+    !transfer.receivedInr ||
+    confirmRate({...transfer, exchangeRate: getReceiptRate(transfer)});
 
   function confirmDate(date, invoices) {
     const invoice = invoices.find(candidate => candidate.date > date);
@@ -49,14 +58,14 @@ export function useTransferQuestions() {
     return dialogs.confirm({
       title: t('payments.anotherPart.title'),
       message: t('payments.anotherPart.message', {
-        recorded: formatRupees(recorded),
+        recorded: formatMoney(recorded, transfer.currency),
         reference,
-        total: formatRupees(addMoney(recorded, amount)),
+        total: formatMoney(addMoney(recorded, amount), transfer.currency),
       }),
       confirmLabel: t('payments.anotherPart.confirm'),
       cancelLabel: t('payments.goBack'),
     });
   }
 
-  return {confirmDate, confirmAnotherPart};
+  return {confirmExchange, confirmDate, confirmAnotherPart};
 }

@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {
   canFollowInvoice,
   matchesInvoice,
@@ -23,8 +23,11 @@ export function useRuleUpdateQuestion() {
   const store = useStore();
   const organisation = useOrganisation();
 
-  const formatRuns = ({clientName, total}) =>
-    t('recurring.follow.runs', {clientName, total: formatRupees(total)});
+  const formatRuns = ({clientName, total, currency}) =>
+    t('recurring.follow.runs', {
+      clientName,
+      total: formatMoney(total, currency),
+    });
 
   return function askAboutRule(draft) {
     const rule = _.find(

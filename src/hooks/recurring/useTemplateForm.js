@@ -2,6 +2,7 @@ import {toChargeValues} from '@kaambahi/domain/documents/form';
 import {fillMissingCodes} from '@kaambahi/domain/gst/hsnCodes';
 import {templateFormSchema} from '@kaambahi/domain/recurring/form';
 import {templateSchema} from '@kaambahi/domain/schemas/recurringRules';
+import _ from 'lodash';
 import {useEditForm} from '../forms/useEditForm';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useRecurringRuleActions} from './useRecurringRules';
@@ -16,7 +17,7 @@ export function useTemplateForm({rule, onSaved}) {
     toFields: ({template}) => templateSchema.parse(template),
     toValues: template => ({
       ...toChargeValues(template),
-      placeOfSupply: rule.template.placeOfSupply ?? rule.clientStateCode,
+      ..._.pick(rule.template, ['placeOfSupply', 'taxOption']),
     }),
     updateRecord: (id, {expectedVersion, ...template}) =>
       updateRule(id, {expectedVersion, template}),

@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {billTimeSchema} from '@kaambahi/domain/schemas/timeBilling';
 import {DEFAULT_GROUPING} from '@kaambahi/domain/timeBilling/charges';
 import {timeBillingActions} from '~redux/actions/timeBillingActions';
@@ -9,7 +9,8 @@ import {useForm} from '../forms/useForm';
 export function useBillTimeForm({projectId, defaults, onSaved}) {
   const {billTime} = useActions(timeBillingActions);
   const {createOnce} = useCreateOnce(
-    ({clientName, total}) => `${clientName} · ${formatRupees(total)}`,
+    ({clientName, total, currency}) =>
+      `${clientName} · ${formatMoney(total, currency)}`,
   );
 
   return useForm({
@@ -19,6 +20,7 @@ export function useBillTimeForm({projectId, defaults, onSaved}) {
       hsnSac: defaults.hsnSac ?? '',
       groupBy: DEFAULT_GROUPING,
       includeExpenses: true,
+      exchangeRate: '',
       from: null,
       to: null,
     },

@@ -37,3 +37,19 @@ export const abandonedWeeks = createQuery({
     );
   },
 });
+
+/** The invoices that match `filter`, which is null for a firm without exports. */
+export const ageingExports = createQuery({
+  name: 'ageingExports',
+  dependsOn: ['documents'],
+  request: async (services, filter) =>
+    filter
+      ? (
+          await services.documents.list({
+            ...filter,
+            type: 'invoice',
+            limit: MAX_PAGE_SIZE,
+          })
+        ).items
+      : [],
+});

@@ -5,6 +5,7 @@ const RESOURCES_BY_REPORT = {
   revenue: ['documents'],
   tax: ['documents'],
   tds: ['payments', 'clients'],
+  exports: ['documents', 'payments'],
   hours: ['timeEntries', 'projects', 'members'],
   tasks: ['tasks', 'projects', 'members'],
 };

@@ -45,6 +45,12 @@ export const documentHistory = createQuery({
   request: (services, id) => services.documents.getHistory(id),
 });
 
+export const latestRates = createQuery({
+  name: 'latestRates',
+  dependsOn: ['documents'],
+  request: services => services.documents.listLatestRates(),
+});
+
 export const documentActions = {
   createDraft: fields =>
     documents.saveRecord(service => service.create(fields)),

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import _ from 'lodash';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import {AppText, Card, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -61,11 +61,11 @@ function useCreditSource(note) {
 
   return (
     note && {
-      ..._.pick(note, ['clientId', 'date']),
+      ..._.pick(note, ['clientId', 'date', 'currency']),
       available: note.unusedCredit,
       refundable: note.unusedCredit,
       summary: t('creditNotes.unused', {
-        amount: formatRupees(note.unusedCredit),
+        amount: formatMoney(note.unusedCredit, note.currency),
         number: note.number,
       }),
       applyTextKey: 'payments.adjustments.credit',
@@ -100,7 +100,7 @@ export const CreditNoteScreen = ({route}) => {
       <NoteSections note={note} adjustments={adjustments} />
       <DocumentDetails document={note} />
       <DocumentLines document={note} />
-      <DocumentHistory documentId={id} />
+      <DocumentHistory documentId={id} currency={note?.currency} />
       <SourceSheets
         source={source}
         sheetName={sheetName}

@@ -1,6 +1,8 @@
+import {useState} from 'react';
 import {Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
+import {combineRequests} from '~hooks/data/combineRequests';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {ProposalForm} from '~screens/proposals/components/ProposalForm';
 import {InvoiceForm} from './components/editor/InvoiceForm';
@@ -12,12 +14,19 @@ export const DocumentEditorScreen = ({route}) => {
   const {t} = useTranslation();
   const {type, id, clientId, projectId} = route.params;
   const {document, request: documentRequest} = useDocument(id);
-  const {client, request: clientRequest} = useClient(clientId);
-  const request = id ? documentRequest : clientRequest;
+  const {client, request: clientRequest} = useClient(
+    document?.clientId ?? clientId,
+  );
+  // The client decides the currency and the tax, so the form opens only with both.
+  const request = combineRequests([documentRequest, clientRequest]);
+  const [isOpen, setIsOpen] = useState(request.hasData);
+  if (request.hasData && !isOpen) {
+    setIsOpen(true);
+  }
   const title = t(`documents.types.${type}.${id ? 'edit' : 'new'}`);
   const TypeForm = FORMS_BY_TYPE[type];
 
-  return request.hasData ? (
+  return isOpen ? (
     <TypeForm
       title={title}
       draft={document}

@@ -30,6 +30,7 @@ import {useInvoiceMenu} from '~hooks/documents/useInvoiceMenu';
 import {useIssueStep} from '~hooks/documents/useIssueStep';
 import {AccountCreditNotice} from '../payments/components/AccountCreditNotice';
 import {TdsSheet} from '../payments/components/TdsSheet';
+import {SupplyNotices} from './components/detail/SupplyNotices';
 
 export const InvoiceScreen = ({route}) => {
   const {t} = useTranslation();
@@ -68,7 +69,10 @@ export const InvoiceScreen = ({route}) => {
       footer={invoice && renderFooter()}>
       <StatusCard document={invoice} />
       {invoice && isDraft(invoice) ? (
-        <ReturnWarnings draft={invoice} />
+        <>
+          <SupplyNotices draft={invoice} />
+          <ReturnWarnings draft={invoice} />
+        </>
       ) : (
         <WaitingReportsSection invoiceId={id} />
       )}
@@ -88,7 +92,7 @@ export const InvoiceScreen = ({route}) => {
         <BilledTimeSection invoice={invoice} />
         <BilledExpensesSection invoice={invoice} />
         <DocumentTerms document={invoice} />
-        <DocumentHistory documentId={id} />
+        <DocumentHistory documentId={id} currency={invoice?.currency} />
       </Deferred>
       {sheetName === 'payment' && (
         <PaymentSheet invoice={invoice} onClose={closeSheet} />

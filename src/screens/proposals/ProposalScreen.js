@@ -76,7 +76,7 @@ export const ProposalScreen = ({route}) => {
       <DocumentDetails document={quote} />
       <DocumentLines document={quote} />
       <DocumentTerms document={quote} />
-      <DocumentHistory documentId={id} />
+      <DocumentHistory documentId={id} currency={quote?.currency} />
       {isConverting && (
         <ProjectSheet
           quote={quote}

@@ -22,6 +22,7 @@ import {
 import {ReceiptDetails} from './components/ReceiptDetails';
 import {ReceiptSummary} from './components/ReceiptSummary';
 import {ReceiptUses} from './components/ReceiptUses';
+import {RemittanceSection} from './components/RemittanceSection';
 import {VoucherSection} from './components/VoucherSection';
 import {useReceiptSource} from './useReceiptSource';
 
@@ -91,8 +92,9 @@ export const ReceiptScreen = ({route}) => {
       <ReceiptSummary receipt={receipt} />
       <ReceiptUses receipt={receipt} />
       {receipt.voucher && <VoucherSection voucher={receipt.voucher} />}
+      <RemittanceSection receipt={receipt} />
       <ReceiptDetails receipt={receipt} />
-      <HistorySection entries={history} />
+      <HistorySection entries={history} currency={receipt.currency} />
       {source && (
         <SourceSheets
           source={source}

@@ -42,7 +42,8 @@ export function useReceiptForm({
 }) {
   const today = useToday();
   const {id, createOnce} = useCreateMoneyOnce();
-  const {confirmDate, confirmAnotherPart} = useTransferQuestions();
+  const {confirmExchange, confirmDate, confirmAnotherPart} =
+    useTransferQuestions();
   const [initialValues] = useState(() =>
     buildInitialValues({
       client,
@@ -81,7 +82,10 @@ export function useReceiptForm({
     initialValues,
     async onSubmit(fields) {
       const transfer = {...fields, id, replacesId: replaced?.id};
-      if (await confirmTransfer(transfer)) {
+      if (
+        (await confirmExchange(transfer)) &&
+        (await confirmTransfer(transfer))
+      ) {
         const receipt = await createOnce(async () => {
           await origin.saveTransfer(transfer);
           return transfer;

@@ -1,13 +1,13 @@
+import {isAdvanceTaxed} from '@kaambahi/domain/ledger/advances';
 import _ from 'lodash';
 import {formatMonth} from '@kaambahi/domain/dateFormats';
 import {getEarliestUseDate} from '@kaambahi/domain/ledger/onAccount';
 import {
-  formatRupees,
+  formatMoney,
   isPositive,
   subtractMoney,
   sumMoneyBy,
 } from '@kaambahi/domain/money';
-import {isTaxed} from '@kaambahi/domain/print/titles';
 import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
 import {useReceiptActions} from '~hooks/receipts/useReceipts';
@@ -22,12 +22,14 @@ export function useReceiptSource(receipt) {
   }
 
   const {id, voucher, items, unapplied, refundable} = receipt;
-  const isTaxedAdvance = Boolean(voucher) && isTaxed(voucher);
+  const isTaxedAdvance = Boolean(voucher) && isAdvanceTaxed(voucher);
   const unusedTds = subtractMoney(unapplied, refundable);
   return {
-    ..._.pick(receipt, ['clientId', 'date', 'refundable']),
+    ..._.pick(receipt, ['clientId', 'date', 'currency', 'refundable']),
     available: unapplied,
-    summary: t('receipts.left', {amount: formatRupees(unapplied)}),
+    summary: t('receipts.left', {
+      amount: formatMoney(unapplied, receipt.currency),
+    }),
     applyTextKey: 'receipts.apply',
     applyHint: isPositive(unusedTds) && t('receipts.apply.includesTds'),
     offersTds:

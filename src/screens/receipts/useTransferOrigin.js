@@ -1,3 +1,5 @@
+import {isForeign} from '@kaambahi/domain/currencies';
+import {resolveReceivedInr} from '@kaambahi/domain/ledger/exchange';
 import {useState} from 'react';
 import _ from 'lodash';
 import {
@@ -20,11 +22,17 @@ export function useTransferOrigin({line, report}) {
   // As opened, so that a retry after a lost response repeats the same request.
   const [depositAmount] = useState(line?.unmatchedAmount);
 
-  function confirmDeposit({amount, ...transfer}) {
-    assertWithinDeposit(depositAmount, amount);
+  function confirmDeposit(transfer) {
+    const receivedInr = resolveReceivedInr(transfer);
+    assertWithinDeposit(
+      depositAmount,
+      receivedInr,
+      isForeign(transfer) ? 'receivedInr' : 'amount',
+    );
     return confirmLine(line.id, {
-      ..._.omit(transfer, ['date', 'method']),
-      remainder: subtractMoney(depositAmount, amount),
+      ..._.omit(transfer, ['amount', 'receivedInr', 'date', 'method']),
+      foreignAmount: isForeign(transfer) ? transfer.amount : null,
+      remainder: subtractMoney(depositAmount, receivedInr),
     });
   }
 
@@ -32,7 +40,7 @@ export function useTransferOrigin({line, report}) {
     return {
       kind: 'deposit',
       values: {
-        amount: depositAmount,
+        receivedInr: depositAmount,
         date: line.date,
         reference: getLineReference(line),
       },

@@ -9,6 +9,8 @@ import {useTranslation} from '~context/TranslationContext';
 import {useReport, useShareReport} from '~hooks/reports/useReports';
 import {useDateRange} from '~hooks/useDateRange';
 import {useSession} from '~hooks/useSession';
+import {useHasZeroRatedSupplies} from '~hooks/useSupplyKinds';
+import {ExportsReport} from './components/ExportsReport';
 import {HoursReport} from './components/HoursReport';
 import {RevenueReport} from './components/RevenueReport';
 import {TasksReport} from './components/TasksReport';
@@ -19,6 +21,7 @@ const REPORT_VIEWS = {
   revenue: RevenueReport,
   tax: TaxReport,
   tds: TdsReport,
+  exports: ExportsReport,
   hours: HoursReport,
   tasks: TasksReport,
 };
@@ -26,7 +29,8 @@ const REPORT_VIEWS = {
 export const ReportsScreen = ({route: {params}}) => {
   const {t} = useTranslation();
   const {member, organisation} = useSession();
-  const reportNames = listReportNames(member);
+  const hasExports = useHasZeroRatedSupplies();
+  const reportNames = listReportNames(member, {hasExports});
   const [reportName, setReportName] = useState(
     params?.report ?? reportNames[0],
   );

@@ -2,6 +2,7 @@ import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
 import Settings from 'lucide-react-native/icons/settings';
 import {BankSettingsScreen} from './BankSettingsScreen';
 import {CompanySettingsScreen} from './CompanySettingsScreen';
+import {ExportSettingsScreen} from './ExportSettingsScreen';
 import {NotificationSettingsScreen} from './NotificationSettingsScreen';
 import {NumberingScreen} from './NumberingScreen';
 import {SettingsScreen} from './SettingsScreen';
@@ -28,5 +29,6 @@ export const settingsScreens = [
   {name: 'BankSettings', component: BankSettingsScreen, roles: ADMIN_ROLES},
   {name: 'TermsSettings', component: TermsSettingsScreen, roles: ADMIN_ROLES},
   {name: 'Numbering', component: NumberingScreen, roles: ADMIN_ROLES},
+  {name: 'ExportSettings', component: ExportSettingsScreen, roles: ADMIN_ROLES},
   {name: 'TaxRates', component: TaxRatesScreen, roles: ADMIN_ROLES},
 ];

@@ -9,8 +9,6 @@ import {useDateRange} from '~hooks/useDateRange';
 import {StatementRow} from './components/StatementRow';
 import {StatementSummary} from './components/StatementSummary';
 
-const renderRow = entry => <StatementRow entry={entry} />;
-
 const getEntryKey = ({kind, recordId, date}) => `${kind}:${recordId}:${date}`;
 
 /** Params: `{clientId, range?}`. */
@@ -37,7 +35,9 @@ export const StatementScreen = ({route}) => {
         </>
       }
       list={{records: entries, request}}
-      renderRow={renderRow}
+      renderRow={entry => (
+        <StatementRow entry={entry} currency={statement.currency} />
+      )}
       getKey={getEntryKey}
       empty={{icon: ScrollText, message: t('statements.empty')}}
       footer={

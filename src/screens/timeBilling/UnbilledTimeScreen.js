@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatReadyValue} from '@kaambahi/domain/timeBilling/readyToBill';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
 import {ListPage} from '~components';
@@ -17,7 +17,9 @@ export const UnbilledTimeScreen = () => {
       title={t('timeBilling.ready.title')}
       subtitle={
         unbilled &&
-        t('timeBilling.ready.value', {value: formatRupees(unbilled.value)})
+        t('timeBilling.ready.value', {
+          value: formatReadyValue(unbilled.projects),
+        })
       }
       list={{records: unbilled?.projects ?? [], request, loadMore: _.noop}}
       renderRow={renderRow}

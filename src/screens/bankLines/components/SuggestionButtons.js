@@ -1,6 +1,7 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {isPositive} from '@kaambahi/domain/money';
+import {isPositive, sumMoneyBy} from '@kaambahi/domain/money';
 import {Button, ButtonRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useConfirmDeposit} from '~hooks/bankLines/useConfirmDeposit';
@@ -23,6 +24,12 @@ export const SuggestionButtons = ({line, suggestion, onConfirmed}) => {
   const editAllocations = () =>
     openEditor({
       values: {
+        amount: isForeign(suggestion)
+          ? sumMoneyBy(suggestion.allocations, 'amount')
+          : null,
+        chargesInr: isPositive(suggestion.chargesInr)
+          ? suggestion.chargesInr
+          : null,
         allocations: suggestion.allocations.map(allocation =>
           _.pick(allocation, ALLOCATION_FIELDS),
         ),
@@ -34,6 +41,16 @@ export const SuggestionButtons = ({line, suggestion, onConfirmed}) => {
     onConfirmed();
   }
 
+  // Only the bank's advice has the amount that the client sent, and the charges.
+  if (suggestion?.kind === 'remittance') {
+    return (
+      <Button
+        variant="main"
+        label={t('remittances.review')}
+        onPress={editAllocations}
+      />
+    );
+  }
   if (suggestion?.correction) {
     const {receiptId, amount} = suggestion.correction;
     return (
@@ -48,7 +65,9 @@ export const SuggestionButtons = ({line, suggestion, onConfirmed}) => {
         <Button
           variant="main"
           label={t('bankLines.correct')}
-          onPress={() => openEditor({replacesId: receiptId, values: {amount}})}
+          onPress={() =>
+            openEditor({replacesId: receiptId, values: {receivedInr: amount}})
+          }
         />
       </ButtonRow>
     );

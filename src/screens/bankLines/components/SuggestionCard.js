@@ -13,6 +13,7 @@ const MAX_ROW_COUNT = 6;
 
 const InvoiceShare = ({
   allocation: {invoiceNumber, invoiceDate, amount, tds},
+  currency,
 }) => {
   const {t} = useTranslation();
 
@@ -27,7 +28,7 @@ const InvoiceShare = ({
         ) : null}
       </View>
       <View style={styles.grow}>
-        <Amount value={amount} />
+        <Amount value={amount} currency={currency} />
         {isPositive(tds) && (
           <AppText variant="caption" color="textSecondary" align="right">
             {t('payments.tds.plus', {amount: formatRupees(tds)})}
@@ -70,6 +71,7 @@ export const SuggestionCard = ({suggestion, isSelected, onPress}) => {
         <InvoiceShare
           key={allocation.paymentId ?? allocation.invoiceId}
           allocation={allocation}
+          currency={suggestion.currency}
         />
       ))}
       {hiddenCount > 0 && (

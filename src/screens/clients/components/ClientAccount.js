@@ -1,4 +1,4 @@
-import {formatRupees, isPositive, ZERO} from '@kaambahi/domain/money';
+import {formatMoney, isPositive, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Mail from 'lucide-react-native/icons/mail';
@@ -43,12 +43,16 @@ export const ClientAccount = ({client}) => {
 
   return (
     <Card>
-      <HeadlineAmount label={t('clients.balanceDue')} amount={balanceDue} />
+      <HeadlineAmount
+        label={t('clients.balanceDue')}
+        amount={balanceDue}
+        currency={client.currency}
+      />
       {isPositive(creditOwed) && (
         <DetailRow
           tone="warning"
           label={t('clients.creditOwed')}
-          value={formatRupees(creditOwed)}
+          value={formatMoney(creditOwed, client.currency)}
           onPress={() => navigation.navigate('CreditNotes', {clientId})}
         />
       )}
@@ -56,7 +60,7 @@ export const ClientAccount = ({client}) => {
         <DetailRow
           tone="warning"
           label={t('receipts.onAccount')}
-          value={formatRupees(unappliedAmount)}
+          value={formatMoney(unappliedAmount, client.currency)}
           onPress={() =>
             navigation.push('Receipts', {clientId, filterKey: 'unapplied'})
           }

@@ -1,6 +1,6 @@
 import {TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {GstinStateFields} from './GstinStateFields';
+import {LocationFields} from './LocationFields';
 
 export const ClientBillingFields = () => {
   const {t} = useTranslation();
@@ -8,10 +8,7 @@ export const ClientBillingFields = () => {
   return (
     <>
       <TextField name="name" label={t('clients.fields.name')} preset="name" />
-      <GstinStateFields
-        gstinHint={t('clients.hints.gstin')}
-        stateHint={t('clients.hints.state')}
-      />
+      <LocationFields />
       <TextField
         isOptional
         name="billingAddress"

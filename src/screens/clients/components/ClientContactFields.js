@@ -1,9 +1,12 @@
+import {isOverseas} from '@kaambahi/domain/clients';
 import {TextField} from '~components';
+import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {EmailPhoneFields} from './EmailPhoneFields';
 
 export const ClientContactFields = () => {
   const {t} = useTranslation();
+  const isAbroad = useFormSelector(form => isOverseas(form.values));
 
   return (
     <>
@@ -13,7 +16,9 @@ export const ClientContactFields = () => {
         label={t('clients.fields.contactName')}
         preset="name"
       />
-      <EmailPhoneFields />
+      <EmailPhoneFields
+        phoneHint={isAbroad ? t('clients.hints.phone') : undefined}
+      />
     </>
   );
 };

@@ -1,4 +1,5 @@
-import {STATE_NAMES} from '@kaambahi/domain/gst/states';
+import {getLocationName} from '@kaambahi/domain/clients';
+import {isForeign} from '@kaambahi/domain/currencies';
 import _ from 'lodash';
 import {useState} from 'react';
 import {SelectControl} from '~components';
@@ -10,9 +11,11 @@ import {NewClientSheet} from './NewClientSheet';
 const toClientOption = client => ({
   value: client.id,
   label: client.name,
-  description: _.compact([STATE_NAMES[client.stateCode], client.gstin]).join(
-    ' · ',
-  ),
+  description: _.compact([
+    getLocationName(client),
+    client.gstin,
+    isForeign(client) && client.currency,
+  ]).join(' · '),
 });
 
 /** Picks or creates a client. `selectedLabel` names the one that the form opened with. */

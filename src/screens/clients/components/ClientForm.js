@@ -1,3 +1,4 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {useNavigation} from '@react-navigation/native';
 import {FormPage, Section, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
@@ -27,14 +28,16 @@ export const ClientForm = ({title, client}) => {
     <FormPage form={form} title={title} submitLabel={t('clients.save')}>
       <Section title={t('clients.sections.billing')}>
         <ClientBillingFields />
-        <TextField
-          isOptional
-          name="tdsRate"
-          preset="decimal"
-          suffix="%"
-          label={t('clients.fields.tdsRate')}
-          hint={t('clients.hints.tdsRate')}
-        />
+        {!isForeign(form.values) && (
+          <TextField
+            isOptional
+            name="tdsRate"
+            preset="decimal"
+            suffix="%"
+            label={t('clients.fields.tdsRate')}
+            hint={t('clients.hints.tdsRate')}
+          />
+        )}
       </Section>
       <Section title={t('clients.sections.contact')}>
         <ClientContactFields />

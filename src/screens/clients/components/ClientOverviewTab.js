@@ -1,3 +1,5 @@
+import {getLocationName, isOverseas} from '@kaambahi/domain/clients';
+import {isForeign} from '@kaambahi/domain/currencies';
 import {formatState} from '@kaambahi/domain/gst/states';
 import Archive from 'lucide-react-native/icons/archive';
 import {Button, DetailRow, ScrollArea, Section} from '~components';
@@ -18,14 +20,29 @@ export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
       <ClientContactSection client={client} />
       <Section title={t('clients.sections.billing')}>
         <DetailRow label={t('clients.fields.legalName')} value={client.name} />
-        <DetailRow
-          label={t('clients.fields.gstin')}
-          value={client.gstin ?? t('clients.unregistered')}
-        />
-        <DetailRow
-          label={t('clients.fields.state')}
-          value={formatState(client.stateCode)}
-        />
+        {isOverseas(client) ? (
+          <DetailRow
+            label={t('clients.fields.country')}
+            value={getLocationName(client)}
+          />
+        ) : (
+          <>
+            <DetailRow
+              label={t('clients.fields.gstin')}
+              value={client.gstin ?? t('clients.unregistered')}
+            />
+            <DetailRow
+              label={t('clients.fields.state', {context: client.gstCategory})}
+              value={formatState(client.stateCode)}
+            />
+          </>
+        )}
+        {isForeign(client) && (
+          <DetailRow
+            label={t('clients.fields.currency')}
+            value={client.currency}
+          />
+        )}
         <DetailRow
           label={t('clients.fields.address')}
           value={client.billingAddress}

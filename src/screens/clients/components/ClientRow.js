@@ -1,4 +1,4 @@
-import {STATE_NAMES} from '@kaambahi/domain/gst/states';
+import {getLocationName} from '@kaambahi/domain/clients';
 import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
@@ -16,8 +16,9 @@ export const ClientRow = memo(({client}) => {
     <ListRow
       avatarName={client.name}
       title={client.name}
-      subtitle={STATE_NAMES[client.stateCode]}
+      subtitle={getLocationName(client)}
       amount={hasBalance && client.balanceDue}
+      currency={client.currency}
       caption={
         showsBalance && t(hasBalance ? 'clients.due' : 'clients.nothingDue')
       }

@@ -2,7 +2,7 @@ import {TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
 /** A company's `email` and `phone`. Autofill is off because it would offer the user's own. */
-export const EmailPhoneFields = () => {
+export const EmailPhoneFields = ({phoneHint}) => {
   const {t} = useTranslation();
 
   return (
@@ -18,6 +18,7 @@ export const EmailPhoneFields = () => {
         isOptional
         name="phone"
         label={t('clients.fields.phone')}
+        hint={phoneHint}
         preset="phone"
         autoComplete="off"
       />

@@ -5,7 +5,7 @@ import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 
 /** Binds `gstin` and `stateCode`. The form's `onSubmit` should call useConfirmGstin. */
-export const GstinStateFields = ({gstinHint, stateHint}) => {
+export const GstinStateFields = ({isGstinRequired, gstinHint, stateHint}) => {
   const {t} = useTranslation();
   const setValue = useFormSelector(form => form.setValue);
 
@@ -19,7 +19,7 @@ export const GstinStateFields = ({gstinHint, stateHint}) => {
   return (
     <>
       <TextField
-        isOptional
+        isOptional={!isGstinRequired}
         name="gstin"
         label={t('clients.fields.gstin')}
         hint={gstinHint}

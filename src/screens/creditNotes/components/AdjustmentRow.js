@@ -44,6 +44,7 @@ export const AdjustmentRow = ({adjustment, documentType}) => {
     <ListRow
       title={t(`payments.adjustments.${kind}.name`)}
       amount={amount}
+      currency={adjustment.currency}
       subtitle={_.compact(details).join(' · ')}
       caption={formatDate(date)}
       onPress={id ? () => navigation.navigate(screen, {id}) : undefined}

@@ -1,4 +1,4 @@
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -17,12 +17,12 @@ import {spacing} from '~theme';
 
 const MIN_FIELD_WIDTH = 110;
 
-const CreditLine = memo(({line, name, isTaxed, setValue}) => {
+const CreditLine = memo(({line, name, isTaxed, currency, setValue}) => {
   const {t} = useTranslation();
   const description = t(
     isTaxed ? 'creditNotes.form.taxedLimit' : 'creditNotes.form.limit',
     {
-      amount: formatRupees(line.taxable),
+      amount: formatMoney(line.taxable, currency),
       rate: line.gstRate,
     },
   );
@@ -40,7 +40,7 @@ const CreditLine = memo(({line, name, isTaxed, setValue}) => {
           <FieldRow
             minFieldWidth={Math.max(
               MIN_FIELD_WIDTH,
-              estimateAmountWidth(line.unitPrice),
+              estimateAmountWidth(line.unitPrice, currency),
             )}>
             <TextField
               selectTextOnFocus
@@ -51,6 +51,7 @@ const CreditLine = memo(({line, name, isTaxed, setValue}) => {
             />
             <AmountField
               name={`${name}.unitPrice`}
+              currency={currency}
               label={t('creditNotes.form.price')}
             />
           </FieldRow>
@@ -69,6 +70,7 @@ export const CreditLineFields = ({invoice}) => {
       line={line}
       name={`lines.${index}`}
       isTaxed={invoice.taxTreatment !== 'none'}
+      currency={invoice.currency}
       setValue={setValue}
     />
   );

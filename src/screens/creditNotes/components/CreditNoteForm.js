@@ -6,7 +6,7 @@ import {
 } from '@kaambahi/domain/creditNotes/form';
 import {getDeclarationDeadline} from '@kaambahi/domain/creditNotes/issue';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {DateField, FormPage, Notice, SegmentedField} from '~components';
 import {useDialogs} from '~context/DialogContext';
@@ -29,7 +29,7 @@ export const CreditNoteForm = ({invoice, notes}) => {
   const getErrorMessage = useErrorMessage();
   const {issueCreditNote} = useCreditActions();
   const {createOnce} = useCreateOnce(({number, total, reason}) =>
-    [number, formatRupees(total), reason].join(' · '),
+    [number, formatMoney(total, invoice.currency), reason].join(' · '),
   );
   const form = useForm({
     schema: creditNoteFormSchema,
@@ -67,7 +67,9 @@ export const CreditNoteForm = ({invoice, notes}) => {
       subtitle={`${invoice.number} · ${invoice.clientName}`}
       submitLabel={
         totals
-          ? t('creditNotes.form.issueFor', {total: formatRupees(totals.total)})
+          ? t('creditNotes.form.issueFor', {
+              total: formatMoney(totals.total, invoice.currency),
+            })
           : t('documents.issue.action')
       }>
       <CreditReasonField />

@@ -1,5 +1,5 @@
 import {splitCredit} from '@kaambahi/domain/creditNotes/credit';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {Card, DetailRow, Divider} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {TotalRows} from '~screens/documents/components/TotalRows';
@@ -15,13 +15,13 @@ export const CreditPreview = ({invoice, totals}) => {
       <Divider />
       <DetailRow
         label={t('creditNotes.form.balanceAfter')}
-        value={formatRupees(balance)}
+        value={formatMoney(balance, invoice.currency)}
       />
       {isPositive(unusedCredit) && (
         <DetailRow
           tone="warning"
           label={t('creditNotes.form.owedAfter')}
-          value={formatRupees(unusedCredit)}
+          value={formatMoney(unusedCredit, invoice.currency)}
         />
       )}
     </Card>

@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {writeOffSchema} from '@kaambahi/domain/schemas/creditNotes';
 import {FormSheet, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -23,9 +23,13 @@ export const WriteOffSheet = ({invoice, onClose}) => {
   return (
     <FormSheet
       {...sheetProps}
-      subtitle={t('payments.balance', {amount: formatRupees(balance), number})}>
+      subtitle={t('payments.balance', {
+        amount: formatMoney(balance, invoice.currency),
+        number,
+      })}>
       <AmountAndDateFields
         maximumAmount={balance}
+        currency={invoice.currency}
         dateLabel={t('payments.adjustments.write_off.date')}
         minimumDate={invoice.date}
       />

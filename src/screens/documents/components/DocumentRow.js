@@ -1,5 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {ListRow} from '~components';
@@ -20,13 +20,16 @@ export const DocumentRow = memo(({document, hidesClient, showsBalance}) => {
   const name = document.number ?? t(`documents.types.${document.type}.draft`);
   const balanceText =
     document.status === 'partially_paid' && !showsBalance
-      ? t('documents.due.amount', {amount: formatRupees(document.balance)})
+      ? t('documents.due.amount', {
+          amount: formatMoney(document.balance, document.currency),
+        })
       : dueText;
 
   return (
     <ListRow
       title={hidesClient ? name : document.clientName}
       amount={showsBalance ? document.balance : document.total}
+      currency={document.currency}
       pill={pill}
       subtitle={hidesClient ? date : document.number}
       caption={hidesClient ? balanceText : (balanceText ?? date)}

@@ -1,5 +1,5 @@
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {useState} from 'react';
 import {PickerSheet} from '~components';
@@ -12,13 +12,13 @@ export const InvoicePicker = ({filter, ...sheetProps}) => {
   const [query, setQuery] = useState('');
   const list = useDocumentList({type: 'invoice', ...filter, q: query});
 
-  const toOption = ({id, clientName, number, status, total}) => ({
+  const toOption = ({id, clientName, number, status, total, currency}) => ({
     value: id,
     label: clientName,
     description: _.compact([
       number,
       !ISSUED_STATUSES.includes(status) && t(`documents.status.${status}`),
-      formatRupees(total),
+      formatMoney(total, currency),
     ]).join(' · '),
   });
 

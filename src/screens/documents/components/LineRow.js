@@ -1,6 +1,7 @@
 import {formatUnitQuantity} from '@kaambahi/domain/documents/quantities';
 import {calculateLineAmount} from '@kaambahi/domain/documents/totals';
-import {formatRupees} from '@kaambahi/domain/money';
+import {getZeroRateKind, isAtZeroRate} from '@kaambahi/domain/gst/rates';
+import {formatMoney} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import _ from 'lodash';
 import {StyleSheet, View} from 'react-native';
@@ -9,7 +10,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {sizes, spacing} from '~theme';
 
 /** Shows the amount before discount and tax. A pressable row shortens its description. */
-export const LineRow = ({line, index, isTaxed, icon, onPress}) => {
+export const LineRow = ({line, index, isTaxed, currency, icon, onPress}) => {
   const {t} = useTranslation();
   const [title, ...detailLines] = _.split(line.description, '\n');
   const details = detailLines.join('\n').trim();
@@ -18,7 +19,9 @@ export const LineRow = ({line, index, isTaxed, icon, onPress}) => {
     ? formatDuration(line.minutes)
     : formatUnitQuantity(line);
   const taxDetails = _.compact([
-    t('documents.lines.gstRate', {rate: line.gstRate}),
+    isAtZeroRate(line) && getZeroRateKind(line) !== 'nil'
+      ? t(`supplies.zeroRateKinds.${line.zeroRateKind}`)
+      : t('documents.lines.gstRate', {rate: line.gstRate}),
     line.hsnSac && t('documents.lines.hsnSacCode', {code: line.hsnSac}),
   ]).join(' · ');
 
@@ -52,9 +55,13 @@ export const LineRow = ({line, index, isTaxed, icon, onPress}) => {
             variant="caption"
             color="textSecondary"
             style={styles.calculation}>
-            {`${quantity} × ${formatRupees(line.unitPrice)}`}
+            {`${quantity} × ${formatMoney(line.unitPrice, currency)}`}
           </AppText>
-          <Amount value={calculateLineAmount(line)} style={styles.amount} />
+          <Amount
+            value={calculateLineAmount(line)}
+            currency={currency}
+            style={styles.amount}
+          />
         </View>
       </View>
     </Touchable>

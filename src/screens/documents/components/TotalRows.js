@@ -1,7 +1,10 @@
-import {listTaxCharges} from '@kaambahi/domain/documents/breakdown';
+import {
+  listTaxCharges,
+  listUnbilledTaxes,
+} from '@kaambahi/domain/documents/breakdown';
 import {
   addMoney,
-  formatRupees,
+  formatMoney,
   isZero,
   subtractMoney,
   ZERO,
@@ -10,14 +13,15 @@ import {memo} from 'react';
 import {DetailRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
-const AmountRow = memo(({amount, ...rowProps}) => (
-  <DetailRow {...rowProps} value={formatRupees(amount)} />
+const AmountRow = memo(({amount, currency, ...rowProps}) => (
+  <DetailRow {...rowProps} value={formatMoney(amount, currency)} />
 ));
 
 /** The tax breakdown. `totals` is a document, or the editor's live totals. */
 export const TotalRows = memo(({totals}) => {
   const {t} = useTranslation();
-  const {subtotal, discount, discountPercent, roundOff, total} = totals;
+  const {subtotal, discount, discountPercent, roundOff, total, currency} =
+    totals;
   const isTaxed = totals.taxTreatment !== 'none';
   const hasDiscount = !isZero(discount);
 
@@ -27,6 +31,7 @@ export const TotalRows = memo(({totals}) => {
         <AmountRow
           label={t('documents.totals.linesAmount')}
           amount={addMoney(subtotal, discount)}
+          currency={currency}
         />
       )}
       {hasDiscount && (
@@ -36,22 +41,47 @@ export const TotalRows = memo(({totals}) => {
             discountPercent,
           })}
           amount={subtractMoney(ZERO, discount)}
+          currency={currency}
         />
       )}
       {isTaxed && (
-        <AmountRow label={t('documents.totals.taxable')} amount={subtotal} />
+        <AmountRow
+          label={t('documents.totals.taxable')}
+          amount={subtotal}
+          currency={currency}
+        />
       )}
       {listTaxCharges(totals).map(({name, rate, amount}) => (
         <AmountRow
           key={`${name} ${rate}`}
           label={t('documents.totals.tax', {name, rate})}
           amount={amount}
+          currency={currency}
         />
       ))}
       {!isZero(roundOff) && (
-        <AmountRow label={t('documents.totals.roundOff')} amount={roundOff} />
+        <AmountRow
+          label={t('documents.totals.roundOff')}
+          amount={roundOff}
+          currency={currency}
+        />
       )}
-      <AmountRow isStrong label={t('documents.totals.total')} amount={total} />
+      <AmountRow
+        isStrong
+        label={t('documents.totals.total')}
+        amount={total}
+        currency={currency}
+      />
+      {totals.exchangeRate && (
+        <AmountRow label={t('supplies.rupeeValue')} amount={totals.totalInr} />
+      )}
+      {listUnbilledTaxes(totals).map(({name, rate, amount}) => (
+        <AmountRow
+          key={`${name} ${rate}`}
+          label={t(`supplies.unbilled.${totals.taxOption}`, {name, rate})}
+          amount={amount}
+        />
+      ))}
     </>
   );
 });

@@ -1,7 +1,8 @@
+import {formatRupees} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {formatPeriod} from '@kaambahi/domain/gst/periods';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import {EmptyState, ListRow, Section} from '~components';
+import {EmptyState, ListRow, Notice, Section} from '~components';
 import {TaxRows} from '~components/content/TaxRows';
 import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from '~screens/reports/components/Footnote';
@@ -24,6 +25,7 @@ export const ReturnFigures = ({summary}) => {
     series,
     excludedCounts,
   } = summary;
+  const {reverseCharge} = summary.includedSupplies;
   const hasAdvances = sections.at.count + sections.txpd.count > 0;
   const emptyKey =
     filing.status === 'open' ? 'gstReturns.nilReturn' : 'gstReturns.empty';
@@ -42,11 +44,24 @@ export const ReturnFigures = ({summary}) => {
               context: hasAdvances ? 'advances' : undefined,
             })}>
             <TaxRows amounts={totals} />
+            {reverseCharge && (
+              <Footnote>
+                {t('gstReturns.reverseChargeTax', {
+                  tax: formatRupees(reverseCharge.tax),
+                })}
+              </Footnote>
+            )}
           </Section>
           <SectionTotals
             title={t('gstReturns.sections.title')}
             sections={_.omitBy(sections, isUnusedAdvanceSection)}
           />
+          {!_.isEmpty(summary.includedSupplies) && (
+            <SectionTotals
+              title={t('gstReturns.sections.includedTitle')}
+              sections={summary.includedSupplies}
+            />
+          )}
           <SectionTotals
             title={t('gstReturns.sections.hsnTitle')}
             sections={hsnSections}
@@ -71,6 +86,15 @@ export const ReturnFigures = ({summary}) => {
             </Section>
           )}
         </>
+      )}
+      {summary.exportAdvances.count > 0 && (
+        <Notice
+          tone="warning"
+          message={t('gstReturns.exportAdvances', {
+            taxable: formatRupees(summary.exportAdvances.taxable),
+            tax: formatRupees(summary.exportAdvances.tax),
+          })}
+        />
       )}
       {summary.reclaimable.length > 0 && (
         <ReclaimableSection events={summary.reclaimable} />

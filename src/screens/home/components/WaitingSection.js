@@ -3,6 +3,7 @@ import {formatPeriod} from '@kaambahi/domain/gst/periods';
 import {formatRupees} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
+import {formatReadyValue} from '@kaambahi/domain/timeBilling/readyToBill';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
@@ -10,6 +11,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Globe from 'lucide-react-native/icons/globe';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Receipt from 'lucide-react-native/icons/receipt-indian-rupee';
@@ -76,13 +78,13 @@ const describeOnAccount = (t, {counts, unapplied}) => ({
   params: {filterKey: 'unapplied'},
 });
 
-const describeUnbilled = (t, {value, projects, ...quantities}) => ({
+const describeUnbilled = (t, {projects, ...quantities}) => ({
   icon: Clock,
   iconTone: 'info',
   title: t('home.waiting.unbilled', {
     quantity: formatReadyQuantity(t, quantities),
   }),
-  subtitle: t('timeBilling.ready.value', {value: formatRupees(value)}),
+  subtitle: t('timeBilling.ready.value', {value: formatReadyValue(projects)}),
   ...(projects.length === 1
     ? {screen: 'BillTime', params: {projectId: projects[0].id}}
     : {screen: 'UnbilledTime'}),
@@ -131,6 +133,27 @@ const describeReturn = (t, period) => ({
   screen: 'Gstr1',
 });
 
+const buildExportsRow = (t, {records, filter}) => ({
+  icon: Globe,
+  iconTone: 'danger',
+  title: t('home.waiting.exports', {count: records.length}),
+  subtitle: t('home.waiting.exportLimit'),
+  ...(records.length === 1
+    ? {screen: 'Invoice', params: {id: records[0].id}}
+    : {
+        screen: 'Invoices',
+        params: {title: t('home.waiting.exportsTitle'), filter},
+      }),
+});
+
+const buildLutRow = (t, year) => ({
+  icon: Globe,
+  iconTone: 'warning',
+  title: t('supplies.lut.none', {year}),
+  subtitle: t('home.waiting.lut'),
+  screen: 'ExportSettings',
+});
+
 const ROW_DESCRIBERS = {
   weekList: describeWeeks,
   expenseList: buildExpensesRow,
@@ -142,6 +165,8 @@ const ROW_DESCRIBERS = {
   unratedProjects: describeUnrated,
   draftList: describeDrafts,
   pendingReturn: describeReturn,
+  ageingExports: buildExportsRow,
+  missingLutYear: buildLutRow,
 };
 
 /** One row for each kind of work that waits for a manager or an admin. */

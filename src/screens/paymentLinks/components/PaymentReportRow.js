@@ -13,6 +13,7 @@ export const PaymentReportRow = memo(({report, hidesInvoice}) => {
     <ListRow
       title={hidesInvoice ? report.reference : report.clientName}
       amount={report.amount}
+      currency={report.currency}
       pill={{label: t('paymentLinks.reports.pill'), tone: 'warning'}}
       subtitle={hidesInvoice ? undefined : report.invoiceNumber}
       caption={formatDate(report.date)}

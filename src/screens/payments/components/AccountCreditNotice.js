@@ -1,6 +1,6 @@
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import {getAccountCredit} from '@kaambahi/domain/ledger/onAccount';
-import {formatRupees, isPositive, minMoney, ZERO} from '@kaambahi/domain/money';
+import {formatMoney, isPositive, minMoney, ZERO} from '@kaambahi/domain/money';
 import {Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
@@ -18,11 +18,14 @@ export const AccountCreditNotice = ({invoice}) => {
       icon={PiggyBank}
       message={t('payments.account.message', {
         name: client.name,
-        credit: formatRupees(credit),
+        credit: formatMoney(credit, invoice.currency),
       })}
       action={{
         label: t('payments.account.action', {
-          amount: formatRupees(minMoney(credit, invoice.balance)),
+          amount: formatMoney(
+            minMoney(credit, invoice.balance),
+            invoice.currency,
+          ),
         }),
         onPress: () => applyCredit(invoice),
       }}

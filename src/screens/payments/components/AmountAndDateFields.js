@@ -10,6 +10,7 @@ import {sizes} from '~theme';
 
 export const AmountAndDateFields = ({
   maximumAmount,
+  currency,
   dateLabel,
   minimumDate,
 }) => {
@@ -18,8 +19,15 @@ export const AmountAndDateFields = ({
 
   return (
     <FieldRow
-      minFieldWidth={Math.max(sizes.field, estimateAmountWidth(maximumAmount))}>
-      <AmountField name="amount" label={t('creditNotes.amount')} />
+      minFieldWidth={Math.max(
+        sizes.field,
+        estimateAmountWidth(maximumAmount, currency),
+      )}>
+      <AmountField
+        name="amount"
+        currency={currency}
+        label={t('creditNotes.amount')}
+      />
       <DateField
         name="date"
         label={dateLabel}

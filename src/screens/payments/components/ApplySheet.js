@@ -49,6 +49,7 @@ const ApplyForm = ({source, invoices, onClose}) => {
       />
       <AmountField
         name="amount"
+        currency={source.currency}
         label={t('creditNotes.amount')}
         hint={source.applyHint}
       />

@@ -1,3 +1,5 @@
+import {isForeign} from '@kaambahi/domain/currencies';
+import {isExport} from '@kaambahi/domain/gst/supply';
 import {
   formatRupees,
   isGreater,
@@ -77,6 +79,15 @@ export const PaymentAmountFields = ({invoice, tdsRate, isAmountKnown}) => {
     }
   }
 
+  if (isForeign(invoice)) {
+    return (
+      <AmountField
+        name="amount"
+        currency={invoice.currency}
+        label={t('remittances.settled')}
+      />
+    );
+  }
   return (
     <View style={styles.group}>
       <FieldRow
@@ -86,7 +97,9 @@ export const PaymentAmountFields = ({invoice, tdsRate, isAmountKnown}) => {
         )}>
         <AmountField
           name="amount"
-          label={t('payments.amount')}
+          label={t(
+            isExport(invoice) ? 'remittances.settled' : 'payments.amount',
+          )}
           onChange={handleAmountChange}
         />
         {showsTds && (

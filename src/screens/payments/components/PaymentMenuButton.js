@@ -4,7 +4,7 @@ import {
   getSettledAmount,
   getUsedAmount,
 } from '@kaambahi/domain/ledger/allocations';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {IconButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
@@ -17,10 +17,10 @@ export const PaymentMenuButton = ({payment}) => {
   const dialogs = useDialogs();
   const createUndoAction = useUndoAction();
   const {voidPayment, unapplyPayment} = usePaymentActions();
-  const amount = formatRupees(payment.amount);
+  const amount = formatMoney(payment.amount, payment.currency);
   const amounts = {
-    amount: formatRupees(getSettledAmount(payment)),
-    returned: formatRupees(getUsedAmount(payment)),
+    amount: formatMoney(getSettledAmount(payment), payment.currency),
+    returned: formatMoney(getUsedAmount(payment), payment.currency),
   };
 
   const actions = [

@@ -1,6 +1,7 @@
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatRupees, isPositive, isZero, ZERO} from '@kaambahi/domain/money';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {buildGainRow} from './gainRow';
 import {PaymentMenuButton} from './PaymentMenuButton';
 
 function getPillKey({voidedAt, voidKind, advanceUse}) {
@@ -8,6 +9,13 @@ function getPillKey({voidedAt, voidKind, advanceUse}) {
     return voidKind === 'unapply' ? 'payments.unapplied' : 'payments.voided';
   }
   return advanceUse && 'payments.fromAdvance';
+}
+
+function formatCaption(t, {tds, exchangeGainInr = ZERO}) {
+  if (!isZero(exchangeGainInr)) {
+    return t('remittances.labelledAmount', buildGainRow(t, exchangeGainInr));
+  }
+  return isPositive(tds) && t('payments.tds.plus', {amount: formatRupees(tds)});
 }
 
 /** A payment on its invoice or its receipt, with its menu. */
@@ -18,10 +26,8 @@ export const PaymentRow = ({payment, ...rowProps}) => {
   return (
     <ListRow
       amount={payment.amount}
-      caption={
-        isPositive(payment.tds) &&
-        t('payments.tds.plus', {amount: formatRupees(payment.tds)})
-      }
+      currency={payment.currency}
+      caption={formatCaption(t, payment)}
       valueTone={payment.voidedAt ? 'neutral' : 'success'}
       pill={
         pillKey && {

@@ -1,7 +1,9 @@
+import {isForeign} from '@kaambahi/domain/currencies';
+import {isExport} from '@kaambahi/domain/gst/supply';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {proposeFullPayment} from '@kaambahi/domain/ledger/tds';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {paymentSchema} from '@kaambahi/domain/schemas/payments';
 import {FormSheet, Notice} from '~components';
 import {useDialogs} from '~context/DialogContext';
@@ -14,6 +16,7 @@ import {useTdsBasis} from '~hooks/receipts/useTdsBasis';
 import {useTransferQuestions} from '~hooks/receipts/useTransferQuestions';
 import {useToday} from '~hooks/useToday';
 import {PaymentAmountFields} from './PaymentAmountFields';
+import {RemittanceFields} from './RemittanceFields';
 import {MethodField, ReceivedDateField, ReferenceField} from './TransferFields';
 
 export const PaymentSheet = ({invoice, onClose}) => {
@@ -22,11 +25,12 @@ export const PaymentSheet = ({invoice, onClose}) => {
   const dialogs = useDialogs();
   const today = useToday();
   const {id, createOnce} = useCreateMoneyOnce();
-  const {confirmDate, confirmAnotherPart} = useTransferQuestions();
+  const {confirmExchange, confirmDate, confirmAnotherPart} =
+    useTransferQuestions();
   const {recordPayment} = usePaymentActions();
   const tdsBasis = useTdsBasis(invoice.id, invoice);
   const proposal = proposeFullPayment(tdsBasis.invoice, tdsBasis.tdsRate);
-  const {clientId} = invoice;
+  const {clientId, currency} = invoice;
 
   const form = useForm({
     schema: paymentSchema,
@@ -34,21 +38,28 @@ export const PaymentSheet = ({invoice, onClose}) => {
       id,
       invoiceId: invoice.id,
       ...proposal,
+      currency,
+      receivedInr: '',
+      chargesInr: '',
       date: today,
       method: 'bank',
       reference: '',
     },
     async onSubmit(fields) {
       const isConfirmed =
+        (await confirmExchange(fields)) &&
         (await confirmAnotherPart({
           ...fields,
           clientId,
           allocations: [fields],
-        })) && (await confirmDate(fields.date, [invoice]));
+        })) &&
+        (await confirmDate(fields.date, [invoice]));
       if (isConfirmed) {
         const {amount} = await createOnce(() => recordPayment(fields));
         dialogs.showToast({
-          message: t('payments.recorded', {amount: formatRupees(amount)}),
+          message: t('payments.recorded', {
+            amount: formatMoney(amount, currency),
+          }),
         });
         onClose();
       }
@@ -61,7 +72,14 @@ export const PaymentSheet = ({invoice, onClose}) => {
     navigation.navigate('ReceiptEditor', {
       clientId,
       invoiceId: invoice.id,
-      values: _.pick(form.values, ['amount', 'date', 'method', 'reference']),
+      values: _.pick(form.values, [
+        'amount',
+        'receivedInr',
+        'chargesInr',
+        'date',
+        'method',
+        'reference',
+      ]),
     });
   }
 
@@ -73,7 +91,7 @@ export const PaymentSheet = ({invoice, onClose}) => {
       form={form}
       title={t('payments.record')}
       subtitle={t('payments.balance', {
-        amount: formatRupees(invoice.balance),
+        amount: formatMoney(invoice.balance, currency),
         number: invoice.number,
       })}
       submitLabel={t('payments.save')}
@@ -87,6 +105,9 @@ export const PaymentSheet = ({invoice, onClose}) => {
             onPress: openReceiptEditor,
           }}
         />
+      )}
+      {(isForeign(invoice) || isExport(invoice)) && (
+        <RemittanceFields invoices={[invoice]} />
       )}
       <ReceivedDateField />
       <MethodField />

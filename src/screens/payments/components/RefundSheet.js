@@ -1,5 +1,6 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {refundSchema} from '@kaambahi/domain/schemas/creditNotes';
-import {FormSheet, Notice} from '~components';
+import {AmountField, FormSheet, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useAdjustmentSheet} from '~hooks/payments/useAdjustmentSheet';
 import {useToday} from '~hooks/useToday';
@@ -17,6 +18,7 @@ export const RefundSheet = ({source, onClose}) => {
       date: today,
       method: 'bank',
       reference: '',
+      paidInr: '',
     },
     saveAdjustment: source.refund,
     onClose,
@@ -26,9 +28,17 @@ export const RefundSheet = ({source, onClose}) => {
     <FormSheet {...sheetProps} subtitle={source.summary}>
       <AmountAndDateFields
         maximumAmount={source.refundable}
+        currency={source.currency}
         dateLabel={t('payments.adjustments.refund.date')}
         minimumDate={source.date}
       />
+      {isForeign(source) && (
+        <AmountField
+          name="paidInr"
+          label={t('remittances.paid')}
+          hint={t('remittances.paidHint')}
+        />
+      )}
       <MethodField label={t('payments.adjustments.refund.method')} />
       <ReferenceField />
       {source.refundNotice && <Notice message={source.refundNotice} />}

@@ -6,7 +6,7 @@ import {ApplySheet} from './ApplySheet';
 import {RefundSheet} from './RefundSheet';
 
 /**
- * Refunds or applies what is left of a credit note or a receipt. `source` is `{clientId, date,
+ * Refunds or applies what is left of a credit note or a receipt. `source` is `{clientId, date, currency,
  * available, refundable, summary, applyTextKey, apply(fields), refund(fields)}`. The sheets
  * stand apart from the buttons, so that they outlive a footer that goes when nothing is left.
  */

@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {IconButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
@@ -12,7 +12,7 @@ export const UndoAdjustmentButton = ({adjustment}) => {
   const promptForReason = useReasonPrompt();
   const {voidAdjustment} = useCreditActions();
   const {id, kind} = adjustment;
-  const amount = formatRupees(adjustment.amount);
+  const amount = formatMoney(adjustment.amount, adjustment.currency);
 
   async function submitUndo(reason) {
     await voidAdjustment(id, reason);

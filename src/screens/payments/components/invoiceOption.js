@@ -1,11 +1,11 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 
-export const toInvoiceOption = (t, {id, number, date, balance}) => ({
+export const toInvoiceOption = (t, {id, number, date, balance, currency}) => ({
   value: id,
   label: number,
   description: t('receipts.invoiceSummary', {
     date: formatDate(date),
-    balance: formatRupees(balance),
+    balance: formatMoney(balance, currency),
   }),
 });

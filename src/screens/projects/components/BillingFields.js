@@ -6,11 +6,13 @@ import {
 import {AmountField, SelectField, TextField} from '~components';
 import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useClient} from '~hooks/clients/useClients';
 
 /** A field that the type does not use stays in view while it has an error. */
 export const BillingFields = () => {
   const {t} = useTranslation();
   const {values, errors} = useFormContext();
+  const {client} = useClient(values.clientId);
   const context = values.billingType;
 
   return (
@@ -37,6 +39,7 @@ export const BillingFields = () => {
         <AmountField
           isOptional
           name="hourlyRate"
+          currency={client?.currency}
           label={t('projects.fields.hourlyRate', {context})}
           hint={t('projects.hints.hourlyRate', {context})}
         />

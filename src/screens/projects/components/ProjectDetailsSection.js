@@ -1,5 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {billsHours} from '@kaambahi/domain/projects/billingTypes';
 import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -50,7 +50,7 @@ export const ProjectDetailsSection = ({project, isEditable}) => {
       {billsHours(project) && (
         <DetailRow
           label={t('projects.fields.hourlyRate', {context: billingType})}
-          value={hourlyRate && formatRupees(hourlyRate)}
+          value={hourlyRate && formatMoney(hourlyRate, project.currency)}
         />
       )}
       <DetailRow

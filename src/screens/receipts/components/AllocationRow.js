@@ -1,4 +1,9 @@
-import {formatRupees, isPositive, isZero} from '@kaambahi/domain/money';
+import {
+  formatMoney,
+  formatRupees,
+  isPositive,
+  isZero,
+} from '@kaambahi/domain/money';
 import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import {calculateBalanceAfter} from '@kaambahi/domain/ledger/allocator';
@@ -14,7 +19,9 @@ function describeOutcome(t, invoice, allocation) {
   }
   return isPositive(balance)
     ? {
-        label: t('receipts.leaves', {amount: formatRupees(balance)}),
+        label: t('receipts.leaves', {
+          amount: formatMoney(balance, invoice.currency),
+        }),
         tone: 'warning',
       }
     : {label: t('receipts.tooMuch'), tone: 'danger'};
@@ -32,6 +39,7 @@ export const AllocationRow = ({
   const errorPath = useFormSelector(({errors}) =>
     Object.keys(errors).find(path => path.startsWith(`${name}.`)),
   );
+  const currency = useFormSelector(form => form.values.currency);
   const {invoiceId, amount, tds} = allocation;
 
   return (
@@ -39,6 +47,7 @@ export const AllocationRow = ({
       <ListRow
         title={invoice?.number ?? t('receipts.noLongerOpen')}
         amount={amount}
+        currency={currency}
         pill={invoice && describeOutcome(t, invoice, allocation)}
         caption={
           isPositive(tds) && t('payments.tds.plus', {amount: formatRupees(tds)})

@@ -1,7 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {calculateBalanceAfter} from '@kaambahi/domain/ledger/allocator';
 import {assertPaymentFits} from '@kaambahi/domain/ledger/payments';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {allocationSchema} from '@kaambahi/domain/schemas/receipts';
 import {Button, ButtonRow, FormSheet, SubmitButton} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -38,7 +38,7 @@ export const AllocationSheet = ({
       title={invoice.number}
       subtitle={t('receipts.invoiceSummary', {
         date: formatDate(invoice.date),
-        balance: formatRupees(invoice.balance),
+        balance: formatMoney(invoice.balance, invoice.currency),
       })}
       footer={
         <ButtonRow>

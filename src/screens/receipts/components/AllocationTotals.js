@@ -1,5 +1,6 @@
 import {
   addMoney,
+  formatMoney,
   formatRupees,
   isGreater,
   isPositive,
@@ -8,6 +9,7 @@ import {
   ZERO,
 } from '@kaambahi/domain/money';
 import {Card, DetailRow, Notice} from '~components';
+import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 
 /** Money that every invoice leaves needs no notice: it goes on account. */
@@ -15,10 +17,11 @@ const DifferenceNotice = ({
   editor: {unallocated, canSpreadMore, spreadOldestFirst},
 }) => {
   const {t} = useTranslation();
+  const currency = useFormSelector(form => form.values.currency);
   const action = {label: t('receipts.spread'), onPress: spreadOldestFirst};
 
   if (isGreater(ZERO, unallocated)) {
-    const amount = formatRupees(negateMoney(unallocated));
+    const amount = formatMoney(negateMoney(unallocated), currency);
     return (
       <Notice
         tone="warning"
@@ -29,7 +32,9 @@ const DifferenceNotice = ({
   }
   return canSpreadMore ? (
     <Notice
-      message={t('receipts.unallocated', {amount: formatRupees(unallocated)})}
+      message={t('receipts.unallocated', {
+        amount: formatMoney(unallocated, currency),
+      })}
       action={action}
     />
   ) : null;

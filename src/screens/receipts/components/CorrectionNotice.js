@@ -1,7 +1,7 @@
 import _ from 'lodash';
 import {isInFiledReturn} from '@kaambahi/domain/gst/advanceEvents';
 import {isStanding} from '@kaambahi/domain/ledger/allocations';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useFiledMonths} from '~hooks/gstReturns/useGstReturns';
@@ -26,7 +26,7 @@ export const CorrectionNotice = ({receipt}) => {
       tone={context === 'filed' ? 'warning' : undefined}
       message={t('receipts.correct.message', {
         context,
-        amount: formatRupees(receipt.amount),
+        amount: formatMoney(receipt.amount, receipt.currency),
         number: receipt.voucherNumber,
       })}
     />

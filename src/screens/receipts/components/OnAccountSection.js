@@ -1,5 +1,6 @@
+import {isZeroRatedClient} from '@kaambahi/domain/clients';
 import {getUnallocatedValue} from '@kaambahi/domain/ledger/form';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {ON_ACCOUNT_KINDS} from '@kaambahi/domain/schemas/receipts';
 import {Section, SegmentedField} from '~components';
 import {useFormContext} from '~context/FormContext';
@@ -17,21 +18,21 @@ export const OnAccountSection = ({client}) => {
 
   return isPositive(cash) ? (
     <Section
-      title={t('receipts.onAccountAmount', {amount: formatRupees(cash)})}>
+      title={t('receipts.onAccountAmount', {
+        amount: formatMoney(cash, client.currency),
+      })}>
       <SegmentedField
         name="onAccount.kind"
         label={t('receipts.kinds.question')}
         hint={t(`receipts.kinds.${kind || 'unchosen'}.hint`, {
-          context: gstin ? undefined : 'untaxed',
+          context: gstin && !isZeroRatedClient(client) ? undefined : 'untaxed',
         })}
         options={ON_ACCOUNT_KINDS.map(value => ({
           value,
           label: t(`receipts.kinds.${value}.label`),
         }))}
       />
-      {kind === 'advance' && (
-        <AdvanceFields cash={cash} tdsRate={client.tdsRate} />
-      )}
+      {kind === 'advance' && <AdvanceFields cash={cash} client={client} />}
     </Section>
   ) : null;
 };

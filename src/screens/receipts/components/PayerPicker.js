@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {PickerSheet} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useClientList} from '~hooks/clients/useClients';
@@ -17,12 +17,12 @@ export const PayerPicker = ({params, onClose}) => {
   const records = query
     ? clients.records
     : _.unionBy(debtors.records, clients.records, 'id');
-  const toOption = ({id, name, balanceDue}) => ({
+  const toOption = ({id, name, balanceDue, currency}) => ({
     value: id,
     label: name,
     description:
       isPositive(balanceDue) &&
-      t('receipts.due', {balance: formatRupees(balanceDue)}),
+      t('receipts.due', {balance: formatMoney(balanceDue, currency)}),
   });
 
   return (

@@ -1,6 +1,7 @@
+import {paysByRemittance} from '@kaambahi/domain/clients';
 import {useNavigation} from '@react-navigation/native';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
+import {formatMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import {
   AmountField,
   ButtonRow,
@@ -12,6 +13,7 @@ import {
 } from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {RemittanceFields} from '~screens/payments/components/RemittanceFields';
 import {
   MethodField,
   ReceivedDateField,
@@ -51,13 +53,14 @@ export const ReceiptForm = props => {
       onSaved(receipt) {
         dialogs.showToast({
           message: t('payments.recorded', {
-            amount: formatRupees(receipt.amount),
+            amount: formatMoney(receipt.amount, client.currency),
           }),
         });
         leaveForm(navigation, props, receipt);
       },
     },
   );
+  const isRemitted = paysByRemittance(client);
   const textKey = replaced
     ? 'receipts.correct'
     : `receipts.origins.${origin.kind}`;
@@ -79,13 +82,23 @@ export const ReceiptForm = props => {
         <AmountField
           autoFocus={form.values.amount === ''}
           name="amount"
-          label={t('receipts.amount')}
-          hint={t(`receipts.origins.${origin.kind}.amountHint`, {
-            context: invoices.length > 0 ? 'due' : undefined,
-            balance: formatRupees(sumMoneyBy(invoices, 'balance')),
-          })}
+          currency={client.currency}
+          label={t(isRemitted ? 'remittances.settled' : 'receipts.amount')}
+          hint={t(
+            isRemitted
+              ? 'remittances.settledHint'
+              : `receipts.origins.${origin.kind}.amountHint`,
+            {
+              context: invoices.length > 0 ? 'due' : undefined,
+              balance: formatMoney(
+                sumMoneyBy(invoices, 'balance'),
+                client.currency,
+              ),
+            },
+          )}
           onChange={handleAmountChange}
         />
+        {isRemitted && <RemittanceFields invoices={invoices} />}
         {report && <ReferenceField isOptional={false} />}
       </Card>
       {invoices.length + form.values.allocations.length > 0 && (

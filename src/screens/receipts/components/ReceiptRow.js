@@ -2,12 +2,12 @@ import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
 /** Returns the pill of a receipt that is voided or not wholly applied, or else null. */
-function buildPill(t, {voidedAt, unapplied, voucherNumber}) {
+function buildPill(t, {voidedAt, unapplied, currency, voucherNumber}) {
   if (voidedAt) {
     return {label: t('payments.voided'), tone: 'neutral'};
   }
@@ -15,7 +15,7 @@ function buildPill(t, {voidedAt, unapplied, voucherNumber}) {
     ? {
         label: t('receipts.leaves', {
           context: voucherNumber && 'advance',
-          amount: formatRupees(unapplied),
+          amount: formatMoney(unapplied, currency),
         }),
         tone: 'warning',
       }
@@ -53,6 +53,7 @@ export const ReceiptRow = memo(({receipt, hidesClient}) => {
       subtitle={pill ? undefined : formatPurpose(t, receipt)}
       pill={pill}
       amount={receipt.amount}
+      currency={receipt.currency}
       valueTone={receipt.voidedAt ? 'neutral' : 'success'}
       caption={formatDate(receipt.date)}
       onPress={() => navigation.push('Receipt', {id: receipt.id})}

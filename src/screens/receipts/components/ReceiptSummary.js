@@ -2,7 +2,7 @@ import {useState} from 'react';
 import Mail from 'lucide-react-native/icons/mail';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {Card, DetailRow} from '~components';
 import {ActionStrip} from '~components/content/ActionStrip';
 import {HeadlineAmount} from '~components/content/HeadlineAmount';
@@ -32,18 +32,22 @@ export const ReceiptSummary = ({receipt}) => {
           openingKind ? `receipts.opening.${openingKind}` : 'receipts.received',
         )}
         amount={amount}
+        currency={receipt.currency}
         pill={buildPill(t, receipt)}
         caption={formatDate(receipt.date)}
         isCancelled={Boolean(voidedAt)}
       />
       {isPositive(tds) && (
-        <DetailRow label={t('payments.tds.label')} value={formatRupees(tds)} />
+        <DetailRow
+          label={t('payments.tds.label')}
+          value={formatMoney(tds, receipt.currency)}
+        />
       )}
       {isPositive(unapplied) && (
         <DetailRow
           isStrong
           label={t('receipts.leftToApply')}
-          value={formatRupees(unapplied)}
+          value={formatMoney(unapplied, receipt.currency)}
         />
       )}
       {!openingKind && (

@@ -21,7 +21,7 @@ export const ReceiptUses = ({receipt}) => {
       {payments.slice(0, rowCount).map(payment => (
         <PaymentRow
           key={payment.id}
-          payment={payment}
+          payment={{...payment, currency: receipt.currency}}
           title={payment.invoiceNumber}
           subtitle={payment.voidReason}
           onPress={() => navigation.push('Invoice', {id: payment.invoiceId})}

@@ -42,6 +42,7 @@ export const RefundRow = ({receipt, refund}) => {
         subtitle={voucherNumber ?? refund.reference}
         pill={voidedAt && {label: t('payments.voided'), tone: 'neutral'}}
         amount={refund.amount}
+        currency={receipt.currency}
         valueTone={voidedAt ? 'neutral' : undefined}
         caption={formatDate(refund.date)}
         onPress={voucherNumber ? openMenu : undefined}

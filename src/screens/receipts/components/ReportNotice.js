@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {isReportedNear} from '@kaambahi/domain/bank/lines';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {isStanding} from '@kaambahi/domain/ledger/allocations';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useInvoicePayments} from '~hooks/payments/usePayments';
@@ -43,7 +43,7 @@ export const ReportNotice = ({report}) => {
         tone="warning"
         message={t('paymentLinks.review.similar', {
           number,
-          amount: formatRupees(similarPayment.amount),
+          amount: formatMoney(similarPayment.amount, report.currency),
           date: formatDate(similarPayment.date),
         })}
       />
@@ -53,7 +53,7 @@ export const ReportNotice = ({report}) => {
     <Notice
       message={t('paymentLinks.review.advice', {
         number,
-        balance: formatRupees(invoiceBalance),
+        balance: formatMoney(invoiceBalance, report.currency),
       })}
     />
   ) : (

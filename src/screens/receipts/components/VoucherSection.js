@@ -1,9 +1,11 @@
 import {listTaxCharges} from '@kaambahi/domain/documents/breakdown';
 import {formatState} from '@kaambahi/domain/gst/states';
+import {isTaxBorne} from '@kaambahi/domain/gst/supply';
 import {getGrossAmount} from '@kaambahi/domain/ledger/advances';
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney, formatRupees} from '@kaambahi/domain/money';
 import {isTaxed} from '@kaambahi/domain/print/titles';
 import {DetailRow, Section} from '~components';
+import {SupplyRow} from '~components/content/SupplyRow';
 import {useTranslation} from '~context/TranslationContext';
 
 /** The value and tax within an advance's gross. */
@@ -14,22 +16,31 @@ export const AdvanceTaxRows = ({advance}) => {
     <>
       <DetailRow
         label={t('receipts.advance.value')}
-        value={formatRupees(advance.taxable)}
+        value={formatMoney(advance.taxable, advance.currency)}
       />
       {listTaxCharges({...advance, taxSummary: [advance]}).map(
         ({name, rate, amount}) => (
           <DetailRow
             key={name}
             label={`${name} ${rate}%`}
-            value={formatRupees(amount)}
+            value={formatMoney(amount, advance.currency)}
           />
         ),
       )}
       <DetailRow
         isStrong
         label={t('receipts.advance.gross')}
-        value={formatRupees(getGrossAmount(advance))}
+        value={formatMoney(getGrossAmount(advance), advance.currency)}
       />
+      {isTaxBorne(advance) && advance.inr && (
+        <DetailRow
+          label={t('supplies.unbilled.igst_borne', {
+            name: 'IGST',
+            rate: advance.gstRate,
+          })}
+          value={formatRupees(advance.inr.igst)}
+        />
+      )}
     </>
   );
 };
@@ -49,6 +60,7 @@ export const VoucherSection = ({voucher}) => {
             label={t('receipts.advance.placeOfSupply')}
             value={formatState(voucher.placeOfSupply)}
           />
+          <SupplyRow supply={voucher} />
           <AdvanceTaxRows advance={voucher} />
         </>
       )}

@@ -1,4 +1,4 @@
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import {memo} from 'react';
 import {IconButton, ListRow} from '~components';
@@ -11,12 +11,15 @@ export const ClientBalanceRow = memo(({client, onRemind}) => {
   const overdueText =
     client.overdue === client.balanceDue
       ? t('receivables.clients.allOverdue')
-      : t('receivables.overdueAmount', {amount: formatRupees(client.overdue)});
+      : t('receivables.overdueAmount', {
+          amount: formatMoney(client.overdue, client.currency),
+        });
 
   return (
     <ListRow
       title={client.name}
       amount={client.balanceDue}
+      currency={client.currency}
       pill={
         client.archived && {
           label: t('receivables.clients.archived'),

@@ -1,3 +1,4 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {
   exceedsDueRunLimit,
   getRuleStatus,
@@ -46,15 +47,19 @@ export const RuleForm = ({title, rule, invoice, onSaved}) => {
       {invoice && <SourceInvoice invoice={invoice} />}
       <Card>
         <ScheduleFields invoiceDate={invoice?.date} />
-        <SwitchField
-          name="autoIssue"
-          label={t('recurring.setup.autoIssue')}
-          hint={t(
-            form.values.autoIssue
-              ? 'recurring.setup.autoIssueOn'
-              : 'recurring.setup.autoIssueOff',
-          )}
-        />
+        {isForeign(invoice ?? rule) ? (
+          <Notice message={t('supplies.rate.recurring')} />
+        ) : (
+          <SwitchField
+            name="autoIssue"
+            label={t('recurring.setup.autoIssue')}
+            hint={t(
+              form.values.autoIssue
+                ? 'recurring.setup.autoIssueOn'
+                : 'recurring.setup.autoIssueOff',
+            )}
+          />
+        )}
       </Card>
       {preview && <RulePreview rule={preview} />}
     </FormPage>

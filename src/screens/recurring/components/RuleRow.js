@@ -15,6 +15,7 @@ export const RuleRow = memo(({rule}) => {
     <ListRow
       title={rule.clientName}
       amount={total}
+      currency={rule.currency}
       pill={pill}
       subtitle={t(`recurring.frequencies.${rule.frequency}`)}
       caption={nextRunText}

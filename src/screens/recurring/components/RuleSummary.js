@@ -1,3 +1,4 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
 import {Card, DetailRow, Divider} from '~components';
@@ -18,6 +19,7 @@ export const RuleSummary = ({rule}) => {
       <HeadlineAmount
         label={t(`recurring.periods.${frequency}`)}
         amount={total}
+        currency={rule.currency}
         pill={pill}
       />
       <Divider />
@@ -36,7 +38,9 @@ export const RuleSummary = ({rule}) => {
       <DetailRow
         label={t('recurring.summary.result')}
         value={t(
-          autoIssue ? 'recurring.summary.issued' : 'recurring.summary.drafted',
+          autoIssue && !isForeign(rule)
+            ? 'recurring.summary.issued'
+            : 'recurring.summary.drafted',
         )}
       />
       <DetailRow

@@ -9,7 +9,7 @@ import {
 
 /** The invoice that a new rule repeats, with a warning if an active rule already does. */
 export const SourceInvoice = ({
-  invoice: {id, number, date, total, recurringId},
+  invoice: {id, number, date, total, currency, recurringId},
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -24,6 +24,7 @@ export const SourceInvoice = ({
           title={number ?? t('documents.types.invoice.draft')}
           subtitle={formatDate(date)}
           amount={total}
+          currency={currency}
         />
       </Card>
       {activeRule && (

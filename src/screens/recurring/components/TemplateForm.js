@@ -1,3 +1,4 @@
+import {getRuleClient} from '@kaambahi/domain/recurring/template';
 import {FormPage, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useTemplateForm} from '~hooks/recurring/useTemplateForm';
@@ -7,7 +8,7 @@ import {useFormTotals} from '~hooks/documents/useFormTotals';
 export const TemplateForm = ({title, rule, onSaved}) => {
   const {t} = useTranslation();
   const form = useTemplateForm({rule, onSaved});
-  const totals = useFormTotals(form.values);
+  const totals = useFormTotals(form.values, getRuleClient(rule));
 
   return (
     <FormPage form={{...form, totals}} title={title} subtitle={rule.clientName}>

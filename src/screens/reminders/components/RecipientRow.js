@@ -61,6 +61,7 @@ export const RecipientRow = ({recipient}) => {
     <ListRow
       title={name}
       amount={recipient.balance}
+      currency={recipient.currency}
       caption={t('reminders.recipients.invoices', {
         count: recipient.invoiceCount,
       })}

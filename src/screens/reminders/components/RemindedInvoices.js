@@ -1,5 +1,5 @@
 import {
-  formatRupees,
+  formatMoney,
   isPositive,
   negateMoney,
   subtractMoney,
@@ -34,21 +34,25 @@ export const RemindedInvoices = ({preview}) => {
         <DetailRow
           key={invoice.id}
           label={invoice.number}
-          value={formatRupees(invoice.balance)}
+          value={formatMoney(invoice.balance, preview.currency)}
         />
       ))}
       {hiddenCount > 0 && (
         <DetailRow
           label={t('reminders.more', {count: hiddenCount})}
-          value={formatRupees(
+          value={formatMoney(
             subtractMoney(balance, sumMoneyBy(visibleInvoices, 'balance')),
+            preview.currency,
           )}
         />
       )}
       {hasCredit && (
         <DetailRow
           label={t('receipts.onAccount')}
-          value={formatRupees(negateMoney(preview.coveredAmount))}
+          value={formatMoney(
+            negateMoney(preview.coveredAmount),
+            preview.currency,
+          )}
         />
       )}
       <Divider />
@@ -56,7 +60,10 @@ export const RemindedInvoices = ({preview}) => {
         <DetailRow
           isStrong
           label={t('reminders.total')}
-          value={formatRupees(subtractMoney(balance, preview.coveredAmount))}
+          value={formatMoney(
+            subtractMoney(balance, preview.coveredAmount),
+            preview.currency,
+          )}
         />
       )}
       <AppText variant="caption" color="textSecondary">

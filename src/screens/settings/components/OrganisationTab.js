@@ -13,8 +13,10 @@ import {Card} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useOrganisationRequest} from '~hooks/settings/useOrganisationRequest';
 import {useOrganisation} from '~hooks/useSession';
+import {useHasZeroRatedSupplies} from '~hooks/useSupplyKinds';
 import {useToday} from '~hooks/useToday';
 import {ExportSection} from './ExportSection';
+import {ExportSettingsLink} from './ExportSettingsLink';
 import {LogoCard} from './LogoCard';
 import {ReminderSettingsLink} from './ReminderSettingsLink';
 import {SettingsLink} from './SettingsLink';
@@ -26,6 +28,7 @@ export const OrganisationTab = () => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
   const today = useToday();
+  const hasZeroRatedSupplies = useHasZeroRatedSupplies();
   useOrganisationRequest();
   const {gstin, upiId, bankName, bankAccountNumber, termsDays, taxRates} =
     organisation;
@@ -73,6 +76,7 @@ export const OrganisationTab = () => {
           title={t('settings.taxRates.title')}
           subtitle={taxRates.map(rate => `${rate}%`).join(', ')}
         />
+        {hasZeroRatedSupplies && <ExportSettingsLink />}
         <ReminderSettingsLink />
         <SettingsLink
           screen="MailSettings"

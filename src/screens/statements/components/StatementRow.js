@@ -1,5 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatRupees, isGreater, ZERO} from '@kaambahi/domain/money';
+import {formatMoney, isGreater, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
 import {memo} from 'react';
@@ -18,7 +18,7 @@ function getDestination({kind, receiptId, documentId}) {
   return [screenName, {id: documentId}];
 }
 
-export const StatementRow = memo(({entry}) => {
+export const StatementRow = memo(({entry, currency}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {kind, number, invoiceNumbers} = entry;
@@ -39,8 +39,9 @@ export const StatementRow = memo(({entry}) => {
       title={_.compact(titleParts).join('\n')}
       subtitle={formatDate(entry.date)}
       amount={entry.amount}
+      currency={currency}
       valueTone={isGreater(ZERO, entry.amount) ? 'success' : undefined}
-      caption={formatRupees(entry.balance)}
+      caption={formatMoney(entry.balance, currency)}
       onPress={() => navigation.push(...getDestination(entry))}
     />
   );

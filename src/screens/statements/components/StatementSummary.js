@@ -1,4 +1,4 @@
-import {formatRupees, isGreater, ZERO} from '@kaambahi/domain/money';
+import {formatMoney, isGreater, ZERO} from '@kaambahi/domain/money';
 import {listShownTotals} from '@kaambahi/domain/statements';
 import {AppText, Card, DetailRow, Divider} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -10,20 +10,20 @@ export const StatementSummary = ({statement}) => {
     <Card>
       <DetailRow
         label={t('statements.openingBalance')}
-        value={formatRupees(statement.openingBalance)}
+        value={formatMoney(statement.openingBalance, statement.currency)}
       />
       {listShownTotals(statement).map(([kind, amount]) => (
         <DetailRow
           key={kind}
           label={t(`statements.totals.${kind}`)}
-          value={formatRupees(amount)}
+          value={formatMoney(amount, statement.currency)}
         />
       ))}
       <Divider />
       <DetailRow
         isStrong
         label={t('statements.closingBalance')}
-        value={formatRupees(statement.closingBalance)}
+        value={formatMoney(statement.closingBalance, statement.currency)}
       />
       {isGreater(ZERO, statement.closingBalance) && (
         <AppText variant="caption" color="textSecondary" align="right">

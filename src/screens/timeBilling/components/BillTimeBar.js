@@ -1,4 +1,4 @@
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {AppText, TextButton} from '~components';
@@ -21,7 +21,9 @@ export const BillTimeBar = ({project}) => {
   return (
     <View style={[styles.bar, {backgroundColor: tones.info.tint}]}>
       <AppText tone="info" style={styles.value}>
-        {t('timeBilling.ready.bar', {value: formatRupees(unbilled.value)})}
+        {t('timeBilling.ready.bar', {
+          value: formatMoney(unbilled.value, project.currency),
+        })}
       </AppText>
       <TextButton
         tone="info"

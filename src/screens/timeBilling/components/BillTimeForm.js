@@ -1,3 +1,5 @@
+import {isForeign} from '@kaambahi/domain/currencies';
+import {exchangeRateField} from '@kaambahi/domain/schemas/numberFields';
 import {GROUPING_NAMES} from '@kaambahi/domain/timeBilling/charges';
 import {useNavigation} from '@react-navigation/native';
 import {
@@ -9,6 +11,7 @@ import {
   SwitchField,
   TextField,
 } from '~components';
+import {ExchangeRateField} from '~components/forms/ExchangeRateField';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useBillTimeForm} from '~hooks/timeBilling/useBillTimeForm';
@@ -60,8 +63,17 @@ export const BillTimeForm = ({project, unbilled}) => {
         period={{from, to}}
         groupBy={groupBy}
         includeExpenses={includeExpenses}
+        exchangeRate={
+          exchangeRateField.safeParse(form.values.exchangeRate).data
+        }
       />
       <Card>
+        {isForeign(project) && (
+          <ExchangeRateField
+            currency={project.currency}
+            isOptional={!hasExpenses || !includeExpenses}
+          />
+        )}
         {gstin && (
           <FieldRow minFieldWidth={MIN_TAX_FIELD_WIDTH}>
             <TextField

@@ -1,6 +1,14 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {formatDate, formatMonth} from '@kaambahi/domain/dateFormats';
+import {lacksExchangeRate} from '@kaambahi/domain/documents/status';
 import {calculateLineAmount} from '@kaambahi/domain/documents/totals';
-import {formatRupees, sumMoneyBy} from '@kaambahi/domain/money';
+import {
+  convertFromRupees,
+  formatMoney,
+  formatRupees,
+  sumMoneyBy,
+  ZERO,
+} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {groupCharges} from '@kaambahi/domain/timeBilling/charges';
 import _ from 'lodash';
@@ -20,21 +28,29 @@ import {spacing} from '~theme';
 
 const MAX_ROW_COUNT = 6;
 
-const buildChargeRow = (charge, key, title) => ({
+const buildChargeRow = (charge, currency, key, title) => ({
   key,
   title,
-  subtitle: `${formatDuration(charge.minutes)} × ${formatRupees(charge.unitPrice)}`,
+  subtitle: `${formatDuration(charge.minutes)} × ${formatMoney(charge.unitPrice, currency)}`,
   amount: calculateLineAmount(charge),
 });
 
-const buildExpenseRow = ({id, description, date, amount}) => ({
+/** `draft` is `{currency, exchangeRate}`. Until a foreign one has its rate, the expense counts as nothing. */
+const buildExpenseRow = ({id, description, date, amount}, draft) => ({
   key: id,
   title: description,
-  subtitle: formatDate(date),
-  amount,
+  subtitle: _.compact([
+    formatDate(date),
+    isForeign(draft) && formatRupees(amount),
+  ]).join(' · '),
+  amount: lacksExchangeRate(draft) ? ZERO : convertFromRupees(amount, draft),
 });
 
-const ChargesTotal = ({rows, charges, unbilled: {minutes, pendingMinutes}}) => {
+const ChargesTotal = ({
+  rows,
+  charges,
+  unbilled: {minutes, pendingMinutes, currency},
+}) => {
   const {t} = useTranslation();
   const isSplitByRate = _.uniqBy(charges, 'title').length < charges.length;
   const notes = _.compact([
@@ -52,7 +68,7 @@ const ChargesTotal = ({rows, charges, unbilled: {minutes, pendingMinutes}}) => {
       <DetailRow
         isStrong
         label={t('timeBilling.form.total')}
-        value={formatRupees(sumMoneyBy(rows, 'amount'))}
+        value={formatMoney(sumMoneyBy(rows, 'amount'), currency)}
       />
       {notes.length > 0 && (
         <AppText variant="caption" color="textSecondary">
@@ -64,7 +80,13 @@ const ChargesTotal = ({rows, charges, unbilled: {minutes, pendingMinutes}}) => {
 };
 
 /** The lines that a draft for `period` would have. */
-export const ChargesPreview = ({project, period, groupBy, includeExpenses}) => {
+export const ChargesPreview = ({
+  project,
+  period,
+  groupBy,
+  includeExpenses,
+  exchangeRate,
+}) => {
   const {t} = useTranslation();
   const {unbilled, request} = useProjectUnbilledTime(project.id, period);
 
@@ -75,21 +97,32 @@ export const ChargesPreview = ({project, period, groupBy, includeExpenses}) => {
       </Card>
     );
   }
+  const {currency} = unbilled;
   const charges = groupCharges(project, unbilled.work, groupBy);
   const rows = [
     ...charges.map(charge =>
-      buildChargeRow(charge, charge.key, charge.title ?? project.name),
+      buildChargeRow(
+        charge,
+        currency,
+        charge.key,
+        charge.title ?? project.name,
+      ),
     ),
     ..._.filter(unbilled.excess, 'unitPrice').map(charge =>
       buildChargeRow(
         charge,
+        currency,
         charge.monthStart,
         t('timeBilling.retainer.excess', {
           month: formatMonth(charge.monthStart),
         }),
       ),
     ),
-    ...(includeExpenses ? unbilled.expenses.map(buildExpenseRow) : []),
+    ...(includeExpenses
+      ? unbilled.expenses.map(expense =>
+          buildExpenseRow(expense, {currency, exchangeRate}),
+        )
+      : []),
   ];
   const hiddenRows = rows.slice(MAX_ROW_COUNT);
 
@@ -107,12 +140,13 @@ export const ChargesPreview = ({project, period, groupBy, includeExpenses}) => {
   return (
     <Card isList>
       {rows.slice(0, MAX_ROW_COUNT).map(({key, ...row}) => (
-        <ListRow key={key} {...row} />
+        <ListRow key={key} {...row} currency={currency} />
       ))}
       {hiddenRows.length > 0 && (
         <ListRow
           title={t('timeBilling.form.moreLines', {count: hiddenRows.length})}
           amount={sumMoneyBy(hiddenRows, 'amount')}
+          currency={currency}
         />
       )}
       <ChargesTotal rows={rows} charges={charges} unbilled={unbilled} />

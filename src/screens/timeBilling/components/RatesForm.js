@@ -39,6 +39,7 @@ export const RatesForm = ({project}) => {
       <Card>
         <AmountField
           name="hourlyRate"
+          currency={project.currency}
           label={t('timeBilling.rates.project')}
           hint={t('timeBilling.rates.projectHint', {
             context: project.billingType,
@@ -54,6 +55,7 @@ export const RatesForm = ({project}) => {
             <AmountField
               key={memberId}
               name={`memberRates.${memberId}`}
+              currency={project.currency}
               label={getMemberName(memberId)}
               placeholder={t('timeBilling.rates.project')}
             />

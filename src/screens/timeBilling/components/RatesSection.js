@@ -1,4 +1,4 @@
-import {formatRupees} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {listPersonalRates} from '@kaambahi/domain/timeBilling/charges';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
@@ -28,14 +28,16 @@ export const RatesSection = ({project}) => {
       <DetailRow
         label={t('timeBilling.rates.project')}
         value={
-          hourlyRate ? formatRupees(hourlyRate) : t('timeBilling.rates.notSet')
+          hourlyRate
+            ? formatMoney(hourlyRate, project.currency)
+            : t('timeBilling.rates.notSet')
         }
       />
       {_.sortBy(Object.keys(memberRates), getMemberName).map(memberId => (
         <DetailRow
           key={memberId}
           label={getMemberName(memberId)}
-          value={formatRupees(memberRates[memberId])}
+          value={formatMoney(memberRates[memberId], project.currency)}
         />
       ))}
     </Section>

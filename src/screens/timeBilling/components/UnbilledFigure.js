@@ -8,7 +8,12 @@ export const UnbilledFigure = ({unbilled}) => {
 
   return (
     <View accessible>
-      <Amount value={unbilled.value} variant="display" align="left" />
+      <Amount
+        value={unbilled.value}
+        currency={unbilled.currency}
+        variant="display"
+        align="left"
+      />
       <AppText variant="caption" color="textSecondary">
         {t('timeBilling.ready.basis', {
           quantity: formatReadyQuantity(t, unbilled),

@@ -12,6 +12,7 @@ export const UnbilledProjectRow = ({project}) => {
       title={project.name}
       subtitle={project.clientName}
       amount={project.value}
+      currency={project.currency}
       caption={formatReadyQuantity(t, project)}
       onPress={() => navigation.navigate('BillTime', {projectId: project.id})}
     />

@@ -1,7 +1,9 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatExchangeRate} from '@kaambahi/domain/exchangeRates';
 import {formatState} from '@kaambahi/domain/gst/states';
 import {useNavigation} from '@react-navigation/native';
 import {DetailRow, Divider, Section} from '~components';
+import {SupplyRow} from '~components/content/SupplyRow';
 import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
 import {useOrganisation} from '~hooks/useSession';
@@ -46,6 +48,11 @@ export const DocumentDetails = ({document, children}) => {
           value={formatState(document.placeOfSupply)}
         />
       )}
+      <SupplyRow supply={document} />
+      <DetailRow
+        label={t('supplies.rate.name')}
+        value={document.exchangeRate && formatExchangeRate(document)}
+      />
       {children}
     </Section>
   );

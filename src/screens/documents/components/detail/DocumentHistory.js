@@ -1,6 +1,9 @@
 import {HistorySection} from '~components';
 import {useDocumentHistory} from '~hooks/documents/useDocuments';
 
-export const DocumentHistory = ({documentId}) => (
-  <HistorySection entries={useDocumentHistory(documentId)} />
+export const DocumentHistory = ({documentId, currency}) => (
+  <HistorySection
+    entries={useDocumentHistory(documentId)}
+    currency={currency}
+  />
 );

@@ -7,7 +7,13 @@ import {TotalRows} from '../TotalRows';
 export const DocumentLines = ({document, children}) => {
   const isTaxed = document.taxTreatment !== 'none';
   const renderLine = (line, index) => (
-    <LineRow key={index} line={line} index={index} isTaxed={isTaxed} />
+    <LineRow
+      key={index}
+      line={line}
+      index={index}
+      isTaxed={isTaxed}
+      currency={document.currency}
+    />
   );
 
   return (

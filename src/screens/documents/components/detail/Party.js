@@ -1,3 +1,4 @@
+import {getLocationName, isOverseas} from '@kaambahi/domain/clients';
 import _ from 'lodash';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
@@ -5,14 +6,12 @@ import {AppText, Icon, Touchable} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {sizes, spacing} from '~theme';
 
-export const Party = ({
-  label,
-  party: {name, billingAddress, gstin},
-  onPress,
-}) => {
+export const Party = ({label, party, onPress}) => {
   const {t} = useTranslation();
+  const {name, billingAddress, gstin} = party;
   const details = _.compact([
     billingAddress,
+    isOverseas(party) && getLocationName(party),
     gstin && t('documents.details.gstin', {gstin}),
   ]);
 

@@ -1,15 +1,16 @@
 import {listSettlements} from '@kaambahi/domain/documents/balance';
-import {formatRupees, subtractMoney, ZERO} from '@kaambahi/domain/money';
+import {formatMoney, subtractMoney, ZERO} from '@kaambahi/domain/money';
 import {StyleSheet, View} from 'react-native';
 import {AppText, DetailRow, Divider, ProgressBar} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
-const PaymentProgress = ({invoice: {amountPaid, total}}) => {
+const PaymentProgress = ({invoice}) => {
   const {t} = useTranslation();
+  const {amountPaid, total} = invoice;
   const label = t('documents.totals.receivedOfTotal', {
-    received: formatRupees(amountPaid),
-    total: formatRupees(total),
+    received: formatMoney(amountPaid, invoice.currency),
+    total: formatMoney(total, invoice.currency),
   });
 
   return (
@@ -43,13 +44,13 @@ export const Settlement = ({invoice}) => {
       <View style={styles.column}>
         <DetailRow
           label={t('documents.settlement.invoiced')}
-          value={formatRupees(invoice.total)}
+          value={formatMoney(invoice.total, invoice.currency)}
         />
         {settlements.map(({kind, amount}) => (
           <DetailRow
             key={kind}
             label={t(`documents.settlement.${kind}`)}
-            value={formatRupees(subtractMoney(ZERO, amount))}
+            value={formatMoney(subtractMoney(ZERO, amount), invoice.currency)}
           />
         ))}
       </View>

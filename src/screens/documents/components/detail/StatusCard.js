@@ -24,6 +24,7 @@ export const StatusCard = ({document}) => {
       <HeadlineAmount
         label={t(`documents.totals.${figureField}`)}
         amount={document[figureField]}
+        currency={document.currency}
         pill={pill}
         caption={dueText}
         captionTone={dueTone}

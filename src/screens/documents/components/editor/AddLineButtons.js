@@ -7,6 +7,7 @@ import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import {memo, useState} from 'react';
 import {Button, ButtonRow, Notice} from '~components';
+import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
 import {useOrganisation} from '~hooks/useSession';
@@ -18,6 +19,7 @@ const MIN_WIDTH_FOR_FULL_LABELS = 360;
 export const AddLineButtons = memo(({isFull, onAdd}) => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
+  const currency = useFormSelector(form => form.totals.currency);
   const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
   const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_FULL_LABELS);
 
@@ -51,7 +53,7 @@ export const AddLineButtons = memo(({isFull, onAdd}) => {
       </ButtonRow>
       {isCatalogueOpen && (
         <CatalogueSheet
-          onSelect={item => onAdd(buildItemLine(item))}
+          onSelect={item => onAdd(buildItemLine(item, currency))}
           onClose={() => setIsCatalogueOpen(false)}
         />
       )}

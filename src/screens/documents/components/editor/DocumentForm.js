@@ -1,17 +1,19 @@
 import {Card, FormPageFrame, FormProvider} from '~components';
-import {useFormSelector} from '~context/FormContext';
 import {useDocumentForm} from '~hooks/documents/useDocumentForm';
 import {useEditorMenu} from '~hooks/documents/useEditorMenu';
 import {ChargeSections} from './ChargeSections';
 import {DocumentDateFields} from './DocumentDateFields';
 import {EditorFooter} from './EditorFooter';
 import {RecipientFields} from './RecipientFields';
+import {SupplyFields} from './SupplyFields';
 
 // Holds the values apart from the page, so that a key press renders only what reads them.
 const DocumentFormProvider = ({children, ...options}) => {
-  const {form, totals} = useDocumentForm(options);
+  const {form, totals, client} = useDocumentForm(options);
 
-  return <FormProvider form={{...form, totals}}>{children}</FormProvider>;
+  return (
+    <FormProvider form={{...form, totals, client}}>{children}</FormProvider>
+  );
 };
 
 const EditorPage = ({
@@ -23,7 +25,6 @@ const EditorPage = ({
   beforeLines,
   afterTotals,
 }) => {
-  const taxTreatment = useFormSelector(form => form.totals.taxTreatment);
   const menuAction = useEditorMenu(type);
 
   return (
@@ -32,11 +33,9 @@ const EditorPage = ({
       actions={[menuAction]}
       footer={<EditorFooter issueLabel={issueStep.label} />}>
       <Card>
-        <RecipientFields
-          savedClientName={draft?.clientName}
-          taxTreatment={taxTreatment}
-        />
+        <RecipientFields savedClientName={draft?.clientName} />
         <DocumentDateFields type={type} />
+        <SupplyFields type={type} />
         {afterDates}
       </Card>
       {beforeLines}

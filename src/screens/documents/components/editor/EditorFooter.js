@@ -1,5 +1,5 @@
 import {sumTax} from '@kaambahi/domain/documents/breakdown';
-import {formatRupees, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Amount, AppText, ButtonRow, SubmitButton} from '~components';
@@ -38,11 +38,18 @@ export const EditorFooter = ({issueLabel}) => {
               color="textSecondary"
               numberOfLines={1}
               adjustsFontSizeToFit>
-              {t('documents.editor.includedTax', {amount: formatRupees(tax)})}
+              {t('documents.editor.includedTax', {
+                amount: formatMoney(tax, totals.currency),
+              })}
             </AppText>
           )}
         </View>
-        <Amount variant="section" value={totals.total} style={styles.amount} />
+        <Amount
+          variant="section"
+          value={totals.total}
+          currency={totals.currency}
+          style={styles.amount}
+        />
       </View>
       <SubmitButtons issueLabel={issueLabel} />
     </>

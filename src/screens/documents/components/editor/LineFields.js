@@ -1,7 +1,18 @@
+import {isForeign} from '@kaambahi/domain/currencies';
+import {ZERO_RATE_KINDS} from '@kaambahi/domain/gst/rates';
+import {isZeroRated} from '@kaambahi/domain/gst/supply';
 import {formatDuration} from '@kaambahi/domain/time/durations';
+import _ from 'lodash';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {AmountField, DetailRow, FieldRow, TextField} from '~components';
+import {
+  AmountField,
+  DetailRow,
+  FieldRow,
+  SegmentedField,
+  TextField,
+} from '~components';
+import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {GstRateField} from '~screens/items/components/GstRateField';
 import {sizes, spacing} from '~theme';
@@ -12,6 +23,14 @@ const MIN_FIELD_WIDTH = 112;
 /** A line with `minutes` bills time entries, so its quantity is fixed. */
 export const LineFields = memo(({path, minutes, isTaxed, autoFocus}) => {
   const {t} = useTranslation();
+  const currency = useFormSelector(form => form.totals.currency);
+  const isFromCatalogue = useFormSelector(({values}) =>
+    Boolean(_.get(values, `${path}.itemId`)),
+  );
+  const needsZeroRateKind = useFormSelector(
+    ({values, totals}) =>
+      _.get(values, `${path}.gstRate`) === '0' && !isZeroRated(totals),
+  );
 
   return (
     <>
@@ -45,6 +64,12 @@ export const LineFields = memo(({path, minutes, isTaxed, autoFocus}) => {
       )}
       <AmountField
         name={`${path}.unitPrice`}
+        currency={currency}
+        hint={
+          isFromCatalogue &&
+          isForeign({currency}) &&
+          t('supplies.cataloguePrice', {currency})
+        }
         label={t(minutes ? 'timeBilling.line.rate' : 'documents.lines.price')}
       />
       {isTaxed && (
@@ -56,6 +81,16 @@ export const LineFields = memo(({path, minutes, isTaxed, autoFocus}) => {
           />
           <GstRateField name={`${path}.gstRate`} />
         </FieldRow>
+      )}
+      {isTaxed && needsZeroRateKind && (
+        <SegmentedField
+          name={`${path}.zeroRateKind`}
+          label={t('supplies.zeroRateKinds.label')}
+          options={ZERO_RATE_KINDS.map(value => ({
+            value,
+            label: t(`supplies.zeroRateKinds.${value}`),
+          }))}
+        />
       )}
     </>
   );

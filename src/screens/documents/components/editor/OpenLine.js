@@ -52,7 +52,10 @@ export const OpenLine = ({index, lineCount, isTaxed, actions}) => {
         <AppText variant="strong">
           {t('documents.lines.numbered', {number: index + 1})}
         </AppText>
-        <Amount value={calculateLineAmount(parseFormLine(line))} />
+        <Amount
+          value={calculateLineAmount(parseFormLine(line))}
+          currency={form.totals.currency}
+        />
       </View>
       <Form form={showsErrors ? addLineErrors(form, line, index) : form}>
         <LineFields

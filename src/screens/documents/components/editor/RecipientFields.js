@@ -1,20 +1,28 @@
-import {getStateTaxLabel} from '@kaambahi/domain/gst/states';
+import {
+  FOREIGN_STATE_CODE,
+  getStateTaxLabel,
+} from '@kaambahi/domain/gst/states';
 import {isTimeLine} from '@kaambahi/domain/timeBilling/timeLines';
+import _ from 'lodash';
 import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {StateField} from '~components/forms/StateField';
-import {useFormSelector} from '~context/FormContext';
+import {useDialogs} from '~context/DialogContext';
+import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useClient} from '~hooks/clients/useClients';
 import {useProject} from '~hooks/projects/useProjects';
 import {ClientField} from '~screens/clients/components/ClientField';
 
 /** The place of supply follows the client until the user sets it, and another client's project is cleared. */
-export const RecipientFields = memo(({savedClientName, taxTreatment}) => {
+export const RecipientFields = memo(({savedClientName}) => {
   const {t} = useTranslation();
   const clientId = useFormSelector(form => form.values.clientId);
   const placeOfSupply = useFormSelector(form => form.values.placeOfSupply);
   const setValue = useFormSelector(form => form.setValue);
-  const {client} = useClient(clientId);
+  const client = useFormSelector(form => form.client);
+  const taxTreatment = useFormSelector(form => form.totals.taxTreatment);
+  const supplyType = useFormSelector(form => form.totals.supplyType);
+  const getForm = useFormGetter();
+  const dialogs = useDialogs();
   const {project} = useProject(useFormSelector(form => form.values.projectId));
   const hasTimeLines = useFormSelector(form =>
     form.values.lines.some(isTimeLine),
@@ -37,8 +45,25 @@ export const RecipientFields = memo(({savedClientName, taxTreatment}) => {
 
   const markPlaceChosen = useCallback(() => setHasChosenPlace(true), []);
 
-  function followClient(id, {stateCode}) {
-    if (followsClient) {
+  function changeCurrency(currency) {
+    const {values, totals} = getForm();
+    if (currency === totals.currency) {
+      return;
+    }
+    setValue('exchangeRate', null);
+    if (_.some(values.lines, 'unitPrice')) {
+      dialogs.alert({
+        title: t('supplies.newCurrency.title', {currency}),
+        message: t('supplies.newCurrency.message', {
+          previousCurrency: totals.currency,
+        }),
+      });
+    }
+  }
+
+  function followClient(id, {stateCode, currency}) {
+    changeCurrency(currency);
+    if (followsClient || placeOfSupply === FOREIGN_STATE_CODE) {
       setValue('placeOfSupply', stateCode);
     }
     // The server decides for billed hours, which cannot leave their project.
@@ -55,13 +80,16 @@ export const RecipientFields = memo(({savedClientName, taxTreatment}) => {
         selectedLabel={client?.name ?? savedClientName}
         onChange={followClient}
       />
-      {taxTreatment !== 'none' && clientId && (
+      {taxTreatment !== 'none' && supplyType !== 'export' && clientId && (
         <StateField
           name="placeOfSupply"
           label={t('documents.editor.placeOfSupply')}
-          hint={t(`documents.editor.taxHint.${taxTreatment}`, {
-            stateTax: getStateTaxLabel(placeOfSupply),
-          })}
+          hint={
+            supplyType === 'domestic' &&
+            t(`documents.editor.taxHint.${taxTreatment}`, {
+              stateTax: getStateTaxLabel(placeOfSupply),
+            })
+          }
           onChange={markPlaceChosen}
         />
       )}

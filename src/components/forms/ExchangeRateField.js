@@ -1,0 +1,29 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {formatExchangeRate} from '@kaambahi/domain/exchangeRates';
+import {useTranslation} from '~context/TranslationContext';
+import {useLatestRate} from '~hooks/documents/useExchangeRates';
+import {TextField} from './fields';
+
+/** Binds `exchangeRate`, and shows the last one used. */
+export const ExchangeRateField = ({currency, isOptional}) => {
+  const {t} = useTranslation();
+  const latest = useLatestRate(currency);
+
+  return (
+    <TextField
+      isOptional={isOptional}
+      name="exchangeRate"
+      preset="decimal"
+      prefix={formatExchangeRate({currency, exchangeRate: ''})}
+      label={t('supplies.rate.name')}
+      hint={
+        latest
+          ? t('supplies.rate.latest', {
+              rate: latest.exchangeRate,
+              date: formatDate(latest.date),
+            })
+          : t('supplies.rate.hint')
+      }
+    />
+  );
+};
