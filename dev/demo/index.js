@@ -9,6 +9,7 @@ import {seedComments} from './comments.js';
 import {seedCompany} from './company.js';
 import {seedCreditNotes} from './creditNotes.js';
 import {seedExpenses} from './expenses.js';
+import {seedExports} from './exports.js';
 import {seedGstReturns} from './gstReturns.js';
 import {seedInvoices} from './invoices.js';
 import {seedPaymentLinks} from './paymentLinks.js';
@@ -34,6 +35,7 @@ const SEED_STEPS = [
   seedTimeBilling,
   seedExpenses,
   seedAdvances,
+  seedExports,
   seedBankLines,
   seedGstReturns,
 ];

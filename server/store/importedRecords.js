@@ -5,7 +5,8 @@ export const createImportedRecordStore = db => ({
   /** Leaves out cancelled invoices. */
   listInvoices: (orgId, importId) =>
     db.queryRows(
-      `SELECT d.id, d.number, d.date, d.balance, d.buyer ->> 'name' AS client_name, ${OPENING_BALANCE},
+      `SELECT d.id, d.number, d.date, d.balance, d.balance_inr, d.currency,
+         d.buyer ->> 'name' AS client_name, ${OPENING_BALANCE},
          EXISTS (SELECT FROM payment_reports WHERE invoice_id = d.id AND status = 'waiting')
            AS has_waiting_report
        FROM documents d

@@ -45,7 +45,7 @@ export function createImportStore(db) {
     listDocumentsByNumbers: (orgId, numbers) =>
       db.queryRows(
         `SELECT d.number, d.status, d.client_id, d.buyer ->> 'name' AS client_name, d.date, d.total,
-           d.due_date, d.balance, d.is_imported, ${OPENING_BALANCE},
+           d.due_date, d.balance, d.currency, d.exchange_rate, d.is_imported, ${OPENING_BALANCE},
            (SELECT undone_at IS NOT NULL FROM imports WHERE id = d.import_id) AS is_import_undone
          FROM documents d
          WHERE d.org_id = $1 AND upper(d.number) IN (SELECT upper(unnest($2::text[])))`,

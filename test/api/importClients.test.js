@@ -197,7 +197,7 @@ describeApi('importing clients', server => {
     ['Beta,29-Kerala', /State “29-Kerala”/],
     [`Beta,Goa,${SAHYADRI_GSTIN}`, /do not match the state/],
     ['Beta,29,,not-an-address', /E-mail “not-an-address”/],
-    ['Beta,29,,,USD', /Only rupees/],
+    ['Beta,29,,,USD', /Only a client abroad or in an SEZ/],
     ['Acme,29,,new@acme.example', /Repeats row 2/],
     ['Acme,29,29AAACZ9999A1Z1', /already has the GSTIN/],
   ]) {

@@ -139,7 +139,7 @@ describeApi('importing invoices', server => {
     ['A-1;Acme;02/11/2026;;100', /total is missing/],
     ['A-1;Acme;02/11/2026;100;', /balance is missing/],
     ['A-1;Acme;02/11/2026;100;40;Paid', /status is “Paid”/],
-    ['A-1;Acme;02/11/2026;100;100;Sent;USD', /Only rupees/],
+    ['A-1;Acme;02/11/2026;100;100;Sent;USD', /exchange rate is missing/],
     ['A-1;Acme;31/11/2026;100;100', /November 2026 has 30 days/],
     ['A-1;Acme;46328;100;100', /saved as a number/],
     ['A-1;Acme;08/01/2027;100;100', /in the future/],

@@ -3,6 +3,12 @@ import {it} from 'node:test';
 import {addDays} from '@kaambahi/domain/calendar';
 import fc from 'fast-check';
 import _ from 'lodash';
+import {
+  GERMAN_CLIENT,
+  LUT_NUMBER,
+  SEZ_CLIENT,
+  US_CLIENT,
+} from '../support/abroad.js';
 import {createAdmin, generateGstin, signIn} from '../support/accounts.js';
 import {assertFields} from '../support/apiClient.js';
 import {createClient} from '../support/billing.js';
@@ -32,6 +38,17 @@ const DAYS_PER_CHECK = 21;
 const WHOLE_PERIOD = {from: '2026-07-01', to: '2027-06-30'};
 const QUARTERS = ['2026-09', '2026-12', '2027-03', '2027-06'];
 
+const SETTINGS = {
+  ...PAYMENT_DETAILS,
+  bankSwift: 'HDFCINBB',
+  lutNumbers: {'26-27': LUT_NUMBER, '27-28': LUT_NUMBER},
+};
+const ZERO_RATED_CLIENTS = [
+  {fields: US_CLIENT, rate: 88, taxOption: 'lut'},
+  {fields: GERMAN_CLIENT, rate: 103, taxOption: 'igst_borne'},
+  {fields: SEZ_CLIENT, rate: 1, taxOption: 'igst_billed'},
+];
+
 const stepArbitrary = fc.record({
   runOperation: fc.oneof(
     ...[
@@ -59,11 +76,21 @@ async function fetchClientBalances(api, path) {
 }
 
 /** Registered and unregistered, within the state and outside it. */
-function createVariedClient(api, index) {
+function buildDomesticClient(index) {
   const stateCode = index % 2 ? '29' : '27';
   const gstin = index % 3 ? generateGstin(stateCode) : null;
-  return createClient(api, {name: `Client ${index}`, stateCode, gstin});
+  return {fields: {name: `Client ${index}`, stateCode, gstin}, rate: 1};
 }
+
+const createClients = api =>
+  Promise.all(
+    [..._.times(4, buildDomesticClient), ...ZERO_RATED_CLIENTS].map(
+      async ({fields, ...terms}) => ({
+        ...(await createClient(api, fields)),
+        ...terms,
+      }),
+    ),
+  );
 
 async function assertReceivablesMatch(api, model) {
   assertFields(await api.get('/receivables'), calculateSummary(model));
@@ -105,10 +132,8 @@ async function assertTaxesMatch(api, model) {
 describeApi('seeded random books', server => {
   for (const seed of _.range(1, SEED_COUNT + 1)) {
     it(`agree with a model through ${STEP_COUNT} operations of seed ${seed}`, async () => {
-      let admin = await createAdmin(server, PAYMENT_DETAILS);
-      const clients = await Promise.all(
-        _.times(4, index => createVariedClient(admin, index)),
-      );
+      let admin = await createAdmin(server, SETTINGS);
+      const clients = await createClients(admin);
       const model = {today: TODAY, clients, invoices: [], accounts: []};
       const steps = fc.sample(stepArbitrary, {
         seed,

@@ -14,6 +14,7 @@ export function sumReturnSections(uploads) {
   const notes = [..._.flatMap(listRows('cdnr'), 'nt'), ...listRows('cdnur')];
   const supplies = [
     ...readDocuments(invoices),
+    ..._.flatMap(_.flatMap(listRows('exp'), 'inv'), 'itms').map(readItem),
     ...listRows('b2cs').map(readItem),
     ...listRows('nil.inv').map(row => readItem({txval: row.nil_amt})),
   ];

@@ -1,25 +1,28 @@
 import assert from 'node:assert/strict';
 import {addDays} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
-import {applyReceipt, refundReceipt, unapplyPayment} from './advances.js';
+import {applyReceipt, unapplyPayment} from './advances.js';
 import {
   applyOwnCredit,
   formatPaise,
   getBalancePaise,
   getMaxTdsPaise,
   getUnappliedPaise,
+  isInRupees,
   selectRecord,
   takePercent,
+  varyRate,
 } from './ledgerModel.js';
 
 // Operations on advances and excess money, in the form of ledgerOperations.js.
 
-function findOrAddAccount(model, {id, clientId, date}) {
+function findOrAddAccount(model, {id, clientId, date, rate}) {
   if (!_.some(model.accounts, {id})) {
     model.accounts.push({
       id,
       clientId,
       date,
+      rate,
       excess: 0,
       advance: 0,
       advanceTds: 0,
@@ -36,18 +39,22 @@ async function receiveOnAccount(
 ) {
   const isAdvance = dayCount % 3 > 0;
   const paise = rupees * 100;
-  const tdsPaise = isAdvance ? takePercent(paise, tdsPercent) : 0;
+  const client = selectRecord(model.clients, index);
+  const rate = varyRate(client, {dayCount});
+  const tdsPaise =
+    isAdvance && isInRupees(client) ? takePercent(paise, tdsPercent) : 0;
   const receipt = await api.post('/receipts', {
-    clientId: selectRecord(model.clients, index).id,
+    clientId: client.id,
     date: addDays(model.today, -(dayCount % 60)),
     method: 'bank',
     amount: rupees,
+    receivedInr: rupees * rate,
     onAccount: isAdvance
       ? {kind: 'advance', gstRate, tds: formatPaise(tdsPaise)}
       : {kind: 'excess'},
   });
   Object.assign(
-    findOrAddAccount(model, receipt),
+    findOrAddAccount(model, {...receipt, rate}),
     isAdvance ? {advance: paise, advanceTds: tdsPaise} : {excess: paise},
   );
 }
@@ -83,6 +90,7 @@ async function applyAccount(api, model, {index, percent}) {
   invoice.payments.push({
     id: (await request).id,
     date: account.date,
+    rate: account.rate,
     paise: gross - tdsPaise,
     tdsPaise,
     advanceUse,
@@ -100,7 +108,12 @@ async function unapplyLastPayment(api, model, {index}) {
   if (invoice) {
     const payment = invoice.payments.pop();
     const {receiptId, clientId, date} = await unapplyPayment(api, payment);
-    const account = findOrAddAccount(model, {id: receiptId, clientId, date});
+    const account = findOrAddAccount(model, {
+      id: receiptId,
+      clientId,
+      date,
+      rate: payment.rate,
+    });
     const {cash, tds} = payment.advanceUse || {cash: 0, tds: 0};
     account.advance += cash;
     account.advanceTds += tds;
@@ -109,14 +122,19 @@ async function unapplyLastPayment(api, model, {index}) {
   }
 }
 
-async function refundAccount(api, model, {index, percent}) {
+async function refundAccount(api, model, {index, percent, dayCount}) {
   const getCashPaise = ({excess, advance}) => excess + advance;
   const account = selectRecord(model.accounts.filter(getCashPaise), index);
   if (!account) {
     return;
   }
   const paise = takePercent(getCashPaise(account), percent);
-  const request = refundReceipt(api, account, formatPaise(paise), model.today);
+  const request = api.post(`/receipts/${account.id}/refund`, {
+    amount: formatPaise(paise),
+    paidInr: formatPaise(paise * varyRate(account, {dayCount})),
+    date: model.today,
+    method: 'bank',
+  });
   if (paise > getCashPaise(account)) {
     await assert.rejects(request, {status: 422});
     return;

@@ -8,12 +8,15 @@ import {
   getBalancePaise,
   getMaxTdsPaise,
   getUnusedPaise,
+  isInRupees,
   listNotes,
   readPrintedTax,
+  readRupeeTax,
   removeAdjustment,
   selectRecord,
   takePercent,
   toPaise,
+  varyRate,
 } from './ledgerModel.js';
 
 // Operations on credit notes and write-offs, in the form of ledgerOperations.js.
@@ -61,6 +64,7 @@ async function issueCreditNote(api, model, {index, percent, dayCount}) {
       invoice,
       totalPaise: toPaise(note.total),
       tax: readPrintedTax(note),
+      taxInr: readRupeeTax(note),
       adjustments: [],
     });
     applyOwnCredit(invoice);
@@ -100,14 +104,18 @@ async function postAdjustment(
   }
 }
 
-async function refundCredit(api, model, {index, percent}) {
+async function refundCredit(api, model, {index, percent, dayCount}) {
   const note = selectUnusedNote(model, index);
   if (note) {
+    const maxPaise = getUnusedPaise(note);
+    const paidInr = formatPaise(
+      takePercent(maxPaise, percent) * varyRate(note.invoice, {dayCount}),
+    );
     await postAdjustment(
       api,
       `/credit-notes/${note.id}/refund`,
-      {date: model.today, method: 'bank'},
-      {note, percent, maxPaise: getUnusedPaise(note)},
+      {date: model.today, method: 'bank', paidInr},
+      {note, percent, maxPaise},
     );
   }
 }
@@ -143,7 +151,7 @@ async function recordTds(api, model, {index, percent}) {
   const invoice = selectRecord(model.invoices.filter(hasBalance), index);
   const maxPaise =
     invoice && Math.min(getBalancePaise(invoice), getMaxTdsPaise(invoice));
-  if (maxPaise) {
+  if (maxPaise && isInRupees(invoice)) {
     await postAdjustment(
       api,
       `/invoices/${invoice.id}/tds`,

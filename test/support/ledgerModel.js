@@ -4,6 +4,8 @@ import _ from 'lodash';
 // An invoice holds its `payments`, credit `notes` and `adjustments`. An adjustment
 // is `{paise, invoice?, note?}`: applied credit, a write-off or a refund. An account is what
 // is left of one receipt: `{id, clientId, date, excess, advance, advanceTds, refunded}`, in paise.
+// For a client abroad, paise stand for cents. Clients, invoices, payments and accounts have an integer
+// `rate` to the rupee, which is 1 for rupees.
 
 const DAY_MS = 86_400_000;
 const TAX_FIELDS = ['taxable', 'cgst', 'sgst', 'igst'];
@@ -24,6 +26,12 @@ export const takePercent = (paise, percent) =>
 
 /** `index` is a random integer. Returns undefined if `records` is empty. */
 export const selectRecord = (records, index) => records[index % records.length];
+
+export const isInRupees = ({rate}) => rate === 1;
+
+/** Returns a rate near that of `record`, to give exchange gains and losses. */
+export const varyRate = (record, {dayCount}) =>
+  isInRupees(record) ? 1 : record.rate + (dayCount % 7) - 3;
 
 export const listNotes = ({invoices}) => _.flatMap(invoices, 'notes');
 
@@ -72,6 +80,9 @@ export function removeAdjustment(adjustment) {
 
 const sumBalances = invoices => formatPaise(_.sumBy(invoices, getBalancePaise));
 
+const sumInRupees = (records, getPaise) =>
+  formatPaise(_.sumBy(records, record => getPaise(record) * record.rate));
+
 function getBucket({dueDate}, today) {
   const daysPastDue = (Date.parse(today) - Date.parse(dueDate)) / DAY_MS;
   return _.findKey(LAST_DAY_BY_BUCKET, lastDay => daysPastDue <= lastDay);
@@ -86,18 +97,22 @@ export function calculateSummary({invoices, accounts, today}) {
   );
   const monthPayments = [
     ..._.flatMap(invoices, 'payments'),
-    ...accounts.map(({date, excess, advance, refunded}) => ({
+    ...accounts.map(({date, rate, excess, advance, refunded}) => ({
       date,
+      rate,
       paise: excess + advance + refunded,
     })),
   ].filter(({date}) => date.startsWith(today.slice(0, 7)));
   return {
-    outstanding: sumBalances(invoices),
-    overdue: sumBalances(invoices.filter(({dueDate}) => dueDate < today)),
-    collectedThisMonth: formatPaise(_.sumBy(monthPayments, 'paise')),
-    unapplied: formatPaise(_.sumBy(accounts, getUnappliedPaise)),
+    outstanding: sumInRupees(invoices, getBalancePaise),
+    overdue: sumInRupees(
+      invoices.filter(({dueDate}) => dueDate < today),
+      getBalancePaise,
+    ),
+    collectedThisMonth: sumInRupees(monthPayments, ({paise}) => paise),
+    unapplied: sumInRupees(accounts, getUnappliedPaise),
     ageing: _.mapValues(LAST_DAY_BY_BUCKET, (lastDay, bucket) =>
-      sumBalances(invoicesByBucket[bucket]),
+      sumInRupees(invoicesByBucket[bucket], getBalancePaise),
     ),
   };
 }
@@ -138,6 +153,14 @@ export const calculateTds = ({invoices, accounts}) =>
 export const readPrintedTax = ({subtotal, cgst, sgst, igst}) =>
   _.mapValues({taxable: subtotal, cgst, sgst, igst}, toPaise);
 
+export const readRupeeTax = ({taxSummaryInr}) =>
+  Object.fromEntries(
+    TAX_FIELDS.map(field => [
+      field,
+      _.sumBy(taxSummaryInr, row => toPaise(row[field])),
+    ]),
+  );
+
 export const sumTaxes = (charges, credits) =>
   Object.fromEntries(
     TAX_FIELDS.map(field => [
@@ -148,6 +171,9 @@ export const sumTaxes = (charges, credits) =>
 
 export const calculateTax = model =>
   sumTaxes(
-    _.map(_.filter(model.invoices, {isIssued: true, isImported: false}), 'tax'),
-    _.map(listNotes(model), 'tax'),
+    _.map(
+      _.filter(model.invoices, {isIssued: true, isImported: false}),
+      'taxInr',
+    ),
+    _.map(listNotes(model), 'taxInr'),
   );

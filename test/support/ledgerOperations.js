@@ -8,9 +8,12 @@ import {
   formatPaise,
   getBalancePaise,
   getMaxTdsPaise,
+  isInRupees,
   readPrintedTax,
+  readRupeeTax,
   selectRecord,
   takePercent,
+  varyRate,
 } from './ledgerModel.js';
 import {createLink, settleLink} from './paymentLinks.js';
 
@@ -27,36 +30,54 @@ const addInvoice = (model, fields) =>
   });
 
 export async function addDraft(api, model, {index, rupees, gstRate, dayCount}) {
-  const clientId = selectRecord(model.clients, index).id;
+  const client = selectRecord(model.clients, index);
+  const {id: clientId, taxOption} = client;
+  const rate = varyRate(client, {dayCount});
+  const billedGstRate = isInRupees(client) ? gstRate : 0;
   const date = addDays(model.today, -dayCount);
   const dueDate = addDays(date, 30);
   const lines = [buildLine({qty: 1, unitPrice: rupees, gstRate})];
-  const draft = await createDraft(api, {clientId, date, dueDate, lines});
+  const draft = await createDraft(api, {
+    clientId,
+    date,
+    dueDate,
+    lines,
+    taxOption,
+    exchangeRate: isInRupees(client) ? null : rate,
+  });
   addInvoice(model, {
     id: draft.id,
     clientId,
     date,
     dueDate,
     gstRate,
-    totalPaise: Math.round((rupees * (100 + gstRate)) / 100) * 100,
+    rate,
+    totalPaise: Math.round((rupees * (100 + billedGstRate)) / 100) * 100,
     tax: readPrintedTax(draft),
+    taxInr: readRupeeTax(draft),
   });
 }
 
 /** Imports an invoice of which half was paid in other software. */
 async function importInvoice(api, model, {index, rupees, dayCount}) {
-  const {id: clientId, name} = selectRecord(model.clients, index);
+  const {
+    id: clientId,
+    name,
+    currency,
+    rate,
+  } = selectRecord(model.clients, index);
   const number = `OLD-${model.invoices.length}`;
   const date = addDays(model.today, -dayCount);
   await sendImport(api, 'invoices', [
-    'Invoice Number,Customer Name,Invoice Date,Due Date,Total,Balance',
-    [number, name, date, date, 2 * rupees, rupees].join(),
+    'Invoice Number,Customer Name,Invoice Date,Due Date,Total,Balance,Currency,Exchange Rate',
+    [number, name, date, date, 2 * rupees, rupees, currency, rate].join(),
   ]);
   const {items} = await api.get(`/documents?q=${number}`);
   addInvoice(model, {
     id: items[0].id,
     clientId,
     dueDate: date,
+    rate,
     totalPaise: rupees * 100,
     tax: {taxable: rupees * 200},
     isIssued: true,
@@ -75,7 +96,9 @@ async function issueInvoice(api, model, values) {
 function planPayment(invoice, {percent, tdsPercent}) {
   const balancePaise = getBalancePaise(invoice);
   const settledPaise = takePercent(balancePaise, percent);
-  const tdsPaise = Math.floor((settledPaise * tdsPercent) / 100);
+  const tdsPaise = isInRupees(invoice)
+    ? Math.floor((settledPaise * tdsPercent) / 100)
+    : 0;
   const paise = settledPaise - tdsPaise;
   return {
     isAllowed:
@@ -94,10 +117,15 @@ const createPayOperation = sendPayment => async (api, model, values) => {
   const invoice = selectRecord(model.invoices, values.index);
   const {isAllowed, fields, amounts} = planPayment(invoice, values);
   const date = getPaymentDate(model, values);
-  const request = sendPayment(api, invoice, {...fields, date});
+  const rate = varyRate(invoice, values);
+  const request = sendPayment(api, invoice, {
+    ...fields,
+    date,
+    receivedInr: formatPaise(amounts.paise * rate),
+  });
 
   if (isAllowed) {
-    invoice.payments.push({...amounts, id: (await request).id, date});
+    invoice.payments.push({...amounts, id: (await request).id, date, rate});
   } else {
     await assert.rejects(request, ({status}) => [409, 422].includes(status));
   }
@@ -105,7 +133,9 @@ const createPayOperation = sendPayment => async (api, model, values) => {
 
 /** Settles up to three invoices, of which the last takes `percent`. */
 async function recordReceipt(api, model, values) {
-  const clientId = selectRecord(model.clients, values.index).id;
+  const client = selectRecord(model.clients, values.index);
+  const clientId = client.id;
+  const rate = varyRate(client, values);
   const invoices = _.filter(model.invoices, {clientId})
     .filter(invoice => getBalancePaise(invoice) > 0)
     .slice(0, 3);
@@ -124,12 +154,13 @@ async function recordReceipt(api, model, values) {
     clientId,
     date,
     method: 'bank',
+    receivedInr: formatPaise(_.sumBy(plans, 'amounts.paise') * rate),
     allocations,
   });
 
   if (plans.at(-1)?.isAllowed) {
     (await request).items.forEach(({id}, index) =>
-      invoices[index].payments.push({...plans[index].amounts, id, date}),
+      invoices[index].payments.push({...plans[index].amounts, id, date, rate}),
     );
   } else {
     await assert.rejects(request, {status: 422});

@@ -115,6 +115,7 @@ export const listScreenParams = ({
   NotificationSettings: WITHOUT_PARAMS,
   CompanySettings: WITHOUT_PARAMS,
   BankSettings: WITHOUT_PARAMS,
+  ExportSettings: WITHOUT_PARAMS,
   TermsSettings: WITHOUT_PARAMS,
   Numbering: WITHOUT_PARAMS,
   TaxRates: WITHOUT_PARAMS,

@@ -2,7 +2,6 @@ import {CLIENT_SUPPLY_FIELDS} from '@kaambahi/domain/gst/supply';
 import _ from 'lodash';
 import {createClientDirectory} from './clientDirectory.js';
 import {
-  assertInIndia,
   buildClient,
   explainOtherGroup,
   mergeClient,
@@ -18,7 +17,7 @@ import {
 } from './plan.js';
 import {clearPlaceholders} from './values.js';
 
-/** Returns `{report, records, updates}`. Each update is `{record, previousStateCode}`. */
+/** Returns `{report, records, updates}`. Each update is `{record, previous}`. */
 export function planClients(
   context,
   {rows, layout},
@@ -36,7 +35,6 @@ export function planClients(
     if (skipReason) {
       return skipRow(skipReason);
     }
-    assertInIndia(cells);
     const identity = readIdentity(cells);
     const stored = directory.findClient(identity);
     const fields = readClientFields(cells, identity, stored);

@@ -1,20 +1,16 @@
-import {toClientKey} from '@kaambahi/domain/clients';
+import {isOverseas, toClientKey} from '@kaambahi/domain/clients';
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {findAddressState, parseState} from '@kaambahi/domain/imports/states';
 import {addFields} from '@kaambahi/domain/objects';
+import {addCallingCode} from '@kaambahi/domain/phone';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import _ from 'lodash';
 import {z} from 'zod';
 import {quoteText, RowError, toKeyword} from '../../spreadsheets/cells.js';
 import {buildRecord} from '../records.js';
+import {readLocation} from './clientLocation.js';
 import {MissingDefaultError} from './plan.js';
-import {
-  assertRupees,
-  omitEmpty,
-  parseFields,
-  parseIsActive,
-  toSingleLine,
-} from './values.js';
+import {omitEmpty, parseFields, parseIsActive, toSingleLine} from './values.js';
 
 const LABELS = {
   name: 'Client name',
@@ -24,8 +20,9 @@ const LABELS = {
   gstin: 'GSTIN',
   stateCode: 'State',
   billingAddress: 'Address',
+  country: 'Country',
+  currency: 'Currency',
 };
-const INDIA_KEYWORDS = ['', 'india', 'in', 'ind', 'bharat'];
 const NO_GSTIN_KEYWORDS = ['urp', 'urd', 'unregistered', 'none', 'nil'];
 
 // Suppliers, and Tally's standard groups other than Sundry Debtors.
@@ -41,8 +38,7 @@ export const explainOtherGroup = ({name, group}) =>
     : null;
 
 /** Returns the `{name, gstin}` that a row's client is looked up by. */
-export function readIdentity({name, gstin, currency}) {
-  assertRupees(currency);
+export function readIdentity({name, gstin}) {
   const hasGstin = !NO_GSTIN_KEYWORDS.includes(toKeyword(gstin));
   return parseFields(
     identitySchema,
@@ -61,13 +57,10 @@ export function readStateCode(text) {
   return stateCode;
 }
 
-export function assertInIndia({country}) {
-  if (!INDIA_KEYWORDS.includes(toKeyword(country))) {
-    throw new RowError(
-      `The country is ${quoteText(country)}. Only clients in India can be imported.`,
-    );
-  }
-}
+const readClientState = (cells, gstin) =>
+  readStateCode(cells.state) ??
+  getGstinStateCode(gstin ?? '') ??
+  readStateCode(cells.billingState);
 
 function readPinCode(text) {
   const digits = text.replace(/[ ,-]/g, '');
@@ -91,22 +84,26 @@ export function readClientFields(cells, {name, gstin}, stored) {
   const {address, address2, city, pinCode} = cells;
   const isSameName = stored && toClientKey(stored.name) === toClientKey(name);
   const isActive = parseIsActive(cells.status);
+  const location = readLocation(cells, stored);
+  const client = {...stored, ...location};
+  const isAbroad = isOverseas(client);
+  const phone = cells.phone || (stored?.phone ?? cells.otherPhone);
   return omitEmpty({
     name: isSameName ? stored.name : name,
     gstin,
-    stateCode:
-      readStateCode(cells.state) ??
-      getGstinStateCode(gstin ?? stored?.gstin ?? '') ??
-      readStateCode(cells.billingState),
+    ...location,
+    stateCode: isAbroad ? null : readClientState(cells, gstin ?? stored?.gstin),
     contactName: joinCells(
       [cells.contactName, cells.lastName],
       ' ',
       stored?.contactName,
     ),
     email: cells.email,
-    phone: cells.phone || (stored?.phone ?? cells.otherPhone),
+    phone: isAbroad ? addCallingCode(phone, client.country) : phone,
     billingAddress: joinCells(
-      [address, address2, city, readPinCode(pinCode)],
+      isAbroad
+        ? [address, address2, city, cells.billingState, pinCode]
+        : [address, address2, city, readPinCode(pinCode)],
       ', ',
       stored?.billingAddress,
     ),
@@ -124,7 +121,7 @@ export function buildClient(context, fields, defaultStateCode) {
     fields.stateCode ??
     findAddressState(fields.billingAddress ?? '') ??
     defaultStateCode;
-  if (!stateCode) {
+  if (!stateCode && !isOverseas(fields)) {
     throw new MissingDefaultError(
       `The new client ${quoteText(fields.name)} has no state or GSTIN. The state decides which GST applies.`,
       'defaultStateCode',

@@ -64,6 +64,14 @@ export const PARTY_COLUMNS = {
     ],
   },
   currency: {names: ['Currency Code', 'Currency']},
+  gstTreatment: {
+    names: [
+      'GST Treatment',
+      'GST Category',
+      'GST Registration Type',
+      'Registration Type',
+    ],
+  },
 };
 
 export const CLIENT_COLUMNS = {

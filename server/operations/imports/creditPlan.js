@@ -1,5 +1,5 @@
 import {isStanding} from '@kaambahi/domain/ledger/allocations';
-import {formatRupees} from '@kaambahi/domain/money';
+import {convertToRupees, formatMoney} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {skipRow} from './plan.js';
 import {toNumberKey} from './values.js';
@@ -8,7 +8,10 @@ import {toNumberKey} from './values.js';
 const SAME_AMOUNT = ['clientId', 'importKey', 'originalAmount'];
 const SAME_KIND = ['clientId', 'importKey', 'openingKind'];
 
-const toOpeningMoney = ({client, kind, number, date, amount}, today) => ({
+const toOpeningMoney = (
+  {client, kind, number, date, amount, currency, exchangeRate},
+  today,
+) => ({
   clientId: client.id,
   openingKind: kind,
   importKey: number ? toNumberKey(number) : (date ?? ''),
@@ -16,6 +19,8 @@ const toOpeningMoney = ({client, kind, number, date, amount}, today) => ({
   date: date ?? today,
   amount,
   originalAmount: amount,
+  currency,
+  receivedInr: convertToRupees(amount, {exchangeRate}),
 });
 
 /** Sets `stored` on each of `rows` that lacks it, to a receipt that no other row has, with equal `fields`. */
@@ -31,14 +36,20 @@ function pairWithStored(rows, receipts, fields) {
 }
 
 function decideOutcome({credit, openingMoney, stored}) {
-  const {client, number, amount} = credit;
-  const summary = {credit, number, name: client.name, creditAmount: amount};
+  const {client, number, amount, currency} = credit;
+  const summary = {
+    credit,
+    number,
+    name: client.name,
+    creditAmount: amount,
+    currency,
+  };
   if (!stored) {
     return {action: 'created', ...summary, openingMoney};
   }
   if (!isStanding(stored)) {
     return skipRow(
-      `This credit of ${formatRupees(amount)} was imported and then voided. Correct the row to import it again.`,
+      `This credit of ${formatMoney(amount, currency)} was imported and then voided. Correct the row to import it again.`,
     );
   }
   if ([stored.originalAmount, stored.unapplied].includes(amount)) {
@@ -46,7 +57,7 @@ function decideOutcome({credit, openingMoney, stored}) {
   }
   return {
     action: 'refused',
-    message: `This credit was already imported as ${formatRupees(stored.originalAmount)}. To change it, void it in Receipts and import it again.`,
+    message: `This credit was already imported as ${formatMoney(stored.originalAmount, currency)}. To change it, void it in Receipts and import it again.`,
   };
 }
 

@@ -2,7 +2,7 @@ import {TAX_FIELDS} from '@kaambahi/domain/imports/meanings';
 import {
   addMoney,
   calculatePercentage,
-  formatRupees,
+  formatMoney,
   isGreater,
   isPositive,
   minMoney,
@@ -17,11 +17,15 @@ import {
   quoteText,
   RowError,
 } from '../../spreadsheets/cells.js';
+import {findCurrency} from './currencies.js';
 import {isOnAccount} from './invoiceKinds.js';
 
 const MAX_ROUND_OFF = '0.99';
 // TDS explains a shortfall of at most a fifth.
 const MIN_PAID_PERCENT = '79';
+
+const formatAmount = (amount, cells) =>
+  formatMoney(amount, findCurrency(cells.currency));
 
 const readAmount = (text, label) => parseAmountCell(text, label).amount;
 
@@ -47,7 +51,7 @@ function deriveBalance({cells, status}, {total, paid}, hasBalanceColumn) {
     const minPaid = calculatePercentage(total ?? ZERO, MIN_PAID_PERCENT);
     if (isPositive(paid ?? ZERO) && isGreater(minPaid, paid)) {
       throw new RowError(
-        `The status is ${quoteText(cells.status)}, but only ${formatRupees(paid)} of ${formatRupees(total)} was received. Correct one of the two.`,
+        `The status is ${quoteText(cells.status)}, but only ${formatAmount(paid, cells)} of ${formatAmount(total, cells)} was received. Correct one of the two.`,
       );
     }
     return ZERO;
@@ -63,7 +67,7 @@ function deriveBalance({cells, status}, {total, paid}, hasBalanceColumn) {
   }
   if (isGreater(paid ?? ZERO, addMoney(total, MAX_ROUND_OFF))) {
     throw new RowError(
-      `The amount received, ${formatRupees(paid)}, is more than the total of ${formatRupees(total)}.`,
+      `The amount received, ${formatAmount(paid, cells)}, is more than the total of ${formatAmount(total, cells)}.`,
     );
   }
   return subtractMoney(total, minMoney(paid ?? ZERO, total));
@@ -72,7 +76,7 @@ function deriveBalance({cells, status}, {total, paid}, hasBalanceColumn) {
 function assertBalanceFits({cells, status}, {total, paid, balance}) {
   if (isGreater(balance, total)) {
     throw new RowError(
-      `The balance of ${formatRupees(balance)} is more than the total of ${formatRupees(total)}.`,
+      `The balance of ${formatAmount(balance, cells)} is more than the total of ${formatAmount(total, cells)}.`,
     );
   }
   if (
@@ -80,12 +84,12 @@ function assertBalanceFits({cells, status}, {total, paid, balance}) {
     isGreater(addMoney(balance, paid ?? ZERO), addMoney(total, MAX_ROUND_OFF))
   ) {
     throw new RowError(
-      `The balance of ${formatRupees(balance)} and the ${formatRupees(paid)} received add up to more than the total of ${formatRupees(total)}.`,
+      `The balance of ${formatAmount(balance, cells)} and the ${formatAmount(paid, cells)} received add up to more than the total of ${formatAmount(total, cells)}.`,
     );
   }
   if (status === 'paid') {
     throw new RowError(
-      `The status is ${quoteText(cells.status)}, but the balance is ${formatRupees(balance)}. Correct one of the two.`,
+      `The status is ${quoteText(cells.status)}, but the balance is ${formatAmount(balance, cells)}. Correct one of the two.`,
     );
   }
 }
@@ -105,7 +109,7 @@ export function readInvoiceAmounts(row, {mapping}) {
   const total = stated.total ?? balance;
   if (isGreater(ZERO, balance)) {
     throw new RowError(
-      `The amount owed, ${formatRupees(balance)}, is negative.`,
+      `The amount owed, ${formatAmount(balance, cells)}, is negative.`,
     );
   }
   if (isPositive(balance)) {

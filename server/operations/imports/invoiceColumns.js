@@ -128,5 +128,8 @@ export const INVOICE_COLUMNS = {
       'Amount',
     ],
   },
+  exchangeRate: {
+    names: ['Exchange Rate', 'Conversion Rate', 'Rate of Exchange'],
+  },
   ...PARTY_COLUMNS,
 };

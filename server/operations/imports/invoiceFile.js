@@ -2,6 +2,7 @@ import {formatDocumentNumber} from '@kaambahi/domain/documents/numbering';
 import {splitSeriesNumber} from '@kaambahi/domain/imports/series';
 import _ from 'lodash';
 import {readTable} from '../../spreadsheets/table.js';
+import {removeCurrencyMarks} from './currencies.js';
 import {INVOICE_COLUMNS} from './invoiceColumns.js';
 import {groupInvoiceRows} from './invoiceGroups.js';
 import {classifyRows} from './invoiceKinds.js';
@@ -9,11 +10,19 @@ import {correctInvoiceMapping} from './invoiceMapping.js';
 import {listUsedNumbers} from './invoiceRow.js';
 import {createAnswerFinder, listQuestions} from './invoiceTerms.js';
 
+const AMOUNT_FIELDS = Object.keys(_.pickBy(INVOICE_COLUMNS, 'isAmount'));
+
 /** Reads a file into one group of rows for each document. Like readTable, it is a pure function. */
 export function readInvoiceFile(input) {
   const table = readTable(input, INVOICE_COLUMNS, correctInvoiceMapping);
   const findAnswer = createAnswerFinder(input.meanings);
-  const rows = classifyRows(table.rows, findAnswer);
+  const rows = classifyRows(
+    table.rows.map(row => ({
+      ...row,
+      cells: removeCurrencyMarks(row.cells, AMOUNT_FIELDS),
+    })),
+    findAnswer,
+  );
   const groups = groupInvoiceRows(rows);
   const usedNumbers = listUsedNumbers(groups);
   return {

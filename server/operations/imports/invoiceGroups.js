@@ -13,7 +13,7 @@ import {MissingDefaultError} from './plan.js';
 import {toNumberKey} from './values.js';
 
 const NUMBERED_KINDS = ['sale', 'credit_note', 'unknown'];
-const IDENTITY_FIELDS = ['name', 'date', 'dueDate', 'status'];
+const IDENTITY_FIELDS = ['name', 'date', 'dueDate', 'status', 'currency'];
 const AMOUNT_FIELDS = ['total', 'balance', 'paid', 'credit'];
 const MAX_LISTED_ROWS = 5;
 // A line with the highest GST rate, and a rupee of rounding.

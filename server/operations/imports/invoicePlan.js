@@ -1,17 +1,15 @@
+import {isOverseas} from '@kaambahi/domain/clients';
 import {getGstinStateCode} from '@kaambahi/domain/gst/gstin';
 import {splitSeriesNumber} from '@kaambahi/domain/imports/series';
-import {sumMoneyBy} from '@kaambahi/domain/money';
+import {convertToRupees, sumMoney, sumMoneyBy} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {quoteText} from '../../spreadsheets/cells.js';
 import {createDateParser} from '../../spreadsheets/dates.js';
 import {createClientDirectory} from './clientDirectory.js';
-import {
-  assertInIndia,
-  buildClient,
-  readIdentity,
-  readStateCode,
-} from './clientRow.js';
+import {readLocation} from './clientLocation.js';
+import {buildClient, readIdentity, readStateCode} from './clientRow.js';
 import {planCredits} from './creditPlan.js';
+import {assertClientCurrency, readValuation} from './currencies.js';
 import {listLaterOutcomes, mergeRows} from './invoiceGroups.js';
 import {assertSameInvoice, isExactRepeat} from './invoiceRecord.js';
 import {readInvoiceRow} from './invoiceRow.js';
@@ -56,21 +54,23 @@ function buildLookups(
 /** Returns `{client, newClient?}`. Call it last, because later rows find the client that it adds. */
 function findOrAddClient(
   context,
-  {cells, identity},
+  {cells, identity, currency},
   {directory, defaultStateCode},
 ) {
   const stored = directory.findClient(identity);
   if (stored) {
+    assertClientCurrency(stored, currency);
     return {client: stored};
   }
-  assertInIndia(cells);
+  const location = readLocation(cells);
   // An invoice's place of supply can differ from its client's state, so it is read last.
-  const stateCode =
-    getGstinStateCode(identity.gstin ?? '') ??
-    readStateCode(cells.billingState || cells.state);
+  const stateCode = isOverseas(location)
+    ? null
+    : (getGstinStateCode(identity.gstin ?? '') ??
+      readStateCode(cells.billingState || cells.state));
   const client = buildClient(
     context,
-    {...identity, stateCode},
+    {...identity, ...location, stateCode},
     defaultStateCode,
   );
   const sharesGstinWith = directory.findNameByGstin(client.gstin);
@@ -86,8 +86,14 @@ function planCredit(context, credit, party, lookups) {
 
 function planInvoice(context, invoice, party, lookups) {
   const {identity} = party;
-  const {number, balance} = invoice;
-  const summary = {number, balance, name: identity.name};
+  const {number, balance, currency} = invoice;
+  const summary = {
+    number,
+    balance,
+    currency,
+    balanceInr: convertToRupees(balance, invoice),
+    name: identity.name,
+  };
   const stored = lookups.documentsByNumber.get(toNumberKey(number));
   if (stored) {
     assertSameInvoice(stored, {...invoice, identity}, lookups.directory);
@@ -119,10 +125,15 @@ function planDocument(context, row, lookups) {
     return skipRow(skipReason);
   }
   const cells = clearPlaceholders(row.cells);
-  const party = {cells, identity: readIdentity(cells)};
+  const valuation = readValuation(cells);
+  const party = {
+    cells,
+    identity: readIdentity(cells),
+    currency: valuation.currency,
+  };
   return credit
-    ? planCredit(context, credit, party, lookups)
-    : planInvoice(context, invoice, party, lookups);
+    ? planCredit(context, {...credit, ...valuation}, party, lookups)
+    : planInvoice(context, {...invoice, ...valuation}, party, lookups);
 }
 
 /**
@@ -157,8 +168,10 @@ export function planInvoices(context, content, stored) {
     organisation: lookups.organisation,
     report: {
       ...summariseOutcomes(_.sortBy([...outcomes, ...laterOutcomes], 'row')),
-      receivablesTotal: sumMoneyBy(_.filter(outcomes, 'balance'), 'balance'),
-      creditTotal: sumMoneyBy(credits, 'amount'),
+      receivablesTotal: sumMoneyBy(_.filter(outcomes, 'balance'), 'balanceInr'),
+      creditTotal: sumMoney(
+        credits.map(credit => convertToRupees(credit.amount, credit)),
+      ),
       creditCount: credits.length,
       creditsCreated: openingMoney.length,
       credits: _.take(credits, MAX_REVIEWED_ROWS).map(

@@ -6,7 +6,7 @@ import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {resolveSupply} from '@kaambahi/domain/gst/supply';
 import {
   convertToRupees,
-  formatRupees,
+  formatMoney,
   subtractMoney,
   ZERO,
 } from '@kaambahi/domain/money';
@@ -49,7 +49,7 @@ export const buildInvoice = (context, organisation, {client, ...invoice}) =>
 /** True if a row gives exactly what `stored` was imported with. */
 export const isExactRepeat = (stored, invoice, directory) =>
   stored.openingBalance === invoice.balance &&
-  ['date', 'dueDate', 'total'].every(
+  ['date', 'dueDate', 'total', 'exchangeRate'].every(
     field => stored[field] === invoice[field],
   ) &&
   stored.clientId === directory.findClient(invoice.identity)?.id;
@@ -69,11 +69,12 @@ export function assertSameInvoice(stored, invoice, directory) {
     );
   }
   const isSameAmount =
+    stored.currency === invoice.currency &&
     [stored.openingBalance, stored.balance].includes(invoice.balance) &&
     [stored.total, invoice.balance].includes(invoice.total);
   if (!isSameAmount) {
     throw new RowError(
-      `${number} was already imported with a total of ${formatRupees(stored.total)}, of which ${formatRupees(stored.balance)} is owed. An import cannot change it: record a payment instead, or cancel it and import it again.`,
+      `${number} was already imported with a total of ${formatMoney(stored.total, stored.currency)}, of which ${formatMoney(stored.balance, stored.currency)} is owed. An import cannot change it: record a payment instead, or cancel it and import it again.`,
     );
   }
 }

@@ -1,4 +1,3 @@
-import {HOME_CURRENCY} from '@kaambahi/domain/currencies';
 import {OPENING_METHOD} from '@kaambahi/domain/ledger/openingMoney';
 import {completeReceipt, valueTransfer} from '@kaambahi/domain/ledger/receipts';
 import _ from 'lodash';
@@ -51,7 +50,7 @@ async function saveOpeningMoney(context, records, importId) {
               isWhole: true,
               allocations: [],
             },
-            HOME_CURRENCY,
+            record.currency,
           ),
         ),
       ),

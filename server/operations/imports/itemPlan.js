@@ -3,6 +3,7 @@ import {getItemSchema} from '@kaambahi/domain/schemas/items';
 import _ from 'lodash';
 import {quoteText, RowError} from '../../spreadsheets/cells.js';
 import {buildRecord} from '../records.js';
+import {assertRupees} from './currencies.js';
 import {getDefaultKind, readItemFields, readUnitPrice} from './itemRow.js';
 import {
   listRecords,
@@ -12,12 +13,7 @@ import {
   skipRow,
   summariseOutcomes,
 } from './plan.js';
-import {
-  assertRupees,
-  clearPlaceholders,
-  parseFields,
-  toSingleLine,
-} from './values.js';
+import {clearPlaceholders, parseFields, toSingleLine} from './values.js';
 
 const DEFAULT_UNIT = 'unit';
 const LABELS = {

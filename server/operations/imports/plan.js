@@ -97,6 +97,7 @@ export function summariseOutcomes(outcomes) {
         'number',
         'balance',
         'creditAmount',
+        'currency',
         'changedFields',
         'changes',
         'sharesGstinWith',

@@ -1,3 +1,4 @@
+import {HOME_CURRENCY} from '@kaambahi/domain/currencies';
 import {
   formatDocumentNumber,
   getNumberPrefix,
@@ -47,6 +48,7 @@ const listKept = (records, kind) =>
             id: record.id,
             kind,
             date: record.date,
+            currency: record.currency ?? HOME_CURRENCY,
             reason,
             ...SUMMARY_BUILDERS[kind](record),
           },
@@ -113,8 +115,8 @@ export async function planUndo(context, importId) {
     openings,
     report: {
       hasChanges: released.length > 0 || !_.every(untouched, _.isEmpty),
-      invoices: summariseRecords(untouched.invoice, 'balance'),
-      credits: summariseRecords(untouched.credit, 'amount'),
+      invoices: summariseRecords(untouched.invoice, 'balanceInr'),
+      credits: summariseRecords(untouched.credit, 'receivedInr'),
       deposits: summariseRecords(untouched.deposit, 'amount'),
       forgottenNumberCount: forgotten.length,
       sharedNumberCount: released.length - forgotten.length,

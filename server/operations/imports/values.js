@@ -2,7 +2,6 @@ import _ from 'lodash';
 import {quoteText, RowError, toKeyword} from '../../spreadsheets/cells.js';
 
 const PLACEHOLDER = /^([-–—]+|n[./]?a\.?|null|nan)$/i;
-const RUPEE_KEYWORDS = ['inr', 'rs', 'rupee', 'rupees', 'indianrupee'];
 const INACTIVE_KEYWORDS = ['inactive', 'archived', 'false', 'no'];
 const ACTIVE_KEYWORDS = ['active', 'true', 'yes'];
 
@@ -25,17 +24,6 @@ export function parseIsActive(text) {
     return true;
   }
   return INACTIVE_KEYWORDS.includes(keyword) ? false : null;
-}
-
-export function assertRupees(currency) {
-  if (
-    !['', '₹'].includes(currency) &&
-    !RUPEE_KEYWORDS.includes(toKeyword(currency))
-  ) {
-    throw new RowError(
-      `The currency is ${quoteText(currency)}. Only rupees can be imported.`,
-    );
-  }
 }
 
 /** Validates `fields` with a record's schema. `labels` name the fields in the row's error. */

@@ -21,11 +21,21 @@ export const KeptRecords = ({undo: {kept, keptCount}}) => {
         title={t('imports.undo.kept', {count: keptCount})}
         entries={kept}
         totalCount={keptCount}
-        renderEntry={({id, kind, name, number, date, amount, reason}) => (
+        renderEntry={({
+          id,
+          kind,
+          name,
+          number,
+          date,
+          amount,
+          currency,
+          reason,
+        }) => (
           <ListRow
             key={id}
             title={name}
             amount={amount}
+            currency={currency}
             subtitle={[
               number ?? formatDate(date),
               t(`imports.undo.reasons.${reason}`),

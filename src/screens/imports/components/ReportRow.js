@@ -1,5 +1,6 @@
+import {COUNTRY_NAMES} from '@kaambahi/domain/countries';
 import {STATE_NAMES} from '@kaambahi/domain/gst/states';
-import {formatRupees, negateMoney} from '@kaambahi/domain/money';
+import {formatMoney, formatRupees, negateMoney} from '@kaambahi/domain/money';
 import {formatPhone} from '@kaambahi/domain/phone';
 import _ from 'lodash';
 import {ListRow} from '~components';
@@ -8,6 +9,8 @@ import {NoteRow} from './NoteRow';
 
 const VALUE_FORMATTERS = {
   stateCode: code => STATE_NAMES[code],
+  country: code => COUNTRY_NAMES[code],
+  gstCategory: (category, t) => t(`imports.values.${category}`),
   phone: phone => formatPhone(phone),
   unitPrice: price => formatRupees(price),
   gstRate: rate => `${rate}%`,
@@ -33,6 +36,7 @@ export const ReportRow = ({action, entry}) => {
     number,
     balance,
     creditAmount,
+    currency,
     changes = [],
     sharesGstinWith,
     message,
@@ -48,8 +52,17 @@ export const ReportRow = ({action, entry}) => {
     sharesGstinWith && t('imports.sharesGstin', {name: sharesGstinWith}),
   ]);
   if (notes.length === 0) {
-    return <ListRow title={name} amount={amount} subtitle={rowLabel} />;
+    return (
+      <ListRow
+        title={name}
+        amount={amount}
+        currency={currency}
+        subtitle={rowLabel}
+      />
+    );
   }
-  const heading = amount ? `${rowLabel} · ${formatRupees(amount)}` : rowLabel;
+  const heading = amount
+    ? `${rowLabel} · ${formatMoney(amount, currency)}`
+    : rowLabel;
   return <NoteRow title={name} note={[heading, ...notes].join('\n')} />;
 };

@@ -15,11 +15,12 @@ export const CreditRows = ({report: {credits, creditCount}}) => {
       title={t('imports.credits.title')}
       entries={credits}
       totalCount={creditCount}
-      renderEntry={({row, kind, name, number, date, amount}) => (
+      renderEntry={({row, kind, name, number, date, amount, currency}) => (
         <ListRow
           key={row}
           title={name}
           amount={amount}
+          currency={currency}
           subtitle={_.compact([
             t(`imports.credits.${kind}`),
             number,

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import {beforeEach, it} from 'node:test';
+import {US_CLIENT} from '../support/abroad.js';
+import {assertFields} from '../support/apiClient.js';
+import {createClient} from '../support/billing.js';
+import {createApprovedExpense} from '../support/expenses.js';
+import {describeApi} from '../support/suites.js';
+import {createHourlyProject, logApprovedTime} from '../support/timeBilling.js';
+
+describeApi('a project for a client abroad', server => {
+  let team;
+
+  beforeEach(async () => {
+    team = await createHourlyProject(server);
+    const {id: clientId} = await createClient(team.admin, US_CLIENT);
+    await team.updateProject({clientId, hourlyRate: 50});
+    await logApprovedTime(team, team.member, [{minutes: 120}]);
+  });
+
+  it('bills its time in the client’s currency', async () => {
+    assertFields(await team.billTime(), {
+      currency: 'USD',
+      total: '100.00',
+      exchangeRate: null,
+    });
+  });
+
+  it('converts an expense at the given rate', async () => {
+    await createApprovedExpense(team, {amount: 1200});
+
+    assertFields(await team.billTime({exchangeRate: 80}), {total: '115.00'});
+  });
+
+  it('does not bill an expense without a rate', async () => {
+    await createApprovedExpense(team);
+
+    await assert.rejects(team.billTime(), {code: 'exchange_rate_required'});
+  });
+
+  it('does not take its rates to a client with another currency', () =>
+    assert.rejects(team.updateProject({clientId: team.client.id}), {
+      code: 'project_rates_in_other_currency',
+    }));
+});
