@@ -80,17 +80,14 @@ async function invoiceProposal(app, {client, taxOption, invoiceFields}) {
   await app.tapButton('Edit');
   await app.chooseOption('GST', taxOption);
   await fillFields(app, invoiceFields);
-  /*S*/
   await confirmIssue(app);
 }
 
 async function payInvoice(app, {receiptFields}) {
   await app.tapButton('Record payment');
   await fillFields(app, receiptFields);
-  /*S*/
   await app.tapButton('Save payment');
   await expect(app.getButton('Save payment')).toBeHidden();
-  /*S*/
 }
 
 async function creditInvoice(app, {total}) {
@@ -98,14 +95,12 @@ async function creditInvoice(app, {total}) {
   await app.tapFilter('Billed in error');
   await app.tapButton(`Issue for ${total}`);
   await app.expectText('CN/26-27/0001');
-  /*S*/
 }
 
 async function exportReturn(app) {
   await app.setTime(START_OF_JANUARY);
   await app.openApp();
   await app.openMenuEntry('GSTR-1');
-  /*S*/
   await app.tapButton('Export');
   await app.tapText('JSON for the GST portal');
   return JSON.parse(Buffer.from((await app.readLastShared()).base64, 'base64'));
@@ -146,7 +141,6 @@ test('a client abroad is offered the currency of their country', async ({
   await app.fillField('Client name', GERMAN_CLIENT.name);
   await app.tapFilter('Abroad');
   await app.chooseOption('Country', 'Germany');
-  /*S*/
   await app.tapButton('Save client');
 
   await expect
@@ -160,11 +154,9 @@ test('an export without an LUT leads to Settings and back', async ({
 }) => {
   const admin = await createAdmin(server);
   await startInvoice(app, admin, await createClient(admin, US_CLIENT));
-  /*S*/
 
   await app.tapButton('Add the LUT');
   await app.fillField('LUT for 26-27', LUT_NUMBER);
-  /*S*/
   await app.tapButton('Save');
 
   await expect(app.getField('Exchange rate')).toBeVisible();
@@ -180,7 +172,6 @@ test('a rate far from the last one is queried', async ({app, server}) => {
   await typeLine(app);
 
   await app.tapButton('Issue');
-  /*S*/
   await app.tapDialogButton('Correct it');
 
   expect(await listDocuments(admin)).toHaveLength(1);
@@ -198,11 +189,10 @@ test('an inward remittance opens the receipt form with its rupees', async ({
   });
   await app.signIn(admin);
   await openBankDeposits(app);
-  /*S*/
+  await app.tapText('Possible match');
 
   await app.page.getByRole('button', {name: 'Check the amounts'}).click();
   await app.fillField('Bank charges', '2372');
-  /*S*/
   await expectAmountRow(app, 'Exchange gain', '₹1,668.75');
   await app.expectAccessible();
   await app.page.getByRole('button', {name: /^Save/}).click();
@@ -224,7 +214,6 @@ test('a certificate is added to a remittance from the Exports report', async ({
   await app.signIn(admin);
   await app.openMenuEntry('Reports');
   await app.tapTab('Exports');
-  /*S*/
   await app.page.getByText('No certificate').first().click();
 
   await app.tapButton('Add certificate');
@@ -232,5 +221,4 @@ test('a certificate is added to a remittance from the Exports report', async ({
   await app.tapDialogButton('Save');
 
   await app.expectText('FIRA-1');
-  /*S*/
 });

@@ -1,4 +1,4 @@
-import {listLutYears} from '@kaambahi/domain/gst/supply';
+import {getLutYear, listLutYears} from '@kaambahi/domain/gst/supply';
 import _ from 'lodash';
 import {AppText, Section, TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -6,13 +6,15 @@ import {useOrganisation} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
 import {OrganisationFormPage} from './components/OrganisationFormPage';
 
-/** Params: `{year?}`, an LUT year to offer besides the usual ones. */
+/** Params: `{year?}`, the LUT year to offer first. */
 export const ExportSettingsScreen = ({route}) => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
+  const today = useToday();
+  const firstYear = route.params?.year ?? getLutYear(today);
   const years = _.union(
-    listLutYears(organisation, useToday()),
-    _.compact([route.params?.year]),
+    [firstYear],
+    listLutYears(organisation, today).sort().reverse(),
   );
 
   return (
@@ -22,18 +24,15 @@ export const ExportSettingsScreen = ({route}) => {
           <AppText variant="caption" color="textSecondary">
             {t('supplies.lut.explanation')}
           </AppText>
-          {years
-            .sort()
-            .reverse()
-            .map(year => (
-              <TextField
-                key={year}
-                isOptional
-                name={`lutNumbers.${year}`}
-                preset="uppercase"
-                label={t('supplies.lut.forYear', {year})}
-              />
-            ))}
+          {years.map(year => (
+            <TextField
+              key={year}
+              isOptional
+              name={`lutNumbers.${year}`}
+              preset="uppercase"
+              label={t('supplies.lut.forYear', {year})}
+            />
+          ))}
         </Section>
       )}
       <Section title={t('supplies.settings.payment')}>
