@@ -76,6 +76,14 @@ const SECTIONS = {
       value: formatDuration(week.minutes),
     }),
   },
+  expensesToApprove: {
+    title: 'Expenses to approve',
+    buildRow: expense => ({
+      title: expense.memberName,
+      caption: expense.description,
+      value: formatRupees(expense.amount),
+    }),
+  },
   paymentReports: {
     title: 'Payments to confirm',
     buildRow: report => ({

@@ -20,9 +20,10 @@ const STORED_DATA = html`<section class="card prose">
       code, by which the server tells your sign-in attempts from a stranger's.
     </li>
     <li>
-      <strong>Your work.</strong> Tasks, comments, hours, notes, timesheets and
-      notifications, and any hourly cost or rate that the company sets for you.
-      A history records who issued, approved or changed a record, and when.
+      <strong>Your work.</strong> Tasks, comments, hours, notes, timesheets,
+      expenses and notifications, and any hourly cost or rate that the company
+      sets for you. A history records who issued, approved or changed a record,
+      and when.
     </li>
     <li>
       <strong>Clients and billing.</strong> Clients’ contact details and tax
@@ -131,15 +132,16 @@ const DELETION = html`<section id="deletion" class="card prose">
   <ul>
     <li>
       <strong>Deleted.</strong> Your name, e-mail address, sign-in details,
-      devices, hourly cost, time-entry notes, notifications and the stored mail
-      to you.
+      devices, hourly costs, default billing rate, time-entry notes,
+      notifications and the stored mail to you.
     </li>
     <li>
-      <strong>Kept.</strong> Your hours and their billing rates, tasks,
-      comments, attachments and history, under “Former member”. Issued invoices
-      and mail to clients, as tax and business records. Your name stays wherever
-      it is part of their text. To remove a comment and its attachments, delete
-      it before you make the request.
+      <strong>Kept.</strong> Your hours and their billing rates, expenses,
+      tasks, comments, attachments and history, under “Former member”. Each
+      project’s total cost. Issued invoices and mail to clients, as tax and
+      business records. Your name stays wherever it is part of their text. To
+      remove a comment and its attachments, delete it before you make the
+      request.
     </li>
     <li>
       <strong>Out of the server’s reach.</strong> Mail that was already

@@ -6,6 +6,7 @@ import {createExportInvoice, LUT_SETTINGS} from '../support/abroad.js';
 import {generateEmail, signIn} from '../support/accounts.js';
 import {importDeposit} from '../support/bank.js';
 import {createInvoice} from '../support/billing.js';
+import {createExpense} from '../support/expenses.js';
 import {runDigestJobOn} from '../support/digest.js';
 import {
   addComment,
@@ -146,6 +147,15 @@ describeApi('the morning digest', server => {
     assert.match(
       await readDigest(manager),
       /WEEKS TO APPROVE \(1\)\n\nMeera Nair/,
+    );
+  });
+
+  it('lists the expenses that a manager can approve', async () => {
+    await createExpense(member, team.project);
+
+    assert.match(
+      await readDigest(manager),
+      /EXPENSES TO APPROVE \(1\)\n\nMeera Nair/,
     );
   });
 

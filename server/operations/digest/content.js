@@ -75,13 +75,14 @@ async function listFailedMails({store, orgId, member}) {
 }
 
 async function loadFinanceContent(context) {
-  const {store, orgId} = context;
+  const {store, orgId, member} = context;
   const weekPage = await listWeeks(context, {
     canApprove: true,
     limit: MAX_PAGE_SIZE,
   });
   return {
     weeksToApprove: weekPage.items,
+    expensesToApprove: await store.expenses.list(orgId, {approver: member}),
     paymentReports: await store.paymentReports.list(orgId, {status: 'waiting'}),
     deposits: await store.bankLines.list(orgId, {status: 'open'}),
     failedMails: await listFailedMails(context),
