@@ -1,8 +1,10 @@
-import {ALL_ROLES, FINANCE_ROLES} from './roles.js';
+import {ADMIN_ROLES, ALL_ROLES, FINANCE_ROLES} from './roles.js';
 
 /** Who may read each report. The key is the report's path segment. */
 export const REPORT_ROLES = {
   revenue: FINANCE_ROLES,
+  clients: FINANCE_ROLES,
+  margin: ADMIN_ROLES,
   tax: FINANCE_ROLES,
   tds: FINANCE_ROLES,
   exports: FINANCE_ROLES,

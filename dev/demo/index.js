@@ -17,6 +17,7 @@ import {seedProjects} from './projects.js';
 import {seedQuotes} from './quotes.js';
 import {seedReceipts} from './receipts.js';
 import {seedRecurringRules} from './recurringRules.js';
+import {seedRetainerFee} from './retainer.js';
 import {seedTime} from './time.js';
 import {seedTimeBilling} from './timeBilling.js';
 
@@ -34,6 +35,7 @@ const SEED_STEPS = [
   seedCreditNotes,
   seedTimeBilling,
   seedExpenses,
+  seedRetainerFee,
   seedAdvances,
   seedExports,
   seedBankLines,

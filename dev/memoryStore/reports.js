@@ -54,16 +54,31 @@ export function createReportStores(getTable) {
       sign: document.reportSign,
     }));
 
-  const sumRevenueByMonth = (orgId, range) =>
+  const sumRevenueBy = (getKey, getFields) => (orgId, range) =>
     _(listCountedDocuments(orgId, range))
-      .groupBy(({date}) => date.slice(0, 7))
-      .map((documents, month) => ({
-        month,
+      .groupBy(getKey)
+      .map(documents => ({
+        ...getFields(getKey(documents[0])),
         invoiceCount: _.filter(documents, {sign: 1}).length,
         revenue: sumSigned(documents, 'subtotalInr'),
         billed: sumSigned(documents, 'totalInr'),
       }))
       .value();
+
+  const sumRevenueByMonth = sumRevenueBy(
+    ({date}) => date.slice(0, 7),
+    month => ({month}),
+  );
+
+  const sumRevenueByClient = sumRevenueBy(
+    ({clientId}) => clientId,
+    id => ({id, name: getName('clients', id)}),
+  );
+
+  const sumRevenueByProject = sumRevenueBy(
+    ({projectId}) => projectId,
+    projectId => ({projectId}),
+  );
 
   const sumTaxByRateAndOption = (orgId, range) =>
     _(listCountedDocuments(orgId, range))
@@ -147,6 +162,8 @@ export function createReportStores(getTable) {
   return {
     reports: {
       sumRevenueByMonth,
+      sumRevenueByClient,
+      sumRevenueByProject,
       sumTaxByRateAndOption,
       listExports,
       listExportAllocations,

@@ -1,7 +1,13 @@
 import Big from 'big.js';
 import _ from 'lodash';
 import {calculateWorkCost} from '../members/costs.js';
-import {addMoney, isPositive, subtractMoney, sumMoneyBy} from '../money.js';
+import {
+  addMoney,
+  isPositive,
+  subtractMoney,
+  sumMoneyBy,
+  ZERO,
+} from '../money.js';
 import {sumMinutes} from '../time/entries.js';
 
 function subtractCost(revenue, cost) {
@@ -19,7 +25,7 @@ function subtractCost(revenue, cost) {
  */
 export function calculateMargin({
   revenue,
-  uninvoiced,
+  uninvoiced = ZERO,
   work,
   erasedCosts,
   expenses,
@@ -42,5 +48,19 @@ export function calculateMargin({
     ),
     current: subtractCost(revenue, cost),
     expected: subtractCost(addMoney(revenue, uninvoiced), cost),
+  };
+}
+
+/** Adds up the results of `calculateMargin`, without what is yet to invoice. */
+export function sumMargins(margins) {
+  const revenue = sumMoneyBy(margins, 'revenue');
+  const cost = sumMoneyBy(margins, 'cost');
+  return {
+    revenue,
+    cost,
+    timeCost: sumMoneyBy(margins, 'timeCost'),
+    expenseCost: sumMoneyBy(margins, 'expenseCost'),
+    uncostedMinutes: _.sumBy(margins, 'uncostedMinutes'),
+    current: subtractCost(revenue, cost),
   };
 }

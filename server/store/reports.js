@@ -19,6 +19,27 @@ export const createReportStore = db => ({
       [orgId, from, to],
     ),
 
+  sumRevenueByClient: (orgId, {from, to}) =>
+    db.queryRows(
+      `SELECT c.id, c.name, d.invoice_count, d.revenue, d.billed
+       FROM (
+         SELECT client_id, count(*) FILTER (WHERE report_sign = 1) AS invoice_count,
+           sum(report_sign * subtotal_inr) AS revenue, sum(report_sign * total_inr) AS billed
+         FROM documents WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND report_sign <> 0
+         GROUP BY client_id
+       ) d JOIN clients c ON c.org_id = $1 AND c.id = d.client_id`,
+      [orgId, from, to],
+    ),
+
+  /** Documents without a project have a null `projectId`. */
+  sumRevenueByProject: (orgId, {from, to}) =>
+    db.queryRows(
+      `SELECT project_id, sum(report_sign * subtotal_inr) AS revenue
+       FROM documents WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND report_sign <> 0
+       GROUP BY project_id`,
+      [orgId, from, to],
+    ),
+
   sumTaxByRateAndOption: (orgId, {from, to}) =>
     db.queryRows(
       `SELECT gst_rate, tax_option, sum(sign * taxable) AS taxable, sum(sign * cgst) AS cgst,

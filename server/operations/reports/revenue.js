@@ -9,6 +9,12 @@ const summariseRevenue = rows => ({
   billed: sumMoneyBy(rows, 'billed'),
 });
 
+const FIGURE_COLUMNS = {
+  Invoices: row => row.invoiceCount,
+  'Revenue before tax (INR)': row => row.revenue,
+  'Billed with tax (INR)': row => row.billed,
+};
+
 export const revenueReport = {
   async getFigures({store, orgId}, range) {
     const rows = await store.reports.sumRevenueByMonth(orgId, range);
@@ -26,8 +32,20 @@ export const revenueReport = {
 
   csvColumns: {
     Month: row => (row.month ? formatMonth(row.month) : 'Total'),
-    Invoices: row => row.invoiceCount,
-    'Revenue before tax (INR)': row => row.revenue,
-    'Billed with tax (INR)': row => row.billed,
+    ...FIGURE_COLUMNS,
   },
+};
+
+export const clientsReport = {
+  async getFigures({store, orgId}, range) {
+    const clients = await store.reports.sumRevenueByClient(orgId, range);
+    return {
+      totals: summariseRevenue(clients),
+      clients: _.sortBy(clients, [({revenue}) => -revenue, 'name']),
+    };
+  },
+
+  listCsvRows: ({clients, totals}) => [...clients, totals],
+
+  csvColumns: {Client: row => row.name ?? 'Total', ...FIGURE_COLUMNS},
 };

@@ -3,6 +3,8 @@ import {createQuery} from '../cache/queries';
 
 const RESOURCES_BY_REPORT = {
   revenue: ['documents'],
+  clients: ['documents', 'clients'],
+  margin: ['documents', 'projects', 'members', 'timeEntries', 'expenses'],
   tax: ['documents'],
   tds: ['payments', 'clients'],
   exports: ['documents', 'payments'],

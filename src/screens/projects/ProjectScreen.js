@@ -20,7 +20,7 @@ export const ProjectScreen = ({navigation, route}) => {
   const {project, request} = useProject(id);
   const {canEditTasks} = useProjectAccess(project);
   const isFinanceRole = hasFinanceRole(useCurrentMember());
-  const [tabKey, setTabKey] = useState('board');
+  const [tabKey, setTabKey] = useState(route.params.tabKey ?? 'board');
   const [status, setStatus] = useState('todo');
   const openTaskEditor = () =>
     navigation.navigate('TaskEditor', {projectId: id, status});

@@ -3,7 +3,7 @@ import {hasFinanceRole} from '@kaambahi/domain/roles';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
 import {TAX_YEAR_START_MONTH} from '@kaambahi/domain/ledger/taxQuarters';
-import {Button, Page, RequestState, Tabs} from '~components';
+import {Button, Page, RequestState} from '~components';
 import {DateRangeControl} from '~components/dateRange/DateRangeControl';
 import {useTranslation} from '~context/TranslationContext';
 import {useReport, useShareReport} from '~hooks/reports/useReports';
@@ -11,7 +11,10 @@ import {useDateRange} from '~hooks/useDateRange';
 import {useSession} from '~hooks/useSession';
 import {useHasZeroRatedSupplies} from '~hooks/useSupplyKinds';
 import {ExportsReport} from './components/ExportsReport';
+import {ClientsReport} from './components/ClientsReport';
 import {HoursReport} from './components/HoursReport';
+import {MarginReport} from './components/MarginReport';
+import {ReportTabs} from './components/ReportTabs';
 import {RevenueReport} from './components/RevenueReport';
 import {TasksReport} from './components/TasksReport';
 import {TaxReport} from './components/TaxReport';
@@ -19,6 +22,8 @@ import {TdsReport} from './components/TdsReport';
 
 const REPORT_VIEWS = {
   revenue: RevenueReport,
+  clients: ClientsReport,
+  margin: MarginReport,
   tax: TaxReport,
   tds: TdsReport,
   exports: ExportsReport,
@@ -62,11 +67,8 @@ export const ReportsScreen = ({route: {params}}) => {
           onPress={() => shareReport(reportName, dateRange.range)}
         />
       }>
-      <Tabs
-        options={reportNames.map(value => ({
-          value,
-          label: t(`reports.${value}.tab`),
-        }))}
+      <ReportTabs
+        reportNames={reportNames}
         value={reportName}
         onChange={setReportName}
       />

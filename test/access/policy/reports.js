@@ -25,6 +25,10 @@ async function createCodesSample({admin}) {
 export const REPORT_POLICY = {
   'GET /reports/revenue': [FINANCE, withYear],
   'GET /reports/revenue/csv': [FINANCE, withYear],
+  'GET /reports/clients': [FINANCE, withYear],
+  'GET /reports/clients/csv': [FINANCE, withYear],
+  'GET /reports/margin': [ADMIN, withYear],
+  'GET /reports/margin/csv': [ADMIN, withYear],
   'GET /reports/tax': [FINANCE, withYear],
   'GET /reports/tax/csv': [FINANCE, withYear],
   'GET /reports/tds': [FINANCE, withYear],

@@ -2,53 +2,37 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {useState} from 'react';
-import {
-  EmptyState,
-  FigureTile,
-  ListRow,
-  Section,
-  TextButton,
-  TileGrid,
-} from '~components';
+import {EmptyState, FigureTile, ListRow, TileGrid} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {Footnote} from './Footnote';
-
-const PAGE_SIZE = 20;
+import {PagedSection} from './PagedSection';
 
 const ClientsSection = ({title, clients, total, range}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   return (
-    <Section isList title={title}>
-      {clients
-        .slice(0, rowCount)
-        .map(({id, name, tds, received, paymentCount}) => (
-          <ListRow
-            key={id}
-            title={name}
-            subtitle={t('reports.tds.payments', {
-              count: paymentCount,
-              amount: formatRupees(received),
-            })}
-            amount={tds}
-            onPress={() =>
-              navigation.navigate('Statement', {clientId: id, range})
-            }
-          />
-        ))}
-      {clients.length > rowCount && (
-        <TextButton
-          label={t('reports.showMore')}
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+    <PagedSection
+      title={title}
+      rows={clients}
+      renderRow={({id, name, tds, received, paymentCount}) => (
+        <ListRow
+          key={id}
+          title={name}
+          subtitle={t('reports.tds.payments', {
+            count: paymentCount,
+            amount: formatRupees(received),
+          })}
+          amount={tds}
+          onPress={() =>
+            navigation.navigate('Statement', {clientId: id, range})
+          }
         />
-      )}
+      )}>
       {clients.length > 1 && (
         <ListRow title={t('reports.tds.allClients')} amount={total} />
       )}
-    </Section>
+    </PagedSection>
   );
 };
 

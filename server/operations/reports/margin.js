@@ -1,0 +1,64 @@
+import {sumMoneyBy} from '@kaambahi/domain/money';
+import {calculateMargin, sumMargins} from '@kaambahi/domain/timeBilling/margin';
+import _ from 'lodash';
+import {loadCosts} from '../costs.js';
+
+// Stands for the invoices that name no project, so that the total equals the revenue report's.
+const NO_PROJECT = {id: null, name: null, clientName: null};
+
+const presentMargin = ({current, ...figures}) => ({
+  ..._.omit(figures, ['uninvoiced', 'expected']),
+  margin: current.amount,
+  marginPercent: current.percent,
+});
+
+export const marginReport = {
+  async getFigures(context, range) {
+    const {store, orgId} = context;
+    const sources = {
+      ...(await loadCosts(context, range)),
+      invoices: await store.reports.sumRevenueByProject(orgId, range),
+    };
+    const groupedSources = _.mapValues(sources, rows =>
+      _.groupBy(rows, 'projectId'),
+    );
+    const margins = [...(await store.projects.list(orgId, {})), NO_PROJECT]
+      .map(project => ({
+        project,
+        records: _.mapValues(
+          groupedSources,
+          groups => groups[project.id] ?? [],
+        ),
+      }))
+      .filter(({records}) => !_.every(records, _.isEmpty))
+      .map(({project, records}) => ({
+        ..._.pick(project, Object.keys(NO_PROJECT)),
+        ...calculateMargin({
+          ...records,
+          revenue: sumMoneyBy(records.invoices, 'revenue'),
+        }),
+      }));
+    return {
+      totals: presentMargin(sumMargins(margins)),
+      projects: _.sortBy(margins.map(presentMargin), [
+        ({id}) => id === null,
+        ({margin}) => -margin,
+      ]),
+    };
+  },
+
+  listCsvRows: ({projects, totals}) => [
+    ...projects,
+    {...totals, name: 'Total'},
+  ],
+
+  csvColumns: {
+    Project: row => row.name ?? 'No project',
+    Client: row => row.clientName,
+    'Revenue before tax (INR)': row => row.revenue,
+    'Cost of hours (INR)': row => row.timeCost,
+    'Expenses (INR)': row => row.expenseCost,
+    'Margin (INR)': row => row.margin,
+    'Margin (%)': row => row.marginPercent,
+  },
+};
