@@ -11,6 +11,12 @@ export const CURRENCY_REFUSALS = {
     message:
       'These prices are in {{previousCurrency}}, and {{name}} is billed in {{currency}}. Send the lines again with their new prices.',
   },
+  client_rates_in_other_currency: {
+    status: 409,
+    field: 'currency',
+    message:
+      'The rates of their project {{name}} are in {{currency}}. Clear those rates first.',
+  },
   project_rates_in_other_currency: {
     status: 422,
     field: 'clientId',

@@ -33,6 +33,25 @@ export async function createClient(context, fields) {
   return getClient(context, client);
 }
 
+async function assertCurrencyUnused({store, orgId}, client) {
+  if (await store.clients.hasLedger(orgId, client.id)) {
+    throw new Refusal(
+      'client_currency_fixed',
+      _.pick(client, ['name', 'currency']),
+    );
+  }
+  const projects = await store.projects.list(orgId, {clientId: client.id});
+  const ratedProject = projects.find(
+    ({hourlyRate, memberRates}) => hourlyRate || !_.isEmpty(memberRates),
+  );
+  if (ratedProject) {
+    throw new Refusal(
+      'client_rates_in_other_currency',
+      _.pick(ratedProject, ['name', 'currency']),
+    );
+  }
+}
+
 export async function updateClient(context, {id, expectedVersion, ...changes}) {
   const {store, orgId} = context;
   if (changes.currency) {
@@ -43,14 +62,8 @@ export async function updateClient(context, {id, expectedVersion, ...changes}) {
   const current = requireRecord(await store.clients.lock(orgId, id));
   assertVersion(current, expectedVersion);
   const client = applyChanges(clientSchema, current, changes);
-  if (
-    client.currency !== current.currency &&
-    (await store.clients.hasLedger(orgId, id))
-  ) {
-    throw new Refusal(
-      'client_currency_fixed',
-      _.pick(current, ['name', 'currency']),
-    );
+  if (client.currency !== current.currency) {
+    await assertCurrencyUnused(context, current);
   }
   await store.clients.update(client);
   await recalculateClientDrafts(context, client, current);

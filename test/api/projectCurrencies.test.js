@@ -37,6 +37,23 @@ describeApi('a project for a client abroad', server => {
     await assert.rejects(team.billTime(), {code: 'exchange_rate_required'});
   });
 
+  it('does not use a member’s rupee billing rate', async () => {
+    await team.admin.patch(`/members/${team.memberId}`, {billingRate: 900});
+    await team.updateProject({hourlyRate: null});
+
+    assertFields(await team.manager.get('/unbilled-time'), {projects: []});
+    await assert.rejects(team.billTime(), {code: 'project_rate_missing'});
+  });
+
+  it('keeps its client from changing currency while it has rates', async () => {
+    const {clientId} = await team.admin.get(`/projects/${team.project.id}`);
+
+    await assert.rejects(
+      team.admin.patch(`/clients/${clientId}`, {currency: 'EUR'}),
+      {code: 'client_rates_in_other_currency'},
+    );
+  });
+
   it('does not take its rates to a client with another currency', () =>
     assert.rejects(team.updateProject({clientId: team.client.id}), {
       code: 'project_rates_in_other_currency',

@@ -3,15 +3,18 @@ import {
   billsHours,
   isRetainer,
 } from '@kaambahi/domain/projects/billingTypes';
+import {useState} from 'react';
 import {AmountField, SelectField, TextField} from '~components';
 import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
 
 /** A field that the type does not use stays in view while it has an error. */
-export const BillingFields = () => {
+export const BillingFields = ({isSaved = false}) => {
   const {t} = useTranslation();
   const {values, errors} = useFormContext();
+  // A rate that was set earlier blocks a change of currency, so it must be possible to clear it.
+  const [hadRate] = useState(isSaved && values.hourlyRate !== '');
   const {client} = useClient(values.clientId);
   const context = values.billingType;
 
@@ -35,7 +38,7 @@ export const BillingFields = () => {
           suffix={t('projects.hoursSuffix')}
         />
       )}
-      {(billsHours(values) || errors.hourlyRate) && (
+      {(billsHours(values) || errors.hourlyRate || hadRate) && (
         <AmountField
           isOptional
           name="hourlyRate"

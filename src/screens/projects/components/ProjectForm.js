@@ -85,7 +85,7 @@ export const ProjectForm = ({title, project}) => {
         />
       </Section>
       <Section title={t('projects.sections.billing')}>
-        <BillingFields />
+        <BillingFields isSaved={Boolean(project)} />
         {project && <BillableFromField project={project} />}
       </Section>
     </FormPage>

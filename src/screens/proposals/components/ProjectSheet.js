@@ -23,6 +23,8 @@ export const ProjectSheet = ({quote, hasInvoice, onClose}) => {
   const form = useForm({
     schema: quotedProjectSchema,
     initialValues: {
+      // Not sent. It gives the rate its currency.
+      clientId: quote.clientId,
       name: suggestProjectName(quote),
       billingType: suggestBillingType(quote, {hasInvoice}),
       includedHours: '',
