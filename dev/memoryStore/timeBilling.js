@@ -114,6 +114,11 @@ export function createTimeBillingStores(getTable) {
         findLatest(documents.list({orgId, projectId}), holdsTime),
       findLatestInvoiceOfAnyProject: orgId =>
         findLatest(documents.list({orgId}), holdsTime),
+      findLatestSale: (orgId, projectId) =>
+        findLatest(
+          documents.list({orgId, projectId}),
+          ({reportSign, status}) => reportSign === 1 || status === 'accepted',
+        ),
       findAcceptedQuote: (orgId, projectId) =>
         findLatest(documents.list({orgId, projectId}), {
           type: 'quote',

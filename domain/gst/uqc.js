@@ -51,7 +51,7 @@ const UNIT_SPELLINGS = {
 };
 
 export const SERVICE_UQC = 'NA';
-const SERVICE_HSN_PREFIX = '99';
+export const SERVICE_HSN_PREFIX = '99';
 
 // Ignores case, punctuation, superscripts and the -re or -er spelling.
 const normaliseUnit = unit =>

@@ -1,8 +1,11 @@
 import _ from 'lodash';
 import {getDefaultGstRate} from '../documents/formLines.js';
+import {SERVICE_HSN_PREFIX} from '../gst/uqc.js';
 import {isPricedHourly, isTimeLine} from './timeLines.js';
 
 const pickTaxFields = ({hsnSac, gstRate}) => ({hsnSac, gstRate});
+
+const isServiceLine = ({hsnSac}) => _.startsWith(hsnSac, SERVICE_HSN_PREFIX);
 
 // A document from before the GSTIN has a rate of 0, which must not carry over.
 const listTaxedLines = document =>
@@ -20,9 +23,11 @@ function findTaxFields(sources) {
 /**
  * Proposes a new time line's settings. `previousInvoice` and `quote` are the
  * project's; `latestInvoice` has the last billed hours of any project.
+ * `feeDocument` holds the price or fee of a project that is not hourly.
  */
 export function getLineDefaults({
   previousInvoice,
+  feeDocument,
   quote,
   services,
   latestInvoice,
@@ -31,6 +36,7 @@ export function getLineDefaults({
   const previousLine = listTaxedLines(previousInvoice).find(isTimeLine);
   const taxFields = findTaxFields([
     _.compact([previousLine]),
+    listTaxedLines(feeDocument).filter(isServiceLine),
     listTaxedLines(quote).filter(isPricedHourly),
     services.filter(isPricedHourly),
     listTaxedLines(latestInvoice).filter(isTimeLine),

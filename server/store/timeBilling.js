@@ -25,6 +25,15 @@ export const createTimeBillingStore = db => ({
       [orgId],
     ),
 
+  /** Returns the project's last issued invoice or accepted quote. */
+  findLatestSale: (orgId, projectId) =>
+    db.queryRow(
+      `SELECT lines, tax_treatment FROM documents
+       WHERE org_id = $1 AND project_id = $2 AND (report_sign = 1 OR status = 'accepted')
+       ORDER BY date DESC, id DESC LIMIT 1`,
+      [orgId, projectId],
+    ),
+
   findAcceptedQuote: (orgId, projectId) =>
     db.queryRow(
       `SELECT lines, tax_treatment FROM documents

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import _ from 'lodash';
 import {assertFields} from '../support/apiClient.js';
+import {buildLine, createInvoice} from '../support/billing.js';
 import {countOutcomes} from '../support/outcomes.js';
 import {convertQuote, createAcceptedQuote} from '../support/quotes.js';
 import {describeApi} from '../support/suites.js';
@@ -138,6 +139,16 @@ describeApi(
           ],
         ],
       );
+    });
+
+    it('gives the excess the SAC code of the fee', async () => {
+      await createInvoice(team.admin, {
+        clientId: team.client.id,
+        projectId: team.project.id,
+        lines: [buildLine({hsnSac: '998361'})],
+      });
+
+      assert.equal((await team.billTime()).lines[0].hsnSac, '998361');
     });
 
     it('bills the excess to one of two simultaneous requests', async () => {

@@ -25,8 +25,12 @@ export async function loadLineDefaults(
   organisation,
   projectId,
 ) {
+  const project = await store.projects.find(orgId, projectId);
   const sources = {
     organisation,
+    feeDocument: isHourly(project)
+      ? null
+      : await store.timeBilling.findLatestSale(orgId, projectId),
     previousInvoice: await store.timeBilling.findLatestInvoice(
       orgId,
       projectId,
