@@ -27,3 +27,7 @@ export const getLocationName = client =>
   isOverseas(client)
     ? COUNTRY_NAMES[client.country]
     : STATE_NAMES[client.stateCode];
+
+/** Returns the days that `client`, who may be undefined, has to pay. */
+export const getTermsDays = ({organisation, client}) =>
+  client?.termsDays ?? organisation.termsDays;

@@ -44,6 +44,10 @@ const SUMMARY_FIELDS = [
   'balanceInr',
   'unusedCreditInr',
   'reportSign',
+  'poNumber',
+  'title',
+  'stages',
+  'stageIndex',
 ];
 
 const BALANCE_FIELDS = [
@@ -115,10 +119,8 @@ export function createDocumentStores(getTable) {
         listDocuments({orgId, status: 'sent'}).filter(
           quote => getQuoteStatus(quote, today) === 'expired',
         ),
-      lockInvoiceOfQuote: (orgId, sourceQuoteId) =>
-        listDocuments({orgId, sourceQuoteId}).find(
-          invoice => invoice.status !== 'cancelled',
-        ) ?? null,
+      lockInvoicesOfQuote: (orgId, sourceQuoteId) =>
+        _.reject(listDocuments({orgId, sourceQuoteId}), {status: 'cancelled'}),
       lockCreditNotes: (orgId, originalInvoiceId) =>
         listDocuments({orgId, originalInvoiceId, status: 'issued'}),
       list: (orgId, filter, today) =>
@@ -148,6 +150,8 @@ export function createDocumentStores(getTable) {
       insert: documents.insert,
       updateDraft: updateDocument,
       updateState: updateDocument,
+      updateLateFields: ({id, poNumber, stages}) =>
+        documents.update({id}, {poNumber, stages}),
       updateBalance: document =>
         documents.update({id: document.id}, _.pick(document, BALANCE_FIELDS)),
       remove(orgId, id) {

@@ -6,6 +6,7 @@ import {createChecklistItemStores} from './checklistItems.js';
 import {createClientDuplicateStores} from './clientDuplicates.js';
 import {createClientStores} from './clients.js';
 import {createCommentStores} from './comments.js';
+import {createContractStores} from './contracts.js';
 import {createCostStores} from './costs.js';
 import {createDataExportStores} from './dataExport.js';
 import {createDeletionRequestStores} from './deletionRequests.js';
@@ -45,6 +46,7 @@ function createSubjectStores(snapshot) {
     ...createClientDuplicateStores(getTable),
     ...createClientStores(getTable),
     ...createCommentStores(getTable),
+    ...createContractStores(getTable),
     ...createCostStores(getTable),
     ...createDataExportStores(getTable),
     ...createDeletionRequestStores(getTable),

@@ -5,7 +5,11 @@ import _ from 'lodash';
 const EDIT_TESTS = {
   clients: _.stubTrue,
   documents: (previous, row) =>
-    !row.number && (!row.pdfUrl || row.pdfUrl === previous.pdfUrl),
+    previous.number
+      ? ['poNumber', 'stages'].some(
+          name => !_.isEqual(row[name], previous[name]),
+        )
+      : !row.number && (!row.pdfUrl || row.pdfUrl === previous.pdfUrl),
   expenses: (previous, row) => row.status === 'submitted',
   items: _.stubTrue,
   members: _.stubTrue,

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {addDays, countDaysBetween} from '../calendar.js';
+import {getTermsDays} from '../clients.js';
 import {isForeign} from '../currencies.js';
 import {FIRST_VERSION} from '../edits/versions.js';
 import {assertSupplyChoices, resolveSupply} from '../gst/supply.js';
@@ -43,6 +44,13 @@ export const NEW_DRAFT_STATE = {
   reason: null,
   timesheetNames: null,
   discountPercent: null,
+  poNumber: null,
+  printedPoNumber: null,
+  title: null,
+  stages: [],
+  printedStages: [],
+  stageIndex: null,
+  stage: null,
 };
 
 /** Recalculates the amounts, and drops the uploaded PDF that showed the old ones. */
@@ -88,12 +96,14 @@ export function assertPricesKeepCurrency(previous, draft) {
 }
 
 /** Defaults an invoice's due date, and clears the fields that the draft's type lacks. */
-function getTypeFields(draft, {termsDays}) {
-  const dueDate = draft.dueDate ?? addDays(draft.date, termsDays);
+function getTypeFields(draft, parties) {
+  const dueDate = draft.dueDate ?? addDays(draft.date, getTermsDays(parties));
   return {
     dueDate: draft.type === 'invoice' ? dueDate : null,
     validUntil: draft.type === 'quote' ? draft.validUntil : null,
     introHtml: draft.type === 'quote' ? draft.introHtml : null,
+    title: draft.type === 'quote' ? draft.title : null,
+    stages: draft.type === 'quote' ? draft.stages : [],
   };
 }
 
@@ -102,7 +112,7 @@ export const completeDraft = (draft, {organisation, client}) =>
   recalculateDraft(
     {
       ...draft,
-      ...getTypeFields(draft, organisation),
+      ...getTypeFields(draft, {organisation, client}),
       clientName: client.name,
     },
     {organisation, client},
@@ -137,11 +147,13 @@ export function copyDocumentFields(document, date) {
   const dayOffset = countDaysBetween(document.date, date);
   return {
     ...pickCopiedFields(document),
+    ..._.pick(document, ['title', 'stages']),
     type,
     introHtml,
     terms,
-    // A quote's project is the result of converting it, which a copy has yet to do.
+    // A quote's project and order follow from its acceptance, which a copy has yet to win.
     projectId: type === 'quote' ? null : projectId,
+    poNumber: type === 'quote' ? null : document.poNumber,
     date,
     dueDate: dueDate && addDays(dueDate, dayOffset),
     validUntil: validUntil && addDays(validUntil, dayOffset),

@@ -1,6 +1,7 @@
 import _ from 'lodash';
 import {z} from 'zod';
 import {addDays} from '../calendar.js';
+import {getTermsDays} from '../clients.js';
 import {isZero} from '../money.js';
 import {documentSchema, lineSchema} from '../schemas/documents.js';
 import {allowBlank} from '../schemas/fields.js';
@@ -40,8 +41,9 @@ export const createChargesFormSchema = schema =>
 
 export const documentFormSchema = createChargesFormSchema(documentSchema);
 
-export const getDefaultDeadlines = ({termsDays}, {type, date}) => ({
-  dueDate: type === 'invoice' ? addDays(date, termsDays) : null,
+/** `parties` is `{organisation, client?}`. */
+export const getDefaultDeadlines = (parties, {type, date}) => ({
+  dueDate: type === 'invoice' ? addDays(date, getTermsDays(parties)) : null,
   validUntil: type === 'quote' ? addDays(date, DEFAULT_VALIDITY_DAYS) : null,
 });
 
@@ -50,6 +52,7 @@ export const buildNewFormValues = ({
   organisation,
   client,
   projectId = null,
+  poNumber,
   today,
 }) => ({
   type,
@@ -59,7 +62,10 @@ export const buildNewFormValues = ({
   taxOption: null,
   exchangeRate: null,
   date: today,
-  ...getDefaultDeadlines(organisation, {type, date: today}),
+  ...getDefaultDeadlines({organisation, client}, {type, date: today}),
+  poNumber: poNumber ?? '',
+  title: '',
+  stages: [],
   introHtml: null,
   lines: [],
   discount: '',
@@ -87,6 +93,8 @@ export const toChargeValues = ({lines, discount, discountPercent, terms}) => ({
 export const toFormValues = draft => ({
   ..._.pick(draft, EDITABLE_FIELDS),
   ...toChargeValues(draft),
+  poNumber: draft.poNumber ?? '',
+  title: draft.title ?? '',
 });
 
 const SUPPLY_FIELDS = ['placeOfSupply', 'taxOption', 'exchangeRate'];

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import _ from 'lodash';
+import {isStaged} from '../contracts/stageShares.js';
 import {isZero} from '../money.js';
 import {parseRichText} from '../print/text/html.js';
 import {Refusal} from '../refusals/index.js';
@@ -41,11 +42,15 @@ export const buildInvoiceFields = (quote, {defaultTerms}, today) => ({
   date: today,
   terms: defaultTerms,
   projectId: quote.projectId,
+  poNumber: quote.poNumber,
   sourceQuoteId: quote.id,
 });
 
-/** Uses the intro's opening heading, or else the first line's description. */
-export function suggestProjectName({introHtml, lines}) {
+/** Uses the title, the intro's opening heading, or else the first line's description. */
+export function suggestProjectName({title, introHtml, lines}) {
+  if (title) {
+    return title;
+  }
   const [paragraph] = parseRichText(introHtml ?? '');
   const text = paragraph?.isHeading
     ? _.map(paragraph.spans, 'text').join('')
@@ -71,6 +76,8 @@ export function findQuotedRate({lines, discount}) {
   return prices.length === 1 && isZero(discount) ? prices[0] : null;
 }
 
-/** An invoice of the whole quote covers its hours, however they were priced. */
-export const suggestBillingType = ({lines}, {hasInvoice}) =>
-  !hasInvoice && lines.some(isPricedHourly) ? 'hourly' : 'fixed';
+/** Stages, or an invoice of the whole quote, cover its hours, however they were priced. */
+export const suggestBillingType = (quote, {hasInvoice}) =>
+  !hasInvoice && !isStaged(quote) && quote.lines.some(isPricedHourly)
+    ? 'hourly'
+    : 'fixed';

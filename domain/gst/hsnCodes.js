@@ -5,6 +5,9 @@ export const HSN_LENGTHS = [4, 6, 8];
 
 export const isReportableCode = code => HSN_LENGTHS.includes(code?.length);
 
+/** Every SAC, the code of a service, is in chapter 99. */
+export const isGoodsCode = code => Boolean(code) && !code.startsWith('99');
+
 /** Returns the code in `text` if the portal accepts its length, or else null. */
 export function parseReportableCode(text) {
   const code = hsnSacField.safeParse(text).data;

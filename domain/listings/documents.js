@@ -28,6 +28,9 @@ export const documentListing = {
       filter.creditable === isCreditable(document)) &&
     matchesRange(document.date, filter.from, filter.to) &&
     matchesRange(document.dueDate, filter.dueFrom, filter.dueTo) &&
-    (matchesSearch([document.number, document.clientName], filter.q) ||
+    (matchesSearch(
+      [document.number, document.clientName, document.poNumber, document.title],
+      filter.q,
+    ) ||
       matchesSearchAmount([document.total, document.balance], filter.q)),
 };

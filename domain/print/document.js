@@ -1,17 +1,20 @@
 import _ from 'lodash';
-import {joinSections, keepLastWithNext} from './layout/blocks.js';
+import {getPrintedFields} from '../documents/lateFields.js';
+import {joinSections, keepLastWithNext, keepWithNext} from './layout/blocks.js';
 import {layoutRichText} from './layout/richText.js';
+import {layoutText} from './layout/text.js';
 import {renderPdf} from './pdf.js';
 import {layoutClosing, layoutNote} from './sections/closing.js';
 import {listDocumentFacts} from './sections/documentFacts.js';
 import {layoutLetterhead} from './sections/letterhead.js';
 import {layoutLineItems} from './sections/lineItems.js';
 import {layoutRecipient} from './sections/party.js';
+import {layoutContractFigures, layoutStageSchedule} from './sections/stages.js';
 import {layoutEndorsement} from './sections/supply.js';
 import {layoutTimesheet} from './sections/timesheet.js';
 import {layoutTotals} from './sections/totals.js';
 import {parseRichText} from './text/html.js';
-import {COLORS} from './theme.js';
+import {COLORS, CONTENT_WIDTH, TEXT} from './theme.js';
 import {getDocumentTitle, isTaxInvoice} from './titles.js';
 
 // No other status is printed, so payments and replies never change a PDF.
@@ -27,12 +30,14 @@ const RECIPIENT_LABELS = {
 };
 
 function layoutDocument(pdf, {document, intro, logo, badge}) {
+  const {poNumber} = getPrintedFields(document);
   return joinSections([
     layoutLetterhead(pdf, {
       seller: document.seller,
       logo,
       title: getDocumentTitle(document),
       subtitle: document.number,
+      reference: poNumber && `PO number: ${poNumber}`,
       caption:
         isTaxInvoice(document) && !badge ? 'ORIGINAL FOR RECIPIENT' : null,
       badge,
@@ -43,9 +48,14 @@ function layoutDocument(pdf, {document, intro, logo, badge}) {
       facts: listDocumentFacts(document),
     }),
     layoutEndorsement(pdf, document),
+    layoutText(pdf, document.title, CONTENT_WIDTH, TEXT.heading).map(
+      keepWithNext,
+    ),
     layoutRichText(pdf, intro),
     keepLastWithNext(layoutLineItems(pdf, document)),
     layoutTotals(pdf, document),
+    layoutStageSchedule(pdf, document),
+    layoutContractFigures(pdf, document),
     layoutNote(
       pdf,
       'Reason',

@@ -4,6 +4,8 @@ export const BILLING_TYPES = ['hourly', 'fixed', 'retainer', 'none'];
 
 export const isHourly = project => project.billingType === 'hourly';
 
+export const isFixedPrice = project => project?.billingType === 'fixed';
+
 export const isRetainer = project => project.billingType === 'retainer';
 
 /** False when no hour of the project is ever billed, so that it needs no rate. */

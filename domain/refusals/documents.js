@@ -35,6 +35,11 @@ export const DOCUMENT_REFUSALS = {
     field: 'date',
     message: 'This is dated {{date}}. Change the date, or wait until that day.',
   },
+  po_number_required: {
+    status: 422,
+    field: 'poNumber',
+    message: '{{name}} needs a PO number on every invoice. Add it first.',
+  },
   number_too_long: {
     status: 422,
     message:

@@ -17,7 +17,7 @@ import {
   placeField,
 } from './fields.js';
 import {gstinMatchesState} from './gstinRule.js';
-import {percentField} from './numberFields.js';
+import {percentField, termsDaysField} from './numberFields.js';
 import {createChangesSchema, requireValidFields} from './parsing.js';
 import {expectedVersionShape} from './versions.js';
 
@@ -73,6 +73,8 @@ export const clientSchema = z
     stateCode: allowBlank(placeField),
     billingAddress: allowBlank(addressField),
     tdsRate: allowBlank(percentField),
+    termsDays: allowBlank(termsDaysField),
+    poRequired: booleanField.default(false),
     archived: booleanField.default(false),
     gstCategory: allowBlank(
       z.enum(GST_CATEGORIES, 'Choose domestic, sez or overseas.'),

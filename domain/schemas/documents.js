@@ -22,6 +22,7 @@ import {
   nameField,
   noteField,
   placeField,
+  poNumberField,
   reasonField,
   taxOptionField,
   unitField,
@@ -38,6 +39,7 @@ import {
   requireValidFields,
 } from './parsing.js';
 import {billingTypeField, includedHoursField} from './projects.js';
+import {stageIndexField, stagesField} from './stages.js';
 import {expectedVersionShape} from './versions.js';
 
 const applyZeroRateKind = ({zeroRateKind, ...line}) =>
@@ -115,6 +117,9 @@ export const documentSchema = z
     placeOfSupply: allowBlank(placeField),
     taxOption: allowBlank(taxOptionField),
     exchangeRate: allowBlank(exchangeRateField),
+    poNumber: allowBlank(poNumberField),
+    title: allowBlank(nameField),
+    stages: stagesField,
     introHtml: allowBlank(createTextField(MAX_INTRO_LENGTH)),
     ...chargesShape,
     lines: draftLinesField,
@@ -135,12 +140,18 @@ export const documentChangesSchema = createChangesSchema(documentSchema, [
   'type',
 ]).extend({pdfUrl: mediaUrlField.nullish(), ...expectedVersionShape});
 
+export const poNumberFormSchema = z.object({
+  poNumber: allowBlank(poNumberField),
+});
+
 export const issueSchema = z.object({
   expectedTotal: allowBlank(amountField),
   ...expectedVersionShape,
 });
 
+/** With `checkContract`, an invoice that would go past its contract is refused. */
 export const invoiceIssueSchema = issueSchema.extend({
+  checkContract: booleanField.nullish(),
   updateRecurring: booleanField.nullish(),
 });
 
@@ -152,10 +163,11 @@ export const revisionSchema = cancellationSchema.extend({
 
 export const duplicationSchema = z.object({id: idField.optional()});
 
-/** An invoice uses only `id`. A project takes what is missing from the quote. */
+/** An invoice uses only `id` and `stageIndex`. A project takes what is missing from the quote. */
 export const conversionSchema = z.object({
   id: idField.optional(),
   to: z.enum(['invoice', 'project'], 'Choose invoice or project.'),
+  stageIndex: allowBlank(stageIndexField),
   name: allowBlank(nameField),
   billingType: allowBlank(billingTypeField),
   includedHours: allowBlank(includedHoursField),

@@ -15,6 +15,7 @@ import {removeInvisibleCharacters, removeSeparators} from '../text.js';
 // NUL and unpaired surrogates, which PostgreSQL cannot store.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const MAX_EMAIL_LENGTH = 254;
+const MAX_PO_NUMBER_LENGTH = 60;
 
 const isBlank = value => typeof value === 'string' && value.trim() === '';
 
@@ -125,6 +126,11 @@ export const hsnSacField = shortTextField
     code => /^\d{2,8}$/.test(code),
     'An HSN or SAC code has 2 to 8 digits.',
   );
+
+export const poNumberField = createTextField(
+  MAX_PO_NUMBER_LENGTH,
+  'Enter the PO number as text.',
+).overwrite(text => text.replace(/\s+/g, ' '));
 
 export const unitField = createTextField(20, 'Enter a unit.');
 

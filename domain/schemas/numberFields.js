@@ -53,6 +53,8 @@ export function createIntegerField(min, max) {
     .refine(integer => integer >= min, message);
 }
 
+export const termsDaysField = createIntegerField(0, 365);
+
 export const amountField = createDecimalField({
   unit: 'rupees',
   scale: 2,

@@ -18,7 +18,11 @@ import {
   stateCodeField,
 } from './fields.js';
 import {gstinMatchesState} from './gstinRule.js';
-import {createIntegerField, percentField} from './numberFields.js';
+import {
+  createIntegerField,
+  percentField,
+  termsDaysField,
+} from './numberFields.js';
 import {
   addRuleForNewValues,
   createChangesSchema,
@@ -122,7 +126,7 @@ const organisationFieldsSchema = z
     fyStartMonth: createIntegerField(1, 12).default(4),
     invoicePrefix: prefixField.default('INV'),
     quotePrefix: prefixField.default('QT'),
-    termsDays: createIntegerField(0, 365).default(30),
+    termsDays: termsDaysField.default(30),
     defaultTerms: allowBlank(noteField),
     signatoryName: allowBlank(nameField),
     upiId: allowBlank(upiIdField),

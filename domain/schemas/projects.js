@@ -9,6 +9,7 @@ import {
   dateField,
   idField,
   nameField,
+  poNumberField,
 } from './fields.js';
 import {amountField, createDecimalField} from './numberFields.js';
 import {
@@ -79,6 +80,7 @@ export const projectSchema = z
     billingType: billingTypeField.default('hourly'),
     includedHours: allowBlank(includedHoursField),
     billableFrom: allowBlank(dateField),
+    poNumber: allowBlank(poNumberField),
     ...projectRatesSchema.shape,
     startDate: dateField,
     endDate: allowBlank(dateField),

@@ -7,6 +7,7 @@ import {
   createIdField,
   dateField,
   idField,
+  poNumberField,
 } from './fields.js';
 import {createIntegerField} from './numberFields.js';
 import {createChangesSchema, requireValidFields} from './parsing.js';
@@ -15,7 +16,9 @@ import {expectedVersionShape} from './versions.js';
 const MAX_RUN_COUNT = 1000;
 
 /** The part of a rule's template that can be edited. */
-export const templateSchema = z.object(chargesShape).check(discountCheck);
+export const templateSchema = z
+  .object({...chargesShape, poNumber: allowBlank(poNumberField)})
+  .check(discountCheck);
 
 const templateChangesField = createChangesSchema(templateSchema).optional();
 

@@ -14,6 +14,8 @@ function listDocumentFacts(document) {
     document;
   return _.compact([
     [getTypeTitle(document), number],
+    document.poNumber && ['PO number', document.poNumber],
+    document.title && ['For', document.title],
     ['Date', formatDate(date)],
     validUntil && ['Valid until', formatDate(validUntil)],
     isPositive(balance) && ['Due by', formatDate(dueDate)],

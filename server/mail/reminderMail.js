@@ -59,6 +59,7 @@ function describeOneInvoice([invoice], today) {
       {
         facts: _.compact([
           ['Invoice', number],
+          invoice.poNumber && ['PO number', invoice.poNumber],
           ['Date', formatDate(date)],
           balance !== total && ['Invoice total', formatMoney(total, currency)],
           ...listAmountFacts([invoice], 'Balance due'),
@@ -85,7 +86,10 @@ function describeSeveralInvoices(invoices, today) {
   const rows = _.compact([
     ...takeListedInvoices(invoices).map(invoice => ({
       title: invoice.number,
-      caption: formatDueDate(invoice, today),
+      caption: _.compact([
+        invoice.poNumber && `PO number ${invoice.poNumber}`,
+        formatDueDate(invoice, today),
+      ]).join('\n'),
       value: formatMoney(invoice.balance, invoice.currency),
       link: invoice.paymentUrl && {
         label: 'View and pay',

@@ -4,6 +4,10 @@ import {
   issueSchema,
 } from '@kaambahi/domain/schemas/documents';
 import {
+  getContract,
+  listNextStages,
+} from '../operations/documents/contracts.js';
+import {
   convertQuote,
   getConvertedRecord,
 } from '../operations/documents/quoteConversion.js';
@@ -43,5 +47,17 @@ export const quoteRoutes = [
     body: conversionSchema,
     run: convertQuote,
     getCreated: getConvertedRecord,
+  },
+  {
+    method: 'get',
+    path: '/quotes/:id/contract',
+    roles: FINANCE_ROLES,
+    run: getContract,
+  },
+  {
+    method: 'get',
+    path: '/unbilled-stages',
+    roles: FINANCE_ROLES,
+    run: listNextStages,
   },
 ];

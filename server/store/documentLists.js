@@ -11,7 +11,8 @@ export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.outcome, d.n
   d.amount_written_off, d.balance, d.unused_credit, d.is_imported, d.original_invoice_id,
   d.original_invoice, d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
   d.replaces_id, d.version, d.supply_type, d.currency, d.exchange_rate, d.total_inr, d.balance_inr,
-  d.unused_credit_inr, d.report_sign, ${CLIENT_NAME} AS client_name`;
+  d.unused_credit_inr, d.report_sign, d.po_number, d.title, d.stages, d.stage_index,
+  ${CLIENT_NAME} AS client_name`;
 
 export const CREDITED_TAXABLE = `(SELECT coalesce(sum(n.subtotal), 0.00) FROM documents n
   WHERE n.original_invoice_id = d.id AND n.status = 'issued') AS credited_taxable`;
@@ -34,6 +35,7 @@ const FROM_PAGE = `
     AND ($12::text IS NULL OR d.buyer_search_text LIKE lower($12)
       -- The C collation folds only the case of ASCII letters, and is several times faster.
       OR d.number COLLATE "C" ILIKE $12
+      OR d.po_number ILIKE $12 OR d.title ILIKE $12
       OR d.total = $23 OR (d.status = 'partially_paid' AND d.balance = $23)
       -- With IN, the planner would expect half of the drafts to match, and use no search index.
       OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(${selectClientIdsByName('$12')}))))

@@ -10,7 +10,7 @@ const SELECT_DOCUMENT = `
   SELECT ${SUMMARY_COLUMNS}, d.place_of_supply, d.tax_treatment, d.discount, d.cgst, d.sgst,
     d.igst, d.round_off, d.pdf_url, d.terms, d.tax_summary, d.lines, d.seller, d.buyer,
     d.intro_html, d.reason, d.timesheet_names, d.discount_percent, d.tax_option, d.unbilled_tax,
-    d.subtotal_inr, d.tax_summary_inr,
+    d.subtotal_inr, d.tax_summary_inr, d.printed_po_number, d.printed_stages, d.stage,
     -- Null for another client, who never saw that invoice.
     (SELECT number FROM documents WHERE id = d.replaces_id AND client_id = d.client_id)
       AS replaced_number,
@@ -23,11 +23,13 @@ const SELECT_DOCUMENT = `
 const BALANCE_COLUMNS = `status, outcome, amount_paid, amount_tds, amount_adjusted,
   amount_written_off, balance, balance_inr, unused_credit, unused_credit_inr, report_sign`;
 const STATE_COLUMNS = `${BALANCE_COLUMNS}, pdf_url, project_id`;
+const LATE_COLUMNS = 'po_number, stages';
 const COLUMNS = `org_id, id, type, number, client_id, date, due_date, place_of_supply, tax_treatment,
   discount, subtotal, cgst, sgst, igst, round_off, total, terms, tax_summary, lines, seller, buyer,
   valid_until, intro_html, recurring_id, source_quote_id, replaces_id, is_imported,
   original_invoice_id, original_invoice, reason, discount_percent, currency, exchange_rate,
-  supply_type, tax_option, unbilled_tax, subtotal_inr, total_inr, tax_summary_inr, ${STATE_COLUMNS}`;
+  supply_type, tax_option, unbilled_tax, subtotal_inr, total_inr, tax_summary_inr, title,
+  printed_po_number, printed_stages, stage_index, stage, ${LATE_COLUMNS}, ${STATE_COLUMNS}`;
 
 // Left out of a change of state, which would otherwise send them for nothing.
 const CONTENT_FIELDS = ['lines', 'introHtml', 'terms', 'seller', 'buyer'];
@@ -84,11 +86,11 @@ export const createDocumentStore = db => ({
     ),
 
   /** Ignores cancelled invoices. */
-  lockInvoiceOfQuote: (orgId, quoteId) =>
-    db.queryRow(
+  lockInvoicesOfQuote: (orgId, quoteId) =>
+    db.queryRows(
       `${SELECT_DOCUMENT}
        WHERE d.org_id = $1 AND d.source_quote_id = $2 AND d.status <> 'cancelled'
-       FOR NO KEY UPDATE`,
+       ORDER BY d.id FOR NO KEY UPDATE`,
       [orgId, quoteId],
     ),
 
@@ -120,6 +122,9 @@ export const createDocumentStore = db => ({
   /** Saves the fields that may still change after numbering. */
   updateState: document =>
     updateColumns(db, STATE_COLUMNS, _.omit(document, CONTENT_FIELDS)),
+
+  updateLateFields: document =>
+    updateColumns(db, LATE_COLUMNS, _.omit(document, CONTENT_FIELDS)),
 
   updateBalance: document =>
     updateColumns(db, BALANCE_COLUMNS, _.omit(document, CONTENT_FIELDS)),

@@ -4,6 +4,7 @@ import {createChecklistItemStore} from './checklistItems.js';
 import {createClientDuplicateStore} from './clientDuplicates.js';
 import {createClientStore} from './clients.js';
 import {createCommentStore} from './comments.js';
+import {createContractStore} from './contracts.js';
 import {createCostStore} from './costs.js';
 import {createCounterStore} from './counters.js';
 import {createDatabase} from './database.js';
@@ -54,6 +55,7 @@ const createSubjectStores = db => ({
   clientDuplicates: createClientDuplicateStore(db),
   clients: createClientStore(db),
   comments: createCommentStore(db),
+  contracts: createContractStore(db),
   costs: createCostStore(db),
   counters: createCounterStore(db),
   dataExport: createDataExportStore(db),

@@ -6,7 +6,8 @@ const SELECT_PROJECTS = `SELECT p.*, c.name AS client_name, coalesce(c.currency,
 const SELECT_PROJECT = `${SELECT_PROJECTS} WHERE p.org_id = $1 AND p.id = $2`;
 
 const COLUMNS = `client_id, name, status, status_before_archive, member_ids, budget_hours,
-  billing_type, included_hours, billable_from, hourly_rate, member_rates, start_date, end_date`;
+  billing_type, included_hours, billable_from, hourly_rate, member_rates, start_date, end_date,
+  po_number`;
 
 export const createProjectStore = db => ({
   find: (orgId, id) => db.queryRow(SELECT_PROJECT, [orgId, id]),

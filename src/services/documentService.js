@@ -24,6 +24,7 @@ export const createDocumentService = (http, {files}) => ({
     http.postToLedger(`/quotes/${draft.id}/send`, toExpectations(draft)),
   accept: id => http.post(`/quotes/${id}/accept`),
   decline: id => http.post(`/quotes/${id}/decline`),
+  getContract: id => http.get(`/quotes/${id}/contract`),
   convert: (id, target) => http.post(`/quotes/${id}/convert`, target),
 
   /** Renders on the device, so it works offline. pdfkit loads on the first call. */

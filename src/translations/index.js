@@ -10,6 +10,7 @@ import changes from './en/changes.json';
 import clients from './en/clients.json';
 import comments from './en/comments.json';
 import common from './en/common.json';
+import contracts from './en/contracts.json';
 import creditNotes from './en/creditNotes.json';
 import deletionRequests from './en/deletionRequests.json';
 import dependents from './en/dependents.json';
@@ -54,6 +55,7 @@ const english = {
   clients,
   comments,
   common,
+  contracts,
   creditNotes,
   deletionRequests,
   dependents,

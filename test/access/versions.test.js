@@ -45,6 +45,7 @@ const EXEMPT_PATHS = {
 const UNLABELLED_FIELDS = [
   'anchorDay',
   'archived',
+  'checkContract',
   'continueFrom',
   'discountPercent',
   'enabled',

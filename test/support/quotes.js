@@ -25,3 +25,25 @@ export async function createAcceptedQuote(api, fields) {
 
 export const convertQuote = (api, {id}, to) =>
   api.post(`/quotes/${id}/convert`, {to});
+
+export const STAGES = [
+  {name: 'Advance', percent: '30'},
+  {name: 'Design', percent: '40'},
+  {name: 'Launch', percent: '30'},
+];
+
+/** An accepted quote of ₹1,00,000.01 before tax, in STAGES. */
+export const createStagedQuote = (api, fields) =>
+  createAcceptedQuote(api, {
+    lines: [buildLine({qty: 1, unitPrice: '100000.01'})],
+    stages: STAGES,
+    ...fields,
+  });
+
+export const billStage = (api, {id}, stageIndex) =>
+  api.post(`/quotes/${id}/convert`, {to: 'invoice', stageIndex});
+
+export async function issueStage(api, quote, stageIndex) {
+  const {id} = await billStage(api, quote, stageIndex);
+  return api.post(`/invoices/${id}/issue`);
+}

@@ -36,7 +36,7 @@ function layoutBadge(pdf, {label, color}) {
 /** Lays out the seller on the left, and what the document is on the right. */
 export function layoutLetterhead(
   pdf,
-  {seller, logo, title, subtitle, caption, badge},
+  {seller, logo, title, subtitle, reference, caption, badge},
 ) {
   const titleLeft = CONTENT_WIDTH - TITLE_WIDTH;
   const sellerWidth = titleLeft - SECTION_GAP;
@@ -51,6 +51,7 @@ export function layoutLetterhead(
   const titleBlocks = [
     ...layoutTitleText(title, TEXT.title),
     ...layoutTitleText(subtitle, TEXT.name),
+    ...layoutTitleText(reference, TEXT.strong),
     ...layoutTitleText(caption, TEXT.caption),
     ...(badge ? layoutBadge(pdf, badge) : []),
   ];

@@ -60,6 +60,13 @@ export const BILLING_FIELDS = {
     'balanceInr',
     'unusedCreditInr',
     'reportSign',
+    'poNumber',
+    'printedPoNumber',
+    'title',
+    'stages',
+    'printedStages',
+    'stageIndex',
+    'stage',
   ],
   document_lines: [
     'documentId',

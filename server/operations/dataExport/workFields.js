@@ -11,6 +11,7 @@ export const WORK_FIELDS = {
     'billingType',
     'includedHours',
     'billableFrom',
+    'poNumber',
     'clientId',
     'memberIds',
     'memberRates',

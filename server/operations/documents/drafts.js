@@ -1,3 +1,4 @@
+import {assertStageKeepsCurrency} from '@kaambahi/domain/contracts/stageInvoices';
 import {
   assertDraftChoices,
   assertPricesKeepCurrency,
@@ -7,7 +8,9 @@ import {
   NEW_DRAFT_STATE,
   recalculateDraft,
 } from '@kaambahi/domain/documents/draft';
+import {acceptsLateChange} from '@kaambahi/domain/documents/lateFields';
 import {applyChargeChanges} from '@kaambahi/domain/documents/percentDiscount';
+import {resolvePoNumber} from '@kaambahi/domain/documents/poNumbers';
 import {assertDraft} from '@kaambahi/domain/documents/status';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {
@@ -29,10 +32,19 @@ import {resolveFailedRun} from '../notifications.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {releaseRemovedLines} from '../timeBilling/reservations.js';
 import {sanitizeIntro} from './intro.js';
+import {saveLateChanges} from './lateChanges.js';
 import {getDocument, lockDocument, presentDocument} from './reading.js';
 
-/** Checks the draft's references and its `requestedFields`, and returns it with its defaults and amounts. */
-export async function prepareDraft(context, draft, requestedFields = {}) {
+/**
+ * Checks the draft's references and its `requestedFields`, and returns it with its defaults
+ * and amounts. `saved` is the draft before an edit.
+ */
+export async function prepareDraft(
+  context,
+  draft,
+  requestedFields = {},
+  saved = null,
+) {
   const {store, orgId} = context;
   const [organisation, client] = await Promise.all([
     store.organisations.find(orgId),
@@ -41,14 +53,18 @@ export async function prepareDraft(context, draft, requestedFields = {}) {
   requireRecord(client, 'unknown_client');
   assertDraftChoices(requestedFields, {organisation, client});
   await assertOwnItems(context, draft.lines);
-  if (draft.projectId) {
+  const project =
+    draft.projectId &&
     requireRecord(
       await store.projects.find(orgId, draft.projectId),
       'unknown_project',
     );
-  }
+  const poNumber = resolvePoNumber(
+    draft,
+    draft.projectId === saved?.projectId ? null : project,
+  );
   const introHtml = sanitizeIntro(draft.introHtml);
-  return completeDraft({...draft, introHtml}, {organisation, client});
+  return completeDraft({...draft, poNumber, introHtml}, {organisation, client});
 }
 
 /** The caller reserves the entries and expenses that the lines of `fields` bill. */
@@ -115,7 +131,9 @@ async function editDraft(context, current, changes) {
     context,
     applyChargeChanges(documentSchema, base, {...changes, lines}),
     changes,
+    current,
   );
+  assertStageKeepsCurrency(current, draft);
   if (!changes.lines) {
     assertPricesKeepCurrency(current, draft);
   }
@@ -144,7 +162,8 @@ export async function updateDocument(
   {id, expectedVersion, pdfUrl, ...changes},
 ) {
   const current = await lockDocument(context, id);
-  const isEdit = !_.isEmpty(changes);
+  const isLateChange = acceptsLateChange(current, Object.keys(changes));
+  const isEdit = !isLateChange && !_.isEmpty(changes);
   // Before the version, because no merge can help an edit of a numbered document.
   if (isEdit) {
     assertDraft(current);
@@ -156,6 +175,9 @@ export async function updateDocument(
   // A record that is sent back whole brings its old PDF, which an edit has outdated.
   if (pdfUrl && pdfUrl !== current.pdfUrl) {
     await attachPdf(context, document, pdfUrl);
+  }
+  if (isLateChange) {
+    await saveLateChanges(context, current, changes);
   }
   return getDocument(context, {id});
 }

@@ -1,5 +1,7 @@
 import {recalculateDraft} from '@kaambahi/domain/documents/draft';
+import {snapshotLateFields} from '@kaambahi/domain/documents/lateFields';
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {assertPoNumberGiven} from '@kaambahi/domain/documents/poNumbers';
 import {
   assertDraft,
   assertReadyToIssue,
@@ -26,10 +28,15 @@ export async function freezeDraft(
   assertReadyToNumber(draft, {expectedTotal, today});
   if (type === 'invoice') {
     assertReadyToIssue(draft, organisation);
+    assertPoNumberGiven(draft, client);
     await assertPeriodOpen(context, draft.date);
   }
   return {
-    draft: {...draft, ...snapshotParties(organisation, client)},
+    draft: {
+      ...draft,
+      ...snapshotParties(organisation, client),
+      ...snapshotLateFields(draft),
+    },
     organisation,
   };
 }

@@ -17,12 +17,13 @@ import {
 } from '../recurring/following.js';
 import {createRevisedDraft} from '../timeBilling/billing.js';
 import {releaseBilledTime} from '../timeBilling/reservations.js';
+import {freezeContractFigures} from './contracts.js';
 import {freezeDraft, numberDraft} from './freezing.js';
 import {lockDocument, presentDocument} from './reading.js';
 
 export async function issueInvoice(
   context,
-  {id, updateRecurring, ...expectations},
+  {id, updateRecurring, checkContract, ...expectations},
 ) {
   const frozen = await freezeDraft(context, {
     id,
@@ -30,7 +31,11 @@ export async function issueInvoice(
     ...expectations,
   });
   await updateInvoiceRules(context, frozen.draft, updateRecurring);
-  const invoice = openBalance(await numberDraft(context, frozen));
+  const invoice = await freezeContractFigures(
+    context,
+    openBalance(await numberDraft(context, frozen)),
+    {checkContract},
+  );
   await context.store.documents.updateDraft(invoice);
   await recordHistory(context, id, 'issued', {
     number: invoice.number,
@@ -78,6 +83,8 @@ export async function reviseInvoice(context, {invoiceId, id, reason}) {
     replacedNumber: invoice.number,
     recurringId: invoice.recurringId,
     sourceQuoteId: invoice.sourceQuoteId,
+    stageIndex: invoice.stageIndex,
+    stage: invoice.stage,
   });
   await moveRulesToReplacement(context, draft);
   return draft;

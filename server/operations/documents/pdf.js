@@ -3,6 +3,7 @@ import {assertNotImported, isDraft} from '@kaambahi/domain/documents/status';
 import {getDocumentFileName} from '@kaambahi/domain/print/fileName';
 import {renderPdfFile} from '../pdfFiles.js';
 import {loadTimesheet} from '../timeBilling/timesheet.js';
+import {refreshContractFigures} from './contracts.js';
 import {getDocument} from './reading.js';
 
 async function addCurrentParties({store, orgId}, draft) {
@@ -16,7 +17,10 @@ export async function getDocumentPdf(context, {id}) {
   assertNotImported(stored);
   const timesheet = await loadTimesheet(context, stored);
   const document = isDraft(stored)
-    ? await addCurrentParties(context, stored)
+    ? await addCurrentParties(
+        context,
+        await refreshContractFigures(context, stored),
+      )
     : stored;
   return renderPdfFile(context, {
     taskName: 'renderDocument',

@@ -1,3 +1,5 @@
+import {buildStageFields} from '@kaambahi/domain/contracts/stageInvoices';
+import {isStaged} from '@kaambahi/domain/contracts/stageShares';
 import {
   assertAccepted,
   buildInvoiceFields,
@@ -8,10 +10,12 @@ import {
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {parseInput} from '@kaambahi/domain/schemas/parsing';
 import {projectSchema} from '@kaambahi/domain/schemas/projects';
+import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
 import {getProject} from '../projects/reading.js';
 import {createProject} from '../projects/writing.js';
+import {listContractInvoices} from './contracts.js';
 import {createDraft} from './drafts.js';
 import {getDocument, lockDocument, presentDocument} from './reading.js';
 
@@ -22,26 +26,43 @@ function assertNotRepeated(convertedId, id) {
   }
 }
 
-async function convertToInvoice(context, quote, {id}) {
+async function createInvoiceDraft(context, quote, fields) {
   const {store, orgId, today} = context;
-  const invoice = await store.documents.lockInvoiceOfQuote(orgId, quote.id);
+  const organisation = await store.organisations.find(orgId);
+  return createDraft(context, {
+    ...buildInvoiceFields(quote, organisation, today),
+    ...fields,
+  });
+}
+
+async function billStage(context, quote, {id, stageIndex}) {
+  const invoices = await listContractInvoices(context, quote);
+  const fields = buildStageFields(quote, stageIndex, invoices);
+  await recordHistory(context, quote.id, 'stage_billed', {
+    stageNumber: stageIndex + 1,
+  });
+  return createInvoiceDraft(context, quote, {...fields, id});
+}
+
+async function convertToInvoice(context, quote, {id, stageIndex}) {
+  if (isStaged(quote) || stageIndex !== null) {
+    return billStage(context, quote, {id, stageIndex});
+  }
+  const {store, orgId, today} = context;
+  const [invoice] = await store.documents.lockInvoicesOfQuote(orgId, quote.id);
   if (invoice) {
     assertNotRepeated(invoice.id, id);
     return presentDocument(invoice, today);
   }
   await recordHistory(context, quote.id, 'converted_to_invoice');
-  const organisation = await store.organisations.find(orgId);
-  return createDraft(context, {
-    ...buildInvoiceFields(quote, organisation, today),
-    id,
-  });
+  return createInvoiceDraft(context, quote, {id});
 }
 
-/** Links the quote to the project, and its invoice too unless that names another. */
-async function linkProject(context, {quote, invoice}, projectId) {
+/** Links the quote to the project, and those of its invoices that name no other. */
+async function linkProject(context, {quote, invoices}, projectId) {
   const {store} = context;
   await store.documents.updateState({...quote, projectId});
-  if (invoice && !invoice.projectId) {
+  for (const invoice of _.reject(invoices, 'projectId')) {
     await store.documents.updateState({...invoice, projectId});
   }
   announceChange(context, 'documents', FINANCE_TEAM);
@@ -57,7 +78,8 @@ async function convertToProject(
     assertNotRepeated(quote.projectId, id);
     return getProject(context, {id: quote.projectId});
   }
-  const invoice = await store.documents.lockInvoiceOfQuote(orgId, quote.id);
+  const invoices = await store.documents.lockInvoicesOfQuote(orgId, quote.id);
+  const coversHours = isStaged(quote) || invoices.length > 0;
   // Quoted hours above a budget's limit leave the budget blank.
   const budget = projectSchema.shape.budgetHours.safeParse(
     sumQuotedHours(quote),
@@ -70,18 +92,18 @@ async function convertToProject(
       clientId: quote.clientId,
       startDate: context.today,
       budgetHours: budget.data,
-      // The quote's invoice covers the project's hours.
-      billingType: billingType ?? (invoice ? 'fixed' : 'hourly'),
+      billingType: billingType ?? (coversHours ? 'fixed' : 'hourly'),
       includedHours,
       hourlyRate,
+      poNumber: quote.poNumber,
     }),
   );
-  await linkProject(context, {quote, invoice}, project.id);
+  await linkProject(context, {quote, invoices}, project.id);
   await recordHistory(context, quote.id, 'converted_to_project');
   return project;
 }
 
-/** Returns the quote's invoice or project, and creates it on the first call. */
+/** Returns the quote's invoice or project, and creates it on the first call. A stage's second call is refused. */
 export async function convertQuote(context, {quoteId, to, ...fields}) {
   // Locked so that concurrent conversions return the same record.
   const quote = await lockDocument(context, quoteId, 'quote');

@@ -7,6 +7,7 @@ import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import {projectSchema} from '@kaambahi/domain/schemas/projects';
 import _ from 'lodash';
 import {announceChange} from '../changes.js';
+import {propagateProjectPoNumber} from '../documents/poNumbers.js';
 import {handleProjectDepartures} from '../lostAccess.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {getProjectAudience} from './access.js';
@@ -127,6 +128,11 @@ export async function updateProject(
   await requireRatedMembers(context, project);
 
   await store.projects.update(project);
+  await propagateProjectPoNumber(
+    context,
+    {...project, poNumber: current.poNumber},
+    project.poNumber,
+  );
   await store.tasks.unassignUnfinished(orgId, id, removedIds);
   await handleProjectDepartures(context, removedIds);
   announceProjectChange(context, project, [...addedIds, ...removedIds]);

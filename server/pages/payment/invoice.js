@@ -86,6 +86,7 @@ const renderCharges = invoice =>
 export function renderInvoice({invoice}) {
   const facts = [
     ['Billed to', invoice.clientName],
+    ['PO number', invoice.poNumber],
     ['Invoice date', formatDate(invoice.date)],
   ];
 

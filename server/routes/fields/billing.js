@@ -10,7 +10,8 @@ const DOCUMENT_PATHS = `id orgId version type status outcome overdue number clie
   amountPaid amountTds amountAdjusted amountWrittenOff balance unusedCredit
   recurringId sourceQuoteId replacesId replacedNumber replacementId replacementNumber
   isImported originalInvoiceId originalInvoice.* supplyType taxOption unbilledTax lines.zeroRateKind
-  currency exchangeRate subtotalInr totalInr taxSummaryInr.* balanceInr unusedCreditInr reportSign`;
+  currency exchangeRate subtotalInr totalInr taxSummaryInr.* balanceInr unusedCreditInr reportSign
+  poNumber printedPoNumber title stages.name stages.percent printedStages.* stageIndex stage.*`;
 
 const DOCUMENT_FIELDS = defineFields({finance: DOCUMENT_PATHS});
 

@@ -29,7 +29,7 @@ export const PROJECT_PATHS = {
   everyone: `id orgId name clientId clientName status memberIds budgetHours startDate endDate
     loggedMinutes`,
   finance: `version billingType includedHours billableFrom currency hourlyRate memberRates.*
-    statusBeforeArchive`,
+    statusBeforeArchive poNumber`,
 };
 
 export const WORK_FIELDS_BY_PATH = {

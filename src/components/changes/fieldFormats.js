@@ -46,6 +46,8 @@ const FIELD_FORMATS = {
   phone: formatPhone,
   placeOfSupply: formatState,
   role: (role, t) => t(`menu.roles.${role}`),
+  stages: stages =>
+    stages.map(({name, percent}) => `${name}: ${percent}%`).join('\n'),
   startDate: formatDate,
   stateCode: formatState,
   status: (status, t) => t(`projects.statuses.${status}`),

@@ -44,11 +44,16 @@ export function useClientForm({
       stateCode: null,
       billingAddress: '',
       tdsRate: '',
+      termsDays: '',
+      poRequired: false,
       contactName: '',
       email: '',
       phone: '',
     },
-    formatValues: ({phone}) => ({phone: phone && formatPhone(phone)}),
+    formatValues: ({phone, termsDays}) => ({
+      phone: phone && formatPhone(phone),
+      termsDays: termsDays?.toString(),
+    }),
     createRecord: createClient,
     updateRecord: updateClient,
     confirmSave: async (fields, id) =>

@@ -18,6 +18,7 @@ import {useClient} from '../clients/useClients';
 import {useShareDocument} from './useDocumentPdf';
 import {useDocumentActions} from './useDocuments';
 import {useEditForm} from '../forms/useEditForm';
+import {useProject} from '../projects/useProjects';
 import {useOrganisation} from '../useSession';
 import {useToday} from '../useToday';
 import {DOCUMENT_TYPES} from './documentTypes';
@@ -49,6 +50,7 @@ export function useDocumentForm({
   const shareDocument = useShareDocument();
   const {createDraft, updateDocument} = useDocumentActions();
   const saveAsNewDraft = useSaveAsNewDraft();
+  const {project: initialProject} = useProject(initialProjectId);
   const form = useEditForm({
     record: draft,
     schema: documentFormSchema,
@@ -60,6 +62,7 @@ export function useDocumentForm({
       today,
       client: initialClient,
       projectId: initialProjectId,
+      poNumber: initialProject?.poNumber,
     }),
     createRecord: createDraft,
     updateRecord: (id, changes, {fields}) =>

@@ -1,10 +1,13 @@
+import {assertPoNumberGiven} from '@kaambahi/domain/documents/poNumbers';
 import {assertReadyToIssue} from '@kaambahi/domain/documents/status';
 import {formatMoney} from '@kaambahi/domain/money';
 import _ from 'lodash';
+import {useStore} from 'react-redux';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {clients} from '~redux/slices/clientsSlice';
 import {useOrganisation} from '../useSession';
-import {useDocumentActions} from './useDocuments';
+import {useIssueWithinContract} from './useIssueWithinContract';
 import {useLedgerConnection} from '../data/useLedgerConnection';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
 import {useIssueWarning} from '../gstReturns/useIssueWarning';
@@ -23,7 +26,8 @@ export function useIssueStep() {
   const askAboutRule = useRuleUpdateQuestion();
   const organisation = useOrganisation();
   const confirmRate = useConfirmRate();
-  const {issueInvoice} = useDocumentActions();
+  const issueInvoice = useIssueWithinContract();
+  const store = useStore();
 
   async function requestMissingCode(lines) {
     assertConnected();
@@ -33,6 +37,10 @@ export function useIssueStep() {
   async function confirmIssue(draft) {
     assertConnected();
     assertReadyToIssue(draft, organisation);
+    const client = clients.selectEntities(store.getState())[draft.clientId];
+    if (client) {
+      assertPoNumberGiven(draft, client);
+    }
     if (!(await confirmRate(draft))) {
       return false;
     }
@@ -57,6 +65,9 @@ export function useIssueStep() {
       return;
     }
     const invoice = await issueInvoice(draft, answer);
+    if (!invoice) {
+      return;
+    }
     dialogs.showToast({
       message: t('documents.issue.done', {number: invoice.number}),
     });

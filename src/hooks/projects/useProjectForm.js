@@ -52,6 +52,7 @@ export function useProjectForm({project, onSaved}) {
       includedHours: '',
       billableFrom: null,
       hourlyRate: '',
+      poNumber: '',
     },
     createRecord: createProject,
     updateRecord: updateProject,

@@ -1,10 +1,17 @@
 import {quoteActions} from '~redux/actions/quoteActions';
+import {quoteContract} from '~redux/queries/contractQueries';
 import {useActions} from '../data/useActions';
+import {useQuery} from '../data/useQuery';
 import {useDocumentList} from '../documents/useDocuments';
 
 export const useQuoteActions = () => useActions(quoteActions);
 
-/** Returns the uncancelled invoice that the quote was converted to, if any. */
+export function useContract(quoteId) {
+  const {data, request} = useQuery(quoteContract, quoteId);
+  return {contract: data, request};
+}
+
+/** Returns an uncancelled invoice of the quote or of one of its stages, if any. */
 export const useInvoiceOfQuote = sourceQuoteId =>
   useDocumentList({sourceQuoteId}).records.find(
     invoice => invoice.status !== 'cancelled',

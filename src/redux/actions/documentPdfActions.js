@@ -1,3 +1,4 @@
+import {applyContractFigures} from '@kaambahi/domain/contracts/figures';
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {isDraft} from '@kaambahi/domain/documents/status';
 import {listTimesheetLineIds} from '@kaambahi/domain/timeBilling/timeLines';
@@ -6,6 +7,7 @@ import {isConnectionError} from '~services/http/ApiError';
 import {clients} from '../slices/clientsSlice';
 import {documentActions, documents} from '../slices/documentsSlice';
 import {selectOrganisation} from '../slices/sessionSlice';
+import {quoteContract} from '../queries/contractQueries';
 import {documentTimesheet} from '../queries/timeBillingQueries';
 
 const addCurrentParties = draft => async (dispatch, getState) => {
@@ -13,6 +15,24 @@ const addCurrentParties = draft => async (dispatch, getState) => {
     clients.selectEntities(getState())[draft.clientId] ??
     (await dispatch(clients.fetchRecord(draft.clientId)));
   return {...draft, ...snapshotParties(selectOrganisation(getState()), client)};
+};
+
+// Offline, a stage's draft prints the figures of the day it was made.
+const refreshContractFigures = draft => async dispatch => {
+  if (!draft.stage) {
+    return draft;
+  }
+  try {
+    const figures = await dispatch(
+      quoteContract.fetchData(draft.sourceQuoteId),
+    );
+    return applyContractFigures(draft, figures);
+  } catch (error) {
+    if (isConnectionError(error)) {
+      return draft;
+    }
+    throw error;
+  }
 };
 
 // A document is valid without its logo, so an uncached one does not block sharing offline.
@@ -48,7 +68,9 @@ export const documentPdfActions = {
   /** Resolves to `{name, type, bytes, isLogoMissing}`. */
   renderPdf: document => async (dispatch, getState, services) => {
     const printable = isDraft(document)
-      ? await dispatch(addCurrentParties(document))
+      ? await dispatch(
+          addCurrentParties(await dispatch(refreshContractFigures(document))),
+        )
       : document;
     const {logoUrl} = printable.seller;
     const logo = await loadLogo(services, logoUrl);

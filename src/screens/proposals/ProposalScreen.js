@@ -1,3 +1,4 @@
+import {isStaged} from '@kaambahi/domain/contracts/stageShares';
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import Copy from 'lucide-react-native/icons/copy';
 import {useState} from 'react';
@@ -18,6 +19,7 @@ import {AnswerButtons} from './components/AnswerButtons';
 import {ConvertButtons} from './components/ConvertButtons';
 import {ProjectSheet} from './components/ProjectSheet';
 import {ProposalLinks} from './components/ProposalLinks';
+import {ProposalStages} from './components/ProposalStages';
 import {RichTextView} from './components/RichTextView';
 import {useSendStep} from '~hooks/proposals/useSendStep';
 
@@ -30,6 +32,8 @@ export const ProposalScreen = ({route}) => {
   const sendStep = useSendStep();
   const editCopy = useEditCopy();
   const [isConverting, setIsConverting] = useState(false);
+  const hasStages = Boolean(quote) && isStaged(quote);
+  const canInvoice = !invoice && !hasStages;
 
   function renderFooter() {
     switch (getQuoteStatus(quote, today)) {
@@ -38,10 +42,10 @@ export const ProposalScreen = ({route}) => {
       case 'sent':
         return <AnswerButtons quote={quote} />;
       case 'accepted':
-        return invoice && quote.projectId ? null : (
+        return !canInvoice && quote.projectId ? null : (
           <ConvertButtons
             quote={quote}
-            hasInvoice={Boolean(invoice)}
+            canInvoice={canInvoice}
             onConvertToProject={() => setIsConverting(true)}
           />
         );
@@ -64,7 +68,11 @@ export const ProposalScreen = ({route}) => {
       request={request}
       footer={quote && renderFooter()}>
       <StatusCard document={quote} />
-      <ProposalLinks invoice={invoice} projectId={quote?.projectId} />
+      <ProposalStages quote={quote} hasInvoice={Boolean(invoice)} />
+      <ProposalLinks
+        invoice={!hasStages && invoice}
+        projectId={quote?.projectId}
+      />
       {quote?.introHtml && (
         <Section title={t('proposals.intro.title')}>
           <RichTextView

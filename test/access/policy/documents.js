@@ -67,6 +67,11 @@ export const DOCUMENT_POLICY = {
     FINANCE_RECORD,
     withNewRecord(createAcceptedQuote, {to: 'project'}),
   ],
+  'GET /quotes/:id/contract': [
+    FINANCE_RECORD,
+    withNewRecord(createAcceptedQuote),
+  ],
+  'GET /unbilled-stages': [FINANCE, withNoInput],
 
   'GET /recurring-rules': [FINANCE, withNoInput],
   'GET /recurring-rules/counts': [FINANCE, withNoInput],

@@ -51,6 +51,16 @@ export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
           label={t('clients.fields.tdsRate')}
           value={client.tdsRate && `${client.tdsRate}%`}
         />
+        <DetailRow
+          label={t('clients.fields.termsDays')}
+          value={client.termsDays?.toString()}
+        />
+        {client.poRequired && (
+          <DetailRow
+            label={t('clients.fields.poRequired')}
+            value={t('changes.yes')}
+          />
+        )}
       </Section>
       {hasFinanceAccess && !client.archived && (
         <Button

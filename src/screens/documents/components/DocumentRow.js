@@ -1,6 +1,7 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatMoney} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
+import _ from 'lodash';
 import {memo} from 'react';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -31,7 +32,10 @@ export const DocumentRow = memo(({document, hidesClient, showsBalance}) => {
       amount={showsBalance ? document.balance : document.total}
       currency={document.currency}
       pill={pill}
-      subtitle={hidesClient ? date : document.number}
+      subtitle={_.compact([
+        hidesClient ? date : document.number,
+        document.title ?? document.poNumber,
+      ]).join(' · ')}
       caption={hidesClient ? balanceText : (balanceText ?? date)}
       captionTone={dueTone}
       onPress={() => navigation.navigate(detailScreen, {id: document.id})}

@@ -53,6 +53,7 @@ export const ProjectDetailsSection = ({project, isEditable}) => {
           value={hourlyRate && formatMoney(hourlyRate, project.currency)}
         />
       )}
+      <DetailRow label={t('contracts.po.label')} value={project.poNumber} />
       <DetailRow
         label={t('projects.fields.client')}
         value={project.clientName ?? t('projects.internal')}

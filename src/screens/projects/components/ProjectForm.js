@@ -9,6 +9,7 @@ import {
   SelectField,
   TextField,
 } from '~components';
+import {PoNumberField} from '~components/forms/PoNumberField';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers} from '~hooks/members/useMembers';
@@ -87,6 +88,9 @@ export const ProjectForm = ({title, project}) => {
       <Section title={t('projects.sections.billing')}>
         <BillingFields isSaved={Boolean(project)} />
         {project && <BillableFromField project={project} />}
+        {form.values.clientId && (
+          <PoNumberField hint={t('contracts.po.hints.project')} />
+        )}
       </Section>
     </FormPage>
   );

@@ -10,7 +10,7 @@ import {useOfferFixedPrice} from './useOfferFixedPrice';
 // Below this width, the two full labels do not fit one row.
 const MIN_WIDTH_FOR_FULL_LABELS = 390;
 
-export const ConvertButtons = ({quote, hasInvoice, onConvertToProject}) => {
+export const ConvertButtons = ({quote, canInvoice, onConvertToProject}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
@@ -38,7 +38,7 @@ export const ConvertButtons = ({quote, hasInvoice, onConvertToProject}) => {
           onPress={onConvertToProject}
         />
       )}
-      {!hasInvoice && (
+      {canInvoice && (
         <Button
           variant="main"
           label={t('proposals.convert.toInvoice', labelOptions)}

@@ -4,8 +4,8 @@ import {useTranslation} from '~context/TranslationContext';
 import {useProjectAccess} from '~hooks/projects/useProjectAccess';
 import {useProject, useProjectActions} from '~hooks/projects/useProjects';
 
-/** Returns a function to call before the whole `quote` is invoiced, because its hourly project would bill the same work again. */
-export function useOfferFixedPrice(quote) {
+/** Returns a function to call before the whole `quote` is invoiced or staged, because its hourly project would bill the same work again. */
+export function useOfferFixedPrice(quote, {isStaged = false} = {}) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {project} = useProject(quote.projectId);
@@ -18,7 +18,9 @@ export function useOfferFixedPrice(quote) {
     }
     const texts = {
       title: t('proposals.convert.hourly.title', {name: project.name}),
-      message: t('proposals.convert.hourly.message'),
+      message: t('proposals.convert.hourly.message', {
+        context: isStaged ? 'staged' : undefined,
+      }),
     };
     if (!canManage) {
       await dialogs.alert(texts);

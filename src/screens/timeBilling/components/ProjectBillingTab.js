@@ -14,6 +14,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useProjectUnbilledTime} from '~hooks/timeBilling/useTimeBilling';
 import {useCurrentMember} from '~hooks/useSession';
 import {useBillingBlocker} from '~hooks/timeBilling/useBillingBlocker';
+import {ProjectContracts} from '~screens/contracts/components/ProjectContracts';
 import {getBillingLabel} from '../readyLabels';
 import {MarginSection} from './MarginSection';
 import {RatesSection} from './RatesSection';
@@ -58,6 +59,7 @@ export const ProjectBillingTab = ({project}) => {
 
   return (
     <ScrollArea>
+      <ProjectContracts project={project} />
       {isRetainer(project) && unbilled && (
         <RetainerSection project={project} months={unbilled.months} />
       )}

@@ -33,6 +33,11 @@ export const DocumentDetails = ({document, children}) => {
       />
       <Divider />
       <DetailRow
+        label={t('proposals.titleField.label')}
+        value={document.title}
+      />
+      <DetailRow label={t('contracts.po.label')} value={document.poNumber} />
+      <DetailRow
         label={t(`documents.types.${type}.date`)}
         value={formatDate(document.date)}
       />

@@ -15,6 +15,8 @@ export const InvoiceLinks = ({
   invoice: {
     id,
     sourceQuoteId,
+    stage,
+    stageIndex,
     projectId,
     recurringId,
     replacesId,
@@ -58,7 +60,15 @@ export const InvoiceLinks = ({
           screen="Proposal"
           id={sourceQuoteId}
           icon={FileText}
-          kind={t('documents.types.quote.name')}
+          kind={
+            stage
+              ? t('contracts.stages.ofProposal', {
+                  number: stageIndex + 1,
+                  count: stage.stageCount,
+                  name: stage.name,
+                })
+              : t('documents.types.quote.name')
+          }
           name={quote?.number}
         />
       )}

@@ -10,6 +10,7 @@ import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
 export const DocumentDateFields = memo(({type}) => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
+  const client = useFormSelector(form => form.client);
   const {deadlineField} = DOCUMENT_TYPES[type];
   const date = useFormSelector(form => form.values.date);
   const deadline = useFormSelector(form => form.values[deadlineField]);
@@ -17,7 +18,7 @@ export const DocumentDateFields = memo(({type}) => {
   const [hasChosenDeadline, setHasChosenDeadline] = useState(false);
 
   const getDefaultDeadline = documentDate =>
-    getDefaultDeadlines(organisation, {type, date: documentDate})[
+    getDefaultDeadlines({organisation, client}, {type, date: documentDate})[
       deadlineField
     ];
   const followsDate =

@@ -1,12 +1,43 @@
+import {inheritsPoNumber} from '@kaambahi/domain/documents/poNumbers';
+import {PoNumberField} from '~components/forms/PoNumberField';
+import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useProject} from '~hooks/projects/useProjects';
 import {FormReturnWarnings} from '~screens/gstReturns/components/FormReturnWarnings';
 import {ProjectField} from '~screens/projects/components/ProjectField';
 import {TimesheetSwitch} from '~screens/timeBilling/components/TimesheetSwitch';
 import {useIssueStep} from '~hooks/documents/useIssueStep';
 import {DocumentForm} from './DocumentForm';
 
-export const InvoiceForm = props => {
+/** The PO number follows the project until the user types another. */
+const OrderFields = () => {
   const {t} = useTranslation();
+  const getForm = useFormGetter();
+  const isPoRequired = useFormSelector(form => form.client?.poRequired);
+  const {project} = useProject(useFormSelector(form => form.values.projectId));
+
+  function followProject(id, nextProject) {
+    const {values, setValue} = getForm();
+    if (inheritsPoNumber(values, project?.poNumber)) {
+      setValue('poNumber', nextProject?.poNumber ?? '');
+    }
+  }
+
+  return (
+    <>
+      <ProjectField
+        isOptional
+        isClearable
+        name="projectId"
+        label={t('documents.links.project')}
+        onChange={followProject}
+      />
+      <PoNumberField isRequired={isPoRequired} />
+    </>
+  );
+};
+
+export const InvoiceForm = props => {
   const issueStep = useIssueStep();
 
   return (
@@ -14,14 +45,7 @@ export const InvoiceForm = props => {
       {...props}
       type="invoice"
       issueStep={issueStep}
-      afterDates={
-        <ProjectField
-          isOptional
-          isClearable
-          name="projectId"
-          label={t('documents.links.project')}
-        />
-      }
+      afterDates={<OrderFields />}
       afterTotals={
         <>
           <FormReturnWarnings />

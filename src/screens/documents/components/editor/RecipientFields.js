@@ -1,3 +1,5 @@
+import {getDefaultDeadlines} from '@kaambahi/domain/documents/form';
+import {inheritsPoNumber} from '@kaambahi/domain/documents/poNumbers';
 import {
   FOREIGN_STATE_CODE,
   getStateTaxLabel,
@@ -10,9 +12,10 @@ import {useDialogs} from '~context/DialogContext';
 import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useProject} from '~hooks/projects/useProjects';
+import {useOrganisation} from '~hooks/useSession';
 import {ClientField} from '~screens/clients/components/ClientField';
 
-/** The place of supply follows the client until the user sets it, and another client's project is cleared. */
+/** The place of supply and the due date follow the client until the user sets them, and another client's project is cleared. */
 export const RecipientFields = memo(({savedClientName}) => {
   const {t} = useTranslation();
   const clientId = useFormSelector(form => form.values.clientId);
@@ -23,6 +26,7 @@ export const RecipientFields = memo(({savedClientName}) => {
   const supplyType = useFormSelector(form => form.totals.supplyType);
   const getForm = useFormGetter();
   const dialogs = useDialogs();
+  const organisation = useOrganisation();
   const {project} = useProject(useFormSelector(form => form.values.projectId));
   const hasTimeLines = useFormSelector(form =>
     form.values.lines.some(isTimeLine),
@@ -61,14 +65,32 @@ export const RecipientFields = memo(({savedClientName}) => {
     }
   }
 
-  function followClient(id, {stateCode, currency}) {
+  function changeDueDate(nextClient) {
+    const {values} = getForm();
+    const getDueDate = party =>
+      getDefaultDeadlines({organisation, client: party}, values).dueDate;
+    if (values.dueDate === getDueDate(client)) {
+      setValue('dueDate', getDueDate(nextClient));
+    }
+  }
+
+  function clearProject() {
+    setValue('projectId', null);
+    if (inheritsPoNumber(getForm().values, project.poNumber)) {
+      setValue('poNumber', '');
+    }
+  }
+
+  function followClient(id, nextClient) {
+    const {stateCode, currency} = nextClient;
     changeCurrency(currency);
+    changeDueDate(nextClient);
     if (followsClient || placeOfSupply === FOREIGN_STATE_CODE) {
       setValue('placeOfSupply', stateCode);
     }
     // The server decides for billed hours, which cannot leave their project.
     if (project?.clientId && project.clientId !== id && !hasTimeLines) {
-      setValue('projectId', null);
+      clearProject();
     }
   }
 

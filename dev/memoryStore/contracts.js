@@ -1,0 +1,35 @@
+import _ from 'lodash';
+import {addCreditedTaxable} from './documents.js';
+
+export function createContractStores(getTable) {
+  const documents = getTable('documents');
+  const listUncancelled = match =>
+    _.reject(documents.list({...match, type: 'invoice'}), {
+      status: 'cancelled',
+    });
+  const isArchived = ({clientId, projectId}) =>
+    getTable('clients').find({id: clientId, archived: true}) ||
+    getTable('projects').find({id: projectId, status: 'archived'});
+
+  return {
+    contracts: {
+      listInvoices: (orgId, {quoteId, projectId}) =>
+        [
+          ...listUncancelled({orgId, sourceQuoteId: quoteId}),
+          ...(projectId
+            ? listUncancelled({orgId, projectId, sourceQuoteId: null})
+            : []),
+        ].map(invoice => addCreditedTaxable(documents, invoice)),
+      listOpenQuotes: orgId =>
+        _(documents.list({orgId, status: 'accepted'}))
+          .reject(isArchived)
+          .map(quote => ({
+            ...quote,
+            stageInvoices: listUncancelled({sourceQuoteId: quote.id}),
+          }))
+          .filter(quote => quote.stageInvoices.length < quote.stages.length)
+          .sortBy(['date', 'id'])
+          .value(),
+    },
+  };
+}

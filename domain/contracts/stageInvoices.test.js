@@ -1,0 +1,121 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import Big from 'big.js';
+import fc from 'fast-check';
+import _ from 'lodash';
+import {applyDiscountPercent} from '../documents/percentDiscount.js';
+import {calculateTotals} from '../documents/totals.js';
+import {fromPaise, sumMoneyBy, ZERO} from '../money.js';
+import {lineSchema} from '../schemas/documents.js';
+import {buildStageFields} from './stageInvoices.js';
+
+const GOODS_CODE = '4911';
+const SERVICE_CODE = '998311';
+
+const addTotals = charges => ({
+  ...charges,
+  ...calculateTotals({...charges, taxTreatment: 'inter_state'}),
+});
+
+const buildQuote = ({lines, percents = [30, 40, 30], discountPercent}) =>
+  addTotals(
+    applyDiscountPercent({
+      currency: 'INR',
+      discount: ZERO,
+      discountPercent,
+      lines: lines.map(line => ({description: 'Work', gstRate: '18', ...line})),
+      stages: percents.map(percent => ({name: 'Stage', percent})),
+    }),
+  );
+
+function billStages(quote, stageIndexes) {
+  const drafts = [];
+  for (const stageIndex of stageIndexes) {
+    const fields = buildStageFields(quote, stageIndex, drafts);
+    drafts.push(addTotals({...fields, currency: 'INR', status: 'draft'}));
+  }
+  return drafts;
+}
+
+const SERVICE_QUOTE = buildQuote({
+  lines: [{hsnSac: SERVICE_CODE, qty: '1', unitPrice: '100000.01'}],
+});
+
+test('the last stage takes the odd paisa', () => {
+  assert.deepEqual(_.map(billStages(SERVICE_QUOTE, [0, 1, 2]), 'subtotal'), [
+    '30000.00',
+    '40000.00',
+    '30000.01',
+  ]);
+});
+
+test('the remainder goes to the stage that is billed last', () => {
+  assert.equal(billStages(SERVICE_QUOTE, [2, 0, 1])[2].subtotal, '40000.01');
+});
+
+test('goods keep their price, and bill a share of their quantity', () => {
+  const quote = buildQuote({
+    lines: [{hsnSac: GOODS_CODE, qty: '1000', unitPrice: '18.50'}],
+  });
+
+  const [{lines}] = billStages(quote, [0]);
+
+  assert.deepEqual(
+    lines.map(({qty, unitPrice}) => [qty, unitPrice]),
+    [['300', '18.50']],
+  );
+});
+
+const lineArbitrary = fc.record({
+  hsnSac: fc.constantFrom(GOODS_CODE, SERVICE_CODE),
+  qty: fc
+    .integer({min: 1000, max: 5_000_000})
+    .map(thousandths => String(thousandths / 1000)),
+  unitPrice: fc.nat(10_000_000).map(fromPaise),
+});
+
+const percentsArbitrary = fc
+  .uniqueArray(fc.integer({min: 1, max: 99}), {maxLength: 5})
+  .map(bounds =>
+    _.sortBy([...bounds, 100]).map(
+      (bound, index, sorted) => bound - (sorted[index - 1] ?? 0),
+    ),
+  );
+
+const quoteArbitrary = fc
+  .record({
+    lines: fc.array(lineArbitrary, {minLength: 1, maxLength: 4}),
+    percents: percentsArbitrary,
+    discountPercent: fc.nat(60),
+  })
+  .map(buildQuote);
+
+const assertForAllQuotes = assertLines =>
+  fc.assert(
+    fc.property(quoteArbitrary, quote => {
+      const drafts = billStages(quote, _.rangeRight(quote.stages.length));
+      assertLines(_.flatMap(drafts, 'lines'), quote);
+    }),
+    {seed: 19, numRuns: 200},
+  );
+
+test('the stages of any quote add up to its taxable value', () =>
+  assertForAllQuotes((lines, quote) =>
+    assert.equal(sumMoneyBy(lines, 'taxable'), quote.subtotal),
+  ));
+
+test('the stages of any quote add up to its quantity of goods', () => {
+  const sumGoods = lines =>
+    _.filter(lines, {hsnSac: GOODS_CODE})
+      .reduce((sum, {qty}) => sum.plus(qty), Big(0))
+      .toFixed();
+
+  assertForAllQuotes((lines, quote) =>
+    assert.equal(sumGoods(lines), sumGoods(quote.lines)),
+  );
+});
+
+test('the editor accepts every line of a stage', () =>
+  assertForAllQuotes(lines =>
+    assert.ok(lines.every(line => lineSchema.safeParse(line).success)),
+  ));

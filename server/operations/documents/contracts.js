@@ -1,0 +1,92 @@
+import {
+  applyContractFigures,
+  assertWithinContract,
+  calculateContractFigures,
+  isContract,
+} from '@kaambahi/domain/contracts/figures';
+import {listStages} from '@kaambahi/domain/contracts/stageShares';
+import {isProjectLine} from '@kaambahi/domain/expenses/lines';
+import {isFixedPrice} from '@kaambahi/domain/projects/billingTypes';
+import _ from 'lodash';
+import {requireRecord} from '../records.js';
+
+const findProject = ({store, orgId}, {projectId}) =>
+  projectId && store.projects.find(orgId, projectId);
+
+// An invoice that is typed by hand for a fixed-price project bills its contract too.
+const listInvoices = ({store, orgId}, quote, project) =>
+  store.contracts.listInvoices(orgId, {
+    quoteId: quote.id,
+    projectId: isFixedPrice(project) ? project.id : null,
+  });
+
+export const listContractInvoices = async (context, quote) =>
+  listInvoices(context, quote, await findProject(context, quote));
+
+export async function getContract(context, {id}) {
+  const quote = await context.store.documents.find(context.orgId, id);
+  requireRecord(quote?.type === 'quote');
+  const invoices = await listContractInvoices(context, quote);
+  return {
+    currency: quote.currency,
+    ...calculateContractFigures(quote, invoices),
+    stages: listStages(quote, _.filter(invoices, 'stage')),
+  };
+}
+
+/** Lists the first unbilled stage of each open contract. */
+export async function listNextStages({store, orgId}) {
+  const quotes = await store.contracts.listOpenQuotes(orgId);
+  const items = quotes.map(quote => ({
+    quoteId: quote.id,
+    quoteNumber: quote.number,
+    ..._.pick(quote, ['title', 'clientName', 'projectId', 'currency']),
+    ..._.omit(
+      _.find(listStages(quote, quote.stageInvoices), {invoice: null}),
+      'invoice',
+    ),
+  }));
+  return {items, next: null};
+}
+
+async function findQuote({store, orgId, today}, invoice) {
+  const {sourceQuoteId, projectId, lines} = invoice;
+  if (sourceQuoteId) {
+    return store.documents.findSummary(orgId, sourceQuoteId);
+  }
+  if (!projectId || lines.every(isProjectLine)) {
+    return null;
+  }
+  const filter = {type: 'quote', status: 'accepted', projectId, limit: 1};
+  return _.first(await store.documents.list(orgId, filter, today));
+}
+
+/**
+ * Returns `invoice`, which is being issued, with the figures that its stage prints. Call it
+ * under the counter's lock, so that each of two simultaneous issues counts the earlier one.
+ */
+export async function freezeContractFigures(context, invoice, {checkContract}) {
+  const quote =
+    (invoice.stage || checkContract) && (await findQuote(context, invoice));
+  const project = quote && (await findProject(context, quote));
+  if (!quote || !isContract(quote, project)) {
+    return invoice;
+  }
+  const figures = calculateContractFigures(
+    quote,
+    await listInvoices(context, quote, project),
+  );
+  if (checkContract) {
+    assertWithinContract(invoice, quote, figures);
+  }
+  return invoice.stage ? applyContractFigures(invoice, figures) : invoice;
+}
+
+/** Gives a stage's `draft` the figures that it would freeze now. */
+export const refreshContractFigures = async (context, draft) =>
+  draft.stage
+    ? applyContractFigures(
+        draft,
+        await getContract(context, {id: draft.sourceQuoteId}),
+      )
+    : draft;
