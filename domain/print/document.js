@@ -29,6 +29,13 @@ const RECIPIENT_LABELS = {
   credit_note: 'Credit to',
 };
 
+function getCaption(document, badge) {
+  if (document.isProforma) {
+    return 'NOT A TAX INVOICE';
+  }
+  return isTaxInvoice(document) && !badge ? 'ORIGINAL FOR RECIPIENT' : null;
+}
+
 function layoutDocument(pdf, {document, intro, logo, badge}) {
   const {poNumber} = getPrintedFields(document);
   return joinSections([
@@ -38,8 +45,7 @@ function layoutDocument(pdf, {document, intro, logo, badge}) {
       title: getDocumentTitle(document),
       subtitle: document.number,
       reference: poNumber && `PO number: ${poNumber}`,
-      caption:
-        isTaxInvoice(document) && !badge ? 'ORIGINAL FOR RECIPIENT' : null,
+      caption: getCaption(document, badge),
       badge,
     }),
     layoutRecipient(pdf, {
@@ -72,7 +78,9 @@ function layoutDocument(pdf, {document, intro, logo, badge}) {
  */
 export async function renderDocumentPdf({document, logo, fonts}) {
   const intro = parseRichText(document.introHtml ?? '');
-  const badge = STATUS_BADGES[document.status];
+  const badge = document.isProforma
+    ? undefined
+    : STATUS_BADGES[document.status];
   return renderPdf({
     title: _.compact([
       badge?.label,

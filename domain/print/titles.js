@@ -7,9 +7,10 @@ const TYPE_TITLES = {
 export const isTaxed = document => document.taxTreatment !== 'none';
 
 export const isTaxInvoice = document =>
-  document.type === 'invoice' && isTaxed(document);
+  document.type === 'invoice' && !document.isProforma && isTaxed(document);
 
-export const getTypeTitle = document => TYPE_TITLES[document.type];
+export const getTypeTitle = document =>
+  document.isProforma ? 'Proforma Invoice' : TYPE_TITLES[document.type];
 
 export const getDocumentTitle = document =>
   isTaxInvoice(document) ? 'Tax Invoice' : getTypeTitle(document);

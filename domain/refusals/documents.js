@@ -40,6 +40,10 @@ export const DOCUMENT_REFUSALS = {
     field: 'poNumber',
     message: '{{name}} needs a PO number on every invoice. Add it first.',
   },
+  proforma_requires_draft: {
+    status: 409,
+    message: 'Only a draft invoice can go out as a proforma.',
+  },
   number_too_long: {
     status: 422,
     message:

@@ -16,6 +16,7 @@ import {
   createIdField,
   createTextField,
   dateField,
+  emailField,
   hsnSacField,
   idField,
   mediaUrlField,
@@ -38,6 +39,7 @@ import {
   createListField,
   requireValidFields,
 } from './parsing.js';
+import {proformaPaymentSchema} from './payments.js';
 import {billingTypeField, includedHoursField} from './projects.js';
 import {stageIndexField, stagesField} from './stages.js';
 import {expectedVersionShape} from './versions.js';
@@ -152,6 +154,8 @@ export const issueSchema = z.object({
 /** With `checkContract`, an invoice that would go past its contract is refused. */
 export const invoiceIssueSchema = issueSchema.extend({
   checkContract: booleanField.nullish(),
+  payment: allowBlank(proformaPaymentSchema),
+  emailTo: allowBlank(emailField),
   updateRecurring: booleanField.nullish(),
 });
 

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../limits.js';
 import {
   allowBlank,
+  booleanField,
   createTextField,
   emailField,
   idField,
@@ -12,6 +13,11 @@ export const documentEmailSchema = z.object({
   id: idField.optional(),
   to: emailField,
   message: allowBlank(noteField),
+});
+
+/** With `proforma`, a draft invoice is sent as a proforma invoice. */
+export const documentEmailRequestSchema = documentEmailSchema.extend({
+  proforma: allowBlank(booleanField, false),
 });
 
 /** With `refundId`, the refund voucher is sent in place of the receipt. */

@@ -39,6 +39,12 @@ export const paymentSchema = z.object({
   ...remittanceShape,
 });
 
+/** The money for a draft, which Issue records. */
+export const proformaPaymentSchema = paymentSchema.omit({
+  id: true,
+  invoiceId: true,
+});
+
 export const voidSchema = z.object({reason: reasonField});
 
 export const unapplySchema = z.object({reason: allowBlank(reasonField)});

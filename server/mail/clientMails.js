@@ -21,6 +21,7 @@ function listDocumentFacts(document) {
     isPositive(balance) && ['Due by', formatDate(dueDate)],
     ['Total', formatMoney(total, currency)],
     type === 'invoice' &&
+      !document.isProforma &&
       balance !== total && ['Balance due', formatMoney(balance, currency)],
     document.outcome && ['Status', OUTCOME_LABELS[document.outcome]],
   ]);

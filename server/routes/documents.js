@@ -115,6 +115,7 @@ export const documentRoutes = [
     method: 'get',
     path: '/documents/:id/pdf',
     roles: FINANCE_ROLES,
+    query: z.object({proforma: booleanParameter.optional()}),
     run: getDocumentPdf,
     send: sendFile,
   },

@@ -1,7 +1,7 @@
 import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   clientEmailSchema,
-  documentEmailSchema,
+  documentEmailRequestSchema,
   emailRetrySchema,
   receiptEmailSchema,
   testMailSchema,
@@ -30,7 +30,7 @@ export const emailRoutes = [
     path: '/documents/:id/email',
     pathIdName: 'documentId',
     roles: FINANCE_ROLES,
-    body: documentEmailSchema,
+    body: documentEmailRequestSchema,
     run: emailDocument,
     getCreated: getComment,
     status: 201,

@@ -6,9 +6,9 @@ import {
 } from '@kaambahi/domain/schemas/documents';
 import {
   cancelInvoice,
-  issueInvoice,
   reviseInvoice,
 } from '../operations/documents/invoices.js';
+import {issueWithFollowUp} from '../operations/documents/issuing.js';
 import {getDocument} from '../operations/documents/reading.js';
 
 export const invoiceRoutes = [
@@ -17,7 +17,7 @@ export const invoiceRoutes = [
     path: '/invoices/:id/issue',
     roles: FINANCE_ROLES,
     body: invoiceIssueSchema,
-    run: issueInvoice,
+    run: issueWithFollowUp,
     getCurrent: getDocument,
   },
   {

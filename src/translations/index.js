@@ -28,6 +28,7 @@ import notifications from './en/notifications.json';
 import organisation from './en/organisation.json';
 import paymentLinks from './en/paymentLinks.json';
 import payments from './en/payments.json';
+import proforma from './en/proforma.json';
 import projects from './en/projects.json';
 import proposals from './en/proposals.json';
 import receipts from './en/receipts.json';
@@ -73,6 +74,7 @@ const english = {
   organisation,
   paymentLinks,
   payments,
+  proforma,
   projects,
   proposals,
   receipts,

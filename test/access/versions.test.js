@@ -48,6 +48,7 @@ const UNLABELLED_FIELDS = [
   'checkContract',
   'continueFrom',
   'discountPercent',
+  'emailTo',
   'enabled',
   'expectedTotal',
   'expectedVersion',
@@ -95,7 +96,7 @@ test('changes.json names every field that someone else can change', async () => 
   const fieldNames = VERSIONED_ROUTES.flatMap(route =>
     listFieldPaths(route.body),
   )
-    .filter(path => !path.includes('.0'))
+    .filter(path => !path.includes('.0') && path.split('.')[0] !== 'payment')
     .map(path => _.last(path.split('.')));
 
   assert.deepEqual(

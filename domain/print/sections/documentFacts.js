@@ -12,8 +12,8 @@ import {isTaxed, isTaxInvoice} from '../titles.js';
 const formatOptionalDate = date => date && formatDate(date);
 
 const FACT_LISTERS = {
-  invoice: ({date, dueDate, replacedNumber}) => [
-    ['Invoice date', formatDate(date)],
+  invoice: ({date, dueDate, replacedNumber, isProforma}) => [
+    [isProforma ? 'Date' : 'Invoice date', formatDate(date)],
     ['Due date', formatOptionalDate(dueDate)],
     ['Replaces', replacedNumber],
   ],

@@ -2,6 +2,7 @@ import {recalculateDraft} from '@kaambahi/domain/documents/draft';
 import {snapshotLateFields} from '@kaambahi/domain/documents/lateFields';
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {assertPoNumberGiven} from '@kaambahi/domain/documents/poNumbers';
+import {redateDraft} from '@kaambahi/domain/documents/proforma';
 import {
   assertDraft,
   assertReadyToIssue,
@@ -12,10 +13,10 @@ import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {takeDocumentNumber} from '../numbering.js';
 import {lockDocument} from './reading.js';
 
-/** Checks that the draft can be numbered. Returns `{draft, organisation}`, with both parties frozen. */
+/** Checks that the draft can be numbered, on `date` if given. Returns `{draft, organisation}`, with both parties frozen. */
 export async function freezeDraft(
   context,
-  {id, type, expectedVersion, expectedTotal},
+  {id, type, date, expectedVersion, expectedTotal},
 ) {
   const {store, orgId, today} = context;
   // The organisation is locked first, in the same order as updateOrganisation, to avoid a deadlock.
@@ -24,7 +25,10 @@ export async function freezeDraft(
   assertDraft(stored);
   assertVersion(stored, expectedVersion);
   const client = await store.clients.find(orgId, stored.clientId);
-  const draft = recalculateDraft(stored, {organisation, client});
+  const draft = recalculateDraft(date ? redateDraft(stored, date) : stored, {
+    organisation,
+    client,
+  });
   assertReadyToNumber(draft, {expectedTotal, today});
   if (type === 'invoice') {
     assertReadyToIssue(draft, organisation);

@@ -1,4 +1,5 @@
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
+import {toProforma} from '@kaambahi/domain/documents/proforma';
 import {assertNotImported, isDraft} from '@kaambahi/domain/documents/status';
 import {getDocumentFileName} from '@kaambahi/domain/print/fileName';
 import {renderPdfFile} from '../pdfFiles.js';
@@ -6,22 +7,23 @@ import {loadTimesheet} from '../timeBilling/timesheet.js';
 import {refreshContractFigures} from './contracts.js';
 import {getDocument} from './reading.js';
 
-async function addCurrentParties({store, orgId}, draft) {
+export async function addCurrentParties({store, orgId}, draft) {
   const organisation = await store.organisations.find(orgId);
   const client = await store.clients.find(orgId, draft.clientId);
   return {...draft, ...snapshotParties(organisation, client)};
 }
 
-export async function getDocumentPdf(context, {id}) {
+export async function getDocumentPdf(context, {id, proforma}) {
   const stored = await getDocument(context, {id});
   assertNotImported(stored);
   const timesheet = await loadTimesheet(context, stored);
-  const document = isDraft(stored)
+  const completed = isDraft(stored)
     ? await addCurrentParties(
         context,
         await refreshContractFigures(context, stored),
       )
     : stored;
+  const document = proforma ? toProforma(completed) : completed;
   return renderPdfFile(context, {
     taskName: 'renderDocument',
     fileName: getDocumentFileName(document),

@@ -21,12 +21,15 @@ export async function logEmail(context, {id, clientId, mail, message}) {
   return context.store.comments.find(context.orgId, comment.id);
 }
 
-export async function emailDocument(context, {documentId, id, to, message}) {
+export async function emailDocument(
+  context,
+  {documentId, id, to, message, proforma},
+) {
   const {clientId} = await lockDocument(context, documentId);
   const mail = await queueMail(context, {
     kind: 'document',
     recipient: to,
-    params: {documentId, message},
+    params: {documentId, message, proforma},
   });
   return logEmail(context, {id, clientId, mail, message});
 }

@@ -11,6 +11,7 @@ export async function buildMessage(
     text,
     html,
     documentIds = [],
+    proforma,
     receiptPdfs = [],
     files = [],
     mediaUrls = [],
@@ -21,7 +22,7 @@ export async function buildMessage(
   // One at a time, so that a mail takes one slot of a worker's queue.
   const pdfs = [];
   for (const id of documentIds) {
-    pdfs.push(await getDocumentPdf(context, {id}));
+    pdfs.push(await getDocumentPdf(context, {id, proforma}));
   }
   for (const ids of receiptPdfs) {
     pdfs.push(await getReceiptPdf(context, ids));

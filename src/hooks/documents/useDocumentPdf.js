@@ -46,7 +46,7 @@ export function useShareDocument() {
       return;
     }
     const file = await files.writeFile(pdf);
-    if (!document.pdfUrl && !isLogoMissing) {
+    if (!document.pdfUrl && !document.isProforma && !isLogoMissing) {
       // Not awaited: the local file is shared, and the next share repeats a failed upload.
       uploadPdf(document, file).catch(_.noop);
     }

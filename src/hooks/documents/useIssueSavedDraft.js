@@ -1,22 +1,31 @@
 import {fillMissingCodes} from '@kaambahi/domain/gst/hsnCodes';
 import {useDocumentActions} from './useDocuments';
 
-/** Returns a function that takes a saved draft through `issueStep`. */
-export function useIssueSavedDraft(issueStep) {
+/** Returns a function that saves the answer of `requestMissingCode` in a draft. It resolves to that draft, or to null if the user backs out. */
+export function useCodedDraft(requestMissingCode) {
   const {updateDocument} = useDocumentActions();
 
-  return async function issueSavedDraft(draft) {
-    const answer = await issueStep.requestMissingCode(draft.lines);
+  return async function addMissingCode(draft) {
+    const answer = await requestMissingCode(draft.lines);
     if (!answer) {
-      return;
+      return null;
     }
-    const codedDraft = answer.hsnSac
-      ? await updateDocument(draft.id, {
+    return answer.hsnSac
+      ? updateDocument(draft.id, {
           lines: fillMissingCodes(draft.lines, answer.hsnSac),
           expectedVersion: draft.version,
         })
       : draft;
-    if (await issueStep.confirmIssue(codedDraft)) {
+  };
+}
+
+/** Returns a function that takes a saved draft through `issueStep`. */
+export function useIssueSavedDraft(issueStep) {
+  const addMissingCode = useCodedDraft(issueStep.requestMissingCode);
+
+  return async function issueSavedDraft(draft) {
+    const codedDraft = await addMissingCode(draft);
+    if (codedDraft && (await issueStep.confirmIssue(codedDraft))) {
       await issueStep.issueDraft(codedDraft);
     }
   };

@@ -142,22 +142,26 @@ export function createResource({
       }
     },
 
-    /** `request(service)` is a write that responds with the record. */
-    saveRecord: request => async dispatch => {
-      try {
-        const record = await dispatch(
-          sendWrite([name], services => request(services[name])),
-        );
-        dispatch(actions.recordReceived(record));
-        return record;
-      } catch (error) {
-        // The screen shows the other person's change at once.
-        if (error.code === 'record_changed') {
-          dispatch(actions.recordReceived(error.params.record));
+    /** `request(service)` is a write that responds with the record, and also changes the resources `otherNames`. */
+    saveRecord:
+      (request, otherNames = []) =>
+      async dispatch => {
+        try {
+          const record = await dispatch(
+            sendWrite([name, ...otherNames], services =>
+              request(services[name]),
+            ),
+          );
+          dispatch(actions.recordReceived(record));
+          return record;
+        } catch (error) {
+          // The screen shows the other person's change at once.
+          if (error.code === 'record_changed') {
+            dispatch(actions.recordReceived(error.params.record));
+          }
+          throw error;
         }
-        throw error;
-      }
-    },
+      },
 
     deleteRecord: id => async dispatch => {
       await dispatch(sendWrite([name], services => services[name].remove(id)));

@@ -60,7 +60,10 @@ export const documentActions = {
   duplicateDocument: (id, fields) =>
     documents.saveRecord(service => service.duplicate(id, fields)),
   issueInvoice: (draft, fields) =>
-    documents.saveRecord(service => service.issue(draft, fields)),
+    documents.saveRecord(
+      service => service.issue(draft, fields),
+      fields?.payment ? ['payments'] : [],
+    ),
   cancelInvoice: (id, reason) =>
     documents.saveRecord(service => service.cancel(id, reason)),
   reviseInvoice: (id, fields) =>

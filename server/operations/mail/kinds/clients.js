@@ -1,3 +1,4 @@
+import {toProforma} from '@kaambahi/domain/documents/proforma';
 import {assertCanEmail} from '@kaambahi/domain/emails';
 import {selectMailedBills} from '@kaambahi/domain/expenses/bills';
 import {assertReceiptStanding} from '@kaambahi/domain/ledger/onAccount';
@@ -7,8 +8,10 @@ import {
   composeMessageMail,
   composeReceiptMail,
 } from '../../../mail/clientMails.js';
+import {addCurrentParties} from '../../documents/pdf.js';
 import {lockDocument} from '../../documents/reading.js';
 import {getReceiptParties, loadPrintedReceipt} from '../../ledger/pdf.js';
+import {recordDocumentHistory} from '../history.js';
 import {getPaymentUrl} from '../paymentUrl.js';
 
 async function loadBills({store, orgId}, {id, lines}) {
@@ -18,19 +21,34 @@ async function loadBills({store, orgId}, {id, lines}) {
   return selectMailedBills(expenses);
 }
 
+async function lockMailedDocument(context, {documentId, proforma}) {
+  const document = await lockDocument(context, documentId);
+  if (proforma) {
+    return addCurrentParties(context, toProforma(document));
+  }
+  assertCanEmail(document);
+  return document;
+}
+
 export const documentKind = {
   isToClient: true,
-  async compose(context, {documentId, message}) {
-    const document = await lockDocument(context, documentId);
-    assertCanEmail(document);
+  async compose(context, {documentId, message, proforma}) {
+    const document = await lockMailedDocument(context, {documentId, proforma});
     const paymentUrl = await getPaymentUrl(context, document);
     const bills = await loadBills(context, document);
     return {
       ...composeDocumentMail({document, message, paymentUrl, bills}),
       documentIds: [documentId],
+      proforma,
       mediaUrls: _.map(bills.mailed, 'url'),
     };
   },
+  recordSent: (context, {documentIds, params}) =>
+    recordDocumentHistory(
+      context,
+      documentIds,
+      params.proforma ? 'proforma_emailed' : 'emailed',
+    ),
 };
 
 export const receiptKind = {

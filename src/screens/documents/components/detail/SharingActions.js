@@ -1,7 +1,12 @@
+import {
+  canBeProforma,
+  getProformaReference,
+} from '@kaambahi/domain/documents/proforma';
 import {canEmailDocument} from '@kaambahi/domain/emails';
 import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -12,6 +17,8 @@ import {useShareDocument} from '~hooks/documents/useDocumentPdf';
 import {useEmailActions} from '~hooks/emails/useEmails';
 import {useSharePaymentLink} from '~hooks/paymentLinks/useSharePaymentLink';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';
+import {ProformaPaymentSheet} from '~screens/payments/components/ProformaPaymentSheet';
+import {useProformaMenu} from './useProformaMenu';
 
 /** Every way in which `document` can reach its client. */
 export const SharingActions = ({document}) => {
@@ -20,7 +27,10 @@ export const SharingActions = ({document}) => {
   const shareDocument = useShareDocument();
   const sharePaymentLink = useSharePaymentLink(document);
   const {emailDocument} = useEmailActions();
-  const [isEmailOpen, setIsEmailOpen] = useState(false);
+  const [sheetName, setSheetName] = useState(null);
+  const openProformaMenu = useProformaMenu(document, setSheetName);
+  const closeSheet = () => setSheetName(null);
+  const proforma = canBeProforma(document);
   const hasPdf = !document.isImported;
 
   const actions = [
@@ -37,7 +47,12 @@ export const SharingActions = ({document}) => {
     canEmailDocument(document) && {
       icon: Mail,
       label: t('emails.action'),
-      onPress: () => setIsEmailOpen(true),
+      onPress: () => setSheetName('email'),
+    },
+    proforma && {
+      icon: FileClock,
+      label: t('proforma.action'),
+      onPress: openProformaMenu,
     },
     isPositive(document.balance) && {
       icon: Link,
@@ -49,16 +64,20 @@ export const SharingActions = ({document}) => {
   return (
     <>
       {actions.some(Boolean) && <ActionStrip actions={actions} />}
-      {isEmailOpen && (
+      {sheetName === 'email' && (
         <EmailSheet
           attachment={{
-            type: document.type,
-            name: document.number,
-            sendEmail: fields => emailDocument(document.id, fields),
+            type: proforma ? 'proforma' : document.type,
+            name: document.number ?? getProformaReference(document),
+            sendEmail: fields =>
+              emailDocument(document.id, {...fields, proforma}),
           }}
           clientId={document.clientId}
-          onClose={() => setIsEmailOpen(false)}
+          onClose={closeSheet}
         />
+      )}
+      {sheetName === 'payment' && (
+        <ProformaPaymentSheet draft={document} onClose={closeSheet} />
       )}
     </>
   );
