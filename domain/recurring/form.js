@@ -14,6 +14,7 @@ export const pickFormSettings = rule =>
     'endDate',
     'remainingCount',
     'autoIssue',
+    'autoEmail',
   ]);
 
 export const buildNewRuleValues = invoice => ({
@@ -23,6 +24,8 @@ export const buildNewRuleValues = invoice => ({
   endDate: null,
   remainingCount: '',
   autoIssue: false,
+  autoEmail: false,
+  followsMonth: true,
 });
 
 function getEnding({endDate, remainingCount}) {

@@ -4,6 +4,7 @@ import {calculateAmounts} from '../documents/rupeeAmounts.js';
 import {resolveSupply} from '../gst/supply.js';
 import {templateSchema} from '../schemas/recurringRules.js';
 import {listCopiedLines} from '../timeBilling/timeLines.js';
+import {expandMonths} from './monthTokens.js';
 
 /** Copies what each run repeats. A null `placeOfSupply` follows the client's state. */
 export const buildTemplate = (invoice, client) => ({
@@ -19,6 +20,7 @@ export function buildRunFields({id, clientId, nextRunDate, template}) {
   const {termsDays, ...content} = template;
   return {
     ...content,
+    lines: expandMonths(content.lines, nextRunDate),
     type: 'invoice',
     clientId,
     recurringId: id,

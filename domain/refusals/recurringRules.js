@@ -4,6 +4,11 @@ export const RECURRING_RULE_REFUSALS = {
     field: 'templateDocId',
     message: 'Choose one of your invoices to repeat.',
   },
+  client_email_missing: {
+    status: 422,
+    field: 'autoEmail',
+    message: '{{name}} has no e-mail address. Add one to the client first.',
+  },
   too_many_due_runs: {
     status: 422,
     field: 'startDate',

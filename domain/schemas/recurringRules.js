@@ -30,7 +30,13 @@ export const ruleSettingsSchema = z
     endDate: allowBlank(dateField),
     remainingCount: allowBlank(createIntegerField(1, MAX_RUN_COUNT)),
     autoIssue: booleanField.default(false),
+    autoEmail: booleanField.default(false),
     active: booleanField.default(true),
+  })
+  .refine(({autoIssue, autoEmail}) => autoIssue || !autoEmail, {
+    path: ['autoEmail'],
+    error: 'Only an invoice that is issued automatically can be e-mailed too.',
+    ...requireValidFields('autoIssue', 'autoEmail'),
   })
   .refine(({startDate, endDate}) => endDate === null || endDate >= startDate, {
     path: ['endDate'],
@@ -75,6 +81,7 @@ export const ruleFormSchema = z
   ])
   .transform(({ending, endDate, remainingCount, ...values}) => ({
     ...values,
+    autoEmail: values.autoIssue && values.autoEmail,
     endDate: ending === 'date' ? endDate : null,
     remainingCount: ending === 'count' ? remainingCount : null,
   }))

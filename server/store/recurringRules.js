@@ -10,7 +10,7 @@ const STATUS =
 
 const CHANGEABLE_COLUMNS = `client_id, template_doc_id, template, frequency, start_date, anchor_day,
   end_date, remaining_count, auto_issue, active, next_run_date, last_run_date, unbilled_from,
-  paused_on, skipped_ranges`;
+  paused_on, skipped_ranges, auto_email`;
 const COLUMNS = `org_id, id, created_at, ${CHANGEABLE_COLUMNS}`;
 
 export const createRecurringRuleStore = db => ({

@@ -112,6 +112,7 @@ export const BILLING_FIELDS = {
     'endDate',
     'remainingCount',
     'autoIssue',
+    'autoEmail',
     'active',
     'nextRunDate',
     'lastRunDate',

@@ -54,6 +54,14 @@ async function applyTemplateChanges(context, rule, changes) {
   return template;
 }
 
+export async function requireClientEmail({store, orgId}, {clientId}) {
+  const {name, email} = await store.clients.find(orgId, clientId);
+  if (!email) {
+    throw new Refusal('client_email_missing', {name});
+  }
+  return email;
+}
+
 export async function createRule(context, {template, ...fields}) {
   const {store, orgId, now, today} = context;
   // Locked so that a draft is not deleted before the rule refers to it.
@@ -71,6 +79,9 @@ export async function createRule(context, {template, ...fields}) {
     createdAt: now,
   });
   assertDueRunLimit(rule, today);
+  if (rule.autoEmail) {
+    await requireClientEmail(context, rule);
+  }
   if (template) {
     rule.template = await applyTemplateChanges(context, rule, template);
   }
@@ -87,6 +98,9 @@ export async function updateRule(
   assertVersion(current, expectedVersion);
   const rule = applyRuleChanges(current, changes, context.today);
   assertDueRunLimit(rule, context.today);
+  if (rule.autoEmail && !current.autoEmail) {
+    await requireClientEmail(context, rule);
+  }
   return saveRule(context, {
     ...rule,
     template: template

@@ -3,10 +3,10 @@ import {buildRunFields} from '@kaambahi/domain/recurring/template';
 import {isBusinessRefusal} from '@kaambahi/domain/refusals/index';
 import {runInTransaction} from '../context.js';
 import {createDraft} from '../documents/drafts.js';
-import {issueInvoice} from '../documents/invoices.js';
+import {issueWithFollowUp} from '../documents/issuing.js';
 import {notifyFinanceTeam} from '../financeNotifications.js';
 import {resolveNotifications} from '../notifications.js';
-import {lockRule, saveRule} from './rules.js';
+import {lockRule, requireClientEmail, saveRule} from './rules.js';
 
 // A refused draft is attempted by every daily job, and only the last outcome matters.
 const resolveEarlierAttempts = (context, rule) =>
@@ -34,7 +34,8 @@ async function createRun(context, rule) {
   await resolveEarlierAttempts(context, rule);
   const {id} = await createRunDraft(context, rule);
   if (rule.autoIssue) {
-    await issueInvoice(context, {id});
+    const emailTo = rule.autoEmail && (await requireClientEmail(context, rule));
+    await issueWithFollowUp(context, {id, emailTo});
   }
 }
 

@@ -84,7 +84,7 @@ export const BILLING_FIELDS_BY_PATH = {
   // A template's lines may be copied from a document.
   '/recurring-rules': defineFields({
     finance: `id orgId version clientId clientName clientStateCode templateDocId frequency
-      startDate anchorDay endDate remainingCount autoIssue active nextRunDate lastRunDate pausedOn
+      startDate anchorDay endDate remainingCount autoIssue autoEmail active nextRunDate lastRunDate pausedOn
       unbilledFrom skippedRanges.* createdAt template.projectId template.placeOfSupply
       template.termsDays template.lines.taxable template.lines.tax template.taxOption
       clientGstin clientGstCategory currency`,

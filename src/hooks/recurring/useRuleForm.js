@@ -5,6 +5,10 @@ import {
   previewRule,
   toRuleValues,
 } from '@kaambahi/domain/recurring/form';
+import {
+  hasMonthToken,
+  tokeniseMonths,
+} from '@kaambahi/domain/recurring/monthTokens';
 import {ruleFormSchema} from '@kaambahi/domain/schemas/recurringRules';
 import {useEditForm} from '../forms/useEditForm';
 import {useCodePrompt} from '../gstReturns/useCodePrompt';
@@ -17,6 +21,17 @@ const applyCode = ({hsnSac, ...fields}, {lines}) =>
   hsnSac
     ? {...fields, template: {lines: fillMissingCodes(lines, hsnSac)}}
     : fields;
+
+function buildNewRuleFields(fields, invoice, {followsMonth}) {
+  const lines = followsMonth
+    ? tokeniseMonths(invoice.lines, invoice.date)
+    : invoice.lines;
+  return {
+    ...(lines.some(hasMonthToken) && {template: {lines}}),
+    ...applyCode(fields, {lines}),
+    templateDocId: invoice.id,
+  };
+}
 
 /** Edits `rule`, or creates one from `invoice`. `preview` is the rule that saving would give. */
 export function useRuleForm({rule, invoice, onSaved}) {
@@ -50,7 +65,7 @@ export function useRuleForm({rule, invoice, onSaved}) {
     toValues: toRuleValues,
     newValues: invoice && buildNewRuleValues(invoice),
     createRecord: fields =>
-      createRule({...applyCode(fields, invoice), templateDocId: invoice.id}),
+      createRule(buildNewRuleFields(fields, invoice, form.values)),
     updateRecord: (id, changes, {record}) =>
       updateRule(id, applyCode(changes, record.template)),
     onSubmit: submitRule,

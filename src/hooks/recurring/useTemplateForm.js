@@ -17,6 +17,7 @@ export function useTemplateForm({rule, onSaved}) {
     toFields: ({template}) => templateSchema.parse(template),
     toValues: template => ({
       ...toChargeValues(template),
+      poNumber: template.poNumber ?? '',
       ..._.pick(rule.template, ['placeOfSupply', 'taxOption']),
     }),
     updateRecord: (id, {expectedVersion, ...template}) =>

@@ -1,5 +1,10 @@
 import {isForeign} from '@kaambahi/domain/currencies';
 import {
+  expandMonths,
+  hasMonthToken,
+  tokeniseMonths,
+} from '@kaambahi/domain/recurring/monthTokens';
+import {
   exceedsDueRunLimit,
   getRuleStatus,
   MAX_DUE_RUN_COUNT,
@@ -34,6 +39,28 @@ const RulePreview = ({rule}) => {
   );
 };
 
+/** Shown if a line of `invoice` names its own month or the one before. */
+const FollowsMonthField = ({invoice: {lines, date}, startDate, isOn}) => {
+  const {t} = useTranslation();
+  const index = tokeniseMonths(lines, date).findIndex(hasMonthToken);
+  const runLines = expandMonths(
+    isOn ? tokeniseMonths(lines, date) : lines,
+    startDate,
+  );
+
+  return (
+    index >= 0 && (
+      <SwitchField
+        name="followsMonth"
+        label={t('recurring.setup.followsMonth')}
+        hint={t('recurring.setup.followsMonthHint', {
+          description: runLines[index].description,
+        })}
+      />
+    )
+  );
+};
+
 export const RuleForm = ({title, rule, invoice, onSaved}) => {
   const {t} = useTranslation();
   const {form, preview} = useRuleForm({rule, invoice, onSaved});
@@ -58,6 +85,20 @@ export const RuleForm = ({title, rule, invoice, onSaved}) => {
                 ? 'recurring.setup.autoIssueOn'
                 : 'recurring.setup.autoIssueOff',
             )}
+          />
+        )}
+        {form.values.autoIssue && (
+          <SwitchField
+            name="autoEmail"
+            label={t('recurring.setup.autoEmail')}
+            hint={t('recurring.setup.autoEmailHint')}
+          />
+        )}
+        {invoice && (
+          <FollowsMonthField
+            invoice={invoice}
+            startDate={form.values.startDate}
+            isOn={form.values.followsMonth}
           />
         )}
       </Card>

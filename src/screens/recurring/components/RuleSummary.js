@@ -13,6 +13,7 @@ export const RuleSummary = ({rule}) => {
   const {total} = useRuleTotals(rule);
   const {pill} = useRuleStatus(rule);
   const {frequency, startDate, endDate, remainingCount, autoIssue} = rule;
+  const issuedKey = rule.autoEmail ? 'emailed' : 'issued';
 
   return (
     <Card>
@@ -39,7 +40,7 @@ export const RuleSummary = ({rule}) => {
         label={t('recurring.summary.result')}
         value={t(
           autoIssue && !isForeign(rule)
-            ? 'recurring.summary.issued'
+            ? `recurring.summary.${issuedKey}`
             : 'recurring.summary.drafted',
         )}
       />

@@ -1,5 +1,6 @@
 import {getRuleClient} from '@kaambahi/domain/recurring/template';
-import {FormPage, Notice} from '~components';
+import {Card, FormPage, Notice} from '~components';
+import {PoNumberField} from '~components/forms/PoNumberField';
 import {useTranslation} from '~context/TranslationContext';
 import {useTemplateForm} from '~hooks/recurring/useTemplateForm';
 import {ChargeSections} from '~screens/documents/components/editor/ChargeSections';
@@ -11,9 +12,18 @@ export const TemplateForm = ({title, rule, onSaved}) => {
   const totals = useFormTotals(form.values, getRuleClient(rule));
 
   return (
-    <FormPage form={{...form, totals}} title={title} subtitle={rule.clientName}>
+    <FormPage
+      form={{...form, totals, runDate: rule.nextRunDate}}
+      title={title}
+      subtitle={rule.clientName}>
       <Notice message={t('recurring.linesNotice')} />
-      <ChargeSections />
+      <ChargeSections
+        afterTotals={
+          <Card>
+            <PoNumberField />
+          </Card>
+        }
+      />
     </FormPage>
   );
 };

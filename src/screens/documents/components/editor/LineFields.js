@@ -16,6 +16,7 @@ import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {GstRateField} from '~screens/items/components/GstRateField';
 import {sizes, spacing} from '~theme';
+import {MonthChips} from './MonthChips';
 
 // Keeps two fields side by side in a card on a 320-point screen.
 const MIN_FIELD_WIDTH = 112;
@@ -24,6 +25,8 @@ const MIN_FIELD_WIDTH = 112;
 export const LineFields = memo(({path, minutes, isTaxed, autoFocus}) => {
   const {t} = useTranslation();
   const currency = useFormSelector(form => form.totals.currency);
+  // Only a recurring bill's form has one.
+  const runDate = useFormSelector(form => form.runDate);
   const isFromCatalogue = useFormSelector(({values}) =>
     Boolean(_.get(values, `${path}.itemId`)),
   );
@@ -41,6 +44,7 @@ export const LineFields = memo(({path, minutes, isTaxed, autoFocus}) => {
         autoFocus={autoFocus}
         style={styles.description}
       />
+      {runDate && <MonthChips path={path} runDate={runDate} />}
       {minutes ? (
         <DetailRow
           label={t('timeBilling.line.hours')}
