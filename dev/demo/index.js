@@ -18,6 +18,7 @@ import {seedQuotes} from './quotes.js';
 import {seedReceipts} from './receipts.js';
 import {seedRecurringRules} from './recurringRules.js';
 import {seedRetainerFee} from './retainer.js';
+import {seedStages} from './stages.js';
 import {seedTime} from './time.js';
 import {seedTimeBilling} from './timeBilling.js';
 
@@ -38,6 +39,7 @@ const SEED_STEPS = [
   seedRetainerFee,
   seedAdvances,
   seedExports,
+  seedStages,
   seedBankLines,
   seedGstReturns,
 ];

@@ -26,6 +26,7 @@ import {settingsScreens} from '~screens/settings';
 import {taskScreens} from '~screens/tasks';
 import {timeBillingScreens} from '~screens/timeBilling';
 import {timesheetScreens} from '~screens/timesheet';
+import {toBillScreens} from '~screens/toBill';
 import {unsentScreens} from '~screens/unsent';
 
 // Each is `{name, component, roles, options?}`, and the first one opens first. One with
@@ -57,6 +58,7 @@ const MEMBER_SCREENS = [
   ...reminderScreens,
   ...searchScreens,
   ...timeBillingScreens,
+  ...toBillScreens,
   ...unsentScreens,
 ];
 

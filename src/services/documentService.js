@@ -25,6 +25,7 @@ export const createDocumentService = (http, {files}) => ({
   accept: id => http.post(`/quotes/${id}/accept`),
   decline: id => http.post(`/quotes/${id}/decline`),
   getContract: id => http.get(`/quotes/${id}/contract`),
+  listNextStages: () => http.get('/unbilled-stages'),
   convert: (id, target) => http.post(`/quotes/${id}/convert`, target),
 
   /** Renders on the device, so it works offline. pdfkit loads on the first call. */

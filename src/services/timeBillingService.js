@@ -1,5 +1,5 @@
 export const createTimeBillingService = http => ({
-  getUnbilled: () => http.get('/unbilled-time'),
+  getUnbilled: period => http.get('/unbilled-time', period),
   getProjectUnbilled: (projectId, period) =>
     http.get(`/projects/${projectId}/unbilled-time`, period),
   createDraft: (projectId, options) =>

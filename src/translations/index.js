@@ -45,6 +45,7 @@ import tasks from './en/tasks.json';
 import time from './en/time.json';
 import timeBilling from './en/timeBilling.json';
 import timesheet from './en/timesheet.json';
+import toBill from './en/toBill.json';
 import unsent from './en/unsent.json';
 
 const english = {
@@ -92,6 +93,7 @@ const english = {
   time,
   timeBilling,
   timesheet,
+  toBill,
   unsent,
 };
 

@@ -49,6 +49,7 @@ test("a manager approves and bills a fixed-price project's expense from Home", a
   await app.tapText('1 expense to approve');
   await app.tapButton('Approve');
   await app.tapText('1 expense to bill');
+  await app.tapText(team.project.name);
   await app.tapButton('Create draft');
 
   await app.expectText('₹1,416.00');

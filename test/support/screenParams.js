@@ -58,7 +58,8 @@ export const listScreenParams = ({
   TimeEntries: [{projectId: project?.id, subtitle: project?.name}],
   Approvals: WITHOUT_PARAMS,
   ApprovalWeek: byId(submittedWeek),
-  UnbilledTime: WITHOUT_PARAMS,
+  ToBill: WITHOUT_PARAMS,
+  ReviewDrafts: WITHOUT_PARAMS,
   BillTime: [{projectId: project?.id}],
 
   Clients: WITHOUT_PARAMS,

@@ -12,11 +12,11 @@ import {useRecord} from '../data/useRecord';
 import {useRecordList} from '../data/useRecordList';
 import {useToday} from '../useToday';
 
-export function useDocumentList({overdue, ...filter}) {
+export function useDocumentList({overdue, ...filter}, options) {
   const today = useToday();
   // Filtered by due date, because a cached record's `overdue` is as of the day it was fetched.
   const overdueFilter = overdue && {unpaid: true, dueTo: addDays(today, -1)};
-  return useRecordList(documents, {...filter, ...overdueFilter});
+  return useRecordList(documents, {...filter, ...overdueFilter}, options);
 }
 
 export const useDocumentCounts = type => useCounts(documentCounts, {type});

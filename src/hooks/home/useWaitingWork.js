@@ -1,19 +1,24 @@
 import {getAgeingExportFilter} from '@kaambahi/domain/ageing';
+import {isStaged} from '@kaambahi/domain/contracts/stageShares';
 import {getDuePeriod} from '@kaambahi/domain/gst/periods';
 import {getLutYear, isLutRenewalDue} from '@kaambahi/domain/gst/supply';
 import {isAdmin} from '@kaambahi/domain/roles';
+import {createSelector} from '@reduxjs/toolkit';
+import _ from 'lodash';
 import {useSelector} from 'react-redux';
 import {
   abandonedWeeks,
   ageingExports,
   pendingReturnCheck,
 } from '~redux/queries/homeQueries';
+import {documents} from '~redux/slices/documentsSlice';
 import {selectInactiveMemberIds} from '~redux/slices/membersSlice';
 import {useBankLineCounts} from '../bankLines/useBankLines';
 import {useQuery} from '../data/useQuery';
 import {useDocumentList} from '../documents/useDocuments';
 import {useExpenseList} from '../expenses/useExpenses';
 import {useWaitingReports} from '../paymentLinks/usePaymentLinks';
+import {useNextStages} from '../proposals/useQuotes';
 import {useReceivables} from '../receivables/useReceivables';
 import {useWeekList} from '../time/useWeeks';
 import {useUnbilledTime} from '../timeBilling/useTimeBilling';
@@ -23,6 +28,11 @@ import {useToday} from '../useToday';
 
 const nullIfEmpty = items => (items?.length > 0 ? items : null);
 const nullIfEmptyList = list => (list.records.length > 0 ? list : null);
+
+// Reads only the cache, so a firm without stages sends no request for them.
+const selectUsesStages = createSelector(documents.selectEntities, entities =>
+  _.some(entities, document => isStaged(document) || document.stage),
+);
 
 function usePendingReturn(today) {
   const period = useOrganisation().gstin ? getDuePeriod(today) : null;
@@ -57,6 +67,7 @@ export function useWaitingWork() {
   const depositCounts = useBankLineCounts();
   const {summary} = useReceivables();
   const {unbilled} = useUnbilledTime();
+  const {stages} = useNextStages({isNeeded: useSelector(selectUsesStages)});
 
   return {
     weekList: nullIfEmptyList(useWeekList({canApprove: true})),
@@ -66,6 +77,7 @@ export function useWaitingWork() {
     depositCounts: depositCounts?.open > 0 ? depositCounts : null,
     onAccount: summary?.counts.applicable > 0 ? summary : null,
     unbilled: unbilled?.projects.length > 0 ? unbilled : null,
+    stages: nullIfEmpty(stages),
     unratedProjects: nullIfEmpty(unbilled?.unratedProjects),
     draftList: nullIfEmptyList(
       useDocumentList({type: 'invoice', status: 'draft', to: today}),

@@ -1,5 +1,5 @@
 import {quoteActions} from '~redux/actions/quoteActions';
-import {quoteContract} from '~redux/queries/contractQueries';
+import {nextStages, quoteContract} from '~redux/queries/contractQueries';
 import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
 import {useDocumentList} from '../documents/useDocuments';
@@ -9,6 +9,11 @@ export const useQuoteActions = () => useActions(quoteActions);
 export function useContract(quoteId) {
   const {data, request} = useQuery(quoteContract, quoteId);
   return {contract: data, request};
+}
+
+export function useNextStages({isNeeded = true} = {}) {
+  const {data, request} = useQuery(nextStages, isNeeded);
+  return {stages: data, request};
 }
 
 /** Returns an uncancelled invoice of the quote or of one of its stages, if any. */

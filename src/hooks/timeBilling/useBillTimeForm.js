@@ -1,13 +1,12 @@
 import {formatMoney} from '@kaambahi/domain/money';
 import {billTimeSchema} from '@kaambahi/domain/schemas/timeBilling';
 import {DEFAULT_GROUPING} from '@kaambahi/domain/timeBilling/charges';
-import {timeBillingActions} from '~redux/actions/timeBillingActions';
-import {useActions} from '../data/useActions';
 import {useCreateOnce} from '../forms/useCreateOnce';
 import {useForm} from '../forms/useForm';
+import {useTimeBillingActions} from './useTimeBilling';
 
 export function useBillTimeForm({projectId, defaults, onSaved}) {
-  const {billTime} = useActions(timeBillingActions);
+  const {billTime} = useTimeBillingActions();
   const {createOnce} = useCreateOnce(
     ({clientName, total, currency}) =>
       `${clientName} · ${formatMoney(total, currency)}`,

@@ -1,14 +1,18 @@
 import _ from 'lodash';
+import {timeBillingActions} from '~redux/actions/timeBillingActions';
 import {
   documentTimesheet,
   projectMargin,
   projectUnbilledTime,
   unbilledTime,
 } from '~redux/queries/timeBillingQueries';
+import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
 
-export function useUnbilledTime() {
-  const {data, request} = useQuery(unbilledTime);
+export const useTimeBillingActions = () => useActions(timeBillingActions);
+
+export function useUnbilledTime(period) {
+  const {data, request} = useQuery(unbilledTime, period);
   return {unbilled: data, request};
 }
 

@@ -1,5 +1,6 @@
 import {sendWrite} from '../cache/requests';
-import {documents} from '../slices/documentsSlice';
+import {clients} from '../slices/clientsSlice';
+import {documentActions, documents} from '../slices/documentsSlice';
 
 export const timeBillingActions = {
   billTime: (projectId, options) => async dispatch => {
@@ -10,5 +11,16 @@ export const timeBillingActions = {
     );
     dispatch(documents.actions.recordReceived(draft));
     return draft;
+  },
+
+  /** Resolves to `{invoice, emailTo}`. `emailTo` is null for a client without an address. */
+  issueAndEmail: draft => async (dispatch, getState) => {
+    const {email: emailTo} =
+      clients.selectEntities(getState())[draft.clientId] ??
+      (await dispatch(clients.fetchRecord(draft.clientId)));
+    const invoice = await dispatch(
+      documentActions.issueInvoice(draft, {emailTo, checkContract: true}),
+    );
+    return {invoice, emailTo};
   },
 };

@@ -12,7 +12,7 @@ const UNBILLED_DEPENDENCIES = [
 export const unbilledTime = createQuery({
   name: 'unbilledTime',
   dependsOn: UNBILLED_DEPENDENCIES,
-  request: services => services.timeBilling.getUnbilled(),
+  request: (services, period) => services.timeBilling.getUnbilled(period),
 });
 
 export const projectUnbilledTime = createQuery({

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
@@ -22,6 +23,11 @@ export const InvoicesScreen = ({route, navigation}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const actions = [
+    {
+      icon: Clock,
+      label: t('toBill.title'),
+      onPress: () => navigation.navigate('ToBill'),
+    },
     {
       icon: FileMinus,
       label: t('documents.types.credit_note.title'),

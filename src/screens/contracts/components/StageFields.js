@@ -17,8 +17,9 @@ import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
 
-const MIN_NAME_WIDTH = 150;
+const MIN_NAME_WIDTH = 130;
 const PERCENT_WIDTH = 96;
+const LABEL_HEIGHT = 26;
 
 const StageInputs = ({index, onRemove}) => {
   const {t} = useTranslation();
@@ -43,11 +44,13 @@ const StageInputs = ({index, onRemove}) => {
             label={t('contracts.stages.percent', {number})}
           />
         </View>
-        <IconButton
-          icon={X}
-          label={t('contracts.stages.remove', {number})}
-          onPress={onRemove}
-        />
+        <View style={{marginTop: LABEL_HEIGHT * fontScale}}>
+          <IconButton
+            icon={X}
+            label={t('contracts.stages.remove', {number})}
+            onPress={onRemove}
+          />
+        </View>
       </View>
     </View>
   );
@@ -108,7 +111,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: {flexGrow: 1},
-  share: {flexDirection: 'row', alignItems: 'flex-end'},
+  share: {flexDirection: 'row'},
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

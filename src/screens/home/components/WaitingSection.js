@@ -14,6 +14,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Globe from 'lucide-react-native/icons/globe';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Milestone from 'lucide-react-native/icons/milestone';
 import Receipt from 'lucide-react-native/icons/receipt-indian-rupee';
 import UserX from 'lucide-react-native/icons/user-x';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -85,9 +86,15 @@ const describeUnbilled = (t, {projects, ...quantities}) => ({
     quantity: formatReadyQuantity(t, quantities),
   }),
   subtitle: t('timeBilling.ready.value', {value: formatReadyValue(projects)}),
-  ...(projects.length === 1
-    ? {screen: 'BillTime', params: {projectId: projects[0].id}}
-    : {screen: 'UnbilledTime'}),
+  screen: 'ToBill',
+});
+
+const buildStagesRow = (t, stages) => ({
+  icon: Milestone,
+  iconTone: 'info',
+  title: t('toBill.stages', {count: stages.length}),
+  subtitle: listClientNames({records: stages}),
+  screen: 'ToBill',
 });
 
 const describeUnrated = (t, projects) => ({
@@ -162,6 +169,7 @@ const ROW_DESCRIBERS = {
   depositCounts: describeDeposits,
   onAccount: describeOnAccount,
   unbilled: describeUnbilled,
+  stages: buildStagesRow,
   unratedProjects: describeUnrated,
   draftList: describeDrafts,
   pendingReturn: describeReturn,

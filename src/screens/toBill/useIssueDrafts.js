@@ -1,0 +1,73 @@
+import {
+  fillMissingCodes,
+  parseReportableCode,
+} from '@kaambahi/domain/gst/hsnCodes';
+import {formatReadyValue} from '@kaambahi/domain/timeBilling/readyToBill';
+import _ from 'lodash';
+import {useDialogs} from '~context/DialogContext';
+import {useTranslation} from '~context/TranslationContext';
+import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
+import {useDocumentActions} from '~hooks/documents/useDocuments';
+import {useCodeDialog} from '~hooks/gstReturns/useCodePrompt';
+import {useTimeBillingActions} from '~hooks/timeBilling/useTimeBilling';
+import {useOrganisation} from '~hooks/useSession';
+
+const lacksCode = ({lines}) => !_.every(lines, 'hsnSac');
+
+export const formatTotal = drafts =>
+  formatReadyValue(
+    drafts.map(({total, currency}) => ({value: total, currency})),
+  );
+
+/** Returns a function that issues and mails the selected drafts of `batch`, after one confirmation. */
+export function useIssueDrafts({selectedItems: drafts, runBatch}) {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {gstin} = useOrganisation();
+  const assertConnected = useLedgerConnection();
+  const openCodeDialog = useCodeDialog();
+  const {updateDocument} = useDocumentActions();
+  const {issueAndEmail} = useTimeBillingActions();
+
+  /** Resolves to the typed code, to '' if none is needed or given, or to null on cancel. */
+  function requestMissingCode() {
+    const count = gstin ? drafts.filter(lacksCode).length : 0;
+    return count === 0
+      ? ''
+      : openCodeDialog({
+          title: t('gstReturns.codePrompt.title'),
+          message: t('toBill.review.missingCode', {count}),
+          skipLabel: t('gstReturns.codePrompt.skip'),
+        });
+  }
+
+  const addCode = (draft, hsnSac) =>
+    hsnSac && lacksCode(draft)
+      ? updateDocument(draft.id, {
+          lines: fillMissingCodes(draft.lines, hsnSac),
+          expectedVersion: draft.version,
+        })
+      : draft;
+
+  return async function issueDrafts() {
+    assertConnected();
+    const codeText = await requestMissingCode();
+    const isConfirmed =
+      codeText !== null &&
+      (await dialogs.confirm({
+        title: t('toBill.review.confirmTitle', {
+          count: drafts.length,
+          total: formatTotal(drafts),
+        }),
+        message: t('toBill.review.confirmMessage'),
+        confirmLabel: t('toBill.review.confirm'),
+        cancelLabel: t('documents.issue.cancel'),
+      }));
+    if (isConfirmed) {
+      const hsnSac = parseReportableCode(codeText);
+      await runBatch(async draft =>
+        issueAndEmail(await addCode(draft, hsnSac)),
+      );
+    }
+  };
+}
