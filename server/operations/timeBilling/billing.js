@@ -21,6 +21,7 @@ import {
 import {isTimeLine} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import {insertDraft} from '../documents/drafts.js';
+import {getDocument} from '../documents/reading.js';
 import {reserveExpenses} from '../expenses/reservations.js';
 import {createId, requireRecord} from '../records.js';
 import {reserveTime} from './reservations.js';
@@ -146,7 +147,8 @@ export async function billProjectTime(context, {projectId, id, ...options}) {
   });
   await reserveTime(context, draft, rows);
   await reserveExpenses(context, draft);
-  return draft;
+  // Read again, because reserving time raises the version.
+  return getDocument(context, draft);
 }
 
 /**
@@ -162,5 +164,5 @@ export async function createRevisedDraft(context, invoice, fields) {
     await reserveTime(context, draft, rows);
   }
   await reserveExpenses(context, draft);
-  return draft;
+  return getDocument(context, draft);
 }
