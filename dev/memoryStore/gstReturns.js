@@ -52,10 +52,12 @@ export function createGstReturnStores(getTable) {
       listFiledMonths: orgId =>
         _.map(filedMonths.list({orgId}), 'month').sort(),
 
+      listFilings: orgId => _.sortBy(filedMonths.list({orgId}), 'month'),
+
       findFiledMonth: (orgId, month) => filedMonths.find({orgId, month}),
 
-      insertFiledMonths: (orgId, months) =>
-        months.forEach(month => filedMonths.insert({orgId, month})),
+      insertFiledMonths: (orgId, months, form) =>
+        months.forEach(month => filedMonths.insert({orgId, month, form})),
 
       removeFiledMonths: (orgId, months) =>
         filedMonths.remove(

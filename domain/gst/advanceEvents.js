@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {isAdvanceTaxed, subtractAdvanceUses} from '../ledger/advances.js';
 import {isStanding, isUndoneInLaterReturn} from '../ledger/allocations.js';
 import {hasAmounts, negateAmounts} from './gstr1/amounts.js';
-import {getMonth} from './periods.js';
+import {getMonth, getReturnPeriod} from './periods.js';
 
 const TAX_FIELDS = ['taxable', 'cgst', 'sgst', 'igst'];
 
@@ -38,6 +38,7 @@ export function listAdvanceEvents(advance) {
     receiptId: advance.id,
     voucherNumber: advance.voucherNumber,
     buyerName: voucher.buyer.name,
+    buyerGstin: voucher.buyer.gstin,
     receivedDate: returnDate,
   });
   const uses = selectDeclaredUses(allocations);
@@ -65,11 +66,12 @@ export function listAdvanceEvents(advance) {
 }
 
 /**
- * Places an event in the return that starts on `from`: in `at`, in `txpd`, or in `reclaimable`,
- * which no return nets. Within `at`, a use of that period's advance counts negatively.
+ * Places an event in its return, whose `returnKind` is month or quarter: in `at`, in `txpd`, or in
+ * `reclaimable`, which no return nets. Within `at`, a use of that period's advance counts negatively.
  */
-export function placeAdvanceEvent(event, from) {
-  const {kind, receivedDate} = event;
+export function placeAdvanceEvent(event, returnKind) {
+  const {kind, date, receivedDate} = event;
+  const {from} = getReturnPeriod(returnKind, date);
   if (kind === 'received' || kind === 'unapplied') {
     return {...event, section: 'at'};
   }

@@ -4,7 +4,6 @@ import {getMonthRange, splitDate} from '../calendar.js';
 import {formatMonth} from '../dateFormats.js';
 
 const MONTH_COUNTS = {month: 1, quarter: 3};
-const MONTHLY_DUE_DAY = 11;
 
 export const PERIOD_KINDS = Object.keys(MONTH_COUNTS);
 
@@ -36,8 +35,16 @@ export const formatPeriod = ({kind, from, to}) =>
     ? formatMonth(from)
     : `${dayjs(from).format('MMM')} – ${dayjs(to).format('MMM YYYY')}`;
 
-export const getReturnFileName = ({months}, extension) =>
-  `GSTR1-${_.uniq([months[0], _.last(months)]).join('-to-')}.${extension}`;
+/** True for a month that a quarterly filer may send through the Invoice Furnishing Facility. */
+export const isIff = period =>
+  _.isMatch(period, {kind: 'month', isQuarterly: true});
+
+/** Formats a period for a file name, as `2026-11` or `2026-10-to-2026-12`. */
+export const formatMonthSpan = ({months}) =>
+  _.uniq([months[0], _.last(months)]).join('-to-');
+
+export const getReturnFileName = (period, extension) =>
+  `${isIff(period) ? 'IFF' : 'GSTR1'}-${formatMonthSpan(period)}.${extension}`;
 
 /** Returns `in_progress`, `open` (ended, with a month still to file) or `filed`. */
 export function getPeriodStatus({months, to}, filedMonths, today) {
@@ -45,14 +52,6 @@ export function getPeriodStatus({months, to}, filedMonths, today) {
     return 'filed';
   }
   return to < today ? 'open' : 'in_progress';
-}
-
-/** Returns last month's period with its `dueDate`, or null once that date has passed. */
-export function getDuePeriod(today) {
-  const dueDate = `${getMonth(today)}-${MONTHLY_DUE_DAY}`;
-  return today <= dueDate
-    ? {...getReturnPeriod('month', today, -1), dueDate}
-    : null;
 }
 
 /** Returns `date`, or the first day of the next open month if its own is filed. */

@@ -1,6 +1,7 @@
 import _ from 'lodash';
 import {z} from 'zod';
 import {CREDIT_NOTE_PREFIX} from '../documents/numbering.js';
+import {FILING_FREQUENCIES} from '../gst/filing.js';
 import {DEFAULT_GST_RATES} from '../gst/rates.js';
 import {removeInvisibleCharacters, removeSeparators} from '../text.js';
 import {
@@ -123,6 +124,9 @@ const organisationFieldsSchema = z
     email: allowBlank(emailField),
     phone: allowBlank(phoneField),
     logoUrl: allowBlank(mediaUrlField),
+    filingFrequency: z
+      .enum(FILING_FREQUENCIES, 'Choose monthly or quarterly.')
+      .default('monthly'),
     fyStartMonth: createIntegerField(1, 12).default(4),
     invoicePrefix: prefixField.default('INV'),
     quotePrefix: prefixField.default('QT'),

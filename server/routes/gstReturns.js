@@ -12,6 +12,7 @@ import {
   exportUploadJson,
   getGstr1Summary,
 } from '../operations/gstReturns/gstr1.js';
+import {getGstr3b} from '../operations/gstReturns/gstr3b.js';
 import {
   listFiledMonths,
   markPeriodFiled,
@@ -62,6 +63,13 @@ export const gstReturnRoutes = [
     roles: ADMIN_ROLES,
     body: unlockingSchema,
     run: unlockPeriod,
+  },
+  {
+    method: 'get',
+    path: '/gst/gstr3b',
+    roles: FINANCE_ROLES,
+    query: periodSchema,
+    run: getGstr3b,
   },
   {
     method: 'get',

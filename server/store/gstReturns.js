@@ -56,16 +56,22 @@ export const createGstReturnStore = db => ({
     return rows.map(row => row.month);
   },
 
+  listFilings: orgId =>
+    db.queryRows(
+      'SELECT month, form FROM filed_months WHERE org_id = $1 ORDER BY month',
+      [orgId],
+    ),
+
   findFiledMonth: (orgId, month) =>
     db.queryRow('SELECT * FROM filed_months WHERE org_id = $1 AND month = $2', [
       orgId,
       month,
     ]),
 
-  insertFiledMonths: (orgId, months) =>
+  insertFiledMonths: (orgId, months, form) =>
     db.execute(
-      'INSERT INTO filed_months (org_id, month) SELECT $1, unnest($2::text[])',
-      [orgId, months],
+      'INSERT INTO filed_months (org_id, month, form) SELECT $1, unnest($2::text[]), $3',
+      [orgId, months, form],
     ),
 
   removeFiledMonths: (orgId, months) =>

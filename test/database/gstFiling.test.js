@@ -77,7 +77,7 @@ describePostgres('filing under concurrent writes', server => {
     const outcomes = await runBlocked(
       async (store, orgId) => {
         await store.organisations.lock(orgId);
-        await store.gstReturns.insertFiledMonths(orgId, [MONTH]);
+        await store.gstReturns.insertFiledMonths(orgId, [MONTH], 'monthly');
       },
       [
         () => admin.post(`/invoices/${draft.id}/issue`),

@@ -14,29 +14,31 @@ const ROW_FIELDS = ['placeOfSupply', 'taxTreatment', 'gstRate'];
 const isInPeriod = (date, {from, to}) =>
   date !== null && matchesRange(date, from, to);
 
+/** Lists the tax events of `advances` in `period`, each with its `section`. */
+export const listPeriodEvents = (advances, period) =>
+  advances
+    .flatMap(listAdvanceEvents)
+    .filter(({date}) => isInPeriod(date, period))
+    .map(event =>
+      placeAdvanceEvent(event, period.isQuarterly ? 'quarter' : period.kind),
+    );
+
 /**
- * Returns the sums `at` and `txpd`, and what the accountant must settle: the `reclaimable` events,
- * and the net `exportAdvances`, for which the portal's schema allows no place of supply.
+ * Returns the sums `at` and `txpd`, the signed `advanceEvents` behind them, and what the accountant must
+ * settle: the `reclaimable` events, and the net `exportAdvances`, for which the portal's schema allows no place of supply.
  */
 export function buildAdvanceSections(advances, period) {
   const {
     at = [],
     txpd = [],
     reclaimable = [],
-  } = _.groupBy(
-    advances
-      .flatMap(listAdvanceEvents)
-      .filter(({date}) => isInPeriod(date, period))
-      .map(event => placeAdvanceEvent(event, period.from)),
-    'section',
-  );
+  } = _.groupBy(listPeriodEvents(advances, period), 'section');
+  const advanceEvents = [...at, ...txpd.map(negateAmounts)];
   return {
+    advanceEvents,
     at: sumNetRows(_.reject(at, isExport), ROW_FIELDS),
     txpd: sumNetRows(_.reject(txpd, isExport), ROW_FIELDS),
-    exportAdvances: sumNetRows(
-      [...at, ...txpd.map(negateAmounts)].filter(isExport),
-      ROW_FIELDS,
-    ),
+    exportAdvances: sumNetRows(advanceEvents.filter(isExport), ROW_FIELDS),
     reclaimable,
   };
 }

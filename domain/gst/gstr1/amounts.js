@@ -1,5 +1,11 @@
 import _ from 'lodash';
-import {isZero, subtractMoney, sumMoneyBy, ZERO} from '../../money.js';
+import {
+  isZero,
+  subtractMoney,
+  sumMoney,
+  sumMoneyBy,
+  ZERO,
+} from '../../money.js';
 import {isReverseCharge} from '../supply.js';
 
 const AMOUNT_FIELDS = ['taxable', 'igst', 'cgst', 'sgst'];
@@ -8,6 +14,15 @@ const mapAmounts = getAmount =>
   _.zipObject(AMOUNT_FIELDS, AMOUNT_FIELDS.map(getAmount));
 
 export const sumAmounts = rows => mapAmounts(field => sumMoneyBy(rows, field));
+
+/** As `sumAmounts`, with the `tax` of all heads. */
+export function calculateTotals(rows) {
+  const amounts = sumAmounts(rows);
+  return {
+    ...amounts,
+    tax: sumMoney([amounts.igst, amounts.cgst, amounts.sgst]),
+  };
+}
 
 export const negateAmounts = row => ({
   ...row,

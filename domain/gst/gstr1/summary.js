@@ -1,12 +1,11 @@
 import _ from 'lodash';
-import {sumMoney} from '../../money.js';
 import {
   findDocumentProblems,
   findSellerProblems,
   isCodeNotice,
 } from '../problems.js';
 import {isReverseCharge, isZeroRated} from '../supply.js';
-import {negateAmounts, sumAmounts} from './amounts.js';
+import {calculateTotals, negateAmounts} from './amounts.js';
 
 const MAX_LISTED_DOCUMENT_COUNT = 100;
 
@@ -18,14 +17,6 @@ const RECLAIMABLE_FIELDS = [
   'voucherNumber',
   'buyerName',
 ];
-
-function calculateTotals(rows) {
-  const amounts = sumAmounts(rows);
-  return {
-    ...amounts,
-    tax: sumMoney([amounts.igst, amounts.cgst, amounts.sgst]),
-  };
-}
 
 const summariseRows = rows => ({count: rows.length, ...calculateTotals(rows)});
 
@@ -92,7 +83,7 @@ function listProblems({gstin, reportedDocuments, excludedDocuments}) {
   ];
 }
 
-/** Returns the problems and totals of a return. Credit notes and adjusted advances count negatively. */
+/** Returns the problems and totals of selectUploadedSections' result. Credit notes and adjusted advances count negatively. */
 export function summariseGstr1(gstr1) {
   const sections = {
     b2b: summariseInvoices(gstr1.b2b),
@@ -128,6 +119,7 @@ export function summariseGstr1(gstr1) {
       },
       'count',
     ),
+    sentByIff: summariseRegistered(gstr1.sentByIff, _.stubTrue),
     exportAdvances: summariseRows(gstr1.exportAdvances),
     reclaimable: gstr1.reclaimable.map(event => ({
       ..._.pick(event, RECLAIMABLE_FIELDS),

@@ -123,7 +123,7 @@ export const BILLING_FIELDS = {
     'pausedOn',
     'skippedRanges',
   ],
-  filed_months: ['month'],
+  filed_months: ['month', 'form'],
   exported_months: ['month', 'gstin', 'revision', 'exportedAt'],
   return_codes: ['documentId', 'lineNumber', 'hsnSac', 'revision'],
   receipts: [

@@ -24,6 +24,7 @@ export const COMPANY_FIELDS = {
     'bankSwift',
     'foreignPaymentDetails',
     'lutNumbers',
+    'filingFrequency',
   ],
   members: [
     'id',

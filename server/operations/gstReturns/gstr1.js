@@ -1,9 +1,11 @@
 import {listCsvSheets} from '@kaambahi/domain/gst/gstr1/csvSheets';
+import {selectUploadedSections} from '@kaambahi/domain/gst/gstr1/iff';
 import {buildGstr1} from '@kaambahi/domain/gst/gstr1/index';
 import {listMonthRevisions} from '@kaambahi/domain/gst/gstr1/revisions';
 import {summariseGstr1} from '@kaambahi/domain/gst/gstr1/summary';
 import {assertUploadable} from '@kaambahi/domain/gst/gstr1/uploadChecks';
 import {toUploadJson} from '@kaambahi/domain/gst/gstr1/uploadJson';
+import {buildGstr3b} from '@kaambahi/domain/gst/gstr3b';
 import {formatPeriod, getReturnFileName} from '@kaambahi/domain/gst/periods';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {zipSync} from 'fflate';
@@ -15,11 +17,14 @@ import {loadReturnRecords} from './records.js';
 
 const MAX_UPLOAD_BYTES = 5_000_000;
 
-export async function getGstr1Summary(context, {period}) {
-  const records = await loadReturnRecords(context, period);
+export async function getGstr1Summary(context, query) {
+  const records = await loadReturnRecords(context, query.period);
+  const {period} = records;
+  const gstr1 = buildGstr1(records);
   const filing = await getFiling(context, period);
   return {
-    ...summariseGstr1(buildGstr1(records)),
+    ...summariseGstr1(selectUploadedSections(gstr1)),
+    gstr3b: buildGstr3b(gstr1),
     openingUses: await context.store.importedRecords.listOpeningUses(
       context.orgId,
       period,
@@ -44,7 +49,7 @@ const recordExport = (context, records) =>
 
 export async function exportUploadJson(context, {period}) {
   const records = await loadReturnRecords(context, period);
-  const gstr1 = buildGstr1(records);
+  const gstr1 = selectUploadedSections(buildGstr1(records));
   assertUploadable(gstr1);
   const bytes = Buffer.from(JSON.stringify(toUploadJson(gstr1)));
   if (bytes.length > MAX_UPLOAD_BYTES) {
@@ -52,7 +57,7 @@ export async function exportUploadJson(context, {period}) {
   }
   await recordExport(context, records);
   return {
-    name: getReturnFileName(period, 'json'),
+    name: getReturnFileName(records.period, 'json'),
     contentType: 'application/json',
     bytes,
   };
@@ -60,14 +65,14 @@ export async function exportUploadJson(context, {period}) {
 
 export async function exportCsvArchive(context, {period}) {
   const records = await loadReturnRecords(context, period);
-  const sheets = listCsvSheets(buildGstr1(records));
+  const sheets = listCsvSheets(selectUploadedSections(buildGstr1(records)));
   if (sheets.length === 0) {
-    throw new Refusal('return_empty', {period: formatPeriod(period)});
+    throw new Refusal('return_empty', {period: formatPeriod(records.period)});
   }
   const files = sheets.map(sheet => [sheet.name, buildCsvFile(sheet).bytes]);
   await recordExport(context, records);
   return {
-    name: getReturnFileName(period, 'zip'),
+    name: getReturnFileName(records.period, 'zip'),
     contentType: 'application/zip',
     bytes: zipSync(Object.fromEntries(files)),
   };

@@ -1,4 +1,5 @@
 import {formatMonth} from '@kaambahi/domain/dateFormats';
+import {getFilingForm, resolveReturnPeriod} from '@kaambahi/domain/gst/filing';
 import {
   calculateRevision,
   summariseExports,
@@ -13,7 +14,7 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {recordHistory} from '../history.js';
-import {loadReturnRecords} from './records.js';
+import {loadFiler, loadReturnRecords} from './records.js';
 
 // Months and quarters overlap, so they share one history, and each entry names its period.
 const HISTORY_RECORD_ID = 'gstr1';
@@ -56,21 +57,25 @@ export async function getFiling({store, orgId, today}, period) {
   };
 }
 
-/** Compares `records` with the last export of each of their months that is not among `filedMonths`. */
+/** Compares `records` with the last export of each month that their return has yet to report. */
 export async function getLastExport({store, orgId}, records, filedMonths) {
-  const openMonths = _.difference(records.period.months, filedMonths);
-  return summariseExports(
-    records,
-    await store.gstReturns.listExportedMonths(orgId, openMonths),
+  const {months, iffMonths, isQuarterly} = records.period;
+  const exportedMonths = await store.gstReturns.listExportedMonths(
+    orgId,
+    _.union(iffMonths, _.difference(months, filedMonths)),
   );
+  const hasOnlyIffExports =
+    isQuarterly && !_.some(exportedMonths, {month: _.last(months)});
+  return hasOnlyIffExports ? null : summariseExports(records, exportedMonths);
 }
 
-export async function markPeriodFiled(context, {period, expectedRevision}) {
+export async function markPeriodFiled(context, {expectedRevision, ...fields}) {
   const {store, orgId} = context;
-  const params = {period: formatPeriod(period)};
   // Waits for each issue and cancellation in progress, and makes later ones wait.
   await store.organisations.lock(orgId);
-  const records = await loadReturnRecords(context, period);
+  const records = await loadReturnRecords(context, fields.period);
+  const {period} = records;
+  const params = {period: formatPeriod(period)};
   const {status, filedMonths} = await getFiling(context, period);
   if (status !== 'open') {
     throw new Refusal(FILING_REFUSAL_CODES[status], params);
@@ -86,18 +91,21 @@ export async function markPeriodFiled(context, {period, expectedRevision}) {
   await store.gstReturns.insertFiledMonths(
     orgId,
     _.difference(period.months, filedMonths),
+    getFilingForm(period),
   );
   await recordHistory(context, HISTORY_RECORD_ID, 'filed', {period});
   announceChange(context, 'gstReturns', FINANCE_TEAM);
   return getFiling(context, period);
 }
 
-export async function unlockPeriod(context, {period, reason}) {
+/** Unlocking a quarter leaves its IFFs filed, so that it does not repeat their documents. */
+export async function unlockPeriod(context, {reason, ...fields}) {
   const {store, orgId} = context;
   await store.organisations.lock(orgId);
+  const period = resolveReturnPeriod(fields.period, await loadFiler(context));
   const removedCount = await store.gstReturns.removeFiledMonths(
     orgId,
-    period.months,
+    _.difference(period.months, period.iffMonths),
   );
   if (removedCount === 0) {
     throw new Refusal('period_not_filed', {period: formatPeriod(period)});

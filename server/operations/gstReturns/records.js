@@ -1,3 +1,4 @@
+import {resolveReturnPeriod} from '@kaambahi/domain/gst/filing';
 import {listCodeHolderIds} from '@kaambahi/domain/gst/gstr1/revisions';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
@@ -15,9 +16,14 @@ export async function loadAdvances({store, orgId}, range) {
   }));
 }
 
-export async function loadReturnRecords(context, period) {
+/** Returns the organisation with its `filings`. */
+export const loadFiler = async ({store, orgId}) => ({
+  ...(await store.organisations.find(orgId)),
+  filings: await store.gstReturns.listFilings(orgId),
+});
+
+export async function loadPeriodRecords(context, {gstin}, period) {
   const {store, orgId} = context;
-  const {gstin} = await store.organisations.find(orgId);
   if (!gstin) {
     throw new Refusal('gstin_required');
   }
@@ -32,4 +38,10 @@ export async function loadReturnRecords(context, period) {
       listCodeHolderIds(documents),
     ),
   };
+}
+
+/** Loads what is filed for `period`. The result's own `period` may be its whole quarter. */
+export async function loadReturnRecords(context, period) {
+  const filer = await loadFiler(context);
+  return loadPeriodRecords(context, filer, resolveReturnPeriod(period, filer));
 }

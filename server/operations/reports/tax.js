@@ -1,4 +1,3 @@
-import {getMonthRange} from '@kaambahi/domain/calendar';
 import {sumTax} from '@kaambahi/domain/documents/breakdown';
 import {
   listAdvanceEvents,
@@ -37,7 +36,7 @@ function sumAdvancesByRate(advances, {from, to}) {
     advances
       .flatMap(listAdvanceEvents)
       .filter(({date}) => matchesRange(date, from, to))
-      .map(event => placeAdvanceEvent(event, getMonthRange(event.date).from)),
+      .map(event => placeAdvanceEvent(event, 'month')),
     'section',
   );
   const rows = sumNetRows([...at, ...txpd.map(negateAmounts)], ['gstRate']);

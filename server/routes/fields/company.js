@@ -37,7 +37,8 @@ export const COMPANY_FIELDS_BY_PATH = {
   '/notifications/read': defineFields({everyone: 'unread'}),
   '/organisation': defineFields({
     everyone: 'id name gstin stateCode address logoUrl fyStartMonth',
-    finance: `version email phone invoicePrefix quotePrefix termsDays defaultTerms signatoryName
+    finance: `filingFrequency
+      version email phone invoicePrefix quotePrefix termsDays defaultTerms signatoryName
       upiId bankName bankAccountName bankAccountNumber bankIfsc taxRates nextInvoiceSeq.*
       nextQuoteSeq.* startedSeries.* bankSwift foreignPaymentDetails lutNumbers.*`,
   }),

@@ -31,6 +31,7 @@ const FIELD_FORMATS = {
     value.endsWith('%') ? value : formatMoney(value, currency),
   dueDate: formatDate,
   endDate: formatDate,
+  filingFrequency: (frequency, t) => t(`gstReturns.frequency.${frequency}`),
   frequency: (frequency, t) => t(`recurring.frequencies.${frequency}`),
   fyStartMonth: month =>
     dayjs()

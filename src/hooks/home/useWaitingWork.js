@@ -1,6 +1,6 @@
 import {getAgeingExportFilter} from '@kaambahi/domain/ageing';
 import {isStaged} from '@kaambahi/domain/contracts/stageShares';
-import {getDuePeriod} from '@kaambahi/domain/gst/periods';
+import {getDuePeriod} from '@kaambahi/domain/gst/filing';
 import {getLutYear, isLutRenewalDue} from '@kaambahi/domain/gst/supply';
 import {isAdmin} from '@kaambahi/domain/roles';
 import {createSelector} from '@reduxjs/toolkit';
@@ -35,7 +35,9 @@ const selectUsesStages = createSelector(documents.selectEntities, entities =>
 );
 
 function usePendingReturn(today) {
-  const period = useOrganisation().gstin ? getDuePeriod(today) : null;
+  const {gstin, filingFrequency} = useOrganisation();
+  const period =
+    gstin && filingFrequency ? getDuePeriod(today, filingFrequency) : null;
   return useQuery(pendingReturnCheck, period).data ? period : null;
 }
 

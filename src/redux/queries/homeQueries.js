@@ -15,7 +15,7 @@ export const pendingReturnCheck = createQuery({
       services.gstReturns.listFiledMonths(),
       services.reports.get('revenue', _.pick(period, ['from', 'to'])),
     ]);
-    return !months.includes(period.months[0]) && totals.invoiceCount > 0;
+    return !months.includes(_.last(period.months)) && totals.invoiceCount > 0;
   },
 });
 

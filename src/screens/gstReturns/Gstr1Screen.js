@@ -5,13 +5,14 @@ import {useOrganisation} from '~hooks/useSession';
 import {ReturnPage} from './components/ReturnPage';
 import {useCompanySettingsAction} from '~hooks/gstReturns/useCompanySettingsAction';
 
-export const Gstr1Screen = () => {
+/** Params: `{month?}`, which is last month by default. */
+export const Gstr1Screen = ({route}) => {
   const {t} = useTranslation();
   const {gstin} = useOrganisation();
   const settingsAction = useCompanySettingsAction();
 
   return gstin ? (
-    <ReturnPage gstin={gstin} />
+    <ReturnPage gstin={gstin} month={route.params?.month} />
   ) : (
     <Page title={t('gstReturns.title')}>
       <EmptyState

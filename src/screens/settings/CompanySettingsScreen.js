@@ -1,6 +1,7 @@
 import {Card, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {CompanyFields} from '~screens/organisation/components/CompanyFields';
+import {FilingFrequencyField} from './components/FilingFrequencyField';
 import {OrganisationFormPage} from './components/OrganisationFormPage';
 
 export const CompanySettingsScreen = () => {
@@ -10,6 +11,7 @@ export const CompanySettingsScreen = () => {
     <OrganisationFormPage title={t('settings.company.title')}>
       <Card>
         <CompanyFields />
+        <FilingFrequencyField />
       </Card>
       <Notice message={t('settings.company.effect')} />
     </OrganisationFormPage>

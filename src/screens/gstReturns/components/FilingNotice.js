@@ -17,8 +17,9 @@ const NOTICE_STYLES = {
 
 function getNoticeName({
   filing: {status, filedMonths},
+  period,
   problems,
-  series,
+  isEmpty,
   lastExport,
 }) {
   if (status !== 'open') {
@@ -27,13 +28,13 @@ function getNoticeName({
   if (lastExport?.isOutdated) {
     return 'outdated';
   }
-  if (filedMonths.length > 0) {
+  if (filedMonths.length > 0 && !period.isQuarterly) {
     return 'partlyFiled';
   }
   if (lastExport) {
     return 'exported';
   }
-  return problems.length === 0 && series.length > 0 ? 'ready' : null;
+  return problems.length === 0 && !isEmpty ? 'ready' : null;
 }
 
 export const FilingNotice = ({summary, onUnlock}) => {

@@ -10,8 +10,15 @@ import {useTranslation} from '~context/TranslationContext';
 // The portal accepts a return for three years.
 const LISTED_PERIOD_COUNTS = {month: 37, quarter: 13};
 
-export const PeriodPicker = ({period: {kind, from}, today, onChange}) => {
+/** A quarterly filer's third month would lead back to its quarter, so they get the first. */
+const switchPeriodKind = (period, kind, today) =>
+  period.isQuarterly && kind === 'month'
+    ? getReturnPeriod(kind, period.from)
+    : getReturnPeriod(kind, today, -1);
+
+export const PeriodPicker = ({period: selected, today, onChange}) => {
   const {t} = useTranslation();
+  const {kind, from} = selected;
   const periods = _.times(LISTED_PERIOD_COUNTS[kind], index =>
     getReturnPeriod(kind, today, -index),
   );
@@ -25,7 +32,7 @@ export const PeriodPicker = ({period: {kind, from}, today, onChange}) => {
         }))}
         value={kind}
         onChange={value =>
-          value !== kind && onChange(getReturnPeriod(value, today, -1))
+          value !== kind && onChange(switchPeriodKind(selected, value, today))
         }
       />
       <SelectControl

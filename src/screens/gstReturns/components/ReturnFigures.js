@@ -1,6 +1,7 @@
 import {formatRupees} from '@kaambahi/domain/money';
 import _ from 'lodash';
-import {formatPeriod} from '@kaambahi/domain/gst/periods';
+import {pickIffSections} from '@kaambahi/domain/gst/gstr1/iff';
+import {formatPeriod, isIff} from '@kaambahi/domain/gst/periods';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import {EmptyState, ListRow, Notice, Section} from '~components';
 import {TaxRows} from '~components/content/TaxRows';
@@ -24,11 +25,14 @@ export const ReturnFigures = ({summary}) => {
     hsnSections,
     series,
     excludedCounts,
+    sentByIff,
   } = summary;
   const {reverseCharge} = summary.includedSupplies;
   const hasAdvances = sections.at.count + sections.txpd.count > 0;
   const emptyKey =
-    filing.status === 'open' ? 'gstReturns.nilReturn' : 'gstReturns.empty';
+    filing.status === 'open' && !isIff(period)
+      ? 'gstReturns.nilReturn'
+      : 'gstReturns.empty';
 
   return (
     <>
@@ -54,7 +58,11 @@ export const ReturnFigures = ({summary}) => {
           </Section>
           <SectionTotals
             title={t('gstReturns.sections.title')}
-            sections={_.omitBy(sections, isUnusedAdvanceSection)}
+            sections={
+              isIff(period)
+                ? pickIffSections(sections)
+                : _.omitBy(sections, isUnusedAdvanceSection)
+            }
           />
           {!_.isEmpty(summary.includedSupplies) && (
             <SectionTotals
@@ -62,10 +70,12 @@ export const ReturnFigures = ({summary}) => {
               sections={summary.includedSupplies}
             />
           )}
-          <SectionTotals
-            title={t('gstReturns.sections.hsnTitle')}
-            sections={hsnSections}
-          />
+          {!isIff(period) && (
+            <SectionTotals
+              title={t('gstReturns.sections.hsnTitle')}
+              sections={hsnSections}
+            />
+          )}
           <ProblemSection
             title={t('gstReturns.codes.title')}
             problems={summary.codeNotices}
@@ -95,6 +105,12 @@ export const ReturnFigures = ({summary}) => {
             tax: formatRupees(summary.exportAdvances.tax),
           })}
         />
+      )}
+      {isIff(period) && <Footnote>{t('gstReturns.iff.definition')}</Footnote>}
+      {sentByIff.count > 0 && (
+        <Footnote>
+          {t('gstReturns.iff.sent', {count: sentByIff.count})}
+        </Footnote>
       )}
       {summary.reclaimable.length > 0 && (
         <ReclaimableSection events={summary.reclaimable} />

@@ -1,4 +1,4 @@
-import {getReturnPeriod} from '@kaambahi/domain/gst/periods';
+import {getReturnPeriod, isIff} from '@kaambahi/domain/gst/periods';
 import {Fragment, useState} from 'react';
 import {Page, RequestState} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -8,23 +8,28 @@ import {useReturnSteps} from '~hooks/gstReturns/useReturnSteps';
 import {DraftsNotice} from './DraftsNotice';
 import {FilingHistory} from './FilingHistory';
 import {FilingNotice} from './FilingNotice';
+import {Gstr3bSections} from './Gstr3bSections';
 import {PeriodPicker} from './PeriodPicker';
 import {ProblemSection} from './ProblemSection';
 import {ReturnButtons} from './ReturnButtons';
 import {ReturnFigures} from './ReturnFigures';
 
-export const ReturnPage = ({gstin}) => {
+export const ReturnPage = ({gstin, month}) => {
   const {t} = useTranslation();
   const today = useToday();
-  const [period, setPeriod] = useState(() =>
-    getReturnPeriod('month', today, -1),
+  const [chosenPeriod, setPeriod] = useState(() =>
+    month
+      ? getReturnPeriod('month', `${month}-01`)
+      : getReturnPeriod('month', today, -1),
   );
-  const {summary, request} = useGstr1Summary(period);
+  const {summary, request} = useGstr1Summary(chosenPeriod);
+  // A quarterly filer's third month stands for its quarter.
+  const period = summary?.period ?? chosenPeriod;
   const {exportReturn, fileReturn, unlockReturn} = useReturnSteps();
 
   return (
     <Page
-      title={t('gstReturns.title')}
+      title={t(isIff(period) ? 'gstReturns.iff.title' : 'gstReturns.title')}
       subtitle={t('gstReturns.subtitle', {gstin})}
       // The period stays selectable while its return loads or has failed.
       request={summary ? request : {hasData: true, reload: request.reload}}
@@ -54,6 +59,7 @@ export const ReturnPage = ({gstin}) => {
             problems={summary.problems}
           />
           <ReturnFigures summary={summary} />
+          <Gstr3bSections gstr3b={summary.gstr3b} period={period} />
           <FilingHistory entries={summary.filing.history} />
         </Fragment>
       ) : (

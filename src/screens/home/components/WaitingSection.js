@@ -1,5 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {formatPeriod} from '@kaambahi/domain/gst/periods';
+import {formatPeriod, isIff} from '@kaambahi/domain/gst/periods';
 import {formatRupees} from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {sumMinutes} from '@kaambahi/domain/time/entries';
@@ -132,13 +132,20 @@ const describeDrafts = (t, list) => ({
     : {screen: 'Invoices', params: {filterKey: 'draft'}}),
 });
 
-const describeReturn = (t, period) => ({
-  icon: FileCheck,
-  iconTone: 'warning',
-  title: t('home.waiting.return', {period: formatPeriod(period)}),
-  subtitle: t('home.waiting.returnDue', {date: formatDate(period.dueDate)}),
-  screen: 'Gstr1',
-});
+function buildReturnRow(t, period) {
+  const params = {
+    context: isIff(period) ? 'iff' : undefined,
+    period: formatPeriod(period),
+    date: formatDate(period.dueDate),
+  };
+  return {
+    icon: FileCheck,
+    iconTone: 'warning',
+    title: t('home.waiting.return', params),
+    subtitle: t('home.waiting.returnDue', params),
+    screen: 'Gstr1',
+  };
+}
 
 const buildExportsRow = (t, {records, filter}) => ({
   icon: Globe,
@@ -172,7 +179,7 @@ const ROW_DESCRIBERS = {
   stages: buildStagesRow,
   unratedProjects: describeUnrated,
   draftList: describeDrafts,
-  pendingReturn: describeReturn,
+  pendingReturn: buildReturnRow,
   ageingExports: buildExportsRow,
   missingLutYear: buildLutRow,
 };

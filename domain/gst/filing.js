@@ -1,0 +1,62 @@
+import _ from 'lodash';
+import {getMonth, getReturnPeriod, isIff} from './periods.js';
+
+// A `filer` is `{filingFrequency, filings}`, with a `{month, form}` for each filed month.
+
+const DUE_DAYS = {monthly: 11, quarterly: 13};
+
+export const FILING_FREQUENCIES = Object.keys(DUE_DAYS);
+
+const listFilings = ({months}, {filings}) =>
+  filings.filter(({month}) => months.includes(month));
+
+/** A quarter keeps the frequency under which any of its months was filed. */
+function isFiledQuarterly(quarter, filer) {
+  const filings = listFilings(quarter, filer);
+  return filings.length > 0
+    ? !_.every(filings, {form: 'monthly'})
+    : filer.filingFrequency === 'quarterly';
+}
+
+/** Adds `isQuarterly` to a period that a quarterly return covers. */
+export const applyFrequency = (period, filer) =>
+  isFiledQuarterly(getReturnPeriod('quarter', period.from), filer)
+    ? {...period, isQuarterly: true}
+    : period;
+
+/**
+ * Returns the period of what is filed for `period`. For a quarterly filer, a quarter's last
+ * month stands for the quarter, whose `iffMonths` were sent ahead of it.
+ */
+export function resolveReturnPeriod(period, filer) {
+  const quarter = getReturnPeriod('quarter', period.from);
+  if (period.to < quarter.to || !isFiledQuarterly(quarter, filer)) {
+    return applyFrequency(period, filer);
+  }
+  const iffFilings = _.filter(listFilings(quarter, filer), {form: 'iff'});
+  return {...quarter, isQuarterly: true, iffMonths: _.map(iffFilings, 'month')};
+}
+
+export function getFilingForm(period) {
+  if (!period.isQuarterly) {
+    return 'monthly';
+  }
+  return isIff(period) ? 'iff' : 'quarterly';
+}
+
+/** True once the return with the HSN summary of `date` is filed. An IFF has no such summary. */
+export function isSummaryFiled(date, filer) {
+  const quarter = getReturnPeriod('quarter', date);
+  const lastDate = isFiledQuarterly(quarter, filer) ? quarter.to : date;
+  return _.some(filer.filings, {month: getMonth(lastDate)});
+}
+
+/** Returns the period to file for last month, with its `dueDate`, or null once that date has passed. */
+export function getDuePeriod(today, filingFrequency) {
+  const dueDate = `${getMonth(today)}-${DUE_DAYS[filingFrequency]}`;
+  const period = resolveReturnPeriod(getReturnPeriod('month', today, -1), {
+    filingFrequency,
+    filings: [],
+  });
+  return today <= dueDate ? {...period, dueDate} : null;
+}
