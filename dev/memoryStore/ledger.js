@@ -1,9 +1,15 @@
 import {ISSUED_STATUSES} from '@kaambahi/domain/documents/status';
+import {isErased, isVoidedShare} from '@kaambahi/domain/ledger/allocations';
 import {isOpeningMoney} from '@kaambahi/domain/ledger/openingMoney';
 import {getReferenceDigits} from '@kaambahi/domain/ledger/references';
 import {getTaxQuarter} from '@kaambahi/domain/ledger/taxQuarters';
 import {matchesRange} from '@kaambahi/domain/listings/listing';
-import {isPositive, sumMoneyBy, ZERO} from '@kaambahi/domain/money';
+import {
+  isPositive,
+  subtractMoney,
+  sumMoneyBy,
+  ZERO,
+} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {sumSigned} from './table.js';
 
@@ -20,8 +26,7 @@ const EMPTY_ROW = {
 
 /** A row counts on its date, and negatively on that of its void. */
 const listSignedRows = (rows, {from, to}) =>
-  rows
-    .filter(({date, voidDate}) => voidDate !== date)
+  _.reject(rows, isErased)
     .flatMap(row => [
       {...row, sign: 1},
       {...row, sign: -1, date: row.voidDate},
@@ -63,13 +68,20 @@ export function createLedgerStores(getTable) {
   ];
 
   function sumCollected(orgId, range) {
+    const voidedShares = allocations
+      .list({orgId})
+      .filter(isVoidedShare)
+      .map(share => ({
+        ...share,
+        receivedInr: subtractMoney(share.amountInr, share.voidChargesInr),
+      }));
     const rows = listSignedRows(
-      _.reject(receipts.list({orgId}), isOpeningMoney),
+      _.reject([...receipts.list({orgId}), ...voidedShares], isOpeningMoney),
       range,
     );
     return {
       amount: sumSigned(rows, 'receivedInr'),
-      receiptCount: _.filter(rows, {sign: 1}).length,
+      receiptCount: _.filter(_.reject(rows, isVoidedShare), {sign: 1}).length,
       paymentCount: allocations
         .list({orgId, kind: 'payment', voidedAt: null})
         .filter(payment => !isOpeningMoney(payment))

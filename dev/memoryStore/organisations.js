@@ -15,7 +15,10 @@ export function createOrganisationStores(getTable) {
       lockShared: findOrganisation,
       findByGstin: gstin => organisations.find({gstin}),
       listAll: () => organisations.list(),
-      insert: organisations.insert,
+      saveClosedThrough: (id, closedThrough) =>
+        organisations.update({id}, {closedThrough}),
+      insert: organisation =>
+        organisations.insert({...organisation, closedThrough: null}),
       update: organisation =>
         organisations.update({id: organisation.id}, organisation),
     },

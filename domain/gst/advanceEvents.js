@@ -2,11 +2,13 @@ import _ from 'lodash';
 import {isAdvanceTaxed, subtractAdvanceUses} from '../ledger/advances.js';
 import {isStanding, isUndoneInLaterReturn} from '../ledger/allocations.js';
 import {hasAmounts, negateAmounts} from './gstr1/amounts.js';
-import {getMonth, getReturnPeriod} from './periods.js';
+import {getReturnPeriod, isDateLocked} from './periods.js';
 
 const TAX_FIELDS = ['taxable', 'cgst', 'sgst', 'igst'];
+const USE_KINDS = {payment: 'applied', refund: 'refunded'};
+const UNDONE_USE_KINDS = {payment: 'unapplied', refund: 'refund_voided'};
 
-/** True for a receipt that was voided before its return was filed, so that no return has its tax. */
+/** True for a receipt or refund that was voided before its month was locked, so that no return has its tax. */
 export const isVoucherCancelled = ({returnDate, voidReturnDate}) =>
   voidReturnDate === returnDate;
 
@@ -17,7 +19,7 @@ const selectDeclaredUses = allocations =>
 
 /**
  * Lists what has happened to the tax of `advance`, a receipt with its `allocations`. An event's
- * `kind` is received, applied, refunded, unapplied or voided, and its `date` picks its return.
+ * `kind` is received, applied, refunded, unapplied, refund_voided or voided, and its `date` picks its return.
  */
 export function listAdvanceEvents(advance) {
   const {voucher, returnDate, voidReturnDate, allocations} = advance;
@@ -35,6 +37,7 @@ export function listAdvanceEvents(advance) {
     ...amounts.inr,
     kind,
     date,
+    recordId: advance.id,
     receiptId: advance.id,
     voucherNumber: advance.voucherNumber,
     buyerName: voucher.buyer.name,
@@ -42,19 +45,20 @@ export function listAdvanceEvents(advance) {
     receivedDate: returnDate,
   });
   const uses = selectDeclaredUses(allocations);
-  const [unappliedUses, keptUses] = _.partition(uses, {voidKind: 'unapply'});
+  const [undoneUses, keptUses] = _.partition(uses, ({voidKind}) =>
+    ['unapply', 'void'].includes(voidKind),
+  );
+  const buildUseEvent = (use, kind, date) => ({
+    ...buildEvent(kind, date, use.advanceUse),
+    recordId: use.id,
+    useDate: use.returnDate,
+  });
 
   return _.compact([
     buildEvent('received', returnDate, voucher),
-    ...uses.map(use =>
-      buildEvent(
-        use.kind === 'refund' ? 'refunded' : 'applied',
-        use.returnDate,
-        use.advanceUse,
-      ),
-    ),
-    ...unappliedUses.map(use =>
-      buildEvent('unapplied', use.voidReturnDate, use.advanceUse),
+    ...uses.map(use => buildUseEvent(use, USE_KINDS[use.kind], use.returnDate)),
+    ...undoneUses.map(use =>
+      buildUseEvent(use, UNDONE_USE_KINDS[use.kind], use.voidReturnDate),
     ),
     voidReturnDate &&
       buildEvent(
@@ -70,23 +74,29 @@ export function listAdvanceEvents(advance) {
  * `reclaimable`, which no return nets. Within `at`, a use of that period's advance counts negatively.
  */
 export function placeAdvanceEvent(event, returnKind) {
-  const {kind, date, receivedDate} = event;
-  const {from} = getReturnPeriod(returnKind, date);
+  const {kind, useDate, receivedDate} = event;
+  if (kind === 'refund_voided') {
+    const refund = placeAdvanceEvent({...event, kind: 'refunded'}, returnKind);
+    return {...negateAmounts(refund), kind};
+  }
   if (kind === 'received' || kind === 'unapplied') {
     return {...event, section: 'at'};
   }
-  if (kind !== 'voided' && receivedDate >= from) {
+  if (useDate && receivedDate >= getReturnPeriod(returnKind, useDate).from) {
     return {...negateAmounts(event), section: 'at'};
   }
   return {...event, section: kind === 'applied' ? 'txpd' : 'reclaimable'};
 }
 
-/** True if voiding `receipt`, with its `items`, on its own date would change a filed return. */
-export const isInFiledReturn = ({returnDate, items = []}, filedMonths) =>
+/** True if voiding `receipt`, with its uses, on its own date would change the return of a locked month. */
+export const isInLockedReturn = (
+  {returnDate, items = [], refunds = []},
+  locks,
+) =>
   _.compact([
     returnDate,
-    ...selectDeclaredUses(items).flatMap(use => [
+    ...selectDeclaredUses([...items, ...refunds]).flatMap(use => [
       use.returnDate,
       use.voidReturnDate,
     ]),
-  ]).some(date => filedMonths.includes(getMonth(date)));
+  ]).some(date => isDateLocked(date, locks));

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import _ from 'lodash';
+import {isDateClosed} from '../accounting/closing.js';
 import {getMonthRange, splitDate} from '../calendar.js';
 import {formatMonth} from '../dateFormats.js';
 
@@ -25,6 +26,9 @@ export function getReturnPeriod(kind, date, periodOffset = 0) {
     months: ranges.map(range => getMonth(range.from)),
   };
 }
+
+/** Returns the period of a `YYYY-MM`. */
+export const getMonthPeriod = month => getReturnPeriod('month', `${month}-01`);
 
 /** Returns `{month}` or `{quarter}`, as the API names a period. */
 export const toPeriodParams = ({kind, to}) => ({[kind]: getMonth(to)});
@@ -54,8 +58,12 @@ export function getPeriodStatus({months, to}, filedMonths, today) {
   return to < today ? 'open' : 'in_progress';
 }
 
-/** Returns `date`, or the first day of the next open month if its own is filed. */
-export const getFirstOpenDate = (date, filedMonths) =>
-  filedMonths.includes(getMonth(date))
-    ? getFirstOpenDate(getMonthRange(date, 1).from, filedMonths)
+/** True if the month of `date` is filed or closed. `locks` is `{filedMonths, closedThrough}`. */
+export const isDateLocked = (date, locks) =>
+  locks.filedMonths.includes(getMonth(date)) || isDateClosed(locks, date);
+
+/** Returns `date`, or the first day of the next open month if its own is locked. */
+export const getFirstOpenDate = (date, locks) =>
+  isDateLocked(date, locks)
+    ? getFirstOpenDate(getMonthRange(date, 1).from, locks)
     : date;

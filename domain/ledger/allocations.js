@@ -22,6 +22,7 @@ const ALLOCATION_DEFAULTS = {
   voidKind: null,
   voidDate: null,
   voidReturnDate: null,
+  voidChargesInr: null,
 };
 
 /** `fields` include the result of `valueSettlement` or `valueRefund`. */
@@ -31,6 +32,13 @@ export const completeAllocation = fields => ({
 });
 
 export const isStanding = record => !record.voidedAt;
+
+/** A void on the record's own date erases it. A later one leaves it, and adds a reversal. */
+export const isErased = ({date, voidDate}) => voidDate === date;
+
+/** True for a payment whose money was taken out of its receipt's `amount`. */
+export const isVoidedShare = ({kind, voidKind}) =>
+  kind === 'payment' && voidKind === 'void';
 
 /** What an allocation takes off its invoice's balance. */
 export const getSettledAmount = ({amount, tds}) => addMoney(amount, tds);

@@ -1,6 +1,6 @@
 import _ from 'lodash';
-import {isPositive, isZero, negateMoney, sumMoneyBy} from '../money.js';
-import {getSettledAmount} from './allocations.js';
+import {isPositive, negateMoney, sumMoneyBy} from '../money.js';
+import {getSettledAmount, isErased, isVoidedShare} from './allocations.js';
 import {isOpeningMoney} from './openingMoney.js';
 
 /** In the order that they are listed within one day. */
@@ -16,18 +16,29 @@ export const ENTRY_KINDS = [
 ];
 const DEBIT_KINDS = ['invoice', 'refund'];
 
+function buildInvoiceFields(parts) {
+  const shares = _.sortBy(_.filter(parts, 'invoiceNumber'), 'invoiceNumber');
+  return {
+    documentId: shares[0]?.documentId ?? null,
+    invoiceNumbers: _.uniq(_.map(shares, 'invoiceNumber')),
+  };
+}
+
+function sumSigned(kind, parts) {
+  const amount = sumMoneyBy(parts, 'amount');
+  return DEBIT_KINDS.includes(kind) ? amount : negateMoney(amount);
+}
+
 /**
- * Returns the entries of a receipt, allocation or document `record`. A positive `amount`
- * raises what the client owes. A void on the record's own date erases the entry; a later
- * one leaves it, and adds a reversal.
+ * Returns one entry for `allParts`, each `{date, amount, voidDate}`, and a reversal for each later
+ * day on which any was voided. A positive `amount` of an entry raises what the client owes.
  */
-function buildEntries(record, {kind, amount, ...fields}) {
-  const {date, voidDate} = record;
-  if (voidDate === date || (kind === 'tds' && isZero(amount))) {
+function buildEntries(allParts, fields) {
+  const parts = _.reject(allParts, isErased);
+  if (parts.length === 0) {
     return [];
   }
   const entry = {
-    recordId: record.id,
     documentId: null,
     receiptId: null,
     number: null,
@@ -36,33 +47,35 @@ function buildEntries(record, {kind, amount, ...fields}) {
     reference: null,
     isReversal: false,
     ...fields,
-    kind,
-    date,
-    amount: DEBIT_KINDS.includes(kind) ? amount : negateMoney(amount),
+    date: parts[0].date,
+    amount: sumSigned(fields.kind, parts),
   };
-  const reversal = voidDate && {
-    ...entry,
-    date: voidDate,
-    amount: negateMoney(entry.amount),
-    isReversal: true,
-  };
-  return _.compact([entry, reversal]);
+  const reversals = _.map(
+    _.groupBy(_.filter(parts, 'voidDate'), 'voidDate'),
+    (voidedParts, date) => ({
+      ...entry,
+      ...(voidedParts.length < parts.length && buildInvoiceFields(voidedParts)),
+      date,
+      amount: negateMoney(sumSigned(fields.kind, voidedParts)),
+      isReversal: true,
+    }),
+  );
+  return [entry, ...reversals];
 }
 
 /** What was paid before an import is listed with its invoice, and goes if that is cancelled. */
 function listDocumentEntries(document, opening) {
   const source = {recordId: document.id, documentId: document.id};
-  const entries = buildEntries(document, {
-    ..._.pick(document, ['kind', 'amount', 'number']),
+  const entries = buildEntries([document], {
+    ..._.pick(document, ['kind', 'number']),
     ...source,
     invoiceNumbers: _.compact([document.invoiceNumber]),
   });
   return opening
     ? entries.concat(
-        buildEntries(opening, {
+        buildEntries([opening], {
           ...source,
           kind: 'earlier_payment',
-          amount: opening.amount,
           invoiceNumbers: [document.number],
         }),
       )
@@ -71,33 +84,32 @@ function listDocumentEntries(document, opening) {
 
 /** One transfer is one entry, as it is in the client's own books, and its TDS another. */
 function listReceiptEntries(receipt, allPayments = []) {
-  const payments = _.sortBy(
-    allPayments.filter(({voidKind}) => !voidKind || voidKind === 'source'),
-    'invoiceNumber',
-  );
-  const deductions = payments.filter(({tds}) => isPositive(tds));
-  const buildSource = shares => ({
+  const payments = _.reject(allPayments, isErased);
+  const deductions = [receipt, ...payments]
+    .filter(({tds}) => isPositive(tds))
+    .map(record => ({...record, amount: record.tds}));
+  const source = {
+    recordId: receipt.id,
     receiptId: receipt.id,
     number: receipt.number,
-    documentId: shares[0]?.documentId ?? null,
-    invoiceNumbers: _.uniq(_.map(shares, 'invoiceNumber')),
-  });
+  };
   return [
-    ...buildEntries(receipt, {
-      ..._.pick(receipt, ['amount', 'method', 'reference']),
-      ...buildSource(payments),
+    ...buildEntries([receipt, ...payments.filter(isVoidedShare)], {
+      ...source,
+      ..._.pick(receipt, ['method', 'reference']),
+      ...buildInvoiceFields(_.reject(payments, {voidKind: 'unapply'})),
       kind: isOpeningMoney(receipt) ? 'earlier_credit' : 'payment',
     }),
-    ...buildEntries(receipt, {
-      ...buildSource(deductions),
+    ...buildEntries(deductions, {
+      ...source,
+      ...buildInvoiceFields(deductions),
       kind: 'tds',
-      amount: sumMoneyBy([receipt, ...deductions], 'tds'),
     }),
   ];
 }
 
 const listAdjustmentEntries = adjustment =>
-  buildEntries(adjustment, {
+  buildEntries([{...adjustment, amount: getSettledAmount(adjustment)}], {
     ..._.pick(adjustment, [
       'kind',
       'number',
@@ -106,7 +118,7 @@ const listAdjustmentEntries = adjustment =>
       'documentId',
       'receiptId',
     ]),
-    amount: getSettledAmount(adjustment),
+    recordId: adjustment.id,
     invoiceNumbers: _.compact([adjustment.invoiceNumber]),
   });
 

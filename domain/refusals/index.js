@@ -1,3 +1,4 @@
+import {ACCOUNTING_REFUSALS} from './accounting.js';
 import {ACCOUNT_REFUSALS} from './accounts.js';
 import {BANK_LINE_REFUSALS} from './bankLines.js';
 import {COMMENT_REFUSALS} from './comments.js';
@@ -25,6 +26,7 @@ import {WORKER_REFUSALS} from './workers.js';
 /** Maps each stable code to its HTTP status, its message and the field at fault. */
 export const REFUSALS = {
   ...ACCOUNT_REFUSALS,
+  ...ACCOUNTING_REFUSALS,
   ...BANK_LINE_REFUSALS,
   ...COMMENT_REFUSALS,
   ...CREDIT_NOTE_REFUSALS,

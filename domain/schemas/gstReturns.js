@@ -7,7 +7,7 @@ import {createListField} from './parsing.js';
 
 const MONTH_MESSAGE = 'Give a month like 2026-11.';
 
-const monthField = z
+export const monthField = z
   .string(MONTH_MESSAGE)
   .regex(/^20\d\d-(0[1-9]|1[0-2])$/, MONTH_MESSAGE);
 

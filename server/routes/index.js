@@ -1,3 +1,4 @@
+import {accountingRoutes} from './accounting.js';
 import {accountRoutes} from './accounts.js';
 import {adjustmentRoutes} from './adjustments.js';
 import {bankLineRoutes} from './bankLines.js';
@@ -42,6 +43,7 @@ import {timesheetWeekRoutes} from './timesheetWeeks.js';
 
 export const ROUTES = [
   ...accountRoutes,
+  ...accountingRoutes,
   ...adjustmentRoutes,
   ...bankLineRoutes,
   ...checklistItemRoutes,

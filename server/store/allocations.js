@@ -2,7 +2,7 @@ import {findClientIdArray} from './clients.js';
 import {toContainsPattern, toRow} from './database.js';
 
 const VOID_COLUMNS =
-  'voided_at, void_reason, void_kind, void_date, void_return_date';
+  'voided_at, void_reason, void_kind, void_date, void_return_date, void_charges_inr';
 const COLUMNS = `id, org_id, client_id, kind, receipt_id, credit_note_id, invoice_id, date, method,
   reference, amount, tds, amount_inr, exchange_gain_inr, reason, gateway_link_id, advance_use,
   return_date, voucher_number, currency, ${VOID_COLUMNS}`;

@@ -23,10 +23,14 @@ const selectSignedRows = (rows, columns) => `
   UNION ALL
   SELECT -1, void_date, ${columns} FROM ${rows} AND void_date BETWEEN $2 AND $3 AND void_date > date`;
 
-const SIGNED_RECEIPTS = selectSignedRows(
-  "receipts WHERE org_id = $1 AND method <> 'opening'",
-  'received_inr',
-);
+// A share that was voided on a later day is no longer in its receipt's amount.
+const REVERSED_SHARES = `allocations WHERE org_id = $1 AND method <> 'opening'
+  AND kind = 'payment' AND void_kind = 'void' AND void_date > date`;
+
+const SIGNED_RECEIPTS = `
+  ${selectSignedRows("receipts WHERE org_id = $1 AND method <> 'opening'", 'received_inr, true AS is_receipt')}
+  UNION ALL
+  ${selectSignedRows(REVERSED_SHARES, 'amount_inr - void_charges_inr, false')}`;
 
 const SIGNED_DEDUCTIONS = `
   ${selectSignedRows('allocations WHERE org_id = $1 AND tds > 0 AND advance_use IS NULL', 'client_id, tds, amount')}
@@ -58,7 +62,7 @@ export const createLedgerStore = db => ({
   sumCollected: (orgId, {from, to}) =>
     db.queryRow(
       `SELECT coalesce(sum(sign * received_inr), 0.00) AS amount,
-         count(*) FILTER (WHERE sign = 1) AS receipt_count,
+         count(*) FILTER (WHERE sign = 1 AND is_receipt) AS receipt_count,
          (SELECT count(*) FROM allocations
           WHERE org_id = $1 AND date BETWEEN $2 AND $3 AND kind = 'payment' AND voided_at IS NULL
             AND method <> 'opening') AS payment_count

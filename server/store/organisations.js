@@ -23,6 +23,12 @@ export const createOrganisationStore = db => ({
   lockShared: id =>
     db.queryRow('SELECT * FROM organisations WHERE id = $1 FOR SHARE', [id]),
 
+  saveClosedThrough: (id, closedThrough) =>
+    db.send('UPDATE organisations SET closed_through = $2 WHERE id = $1', [
+      id,
+      closedThrough,
+    ]),
+
   insert: organisation =>
     db.execute(
       `INSERT INTO organisations (${COLUMNS})

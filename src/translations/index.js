@@ -24,6 +24,7 @@ import items from './en/items.json';
 import links from './en/links.json';
 import members from './en/members.json';
 import menu from './en/menu.json';
+import monthEnd from './en/monthEnd.json';
 import notifications from './en/notifications.json';
 import organisation from './en/organisation.json';
 import paymentLinks from './en/paymentLinks.json';
@@ -71,6 +72,7 @@ const english = {
   links,
   members,
   menu,
+  monthEnd,
   notifications,
   organisation,
   paymentLinks,

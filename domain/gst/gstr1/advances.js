@@ -1,5 +1,4 @@
 import _ from 'lodash';
-import {isStanding} from '../../ledger/allocations.js';
 import {matchesRange} from '../../listings/listing.js';
 import {
   isVoucherCancelled,
@@ -45,7 +44,7 @@ export function buildAdvanceSections(advances, period) {
 
 /** Lists the period's receipt and refund vouchers as `{type, number, status}`. */
 export function listVouchers(advances, period) {
-  const toVouchers = (records, type, isCancelled) =>
+  const toVouchers = (records, type) =>
     records
       .filter(
         ({voucherNumber, returnDate}) =>
@@ -54,15 +53,11 @@ export function listVouchers(advances, period) {
       .map(record => ({
         type,
         number: record.voucherNumber,
-        status: isCancelled(record) ? 'cancelled' : 'issued',
+        status: isVoucherCancelled(record) ? 'cancelled' : 'issued',
       }));
   return [
-    ...toVouchers(advances, 'receipt_voucher', isVoucherCancelled),
-    ...toVouchers(
-      _.flatMap(advances, 'allocations'),
-      'refund_voucher',
-      refund => !isStanding(refund),
-    ),
+    ...toVouchers(advances, 'receipt_voucher'),
+    ...toVouchers(_.flatMap(advances, 'allocations'), 'refund_voucher'),
   ];
 }
 

@@ -7,6 +7,7 @@ const ALLOCATION_FIELDS = [
   'voidDate',
   'voidReturnDate',
   'currency',
+  'voidChargesInr',
 ];
 
 export const BILLING_FIELDS = {

@@ -25,6 +25,7 @@ export const COMPANY_FIELDS = {
     'foreignPaymentDetails',
     'lutNumbers',
     'filingFrequency',
+    'closedThrough',
   ],
   members: [
     'id',

@@ -1,3 +1,4 @@
+import {assertDateOpen} from '@kaambahi/domain/accounting/closing';
 import {recalculateDraft} from '@kaambahi/domain/documents/draft';
 import {snapshotLateFields} from '@kaambahi/domain/documents/lateFields';
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
@@ -33,6 +34,7 @@ export async function freezeDraft(
   if (type === 'invoice') {
     assertReadyToIssue(draft, organisation);
     assertPoNumberGiven(draft, client);
+    assertDateOpen(organisation, draft.date);
     await assertPeriodOpen(context, draft.date);
   }
   return {

@@ -1,3 +1,4 @@
+import {assertDateOpen} from '@kaambahi/domain/accounting/closing';
 import {
   applyCancellation,
   openBalance,
@@ -51,8 +52,9 @@ export async function issueInvoice(
 
 export async function cancelInvoice(context, {id, reason}) {
   const {store, orgId} = context;
-  await lockDocumentLedger(context, id, 'invoice');
+  const organisation = await lockDocumentLedger(context, id, 'invoice');
   const current = await lockDocument(context, id, 'invoice');
+  assertDateOpen(organisation, current.date);
   const payments = await listStandingPayments(context, id);
   const creditNotes = await store.documents.lockCreditNotes(orgId, id);
   const invoice = applyCancellation(current, {

@@ -6,7 +6,6 @@ import {
 } from '@kaambahi/domain/gst/gstr1/revisions';
 import {
   formatPeriod,
-  getFirstOpenDate,
   getMonth,
   getPeriodStatus,
 } from '@kaambahi/domain/gst/periods';
@@ -27,8 +26,10 @@ const FILING_REFUSAL_CODES = {
 export const isDateFiled = async ({store, orgId}, date) =>
   Boolean(await store.gstReturns.findFiledMonth(orgId, getMonth(date)));
 
-export const findFirstOpenDate = async ({store, orgId}, date) =>
-  getFirstOpenDate(date, await store.gstReturns.listFiledMonths(orgId));
+export const loadPeriodLocks = async ({store, orgId}) => ({
+  closedThrough: (await store.organisations.find(orgId)).closedThrough,
+  filedMonths: await store.gstReturns.listFiledMonths(orgId),
+});
 
 /**
  * Rejects a `date` in a filed month. The caller holds `organisations.lockShared`,

@@ -1,7 +1,7 @@
 import {isStanding} from '@kaambahi/domain/ledger/allocations';
 import {convertToRupees, formatMoney} from '@kaambahi/domain/money';
 import _ from 'lodash';
-import {skipRow} from './plan.js';
+import {assertRowDateOpen, planRow, skipRow} from './plan.js';
 import {toNumberKey} from './values.js';
 
 // Reports differ in whether they call the same amount an advance or a credit note.
@@ -35,7 +35,7 @@ function pairWithStored(rows, receipts, fields) {
   }
 }
 
-function decideOutcome({credit, openingMoney, stored}) {
+function decideOutcome({credit, openingMoney, stored}, organisation) {
   const {client, number, amount, currency} = credit;
   const summary = {
     credit,
@@ -45,6 +45,7 @@ function decideOutcome({credit, openingMoney, stored}) {
     currency,
   };
   if (!stored) {
+    assertRowDateOpen(organisation, openingMoney.date);
     return {action: 'created', ...summary, openingMoney};
   }
   if (!isStanding(stored)) {
@@ -65,7 +66,7 @@ function decideOutcome({credit, openingMoney, stored}) {
  * Decides each of `outcomes` that has a `credit`, against the stored `openingMoney`. A stored receipt
  * accounts for one row, so equal advances keep their count. Only an accepted row keeps its `credit`.
  */
-export function planCredits(outcomes, {openingMoney, today}) {
+export function planCredits(outcomes, {openingMoney, organisation, today}) {
   const rows = _.filter(outcomes, 'credit').map(({row, credit}) => ({
     row,
     credit,
@@ -79,7 +80,12 @@ export function planCredits(outcomes, {openingMoney, today}) {
   const rowsByNumber = _.keyBy(rows, 'row');
   return outcomes.map(({credit, ...outcome}) =>
     credit
-      ? {...outcome, ...decideOutcome(rowsByNumber[outcome.row])}
+      ? {
+          ...outcome,
+          ...planRow(rowsByNumber[outcome.row], row =>
+            decideOutcome(row, organisation),
+          ),
+        }
       : outcome,
   );
 }

@@ -16,6 +16,7 @@ import {readInvoiceRow} from './invoiceRow.js';
 import {assertNumberAllowed, planSeries} from './invoiceSeries.js';
 import {checkFileTotal} from './invoiceTotals.js';
 import {
+  assertRowDateOpen,
   listRecords,
   MAX_REVIEWED_ROWS,
   planRows,
@@ -80,6 +81,10 @@ function findOrAddClient(
 
 /** The outcome has no action until planCredits has seen every row. */
 function planCredit(context, credit, party, lookups) {
+  // planCredits would refuse the row only after its client was added.
+  if (!lookups.directory.findClient(party.identity)) {
+    assertRowDateOpen(lookups.organisation, credit.date ?? lookups.today);
+  }
   const {client, ...addition} = findOrAddClient(context, party, lookups);
   return {...addition, credit: {...credit, client}};
 }
@@ -110,6 +115,7 @@ function planInvoice(context, invoice, party, lookups) {
     );
   }
   assertNumberAllowed(number, lookups);
+  assertRowDateOpen(lookups.organisation, invoice.date);
   const {client, ...addition} = findOrAddClient(context, party, lookups);
   return {
     action: 'created',

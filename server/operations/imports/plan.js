@@ -1,3 +1,4 @@
+import {assertDateOpen} from '@kaambahi/domain/accounting/closing';
 import _ from 'lodash';
 import {RowError} from '../../spreadsheets/cells.js';
 
@@ -15,6 +16,14 @@ export class MissingDefaultError extends RowError {
 }
 
 export const skipRow = message => ({action: 'skipped', message});
+
+/** Refuses a row that would add a record dated in a closed month. */
+export function assertRowDateOpen(organisation, date) {
+  const refusal = _.attempt(assertDateOpen, organisation, date);
+  if (refusal) {
+    throw new RowError(refusal.message);
+  }
+}
 
 function decideOutcome(row, readOutcome) {
   if (row.skipReason) {

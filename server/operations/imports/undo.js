@@ -1,3 +1,4 @@
+import {assertDateOpen} from '@kaambahi/domain/accounting/closing';
 import {ZERO} from '@kaambahi/domain/money';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
@@ -83,11 +84,15 @@ async function savePlan(context, importId, {untouched, keptNumbers, openings}) {
 export async function undoImport(context, {id}) {
   const {store, orgId, now} = context;
   // Excludes imports, Issue and every ledger write. A lock for each client could exhaust the lock table.
-  await store.organisations.lock(orgId);
+  const organisation = await store.organisations.lock(orgId);
   const record = await findImport(context, id);
   const {report, ...plan} = await planUndo(context, id);
   if (!report.hasChanges) {
     throw new Refusal('nothing_to_undo');
+  }
+  const {invoice: invoices, credit: credits} = plan.untouched;
+  for (const {date} of _.sortBy([...invoices, ...credits], 'date')) {
+    assertDateOpen(organisation, date);
   }
 
   await savePlan(context, id, plan);

@@ -1,3 +1,4 @@
+import {assertDateOpen} from '@kaambahi/domain/accounting/closing';
 import {
   assertVoidable,
   deductCredit,
@@ -21,7 +22,6 @@ import {ZERO} from '@kaambahi/domain/money';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {isAdmin} from '@kaambahi/domain/roles';
 import {lockDocument} from '../documents/reading.js';
-import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {
   lockDocumentLedger,
   lockInvoice,
@@ -43,8 +43,9 @@ import {
 } from './reading.js';
 
 /** Builds an adjustment of `documents`, which must not be dated before any of them. */
-function buildAdjustment(context, fields, documents) {
+function buildAdjustment(context, fields, {organisation, documents}) {
   const date = fields.date ?? context.today;
+  assertDateOpen(organisation, date);
   documents.forEach(document =>
     assertDatedSince(document, date, context.today),
   );
@@ -63,7 +64,11 @@ async function publishAdjustment(context, {id}, event) {
 }
 
 export async function applyCredit(context, fields) {
-  await lockDocumentLedger(context, fields.creditNoteId, 'credit_note');
+  const organisation = await lockDocumentLedger(
+    context,
+    fields.creditNoteId,
+    'credit_note',
+  );
   const invoice = await lockDocument(context, fields.invoiceId, 'invoice');
   const note = await lockDocument(context, fields.creditNoteId);
   assertSameCurrency(note, invoice);
@@ -81,7 +86,7 @@ export async function applyCredit(context, fields) {
   const credit = buildAdjustment(
     context,
     {...fields, ...values, kind: 'credit'},
-    [note, invoice],
+    {organisation, documents: [note, invoice]},
   );
   await postAllocation(context, invoice, credit);
   return publishAdjustment(context, credit, 'recorded');
@@ -89,7 +94,11 @@ export async function applyCredit(context, fields) {
 
 export async function refundCredit(context, {paidInr, ...fields}) {
   const {store} = context;
-  await lockDocumentLedger(context, fields.creditNoteId, 'credit_note');
+  const organisation = await lockDocumentLedger(
+    context,
+    fields.creditNoteId,
+    'credit_note',
+  );
   const note = await lockDocument(context, fields.creditNoteId);
   await store.documents.updateBalance(deductCredit(note, fields.amount));
   const values = valueRefund(note, {
@@ -99,7 +108,7 @@ export async function refundCredit(context, {paidInr, ...fields}) {
   const refund = buildAdjustment(
     context,
     {...fields, ...values, kind: 'refund'},
-    [note],
+    {organisation, documents: [note]},
   );
   await store.allocations.insertMany([refund]);
   return publishAdjustment(context, refund, 'recorded');
@@ -107,14 +116,18 @@ export async function refundCredit(context, {paidInr, ...fields}) {
 
 /** Lowers an invoice's balance with no money or credit behind it. */
 async function adjustInvoice(context, fields) {
-  await lockDocumentLedger(context, fields.invoiceId, 'invoice');
+  const organisation = await lockDocumentLedger(
+    context,
+    fields.invoiceId,
+    'invoice',
+  );
   const invoice = await lockInvoice(context, fields.invoiceId);
   assertWithinBalance(invoice, getSettledAmount(fields));
   assertTdsWithinTaxable(invoice, fields.tds, 'amount');
   const adjustment = buildAdjustment(
     context,
     {...fields, ...valueSettlement(invoice, fields)},
-    [invoice],
+    {organisation, documents: [invoice]},
   );
   await postAllocation(context, invoice, adjustment);
   return publishAdjustment(context, adjustment, 'recorded');
@@ -150,9 +163,6 @@ export async function voidAdjustment(context, {id, reason}) {
     throw new Refusal('forbidden');
   }
   assertVoidable(adjustment);
-  if (adjustment.voucherNumber) {
-    await assertPeriodOpen(context, adjustment.returnDate);
-  }
 
   const affected = [adjustment, {invoiceId: adjustment.originalInvoiceId}];
   await lockInvoices(context, affected);

@@ -1,3 +1,4 @@
+import {assertDateOpen} from '@kaambahi/domain/accounting/closing';
 import {applyNoteCancellation} from '@kaambahi/domain/creditNotes/credit';
 import {buildCreditNote} from '@kaambahi/domain/creditNotes/issue';
 import {isStanding} from '@kaambahi/domain/ledger/allocations';
@@ -27,6 +28,7 @@ export async function issueCreditNote(context, {invoiceId, ...fields}) {
     buildCreditNote(fields, {invoice, notes, today}),
   );
   await assertOwnItems(context, note.lines);
+  assertDateOpen(organisation, note.date);
   await assertPeriodOpen(context, note.date);
   const number = await takeDocumentNumber(context, organisation, note);
 
@@ -44,8 +46,12 @@ export async function issueCreditNote(context, {invoiceId, ...fields}) {
 
 export async function cancelCreditNote(context, {id, reason}) {
   const {store, orgId, today} = context;
-  await lockDocumentLedger(context, id, 'credit_note');
-  const {originalInvoiceId} = await store.documents.findSummary(orgId, id);
+  const organisation = await lockDocumentLedger(context, id, 'credit_note');
+  const {originalInvoiceId, date} = await store.documents.findSummary(
+    orgId,
+    id,
+  );
+  assertDateOpen(organisation, date);
   await lockInvoice(context, originalInvoiceId);
   const credits = _.filter(
     await store.allocations.list(orgId, {creditNoteId: id}),

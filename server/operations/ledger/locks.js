@@ -3,7 +3,7 @@ import {requireRecord} from '../records.js';
 
 /**
  * Starts a write to a client's ledger, and returns the organisation. Until commit, no other
- * transaction changes the client's receipts, allocations or reports, and no month is filed.
+ * transaction changes the client's receipts, allocations or reports, and no month is filed or closed.
  */
 export async function lockLedger({store, orgId}, clientId) {
   const organisation = await store.organisations.lockShared(orgId);

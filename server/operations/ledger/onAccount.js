@@ -1,4 +1,6 @@
+import {assertDateOpen} from '@kaambahi/domain/accounting/closing';
 import {assertWithinBalance} from '@kaambahi/domain/documents/balance';
+import {getFirstOpenDate} from '@kaambahi/domain/gst/periods';
 import {assertDatedSince} from '@kaambahi/domain/ledger/allocations';
 import {
   assertSameCurrency,
@@ -15,12 +17,12 @@ import {
 import {assertPaymentFits} from '@kaambahi/domain/ledger/payments';
 import {deductFromReceipt} from '@kaambahi/domain/ledger/receipts';
 import {assertTdsWithinTaxable} from '@kaambahi/domain/ledger/tds';
-import {ZERO} from '@kaambahi/domain/money';
+import {isPositive, ZERO} from '@kaambahi/domain/money';
 import {assertPayable} from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import {getDocument} from '../documents/reading.js';
-import {findFirstOpenDate} from '../gstReturns/periods.js';
+import {loadPeriodLocks} from '../gstReturns/periods.js';
 import {applyCredit} from './adjustments.js';
 import {lockDocumentLedger, lockInvoice, lockLedgerRecord} from './locks.js';
 import {
@@ -34,11 +36,8 @@ import {takeVoucherNumber} from './vouchers.js';
 
 const listUses = ({items, refunds}) => [...items, ...refunds];
 
-const findReturnDate = (context, receipt, date) =>
-  findFirstOpenDate(
-    context,
-    getEarliestUseDate(receipt, listUses(receipt), date),
-  );
+const getReturnDate = (receipt, date, locks) =>
+  getFirstOpenDate(getEarliestUseDate(receipt, listUses(receipt), date), locks);
 
 /** Settles an invoice from a receipt's unapplied money. `amount` includes an advance's TDS. */
 export async function applyReceipt(context, {receiptId, ...fields}) {
@@ -49,6 +48,11 @@ export async function applyReceipt(context, {receiptId, ...fields}) {
     throw new Refusal('invoice_of_other_client');
   }
   const plan = planApplication(receipt, listUses(receipt), fields);
+  const locks = await loadPeriodLocks(context);
+  // Applying money changes no client's balance, but new TDS counts on the receipt's date.
+  if (isPositive(fields.tds)) {
+    assertDateOpen(locks, receipt.date, 'receipt_month_closed');
+  }
   const payment = buildAllocationRecord(context, {
     ...fields,
     ..._.pick(receipt, ['clientId', 'date', 'method', 'reference']),
@@ -59,7 +63,7 @@ export async function applyReceipt(context, {receiptId, ...fields}) {
     }),
     kind: 'payment',
     receiptId,
-    returnDate: await findReturnDate(context, receipt, invoice.date),
+    returnDate: getReturnDate(receipt, invoice.date, locks),
   });
   assertWithinBalance(invoice, fields.amount);
   assertTdsWithinTaxable(invoice, payment.advanceUse?.tds ?? ZERO, 'amount');
@@ -85,6 +89,8 @@ export async function refundReceipt(context, {receiptId, paidInr, ...fields}) {
   const plan = planRefund(receipt, listUses(receipt), fields.amount);
   const date = fields.date ?? today;
   assertDatedSince(receipt, date, today);
+  const locks = await loadPeriodLocks(context);
+  assertDateOpen(locks, date);
   const refund = buildAllocationRecord(context, {
     ...fields,
     ...plan,
@@ -96,7 +102,7 @@ export async function refundReceipt(context, {receiptId, paidInr, ...fields}) {
     clientId: receipt.clientId,
     receiptId,
     date,
-    returnDate: await findReturnDate(context, receipt, date),
+    returnDate: getReturnDate(receipt, date, locks),
     voucherNumber: plan.advanceUse && (await takeRefundNumber(context, date)),
   });
 

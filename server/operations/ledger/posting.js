@@ -1,8 +1,10 @@
+import {isDateClosed} from '@kaambahi/domain/accounting/closing';
 import {deductCredit} from '@kaambahi/domain/creditNotes/credit';
 import {
   addAllocation,
   removeAllocation,
 } from '@kaambahi/domain/documents/balance';
+import {isDateLocked} from '@kaambahi/domain/gst/periods';
 import {completeAllocation} from '@kaambahi/domain/ledger/allocations';
 import {valueCredit, valueSettlement} from '@kaambahi/domain/ledger/exchange';
 import {
@@ -13,7 +15,7 @@ import {
 } from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
-import {isDateFiled} from '../gstReturns/periods.js';
+import {loadPeriodLocks} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
 import {buildRecord} from '../records.js';
 import {lockInvoice} from './locks.js';
@@ -72,17 +74,20 @@ export async function postOwnCredits(context, allocations) {
 /**
  * Voids `allocation`, gives its amount back to its invoice, and returns it. The caller restores
  * its source and calls `postOwnCredits`.
- * The void takes effect on the allocation's own date, unless that would change a filed return.
+ * The void takes effect on the allocation's own date, unless that would change a filed return or a closed month.
  */
 export async function postVoid(context, allocation, fields) {
   const {store, now, today} = context;
   const {date, returnDate, invoiceId, advanceUse} = allocation;
-  const isFiled = advanceUse && (await isDateFiled(context, returnDate));
+  const locks = await loadPeriodLocks(context);
+  const isUseLocked = advanceUse
+    ? isDateLocked(returnDate, locks)
+    : returnDate && isDateClosed(locks, returnDate);
   const voided = {
     ...allocation,
     voidedAt: now,
-    voidDate: isFiled ? today : date,
-    voidReturnDate: isFiled ? today : returnDate,
+    voidDate: isUseLocked || isDateClosed(locks, date) ? today : date,
+    voidReturnDate: isUseLocked ? today : returnDate,
     ...fields,
   };
   await store.allocations.saveVoid(voided);

@@ -1,3 +1,4 @@
+import {assertDateOpen} from '@kaambahi/domain/accounting/closing';
 import {assertNotOpeningMoney} from '@kaambahi/domain/ledger/openingMoney';
 import {
   assertSameCurrency,
@@ -78,6 +79,7 @@ export async function postTransfer(
 ) {
   const transfer = valueTransfer(fields, currency);
   assertNotFutureDated(transfer, context.today);
+  assertDateOpen(organisation, transfer.date);
   assertTransferExplained(transfer);
   const receipt = buildRecord(
     context,

@@ -1,10 +1,12 @@
-import {isInFiledReturn} from '@kaambahi/domain/gst/advanceEvents';
+import {isDateClosed} from '@kaambahi/domain/accounting/closing';
+import {isInLockedReturn} from '@kaambahi/domain/gst/advanceEvents';
 import {isStanding} from '@kaambahi/domain/ledger/allocations';
 import {assertReceiptStanding} from '@kaambahi/domain/ledger/onAccount';
 import {lowerReceipt, restoreToReceipt} from '@kaambahi/domain/ledger/receipts';
 import {subtractMoney, ZERO} from '@kaambahi/domain/money';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {reopenBankLine} from '../bankLines/status.js';
+import {loadPeriodLocks} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
 import {lockInvoices, lockLedgerRecord} from './locks.js';
 import {
@@ -18,25 +20,25 @@ import {getPayment, getReceipt} from './reading.js';
 
 /**
  * Voids `receipt`, as `getReceipt` returned it under the ledger's lock, with all of its payments.
- * One that `isReplaced` is never reversed, because its month would then count the money twice.
+ * One that `isReplaced` is reversed only if its month is closed. An open month would count the money twice.
  */
 export async function postReceiptVoid(
   context,
   receipt,
   {reason, isReplaced = false},
 ) {
-  const {store, orgId, now, today} = context;
+  const {store, now, today} = context;
   assertReceiptStanding(receipt);
   if (receipt.refunds.some(isStanding)) {
     throw new Refusal('receipt_has_refunds');
   }
-  const isFiled = isInFiledReturn(
-    receipt,
-    await store.gstReturns.listFiledMonths(orgId),
-  );
+  const locks = await loadPeriodLocks(context);
+  const isTaxLocked = isInLockedReturn(receipt, locks);
+  const isReversed =
+    isDateClosed(locks, receipt.date) || (isTaxLocked && !isReplaced);
   const voiding = {
     voidReason: reason,
-    voidDate: isFiled && !isReplaced ? today : receipt.date,
+    voidDate: isReversed ? today : receipt.date,
   };
 
   await lockInvoices(context, receipt.shares);
@@ -51,7 +53,7 @@ export async function postReceiptVoid(
     ...receipt,
     ...voiding,
     voidedAt: now,
-    voidReturnDate: isFiled ? today : receipt.returnDate,
+    voidReturnDate: isTaxLocked ? today : receipt.returnDate,
     unapplied: ZERO,
     unappliedInr: ZERO,
     bankLineId: null,
@@ -80,11 +82,12 @@ async function lockStandingPayment(context, id) {
 }
 
 async function postShareVoid(context, {receipt, payment}, reason) {
+  const lowered = lowerReceipt(receipt, payment);
   const voided = await postVoid(context, payment, {
     voidKind: 'void',
     voidReason: reason,
+    voidChargesInr: subtractMoney(receipt.chargesInr, lowered.chargesInr),
   });
-  const lowered = lowerReceipt(receipt, payment);
   await context.store.receipts.updateState(lowered);
   await reopenBankLine(
     context,

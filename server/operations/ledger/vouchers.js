@@ -1,4 +1,5 @@
 import {VOUCHER_PREFIXES} from '@kaambahi/domain/documents/numbering';
+import {getFirstOpenDate} from '@kaambahi/domain/gst/periods';
 import {buildVoucher} from '@kaambahi/domain/ledger/advances';
 import {
   calculateUnallocated,
@@ -6,7 +7,7 @@ import {
 } from '@kaambahi/domain/ledger/receipts';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
-import {findFirstOpenDate} from '../gstReturns/periods.js';
+import {loadPeriodLocks} from '../gstReturns/periods.js';
 import {takeDocumentNumber} from '../numbering.js';
 
 /** Skips a prefix that the organisation's own documents have, or had. */
@@ -45,7 +46,7 @@ export async function issueReceiptVoucher(context, organisation, transfer) {
       organisation,
       client,
     }),
-    returnDate: await findFirstOpenDate(context, date),
+    returnDate: getFirstOpenDate(date, await loadPeriodLocks(context)),
     voucherNumber: await takeVoucherNumber(context, organisation, {
       type: 'receipt_voucher',
       date,

@@ -20,7 +20,7 @@ const ALLOCATION_FIELDS = defineFields({
   finance: `id orgId kind clientId clientName invoiceId invoiceNumber receiptId creditNoteId
     creditNoteNumber originalInvoiceId currency amount tds amountInr exchangeGainInr advanceUse.* date
     returnDate method reference reason gatewayLinkId voucherNumber
-    voidedAt voidKind voidReason voidDate voidReturnDate`,
+    voidedAt voidKind voidReason voidDate voidReturnDate voidChargesInr`,
 });
 
 const BANK_LINE_PATHS = `id orgId accountSuffix date narration reference amount unmatchedAmount

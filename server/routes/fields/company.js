@@ -37,7 +37,7 @@ export const COMPANY_FIELDS_BY_PATH = {
   '/notifications/read': defineFields({everyone: 'unread'}),
   '/organisation': defineFields({
     everyone: 'id name gstin stateCode address logoUrl fyStartMonth',
-    finance: `filingFrequency
+    finance: `filingFrequency closedThrough
       version email phone invoicePrefix quotePrefix termsDays defaultTerms signatoryName
       upiId bankName bankAccountName bankAccountNumber bankIfsc taxRates nextInvoiceSeq.*
       nextQuoteSeq.* startedSeries.* bankSwift foreignPaymentDetails lutNumbers.*`,

@@ -6,6 +6,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 import {useFiledCheck} from '~hooks/gstReturns/useGstReturns';
+import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
 
 /** Returns the menu action that cancels `note`, or null unless it is issued. */
 export function useCancelNoteAction(note, adjustments) {
@@ -13,6 +14,7 @@ export function useCancelNoteAction(note, adjustments) {
   const dialogs = useDialogs();
   const promptForReason = useReasonPrompt();
   const checkIsFiled = useFiledCheck();
+  const {isClosed, alertUncancellable} = useClosedMonths();
   const {cancelCreditNote} = useCreditActions();
 
   if (note?.status !== 'issued') {
@@ -47,6 +49,9 @@ export function useCancelNoteAction(note, adjustments) {
     });
 
   async function requestCancellation() {
+    if (isClosed(note.date)) {
+      return alertUncancellable(note);
+    }
     if (await checkIsFiled(note.date)) {
       return dialogs.alert({
         title: t('gstReturns.locked.title', {month: formatMonth(note.date)}),

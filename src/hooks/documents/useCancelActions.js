@@ -11,6 +11,7 @@ import {useDocumentActions} from './useDocuments';
 import {useCreateOnce} from '../forms/useCreateOnce';
 import {useReasonPrompt} from '../forms/useReasonPrompt';
 import {useFiledCheck} from '../gstReturns/useGstReturns';
+import {useClosedMonths} from '../monthEnd/useClosedMonths';
 import {useDependents} from '../useDependents';
 
 /** Returns the menu actions that cancel `invoice`, or none unless it is issued. */
@@ -21,6 +22,7 @@ export function useCancelActions(invoice, issuedCreditNotes) {
   const loadDependents = useDependents();
   const promptForReason = useReasonPrompt();
   const checkIsFiled = useFiledCheck();
+  const {isClosed, alertUncancellable} = useClosedMonths();
   const {cancelInvoice, reviseInvoice} = useDocumentActions();
   const {createOnce} = useCreateOnce();
 
@@ -31,6 +33,9 @@ export function useCancelActions(invoice, issuedCreditNotes) {
 
   async function confirmCancellation({action, ...options}, submitReason) {
     // First, so that nobody voids the payments of an invoice that cannot be cancelled.
+    if (isClosed(invoice.date)) {
+      return alertUncancellable(invoice);
+    }
     if (!invoice.isImported && (await checkIsFiled(invoice.date))) {
       return dialogs.alert({
         title: t('gstReturns.locked.title', {month: formatMonth(invoice.date)}),

@@ -7,6 +7,7 @@ import {
 } from '~redux/actions/gstReturnActions';
 import {useActions} from '../data/useActions';
 import {useQuery} from '../data/useQuery';
+import {useOrganisation} from '../useSession';
 import {useShareDownload} from '../useShareDownload';
 
 export function useGstr1Summary(period) {
@@ -14,7 +15,12 @@ export function useGstr1Summary(period) {
   return {summary: data, request};
 }
 
-export const useFiledMonths = () => useQuery(filedMonths).data?.months ?? [];
+const useFiledMonths = () => useQuery(filedMonths).data?.months ?? [];
+
+export const usePeriodLocks = () => ({
+  closedThrough: useOrganisation().closedThrough,
+  filedMonths: useFiledMonths(),
+});
 
 export function useIsDateFiled(date) {
   const months = useFiledMonths();
@@ -22,7 +28,7 @@ export function useIsDateFiled(date) {
 }
 
 export const useFirstOpenDate = date =>
-  getFirstOpenDate(date, useFiledMonths());
+  getFirstOpenDate(date, usePeriodLocks());
 
 /** Returns `shareGstr1(period, format)`, where `format` is `json` or `zip`. */
 export const useShareGstr1 = () => useShareDownload(downloadGstr1);

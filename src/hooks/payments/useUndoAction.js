@@ -2,16 +2,19 @@ import Ban from 'lucide-react-native/icons/ban';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useReasonPrompt} from '../forms/useReasonPrompt';
+import {useClosedMonths} from '../monthEnd/useClosedMonths';
 
 /** Returns a builder of menu actions that ask for a reason. A destructive one requires it. */
 export function useUndoAction() {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const promptForReason = useReasonPrompt();
+  const {addReversalNote} = useClosedMonths();
 
   return ({
     textKey,
     params,
+    date,
     icon = Ban,
     isDestructive = true,
     submitReason,
@@ -24,7 +27,7 @@ export function useUndoAction() {
       promptForReason(
         {
           title: t(`${textKey}.title`),
-          message: t(`${textKey}.message`, params),
+          message: addReversalNote(t(`${textKey}.message`, params), date),
           label: t('payments.void.reason'),
           placeholder: isDestructive ? undefined : t('common.form.optional'),
           confirmLabel: t(`${textKey}.action`),

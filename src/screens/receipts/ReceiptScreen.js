@@ -2,13 +2,14 @@ import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
-import {isInFiledReturn} from '@kaambahi/domain/gst/advanceEvents';
+import {isDateClosed} from '@kaambahi/domain/accounting/closing';
+import {isInLockedReturn} from '@kaambahi/domain/gst/advanceEvents';
 import {isPositive} from '@kaambahi/domain/money';
 import {HistorySection, Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
-import {useFiledMonths} from '~hooks/gstReturns/useGstReturns';
+import {usePeriodLocks} from '~hooks/gstReturns/useGstReturns';
 import {useUndoAction} from '~hooks/payments/useUndoAction';
 import {
   useReceipt,
@@ -33,12 +34,14 @@ function useReceiptMenu(receipt) {
   const createUndoAction = useUndoAction();
   const {voidReceipt} = useReceiptActions();
   const assertConnected = useLedgerConnection();
-  const filedMonths = useFiledMonths();
+  const locks = usePeriodLocks();
   if (!receipt || receipt.voidedAt) {
     return null;
   }
 
-  const {id, clientId} = receipt;
+  const {id, clientId, date} = receipt;
+  const isOnlyFiled =
+    isInLockedReturn(receipt, locks) && !isDateClosed(locks, date);
   const actions = [
     !receipt.openingKind && {
       label: t('receipts.correct.title'),
@@ -51,9 +54,8 @@ function useReceiptMenu(receipt) {
     },
     createUndoAction({
       textKey: 'receipts.void',
-      params: {
-        context: isInFiledReturn(receipt, filedMonths) ? 'filed' : undefined,
-      },
+      date,
+      params: {context: isOnlyFiled ? 'filed' : undefined},
       submitReason: reason => voidReceipt(id, reason),
     }),
   ];

@@ -1,3 +1,4 @@
+import {ACCOUNTING_POLICY} from './accounting.js';
 import {ACCOUNT_POLICY} from './accounts.js';
 import {CATALOGUE_POLICY} from './catalogues.js';
 import {COLLECTION_POLICY} from './collection.js';
@@ -20,6 +21,7 @@ import {TIME_POLICY} from './time.js';
  */
 export const POLICY = {
   ...ACCOUNT_POLICY,
+  ...ACCOUNTING_POLICY,
   ...CATALOGUE_POLICY,
   ...COLLECTION_POLICY,
   ...DEPENDENT_POLICY,

@@ -1,4 +1,8 @@
-import {getReturnPeriod, isIff} from '@kaambahi/domain/gst/periods';
+import {
+  getMonthPeriod,
+  getReturnPeriod,
+  isIff,
+} from '@kaambahi/domain/gst/periods';
 import {Fragment, useState} from 'react';
 import {Page, RequestState} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -18,9 +22,7 @@ export const ReturnPage = ({gstin, month}) => {
   const {t} = useTranslation();
   const today = useToday();
   const [chosenPeriod, setPeriod] = useState(() =>
-    month
-      ? getReturnPeriod('month', `${month}-01`)
-      : getReturnPeriod('month', today, -1),
+    month ? getMonthPeriod(month) : getReturnPeriod('month', today, -1),
   );
   const {summary, request} = useGstr1Summary(chosenPeriod);
   // A quarterly filer's third month stands for its quarter.

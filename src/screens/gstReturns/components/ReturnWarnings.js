@@ -5,6 +5,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useIsDateFiled} from '~hooks/gstReturns/useGstReturns';
 import {useClient} from '~hooks/clients/useClients';
 import {useIssueWarning} from '~hooks/gstReturns/useIssueWarning';
+import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
 
 /** Shows what GSTR-1 would list for a draft invoice, while it can still be edited. */
 export const ReturnWarnings = ({draft}) => {
@@ -13,6 +14,7 @@ export const ReturnWarnings = ({draft}) => {
   // Loads the client into the cache that getIssueWarning reads.
   useClient(draft.clientId);
   const isDateFiled = useIsDateFiled(draft.date);
+  const isDateClosed = useClosedMonths().isClosed(draft.date);
   const getIssueWarning = useIssueWarning();
   const warning = getIssueWarning(draft);
   const editClientAction = {
@@ -22,12 +24,17 @@ export const ReturnWarnings = ({draft}) => {
 
   return (
     <>
-      {isDateFiled && (
+      {(isDateClosed || isDateFiled) && (
         <Notice
           tone="warning"
-          message={t('gstReturns.warnings.filed', {
-            month: formatMonth(draft.date),
-          })}
+          message={t(
+            isDateClosed
+              ? 'monthEnd.closed.draft'
+              : 'gstReturns.warnings.filed',
+            {
+              month: formatMonth(draft.date),
+            },
+          )}
         />
       )}
       {warning && (

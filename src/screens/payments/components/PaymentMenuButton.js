@@ -26,6 +26,7 @@ export const PaymentMenuButton = ({payment}) => {
   const actions = [
     createUndoAction({
       textKey: 'payments.unapply',
+      date: payment.date,
       params: amounts,
       icon: Undo2,
       isDestructive: false,
@@ -35,6 +36,7 @@ export const PaymentMenuButton = ({payment}) => {
     !payment.advanceUse &&
       createUndoAction({
         textKey: 'payments.void',
+        date: payment.date,
         params: amounts,
         submitReason: reason => voidPayment(payment.id, reason),
       }),

@@ -5,13 +5,15 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
 import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
+import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
 
 export const UndoAdjustmentButton = ({adjustment}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const promptForReason = useReasonPrompt();
+  const {addReversalNote} = useClosedMonths();
   const {voidAdjustment} = useCreditActions();
-  const {id, kind} = adjustment;
+  const {id, kind, date} = adjustment;
   const amount = formatMoney(adjustment.amount, adjustment.currency);
 
   async function submitUndo(reason) {
@@ -25,7 +27,10 @@ export const UndoAdjustmentButton = ({adjustment}) => {
     promptForReason(
       {
         title: t(`payments.adjustments.${kind}.undoTitle`),
-        message: t(`payments.adjustments.${kind}.undoMessage`, {amount}),
+        message: addReversalNote(
+          t(`payments.adjustments.${kind}.undoMessage`, {amount}),
+          date,
+        ),
         label: t('creditNotes.reason'),
         confirmLabel: t('creditNotes.undo'),
         isRequired: true,

@@ -1,0 +1,30 @@
+import {planClosing, planReopening} from '@kaambahi/domain/accounting/closing';
+import {getMonthPeriod} from '@kaambahi/domain/gst/periods';
+import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {recordHistory} from '../history.js';
+
+const HISTORY_RECORD_ID = 'closing';
+
+export const listClosingHistory = ({store, orgId}) =>
+  store.history.listByRecord(orgId, HISTORY_RECORD_ID);
+
+/** `planChange` returns the new `closedThrough`. */
+const createOperation = (action, planChange) => async (context, details) => {
+  const {store, orgId, today} = context;
+  // Waits for each ledger write and import in progress, and makes later ones wait.
+  const organisation = await store.organisations.lock(orgId);
+  const closedThrough = planChange(
+    organisation,
+    getMonthPeriod(details.month),
+    today,
+  );
+
+  await store.organisations.saveClosedThrough(orgId, closedThrough);
+  await recordHistory(context, HISTORY_RECORD_ID, action, details);
+  announceChange(context, 'organisation', FINANCE_TEAM);
+  return {closedThrough};
+};
+
+export const closeMonth = createOperation('closed', planClosing);
+
+export const reopenMonth = createOperation('reopened', planReopening);

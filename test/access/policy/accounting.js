@@ -1,0 +1,25 @@
+import {ADMIN, FINANCE} from './outcomes.js';
+
+// Earlier than any record of the other samples.
+const CLOSED_MONTH = {month: '2001-01'};
+const REOPENING = {...CLOSED_MONTH, reason: 'Missed an invoice'};
+
+/** Posts to `path` first, which is refused if the month is already in the state that it leads to. */
+const withBodyAfter =
+  (body, path, earlierBody) =>
+  async ({admin, foreignAdmin}) => {
+    await admin.send('POST', path, earlierBody);
+    await foreignAdmin.send('POST', path, earlierBody);
+    return {body};
+  };
+
+export const ACCOUNTING_POLICY = {
+  'POST /accounting/close': [
+    FINANCE,
+    withBodyAfter(CLOSED_MONTH, '/accounting/reopen', REOPENING),
+  ],
+  'POST /accounting/reopen': [
+    ADMIN,
+    withBodyAfter(REOPENING, '/accounting/close', CLOSED_MONTH),
+  ],
+};
