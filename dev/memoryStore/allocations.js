@@ -27,6 +27,7 @@ export function createAllocationStores(getTable) {
         selectPage(allocationListing, listAllocations({orgId}), filter),
       listByReceipts: (orgId, receiptIds) =>
         receiptIds.flatMap(receiptId => listAllocations({orgId, receiptId})),
+      listActive: orgId => _.sortBy(listAllocations({orgId}), 'id'),
       insertMany: rows => rows.forEach(allocations.insert),
       saveVoid: allocation =>
         allocations.update({id: allocation.id}, allocation),

@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {createAccountingStores} from './accounting.js';
 import {createAccountStores} from './accounts.js';
 import {createAllocationStores} from './allocations.js';
 import {createBankLineStores} from './bankLines.js';
@@ -39,6 +40,7 @@ import {createTimesheetWeekStores} from './timesheetWeeks.js';
 function createSubjectStores(snapshot) {
   const getTable = name => createTable(snapshot, name);
   return {
+    ...createAccountingStores(getTable),
     ...createAccountStores(getTable),
     ...createAllocationStores(getTable),
     ...createBankLineStores(getTable),

@@ -69,6 +69,7 @@ export function createReceiptStores(getTable) {
         ),
       // Returns more than the range needs, which its callers allow.
       listAdvances: orgId => _.filter(receipts.list({orgId}), 'returnDate'),
+      listActive: orgId => _.sortBy(receipts.list({orgId}), ['date', 'id']),
       insert: receipts.insert,
       updateState: receipt =>
         receipts.update({id: receipt.id}, _.pick(receipt, STATE_FIELDS)),

@@ -54,6 +54,16 @@ export const createAllocationStore = db => ({
       receiptIds,
     ]),
 
+  /** Lists at least those that were made, applied or reversed in the range. */
+  listActive: (orgId, {from, to}) =>
+    db.queryRows(
+      `${SELECT_ALLOCATIONS}
+         AND (date BETWEEN $2 AND $3 OR void_date > date AND void_date BETWEEN $2 AND $3
+           OR return_date <= $3 AND coalesce(void_return_date, return_date) >= $2)
+       ORDER BY id`,
+      [orgId, from, to],
+    ),
+
   insertMany: allocations =>
     db.send(
       `INSERT INTO allocations (${COLUMNS})

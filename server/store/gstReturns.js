@@ -4,9 +4,10 @@ export const createGstReturnStore = db => ({
     db.queryRows(
       `SELECT d.id, d.type, d.status, d.number, d.date, d.client_id, d.is_imported,
          d.place_of_supply, d.tax_treatment, d.supply_type, d.tax_option, d.currency, d.lines,
-         d.total_inr, d.tax_summary_inr,
+         d.total_inr, d.tax_summary_inr, d.total AS currency_total, d.exchange_rate, d.due_date,
          d.seller ->> 'gstin' AS seller_gstin, d.buyer ->> 'gstin' AS buyer_gstin,
-         d.buyer ->> 'name' AS buyer_name,
+         d.buyer ->> 'name' AS buyer_name, d.buyer ->> 'stateCode' AS buyer_state_code,
+         d.buyer ->> 'country' AS buyer_country, d.original_invoice ->> 'number' AS invoice_number,
          coalesce((d.original_invoice ->> 'date')::date, d.date) AS invoice_date,
          coalesce((SELECT total FROM documents WHERE id = d.original_invoice_id), d.total)
            AS invoice_total,

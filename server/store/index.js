@@ -1,3 +1,4 @@
+import {createAccountingStore} from './accounting.js';
 import {createAllocationStore} from './allocations.js';
 import {createBankLineStore} from './bankLines.js';
 import {createChecklistItemStore} from './checklistItems.js';
@@ -49,6 +50,7 @@ import {createUserStore} from './users.js';
 const createSubjectStores = db => ({
   // Lets the job queue insert within the caller's transaction.
   connection: db.connection,
+  accounting: createAccountingStore(db),
   allocations: createAllocationStore(db),
   bankLines: createBankLineStore(db),
   checklistItems: createChecklistItemStore(db),

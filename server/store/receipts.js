@@ -107,6 +107,16 @@ export const createReceiptStore = db => ({
       [orgId, from, to],
     ),
 
+  /** Lists at least those that were received or reversed in the range, and those with `ids`. */
+  listActive: (orgId, {from, to}, ids) =>
+    db.queryRows(
+      `SELECT ${SUMMARY_COLUMNS} FROM receipts
+       WHERE org_id = $1 AND (date BETWEEN $2 AND $3 OR id = ANY($4)
+         OR void_date > date AND void_date BETWEEN $2 AND $3)
+       ORDER BY date, id`,
+      [orgId, from, to, ids],
+    ),
+
   insert: receipt =>
     db.send(
       `INSERT INTO receipts (${COLUMNS})

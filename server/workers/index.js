@@ -34,6 +34,13 @@ const POOL_OPTIONS = {
     heapMb: 384,
     idleSeconds: 60,
   },
+  accounting: {
+    moduleUrl: getModuleUrl('accountingTasks.js'),
+    maxWaitingCount: 4,
+    timeoutSeconds: 120,
+    heapMb: 384,
+    idleSeconds: 30,
+  },
 };
 
 export const createWorkerPools = logger =>

@@ -124,6 +124,7 @@ export const BILLING_FIELDS = {
     'pausedOn',
     'skippedRanges',
   ],
+  tally_settings: ['ledgerNames'],
   filed_months: ['month', 'form'],
   exported_months: ['month', 'gstin', 'revision', 'exportedAt'],
   return_codes: ['documentId', 'lineNumber', 'hsnSac', 'revision'],

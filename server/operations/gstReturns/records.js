@@ -22,14 +22,10 @@ export const loadFiler = async ({store, orgId}) => ({
   filings: await store.gstReturns.listFilings(orgId),
 });
 
-export async function loadPeriodRecords(context, {gstin}, period) {
+export async function loadSupplies(context, period) {
   const {store, orgId} = context;
-  if (!gstin) {
-    throw new Refusal('gstin_required');
-  }
   const documents = await store.gstReturns.listDocuments(orgId, period);
   return {
-    gstin,
     period,
     documents,
     advances: await loadAdvances(context, period),
@@ -38,6 +34,13 @@ export async function loadPeriodRecords(context, {gstin}, period) {
       listCodeHolderIds(documents),
     ),
   };
+}
+
+export async function loadPeriodRecords(context, {gstin}, period) {
+  if (!gstin) {
+    throw new Refusal('gstin_required');
+  }
+  return {gstin, ...(await loadSupplies(context, period))};
 }
 
 /** Loads what is filed for `period`. The result's own `period` may be its whole quarter. */

@@ -30,6 +30,9 @@ const SUGGESTION_PATHS = `kind isCertain isSameTransfer difference correction ex
   allocations.invoiceNumber allocations.invoiceDate`;
 
 export const BILLING_FIELDS_BY_PATH = {
+  '/accounting/tally/settings': defineFields({
+    finance: 'version ledgerNames.*',
+  }),
   '/adjustments': ALLOCATION_FIELDS,
   '/bank-lines': defineFields({finance: BANK_LINE_PATHS}),
   // Its body is one of the line's suggestions.

@@ -1,4 +1,7 @@
 import {ADMIN, FINANCE} from './outcomes.js';
+import {withNoInput, withQuery} from './samples.js';
+
+const withCurrentMonth = withQuery({month: '2027-01'});
 
 // Earlier than any record of the other samples.
 const CLOSED_MONTH = {month: '2001-01'};
@@ -14,6 +17,13 @@ const withBodyAfter =
   };
 
 export const ACCOUNTING_POLICY = {
+  'GET /accounting/tally': [FINANCE, withCurrentMonth],
+  'GET /accounting/tally/ledgers': [FINANCE, withCurrentMonth],
+  'GET /accounting/tally/settings': [FINANCE, withNoInput],
+  'PATCH /accounting/tally/settings': [
+    FINANCE,
+    () => ({body: {ledgerNames: {bank: 'HDFC Current'}}}),
+  ],
   'POST /accounting/close': [
     FINANCE,
     withBodyAfter(CLOSED_MONTH, '/accounting/reopen', REOPENING),
