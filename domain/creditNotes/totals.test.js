@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import fc from 'fast-check';
 import _ from 'lodash';
+import {calculateRupeeAmounts} from '../documents/rupeeAmounts.js';
 import {calculateLineAmount, calculateTotals} from '../documents/totals.js';
 import {
   calculatePercentage,
@@ -139,15 +140,20 @@ describe('credit notes on generated invoices', () => {
   it('take exactly what remains when every line of the form is ticked', () =>
     assertForAllInvoices((invoice, steps) => {
       const notes = _.initial(creditInSteps(invoice, steps));
+      const addRupeeAmounts = totals => ({
+        ...totals,
+        ...calculateRupeeAmounts({...invoice, ...totals}),
+      });
       const lines = buildCreditFormValues(invoice, notes).lines.map(line => ({
         ...line,
         isSelected: true,
       }));
 
-      const {totals} = previewCreditNote(invoice, notes, {
-        scope: 'part',
-        lines,
-      });
+      const {totals} = previewCreditNote(
+        addRupeeAmounts(invoice),
+        notes.map(addRupeeAmounts),
+        {scope: 'part', lines},
+      );
 
       assert.deepEqual(
         sumDocuments([...notes, totals]),

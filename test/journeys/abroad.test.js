@@ -190,12 +190,13 @@ test('an inward remittance opens the receipt form with its rupees', async ({
   await app.signIn(admin);
   await openBankDeposits(app);
   await app.tapText('Possible match');
+  await app.tapFilter(US_CLIENT.name);
 
-  await app.page.getByRole('button', {name: 'Check the amounts'}).click();
+  await app.tapButton('Check the amounts');
   await app.fillField('Bank charges', '2372');
   await expectAmountRow(app, 'Exchange gain', '₹1,668.75');
   await app.expectAccessible();
-  await app.page.getByRole('button', {name: /^Save/}).click();
+  await app.tapButton('Confirm payment');
 
   await expect
     .poll(() => listDocuments(admin))

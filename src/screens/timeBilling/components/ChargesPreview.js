@@ -7,7 +7,6 @@ import {
   formatMoney,
   formatRupees,
   sumMoneyBy,
-  ZERO,
 } from '@kaambahi/domain/money';
 import {formatDuration} from '@kaambahi/domain/time/durations';
 import {groupCharges} from '@kaambahi/domain/timeBilling/charges';
@@ -35,7 +34,7 @@ const buildChargeRow = (charge, currency, key, title) => ({
   amount: calculateLineAmount(charge),
 });
 
-/** `draft` is `{currency, exchangeRate}`. Until a foreign one has its rate, the expense counts as nothing. */
+/** `draft` is `{currency, exchangeRate}`. Until a foreign one has its rate, the row has no amount. */
 const buildExpenseRow = ({id, description, date, amount}, draft) => ({
   key: id,
   title: description,
@@ -43,8 +42,12 @@ const buildExpenseRow = ({id, description, date, amount}, draft) => ({
     formatDate(date),
     isForeign(draft) && formatRupees(amount),
   ]).join(' · '),
-  amount: lacksExchangeRate(draft) ? ZERO : convertFromRupees(amount, draft),
+  amount: lacksExchangeRate(draft)
+    ? undefined
+    : convertFromRupees(amount, draft),
 });
+
+const sumRows = rows => sumMoneyBy(_.filter(rows, 'amount'), 'amount');
 
 const ChargesTotal = ({
   rows,
@@ -68,7 +71,7 @@ const ChargesTotal = ({
       <DetailRow
         isStrong
         label={t('timeBilling.form.total')}
-        value={formatMoney(sumMoneyBy(rows, 'amount'), currency)}
+        value={formatMoney(sumRows(rows), currency)}
       />
       {notes.length > 0 && (
         <AppText variant="caption" color="textSecondary">
@@ -145,7 +148,7 @@ export const ChargesPreview = ({
       {hiddenRows.length > 0 && (
         <ListRow
           title={t('timeBilling.form.moreLines', {count: hiddenRows.length})}
-          amount={sumMoneyBy(hiddenRows, 'amount')}
+          amount={sumRows(hiddenRows)}
           currency={currency}
         />
       )}
