@@ -31,3 +31,7 @@ export const getLocationName = client =>
 /** Returns the days that `client`, who may be undefined, has to pay. */
 export const getTermsDays = ({organisation, client}) =>
   client?.termsDays ?? organisation.termsDays;
+
+/** True if each of `addresses` is stored on the client. */
+export const areSavedAddresses = ({email, ccEmails = []}, addresses) =>
+  addresses.every(address => [email, ...ccEmails].includes(address));

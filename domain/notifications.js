@@ -13,6 +13,9 @@ const WORK_KINDS = [
 const FINANCE_KINDS = [
   'week_submitted',
   'payment_reported',
+  'question_asked',
+  'quote_accepted',
+  'quote_declined',
   'recurring_run_failed',
   'mail_delayed',
   'mail_failed',
@@ -33,6 +36,9 @@ export const OPTIONAL_KINDS = [
   'expense_rejected',
   'week_submitted',
   'payment_reported',
+  'question_asked',
+  'quote_accepted',
+  'quote_declined',
 ];
 
 export const DEFAULT_NOTIFICATION_SETTINGS = {

@@ -5,17 +5,12 @@ import {assertIssued} from './documents/status.js';
 import {assertDatedSince, isStanding} from './ledger/allocations.js';
 import {assertNotFutureDated, assertPaymentFits} from './ledger/payments.js';
 import {filterByReference} from './ledger/references.js';
-import {
-  formatMoney,
-  isPositive,
-  subtractMoney,
-  sumMoneyBy,
-  ZERO,
-} from './money.js';
+import {listReportedInvoiceIds} from './ledger/reportedTransfers.js';
+import {formatMoney, isPositive} from './money.js';
 import {Refusal} from './refusals/index.js';
 
 /** For each invoice. */
-export const MAX_WAITING_REPORT_COUNT = 10;
+const MAX_WAITING_REPORT_COUNT = 10;
 
 /** True if `seller` has a way to be paid that `client` can use. Without `client`, one in India is assumed. */
 export const hasPaymentDetails = (seller, client = {}) =>
@@ -31,16 +26,16 @@ export function assertPayable(invoice) {
   }
 }
 
-export function assertReportFits(invoice, {amount, date}, today) {
+export function assertReportFits(invoice, {amount, tds, date}, today) {
   assertPayable(invoice);
   assertNotFutureDated({date}, today);
   assertDatedSince(invoice, date, today);
-  assertPaymentFits(invoice, {amount, tds: ZERO});
+  assertPaymentFits(invoice, {amount, tds});
 }
 
-/** Zero or negative when `waitingReports` cover the whole balance. */
-export const calculateUnreportedBalance = (invoice, waitingReports) =>
-  subtractMoney(invoice.balance, sumMoneyBy(waitingReports, 'amount'));
+/** Staff may type internal notes as a reference, so a client's pages show only one that was reported on a link. */
+export const getPublicReference = ({method, reference}) =>
+  method === 'link' ? reference : null;
 
 /** `payments` are one invoice's. On a link, even a short reference is taken only once. */
 export function assertReferenceUnused(payments, reference) {
@@ -61,8 +56,8 @@ export function selectSettledReports(reports, transfer, {isIdentified}) {
   if (isIdentified && transfer.isWhole) {
     return reports;
   }
-  const ownReports = reports.filter(({invoiceId}) =>
-    _.some(transfer.allocations, {invoiceId}),
+  const ownReports = reports.filter(({allocations}) =>
+    _.isEmpty(_.differenceBy(allocations, transfer.allocations, 'invoiceId')),
   );
   return isIdentified && ownReports.length === 0
     ? _.take(_.filter(reports, {amount: transfer.amount}))
@@ -70,11 +65,27 @@ export function selectSettledReports(reports, transfer, {isIdentified}) {
 }
 
 /** A form submitted twice is harmless. The same reference with other values is not. */
-export function assertSameReport(report, {amount, date}) {
-  if (report.amount !== amount || report.date !== date) {
+export function assertSameReport(report, repeat) {
+  const isSame =
+    _.isMatch(report, _.pick(repeat, ['amount', 'tds', 'date'])) &&
+    _.isEmpty(_.xorBy(report.allocations, repeat.allocations, 'invoiceId'));
+  if (!isSame) {
     throw new Refusal('payment_reference_reported', {
       amount: formatMoney(report.amount, report.currency),
       date: formatDate(report.date),
+    });
+  }
+}
+
+export function assertBelowReportLimit(report, waitingReports) {
+  const counts = _.countBy(waitingReports.flatMap(listReportedInvoiceIds));
+  if (
+    listReportedInvoiceIds(report).some(
+      id => counts[id] >= MAX_WAITING_REPORT_COUNT,
+    )
+  ) {
+    throw new Refusal('too_many_payment_reports', {
+      maxCount: MAX_WAITING_REPORT_COUNT,
     });
   }
 }

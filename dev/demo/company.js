@@ -19,6 +19,7 @@ const ORGANISATION = {
     'Please pay by the due date and quote this number with your transfer.',
   signatoryName: LOGINS.admin.name,
   upiId: 'tarangstudio@examplebank',
+  isUpiMerchant: true,
   bankName: 'HDFC Bank, Indiranagar',
   bankAccountName: 'Tarang Design Studio LLP',
   bankAccountNumber: '50200012345678',

@@ -5,6 +5,7 @@ import {
 import {seedAdvances} from './advances.js';
 import {seedBankLines} from './bankLines.js';
 import {seedCatalogues} from './catalogues.js';
+import {seedClientAccounts} from './clientAccounts.js';
 import {seedComments} from './comments.js';
 import {seedCompany} from './company.js';
 import {seedCreditNotes} from './creditNotes.js';
@@ -41,6 +42,7 @@ const SEED_STEPS = [
   seedExports,
   seedStages,
   seedBankLines,
+  seedClientAccounts,
   seedGstReturns,
 ];
 

@@ -1,4 +1,4 @@
-import {calculatePercentage} from '@kaambahi/domain/money';
+import {calculatePercentage, ZERO} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {savePaymentReport} from '../../server/operations/paymentLinks/payer.js';
 
@@ -15,6 +15,7 @@ export async function seedPaymentLinks({context, team, invoices, today}) {
     {id: linkId, invoiceId: id},
     {
       amount: calculatePercentage(balance, 50),
+      tds: ZERO,
       date: today,
       reference: 'ICICN52700841937',
     },

@@ -1,4 +1,5 @@
 import {addDays} from '@kaambahi/domain/calendar';
+import {saveQuoteDecision} from '../../server/operations/documents/quoteVisitor.js';
 import {buildLines} from './catalogues.js';
 
 const VALIDITY_DAYS = 30;
@@ -37,7 +38,7 @@ const QUOTES = [
     quantities: {development: 160, design: 40, hosting: 6},
     introHtml:
       '<h2>Proof of delivery for drivers</h2><p>A signature and a photo at every stop, <i>with or without signal</i>.</p>',
-    answer: 'accept',
+    onlineDecision: {decision: 'accept', poNumber: 'SL/PO/2291'},
   },
   {
     daysAgo: 3,
@@ -60,7 +61,13 @@ const QUOTES = [
   },
 ];
 
-export async function seedQuotes({team: {manager}, clients, items, today}) {
+export async function seedQuotes({
+  context,
+  team: {manager},
+  clients,
+  items,
+  today,
+}) {
   for (const quote of QUOTES) {
     const date = addDays(today, -quote.daysAgo);
     const fields = {
@@ -83,6 +90,12 @@ export async function seedQuotes({team: {manager}, clients, items, today}) {
         {id},
         addDays(date, ANSWER_DELAY_DAYS),
       );
+    }
+    if (quote.onlineDecision) {
+      await saveQuoteDecision({...context, orgId: manager.orgId}, id, {
+        ...quote.onlineDecision,
+        name: clients[quote.client].contactName,
+      });
     }
     if (quote.isInvoiced) {
       await manager.callRoute('post /quotes/:id/convert', {

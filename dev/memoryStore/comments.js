@@ -25,11 +25,23 @@ export function createCommentStores(getTable) {
     };
   }
 
+  function findQuestion(id) {
+    const question = getTable('questions').find({id});
+    return (
+      question && {
+        ..._.omit(question, ['id', 'orgId']),
+        invoiceNumber: getTable('documents').find({id: question.invoiceId})
+          .number,
+      }
+    );
+  }
+
   const listComments = match =>
     comments.list(match).map(comment => ({
       ...comment,
       attachments: listAttachments(getTable, comment.id),
       email: findEmail(comment.mailId),
+      question: findQuestion(comment.id),
     }));
 
   function listViewerNotes(viewerId) {

@@ -113,6 +113,12 @@ export function createDocumentStores(getTable) {
         ids
           .flatMap(id => listSummaries({orgId, id}))
           .map(invoice => addCreditedTaxable(documents, invoice)),
+      listSettledInvoices: (orgId, filter) =>
+        selectPage(
+          documentListing,
+          listSummaries({orgId, status: 'paid'}),
+          filter,
+        ),
       listByIds: (orgId, ids) => ids.flatMap(id => listDocuments({orgId, id})),
       lockDrafts: orgId => listDocuments({orgId, status: 'draft'}),
       lockLapsedQuotes: (orgId, today) =>

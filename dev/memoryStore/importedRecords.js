@@ -1,6 +1,7 @@
 import {matchesRange} from '@kaambahi/domain/listings/listing';
 import {subtractMoney, sumMoneyBy, ZERO} from '@kaambahi/domain/money';
 import _ from 'lodash';
+import {listWaitingAllocations} from './paymentReports.js';
 
 const isImportUndone = (getTable, {importId}) =>
   Boolean(getTable('imports').find({id: importId})?.undoneAt);
@@ -53,12 +54,9 @@ export function createImportedRecordStore(getTable) {
       _.reject(documents.list({orgId, importId}), {status: 'cancelled'}).map(
         invoice => ({
           ...addImportDetails(getTable, invoice),
-          hasWaitingReport: Boolean(
-            getTable('paymentReports').find({
-              invoiceId: invoice.id,
-              status: 'waiting',
-            }),
-          ),
+          hasWaitingReport:
+            listWaitingAllocations(getTable, {invoiceId: invoice.id}).length >
+            0,
         }),
       ),
     cancelInvoices: (orgId, ids) =>

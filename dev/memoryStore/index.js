@@ -5,6 +5,7 @@ import {createAllocationStores} from './allocations.js';
 import {createBankLineStores} from './bankLines.js';
 import {createChecklistItemStores} from './checklistItems.js';
 import {createClientDuplicateStores} from './clientDuplicates.js';
+import {createClientPageStores} from './clientPages.js';
 import {createClientStores} from './clients.js';
 import {createCommentStores} from './comments.js';
 import {createContractStores} from './contracts.js';
@@ -46,6 +47,7 @@ function createSubjectStores(snapshot) {
     ...createBankLineStores(getTable),
     ...createChecklistItemStores(getTable),
     ...createClientDuplicateStores(getTable),
+    ...createClientPageStores(getTable),
     ...createClientStores(getTable),
     ...createCommentStores(getTable),
     ...createContractStores(getTable),

@@ -2,13 +2,34 @@ import {paymentReportListing} from '@kaambahi/domain/listings/paymentReports';
 import _ from 'lodash';
 import {selectPage} from './table.js';
 
+export const listWaitingAllocations = (getTable, match) =>
+  getTable('reportedAllocations')
+    .list(match)
+    .filter(({reportId}) =>
+      getTable('paymentReports').find({id: reportId, status: 'waiting'}),
+    );
+
 export function createPaymentReportStores(getTable) {
   const reports = getTable('paymentReports');
+  const shares = getTable('reportedAllocations');
+  const findInvoice = ({invoiceId}) =>
+    getTable('documents').find({id: invoiceId});
+
+  const listAllocations = reportId =>
+    _.sortBy(shares.list({reportId}), [
+      share => findInvoice(share).date,
+      'invoiceId',
+    ]).map(share => ({
+      ..._.pick(share, ['invoiceId', 'amount', 'tds']),
+      invoiceNumber: findInvoice(share).number,
+    }));
+
   const listReports = match =>
     reports.list(match).map(report => {
-      const invoice = getTable('documents').find({id: report.invoiceId});
+      const invoice = findInvoice(report);
       return {
         ...report,
+        allocations: listAllocations(report.id),
         invoiceNumber: invoice.number,
         invoiceBalance: invoice.balance,
         clientId: invoice.clientId,
@@ -24,16 +45,23 @@ export function createPaymentReportStores(getTable) {
       find: (orgId, id) => listReports({orgId, id})[0] ?? null,
       list: (orgId, filter) =>
         selectPage(paymentReportListing, listReports({orgId}), filter),
-      insert: reports.insert,
+      insert({allocations, ...report}) {
+        reports.insert(report);
+        for (const share of allocations) {
+          shares.insert({...share, orgId: report.orgId, reportId: report.id});
+        }
+      },
       listWaitingByClient: (orgId, clientId) =>
         _.filter(listReports({orgId, status: 'waiting'}), {clientId}),
       saveResolution: ({id, status, receiptId, paymentId}) =>
         reports.update({id}, {status, receiptId, paymentId}),
-      moveWaiting: (orgId, fromInvoiceId, invoiceId) =>
-        reports.update(
-          {orgId, invoiceId: fromInvoiceId, status: 'waiting'},
-          {invoiceId},
-        ),
+      moveWaiting(orgId, fromInvoiceId, invoiceId) {
+        const match = {orgId, invoiceId: fromInvoiceId};
+        for (const share of listWaitingAllocations(getTable, match)) {
+          shares.update(share, {invoiceId});
+        }
+        reports.update({...match, status: 'waiting'}, {invoiceId});
+      },
     },
   };
 }

@@ -2,6 +2,7 @@ import {isOverdue} from '@kaambahi/domain/documents/status';
 import {clientListing} from '@kaambahi/domain/listings/clients';
 import {isPositive} from '@kaambahi/domain/money';
 import _ from 'lodash';
+import {listWaitingAllocations} from './paymentReports.js';
 import {selectPage} from './table.js';
 
 const INVOICE_FIELDS = [
@@ -69,8 +70,7 @@ export function createReminderStores(getTable) {
               clientIds.includes(clientId) && isPositive(balance),
           )
           .map(invoice => _.pick(invoice, INVOICE_FIELDS)),
-      listWaitingReports: orgId =>
-        getTable('paymentReports').list({orgId, status: 'waiting'}),
+      listWaitingReports: orgId => listWaitingAllocations(getTable, {orgId}),
       findByMail: (orgId, mailId) => listWithMails({orgId, mailId})[0] ?? null,
       listByClients: (orgId, clientIds) =>
         clientIds.flatMap(clientId => listWithMails({orgId, clientId})),

@@ -127,12 +127,14 @@ export const isReportedNear = (deposit, report) =>
 export function findLineReport(line, allocations, reports) {
   const fitsAllocation = report =>
     isReportedNear(line, report) &&
-    allocations.some(
-      allocation =>
-        allocation.invoiceId === report.invoiceId &&
-        [allocation.amount, getSettledAmount(allocation)].includes(
-          report.amount,
-        ),
+    report.allocations.every(share =>
+      allocations.some(
+        allocation =>
+          allocation.invoiceId === share.invoiceId &&
+          [allocation.amount, getSettledAmount(allocation)].includes(
+            share.amount,
+          ),
+      ),
     );
   const hasReference = mayIdentifyTransfer(getLineReference(line));
   return (

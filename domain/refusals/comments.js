@@ -3,6 +3,11 @@ export const COMMENT_REFUSALS = {
     status: 403,
     message: 'Only its author can change or delete this.',
   },
+  too_many_questions: {
+    status: 409,
+    message:
+      '{{maxCount}} questions about this invoice are already waiting for an answer.',
+  },
   email_immutable: {
     status: 409,
     message: 'A logged e-mail cannot be changed or deleted.',

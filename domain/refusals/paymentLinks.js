@@ -29,6 +29,29 @@ export const PAYMENT_LINK_REFUSALS = {
     status: 409,
     message: 'This payment has already been {{status}}.',
   },
+  report_exceeds_invoices: {
+    status: 422,
+    field: 'amount',
+    message:
+      'With any TDS, this is more than the {{balance}} due on the invoices that you ticked.',
+  },
+  report_below_invoices: {
+    status: 422,
+    field: 'amount',
+    message:
+      'This leaves no money for one of the invoices that you ticked. Check the amount and any TDS.',
+  },
+  reported_invoice_closed: {
+    status: 422,
+    field: 'invoiceIds',
+    message:
+      'An invoice that you ticked is no longer open. Check the list and the amount again.',
+  },
+  report_requires_allocations: {
+    status: 422,
+    field: 'allocations',
+    message: 'This report is for several invoices. Say what each one takes.',
+  },
   too_many_payment_reports: {
     status: 409,
     message:

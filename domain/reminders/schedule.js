@@ -56,7 +56,7 @@ function calculateNextDate(invoices, reminders, schedule) {
  */
 export function planReminder(
   {client, invoices, reminders},
-  {schedule, heldInvoiceIds, today},
+  {schedule, heldInvoiceIds, questionedInvoiceIds, today},
 ) {
   const buildSkip = (status, nextDate = null) => ({status, nextDate, invoices});
   if (client.isExcluded) {
@@ -74,8 +74,14 @@ export function planReminder(
   if (unheldInvoices.length === 0) {
     return buildSkip('payment_waiting');
   }
+  const unquestionedInvoices = unheldInvoices.filter(
+    ({id}) => !questionedInvoiceIds.has(id),
+  );
+  if (unquestionedInvoices.length === 0) {
+    return buildSkip('question_waiting');
+  }
   const candidates = listBelowLimit(
-    unheldInvoices,
+    unquestionedInvoices,
     {client, reminders},
     schedule.maxCount,
   );

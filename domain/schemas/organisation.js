@@ -7,6 +7,7 @@ import {removeInvisibleCharacters, removeSeparators} from '../text.js';
 import {
   addressField,
   allowBlank,
+  booleanField,
   createTextField,
   emailField,
   gstinField,
@@ -134,6 +135,7 @@ const organisationFieldsSchema = z
     defaultTerms: allowBlank(noteField),
     signatoryName: allowBlank(nameField),
     upiId: allowBlank(upiIdField),
+    isUpiMerchant: booleanField.default(false),
     bankName: allowBlank(nameField),
     bankAccountName: allowBlank(nameField),
     bankAccountNumber: allowBlank(accountNumberField),

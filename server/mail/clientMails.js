@@ -35,7 +35,13 @@ function formatBillsNote({mailed, omitted}) {
 }
 
 /** A `message` replaces the default greeting. */
-export function composeDocumentMail({document, message, paymentUrl, bills}) {
+export function composeDocumentMail({
+  document,
+  message,
+  paymentUrl,
+  quoteUrl,
+  bills,
+}) {
   const {seller, buyer, number} = document;
   const title = getTypeTitle(document);
   const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\nOur ${title.toLowerCase()} is attached. If you have a question about it, reply to this e-mail.`;
@@ -48,6 +54,7 @@ export function composeDocumentMail({document, message, paymentUrl, bills}) {
       {facts: listDocumentFacts(document)},
       formatBillsNote(bills),
       paymentUrl && {label: 'View and pay', url: paymentUrl},
+      quoteUrl && {label: 'View and accept', url: quoteUrl},
       {footer: formatFooter(seller)},
     ]),
   });

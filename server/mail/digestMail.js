@@ -29,6 +29,18 @@ const NOTIFICATION_FORMATTERS = {
     title: formatWeek(params.weekStart),
     caption: `${actorName} reminded you to submit this week`,
   }),
+  question_asked: ({params}) => ({
+    title: params.clientName,
+    caption: `They asked about ${params.number}`,
+  }),
+  quote_accepted: ({params}) => ({
+    title: params.clientName,
+    caption: `They accepted ${params.number}`,
+  }),
+  quote_declined: ({params}) => ({
+    title: params.clientName,
+    caption: `They declined ${params.number}`,
+  }),
   recurring_run_failed: ({params}) => ({
     title: params.clientName,
     caption: 'Their recurring invoice needs a look',

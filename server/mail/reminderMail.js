@@ -117,6 +117,7 @@ export function composeReminderMail({
   organisation,
   client,
   invoices,
+  accountUrl,
   message,
   today,
 }) {
@@ -132,6 +133,7 @@ export function composeReminderMail({
       message,
       _.compact(sentences).join(' '),
       ...blocks,
+      accountUrl && {label: 'View your account', url: accountUrl},
       CLOSING,
       {footer: formatFooter(organisation)},
     ]),

@@ -54,6 +54,7 @@ export const buildComment = (context, fields) =>
     kind: 'note',
     mailId: null,
     email: null,
+    question: null,
     attachments: [],
     createdAt: context.now,
     ...fields,
@@ -74,7 +75,7 @@ export async function listComments(context, query) {
 export async function getComment(context, {id}) {
   const {store, orgId, member} = context;
   const comment = requireRecord(await store.comments.find(orgId, id));
-  if (comment.kind === 'email_logged' && !hasFinanceRole(member)) {
+  if (comment.kind !== 'note' && !hasFinanceRole(member)) {
     throw new Refusal('not_found');
   }
   await requireVisibleParent(context, comment);

@@ -1,6 +1,6 @@
 import {buildRecord} from './records.js';
 
-/** `details` must hold no personal data, because history rows are immutable. */
+/** `details` must hold no member's personal data, because erasure cannot change history rows. */
 export const recordHistory = (context, recordId, action, details = {}) =>
   context.store.history.insert(
     buildRecord(context, {

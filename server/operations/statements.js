@@ -29,9 +29,10 @@ export async function getStatement(
   };
 }
 
-export async function getStatementPdf(context, {id, from, to}) {
+/** `figures` is a result of `getStatement`. */
+export async function renderStatementPdf(context, figures) {
   const {store, orgId, today} = context;
-  const figures = await getStatement(context, {id, from, to});
+  const {clientId: id, to} = figures;
   const organisation = await store.organisations.find(orgId);
   const client = await store.clients.find(orgId, id);
   // Only a statement that reaches today can say what is still to be paid.
@@ -53,3 +54,6 @@ export async function getStatementPdf(context, {id, from, to}) {
     logoUrl: organisation.logoUrl,
   });
 }
+
+export const getStatementPdf = async (context, input) =>
+  renderStatementPdf(context, await getStatement(context, input));

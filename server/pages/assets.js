@@ -4,6 +4,7 @@ import path from 'node:path';
 const ASSET_PATHS = {
   'base.css': './base.css',
   'components.css': './components.css',
+  'layout.css': './layout.css',
   'regular.ttf': '../../assets/fonts/PoppinsLatin-Regular.ttf',
   'semibold.ttf': '../../assets/fonts/PoppinsLatin-SemiBold.ttf',
 };

@@ -17,6 +17,9 @@
   color-scheme: light dark;
   --navy: #10375c;
   --amber: #f2a154;
+  /* The firm's colour, and text that is readable on it. */
+  --brand: var(--navy);
+  --on-brand: #ffffff;
   --primary: var(--navy);
   --on-primary: #ffffff;
   --background: #f7f9fc;
@@ -79,8 +82,8 @@ header {
   gap: 12px;
   padding: 20px var(--gutter);
   border-radius: 0 0 18px 18px;
-  background: var(--navy);
-  color: #c3d2e2;
+  background: var(--brand);
+  color: var(--on-brand);
 }
 
 header img {
@@ -99,12 +102,11 @@ main {
 }
 
 footer {
-  padding: 0 var(--gutter) 32px;
+  padding: 16px var(--gutter) 24px;
   text-align: center;
 }
 
 h1 {
-  color: #ffffff;
   font-size: 1.125rem;
   line-height: 1.35;
 }
@@ -116,7 +118,8 @@ h2 {
 h1,
 h2,
 strong,
-label {
+label,
+legend {
   font-weight: 600;
 }
 
@@ -160,14 +163,25 @@ figure img {
   border-radius: 12px;
 }
 
-address a,
+a {
+  color: var(--primary);
+}
+
 summary {
   padding: 12px;
   color: var(--primary);
   font-weight: 600;
+  cursor: pointer;
 }
 
-input {
+fieldset {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
+
+input:not([type='checkbox']),
+textarea {
   width: 100%;
   min-height: 48px;
   padding: 0 12px;
@@ -181,7 +195,20 @@ input {
   font-size: 1rem;
 }
 
-input[aria-invalid='true'] {
+textarea {
+  padding: 12px;
+  resize: vertical;
+}
+
+input[type='checkbox'] {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  accent-color: var(--primary);
+}
+
+input[aria-invalid='true'],
+textarea[aria-invalid='true'] {
   border-color: var(--danger);
 }
 

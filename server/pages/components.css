@@ -13,10 +13,14 @@ details .card {
   margin-top: 16px;
 }
 
-.prose ul {
+.prose ul,
+.prose ol {
   display: grid;
   gap: 8px;
-  padding-left: 18px;
+  padding-left: 22px;
+}
+
+.prose ul {
   list-style: disc;
 }
 
@@ -39,7 +43,12 @@ details .card {
 }
 
 .amount {
+  text-align: right;
   white-space: nowrap;
+}
+
+.word {
+  display: inline-block;
 }
 
 .multiline {
@@ -47,6 +56,7 @@ details .card {
 }
 
 .pill {
+  display: inline-block;
   padding: 2px 10px;
   border-radius: 999px;
   font-size: 0.75rem;
@@ -99,6 +109,7 @@ details .card {
   color: var(--primary);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }
@@ -121,7 +132,50 @@ details .card {
 
 .field {
   display: grid;
+  align-content: start;
   gap: 4px;
+}
+
+a.title {
+  min-height: 44px;
+  text-decoration: none;
+}
+
+a.title:hover strong {
+  text-decoration: underline;
+}
+
+.choice {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 10px 0;
+  border-bottom: 1px solid var(--hairline);
+  cursor: pointer;
+}
+
+.choice .row {
+  flex: 1;
+  flex-wrap: wrap;
+}
+
+.choice .caption {
+  flex-basis: 100%;
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: 16px;
+}
+
+.actions a {
+  display: grid;
+  place-items: center;
+  min-width: 44px;
+  min-height: 44px;
+  font-weight: 600;
 }
 
 .error {

@@ -2,15 +2,15 @@ import {html} from './html.js';
 import {renderLayout} from './layout.js';
 
 const NOT_FOUND_TEXTS = {
-  title: 'Payment link not found',
+  title: 'Link not found',
   message:
-    'Part of the address may be missing. Open the link straight from the message that you received, or ask the sender to share it again.',
+    'Part of the address may be missing, or the link may have been replaced. Open the link straight from the message that you received, or ask the sender to share it again.',
 };
 
 const FAILURE_TEXTS = {
   title: 'Something went wrong',
   message:
-    'Reload this page in a moment. If you were reporting a payment, sending it again will not count it twice.',
+    'Reload this page in a moment. If you were sending a form, sending it again will not count it twice.',
 };
 
 const BUSY_TEXTS = {
@@ -35,7 +35,7 @@ export const withErrorPages = handlePage => async (context, input) => {
   try {
     return await handlePage(context, input);
   } catch (error) {
-    if (error.code === 'not_found') {
+    if (['not_found', 'invalid_cursor'].includes(error.code)) {
       return {status: 404, markup: renderErrorPage(context, NOT_FOUND_TEXTS)};
     }
     if (error.code === 'too_many_attempts') {

@@ -22,3 +22,6 @@ function serializeValue(value) {
  */
 export const html = (strings, ...values) =>
   new Markup(String.raw({raw: strings}, ...values.map(serializeValue)));
+
+/** Passes `source` into a template unescaped. It must have been sanitised. */
+export const toTrustedMarkup = source => new Markup(source);

@@ -1,6 +1,8 @@
 import {sendFile} from '../http/responses.js';
 import {html} from './html.js';
 
+const STYLESHEET_NAMES = ['base.css', 'components.css', 'layout.css'];
+
 const PAGE_HEADERS = {
   'Content-Security-Policy': [
     "default-src 'none'",
@@ -22,7 +24,7 @@ export const getPublicPath = ({settings}, path) =>
 
 export const renderLayout = (
   context,
-  {title, header, content, footer = 'Invoiced with Kaambahi'},
+  {title, header, content, footer, isWide},
 ) =>
   html`<!doctype html>
     <html lang="en-IN">
@@ -32,17 +34,12 @@ export const renderLayout = (
         <meta name="format-detection" content="telephone=no" />
         <title>${title}</title>
         <link rel="icon" href="data:," />
-        <link
-          rel="stylesheet"
-          href="${getPublicPath(context, '/page-assets/base.css')}" />
-        <link
-          rel="stylesheet"
-          href="${getPublicPath(context, '/page-assets/components.css')}" />
+        ${STYLESHEET_NAMES.map(name => html`<link rel="stylesheet" href="${getPublicPath(context, `/page-assets/${name}`)}" />`)}
       </head>
-      <body>
+      <body class="${isWide ? 'wide' : 'narrow'}">
         <header>${header}</header>
         <main>${content}</main>
-        <footer class="caption">${footer}</footer>
+        ${footer && html`<footer class="caption">${footer}</footer>`}
       </body>
     </html>`;
 

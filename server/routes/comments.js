@@ -17,7 +17,10 @@ import {createListQuery} from './listQuery.js';
 const commentQuery = createListQuery({
   parentType: commentSchema.shape.parentType,
   parentId: idField,
-  kind: z.enum(['note', 'email_logged'], 'Use note or email_logged.'),
+  kind: z.enum(
+    ['note', 'email_logged', 'question'],
+    'Use note, email_logged or question.',
+  ),
 });
 
 export const commentRoutes = [

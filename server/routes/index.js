@@ -3,6 +3,7 @@ import {accountRoutes} from './accounts.js';
 import {adjustmentRoutes} from './adjustments.js';
 import {bankLineRoutes} from './bankLines.js';
 import {checklistItemRoutes} from './checklistItems.js';
+import {clientAccountRoutes} from './clientAccounts.js';
 import {clientRoutes} from './clients.js';
 import {commentRoutes} from './comments.js';
 import {creditNoteRoutes} from './creditNotes.js';
@@ -47,6 +48,7 @@ export const ROUTES = [
   ...adjustmentRoutes,
   ...bankLineRoutes,
   ...checklistItemRoutes,
+  ...clientAccountRoutes,
   ...clientRoutes,
   ...commentRoutes,
   ...creditNoteRoutes,

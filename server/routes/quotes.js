@@ -11,12 +11,14 @@ import {
   convertQuote,
   getConvertedRecord,
 } from '../operations/documents/quoteConversion.js';
+import {getOrCreateQuoteLink} from '../operations/documents/quoteLinks.js';
 import {
   acceptQuote,
   declineQuote,
   sendQuote,
 } from '../operations/documents/quotes.js';
 import {getDocument} from '../operations/documents/reading.js';
+import {proposalPageRoutes} from './proposalPage.js';
 
 export const quoteRoutes = [
   {
@@ -60,4 +62,11 @@ export const quoteRoutes = [
     roles: FINANCE_ROLES,
     run: listNextStages,
   },
+  {
+    method: 'post',
+    path: '/quotes/:id/link',
+    roles: FINANCE_ROLES,
+    run: getOrCreateQuoteLink,
+  },
+  ...proposalPageRoutes,
 ];

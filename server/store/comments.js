@@ -8,7 +8,11 @@ const SELECT_COMMENTS = `
        'document', (SELECT json_build_object('id', d.id, 'type', d.type, 'number', d.number)
                     FROM documents d
                     WHERE d.id = m.document_ids[1] AND cardinality(m.document_ids) = 1))
-     FROM mails m WHERE m.id = c.mail_id) AS email
+     FROM mails m WHERE m.id = c.mail_id) AS email,
+    (SELECT json_build_object('invoiceId', q.invoice_id, 'invoiceNumber', d.number, 'name', q.name,
+       'email', q.email, 'holdEndDate', q.hold_end_date, 'answerDate', q.answer_date)
+     FROM questions q JOIN documents d ON d.id = q.invoice_id
+     WHERE c.kind = 'question' AND q.id = c.id) AS question
   FROM comments c`;
 
 export const createCommentStore = db => ({

@@ -19,6 +19,7 @@ const QUERIES = {
     'SELECT * FROM imported_numbers WHERE org_id = $1 ORDER BY number, import_id',
 
   comments: 'SELECT * FROM comments WHERE org_id = $1 ORDER BY created_at, id',
+  questions: 'SELECT * FROM questions WHERE org_id = $1 ORDER BY id',
   mails: `
     SELECT m.* FROM comments c JOIN mails m ON m.id = c.mail_id
     WHERE c.org_id = $1 ORDER BY c.created_at, c.id`,
@@ -56,9 +57,13 @@ const QUERIES = {
     WHERE r.org_id = $1 ORDER BY r.date, r.id`,
   payments: selectAllocations("kind = 'payment'"),
   adjustments: selectAllocations("kind <> 'payment'"),
+  account_links: 'SELECT * FROM account_links WHERE org_id = $1 ORDER BY id',
+  quote_links: 'SELECT * FROM quote_links WHERE org_id = $1 ORDER BY id',
   payment_links: 'SELECT * FROM payment_links WHERE org_id = $1 ORDER BY id',
   payment_reports:
     'SELECT * FROM payment_reports WHERE org_id = $1 ORDER BY id',
+  reported_allocations:
+    'SELECT * FROM reported_allocations WHERE org_id = $1 ORDER BY report_id, invoice_id',
   bank_lines: 'SELECT * FROM bank_lines WHERE org_id = $1 ORDER BY date, id',
 
   projects: 'SELECT * FROM projects WHERE org_id = $1 ORDER BY name, id',

@@ -88,6 +88,16 @@ export const createDocumentListQueries = db => ({
       filter.supplyType,
     ]),
 
+  /** Returns summaries of a client's issued invoices with no balance, whatever their outcome. */
+  listSettledInvoices: (orgId, {clientId, after, limit}) =>
+    db.queryRows(
+      `SELECT ${SUMMARY_COLUMNS} FROM documents d
+       WHERE d.org_id = $1 AND d.client_id = $2 AND d.status = 'paid'
+         AND ($3::date IS NULL OR (d.date, d.id) < ($3, $4))
+       ${NEWEST_FIRST} LIMIT $5`,
+      [orgId, clientId, after?.date, after?.id, limit],
+    ),
+
   /** Lists `{currency, exchangeRate, date}` of the latest standing invoice in each foreign currency. */
   listLatestRates: orgId =>
     db.queryPreparedRows(

@@ -7,8 +7,8 @@ export const createImportedRecordStore = db => ({
     db.queryRows(
       `SELECT d.id, d.number, d.date, d.balance, d.balance_inr, d.currency,
          d.buyer ->> 'name' AS client_name, ${OPENING_BALANCE},
-         EXISTS (SELECT FROM payment_reports WHERE invoice_id = d.id AND status = 'waiting')
-           AS has_waiting_report
+         EXISTS (SELECT FROM reported_allocations a JOIN payment_reports r ON r.id = a.report_id
+                 WHERE a.invoice_id = d.id AND r.status = 'waiting') AS has_waiting_report
        FROM documents d
        WHERE d.org_id = $1 AND d.import_id = $2 AND d.status <> 'cancelled' ORDER BY d.id`,
       [orgId, importId],

@@ -1,4 +1,5 @@
 import {createAccountingStore} from './accounting.js';
+import {createAccountLinkStore} from './accountLinks.js';
 import {createAllocationStore} from './allocations.js';
 import {createBankLineStore} from './bankLines.js';
 import {createChecklistItemStore} from './checklistItems.js';
@@ -32,6 +33,8 @@ import {createOrganisationStore} from './organisations.js';
 import {createPaymentLinkStore} from './paymentLinks.js';
 import {createPaymentReportStore} from './paymentReports.js';
 import {createProjectStore} from './projects.js';
+import {createQuestionStore} from './questions.js';
+import {createQuoteLinkStore} from './quoteLinks.js';
 import {createReceiptStore} from './receipts.js';
 import {createReceivableStore} from './receivables.js';
 import {createRecurringRuleStore} from './recurringRules.js';
@@ -51,6 +54,7 @@ const createSubjectStores = db => ({
   // Lets the job queue insert within the caller's transaction.
   connection: db.connection,
   accounting: createAccountingStore(db),
+  accountLinks: createAccountLinkStore(db),
   allocations: createAllocationStore(db),
   bankLines: createBankLineStore(db),
   checklistItems: createChecklistItemStore(db),
@@ -83,6 +87,8 @@ const createSubjectStores = db => ({
   paymentLinks: createPaymentLinkStore(db),
   paymentReports: createPaymentReportStore(db),
   projects: createProjectStore(db),
+  questions: createQuestionStore(db),
+  quoteLinks: createQuoteLinkStore(db),
   receipts: createReceiptStore(db),
   receivables: createReceivableStore(db),
   recurringRules: createRecurringRuleStore(db),

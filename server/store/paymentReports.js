@@ -1,8 +1,14 @@
-import {toContainsPattern} from './database.js';
+import {toContainsPattern, toRow} from './database.js';
+
+const COLUMNS = `org_id, id, link_id, invoice_id, amount, tds, date, reference, status, created_at`;
 
 const SELECT_REPORT = `
   SELECT r.*, d.number AS invoice_number, d.balance AS invoice_balance, c.name AS client_name,
-    d.client_id, d.currency, (SELECT id FROM documents WHERE replaces_id = d.id) AS replacement_id
+    d.client_id, d.currency, (SELECT id FROM documents WHERE replaces_id = d.id) AS replacement_id,
+    (SELECT json_agg(json_build_object('invoiceId', i.id, 'invoiceNumber', i.number,
+       'amount', a.amount::text, 'tds', a.tds::text) ORDER BY i.date, i.id)
+     FROM reported_allocations a JOIN documents i ON i.id = a.invoice_id
+     WHERE a.report_id = r.id) AS allocations
   FROM payment_reports r
   JOIN documents d ON d.id = r.invoice_id
   JOIN clients c ON c.id = d.client_id`;
@@ -19,8 +25,11 @@ export const createPaymentReportStore = db => ({
       `${SELECT_REPORT}
        WHERE r.org_id = $1
          AND ($2::text IS NULL OR r.status = $2)
-         AND ($3::uuid IS NULL OR r.invoice_id = $3)
-         AND ($4::text IS NULL OR r.reference ILIKE $4 OR d.number ILIKE $4 OR c.name ILIKE $4)
+         AND ($3::uuid IS NULL
+           OR EXISTS (SELECT FROM reported_allocations WHERE report_id = r.id AND invoice_id = $3))
+         AND ($4::text IS NULL OR r.reference ILIKE $4 OR c.name ILIKE $4
+           OR EXISTS (SELECT FROM reported_allocations a JOIN documents i ON i.id = a.invoice_id
+                      WHERE a.report_id = r.id AND i.number ILIKE $4))
          AND ($5::timestamptz IS NULL OR (r.created_at, r.id) > ($5, $6))
        ORDER BY r.created_at, r.id LIMIT $7`,
       [
@@ -36,20 +45,14 @@ export const createPaymentReportStore = db => ({
 
   insert: report =>
     db.execute(
-      `INSERT INTO payment_reports (org_id, id, link_id, invoice_id, amount, date, reference,
-         status, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
-      [
-        report.orgId,
-        report.id,
-        report.linkId,
-        report.invoiceId,
-        report.amount,
-        report.date,
-        report.reference,
-        report.status,
-        report.createdAt,
-      ],
+      `WITH report AS (
+         INSERT INTO payment_reports (${COLUMNS})
+         SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::payment_reports, $1)
+         RETURNING org_id, id)
+       INSERT INTO reported_allocations (org_id, report_id, invoice_id, amount, tds)
+       SELECT report.org_id, report.id, a.invoice_id, a.amount, a.tds
+       FROM report, jsonb_populate_recordset(NULL::reported_allocations, $2) a`,
+      [toRow(report), JSON.stringify(report.allocations.map(toRow))],
     ),
 
   listWaitingByClient: (orgId, clientId) =>
@@ -68,7 +71,10 @@ export const createPaymentReportStore = db => ({
 
   moveWaiting: (orgId, fromInvoiceId, toInvoiceId) =>
     db.execute(
-      `UPDATE payment_reports SET invoice_id = $3
+      `WITH moved_allocations AS (
+         UPDATE reported_allocations a SET invoice_id = $3 FROM payment_reports r
+         WHERE a.org_id = $1 AND a.invoice_id = $2 AND r.id = a.report_id AND r.status = 'waiting')
+       UPDATE payment_reports SET invoice_id = $3
        WHERE org_id = $1 AND invoice_id = $2 AND status = 'waiting'`,
       [orgId, fromInvoiceId, toInvoiceId],
     ),

@@ -75,7 +75,8 @@ export const createReminderStore = db => ({
 
   listWaitingReports: orgId =>
     db.queryRows(
-      "SELECT invoice_id FROM payment_reports WHERE org_id = $1 AND status = 'waiting'",
+      `SELECT a.invoice_id FROM payment_reports r JOIN reported_allocations a ON a.report_id = r.id
+       WHERE r.org_id = $1 AND r.status = 'waiting'`,
       [orgId],
     ),
 

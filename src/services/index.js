@@ -3,6 +3,7 @@ import {createAdjustmentService} from './adjustmentService';
 import {createAuthService} from './authService';
 import {createBankLineService} from './bankLineService';
 import {createChecklistItemService} from './checklistItemService';
+import {createClientPageService} from './clientPageService';
 import {createClientService} from './clientService';
 import {createCommentService} from './commentService';
 import {createCreditNoteService} from './creditNoteService';
@@ -43,6 +44,7 @@ const SERVICE_FACTORIES = {
   auth: createAuthService,
   bankLines: createBankLineService,
   checklistItems: createChecklistItemService,
+  clientPages: createClientPageService,
   clients: createClientService,
   comments: createCommentService,
   creditNotes: createCreditNoteService,

@@ -7,6 +7,7 @@ import attachments from './en/attachments.json';
 import auth from './en/auth.json';
 import bankLines from './en/bankLines.json';
 import changes from './en/changes.json';
+import clientPages from './en/clientPages.json';
 import clients from './en/clients.json';
 import comments from './en/comments.json';
 import common from './en/common.json';
@@ -55,6 +56,7 @@ const english = {
   auth,
   bankLines,
   changes,
+  clientPages,
   clients,
   comments,
   common,

@@ -44,6 +44,7 @@ async function createReferences(company) {
     weekId: entry.weekId,
     itemId: company.item.id,
     invoiceId: invoice.id,
+    invoiceIds: [invoice.id],
     documentId: invoice.id,
     templateDocId: invoice.id,
     paymentId: company.payment.id,

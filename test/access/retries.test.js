@@ -10,9 +10,9 @@ import {getAllowedCaller, POLICY_ROUTES} from './support/routes.js';
 // POST routes that take no `id`, by reason.
 const EXEMPT_ROUTES = {
   changesExistingRecords:
-    /\/(accept|apply-account|approve|cancel|close|codes|decline|dismiss|end|file|ignore|invitation|issue|read|reject|reopen|restore|retry|send|stop|submit|unapply|undo|unlock|void|withdraw)$/,
+    /\/(accept|apply-account|approve|cancel|close|codes|decline|dismiss|end|file|ignore|invitation|issue|read|reject|reopen|resolve|restore|retry|send|stop|submit|unapply|undo|unlock|void|withdraw)$/,
   findsEarlierResult:
-    /\/(bank-statements|imports\/\w+|payment-link|pay\/:token|timesheet-weeks\/reminders)$/,
+    /\/(account-link|bank-statements|imports\/\w+|link|payment-link|pay\/.*|timesheet-weeks\/reminders)$/,
   removedIfUnused: /\/media$/,
   makesNoRecord: /^\/(auth\/|batch$)/,
 };

@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import {createAdmin} from '../support/accounts.js';
-import {buildLine, createInvoice, recordPayment} from '../support/billing.js';
+import {
+  buildLine,
+  createClient,
+  createInvoice,
+  recordPayment,
+} from '../support/billing.js';
 import {
   createLink,
   fetchPage,
+  getBalance,
+  listWaitingReports,
   PAYMENT_DETAILS,
   submitReport,
 } from '../support/paymentLinks.js';
@@ -55,6 +62,57 @@ describeApi('the payment page', server => {
     );
   });
 
+  it('shows a QR code but no button for a UPI ID that is not a merchant’s', async () => {
+    await admin.patch('/organisation', {isUpiMerchant: false});
+
+    assert.deepEqual((await fetchHtml()).match(/upi:|UPI QR code/g), [
+      'UPI QR code',
+    ]);
+  });
+
+  for (const [unitPrice, expected] of [
+    [100000, ['Pay by UPI', 'upi:', 'UPI QR code', 'Pay by bank']],
+    [100001, ['Pay by bank', 'Pay by UPI']],
+  ]) {
+    it(`leads with "${expected[0]}" for ₹${unitPrice}`, async () => {
+      const lines = [buildLine({qty: 1, unitPrice, gstRate: 0})];
+      link = await createLink(admin, await createInvoice(admin, {lines}));
+
+      assert.deepEqual(
+        (await fetchHtml()).match(/Pay by \w+|upi:|UPI QR code/g),
+        expected,
+      );
+    });
+  }
+
+  it('asks a client who deducts TDS for the net amount', async () => {
+    const client = await createClient(admin, {tdsRate: 10});
+    link = await createLink(
+      admin,
+      await createInvoice(admin, {clientId: client.id}),
+    );
+
+    assert.match(
+      await fetchHtml(),
+      /am=2160\.00.*name="amount"[^>]*value="2,160\.00".*name="tds"[^>]*value="200\.00"/,
+    );
+  });
+
+  it('does not ask for the TDS that was reported', async () => {
+    const {html} = await submitReport(link, {amount: '2160', tds: '200'});
+
+    assert.match(html, /with TDS of ₹200\.00.*<details ?>/);
+  });
+
+  it('settles the invoice with the reported TDS on confirmation', async () => {
+    await submitReport(link, {amount: '2160', tds: '200'});
+    const [report] = await listWaitingReports(admin);
+
+    await admin.post(`/payment-reports/${report.id}/confirm`);
+
+    assert.equal(await getBalance(admin, invoice), '0.00');
+  });
+
   it('answers a server failure with a page', async ({mock}) => {
     mockStoreFailure(mock);
 
@@ -93,7 +151,7 @@ describeApi('the payment page', server => {
       const {status, html} = await fetchPage(`${server.url}/pay/${token}`);
 
       assert.equal(status, 404);
-      assert.match(html, /<h1>Payment link not found/);
+      assert.match(html, /<h1>Link not found/);
     });
   }
 
@@ -136,6 +194,7 @@ describeApi('the payment page', server => {
   const INVALID_VALUES = [
     ['amount', '5323,54', 'Enter an amount like'],
     ['amount', '2,400', 'This is more than the balance of ₹2,360.00'],
+    ['tds', '1,400', 'With this payment, at most ₹1,360.00'],
     ['date', '2027-01-08', 'A payment cannot be dated in the future'],
     ['reference', '-', 'Enter the UTR'],
   ];

@@ -69,7 +69,7 @@ describeApi('reported payments', server => {
     await Promise.all(
       _.times(9, index => submitReport(link, {reference: `UTR${index}`})),
     );
-    await resetAttempts(server.parts.rateLimiters.paymentReports, link.linkId);
+    await resetAttempts(server.parts.rateLimiters.linkPosts, link.linkId);
 
     const {html} = await submitReport(link, {reference: 'UTR1011'});
 

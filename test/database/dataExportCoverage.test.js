@@ -22,7 +22,13 @@ const OMISSIONS = {
     'members.user_id',
     'deletion_requests.user_id',
   ],
-  paymentLinkTokens: ['payment_links.token', 'mails.text', 'mails.html'],
+  linkTokens: [
+    'account_links.token',
+    'payment_links.token',
+    'quote_links.token',
+    'mails.text',
+    'mails.html',
+  ],
   infrastructure: [
     'idempotency_keys',
     'mails.dispatched_at',

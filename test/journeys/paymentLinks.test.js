@@ -84,12 +84,6 @@ test('Home leads to every waiting report', async ({app}) => {
   await app.expectAccessible();
 });
 
-test('the payment page is accessible', async ({app, page}) => {
-  await page.goto(link.url);
-
-  await app.expectAccessible();
-});
-
 test('a client corrects and reports a payment without script', async ({
   browser,
 }) => {

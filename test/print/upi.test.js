@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {buildUpiLink} from '@kaambahi/domain/print/upiLink';
-import {renderDocument} from './fixtures.js';
+import {buildLine, renderDocument} from './fixtures.js';
 import {readQrCode} from './qrCode.js';
 
 test('the QR code pays the total to the seller', async () => {
@@ -16,6 +16,7 @@ for (const [name, overrides] of Object.entries({
   'a cancelled invoice': {status: 'cancelled'},
   'a quote': {type: 'quote', status: 'sent'},
   'an invoice without a UPI ID': {seller: {upiId: null}},
+  'an invoice above ₹1 lakh': {lines: [buildLine({unitPrice: '50000'})]},
 })) {
   test(`${name} has no QR code`, async () => {
     assert.equal(await readQrCode(await renderDocument(overrides)), null);

@@ -2,6 +2,7 @@ import {TODAY} from './server.js';
 
 export const PAYMENT_DETAILS = {
   upiId: 'studio@examplebank',
+  isUpiMerchant: true,
   bankAccountNumber: '50200012345678',
   bankIfsc: 'HDFC0001234',
 };

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {isForeign} from '../../currencies.js';
+import {listReportedInvoiceIds} from '../../ledger/reportedTransfers.js';
 import {isReportedNear} from '../lines.js';
 import {listInvoiceSerials, sharesReference} from '../narration.js';
 import {getNameSearchText, isNameKey} from '../payerKeys.js';
@@ -19,7 +20,7 @@ function listInvoiceClues(deposit, ledger, referencedReports) {
   const buildClues = (kind, invoices) =>
     invoices.map(invoice => ({kind, clientId: invoice.clientId, invoice}));
   const listInvoices = reports =>
-    lookUpAll(ledger.invoicesById, _.map(reports, 'invoiceId'));
+    lookUpAll(ledger.invoicesById, reports.flatMap(listReportedInvoiceIds));
   const byReference = listReferencedReports(deposit, ledger);
   const clues = [
     ...buildClues('reportedReference', listInvoices(byReference)),

@@ -107,7 +107,12 @@ describe('explainDeposits, among equal invoices', () => {
   it('follows the name, not an equal amount that another client reported', () => {
     const deposit = buildDeposit('2026-09-20', 'NEFT-KAVERI ORGANICS');
     const reports = [
-      {invoiceId: 5, amount: '1180.00', date: '2026-09-20', reference: 'UPI'},
+      {
+        allocations: [{invoiceId: 5}],
+        amount: '1180.00',
+        date: '2026-09-20',
+        reference: 'UPI',
+      },
     ];
 
     const {invoiceIds} = suggestForLast([deposit], {invoices, reports});

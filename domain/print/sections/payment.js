@@ -1,6 +1,7 @@
 import {paysByRemittance} from '../../clients.js';
 import {isPositive} from '../../money.js';
 import {hasPaymentDetails} from '../../paymentLinks.js';
+import {getUpiOptions} from '../../upi.js';
 import {
   createSpacer,
   indentBlock,
@@ -39,7 +40,7 @@ function layoutForeignDetails(pdf, {seller, buyer}) {
 }
 
 function layoutUpiCode(pdf, {seller, buyer, amount, note}) {
-  if (!seller.upiId || !note || paysByRemittance(buyer)) {
+  if (!note || !getUpiOptions({seller, buyer, amount}).hasQrCode) {
     return [];
   }
   const link = buildUpiLink({
@@ -56,7 +57,7 @@ function layoutUpiCode(pdf, {seller, buyer, amount, note}) {
   ];
 }
 
-/** Lays out how `buyer` can pay `seller`. With a `note`, a buyer in India also gets a UPI QR code for `amount`. */
+/** Lays out how `buyer` can pay `seller`. With a `note`, it adds a QR code if UPI can pay `amount`. */
 export function layoutPaymentDetails(pdf, payment) {
   const {seller, buyer} = payment;
   if (!hasPaymentDetails(seller, buyer)) {

@@ -1,4 +1,3 @@
-import _ from 'lodash';
 import {countDaysBetween} from '../../calendar.js';
 import {formatDate} from '../../dateFormats.js';
 import {
@@ -8,54 +7,14 @@ import {
   sumMoneyBy,
   ZERO,
 } from '../../money.js';
-import {METHOD_PHRASES} from '../formats.js';
 import {indentBlock, joinSections, keepWithNext} from '../layout/blocks.js';
 import {layoutTable} from '../layout/table.js';
 import {layoutText} from '../layout/text.js';
+import {formatEntryLines} from '../statementEntry.js';
 import {CONTENT_WIDTH, INSET, TEXT} from '../theme.js';
 import {createAmountColumn} from './amountColumn.js';
 
 const TITLE_GAP = 4;
-const MAX_LISTED_INVOICE_COUNT = 20;
-const ENTRY_TITLES = {
-  opening: 'Opening balance',
-  invoice: 'Invoice',
-  credit_note: 'Credit note',
-  earlier_payment: 'Earlier payments, brought forward',
-  earlier_credit: 'Credit brought forward',
-  payment: 'Payment received',
-  tds: 'TDS deducted',
-  refund: 'Refund paid',
-  write_off: 'Adjustment',
-};
-function describeInvoices(numbers) {
-  const listed = numbers.slice(0, MAX_LISTED_INVOICE_COUNT).join(', ');
-  const unlistedCount = numbers.length - MAX_LISTED_INVOICE_COUNT;
-  return unlistedCount > 0
-    ? `Against ${listed} and ${unlistedCount} more`
-    : `Against ${listed}`;
-}
-
-function describeEntry({
-  kind,
-  number,
-  method,
-  reference,
-  invoiceNumbers,
-  isReversal,
-}) {
-  const title = _.compact([
-    isReversal && 'Reversed:',
-    ENTRY_TITLES[kind],
-    number,
-    METHOD_PHRASES[method],
-  ]);
-  return _.compact([
-    title.join(' '),
-    reference && `Ref. ${reference}`,
-    !_.isEmpty(invoiceNumbers) && describeInvoices(invoiceNumbers),
-  ]).join('\n');
-}
 
 /** A column of the entries for which `getAmount` is positive. */
 function createSideColumn(label, {entries, currency}, getAmount) {
@@ -85,7 +44,7 @@ export function layoutEntries(pdf, statement) {
     {
       title: 'Particulars',
       minWidth: 170,
-      getCell: describeEntry,
+      getCell: entry => formatEntryLines(entry).join('\n'),
       total: 'Closing balance',
     },
     createSideColumn('Debit', statement, ({amount}) => amount),

@@ -31,7 +31,18 @@ export const createRateLimiters = createLimiter => ({
     points: 20,
     duration: WINDOW_SECONDS,
   }),
-  paymentReports: createLimiter({
+  // A client's whole accounts team shares one link.
+  accountViews: createLimiter({
+    keyPrefix: 'account_view',
+    points: 600,
+    duration: WINDOW_SECONDS,
+  }),
+  accountDownloads: createLimiter({
+    keyPrefix: 'account_download',
+    points: 60,
+    duration: WINDOW_SECONDS,
+  }),
+  linkPosts: createLimiter({
     keyPrefix: 'report',
     points: 10,
     duration: WINDOW_SECONDS,

@@ -194,11 +194,14 @@ export const BILLING_FIELDS = {
     'voucherNumber',
     ...ALLOCATION_FIELDS,
   ],
+  account_links: ['id', 'clientId', 'createdAt', 'revokedAt'],
+  quote_links: ['id', 'quoteId', 'createdAt'],
   payment_links: ['id', 'invoiceId', 'createdAt'],
   payment_reports: [
     'id',
     'date',
     'amount',
+    'tds',
     'reference',
     'status',
     'createdAt',
@@ -207,6 +210,7 @@ export const BILLING_FIELDS = {
     'paymentId',
     'receiptId',
   ],
+  reported_allocations: ['reportId', 'invoiceId', 'amount', 'tds'],
   bank_lines: [
     'id',
     'date',

@@ -16,6 +16,7 @@ export const COMPANY_FIELDS = {
     'defaultTerms',
     'signatoryName',
     'upiId',
+    'isUpiMerchant',
     'bankName',
     'bankAccountName',
     'bankAccountNumber',
@@ -86,6 +87,7 @@ export const COMPANY_FIELDS = {
     'mailId',
     'editedAt',
   ],
+  questions: ['id', 'invoiceId', 'name', 'email', 'holdEndDate', 'answerDate'],
   mails: [
     'id',
     'createdAt',

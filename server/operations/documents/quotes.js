@@ -23,11 +23,12 @@ export async function sendQuote(context, {id, ...expectations}) {
   return presentDocument(quote, context.today);
 }
 
-async function answerQuote(context, id, answer) {
+/** `details` go into the history. */
+export async function answerQuote(context, id, answer, details) {
   const current = await lockDocument(context, id, 'quote');
   const quote = applyAnswer(current, answer, context.today);
   await context.store.documents.updateState(quote);
-  await recordHistory(context, id, answer);
+  await recordHistory(context, id, answer, details);
   announceChange(context, 'documents', FINANCE_TEAM);
   return presentDocument(quote, context.today);
 }

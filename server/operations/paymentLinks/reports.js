@@ -30,7 +30,8 @@ export async function resolveReport(context, report, receipt) {
     paymentId: share?.id ?? null,
   };
   await context.store.paymentReports.saveResolution(resolvedReport);
-  if (_.isEmpty(await listWaitingReports(context, invoiceId))) {
+  // A report's notification belongs to its first invoice.
+  if (!_.some(await listWaitingReports(context, invoiceId), {invoiceId})) {
     await resolveNotifications(context, {
       recordId: invoiceId,
       kinds: ['payment_reported'],

@@ -15,6 +15,7 @@ import {listStandingPayments} from '../ledger/reading.js';
 import {allocateTransfer} from '../ledger/receipts.js';
 import {assertTransferUnrecorded} from '../ledger/references.js';
 import {requireRecord} from '../records.js';
+import {assertReportUnpaid} from './reporting.js';
 import {getPaymentReport, resolveReport} from './reports.js';
 
 async function lockWaitingReport(context, id) {
@@ -55,30 +56,36 @@ function allocateToOwnInvoice({invoiceId, invoiceBalance}, {amount, tds}) {
     : [];
 }
 
+function listOwnAllocations(report, fields) {
+  if (report.allocations.length === 1) {
+    return allocateToOwnInvoice(report, fields);
+  }
+  if (fields.tds !== report.tds) {
+    throw new Refusal('report_requires_allocations');
+  }
+  return report.allocations;
+}
+
 /** Returns the id of the receipt. */
 async function postReportedTransfer(context, report, corrections) {
   const organisation = await context.store.organisations.find(context.orgId);
   const fields = {
-    ..._.pick(report, ['clientId', 'amount', 'date', 'reference']),
+    ..._.pick(report, ['clientId', 'amount', 'tds', 'date', 'reference']),
     ...corrections,
     link: {id: report.linkId, invoiceId: report.invoiceId},
   };
-  if (!fields.allocations && !fields.onAccount) {
+  if (!fields.allocations && isForSingleInvoice({...report, ...fields})) {
     return (await postLinkPayment(context, organisation, fields)).receiptId;
   }
 
-  const allocations =
-    fields.allocations ?? allocateToOwnInvoice(report, fields);
+  const allocations = fields.allocations ?? listOwnAllocations(report, fields);
   const transfer = {
     ...fields,
     method: 'link',
     allocations,
     isWhole: !isForSingleInvoice({...fields, allocations}),
   };
-  assertReferenceUnused(
-    await listStandingPayments(context, report.invoiceId),
-    transfer.reference,
-  );
+  await assertReportUnpaid(context, {...report, reference: transfer.reference});
   await assertTransferUnrecorded(context, transfer);
   return (await allocateTransfer(context, organisation, transfer)).receipt.id;
 }

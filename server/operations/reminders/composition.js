@@ -6,6 +6,7 @@ import {
 } from '@kaambahi/domain/reminders/invoices';
 import _ from 'lodash';
 import {composeReminderMail} from '../../mail/reminderMail.js';
+import {getMailedAccountUrl} from '../clientAccounts/links.js';
 import {buildCsvFile} from '../csv.js';
 import {lockDocument} from '../documents/reading.js';
 import {getPaymentUrl} from '../mail/paymentUrl.js';
@@ -43,7 +44,7 @@ async function addPaymentUrls(context, invoices) {
 /** Composes the mail about those of `invoiceIds` that are unpaid. Needs a transaction. */
 export async function composeReminder(
   context,
-  {clientId, invoiceIds, message},
+  {clientId, invoiceIds, message, mayLinkToAccount},
 ) {
   const {store, orgId, today} = context;
   const invoices = await listStillUnpaid(context, {clientId, invoiceIds});
@@ -52,6 +53,10 @@ export async function composeReminder(
       organisation: await store.organisations.find(orgId),
       client: await store.clients.find(orgId, clientId),
       invoices: await addPaymentUrls(context, invoices),
+      accountUrl:
+        mayLinkToAccount && invoices.length > 1
+          ? await getMailedAccountUrl(context, clientId)
+          : null,
       message,
       today,
     }),

@@ -1,4 +1,5 @@
 import {sumMoneyBy} from '@kaambahi/domain/money';
+import {holdsReminders} from '@kaambahi/domain/questions';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {coverInvoices, isCovered} from '@kaambahi/domain/reminders/invoices';
 import _ from 'lodash';
@@ -11,6 +12,17 @@ export async function getHeldInvoiceIds(context) {
   );
   const suggestedIds = await listSuggestedInvoiceIds(context);
   return new Set([..._.map(reports, 'invoiceId'), ...suggestedIds]);
+}
+
+/** Returns a Set of the ids of invoices whose scheduled reminder on `date` waits for an answer. */
+export async function getQuestionedInvoiceIds({store, orgId}, date) {
+  const questions = await store.questions.listUnanswered(orgId);
+  return new Set(
+    _.map(
+      questions.filter(question => holdsReminders(question, date)),
+      'invoiceId',
+    ),
+  );
 }
 
 /** Lists the clients' unpaid invoices, each client's by due date, with their `coveredAmount`. */

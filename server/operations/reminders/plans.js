@@ -1,13 +1,25 @@
 import {isOverdue} from '@kaambahi/domain/documents/status';
 import {planReminder} from '@kaambahi/domain/reminders/schedule';
 import _ from 'lodash';
-import {listUnpaidInvoices} from './invoices.js';
+import {
+  getHeldInvoiceIds,
+  getQuestionedInvoiceIds,
+  listUnpaidInvoices,
+} from './invoices.js';
 
 const CLIENT_BATCH_SIZE = 200;
 
+/** Loads what decides a run of `schedule` on `date`. */
+export const loadCriteria = async (context, schedule, date) => ({
+  schedule,
+  heldInvoiceIds: await getHeldInvoiceIds(context),
+  questionedInvoiceIds: await getQuestionedInvoiceIds(context, date),
+  today: date,
+});
+
 /**
  * Returns the reminder plan, with its `client`, of each overdue client that
- * `filter` selects. `criteria` is `{schedule, heldInvoiceIds, today}`.
+ * `filter` selects. `criteria` is a result of `loadCriteria`.
  */
 export async function listPlans(context, criteria, filter) {
   const {store, orgId} = context;

@@ -1,8 +1,13 @@
+import {areSavedAddresses} from '@kaambahi/domain/clients';
 import {compareRecords} from '@kaambahi/domain/listings/listing';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {listSentOrWaiting} from '@kaambahi/domain/reminders/schedule';
 import _ from 'lodash';
-import {listStillUnpaid, requireRemindableInvoices} from './invoices.js';
+import {
+  getQuestionedInvoiceIds,
+  listStillUnpaid,
+  requireRemindableInvoices,
+} from './invoices.js';
 import {getSchedule} from './settings.js';
 
 const QUEUE_ORDER = {sortFields: ['createdAt', 'mailId'], sortOrder: 'asc'};
@@ -38,11 +43,15 @@ export async function refreshReminder(context, mail) {
   const invoiceIds = _.difference(
     _.map(invoices, 'id'),
     await listSupersededIds(context, reminder),
+    senderId ? [] : [...(await getQuestionedInvoiceIds(context, today))],
   );
   if (invoiceIds.length === 0) {
     throw new Refusal('email_not_needed');
   }
 
   await store.reminders.update({orgId, mailId, invoiceIds, date: today});
-  return {...params, invoiceIds};
+  const client = await store.clients.find(orgId, params.clientId);
+  // Decided at each attempt, because a retry may change the address.
+  const mayLinkToAccount = areSavedAddresses(client, [recipient]);
+  return {...params, invoiceIds, mayLinkToAccount};
 }

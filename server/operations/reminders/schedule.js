@@ -2,8 +2,7 @@ import {isOfficeTime} from '@kaambahi/domain/reminders/officeHours';
 import {runInTransaction} from '../context.js';
 import {logEmail} from '../mail/clientEmails.js';
 import {runRecurringRules} from '../recurring/runs.js';
-import {getHeldInvoiceIds} from './invoices.js';
-import {iteratePlans, listPlans} from './plans.js';
+import {iteratePlans, listPlans, loadCriteria} from './plans.js';
 import {queueReminder} from './queue.js';
 import {getSchedule} from './settings.js';
 
@@ -33,11 +32,7 @@ export async function sendScheduledReminders(context) {
   const errors = [];
   // After downtime the daily job may still be issuing invoices that these reminders must cover.
   await runRecurringRules(context).catch(error => errors.push(error));
-  const criteria = {
-    schedule,
-    heldInvoiceIds: await getHeldInvoiceIds(context),
-    today: context.today,
-  };
+  const criteria = await loadCriteria(context, schedule, context.today);
 
   for await (const {client, status} of iteratePlans(context, criteria)) {
     if (status === 'due') {

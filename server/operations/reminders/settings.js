@@ -7,8 +7,7 @@ import {ADMIN_ROLES} from '@kaambahi/domain/roles';
 import {announceChange} from '../changes.js';
 import {fetchPage} from '../paging.js';
 import {requireRecord} from '../records.js';
-import {getHeldInvoiceIds} from './invoices.js';
-import {iteratePlans} from './plans.js';
+import {iteratePlans, loadCriteria} from './plans.js';
 
 const announceScheduleChange = context =>
   announceChange(context, 'reminderSchedule', {roles: ADMIN_ROLES});
@@ -38,11 +37,12 @@ export async function updateExclusion(context, {id, isExcluded}) {
   return {id, isExcluded};
 }
 
-const getNextRunCriteria = async context => ({
-  schedule: await getSchedule(context),
-  heldInvoiceIds: await getHeldInvoiceIds(context),
-  today: getNextRunDate(context.now),
-});
+const getNextRunCriteria = async context =>
+  loadCriteria(
+    context,
+    await getSchedule(context),
+    getNextRunDate(context.now),
+  );
 
 const toRecipient = ({client, status, nextDate, invoices}) => ({
   ...client,

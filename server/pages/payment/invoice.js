@@ -1,55 +1,16 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {listTaxCharges} from '@kaambahi/domain/documents/breakdown';
-import {formatMoney, isZero, subtractMoney} from '@kaambahi/domain/money';
-import {
-  formatQuantity,
-  UNBILLED_TAX_NOTES,
-} from '@kaambahi/domain/print/formats';
-import {isTaxed} from '@kaambahi/domain/print/titles';
+import {isZero, subtractMoney} from '@kaambahi/domain/money';
+import {getPublicReference} from '@kaambahi/domain/paymentLinks';
+import {renderAmountRow, renderCharges} from '../charges.js';
+import {renderFacts} from '../facts.js';
 import {html} from '../html.js';
-import {renderFacts} from './facts.js';
 
-const renderAmountRow = ({title, caption, amount, currency}) =>
-  html`<li class="row">
-    <div>
-      <p class="multiline">${title}</p>
-      <p class="caption">${caption}</p>
-    </div>
-    <strong class="amount">${formatMoney(amount, currency)}</strong>
-  </li>`;
-
-const renderLine = (line, currency) =>
+const renderPayment = payment =>
   renderAmountRow({
-    title: line.description,
-    caption: `${formatQuantity(line)} × ${formatMoney(line.unitPrice, currency)}`,
-    amount: line.taxable,
-    currency,
+    ...payment,
+    title: formatDate(payment.date),
+    caption: getPublicReference(payment),
   });
-
-// Staff may type internal notes as a reference, so only a link payment's is shown.
-const renderPayment = ({date, method, reference, amount, currency}) =>
-  renderAmountRow({
-    title: formatDate(date),
-    caption: method === 'link' && reference,
-    amount,
-    currency,
-  });
-
-const listTotals = ({currency, ...invoice}) => [
-  [
-    isTaxed(invoice) ? 'Taxable value' : 'Amount',
-    formatMoney(invoice.subtotal, currency),
-  ],
-  ...listTaxCharges(invoice).map(({name, rate, amount}) => [
-    `${name} ${rate}%`,
-    formatMoney(amount, currency),
-  ]),
-  [
-    'Round-off',
-    !isZero(invoice.roundOff) && formatMoney(invoice.roundOff, currency),
-  ],
-  ['Total', formatMoney(invoice.total, currency)],
-];
 
 /** What lowered the balance, other than money received. */
 const listDeductions = ({
@@ -66,28 +27,16 @@ const listDeductions = ({
     .filter(([, amount]) => !isZero(amount))
     .map(([title, amount]) => ({title, amount, currency}));
 
-const renderDiscountNote = ({discount, currency}) =>
-  !isZero(discount) &&
-  html`<p class="caption">
-    Amounts are after a discount of ${formatMoney(discount, currency)}.
-  </p>`;
-
-const renderTaxNote = ({taxOption}) =>
-  taxOption in UNBILLED_TAX_NOTES &&
-  html`<p class="caption">${UNBILLED_TAX_NOTES[taxOption]}</p>`;
-
-const renderCharges = invoice =>
-  html`<ul class="ledger">
-      ${invoice.lines.map(line => renderLine(line, invoice.currency))}
-    </ul>
-    ${renderDiscountNote(invoice)} ${renderFacts(listTotals(invoice), 'totals')}
-    ${renderTaxNote(invoice)}`;
+const formatStage = ({stage, stageIndex}) =>
+  `${stage.name} (${stageIndex + 1} of ${stage.stageCount})`;
 
 export function renderInvoice({invoice}) {
   const facts = [
     ['Billed to', invoice.clientName],
-    ['PO number', invoice.poNumber],
+    ['For', invoice.title],
+    ['Stage', invoice.stage && formatStage(invoice)],
     ['Invoice date', formatDate(invoice.date)],
+    ['PO number', invoice.poNumber],
   ];
 
   return html`<section class="card">

@@ -1,71 +1,69 @@
-import {isPositive} from '@kaambahi/domain/money';
-import {calculateUnreportedBalance} from '@kaambahi/domain/paymentLinks';
-import {formatPhone} from '@kaambahi/domain/phone';
-import {getDocumentTitle} from '@kaambahi/domain/print/titles';
-import {html} from '../html.js';
-import {renderLayout} from '../layout.js';
-import {renderInvoice, renderPayments} from './invoice.js';
 import {
-  renderBankTransfer,
-  renderForeignDetails,
-  renderUpi,
-} from './methods.js';
+  deductReports,
+  proposeTransfer,
+} from '@kaambahi/domain/ledger/reportedTransfers';
+import {isPositive} from '@kaambahi/domain/money';
+import {getDocumentTitle} from '@kaambahi/domain/print/titles';
+import {renderClientLayout, renderColumns} from '../clientLayout.js';
+import {html} from '../html.js';
+import {renderInvoice, renderPayments} from './invoice.js';
+import {renderPaymentMethods} from './methods.js';
 import {renderReportForm, renderUnsavedReport} from './reportForm.js';
-import {renderSummary, renderWaitingReports} from './summary.js';
+import {renderInvoiceReports, renderSummary} from './summary.js';
 
-const renderHeader = ({organisation, pagePath}, subtitle) => html`
-  ${organisation.logoUrl && html`<img src="${pagePath}/logo" alt="" />`}
-  <div>
-    <h1>${organisation.name}</h1>
-    <p>${subtitle}</p>
-  </div>
-`;
-
-const renderContact = ({email, phone}) =>
-  (email || phone) &&
-  html`<address>
-    <p class="caption">Questions about this invoice?</p>
-    ${email && html`<a href="mailto:${email}">${email}</a>`}
-    ${phone && html`<a href="tel:${phone}">${formatPhone(phone)}</a>`}
-  </address>`;
-
-const renderSteps = async (view, amount) => [
-  await renderUpi(view, amount),
-  renderBankTransfer(view),
-  renderForeignDetails(view),
-  renderReportForm(view, amount),
-];
-
-/** Asks only for what has not been reported yet, so that nothing is paid twice. */
-async function renderPaymentSteps(view) {
-  const {invoice, waitingReports, submission} = view;
-  const amount = calculateUnreportedBalance(invoice, waitingReports);
-  if (isPositive(amount)) {
-    return renderSteps(view, amount);
-  }
-  return html`<details ${submission && 'open'}>
-    <summary>Did your payment fail?</summary>
-    ${await renderSteps(view, invoice.balance)}
-  </details>`;
+async function renderSteps(view, invoice) {
+  const {organisation, tdsRate, today, linkPath, refusedForm} = view;
+  const {buyer, currency, number} = invoice;
+  const transfer = proposeTransfer([invoice], tdsRate);
+  return [
+    await renderPaymentMethods({
+      ...transfer,
+      seller: organisation,
+      buyer,
+      currency,
+      remark: number,
+    }),
+    renderReportForm({
+      buyer,
+      currency,
+      path: linkPath,
+      proposal: {...transfer, date: today},
+      refusedForm,
+    }),
+  ];
 }
 
-/** `view` is the result of `getLinkDetails`, with `pagePath` and `submission`. */
-export async function renderPaymentPage(context, view) {
-  const {invoice, organisation} = view;
-  const invoiceName = `${getDocumentTitle(invoice)} ${invoice.number}`;
+/** Returns `[methods, form?]`. It asks only for what is not reported yet, so that nothing is paid twice. */
+async function renderPaymentSteps(view) {
+  const {invoice, waitingReports, refusedForm} = view;
+  const [unreported] = deductReports([invoice], waitingReports);
+  if (isPositive(unreported.balance)) {
+    return renderSteps(view, unreported);
+  }
+  return [
+    html`<details ${refusedForm && 'open'}>
+      <summary>Did your payment fail?</summary>
+      ${await renderSteps(view, invoice)}
+    </details>`,
+  ];
+}
 
-  return renderLayout(context, {
-    title: `${invoiceName} from ${organisation.name}`,
-    header: renderHeader(view, invoiceName),
-    content: [
-      renderSummary(view),
-      renderWaitingReports(view),
-      isPositive(invoice.balance)
-        ? await renderPaymentSteps(view)
-        : renderUnsavedReport(view),
-      renderPayments(view),
-      renderInvoice(view),
-      renderContact(organisation),
-    ],
+/** `view` is the result of `getLinkDetails`, with `linkPath` and `refusedForm`. */
+export async function renderPaymentPage(context, view) {
+  const {invoice, linkPath} = view;
+  const [methods, form] = isPositive(invoice.balance)
+    ? await renderPaymentSteps(view)
+    : [renderUnsavedReport(view)];
+
+  return renderClientLayout(context, view, {
+    title: `${getDocumentTitle(invoice)} ${invoice.number}`,
+    content: renderColumns(
+      [
+        renderSummary(invoice, `${linkPath}/pdf`),
+        renderInvoiceReports(view),
+        methods,
+      ],
+      [form, renderPayments(view), renderInvoice(view)],
+    ),
   });
 }

@@ -1,71 +1,67 @@
 import {paysByRemittance} from '@kaambahi/domain/clients';
+import {formatAmount, isPositive} from '@kaambahi/domain/money';
 import {formatAmountLabel} from '@kaambahi/domain/print/formats';
+import _ from 'lodash';
+import {renderAlert, renderFields, renderRefusal} from '../forms.js';
 import {html} from '../html.js';
 
-const listFields = ({currency, buyer}) => [
-  {
-    name: 'amount',
-    label: formatAmountLabel('Amount paid', currency),
-    inputMode: 'decimal',
-  },
-  {name: 'date', label: 'Paid on', type: 'date'},
-  {
-    name: 'reference',
-    label: paysByRemittance(buyer) ? 'Transaction ID' : 'UTR or transaction ID',
-  },
-];
+const listFields = (buyer, currency) =>
+  _.compact([
+    {
+      name: 'amount',
+      label: formatAmountLabel('Amount paid', currency),
+      inputMode: 'decimal',
+    },
+    !paysByRemittance(buyer) && {
+      name: 'tds',
+      label: formatAmountLabel('TDS deducted', currency),
+      inputMode: 'decimal',
+      isOptional: true,
+    },
+    {name: 'date', label: 'Paid on', type: 'date'},
+    {
+      name: 'reference',
+      label: paysByRemittance(buyer)
+        ? 'Transaction ID'
+        : 'UTR or transaction ID',
+    },
+  ]);
 
-function renderField(field, value, error) {
-  const {name, label, type = 'text', inputMode = 'text'} = field;
-
-  return html`<div class="field">
-    <label for="${name}">${label}</label>
-    <input
-      id="${name}"
-      name="${name}"
-      type="${type}"
-      inputmode="${inputMode}"
-      value="${value}"
-      aria-invalid="${String(Boolean(error))}"
-      aria-describedby="${name}-error"
-      autocomplete="off"
-      spellcheck="false"
-      required />
-    <p id="${name}-error" class="error">${error}</p>
-  </div>`;
-}
-
-const renderAlert = message =>
-  html`<p class="notice danger" role="alert">
-    Your report was not sent. ${message}
-  </p>`;
-
-export function renderReportForm(
-  {invoice, today, pagePath, submission},
-  amount,
-) {
-  const {values = {amount, date: today}, refusal} = submission ?? {};
-  const fields = listFields(invoice).map(field =>
-    renderField(field, values[field.name], refusal?.fields?.[field.name]),
-  );
-  const introduction = refusal
-    ? renderAlert(refusal.fields ? 'Check the details below.' : refusal.detail)
-    : html`<p>Tell us, so that we can match your payment to this invoice.</p>`;
+/** The form starts with `proposal`, which is `{amount, tds, date}`. `invoiceChoices` is markup that precedes its fields. */
+export function renderReportForm({
+  buyer,
+  currency,
+  path,
+  proposal,
+  refusedForm,
+  invoiceChoices,
+}) {
+  const formatValue = amount =>
+    isPositive(amount) ? formatAmount(amount, currency) : '';
+  const form = refusedForm ?? {
+    values: {
+      amount: formatValue(proposal.amount),
+      tds: formatValue(proposal.tds),
+      date: proposal.date,
+    },
+  };
 
   return html`<form
     id="report"
     class="card"
     method="post"
-    action="${pagePath}#report">
+    action="${path}#report">
     <h2>Already paid?</h2>
-    ${introduction} ${fields}
+    ${renderRefusal(form, 'Your report was not sent.') ?? html`<p>Tell us, so that we can match your payment.</p>`}
+    ${invoiceChoices}
+    <div class="fields">${renderFields(listFields(buyer, currency), form)}</div>
     <button class="button primary">Report payment</button>
   </form>`;
 }
 
-/** For a form that was submitted after the invoice had been paid or cancelled. */
-export const renderUnsavedReport = ({submission, organisation}) =>
-  submission &&
+/** For a form that was submitted when nothing was left to pay. */
+export const renderUnsavedReport = ({refusedForm, organisation}) =>
+  refusedForm &&
   renderAlert(
-    `Nothing is due on this invoice. If your payment with the reference ${submission.values.reference} is not listed here, contact ${organisation.name}.`,
+    `Your report was not sent, because nothing is due. If your payment with the reference ${refusedForm.values.reference} has not been counted, contact ${organisation.name}.`,
   );

@@ -1,7 +1,10 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {OUTCOME_LABELS} from '@kaambahi/domain/documents/status';
-import {formatMoney} from '@kaambahi/domain/money';
+import {formatMoney, isPositive} from '@kaambahi/domain/money';
+import _ from 'lodash';
 import {html} from '../html.js';
+
+const MAX_NAMED_INVOICE_COUNT = 5;
 
 const OUTCOME_NOTES = {
   paid: 'This invoice is settled in full. Thank you.',
@@ -41,7 +44,8 @@ function describeStatus({
   };
 }
 
-export function renderSummary({invoice, replacedNumber, pagePath}) {
+export function renderSummary(invoice, pdfPath) {
+  const {replacedNumber} = invoice;
   const {tone, label, note} = describeStatus(invoice);
 
   return html`<section class="card">
@@ -54,15 +58,35 @@ export function renderSummary({invoice, replacedNumber, pagePath}) {
       <p>${note}</p>
       ${replacedNumber && html`<p>It replaces ${replacedNumber}, which was cancelled.</p>`}
     </div>
-    ${!invoice.isImported && html`<a class="button" href="${pagePath}/pdf">Download PDF</a>`}
+    ${!invoice.isImported && html`<a class="button" href="${pdfPath}">Download PDF</a>`}
   </section>`;
 }
 
-const renderWaitingReport = ({amount, currency, date, reference}) =>
-  html`<li>
-    <strong>${formatMoney(amount, currency)}</strong> on ${formatDate(date)},
-    reference ${reference}
+function formatInvoiceNumbers(allocations) {
+  const numbers = _.map(allocations, 'invoiceNumber');
+  return numbers.length > MAX_NAMED_INVOICE_COUNT
+    ? `${numbers.length} invoices`
+    : numbers.join(', ');
+}
+
+function renderWaitingReport({
+  amount,
+  tds,
+  currency,
+  date,
+  reference,
+  allocations,
+}) {
+  const details = _.compact([
+    `on ${formatDate(date)}`,
+    `reference ${reference}`,
+    isPositive(tds) && `with TDS of ${formatMoney(tds, currency)}`,
+    allocations && `for ${formatInvoiceNumbers(allocations)}`,
+  ]);
+  return html`<li>
+    <strong>${formatMoney(amount, currency)}</strong> ${details.join(', ')}
   </li>`;
+}
 
 export const renderWaitingReports = ({waitingReports, organisation}) =>
   waitingReports.length > 0 &&
@@ -76,3 +100,13 @@ export const renderWaitingReports = ({waitingReports, organisation}) =>
       ${organisation.name} sees the money arrive.
     </p>
   </section>`;
+
+/** Shows only the invoice's own share of a transfer that pays several. */
+export const renderInvoiceReports = ({invoice, waitingReports, organisation}) =>
+  renderWaitingReports({
+    organisation,
+    waitingReports: waitingReports.map(({allocations, ...report}) => ({
+      ...report,
+      ..._.find(allocations, {invoiceId: invoice.id}),
+    })),
+  });

@@ -45,6 +45,7 @@ export const BILLING_FIELDS_BY_PATH = {
     finance: `${CLIENT_FIELDS.join(' ')} version balanceDue creditOwed unappliedAmount`,
   }),
   '/clients/counts': defineFields({everyone: 'active archived'}),
+  '/clients/:id/account-link': defineFields({finance: 'url'}),
   '/clients/:id/email': COMMENT_FIELDS,
   '/clients/:id/reminders': COMMENT_FIELDS,
   '/credit-notes': DOCUMENT_FIELDS,
@@ -66,7 +67,8 @@ export const BILLING_FIELDS_BY_PATH = {
   '/payment-links': ALLOCATION_FIELDS,
   '/payment-reports': defineFields({
     finance: `id orgId linkId clientId clientName invoiceId invoiceNumber invoiceBalance
-      replacementId currency amount date reference status paymentId receiptId createdAt`,
+      replacementId currency amount tds date reference status paymentId receiptId createdAt
+      allocations.invoiceId allocations.invoiceNumber allocations.amount allocations.tds`,
   }),
   '/payments': ALLOCATION_FIELDS,
   '/projects/:id/invoice': DOCUMENT_FIELDS,
@@ -74,6 +76,7 @@ export const BILLING_FIELDS_BY_PATH = {
   '/quotes/:id/convert': defineFields({
     finance: `${DOCUMENT_PATHS} ${PROJECT_PATHS.everyone} ${PROJECT_PATHS.finance}`,
   }),
+  '/quotes/:id/link': defineFields({finance: 'url'}),
   '/receipts': defineFields({
     finance: `id orgId clientId clientName date returnDate method reference currency amount
       originalAmount tds receivedInr chargesInr unapplied refundable isWhole bankLineId replacesId

@@ -40,7 +40,7 @@ export const COMPANY_FIELDS_BY_PATH = {
     finance: `filingFrequency closedThrough
       version email phone invoicePrefix quotePrefix termsDays defaultTerms signatoryName
       upiId bankName bankAccountName bankAccountNumber bankIfsc taxRates nextInvoiceSeq.*
-      nextQuoteSeq.* startedSeries.* bankSwift foreignPaymentDetails lutNumbers.*`,
+      nextQuoteSeq.* startedSeries.* bankSwift foreignPaymentDetails isUpiMerchant lutNumbers.*`,
   }),
   '/profile': MEMBER_FIELDS,
   '/profile/notifications': defineFields({everyone: 'digestEnabled kinds.*'}),

@@ -19,10 +19,10 @@ const defineReportFields = figurePaths =>
   });
 
 export const COMMENT_FIELDS = defineFields({
-  // A note's `email` is null.
+  // A note's `email` and `question` are null.
   everyone: `id orgId parentType parentId authorId kind body createdAt editedAt mailId email
-    ${ATTACHMENT_PATHS}`,
-  finance: 'email.*',
+    question ${ATTACHMENT_PATHS}`,
+  finance: 'email.* question.*',
 });
 
 export const PROJECT_PATHS = {

@@ -24,10 +24,15 @@ const ACTION_TONES = {
   accepted: 'success',
   declined: 'danger',
   expired: 'warning',
+  question_asked: 'warning',
+  question_answered: 'success',
   reminded: 'info',
   emailed: 'info',
   email_failed: 'danger',
 };
+
+const getTextContext = ({tds, visitorName}) =>
+  tds ? 'tds' : visitorName && 'online';
 
 /** The timeline of a document or a receipt. It is hidden while `entries` load, or if there are none. */
 export const HistorySection = ({entries, currency}) => {
@@ -35,7 +40,7 @@ export const HistorySection = ({entries, currency}) => {
 
   const toEvent = ({action, details, memberName, createdAt}) => ({
     title: t(`documents.history.actions.${action}`, {
-      context: details.tds && 'tds',
+      context: getTextContext(details),
       replace: {
         ...details,
         amount: details.amount && formatMoney(details.amount, currency),
@@ -43,7 +48,7 @@ export const HistorySection = ({entries, currency}) => {
       },
     }),
     caption: [
-      memberName ?? t('documents.history.automatic'),
+      memberName ?? details.visitorName ?? t('documents.history.automatic'),
       formatInstant(createdAt),
     ].join(' · '),
     note: details.reason,

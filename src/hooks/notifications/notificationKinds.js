@@ -1,6 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileX from 'lucide-react-native/icons/file-x';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -16,6 +18,11 @@ const toRecordRoute =
 const getThreadRoute = ({recordId}) => ({
   name: 'Task',
   params: {id: recordId, showsComments: true},
+});
+
+const getClientThreadRoute = ({params}) => ({
+  name: 'Client',
+  params: {id: params.clientId, tab: 'messages'},
 });
 
 const getTimesheetRoute = ({params}) => ({
@@ -74,6 +81,21 @@ export const NOTIFICATION_KINDS = {
     icon: Wallet,
     tone: 'success',
     getRoute: toRecordRoute('Invoice'),
+  },
+  question_asked: {
+    icon: MessageSquare,
+    tone: 'warning',
+    getRoute: getClientThreadRoute,
+  },
+  quote_accepted: {
+    icon: FileCheck,
+    tone: 'success',
+    getRoute: toRecordRoute('Proposal'),
+  },
+  quote_declined: {
+    icon: FileX,
+    tone: 'danger',
+    getRoute: toRecordRoute('Proposal'),
   },
   recurring_run_failed: {
     icon: Repeat,

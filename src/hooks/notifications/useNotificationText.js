@@ -10,6 +10,7 @@ export function useNotificationText() {
 
   return ({kind, actorId, params}) =>
     t(`notifications.kinds.${kind}`, {
+      context: params.otherCount && 'several',
       replace: {
         ...params,
         actor: getMemberName(actorId) || t('comments.unknownAuthor'),

@@ -21,6 +21,7 @@ const INITIAL_VALUES = {
   quotePrefix: 'QT',
   termsDays: '30',
   upiId: '',
+  isUpiMerchant: false,
   bankName: '',
   bankAccountName: '',
   bankAccountNumber: '',

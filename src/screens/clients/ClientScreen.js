@@ -1,6 +1,5 @@
 import {hasFinanceRole} from '@kaambahi/domain/roles';
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useState} from 'react';
 import {Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
@@ -8,12 +7,12 @@ import {useCurrentMember} from '~hooks/useSession';
 import {ClientFooter} from './components/ClientFooter';
 import {ClientTabs} from './components/ClientTabs';
 
+/** Params: `{id, tab?}`. */
 export const ClientScreen = ({navigation, route}) => {
   const {t} = useTranslation();
-  const {id} = route.params;
+  const {id, tab = 'overview'} = route.params;
   const {client, request} = useClient(id);
   const hasFinanceAccess = hasFinanceRole(useCurrentMember());
-  const [tab, setTab] = useState('overview');
   const editAction = {
     icon: Pencil,
     label: t('clients.edit'),
@@ -40,7 +39,7 @@ export const ClientScreen = ({navigation, route}) => {
         client={client}
         hasFinanceAccess={hasFinanceAccess}
         selectedTab={tab}
-        onChange={setTab}
+        onChange={nextTab => navigation.setParams({tab: nextTab})}
       />
     </Page>
   );

@@ -5,6 +5,7 @@ import {Button, ButtonRow, Deferred} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
+import {QuestionNotice} from '~screens/clientPages/components/QuestionNotice';
 import {
   InvoiceAdjustments,
   InvoiceCreditNotes,
@@ -79,6 +80,7 @@ export const InvoiceScreen = ({route}) => {
       {invoice && isPositive(invoice.balance) && (
         <AccountCreditNotice invoice={invoice} />
       )}
+      <QuestionNotice invoiceId={id} />
       <InvoicePayments invoiceId={id} />
       <InvoiceCreditNotes notes={notes} />
       {invoice &&

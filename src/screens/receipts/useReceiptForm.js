@@ -14,8 +14,8 @@ import {useCreateMoneyOnce} from '~hooks/payments/useCreateMoneyOnce';
 import {useTransferQuestions} from '~hooks/receipts/useTransferQuestions';
 import {useToday} from '~hooks/useToday';
 
-/** Money that is known to be for `invoiceId` goes to that invoice alone. */
-function buildInitialValues({client, invoices, invoiceId, ...fields}) {
+/** Money that is known to be for `invoiceIds` goes to those invoices alone. */
+function buildInitialValues({client, invoices, invoiceIds, ...fields}) {
   const values = buildReceiptFormValues({client, ...fields});
   const amount = parseAmount(values.amount) ?? ZERO;
   if (fields.onAccount || isZero(getUnallocatedValue(values))) {
@@ -24,7 +24,9 @@ function buildInitialValues({client, invoices, invoiceId, ...fields}) {
   return {
     ...values,
     allocations: respreadAmount(amount, {
-      invoices: invoiceId ? _.filter(invoices, {id: invoiceId}) : invoices,
+      invoices: invoiceIds
+        ? invoices.filter(({id}) => invoiceIds.includes(id))
+        : invoices,
       allocations: values.allocations,
       tdsRate: client.tdsRate,
     }),
@@ -49,7 +51,7 @@ export function useReceiptForm({
       client,
       invoices,
       today,
-      invoiceId: origin.invoiceId ?? start.invoiceId,
+      invoiceIds: origin.invoiceIds ?? (start.invoiceId && [start.invoiceId]),
       ...(replaced && toCorrectionValues(replaced)),
       ..._.omitBy(origin.values, _.isNil),
       ...start.values,

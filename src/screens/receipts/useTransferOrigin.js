@@ -1,5 +1,9 @@
 import {isForeign} from '@kaambahi/domain/currencies';
 import {resolveReceivedInr} from '@kaambahi/domain/ledger/exchange';
+import {
+  fitReportedAllocations,
+  listReportedInvoiceIds,
+} from '@kaambahi/domain/ledger/reportedTransfers';
 import {useState} from 'react';
 import _ from 'lodash';
 import {
@@ -13,9 +17,9 @@ import {useReceiptActions} from '~hooks/receipts/useReceipts';
 
 /**
  * Returns what differs between money that is typed, read from a deposit `line` or
- * reported by the client: `{kind, values, invoiceId?, saveTransfer(transfer)}`.
+ * reported by the client: `{kind, values, invoiceIds?, saveTransfer(transfer)}`.
  */
-export function useTransferOrigin({line, report}) {
+export function useTransferOrigin({line, report, invoices}) {
   const {recordReceipt} = useReceiptActions();
   const {confirmLine} = useBankLineActions();
   const {confirmReport} = usePaymentLinkActions();
@@ -50,8 +54,11 @@ export function useTransferOrigin({line, report}) {
   if (report) {
     return {
       kind: 'report',
-      values: _.pick(report, ['amount', 'date', 'reference']),
-      invoiceId: report.invoiceId,
+      values: {
+        ..._.pick(report, ['amount', 'date', 'reference']),
+        allocations: fitReportedAllocations(report, invoices),
+      },
+      invoiceIds: listReportedInvoiceIds(report),
       saveTransfer: transfer =>
         confirmReport(
           report.id,

@@ -2,11 +2,10 @@ import _ from 'lodash';
 import {ASSET_NAMES} from '../../../server/pages/assets.js';
 import {buildUpload} from '../../support/apiClient.js';
 import {createInvoice} from '../../support/billing.js';
-import {PNG_BYTES, uploadFile} from '../../support/media.js';
 import {createLink, submitReport} from '../../support/paymentLinks.js';
 import {TODAY} from '../../support/server.js';
 import {FINANCE, FINANCE_RECORD, PUBLIC} from './outcomes.js';
-import {withNewRecord, withNoInput} from './samples.js';
+import {withLogo, withNewRecord, withNoInput} from './samples.js';
 
 const TRANSFER = {amount: '100', date: TODAY, reference: 'UTR2002'};
 
@@ -45,12 +44,6 @@ const withNewLink =
     return {params: {linkId, token: _.last(url.split('/'))}, body};
   };
 
-async function createLogoSample(company) {
-  const logoUrl = await uploadFile(company.admin, PNG_BYTES);
-  await company.admin.patch('/organisation', {logoUrl});
-  return withNewLink()(company);
-}
-
 export const COLLECTION_POLICY = {
   'GET /receivables': [FINANCE, withNoInput],
   'GET /receivables/clients': [FINANCE, withNoInput],
@@ -75,7 +68,7 @@ export const COLLECTION_POLICY = {
   'GET /pay/:token': [PUBLIC, withNewLink()],
   'POST /pay/:token': [PUBLIC, withNewLink(TRANSFER)],
   'GET /pay/:token/pdf': [PUBLIC, withNewLink()],
-  'GET /pay/:token/logo': [PUBLIC, createLogoSample],
+  'GET /pay/:token/logo': [PUBLIC, withLogo(withNewLink())],
   'GET /page-assets/:name': [PUBLIC, () => ({params: {name: ASSET_NAMES[0]}})],
 
   'POST /bank-statements': [FINANCE, () => ({file: buildStatement()})],

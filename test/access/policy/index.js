@@ -1,6 +1,7 @@
 import {ACCOUNTING_POLICY} from './accounting.js';
 import {ACCOUNT_POLICY} from './accounts.js';
 import {CATALOGUE_POLICY} from './catalogues.js';
+import {CLIENT_PAGE_POLICY} from './clientPages.js';
 import {COLLECTION_POLICY} from './collection.js';
 import {DEPENDENT_POLICY} from './dependents.js';
 import {DOCUMENT_POLICY} from './documents.js';
@@ -23,6 +24,7 @@ export const POLICY = {
   ...ACCOUNT_POLICY,
   ...ACCOUNTING_POLICY,
   ...CATALOGUE_POLICY,
+  ...CLIENT_PAGE_POLICY,
   ...COLLECTION_POLICY,
   ...DEPENDENT_POLICY,
   ...DOCUMENT_POLICY,

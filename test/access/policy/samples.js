@@ -1,3 +1,5 @@
+import {PNG_BYTES, uploadFile} from '../../support/media.js';
+
 export const REASON = {reason: 'Entered by mistake'};
 export const YEAR = {from: '2026-04-01', to: '2027-03-31'};
 
@@ -20,3 +22,10 @@ export const withNewRecord =
     params: {id: (await createRecord(admin)).id},
     body,
   });
+
+/** Gives the organisation a logo before `createSample` runs. */
+export const withLogo = createSample => async company => {
+  const logoUrl = await uploadFile(company.admin, PNG_BYTES);
+  await company.admin.patch('/organisation', {logoUrl});
+  return createSample(company);
+};

@@ -57,10 +57,10 @@ export const VISIBLE_VALUES = {
 };
 
 /** Returns the names of the canary values in `text`, with or without digit grouping. */
-export function findCanaryValues(text) {
+export function findCanaryValues(text, canaries = CANARIES) {
   const ungroupedText = text.replace(/(?<=\d),(?=\d)/g, '');
   return Object.keys(
-    _.pickBy(CANARIES, value => ungroupedText.includes(value)),
+    _.pickBy(canaries, value => ungroupedText.includes(value)),
   );
 }
 

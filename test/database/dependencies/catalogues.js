@@ -35,6 +35,7 @@ export const CATALOGUE_ACTIONS = {
       ),
       'projects.client_id': expectNamed('openProjects'),
       ...explainReferences('What an archived client owes is still collected.', [
+        'account_links.client_id',
         'bank_lines.client_id',
         'reminder_exclusions.client_id',
       ]),
@@ -45,6 +46,7 @@ export const CATALOGUE_ACTIONS = {
       ),
     },
   },
+  'DELETE /clients/:id/account-link': {table: 'account_links'},
   'PATCH /items/:id': {
     table: 'items',
     name: 'deactivateItem',

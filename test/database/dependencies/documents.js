@@ -38,14 +38,15 @@ async function addLink({admin}, invoice) {
   return createLink(admin, invoice);
 }
 
+const addReport = async (team, invoice) =>
+  submitReport(await addLink(team, invoice));
+
 const INVOICE_REFERENCES = {
   'recurring_rules.template_doc_id': expectNamed('recurringRules', addRule),
   'billed_time.document_id': expectNamed('billedTime'),
   'expenses.invoice_id': expectNamed('billedExpenses'),
-  'payment_reports.invoice_id': expectNamed(
-    'paymentReports',
-    async (team, invoice) => submitReport(await addLink(team, invoice)),
-  ),
+  'payment_reports.invoice_id': expectNamed('paymentReports', addReport),
+  'reported_allocations.invoice_id': expectNamed('paymentReports', addReport),
   'allocations.invoice_id': expectRefusal(
     'invoice_has_payments',
     ({admin}, invoice) => recordPayment(admin, invoice),
@@ -64,10 +65,12 @@ const INVOICE_REFERENCES = {
   ...explainReferences('It refers to another type of document.', [
     'allocations.credit_note_id',
     'documents.source_quote_id',
+    'quote_links.quote_id',
   ]),
   ...listAsHistory(
     'document_taxes.document_id',
     'documents.replaces_id',
+    'questions.invoice_id',
     'return_codes.document_id',
   ),
 };

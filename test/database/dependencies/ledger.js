@@ -38,7 +38,10 @@ export const LEDGER_ACTIONS = {
   'POST /payments/:id/void': ALLOCATION_ACTION,
   'POST /payments/:id/unapply': ALLOCATION_ACTION,
   'POST /adjustments/:id/void': ALLOCATION_ACTION,
-  'POST /payment-reports/:id/dismiss': {table: 'payment_reports'},
+  'POST /payment-reports/:id/dismiss': {
+    table: 'payment_reports',
+    references: listAsHistory('reported_allocations.report_id'),
+  },
   'POST /imports/:id/undo': {
     table: 'imports',
     createRecord: ({admin}) => createInvoiceImport(admin),

@@ -119,7 +119,7 @@ function generateClientDeposit(transfer, random) {
     allocations,
     receipt: kind === 'recorded' && recordByHand(transfer, utr, random),
     report: isReported && {
-      invoiceId: invoices[0].id,
+      allocations: [{invoiceId: invoices[0].id}],
       amount,
       date,
       reference: utr,

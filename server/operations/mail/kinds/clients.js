@@ -9,6 +9,7 @@ import {
   composeReceiptMail,
 } from '../../../mail/clientMails.js';
 import {addCurrentParties} from '../../documents/pdf.js';
+import {getMailedQuoteUrl} from '../../documents/quoteLinks.js';
 import {lockDocument} from '../../documents/reading.js';
 import {getReceiptParties, loadPrintedReceipt} from '../../ledger/pdf.js';
 import {recordDocumentHistory} from '../history.js';
@@ -35,9 +36,10 @@ export const documentKind = {
   async compose(context, {documentId, message, proforma}) {
     const document = await lockMailedDocument(context, {documentId, proforma});
     const paymentUrl = await getPaymentUrl(context, document);
+    const quoteUrl = await getMailedQuoteUrl(context, document);
     const bills = await loadBills(context, document);
     return {
-      ...composeDocumentMail({document, message, paymentUrl, bills}),
+      ...composeDocumentMail({document, message, paymentUrl, quoteUrl, bills}),
       documentIds: [documentId],
       proforma,
       mediaUrls: _.map(bills.mailed, 'url'),

@@ -41,7 +41,7 @@ export const ClientTabs = ({
 
   function selectTab(nextTab) {
     Keyboard.dismiss();
-    setHasOpenedMessages(hasOpenedMessages || nextTab === 'messages');
+    setHasOpenedMessages(hasOpenedMessages || tab === 'messages');
     onChange(nextTab);
   }
 
@@ -70,7 +70,7 @@ export const ClientTabs = ({
       )}
       {tab === 'payments' && <ClientPaymentsTab client={client} />}
       {/* Stays mounted, so that an unfinished note survives a change of tab. */}
-      {hasOpenedMessages && (
+      {(hasOpenedMessages || tab === 'messages') && (
         <View style={tab === 'messages' ? styles.visible : styles.hidden}>
           <ClientMessagesTab client={client} canEmail={hasFinanceAccess} />
         </View>

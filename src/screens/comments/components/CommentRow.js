@@ -13,24 +13,38 @@ import {
 import {useTranslation} from '~context/TranslationContext';
 import {useMemberName} from '~hooks/members/useMembers';
 import {useCurrentMember} from '~hooks/useSession';
+import {ClientQuestion} from '~screens/clientPages/components/ClientQuestion';
 import {LoggedEmail} from '~screens/emails/components/LoggedEmail';
 import {sizes, spacing} from '~theme';
 import {CommentMenuButton} from './CommentMenuButton';
 
-export const CommentRow = memo(({comment, onEdit}) => {
+export const CommentRow = memo(({comment, onEdit, onReply}) => {
   const {t} = useTranslation();
   const member = useCurrentMember();
   const getMemberName = useMemberName();
-  const {kind, authorId, body, email, createdAt, editedAt} = comment;
+  const {kind, authorId, body, email, question, createdAt, editedAt} = comment;
   const authorName = authorId
     ? getMemberName(authorId) || t('comments.unknownAuthor')
-    : t('reminders.automatic');
+    : (question?.name ?? t('reminders.automatic'));
   const time = formatTime(createdAt);
+
+  function renderContent() {
+    if (question) {
+      return (
+        <ClientQuestion comment={comment} onReply={() => onReply(comment)} />
+      );
+    }
+    return email ? (
+      <LoggedEmail mailId={comment.mailId} email={email} message={body} />
+    ) : (
+      body !== '' && <AppText selectable>{body}</AppText>
+    );
+  }
 
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        {authorId ? (
+        {authorId || question ? (
           <Avatar name={authorName} size="small" />
         ) : (
           <IconBadge icon={BellRing} size={sizes.avatarSmall} />
@@ -52,11 +66,7 @@ export const CommentRow = memo(({comment, onEdit}) => {
           </View>
         )}
       </View>
-      {email ? (
-        <LoggedEmail mailId={comment.mailId} email={email} message={body} />
-      ) : (
-        body !== '' && <AppText selectable>{body}</AppText>
-      )}
+      {renderContent()}
       <AttachmentList attachments={comment.attachments} />
       <UnsentMarker record={comment} />
     </Card>

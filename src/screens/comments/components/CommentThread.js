@@ -9,6 +9,7 @@ import {getPagingProps} from '~components/lists/paging';
 import {useTranslation} from '~context/TranslationContext';
 import {useCommentList} from '~hooks/comments/useComments';
 import {useDayLabel} from '~hooks/useDayLabel';
+import {ReplySheet} from '~screens/clientPages/components/ReplySheet';
 import {sizes, spacing} from '~theme';
 import {CommentComposer} from './CommentComposer';
 import {CommentRow} from './CommentRow';
@@ -32,8 +33,9 @@ export const CommentThread = ({
   const list = useCommentList({parentType, parentId});
   const getDayLabel = useDayLabel();
   const {listProps, handleHeaderLayout, scrollToNewest} = useThreadScroll();
-  // The sheet is kept here, because the list may unmount its row while it is open.
+  // The sheets are kept here, because the list may unmount a row while its sheet is open.
   const [editedComment, setEditedComment] = useState(null);
+  const [repliedComment, setRepliedComment] = useState(null);
   const {records, request} = list;
 
   const renderItem = ({item: comment, index}) => (
@@ -41,7 +43,11 @@ export const CommentThread = ({
       {getDate(comment) !== getDate(records[index - 1]) && (
         <DaySeparator label={getDayLabel(getDate(comment))} />
       )}
-      <CommentRow comment={comment} onEdit={setEditedComment} />
+      <CommentRow
+        comment={comment}
+        onEdit={setEditedComment}
+        onReply={setRepliedComment}
+      />
     </View>
   );
 
@@ -82,6 +88,12 @@ export const CommentThread = ({
         action={composerAction}
         onSaved={scrollToNewest}
       />
+      {repliedComment && (
+        <ReplySheet
+          comment={repliedComment}
+          onClose={() => setRepliedComment(null)}
+        />
+      )}
       {editedComment && (
         <EditCommentSheet
           comment={editedComment}

@@ -1,9 +1,10 @@
-import {TextField} from '~components';
+import {SwitchField, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 
 export const BankFields = () => {
   const {t} = useTranslation();
+  const hasUpiId = useFormSelector(({values}) => Boolean(values.upiId));
   const hasAccountNumber = useFormSelector(({values}) =>
     Boolean(values.bankAccountNumber),
   );
@@ -18,6 +19,13 @@ export const BankFields = () => {
         autoComplete="off"
         isOptional
       />
+      {hasUpiId && (
+        <SwitchField
+          name="isUpiMerchant"
+          label={t('organisation.fields.isUpiMerchant')}
+          hint={t('organisation.hints.isUpiMerchant')}
+        />
+      )}
       <TextField
         name="bankName"
         label={t('organisation.fields.bankName')}

@@ -8,6 +8,7 @@ import {useTranslation} from '~context/TranslationContext';
 export const PaymentReportRow = memo(({report, hidesInvoice}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const invoiceCount = report.allocations.length;
 
   return (
     <ListRow
@@ -15,7 +16,11 @@ export const PaymentReportRow = memo(({report, hidesInvoice}) => {
       amount={report.amount}
       currency={report.currency}
       pill={{label: t('paymentLinks.reports.pill'), tone: 'warning'}}
-      subtitle={hidesInvoice ? undefined : report.invoiceNumber}
+      subtitle={
+        invoiceCount > 1
+          ? t('paymentLinks.reports.several', {invoiceCount})
+          : !hidesInvoice && report.invoiceNumber
+      }
       caption={formatDate(report.date)}
       onPress={() =>
         navigation.navigate('ReceiptEditor', {

@@ -45,7 +45,7 @@ export const ReceiptForm = props => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const origin = useTransferOrigin({line, report});
+  const origin = useTransferOrigin({line, report, invoices});
   const {form, handleAmountChange, handleAdjust, handleSpread} = useReceiptForm(
     {
       ...props,

@@ -3,6 +3,7 @@ import {isReportedNear} from '@kaambahi/domain/bank/lines';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {isStanding} from '@kaambahi/domain/ledger/allocations';
 import {formatMoney, isPositive} from '@kaambahi/domain/money';
+import _ from 'lodash';
 import {Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useInvoicePayments} from '~hooks/payments/usePayments';
@@ -16,12 +17,13 @@ export const ReportNotice = ({report}) => {
     invoiceNumber: number,
     invoiceBalance,
     replacementId,
+    allocations,
   } = report;
   // Its reference may be mistyped, in which case nothing else connects the two.
   const similarPayment = useInvoicePayments(invoiceId).find(
     payment =>
       isStanding(payment) &&
-      payment.amount === report.amount &&
+      _.some(allocations, {invoiceId, amount: payment.amount}) &&
       isReportedNear(payment, report),
   );
 
@@ -45,6 +47,15 @@ export const ReportNotice = ({report}) => {
           number,
           amount: formatMoney(similarPayment.amount, report.currency),
           date: formatDate(similarPayment.date),
+        })}
+      />
+    );
+  }
+  if (allocations.length > 1) {
+    return (
+      <Notice
+        message={t('paymentLinks.review.several', {
+          invoiceCount: allocations.length,
         })}
       />
     );

@@ -13,6 +13,7 @@ const STATUS_TONES = {
   later: 'neutral',
   excluded: 'neutral',
   payment_waiting: 'info',
+  question_waiting: 'warning',
   covered: 'info',
   no_email: 'warning',
   limit_reached: 'warning',

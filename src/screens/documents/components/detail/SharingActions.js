@@ -13,6 +13,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
 import {ActionStrip} from '~components/content/ActionStrip';
 import {useTranslation} from '~context/TranslationContext';
+import {useShareQuoteLink} from '~hooks/clientPages/useClientPages';
 import {useShareDocument} from '~hooks/documents/useDocumentPdf';
 import {useEmailActions} from '~hooks/emails/useEmails';
 import {useSharePaymentLink} from '~hooks/paymentLinks/useSharePaymentLink';
@@ -26,6 +27,7 @@ export const SharingActions = ({document}) => {
   const navigation = useNavigation();
   const shareDocument = useShareDocument();
   const sharePaymentLink = useSharePaymentLink(document);
+  const shareQuoteLink = useShareQuoteLink(document);
   const {emailDocument} = useEmailActions();
   const [sheetName, setSheetName] = useState(null);
   const openProformaMenu = useProformaMenu(document, setSheetName);
@@ -58,6 +60,11 @@ export const SharingActions = ({document}) => {
       icon: Link,
       label: t('paymentLinks.share.action'),
       onPress: sharePaymentLink,
+    },
+    document.status === 'sent' && {
+      icon: Link,
+      label: t('clientPages.quote.action'),
+      onPress: shareQuoteLink,
     },
   ];
 

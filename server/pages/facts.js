@@ -1,4 +1,4 @@
-import {html} from '../html.js';
+import {html} from './html.js';
 
 const renderFact = ([label, value]) =>
   value &&

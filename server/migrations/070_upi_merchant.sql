@@ -1,0 +1,1 @@
+ALTER TABLE organisations ADD COLUMN is_upi_merchant boolean NOT NULL DEFAULT false;
