@@ -1,4 +1,8 @@
+import _ from 'lodash';
 import {assertNotImported, isDraft} from './documents/status.js';
+import {MAX_MAILED_BYTES, MEGABYTE} from './limits.js';
+import {formatMoney} from './money.js';
+import {getReceiptTitle, getTypeTitle} from './print/titles.js';
 import {Refusal} from './refusals/index.js';
 
 /** A client is only mailed a frozen document that still stands and has a PDF. */
@@ -12,6 +16,28 @@ export function assertCanEmail(document) {
       isDraft(document) ? 'email_requires_number' : 'invoice_cancelled',
       {number: document.number},
     );
+  }
+}
+
+/** The client's further addresses are their accounts team's, which has no use for a proposal or a message. */
+export const listDefaultCc = (client, mailType) =>
+  ['quote', 'message'].includes(mailType) ? [] : client.ccEmails;
+
+export const formatDocumentSubject = (document, seller) =>
+  `${getTypeTitle(document)} ${document.number} from ${seller.name}`;
+
+/** With `refund`, the mail is about that refund's voucher. */
+export function formatReceiptSubject({receipt, refund}, seller) {
+  const {voucherNumber, amount, currency} = refund ?? receipt;
+  const reference = voucherNumber ?? `for ${formatMoney(amount, currency)}`;
+  return `${getReceiptTitle(receipt, refund)} ${reference} from ${seller.name}`;
+}
+
+export function assertFilesFitMail(files) {
+  if (_.sumBy(files, 'size') > MAX_MAILED_BYTES) {
+    throw new Refusal('email_files_too_large', {
+      megabytes: MAX_MAILED_BYTES / MEGABYTE,
+    });
   }
 }
 

@@ -12,6 +12,9 @@ export const MAX_JSON_BYTES = MEGABYTE;
 export const MAX_IMAGE_BYTES = 2 * MEGABYTE;
 export const MAX_UPLOAD_BYTES = 10 * MEGABYTE;
 export const MAX_ATTACHMENT_COUNT = 10;
+// Base64 adds a third, and many mail servers refuse a message above 25 MB.
+export const MAX_MAILED_BYTES = 15 * MEGABYTE;
+export const MAX_CC_COUNT = 10;
 
 // ₹1,000 crore.
 export const MAX_AMOUNT = '10000000000';

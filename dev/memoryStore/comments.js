@@ -18,6 +18,7 @@ export function createCommentStores(getTable) {
         : null;
     return {
       to: mail.recipient,
+      cc: mail.cc,
       subject: mail.subject,
       status: mail.status,
       failureReason: mail.failureReason,
@@ -65,6 +66,8 @@ export function createCommentStores(getTable) {
           viewerId ? listViewerNotes(viewerId) : listComments({orgId}),
           filter,
         ),
+      findClientIdByMail: ({orgId, id}) =>
+        comments.find({orgId, mailId: id}).parentId,
       listAuthors: (orgId, parentId) =>
         getTable('members').list(({id}) =>
           comments.find({orgId, parentId, authorId: id}),

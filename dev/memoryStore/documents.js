@@ -1,4 +1,5 @@
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
+import {isNotSent, SEND_FIELDS} from '@kaambahi/domain/documents/sending';
 import {
   getListedStatus,
   isOverdue,
@@ -48,6 +49,7 @@ const SUMMARY_FIELDS = [
   'title',
   'stages',
   'stageIndex',
+  ...SEND_FIELDS,
 ];
 
 const BALANCE_FIELDS = [
@@ -146,11 +148,12 @@ export function createDocumentStores(getTable) {
           _.countBy(documents.list({orgId, type}), getListedStatus),
           (documentCount, status) => ({status, documentCount}),
         ),
-      countUnpaid(orgId, type, today) {
+      countPending(orgId, type, today) {
         const rows = listSummaries({orgId, type}, today);
         return {
           unpaid: rows.filter(row => isPositive(row.balance)).length,
           overdue: _.filter(rows, 'overdue').length,
+          notSent: rows.filter(isNotSent).length,
         };
       },
       insert: documents.insert,
@@ -158,6 +161,8 @@ export function createDocumentStores(getTable) {
       updateState: updateDocument,
       updateLateFields: ({id, poNumber, stages}) =>
         documents.update({id}, {poNumber, stages}),
+      updateSendStatus: document =>
+        documents.update({id: document.id}, _.pick(document, SEND_FIELDS)),
       updateBalance: document =>
         documents.update({id: document.id}, _.pick(document, BALANCE_FIELDS)),
       remove(orgId, id) {

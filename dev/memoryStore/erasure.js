@@ -14,7 +14,11 @@ export const createErasureMethods = getTable => ({
     getTable('users').remove({id: userId});
   },
   eraseMails(orgId, recipient) {
-    getTable('mails').remove({orgId, recipient});
+    const mails = getTable('mails');
+    mails.remove({orgId, recipient});
+    for (const {id, cc} of mails.list({orgId, cc: [recipient]})) {
+      mails.update({id}, {cc: cc.filter(address => address !== recipient)});
+    }
     getTable('notifications').remove({orgId, params: {recipient}});
   },
   eraseTimeEntryNotes: (orgId, memberId) =>

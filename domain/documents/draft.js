@@ -43,6 +43,8 @@ export const NEW_DRAFT_STATE = {
   originalInvoice: null,
   reason: null,
   timesheetNames: null,
+  sendStatus: null,
+  sentDate: null,
   discountPercent: null,
   poNumber: null,
   printedPoNumber: null,

@@ -1,4 +1,5 @@
 import {isCreditable} from '../creditNotes/credit.js';
+import {isNotSent} from '../documents/sending.js';
 import {getListedStatus} from '../documents/status.js';
 import {isPositive} from '../money.js';
 import {matchesFields, matchesRange, matchesSearch} from './listing.js';
@@ -26,6 +27,7 @@ export const documentListing = {
       filter.hasUnusedCredit === isPositive(document.unusedCredit)) &&
     (filter.creditable === undefined ||
       filter.creditable === isCreditable(document)) &&
+    (filter.notSent === undefined || filter.notSent === isNotSent(document)) &&
     matchesRange(document.date, filter.from, filter.to) &&
     matchesRange(document.dueDate, filter.dueFrom, filter.dueTo) &&
     (matchesSearch(

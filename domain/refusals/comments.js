@@ -12,6 +12,12 @@ export const COMMENT_REFUSALS = {
     status: 409,
     message: 'A logged e-mail cannot be changed or deleted.',
   },
+  email_files_too_large: {
+    status: 422,
+    field: 'attachments',
+    message:
+      'One e-mail takes {{megabytes}} MB of files. Remove some, and send them separately.',
+  },
   email_not_failed: {
     status: 409,
     message: 'Only an e-mail that failed can be sent again.',

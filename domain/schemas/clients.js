@@ -3,6 +3,7 @@ import {GST_CATEGORIES, isOverseas, isZeroRatedClient} from '../clients.js';
 import {HOME_COUNTRY} from '../countries.js';
 import {HOME_CURRENCY, isForeign} from '../currencies.js';
 import {FOREIGN_STATE_CODE, STATE_CODES} from '../gst/states.js';
+import {emailListField} from './emailList.js';
 import {
   addressField,
   allowBlank,
@@ -68,6 +69,7 @@ export const clientSchema = z
     name: nameField,
     contactName: allowBlank(nameField),
     email: allowBlank(emailField),
+    ccEmails: emailListField.default([]),
     phone: allowBlank(phoneField),
     gstin: allowBlank(gstinField),
     stateCode: allowBlank(placeField),

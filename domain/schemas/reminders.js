@@ -1,21 +1,15 @@
 import {z} from 'zod';
-import {
-  allowBlank,
-  booleanField,
-  emailField,
-  idField,
-  noteField,
-} from './fields.js';
+import {documentEmailSchema} from './emails.js';
+import {allowBlank, booleanField, emailField, idField} from './fields.js';
 import {createIntegerField} from './numberFields.js';
 import {expectedVersionShape} from './versions.js';
 
 export const reminderQuerySchema = z.object({invoiceId: allowBlank(idField)});
 
 /** Without `to`, the reminder goes to the client's address. */
-export const reminderSchema = reminderQuerySchema.extend({
-  id: idField.optional(),
+export const reminderSchema = documentEmailSchema.extend({
+  ...reminderQuerySchema.shape,
   to: emailField.optional(),
-  message: allowBlank(noteField),
 });
 
 export const reminderTimingSchema = z.object({

@@ -1,5 +1,9 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {OUTCOME_LABELS} from '@kaambahi/domain/documents/status';
+import {
+  formatDocumentSubject,
+  formatReceiptSubject,
+} from '@kaambahi/domain/emails';
 import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {getReceiptTitle, getTypeTitle} from '@kaambahi/domain/print/titles';
@@ -42,13 +46,13 @@ export function composeDocumentMail({
   quoteUrl,
   bills,
 }) {
-  const {seller, buyer, number} = document;
+  const {seller, buyer} = document;
   const title = getTypeTitle(document);
   const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\nOur ${title.toLowerCase()} is attached. If you have a question about it, reply to this e-mail.`;
 
   return composeMail({
     heading: seller.name,
-    subject: `${title} ${number} from ${seller.name}`,
+    subject: formatDocumentSubject(document, seller),
     blocks: _.compact([
       message || greeting,
       {facts: listDocumentFacts(document)},
@@ -70,7 +74,7 @@ export function composeReceiptMail({receipt, refund, seller, buyer, message}) {
   const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\n${opening} Our ${title.toLowerCase()} is attached.`;
   return composeMail({
     heading: seller.name,
-    subject: `${title} ${voucherNumber ?? `for ${formatMoney(amount, currency)}`} from ${seller.name}`,
+    subject: formatReceiptSubject({receipt, refund}, seller),
     blocks: [
       message || greeting,
       {

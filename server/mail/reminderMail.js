@@ -1,44 +1,23 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {isOverdue} from '@kaambahi/domain/documents/status';
-import {
-  formatMoney,
-  isPositive,
-  negateMoney,
-  sumMoneyBy,
-} from '@kaambahi/domain/money';
+import {formatMoney} from '@kaambahi/domain/money';
 import {
   MAX_LISTED_INVOICE_COUNT,
-  sumUncovered,
   takeAttachedInvoices,
   takeListedInvoices,
 } from '@kaambahi/domain/reminders/invoices';
 import _ from 'lodash';
 import {formatFooter} from './clientMails.js';
 import {composeMail} from './layout.js';
+import {
+  formatBalance,
+  formatReminderSubject,
+  listAmountFacts,
+} from './reminderWording.js';
 
 const CLOSING =
   'If you have already paid, thank you, and please ignore this reminder. If anything needs clearing up, reply to this e-mail and we will be glad to help.';
-
-const formatBalance = invoices =>
-  formatMoney(sumMoneyBy(invoices, 'balance'), invoices[0].currency);
-
-/** Asks only for what the client's money on account and credit do not cover. */
-function listAmountFacts(invoices, label) {
-  const [{currency}] = invoices;
-  const covered = sumMoneyBy(invoices, 'coveredAmount');
-  const dueFact = [label, formatMoney(sumUncovered(invoices), currency)];
-  return isPositive(covered)
-    ? [
-        ['Unpaid', formatBalance(invoices)],
-        [
-          'Already on your account',
-          formatMoney(negateMoney(covered), currency),
-        ],
-        dueFact,
-      ]
-    : [dueFact];
-}
 
 function formatDueDate({dueDate}, today) {
   const dayCount = countDaysBetween(dueDate, today);
@@ -50,7 +29,6 @@ function describeOneInvoice([invoice], today) {
   const {number, date, dueDate, total, balance, currency, paymentUrl} = invoice;
   const verb = isOverdue(invoice, today) ? 'was' : 'is';
   return {
-    topic: `invoice ${number}`,
     sentences: [
       `This is a gentle reminder that invoice ${number} ${verb} due on ${formatDate(dueDate)}.`,
       !invoice.isImported && 'A copy is attached.',
@@ -103,7 +81,6 @@ function describeSeveralInvoices(invoices, today) {
     },
   ]);
   return {
-    topic: `${invoices.length} invoices`,
     sentences: [
       `This is a gentle reminder that ${invoices.length} of our invoices are still unpaid.`,
       describeAttachments(invoices),
@@ -123,11 +100,11 @@ export function composeReminderMail({
 }) {
   const describeInvoices =
     invoices.length === 1 ? describeOneInvoice : describeSeveralInvoices;
-  const {topic, sentences, blocks} = describeInvoices(invoices, today);
+  const {sentences, blocks} = describeInvoices(invoices, today);
 
   return composeMail({
     heading: organisation.name,
-    subject: `Payment reminder: ${topic} from ${organisation.name}`,
+    subject: formatReminderSubject(invoices, organisation),
     blocks: _.compact([
       `Dear ${client.contactName ?? client.name},`,
       message,

@@ -32,7 +32,7 @@ export const findMediaByUrl = ({store, orgId}, url) =>
 
 /**
  * Gives the caller's upload at `url` to `owner`, which is `{ownerType, ownerId}`
- * with a key of MEDIA_OWNERS. Does nothing if `owner` already has the file.
+ * with a key of MEDIA_OWNERS. Does nothing if `owner` already has the file. Returns its metadata.
  */
 export async function attachMedia(
   context,
@@ -48,7 +48,7 @@ export async function attachMedia(
   const {store, orgId, member} = context;
   const media = await store.media.lock(orgId, getMediaId(url));
   if (_.isMatch(media, owner)) {
-    return;
+    return media;
   }
   if (
     !_.isMatch(media, getUploadOwner(member)) ||
@@ -60,6 +60,16 @@ export async function attachMedia(
     (await findMediaByUrl(context, url)).bytes,
   );
   await store.media.saveOwner({...media, ...owner, position, bytes});
+  return media;
+}
+
+/** As `saveAttachments`, for an `owner` that is about to be inserted. */
+export async function attachUploads(context, owner, attachments) {
+  const files = [];
+  for (const [position, {url}] of _.uniqBy(attachments, 'url').entries()) {
+    files.push(await attachMedia(context, {owner, url, position}));
+  }
+  return files.map(presentAttachment);
 }
 
 /**

@@ -44,6 +44,7 @@ const documentQuery = createListQuery({
   validUntil: dateField,
   unpaid: booleanParameter,
   overdue: booleanParameter,
+  notSent: booleanParameter,
   from: dateField,
   to: dateField,
   dueFrom: dateField,

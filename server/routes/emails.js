@@ -4,10 +4,12 @@ import {
   documentEmailRequestSchema,
   emailRetrySchema,
   receiptEmailSchema,
+  sendStatusSchema,
   testMailSchema,
 } from '@kaambahi/domain/schemas/emails';
 import {emailField} from '@kaambahi/domain/schemas/fields';
 import {getComment} from '../operations/comments.js';
+import {updateSendStatus} from '../operations/documents/sending.js';
 import {
   emailClient,
   emailDocument,
@@ -34,6 +36,13 @@ export const emailRoutes = [
     run: emailDocument,
     getCreated: getComment,
     status: 201,
+  },
+  {
+    method: 'post',
+    path: '/invoices/:id/send-status',
+    roles: FINANCE_ROLES,
+    body: sendStatusSchema,
+    run: updateSendStatus,
   },
   {
     method: 'post',

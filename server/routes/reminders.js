@@ -7,6 +7,7 @@ import {
 } from '@kaambahi/domain/schemas/reminders';
 import {getComment} from '../operations/comments.js';
 import {
+  createReminderText,
   prepareReminder,
   previewReminder,
   remindClient,
@@ -38,6 +39,14 @@ export const reminderRoutes = [
     run: remindClient,
     getCreated: getComment,
     status: 201,
+  },
+  {
+    method: 'post',
+    path: '/clients/:id/reminder-text',
+    roles: FINANCE_ROLES,
+    body: reminderQuerySchema,
+    prepareInput: prepareReminder,
+    run: createReminderText,
   },
   {
     method: 'get',

@@ -4,7 +4,7 @@ const SELECT_COMMENTS = `
   SELECT c.id, c.org_id, c.parent_type, c.parent_id, c.author_id, c.kind, c.body, c.mail_id,
     c.created_at, c.edited_at, ${selectAttachments('c.id')},
     (SELECT json_build_object('to', m.recipient, 'subject', m.subject, 'status', m.status,
-       'failureReason', m.failure_reason,
+       'cc', m.cc, 'failureReason', m.failure_reason,
        'document', (SELECT json_build_object('id', d.id, 'type', d.type, 'number', d.number)
                     FROM documents d
                     WHERE d.id = m.document_ids[1] AND cardinality(m.document_ids) = 1))
@@ -54,6 +54,14 @@ export const createCommentStore = db => ({
         limit,
       ],
     ),
+
+  async findClientIdByMail({orgId, id}) {
+    const {clientId} = await db.queryRow(
+      'SELECT client_id FROM comments WHERE org_id = $1 AND mail_id = $2',
+      [orgId, id],
+    );
+    return clientId;
+  },
 
   listAuthors: (orgId, parentId) =>
     db.queryRows(

@@ -12,10 +12,12 @@ export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.outcome, d.n
   d.original_invoice, d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
   d.replaces_id, d.version, d.supply_type, d.currency, d.exchange_rate, d.total_inr, d.balance_inr,
   d.unused_credit_inr, d.report_sign, d.po_number, d.title, d.stages, d.stage_index,
-  ${CLIENT_NAME} AS client_name`;
+  d.send_status, d.sent_date, ${CLIENT_NAME} AS client_name`;
 
 export const CREDITED_TAXABLE = `(SELECT coalesce(sum(n.subtotal), 0.00) FROM documents n
   WHERE n.original_invoice_id = d.id AND n.status = 'issued') AS credited_taxable`;
+
+const IS_NOT_SENT = "d.send_status = 'not_sent' AND d.status <> 'cancelled'";
 
 const NEWEST_FIRST = 'ORDER BY d.date DESC, d.id DESC';
 
@@ -49,6 +51,8 @@ const FROM_PAGE = `
     AND ($21::boolean IS NULL OR (d.type = 'invoice' AND NOT d.is_imported
       AND d.status NOT IN ('draft', 'cancelled')) = $21)
     AND ($24::text IS NULL OR d.supply_type = $24)
+    AND ($25::boolean IS NULL OR CASE WHEN $25 THEN ${IS_NOT_SENT}
+      ELSE (${IS_NOT_SENT}) IS NOT TRUE END)
   ${NEWEST_FIRST} LIMIT $22`;
 
 const LIST_DOCUMENTS = `SELECT ${SUMMARY_COLUMNS} ${FROM_PAGE}`;
@@ -86,6 +90,7 @@ export const createDocumentListQueries = db => ({
       filter.limit,
       parseSearchAmount(filter.q),
       filter.supplyType,
+      filter.notSent,
     ]),
 
   /** Returns summaries of a client's issued invoices with no balance, whatever their outcome. */
@@ -115,10 +120,12 @@ export const createDocumentListQueries = db => ({
       [orgId, type],
     ),
 
-  /** Only invoices have a balance. */
-  countUnpaid: (orgId, type, today) =>
+  /** Only invoices can be unpaid, overdue or not sent. */
+  countPending: (orgId, type, today) =>
     db.queryRow(
-      `SELECT count(*) AS unpaid, count(*) FILTER (WHERE due_date < $3) AS overdue
+      `SELECT count(*) AS unpaid, count(*) FILTER (WHERE due_date < $3) AS overdue,
+         (SELECT count(*) FROM documents d
+          WHERE d.org_id = $1 AND $2 = 'invoice' AND ${IS_NOT_SENT}) AS not_sent
        FROM documents WHERE org_id = $1 AND $2 = 'invoice' AND balance > 0`,
       [orgId, type, today],
     ),

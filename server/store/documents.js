@@ -24,12 +24,14 @@ const BALANCE_COLUMNS = `status, outcome, amount_paid, amount_tds, amount_adjust
   amount_written_off, balance, balance_inr, unused_credit, unused_credit_inr, report_sign`;
 const STATE_COLUMNS = `${BALANCE_COLUMNS}, pdf_url, project_id`;
 const LATE_COLUMNS = 'po_number, stages';
+const SEND_COLUMNS = 'send_status, sent_date';
 const COLUMNS = `org_id, id, type, number, client_id, date, due_date, place_of_supply, tax_treatment,
   discount, subtotal, cgst, sgst, igst, round_off, total, terms, tax_summary, lines, seller, buyer,
   valid_until, intro_html, recurring_id, source_quote_id, replaces_id, is_imported,
   original_invoice_id, original_invoice, reason, discount_percent, currency, exchange_rate,
   supply_type, tax_option, unbilled_tax, subtotal_inr, total_inr, tax_summary_inr, title,
-  printed_po_number, printed_stages, stage_index, stage, ${LATE_COLUMNS}, ${STATE_COLUMNS}`;
+  printed_po_number, printed_stages, stage_index, stage, ${LATE_COLUMNS}, ${SEND_COLUMNS},
+  ${STATE_COLUMNS}`;
 
 // Left out of a change of state, which would otherwise send them for nothing.
 const CONTENT_FIELDS = ['lines', 'introHtml', 'terms', 'seller', 'buyer'];
@@ -125,6 +127,9 @@ export const createDocumentStore = db => ({
 
   updateLateFields: document =>
     updateColumns(db, LATE_COLUMNS, _.omit(document, CONTENT_FIELDS)),
+
+  updateSendStatus: document =>
+    updateColumns(db, SEND_COLUMNS, _.omit(document, CONTENT_FIELDS)),
 
   updateBalance: document =>
     updateColumns(db, BALANCE_COLUMNS, _.omit(document, CONTENT_FIELDS)),

@@ -2,10 +2,11 @@ export const createErasureMethods = db => ({
   /** Cascades to the user's sessions, devices, codes, sign-on links and stored responses. */
   eraseUser: userId => db.execute('DELETE FROM users WHERE id = $1', [userId]),
 
-  /** Also removes the notifications about those mails, which quote the address. */
+  /** Also removes the address from other mails' `cc`, and the notifications that quote it. */
   eraseMails: (orgId, recipient) =>
     db.execute(
-      `WITH erased AS (DELETE FROM mails WHERE org_id = $1 AND recipient = $2)
+      `WITH erased AS (DELETE FROM mails WHERE org_id = $1 AND recipient = $2),
+         copied AS (UPDATE mails SET cc = array_remove(cc, $2) WHERE org_id = $1 AND $2 = ANY(cc))
        DELETE FROM notifications WHERE org_id = $1 AND params ->> 'recipient' = $2`,
       [orgId, recipient],
     ),

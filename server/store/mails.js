@@ -1,6 +1,6 @@
 import {toRow} from './database.js';
 
-const MUTABLE_COLUMNS = `sender_id, recipient, params, subject, document_ids, status, failure_reason,
+const MUTABLE_COLUMNS = `sender_id, recipient, cc, params, subject, document_ids, status, failure_reason,
   failure_detail, dispatched_at, requeue_count, created_at`;
 const COLUMNS = `org_id, id, kind, ${MUTABLE_COLUMNS}`;
 const SELECT_MAILS = `SELECT ${COLUMNS} FROM mails`;

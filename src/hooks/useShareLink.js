@@ -6,7 +6,8 @@ import {useOrganisation} from './useSession';
 
 /**
  * Returns a function that opens the share sheet with the `{url}` of `getLink()`, or says why it
- * cannot. `textKey` has a `title`, a `message` and a `failed` text, which take `values`.
+ * cannot, and resolves to whether it was shared. `textKey` has a `title`, a `message` and a
+ * `failed` text, which take `values`.
  */
 export function useShareLink(textKey, getLink, values) {
   const {t} = useTranslation();
@@ -19,7 +20,7 @@ export function useShareLink(textKey, getLink, values) {
     try {
       const {url} = await getLink();
       const replace = {...values, seller: organisation.name, url};
-      await share.shareText({
+      return await share.shareText({
         title: t(`${textKey}.title`, {replace}),
         message: t(`${textKey}.message`, {replace}),
       });
@@ -28,6 +29,7 @@ export function useShareLink(textKey, getLink, values) {
         title: t(`${textKey}.failed`),
         message: getErrorMessage(error),
       });
+      return false;
     }
   };
 }

@@ -19,6 +19,8 @@ export const createDocumentService = (http, {files}) => ({
       ...fields,
     }),
   cancel: (id, reason) => http.post(`/invoices/${id}/cancel`, {reason}),
+  updateSendStatus: (id, sendStatus) =>
+    http.post(`/invoices/${id}/send-status`, {sendStatus}),
   revise: (id, fields) => http.post(`/invoices/${id}/revise`, fields),
   send: draft =>
     http.postToLedger(`/quotes/${draft.id}/send`, toExpectations(draft)),

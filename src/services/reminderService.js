@@ -3,6 +3,8 @@ export const createReminderService = http => ({
     http.get(`/clients/${clientId}/reminder-preview`, {invoiceId}),
   send: (clientId, fields) =>
     http.post(`/clients/${clientId}/reminders`, fields),
+  createText: ({clientId, invoiceId}) =>
+    http.post(`/clients/${clientId}/reminder-text`, {invoiceId}),
   getSchedule: () => http.get('/reminder-schedule'),
   updateSchedule: changes => http.patch('/reminder-schedule', changes),
   listRecipients: query => http.get('/reminder-schedule/clients', query),

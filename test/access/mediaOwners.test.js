@@ -29,8 +29,12 @@ const FILE_FIELDS = WRITE_ROUTES.flatMap(route =>
     .map(path => ({route, path})),
 );
 
-const getRecordPath = ({method, path}, {id}) =>
-  method === 'post' ? `${path}/${id}` : path.replace(':id', id);
+function getRecordPath({method, path}, {id, mailId}) {
+  if (mailId) {
+    return `/comments/${id}`;
+  }
+  return method === 'post' ? `${path}/${id}` : path.replace(':id', id);
+}
 
 describePostgres('the owners of files', server => {
   let company;
@@ -47,7 +51,7 @@ describePostgres('the owners of files', server => {
       path === 'pdfUrl' ? PDF_BYTES : PNG_BYTES,
     );
     const sample = _.cloneDeep(await route.createSample(company));
-    _.set(sample.body, path, url);
+    _.set(sample, `body.${path}`, url);
     return {url, caller, ...(await sendSample(server, route, caller, sample))};
   }
 

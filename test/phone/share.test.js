@@ -26,9 +26,9 @@ test('hands text to the share sheet', async () => {
   });
 });
 
-test('resolves when the user cancels', async () => {
+test('resolves to false when the user cancels', async () => {
   showShareSheet.mockResolvedValueOnce(false);
   await expect(
     share.shareText({title: 'Reminder', message: 'Due'}),
-  ).resolves.toBeUndefined();
+  ).resolves.toBe(false);
 });

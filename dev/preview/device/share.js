@@ -15,9 +15,11 @@ export const share = {
     const browserFile = await toBrowserFile(file);
     const base64 = toBase64(new Uint8Array(await browserFile.arrayBuffer()));
     recordSharedItem({title, ...file, base64});
+    return true;
   },
 
   async shareText({title, message}) {
     recordSharedItem({title, message});
+    return true;
   },
 };

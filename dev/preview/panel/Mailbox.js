@@ -10,6 +10,7 @@ const Message = ({message, isNewest}) => (
       <p>
         To {message.to} · {new Date(message.receivedAt).toLocaleTimeString()}
       </p>
+      {message.cc?.length > 0 && <p>CC {message.cc.join(', ')}</p>}
     </summary>
     <LinkedText text={message.text ?? ''} />
     {message.html && (

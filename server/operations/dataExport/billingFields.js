@@ -68,6 +68,8 @@ export const BILLING_FIELDS = {
     'printedStages',
     'stageIndex',
     'stage',
+    'sendStatus',
+    'sentDate',
   ],
   document_lines: [
     'documentId',

@@ -99,6 +99,7 @@ export const COMPANY_FIELDS = {
     'kind',
     'failureReason',
     'failureDetail',
+    'cc',
   ],
   reminders: [
     'mailId',

@@ -34,7 +34,10 @@ export async function issueInvoice(
   await updateInvoiceRules(context, frozen.draft, updateRecurring);
   const invoice = await freezeContractFigures(
     context,
-    openBalance(await numberDraft(context, frozen)),
+    openBalance({
+      ...(await numberDraft(context, frozen)),
+      sendStatus: 'not_sent',
+    }),
     {checkContract},
   );
   await context.store.documents.updateDraft(invoice);

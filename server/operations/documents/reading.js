@@ -24,9 +24,9 @@ export const listDocuments = ({store, orgId, today}, query) =>
   });
 
 export async function countDocuments({store, orgId, today}, {type}) {
-  const [rows, unpaidCounts] = await Promise.all([
+  const [rows, pendingCounts] = await Promise.all([
     store.documents.countByStatus(orgId, type),
-    store.documents.countUnpaid(orgId, type, today),
+    store.documents.countPending(orgId, type, today),
   ]);
   const statusCounts = DOCUMENT_STATUSES.map(status => [
     status,
@@ -34,7 +34,7 @@ export async function countDocuments({store, orgId, today}, {type}) {
   ]);
   return {
     all: _.sumBy(rows, 'documentCount'),
-    ...unpaidCounts,
+    ...pendingCounts,
     ...Object.fromEntries(statusCounts),
   };
 }

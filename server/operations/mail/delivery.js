@@ -2,8 +2,10 @@ import {isTemporaryFailure} from '@kaambahi/domain/emails';
 import {isBusinessRefusal} from '@kaambahi/domain/refusals/index';
 import {formatFailure, toSmtpFailure} from '../../mail/smtpErrors.js';
 import {runInTransaction} from '../context.js';
+import {composeContent} from './content.js';
 import {MAIL_KINDS} from './kinds/index.js';
 import {buildMessage} from './message.js';
+import {splitRefusedRecipients} from './refusedRecipients.js';
 import {
   markDelayed,
   markFailed,
@@ -35,8 +37,7 @@ async function claimMail(context, job) {
   if (!isWaitingForJob(mail, job)) {
     return null;
   }
-  const {compose, isSentAtMostOnce} = MAIL_KINDS[mail.kind];
-  if (isSentAtMostOnce && mail.dispatchedAt) {
+  if (MAIL_KINDS[mail.kind].isSentAtMostOnce && mail.dispatchedAt) {
     await markFailed(context, mail, {reason: 'interrupted'});
     return null;
   }
@@ -46,8 +47,8 @@ async function claimMail(context, job) {
     return null;
   }
 
-  const content = await compose(context, params);
-  const {subject, documentIds = []} = content;
+  const content = await composeContent(context, mail.kind, params);
+  const {subject, documentIds} = content;
   await store.mails.update({
     ...mail,
     params,
@@ -55,16 +56,17 @@ async function claimMail(context, job) {
     documentIds,
     dispatchedAt: now,
   });
-  return {...content, recipient: mail.recipient};
+  return {...content, recipient: mail.recipient, cc: mail.cc};
 }
 
+// nodemailer resolves if the server accepts any one recipient.
 const sendMessage = ({mailer}, message) =>
   mailer.sendMail(message).then(
-    () => ({isSent: true}),
+    info => ({isSent: true, refusedAddresses: info?.rejected ?? []}),
     error => ({failure: toSmtpFailure(error)}),
   );
 
-/** Returns `{isSent: true}`, `{failure}`, or `{}` when nothing is left to send. */
+/** Returns `{isSent: true, refusedAddresses}`, `{failure}`, or `{}` when nothing is left to send. */
 async function attemptDelivery(context, job) {
   try {
     const content = await runInTransaction(context, transaction =>
@@ -103,11 +105,19 @@ async function saveFailure(context, job, failure) {
   return isRetried;
 }
 
-async function saveSuccess(context, job) {
+async function saveSuccess(context, job, refusedAddresses) {
   const mail = await context.store.mails.lock(context.orgId, job.id);
   // Its recipient may have been erased meanwhile.
-  if (mail) {
-    await markSent(context, mail);
+  if (!mail) {
+    return;
+  }
+  await markSent(
+    context,
+    await splitRefusedRecipients(context, mail, refusedAddresses),
+  );
+  // Those in `cc` may be the sender's own colleagues.
+  if (!refusedAddresses.includes(mail.recipient)) {
+    await MAIL_KINDS[mail.kind].recordSent(context, mail);
   }
 }
 
@@ -122,10 +132,13 @@ export async function deliverMail(
   const sender = senderId ? await store.members.find(orgId, senderId) : null;
   const context = {...jobContext, member: sender};
 
-  const {isSent, failure} = await attemptDelivery(context, job);
+  const {isSent, refusedAddresses, failure} = await attemptDelivery(
+    context,
+    job,
+  );
   if (isSent) {
     await runInTransaction(context, transaction =>
-      saveSuccess(transaction, job),
+      saveSuccess(transaction, job, refusedAddresses),
     );
   } else if (failure) {
     logger.warn(`Mail id=${id} was not sent: ${formatFailure(failure)}`);

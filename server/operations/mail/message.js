@@ -7,6 +7,7 @@ export async function buildMessage(
   context,
   {
     recipient,
+    cc,
     subject,
     text,
     html,
@@ -33,6 +34,7 @@ export async function buildMessage(
   }
   return {
     to: recipient,
+    cc,
     replyTo: sender?.email ?? organisation.email,
     // Mail readers would decode `=?` as the start of an RFC 2047 encoded word.
     subject: subject.replaceAll('=?', '= ?'),

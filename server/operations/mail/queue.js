@@ -2,7 +2,8 @@ import {addMinutes} from '@kaambahi/domain/calendar';
 import {isUndelivered} from '@kaambahi/domain/emails';
 import _ from 'lodash';
 import {runInTransaction} from '../context.js';
-import {buildRecord} from '../records.js';
+import {buildRecord, createId} from '../records.js';
+import {composeContent} from './content.js';
 import {MAIL_KINDS} from './kinds/index.js';
 import {markWithdrawn, NO_FAILURE, saveMail} from './status.js';
 
@@ -32,14 +33,17 @@ async function withdrawUndeliveredCopies(context, {kind, recipient, params}) {
 }
 
 /** Queues a mail of one of MAIL_KINDS in the caller's transaction, and returns it. */
-export async function queueMail(context, {id, kind, recipient, params = {}}) {
+export async function queueMail(
+  context,
+  {id, kind, recipient, cc = [], params = {}},
+) {
   const {store, member, now} = context;
-  const {compose, isToClient} = MAIL_KINDS[kind];
-  const {subject, documentIds = []} = await compose(context, params);
+  const {subject, documentIds} = await composeContent(context, kind, params);
   const mail = buildRecord(context, {
     id,
     kind,
     recipient,
+    cc: _.without(cc, recipient),
     params,
     subject,
     documentIds,
@@ -51,12 +55,29 @@ export async function queueMail(context, {id, kind, recipient, params = {}}) {
     createdAt: now,
   });
   // A client's thread shows each of their mails, so none replaces another.
-  if (!isToClient) {
+  if (!MAIL_KINDS[kind].isToClient) {
     await withdrawUndeliveredCopies(context, mail);
   }
   await store.mails.insert(mail);
   await enqueueDelivery(context, mail);
   return mail;
+}
+
+/** Queues `mail` again as a new mail to `recipient` alone, and returns that. */
+export async function queueCopy(context, mail, recipient) {
+  const copy = {
+    ...mail,
+    ...NO_FAILURE,
+    id: createId(),
+    recipient,
+    cc: [],
+    status: 'waiting',
+    dispatchedAt: null,
+    requeueCount: 0,
+  };
+  await context.store.mails.insert(copy);
+  await enqueueDelivery(context, copy);
+  return copy;
 }
 
 /** Saves the locked `mail` as waiting, with a new job that supersedes any earlier one. */

@@ -84,7 +84,6 @@ export async function markSent(context, mail) {
     dispatchedAt: null,
   });
   await resolveMailNotifications(context, mail);
-  await MAIL_KINDS[mail.kind].recordSent(context, mail);
 }
 
 export async function markWithdrawn(context, mail) {

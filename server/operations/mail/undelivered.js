@@ -5,6 +5,7 @@ import _ from 'lodash';
 import {fetchPage} from '../paging.js';
 import {requireRecord} from '../records.js';
 import {canViewMail, listVisibleKinds} from './access.js';
+import {composeContent} from './content.js';
 import {MAIL_KINDS} from './kinds/index.js';
 import {queueMail, requeueMail} from './queue.js';
 import {markWithdrawn, NO_FAILURE, resolveMailNotifications} from './status.js';
@@ -13,6 +14,7 @@ const VISIBLE_FIELDS = [
   'id',
   'kind',
   'recipient',
+  'cc',
   'subject',
   'senderId',
   'status',
@@ -56,21 +58,24 @@ async function lockUndeliveredMail(context, id) {
 // The writes below answer with no address, because erasure would not find it in their stored responses.
 
 /** The member who retries becomes the sender. */
-export async function retryMail(context, {id, to}) {
+export async function retryMail(context, {id, to, cc}) {
   const current = await lockUndeliveredMail(context, id);
-  const {isToClient, refreshParams, compose} = MAIL_KINDS[current.kind];
+  const {isToClient, refreshParams} = MAIL_KINDS[current.kind];
+  const recipient = to ?? current.recipient;
   const mail = {
     ...current,
     ...NO_FAILURE,
-    recipient: to ?? current.recipient,
+    recipient,
+    cc: _.without(cc ?? current.cc, recipient),
     senderId: context.member.id,
     createdAt: context.now,
   };
-  if (!isToClient && mail.recipient !== current.recipient) {
+  if (!isToClient && (recipient !== current.recipient || mail.cc.length > 0)) {
     throw new Refusal('email_recipient_fixed');
   }
 
-  const {subject} = await compose(context, await refreshParams(context, mail));
+  const params = await refreshParams(context, mail);
+  const {subject} = await composeContent(context, mail.kind, params);
   await requeueMail(context, {...mail, subject});
   await resolveMailNotifications(context, mail);
   return {id, status: 'waiting'};

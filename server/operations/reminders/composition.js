@@ -6,6 +6,7 @@ import {
 } from '@kaambahi/domain/reminders/invoices';
 import _ from 'lodash';
 import {composeReminderMail} from '../../mail/reminderMail.js';
+import {composeReminderText} from '../../mail/reminderText.js';
 import {getMailedAccountUrl} from '../clientAccounts/links.js';
 import {buildCsvFile} from '../csv.js';
 import {lockDocument} from '../documents/reading.js';
@@ -67,3 +68,12 @@ export async function composeReminder(
         : [],
   };
 }
+
+/** A chat can have anyone in it, so the text links to each invoice and never to the account page. */
+export const composeSharedReminder = async (context, {client, invoices}) =>
+  composeReminderText({
+    organisation: await context.store.organisations.find(context.orgId),
+    client,
+    invoices: await addPaymentUrls(context, invoices),
+    today: context.today,
+  });

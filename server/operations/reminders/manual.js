@@ -8,9 +8,10 @@ import {
 } from '@kaambahi/domain/reminders/invoices';
 import {getLastReminderDate} from '@kaambahi/domain/reminders/schedule';
 import _ from 'lodash';
+import {formatReminderSubject} from '../../mail/reminderWording.js';
 import {listSuggestedInvoiceIds} from '../bankLines/suggestions.js';
-import {logEmail} from '../mail/clientEmails.js';
 import {requireRecord} from '../records.js';
+import {composeSharedReminder} from './composition.js';
 import {
   listUnpaidInvoices,
   requireRemindableInvoices,
@@ -32,9 +33,12 @@ export async function previewReminder(context, {id, invoiceId}) {
     await listRemindedInvoices(context, id, invoiceId),
   );
   const reports = await store.reminders.listWaitingReports(orgId);
+  const organisation = await store.organisations.find(orgId);
   return {
     clientName: client.name,
     to: client.email,
+    cc: client.ccEmails,
+    subject: formatReminderSubject(invoices, organisation),
     currency: client.currency,
     invoices: takeListedInvoices(invoices),
     invoiceCount: invoices.length,
@@ -46,10 +50,7 @@ export async function previewReminder(context, {id, invoiceId}) {
       _.some(reports, {invoiceId: invoice.id}),
     ),
     pdfCount: takeAttachedInvoices(invoices).length,
-    hasPaymentLinks: hasPaymentDetails(
-      await store.organisations.find(orgId),
-      client,
-    ),
+    hasPaymentLinks: hasPaymentDetails(organisation, client),
     lastReminderDate: getLastReminderDate(
       await store.reminders.listByClients(orgId, [id]),
     ),
@@ -62,14 +63,11 @@ export async function prepareReminder(context, input) {
   return input;
 }
 
-export async function remindClient(
-  context,
-  {clientId, id, invoiceId, to, message},
-) {
+export async function remindClient(context, {clientId, invoiceId, ...email}) {
   const {store, orgId} = context;
   const client = requireRecord(await store.clients.find(orgId, clientId));
-  const recipient = to ?? client.email;
-  if (!recipient) {
+  const to = email.to ?? client.email;
+  if (!to) {
     throw new Refusal('reminder_requires_email');
   }
 
@@ -78,11 +76,17 @@ export async function remindClient(
     context,
     await listRemindedInvoices(context, clientId, invoiceId),
   );
-  const mail = await queueReminder(context, {
-    clientId,
-    invoices,
-    to: recipient,
-    message,
-  });
-  return logEmail(context, {id, clientId, mail, message});
+  return queueReminder(context, {client, invoices}, {...email, to});
+}
+
+/** Returns `{subject, text}` for a share sheet. It creates the links, and records no reminder. */
+export async function createReminderText(context, {id, invoiceId}) {
+  const client = requireRecord(
+    await context.store.clients.find(context.orgId, id),
+  );
+  const invoices = await requireRemindableInvoices(
+    context,
+    await listRemindedInvoices(context, id, invoiceId),
+  );
+  return composeSharedReminder(context, {client, invoices});
 }

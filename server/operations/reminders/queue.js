@@ -1,23 +1,25 @@
 import _ from 'lodash';
-import {queueMail} from '../mail/queue.js';
+import {sendClientEmail} from '../mail/clientEmails.js';
 
-/** Returns the queued mail. The caller holds `reminders.lockByClient`. */
+/** Returns the logged e-mail. The caller holds `reminders.lockByClient`. */
 export async function queueReminder(
   context,
-  {clientId, invoices, to, message = null, isScheduled = false},
+  {client, invoices, isScheduled = false},
+  email,
 ) {
-  const params = {clientId, invoiceIds: _.map(invoices, 'id'), message};
-  const mail = await queueMail(context, {
-    kind: 'reminder',
-    recipient: to,
-    params,
-  });
+  const params = {clientId: client.id, invoiceIds: _.map(invoices, 'id')};
+  const comment = await sendClientEmail(
+    context,
+    {client, kind: 'reminder', params},
+    email,
+  );
   await context.store.reminders.insert({
     ...params,
     orgId: context.orgId,
-    mailId: mail.id,
+    mailId: comment.mailId,
+    message: email.message ?? null,
     isScheduled,
     date: context.today,
   });
-  return mail;
+  return comment;
 }

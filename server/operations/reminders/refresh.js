@@ -52,6 +52,6 @@ export async function refreshReminder(context, mail) {
   await store.reminders.update({orgId, mailId, invoiceIds, date: today});
   const client = await store.clients.find(orgId, params.clientId);
   // Decided at each attempt, because a retry may change the address.
-  const mayLinkToAccount = areSavedAddresses(client, [recipient]);
+  const mayLinkToAccount = areSavedAddresses(client, [recipient, ...mail.cc]);
   return {...params, invoiceIds, mayLinkToAccount};
 }

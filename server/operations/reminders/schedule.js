@@ -1,6 +1,5 @@
 import {isOfficeTime} from '@kaambahi/domain/reminders/officeHours';
 import {runInTransaction} from '../context.js';
-import {logEmail} from '../mail/clientEmails.js';
 import {runRecurringRules} from '../recurring/runs.js';
 import {iteratePlans, listPlans, loadCriteria} from './plans.js';
 import {queueReminder} from './queue.js';
@@ -13,13 +12,12 @@ async function remindIfDue(context, criteria, clientId) {
   if (plan?.status !== 'due') {
     return;
   }
-  const mail = await queueReminder(context, {
-    clientId,
-    invoices: plan.invoices,
-    to: plan.client.email,
-    isScheduled: true,
-  });
-  await logEmail(context, {clientId, mail});
+  const client = await context.store.clients.find(context.orgId, clientId);
+  await queueReminder(
+    context,
+    {client, invoices: plan.invoices, isScheduled: true},
+    {to: plan.client.email},
+  );
 }
 
 /** Queues one mail for each client who is due. One failing client stops no other. */

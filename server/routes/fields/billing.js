@@ -7,7 +7,7 @@ const DOCUMENT_PATHS = `id orgId version type status outcome overdue number clie
   lines.itemId lines.description lines.hsnSac lines.unit lines.qty lines.unitPrice lines.gstRate lines.expenseId
   lines.timeLineId lines.minutes lines.inTimesheet lines.taxable lines.tax lines.returnedQty
   timesheetNames.* discount discountPercent subtotal taxTreatment taxSummary.* cgst sgst igst roundOff total
-  amountPaid amountTds amountAdjusted amountWrittenOff balance unusedCredit
+  amountPaid amountTds amountAdjusted amountWrittenOff balance unusedCredit sendStatus sentDate
   recurringId sourceQuoteId replacesId replacedNumber replacementId replacementNumber
   isImported originalInvoiceId originalInvoice.* supplyType taxOption unbilledTax lines.zeroRateKind
   currency exchangeRate subtotalInr totalInr taxSummaryInr.* balanceInr unusedCreditInr reportSign
@@ -47,6 +47,7 @@ export const BILLING_FIELDS_BY_PATH = {
   '/clients/counts': defineFields({everyone: 'active archived'}),
   '/clients/:id/account-link': defineFields({finance: 'url'}),
   '/clients/:id/email': COMMENT_FIELDS,
+  '/clients/:id/reminder-text': defineFields({finance: 'subject text'}),
   '/clients/:id/reminders': COMMENT_FIELDS,
   '/credit-notes': DOCUMENT_FIELDS,
   '/credit-notes/:id/apply': ALLOCATION_FIELDS,

@@ -23,7 +23,7 @@ export const COMPANY_FIELDS_BY_PATH = {
   }),
   '/mails': defineFields({
     finance: `id kind recipient subject senderId status failureReason failureDetail createdAt
-      isToClient`,
+      cc isToClient`,
   }),
   '/media': defineFields({everyone: 'url name contentType size'}),
   '/members': MEMBER_FIELDS,

@@ -6,6 +6,7 @@ import {formatState} from '@kaambahi/domain/gst/states';
 import {formatMoney, formatRupees} from '@kaambahi/domain/money';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {parseRichText} from '@kaambahi/domain/print/text/html';
+import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
 import dayjs from 'dayjs';
 import _ from 'lodash';
 
@@ -25,6 +26,7 @@ const FIELD_FORMATS = {
   billableFrom: formatDate,
   billingRate: formatRupees,
   billingType: (type, t) => t(`projects.billingTypes.${type}.name`),
+  ccEmails: formatEmailList,
   country: country => COUNTRY_NAMES[country],
   date: formatDate,
   discount: (value, t, currency) =>

@@ -7,6 +7,7 @@ export const KEYBOARD_PRESETS = {
   verbatim: VERBATIM,
   uppercase: {autoCapitalize: 'characters', autoCorrect: false},
   email: {...VERBATIM, inputMode: 'email', autoComplete: 'email'},
+  emailList: {...VERBATIM, inputMode: 'email', autoComplete: 'off'},
   phone: {inputMode: 'tel', autoComplete: 'tel'},
   decimal: {inputMode: 'decimal'},
   integer: {inputMode: 'numeric'},

@@ -2,6 +2,7 @@ import {HOME_COUNTRY} from '@kaambahi/domain/countries';
 import {HOME_CURRENCY} from '@kaambahi/domain/currencies';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
+import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useClientActions} from './useClients';
@@ -48,9 +49,11 @@ export function useClientForm({
       poRequired: false,
       contactName: '',
       email: '',
+      ccEmails: '',
       phone: '',
     },
-    formatValues: ({phone, termsDays}) => ({
+    formatValues: ({ccEmails, phone, termsDays}) => ({
+      ccEmails: formatEmailList(ccEmails),
       phone: phone && formatPhone(phone),
       termsDays: termsDays?.toString(),
     }),

@@ -1,3 +1,4 @@
+import {omitUnprintedFields} from '@kaambahi/domain/print/printedContent';
 import _ from 'lodash';
 import {useCallback, useState} from 'react';
 import {useDevice} from '~context/DeviceContext';
@@ -7,13 +8,14 @@ import {documentPdfActions} from '~redux/actions/documentPdfActions';
 import {useActions} from '../data/useActions';
 import {useRequest} from '../data/useRequest';
 import {useStableValue} from '../data/useStableValue';
+import {useRecordShare} from './useRecordShare';
 
 const NO_RESOURCES = [];
 
 /** Renders `document`, and again when it changes. `pdf` is undefined meanwhile. */
 export function useDocumentPdf(document) {
   const {renderPdf} = useActions(documentPdfActions);
-  const source = useStableValue(document && _.omit(document, 'pdfUrl'));
+  const source = useStableValue(document && omitUnprintedFields(document));
   const [renderedPdfs] = useState(() => new WeakMap());
   const load = useCallback(async () => {
     if (source && !renderedPdfs.has(source)) {
@@ -32,6 +34,7 @@ export function useShareDocument() {
   const dialogs = useDialogs();
   const {files, share} = useDevice();
   const {renderPdf, uploadPdf} = useActions(documentPdfActions);
+  const recordShare = useRecordShare();
 
   const confirmMissingLogo = () =>
     dialogs.confirm({
@@ -50,6 +53,8 @@ export function useShareDocument() {
       // Not awaited: the local file is shared, and the next share repeats a failed upload.
       uploadPdf(document, file).catch(_.noop);
     }
-    await share.shareFile(file, {title: document.number ?? file.name});
+    if (await share.shareFile(file, {title: document.number ?? file.name})) {
+      recordShare(document);
+    }
   };
 }

@@ -1,5 +1,6 @@
 import {countDaysBetween} from '@kaambahi/domain/calendar';
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
+import {isNotSent} from '@kaambahi/domain/documents/sending';
 import {getListedStatus, isOverdue} from '@kaambahi/domain/documents/status';
 import {isPositive, isZero} from '@kaambahi/domain/money';
 import {useTranslation} from '~context/TranslationContext';
@@ -77,6 +78,7 @@ export function useDocumentStatus(document) {
   return {
     pill: {label: t(`documents.status.${status}`), tone: STATUS_TONES[status]},
     dueText,
+    sendText: isNotSent(document) ? t('documents.status.notSent') : null,
     dueTone: status === 'overdue' ? 'danger' : undefined,
   };
 }

@@ -1,3 +1,5 @@
+import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
+import {useState} from 'react';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {emailActions} from '~redux/actions/emailActions';
@@ -19,19 +21,31 @@ export const useUndeliveredMails = (filter = {}) =>
 
 export const useEmailActions = () => useActions(emailActions);
 
-/** `sendEmail(fields)` resolves to the logged e-mail. */
-export function useEmailForm({schema, initialValues, sendEmail, onQueued}) {
+/** `defaults` are `{to, cc, subject}`. `sendEmail(fields)` resolves to the logged e-mail. */
+export function useEmailForm({schema, defaults, sendEmail, onQueued}) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {createOnce} = useCreateOnce(
     ({email}) => `${email.to} · ${email.subject}`,
   );
+  const [initialValues] = useState({
+    to: defaults.to ?? '',
+    cc: formatEmailList(defaults.cc),
+    subject: defaults.subject ?? '',
+    message: '',
+    attachments: [],
+  });
 
   return useForm({
     schema,
     initialValues,
     async onSubmit(fields) {
-      const {email} = await createOnce(id => sendEmail({...fields, id}));
+      // The server words an unchanged subject at delivery, when a reminder may cover fewer invoices.
+      const subject =
+        fields.subject === initialValues.subject ? null : fields.subject;
+      const {email} = await createOnce(id =>
+        sendEmail({...fields, subject, id}),
+      );
       dialogs.showToast({message: t('emails.queued', {to: email.to})});
       onQueued();
     },

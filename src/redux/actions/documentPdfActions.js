@@ -1,6 +1,7 @@
 import {applyContractFigures} from '@kaambahi/domain/contracts/figures';
 import {snapshotParties} from '@kaambahi/domain/documents/parties';
 import {isDraft} from '@kaambahi/domain/documents/status';
+import {omitUnprintedFields} from '@kaambahi/domain/print/printedContent';
 import {listTimesheetLineIds} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import {isConnectionError} from '~services/http/ApiError';
@@ -86,7 +87,9 @@ export const documentPdfActions = {
   uploadPdf: (document, file) => async (dispatch, getState, services) => {
     const {url} = await services.media.upload(file);
     const current = await dispatch(documents.fetchRecord(document.id));
-    if (_.isEqual(current, document)) {
+    if (
+      _.isEqual(omitUnprintedFields(current), omitUnprintedFields(document))
+    ) {
       await dispatch(
         documentActions.updateDocument(document.id, {pdfUrl: url}),
       );

@@ -39,6 +39,9 @@ export const reminderActions = {
       services.reminders.send(clientId, fields),
     ),
 
+  createReminderText: params => (dispatch, getState, services) =>
+    services.reminders.createText(params),
+
   fetchRecipientCounts: () => recipientCounts.fetchData(),
 
   updateSchedule: changes =>

@@ -66,6 +66,8 @@ export const documentActions = {
     ),
   cancelInvoice: (id, reason) =>
     documents.saveRecord(service => service.cancel(id, reason)),
+  updateSendStatus: (id, sendStatus) =>
+    documents.saveRecord(service => service.updateSendStatus(id, sendStatus)),
   reviseInvoice: (id, fields) =>
     documents.saveRecord(service => service.revise(id, fields)),
 };

@@ -10,6 +10,7 @@ import {DocumentList} from './components/DocumentList';
 const STATUS_FILTERS = {
   all: {},
   draft: {status: 'draft'},
+  notSent: {notSent: true},
   unpaid: {unpaid: true},
   overdue: {overdue: true},
   paid: {status: 'paid'},

@@ -50,6 +50,10 @@ export const DOCUMENT_POLICY = {
 
   'POST /invoices/:id/issue': [FINANCE_RECORD, withNewRecord(createDraft)],
   'POST /invoices/:id/cancel': [FINANCE_RECORD, withNewRecord(createInvoice)],
+  'POST /invoices/:id/send-status': [
+    FINANCE_RECORD,
+    withNewRecord(createInvoice, {sendStatus: 'marked'}),
+  ],
   'POST /invoices/:id/revise': [FINANCE_RECORD, withNewRecord(createInvoice)],
   'POST /invoices/:id/credit-notes': [
     FINANCE_RECORD,

@@ -107,6 +107,10 @@ export const MESSAGE_POLICY = {
     FINANCE_RECORD,
     withNewRecord(createOverdueClient),
   ],
+  'POST /clients/:id/reminder-text': [
+    FINANCE_RECORD,
+    withNewRecord(createOverdueClient),
+  ],
   'GET /reminder-schedule': [ADMIN, withNoInput],
   'PATCH /reminder-schedule': [ADMIN, withBody({intervalDays: 10})],
   'GET /reminder-schedule/clients': [ADMIN, withNoInput],

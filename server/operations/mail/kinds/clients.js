@@ -11,15 +11,16 @@ import {
 import {addCurrentParties} from '../../documents/pdf.js';
 import {getMailedQuoteUrl} from '../../documents/quoteLinks.js';
 import {lockDocument} from '../../documents/reading.js';
+import {markInvoicesEmailed} from '../../documents/sending.js';
 import {getReceiptParties, loadPrintedReceipt} from '../../ledger/pdf.js';
 import {recordDocumentHistory} from '../history.js';
 import {getPaymentUrl} from '../paymentUrl.js';
 
-async function loadBills({store, orgId}, {id, lines}) {
+async function loadBills({store, orgId}, {id, lines}, attachments) {
   const expenses = _.some(lines, 'expenseId')
     ? await store.expenses.list(orgId, {invoiceId: id})
     : [];
-  return selectMailedBills(expenses);
+  return selectMailedBills(expenses, attachments);
 }
 
 async function lockMailedDocument(context, {documentId, proforma}) {
@@ -33,11 +34,11 @@ async function lockMailedDocument(context, {documentId, proforma}) {
 
 export const documentKind = {
   isToClient: true,
-  async compose(context, {documentId, message, proforma}) {
+  async compose(context, {documentId, message, proforma, attachments}) {
     const document = await lockMailedDocument(context, {documentId, proforma});
     const paymentUrl = await getPaymentUrl(context, document);
     const quoteUrl = await getMailedQuoteUrl(context, document);
-    const bills = await loadBills(context, document);
+    const bills = await loadBills(context, document, attachments);
     return {
       ...composeDocumentMail({document, message, paymentUrl, quoteUrl, bills}),
       documentIds: [documentId],
@@ -45,12 +46,14 @@ export const documentKind = {
       mediaUrls: _.map(bills.mailed, 'url'),
     };
   },
-  recordSent: (context, {documentIds, params}) =>
-    recordDocumentHistory(
-      context,
-      documentIds,
-      params.proforma ? 'proforma_emailed' : 'emailed',
-    ),
+  async recordSent(context, {documentIds, params}) {
+    if (params.proforma) {
+      await recordDocumentHistory(context, documentIds, 'proforma_emailed');
+    } else {
+      await markInvoicesEmailed(context, documentIds);
+      await recordDocumentHistory(context, documentIds, 'emailed');
+    }
+  },
 };
 
 export const receiptKind = {

@@ -1,3 +1,4 @@
+import {markInvoicesEmailed} from '../../documents/sending.js';
 import {composeReminder} from '../../reminders/composition.js';
 import {refreshReminder} from '../../reminders/refresh.js';
 import {recordDocumentHistory} from '../history.js';
@@ -8,6 +9,8 @@ export const reminderKind = {
   isSentAtMostOnce: true,
   refreshParams: refreshReminder,
   compose: composeReminder,
-  recordSent: (context, {params}) =>
-    recordDocumentHistory(context, params.invoiceIds, 'reminded'),
+  async recordSent(context, {documentIds, params}) {
+    await markInvoicesEmailed(context, documentIds);
+    await recordDocumentHistory(context, params.invoiceIds, 'reminded');
+  },
 };

@@ -1,16 +1,18 @@
 import {formatPhone} from '@kaambahi/domain/phone';
 import Mail from 'lucide-react-native/icons/mail';
+import Mails from 'lucide-react-native/icons/mails';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import {ListRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useOpenLink} from '~hooks/useOpenLink';
 
-export const ClientContactSection = ({client: {contactName, phone, email}}) => {
+export const ClientContactSection = ({client}) => {
+  const {contactName, phone, email, ccEmails = []} = client;
   const {t} = useTranslation();
   const openLink = useOpenLink();
 
-  if (!contactName && !phone && !email) {
+  if (!contactName && !phone && !email && ccEmails.length === 0) {
     return null;
   }
   return (
@@ -38,6 +40,15 @@ export const ClientContactSection = ({client: {contactName, phone, email}}) => {
           onPress={() => openLink(`mailto:${email}`)}
         />
       )}
+      {ccEmails.map(address => (
+        <ListRow
+          key={address}
+          icon={Mails}
+          title={address}
+          subtitle={t('clients.copied')}
+          onPress={() => openLink(`mailto:${address}`)}
+        />
+      ))}
     </Section>
   );
 };

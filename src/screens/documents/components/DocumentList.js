@@ -13,7 +13,7 @@ import {DocumentFilterChips} from './DocumentFilterChips';
 import {DocumentRow} from './DocumentRow';
 
 // These have a chip only once there is such a document.
-const RARE_STATUSES = ['credited', 'written_off'];
+const RARE_STATUSES = ['notSent', 'credited', 'written_off'];
 
 /**
  * `statusFilters` maps each chip's key to its API filter. A list narrowed by

@@ -15,7 +15,7 @@ import {useDocumentStatus} from '~hooks/documents/useDocumentStatus';
 export const DocumentRow = memo(({document, hidesClient, showsBalance}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {pill, dueText, dueTone} = useDocumentStatus(document);
+  const {pill, dueText, dueTone, sendText} = useDocumentStatus(document);
   const {detailScreen} = DOCUMENT_TYPES[document.type];
   const date = formatDate(document.date);
   const name = document.number ?? t(`documents.types.${document.type}.draft`);
@@ -34,6 +34,7 @@ export const DocumentRow = memo(({document, hidesClient, showsBalance}) => {
       pill={pill}
       subtitle={_.compact([
         hidesClient ? date : document.number,
+        sendText,
         document.title ?? document.poNumber,
       ]).join(' · ')}
       caption={hidesClient ? balanceText : (balanceText ?? date)}

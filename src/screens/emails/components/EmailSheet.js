@@ -1,12 +1,14 @@
+import {listDefaultCc} from '@kaambahi/domain/emails';
 import {
   clientEmailSchema,
   documentEmailSchema,
 } from '@kaambahi/domain/schemas/emails';
-import {BottomSheet, FormSheet, RequestState, TextField} from '~components';
+import {BottomSheet, FormSheet, RequestState} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useEmailActions, useEmailForm} from '~hooks/emails/useEmails';
 import {useClient} from '~hooks/clients/useClients';
 import {useCurrentMember} from '~hooks/useSession';
+import {EmailFields} from './EmailFields';
 
 const EmailForm = ({title, client, attachment, onClose}) => {
   const {t} = useTranslation();
@@ -14,7 +16,11 @@ const EmailForm = ({title, client, attachment, onClose}) => {
   const {emailClient} = useEmailActions();
   const form = useEmailForm({
     schema: attachment ? documentEmailSchema : clientEmailSchema,
-    initialValues: {to: client.email ?? '', subject: '', message: ''},
+    defaults: {
+      to: client.email,
+      cc: listDefaultCc(client, attachment?.type ?? 'message'),
+      subject: attachment?.subject,
+    },
     sendEmail: fields =>
       attachment
         ? attachment.sendEmail(fields)
@@ -31,25 +37,19 @@ const EmailForm = ({title, client, attachment, onClose}) => {
       }
       submitLabel={t('emails.send')}
       onClose={onClose}>
-      <TextField
-        name="to"
-        preset="email"
-        label={t('emails.to')}
-        hint={t('emails.replyHint', {email: member.email})}
-      />
-      {!attachment && <TextField name="subject" label={t('emails.subject')} />}
-      <TextField
-        name="message"
-        preset="multiline"
-        label={t('emails.message')}
-        hint={attachment && t('emails.documentHint')}
-        isOptional={Boolean(attachment)}
+      <EmailFields
+        toHint={t('emails.replyHint', {email: member.email})}
+        messageProps={{
+          label: t('emails.message'),
+          hint: attachment && t('emails.documentHint'),
+          isOptional: Boolean(attachment),
+        }}
       />
     </FormSheet>
   );
 };
 
-/** E-mails the client a plain message, or the PDF that `attachment`, `{type, name, sendEmail(fields)}`, describes. */
+/** E-mails the client a plain message, or the PDF that `attachment`, `{type, name, subject, sendEmail(fields)}`, describes. */
 export const EmailSheet = ({attachment, clientId, onClose}) => {
   const {t} = useTranslation();
   const {client, request} = useClient(clientId);

@@ -1,4 +1,5 @@
 import {isUndelivered} from '@kaambahi/domain/emails';
+import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
 import {useNavigation} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -14,6 +15,7 @@ export const LoggedEmail = ({mailId, email, message}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {to, subject, status, failureReason, document} = email;
+  const cc = formatEmailList(email.cc);
   const canRetry = isUndelivered(email);
   const pill = buildMailPill(t, email);
   const openDocument = () =>
@@ -29,7 +31,7 @@ export const LoggedEmail = ({mailId, email, message}) => {
           variant="caption"
           color="textSecondary"
           style={styles.recipient}>
-          {t('emails.recipient', {to})}
+          {t(cc ? 'emails.recipients' : 'emails.recipient', {to, cc})}
         </AppText>
         <StatusPill {...pill} />
       </View>

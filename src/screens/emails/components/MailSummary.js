@@ -1,9 +1,10 @@
 import {formatInstant} from '@kaambahi/domain/dateFormats';
+import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
 import {AppText, Card, DetailRow, Divider, StatusPill} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {buildMailPill} from '../mailPill';
 
-/** `recipientField` replaces the row that shows the address. */
+/** `recipientField` replaces the rows that show the addresses. */
 export const MailSummary = ({mail, recipientField}) => {
   const {t} = useTranslation();
 
@@ -11,7 +12,10 @@ export const MailSummary = ({mail, recipientField}) => {
     <Card>
       <AppText variant="strong">{mail.subject}</AppText>
       {recipientField ?? (
-        <DetailRow label={t('emails.to')} value={mail.recipient} />
+        <>
+          <DetailRow label={t('emails.to')} value={mail.recipient} />
+          <DetailRow label={t('emails.cc')} value={formatEmailList(mail.cc)} />
+        </>
       )}
       <DetailRow
         label={t('emails.status')}

@@ -1,15 +1,11 @@
+import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
 import {emailRetrySchema} from '@kaambahi/domain/schemas/emails';
-import {
-  Button,
-  ButtonRow,
-  FormPage,
-  SubmitButton,
-  TextField,
-} from '~components';
+import {Button, ButtonRow, FormPage, SubmitButton} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useEmailActions} from '~hooks/emails/useEmails';
 import {useForm} from '~hooks/forms/useForm';
+import {RecipientFields} from './EmailFields';
 import {MailNotice} from './MailNotice';
 import {MailSummary} from './MailSummary';
 
@@ -19,7 +15,7 @@ export const RetryMailPage = ({mail, request}) => {
   const {retryMail, withdrawMail} = useEmailActions();
   const form = useForm({
     schema: emailRetrySchema,
-    initialValues: {to: mail.recipient},
+    initialValues: {to: mail.recipient, cc: formatEmailList(mail.cc)},
     onSubmit: fields => retryMail(mail.id, fields),
   });
 
@@ -53,11 +49,7 @@ export const RetryMailPage = ({mail, request}) => {
       <MailNotice mail={mail} />
       <MailSummary
         mail={mail}
-        recipientField={
-          mail.isToClient ? (
-            <TextField name="to" preset="email" label={t('emails.to')} />
-          ) : null
-        }
+        recipientField={mail.isToClient ? <RecipientFields /> : null}
       />
     </FormPage>
   );

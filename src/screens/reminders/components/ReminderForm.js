@@ -1,24 +1,36 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {reminderSchema} from '@kaambahi/domain/schemas/reminders';
-import {FormSheet, Notice, TextField} from '~components';
+import {documentEmailSchema} from '@kaambahi/domain/schemas/emails';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {Button, FormSheet, Notice} from '~components';
+import {useDevice} from '~context/DeviceContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useEmailForm} from '~hooks/emails/useEmails';
 import {useReminderActions} from '~hooks/reminders/useReminders';
 import {useToday} from '~hooks/useToday';
+import {EmailFields} from '~screens/emails/components/EmailFields';
 import {RemindedInvoices} from './RemindedInvoices';
 
 export const ReminderForm = ({clientId, invoiceId, preview, onClose}) => {
   const {t} = useTranslation();
+  const {share} = useDevice();
   const today = useToday();
-  const {sendReminder} = useReminderActions();
-  const {clientName, to, heldCount, lastReminderDate} = preview;
+  const {sendReminder, createReminderText} = useReminderActions();
+  const {clientName, heldCount, lastReminderDate} = preview;
   const form = useEmailForm({
-    schema: reminderSchema,
-    initialValues: {invoiceId, to: to ?? '', message: ''},
-    sendEmail: fields => sendReminder(clientId, fields),
+    schema: documentEmailSchema,
+    defaults: preview,
+    sendEmail: fields => sendReminder(clientId, {...fields, invoiceId}),
     onQueued: onClose,
   });
   const wasRemindedToday = lastReminderDate === today;
+
+  async function shareReminder() {
+    const {subject, text} = await createReminderText({clientId, invoiceId});
+    const isShared = await share.shareText({title: subject, message: text});
+    if (isShared && !form.isDirty) {
+      onClose();
+    }
+  }
 
   return (
     <FormSheet
@@ -34,21 +46,19 @@ export const ReminderForm = ({clientId, invoiceId, preview, onClose}) => {
       {heldCount > 0 && (
         <Notice message={t('reminders.held', {count: heldCount})} />
       )}
-      <TextField
-        name="to"
-        preset="email"
-        label={t('emails.to')}
-        hint={
+      <Button
+        variant="secondary"
+        icon={MessageCircle}
+        label={t('reminders.share')}
+        onPress={shareReminder}
+      />
+      <EmailFields
+        toHint={
           lastReminderDate && !wasRemindedToday
             ? t('reminders.lastReminded', {date: formatDate(lastReminderDate)})
             : undefined
         }
-      />
-      <TextField
-        name="message"
-        preset="multiline"
-        label={t('reminders.note')}
-        isOptional
+        messageProps={{label: t('reminders.note'), isOptional: true}}
       />
     </FormSheet>
   );

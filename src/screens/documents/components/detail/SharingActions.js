@@ -1,8 +1,5 @@
-import {
-  canBeProforma,
-  getProformaReference,
-} from '@kaambahi/domain/documents/proforma';
-import {canEmailDocument} from '@kaambahi/domain/emails';
+import {canBeProforma, toProforma} from '@kaambahi/domain/documents/proforma';
+import {canEmailDocument, formatDocumentSubject} from '@kaambahi/domain/emails';
 import {isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
@@ -17,6 +14,7 @@ import {useShareQuoteLink} from '~hooks/clientPages/useClientPages';
 import {useShareDocument} from '~hooks/documents/useDocumentPdf';
 import {useEmailActions} from '~hooks/emails/useEmails';
 import {useSharePaymentLink} from '~hooks/paymentLinks/useSharePaymentLink';
+import {useOrganisation} from '~hooks/useSession';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';
 import {ProformaPaymentSheet} from '~screens/payments/components/ProformaPaymentSheet';
 import {useProformaMenu} from './useProformaMenu';
@@ -25,6 +23,7 @@ import {useProformaMenu} from './useProformaMenu';
 export const SharingActions = ({document}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const organisation = useOrganisation();
   const shareDocument = useShareDocument();
   const sharePaymentLink = useSharePaymentLink(document);
   const shareQuoteLink = useShareQuoteLink(document);
@@ -33,6 +32,7 @@ export const SharingActions = ({document}) => {
   const openProformaMenu = useProformaMenu(document, setSheetName);
   const closeSheet = () => setSheetName(null);
   const proforma = canBeProforma(document);
+  const mailedDocument = proforma ? toProforma(document) : document;
   const hasPdf = !document.isImported;
 
   const actions = [
@@ -75,7 +75,11 @@ export const SharingActions = ({document}) => {
         <EmailSheet
           attachment={{
             type: proforma ? 'proforma' : document.type,
-            name: document.number ?? getProformaReference(document),
+            name: mailedDocument.number,
+            subject: formatDocumentSubject(
+              mailedDocument,
+              document.seller ?? organisation,
+            ),
             sendEmail: fields =>
               emailDocument(document.id, {...fields, proforma}),
           }}

@@ -3,6 +3,7 @@ import {AppText, Card} from '~components';
 import {HeadlineAmount} from '~components/content/HeadlineAmount';
 import {useTranslation} from '~context/TranslationContext';
 import {useDocumentStatus} from '~hooks/documents/useDocumentStatus';
+import {SendStatus} from './SendStatus';
 import {Settlement} from './Settlement';
 import {SharingActions} from './SharingActions';
 
@@ -36,6 +37,7 @@ export const StatusCard = ({document}) => {
           {t('documents.imported')}
         </AppText>
       )}
+      <SendStatus invoice={document} />
       <SharingActions document={document} />
     </Card>
   );

@@ -1,0 +1,35 @@
+import {
+  formatMoney,
+  isPositive,
+  negateMoney,
+  sumMoneyBy,
+} from '@kaambahi/domain/money';
+import {sumUncovered} from '@kaambahi/domain/reminders/invoices';
+
+export function formatReminderSubject(invoices, organisation) {
+  const topic =
+    invoices.length === 1
+      ? `invoice ${invoices[0].number}`
+      : `${invoices.length} invoices`;
+  return `Payment reminder: ${topic} from ${organisation.name}`;
+}
+
+export const formatBalance = invoices =>
+  formatMoney(sumMoneyBy(invoices, 'balance'), invoices[0].currency);
+
+/** Asks only for what the client's money on account and credit do not cover. */
+export function listAmountFacts(invoices, label) {
+  const [{currency}] = invoices;
+  const covered = sumMoneyBy(invoices, 'coveredAmount');
+  const dueFact = [label, formatMoney(sumUncovered(invoices), currency)];
+  return isPositive(covered)
+    ? [
+        ['Unpaid', formatBalance(invoices)],
+        [
+          'Already on your account',
+          formatMoney(negateMoney(covered), currency),
+        ],
+        dueFact,
+      ]
+    : [dueFact];
+}

@@ -1,0 +1,3 @@
+ALTER TABLE clients ADD COLUMN cc_emails text[] NOT NULL DEFAULT '{}';
+
+ALTER TABLE mails ADD COLUMN cc text[] NOT NULL DEFAULT '{}';
