@@ -38,3 +38,8 @@ export const createExportInvoice = async (api, fields = {}) =>
     ...fields,
     clientId: fields.clientId ?? (await createClient(api, US_CLIENT)).id,
   });
+
+export const createRupeeExport = async api =>
+  createInvoice(api, {
+    clientId: (await createClient(api, {...GERMAN_CLIENT, currency: 'INR'})).id,
+  });
