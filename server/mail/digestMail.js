@@ -100,7 +100,10 @@ const SECTIONS = {
     title: 'Payments to confirm',
     buildRow: report => ({
       title: report.clientName,
-      caption: `Reported on ${report.invoiceNumber}`,
+      caption:
+        report.allocations.length > 1
+          ? `Reported on ${report.allocations.length} invoices`
+          : `Reported on ${report.invoiceNumber}`,
       value: formatMoney(report.amount, report.currency),
     }),
   },

@@ -174,7 +174,8 @@ summary {
   cursor: pointer;
 }
 
-fieldset {
+fieldset,
+legend {
   min-width: 0;
   padding: 0;
   border: 0;

@@ -51,6 +51,10 @@ nav a[aria-current='page'] {
   gap: 12px 48px;
 }
 
+.split > :not(:has(*)) {
+  display: none;
+}
+
 /* A list whose rows take two lines on a phone, and one on a laptop. */
 .entries li {
   display: grid;

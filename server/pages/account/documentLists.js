@@ -76,7 +76,7 @@ export const renderCreditNoteList = ({creditNotes, linkPath}, amountName) =>
         html`<li class="row">
           <a class="title" href="${linkPath}/documents/${note.id}/pdf">
             <strong>${note.number}</strong>
-            <p class="caption">Credit note, ${formatDate(note.date)} · PDF</p>
+            <p class="caption">${formatDate(note.date)} · PDF</p>
           </a>
           ${renderAmount(note, note[amountName])}
         </li>`,

@@ -19,6 +19,7 @@ export const comments = createQueuedResource({
     kind: 'note',
     authorId: selectMember(state).id,
     email: null,
+    question: null,
     createdAt: fields.writtenAt ?? new Date().toISOString(),
     editedAt: null,
     parentName: selectParentName(state, fields),

@@ -1,7 +1,6 @@
 import {formatMoney, isPositive, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import {useState} from 'react';
@@ -9,7 +8,6 @@ import {Card, DetailRow} from '~components';
 import {ActionStrip} from '~components/content/ActionStrip';
 import {HeadlineAmount} from '~components/content/HeadlineAmount';
 import {useTranslation} from '~context/TranslationContext';
-import {AccountLinkSheet} from '~screens/clientPages/components/AccountLinkSheet';
 import {EmailSheet} from '~screens/emails/components/EmailSheet';
 import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 
@@ -35,11 +33,6 @@ export const ClientAccount = ({client}) => {
       icon: Mail,
       label: t('emails.action'),
       onPress: () => setSheetName('email'),
-    },
-    {
-      icon: Link,
-      label: t('clientPages.account.action'),
-      onPress: () => setSheetName('accountLink'),
     },
     isPositive(balanceDue) && {
       icon: BellRing,
@@ -76,9 +69,6 @@ export const ClientAccount = ({client}) => {
       <ActionStrip actions={actions} />
       {sheetName === 'email' && (
         <EmailSheet clientId={clientId} onClose={closeSheet} />
-      )}
-      {sheetName === 'accountLink' && (
-        <AccountLinkSheet client={client} onClose={closeSheet} />
       )}
       {sheetName === 'reminder' && (
         <ReminderSheet clientId={clientId} onClose={closeSheet} />

@@ -5,6 +5,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import {Button, DetailRow, ScrollArea, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useClientArchiving} from '~hooks/clients/useClientArchiving';
+import {AccountPageRow} from '~screens/clientPages/components/AccountPageRow';
 import {ClientAccount} from './ClientAccount';
 import {ClientContactSection} from './ClientContactSection';
 
@@ -18,6 +19,7 @@ export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
         <ClientAccount client={client} />
       )}
       <ClientContactSection client={client} />
+      {hasFinanceAccess && <AccountPageRow client={client} />}
       <Section title={t('clients.sections.billing')}>
         <DetailRow label={t('clients.fields.legalName')} value={client.name} />
         {isOverseas(client) ? (
