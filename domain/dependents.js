@@ -5,15 +5,27 @@
 export const DEPENDENT_ACTIONS = {
   cancelInvoice: {
     resource: 'documents',
-    kinds: ['recurringRules', 'billedTime', 'billedExpenses', 'paymentReports'],
+    kinds: [
+      'recurringRules',
+      'billedTime',
+      'billedExpenses',
+      'billedStage',
+      'paymentReports',
+    ],
   },
   reviseInvoice: {
     resource: 'documents',
-    kinds: ['recurringRules', 'billedTime', 'billedExpenses', 'paymentReports'],
+    kinds: [
+      'recurringRules',
+      'billedTime',
+      'billedExpenses',
+      'billedStage',
+      'paymentReports',
+    ],
   },
   deleteDraft: {
     resource: 'documents',
-    kinds: ['recurringRules', 'billedTime', 'billedExpenses'],
+    kinds: ['recurringRules', 'billedTime', 'billedExpenses', 'billedStage'],
   },
   archiveClient: {
     resource: 'clients',
@@ -23,6 +35,7 @@ export const DEPENDENT_ACTIONS = {
       'drafts',
       'unusedCredit',
       'unappliedReceipts',
+      'openContracts',
       'openProjects',
     ],
   },
@@ -33,6 +46,7 @@ export const DEPENDENT_ACTIONS = {
       'drafts',
       'unbilledTime',
       'openExpenses',
+      'openContracts',
       'timers',
       'openTasks',
     ],

@@ -127,6 +127,26 @@ describeApi('stages', server => {
     assert.equal((await getContract(quote)).stages[0].invoice.id, copy.id);
   });
 
+  it('names the stage among an invoice’s dependents', async () => {
+    const quote = await createStagedQuote(admin);
+    const {id} = await billStage(admin, quote, 1);
+
+    const {items} = await admin.get(`/documents/${id}/dependents`);
+
+    assert.deepEqual(_.map(items, 'records.0.name'), [
+      `Design (${quote.number})`,
+    ]);
+  });
+
+  it('names unbilled stages among a project’s dependents', async () => {
+    const quote = await createStagedQuote(admin);
+    const {id} = await convertQuote(admin, quote, 'project');
+
+    const {items} = await admin.get(`/projects/${id}/dependents`);
+
+    assert.deepEqual(_.map(items, 'kind'), ['openContracts']);
+  });
+
   it('gives no stage to a duplicate', async () => {
     const {id} = await billStage(admin, await createStagedQuote(admin), 0);
 

@@ -39,6 +39,19 @@ export async function findDocuments(
   );
 }
 
+export async function findBilledStage({store, orgId}, {id}) {
+  const {stage, sourceQuoteId, status} = await store.documents.find(orgId, id);
+  return stage && status !== 'cancelled'
+    ? [{id: sourceQuoteId, name: `${stage.name} (${stage.quoteNumber})`}]
+    : [];
+}
+
+/** `match` names a `clientId` or a `projectId`. */
+export async function findOpenContracts({store, orgId}, match) {
+  const quotes = _.filter(await store.contracts.listOpenQuotes(orgId), match);
+  return quotes.map(({id, number}) => ({id, name: number}));
+}
+
 export async function findUnappliedReceipts({store, orgId}, filter) {
   const receipts = await store.receipts.list(orgId, {
     ...filter,

@@ -1,7 +1,9 @@
 import _ from 'lodash';
 import {requireRecord} from '../records.js';
 import {
+  findBilledStage,
   findDocuments,
+  findOpenContracts,
   findRules,
   findUnappliedReceipts,
   findWaitingReports,
@@ -25,6 +27,7 @@ const FINDERS = {
     recurringRules: (context, {id}) => findRules(context, {templateDocId: id}),
     billedTime: findBilledTime,
     billedExpenses: findBilledExpenses,
+    billedStage: findBilledStage,
     paymentReports: (context, {id, limit}) =>
       findWaitingReports(context, {invoiceId: id, limit}),
   },
@@ -42,6 +45,8 @@ const FINDERS = {
       ),
     unappliedReceipts: (context, {id, limit}) =>
       findUnappliedReceipts(context, {clientId: id, limit}),
+    openContracts: (context, {id}) =>
+      findOpenContracts(context, {clientId: id}),
     openProjects: (context, {id, limit}) =>
       findOpenProjects(context, {clientId: id, limit}),
   },
@@ -52,6 +57,8 @@ const FINDERS = {
       findDocuments(context, {projectId: id, status: 'draft', limit}, 'total'),
     unbilledTime: findUnbilledTime,
     openExpenses: findOpenExpenses,
+    openContracts: (context, {id}) =>
+      findOpenContracts(context, {projectId: id}),
     timers: findTimerOwners,
     openTasks: (context, {id, limit}) =>
       findOpenTasks(context, {projectId: id, limit}),

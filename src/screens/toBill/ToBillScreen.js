@@ -1,5 +1,6 @@
 import {getMonthRange} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {isPositive} from '@kaambahi/domain/money';
 import {formatReadyValue} from '@kaambahi/domain/timeBilling/readyToBill';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
@@ -42,7 +43,8 @@ export const ToBillScreen = ({navigation}) => {
       <BatchRow
         title={item.name}
         subtitle={item.clientName}
-        amount={item.value}
+        // A foreign project's expenses have no value until its draft has a rate.
+        amount={isPositive(item.value) && item.value}
         currency={item.currency}
         notes={[{text: item.description}, text && {text, tone: 'danger'}]}
         isSelected={batch.isSelected(item)}

@@ -35,7 +35,7 @@ export const DocumentRow = memo(({document, hidesClient, showsBalance}) => {
       subtitle={_.compact([
         hidesClient ? date : document.number,
         sendText,
-        document.title ?? document.poNumber,
+        document.title,
       ]).join(' · ')}
       caption={hidesClient ? balanceText : (balanceText ?? date)}
       captionTone={dueTone}
