@@ -9,6 +9,7 @@ const INVOICE_FIELDS = [
   'id',
   'clientId',
   'number',
+  'poNumber',
   'date',
   'dueDate',
   'currency',

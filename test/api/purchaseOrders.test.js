@@ -22,7 +22,11 @@ import {
   listRuns,
   runDailyJobOn,
 } from '../support/recurring.js';
-import {listReceivedMails} from '../support/reminders.js';
+import {
+  createOverdueInvoice,
+  listReceivedMails,
+  sendReminder,
+} from '../support/reminders.js';
 import {TODAY} from '../support/server.js';
 import {describeApi} from '../support/suites.js';
 import {readDocumentPdf} from '../support/timeBilling.js';
@@ -106,6 +110,16 @@ describeApi('purchase orders', server => {
     await savePoNumber({id});
 
     await admin.post(`/documents/${id}/email`, {to: client.email});
+
+    const [mail] = await listReceivedMails(server, admin, client);
+    assert.match(mail.text, new RegExp(PO_NUMBER));
+  });
+
+  it('shows the PO number in a reminder', async () => {
+    const client = await createClient(admin, {email: 'late@client.example'});
+    await createOverdueInvoice(admin, client, ORDER);
+
+    await sendReminder(admin, client);
 
     const [mail] = await listReceivedMails(server, admin, client);
     assert.match(mail.text, new RegExp(PO_NUMBER));

@@ -6,6 +6,7 @@ import {
 } from '@kaambahi/domain/contracts/figures';
 import {listStages} from '@kaambahi/domain/contracts/stageShares';
 import {isProjectLine} from '@kaambahi/domain/expenses/lines';
+import {isPositive, sumMoney} from '@kaambahi/domain/money';
 import {isFixedPrice} from '@kaambahi/domain/projects/billingTypes';
 import _ from 'lodash';
 import {requireRecord} from '../records.js';
@@ -32,6 +33,19 @@ export async function getContract(context, {id}) {
     ...calculateContractFigures(quote, invoices),
     stages: listStages(quote, _.filter(invoices, 'stage')),
   };
+}
+
+/** Sums what the project's contracts have yet to bill. */
+export async function sumRemainingValue(context, project) {
+  const {store, orgId, today} = context;
+  const filter = {type: 'quote', status: 'accepted', projectId: project.id};
+  const quotes = await store.documents.list(orgId, filter, today);
+  const amounts = [];
+  for (const quote of quotes.filter(item => isContract(item, project))) {
+    const invoices = await listInvoices(context, quote, project);
+    amounts.push(calculateContractFigures(quote, invoices).remaining);
+  }
+  return sumMoney(amounts.filter(isPositive));
 }
 
 /** Lists the first unbilled stage of each open contract. */

@@ -3,6 +3,7 @@ import {isProjectLine} from '@kaambahi/domain/expenses/lines';
 import {
   addMoney,
   convertToRupees,
+  sumMoney,
   sumMoneyBy,
   ZERO,
 } from '@kaambahi/domain/money';
@@ -13,6 +14,7 @@ import {
 } from '@kaambahi/domain/timeBilling/readyToBill';
 import _ from 'lodash';
 import {loadCosts} from '../costs.js';
+import {sumRemainingValue} from '../documents/contracts.js';
 import {requireVisibleProject} from '../projects/access.js';
 import {loadUnbilled} from './unbilled.js';
 
@@ -29,10 +31,11 @@ async function calculateUninvoicedValue(context, project) {
     await loadUnbilled(context, project),
   );
   const drafts = await store.timeBilling.listDrafts(orgId, project.id);
-  const value = addMoney(
+  const value = sumMoney([
     summariseReady(project, expected).value,
     sumMoneyBy(_.flatMap(drafts, 'lines').filter(isProjectLine), 'taxable'),
-  );
+    await sumRemainingValue(context, project),
+  ]);
   return isForeign(project)
     ? addMoney(
         await estimateRupees(context, value, project.currency),
