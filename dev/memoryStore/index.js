@@ -23,6 +23,7 @@ import {createMediaStores} from './media.js';
 import {createNotificationStores} from './notifications.js';
 import {createNotificationSettingsStores} from './notificationSettings.js';
 import {createOrganisationStores} from './organisations.js';
+import {createPackLinkStores} from './packLinks.js';
 import {createPaymentLinkStores} from './paymentLinks.js';
 import {createPaymentReportStores} from './paymentReports.js';
 import {createProjectStores} from './projects.js';
@@ -65,6 +66,7 @@ function createSubjectStores(snapshot) {
     ...createNotificationStores(getTable),
     ...createNotificationSettingsStores(getTable),
     ...createOrganisationStores(getTable),
+    ...createPackLinkStores(getTable),
     ...createPaymentLinkStores(getTable),
     ...createPaymentReportStores(getTable),
     ...createProjectStores(getTable),

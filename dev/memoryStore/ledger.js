@@ -11,6 +11,7 @@ import {
   ZERO,
 } from '@kaambahi/domain/money';
 import _ from 'lodash';
+import {sumBalances} from './balances.js';
 import {sumSigned} from './table.js';
 
 const EMPTY_ROW = {
@@ -157,6 +158,7 @@ export function createLedgerStores(getTable) {
             clientId,
             amount: unapplied ?? unusedCredit,
           })),
+      sumBalances: (orgId, date) => sumBalances(getTable, orgId, date),
       sumCollected,
       sumUnapplied,
       sumTdsByClientAndQuarter,

@@ -18,12 +18,12 @@ const selectDeclaredUses = allocations =>
   );
 
 /**
- * Lists what has happened to the tax of `advance`, a receipt with its `allocations`. An event's
+ * Lists what has happened to `advance`, a receipt with its `allocations`. An event's
  * `kind` is received, applied, refunded, unapplied, refund_voided or voided, and its `date` picks its return.
  */
-export function listAdvanceEvents(advance) {
+export function listAdvanceMovements(advance) {
   const {voucher, returnDate, voidReturnDate, allocations} = advance;
-  if (isVoucherCancelled(advance) || !isAdvanceTaxed(voucher)) {
+  if (isVoucherCancelled(advance)) {
     return [];
   }
   const buildEvent = (kind, date, amounts) => ({
@@ -32,6 +32,7 @@ export function listAdvanceEvents(advance) {
       'placeOfSupply',
       'taxTreatment',
       'supplyType',
+      'taxOption',
     ]),
     ..._.pick(amounts, TAX_FIELDS),
     ...amounts.inr,
@@ -66,8 +67,15 @@ export function listAdvanceEvents(advance) {
         voidReturnDate,
         subtractAdvanceUses(voucher, keptUses),
       ),
-  ]).filter(event => event.gstRate !== '0' && hasAmounts(event));
+  ]).filter(hasAmounts);
 }
+
+export const isEventTaxed = event =>
+  isAdvanceTaxed(event) && event.gstRate !== '0';
+
+/** Lists those movements of `advance` on which the seller owes tax. */
+export const listAdvanceEvents = advance =>
+  listAdvanceMovements(advance).filter(isEventTaxed);
 
 /**
  * Places an event in its return, whose `returnKind` is month or quarter: in `at`, in `txpd`, or in

@@ -6,6 +6,7 @@ import {
   omitClientTax,
   sumNetRows,
 } from './gstr1/amounts.js';
+import {formatState} from './states.js';
 import {isZeroRated} from './supply.js';
 
 const SUPPLY_FIELDS = [
@@ -82,4 +83,33 @@ export const toGstr3bJson = ({rows, interState}) => ({
     comp_details: [],
     uin_details: [],
   },
+});
+
+const ROW_LABELS = {
+  domestic: '3.1(a) Taxable supplies',
+  zeroRated: '3.1(b) Zero-rated supplies',
+  nilExempt: '3.1(c) Nil-rated and exempt supplies',
+  nonGst: '3.1(e) Non-GST supplies',
+  totals: '3.1 Total, before input credit',
+};
+
+/** Converts the result of buildGstr3b into the `{columns, rows}` of a CSV file. */
+export const toGstr3bSheet = ({rows, totals, interState}) => ({
+  columns: {
+    Table: row => row.label,
+    'Taxable value (INR)': row => row.taxable,
+    'IGST (INR)': row => row.igst,
+    'CGST (INR)': row => row.cgst,
+    'SGST/UTGST (INR)': row => row.sgst,
+  },
+  rows: [
+    ..._.map({...rows, totals}, (row, name) => ({
+      ...row,
+      label: ROW_LABELS[name],
+    })),
+    ...interState.map(row => ({
+      ...row,
+      label: `3.2 Unregistered persons, ${formatState(row.placeOfSupply)}`,
+    })),
+  ],
 });

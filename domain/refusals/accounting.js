@@ -16,4 +16,9 @@ export const ACCOUNTING_REFUSALS = {
   },
   month_already_closed: {status: 409, message: '{{month}} is already closed.'},
   month_not_closed: {status: 409, message: '{{month}} is not closed.'},
+  pack_link_inactive: {
+    status: 409,
+    message:
+      'This link has expired or was revoked. Send a new one from Month end.',
+  },
 };

@@ -65,6 +65,10 @@ const RECIPIENTS = html`<section class="card prose">
       Anyone who holds a client’s link can open its page.
     </li>
     <li>
+      <strong>The company’s accountant</strong> sees the invoices, receipts and
+      client balances of each month that the company sends them.
+    </li>
+    <li>
       <strong>The company’s providers</strong> host the server, deliver its mail
       and, if the company uses it, run company sign-on. Kaambahi sends data to
       no other service, unless you share it to another app yourself.

@@ -2,10 +2,20 @@ import {ADMIN_ROLES, FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {
   ledgerNameChangesSchema,
   monthSchema,
+  packLinkSchema,
   reopeningSchema,
 } from '@kaambahi/domain/schemas/accounting';
 import {sendFile} from '../http/responses.js';
+import {sendStream} from '../http/streams.js';
+import {getChecklist} from '../operations/accounting/checklist.js';
 import {closeMonth, reopenMonth} from '../operations/accounting/closing.js';
+import {exportPack} from '../operations/accounting/pack.js';
+import {
+  getPackLink,
+  listPackLinks,
+  mailPackLink,
+  revokePackLink,
+} from '../operations/accounting/packLinks.js';
 import {
   exportTallyLedgers,
   exportTallyVouchers,
@@ -14,8 +24,17 @@ import {
   getTallySettings,
   updateTallySettings,
 } from '../operations/accounting/tallySettings.js';
+import {downloadPack, sendStreamOrPage} from '../pages/pack.js';
+import {createPageRoute} from './pageRoute.js';
 
 export const accountingRoutes = [
+  {
+    method: 'get',
+    path: '/accounting/checklist',
+    roles: FINANCE_ROLES,
+    query: monthSchema,
+    run: getChecklist,
+  },
   {
     method: 'post',
     path: '/accounting/close',
@@ -59,5 +78,38 @@ export const accountingRoutes = [
     body: ledgerNameChangesSchema,
     run: updateTallySettings,
     getCurrent: getTallySettings,
+  },
+  {
+    method: 'get',
+    path: '/accounting/pack',
+    roles: FINANCE_ROLES,
+    query: monthSchema,
+    run: exportPack,
+    send: sendStream,
+  },
+  {
+    method: 'get',
+    path: '/accounting/pack-links',
+    roles: FINANCE_ROLES,
+    run: listPackLinks,
+  },
+  {
+    method: 'post',
+    path: '/accounting/pack-links',
+    roles: FINANCE_ROLES,
+    body: packLinkSchema,
+    run: mailPackLink,
+    getCreated: getPackLink,
+    status: 201,
+  },
+  {
+    method: 'post',
+    path: '/accounting/pack-links/:id/revoke',
+    roles: FINANCE_ROLES,
+    run: revokePackLink,
+  },
+  {
+    ...createPageRoute('/pay/pack/:token', downloadPack),
+    send: sendStreamOrPage,
   },
 ];

@@ -45,6 +45,7 @@ const QUERIES = {
     'SELECT * FROM document_counters WHERE org_id = $1 ORDER BY type, financial_year',
   recurring_rules:
     'SELECT * FROM recurring_rules WHERE org_id = $1 ORDER BY created_at, id',
+  pack_links: 'SELECT * FROM pack_links WHERE org_id = $1 ORDER BY id',
   tally_settings: 'SELECT * FROM tally_settings WHERE org_id = $1',
   filed_months: 'SELECT * FROM filed_months WHERE org_id = $1 ORDER BY month',
   exported_months:

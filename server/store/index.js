@@ -30,6 +30,7 @@ import {createMemberStore} from './members.js';
 import {createNotificationStore} from './notifications.js';
 import {createNotificationSettingsStore} from './notificationSettings.js';
 import {createOrganisationStore} from './organisations.js';
+import {createPackLinkStore} from './packLinks.js';
 import {createPaymentLinkStore} from './paymentLinks.js';
 import {createPaymentReportStore} from './paymentReports.js';
 import {createProjectStore} from './projects.js';
@@ -84,6 +85,7 @@ const createSubjectStores = db => ({
   notifications: createNotificationStore(db),
   notificationSettings: createNotificationSettingsStore(db),
   organisations: createOrganisationStore(db),
+  packLinks: createPackLinkStore(db),
   paymentLinks: createPaymentLinkStore(db),
   paymentReports: createPaymentReportStore(db),
   projects: createProjectStore(db),

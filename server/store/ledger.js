@@ -37,6 +37,34 @@ const SIGNED_DEDUCTIONS = `
   UNION ALL
   ${selectSignedRows('receipts WHERE org_id = $1 AND tds > 0 AND return_date IS NOT NULL', "client_id, tds, (voucher ->> 'cash')::numeric")}`;
 
+const matchStanding = (date, voidDate) =>
+  `${date} <= $2 AND coalesce(${voidDate} > $2, true)`;
+const IS_STANDING = matchStanding('date', 'void_date');
+
+// What `listLedgerEntries` adds up to on a day. In rupees, each use of money or credit adds its exchange gain.
+const SUM_BALANCES = `
+  SELECT client_id, sum(sign * amount) AS balance, sum(sign * amount_inr) AS balance_inr FROM (
+    SELECT client_id, CASE type WHEN 'invoice' THEN 1 ELSE -1 END, total, total_inr FROM documents
+    WHERE org_id = $1 AND date <= $2 AND status IN ('issued', 'partially_paid', 'paid')
+    UNION ALL
+    SELECT client_id, -1, amount + tds, received_inr + charges_inr + tds FROM receipts
+    WHERE org_id = $1 AND ${IS_STANDING}
+    UNION ALL
+    SELECT client_id, -1, tds, tds FROM allocations
+    WHERE org_id = $1 AND ${IS_STANDING} AND tds > 0 AND advance_use IS NULL
+    UNION ALL
+    SELECT client_id, CASE kind WHEN 'refund' THEN 1 ELSE -1 END, amount, amount_inr FROM allocations a
+    WHERE org_id = $1 AND ${IS_STANDING} AND CASE kind
+      WHEN 'payment' THEN void_kind = 'void'
+      WHEN 'opening' THEN (SELECT status <> 'cancelled' FROM documents WHERE id = a.invoice_id)
+      ELSE kind <> 'credit' END
+    UNION ALL
+    SELECT client_id, 1, 0.00, exchange_gain_inr FROM allocations
+    WHERE org_id = $1 AND kind <> 'refund' AND exchange_gain_inr <> 0
+      AND ${matchStanding('coalesce(return_date, date)', 'coalesce(void_return_date, void_date)')}
+  ) parts (client_id, sign, amount, amount_inr)
+  GROUP BY client_id`;
+
 export const createLedgerStore = db => ({
   /** Serialises the writes to one client's ledger. Take it before any invoice lock. */
   lockByClient: clientId =>
@@ -47,6 +75,9 @@ export const createLedgerStore = db => ({
 
   listByClient: (orgId, clientId) =>
     db.queryRows(LIST_CLIENT_ROWS, [orgId, clientId]),
+
+  /** Lists `{clientId, balance, balanceInr}` at the end of `date`. */
+  sumBalances: (orgId, date) => db.queryRows(SUM_BALANCES, [orgId, date]),
 
   /** Lists `{clientId, amount}` for each receipt and credit note with something left. */
   listAccountCredits: (orgId, clientIds) =>

@@ -1,7 +1,14 @@
 import {resolveLedgerNames} from '@kaambahi/domain/accounting/ledgerNames';
+import {reconcileBalances} from '@kaambahi/domain/accounting/reconciliation';
+import {listRegisters} from '@kaambahi/domain/accounting/registers/index';
 import {renderLedgersXml} from '@kaambahi/domain/accounting/tally/ledgers';
-import {renderVouchersXml} from '@kaambahi/domain/accounting/tally/vouchers';
+import {
+  renderVouchersXml,
+  selectExportedVouchers,
+} from '@kaambahi/domain/accounting/tally/vouchers';
 import {listVouchers} from '@kaambahi/domain/accounting/vouchers';
+import {buildReturnFiles} from '../operations/accounting/returnFiles.js';
+import {buildCsvFile} from '../operations/csv.js';
 
 const addVouchers = books => ({
   ...books,
@@ -19,3 +26,29 @@ export const buildTallyVouchers = books => ({
 export const buildTallyLedgers = books => ({
   bytes: encodeForTally(renderLedgersXml(addVouchers(books))),
 });
+
+const addDirectory = (directory, files) =>
+  files.map(({name, bytes}) => ({name: `${directory}/${name}`, bytes}));
+
+/** Returns the `files` of a month's pack other than its PDFs, and the figures of its `summary`. */
+export function buildPackFiles({returnFields, returnDocuments, ...records}) {
+  const books = addVouchers(records);
+  const gst =
+    returnFields &&
+    buildReturnFiles(books, {...returnFields, documents: returnDocuments});
+  return {
+    files: [
+      ...addDirectory('Registers', listRegisters(books).map(buildCsvFile)),
+      ...addDirectory('GST', gst?.files ?? []),
+      ...addDirectory('Tally', [
+        {name: 'Vouchers.xml', bytes: encodeForTally(renderVouchersXml(books))},
+        {name: 'Ledgers.xml', bytes: encodeForTally(renderLedgersXml(books))},
+      ]),
+    ],
+    summary: {
+      ...gst?.fields,
+      balances: reconcileBalances(books),
+      voucherCount: selectExportedVouchers(books.vouchers).length,
+    },
+  };
+}

@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {renderDocumentPdf} from '@kaambahi/domain/print/document';
 import {createFontLibrary} from '@kaambahi/domain/print/fonts';
+import {renderPackSummaryPdf} from '@kaambahi/domain/print/packSummary';
 import {renderReceiptPdf} from '@kaambahi/domain/print/receipt';
 import {renderStatementPdf} from '@kaambahi/domain/print/statement';
 
@@ -17,5 +18,6 @@ const createTask =
   });
 
 export const renderDocument = createTask(renderDocumentPdf);
+export const renderPackSummary = createTask(renderPackSummaryPdf);
 export const renderReceipt = createTask(renderReceiptPdf);
 export const renderStatement = createTask(renderStatementPdf);

@@ -11,6 +11,7 @@ import {homeScreens} from '~screens/home';
 import {importScreens} from '~screens/imports';
 import {itemScreens} from '~screens/items';
 import {memberScreens} from '~screens/members';
+import {monthEndScreens} from '~screens/monthEnd';
 import {notificationScreens} from '~screens/notifications';
 import {setupScreens} from '~screens/organisation';
 import {paymentLinkScreens} from '~screens/paymentLinks';
@@ -47,6 +48,7 @@ const MEMBER_SCREENS = [
   ...itemScreens,
   ...importScreens,
   ...reportScreens,
+  ...monthEndScreens,
   ...gstReturnScreens,
   ...memberScreens,
   ...settingsScreens,

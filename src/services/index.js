@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {createAccountingService} from './accountingService';
 import {createAdjustmentService} from './adjustmentService';
 import {createAuthService} from './authService';
 import {createBankLineService} from './bankLineService';
@@ -40,6 +41,7 @@ import {createTimeEntryService} from './timeEntryService';
 import {createTimesheetWeekService} from './timesheetWeekService';
 
 const SERVICE_FACTORIES = {
+  accounting: createAccountingService,
   adjustments: createAdjustmentService,
   auth: createAuthService,
   bankLines: createBankLineService,

@@ -4,6 +4,7 @@ import {describe, it} from 'node:test';
 import {FAILURE_REASONS} from '@kaambahi/domain/emails';
 import _ from 'lodash';
 import {MAIL_KINDS} from '../../server/operations/mail/kinds/index.js';
+import {mailPackLink} from '../support/accounting.js';
 import {addMember, createAdmin, generateEmail} from '../support/accounts.js';
 import {recordExcess} from '../support/advances.js';
 import {createClient, createInvoice} from '../support/billing.js';
@@ -59,6 +60,7 @@ const REQUESTS = {
     await createTask(admin, {assigneeId: leaver.member.id});
     await runDigestJobOn(server, admin);
   },
+  pack: ({admin}) => mailPackLink(admin),
   deletion_receipt: ({admin, leaver}) => requestDeletion(admin, leaver),
   deletion_alert: ({admin, leaver}) => requestDeletion(admin, leaver),
   withdrawal_receipt: withdrawDeletion,

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import {before, describe, it} from 'node:test';
-import {getMonthRange} from '@kaambahi/domain/calendar';
+import {reconcileBalances} from '@kaambahi/domain/accounting/reconciliation';
+import {listVouchers} from '@kaambahi/domain/accounting/vouchers';
+import {addDays, getMonthRange} from '@kaambahi/domain/calendar';
 import fc from 'fast-check';
 import _ from 'lodash';
+import {loadBooks} from '../../server/operations/accounting/books.js';
 import {LUT_SETTINGS} from '../support/abroad.js';
 import {closeMonth, fetchTallyFile} from '../support/accounting.js';
 import {createAdmin} from '../support/accounts.js';
@@ -137,6 +140,45 @@ describeApi('random books with closed months', server => {
             toPaise(client.balanceDue) -
               toPaise(client.creditOwed) -
               toPaise(client.unappliedAmount),
+          );
+        }
+      });
+
+      it("sum each month's closing balances to the statements'", async () => {
+        const {api, clients} = run;
+        for (const month of MONTHS) {
+          const range = getMonthRange(`${month}-01`);
+          const balances = await server.parts.store.ledger.sumBalances(
+            api.member.orgId,
+            range.to,
+          );
+          for (const {id: clientId} of clients) {
+            assert.equal(
+              _.find(balances, {clientId})?.balance ?? '0.00',
+              (await fetchStatement(api, clientId, range)).closingBalance,
+            );
+          }
+        }
+      });
+
+      it("lead from each month's opening balance to its closing one, in the pack's summary", async () => {
+        const {store} = server.parts;
+        const {orgId} = run.api.member;
+        for (const month of MONTHS) {
+          const {from, to} = getMonthRange(`${month}-01`);
+          const {opening, movements, closing} = reconcileBalances({
+            vouchers: listVouchers(await loadBooks({store, orgId}, month)),
+            openingBalances: await store.ledger.sumBalances(
+              orgId,
+              addDays(from, -1),
+            ),
+            closingBalances: await store.ledger.sumBalances(orgId, to),
+          });
+
+          assert.equal(
+            _.sumBy([opening, ...Object.values(movements)], toPaise),
+            toPaise(closing),
+            month,
           );
         }
       });

@@ -19,6 +19,7 @@ const OMISSIONS = {
     'sign_in_codes',
     'sso_links',
     'used_id_tokens',
+    'pack_links.token',
     'members.user_id',
     'deletion_requests.user_id',
   ],

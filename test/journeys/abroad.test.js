@@ -100,7 +100,8 @@ async function creditInvoice(app, {total}) {
 async function exportReturn(app) {
   await app.setTime(START_OF_JANUARY);
   await app.openApp();
-  await app.openMenuEntry('GSTR-1');
+  await app.openMenuEntry('Month end');
+  await app.tapText('GSTR-1 and 3B');
   await app.tapButton('Export');
   await app.tapText('JSON for the GST portal');
   return JSON.parse(Buffer.from((await app.readLastShared()).base64, 'base64'));

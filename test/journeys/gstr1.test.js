@@ -18,14 +18,14 @@ import {
   startInvoice,
   typeLine,
 } from './support/invoiceSteps.js';
-import {openCreditNotes} from './support/navigationSteps.js';
+import {openCreditNotes, openGstr1} from './support/navigationSteps.js';
 
 const getPartialText = (app, text) =>
   app.page.getByText(text).filter({visible: true});
 
 async function openReturn(app, account) {
   await app.signIn(account);
-  await app.openMenuEntry('GSTR-1');
+  await openGstr1(app);
 }
 
 async function openBilledReturn(
@@ -78,6 +78,30 @@ test('a quarter is exported as CSV files', async ({app, server}) => {
     'hsn(b2b).csv',
     'docs.csv',
   ]);
+});
+
+test("a quarterly filer exports the quarter's first month as an IFF", async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await issueInvoiceTo(admin, BUYERS.registered, [{}], {date: '2026-10-15'});
+  await app.signIn(admin);
+  await app.openMenuEntry('Settings');
+  await app.tapTab('Organisation');
+  await app.tapText('Company details');
+  await app.tapFilter('Quarterly');
+  await app.tapButton('Save');
+  await app.expectText('Tax rates');
+  await app.tapButton('Back');
+  await app.tapText('GSTR-1 for Oct – Dec 2026');
+  await app.expectText('Oct – Dec 2026');
+  await app.tapTab('Monthly');
+  await app.expectText('IFF');
+
+  const {name} = await exportReturn(app, 'JSON for the GST portal');
+
+  expect(name).toBe('IFF-2026-10.json');
 });
 
 test('a missing HSN is supplied for the return', async ({app, server}) => {
@@ -135,7 +159,7 @@ test('an invoice issued after the export stops Mark filed', async ({
   await exportReturn(app, 'JSON for the GST portal');
   await issueInvoiceTo(admin, BUYERS.registered);
   await app.tapButton('Back');
-  await app.openMenuEntry('GSTR-1');
+  await app.tapText('GSTR-1 and 3B');
   await app.expectText('Changed since the export');
 
   await confirmFiling(app);

@@ -105,6 +105,8 @@ export const listScreenParams = ({
   StatementImport: WITHOUT_PARAMS,
 
   Reports: WITHOUT_PARAMS,
+  MonthEnd: WITHOUT_PARAMS,
+  TallyLedgers: WITHOUT_PARAMS,
   Gstr1: WITHOUT_PARAMS,
 
   Members: WITHOUT_PARAMS,

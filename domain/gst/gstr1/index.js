@@ -8,18 +8,28 @@ import {buildSeries} from './series.js';
 
 const CANCELLED = {status: 'cancelled'};
 
-/** Builds the return of `gstin` from the invoices, credit notes and advances of `period`. */
-export function buildGstr1(records) {
-  const {gstin, period, documents, advances, codes} = records;
-  const ownAdvances = _.filter(advances, ['voucher.seller.gstin', gstin]);
+/** Of the results, only `ownDocuments` includes cancelled ones. */
+export function splitReturnDocuments({gstin, documents, codes}) {
   const [ownDocuments, otherDocuments] = _.partition(
     documents,
     document => !document.isImported && document.sellerGstin === gstin,
   );
-  const reportedDocuments = applyReportedLines(
-    _.reject(ownDocuments, CANCELLED),
-    codes,
-  );
+  return {
+    ownDocuments,
+    reportedDocuments: applyReportedLines(
+      _.reject(ownDocuments, CANCELLED),
+      codes,
+    ),
+    excludedDocuments: _.reject(otherDocuments, CANCELLED),
+  };
+}
+
+/** Builds the return of `gstin` from the invoices, credit notes and advances of `period`. */
+export function buildGstr1(records) {
+  const {gstin, period, advances} = records;
+  const ownAdvances = _.filter(advances, ['voucher.seller.gstin', gstin]);
+  const {ownDocuments, reportedDocuments, excludedDocuments} =
+    splitReturnDocuments(records);
   const [registered, unregistered] = _.partition(
     reportedDocuments,
     'buyerGstin',
@@ -29,8 +39,9 @@ export function buildGstr1(records) {
     period,
     revision: calculateRevision(records),
     reportedDocuments,
-    excludedDocuments: _.reject(otherDocuments, CANCELLED),
+    excludedDocuments,
     ...buildSections(reportedDocuments),
+    sentByIff: {b2b: [], cdnr: []},
     ...buildAdvanceSections(ownAdvances, period),
     hsnB2b: buildHsnRows(registered),
     // The schema allows no row without a code. For registered clients, that stops the upload instead.

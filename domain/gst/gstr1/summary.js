@@ -50,7 +50,7 @@ const attachDocument = (problem, document) => ({
 });
 
 /** Groups the problems by code, each with the first documents that have it. */
-function listProblems({gstin, reportedDocuments, excludedDocuments}) {
+export function listProblems({gstin, reportedDocuments, excludedDocuments}) {
   const refused = reportedDocuments.flatMap(document =>
     findDocumentProblems(document).map(problem =>
       attachDocument(problem, document),
@@ -83,7 +83,7 @@ function listProblems({gstin, reportedDocuments, excludedDocuments}) {
   ];
 }
 
-/** Returns the problems and totals of selectUploadedSections' result. Credit notes and adjusted advances count negatively. */
+/** Returns the problems and totals of a return. Credit notes and adjusted advances count negatively. */
 export function summariseGstr1(gstr1) {
   const sections = {
     b2b: summariseInvoices(gstr1.b2b),

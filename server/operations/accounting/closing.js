@@ -5,7 +5,10 @@ import {recordHistory} from '../history.js';
 
 const HISTORY_RECORD_ID = 'closing';
 
-export const listClosingHistory = ({store, orgId}) =>
+export const recordMonthHistory = (context, action, details) =>
+  recordHistory(context, HISTORY_RECORD_ID, action, details);
+
+export const listMonthHistory = ({store, orgId}) =>
   store.history.listByRecord(orgId, HISTORY_RECORD_ID);
 
 /** `planChange` returns the new `closedThrough`. */
@@ -20,7 +23,7 @@ const createOperation = (action, planChange) => async (context, details) => {
   );
 
   await store.organisations.saveClosedThrough(orgId, closedThrough);
-  await recordHistory(context, HISTORY_RECORD_ID, action, details);
+  await recordMonthHistory(context, action, details);
   announceChange(context, 'organisation', FINANCE_TEAM);
   return {closedThrough};
 };

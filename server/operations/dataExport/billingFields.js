@@ -126,6 +126,7 @@ export const BILLING_FIELDS = {
     'pausedOn',
     'skippedRanges',
   ],
+  pack_links: ['id', 'month', 'recipient', 'expiresAt', 'revokedAt'],
   tally_settings: ['ledgerNames'],
   filed_months: ['month', 'form'],
   exported_months: ['month', 'gstin', 'revision', 'exportedAt'],

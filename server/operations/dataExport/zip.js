@@ -13,7 +13,7 @@ export async function* generateZipChunks(files) {
     outputChunks.push(chunk);
   });
 
-  for (const {name, chunks} of files) {
+  for await (const {name, chunks} of files) {
     const entry = new ZipDeflate(name, {level: COMPRESSION_LEVEL});
     zip.add(entry);
     for await (const chunk of chunks) {

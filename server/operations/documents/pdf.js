@@ -13,10 +13,10 @@ export async function addCurrentParties({store, orgId}, draft) {
   return {...draft, ...snapshotParties(organisation, client)};
 }
 
-export async function getDocumentPdf(context, {id, proforma}) {
+export async function getDocumentPdf(context, {id, proforma, omitsTimesheet}) {
   const stored = await getDocument(context, {id});
   assertNotImported(stored);
-  const timesheet = await loadTimesheet(context, stored);
+  const timesheet = omitsTimesheet ? [] : await loadTimesheet(context, stored);
   const completed = isDraft(stored)
     ? await addCurrentParties(
         context,

@@ -3,8 +3,6 @@ import {selectUploadedSections} from '@kaambahi/domain/gst/gstr1/iff';
 import {buildGstr1} from '@kaambahi/domain/gst/gstr1/index';
 import {listMonthRevisions} from '@kaambahi/domain/gst/gstr1/revisions';
 import {summariseGstr1} from '@kaambahi/domain/gst/gstr1/summary';
-import {assertUploadable} from '@kaambahi/domain/gst/gstr1/uploadChecks';
-import {toUploadJson} from '@kaambahi/domain/gst/gstr1/uploadJson';
 import {buildGstr3b} from '@kaambahi/domain/gst/gstr3b';
 import {formatPeriod, getReturnFileName} from '@kaambahi/domain/gst/periods';
 import {Refusal} from '@kaambahi/domain/refusals/index';
@@ -14,8 +12,7 @@ import {runInTransaction} from '../context.js';
 import {buildCsvFile} from '../csv.js';
 import {getFiling, getLastExport} from './periods.js';
 import {loadReturnRecords} from './records.js';
-
-const MAX_UPLOAD_BYTES = 5_000_000;
+import {buildUploadFile} from './uploadFile.js';
 
 export async function getGstr1Summary(context, query) {
   const records = await loadReturnRecords(context, query.period);
@@ -35,7 +32,7 @@ export async function getGstr1Summary(context, query) {
 }
 
 /** Stores the revisions of the `records` that a file was built from, for Mark filed to compare. */
-const recordExport = (context, records) =>
+export const recordExport = (context, records) =>
   runInTransaction(context, async transaction => {
     const {store, orgId, now} = transaction;
     for (const revision of listMonthRevisions(records)) {
@@ -49,18 +46,9 @@ const recordExport = (context, records) =>
 
 export async function exportUploadJson(context, {period}) {
   const records = await loadReturnRecords(context, period);
-  const gstr1 = selectUploadedSections(buildGstr1(records));
-  assertUploadable(gstr1);
-  const bytes = Buffer.from(JSON.stringify(toUploadJson(gstr1)));
-  if (bytes.length > MAX_UPLOAD_BYTES) {
-    throw new Refusal('return_too_large');
-  }
+  const file = buildUploadFile(selectUploadedSections(buildGstr1(records)));
   await recordExport(context, records);
-  return {
-    name: getReturnFileName(records.period, 'json'),
-    contentType: 'application/json',
-    bytes,
-  };
+  return file;
 }
 
 export async function exportCsvArchive(context, {period}) {

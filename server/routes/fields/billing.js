@@ -30,6 +30,9 @@ const SUGGESTION_PATHS = `kind isCertain isSameTransfer difference correction ex
   allocations.invoiceNumber allocations.invoiceDate`;
 
 export const BILLING_FIELDS_BY_PATH = {
+  '/accounting/pack-links': defineFields({
+    finance: 'id month recipient expiresAt revokedAt isActive',
+  }),
   '/accounting/tally/settings': defineFields({
     finance: 'version ledgerNames.*',
   }),

@@ -16,7 +16,7 @@ const FILTERS = ['waiting', 'expenses', 'unsubmitted', 'approved', 'rejected'];
 const getKnownCount = ({records, request, hasMore}) =>
   request.hasData && !hasMore ? records.length : undefined;
 
-/** Params: `{filterKey?}`. */
+/** Params: `{filterKey?, date?}`. `date` picks the unsubmitted week. */
 export const ApprovalsScreen = ({route}) => {
   const {t} = useTranslation();
   const [filter, setFilter] = useState(route.params?.filterKey ?? 'waiting');
@@ -61,7 +61,9 @@ export const ApprovalsScreen = ({route}) => {
         />
       )}
       {filter === 'expenses' && <WaitingExpenses list={expenseList} />}
-      {filter === 'unsubmitted' && <UnsubmittedWeeks />}
+      {filter === 'unsubmitted' && (
+        <UnsubmittedWeeks initialDate={route.params?.date} />
+      )}
       {filter === 'approved' && <DecidedWeeks status="approved" />}
       {filter === 'rejected' && <DecidedWeeks status="rejected" />}
     </Page>

@@ -10,6 +10,7 @@ import {
 import {isZero, sumMoneyBy, ZERO} from '@kaambahi/domain/money';
 import {parseAmount} from '@kaambahi/domain/schemas/payments';
 import {useForm} from '~hooks/forms/useForm';
+import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
 import {useCreateMoneyOnce} from '~hooks/payments/useCreateMoneyOnce';
 import {useTransferQuestions} from '~hooks/receipts/useTransferQuestions';
 import {useToday} from '~hooks/useToday';
@@ -43,6 +44,7 @@ export function useReceiptForm({
   ...start
 }) {
   const today = useToday();
+  const {isClosed} = useClosedMonths();
   const {id, createOnce} = useCreateMoneyOnce();
   const {confirmExchange, confirmDate, confirmAnotherPart} =
     useTransferQuestions();
@@ -53,6 +55,7 @@ export function useReceiptForm({
       today,
       invoiceIds: origin.invoiceIds ?? (start.invoiceId && [start.invoiceId]),
       ...(replaced && toCorrectionValues(replaced)),
+      ...(isClosed(replaced?.date) && {date: today}),
       ..._.omitBy(origin.values, _.isNil),
       ...start.values,
     }),

@@ -21,3 +21,8 @@ export async function openMembers(app) {
   await app.tapTab('Team');
   await app.tapText('Members and roles');
 }
+
+export async function openGstr1(app) {
+  await app.openMenuEntry('Month end');
+  await app.tapText('GSTR-1 and 3B');
+}

@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {recordDocumentHistory} from '../history.js';
+import {packKind} from './accounting.js';
 import {documentKind, messageKind, receiptKind} from './clients.js';
 import {DELETION_KINDS} from './deletion.js';
 import {digestKind} from './digest.js';
@@ -43,6 +44,7 @@ export const MAIL_KINDS = _.mapValues(
     test: testKind,
     week_reminder: weekReminderKind,
     digest: digestKind,
+    pack: packKind,
     ...DELETION_KINDS,
   },
   kind => ({...DEFAULTS, ...kind}),

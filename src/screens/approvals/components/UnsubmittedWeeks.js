@@ -62,12 +62,14 @@ const UnsubmittedRow = ({week, isRemindable, onRemind}) => {
   );
 };
 
-export const UnsubmittedWeeks = () => {
+export const UnsubmittedWeeks = ({initialDate}) => {
   const {t} = useTranslation();
   const today = useToday();
   const member = useCurrentMember();
   const sendReminders = useSendReminders();
-  const [date, setDate] = useState(addWeeks(getWeekStart(today), -1));
+  const [date, setDate] = useState(
+    initialDate ?? addWeeks(getWeekStart(today), -1),
+  );
   const list = useUnsubmittedWeekList(date);
   const remindableWeeks = list.records.filter(week =>
     canRemind(member, week, today),
