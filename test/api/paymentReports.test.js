@@ -48,7 +48,7 @@ describeApi('reported payments', server => {
     assertFields(items[0], {
       kind: 'payment_reported',
       recordId: invoice.id,
-      params: {number: invoice.number, amount: '1000.00'},
+      params: {number: invoice.number, amount: '1000.00', currency: 'INR'},
     });
   });
 
