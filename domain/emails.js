@@ -70,3 +70,8 @@ export const isDelayed = ({status, failureReason}) =>
 /** A member can retry or withdraw an undelivered mail. */
 export const isUndelivered = mail =>
   mail.status === 'failed' || isDelayed(mail);
+
+/** A held mail waits for its document's IRN. */
+export const isHeld = ({status}) => status === 'held';
+
+export const canWithdraw = mail => isUndelivered(mail) || isHeld(mail);

@@ -45,6 +45,7 @@ const SUMMARY_FIELDS = [
   'balanceInr',
   'unusedCreditInr',
   'reportSign',
+  'irnStatus',
   'poNumber',
   'title',
   'stages',

@@ -13,6 +13,7 @@ import {createCostStores} from './costs.js';
 import {createDataExportStores} from './dataExport.js';
 import {createDeletionRequestStores} from './deletionRequests.js';
 import {createDocumentStores} from './documents.js';
+import {createEInvoiceStores} from './eInvoices.js';
 import {createExpenseStores} from './expenses.js';
 import {createGstReturnStores} from './gstReturns.js';
 import {createImportStores} from './imports.js';
@@ -56,6 +57,7 @@ function createSubjectStores(snapshot) {
     ...createDataExportStores(getTable),
     ...createDeletionRequestStores(getTable),
     ...createDocumentStores(getTable),
+    ...createEInvoiceStores(getTable),
     ...createExpenseStores(getTable),
     ...createGstReturnStores(getTable),
     ...createImportStores(getTable),

@@ -21,6 +21,12 @@ export function createMailStores(getTable) {
         mails
           .list({orgId, status: 'waiting'})
           .filter(mail => (mail.dispatchedAt ?? mail.createdAt) < instant),
+      lockHeld: (orgId, documentIds) =>
+        mails
+          .list({orgId, status: 'held'})
+          .filter(mail =>
+            mail.documentIds.some(id => documentIds.includes(id)),
+          ),
       insert: mails.insert,
       update: mail => mails.update({id: mail.id}, mail),
     },

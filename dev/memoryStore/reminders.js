@@ -16,6 +16,7 @@ const INVOICE_FIELDS = [
   'total',
   'balance',
   'isImported',
+  'irnStatus',
 ];
 const MAIL_FIELDS = ['status', 'recipient', 'failureReason', 'createdAt'];
 

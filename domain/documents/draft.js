@@ -46,6 +46,8 @@ export const NEW_DRAFT_STATE = {
   sendStatus: null,
   sentDate: null,
   discountPercent: null,
+  irnStatus: null,
+  eInvoice: null,
   poNumber: null,
   printedPoNumber: null,
   title: null,

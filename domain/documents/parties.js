@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {usesEInvoices} from '../eInvoices/requirement.js';
 import {PAYMENT_DETAIL_FIELDS} from '../organisation/paymentDetails.js';
 
 const SELLER_FIELDS = [
@@ -27,8 +28,14 @@ const BUYER_FIELDS = [
   'phone',
 ];
 
+// Only a firm that uses e-invoices can see and correct these, so no other prints them.
+const E_INVOICE_FIELDS = ['city', 'pinCode'];
+
 /** Copies the details that a document prints about both parties. */
-export const snapshotParties = (organisation, client) => ({
-  seller: _.pick(organisation, SELLER_FIELDS),
-  buyer: _.pick(client, BUYER_FIELDS),
-});
+export function snapshotParties(organisation, client) {
+  const extraFields = usesEInvoices(organisation) ? E_INVOICE_FIELDS : [];
+  return {
+    seller: _.pick(organisation, SELLER_FIELDS, extraFields),
+    buyer: _.pick(client, BUYER_FIELDS, extraFields),
+  };
+}

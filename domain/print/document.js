@@ -6,6 +6,7 @@ import {layoutText} from './layout/text.js';
 import {renderPdf} from './pdf.js';
 import {layoutClosing, layoutNote} from './sections/closing.js';
 import {listDocumentFacts} from './sections/documentFacts.js';
+import {layoutEInvoice} from './sections/eInvoice.js';
 import {layoutLetterhead} from './sections/letterhead.js';
 import {layoutLineItems} from './sections/lineItems.js';
 import {layoutRecipient} from './sections/party.js';
@@ -53,6 +54,7 @@ function layoutDocument(pdf, {document, intro, logo, badge}) {
       buyer: document.buyer,
       facts: listDocumentFacts(document),
     }),
+    layoutEInvoice(pdf, document),
     layoutEndorsement(pdf, document),
     layoutText(pdf, document.title, CONTENT_WIDTH, TEXT.heading).map(
       keepWithNext,

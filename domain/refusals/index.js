@@ -6,6 +6,7 @@ import {CREDIT_NOTE_REFUSALS} from './creditNotes.js';
 import {CURRENCY_REFUSALS} from './currencies.js';
 import {DELETION_REQUEST_REFUSALS} from './deletionRequests.js';
 import {DOCUMENT_REFUSALS} from './documents.js';
+import {E_INVOICE_REFUSALS} from './eInvoices.js';
 import {EXPENSE_REFUSALS} from './expenses.js';
 import {GENERAL_REFUSALS} from './general.js';
 import {GST_RETURN_REFUSALS} from './gstReturns.js';
@@ -33,6 +34,7 @@ export const REFUSALS = {
   ...CURRENCY_REFUSALS,
   ...DELETION_REQUEST_REFUSALS,
   ...DOCUMENT_REFUSALS,
+  ...E_INVOICE_REFUSALS,
   ...EXPENSE_REFUSALS,
   ...GENERAL_REFUSALS,
   ...GST_RETURN_REFUSALS,

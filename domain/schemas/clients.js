@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {GST_CATEGORIES, isOverseas, isZeroRatedClient} from '../clients.js';
 import {HOME_COUNTRY} from '../countries.js';
 import {HOME_CURRENCY, isForeign} from '../currencies.js';
+import {isPinCode} from '../eInvoices/pinCodes.js';
 import {FOREIGN_STATE_CODE, STATE_CODES} from '../gst/states.js';
 import {emailListField} from './emailList.js';
 import {
@@ -15,7 +16,10 @@ import {
   idField,
   nameField,
   phoneField,
+  PIN_CODE_ERROR,
   placeField,
+  postalCodeField,
+  shortTextField,
 } from './fields.js';
 import {gstinMatchesState} from './gstinRule.js';
 import {percentField, termsDaysField} from './numberFields.js';
@@ -61,6 +65,12 @@ const CATEGORY_CHECKS = [
     client => !isOverseas(client) || !client.gstin,
     'A client abroad has no GSTIN.',
   ),
+  createCategoryCheck(
+    'pinCode',
+    client =>
+      isOverseas(client) || !client.pinCode || isPinCode(client.pinCode),
+    PIN_CODE_ERROR,
+  ),
 ];
 
 export const clientSchema = z
@@ -84,6 +94,8 @@ export const clientSchema = z
     ),
     country: allowBlank(countryField, HOME_COUNTRY),
     currency: allowBlank(currencyField, HOME_CURRENCY),
+    city: allowBlank(shortTextField),
+    pinCode: allowBlank(postalCodeField),
   })
   .check(...CATEGORY_CHECKS, gstinMatchesState)
   .overwrite(client => ({

@@ -159,7 +159,10 @@ export const invoiceIssueSchema = issueSchema.extend({
   updateRecurring: booleanField.nullish(),
 });
 
-export const cancellationSchema = z.object({reason: allowBlank(reasonField)});
+export const cancellationSchema = z.object({
+  reason: allowBlank(reasonField),
+  isIrnCancelled: booleanField.optional(),
+});
 
 export const revisionSchema = cancellationSchema.extend({
   id: idField.optional(),

@@ -132,6 +132,14 @@ export const poNumberField = createTextField(
   'Enter the PO number as text.',
 ).overwrite(text => text.replace(/\s+/g, ' '));
 
+export const PIN_CODE_ERROR = 'A PIN code has six digits.';
+
+/** Any country's. A schema checks an Indian one with `isPinCode`. */
+export const postalCodeField = z.preprocess(
+  value => (typeof value === 'number' ? String(value) : value),
+  createTextField(20).overwrite(removeSeparators),
+);
+
 export const unitField = createTextField(20, 'Enter a unit.');
 
 export const mediaUrlField = z

@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {z} from 'zod';
 import {CREDIT_NOTE_PREFIX} from '../documents/numbering.js';
 import {FILING_FREQUENCIES} from '../gst/filing.js';
+import {isPinCode} from '../eInvoices/pinCodes.js';
 import {DEFAULT_GST_RATES} from '../gst/rates.js';
 import {removeInvisibleCharacters, removeSeparators} from '../text.js';
 import {
@@ -9,6 +10,7 @@ import {
   allowBlank,
   booleanField,
   createTextField,
+  dateField,
   emailField,
   gstinField,
   idField,
@@ -16,6 +18,8 @@ import {
   nameField,
   noteField,
   phoneField,
+  PIN_CODE_ERROR,
+  postalCodeField,
   shortTextField,
   stateCodeField,
 } from './fields.js';
@@ -122,6 +126,8 @@ const organisationFieldsSchema = z
     gstin: allowBlank(gstinField),
     stateCode: stateCodeField,
     address: addressField,
+    city: allowBlank(shortTextField),
+    pinCode: allowBlank(postalCodeField.refine(isPinCode, PIN_CODE_ERROR)),
     email: allowBlank(emailField),
     phone: allowBlank(phoneField),
     logoUrl: allowBlank(mediaUrlField),
@@ -143,6 +149,7 @@ const organisationFieldsSchema = z
     bankSwift: allowBlank(swiftField),
     foreignPaymentDetails: allowBlank(foreignDetailsField),
     lutNumbers: lutNumbersField.default({}),
+    eInvoiceFrom: allowBlank(dateField),
     taxRates: taxRatesField.default(DEFAULT_GST_RATES),
   })
   .check(gstinMatchesState)

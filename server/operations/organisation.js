@@ -6,6 +6,7 @@ import _ from 'lodash';
 import {optimiseLogo} from '../images.js';
 import {announceChange, EVERYONE} from './changes.js';
 import {recalculateDrafts} from './documents/drafts.js';
+import {applyEInvoiceStartDate} from './eInvoices/startDate.js';
 import {assertPrefixesUnused} from './ledger/vouchers.js';
 import {avoidUsedNumbers} from './imports/usedNumbers.js';
 import {attachMedia, IMAGE_TYPES} from './media.js';
@@ -116,6 +117,9 @@ export async function updateOrganisation(
     organisation.stateCode !== current.stateCode
   ) {
     await recalculateDrafts(context, organisation);
+  }
+  if (organisation.eInvoiceFrom !== current.eInvoiceFrom) {
+    await applyEInvoiceStartDate(context, organisation);
   }
   await reportPaymentDetailChanges(context, current, organisation);
   announceChange(context, 'organisation', EVERYONE);

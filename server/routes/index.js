@@ -11,6 +11,7 @@ import {dataExportRoutes} from './dataExport.js';
 import {deletionRequestRoutes} from './deletionRequests.js';
 import {dependentRoutes} from './dependents.js';
 import {documentRoutes} from './documents.js';
+import {eInvoiceRoutes} from './eInvoices.js';
 import {emailRoutes} from './emails.js';
 import {expenseRoutes} from './expenses.js';
 import {attachFields} from './fields/index.js';
@@ -56,6 +57,7 @@ export const ROUTES = [
   ...deletionRequestRoutes,
   ...dependentRoutes,
   ...documentRoutes,
+  ...eInvoiceRoutes,
   ...emailRoutes,
   ...expenseRoutes,
   ...gstReturnRoutes,

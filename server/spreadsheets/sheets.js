@@ -1,11 +1,11 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {readCsvSheet} from './csv.js';
 import {readHtmlSheet} from './html.js';
+import {isZip} from './unzip.js';
 import {readWorkbookSheets} from './workbook.js';
 import {readXlsxSheets} from './xlsx.js';
 
 const SIGNATURE_BYTE_COUNT = 1024;
-const ZIP_SIGNATURE = 'PK\x03\x04';
 const XLS_SIGNATURE = '\xD0\xCF\x11\xE0';
 const PDF_SIGNATURE = /^\W*%PDF-/;
 const XML_WORKBOOK = /^\s*<\?xml[^]{0,1000}?<(\w+:)?Workbook\s/;
@@ -31,7 +31,7 @@ export function readSheets(bytes, chooseCsvCandidate) {
   if (PDF_SIGNATURE.test(signature)) {
     throw new Refusal('file_is_pdf');
   }
-  if (signature.startsWith(ZIP_SIGNATURE)) {
+  if (isZip(bytes)) {
     return readXlsxSheets(bytes);
   }
   if (signature.startsWith(XLS_SIGNATURE)) {

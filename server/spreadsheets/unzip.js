@@ -6,16 +6,20 @@ import {MAX_UNZIPPED_BYTES} from './limits.js';
 
 // DEFLATE expands at most 1,032 times, so one chunk overshoots the limit by about 4 MB.
 const CHUNK_BYTES = 4096;
-const XML_PART_NAME = /\.(xml|rels)$/i;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+export const isZip = bytes =>
+  String.fromCharCode(...bytes.subarray(0, ZIP_SIGNATURE.length)) ===
+  ZIP_SIGNATURE;
 
 const toPartPath = name =>
   posix.resolve('/', name.replaceAll('\\', '/')).toLowerCase();
 
 /**
- * Returns a Map from each complete XML part's lower-case absolute path to its bytes. They
- * are counted as they inflate, because the sizes that an archive declares can be wrong.
+ * Returns a Map from the lower-case absolute path of each complete entry that matches `namePattern`
+ * to its bytes. They are counted as they inflate, because the sizes that an archive declares can be wrong.
  */
-export function unzipXmlParts(bytes) {
+export function unzipEntries(bytes, namePattern) {
   const partsByPath = new Map();
   let byteCount = 0;
   const unzip = new Unzip(entry => {
@@ -30,7 +34,7 @@ export function unzipXmlParts(bytes) {
         partsByPath.set(toPartPath(entry.name), Buffer.concat(chunks));
       }
     };
-    if (XML_PART_NAME.test(entry.name)) {
+    if (namePattern.test(entry.name)) {
       entry.start();
     }
   });

@@ -3,7 +3,7 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import {zipSync} from 'fflate';
 import {DomUtils, parseDocument} from 'htmlparser2';
 import _ from 'lodash';
-import {unzipXmlParts} from './unzip.js';
+import {unzipEntries} from './unzip.js';
 import {readWorkbookSheets} from './workbook.js';
 
 // SheetJS scans every part of the package for each sheet, and parses a part again for
@@ -19,6 +19,7 @@ const CONTENT_TYPE_PREFIX =
   'application/vnd.openxmlformats-officedocument.spreadsheetml';
 const SHARED_PART_TYPES = ['styles', 'sharedStrings'];
 
+const XML_PART_NAME = /\.(xml|rels)$/i;
 const SHEET_DATA_TAG = /<\/?(?:\w+:)?sheetData\s*>/;
 const ROW_TAG_OR_CELL_ADDRESS =
   /<(?:\w+:)?row\b[^<>]*>|(<(?:\w+:)?c\s[^<>]*?\br=["'][A-Z]+)\d+/g;
@@ -35,7 +36,7 @@ function listElements(xml, tagName) {
 
 /** Returns `{tabs: [{name, isHidden, part}], sharedParts, date1904}`. */
 function readPackage(bytes) {
-  const partsByPath = unzipXmlParts(bytes);
+  const partsByPath = unzipEntries(bytes, XML_PART_NAME);
   const findPart = (target = '') =>
     partsByPath.get(posix.resolve('/xl', target).toLowerCase());
   function getPart(target) {

@@ -12,7 +12,7 @@ export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.outcome, d.n
   d.original_invoice, d.project_id, d.valid_until, d.recurring_id, d.source_quote_id,
   d.replaces_id, d.version, d.supply_type, d.currency, d.exchange_rate, d.total_inr, d.balance_inr,
   d.unused_credit_inr, d.report_sign, d.po_number, d.title, d.stages, d.stage_index,
-  d.send_status, d.sent_date, ${CLIENT_NAME} AS client_name`;
+  d.send_status, d.sent_date, d.irn_status, ${CLIENT_NAME} AS client_name`;
 
 export const CREDITED_TAXABLE = `(SELECT coalesce(sum(n.subtotal), 0.00) FROM documents n
   WHERE n.original_invoice_id = d.id AND n.status = 'issued') AS credited_taxable`;

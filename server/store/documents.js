@@ -10,7 +10,7 @@ const SELECT_DOCUMENT = `
   SELECT ${SUMMARY_COLUMNS}, d.place_of_supply, d.tax_treatment, d.discount, d.cgst, d.sgst,
     d.igst, d.round_off, d.pdf_url, d.terms, d.tax_summary, d.lines, d.seller, d.buyer,
     d.intro_html, d.reason, d.timesheet_names, d.discount_percent, d.tax_option, d.unbilled_tax,
-    d.subtotal_inr, d.tax_summary_inr, d.printed_po_number, d.printed_stages, d.stage,
+    d.subtotal_inr, d.tax_summary_inr, d.printed_po_number, d.printed_stages, d.stage, d.e_invoice,
     -- Null for another client, who never saw that invoice.
     (SELECT number FROM documents WHERE id = d.replaces_id AND client_id = d.client_id)
       AS replaced_number,
@@ -31,7 +31,7 @@ const COLUMNS = `org_id, id, type, number, client_id, date, due_date, place_of_s
   original_invoice_id, original_invoice, reason, discount_percent, currency, exchange_rate,
   supply_type, tax_option, unbilled_tax, subtotal_inr, total_inr, tax_summary_inr, title,
   printed_po_number, printed_stages, stage_index, stage, ${LATE_COLUMNS}, ${SEND_COLUMNS},
-  ${STATE_COLUMNS}`;
+  irn_status, ${STATE_COLUMNS}`;
 
 // Left out of a change of state, which would otherwise send them for nothing.
 const CONTENT_FIELDS = ['lines', 'introHtml', 'terms', 'seller', 'buyer'];

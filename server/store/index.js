@@ -13,6 +13,7 @@ import {createDatabase} from './database.js';
 import {createDataExportStore} from './dataExport.js';
 import {createDeletionRequestStore} from './deletionRequests.js';
 import {createDocumentStore} from './documents.js';
+import {createEInvoiceStore} from './eInvoices.js';
 import {createExpenseStore} from './expenses.js';
 import {createGstReturnStore} from './gstReturns.js';
 import {createHistoryStore} from './history.js';
@@ -68,6 +69,7 @@ const createSubjectStores = db => ({
   dataExport: createDataExportStore(db),
   deletionRequests: createDeletionRequestStore(db),
   documents: createDocumentStore(db),
+  eInvoices: createEInvoiceStore(db),
   expenses: createExpenseStore(db),
   gstReturns: createGstReturnStore(db),
   history: createHistoryStore(db),

@@ -36,6 +36,14 @@ export const createMailStore = db => ({
       [orgId, instant],
     ),
 
+  lockHeld: (orgId, documentIds) =>
+    db.queryRows(
+      `${SELECT_MAILS}
+       WHERE org_id = $1 AND status = 'held' AND document_ids && $2
+       ORDER BY id FOR NO KEY UPDATE`,
+      [orgId, documentIds],
+    ),
+
   insert: mail =>
     db.execute(
       `INSERT INTO mails (${COLUMNS})

@@ -4,7 +4,8 @@ const COLUMNS = `id, name, gstin, state_code, address, email, phone, logo_url, f
   filing_frequency,
   invoice_prefix, quote_prefix, terms_days, default_terms, signatory_name, upi_id, bank_name,
   bank_account_name, bank_account_number, bank_ifsc, bank_swift, foreign_payment_details,
-  is_upi_merchant, lut_numbers, tax_rates`;
+  is_upi_merchant, lut_numbers, tax_rates,
+  city, pin_code, e_invoice_from`;
 
 export const createOrganisationStore = db => ({
   find: id => db.queryRow('SELECT * FROM organisations WHERE id = $1', [id]),

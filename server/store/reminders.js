@@ -67,7 +67,7 @@ export const createReminderStore = db => ({
   /** Ordered by due date. */
   listUnpaidInvoices: (orgId, clientIds) =>
     db.queryRows(
-      `SELECT id, client_id, number, po_number, date, due_date, currency, total, balance, is_imported
+      `SELECT id, client_id, number, po_number, date, due_date, currency, total, balance, is_imported, irn_status
        FROM documents
        WHERE org_id = $1 AND client_id = ANY($2) AND balance > 0 ORDER BY due_date, id`,
       [orgId, clientIds],

@@ -14,6 +14,8 @@ import {planInvoices} from '../operations/imports/invoicePlan.js';
 import {planItems} from '../operations/imports/itemPlan.js';
 import {readTable} from '../spreadsheets/table.js';
 
+export {readEInvoiceResults} from '../operations/eInvoices/resultFile.js';
+
 // `listKeys` returns what the kind's `loadLookups` needs to know of the file.
 const PLANNERS = {
   clients: {

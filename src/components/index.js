@@ -40,6 +40,7 @@ export {AttachmentList} from './files/AttachmentList';
 export {AttachmentStrip} from './files/AttachmentStrip';
 export {PdfViewer} from './files/viewers';
 
+export {CityFields} from './forms/CityFields';
 export {FieldRow} from './forms/FieldRow';
 export {
   AmountField,

@@ -4,6 +4,7 @@ import {bankLineScreens} from '~screens/bankLines';
 import {clientScreens} from '~screens/clients';
 import {creditNoteScreens} from '~screens/creditNotes';
 import {documentScreens} from '~screens/documents';
+import {eInvoiceScreens} from '~screens/eInvoices';
 import {emailScreens} from '~screens/emails';
 import {expenseScreens} from '~screens/expenses';
 import {gstReturnScreens} from '~screens/gstReturns';
@@ -52,6 +53,7 @@ const MEMBER_SCREENS = [
   ...gstReturnScreens,
   ...memberScreens,
   ...settingsScreens,
+  ...eInvoiceScreens,
   ...emailScreens,
   ...expenseScreens,
   ...notificationScreens,

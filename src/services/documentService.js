@@ -18,7 +18,7 @@ export const createDocumentService = (http, {files}) => ({
       ...toExpectations(draft),
       ...fields,
     }),
-  cancel: (id, reason) => http.post(`/invoices/${id}/cancel`, {reason}),
+  cancel: (id, fields) => http.post(`/invoices/${id}/cancel`, fields),
   updateSendStatus: (id, sendStatus) =>
     http.post(`/invoices/${id}/send-status`, {sendStatus}),
   revise: (id, fields) => http.post(`/invoices/${id}/revise`, fields),

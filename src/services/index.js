@@ -11,6 +11,7 @@ import {createCreditNoteService} from './creditNoteService';
 import {createDeletionRequestService} from './deletionRequestService';
 import {createDependentService} from './dependentService';
 import {createDocumentService} from './documentService';
+import {createEInvoiceService} from './eInvoiceService';
 import {createEmailService} from './emailService';
 import {createExpenseService} from './expenseService';
 import {createGstReturnService} from './gstReturnService';
@@ -53,6 +54,7 @@ const SERVICE_FACTORIES = {
   deletionRequests: createDeletionRequestService,
   dependents: createDependentService,
   documents: createDocumentService,
+  eInvoices: createEInvoiceService,
   emails: createEmailService,
   expenses: createExpenseService,
   gstReturns: createGstReturnService,

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@kaambahi/domain/calendar';
 
 // Sending 10 MB over a mobile connection takes longer than the default timeout.
-const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+export const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** `options` become the query. `onProgress` receives the fraction sent, from 0 to 1. */
 export const postSpreadsheet = (http, url, {file, options, onProgress}) =>

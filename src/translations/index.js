@@ -16,6 +16,7 @@ import creditNotes from './en/creditNotes.json';
 import deletionRequests from './en/deletionRequests.json';
 import dependents from './en/dependents.json';
 import documents from './en/documents.json';
+import eInvoices from './en/eInvoices.json';
 import emails from './en/emails.json';
 import expenses from './en/expenses.json';
 import gstReturns from './en/gstReturns.json';
@@ -65,6 +66,7 @@ const english = {
   deletionRequests,
   dependents,
   documents,
+  eInvoices,
   emails,
   expenses,
   gstReturns,

@@ -10,7 +10,7 @@ import {getAllowedCaller, POLICY_ROUTES} from './support/routes.js';
 // POST routes that take no `id`, by reason.
 const EXEMPT_ROUTES = {
   changesExistingRecords:
-    /\/(accept|apply-account|approve|cancel|close|codes|decline|dismiss|end|file|ignore|invitation|issue|read|reject|reopen|resolve|restore|retry|revoke|send|stop|submit|unapply|undo|unlock|void|withdraw)$/,
+    /\/(accept|apply-account|approve|cancel|close|codes|decline|dismiss|end|file|ignore|invitation|issue|read|reject|reopen|resolve|restore|results|retry|revoke|send|stop|submit|unapply|undo|unlock|void|withdraw)$/,
   findsEarlierResult:
     /\/(account-link|bank-statements|imports\/\w+|link|payment-link|pay\/.*|timesheet-weeks\/reminders)$/,
   removedIfUnused: /\/media$/,

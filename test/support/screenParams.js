@@ -117,6 +117,8 @@ export const listScreenParams = ({
   Settings: WITHOUT_PARAMS,
   NotificationSettings: WITHOUT_PARAMS,
   CompanySettings: WITHOUT_PARAMS,
+  EInvoices: WITHOUT_PARAMS,
+  EInvoiceSettings: WITHOUT_PARAMS,
   BankSettings: WITHOUT_PARAMS,
   ExportSettings: WITHOUT_PARAMS,
   TermsSettings: WITHOUT_PARAMS,

@@ -1,9 +1,9 @@
 import QRCode from 'qrcode';
 import {COLORS} from '../theme.js';
 
-/** Lays out a vector QR code. The caller leaves a light margin around it. */
-export function layoutQrCode(pdf, text, size) {
-  const {modules} = QRCode.create([{data: text, mode: 'byte'}]);
+/** Lays out a vector QR code, with the `options` of QRCode.create. The caller leaves a light margin around it. */
+export function layoutQrCode(pdf, text, size, options) {
+  const {modules} = QRCode.create([{data: text, mode: 'byte'}], options);
 
   function traceRow(row) {
     let start = 0;

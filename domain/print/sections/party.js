@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {getFullAddress, joinAddressLines} from '../../addresses.js';
 import {getLocationName, isOverseas} from '../../clients.js';
 import {formatState} from '../../gst/states.js';
 import {formatPhone} from '../../phone.js';
@@ -15,11 +16,6 @@ import {
 } from '../theme.js';
 
 const SEPARATOR = ' · ';
-
-function formatAddress(address) {
-  const lines = _.split(address, '\n').map(line => _.trim(line, ' ,\r'));
-  return _.compact(lines).join(', ');
-}
 
 function listRegistrationSpans({gstin, stateCode}) {
   const createLabel = text => ({text, color: COLORS.secondary});
@@ -42,7 +38,7 @@ export function layoutPartyDetails(pdf, party, width) {
     party.phone && formatPhone(party.phone),
   ]);
   return [
-    formatAddress(party.address ?? party.billingAddress),
+    joinAddressLines(getFullAddress(party)),
     isOverseas(party) ? getLocationName(party) : null,
     contacts.join(SEPARATOR),
     isOverseas(party) ? null : listRegistrationSpans(party),

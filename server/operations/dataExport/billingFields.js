@@ -70,6 +70,8 @@ export const BILLING_FIELDS = {
     'stage',
     'sendStatus',
     'sentDate',
+    'irnStatus',
+    'eInvoice',
   ],
   document_lines: [
     'documentId',

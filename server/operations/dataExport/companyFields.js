@@ -27,6 +27,9 @@ export const COMPANY_FIELDS = {
     'lutNumbers',
     'filingFrequency',
     'closedThrough',
+    'city',
+    'pinCode',
+    'eInvoiceFrom',
   ],
   members: [
     'id',

@@ -10,6 +10,7 @@ import {
   assertReadyToNumber,
 } from '@kaambahi/domain/documents/status';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
+import {prepareEInvoice} from '../eInvoices/issuing.js';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {takeDocumentNumber} from '../numbering.js';
 import {lockDocument} from './reading.js';
@@ -37,12 +38,13 @@ export async function freezeDraft(
     assertDateOpen(organisation, draft.date);
     await assertPeriodOpen(context, draft.date);
   }
+  const frozen = {
+    ...draft,
+    ...snapshotParties(organisation, client),
+    ...snapshotLateFields(draft),
+  };
   return {
-    draft: {
-      ...draft,
-      ...snapshotParties(organisation, client),
-      ...snapshotLateFields(draft),
-    },
+    draft: await prepareEInvoice(context, frozen, organisation),
     organisation,
   };
 }

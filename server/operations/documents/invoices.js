@@ -5,6 +5,7 @@ import {
 } from '@kaambahi/domain/documents/balance';
 import {copyDocumentFields} from '@kaambahi/domain/documents/draft';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {withdrawEInvoice} from '../eInvoices/cancellation.js';
 import {releaseExpenses} from '../expenses/reservations.js';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
@@ -53,10 +54,14 @@ export async function issueInvoice(
   return presentDocument(invoice, context.today);
 }
 
-export async function cancelInvoice(context, {id, reason}) {
+export async function cancelInvoice(context, {id, reason, isIrnCancelled}) {
   const {store, orgId} = context;
   const organisation = await lockDocumentLedger(context, id, 'invoice');
-  const current = await lockDocument(context, id, 'invoice');
+  const current = await withdrawEInvoice(
+    context,
+    await lockDocument(context, id, 'invoice'),
+    {isIrnCancelled},
+  );
   assertDateOpen(organisation, current.date);
   const payments = await listStandingPayments(context, id);
   const creditNotes = await store.documents.lockCreditNotes(orgId, id);
@@ -78,8 +83,8 @@ export async function cancelInvoice(context, {id, reason}) {
 }
 
 /** Cancels the invoice and returns a draft copy of the same date, which replaces it for its quote and rules. */
-export async function reviseInvoice(context, {invoiceId, id, reason}) {
-  const invoice = await cancelInvoice(context, {id: invoiceId, reason});
+export async function reviseInvoice(context, {invoiceId, id, ...fields}) {
+  const invoice = await cancelInvoice(context, {...fields, id: invoiceId});
   const draft = await createRevisedDraft(context, invoice, {
     ...copyDocumentFields(invoice, invoice.date),
     id,

@@ -20,6 +20,8 @@ const LABELS = {
   gstin: 'GSTIN',
   stateCode: 'State',
   billingAddress: 'Address',
+  city: 'City',
+  pinCode: 'PIN code',
   country: 'Country',
   currency: 'Currency',
 };
@@ -88,6 +90,13 @@ export function readClientFields(cells, {name, gstin}, stored) {
   const client = {...stored, ...location};
   const isAbroad = isOverseas(client);
   const phone = cells.phone || (stored?.phone ?? cells.otherPhone);
+  const billingAddress = joinCells(
+    isAbroad
+      ? [address, address2, city, cells.billingState, pinCode]
+      : [address, address2, city, readPinCode(pinCode)],
+    ', ',
+    stored?.billingAddress,
+  );
   return omitEmpty({
     name: isSameName ? stored.name : name,
     gstin,
@@ -100,13 +109,11 @@ export function readClientFields(cells, {name, gstin}, stored) {
     ),
     email: cells.email,
     phone: isAbroad ? addCallingCode(phone, client.country) : phone,
-    billingAddress: joinCells(
-      isAbroad
-        ? [address, address2, city, cells.billingState, pinCode]
-        : [address, address2, city, readPinCode(pinCode)],
-      ', ',
-      stored?.billingAddress,
-    ),
+    billingAddress,
+    ...(billingAddress !== stored?.billingAddress && {
+      city,
+      pinCode: isAbroad ? null : readPinCode(pinCode),
+    }),
     archived: isActive === null ? null : !isActive,
   });
 }

@@ -9,6 +9,8 @@ import {
   lockDocument,
   presentDocument,
 } from '../documents/reading.js';
+import {withdrawEInvoice} from '../eInvoices/cancellation.js';
+import {prepareEInvoice} from '../eInvoices/issuing.js';
 import {assertPeriodOpen} from '../gstReturns/periods.js';
 import {recordHistory} from '../history.js';
 import {assertOwnItems} from '../items.js';
@@ -23,9 +25,10 @@ export async function issueCreditNote(context, {invoiceId, ...fields}) {
   // Locked so that two notes cannot both fit the same remainder.
   const invoice = await lockDocument(context, invoiceId, 'invoice');
   const notes = await store.documents.lockCreditNotes(orgId, invoiceId);
-  const note = buildRecord(
+  const note = await prepareEInvoice(
     context,
-    buildCreditNote(fields, {invoice, notes, today}),
+    buildRecord(context, buildCreditNote(fields, {invoice, notes, today})),
+    organisation,
   );
   await assertOwnItems(context, note.lines);
   assertDateOpen(organisation, note.date);
@@ -44,7 +47,7 @@ export async function issueCreditNote(context, {invoiceId, ...fields}) {
   return getDocument(context, note);
 }
 
-export async function cancelCreditNote(context, {id, reason}) {
+export async function cancelCreditNote(context, {id, reason, isIrnCancelled}) {
   const {store, orgId, today} = context;
   const organisation = await lockDocumentLedger(context, id, 'credit_note');
   const {originalInvoiceId, date} = await store.documents.findSummary(
@@ -57,7 +60,12 @@ export async function cancelCreditNote(context, {id, reason}) {
     await store.allocations.list(orgId, {creditNoteId: id}),
     isStanding,
   );
-  const note = applyNoteCancellation(await lockDocument(context, id), credits);
+  const current = await withdrawEInvoice(
+    context,
+    await lockDocument(context, id),
+    {isIrnCancelled},
+  );
+  const note = applyNoteCancellation(current, credits);
   await assertPeriodOpen(context, note.date);
 
   await store.documents.updateState(note);

@@ -9,6 +9,7 @@ import {splitRefusedRecipients} from './refusedRecipients.js';
 import {
   markDelayed,
   markFailed,
+  markHeld,
   markSent,
   markWithdrawn,
   NO_FAILURE,
@@ -48,6 +49,10 @@ async function claimMail(context, job) {
   }
 
   const content = await composeContent(context, mail.kind, params);
+  if (content.isHeld) {
+    await markHeld(context, mail);
+    return null;
+  }
   const {subject, documentIds} = content;
   await store.mails.update({
     ...mail,

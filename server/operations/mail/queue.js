@@ -38,7 +38,11 @@ export async function queueMail(
   {id, kind, recipient, cc = [], params = {}},
 ) {
   const {store, member, now} = context;
-  const {subject, documentIds} = await composeContent(context, kind, params);
+  const {subject, documentIds, isHeld} = await composeContent(
+    context,
+    kind,
+    params,
+  );
   const mail = buildRecord(context, {
     id,
     kind,
@@ -48,7 +52,7 @@ export async function queueMail(
     subject,
     documentIds,
     senderId: member?.id ?? null,
-    status: 'waiting',
+    status: isHeld ? 'held' : 'waiting',
     ...NO_FAILURE,
     dispatchedAt: null,
     requeueCount: 0,
@@ -59,7 +63,9 @@ export async function queueMail(
     await withdrawUndeliveredCopies(context, mail);
   }
   await store.mails.insert(mail);
-  await enqueueDelivery(context, mail);
+  if (!isHeld) {
+    await enqueueDelivery(context, mail);
+  }
   return mail;
 }
 

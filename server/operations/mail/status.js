@@ -86,6 +86,16 @@ export async function markSent(context, mail) {
   await resolveMailNotifications(context, mail);
 }
 
+export async function markHeld(context, mail) {
+  await saveMail(context, {
+    ...mail,
+    ...NO_FAILURE,
+    status: 'held',
+    dispatchedAt: null,
+  });
+  await resolveMailNotifications(context, mail);
+}
+
 export async function markWithdrawn(context, mail) {
   await saveMail(context, {...mail, status: 'withdrawn', dispatchedAt: null});
   await resolveMailNotifications(context, mail);

@@ -1,4 +1,4 @@
-import {isUndelivered} from '@kaambahi/domain/emails';
+import {canWithdraw, isUndelivered} from '@kaambahi/domain/emails';
 import {undeliveredMailListing} from '@kaambahi/domain/listings/mails';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
@@ -43,10 +43,10 @@ export const listUndeliveredMails = ({store, orgId, member}, query) =>
     return mails.map(presentMail);
   });
 
-async function lockUndeliveredMail(context, id) {
+async function lockUndeliveredMail(context, id, isAccepted = isUndelivered) {
   const {store, orgId} = context;
   const mail = requireVisibleMail(context, await store.mails.lock(orgId, id));
-  if (!isUndelivered(mail)) {
+  if (!isAccepted(mail)) {
     throw new Refusal('email_not_failed');
   }
   if (mail.dispatchedAt) {
@@ -82,7 +82,8 @@ export async function retryMail(context, {id, to, cc}) {
 }
 
 export async function withdrawMail(context, {id}) {
-  await markWithdrawn(context, await lockUndeliveredMail(context, id));
+  const mail = await lockUndeliveredMail(context, id, canWithdraw);
+  await markWithdrawn(context, mail);
   return {id, status: 'withdrawn'};
 }
 

@@ -1,3 +1,4 @@
+import {isIrnPending} from '@kaambahi/domain/eInvoices/requirement';
 import {sumMoneyBy} from '@kaambahi/domain/money';
 import {holdsReminders} from '@kaambahi/domain/questions';
 import {Refusal} from '@kaambahi/domain/refusals/index';
@@ -42,11 +43,11 @@ export async function listUnpaidInvoices({store, orgId}, clientIds) {
   );
 }
 
-/** Returns `{invoices, heldInvoices, coveredInvoices}`. A client is reminded only of the first. */
+/** Returns `{invoices, heldInvoices, coveredInvoices}`, without any that awaits its IRN. A client is reminded only of the first. */
 export async function separateHeldInvoices(context, unpaidInvoices) {
   const heldIds = await getHeldInvoiceIds(context);
   const [coveredInvoices, owedInvoices] = _.partition(
-    unpaidInvoices,
+    _.reject(unpaidInvoices, isIrnPending),
     isCovered,
   );
   const [heldInvoices, invoices] = _.partition(owedInvoices, ({id}) =>
@@ -65,6 +66,9 @@ export async function requireRemindableInvoices(context, unpaidInvoices) {
   }
   if (heldInvoices.length > 0) {
     throw new Refusal('reminder_payment_waiting');
+  }
+  if (unpaidInvoices.some(isIrnPending)) {
+    throw new Refusal('reminder_irn_pending');
   }
   throw new Refusal(
     coveredInvoices.length > 0 ? 'reminder_covered' : 'reminder_not_needed',

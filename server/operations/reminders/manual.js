@@ -1,3 +1,4 @@
+import {isIrnPending} from '@kaambahi/domain/eInvoices/requirement';
 import {sumMoneyBy} from '@kaambahi/domain/money';
 import {hasPaymentDetails} from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
@@ -28,9 +29,10 @@ const listRemindedInvoices = async (context, clientId, invoiceId) =>
 export async function previewReminder(context, {id, invoiceId}) {
   const {store, orgId} = context;
   const client = requireRecord(await store.clients.find(orgId, id));
+  const unpaidInvoices = await listRemindedInvoices(context, id, invoiceId);
   const {invoices, heldInvoices, coveredInvoices} = await separateHeldInvoices(
     context,
-    await listRemindedInvoices(context, id, invoiceId),
+    unpaidInvoices,
   );
   const reports = await store.reminders.listWaitingReports(orgId);
   const organisation = await store.organisations.find(orgId);
@@ -46,6 +48,7 @@ export async function previewReminder(context, {id, invoiceId}) {
     coveredAmount: sumMoneyBy(invoices, 'coveredAmount'),
     coveredInvoiceIds: _.map(coveredInvoices, 'id'),
     heldCount: heldInvoices.length,
+    hasPendingIrn: unpaidInvoices.some(isIrnPending),
     hasReportedPayment: heldInvoices.some(invoice =>
       _.some(reports, {invoiceId: invoice.id}),
     ),

@@ -1,4 +1,5 @@
 import {isOverdue} from '@kaambahi/domain/documents/status';
+import {isIrnPending} from '@kaambahi/domain/eInvoices/requirement';
 import {planReminder} from '@kaambahi/domain/reminders/schedule';
 import _ from 'lodash';
 import {
@@ -33,7 +34,9 @@ export async function listPlans(context, criteria, filter) {
   const invoices = await listUnpaidInvoices(context, clientIds);
   const reminders = await store.reminders.listByClients(orgId, clientIds);
   const invoicesByClient = _.groupBy(
-    invoices.filter(invoice => isOverdue(invoice, today)),
+    invoices.filter(
+      invoice => isOverdue(invoice, today) && !isIrnPending(invoice),
+    ),
     'clientId',
   );
   const remindersByClient = _.groupBy(reminders, 'clientId');

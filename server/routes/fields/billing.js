@@ -8,6 +8,7 @@ const DOCUMENT_PATHS = `id orgId version type status outcome overdue number clie
   lines.timeLineId lines.minutes lines.inTimesheet lines.taxable lines.tax lines.returnedQty
   timesheetNames.* discount discountPercent subtotal taxTreatment taxSummary.* cgst sgst igst roundOff total
   amountPaid amountTds amountAdjusted amountWrittenOff balance unusedCredit sendStatus sentDate
+  irnStatus eInvoice.*
   recurringId sourceQuoteId replacesId replacedNumber replacementId replacementNumber
   isImported originalInvoiceId originalInvoice.* supplyType taxOption unbilledTax lines.zeroRateKind
   currency exchangeRate subtotalInr totalInr taxSummaryInr.* balanceInr unusedCreditInr reportSign
@@ -44,7 +45,7 @@ export const BILLING_FIELDS_BY_PATH = {
   }),
   '/clients': defineFields({
     everyone: `id orgId name contactName email phone gstin stateCode billingAddress archived
-      gstCategory country`,
+      gstCategory country city pinCode`,
     finance: `${CLIENT_FIELDS.join(' ')} version balanceDue creditOwed unappliedAmount`,
   }),
   '/clients/counts': defineFields({everyone: 'active archived'}),

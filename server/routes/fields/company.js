@@ -39,6 +39,7 @@ export const COMPANY_FIELDS_BY_PATH = {
     everyone: 'id name gstin stateCode address logoUrl fyStartMonth',
     finance: `filingFrequency closedThrough
       version email phone invoicePrefix quotePrefix termsDays defaultTerms signatoryName
+      city pinCode eInvoiceFrom
       upiId bankName bankAccountName bankAccountNumber bankIfsc taxRates nextInvoiceSeq.*
       nextQuoteSeq.* startedSeries.* bankSwift foreignPaymentDetails isUpiMerchant lutNumbers.*`,
   }),

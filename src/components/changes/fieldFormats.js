@@ -32,6 +32,7 @@ const FIELD_FORMATS = {
   discount: (value, t, currency) =>
     value.endsWith('%') ? value : formatMoney(value, currency),
   dueDate: formatDate,
+  eInvoiceFrom: formatDate,
   endDate: formatDate,
   filingFrequency: (frequency, t) => t(`gstReturns.frequency.${frequency}`),
   frequency: (frequency, t) => t(`recurring.frequencies.${frequency}`),

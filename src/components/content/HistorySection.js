@@ -28,6 +28,8 @@ const ACTION_TONES = {
   question_answered: 'success',
   reminded: 'info',
   emailed: 'info',
+  irn_recorded: 'success',
+  irn_cancellation_stated: 'warning',
   email_failed: 'danger',
 };
 

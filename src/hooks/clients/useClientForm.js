@@ -44,6 +44,8 @@ export function useClientForm({
       // No default: an overlooked state would put the wrong tax on invoices.
       stateCode: null,
       billingAddress: '',
+      city: '',
+      pinCode: '',
       tdsRate: '',
       termsDays: '',
       poRequired: false,

@@ -4,6 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
+import {useIrnCancellation} from '~hooks/eInvoices/useIrnCancellation';
 import {useReasonPrompt} from '~hooks/forms/useReasonPrompt';
 import {useFiledCheck} from '~hooks/gstReturns/useGstReturns';
 import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
@@ -13,6 +14,7 @@ export function useCancelNoteAction(note, adjustments) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const promptForReason = useReasonPrompt();
+  const checkIrnCancellation = useIrnCancellation();
   const checkIsFiled = useFiledCheck();
   const {isClosed, alertUncancellable} = useClosedMonths();
   const {cancelCreditNote} = useCreditActions();
@@ -22,25 +24,31 @@ export function useCancelNoteAction(note, adjustments) {
   }
   const {id, number, originalInvoice} = note;
 
-  async function submitCancellation(reason) {
-    await cancelCreditNote(id, reason);
+  async function submitCancellation(fields) {
+    await cancelCreditNote(id, fields);
     dialogs.showToast({message: t('documents.cancel.done', {number})});
   }
 
-  const confirmCancellation = () =>
-    promptForReason(
+  async function confirmCancellation() {
+    const irnCheck = await checkIrnCancellation(
+      note,
+      t('creditNotes.cancel.message', {number: originalInvoice.number}),
+    );
+    if (!irnCheck) {
+      return;
+    }
+    await promptForReason(
       {
         title: t('documents.cancel.title', {number}),
-        message: t('creditNotes.cancel.message', {
-          number: originalInvoice.number,
-        }),
+        message: irnCheck.message,
         label: t('creditNotes.reason'),
         placeholder: t('common.form.optional'),
         confirmLabel: t('creditNotes.cancel.confirm'),
         cancelLabel: t('creditNotes.cancel.keep'),
       },
-      submitCancellation,
+      reason => submitCancellation({...irnCheck.fields, reason}),
     );
+  }
 
   const showRefusal = () =>
     dialogs.alert({

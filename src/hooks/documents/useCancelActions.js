@@ -8,6 +8,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useDocumentActions} from './useDocuments';
+import {useIrnCancellation} from '../eInvoices/useIrnCancellation';
 import {useCreateOnce} from '../forms/useCreateOnce';
 import {useReasonPrompt} from '../forms/useReasonPrompt';
 import {useFiledCheck} from '../gstReturns/useGstReturns';
@@ -21,6 +22,7 @@ export function useCancelActions(invoice, issuedCreditNotes) {
   const dialogs = useDialogs();
   const loadDependents = useDependents();
   const promptForReason = useReasonPrompt();
+  const checkIrnCancellation = useIrnCancellation();
   const checkIsFiled = useFiledCheck();
   const {isClosed, alertUncancellable} = useClosedMonths();
   const {cancelInvoice, reviseInvoice} = useDocumentActions();
@@ -42,6 +44,10 @@ export function useCancelActions(invoice, issuedCreditNotes) {
         message: t('gstReturns.locked.invoice'),
       });
     }
+    const irnCheck = await checkIrnCancellation(invoice, options.message);
+    if (!irnCheck) {
+      return;
+    }
     const refusalCode = getCancellationBlocker(invoice, {
       // An imported invoice's amountPaid can predate the import, so the server decides.
       hasPayments: !invoice.isImported && isPositive(invoice.amountPaid),
@@ -62,20 +68,21 @@ export function useCancelActions(invoice, issuedCreditNotes) {
         cancelLabel: t('documents.cancel.keep'),
         details: dependents.details,
         ...options,
+        message: irnCheck.message,
       },
-      reason => submitReason(reason, dependents),
+      reason => submitReason({...irnCheck.fields, reason}, dependents),
     );
   }
 
-  async function submitCancellation(reason, dependents) {
-    await cancelInvoice(id, reason);
+  async function submitCancellation(fields, dependents) {
+    await cancelInvoice(id, fields);
     dialogs.showToast({message: t('documents.cancel.done', {number})});
     await dependents.offerPause();
   }
 
-  async function submitRevision(reason) {
+  async function submitRevision(fields) {
     const draft = await createOnce(draftId =>
-      reviseInvoice(id, {id: draftId, reason}),
+      reviseInvoice(id, {...fields, id: draftId}),
     );
     dialogs.showToast({message: t('documents.cancel.done', {number})});
     navigation.navigate('DocumentEditor', {id: draft.id, type: draft.type});

@@ -104,7 +104,7 @@ export function useDocumentForm({
   }
 
   async function submitIssue(typedFields, {saveFields}) {
-    const answer = await issueStep.requestMissingCode(typedFields.lines);
+    const answer = await issueStep.requestMissingCode(typedFields);
     if (!answer) {
       return;
     }

@@ -6,7 +6,7 @@ export function useCodedDraft(requestMissingCode) {
   const {updateDocument} = useDocumentActions();
 
   return async function addMissingCode(draft) {
-    const answer = await requestMissingCode(draft.lines);
+    const answer = await requestMissingCode(draft);
     if (!answer) {
       return null;
     }

@@ -29,9 +29,9 @@ export function useIssueStep() {
   const issueInvoice = useIssueWithinContract();
   const store = useStore();
 
-  async function requestMissingCode(lines) {
+  async function requestMissingCode(draft) {
     assertConnected();
-    return promptForCode(lines);
+    return promptForCode(draft);
   }
 
   async function confirmIssue(draft) {

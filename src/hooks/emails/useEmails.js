@@ -1,3 +1,4 @@
+import {isHeld} from '@kaambahi/domain/emails';
 import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
 import {useState} from 'react';
 import {useDialogs} from '~context/DialogContext';
@@ -46,7 +47,10 @@ export function useEmailForm({schema, defaults, sendEmail, onQueued}) {
       const {email} = await createOnce(id =>
         sendEmail({...fields, subject, id}),
       );
-      dialogs.showToast({message: t('emails.queued', {to: email.to})});
+      const messageKey = isHeld(email)
+        ? 'eInvoices.mail.queued'
+        : 'emails.queued';
+      dialogs.showToast({message: t(messageKey, {to: email.to})});
       onQueued();
     },
   });

@@ -8,6 +8,7 @@ import {useStore} from 'react-redux';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {items} from '~redux/slices/itemsSlice';
+import {useEInvoicePrompt} from '../eInvoices/useEInvoicePrompt';
 import {useItemActions} from '../items/useItems';
 import {useOrganisation} from '../useSession';
 import {useProblemText} from './useProblemText';
@@ -29,7 +30,8 @@ export function useCodeDialog() {
 }
 
 /**
- * Returns a function that asks for the HSN or SAC that `lines` lack. It resolves
+ * Returns a function that asks for the HSN or SAC that a draft's lines lack, and first for what an
+ * e-invoice needs. `draft` is `{clientId, lines, date?}`. It resolves
  * with `{hsnSac}`, with `{}` if none is needed or the user skips it, or with null on cancel.
  */
 export function useCodePrompt() {
@@ -38,6 +40,7 @@ export function useCodePrompt() {
   const {gstin} = useOrganisation();
   const getProblemText = useProblemText();
   const store = useStore();
+  const requestEInvoiceDetails = useEInvoicePrompt();
   const {updateItem} = useItemActions();
 
   // One code for several lines may not be right for each of their items.
@@ -47,7 +50,12 @@ export function useCodePrompt() {
     return itemIds.length === 1 && item && !item.hsnSac ? item : null;
   }
 
-  return async function promptForCode(lines) {
+  return async function promptForCode(draft) {
+    const {lines} = draft;
+    const dialogOptions = await requestEInvoiceDetails(draft);
+    if (!dialogOptions) {
+      return null;
+    }
     const lineNumbers = listUncodedLineNumbers(lines);
     if (!gstin || lineNumbers.length === 0) {
       return {};
@@ -63,6 +71,7 @@ export function useCodePrompt() {
       hint: item && t('gstReturns.codePrompt.savedToItem', {name: item.name}),
       initialValue: findSharedCode(lines) ?? '',
       skipLabel: t('gstReturns.codePrompt.skip'),
+      ...dialogOptions,
     });
     if (text === null) {
       return null;

@@ -16,6 +16,7 @@ import {selectInactiveMemberIds} from '~redux/slices/membersSlice';
 import {useBankLineCounts} from '../bankLines/useBankLines';
 import {useQuery} from '../data/useQuery';
 import {useDocumentList} from '../documents/useDocuments';
+import {usePendingIrnCounts} from '../eInvoices/useEInvoices';
 import {useExpenseList} from '../expenses/useExpenses';
 import {useWaitingReports} from '../paymentLinks/usePaymentLinks';
 import {useNextStages} from '../proposals/useQuotes';
@@ -84,6 +85,7 @@ export function useWaitingWork() {
     draftList: nullIfEmptyList(
       useDocumentList({type: 'invoice', status: 'draft', to: today}),
     ),
+    pendingIrns: usePendingIrnCounts(),
     pendingReturn: usePendingReturn(today),
     ...useExportWarnings(today),
   };

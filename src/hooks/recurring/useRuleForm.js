@@ -42,9 +42,12 @@ export function useRuleForm({rule, invoice, onSaved}) {
 
   async function submitRule(fields, {getChanges, saveFields}) {
     const settings = pickFormSettings(fields);
+    const {clientId} = rule ?? invoice;
     const {lines} = rule?.template ?? invoice;
     // Nobody reviews an automatically issued run, so its codes are settled here.
-    const codeAnswer = fields.autoIssue ? await promptForCode(lines) : {};
+    const codeAnswer = fields.autoIssue
+      ? await promptForCode({clientId, lines})
+      : {};
     if (!codeAnswer) {
       return;
     }

@@ -23,7 +23,9 @@ export function useTemplateForm({rule, onSaved}) {
     updateRecord: (id, {expectedVersion, ...template}) =>
       updateRule(id, {expectedVersion, template}),
     async onSubmit(fields, {saveFields}) {
-      const answer = rule.autoIssue ? await promptForCode(fields.lines) : {};
+      const answer = rule.autoIssue
+        ? await promptForCode({clientId: rule.clientId, lines: fields.lines})
+        : {};
       if (!answer) {
         return;
       }

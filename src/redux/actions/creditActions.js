@@ -28,8 +28,8 @@ export const documentAdjustments = createQuery({
 export const creditActions = {
   issueCreditNote: (invoiceId, fields) =>
     sendDocumentWrite(({creditNotes}) => creditNotes.issue(invoiceId, fields)),
-  cancelCreditNote: (id, reason) =>
-    sendDocumentWrite(({creditNotes}) => creditNotes.cancel(id, reason)),
+  cancelCreditNote: (id, fields) =>
+    sendDocumentWrite(({creditNotes}) => creditNotes.cancel(id, fields)),
   applyCredit: (noteId, fields) =>
     sendDocumentWrite(({adjustments}) =>
       adjustments.applyCredit(noteId, fields),

@@ -17,8 +17,9 @@ const listWorkingSetFilters = today =>
 
 // A list row has no lines. The cached ones are kept unless the row shows that they are outdated.
 function mergeListedRecord(cached, listed) {
-  const isSameVersion =
-    cached.number === listed.number && cached.version === listed.version;
+  const isSameVersion = ['number', 'version', 'irnStatus'].every(
+    field => cached[field] === listed[field],
+  );
   return isSameVersion ? {...cached, ...listed} : listed;
 }
 
@@ -64,8 +65,8 @@ export const documentActions = {
       service => service.issue(draft, fields),
       fields?.payment ? ['payments'] : [],
     ),
-  cancelInvoice: (id, reason) =>
-    documents.saveRecord(service => service.cancel(id, reason)),
+  cancelInvoice: (id, fields) =>
+    documents.saveRecord(service => service.cancel(id, fields)),
   updateSendStatus: (id, sendStatus) =>
     documents.saveRecord(service => service.updateSendStatus(id, sendStatus)),
   reviseInvoice: (id, fields) =>

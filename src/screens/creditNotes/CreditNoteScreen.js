@@ -15,6 +15,10 @@ import {DocumentLines} from '~screens/documents/components/detail/DocumentLines'
 import {DocumentPage} from '~screens/documents/components/detail/DocumentPage';
 import {LinkRow} from '~screens/documents/components/detail/LinkRow';
 import {StatusCard} from '~screens/documents/components/detail/StatusCard';
+import {
+  IrnSection,
+  PendingIrnNotice,
+} from '~screens/eInvoices/components/IrnStatus';
 import {AdjustmentRow} from './components/AdjustmentRow';
 import {useCancelNoteAction} from '~hooks/creditNotes/useCancelNoteAction';
 import {
@@ -97,8 +101,10 @@ export const CreditNoteScreen = ({route}) => {
         )
       }>
       <StatusCard document={note} />
+      <PendingIrnNotice document={note} />
       <NoteSections note={note} adjustments={adjustments} />
       <DocumentDetails document={note} />
+      <IrnSection document={note} />
       <DocumentLines document={note} />
       <DocumentHistory documentId={id} currency={note?.currency} />
       <SourceSheets

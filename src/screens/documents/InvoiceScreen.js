@@ -10,6 +10,10 @@ import {
   InvoiceAdjustments,
   InvoiceCreditNotes,
 } from '~screens/creditNotes/components/InvoiceCredits';
+import {
+  IrnSection,
+  PendingIrnNotice,
+} from '~screens/eInvoices/components/IrnStatus';
 import {BilledExpensesSection} from '~screens/expenses/components/BilledExpensesSection';
 import {WriteOffSheet} from '~screens/creditNotes/components/WriteOffSheet';
 import {ReturnWarnings} from '~screens/gstReturns/components/ReturnWarnings';
@@ -69,6 +73,7 @@ export const InvoiceScreen = ({route}) => {
       menuActions={menuActions}
       footer={invoice && renderFooter()}>
       <StatusCard document={invoice} />
+      <PendingIrnNotice document={invoice} />
       {invoice && isDraft(invoice) ? (
         <>
           <SupplyNotices draft={invoice} />
@@ -89,6 +94,7 @@ export const InvoiceScreen = ({route}) => {
         )}
       <InvoiceLinks invoice={invoice} />
       <DocumentDetails document={invoice} />
+      <IrnSection document={invoice} />
       {!invoice?.isImported && <DocumentLines document={invoice} />}
       <Deferred>
         <BilledTimeSection invoice={invoice} />

@@ -1,9 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileMinus from 'lucide-react-native/icons/file-minus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useHasEInvoices} from '~hooks/eInvoices/useEInvoices';
 import {useImportMenuAction} from '~hooks/imports/useImportMenuAction';
 import {DocumentList} from './components/DocumentList';
 
@@ -34,8 +36,13 @@ export const InvoicesScreen = ({route, navigation}) => {
       label: t('documents.types.credit_note.title'),
       onPress: () => navigation.navigate('CreditNotes'),
     },
+    useHasEInvoices() && {
+      icon: QrCode,
+      label: t('eInvoices.title'),
+      onPress: () => navigation.navigate('EInvoices'),
+    },
     useImportMenuAction('invoices'),
-  ];
+  ].filter(Boolean);
   const menuAction = {
     icon: EllipsisVertical,
     label: t('common.moreActions'),

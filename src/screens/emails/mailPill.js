@@ -2,6 +2,7 @@ import {isDelayed} from '@kaambahi/domain/emails';
 
 const STATUS_TONES = {
   waiting: 'info',
+  held: 'warning',
   delayed: 'warning',
   sent: 'success',
   failed: 'danger',

@@ -5,6 +5,7 @@ import {CLIENT_PAGE_POLICY} from './clientPages.js';
 import {COLLECTION_POLICY} from './collection.js';
 import {DEPENDENT_POLICY} from './dependents.js';
 import {DOCUMENT_POLICY} from './documents.js';
+import {E_INVOICE_POLICY} from './eInvoices.js';
 import {EXPENSE_POLICY} from './expenses.js';
 import {MESSAGE_POLICY} from './messages.js';
 import {ORGANISATION_POLICY} from './organisation.js';
@@ -28,6 +29,7 @@ export const POLICY = {
   ...COLLECTION_POLICY,
   ...DEPENDENT_POLICY,
   ...DOCUMENT_POLICY,
+  ...E_INVOICE_POLICY,
   ...EXPENSE_POLICY,
   ...MESSAGE_POLICY,
   ...ORGANISATION_POLICY,

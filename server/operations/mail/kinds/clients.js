@@ -1,4 +1,5 @@
 import {toProforma} from '@kaambahi/domain/documents/proforma';
+import {isIrnPending} from '@kaambahi/domain/eInvoices/requirement';
 import {assertCanEmail} from '@kaambahi/domain/emails';
 import {selectMailedBills} from '@kaambahi/domain/expenses/bills';
 import {assertReceiptStanding} from '@kaambahi/domain/ledger/onAccount';
@@ -42,6 +43,7 @@ export const documentKind = {
     return {
       ...composeDocumentMail({document, message, paymentUrl, quoteUrl, bills}),
       documentIds: [documentId],
+      isHeld: isIrnPending(document),
       proforma,
       mediaUrls: _.map(bills.mailed, 'url'),
     };

@@ -31,6 +31,7 @@ const DEFAULTS = {
  * Every kind of queued mail. `compose(context, params)` runs in a transaction,
  * when the mail is queued and at each attempt, and returns `{subject, text,
  * html, documentIds?, receiptPdfs?, files?}`. At an attempt, its Refusal fails the mail.
+ * With `isHeld` in its result, the mail waits for `releaseHeldMails`.
  * `params` and the subject are stored, so they must hold no member's name.
  */
 export const MAIL_KINDS = _.mapValues(

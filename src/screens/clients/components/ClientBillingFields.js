@@ -1,9 +1,14 @@
-import {TextField} from '~components';
+import {isOverseas} from '@kaambahi/domain/clients';
+import {CityFields, TextField} from '~components';
+import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useHasEInvoices} from '~hooks/eInvoices/useEInvoices';
 import {LocationFields} from './LocationFields';
 
 export const ClientBillingFields = () => {
   const {t} = useTranslation();
+  const hasEInvoices = useHasEInvoices();
+  const isAbroad = useFormSelector(form => isOverseas(form.values));
 
   return (
     <>
@@ -15,6 +20,7 @@ export const ClientBillingFields = () => {
         label={t('clients.fields.billingAddress')}
         preset="multiline"
       />
+      {hasEInvoices && <CityFields isOptional hasPinCode={!isAbroad} />}
     </>
   );
 };

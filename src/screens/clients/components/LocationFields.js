@@ -32,7 +32,7 @@ const CURRENCY_OPTIONS = _.map(CURRENCIES, ({name}, value) => ({
 const HIDDEN_VALUES = {
   domestic: {country: HOME_COUNTRY, currency: HOME_CURRENCY},
   sez: {country: HOME_COUNTRY},
-  overseas: {gstin: ''},
+  overseas: {gstin: '', pinCode: ''},
 };
 
 /** Where the client is, which decides their tax and their choice of currency. */

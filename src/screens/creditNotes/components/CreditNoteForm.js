@@ -12,6 +12,7 @@ import {DateField, FormPage, Notice, SegmentedField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useCreditActions} from '~hooks/creditNotes/useCredits';
+import {usePortalDetails} from '~hooks/eInvoices/usePortalDetails';
 import {useCreateOnce} from '~hooks/forms/useCreateOnce';
 import {useErrorMessage} from '~hooks/useErrorMessage';
 import {useForm} from '~hooks/forms/useForm';
@@ -28,6 +29,7 @@ export const CreditNoteForm = ({invoice, notes}) => {
   const today = useToday();
   const getErrorMessage = useErrorMessage();
   const {issueCreditNote} = useCreditActions();
+  const {findEInvoiceClient, requestClientDetails} = usePortalDetails();
   const {createOnce} = useCreateOnce(({number, total, reason}) =>
     [number, formatMoney(total, invoice.currency), reason].join(' · '),
   );
@@ -48,6 +50,10 @@ export const CreditNoteForm = ({invoice, notes}) => {
   };
 
   async function submitNote(fields) {
+    const client = await findEInvoiceClient({...invoice, date: fields.date});
+    if (client && !(await requestClientDetails(client))) {
+      return;
+    }
     const {id, number} = await createOnce(newId =>
       issueCreditNote(invoice.id, {
         ...fields,

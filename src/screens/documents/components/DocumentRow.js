@@ -1,4 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
+import {isIrnPending} from '@kaambahi/domain/eInvoices/requirement';
 import {formatMoney} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
@@ -34,7 +35,7 @@ export const DocumentRow = memo(({document, hidesClient, showsBalance}) => {
       pill={pill}
       subtitle={_.compact([
         hidesClient ? date : document.number,
-        sendText,
+        isIrnPending(document) ? t('eInvoices.pending') : sendText,
         document.title,
       ]).join(' · ')}
       caption={hidesClient ? balanceText : (balanceText ?? date)}

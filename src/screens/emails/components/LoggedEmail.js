@@ -1,4 +1,4 @@
-import {isUndelivered} from '@kaambahi/domain/emails';
+import {isHeld, isUndelivered} from '@kaambahi/domain/emails';
 import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
 import {useNavigation} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
@@ -8,12 +8,14 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, StatusPill, TextButton} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {DOCUMENT_TYPES} from '~hooks/documents/documentTypes';
+import {useConfirmWithdrawal} from '~hooks/emails/useConfirmWithdrawal';
 import {isTextLarge, sizes, spacing} from '~theme';
 import {buildMailPill} from '../mailPill';
 
 export const LoggedEmail = ({mailId, email, message}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const confirmWithdrawal = useConfirmWithdrawal(mailId);
   const {to, subject, status, failureReason, document} = email;
   const cc = formatEmailList(email.cc);
   const canRetry = isUndelivered(email);
@@ -54,6 +56,12 @@ export const LoggedEmail = ({mailId, email, message}) => {
               icon={Paperclip}
               label={document.number}
               onPress={openDocument}
+            />
+          )}
+          {isHeld(email) && (
+            <TextButton
+              label={t('emails.withdrawal.action')}
+              onPress={confirmWithdrawal}
             />
           )}
           {canRetry && (

@@ -1,8 +1,8 @@
 import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
 import {emailRetrySchema} from '@kaambahi/domain/schemas/emails';
 import {Button, ButtonRow, FormPage, SubmitButton} from '~components';
-import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useConfirmWithdrawal} from '~hooks/emails/useConfirmWithdrawal';
 import {useEmailActions} from '~hooks/emails/useEmails';
 import {useForm} from '~hooks/forms/useForm';
 import {RecipientFields} from './EmailFields';
@@ -11,25 +11,13 @@ import {MailSummary} from './MailSummary';
 
 export const RetryMailPage = ({mail, request}) => {
   const {t} = useTranslation();
-  const dialogs = useDialogs();
-  const {retryMail, withdrawMail} = useEmailActions();
+  const confirmWithdrawal = useConfirmWithdrawal(mail.id);
+  const {retryMail} = useEmailActions();
   const form = useForm({
     schema: emailRetrySchema,
     initialValues: {to: mail.recipient, cc: formatEmailList(mail.cc)},
     onSubmit: fields => retryMail(mail.id, fields),
   });
-
-  async function confirmWithdrawal() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('emails.withdrawal.title'),
-      message: t('emails.withdrawal.message'),
-      confirmLabel: t('emails.withdrawal.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await withdrawMail(mail.id);
-    }
-  }
 
   return (
     <FormPage

@@ -9,7 +9,7 @@ import {useGstReturnActions} from '~hooks/gstReturns/useGstReturns';
 import {Footnote} from '~screens/reports/components/Footnote';
 
 /** Takes a code for each listed line. `entry` is one of a problem's documents. */
-export const LineCodesSheet = ({entry, onClose}) => {
+export const LineCodesSheet = ({entry, footnote, onClose}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {supplyCodes} = useGstReturnActions();
@@ -55,7 +55,7 @@ export const LineCodesSheet = ({entry, onClose}) => {
           hint={document?.lines?.[lineNumber - 1].description.split('\n')[0]}
         />
       ))}
-      <Footnote>{t('gstReturns.codes.scope')}</Footnote>
+      <Footnote>{footnote ?? t('gstReturns.codes.scope')}</Footnote>
     </FormSheet>
   );
 };

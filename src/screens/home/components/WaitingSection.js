@@ -15,6 +15,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Milestone from 'lucide-react-native/icons/milestone';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Receipt from 'lucide-react-native/icons/receipt-indian-rupee';
 import UserX from 'lucide-react-native/icons/user-x';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -132,6 +133,14 @@ const describeDrafts = (t, list) => ({
     : {screen: 'Invoices', params: {filterKey: 'draft'}}),
 });
 
+const buildIrnRow = (t, {count, oldestDate}) => ({
+  icon: QrCode,
+  iconTone: 'warning',
+  title: t('eInvoices.waiting', {count}),
+  subtitle: t('eInvoices.waitingSince', {date: formatDate(oldestDate)}),
+  screen: 'EInvoices',
+});
+
 function buildReturnRow(t, period) {
   const params = {
     context: isIff(period) ? 'iff' : undefined,
@@ -179,6 +188,7 @@ const ROW_DESCRIBERS = {
   stages: buildStagesRow,
   unratedProjects: describeUnrated,
   draftList: describeDrafts,
+  pendingIrns: buildIrnRow,
   pendingReturn: buildReturnRow,
   ageingExports: buildExportsRow,
   missingLutYear: buildLutRow,

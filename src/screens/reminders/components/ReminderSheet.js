@@ -56,6 +56,9 @@ export const ReminderSheet = ({clientId, invoiceId, onClose}) => {
         action: reviewAction,
       };
     }
+    if (preview.hasPendingIrn) {
+      return {icon: Hourglass, message: t('refusals.reminder_irn_pending')};
+    }
     return preview.coveredInvoiceIds.length > 0
       ? {
           icon: PiggyBank,

@@ -15,6 +15,7 @@ import {useOrganisationRequest} from '~hooks/settings/useOrganisationRequest';
 import {useOrganisation} from '~hooks/useSession';
 import {useHasZeroRatedSupplies} from '~hooks/useSupplyKinds';
 import {useToday} from '~hooks/useToday';
+import {EInvoiceSettingsLink} from './EInvoiceSettingsLink';
 import {ExportSection} from './ExportSection';
 import {ExportSettingsLink} from './ExportSettingsLink';
 import {LogoCard} from './LogoCard';
@@ -77,6 +78,7 @@ export const OrganisationTab = () => {
           subtitle={taxRates.map(rate => `${rate}%`).join(', ')}
         />
         {hasZeroRatedSupplies && <ExportSettingsLink />}
+        {gstin && <EInvoiceSettingsLink />}
         <ReminderSettingsLink />
         <SettingsLink
           screen="MailSettings"

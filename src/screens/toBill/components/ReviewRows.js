@@ -1,3 +1,4 @@
+import {isIrnPending} from '@kaambahi/domain/eInvoices/requirement';
 import {isPositive, ZERO} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from '~context/TranslationContext';
@@ -55,6 +56,9 @@ export const DraftRow = ({draft, refusalMessage, ...selection}) => {
 
 export const IssuedRow = ({invoice, emailTo}) => {
   const {t} = useTranslation();
+  const mailNote = isIrnPending(invoice)
+    ? {text: t('eInvoices.mail.queued', {to: emailTo}), tone: 'warning'}
+    : {text: t('toBill.review.emailed', {email: emailTo})};
 
   return (
     <InvoiceRow
@@ -63,7 +67,7 @@ export const IssuedRow = ({invoice, emailTo}) => {
       subtitle={invoice.number}
       notes={[
         emailTo
-          ? {text: t('toBill.review.emailed', {email: emailTo})}
+          ? mailNote
           : {text: t('toBill.review.notEmailed'), tone: 'warning'},
       ]}
     />
