@@ -12,6 +12,7 @@ const UPI_ID = /(?:^|[-/:]|FROM )((?:[\w.]+-(?=\d{1,2}@))?[\w.]+@\w*)/;
 const PAYEE_UPI_ID = /\bTO[ :]+[\w.-]+@/;
 // ICICI writes UPI/reference/remark/ID/bank, and may cut the ID before its @.
 const CUT_UPI_ID = /\bUPI\/\d{12}\/[^/]*\/([\w.-]{12,}|[6-9]\d{9})\/([^/]*)/;
+const UPI_REMARK = /(\bUPI\/\d{12}\/)[^/]*(?=\/[\w.-]+@)/;
 const MIN_UPI_USER_LENGTH = 3;
 
 // SBI books other banks' transfers from its own pool accounts, which are longer and have no name.
@@ -19,13 +20,15 @@ const SBI_ACCOUNT = /\bTRANSFER (?:FROM|TO) 0*(\d{11}) +\p{L}/u;
 const HDFC_ACCOUNT =
   /^(?:(\d{14})-TPT-|(?:FT|IB FUNDS TRANSFER)[ -]+CR[ -]+(\d{14})\b)/;
 
+const removeUpiRemark = narration => narration.replace(UPI_REMARK, '$1');
+
 function findUpiId(narration) {
   if (!/\bUPI/.test(narration)) {
     return null;
   }
   const [, cutId, nextField = ''] = CUT_UPI_ID.exec(narration) ?? [];
   const id =
-    UPI_ID.exec(narration.replace(PAYEE_UPI_ID, ''))?.[1] ??
+    UPI_ID.exec(removeUpiRemark(narration).replace(PAYEE_UPI_ID, ''))?.[1] ??
     (isBankName(nextField) ? cutId : '');
   const [user] = id.split('@');
   return user.length >= MIN_UPI_USER_LENGTH &&
@@ -75,4 +78,12 @@ export function getNameSearchText({narration, reference}) {
     .replace(/[^-/*]+/g, field =>
       isBankName(field) && !holdsName(field) ? '' : field,
     );
+}
+
+/** Lists the fields that may hold the payer's name: only the name field, if the narration has one. */
+export function listNameFields(line) {
+  const name = findPayerName(line);
+  return name
+    ? [name]
+    : removeUpiRemark(getNameSearchText(line)).split(/[-/*@:]|\d{3,}/);
 }

@@ -32,6 +32,7 @@ describe('getPayerKey', () => {
       'IYER77@OKAXIS',
     ],
     [`UPI/${RRN}/UPI/ramesh.iyer.197/State Bank Of I/SBI01`, 'RAMESH.IYER.197'],
+    [`UPI/${RRN}/tarang@icici/iyer77@ybl/Yes Bank`, 'IYER77@YBL'],
     [`UPI/9845012345@ybl/Payment from Ph/YES BANK/${RRN}`, '9845012345@YBL'],
     [
       `UPI-RAMESH IYER-R.IYER-1@OKHDFCBANK-HDFC0000240-${RRN}-UPI`,
@@ -72,6 +73,9 @@ describe('getPayerKey', () => {
       'BY TRANSFER-NEFT*HDFC0000240*N2482612',
       'TRANSFER FROM 3199410044308',
     ],
+    ['a remark in the name field', 'NEFT-ICICN52026090512-Website work'],
+    ['the bank’s own wording', 'NEFT INWARD CREDIT RECEIVED'],
+    ['an account type', 'BY TRANSFER FROM SAVINGS'],
     ['a branch', 'CASH DEP KORAMANGALA'],
     ['a clearing centre', 'CHQ DEP - MICR CLG - JAYANAGAR'],
   ]) {

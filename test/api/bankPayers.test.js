@@ -62,6 +62,16 @@ describeApi('payers of deposits', server => {
     assert.equal(suggestion.isCertain, false);
   });
 
+  it('is certain of another spelling once it was confirmed', async () => {
+    await confirmForKaveri({narration: 'NEFT/N1/CAVERI ORGANICS/AXIS BANK'});
+
+    const suggestion = await getFirstSuggestion({
+      narration: 'NEFT/N2/CAVERI ORGANICS/AXIS BANK',
+    });
+
+    assertFields(suggestion, {clientId: kaveri.id, isCertain: true});
+  });
+
   it('recognises an account number that was confirmed before', async () => {
     await confirmForKaveri(buildSbiDeposit('30187654321 ASHA RAO'));
 

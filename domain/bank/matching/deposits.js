@@ -15,7 +15,8 @@ export const hasIdentifiedPayer = ({payers}) => _.some(payers, 'isIdentified');
 
 const isUnderOtherName = ({namedInvoices, clueKinds}) =>
   namedInvoices.length > 0 &&
-  _.intersection(clueKinds, ['name', 'similarName']).length === 0;
+  _.intersection(clueKinds, ['name', 'inexactName', 'similarName']).length ===
+    0;
 
 /**
  * Returns `listAliasClues(deposit)`. It learns from the other `deposits` a client's UPI ID, or

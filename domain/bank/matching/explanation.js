@@ -24,6 +24,7 @@ const CLUE_REASONS = {
   sharedPayer: 'This payer has paid for more than one client.',
   samePayer: 'Another deposit from this payer points to this client.',
   name: 'The statement names this client.',
+  inexactName: 'The statement has a name like this client’s, but not the same.',
   similarName: 'The statement has only part of this client’s name.',
   amountOnly:
     'Only the amount matches. The statement does not name this client.',

@@ -6,6 +6,7 @@ import {hasIdentifiedPayer, prepareDeposits} from './deposits.js';
 import {describeMatch} from './explanation.js';
 import {findInvoiceMatches} from './invoiceMatches.js';
 import {createLedger} from './ledger.js';
+import {hasOnlyInexactName} from './payers.js';
 import {createPendingDeposits} from './pending.js';
 import {findRecordedMatches, findRepeatedMatches} from './recordedMatches.js';
 import {findRemittanceMatches} from './remittances.js';
@@ -57,6 +58,10 @@ const hasCertainMatch = ([best, next]) =>
   best.score >= CERTAIN_SCORE &&
   (!next || best.score - next.score >= CERTAIN_LEAD);
 
+/** Such a match still claims its invoices first, but is never offered for one tap. */
+const needsPayerReview = ({payer, hasReference}) =>
+  !hasReference && hasOnlyInexactName(payer);
+
 const namesInvoice = ({payers}) =>
   payers.some(payer => payer.namedInvoices.length > 0);
 
@@ -82,7 +87,7 @@ export function explainDeposits(lines, records) {
     const isCertain = hasCertainMatch(matches);
     const suggestions = matches.map((match, index) => ({
       ...describeMatch(match, deposit, ledger),
-      isCertain: isCertain && index === 0,
+      isCertain: isCertain && index === 0 && !needsPayerReview(match),
     }));
     suggestionsById.set(deposit.id, suggestions);
     if (matches.length > 0) {

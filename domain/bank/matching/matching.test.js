@@ -47,11 +47,44 @@ function suggestFor(
 
 const listInvoiceIds = ({allocations}) => _.map(allocations, 'invoiceId');
 
+describe('a name in the narration', () => {
+  const getFirstSuggestion = narration =>
+    _.pick(suggestFor([1000], 1180, narration)[0], ['clientId', 'isCertain']);
+
+  for (const narration of [
+    'NEFT CR-HDFC0000001-KAVERI ORGANICS INDIA PVT LTD-TARANG STUDIO',
+    'NEFT CR-HDFC0000001-KAVERI ORGANICS PVT L-TARANG STUDIO',
+    'NEFT CR-HDFC0000001-KAVERI ORG-TARANG STUDIO',
+    'MMT/IMPS/625412345678/Fees/KAVERIORGANICSPVTL/Axis Bank',
+    'UPI/625412345678/Fees/kaveriorganic@ybl/Yes Bank',
+  ]) {
+    it(`is certain in ${narration}`, () => {
+      assert.deepEqual(getFirstSuggestion(narration), {
+        clientId: 'organics',
+        isCertain: true,
+      });
+    });
+  }
+
+  for (const narration of [
+    'NEFT CR-HDFC0000001-KAVERI ORGANIC FARMS-TARANG STUDIO',
+    'NEFT/N1/KAVREI ORGANICS/AXIS BANK',
+    'NEFT CR-HDFC0000001-SAVERI ORGANICS-TARANG STUDIO',
+    'NEFT-HDFCN52026090512-MEENA FOODS-Kaveri organic',
+    'UPI/625412345678/Kaveri organic/ravi@ybl/Yes Bank',
+  ]) {
+    it(`needs review in ${narration}`, () => {
+      assert.deepEqual(getFirstSuggestion(narration), {
+        clientId: 'organics',
+        isCertain: false,
+      });
+    });
+  }
+});
+
 describe('explainDeposits', () => {
   for (const name of [
     'KAVERI ORG',
-    'KAVREI ORGANICS',
-    'CAVERI ORGANICS',
     'KAVERIORGANICSPVTLTD',
     'M/S Kaveri Organics Private Limited',
   ]) {

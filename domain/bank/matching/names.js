@@ -4,6 +4,7 @@ import {splitTokens} from '../narration.js';
 const LEGAL_WORDS = new Set(
   'AND CO COMPANY INC LIMITED LLP LTD OPC P PRIVATE PVT THE'.split(' '),
 );
+const JOINED_SUFFIXES = ['PVTLTD', 'PRIVATELIMITED', 'LIMITED', 'LTD', 'LLP'];
 const NEIGHBOUR_COUNT = 12;
 const MAX_NAME_TOKEN_COUNT = 8;
 const MIN_WHOLE_LENGTH = 3;
@@ -81,6 +82,36 @@ function compareName(tokens, name) {
       isDistinctive: length - distances[length] >= distinctiveLength,
     }));
   return _.maxBy(matches, 'quality');
+}
+
+/**
+ * True if `text` has the whole of `clientName`, or one of `nameFields` ends with its beginning.
+ * A misspelling is not enough, and nor is a beginning that other words follow: VARMA TRADERS
+ * is not Sharma Traders, and SRI LAKSHMI JEWELLERS is not Sri Lakshmi Textiles.
+ */
+export function spellsName(clientName, text, nameFields) {
+  const key = splitName(clientName).join('');
+  const joinFrom = (tokens, start, count) =>
+    tokens.slice(start, start + count).join('');
+  const hasWholeName = (token, start, tokens) =>
+    _.range(1, MAX_NAME_TOKEN_COUNT + 1).some(
+      count => joinFrom(tokens, start, count) === key,
+    );
+  const hasCutName = (token, start, tokens) => {
+    const ending = joinFrom(tokens, start, tokens.length);
+    return (
+      ending.length >= Math.min(key.length, MIN_DISTINCTIVE_LENGTH) &&
+      JOINED_SUFFIXES.some(suffix => `${key}${suffix}`.startsWith(ending))
+    );
+  };
+  return (
+    splitName(text).some(hasWholeName) ||
+    nameFields.some(field =>
+      [splitName(field), splitTokens(field)].some(tokens =>
+        tokens.some(hasCutName),
+      ),
+    )
+  );
 }
 
 /**

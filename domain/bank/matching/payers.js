@@ -3,13 +3,16 @@ import {isForeign} from '../../currencies.js';
 import {listReportedInvoiceIds} from '../../ledger/reportedTransfers.js';
 import {isReportedNear} from '../lines.js';
 import {listInvoiceSerials, sharesReference} from '../narration.js';
-import {getNameSearchText, isNameKey} from '../payerKeys.js';
+import {getNameSearchText, isNameKey, listNameFields} from '../payerKeys.js';
 import {lookUpAll} from './ledger.js';
+import {spellsName} from './names.js';
 import {IDENTIFIED_SCORE, PAYER_SCORES} from './scores.js';
 
 const MAX_PAYER_COUNT = 5;
 
 const getSerial = ({number}) => Number(/(\d+)\D*$/.exec(number)?.[1]);
+
+const isDistinctiveName = ({kind}) => kind !== 'similarName';
 
 export const listReferencedReports = (deposit, ledger) =>
   lookUpAll(ledger.reportsByReference, deposit.phrases).filter(report =>
@@ -52,7 +55,7 @@ function listRememberedClues(deposit, ledger, nameClues) {
   }
   const clientIds = _.uniq(_.map(ledger.payersByKey[key], 'clientId'));
   const rivalClues = nameClues.filter(
-    ({kind}) => kind === 'name' || isNameKey(key),
+    clue => isDistinctiveName(clue) || isNameKey(key),
   );
   const isShared = _.union(clientIds, _.map(rivalClues, 'clientId')).length > 1;
   return clientIds.map(clientId => ({
@@ -62,10 +65,15 @@ function listRememberedClues(deposit, ledger, nameClues) {
 }
 
 function listNameClues(deposit, ledger) {
+  const text = getNameSearchText(deposit);
+  const getDistinctiveKind = clientId =>
+    spellsName(ledger.clientsById[clientId].name, text, listNameFields(deposit))
+      ? 'name'
+      : 'inexactName';
   const nameClues = ledger
-    .findClientsByName(getNameSearchText(deposit))
+    .findClientsByName(text)
     .map(({clientId, isDistinctive}) => ({
-      kind: isDistinctive ? 'name' : 'similarName',
+      kind: isDistinctive ? getDistinctiveKind(clientId) : 'similarName',
       clientId,
     }));
   return [...listRememberedClues(deposit, ledger, nameClues), ...nameClues];
@@ -76,6 +84,13 @@ export function buildPayer(client, clueKinds, namedInvoices = []) {
   const isIdentified = score >= IDENTIFIED_SCORE;
   return {client, clueKinds, namedInvoices, score, isIdentified};
 }
+
+/** True if only a name like the client's identifies `payer`, who may then be someone else. */
+export const hasOnlyInexactName = ({clueKinds}) =>
+  _.isEqual(
+    clueKinds.filter(kind => PAYER_SCORES[kind] >= IDENTIFIED_SCORE),
+    ['inexactName'],
+  );
 
 /** Returns the deposit's payer who is the client of a record, or else that client as a guess. */
 export const findPayer = (deposit, {clientId}, ledger) =>
@@ -94,7 +109,7 @@ export function identifyPayers(
 ) {
   const serials = listInvoiceSerials(deposit.narration);
   const nameClues = listNameClues(deposit, ledger);
-  const hasName = _.some(nameClues, {kind: 'name'});
+  const hasName = nameClues.some(isDistinctiveName);
   // One client's reported amount does not explain a deposit in another's name.
   const invoiceClues = listInvoiceClues(
     deposit,

@@ -5,6 +5,7 @@ export const PAYER_SCORES = {
   invoiceNumber: 50,
   confirmedBefore: 45,
   name: 40,
+  inexactName: 40,
   samePayer: 30,
   reportedAmount: 22,
   similarName: 20,
