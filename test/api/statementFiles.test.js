@@ -259,3 +259,39 @@ describe('a statement’s other rows and columns', () => {
     assert.deepEqual(structuredClone(result), result);
   });
 });
+
+describe('a statement with one deposit of 5,000', () => {
+  for (const [layout, lines] of Object.entries({
+    'reversed columns and a “Ledger Balance”': [
+      'Date,Narration,Credit,Debit,Ledger Balance',
+      ...ROWS,
+    ],
+    'unsigned amounts and a “Net Balance”': [
+      'Date,Narration,Amount,Net Balance',
+      '01/09/2026,Balance b/d,,700',
+      '02/09/2026,KAVERI,5000,5700',
+      '03/09/2026,POWER,200,5500',
+    ],
+    'balances written as deposits': [
+      HEADER,
+      '01/09/2026,Opening Balance as on 01/09/2026,,700,700',
+      '01/09/2026,BALANCE FORWARD,,700,700',
+      ROWS[1],
+    ],
+    'NA in the unused column': [HEADER, '02/09/2026,KAVERI,NA,5000,5700'],
+    'a failed transfer': [
+      'Date,Description,Amount,Type,Status',
+      '02/09/2026,KAVERI,5000,Credit,SUCCESS',
+      '02/09/2026,LOTUS,900,Credit,FAILED',
+    ],
+    'the sides of a bank book': [
+      'Date,Particulars,Vch Type,Debit,Credit',
+      '02/09/2026,Kaveri,Receipt,5000,',
+      '03/09/2026,Power,Payment,,200',
+    ],
+  })) {
+    it(`is read with ${layout}`, () => {
+      assert.deepEqual(listAmounts(lines), ['5000.00']);
+    });
+  }
+});

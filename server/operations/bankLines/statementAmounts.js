@@ -7,11 +7,11 @@ import {
   parseSide,
   RowError,
 } from '../../spreadsheets/cells.js';
+import {isPlaceholder} from '../imports/values.js';
 
 export const DEPOSIT = 1;
 export const WITHDRAWAL = -1;
 
-const SAMPLE_ROW_COUNT = 200;
 const DIRECTIONS = {credit: DEPOSIT, debit: WITHDRAWAL};
 
 const hasValue = ({amount}) => amount !== null && !isZero(amount);
@@ -23,9 +23,12 @@ const buildMovement = ({amount}, direction, isStated) => ({
   isStated,
 });
 
+const parseSplitCell = (text, label) =>
+  parseAmountCell(isPlaceholder(text) ? ZERO : text, label);
+
 function readSplitColumns(cells, mapping) {
-  const credit = parseAmountCell(cells.credit, 'Deposit');
-  const debit = parseAmountCell(cells.debit, 'Withdrawal');
+  const credit = parseSplitCell(cells.credit, 'Deposit');
+  const debit = parseSplitCell(cells.debit, 'Withdrawal');
   if (hasValue(credit) && hasValue(debit)) {
     throw new RowError(
       'This row has both a deposit and a withdrawal. Check that the columns are matched correctly.',
@@ -104,41 +107,4 @@ export function assertBalanceReadable({balance}) {
   if (/\d/.test(balance) && !findAmount(balance)) {
     parseAmountCell(balance, 'Balance');
   }
-}
-
-/** Returns the index of an unmapped column that mostly holds Dr and Cr, or null. */
-function findSideColumn(mapping, names, rows) {
-  const holdsSides = index => {
-    const texts = _.compact(rows.map(row => row.texts[index]?.trim()));
-    return texts.filter(parseSide).length > texts.length / 2;
-  };
-  return (
-    _.difference(_.range(names.length), Object.values(mapping)).find(
-      holdsSides,
-    ) ?? null
-  );
-}
-
-/**
- * One amount column takes its direction from any Dr/Cr column, whatever its name. Beside two,
- * such a column describes the balance, unless it only repeats them.
- */
-export function correctStatementMapping(mapping, names, rows) {
-  const {credit, side, balanceSide} = mapping;
-  if (credit === null && side === null) {
-    return {
-      ...mapping,
-      side: findSideColumn(mapping, names, _.take(rows, SAMPLE_ROW_COUNT)),
-    };
-  }
-  if (credit === null || side === null || balanceSide !== null) {
-    return mapping;
-  }
-  const describesBalance = rows.some(({texts}) => {
-    const rowSide = parseSide(texts[side] ?? '');
-    return (
-      rowSide && (rowSide === 'credit') !== /[1-9]/.test(texts[credit] ?? '')
-    );
-  });
-  return {...mapping, side: null, balanceSide: describesBalance ? side : null};
 }

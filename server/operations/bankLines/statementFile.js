@@ -9,17 +9,21 @@ import {STATEMENT_COLUMNS} from './columns.js';
 import {checkRunningBalance} from './runningBalance.js';
 import {
   assertBalanceReadable,
-  correctStatementMapping,
   createMovementReader,
   readBalance,
   WITHDRAWAL,
 } from './statementAmounts.js';
+import {correctStatementMapping} from './statementMapping.js';
 import {
   findAccountSuffix,
   findAnchors,
   listDepositTotals,
 } from './statementNotes.js';
-import {isTransactionRow, readDeposit} from './statementRow.js';
+import {
+  isTransactionRow,
+  readDeposit,
+  skipIfUnsettled,
+} from './statementRow.js';
 
 /** Returns null where `readValue` throws RowError, which the row's outcome reports later. */
 function readOrNull(readValue) {
@@ -78,7 +82,10 @@ export function readStatement(input, today) {
     STATEMENT_COLUMNS,
     correctStatementMapping,
   );
-  const [transactionRows, otherRows] = _.partition(rows, isTransactionRow);
+  const [transactionRows, otherRows] = _.partition(
+    rows.map(skipIfUnsettled),
+    isTransactionRow,
+  );
   const notes = [
     ...titleRows.map((texts, index) => ({row: index + 1, texts})),
     ...otherRows,

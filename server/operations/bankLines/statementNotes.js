@@ -10,7 +10,7 @@ const MAX_TITLE_LENGTH = 500;
 const ACCOUNT_NUMBER =
   /\b(?:account|a\/c) ?(?:no|number)\b\W{0,40}_?[\dX*]{4,20}(\d{4})\b/i;
 const OPENING_LABEL =
-  /^(opening bal(ance)?|(balance )?(b\/f|brought forward))[ :]*/i;
+  /^(opening bal(ance)?|(by )?(balance )?(b\/[fd]|brought forward)|balance forward)[ :]*/i;
 const CLOSING_LABEL = /^closing bal(ance)?[ :]*/i;
 const DEPOSITS_LABEL = /^(total (credit|deposit)s?( amount)?|credits)[ :]*/i;
 const PAIRED_TOTALS_LABEL = /^transaction total dr\/cr$/i;

@@ -10,11 +10,26 @@ const DATED_LINE = new RegExp(
   'i',
 );
 const BALANCE_LABEL =
-  /^\W*((opening|closing) bal(ance)?|(transaction |grand )?totals?( dr\/cr)?|(balance )?([bc]\/f|(brought|carried) forward))\W*$/i;
+  /^\W*((by|to) )?((opening|closing) bal(ance)?(\W+as (on|at|of)\b.*)?|(transaction |grand )?totals?( dr\/cr)?|(bal(ance)? )?([bc]\/[fd]|(brought|carried) (forward|down))|balance forward)\W*$/i;
 const SUMMARY_LABEL =
   /^(totals?\W*(of )?(credit|debit|deposit|withdrawal|amount|transaction)|[a-z ]{0,30}\b(balance|summary|limit|lien|count)\b)/i;
 const FOOTER_TEXT =
   /\b(page (no\W*)?\d|generated|printed|downloaded|helpline|end of statement)/i;
+const UNSETTLED_STATUS =
+  /^\s*(failed|failure|declined|rejected|cancell?ed|expired|pending)\s*$/i;
+
+/** A payment app's export, which has no balance, also lists the transfers that moved no money. */
+export function skipIfUnsettled(row) {
+  const {cells, texts} = row;
+  const status =
+    !cells.balance &&
+    texts.find(
+      text => UNSETTLED_STATUS.test(text) && text.trim() !== cells.narration,
+    );
+  return status
+    ? {...row, skipReason: `Its status is ${quoteText(status.trim())}.`}
+    : row;
+}
 
 /** False for balance rows, and for the summary, legend and page footers around the transactions. */
 export function isTransactionRow({cells, texts, problem, skipReason}) {

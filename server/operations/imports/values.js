@@ -5,9 +5,11 @@ const PLACEHOLDER = /^([-–—]+|n[./]?a\.?|null|nan)$/i;
 const INACTIVE_KEYWORDS = ['inactive', 'archived', 'false', 'no'];
 const ACTIVE_KEYWORDS = ['active', 'true', 'yes'];
 
+export const isPlaceholder = text => PLACEHOLDER.test(text);
+
 /** Empties the cells that only say "nothing here", such as `-` and `N/A`. */
 export const clearPlaceholders = cells =>
-  _.mapValues(cells, text => (PLACEHOLDER.test(text) ? '' : text));
+  _.mapValues(cells, text => (isPlaceholder(text) ? '' : text));
 
 export const toSingleLine = text => text.replace(/\s+/g, ' ');
 
