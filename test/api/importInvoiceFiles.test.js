@@ -31,6 +31,27 @@ describePostgres('reading a file of invoices', server => {
   const getOwed = async (lines, query) =>
     (await previewLines(lines, query)).receivablesTotal;
 
+  describe('what a hand-kept sheet has settled', () => {
+    for (const [columns, figures, expected] of [
+      ['Amount,Closing Balance', '11800,6800', '6800.00'],
+      ['Bill Amt,O/s Amt', '11800,6800', '6800.00'],
+      ['Amount,Days Outstanding', '11800,45', '11800.00'],
+      ['Amount,Remarks', '11800,Paid', '0.00'],
+      ['Amount,Received,Remarks', '11800,,Cancelled', '0.00'],
+      ['Amount,Remarks', '11800,Logo design', '11800.00'],
+      ['Amount,TDS,Amt Recd', '11800,1000,10800', '0.00'],
+      ['Amount,TDS,Received', '11800,1000,', '11800.00'],
+      ['Amount,TDS,Received', '11800,10%,5000', '6800.00'],
+    ]) {
+      it(`owes ${expected} for "${columns}" of ${figures}`, async () => {
+        assertFields(await previewLines([columns, `${FIRST},${figures}`]), {
+          receivablesTotal: expected,
+          problems: [],
+        });
+      });
+    }
+  });
+
   describe('the column of the total', () => {
     for (const [columns, figures] of [
       ['Amount,GST,Net Amount', '10000,1800,11800'],
@@ -41,6 +62,7 @@ describePostgres('reading a file of invoices', server => {
       ['Amount,GST', '10000,1800'],
       ['Amount,CGST,SGST,IGST', '10000,900,900,'],
       ['Amount,GST', '11800,1800'],
+      ['Amount,CGST @ 2.5%,SGST @ 2.5%', '11238.10,280.95,280.95'],
     ]) {
       it(`owes 11,800 for "${columns}" of ${figures}`, async () => {
         assert.equal(
@@ -289,6 +311,8 @@ describePostgres('reading a file of invoices', server => {
 
   describe('credits', () => {
     const advance = {
+      currency: 'INR',
+      exchangeRate: null,
       row: 2,
       kind: 'advance',
       name: 'Acme',

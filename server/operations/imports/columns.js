@@ -10,6 +10,7 @@ export const CLIENT_NAMES = [
   'Name of Party',
   'Name of Client',
   'Name of Customer',
+  'Receiver Name',
   'Client',
   'Customer',
   'Party',

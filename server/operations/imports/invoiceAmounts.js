@@ -32,6 +32,9 @@ const readAmount = (text, label) => parseAmountCell(text, label).amount;
 const readMagnitude = (text, label) =>
   readAmount(text, label)?.replace('-', '') ?? null;
 
+/** A column named TDS may hold Yes, No or a rate instead. */
+const readTds = ({tds}) => findAmount(tds)?.amount.replace('-', '') ?? ZERO;
+
 /** With both Debit and Credit filled, the credit is what was received. */
 function readTotalAndPaid(cells) {
   const debit = readAmount(cells.total, 'Total');
@@ -70,7 +73,11 @@ function deriveBalance({cells, status}, {total, paid}, hasBalanceColumn) {
       `The amount received, ${formatAmount(paid, cells)}, is more than the total of ${formatAmount(total, cells)}.`,
     );
   }
-  return subtractMoney(total, minMoney(paid ?? ZERO, total));
+  // A sheet may work out TDS for every invoice, but it is deducted only from a payment.
+  const settled = isPositive(paid ?? ZERO)
+    ? addMoney(paid, readTds(cells))
+    : (paid ?? ZERO);
+  return subtractMoney(total, minMoney(settled, total));
 }
 
 function assertBalanceFits({cells, status}, {total, paid, balance}) {

@@ -1,5 +1,7 @@
 import {CLIENT_NAMES, PARTY_COLUMNS} from './columns.js';
 
+const NAMED_TAX_RATES = [18, 9, 12, 6, 5, 2.5, 28, 14, 40, 20];
+
 const buildTaxColumn = (...taxes) => ({
   isAmount: true,
   names: taxes.flatMap(tax => [
@@ -8,8 +10,7 @@ const buildTaxColumn = (...taxes) => ({
     `Total ${tax}`,
     `Output ${tax}`,
     tax,
-    `${tax} 18%`,
-    `${tax} 9%`,
+    ...NAMED_TAX_RATES.map(rate => `${tax} ${rate}%`),
   ]),
 });
 
@@ -55,6 +56,9 @@ export const INVOICE_COLUMNS = {
       'Total Value',
       'Bill Amount',
       'Bill Value',
+      'Invoice Amt',
+      'Inv Amt',
+      'Bill Amt',
       'Opening Amount',
       'Net Amount',
       'Net Amt',
@@ -93,8 +97,26 @@ export const INVOICE_COLUMNS = {
       'Amount Received',
       'Received Amount',
       'Payment Received',
+      'Amt Received',
+      'Amount Recd',
+      'Amt Recd',
+      'Received Amt',
+      'Amt Paid',
+      'Paid Amt',
       'Received',
       'Paid',
+    ],
+  },
+  tds: {
+    isAmount: true,
+    names: [
+      'TDS Deducted',
+      'TDS Amount',
+      'TDS Amt',
+      'Less TDS',
+      'TDS',
+      'TDS 10%',
+      'TDS 2%',
     ],
   },
   credit: {isAmount: true, names: ['Credit Amount', 'Credit']},

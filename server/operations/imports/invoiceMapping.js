@@ -1,12 +1,19 @@
 import {TAX_FIELDS} from '@kaambahi/domain/imports/meanings';
 import _ from 'lodash';
-import {findSignedAmount, toKeyword} from '../../spreadsheets/cells.js';
+import {
+  findAmount,
+  findSignedAmount,
+  toKeyword,
+} from '../../spreadsheets/cells.js';
 import {readCell} from '../../spreadsheets/rows.js';
-import {parseType} from './invoiceTerms.js';
+import {parseStatus, parseType} from './invoiceTerms.js';
 
 const SAMPLE_ROW_COUNT = 200;
 const COMMON_GST_RATES = [0.05, 0.12, 0.18, 0.28, 0.4];
 const MAX_ROUND_OFF = 1;
+const BALANCE_NAME =
+  /^(?!.*\b(opening|previous|days?|since|qty|quantity)\b).*\b(bal(ance)?|outstanding|o\/s|pending|unpaid)\b/is;
+const REMARKS_NAME = /^\W*(remark|note|comment)s?\W*$/i;
 
 // These figures only choose between columns, so plain numbers are exact enough.
 function readFigure(row, index) {
@@ -91,12 +98,37 @@ function findStatusInPaidColumn(rows, {paid, status, balance}) {
     : {};
 }
 
+/** Returns the first unmapped column whose name matches `pattern` and whose texts mostly pass `isValid`, or null. */
+function findUnmappedColumn({mapping, names, rows}, pattern, isValid) {
+  const listTexts = index =>
+    _.compact(rows.map(row => readCell(row, index, {isAmount: true})));
+  return (
+    _.difference(_.range(names.length), Object.values(mapping)).find(
+      index =>
+        pattern.test(names[index]) && holdsForMost(listTexts(index), isValid),
+    ) ?? null
+  );
+}
+
+/** A hand-kept sheet may name its balance freely, and say "Paid" under Remarks. Unread, either would leave whole totals owed. */
+function addSettlementColumns(mapping, names, rows) {
+  const table = {mapping, names, rows};
+  return {
+    ...mapping,
+    balance:
+      mapping.balance ?? findUnmappedColumn(table, BALANCE_NAME, findAmount),
+    status:
+      mapping.status ?? findUnmappedColumn(table, REMARKS_NAME, parseStatus),
+  };
+}
+
 /**
  * Lets the rows' arithmetic overrule their column names: "Amount" and "Net Amount" can each
  * be before or after tax. A tax column stays mapped only if it must be added to the total.
  */
-export function correctInvoiceMapping(mapping, names, allRows) {
+export function correctInvoiceMapping(namedMapping, names, allRows) {
   const rows = _.take(allRows, SAMPLE_ROW_COUNT);
+  const mapping = addSettlementColumns(namedMapping, names, rows);
   const {type} = mapping;
   const corrected = {
     ...mapping,

@@ -60,7 +60,7 @@ export const planRows = (rows, readOutcome) =>
  */
 export function planRecord({row, stored, record}, rowsById) {
   const changedFields = _.intersection(_.keys(stored), _.keys(record)).filter(
-    field => stored[field] !== record[field],
+    field => !_.isEqual(stored[field], record[field]),
   );
   const firstRow = rowsById.get(record.id);
   if (firstRow && changedFields.length > 0) {
