@@ -4,12 +4,23 @@ import {requireRecord} from '../server/operations/records.js';
 import {z} from 'zod';
 import {LOGINS} from './demo/logins.js';
 
+function embedInlineImages({html, attachments}) {
+  return html?.replace(/src="cid:([^"]+)"/g, (attribute, cid) => {
+    const {contentType, content} = attachments.find(file => file.cid === cid);
+    return `src="data:${contentType};base64,${content.toString('base64')}"`;
+  });
+}
+
 const presentMessage = message => ({
   ...message,
-  attachments: message.attachments.map(({filename}, index) => ({
-    filename,
-    url: `/dev/mailbox/${message.id}/${index}`,
-  })),
+  html: embedInlineImages(message),
+  // Inline images come last, so the others keep their indexes.
+  attachments: message.attachments
+    .filter(({cid}) => !cid)
+    .map(({filename}, index) => ({
+      filename,
+      url: `/dev/mailbox/${message.id}/${index}`,
+    })),
 });
 
 function getAttachment({mailer}, {id, index}) {

@@ -35,3 +35,6 @@ export const getTermsDays = ({organisation, client}) =>
 /** True if each of `addresses` is stored on the client. */
 export const areSavedAddresses = ({email, ccEmails = []}, addresses) =>
   addresses.every(address => [email, ...ccEmails].includes(address));
+
+/** A client without a GSTIN may be a consumer, and a client abroad has none. */
+export const isIndianBusiness = ({gstin}) => Boolean(gstin);

@@ -1,5 +1,5 @@
 // sharp works on libuv's thread pool, so none of these blocks the event loop.
-import {LOGO} from '@kaambahi/domain/print/theme';
+import {LOGO, SIGNATURE} from '@kaambahi/domain/print/theme';
 import sharp from 'sharp';
 
 const MAX_INPUT_PIXEL_COUNT = 25e6;
@@ -28,16 +28,22 @@ export const normaliseImage = bytes =>
     .toBuffer();
 
 /** pdfkit copies an opaque image, but decodes and recompresses a transparent one in every render. */
-export const optimiseLogo = bytes =>
-  sharp(bytes)
+const optimiseForPrint = (image, {width, height}) =>
+  image
     .resize(
-      LOGO.width * PRINTED_PIXELS_PER_POINT,
-      LOGO.height * PRINTED_PIXELS_PER_POINT,
+      width * PRINTED_PIXELS_PER_POINT,
+      height * PRINTED_PIXELS_PER_POINT,
       SHRINK_TO_FIT,
     )
     .flatten(ON_WHITE)
     .jpeg(JPEG_OPTIONS)
     .toBuffer();
+
+export const optimiseLogo = bytes => optimiseForPrint(sharp(bytes), LOGO);
+
+/** Also crops the blank margins of a scan. */
+export const optimiseSignature = bytes =>
+  optimiseForPrint(sharp(bytes).trim(), SIGNATURE);
 
 /** Returns a square JPEG. */
 export const createThumbnail = bytes =>

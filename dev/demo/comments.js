@@ -1,6 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import {addDays} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
+import {uploadFile} from './files.js';
 
 // A comment is [daysAgo, author, body, attachedFileName?].
 const TASK_THREADS = {
@@ -43,11 +43,6 @@ const CLIENT_THREADS = {
     [4, 'admin', 'Their accounts team pays on the 10th and the 25th only.'],
   ],
 };
-
-async function uploadFile(actor, name) {
-  const bytes = await readFile(new URL(name, import.meta.url));
-  return actor.callRoute('post /media', {file: {name, bytes}});
-}
 
 async function seedThreads({team, today}, parentType, parents, threads) {
   for (const [parentKey, comments] of Object.entries(threads)) {

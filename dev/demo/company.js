@@ -1,9 +1,9 @@
-import {readFile} from 'node:fs/promises';
 import {organisationSetupSchema} from '@kaambahi/domain/schemas/organisation';
 import argon2 from '@node-rs/argon2';
 import {createOrganisation} from '../../server/operations/organisation.js';
 import {createId} from '../../server/operations/records.js';
 import {createActor} from './actor.js';
+import {uploadFile} from './files.js';
 import {completeGstin} from './gstin.js';
 import {DEMO_PASSWORD, LOGINS} from './logins.js';
 
@@ -14,6 +14,10 @@ const ORGANISATION = {
   stateCode: '29',
   address: '2nd Floor, 418, 12th Main Road\nIndiranagar, Bengaluru 560038',
   email: 'accounts@tarang.example',
+  corporateId: 'AAZ-4821',
+  udyamNumber: 'UDYAM-KR-03-0000001',
+  isMicroOrSmall: true,
+  brandColor: '#0F766E',
   phone: '080 4123 5678',
   defaultTerms:
     'Please pay by the due date and quote this number with your transfer.',
@@ -70,11 +74,10 @@ export async function seedCompany(context) {
     context,
     await context.store.members.findByUser(owner.id),
   );
-  const bytes = await readFile(new URL('logo.png', import.meta.url));
-  const logo = await admin.callRoute('post /media', {
-    file: {name: 'logo.png', bytes},
+  await admin.callRoute('patch /organisation', {
+    logoUrl: (await uploadFile(admin, 'logo.png')).url,
+    signatureUrl: (await uploadFile(admin, 'signature.png')).url,
   });
-  await admin.callRoute('patch /organisation', {logoUrl: logo.url});
 
   const team = {admin};
   for (const [key, fields] of Object.entries(STAFF)) {

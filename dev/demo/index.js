@@ -19,6 +19,7 @@ import {seedQuotes} from './quotes.js';
 import {seedReceipts} from './receipts.js';
 import {seedRecurringRules} from './recurringRules.js';
 import {seedRetainerFee} from './retainer.js';
+import {seedSending} from './sending.js';
 import {seedStages} from './stages.js';
 import {seedTime} from './time.js';
 import {seedTimeBilling} from './timeBilling.js';
@@ -41,6 +42,7 @@ const SEED_STEPS = [
   seedAdvances,
   seedExports,
   seedStages,
+  seedSending,
   seedBankLines,
   seedClientAccounts,
   seedGstReturns,

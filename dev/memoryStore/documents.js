@@ -65,6 +65,7 @@ const BALANCE_FIELDS = [
   'unusedCredit',
   'unusedCreditInr',
   'reportSign',
+  'pdfUrl',
 ];
 
 export const addCreditedTaxable = (documents, invoice) => ({

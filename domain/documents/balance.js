@@ -89,6 +89,8 @@ function combineAllocation(invoice, allocation, combineAmounts) {
     ),
     amountTds: combineAmounts(invoice.amountTds, tds),
     balanceInr: subtractMoney(invoice.totalInr, settledInr),
+    // The uploaded PDF shows the previous balance.
+    pdfUrl: null,
   });
 }
 

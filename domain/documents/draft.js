@@ -34,6 +34,7 @@ export const NEW_DRAFT_STATE = {
   introHtml: null,
   recurringId: null,
   sourceQuoteId: null,
+  sourceQuoteNumber: null,
   replacesId: null,
   replacedNumber: null,
   replacementId: null,

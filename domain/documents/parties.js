@@ -1,6 +1,7 @@
 import _ from 'lodash';
 import {usesEInvoices} from '../eInvoices/requirement.js';
 import {PAYMENT_DETAIL_FIELDS} from '../organisation/paymentDetails.js';
+import {getPan} from '../organisation/registrations.js';
 
 const SELLER_FIELDS = [
   'name',
@@ -9,7 +10,11 @@ const SELLER_FIELDS = [
   'address',
   'email',
   'phone',
+  'corporateId',
+  'udyamNumber',
   'logoUrl',
+  'signatureUrl',
+  'brandColor',
   'signatoryName',
   'lutNumbers',
   ...PAYMENT_DETAIL_FIELDS,
@@ -35,7 +40,10 @@ const E_INVOICE_FIELDS = ['city', 'pinCode'];
 export function snapshotParties(organisation, client) {
   const extraFields = usesEInvoices(organisation) ? E_INVOICE_FIELDS : [];
   return {
-    seller: _.pick(organisation, SELLER_FIELDS, extraFields),
+    seller: {
+      ..._.pick(organisation, SELLER_FIELDS, extraFields),
+      pan: getPan(organisation),
+    },
     buyer: _.pick(client, BUYER_FIELDS, extraFields),
   };
 }

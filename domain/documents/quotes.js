@@ -44,6 +44,7 @@ export const buildInvoiceFields = (quote, {defaultTerms}, today) => ({
   projectId: quote.projectId,
   poNumber: quote.poNumber,
   sourceQuoteId: quote.id,
+  sourceQuoteNumber: quote.number,
 });
 
 /** Uses the title, the intro's opening heading, or else the first line's description. */

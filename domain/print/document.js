@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {getPrintedFields} from '../documents/lateFields.js';
+import {isDraft, OUTCOME_LABELS} from '../documents/status.js';
 import {joinSections, keepLastWithNext, keepWithNext} from './layout/blocks.js';
 import {layoutRichText} from './layout/richText.js';
 import {layoutText} from './layout/text.js';
@@ -18,8 +19,7 @@ import {parseRichText} from './text/html.js';
 import {COLORS, CONTENT_WIDTH, TEXT} from './theme.js';
 import {getDocumentTitle, isTaxInvoice} from './titles.js';
 
-// No other status is printed, so payments and replies never change a PDF.
-const STATUS_BADGES = {
+const WATERMARKS = {
   draft: {label: 'Draft', color: COLORS.secondary},
   cancelled: {label: 'Cancelled', color: COLORS.danger},
 };
@@ -30,14 +30,22 @@ const RECIPIENT_LABELS = {
   credit_note: 'Credit to',
 };
 
-function getCaption(document, badge) {
+function getCaption(document, watermark) {
   if (document.isProforma) {
     return 'NOT A TAX INVOICE';
   }
-  return isTaxInvoice(document) && !badge ? 'ORIGINAL FOR RECIPIENT' : null;
+  return isTaxInvoice(document) && !watermark ? 'ORIGINAL FOR RECIPIENT' : null;
 }
 
-function layoutDocument(pdf, {document, intro, logo, badge}) {
+const getOutcomeBadge = ({outcome}) =>
+  outcome && {
+    label: OUTCOME_LABELS[outcome],
+    color: outcome === 'paid' ? COLORS.success : COLORS.secondary,
+  };
+
+const isSigned = document => !isDraft(document) || document.isProforma;
+
+function layoutDocument(pdf, {document, intro, logo, signature, watermark}) {
   const {poNumber} = getPrintedFields(document);
   return joinSections([
     layoutLetterhead(pdf, {
@@ -46,8 +54,8 @@ function layoutDocument(pdf, {document, intro, logo, badge}) {
       title: getDocumentTitle(document),
       subtitle: document.number,
       reference: poNumber && `PO number: ${poNumber}`,
-      caption: getCaption(document, badge),
-      badge,
+      caption: getCaption(document, watermark),
+      badge: watermark ?? getOutcomeBadge(document),
     }),
     layoutRecipient(pdf, {
       label: RECIPIENT_LABELS[document.type],
@@ -69,31 +77,32 @@ function layoutDocument(pdf, {document, intro, logo, badge}) {
       'Reason',
       document.type === 'credit_note' ? document.reason : null,
     ),
-    layoutClosing(pdf, document),
+    layoutClosing(pdf, document, isSigned(document) ? signature : null),
     layoutTimesheet(pdf, document),
   ]);
 }
 
 /**
- * Renders an invoice, quote or credit note as PDF bytes. `logo` is null or the
- * bytes of a stored logo; `fonts` comes from `createFontLibrary`.
+ * Renders an invoice, quote or credit note as PDF bytes. `logo` and `signature` are
+ * each null or a stored image's bytes; `fonts` comes from `createFontLibrary`.
  */
-export async function renderDocumentPdf({document, logo, fonts}) {
+export async function renderDocumentPdf({document, logo, signature, fonts}) {
   const intro = parseRichText(document.introHtml ?? '');
-  const badge = document.isProforma
+  const watermark = document.isProforma
     ? undefined
-    : STATUS_BADGES[document.status];
+    : WATERMARKS[document.status];
   return renderPdf({
     title: _.compact([
-      badge?.label,
+      watermark?.label,
       getDocumentTitle(document),
       document.number,
     ]).join(' '),
-    author: document.seller.name,
+    seller: document.seller,
     date: document.date,
-    watermark: badge,
+    watermark,
     data: {document, intro},
     fonts,
-    layoutContent: pdf => layoutDocument(pdf, {document, intro, logo, badge}),
+    layoutContent: pdf =>
+      layoutDocument(pdf, {document, intro, logo, signature, watermark}),
   });
 }

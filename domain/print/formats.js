@@ -41,13 +41,17 @@ export const formatAmountLabel = (label, currency) =>
 /** Formats `18.00` as `18%`. */
 export const formatPercent = rate => `${Big(rate).toFixed()}%`;
 
-/** Formats 80 minutes as `1:20`. */
-export const formatHours = minutes =>
-  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+/** Formats 65 minutes as `1 h 05 min`. A reader would take `1:05` for 1.05 hours. */
+export function formatHours(minutes) {
+  const hours = Math.floor(minutes / 60);
+  return hours > 0
+    ? `${hours} h ${_.padStart(minutes % 60, 2, '0')} min`
+    : `${minutes} min`;
+}
 
-/** Formats a line's quantity as `2.5 kg`, or as `1:20 hours` for billed time. */
+/** Formats a line's quantity as `2.5 kg`, or as `1 h 20 min` for billed time. */
 export const formatQuantity = ({qty, unit, minutes}) =>
-  minutes ? `${formatHours(minutes)} hours` : formatUnitQuantity({qty, unit});
+  minutes ? formatHours(minutes) : formatUnitQuantity({qty, unit});
 
 export const METHOD_PHRASES = {
   bank: 'by bank',

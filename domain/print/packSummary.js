@@ -111,7 +111,7 @@ const layoutSummary = (pdf, summary) =>
 export const renderPackSummaryPdf = ({summary, fonts}) =>
   renderPdf({
     title: `Accounts for ${formatMonth(summary.period.from)}`,
-    author: summary.seller.name,
+    seller: summary.seller,
     date: summary.date,
     data: summary,
     fonts,

@@ -1,7 +1,15 @@
 import PDFDocument from 'pdfkit';
 import {toBytes} from 'pdfkit/output';
+import {getBrandPalette} from '../organisation/brand.js';
 import {drawPage} from './layout/page.js';
 import {paginateBlocks} from './layout/pagination.js';
+
+class BrandedPdf extends PDFDocument {
+  constructor(palette, options) {
+    super(options);
+    this.palette = palette;
+  }
+}
 
 /**
  * Renders the blocks that `layoutContent(pdf)` returns as numbered pages.
@@ -9,7 +17,7 @@ import {paginateBlocks} from './layout/pagination.js';
  */
 export async function renderPdf({
   title,
-  author,
+  seller,
   date,
   watermark,
   data,
@@ -17,7 +25,7 @@ export async function renderPdf({
   layoutContent,
 }) {
   const loadedFonts = await fonts.loadFontsForText(JSON.stringify(data));
-  const pdf = new PDFDocument({
+  const pdf = new BrandedPdf(getBrandPalette(seller), {
     font: null,
     autoFirstPage: false,
     pdfVersion: '1.7',
@@ -25,7 +33,7 @@ export async function renderPdf({
     displayTitle: true,
     info: {
       Title: title,
-      Author: author,
+      Author: seller.name,
       Creator: 'Kaambahi',
       // Not the clock, so that the same input always gives the same bytes.
       CreationDate: new Date(date),

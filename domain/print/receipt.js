@@ -113,7 +113,7 @@ function layoutReceiptTotals(pdf, {record, rows, tax, amountLabel}) {
 
 /**
  * Renders a receipt, or with `refund` that refund's voucher, as PDF bytes.
- * `logo` and `fonts` are as for `renderDocumentPdf`.
+ * `logo`, `signature` and `fonts` are as for `renderDocumentPdf`.
  */
 export function renderReceiptPdf({
   receipt,
@@ -121,6 +121,7 @@ export function renderReceiptPdf({
   seller,
   buyer,
   logo,
+  signature,
   fonts,
 }) {
   const content = refund
@@ -131,7 +132,7 @@ export function renderReceiptPdf({
   const badge = voidedAt ? VOID_BADGE : undefined;
   return renderPdf({
     title: _.compact([badge?.label, title, voucherNumber]).join(' '),
-    author: seller.name,
+    seller,
     date,
     watermark: badge,
     data: {seller, buyer, reference, facts: content.facts, rows: content.rows},
@@ -152,7 +153,7 @@ export function renderReceiptPdf({
         }),
         keepLastWithNext(layoutRows(pdf, content)),
         layoutReceiptTotals(pdf, content),
-        layoutSignature(pdf, seller),
+        layoutSignature(pdf, seller, signature),
       ]),
   });
 }

@@ -130,7 +130,7 @@ const layoutStatement = (pdf, statement, logo) =>
 export const renderStatementPdf = ({statement, logo, fonts}) =>
   renderPdf({
     title: `Statement of account, ${formatDate(statement.from)} to ${formatDate(statement.to)}`,
-    author: statement.seller.name,
+    seller: statement.seller,
     date: statement.date,
     data: statement,
     fonts,

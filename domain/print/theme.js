@@ -8,6 +8,7 @@ export const SECTION_GAP = 16;
 export const INSET = 12;
 export const RADIUS = {card: 9, bar: 6};
 export const LOGO = {width: 150, height: 42, gap: 8};
+export const SIGNATURE = {width: 150, height: 48, gap: 3, blankHeight: 36};
 
 // Two columns: dates, totals and the signature stand in the side one.
 export const SIDE_WIDTH = 205;
@@ -15,18 +16,29 @@ export const SIDE_LEFT = CONTENT_WIDTH - SIDE_WIDTH;
 export const MAIN_WIDTH = SIDE_LEFT - SECTION_GAP;
 
 export const COLORS = {
-  navy: '#10375C',
-  amber: '#F2A154',
   white: '#FFFFFF',
   ground: '#F7F9FC',
   hairline: '#E5E7EB',
   text: '#1E293B',
   secondary: '#64748B',
+  success: '#166534',
   danger: '#B91C1C',
 };
 
+// These stand wherever a colour does. `resolveColor` looks them up in the seller's palette.
+export const BRAND_COLORS = {
+  fill: 'fill',
+  onFill: 'onFill',
+  highlight: 'highlight',
+  onHighlight: 'onHighlight',
+  title: 'title',
+  heading: 'heading',
+};
+
+export const resolveColor = (pdf, color) => pdf.palette[color] ?? color;
+
 const body = {size: 8.5, lineHeight: 13, weight: 'Regular', color: COLORS.text};
-const strong = {...body, weight: 'SemiBold', color: COLORS.navy};
+const strong = {...body, weight: 'SemiBold', color: BRAND_COLORS.heading};
 
 export const TEXT = {
   body,
@@ -36,5 +48,5 @@ export const TEXT = {
   prose: {...body, size: 9.5, lineHeight: 15},
   name: {...strong, size: 10.5, lineHeight: 16},
   heading: {...strong, size: 12.5, lineHeight: 19},
-  title: {...strong, size: 22, lineHeight: 28},
+  title: {...strong, size: 22, lineHeight: 28, color: BRAND_COLORS.title},
 };

@@ -17,6 +17,11 @@ export const ORGANISATION_REFUSALS = {
     field: 'logoUrl',
     message: 'Upload the logo first.',
   },
+  unknown_signature: {
+    status: 422,
+    field: 'signatureUrl',
+    message: 'Upload the signature first.',
+  },
   financial_year_fixed: {
     status: 409,
     field: 'fyStartMonth',

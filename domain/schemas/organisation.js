@@ -25,6 +25,12 @@ import {
 } from './fields.js';
 import {gstinMatchesState} from './gstinRule.js';
 import {
+  colorField,
+  corporateIdField,
+  panField,
+  udyamNumberField,
+} from './letterheadFields.js';
+import {
   createIntegerField,
   percentField,
   termsDaysField,
@@ -130,7 +136,13 @@ const organisationFieldsSchema = z
     pinCode: allowBlank(postalCodeField.refine(isPinCode, PIN_CODE_ERROR)),
     email: allowBlank(emailField),
     phone: allowBlank(phoneField),
+    pan: allowBlank(panField),
+    corporateId: allowBlank(corporateIdField),
+    udyamNumber: allowBlank(udyamNumberField),
+    isMicroOrSmall: booleanField.default(false),
     logoUrl: allowBlank(mediaUrlField),
+    signatureUrl: allowBlank(mediaUrlField),
+    brandColor: allowBlank(colorField),
     filingFrequency: z
       .enum(FILING_FREQUENCIES, 'Choose monthly or quarterly.')
       .default('monthly'),
@@ -153,6 +165,11 @@ const organisationFieldsSchema = z
     taxRates: taxRatesField.default(DEFAULT_GST_RATES),
   })
   .check(gstinMatchesState)
+  .refine(({isMicroOrSmall, udyamNumber}) => !isMicroOrSmall || udyamNumber, {
+    path: ['udyamNumber'],
+    error: 'A micro or small enterprise needs its Udyam number.',
+    ...requireValidFields('isMicroOrSmall', 'udyamNumber'),
+  })
   .refine(({invoicePrefix, quotePrefix}) => invoicePrefix !== quotePrefix, {
     path: ['quotePrefix'],
     error: 'Use a different prefix from invoices.',

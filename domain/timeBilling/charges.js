@@ -6,6 +6,7 @@ import {isProjectMember} from '../projects/access.js';
 import {isHourly} from '../projects/billingTypes.js';
 import {sumMinutes} from '../time/entries.js';
 import {formatDateRange} from '../time/formats.js';
+import {formatWorkers} from './lineNames.js';
 import {toHourQuantity} from './timeLines.js';
 
 // "Work" is a list of time entries, or of their sums, each with `memberId`, `taskId`, `minutes`
@@ -66,15 +67,21 @@ function listUnsortedCharges(project, work, groupBy) {
 }
 
 /**
- * A line has one rate, so a group with several rates becomes a charge for each.
+ * A line has one rate, so a group with several rates becomes a charge for each, with `isSplit`.
  * Work without a rate is left out. A charge's `title` may be null.
  */
-export const groupCharges = (project, work, groupBy) =>
-  _.sortBy(listUnsortedCharges(project, work, groupBy), [
+export function groupCharges(project, work, groupBy) {
+  const charges = _.sortBy(listUnsortedCharges(project, work, groupBy), [
     ({title}) => title?.toLowerCase(),
     ({unitPrice}) => -unitPrice,
     'key',
   ]);
+  const countsByTitle = _.countBy(charges, 'title');
+  return charges.map(charge => ({
+    ...charge,
+    isSplit: countsByTitle[charge.title] > 1,
+  }));
+}
 
 export const sumCharges = charges => sumMoney(charges.map(calculateTimeAmount));
 
@@ -87,14 +94,21 @@ function formatPeriod(entries) {
   return formatDateRange(_.min(dates), _.max(dates));
 }
 
+function formatDescription(project, {title, isSplit, work}) {
+  const period = formatPeriod(work);
+  return _.compact([
+    title ?? project.name,
+    title ? `${project.name}, ${period}` : period,
+    isSplit && formatWorkers(work),
+  ]).join('\n');
+}
+
 /** `charge.work` must be time entries, whose dates the description gives. */
-export const buildTimeLine = (project, {title, minutes, unitPrice, work}) => ({
+export const buildTimeLine = (project, charge) => ({
   itemId: null,
-  description: title
-    ? `${title}\n${project.name}, ${formatPeriod(work)}`
-    : `${project.name}\n${formatPeriod(work)}`,
+  description: formatDescription(project, charge),
   unit: 'hour',
-  qty: toHourQuantity(minutes),
-  minutes,
-  unitPrice,
+  qty: toHourQuantity(charge.minutes),
+  minutes: charge.minutes,
+  unitPrice: charge.unitPrice,
 });

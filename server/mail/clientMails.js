@@ -8,7 +8,7 @@ import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {getReceiptTitle, getTypeTitle} from '@kaambahi/domain/print/titles';
 import _ from 'lodash';
-import {composeMail} from './layout.js';
+import {composeBrandedMail} from './layout.js';
 
 export const formatFooter = ({name, address, phone}) =>
   _.compact([name, address, phone && formatPhone(phone)]).join('\n');
@@ -40,6 +40,7 @@ function formatBillsNote({mailed, omitted}) {
 
 /** A `message` replaces the default greeting. */
 export function composeDocumentMail({
+  organisation,
   document,
   message,
   paymentUrl,
@@ -50,8 +51,8 @@ export function composeDocumentMail({
   const title = getTypeTitle(document);
   const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\nOur ${title.toLowerCase()} is attached. If you have a question about it, reply to this e-mail.`;
 
-  return composeMail({
-    heading: seller.name,
+  return composeBrandedMail({
+    organisation,
     subject: formatDocumentSubject(document, seller),
     blocks: _.compact([
       message || greeting,
@@ -65,15 +66,22 @@ export function composeDocumentMail({
 }
 
 /** With `refund`, the mail is about that refund's voucher. */
-export function composeReceiptMail({receipt, refund, seller, buyer, message}) {
+export function composeReceiptMail({
+  organisation,
+  receipt,
+  refund,
+  seller,
+  buyer,
+  message,
+}) {
   const {voucherNumber, amount, currency, date, reference} = refund ?? receipt;
   const title = getReceiptTitle(receipt, refund);
   const opening = refund
     ? 'We have refunded your advance.'
     : 'Thank you for your payment.';
   const greeting = `Dear ${buyer.contactName ?? buyer.name},\n\n${opening} Our ${title.toLowerCase()} is attached.`;
-  return composeMail({
-    heading: seller.name,
+  return composeBrandedMail({
+    organisation,
     subject: formatReceiptSubject({receipt, refund}, seller),
     blocks: [
       message || greeting,
@@ -91,8 +99,8 @@ export function composeReceiptMail({receipt, refund, seller, buyer, message}) {
 }
 
 export const composeMessageMail = ({organisation, subject, message}) =>
-  composeMail({
-    heading: organisation.name,
+  composeBrandedMail({
+    organisation,
     subject,
     blocks: [message, {footer: formatFooter(organisation)}],
   });

@@ -9,9 +9,10 @@ import {
 } from '@kaambahi/domain/reminders/invoices';
 import _ from 'lodash';
 import {formatFooter} from './clientMails.js';
-import {composeMail} from './layout.js';
+import {composeBrandedMail} from './layout.js';
 import {
   formatBalance,
+  formatEnterpriseNote,
   formatReminderSubject,
   listAmountFacts,
 } from './reminderWording.js';
@@ -102,8 +103,8 @@ export function composeReminderMail({
     invoices.length === 1 ? describeOneInvoice : describeSeveralInvoices;
   const {sentences, blocks} = describeInvoices(invoices, today);
 
-  return composeMail({
-    heading: organisation.name,
+  return composeBrandedMail({
+    organisation,
     subject: formatReminderSubject(invoices, organisation),
     blocks: _.compact([
       `Dear ${client.contactName ?? client.name},`,
@@ -111,6 +112,7 @@ export function composeReminderMail({
       _.compact(sentences).join(' '),
       ...blocks,
       accountUrl && {label: 'View your account', url: accountUrl},
+      formatEnterpriseNote(organisation, client),
       CLOSING,
       {footer: formatFooter(organisation)},
     ]),

@@ -8,6 +8,7 @@ import {
 import _ from 'lodash';
 import {
   formatBalance,
+  formatEnterpriseNote,
   formatReminderSubject,
   listAmountFacts,
 } from './reminderWording.js';
@@ -39,6 +40,7 @@ export function composeReminderText({organisation, client, invoices, today}) {
     unlistedInvoices.length > 0 &&
       `${unlistedInvoices.length} more: ${formatBalance(unlistedInvoices)}`,
     formatTotal(invoices),
+    formatEnterpriseNote(organisation, client),
     'If you have already paid, thank you, and please ignore this.',
   ];
   return {

@@ -1,3 +1,4 @@
+import {isIndianBusiness} from '@kaambahi/domain/clients';
 import {
   formatMoney,
   isPositive,
@@ -33,3 +34,9 @@ export function listAmountFacts(invoices, label) {
       ]
     : [dueFact];
 }
+
+/** States the limit of section 15 of the MSMED Act, or returns null. The Act's interest is never quoted. */
+export const formatEnterpriseNote = ({isMicroOrSmall, udyamNumber}, client) =>
+  isMicroOrSmall && isIndianBusiness(client)
+    ? `For your records, we are registered as a micro or small enterprise (${udyamNumber}). Section 15 of the MSMED Act, 2006 requires payment by the agreed date, and at the latest within 45 days of accepting the goods or services.`
+    : null;

@@ -5,7 +5,7 @@ import {getExpense} from './expenses/reading.js';
 import {getMediaUrl, IMAGE_TYPES} from './media.js';
 import {requireRecord} from './records.js';
 
-// Finance roles also need the earlier logos, which numbered documents print.
+// Finance roles also need the signatures and earlier logos, which documents print.
 async function canReadLetterhead({store, orgId, member}, media) {
   const {logoUrl} = await store.organisations.find(orgId);
   return hasFinanceRole(member) || getMediaUrl(media) === logoUrl;

@@ -3,7 +3,7 @@ import {Refusal} from '@kaambahi/domain/refusals/index';
 import {getOrganisationSchema} from '@kaambahi/domain/schemas/organisation';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
 import _ from 'lodash';
-import {optimiseLogo} from '../images.js';
+import {optimiseLogo, optimiseSignature} from '../images.js';
 import {announceChange, EVERYONE} from './changes.js';
 import {recalculateDrafts} from './documents/drafts.js';
 import {applyEInvoiceStartDate} from './eInvoices/startDate.js';
@@ -14,6 +14,14 @@ import {getNumbering, setOpeningSequences} from './numbering.js';
 import {reportPaymentDetailChanges} from './paymentDetails.js';
 import {buildRecord, createId, requireRecord} from './records.js';
 
+const IMAGE_FIELDS = {
+  logoUrl: {refusalCode: 'unknown_logo', convertBytes: optimiseLogo},
+  signatureUrl: {
+    refusalCode: 'unknown_signature',
+    convertBytes: optimiseSignature,
+  },
+};
+
 async function assertGstinAvailable({store}, {id, gstin}) {
   const holder = gstin && (await store.organisations.findByGstin(gstin));
   if (holder && holder.id !== id) {
@@ -21,15 +29,16 @@ async function assertGstinAvailable({store}, {id, gstin}) {
   }
 }
 
-async function attachLogo(context, logoUrl) {
-  if (logoUrl) {
-    await attachMedia(context, {
-      owner: {ownerType: 'organisations', ownerId: context.orgId},
-      url: logoUrl,
-      contentTypes: IMAGE_TYPES,
-      refusalCode: 'unknown_logo',
-      convertBytes: optimiseLogo,
-    });
+async function attachImages(context, fields) {
+  for (const [fieldName, options] of Object.entries(IMAGE_FIELDS)) {
+    if (fields[fieldName]) {
+      await attachMedia(context, {
+        owner: {ownerType: 'organisations', ownerId: context.orgId},
+        url: fields[fieldName],
+        contentTypes: IMAGE_TYPES,
+        ...options,
+      });
+    }
   }
 }
 
@@ -73,7 +82,7 @@ export async function createOrganisation(
   );
   const adminContext = {...context, orgId, member};
   await assertGstinAvailable(adminContext, organisation);
-  await attachLogo(adminContext, organisation.logoUrl);
+  await attachImages(adminContext, organisation);
   await store.organisations.insert(organisation);
   await store.members.insert(member);
   await setOpeningSequences(adminContext, 'invoice', nextInvoiceSeq);
@@ -94,7 +103,7 @@ export async function updateOrganisation(
     changes,
   );
   await assertGstinAvailable(context, organisation);
-  await attachLogo(context, changes.logoUrl);
+  await attachImages(context, changes);
   await assertPrefixesUnused(context, changes);
   const numbering = await getNumbering(context);
   if (

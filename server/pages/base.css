@@ -17,15 +17,19 @@
   color-scheme: light dark;
   --navy: #10375c;
   --amber: #f2a154;
-  /* The firm's colour, and text that is readable on it. */
+  /* brandStyles.js overrides these for a firm that has a colour. */
   --brand: var(--navy);
   --on-brand: #ffffff;
+  --highlight: var(--amber);
+  --on-highlight: var(--navy);
+  --highlight-outline: var(--amber);
+  --text-on-light: var(--navy);
   --primary: var(--navy);
   --on-primary: #ffffff;
   --background: #f7f9fc;
   --card-shadow: 0 2px 8px rgb(16 55 92 / 5%);
   --card: #ffffff;
-  --text: var(--navy);
+  --text: var(--text-on-light);
   --text-secondary: #64748b;
   --hairline: #e5e7eb;
   --outline: #8795a9;

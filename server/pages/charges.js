@@ -21,7 +21,7 @@ export const renderAmountRow = ({title, caption, amount, currency}) =>
 const renderLine = (line, currency) =>
   renderAmountRow({
     title: line.description,
-    caption: `${formatQuantity(line)} × ${formatMoney(line.unitPrice, currency)}`,
+    caption: `${formatQuantity(line)} × ${formatMoney(line.unitPrice, currency)}${line.minutes ? ' an hour' : ''}`,
     amount: calculateLineAmount(line),
     currency,
   });

@@ -33,6 +33,7 @@ export const renderClientLayout = (
     content,
     footer: renderContact(view.organisation),
     isWide: true,
+    brandColor: view.organisation.brandColor,
   });
 
 /** Stacked on a phone. On a laptop they stand side by side, and `widerColumn` is `start` or `end`. */

@@ -119,9 +119,9 @@ details .card {
 }
 
 .button.main {
-  border: 0;
-  background: var(--amber);
-  color: var(--navy);
+  border-color: var(--highlight-outline);
+  background: var(--highlight);
+  color: var(--on-highlight);
 }
 
 .button.primary {

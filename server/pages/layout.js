@@ -1,4 +1,5 @@
 import {sendFile} from '../http/responses.js';
+import {getBrandStylesheetName} from './brandStyles.js';
 import {html} from './html.js';
 
 const STYLESHEET_NAMES = ['base.css', 'components.css', 'layout.css'];
@@ -22,9 +23,14 @@ const PAGE_HEADERS = {
 export const getPublicPath = ({settings}, path) =>
   new URL(`${settings.publicUrl}${path}`).pathname;
 
+const listStylesheetNames = brandColor =>
+  brandColor
+    ? [...STYLESHEET_NAMES, getBrandStylesheetName(brandColor)]
+    : STYLESHEET_NAMES;
+
 export const renderLayout = (
   context,
-  {title, header, content, footer, isWide},
+  {title, header, content, footer, isWide, brandColor},
 ) =>
   html`<!doctype html>
     <html lang="en-IN">
@@ -34,7 +40,7 @@ export const renderLayout = (
         <meta name="format-detection" content="telephone=no" />
         <title>${title}</title>
         <link rel="icon" href="data:," />
-        ${STYLESHEET_NAMES.map(name => html`<link rel="stylesheet" href="${getPublicPath(context, `/page-assets/${name}`)}" />`)}
+        ${listStylesheetNames(brandColor).map(name => html`<link rel="stylesheet" href="${getPublicPath(context, `/page-assets/${name}`)}" />`)}
       </head>
       <body class="${isWide ? 'wide' : 'narrow'}">
         <header>${header}</header>

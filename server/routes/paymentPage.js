@@ -1,7 +1,9 @@
+import {colorField} from '@kaambahi/domain/schemas/letterheadFields';
 import {z} from 'zod';
 import {PUBLIC} from '../http/access.js';
 import {getLinkLogo, getLinkPdf} from '../operations/paymentLinks/payer.js';
 import {ASSET_NAMES, readAsset, sendAsset} from '../pages/assets.js';
+import {renderBrandStylesheet} from '../pages/brandStyles.js';
 import {showPaymentPage, submitPaymentForm} from '../pages/payment/handlers.js';
 import {
   createFormRoute,
@@ -21,6 +23,14 @@ export const paymentPageRoutes = [
     roles: PUBLIC,
     params: z.object({name: z.enum(ASSET_NAMES)}),
     run: readAsset,
+    send: sendAsset,
+  },
+  {
+    method: 'get',
+    path: '/page-assets/brands/:color',
+    roles: PUBLIC,
+    params: z.object({color: colorField}),
+    run: renderBrandStylesheet,
     send: sendAsset,
   },
 ];

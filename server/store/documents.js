@@ -11,6 +11,7 @@ const SELECT_DOCUMENT = `
     d.igst, d.round_off, d.pdf_url, d.terms, d.tax_summary, d.lines, d.seller, d.buyer,
     d.intro_html, d.reason, d.timesheet_names, d.discount_percent, d.tax_option, d.unbilled_tax,
     d.subtotal_inr, d.tax_summary_inr, d.printed_po_number, d.printed_stages, d.stage, d.e_invoice,
+    d.source_quote_number,
     -- Null for another client, who never saw that invoice.
     (SELECT number FROM documents WHERE id = d.replaces_id AND client_id = d.client_id)
       AS replaced_number,
@@ -21,8 +22,8 @@ const SELECT_DOCUMENT = `
   FROM documents d`;
 
 const BALANCE_COLUMNS = `status, outcome, amount_paid, amount_tds, amount_adjusted,
-  amount_written_off, balance, balance_inr, unused_credit, unused_credit_inr, report_sign`;
-const STATE_COLUMNS = `${BALANCE_COLUMNS}, pdf_url, project_id`;
+  amount_written_off, balance, balance_inr, unused_credit, unused_credit_inr, report_sign, pdf_url`;
+const STATE_COLUMNS = `${BALANCE_COLUMNS}, project_id`;
 const LATE_COLUMNS = 'po_number, stages';
 const SEND_COLUMNS = 'send_status, sent_date';
 const COLUMNS = `org_id, id, type, number, client_id, date, due_date, place_of_supply, tax_treatment,
@@ -31,7 +32,7 @@ const COLUMNS = `org_id, id, type, number, client_id, date, due_date, place_of_s
   original_invoice_id, original_invoice, reason, discount_percent, currency, exchange_rate,
   supply_type, tax_option, unbilled_tax, subtotal_inr, total_inr, tax_summary_inr, title,
   printed_po_number, printed_stages, stage_index, stage, ${LATE_COLUMNS}, ${SEND_COLUMNS},
-  irn_status, ${STATE_COLUMNS}`;
+  irn_status, source_quote_number, ${STATE_COLUMNS}`;
 
 // Left out of a change of state, which would otherwise send them for nothing.
 const CONTENT_FIELDS = ['lines', 'introHtml', 'terms', 'seller', 'buyer'];

@@ -1,6 +1,7 @@
 import {toRow} from './database.js';
 
 const COLUMNS = `id, name, gstin, state_code, address, email, phone, logo_url, fy_start_month,
+  pan, corporate_id, udyam_number, is_micro_or_small, signature_url, brand_color,
   filing_frequency,
   invoice_prefix, quote_prefix, terms_days, default_terms, signatory_name, upi_id, bank_name,
   bank_account_name, bank_account_number, bank_ifsc, bank_swift, foreign_payment_details,

@@ -13,8 +13,13 @@ const fonts = createFontLibrary(fileName =>
 
 const createTask =
   renderPdf =>
-  async ({contentJson, logo}) => ({
-    bytes: await renderPdf({...JSON.parse(contentJson), logo, fonts}),
+  async ({contentJson, logo, signature}) => ({
+    bytes: await renderPdf({
+      ...JSON.parse(contentJson),
+      logo,
+      signature,
+      fonts,
+    }),
   });
 
 export const renderDocument = createTask(renderDocumentPdf);

@@ -31,13 +31,13 @@ export const createDocumentService = (http, {files}) => ({
   convert: (id, target) => http.post(`/quotes/${id}/convert`, target),
 
   /** Renders on the device, so it works offline. pdfkit loads on the first call. */
-  async renderPdf(document, logo) {
+  async renderPdf(document, {logo, signature}) {
     const {renderDocumentPdf} = await import('@kaambahi/domain/print/document');
     const fonts = await loadFontLibrary(files);
     return {
       name: getDocumentFileName(document),
       type: 'application/pdf',
-      bytes: await renderDocumentPdf({document, logo, fonts}),
+      bytes: await renderDocumentPdf({document, logo, signature, fonts}),
     };
   },
 });

@@ -77,7 +77,7 @@ const [LINK_ROUTES, OTHER_PUBLIC_ROUTES] = _.partition(
 test('a public route outside /pay/ takes no token or id in its path', () => {
   assert.deepEqual(
     _.map(OTHER_PUBLIC_ROUTES, 'path').filter(path => path.includes(':')),
-    ['/page-assets/:name'],
+    ['/page-assets/:name', '/page-assets/brands/:color'],
   );
 });
 

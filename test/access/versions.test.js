@@ -57,6 +57,7 @@ const UNLABELLED_FIELDS = [
   'nextInvoiceSeq',
   'nextQuoteSeq',
   'pdfUrl',
+  'signatureUrl',
   'taxRates',
   'template',
   'updateRecurring',

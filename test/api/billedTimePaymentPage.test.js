@@ -16,6 +16,9 @@ describeApi('the payment page of billed time', server => {
     const invoice = await manager.post(`/invoices/${draft.id}/issue`);
     const link = await createLink(manager, invoice);
 
-    assert.match((await fetchPage(link.url)).html, /0:20 hours × ₹1,500\.00/);
+    assert.match(
+      (await fetchPage(link.url)).html,
+      /20 min × ₹1,500\.00 an hour/,
+    );
   });
 });

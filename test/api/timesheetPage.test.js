@@ -9,7 +9,7 @@ import {
 } from '../support/timeBilling.js';
 
 const EXPECTED_ROWS =
-  /4 Jan 2027 Meera Nair Audit 0:20 5 Jan 2027 Meera Nair Build 1:00 6 Jan 2027 Vikram Shetty Build 0:30 Total 1:50/;
+  /4 Jan 2027 Meera Nair Audit 20 min 5 Jan 2027 Meera Nair Build 1 h 00 min 6 Jan 2027 Vikram Shetty Build 30 min Total 1 h 50 min/;
 
 describeApi("an invoice's timesheet page", server => {
   let team, admin;
@@ -35,11 +35,18 @@ describeApi("an invoice's timesheet page", server => {
     );
   });
 
+  it('totals each person', async () => {
+    assert.match(
+      await readPage(await team.issueTime({timesheet: true})),
+      /Total by person Time Meera Nair 1 h 20 min Vikram Shetty 30 min/,
+    );
+  });
+
   it('loses the rows of a line that is removed from the draft', async () => {
     const draft = await team.billTime({timesheet: true});
     await admin.patch(`/documents/${draft.id}`, {lines: [draft.lines[0]]});
 
-    assert.match(await readPage(draft), /Audit 0:20 Total 0:20/);
+    assert.match(await readPage(draft), /Audit 20 min Total 20 min/);
   });
 
   it('does not follow a renamed task or member', async () => {
@@ -75,7 +82,7 @@ describeApi("an invoice's timesheet page", server => {
 
     assert.match(
       await readPage(invoice),
-      /Former member Audit 0:20 5 Jan 2027 Former member Build 1:00 6 Jan 2027 Vikram Shetty/,
+      /Former member Audit 20 min 5 Jan 2027 Former member Build 1 h 00 min 6 Jan 2027 Vikram Shetty/,
     );
     assert.doesNotMatch(
       JSON.stringify(await admin.get(`/documents/${invoice.id}`)),
@@ -93,5 +100,37 @@ describeApi("an invoice's timesheet page", server => {
     await eraseMember();
 
     assert.equal((await admin.get(path)).pdfUrl, null);
+  });
+});
+
+describeApi('lines that are split by rate', server => {
+  let team, draft;
+
+  const listWorkerRows = ({lines}) =>
+    lines.map(({description}) => description.split('\n')[2]);
+
+  beforeEach(async () => {
+    team = await createBillableProject(server);
+    await team.admin.patch(`/projects/${team.project.id}`, {
+      memberRates: {[team.memberId]: 900},
+    });
+    draft = await team.billTime();
+  });
+
+  it('say whose hours they are', () => {
+    assert.deepEqual(listWorkerRows(draft), [
+      undefined,
+      'Hours of Vikram Shetty',
+      'Hours of Meera Nair',
+    ]);
+  });
+
+  it("lose an erased member's name in a draft", async () => {
+    await runErasure(server, await requestDeletion(team.admin, team.member));
+
+    assert.deepEqual(
+      listWorkerRows(await team.admin.get(`/documents/${draft.id}`)),
+      [undefined, 'Hours of Vikram Shetty', 'Hours of Former member'],
+    );
   });
 });

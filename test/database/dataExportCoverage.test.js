@@ -40,7 +40,12 @@ const OMISSIONS = {
   ],
   privateToMember: ['notifications', 'notification_settings'],
   // Attachments have an archive of their own.
-  binaryFiles: ['media', 'organisations.logo_url', 'documents.pdf_url'],
+  binaryFiles: [
+    'media',
+    'organisations.logo_url',
+    'organisations.signature_url',
+    'documents.pdf_url',
+  ],
   copiesOfExportedData: [
     'clients.search_text',
     'comments.client_id',

@@ -69,7 +69,7 @@ test('an hour logged offline ends as a paid tax invoice', async ({
     await app.expectText('INV/26-27/0001');
     await app.tapButton('Share');
     expect((await readSharedPdf(app)).text).toContain(
-      '998314 1:00 hours 1,500.00 18% 1,500.00',
+      '998314 1 h 00 min 1,500.00 18% 1,500.00',
     );
   });
 

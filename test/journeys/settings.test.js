@@ -7,7 +7,7 @@ import {
   openSettings,
 } from './support/settingsSteps.js';
 
-async function pickLogo(app, buttonLabel) {
+async function pickImage(app, buttonLabel) {
   const chooserOpened = app.page.waitForEvent('filechooser');
   await app.tapButton(buttonLabel);
   const chooser = await chooserOpened;
@@ -78,10 +78,37 @@ test('a picked logo is saved and shown', async ({app, page, server}) => {
   const admin = await createAdmin(server);
   await openSettings(app, admin, 'Organisation');
 
-  await pickLogo(app, 'Add logo');
+  await pickImage(app, 'Add logo');
 
   await expect(page.getByRole('img', {name: 'Company logo'})).toBeVisible();
   expect((await admin.get('/organisation')).logoUrl).toMatch(/^\/media\//);
+});
+
+test('a colour shows in the preview, and is saved beside a new signature', async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await openOrganisationSetting(
+    app,
+    server,
+    'Colour and signature',
+  );
+  await app.tapFilter('Yellow');
+  await expect(app.getText('Total')).toHaveCSS('color', 'rgb(0, 0, 0)');
+  await pickImage(app, 'Add signature or stamp');
+  await expect(
+    page.getByRole('img', {name: 'Signature or stamp'}),
+  ).toBeVisible();
+  await app.expectAccessible();
+
+  await app.tapButton('Save');
+
+  await app.expectText('Settings saved');
+  expect(await admin.get('/organisation')).toMatchObject({
+    brandColor: '#FACC15',
+    signatureUrl: expect.stringMatching(/^\/media\//),
+  });
 });
 
 test('a failed upload keeps the old logo', async ({app, page, server}) => {
@@ -91,7 +118,7 @@ test('a failed upload keeps the old logo', async ({app, page, server}) => {
   await openSettings(app, admin, 'Organisation');
   await page.route('**/api/media', route => route.abort());
 
-  await pickLogo(app, 'Change');
+  await pickImage(app, 'Change');
 
   await expect(page.getByText('The server did not answer')).toBeVisible();
   await expect(page.getByRole('img', {name: 'Company logo'})).toBeVisible();

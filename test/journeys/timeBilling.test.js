@@ -104,7 +104,7 @@ test('an invoice that was opened shares its timesheet page offline', async ({
   await app.tapButton('Share');
 
   expect((await readSharedPdf(app)).pages[1]).toContain(
-    '4 Jan 2027 Meera Nair Audit 0:20',
+    '4 Jan 2027 Meera Nair Audit 20 min',
   );
 });
 

@@ -59,13 +59,19 @@ export function buildDocument(overrides = {}) {
     taxTreatment: getTaxTreatment(seller, buyer.stateCode),
     lines: [buildLine()],
     discount: '0.00',
+    amountPaid: '0.00',
+    amountTds: '0.00',
+    amountAdjusted: '0.00',
+    amountWrittenOff: '0.00',
     terms: 'Payment is due within 30 days.',
     introHtml: null,
     ...overrides,
     seller,
     buyer,
   };
-  return {...document, ...calculateAmounts(document)};
+  const amounts = calculateAmounts(document);
+  const isOpen = document.type === 'invoice' && document.status === 'issued';
+  return {balance: isOpen ? amounts.total : '0.00', ...document, ...amounts};
 }
 
 export const renderDocument = (overrides, logo = null) =>

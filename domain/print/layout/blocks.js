@@ -2,7 +2,7 @@
 // pages. Content that may split is a list of blocks.
 
 import _ from 'lodash';
-import {COLORS, INSET, RADIUS, SECTION_GAP} from '../theme.js';
+import {COLORS, INSET, RADIUS, resolveColor, SECTION_GAP} from '../theme.js';
 
 const RULE_THICKNESS = 0.6;
 const MIN_SPLIT_LINE_COUNT = 3;
@@ -81,7 +81,9 @@ export function layoutCard(
   return {
     height,
     draw(x, y) {
-      pdf.roundedRect(x, y, width, height, radius).fill(color);
+      pdf
+        .roundedRect(x, y, width, height, radius)
+        .fill(resolveColor(pdf, color));
       content.draw(x + INSET, y + paddingY);
     },
   };

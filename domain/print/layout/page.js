@@ -1,9 +1,10 @@
 import {
-  COLORS,
+  BRAND_COLORS,
   CONTENT_HEIGHT,
   CONTENT_WIDTH,
   PAGE,
   RADIUS,
+  resolveColor,
   TEXT,
 } from '../theme.js';
 import {
@@ -27,7 +28,7 @@ function drawBand(pdf) {
       2 * BAND_HEIGHT,
       RADIUS.card,
     )
-    .fill(COLORS.navy);
+    .fill(resolveColor(pdf, BRAND_COLORS.fill));
 }
 
 function drawContent(pdf, blocks) {

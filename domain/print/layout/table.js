@@ -1,6 +1,13 @@
 import _ from 'lodash';
 import {addFields} from '../../objects.js';
-import {COLORS, CONTENT_WIDTH, INSET, RADIUS, TEXT} from '../theme.js';
+import {
+  BRAND_COLORS,
+  COLORS,
+  CONTENT_WIDTH,
+  INSET,
+  RADIUS,
+  TEXT,
+} from '../theme.js';
 import {
   createSpacer,
   indentBlock,
@@ -16,8 +23,16 @@ import {fitColumns} from './tableColumns.js';
 import {layoutText} from './text.js';
 
 const VARIANTS = {
-  primary: {fill: COLORS.navy, titleColor: COLORS.white, paddingY: 4.5},
-  secondary: {fill: COLORS.ground, titleColor: COLORS.navy, paddingY: 3},
+  primary: {
+    fill: BRAND_COLORS.fill,
+    titleColor: BRAND_COLORS.onFill,
+    paddingY: 4.5,
+  },
+  secondary: {
+    fill: COLORS.ground,
+    titleColor: BRAND_COLORS.heading,
+    paddingY: 3,
+  },
 };
 
 /** Returns a block for each line of text in a row. */

@@ -15,11 +15,11 @@ import {
   MAIN_WIDTH,
   SIDE_LEFT,
   SIDE_WIDTH,
+  SIGNATURE,
   TEXT,
 } from '../theme.js';
 import {layoutPayment} from './payment.js';
 
-const SIGNATURE_HEIGHT = 36;
 const MAX_SIDE_TERMS_LINE_COUNT = 8;
 
 /** Lays out plain `text` under a `title`. It may run over several pages. */
@@ -35,11 +35,25 @@ export function layoutNote(pdf, title, text, outerWidth = CONTENT_WIDTH) {
   );
 }
 
-function layoutSignatory(pdf, seller) {
+function layoutSignatureImage(pdf, signature) {
+  const {width, height, gap} = SIGNATURE;
+  return {
+    height: height + 2 * gap,
+    draw: (x, y) =>
+      pdf.image(signature, x, y + gap, {
+        fit: [width, height],
+        valign: 'bottom',
+      }),
+  };
+}
+
+function layoutSignatory(pdf, seller, signature) {
   const width = SIDE_WIDTH - 2 * INSET;
   return [
     ...layoutText(pdf, `For ${seller.name}`, width, TEXT.strong),
-    createSpacer(SIGNATURE_HEIGHT),
+    signature
+      ? layoutSignatureImage(pdf, signature)
+      : createSpacer(SIGNATURE.blankHeight),
     layoutRule(pdf, width),
     createSpacer(4),
     ...layoutText(pdf, seller.signatoryName, width),
@@ -53,17 +67,17 @@ const layoutSignatureRow = (mainBlocks, signatoryBlocks) =>
     {left: SIDE_LEFT + INSET, blocks: signatoryBlocks},
   ]);
 
-export const layoutSignature = (pdf, seller) => [
-  layoutSignatureRow([], layoutSignatory(pdf, seller)),
+export const layoutSignature = (pdf, seller, signature) => [
+  layoutSignatureRow([], layoutSignatory(pdf, seller, signature)),
 ];
 
 /**
- * Lays out the terms, then how to pay beside the room for a signature. Short
+ * Lays out the terms, then how to pay beside the signature. Short
  * terms stand beside the signature if there is nothing to pay.
  */
-export function layoutClosing(pdf, document) {
+export function layoutClosing(pdf, document, signature) {
   const payment = layoutPayment(pdf, document);
-  const signatory = layoutSignatory(pdf, document.seller);
+  const signatory = layoutSignatory(pdf, document.seller, signature);
   if (payment.length === 0) {
     const sideTerms = layoutNote(pdf, 'Terms', document.terms, MAIN_WIDTH);
     if (sideTerms.length <= MAX_SIDE_TERMS_LINE_COUNT) {

@@ -12,9 +12,10 @@ import {isTaxed, isTaxInvoice} from '../titles.js';
 const formatOptionalDate = date => date && formatDate(date);
 
 const FACT_LISTERS = {
-  invoice: ({date, dueDate, replacedNumber, isProforma}) => [
+  invoice: ({date, dueDate, sourceQuoteNumber, replacedNumber, isProforma}) => [
     [isProforma ? 'Date' : 'Invoice date', formatDate(date)],
     ['Due date', formatOptionalDate(dueDate)],
+    ['Proposal', sourceQuoteNumber],
     ['Replaces', replacedNumber],
   ],
   quote: ({date, validUntil}) => [

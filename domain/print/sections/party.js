@@ -2,6 +2,7 @@ import _ from 'lodash';
 import {getFullAddress, joinAddressLines} from '../../addresses.js';
 import {getLocationName, isOverseas} from '../../clients.js';
 import {formatState} from '../../gst/states.js';
+import {listRegistrations} from '../../organisation/registrations.js';
 import {formatPhone} from '../../phone.js';
 import {layoutCard, layoutColumns} from '../layout/blocks.js';
 import {layoutFacts, layoutText} from '../layout/text.js';
@@ -17,20 +18,22 @@ import {
 
 const SEPARATOR = ' · ';
 
-function listRegistrationSpans({gstin, stateCode}) {
-  const createLabel = text => ({text, color: COLORS.secondary});
-  const stateSpans = [createLabel('State '), {text: formatState(stateCode)}];
-  return gstin
-    ? [
-        createLabel('GSTIN '),
-        {text: gstin},
-        createLabel(SEPARATOR),
-        ...stateSpans,
-      ]
-    : stateSpans;
-}
+/** Returns one paragraph's spans for those `[label, value]` pairs that have a value. */
+const listLabelledSpans = pairs =>
+  pairs
+    .filter(([, value]) => value)
+    .flatMap(([label, value], index) => [
+      {text: `${index > 0 ? SEPARATOR : ''}${label} `, color: COLORS.secondary},
+      {text: value},
+    ]);
 
-/** Lays out what follows a party's name: address, contacts, and GSTIN and state or else country. */
+const listGstSpans = ({gstin, stateCode}) =>
+  listLabelledSpans([
+    ['GSTIN', gstin],
+    ['State', formatState(stateCode)],
+  ]);
+
+/** Lays out what follows a party's name: address, country if abroad, contacts and registration numbers. */
 export function layoutPartyDetails(pdf, party, width) {
   const contacts = _.compact([
     party.contactName,
@@ -41,7 +44,8 @@ export function layoutPartyDetails(pdf, party, width) {
     joinAddressLines(getFullAddress(party)),
     isOverseas(party) ? getLocationName(party) : null,
     contacts.join(SEPARATOR),
-    isOverseas(party) ? null : listRegistrationSpans(party),
+    isOverseas(party) ? null : listGstSpans(party),
+    listLabelledSpans(listRegistrations(party)),
   ].flatMap(content => layoutText(pdf, content, width));
 }
 

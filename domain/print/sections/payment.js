@@ -1,4 +1,5 @@
 import {paysByRemittance} from '../../clients.js';
+import {isDraft} from '../../documents/status.js';
 import {isPositive} from '../../money.js';
 import {hasPaymentDetails} from '../../paymentLinks.js';
 import {getUpiOptions} from '../../upi.js';
@@ -16,9 +17,6 @@ import {buildUpiLink} from '../upiLink.js';
 const QR_SIZE = 72;
 const QR_MARGIN = 5;
 const INNER_WIDTH = MAIN_WIDTH - 2 * INSET;
-
-const isPayable = ({type, status, total}) =>
-  type === 'invoice' && status !== 'cancelled' && isPositive(total);
 
 const listPaymentFacts = (seller, buyer) => [
   ['Bank', seller.bankName],
@@ -82,8 +80,9 @@ export function layoutPaymentDetails(pdf, payment) {
 
 /** A draft has no number, so it gets no QR code. */
 export function layoutPayment(pdf, document) {
-  const {seller, buyer, total, number} = document;
-  return isPayable(document)
-    ? layoutPaymentDetails(pdf, {seller, buyer, amount: total, note: number})
+  const {type, seller, buyer, number} = document;
+  const amount = isDraft(document) ? document.total : document.balance;
+  return type === 'invoice' && isPositive(amount)
+    ? layoutPaymentDetails(pdf, {seller, buyer, amount, note: number})
     : [];
 }

@@ -1,10 +1,34 @@
 import _ from 'lodash';
 import {formatDate} from '../../dateFormats.js';
+import {sumMinutes} from '../../time/entries.js';
 import {formatHours} from '../formats.js';
 import {joinSections, keepWithNext, stackBlocks} from '../layout/blocks.js';
 import {layoutTable} from '../layout/table.js';
 import {layoutText} from '../layout/text.js';
 import {CONTENT_WIDTH, TEXT} from '../theme.js';
+
+function layoutPersonTotals(pdf, timesheet) {
+  const groups = Object.values(_.groupBy(timesheet, 'memberId'));
+  if (groups.length === 1) {
+    return [];
+  }
+  return layoutTable(pdf, {
+    variant: 'secondary',
+    records: groups,
+    columns: [
+      {
+        title: 'Total by person',
+        getCell: ([entry]) => entry.memberName,
+        minWidth: 150,
+      },
+      {
+        title: 'Time',
+        align: 'right',
+        getCell: entries => formatHours(sumMinutes(entries)),
+      },
+    ],
+  });
+}
 
 /** Lays out the billed time entries, starting on a new page. */
 export function layoutTimesheet(pdf, {timesheet, buyer}) {
@@ -25,14 +49,15 @@ export function layoutTimesheet(pdf, {timesheet, buyer}) {
     {title: 'Person', maxWidth: 150, getCell: entry => entry.memberName},
     {title: 'Task', minWidth: 150, getCell: entry => entry.taskTitle},
     {
-      title: 'Hours',
+      title: 'Time',
       align: 'right',
       getCell: entry => formatHours(entry.minutes),
-      total: formatHours(_.sumBy(timesheet, 'minutes')),
+      total: formatHours(sumMinutes(timesheet)),
     },
   ];
   return joinSections([
     [{...keepWithNext(heading), startsPage: true}],
     layoutTable(pdf, {columns, records: timesheet}),
+    layoutPersonTotals(pdf, timesheet),
   ]);
 }

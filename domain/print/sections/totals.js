@@ -1,14 +1,9 @@
 import {HOME_CURRENCY, isForeign} from '../../currencies.js';
+import {listSettlements} from '../../documents/balance.js';
 import {isTaxBilled} from '../../documents/totals.js';
 import {formatExchangeRate} from '../../exchangeRates.js';
 import {isUnderLut} from '../../gst/supply.js';
-import {
-  addMoney,
-  formatMoney,
-  isPositive,
-  subtractMoney,
-  ZERO,
-} from '../../money.js';
+import {addMoney, formatMoney, isPositive, negateMoney} from '../../money.js';
 import {formatTotalInWords, UNBILLED_TAX_NOTES} from '../formats.js';
 import {
   createSpacer,
@@ -20,6 +15,7 @@ import {
 } from '../layout/blocks.js';
 import {layoutText} from '../layout/text.js';
 import {
+  BRAND_COLORS,
   COLORS,
   INSET,
   MAIN_WIDTH,
@@ -33,6 +29,23 @@ import {layoutTaxSummary, listTaxHeads} from './taxSummary.js';
 
 const ROW_WIDTH = SIDE_WIDTH - 2 * INSET;
 const ROW_GAP = 3;
+
+const SUM_COLORS = {
+  highlighted: {fill: BRAND_COLORS.highlight, text: BRAND_COLORS.onHighlight},
+  plain: {fill: COLORS.ground, text: BRAND_COLORS.heading},
+};
+
+// A client is not told of a write-off.
+const SETTLEMENT_LABELS = {
+  received: 'Received',
+  tds: 'TDS deducted',
+  credited: 'Credit applied',
+  written_off: 'Adjustment',
+};
+
+const hasSettlements = document =>
+  ['partially_paid', 'paid'].includes(document.status) &&
+  isPositive(document.total);
 
 export function layoutAmountRow(pdf, {label, amount, currency}, style) {
   const amountStyle = {...(style ?? TEXT.body), align: 'right'};
@@ -64,21 +77,24 @@ const layoutDiscountRows = (
   }),
   layoutAmountRow(pdf, {
     label: discountPercent ? `Discount (${discountPercent}%)` : 'Discount',
-    amount: subtractMoney(ZERO, discount),
+    amount: negateMoney(discount),
     currency,
   }),
   layoutRule(pdf, ROW_WIDTH),
 ];
 
-/** Lays out `rows` in the side column, above their highlighted `total`, which is `{label, amount, currency}`. */
-export function layoutSum(pdf, rows, total) {
-  const totalRow = layoutAmountRow(pdf, total, TEXT.heading);
+/** Lays out `rows` in the side column, above their `total`, which is `{label, amount, currency}`. */
+export function layoutSum(pdf, rows, total, colors = SUM_COLORS.highlighted) {
+  const totalRow = layoutAmountRow(pdf, total, {
+    ...TEXT.heading,
+    color: colors.text,
+  });
   return [
     ...rows.flatMap(row => [createSpacer(ROW_GAP), indentBlock(row, INSET)]),
     createSpacer(2 * ROW_GAP),
     layoutCard(pdf, totalRow, {
       width: SIDE_WIDTH,
-      color: COLORS.amber,
+      color: colors.fill,
       radius: RADIUS.bar,
       paddingY: 5,
     }),
@@ -99,11 +115,30 @@ function layoutAmounts(pdf, document) {
     ...heads.map(({label, field}) => layoutRow(label, document[field])),
     ...(isForeign(document) ? [] : [layoutRow('Round-off', document.roundOff)]),
   ];
-  return layoutSum(pdf, rows, {
-    label: 'Total',
-    amount: document.total,
-    currency,
-  });
+  return layoutSum(
+    pdf,
+    rows,
+    {label: 'Total', amount: document.total, currency},
+    hasSettlements(document) ? SUM_COLORS.plain : SUM_COLORS.highlighted,
+  );
+}
+
+function layoutBalance(pdf, invoice) {
+  if (!hasSettlements(invoice)) {
+    return [];
+  }
+  const {balance, currency} = invoice;
+  const rows = listSettlements(invoice).map(({kind, amount}) =>
+    layoutAmountRow(pdf, {
+      label: SETTLEMENT_LABELS[kind],
+      amount: negateMoney(amount),
+      currency,
+    }),
+  );
+  return [
+    createSpacer(ROW_GAP),
+    ...layoutSum(pdf, rows, {label: 'Balance', amount: balance, currency}),
+  ];
 }
 
 export const layoutCaptionedText = (pdf, {caption, text}, width) =>
@@ -179,6 +214,7 @@ export function layoutTotals(pdf, document) {
         blocks: [
           ...layoutAmounts(pdf, document),
           ...layoutRupeeValue(pdf, document),
+          ...layoutBalance(pdf, document),
         ],
       },
     ]),

@@ -1,5 +1,6 @@
 // A run is `{text, script, style, width}`: text in one font, size and colour.
 
+import {resolveColor} from '../theme.js';
 import {isPrintableAscii} from './characters.js';
 import {getFontName} from './scripts.js';
 
@@ -63,7 +64,7 @@ export function mergeRuns(runs) {
 function drawGlyphs(pdf, run, x, baseline) {
   const {color, isItalic, link} = run.style;
   selectFont(pdf, run)
-    .fillColor(color)
+    .fillColor(resolveColor(pdf, color))
     .text(run.text, x, baseline, {
       lineBreak: false,
       baseline: 'alphabetic',

@@ -72,6 +72,7 @@ export const BILLING_FIELDS = {
     'sentDate',
     'irnStatus',
     'eInvoice',
+    'sourceQuoteNumber',
   ],
   document_lines: [
     'documentId',

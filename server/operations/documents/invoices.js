@@ -93,6 +93,7 @@ export async function reviseInvoice(context, {invoiceId, id, ...fields}) {
     replacedNumber: invoice.number,
     recurringId: invoice.recurringId,
     sourceQuoteId: invoice.sourceQuoteId,
+    sourceQuoteNumber: invoice.sourceQuoteNumber,
     stageIndex: invoice.stageIndex,
     stage: invoice.stage,
   });

@@ -29,5 +29,6 @@ export async function getDocumentPdf(context, {id, proforma, omitsTimesheet}) {
     fileName: getDocumentFileName(document),
     content: {document: {...document, timesheet}},
     logoUrl: document.seller.logoUrl,
+    signatureUrl: document.seller.signatureUrl,
   });
 }

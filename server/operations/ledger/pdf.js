@@ -33,5 +33,6 @@ export async function getReceiptPdf(context, ids) {
     fileName: getReceiptFileName(receipt, refund),
     content: {receipt, refund, seller, buyer},
     logoUrl: seller.logoUrl,
+    signatureUrl: seller.signatureUrl,
   });
 }

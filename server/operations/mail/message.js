@@ -1,6 +1,21 @@
+import {LOGO_CONTENT_ID} from '../../mail/layout.js';
 import {getDocumentPdf} from '../documents/pdf.js';
 import {getReceiptPdf} from '../ledger/pdf.js';
 import {findMediaByUrl} from '../media.js';
+
+const toAttachment = ({name, contentType, bytes}) => ({
+  filename: name,
+  contentType,
+  content: Buffer.from(bytes),
+});
+
+async function listInlineImages(context, logoUrl) {
+  if (!logoUrl) {
+    return [];
+  }
+  const logo = await findMediaByUrl(context, logoUrl);
+  return [{...toAttachment(logo), cid: LOGO_CONTENT_ID}];
+}
 
 /** Builds the mailer's message from a composed mail. `files` and the stored `mediaUrls` are attached after the documents' PDFs. */
 export async function buildMessage(
@@ -11,6 +26,7 @@ export async function buildMessage(
     subject,
     text,
     html,
+    logoUrl,
     documentIds = [],
     proforma,
     receiptPdfs = [],
@@ -40,12 +56,9 @@ export async function buildMessage(
     subject: subject.replaceAll('=?', '= ?'),
     text,
     html,
-    attachments: [...pdfs, ...files, ...storedFiles].map(
-      ({name, contentType, bytes}) => ({
-        filename: name,
-        contentType,
-        content: Buffer.from(bytes),
-      }),
-    ),
+    attachments: [
+      ...[...pdfs, ...files, ...storedFiles].map(toAttachment),
+      ...(await listInlineImages(context, logoUrl)),
+    ],
   };
 }

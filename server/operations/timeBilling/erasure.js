@@ -1,27 +1,18 @@
 import {ERASED_MEMBER_FIELDS} from '@kaambahi/domain/members/erasure';
+import {replaceBilledName} from '@kaambahi/domain/timeBilling/lineNames';
 import {isTimeLine} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
 import {lockRule, saveRule} from '../recurring/rules.js';
 
-// Text that continues a word or adds another, and so makes a different name or a task's title.
-const NAME_CONTINUATION = /^ *[\p{L}\p{M}\p{N}]/u;
-
-/** Replaces any of `names` that starts a description, as grouping by person writes it. */
+/** Returns the same object for a line that has none of `names`. */
 export const eraseLineNames = (lines, names) =>
   lines.map(line => {
-    const {description} = line;
-    const name = names.find(
-      candidate =>
-        description.startsWith(candidate) &&
-        !NAME_CONTINUATION.test(description.slice(candidate.length)),
+    const description = names.reduce(
+      (text, name) => replaceBilledName(text, name, ERASED_MEMBER_FIELDS.name),
+      line.description,
     );
-    return name
-      ? {
-          ...line,
-          description: description.replace(name, ERASED_MEMBER_FIELDS.name),
-        }
-      : line;
+    return description === line.description ? line : {...line, description};
   });
 
 /** A numbered invoice keeps its lines, so the descriptions that its copies get are stored beside them. */

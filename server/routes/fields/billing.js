@@ -9,7 +9,7 @@ const DOCUMENT_PATHS = `id orgId version type status outcome overdue number clie
   timesheetNames.* discount discountPercent subtotal taxTreatment taxSummary.* cgst sgst igst roundOff total
   amountPaid amountTds amountAdjusted amountWrittenOff balance unusedCredit sendStatus sentDate
   irnStatus eInvoice.*
-  recurringId sourceQuoteId replacesId replacedNumber replacementId replacementNumber
+  recurringId sourceQuoteId sourceQuoteNumber replacesId replacedNumber replacementId replacementNumber
   isImported originalInvoiceId originalInvoice.* supplyType taxOption unbilledTax lines.zeroRateKind
   currency exchangeRate subtotalInr totalInr taxSummaryInr.* balanceInr unusedCreditInr reportSign
   poNumber printedPoNumber title stages.name stages.percent printedStages.* stageIndex stage.*`;

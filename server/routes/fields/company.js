@@ -40,6 +40,7 @@ export const COMPANY_FIELDS_BY_PATH = {
     finance: `filingFrequency closedThrough
       version email phone invoicePrefix quotePrefix termsDays defaultTerms signatoryName
       city pinCode eInvoiceFrom
+      pan corporateId udyamNumber isMicroOrSmall signatureUrl brandColor
       upiId bankName bankAccountName bankAccountNumber bankIfsc taxRates nextInvoiceSeq.*
       nextQuoteSeq.* startedSeries.* bankSwift foreignPaymentDetails isUpiMerchant lutNumbers.*`,
   }),

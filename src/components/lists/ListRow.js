@@ -47,6 +47,7 @@ const isCaptionPinned = ({caption, pill, isUnsent}) =>
 export const ListRow = ({
   title,
   subtitle,
+  warning,
   pill,
   amount,
   currency,
@@ -95,7 +96,7 @@ export const ListRow = ({
             </AppText>
           ) : null}
         </View>
-        {pill || subtitle || caption || isUnsent ? (
+        {pill || subtitle || warning || caption || isUnsent ? (
           <View
             style={[
               styles.details,
@@ -109,6 +110,11 @@ export const ListRow = ({
                 numberOfLines={getMaxLineCount()}
                 style={styles.subtitle}>
                 {subtitle}
+              </AppText>
+            ) : null}
+            {warning ? (
+              <AppText variant="caption" tone="warning">
+                {warning}
               </AppText>
             ) : null}
             {isUnsent && <UnsentMarker record={{isUnsent}} />}

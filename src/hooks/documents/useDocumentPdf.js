@@ -36,20 +36,20 @@ export function useShareDocument() {
   const {renderPdf, uploadPdf} = useActions(documentPdfActions);
   const recordShare = useRecordShare();
 
-  const confirmMissingLogo = () =>
+  const confirmMissingImage = name =>
     dialogs.confirm({
-      title: t('documents.pdf.noLogo.title'),
-      message: t('documents.pdf.noLogo.message'),
-      confirmLabel: t('documents.pdf.noLogo.confirm'),
+      title: t(`documents.pdf.missing.${name}.title`),
+      message: t(`documents.pdf.missing.${name}.message`),
+      confirmLabel: t('documents.pdf.missing.confirm'),
     });
 
   return async function shareDocument(document, renderedPdf) {
-    const {isLogoMissing, ...pdf} = renderedPdf ?? (await renderPdf(document));
-    if (isLogoMissing && !(await confirmMissingLogo())) {
+    const {missingImage, ...pdf} = renderedPdf ?? (await renderPdf(document));
+    if (missingImage && !(await confirmMissingImage(missingImage))) {
       return;
     }
     const file = await files.writeFile(pdf);
-    if (!document.pdfUrl && !document.isProforma && !isLogoMissing) {
+    if (!document.pdfUrl && !document.isProforma && !missingImage) {
       // Not awaited: the local file is shared, and the next share repeats a failed upload.
       uploadPdf(document, file).catch(_.noop);
     }

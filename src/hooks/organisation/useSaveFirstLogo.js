@@ -13,7 +13,7 @@ export function useSaveFirstLogo() {
   const dialogs = useDialogs();
   const getErrorMessage = useErrorMessage();
   const pickImage = usePickImage();
-  const {uploadLogo} = useOrganisationActions();
+  const {uploadImage} = useOrganisationActions();
 
   async function chooseNextFile(failedFile, error) {
     const choice = await dialogs.chooseAction({
@@ -37,7 +37,7 @@ export function useSaveFirstLogo() {
 
   return async function saveLogo(file) {
     try {
-      await uploadLogo(file);
+      await uploadImage('logoUrl', file);
     } catch (error) {
       const nextFile = await chooseNextFile(file, error);
       if (nextFile) {

@@ -13,7 +13,7 @@ import {useOrganisation} from '../useSession';
 import {useToday} from '../useToday';
 
 // These are changed outside any form.
-const UNEDITED_FIELDS = ['logoUrl', 'taxRates'];
+const UNEDITED_FIELDS = ['logoUrl', 'signatureUrl', 'taxRates'];
 
 /** Returns a form over the whole organisation, which saves only the fields that changed. */
 export function useOrganisationForm({getSchema, onSaved}) {

@@ -36,10 +36,10 @@ const refreshContractFigures = draft => async dispatch => {
   }
 };
 
-// A document is valid without its logo, so an uncached one does not block sharing offline.
-async function loadLogo(services, logoUrl) {
+// An uncached logo or signature does not block sharing offline.
+async function loadImage(services, url) {
   try {
-    return logoUrl && (await services.media.getBytes(logoUrl));
+    return url && (await services.media.getBytes(url));
   } catch (error) {
     if (isConnectionError(error)) {
       return null;
@@ -66,21 +66,28 @@ const loadTimesheet = document => async (dispatch, getState) => {
 };
 
 export const documentPdfActions = {
-  /** Resolves to `{name, type, bytes, isLogoMissing}`. */
+  /** Resolves to `{name, type, bytes, missingImage}`. The last is `signature`, `logo` or undefined. */
   renderPdf: document => async (dispatch, getState, services) => {
     const printable = isDraft(document)
       ? await dispatch(
           addCurrentParties(await dispatch(refreshContractFigures(document))),
         )
       : document;
-    const {logoUrl} = printable.seller;
-    const logo = await loadLogo(services, logoUrl);
+    const {signatureUrl, logoUrl} = printable.seller;
+    const images = {
+      signature: await loadImage(services, signatureUrl),
+      logo: await loadImage(services, logoUrl),
+    };
     const timesheet = await dispatch(loadTimesheet(document));
     const pdf = await services.documents.renderPdf(
       {...printable, timesheet},
-      logo,
+      images,
     );
-    return {...pdf, isLogoMissing: Boolean(logoUrl) && !logo};
+    const missingImage = _.findKey(
+      {signature: signatureUrl, logo: logoUrl},
+      (url, name) => url && !images[name],
+    );
+    return {...pdf, missingImage};
   },
 
   /** Uploads `file` and sets pdfUrl, unless the document has changed since it was rendered. */

@@ -40,12 +40,12 @@ export const organisationActions = {
   downloadAttachments: target => (dispatch, getState, services) =>
     services.organisation.downloadAttachments(target),
 
-  fetchLogoBytes: logoUrl => (dispatch, getState, services) =>
-    services.media.getBytes(logoUrl),
+  fetchImageBytes: url => (dispatch, getState, services) =>
+    services.media.getBytes(url),
 
-  /** The old logo stays unless both requests succeed. */
-  uploadLogo: file => async (dispatch, getState, services) => {
+  /** `fieldName` is `logoUrl` or `signatureUrl`. The old image stays unless both requests succeed. */
+  uploadImage: (fieldName, file) => async (dispatch, getState, services) => {
     const {url} = await services.media.upload(file);
-    await dispatch(updateOrganisation({logoUrl: url}));
+    await dispatch(updateOrganisation({[fieldName]: url}));
   },
 };

@@ -13,14 +13,14 @@ import {projectTimeSummary, timeEntries} from '../slices/timeEntriesSlice';
 
 const MAX_TIME_SUMMARY_COUNT = 8;
 
-// An issued document prints the logo that it was issued with, which may be an earlier one.
-const fetchLogos = () => (dispatch, getState, services) => {
-  const logoUrls = [
-    selectSession(getState()).organisation.logoUrl,
-    ..._.map(documents.selectEntities(getState()), 'seller.logoUrl'),
-  ];
+// An issued document prints the logo and signature that it was issued with, which may be earlier ones.
+const fetchPrintedImages = () => (dispatch, getState, services) => {
+  const urls = _.compact([
+    selectSession(getState()).organisation,
+    ..._.map(documents.selectEntities(getState()), 'seller'),
+  ]).flatMap(({logoUrl, signatureUrl}) => [logoUrl, signatureUrl]);
   return Promise.all(
-    _.uniq(_.compact(logoUrls)).map(url => services.media.getBytes(url)),
+    _.uniq(_.compact(urls)).map(url => services.media.getBytes(url)),
   );
 };
 
@@ -62,7 +62,7 @@ export const syncSession = createSync({
 const syncLogos = createSync({
   name: 'logos',
   revisionNames: ['organisation'],
-  fetchData: fetchLogos,
+  fetchData: fetchPrintedImages,
 });
 
 const syncTimeSummaries = createSync({

@@ -13,7 +13,7 @@ import {
   LETTERHEAD_FIELD_NAMES,
   LetterheadFields,
 } from './components/LetterheadFields';
-import {LogoPicker} from './components/LogoPicker';
+import {ImagePicker} from './components/ImagePicker';
 import {NumberingFields} from './components/NumberingFields';
 
 export const SetupScreen = () => {
@@ -31,7 +31,11 @@ export const SetupScreen = () => {
       ]}
       submitLabel={t('organisation.setup.submit')}>
       <Section title={t('organisation.sections.company')}>
-        <LogoPicker imageUri={logoFile?.uri} onChange={setLogoFile} />
+        <ImagePicker
+          kind="logo"
+          imageUri={logoFile?.uri}
+          onChange={setLogoFile}
+        />
         <CompanyFields />
         <TextField
           isOptional

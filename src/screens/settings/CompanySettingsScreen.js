@@ -4,6 +4,7 @@ import {useHasEInvoices} from '~hooks/eInvoices/useEInvoices';
 import {CompanyFields} from '~screens/organisation/components/CompanyFields';
 import {FilingFrequencyField} from './components/FilingFrequencyField';
 import {OrganisationFormPage} from './components/OrganisationFormPage';
+import {RegistrationFields} from './components/RegistrationFields';
 
 export const CompanySettingsScreen = () => {
   const {t} = useTranslation();
@@ -15,6 +16,9 @@ export const CompanySettingsScreen = () => {
         <CompanyFields />
         {hasEInvoices && <CityFields />}
         <FilingFrequencyField />
+      </Card>
+      <Card>
+        <RegistrationFields />
       </Card>
       <Notice message={t('settings.company.effect')} />
     </OrganisationFormPage>

@@ -1,6 +1,7 @@
 import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
 import Settings from 'lucide-react-native/icons/settings';
 import {BankSettingsScreen} from './BankSettingsScreen';
+import {BrandSettingsScreen} from './BrandSettingsScreen';
 import {CompanySettingsScreen} from './CompanySettingsScreen';
 import {ExportSettingsScreen} from './ExportSettingsScreen';
 import {NotificationSettingsScreen} from './NotificationSettingsScreen';
@@ -27,6 +28,7 @@ export const settingsScreens = [
     roles: ADMIN_ROLES,
   },
   {name: 'BankSettings', component: BankSettingsScreen, roles: ADMIN_ROLES},
+  {name: 'BrandSettings', component: BrandSettingsScreen, roles: ADMIN_ROLES},
   {name: 'TermsSettings', component: TermsSettingsScreen, roles: ADMIN_ROLES},
   {name: 'Numbering', component: NumberingScreen, roles: ADMIN_ROLES},
   {name: 'ExportSettings', component: ExportSettingsScreen, roles: ADMIN_ROLES},

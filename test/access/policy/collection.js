@@ -70,6 +70,10 @@ export const COLLECTION_POLICY = {
   'GET /pay/:token/pdf': [PUBLIC, withNewLink()],
   'GET /pay/:token/logo': [PUBLIC, withLogo(withNewLink())],
   'GET /page-assets/:name': [PUBLIC, () => ({params: {name: ASSET_NAMES[0]}})],
+  'GET /page-assets/brands/:color': [
+    PUBLIC,
+    () => ({params: {color: '0F766E'}}),
+  ],
 
   'POST /bank-statements': [FINANCE, () => ({file: buildStatement()})],
   'GET /bank-lines': [FINANCE, withNoInput],

@@ -10,6 +10,7 @@ const SWITCH_FIELDS = [
   'hsnSac',
   'logoUrl',
   'pdfUrl',
+  'signatureUrl',
   'status',
 ];
 

@@ -17,6 +17,8 @@ import {getReceiptParties, loadPrintedReceipt} from '../../ledger/pdf.js';
 import {recordDocumentHistory} from '../history.js';
 import {getPaymentUrl} from '../paymentUrl.js';
 
+const findOrganisation = ({store, orgId}) => store.organisations.find(orgId);
+
 async function loadBills({store, orgId}, {id, lines}, attachments) {
   const expenses = _.some(lines, 'expenseId')
     ? await store.expenses.list(orgId, {invoiceId: id})
@@ -41,7 +43,14 @@ export const documentKind = {
     const quoteUrl = await getMailedQuoteUrl(context, document);
     const bills = await loadBills(context, document, attachments);
     return {
-      ...composeDocumentMail({document, message, paymentUrl, quoteUrl, bills}),
+      ...composeDocumentMail({
+        organisation: await findOrganisation(context),
+        document,
+        message,
+        paymentUrl,
+        quoteUrl,
+        bills,
+      }),
       documentIds: [documentId],
       isHeld: isIrnPending(document),
       proforma,
@@ -66,7 +75,14 @@ export const receiptKind = {
     assertReceiptStanding(refund ?? receipt);
     const {seller, buyer} = await getReceiptParties(context, receipt);
     return {
-      ...composeReceiptMail({receipt, refund, seller, buyer, message}),
+      ...composeReceiptMail({
+        organisation: await findOrganisation(context),
+        receipt,
+        refund,
+        seller,
+        buyer,
+        message,
+      }),
       receiptPdfs: [ids],
     };
   },
@@ -74,8 +90,8 @@ export const receiptKind = {
 
 export const messageKind = {
   isToClient: true,
-  async compose({store, orgId}, {subject, message}) {
-    const organisation = await store.organisations.find(orgId);
+  async compose(context, {subject, message}) {
+    const organisation = await findOrganisation(context);
     return composeMessageMail({organisation, subject, message});
   },
 };

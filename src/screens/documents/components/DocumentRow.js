@@ -35,9 +35,9 @@ export const DocumentRow = memo(({document, hidesClient, showsBalance}) => {
       pill={pill}
       subtitle={_.compact([
         hidesClient ? date : document.number,
-        isIrnPending(document) ? t('eInvoices.pending') : sendText,
         document.title,
       ]).join(' · ')}
+      warning={isIrnPending(document) ? t('eInvoices.pending') : sendText}
       caption={hidesClient ? balanceText : (balanceText ?? date)}
       captionTone={dueTone}
       onPress={() => navigation.navigate(detailScreen, {id: document.id})}

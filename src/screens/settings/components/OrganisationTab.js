@@ -7,10 +7,12 @@ import Building from 'lucide-react-native/icons/building';
 import Hash from 'lucide-react-native/icons/hash';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Mail from 'lucide-react-native/icons/mail';
+import Palette from 'lucide-react-native/icons/palette';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Percent from 'lucide-react-native/icons/percent';
 import {Card} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useOrganisationImage} from '~hooks/settings/useOrganisationImage';
 import {useOrganisationRequest} from '~hooks/settings/useOrganisationRequest';
 import {useOrganisation} from '~hooks/useSession';
 import {useHasZeroRatedSupplies} from '~hooks/useSupplyKinds';
@@ -18,7 +20,7 @@ import {useToday} from '~hooks/useToday';
 import {EInvoiceSettingsLink} from './EInvoiceSettingsLink';
 import {ExportSection} from './ExportSection';
 import {ExportSettingsLink} from './ExportSettingsLink';
-import {LogoCard} from './LogoCard';
+import {ImageCard} from './ImageCard';
 import {ReminderSettingsLink} from './ReminderSettingsLink';
 import {SettingsLink} from './SettingsLink';
 import {TeamSection} from './TeamSection';
@@ -28,6 +30,7 @@ const [INVOICE_SERIES] = NUMBER_SERIES;
 export const OrganisationTab = () => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
+  const logo = useOrganisationImage('logo');
   const today = useToday();
   const hasZeroRatedSupplies = useHasZeroRatedSupplies();
   useOrganisationRequest();
@@ -40,13 +43,19 @@ export const OrganisationTab = () => {
 
   return (
     <>
-      <LogoCard />
+      <ImageCard image={logo} />
       <Card isList>
         <SettingsLink
           screen="CompanySettings"
           icon={Building}
           title={t('settings.company.title')}
           subtitle={gstin ?? t('settings.company.noGstin')}
+        />
+        <SettingsLink
+          screen="BrandSettings"
+          icon={Palette}
+          title={t('settings.brand.title')}
+          subtitle={t('settings.brand.subtitle')}
         />
         <SettingsLink
           screen="BankSettings"

@@ -55,7 +55,7 @@ const ChargesTotal = ({
   unbilled: {minutes, pendingMinutes, currency},
 }) => {
   const {t} = useTranslation();
-  const isSplitByRate = _.uniqBy(charges, 'title').length < charges.length;
+  const isSplitByRate = _.some(charges, 'isSplit');
   const notes = _.compact([
     minutes > 0 &&
       t('timeBilling.form.hours', {duration: formatDuration(minutes)}),

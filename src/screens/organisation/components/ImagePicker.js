@@ -7,13 +7,13 @@ import {useTranslation} from '~context/TranslationContext';
 import {usePickImage} from '~hooks/organisation/usePickImage';
 import {radii, sizes, spacing} from '~theme';
 
-/** `onChange` gets the picked file, or null. If it returns a promise, the button shows its progress and failure. */
-export const LogoPicker = ({imageUri, onChange}) => {
+/** `kind` is `logo` or `signature`. `onChange` gets the picked file, or null. If it returns a promise, the button shows its progress and failure. */
+export const ImagePicker = ({kind, imageUri, onChange}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const pickImage = usePickImage();
 
-  async function chooseLogo() {
+  async function chooseImage() {
     const file = await pickImage();
     if (file) {
       await onChange(file);
@@ -25,12 +25,13 @@ export const LogoPicker = ({imageUri, onChange}) => {
       {imageUri ? (
         <Image
           accessible
-          aria-label={t('organisation.logo.label')}
+          aria-label={t(`organisation.${kind}.label`)}
           source={{uri: imageUri}}
           resizeMode="contain"
           // White in both palettes, like the page that it is printed on.
           style={[
-            styles.logo,
+            styles.image,
+            kind === 'signature' && styles.wide,
             {backgroundColor: colors.onHeader, borderColor: colors.hairline},
           ]}
         />
@@ -41,15 +42,17 @@ export const LogoPicker = ({imageUri, onChange}) => {
         <Button
           variant="secondary"
           label={t(
-            imageUri ? 'organisation.logo.change' : 'organisation.logo.add',
+            imageUri
+              ? `organisation.${kind}.change`
+              : `organisation.${kind}.add`,
           )}
-          onPress={chooseLogo}
+          onPress={chooseImage}
         />
       </View>
       {imageUri ? (
         <IconButton
           icon={Trash}
-          label={t('organisation.logo.remove')}
+          label={t(`organisation.${kind}.remove`)}
           color="danger"
           onPress={() => onChange(null)}
         />
@@ -65,11 +68,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  logo: {
+  image: {
     width: sizes.avatarLarge,
     height: sizes.avatarLarge,
     borderRadius: radii.control,
     borderWidth: sizes.border,
   },
+  wide: {width: sizes.thumbnail},
   button: {flexGrow: 1, maxWidth: '100%'},
 });

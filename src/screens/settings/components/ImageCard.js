@@ -1,27 +1,29 @@
 import {AppText, Card, RequestState} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useLogo} from '~hooks/settings/useLogo';
-import {LogoPicker} from '~screens/organisation/components/LogoPicker';
+import {ImagePicker} from '~screens/organisation/components/ImagePicker';
 
-export const LogoCard = () => {
+/** `image` is a result of `useOrganisationImage`. */
+export const ImageCard = ({image}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
-  const {imageUri, request, saveLogo} = useLogo();
+  const {kind, imageUri, request, saveImage} = image;
 
   const confirmRemoval = () =>
     dialogs.confirm({
-      title: t('settings.logo.removeTitle'),
-      message: t('settings.logo.removeMessage'),
+      title: t(`settings.${kind}.removeTitle`),
+      message: t(`settings.${kind}.removeMessage`),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
 
-  async function changeLogo(file) {
+  async function changeImage(file) {
     if (file || (await confirmRemoval())) {
-      await saveLogo(file);
+      await saveImage(file);
       dialogs.showToast({
-        message: t(file ? 'settings.logo.saved' : 'settings.logo.removed'),
+        message: t(
+          file ? `settings.${kind}.saved` : `settings.${kind}.removed`,
+        ),
       });
     }
   }
@@ -29,12 +31,12 @@ export const LogoCard = () => {
   return (
     <Card>
       {request.hasData ? (
-        <LogoPicker imageUri={imageUri} onChange={changeLogo} />
+        <ImagePicker kind={kind} imageUri={imageUri} onChange={changeImage} />
       ) : (
         <RequestState request={request} />
       )}
       <AppText variant="caption" color="textSecondary">
-        {t('settings.logo.hint')}
+        {t(`settings.${kind}.hint`)}
       </AppText>
     </Card>
   );
