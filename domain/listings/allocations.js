@@ -1,4 +1,5 @@
-import {matchesFields, matchesRange, matchesSearch} from './listing.js';
+import {matchesFields, matchesRange} from './listing.js';
+import {matchesSearchWords} from './searchWords.js';
 
 /** Lists payments and adjustments alike. Only the server filters by `kinds`. */
 export const allocationListing = {
@@ -13,7 +14,7 @@ export const allocationListing = {
       'creditNoteId',
     ]) &&
     matchesRange(allocation.date, filter.from, filter.to) &&
-    matchesSearch(
+    matchesSearchWords(
       [
         allocation.reference,
         allocation.voucherNumber,

@@ -1,4 +1,5 @@
-import {matchesFields, matchesSearch} from './listing.js';
+import {matchesFields} from './listing.js';
+import {matchesSearchWords} from './searchWords.js';
 
 /** Returns the digits of a phone number typed with spaces or a leading zero. Other text is unchanged. */
 export const compactPhoneSearch = text =>
@@ -20,6 +21,6 @@ export const clientListing = {
   matchesFilter: (client, filter) =>
     matchesFields(client, filter, ['archived']) &&
     [filter.q, compactPhoneSearch(filter.q)].some(searchText =>
-      matchesSearch(listSearchTexts(client), searchText),
+      matchesSearchWords(listSearchTexts(client), searchText),
     ),
 };

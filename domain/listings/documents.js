@@ -2,8 +2,9 @@ import {isCreditable} from '../creditNotes/credit.js';
 import {isNotSent} from '../documents/sending.js';
 import {getListedStatus} from '../documents/status.js';
 import {isPositive} from '../money.js';
-import {matchesFields, matchesRange, matchesSearch} from './listing.js';
+import {matchesFields, matchesRange} from './listing.js';
 import {matchesSearchAmount} from './searchAmount.js';
+import {matchesSearchWords} from './searchWords.js';
 
 export const documentListing = {
   sortFields: ['date', 'id'],
@@ -30,7 +31,7 @@ export const documentListing = {
     (filter.notSent === undefined || filter.notSent === isNotSent(document)) &&
     matchesRange(document.date, filter.from, filter.to) &&
     matchesRange(document.dueDate, filter.dueFrom, filter.dueTo) &&
-    (matchesSearch(
+    (matchesSearchWords(
       [document.number, document.clientName, document.poNumber, document.title],
       filter.q,
     ) ||

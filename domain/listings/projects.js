@@ -1,5 +1,6 @@
 import {isProjectOpen} from '../projects/status.js';
-import {matchesFields, matchesSearch} from './listing.js';
+import {matchesFields} from './listing.js';
+import {matchesSearchWords} from './searchWords.js';
 
 export const projectListing = {
   sortFields: ['name', 'id'],
@@ -8,5 +9,5 @@ export const projectListing = {
     matchesFields(project, filter, ['status', 'clientId']) &&
     (filter.open === undefined || filter.open === isProjectOpen(project)) &&
     (!filter.memberId || project.memberIds.includes(filter.memberId)) &&
-    matchesSearch([project.name, project.clientName], filter.q),
+    matchesSearchWords([project.name, project.clientName], filter.q),
 };

@@ -1,6 +1,7 @@
 import {isPositive} from '../money.js';
-import {matchesFields, matchesRange, matchesSearch} from './listing.js';
+import {matchesFields, matchesRange} from './listing.js';
 import {matchesSearchAmount} from './searchAmount.js';
+import {matchesSearchWords} from './searchWords.js';
 
 const listSearchTexts = ({reference, voucherNumber, clientName, shares}) => [
   reference,
@@ -19,6 +20,6 @@ export const receiptListing = {
     (filter.advance === undefined ||
       filter.advance === Boolean(receipt.voucherNumber)) &&
     matchesRange(receipt.date, filter.from, filter.to) &&
-    (matchesSearch(listSearchTexts(receipt), filter.q) ||
+    (matchesSearchWords(listSearchTexts(receipt), filter.q) ||
       matchesSearchAmount([receipt.amount], filter.q)),
 };

@@ -1,5 +1,6 @@
 import {isTaskOpen, OPEN_PROJECT_STATUSES} from '../projects/status.js';
-import {matchesFields, matchesSearch} from './listing.js';
+import {matchesFields} from './listing.js';
+import {matchesSearchWords} from './searchWords.js';
 
 export const taskListing = {
   sortFields: ['order', 'id'],
@@ -10,5 +11,5 @@ export const taskListing = {
     (filter.projectOpen === undefined ||
       filter.projectOpen ===
         OPEN_PROJECT_STATUSES.includes(task.projectStatus)) &&
-    matchesSearch([task.title], filter.q),
+    matchesSearchWords([task.title], filter.q),
 };

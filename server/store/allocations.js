@@ -1,5 +1,6 @@
 import {findClientIdArray} from './clients.js';
-import {toContainsPattern, toRow} from './database.js';
+import {toRow} from './database.js';
+import {matchAnyWord, toWordPatterns} from './searchWords.js';
 
 const VOID_COLUMNS =
   'voided_at, void_reason, void_kind, void_date, void_return_date, void_charges_inr';
@@ -15,7 +16,11 @@ const SELECT_ALLOCATIONS = `
     (SELECT name FROM clients WHERE id = a.client_id) AS client_name
   FROM allocations a WHERE org_id = $1`;
 
-const LIST_ALLOCATIONS = `${SELECT_ALLOCATIONS}
+// The index finds an allocation by any one word. Its other words may be in its client's name.
+const HAS_EVERY_WORD = `(cardinality($9::text[]) = 1
+  OR concat_ws(' ', search_text, (SELECT name FROM clients WHERE id = a.client_id)) ILIKE ALL($9))`;
+
+const buildListQuery = q => `${SELECT_ALLOCATIONS}
     AND ($2::text[] IS NULL OR kind = ANY($2))
     AND ($3::uuid IS NULL OR invoice_id = $3)
     AND ($4::uuid IS NULL OR client_id = $4)
@@ -23,7 +28,8 @@ const LIST_ALLOCATIONS = `${SELECT_ALLOCATIONS}
     AND ($6::uuid IS NULL OR credit_note_id = $6)
     AND ($7::date IS NULL OR date >= $7)
     AND ($8::date IS NULL OR date <= $8)
-    AND ($9::text IS NULL OR search_text LIKE lower($9) OR client_id = ANY($10))
+    AND ($9::text[] IS NULL OR client_id = ANY($10)
+      OR ${matchAnyWord(q, '$9', word => `search_text LIKE lower(${word})`)} AND ${HAS_EVERY_WORD})
     AND ($11::date IS NULL OR (date, id) < ($11, $12))
   ORDER BY date DESC, id DESC LIMIT $13`;
 
@@ -32,7 +38,7 @@ export const createAllocationStore = db => ({
     db.queryRow(`${SELECT_ALLOCATIONS} AND id = $2`, [orgId, id]),
 
   list: async (orgId, filter) =>
-    db.queryRows(LIST_ALLOCATIONS, [
+    db.queryRows(buildListQuery(filter.q), [
       orgId,
       filter.kinds,
       filter.invoiceId,
@@ -41,7 +47,7 @@ export const createAllocationStore = db => ({
       filter.creditNoteId,
       filter.from,
       filter.to,
-      toContainsPattern(filter.q),
+      toWordPatterns(filter.q),
       await findClientIdArray(db, orgId, filter.q),
       filter.after?.date,
       filter.after?.id,

@@ -1,6 +1,7 @@
 import {compactPhoneSearch} from '@kaambahi/domain/listings/clients';
 import {CLIENT_FIELDS} from '@kaambahi/domain/schemas/clients';
 import {toColumnList, toContainsPattern, toRow} from './database.js';
+import {matchEveryWord, toWordPatterns} from './searchWords.js';
 
 export const CLIENT_COLUMNS = toColumnList(['orgId', ...CLIENT_FIELDS]);
 
@@ -12,7 +13,7 @@ const COLUMNS = `${CLIENT_COLUMNS}, version,
   (SELECT coalesce(sum(r.unapplied), 0.00) FROM receipts r
    WHERE r.org_id = c.org_id AND r.client_id = c.id AND r.unapplied > 0) AS unapplied_amount`;
 
-const TRIGRAM_LENGTH = 3;
+const TRIGRAM = /\S{3}/;
 
 const SELECT_PAGE = `
   SELECT ${COLUMNS} FROM matches c
@@ -22,10 +23,10 @@ const SELECT_PAGE = `
   ORDER BY lower(c.name) COLLATE "C", c.id LIMIT $6`;
 
 // $7 is the pattern of a phone number's digits, and $8 a member who sees only their projects.
-const LIST_CLIENTS = `
+const buildListQuery = q => `
   WITH matches AS (
     SELECT * FROM clients
-    WHERE ($2::text IS NULL OR search_text LIKE lower($2) OR search_text LIKE $7)
+    WHERE (${matchEveryWord(q, '$2', word => `search_text LIKE lower(${word})`)} OR search_text LIKE $7)
       AND ($8::uuid IS NULL OR id IN (
         SELECT client_id FROM projects WHERE org_id = $1 AND $8 = ANY(member_ids))))
   ${SELECT_PAGE}`;
@@ -33,14 +34,19 @@ const LIST_CLIENTS = `
 // Materialised to use the trigram index. The planner would otherwise read clients in name order,
 // expecting matches early, although names that share a word sort together.
 // The subquery hides the pattern from the planner, which then keeps one plan.
-const SEARCH_CLIENTS = `
-  WITH matches AS MATERIALIZED (SELECT * FROM clients WHERE search_text LIKE (SELECT lower($2)))
+const buildSearchQuery = q => `
+  WITH matches AS MATERIALIZED (
+    SELECT * FROM clients
+    WHERE ${matchEveryWord(q, '$2', word => `search_text LIKE (SELECT lower(${word}))`)})
   ${SELECT_PAGE}`;
+
+const matchName = pattern =>
+  `search_text LIKE (SELECT lower(${pattern})) AND name ILIKE ${pattern}`;
 
 /** Returns SQL for the ids of organisation $1's clients whose names match the LIKE `parameter`. */
 export const selectClientIdsByName = parameter => `
   SELECT id FROM clients
-  WHERE org_id = $1 AND search_text LIKE (SELECT lower(${parameter})) AND name ILIKE ${parameter}`;
+  WHERE org_id = $1 AND ${matchName(parameter)}`;
 
 /** Returns an array literal, or null without `q`. As a subquery, the ids would be compared one by one for every row. */
 export async function findClientIdArray(db, orgId, q) {
@@ -48,8 +54,9 @@ export async function findClientIdArray(db, orgId, q) {
     return null;
   }
   const {ids} = await db.queryRow(
-    `SELECT ARRAY(${selectClientIdsByName('$2')})::text AS ids`,
-    [orgId, toContainsPattern(q)],
+    `SELECT ARRAY(
+       SELECT id FROM clients WHERE org_id = $1 AND ${matchEveryWord(q, '$2', matchName)})::text AS ids`,
+    [orgId, toWordPatterns(q)],
   );
   return ids;
 }
@@ -71,16 +78,16 @@ export const createClientStore = db => ({
     const phoneDigits = compactPhoneSearch(q);
     const values = [
       orgId,
-      toContainsPattern(q),
+      toWordPatterns(q),
       archived,
       after?.name,
       after?.id,
       limit,
     ];
-    if (q?.length >= TRIGRAM_LENGTH && phoneDigits === q && !viewerId) {
-      return db.queryPreparedRows(SEARCH_CLIENTS, values);
+    if (TRIGRAM.test(q ?? '') && phoneDigits === q && !viewerId) {
+      return db.queryPreparedRows(buildSearchQuery(q), values);
     }
-    return db.queryRows(LIST_CLIENTS, [
+    return db.queryRows(buildListQuery(q), [
       ...values,
       toContainsPattern(phoneDigits),
       viewerId,

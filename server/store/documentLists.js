@@ -1,6 +1,6 @@
 import {parseSearchAmount} from '@kaambahi/domain/listings/searchAmount';
 import {selectClientIdsByName} from './clients.js';
-import {toContainsPattern} from './database.js';
+import {matchEveryWord, toWordPatterns} from './searchWords.js';
 
 // A numbered document keeps the name that it was printed with.
 const CLIENT_NAME =
@@ -21,7 +21,14 @@ const IS_NOT_SENT = "d.send_status = 'not_sent' AND d.status <> 'cancelled'";
 
 const NEWEST_FIRST = 'ORDER BY d.date DESC, d.id DESC';
 
-const FROM_PAGE = `
+const matchText = pattern => `d.buyer_search_text LIKE lower(${pattern})
+  -- The C collation folds only the case of ASCII letters, and is several times faster.
+  OR d.number COLLATE "C" ILIKE ${pattern}
+  OR d.po_number ILIKE ${pattern} OR d.title ILIKE ${pattern}
+  -- With IN, the planner would expect half of the drafts to match, and use no search index.
+  OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(${selectClientIdsByName(pattern)})))`;
+
+const buildPageClauses = q => `
   FROM documents d
   WHERE d.org_id = $1
     AND ($2::text IS NULL OR d.type = $2)
@@ -34,13 +41,8 @@ const FROM_PAGE = `
     AND ($9::date IS NULL OR d.date <= $9)
     AND ($10::date IS NULL OR d.due_date >= $10)
     AND ($11::date IS NULL OR d.due_date <= $11)
-    AND ($12::text IS NULL OR d.buyer_search_text LIKE lower($12)
-      -- The C collation folds only the case of ASCII letters, and is several times faster.
-      OR d.number COLLATE "C" ILIKE $12
-      OR d.po_number ILIKE $12 OR d.title ILIKE $12
-      OR d.total = $23 OR (d.status = 'partially_paid' AND d.balance = $23)
-      -- With IN, the planner would expect half of the drafts to match, and use no search index.
-      OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(${selectClientIdsByName('$12')}))))
+    AND (${matchEveryWord(q, '$12', matchText)}
+      OR d.total = $23 OR (d.status = 'partially_paid' AND d.balance = $23))
     AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
     AND ($15::uuid IS NULL OR d.project_id = $15)
     AND ($16::uuid IS NULL OR d.recurring_id = $16)
@@ -55,17 +57,17 @@ const FROM_PAGE = `
       ELSE (${IS_NOT_SENT}) IS NOT TRUE END)
   ${NEWEST_FIRST} LIMIT $22`;
 
-const LIST_DOCUMENTS = `SELECT ${SUMMARY_COLUMNS} ${FROM_PAGE}`;
+const LIST_DOCUMENTS = `SELECT ${SUMMARY_COLUMNS} ${buildPageClauses()}`;
 
 // Selects the ids first, so that a row that does not match is rejected within an index.
-const SEARCH_DOCUMENTS = `
+const buildSearchQuery = q => `
   SELECT ${SUMMARY_COLUMNS} FROM documents d
-  WHERE d.id = ANY(ARRAY(SELECT d.id ${FROM_PAGE})) ${NEWEST_FIRST}`;
+  WHERE d.id = ANY(ARRAY(SELECT d.id ${buildPageClauses(q)})) ${NEWEST_FIRST}`;
 
 export const createDocumentListQueries = db => ({
   /** Returns summaries, without lines, intro, terms or parties. */
   list: (orgId, filter, today) =>
-    db.queryRows(filter.q ? SEARCH_DOCUMENTS : LIST_DOCUMENTS, [
+    db.queryRows(filter.q ? buildSearchQuery(filter.q) : LIST_DOCUMENTS, [
       orgId,
       filter.type,
       filter.status,
@@ -77,7 +79,7 @@ export const createDocumentListQueries = db => ({
       filter.to,
       filter.dueFrom,
       filter.dueTo,
-      toContainsPattern(filter.q),
+      toWordPatterns(filter.q),
       filter.after?.date,
       filter.after?.id,
       filter.projectId,

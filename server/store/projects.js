@@ -1,5 +1,6 @@
 import {OPEN_PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
-import {toContainsPattern, toRow} from './database.js';
+import {toRow} from './database.js';
+import {matchEveryWord, toWordPatterns} from './searchWords.js';
 
 const SELECT_PROJECTS = `SELECT p.*, c.name AS client_name, coalesce(c.currency, 'INR') AS currency
   FROM projects p LEFT JOIN clients c ON c.id = p.client_id`;
@@ -36,7 +37,7 @@ export const createProjectStore = db => ({
          AND ($5::uuid IS NULL OR p.client_id = $5)
          AND ($6::uuid IS NULL OR $6 = ANY(p.member_ids))
          AND ($7::uuid IS NULL OR $7 = ANY(p.member_ids))
-         AND ($8::text IS NULL OR p.name ILIKE $8 OR c.name ILIKE $8)
+         AND ${matchEveryWord(q, '$8', word => `p.name ILIKE ${word} OR c.name ILIKE ${word}`)}
          AND ($9::text IS NULL OR (lower(p.name) COLLATE "C", p.id) > (lower($9), $10))
        ORDER BY lower(p.name) COLLATE "C", p.id LIMIT $11`,
       [
@@ -47,7 +48,7 @@ export const createProjectStore = db => ({
         clientId,
         memberId,
         viewerId,
-        toContainsPattern(q),
+        toWordPatterns(q),
         after?.name,
         after?.id,
         limit,

@@ -1,6 +1,7 @@
 import {parseSearchAmount} from '@kaambahi/domain/listings/searchAmount';
 import {findClientIdArray} from './clients.js';
-import {toContainsPattern, toRow} from './database.js';
+import {toRow} from './database.js';
+import {matchAnyWord, toWordPatterns} from './searchWords.js';
 
 const STATE_COLUMNS = `amount, received_inr, charges_inr, unapplied, bank_line_id, bank_reference,
   voided_at, void_reason, void_date, void_return_date, unapplied_inr, certificate_number`;
@@ -37,16 +38,29 @@ const selectPage = condition => `(
     AND ($9::date IS NULL OR (date, id) < ($9, $10))
   ORDER BY date DESC, id DESC LIMIT $11)`;
 
-const MATCHES_OWN_TEXT =
-  '$7::text IS NULL OR search_text LIKE lower($7) OR client_id = ANY($8) OR amount = $12';
-const MATCHES_PAYMENT_TEXT = `$7 IS NOT NULL AND id IN (
-  SELECT receipt_id FROM allocations
-  WHERE search_text LIKE lower($7) AND kind = 'payment' AND voided_at IS NULL)`;
+const STANDING_PAYMENTS = `allocations WHERE kind = 'payment' AND voided_at IS NULL`;
+
+// The indexes find a receipt by any one word. Its other words may be in other fields.
+const HAS_EVERY_WORD = `(cardinality($7::text[]) = 1 OR concat_ws(' ', search_text,
+  (SELECT name FROM clients WHERE id = receipts.client_id),
+  (SELECT string_agg(search_text, ' ') FROM ${STANDING_PAYMENTS} AND receipt_id = receipts.id)) ILIKE ALL($7))`;
 
 // A union, because no index serves an OR that spans two tables.
-const LIST_RECEIPTS = `
-  SELECT r.*, ${DERIVED_COLUMNS}
-  FROM (${selectPage(MATCHES_OWN_TEXT)} UNION ${selectPage(MATCHES_PAYMENT_TEXT)}) r
+function selectMatches(q) {
+  const hasAnyWord = matchAnyWord(
+    q,
+    '$7',
+    word => `search_text LIKE lower(${word})`,
+  );
+  const matchesOwnText = `$7::text[] IS NULL OR client_id = ANY($8) OR amount = $12
+    OR ${hasAnyWord} AND ${HAS_EVERY_WORD}`;
+  const matchesPaymentText = `$7 IS NOT NULL AND ${HAS_EVERY_WORD}
+    AND id IN (SELECT receipt_id FROM ${STANDING_PAYMENTS} AND ${hasAnyWord})`;
+  return `${selectPage(matchesOwnText)} UNION ${selectPage(matchesPaymentText)}`;
+}
+
+const buildListQuery = q => `
+  SELECT r.*, ${DERIVED_COLUMNS} FROM (${selectMatches(q)}) r
   ORDER BY date DESC, id DESC LIMIT $11`;
 
 export const createReceiptStore = db => ({
@@ -58,14 +72,14 @@ export const createReceiptStore = db => ({
 
   /** This and the other lists leave out `voucher`. */
   list: async (orgId, filter) =>
-    db.queryRows(LIST_RECEIPTS, [
+    db.queryRows(buildListQuery(filter.q), [
       orgId,
       filter.clientId,
       filter.unapplied,
       filter.advance,
       filter.from,
       filter.to,
-      toContainsPattern(filter.q),
+      toWordPatterns(filter.q),
       await findClientIdArray(db, orgId, filter.q),
       filter.after?.date,
       filter.after?.id,

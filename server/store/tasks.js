@@ -1,6 +1,7 @@
 import {OPEN_PROJECT_STATUSES} from '@kaambahi/domain/projects/status';
 import {selectChecklist} from './checklistItems.js';
-import {toContainsPattern, toRow} from './database.js';
+import {toRow} from './database.js';
+import {matchEveryWord, toWordPatterns} from './searchWords.js';
 
 const SELECT_TASKS = `SELECT t.id, t.org_id, t.project_id, t.title, t.description, t.assignee_id,
     t.status, t.priority, t.due_date, t.completed_at, t.sort_order AS "order",
@@ -31,7 +32,7 @@ export const createTaskStore = db => ({
          AND ($5::boolean IS NULL OR (t.status <> 'done' AND p.status = ANY($7)) = $5)
          AND ($6::boolean IS NULL OR (p.status = ANY($7)) = $6)
          AND ($8::uuid IS NULL OR $8 = ANY(p.member_ids))
-         AND ($9::text IS NULL OR t.title ILIKE $9)
+         AND ${matchEveryWord(filter.q, '$9', word => `t.title ILIKE ${word}`)}
          AND ($10::float8 IS NULL OR (t.sort_order, t.id) > ($10, $11))
        ORDER BY t.sort_order, t.id LIMIT $12`,
       [
@@ -43,7 +44,7 @@ export const createTaskStore = db => ({
         filter.projectOpen,
         OPEN_PROJECT_STATUSES,
         filter.viewerId,
-        toContainsPattern(filter.q),
+        toWordPatterns(filter.q),
         filter.after?.order,
         filter.after?.id,
         filter.limit,

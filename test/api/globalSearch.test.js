@@ -47,6 +47,46 @@ describeApi('GET /search', server => {
     );
   });
 
+  it('matches words in any order', async () => {
+    assert.deepEqual(await searchIds(admin, 'organics  kaveri'), [
+      client.id,
+      project.id,
+      invoice.id,
+      quote.id,
+      receiptId,
+    ]);
+  });
+
+  it('matches words that are apart in a title', async () => {
+    assert.deepEqual(_.map(await search(member, 'printer call'), 'title'), [
+      'Call the printer',
+    ]);
+  });
+
+  it('matches words in a project and its client', async () => {
+    assert.deepEqual(await searchIds(member, 'kaveri website'), [project.id]);
+  });
+
+  it('matches words in a receipt, its client and its invoice', async () => {
+    assert.deepEqual(await searchIds(admin, `kaveri hdfcn ${invoice.number}`), [
+      receiptId,
+    ]);
+  });
+
+  it('matches words in an invoice number and its client', async () => {
+    assert.deepEqual(await searchIds(admin, `${invoice.number} kaveri`), [
+      invoice.id,
+      receiptId,
+    ]);
+  });
+
+  it('requires every word', async () => {
+    assert.deepEqual(
+      await searchIds(admin, `kaveri hdfcn ${invoice.number} lotus`),
+      [],
+    );
+  });
+
   it('finds an invoice and its receipt by the invoice number', async () => {
     assert.deepEqual(await searchIds(admin, invoice.number.toLowerCase()), [
       invoice.id,
