@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {before, it, test} from 'node:test';
 import _ from 'lodash';
 import {ROUTES} from '../../server/routes/index.js';
+import {mailPackLink} from '../support/accounting.js';
 import {
   buildLine,
   createClient,
@@ -60,6 +61,13 @@ const ACCOUNT_VALUES = {
   transferAmount: '100317.00',
   question: 'Can we pay in two parts?',
 };
+
+// The accountant sees every client's billing, but no cost, rate, note or reason.
+const PACK_HIDDEN_VALUES = _.omit(INTERNAL_VALUES, [
+  'typedReference',
+  'otherClientName',
+  'otherClientPrice',
+]);
 
 const FORM_VALUES = {
   ...QUESTION,
@@ -159,7 +167,10 @@ describeApi('canary values behind a link', server => {
     const {admin, client, invoice} = company;
     await admin.delete(`/clients/${client.id}/account-link`);
     const quote = await createSentQuote(admin, {clientId: client.id});
+    const {id} = await mailPackLink(admin, {month: '2027-01'});
     return {
+      pack: (await server.parts.store.packLinks.find(admin.member.orgId, id))
+        .token,
       invoice: getToken(await createLink(admin, invoice)),
       account: getToken(await createAccountLink(admin, client)),
       proposal: getToken(await createQuoteLink(admin, quote)),
@@ -193,11 +204,11 @@ describeApi('canary values behind a link', server => {
   });
 
   for (const route of LINK_ROUTES) {
-    const kind = route.path.match(/account|proposal/)?.[0] ?? 'invoice';
-    const hiddenValues = {
-      ...INTERNAL_VALUES,
-      ...(kind !== 'account' && ACCOUNT_VALUES),
-    };
+    const kind = route.path.match(/account|pack|proposal/)?.[0] ?? 'invoice';
+    const hiddenValues =
+      kind === 'pack'
+        ? PACK_HIDDEN_VALUES
+        : {...INTERNAL_VALUES, ...(kind !== 'account' && ACCOUNT_VALUES)};
     const takesId = /Id\b|transfer$/.test(route.path);
 
     it(`${getRouteName(route)} shows none of them`, async () => {

@@ -10,11 +10,11 @@ import {getAllowedCaller, POLICY_ROUTES} from './support/routes.js';
 // POST routes that take no `id`, by reason.
 const EXEMPT_ROUTES = {
   changesExistingRecords:
-    /\/(accept|apply-account|approve|cancel|close|codes|decline|dismiss|end|file|ignore|invitation|issue|read|reject|reopen|resolve|restore|results|retry|revoke|send|stop|submit|unapply|undo|unlock|void|withdraw)$/,
+    /\/(accept|apply-account|approve|cancel|certificate|close|codes|decline|dismiss|end|file|ignore|invitation|issue|read|reject|reopen|resolve|restore|results|retry|revoke|send|send-status|stop|submit|unapply|undo|unlock|void|withdraw)$/,
   findsEarlierResult:
     /\/(account-link|bank-statements|imports\/\w+|link|payment-link|pay\/.*|timesheet-weeks\/reminders)$/,
   removedIfUnused: /\/media$/,
-  makesNoRecord: /^\/(auth\/|batch$)/,
+  makesNoRecord: /^\/(auth\/|batch$)|\/reminder-text$/,
 };
 
 test('every POST route takes an id, or is listed as exempt', () => {
