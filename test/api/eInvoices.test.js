@@ -6,6 +6,7 @@ import {
   LUT_SETTINGS,
   US_CLIENT,
 } from '../support/abroad.js';
+import {closeMonth} from '../support/accounting.js';
 import {createAdmin, generateEmail, signIn} from '../support/accounts.js';
 import {assertFieldError, assertFields} from '../support/apiClient.js';
 import {
@@ -27,7 +28,7 @@ import {
   fetchUpload,
   registerPending,
 } from '../support/eInvoices.js';
-import {supplyCode} from '../support/gstReturns.js';
+import {DATE, markFiled, MONTH, supplyCode} from '../support/gstReturns.js';
 import {waitForEmailStatus} from '../support/messages.js';
 import {readPdf} from '../support/pdf.js';
 import {
@@ -120,6 +121,26 @@ describeApi('e-invoices', server => {
         count: 2,
         oldestDate: '2027-01-02',
       });
+    });
+
+    it('is counted at the end of its month', async () => {
+      await createBusinessInvoice(admin, {date: DATE});
+      await createBusinessInvoice(admin);
+      const {checks} = await admin.get(`/accounting/checklist?month=${MONTH}`);
+
+      assert.equal(_.find(checks, {kind: 'missingIrns'}).count, 1);
+    });
+
+    it('is recorded in a month that is filed and closed', async () => {
+      const invoice = await createBusinessInvoice(admin, {date: DATE});
+      await markFiled(admin);
+      await closeMonth(admin);
+      await registerPending(admin);
+
+      assert.equal(
+        (await fetchDocument(admin, invoice)).irnStatus,
+        'registered',
+      );
     });
 
     it('is printed as pending', async () => {
@@ -253,6 +274,18 @@ describeApi('e-invoices', server => {
       const {email} = await emailDocument(await createBusinessInvoice(admin));
 
       assert.equal(email.status, 'held');
+    });
+
+    it('is held when Issue queues it', async () => {
+      const client = await createClient(admin, BUSINESS_CLIENT);
+      const {id} = await createDraft(admin, {clientId: client.id});
+      await admin.post(`/invoices/${id}/issue`, {
+        emailTo: generateEmail('client'),
+      });
+
+      assert.deepEqual(_.map(await listThread(admin, client), 'email.status'), [
+        'held',
+      ]);
     });
 
     it('goes with the IRN once that is recorded', async () => {

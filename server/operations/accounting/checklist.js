@@ -41,7 +41,7 @@ export async function getChecklist(context, {month}) {
   const gstr1 = filer.gstin && (await loadReturnState(context, filer, period));
   const checks = [];
   for (const [kind, runCheck] of Object.entries(CHECKS)) {
-    checks.push({kind, ...(await runCheck(context, {period, gstr1}))});
+    checks.push({kind, ...(await runCheck(context, {period, gstr1, filer}))});
   }
   return {
     month,

@@ -1,4 +1,5 @@
 import {getMonthRange} from '@kaambahi/domain/calendar';
+import {usesEInvoices} from '@kaambahi/domain/eInvoices/requirement';
 import {sumMoneyBy} from '@kaambahi/domain/money';
 import {addWeeks, getWeekStart} from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
@@ -39,7 +40,7 @@ function sumRecordsUpTo(records, {to}, amountField) {
 }
 
 /**
- * Each check takes `(context, {period, gstr1})`, where `gstr1` is null without a GSTIN, and
+ * Each check takes `(context, {period, gstr1, filer})`, where `gstr1` is null without a GSTIN, and
  * returns `{count, amount?, date?}`. An `amount` is in rupees. The screen lists them in this order.
  */
 export const CHECKS = {
@@ -104,6 +105,11 @@ export const CHECKS = {
       period,
       'unappliedInr',
     ),
+
+  missingIrns: async ({store, orgId}, {period, filer}) =>
+    usesEInvoices(filer)
+      ? _.pick(await store.eInvoices.countPending(orgId, period.to), 'count')
+      : {count: 0},
 
   returnProblems: (context, {gstr1}) => ({
     count: _.sumBy(gstr1?.problems, 'count'),

@@ -9,6 +9,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Landmark from 'lucide-react-native/icons/landmark';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Receipt from 'lucide-react-native/icons/receipt-indian-rupee';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -53,6 +54,7 @@ const CHECK_ROWS = {
     screen: 'Receipts',
     getParams: () => ({filterKey: 'unapplied'}),
   },
+  missingIrns: {icon: QrCode, screen: 'EInvoices'},
   returnProblems: {
     icon: TriangleAlert,
     screen: 'Gstr1',
