@@ -1,5 +1,5 @@
 /** The portal's shortest name, city, description or second address line. */
-export const MIN_TEXT_LENGTH = 3;
+const MIN_TEXT_LENGTH = 3;
 
 /** Returns `text` on one line, without the double quotes and backslashes that the portal refuses. */
 export const toPortalText = text =>
@@ -9,8 +9,11 @@ export const toPortalText = text =>
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .trim();
 
-/** Slices by code point, so that no surrogate pair is split. */
+/** Drops the half of any surrogate pair that the slice splits. */
 export const sliceText = (text, start, end) =>
-  [...text].slice(start, end).join('').trim();
+  text
+    .slice(start, end)
+    .replace(/\p{Cs}/gu, '')
+    .trim();
 
-export const isLongEnough = text => [...text].length >= MIN_TEXT_LENGTH;
+export const isLongEnough = text => text.length >= MIN_TEXT_LENGTH;

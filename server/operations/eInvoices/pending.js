@@ -16,7 +16,7 @@ const MAX_UPLOAD_DOCUMENT_COUNT = 1000;
 // NIC's limit is 2 MB.
 const MAX_UPLOAD_BYTES = 2_000_000;
 const MAX_LISTED_COUNT = 200;
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 const LISTED_FIELDS = [
   'id',
