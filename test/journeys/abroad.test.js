@@ -169,6 +169,7 @@ test('a rate far from the last one is queried', async ({app, server}) => {
   const admin = await createAdmin(server, LUT_SETTINGS);
   await createExportInvoice(admin);
   await startInvoice(app, admin, US_CLIENT);
+  await app.expectText('Last used: ₹88.4325, on 7 Jan 2027');
   await app.fillField('Exchange rate', '8.84');
   await typeLine(app);
 

@@ -13,6 +13,7 @@ export function useAdjustmentSheet({
   textKey,
   schema,
   initialValues,
+  confirmSave = () => true,
   saveAdjustment,
   onClose,
 }) {
@@ -23,6 +24,9 @@ export function useAdjustmentSheet({
     schema,
     initialValues,
     async onSubmit(fields) {
+      if (!(await confirmSave(fields))) {
+        return;
+      }
       const saved = await createOnce(id => saveAdjustment({...fields, id}));
       const amount = formatMoney(getUsedAmount(saved), saved.currency);
       dialogs.showToast({message: t(`${textKey}.done`, {amount})});

@@ -8,6 +8,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 import {useDocumentActions} from '~hooks/documents/useDocuments';
+import {useConfirmRate} from '~hooks/documents/useExchangeRates';
 import {useCodeDialog} from '~hooks/gstReturns/useCodePrompt';
 import {useTimeBillingActions} from '~hooks/timeBilling/useTimeBilling';
 import {useOrganisation} from '~hooks/useSession';
@@ -26,8 +27,18 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
   const {gstin} = useOrganisation();
   const assertConnected = useLedgerConnection();
   const openCodeDialog = useCodeDialog();
+  const confirmRate = useConfirmRate();
   const {updateDocument} = useDocumentActions();
   const {issueAndEmail} = useTimeBillingActions();
+
+  async function confirmRates() {
+    for (const draft of drafts) {
+      if (!(await confirmRate(draft))) {
+        return false;
+      }
+    }
+    return true;
+  }
 
   /** Resolves to the typed code, to '' if none is needed or given, or to null on cancel. */
   function requestMissingCode() {
@@ -51,6 +62,9 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
 
   return async function issueDrafts() {
     assertConnected();
+    if (!(await confirmRates())) {
+      return;
+    }
     const codeText = await requestMissingCode();
     const isConfirmed =
       codeText !== null &&

@@ -9,6 +9,7 @@ import {FormSheet, Notice} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useCodedDraft} from '~hooks/documents/useIssueSavedDraft';
+import {useConfirmRate} from '~hooks/documents/useExchangeRates';
 import {useIssueWithinContract} from '~hooks/documents/useIssueWithinContract';
 import {useForm} from '~hooks/forms/useForm';
 import {useCodePrompt} from '~hooks/gstReturns/useCodePrompt';
@@ -41,12 +42,14 @@ export const ProformaPaymentSheet = ({draft, onClose}) => {
   const today = useToday();
   const addMissingCode = useCodedDraft(useCodePrompt());
   const issueInvoice = useIssueWithinContract();
+  const confirmRate = useConfirmRate();
   const {confirmExchange, confirmAnotherPart} = useTransferQuestions();
   const tdsBasis = useTdsBasis(draft.id, openBalance(draft));
   const proposal = proposeFullPayment(tdsBasis.invoice, tdsBasis.tdsRate);
   const {id: invoiceId, clientId, currency} = draft;
 
   const confirmPayment = async payment =>
+    (await confirmRate(draft)) &&
     (await confirmExchange(payment)) &&
     confirmAnotherPart({
       ...payment,

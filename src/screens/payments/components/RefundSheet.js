@@ -1,7 +1,9 @@
 import {isForeign} from '@kaambahi/domain/currencies';
+import {calculateExchangeRate} from '@kaambahi/domain/exchangeRates';
 import {refundSchema} from '@kaambahi/domain/schemas/creditNotes';
 import {AmountField, FormSheet, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
+import {useConfirmRate} from '~hooks/documents/useExchangeRates';
 import {useAdjustmentSheet} from '~hooks/payments/useAdjustmentSheet';
 import {useToday} from '~hooks/useToday';
 import {AmountAndDateFields} from './AmountAndDateFields';
@@ -10,6 +12,7 @@ import {MethodField, ReferenceField} from './TransferFields';
 export const RefundSheet = ({source, onClose}) => {
   const {t} = useTranslation();
   const today = useToday();
+  const confirmRate = useConfirmRate();
   const sheetProps = useAdjustmentSheet({
     textKey: 'payments.adjustments.refund',
     schema: refundSchema,
@@ -20,6 +23,11 @@ export const RefundSheet = ({source, onClose}) => {
       reference: '',
       paidInr: '',
     },
+    confirmSave: ({amount, paidInr}) =>
+      confirmRate({
+        currency: source.currency,
+        exchangeRate: paidInr && calculateExchangeRate(paidInr, amount),
+      }),
     saveAdjustment: source.refund,
     onClose,
   });

@@ -31,6 +31,7 @@ export const BillTimeForm = ({project, unbilled}) => {
   const {gstin} = useOrganisation();
   const form = useBillTimeForm({
     projectId: project.id,
+    currency: project.currency,
     defaults,
     onSaved({id}) {
       dialogs.showToast({message: t('timeBilling.form.created')});
