@@ -43,8 +43,9 @@ export function createImportedRecordStore(getTable) {
     getTable('allocations')
       .list({receiptId: receipt.id, voidedAt: null})
       .map(use => ({
-        ..._.pick(use, ['id', 'kind', 'amount', 'receiptId']),
+        ..._.pick(use, ['id', 'kind', 'receiptId']),
         ..._.pick(receipt, ['openingKind', 'reference', 'clientName']),
+        amount: use.amountInr,
         date: use.returnDate,
         invoiceNumber: documents.find({id: use.invoiceId})?.number ?? null,
       }));

@@ -32,10 +32,11 @@ export const createImportedRecordStore = db => ({
       [orgId, importId],
     ),
 
-  /** Lists the standing payments and refunds from opening money that fall in the range's returns. */
+  /** Lists, in rupees, the standing payments and refunds from opening money that fall in the range's returns. */
   listOpeningUses: (orgId, {from, to}) =>
     db.queryRows(
-      `SELECT a.id, a.kind, a.return_date AS date, a.amount, a.receipt_id, r.opening_kind, r.reference,
+      `SELECT a.id, a.kind, a.return_date AS date, a.amount_inr AS amount, a.receipt_id,
+         r.opening_kind, r.reference,
          (SELECT name FROM clients WHERE id = a.client_id) AS client_name,
          (SELECT number FROM documents WHERE id = a.invoice_id) AS invoice_number
        FROM allocations a JOIN receipts r ON r.id = a.receipt_id

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import {beforeEach, describe, it} from 'node:test';
-import {SEZ_CLIENT, US_CLIENT} from '../support/abroad.js';
+import {createExportInvoice, SEZ_CLIENT, US_CLIENT} from '../support/abroad.js';
 import {createAdmin} from '../support/accounts.js';
+import {applyReceipt} from '../support/advances.js';
 import {assertFields} from '../support/apiClient.js';
 import {createClient} from '../support/billing.js';
+import {getSummary} from '../support/gstReturns.js';
 import {
   assertOnlyProblem,
   getLatestImport,
@@ -55,6 +57,20 @@ describeApi('imports with clients abroad and in SEZs', server => {
       });
     });
 
+    for (const [treatment, gstCategory] of [
+      ['Special Economic Zone (SEZ)', 'sez'],
+      ['SEZ supplies without payment', 'sez'],
+      ['SEZWOP', 'sez'],
+      ['Regular (Non-SEZ)', 'domestic'],
+      ['deemed_export', 'domestic'],
+    ]) {
+      it(`marked "${treatment}" is ${gstCategory}`, async () => {
+        await importClient(`Manyata,${treatment},${SEZ_CLIENT.gstin}`);
+
+        assertFields(await getFirstRecord('clients'), {gstCategory});
+      });
+    }
+
     it('in an SEZ stays there when a row calls it Regular', async () => {
       await createClient(admin, SEZ_CLIENT);
 
@@ -67,6 +83,7 @@ describeApi('imports with clients abroad and in SEZs', server => {
 
     for (const [line, pattern] of [
       ['Beta,overseas', /Country is missing/],
+      ['Beta,Export under LUT', /Country is missing/],
       ['Beta,overseas,,Atlantis', /country “Atlantis” is not recognised/],
       ['Beta,overseas,,US,$', /currency “\$” is not recognised/],
       ['Beta,business_sez,,India,INR,,Karnataka', /GSTIN is missing/],
@@ -147,5 +164,19 @@ describeApi('imports with clients abroad and in SEZs', server => {
     await importInvoice('ADV-1,Birch,2026-11-20,300 Cr,300 Cr,USD,88,US');
 
     assertFields(await admin.get('/receivables'), {unapplied: '26400.00'});
+  });
+
+  it('lists the use of a foreign credit beside GSTR-1 in rupees', async () => {
+    await importInvoice('ADV-1,Birch,2026-11-20,300 Cr,300 Cr,USD,88,US');
+    const receipt = (await admin.get('/receipts')).items[0];
+    const invoice = await createExportInvoice(admin, {
+      clientId: receipt.clientId,
+      taxOption: 'igst_borne',
+    });
+    await applyReceipt(admin, receipt, invoice, 100);
+
+    const {openingUses} = await getSummary(admin, '2027-01');
+
+    assertFields(openingUses[0], {amount: '8800.00'});
   });
 });

@@ -25,16 +25,14 @@ const COUNTRIES_BY_KEYWORD = new Map(
 );
 
 // Any other treatment leaves the category as it is: Tally calls a unit in an SEZ "Regular" too.
-const KEYWORDS_BY_CATEGORY = {
-  sez: [
-    'sez',
-    'businesssez',
-    'regularsez',
-    'sezunit',
-    'sezdeveloper',
-    'specialeconomiczone',
-  ],
-  overseas: ['overseas', 'export'],
+const TREATMENT_PATTERNS = {
+  sez: /(?<!non|not)(sez|specialeconomiczone)/,
+  overseas: /^(overseas|export|foreign)/,
+};
+// A group's name is free text, and "Export houses" may be in India.
+const GROUP_PATTERNS = {
+  sez: /^(sez|specialeconomiczone)/,
+  overseas: /^(overseas|export)$/,
 };
 
 function readCountry(text) {
@@ -47,10 +45,8 @@ function readCountry(text) {
   return country;
 }
 
-const findCategory = text =>
-  _.findKey(KEYWORDS_BY_CATEGORY, keywords =>
-    keywords.includes(toKeyword(text)),
-  );
+const findCategory = (text, patterns) =>
+  _.findKey(patterns, pattern => pattern.test(toKeyword(text)));
 
 /** Returns those of `{gstCategory, country, currency}` that a row states. It cannot change the currency of `stored`. */
 export function readLocation(cells, stored) {
@@ -62,6 +58,7 @@ export function readLocation(cells, stored) {
   const gstCategory =
     country && country !== HOME_COUNTRY
       ? 'overseas'
-      : (findCategory(cells.gstTreatment) ?? findCategory(cells.group));
+      : (findCategory(cells.gstTreatment, TREATMENT_PATTERNS) ??
+        findCategory(cells.group, GROUP_PATTERNS));
   return omitEmpty({gstCategory, country, currency});
 }
