@@ -38,6 +38,10 @@ describe('the PDF of an export', () => {
     }
   });
 
+  it('shows no GST rate on a line under an LUT', async () => {
+    assert.match(await readText(EXPORT), /2,500\.00 Zero-rated 2,500\.00/);
+  });
+
   it('shows borne IGST in rupees, outside the total', async () => {
     assert.match(
       await readText({...EXPORT, taxOption: 'igst_borne'}),

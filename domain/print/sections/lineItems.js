@@ -1,6 +1,6 @@
 import _ from 'lodash';
 import {calculateLineAmount} from '../../documents/totals.js';
-import {isZeroRated} from '../../gst/supply.js';
+import {isUnderLut, isZeroRated} from '../../gst/supply.js';
 import {isPositive, subtractMoney} from '../../money.js';
 import {formatPercent, formatQuantity} from '../formats.js';
 import {layoutTable} from '../layout/table.js';
@@ -11,6 +11,17 @@ const ZERO_RATE_LABELS = {exempt: 'Exempt', non_gst: 'Non-GST'};
 
 const getDiscount = line =>
   subtractMoney(calculateLineAmount(line), line.taxable);
+
+function formatGstRate(line, document) {
+  // The line keeps its rate for the return, but a client would read that as tax charged.
+  if (isUnderLut(document)) {
+    return 'Zero-rated';
+  }
+  return (
+    (!isZeroRated(document) && ZERO_RATE_LABELS[line.zeroRateKind]) ||
+    formatPercent(line.gstRate)
+  );
+}
 
 export function layoutLineItems(pdf, document) {
   const {currency} = document;
@@ -32,9 +43,7 @@ export function layoutLineItems(pdf, document) {
     isTaxed(document) && {
       title: 'GST',
       align: 'right',
-      getCell: line =>
-        (!isZeroRated(document) && ZERO_RATE_LABELS[line.zeroRateKind]) ||
-        formatPercent(line.gstRate),
+      getCell: line => formatGstRate(line, document),
     },
     createAmountColumn({
       label: isTaxed(document) ? 'Taxable' : 'Amount',
