@@ -14,6 +14,7 @@ const EXPORT_FIELDS = [
   'exchangeRate',
   'total',
   'totalInr',
+  'amountAdjusted',
   'balance',
   'balanceInr',
 ];
@@ -106,11 +107,21 @@ export function createReportStores(getTable) {
       }))
       .value();
 
+  const listCreditRefunds = invoiceId =>
+    getTable('documents')
+      .list({originalInvoiceId: invoiceId})
+      .flatMap(({id}) =>
+        getTable('allocations').list({creditNoteId: id, kind: 'refund'}),
+      )
+      .map(refund => ({...refund, invoiceId}));
+
   const listExportAllocations = (orgId, range) =>
     _(listExports(orgId, range))
-      .flatMap(({id}) =>
-        getTable('allocations').list({invoiceId: id, voidedAt: null}),
-      )
+      .flatMap(({id}) => [
+        ...getTable('allocations').list({invoiceId: id}),
+        ...listCreditRefunds(id),
+      ])
+      .filter({voidedAt: null})
       .sortBy('date', 'id')
       .map(allocation => ({
         ..._.pick(allocation, EXPORT_ALLOCATION_FIELDS),

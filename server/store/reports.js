@@ -60,17 +60,22 @@ export const createReportStore = db => ({
     db.queryRows(
       `SELECT id, number, date, client_id, buyer ->> 'name' AS client_name,
          buyer ->> 'country' AS country, tax_option, currency, exchange_rate, total, total_inr,
-         balance, balance_inr
+         amount_adjusted, balance, balance_inr
        FROM documents d WHERE ${IS_EXPORT_IN_RANGE} ORDER BY date, id`,
       [orgId, from, to],
     ),
 
-  /** Lists the standing allocations to those invoices, oldest first. */
+  /** Lists the standing allocations to those invoices, and the refunds of their credit notes, oldest first. */
   listExportAllocations: (orgId, {from, to}) =>
     db.queryRows(
-      `SELECT a.id, a.invoice_id, a.receipt_id, a.date, a.reference, a.amount, a.amount_inr,
+      `SELECT a.id, d.id AS invoice_id, a.receipt_id, a.date, a.reference, a.amount, a.amount_inr,
          a.exchange_gain_inr, (SELECT certificate_number FROM receipts WHERE id = a.receipt_id)
-       FROM documents d JOIN allocations a ON a.invoice_id = d.id
+       FROM documents d CROSS JOIN LATERAL (
+         SELECT * FROM allocations WHERE invoice_id = d.id
+         UNION ALL
+         SELECT r.* FROM documents n JOIN allocations r ON r.credit_note_id = n.id
+         WHERE n.original_invoice_id = d.id AND r.kind = 'refund'
+       ) a
        WHERE ${IS_EXPORT_IN_RANGE} AND a.voided_at IS NULL ORDER BY a.date, a.id`,
       [orgId, from, to],
     ),

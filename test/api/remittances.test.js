@@ -41,6 +41,8 @@ import {getReport, getReportCsvRows, THIS_YEAR} from '../support/reports.js';
 import {TODAY} from '../support/server.js';
 import {describeApi} from '../support/suites.js';
 
+const COSTLY_REFUND = {amount: 500, method: 'bank', paidInr: 45_000};
+
 describeApi('money from abroad', server => {
   let admin;
   let client;
@@ -204,11 +206,10 @@ describeApi('money from abroad', server => {
       }));
 
     it('makes a loss if its refund costs more', async () => {
-      const refund = await admin.post(`/credit-notes/${note.id}/refund`, {
-        amount: 500,
-        method: 'bank',
-        paidInr: 45_000,
-      });
+      const refund = await admin.post(
+        `/credit-notes/${note.id}/refund`,
+        COSTLY_REFUND,
+      );
 
       assertFields(refund, {exchangeGainInr: '-783.75'});
     });
@@ -273,8 +274,26 @@ describeApi('money from abroad', server => {
 
       assert.equal(
         row.join(),
-        'INV/26-27/0001,2027-01-07,Birch Labs Inc,United States,Under LUT,USD,2500.00,88.4325,221081.25,0.00,0.00,,1668.75,2027-01-07,,FIRA-7,2500.00,222750.00',
+        'INV/26-27/0001,2027-01-07,Birch Labs Inc,United States,Under LUT,USD,2500.00,88.4325,221081.25,0.00,0.00,0.00,,1668.75,2027-01-07,,FIRA-7,2500.00,222750.00',
       );
+    });
+
+    it('nets the loss on a refunded credit note', async () => {
+      await recordPayment(admin, invoice, REMITTANCE);
+      const note = await creditAmount(admin, invoice, 500);
+      await admin.post(`/credit-notes/${note.id}/refund`, COSTLY_REFUND);
+
+      const {totals} = await getReport(admin, 'exports');
+
+      assertFields(totals, {exchangeGainInr: '885.00'});
+    });
+
+    it('accounts for the part of an invoice that was credited', async () => {
+      await creditAmount(admin, invoice, 500);
+
+      const {invoices} = await getReport(admin, 'exports');
+
+      assertFields(invoices[0], {amountAdjusted: '500.00', balance: '2000.00'});
     });
 
     it('counts the days since an unpaid export, and lists no other invoice', async () => {

@@ -69,6 +69,7 @@ export const exportsReport = {
     Total: row => row.total,
     'Exchange rate': row => row.exchangeRate,
     'Total (INR)': row => row.totalInr,
+    'Credited or written off': row => row.amountAdjusted,
     Unpaid: row => row.balance,
     'Unpaid (INR)': row => row.balanceInr,
     'Days unpaid': row => row.daysUnpaid,

@@ -6,6 +6,7 @@ import _ from 'lodash';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '~hooks/useSession';
+import {formatGain} from '../../payments/components/gainRow';
 import {UndoAdjustmentButton} from '../../payments/components/UndoAdjustmentButton';
 
 /** Applied credit links an invoice and a note. This returns the one that is not on screen. */
@@ -38,6 +39,7 @@ export const AdjustmentRow = ({adjustment, documentType}) => {
     method && t(`payments.methods.${method}`),
     reference,
     reason,
+    formatGain(t, adjustment),
   ];
 
   return (

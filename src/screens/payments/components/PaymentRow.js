@@ -1,7 +1,7 @@
-import {formatRupees, isPositive, isZero, ZERO} from '@kaambahi/domain/money';
+import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {buildGainRow} from './gainRow';
+import {formatGain} from './gainRow';
 import {PaymentMenuButton} from './PaymentMenuButton';
 
 function getPillKey({voidedAt, voidKind, advanceUse}) {
@@ -11,12 +11,8 @@ function getPillKey({voidedAt, voidKind, advanceUse}) {
   return advanceUse && 'payments.fromAdvance';
 }
 
-function formatCaption(t, {tds, exchangeGainInr = ZERO}) {
-  if (!isZero(exchangeGainInr)) {
-    return t('remittances.labelledAmount', buildGainRow(t, exchangeGainInr));
-  }
-  return isPositive(tds) && t('payments.tds.plus', {amount: formatRupees(tds)});
-}
+const formatTds = (t, {tds}) =>
+  isPositive(tds) && t('payments.tds.plus', {amount: formatRupees(tds)});
 
 /** A payment on its invoice or its receipt, with its menu. */
 export const PaymentRow = ({payment, ...rowProps}) => {
@@ -27,7 +23,7 @@ export const PaymentRow = ({payment, ...rowProps}) => {
     <ListRow
       amount={payment.amount}
       currency={payment.currency}
-      caption={formatCaption(t, payment)}
+      caption={formatGain(t, payment) || formatTds(t, payment)}
       valueTone={payment.voidedAt ? 'neutral' : 'success'}
       pill={
         pillKey && {

@@ -1,6 +1,7 @@
 import {
   formatRupees,
   isGreater,
+  isZero,
   negateMoney,
   ZERO,
 } from '@kaambahi/domain/money';
@@ -15,3 +16,8 @@ export function buildGainRow(t, exchangeGainInr) {
     ),
   };
 }
+
+/** Formats a record's exchange gain or loss with its label. Returns false if it has neither. */
+export const formatGain = (t, {exchangeGainInr = ZERO}) =>
+  !isZero(exchangeGainInr) &&
+  t('remittances.labelledAmount', buildGainRow(t, exchangeGainInr));

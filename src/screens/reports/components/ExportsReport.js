@@ -16,7 +16,7 @@ import {
 } from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
-import {buildGainRow} from '~screens/payments/components/gainRow';
+import {buildGainRow, formatGain} from '~screens/payments/components/gainRow';
 import {Footnote} from './Footnote';
 
 const PAGE_SIZE = 20;
@@ -31,7 +31,7 @@ const ExportCard = ({invoice}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const {id, currency, exchangeGainInr} = invoice;
+  const {id, currency} = invoice;
 
   return (
     <Card isList>
@@ -41,10 +41,7 @@ const ExportCard = ({invoice}) => {
         currency={currency}
         pill={buildPill(t, invoice, today)}
         subtitle={`${invoice.number} · ${formatDate(invoice.date)}`}
-        caption={
-          !isZero(exchangeGainInr) &&
-          t('remittances.labelledAmount', buildGainRow(t, exchangeGainInr))
-        }
+        caption={formatGain(t, invoice)}
         onPress={() => navigation.navigate('Invoice', {id})}
       />
       {invoice.payments.map(({certificateNumber: number, ...payment}) => (
@@ -67,6 +64,13 @@ const ExportCard = ({invoice}) => {
           }
         />
       ))}
+      {!isZero(invoice.amountAdjusted) && (
+        <ListRow
+          title={t('reports.exports.adjusted')}
+          amount={invoice.amountAdjusted}
+          currency={currency}
+        />
+      )}
     </Card>
   );
 };

@@ -16,6 +16,7 @@ import {ColumnChart} from '~components/charts/ColumnChart';
 import {Legend} from '~components/charts/Legend';
 import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useHasZeroRatedSupplies} from '~hooks/useSupplyKinds';
 import {Footnote} from './Footnote';
 
 const TAX_FIELDS = ['cgst', 'sgst', 'igst'];
@@ -46,6 +47,7 @@ const TaxFigures = ({title, amounts}) => {
 const InvoiceTax = ({report: {totals, rates}}) => {
   const {t} = useTranslation();
   const {chartColors} = useTheme();
+  const hasZeroRatedSupplies = useHasZeroRatedSupplies();
 
   return (
     <>
@@ -74,6 +76,9 @@ const InvoiceTax = ({report: {totals, rates}}) => {
           formatValue={formatCompactRupees}
         />
         <Footnote>{t('reports.tax.definition')}</Footnote>
+        {hasZeroRatedSupplies && (
+          <Footnote>{t('reports.tax.zeroRated')}</Footnote>
+        )}
       </Section>
       {rates.map(row => (
         <TaxFigures
