@@ -2,15 +2,26 @@ import {setImmediate} from 'node:timers/promises';
 import {isDateClosed} from '@kaambahi/domain/accounting/closing';
 import {getPackFileName} from '@kaambahi/domain/accounting/pack';
 import {addDays} from '@kaambahi/domain/calendar';
+import {resolveReturnPeriod} from '@kaambahi/domain/gst/filing';
 import _ from 'lodash';
 import {generateZipChunks} from '../dataExport/zip.js';
 import {recordExport} from '../gstReturns/gstr1.js';
-import {loadReturnRecords} from '../gstReturns/records.js';
+import {loadSupplies} from '../gstReturns/records.js';
 import {renderPdfFile} from '../pdfFiles.js';
 import {loadBooks, readSnapshot} from './books.js';
 import {generatePdfFiles} from './packPdfs.js';
 
 const SLICE_BYTES = 64 * 1024;
+
+async function loadReturnRecords(context, books) {
+  const {organisation} = books;
+  const period = resolveReturnPeriod(books.period, organisation);
+  const supplies =
+    period.kind === 'quarter'
+      ? await loadSupplies(context, period)
+      : _.pick(books, ['period', 'documents', 'advances', 'codes']);
+  return {gstin: organisation.gstin, ...supplies};
+}
 
 async function loadPackRecords(context, month) {
   const {store, orgId} = context;
@@ -24,7 +35,7 @@ async function loadPackRecords(context, month) {
     ),
     closingBalances: await store.ledger.sumBalances(orgId, period.to),
     returnRecords:
-      organisation.gstin && (await loadReturnRecords(context, period)),
+      organisation.gstin && (await loadReturnRecords(context, books)),
   };
 }
 
@@ -54,7 +65,11 @@ async function* generateSlices(bytes) {
 async function* generateEntries(...fileLists) {
   for (const files of fileLists) {
     for await (const {name, bytes} of files) {
-      yield {name, chunks: generateSlices(bytes)};
+      yield {
+        name,
+        chunks: generateSlices(bytes),
+        isCompressed: name.endsWith('.pdf'),
+      };
     }
   }
 }
