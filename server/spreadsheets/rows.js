@@ -4,6 +4,7 @@ import {createProblemFinder} from './rowProblems.js';
 const TOTAL_LABEL = /^(grand |page |transactions? |sub ?-?)?totals?( ?:-?)?$/i;
 const FIGURE = /^(inr|rs\.?)?[^\p{L}]*((dr|cr)\.?)?$/iu;
 const CONTENT = /[\p{L}\p{N}?\uFFFD]/u;
+const DITTO_MARK = /^(-+ ?do ?-+|ditto|["”〃])$/i;
 
 export const TOTAL_REASON = 'Is a total.';
 
@@ -33,17 +34,32 @@ function classifyRow(texts, headerTexts) {
     : {};
 }
 
+/** Replaces each ditto mark, such as `-do-`, with the last value above it. */
+function resolveDittoMarks(rows) {
+  const lastTexts = [];
+  return rows.map(texts =>
+    texts.map((text, columnIndex) => {
+      if (DITTO_MARK.test(text.trim())) {
+        return lastTexts[columnIndex] ?? '';
+      }
+      lastTexts[columnIndex] = text || lastTexts[columnIndex];
+      return text;
+    }),
+  );
+}
+
 /**
  * Returns `{row, texts, amountTexts?, isTotal?, skipReason?}` for each row below the header,
  * except empty ones and rules. Totals and repeated headers have a `skipReason`.
  */
 export function listFilledRows({sheet, rowIndex, firstDataIndex}) {
   const {rows, amountRows = []} = sheet;
+  const dataRows = resolveDittoMarks(rows.slice(firstDataIndex));
   return _.range(firstDataIndex, rows.length, 1)
     .filter(index => rows[index].some(text => CONTENT.test(text)))
     .map(index => ({
       row: index + 1,
-      texts: rows[index],
+      texts: dataRows[index - firstDataIndex],
       amountTexts: amountRows[index],
       ...classifyRow(rows[index], rows[rowIndex]),
     }));

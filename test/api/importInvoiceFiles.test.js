@@ -42,6 +42,9 @@ describePostgres('reading a file of invoices', server => {
       ['Amount,TDS,Amt Recd', '11800,1000,10800', '0.00'],
       ['Amount,TDS,Received', '11800,1000,', '11800.00'],
       ['Amount,TDS,Received', '11800,10%,5000', '6800.00'],
+      ['Amount,Advance,Received', '11800,3000,5000', '3800.00'],
+      ['Amount,Advance', '11800,3000', '8800.00'],
+      ['Amount,Payment Date', '11800,', '11800.00'],
     ]) {
       it(`owes ${expected} for "${columns}" of ${figures}`, async () => {
         assertFields(await previewLines([columns, `${FIRST},${figures}`]), {
@@ -50,6 +53,35 @@ describePostgres('reading a file of invoices', server => {
         });
       });
     }
+
+    it('refuses a row whose payment has a date and no amount', async () => {
+      const {problems} = await previewLines([
+        'Amount,Payment Date',
+        `${FIRST},11800,20/09/2026`,
+      ]);
+
+      assert.match(problems[0].message, /payment date, .20\/09\/2026./);
+    });
+
+    it('refuses a row that says Paid among free-text remarks', async () => {
+      const {problems} = await previewLines([
+        'Amount,Remarks',
+        `${FIRST},11800,Logo design`,
+        `${SECOND},5900,Paid`,
+      ]);
+
+      assert.deepEqual(_.map(problems, 'row'), [3]);
+    });
+  });
+
+  it('reads a ditto mark as the value above it', async () => {
+    const getReport = secondRow =>
+      previewLines(['Amount', `${FIRST},11800`, secondRow]);
+
+    assert.deepEqual(
+      _.omit(await getReport('A-2,-do-,-do-,5900'), 'layout'),
+      _.omit(await getReport('A-2,Acme,05/09/2026,5900'), 'layout'),
+    );
   });
 
   describe('the column of the total', () => {

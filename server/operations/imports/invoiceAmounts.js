@@ -19,6 +19,7 @@ import {
 } from '../../spreadsheets/cells.js';
 import {findCurrency} from './currencies.js';
 import {isOnAccount} from './invoiceKinds.js';
+import {parseStatus} from './invoiceTerms.js';
 
 const MAX_ROUND_OFF = '0.99';
 // TDS explains a shortfall of at most a fifth.
@@ -32,8 +33,25 @@ const readAmount = (text, label) => parseAmountCell(text, label).amount;
 const readMagnitude = (text, label) =>
   readAmount(text, label)?.replace('-', '') ?? null;
 
-/** A column named TDS may hold Yes, No or a rate instead. */
-const readTds = ({tds}) => findAmount(tds)?.amount.replace('-', '') ?? ZERO;
+/** A column named TDS or Advance may hold Yes, No or a rate instead. */
+const readDeduction = text => findAmount(text)?.amount.replace('-', '') ?? ZERO;
+
+/** A payment date or a remark shows that something was settled, but not how much. */
+function assertNoSettlementHint({paidDate, remarks, status}) {
+  if (!status && /\d/.test(paidDate)) {
+    throw new RowError(
+      `There is a payment date, ${quoteText(paidDate)}, but no amount received or balance. Add one, or match that column to Due date.`,
+    );
+  }
+  if (
+    !status &&
+    ['paid', 'partially_paid', 'void'].includes(parseStatus(remarks))
+  ) {
+    throw new RowError(
+      `The remark says ${quoteText(remarks)}, but there is no amount received or balance. Enter what is still owed, or 0.`,
+    );
+  }
+}
 
 /** With both Debit and Credit filled, the credit is what was received. */
 function readTotalAndPaid(cells) {
@@ -73,11 +91,17 @@ function deriveBalance({cells, status}, {total, paid}, hasBalanceColumn) {
       `The amount received, ${formatAmount(paid, cells)}, is more than the total of ${formatAmount(total, cells)}.`,
     );
   }
+  if (paid === null) {
+    assertNoSettlementHint(cells);
+  }
   // A sheet may work out TDS for every invoice, but it is deducted only from a payment.
   const settled = isPositive(paid ?? ZERO)
-    ? addMoney(paid, readTds(cells))
+    ? addMoney(paid, readDeduction(cells.tds))
     : (paid ?? ZERO);
-  return subtractMoney(total, minMoney(settled, total));
+  return subtractMoney(
+    total,
+    minMoney(addMoney(settled, readDeduction(cells.advance)), total),
+  );
 }
 
 function assertBalanceFits({cells, status}, {total, paid, balance}) {

@@ -107,6 +107,32 @@ export const INVOICE_COLUMNS = {
       'Paid',
     ],
   },
+  advance: {
+    isAmount: true,
+    names: [
+      'Advance Received',
+      'Advance Paid',
+      'Advance Adjusted',
+      'Advance Amount',
+      'Less Advance',
+      'Advance',
+    ],
+  },
+  paidDate: {
+    names: [
+      'Payment Date',
+      'Paid On',
+      'Paid Date',
+      'Date Paid',
+      'Date of Payment',
+      'Received On',
+      'Received Date',
+      'Payment Received On',
+    ],
+  },
+  remarks: {
+    names: ['Remarks', 'Remark', 'Notes', 'Note', 'Comments', 'Comment'],
+  },
   tds: {
     isAmount: true,
     names: [

@@ -13,7 +13,6 @@ const COMMON_GST_RATES = [0.05, 0.12, 0.18, 0.28, 0.4];
 const MAX_ROUND_OFF = 1;
 const BALANCE_NAME =
   /^(?!.*\b(opening|previous|days?|since|qty|quantity)\b).*\b(bal(ance)?|outstanding|o\/s|pending|unpaid)\b/is;
-const REMARKS_NAME = /^\W*(remark|note|comment)s?\W*$/i;
 
 // These figures only choose between columns, so plain numbers are exact enough.
 function readFigure(row, index) {
@@ -98,27 +97,25 @@ function findStatusInPaidColumn(rows, {paid, status, balance}) {
     : {};
 }
 
-/** Returns the first unmapped column whose name matches `pattern` and whose texts mostly pass `isValid`, or null. */
-function findUnmappedColumn({mapping, names, rows}, pattern, isValid) {
-  const listTexts = index =>
-    _.compact(rows.map(row => readCell(row, index, {isAmount: true})));
-  return (
-    _.difference(_.range(names.length), Object.values(mapping)).find(
-      index =>
-        pattern.test(names[index]) && holdsForMost(listTexts(index), isValid),
-    ) ?? null
-  );
-}
-
 /** A hand-kept sheet may name its balance freely, and say "Paid" under Remarks. Unread, either would leave whole totals owed. */
 function addSettlementColumns(mapping, names, rows) {
-  const table = {mapping, names, rows};
+  const listTexts = index =>
+    _.compact(rows.map(row => readCell(row, index, {isAmount: true})));
+  const balanceIndex = _.difference(
+    _.range(names.length),
+    Object.values(mapping),
+  ).find(
+    index =>
+      BALANCE_NAME.test(names[index]) &&
+      holdsForMost(listTexts(index), findAmount),
+  );
+  const hasStatusInRemarks =
+    mapping.status === null &&
+    holdsForMost(listTexts(mapping.remarks), parseStatus);
   return {
     ...mapping,
-    balance:
-      mapping.balance ?? findUnmappedColumn(table, BALANCE_NAME, findAmount),
-    status:
-      mapping.status ?? findUnmappedColumn(table, REMARKS_NAME, parseStatus),
+    balance: mapping.balance ?? balanceIndex ?? null,
+    ...(hasStatusInRemarks && {status: mapping.remarks, remarks: null}),
   };
 }
 
