@@ -10,7 +10,7 @@ import {fetchArchive} from '../support/dataExport.js';
 import {describePostgres} from '../support/suites.js';
 import {waitUntil} from '../support/waitUntil.js';
 
-// Tables and columns that are deliberately not exported, by reason. docs/export.md lists them for users.
+// Tables and columns that are deliberately not exported, by reason. docs/users/export.md lists them for users.
 const OMISSIONS = {
   credentials: [
     'users',

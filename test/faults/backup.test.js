@@ -18,7 +18,10 @@ import {
   setUpOrganisation,
 } from './support/deployment.js';
 
-const MANUAL_URL = new URL('../../docs/deployment.md', import.meta.url);
+const MANUAL_URL = new URL(
+  '../../docs/operators/deployment.md',
+  import.meta.url,
+);
 
 /** Runs the first shell block under the manual's `heading`. */
 async function runDocumentedCommands(heading, directory, variables) {
