@@ -7,13 +7,16 @@ import {
   isGreater,
   isPositive,
   isZero,
+  maxMoney,
+  minMoney,
   subtractMoney,
   sumMoney,
   sumMoneyBy,
+  ZERO,
 } from '../money.js';
 import {isFixedPrice} from '../projects/billingTypes.js';
 import {Refusal} from '../refusals/index.js';
-import {isStaged} from './stageShares.js';
+import {isStaged, listStages} from './stageShares.js';
 
 // A "contract" is an accepted quote that is sold for its price. Every figure here is before tax.
 
@@ -44,6 +47,23 @@ export function calculateContractFigures({subtotal, currency}, invoices) {
     _.filter(_.reject(invoices, isDraft), {currency}).map(calculateNetAmount),
   );
   return {value: subtotal, billed, remaining: subtractMoney(subtotal, billed)};
+}
+
+function sumUnissuedValue(quote, invoices) {
+  if (!isStaged(quote)) {
+    const isIssued = _.some(_.reject(invoices, isDraft), {
+      sourceQuoteId: quote.id,
+    });
+    return isIssued ? ZERO : quote.subtotal;
+  }
+  const stages = listStages(quote, _.filter(invoices, 'stage'));
+  return sumMoneyBy(_.reject(stages, 'invoice.number'), 'amount');
+}
+
+/** Returns what the contract will still bill. A credit note or a discount raises its `remaining`, but is not billed again. */
+export function calculateExpectedValue(quote, invoices) {
+  const {remaining} = calculateContractFigures(quote, invoices);
+  return maxMoney(minMoney(remaining, sumUnissuedValue(quote, invoices)), ZERO);
 }
 
 /** Returns the figures that a stage's invoice prints. */

@@ -2,7 +2,7 @@ import _ from 'lodash';
 import {ZERO} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 import {calculateContractFigures} from './figures.js';
-import {buildStageLines} from './stageLines.js';
+import {buildStageLines, listBilledShares} from './stageLines.js';
 import {calculateStageShares} from './stageShares.js';
 
 function assertStageUnbilled({number, stages}, stageIndex, stageInvoices) {
@@ -31,7 +31,7 @@ export function buildStageFields(quote, stageIndex, invoices) {
     shares: calculateStageShares(
       quote,
       stageIndex,
-      _.map(stageInvoices, 'stage.shares'),
+      stageInvoices.map(invoice => listBilledShares(quote, invoice)),
     ),
     stageCount: quote.stages.length,
     quoteNumber: quote.number,

@@ -66,6 +66,83 @@ test('goods keep their price, and bill a share of their quantity', () => {
   );
 });
 
+const MIXED_QUOTE = buildQuote({
+  lines: [
+    {
+      description: 'Design',
+      hsnSac: SERVICE_CODE,
+      qty: '1',
+      unitPrice: '10000.00',
+    },
+    {description: 'Kiosk', hsnSac: GOODS_CODE, qty: '1', unitPrice: '90000.00'},
+  ],
+  percents: [30, 70],
+});
+
+/** Returns the last stage's draft, after `getChanges(lines)` has edited the first's. */
+function billAfterEdit(getChanges) {
+  const [first] = billStages(MIXED_QUOTE, [0]);
+  const edited = addTotals({...first, ...getChanges(first.lines)});
+  return addTotals(buildStageFields(MIXED_QUOTE, 1, [edited]));
+}
+
+const listAmounts = ({lines}) => _.map(lines, 'taxable');
+
+const lowerDesignPrice = ([design, kiosk]) => ({
+  lines: [{...design, unitPrice: '1000.00'}, kiosk],
+});
+
+test('the last stage makes up for an edited price', () => {
+  assert.deepEqual(listAmounts(billAfterEdit(lowerDesignPrice)), [
+    '9000.00',
+    '63000.00',
+  ]);
+});
+
+test('a line that is not its percentage is named the balance', () => {
+  assert.equal(
+    billAfterEdit(lowerDesignPrice).lines[0].description,
+    'Design\nStage: balance of ₹10,000.00',
+  );
+});
+
+test('the last stage bills the whole of a line that was removed', () => {
+  const {lines} = billAfterEdit(([design]) => ({lines: [design]}));
+
+  assert.deepEqual([lines[1].qty, lines[1].unitPrice], ['1', '90000.00']);
+});
+
+test('the last stage omits a line that was billed in full', () => {
+  const last = billAfterEdit(([design, kiosk]) => ({
+    lines: [design, {...kiosk, qty: '1'}],
+  }));
+
+  assert.deepEqual(listAmounts(last), ['7000.00']);
+});
+
+test('the last stage takes the rest after lines are replaced by one sum', () => {
+  const last = billAfterEdit(([design]) => ({
+    lines: [{...design, description: 'Advance', unitPrice: '25000.00'}],
+  }));
+
+  assert.equal(last.subtotal, '75000.00');
+});
+
+test('an added line changes no other stage', () => {
+  const last = billAfterEdit(lines => ({
+    lines: [...lines, {...lines[0], description: 'Extra page'}],
+  }));
+
+  assert.equal(last.subtotal, '70000.00');
+});
+
+test('a discount on one stage changes no other', () => {
+  assert.equal(
+    billAfterEdit(() => ({discount: '5000.00'})).subtotal,
+    '70000.00',
+  );
+});
+
 const lineArbitrary = fc.record({
   hsnSac: fc.constantFrom(GOODS_CODE, SERVICE_CODE),
   qty: fc

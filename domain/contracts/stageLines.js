@@ -1,16 +1,20 @@
 import Big from 'big.js';
 import _ from 'lodash';
 import {calculateLineAmount} from '../documents/totals.js';
+import {identifyLines} from '../edits/lineIdentity.js';
 import {isGoodsCode} from '../gst/hsnCodes.js';
 import {
   addMoney,
+  calculatePercentage,
   formatMoney,
   isPositive,
   subtractMoney,
+  sumMoney,
   toPaise,
 } from '../money.js';
 
 const ONE_PAISA = '0.01';
+const MAX_ROUNDING_DIFFERENCE = '0.50';
 
 /** Returns the `{qty, unitPrice}` that give exactly `taxable`: one, or else two whose prices are a paisa apart. */
 function priceQuantity({qty, taxable}, quotedPrice) {
@@ -31,17 +35,65 @@ function priceQuantity({qty, taxable}, quotedPrice) {
 }
 
 // GSTR-1 reports the quantity of goods, and none for a service.
+const billsQuantity = (line, share) =>
+  isGoodsCode(line.hsnSac) && isPositive(share.qty);
+
 const priceShare = (line, share) =>
-  isGoodsCode(line.hsnSac) && isPositive(share.qty)
+  billsQuantity(line, share)
     ? priceQuantity(share, line.unitPrice)
     : [{qty: '1', unit: null, unitPrice: share.taxable}];
 
-/** Returns the lines that bill the stage's `shares`, which are net of the quote's discount. */
-export const buildStageLines = ({lines, currency}, {name, percent, shares}) =>
-  lines.flatMap((line, index) =>
-    priceShare(line, shares[index]).map(price => ({
-      ..._.omit(line, ['taxable', 'tax']),
-      ...price,
-      description: `${line.description}\n${name}: ${percent}% of ${formatMoney(line.taxable, currency)}`,
-    })),
+function formatShare(line, share, percent) {
+  const difference = Big(share.taxable).minus(
+    calculatePercentage(line.taxable, percent),
   );
+  return difference.abs().gt(MAX_ROUNDING_DIFFERENCE)
+    ? 'balance'
+    : `${percent}%`;
+}
+
+/** Returns `{quoteLineIndex, line}` for each line of the stage. It omits the quote lines that other stages have billed in full, unless that is all of them. */
+function planStageLines({lines, currency}, {name, percent, shares}) {
+  const isBilledInFull = index =>
+    isPositive(lines[index].taxable) &&
+    !isPositive(shares[index].taxable) &&
+    !billsQuantity(lines[index], shares[index]);
+  const allIndexes = _.range(lines.length);
+  const openIndexes = _.reject(allIndexes, isBilledInFull);
+
+  return (_.isEmpty(openIndexes) ? allIndexes : openIndexes).flatMap(
+    quoteLineIndex => {
+      const line = lines[quoteLineIndex];
+      const share = shares[quoteLineIndex];
+      const description = `${line.description}\n${name}: ${formatShare(line, share, percent)} of ${formatMoney(line.taxable, currency)}`;
+      return priceShare(line, share).map(price => ({
+        quoteLineIndex,
+        line: {..._.omit(line, ['taxable', 'tax']), ...price, description},
+      }));
+    },
+  );
+}
+
+/** Returns the lines that bill the stage's `shares`, which are net of the quote's discount. */
+export const buildStageLines = (quote, stage) =>
+  _.map(planStageLines(quote, stage), 'line');
+
+/** Returns what a stage's `invoice` bills of each quote line after any edit, ignoring its own discount and added lines. */
+export function listBilledShares(quote, {stage, lines}) {
+  const plans = planStageLines(quote, stage);
+  const linesByPlanIndex = identifyLines(_.map(plans, 'line'), lines);
+  const billedLines = quote.lines.map(() => []);
+  plans.forEach(({quoteLineIndex}, planIndex) => {
+    if (linesByPlanIndex.has(planIndex)) {
+      billedLines[quoteLineIndex].push(linesByPlanIndex.get(planIndex));
+    }
+  });
+  return stage.shares.map((share, index) => ({
+    taxable: sumMoney(billedLines[index].map(calculateLineAmount)),
+    qty: billsQuantity(quote.lines[index], share)
+      ? billedLines[index]
+          .reduce((sum, {qty}) => sum.plus(qty), Big(0))
+          .toFixed()
+      : share.qty,
+  }));
+}

@@ -1,14 +1,18 @@
 import Big from 'big.js';
 import _ from 'lodash';
+import {allocateDiscount} from '../documents/discount.js';
 import {
   calculatePercentage,
+  maxMoney,
   minMoney,
   subtractMoney,
+  sumMoney,
   sumMoneyBy,
+  ZERO,
 } from '../money.js';
+import {listBilledShares} from './stageLines.js';
 
 // A "share" is the `{taxable, qty}` that one stage takes of one line of a quote.
-// A stage's invoice keeps its shares, so that no edit of that invoice changes another stage.
 
 const QUANTITY_SCALE = 3;
 
@@ -17,10 +21,33 @@ export const isStaged = quote => !_.isEmpty(quote.stages);
 export const sumStagePercents = stages =>
   stages.reduce((sum, {percent}) => sum.plus(percent), Big(0)).toFixed();
 
-const subtractShares = (line, shares) => ({
-  taxable: subtractMoney(line.taxable, sumMoneyBy(shares, 'taxable')),
-  qty: shares.reduce((rest, {qty}) => rest.minus(qty), Big(line.qty)).toFixed(),
-});
+function subtractShares(line, shares) {
+  const qty = shares.reduce(
+    (rest, share) => rest.minus(share.qty),
+    Big(line.qty),
+  );
+  return {
+    taxable: subtractMoney(line.taxable, sumMoneyBy(shares, 'taxable')),
+    qty: qty.gt(0) ? qty.toFixed() : '0',
+  };
+}
+
+/** Returns what is left of each line. What an edit has billed beyond one line comes off the others. */
+function listRemainders(lines, billedShares) {
+  const remainders = lines.map((line, index) =>
+    subtractShares(line, _.map(billedShares, index)),
+  );
+  const amounts = remainders.map(({taxable}) => maxMoney(taxable, ZERO));
+  const total = maxMoney(sumMoneyBy(remainders, 'taxable'), ZERO);
+  const deductions = allocateDiscount(
+    amounts,
+    subtractMoney(sumMoney(amounts), total),
+  );
+  return remainders.map(({qty}, index) => ({
+    taxable: subtractMoney(amounts[index], deductions[index]),
+    qty,
+  }));
+}
 
 // Capped, because several shares that round up can exceed a tiny line.
 function calculatePercentShare(line, percent, remainder) {
@@ -41,12 +68,12 @@ export function calculateStageShares(
   billedShares,
 ) {
   const isLast = billedShares.length === stages.length - 1;
-  return lines.map((line, lineIndex) => {
-    const remainder = subtractShares(line, _.map(billedShares, lineIndex));
-    return isLast
+  const {percent} = stages[stageIndex];
+  return listRemainders(lines, billedShares).map((remainder, index) =>
+    isLast
       ? remainder
-      : calculatePercentShare(line, stages[stageIndex].percent, remainder);
-  });
+      : calculatePercentShare(lines[index], percent, remainder),
+  );
 }
 
 /**
@@ -54,12 +81,14 @@ export function calculateStageShares(
  * The amounts assume that the unbilled stages are billed in order.
  */
 export function listStages(quote, stageInvoices = []) {
-  const billedShares = _.map(stageInvoices, 'stage.shares');
+  const billedShares = stageInvoices.map(invoice =>
+    listBilledShares(quote, invoice),
+  );
   return quote.stages.map((stage, stageIndex) => {
     const invoice = _.find(stageInvoices, {stageIndex});
-    const shares =
-      invoice?.stage.shares ??
-      calculateStageShares(quote, stageIndex, billedShares);
+    const shares = invoice
+      ? billedShares[stageInvoices.indexOf(invoice)]
+      : calculateStageShares(quote, stageIndex, billedShares);
     if (!invoice) {
       billedShares.push(shares);
     }

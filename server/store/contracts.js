@@ -5,7 +5,7 @@ export const createContractStore = db => ({
   listInvoices: (orgId, {quoteId, projectId}) =>
     db.queryRows(
       `SELECT d.id, d.number, d.status, d.currency, d.subtotal, d.lines, d.stage_index, d.stage,
-         ${CREDITED_TAXABLE}
+         d.source_quote_id, ${CREDITED_TAXABLE}
        FROM documents d
        WHERE d.org_id = $1 AND d.type = 'invoice' AND d.status <> 'cancelled'
          AND (d.source_quote_id = $2 OR (d.project_id = $3 AND d.source_quote_id IS NULL))`,
@@ -20,8 +20,8 @@ export const createContractStore = db => ({
     db.queryPreparedRows(
       `SELECT ${SUMMARY_COLUMNS}, d.lines, s.stage_invoices
        FROM documents d, LATERAL (
-         SELECT coalesce(jsonb_agg(jsonb_build_object('stageIndex', i.stage_index, 'stage', i.stage)),
-           '[]') AS stage_invoices
+         SELECT coalesce(jsonb_agg(jsonb_build_object('stageIndex', i.stage_index, 'stage', i.stage,
+           'lines', i.lines)), '[]') AS stage_invoices
          FROM documents i WHERE i.source_quote_id = d.id AND i.status <> 'cancelled') s
        WHERE d.org_id = $1 AND d.status = 'accepted' AND d.stages <> '[]'
          AND jsonb_array_length(s.stage_invoices) < jsonb_array_length(d.stages)

@@ -249,6 +249,34 @@ describeApi('stages', server => {
     });
   });
 
+  it('expects no stage to bill a credited amount again', async () => {
+    const quote = await createStagedQuote(admin);
+    const {id} = await convertQuote(admin, quote, 'project');
+
+    await creditAmount(admin, await issueStage(admin, quote, 0), 5000);
+
+    assertFields(await admin.get(`/projects/${id}/margin`), {
+      revenue: '25000.00',
+      uninvoiced: '70000.01',
+    });
+  });
+
+  it('expects nothing more of a proposal that is invoiced whole', async () => {
+    const quote = await createAcceptedQuote(admin);
+    const draft = await convertQuote(admin, quote, 'invoice');
+    const {id} = await convertQuote(admin, quote, 'project');
+
+    await creditAmount(
+      admin,
+      await admin.post(`/invoices/${draft.id}/issue`),
+      500,
+    );
+
+    assertFields(await admin.get(`/projects/${id}/margin`), {
+      uninvoiced: '0.00',
+    });
+  });
+
   it('bills expenses on top of the contract', async () => {
     const quote = await createStagedQuote(admin);
     const project = await convertQuote(admin, quote, 'project');
@@ -271,6 +299,18 @@ describeApi('stages', server => {
       amount: '40000.01',
       clientName: quote.clientName,
     });
+  });
+
+  it('offers the last stage what an edited draft left', async () => {
+    const quote = await createStagedQuote(admin);
+    const {id, lines} = await billStage(admin, quote, 0);
+    await billStage(admin, quote, 1);
+
+    await admin.patch(`/documents/${id}`, {
+      lines: [{...lines[0], unitPrice: 25000}],
+    });
+
+    assertFields(await findNextStage(quote), {amount: '35000.01'});
   });
 
   it('lists no stage of an archived project', async () => {

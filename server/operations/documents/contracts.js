@@ -2,11 +2,12 @@ import {
   applyContractFigures,
   assertWithinContract,
   calculateContractFigures,
+  calculateExpectedValue,
   isContract,
 } from '@kaambahi/domain/contracts/figures';
 import {listStages} from '@kaambahi/domain/contracts/stageShares';
 import {isProjectLine} from '@kaambahi/domain/expenses/lines';
-import {isPositive, sumMoney} from '@kaambahi/domain/money';
+import {sumMoney} from '@kaambahi/domain/money';
 import {isFixedPrice} from '@kaambahi/domain/projects/billingTypes';
 import _ from 'lodash';
 import {requireRecord} from '../records.js';
@@ -41,11 +42,12 @@ export async function sumRemainingValue(context, project) {
   const filter = {type: 'quote', status: 'accepted', projectId: project.id};
   const quotes = await store.documents.list(orgId, filter, today);
   const amounts = [];
-  for (const quote of quotes.filter(item => isContract(item, project))) {
+  for (const {id} of quotes.filter(item => isContract(item, project))) {
+    const quote = await store.documents.find(orgId, id);
     const invoices = await listInvoices(context, quote, project);
-    amounts.push(calculateContractFigures(quote, invoices).remaining);
+    amounts.push(calculateExpectedValue(quote, invoices));
   }
-  return sumMoney(amounts.filter(isPositive));
+  return sumMoney(amounts);
 }
 
 /** Lists the first unbilled stage of each open contract. */
