@@ -55,6 +55,14 @@ export const DEPENDENT_ACTIONS = {
     resource: 'projects',
     kinds: ['recurringRules', 'drafts', 'unbilledTime', 'openExpenses'],
   },
+  changeProjectBilling: {
+    resource: 'projects',
+    kinds: ['recurringRules', 'unbilledTime', 'openContracts'],
+  },
+  stopProjectBilling: {
+    resource: 'projects',
+    kinds: ['recurringRules', 'unbilledTime', 'openExpenses', 'openContracts'],
+  },
   deactivateItem: {resource: 'items', kinds: ['recurringRules']},
   deactivateMember: {
     resource: 'members',

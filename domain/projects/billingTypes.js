@@ -14,6 +14,11 @@ export const billsHours = project => isHourly(project) || isRetainer(project);
 /** A price or a fee covers work, and not what was spent. */
 export const billsExpenses = project => project.billingType !== 'none';
 
+export const hasSameBillingTerms = (project, changed) =>
+  project.billingType === changed.billingType &&
+  (!isRetainer(project) ||
+    Number(project.includedHours) === Number(changed.includedHours));
+
 /** True if the `changed` project can bill hours that `project` covered. */
 export function uncoversHours(project, changed) {
   if (isHourly(project) || !billsHours(changed)) {

@@ -1,6 +1,6 @@
 import {createExpense} from '../support/expenses.js';
 import {PNG_BYTES} from '../support/media.js';
-import {createAcceptedQuote} from '../support/quotes.js';
+import {createAcceptedQuote, createStagedQuote} from '../support/quotes.js';
 import {createBillableProject} from '../support/timeBilling.js';
 import {attachFile} from './support/attachmentSteps.js';
 import {expect, test} from './support/fixtures.js';
@@ -70,6 +70,33 @@ test("a fixed price that becomes a retainer shows this month's use and excess", 
   await app.expectText('1h 50m of 1h used');
   await app.expectText('₹1,250.00');
   expect(await readProject()).toMatchObject({billableFrom: '2027-01-01'});
+});
+
+test('an hourly project that becomes fixed price names its unbilled hours first', async ({
+  app,
+}) => {
+  await openOverview(app, team.manager);
+  await app.tapButton('Edit project');
+  await app.chooseOption('Billed as', 'Fixed price');
+  await app.tapButton('Save project');
+
+  await expect(app.page.getByRole('dialog')).toContainText('1h 50m');
+  await app.tapDialogButton('Change billing');
+  await expect.poll(readProject).toMatchObject({billingType: 'fixed'});
+});
+
+test('converting a staged proposal to an hourly project warns of billing twice', async ({
+  app,
+}) => {
+  await createStagedQuote(team.admin, {clientId: team.client.id});
+  await app.signIn(team.manager);
+  await app.openMenuEntry('Proposals');
+  await app.tapText(team.client.name);
+  await app.tapButton('Convert to project');
+
+  await app.chooseOption('Billed as', 'Hourly');
+
+  await app.expectText(/hours will be billed on top of them/);
 });
 
 test('invoicing a whole proposal offers to make its hourly project fixed price', async ({

@@ -1,8 +1,12 @@
+import {
+  billsExpenses,
+  hasSameBillingTerms,
+} from '@kaambahi/domain/projects/billingTypes';
 import {useRef} from 'react';
 import {useTranslation} from '~context/TranslationContext';
 import {useDependents} from '../useDependents';
 
-/** Returns the steps around saving an edit that archives `project` or changes its client. */
+/** Returns the steps around saving an edit that archives `project` or changes its client or billing. */
 export function useProjectDependents(project) {
   const {t} = useTranslation();
   const loadDependents = useDependents();
@@ -16,6 +20,20 @@ export function useProjectDependents(project) {
     return dependents.confirmIfAny({
       title: t('dependents.changeProjectClient.title'),
       confirmLabel: t('dependents.changeProjectClient.confirm'),
+    });
+  }
+
+  async function confirmBilling(fields) {
+    if (!project?.clientId || hasSameBillingTerms(project, fields)) {
+      return true;
+    }
+    const dependents = await loadDependents(
+      billsExpenses(fields) ? 'changeProjectBilling' : 'stopProjectBilling',
+      project.id,
+    );
+    return dependents.confirmIfAny({
+      title: t('dependents.changeProjectBilling.title'),
+      confirmLabel: t('dependents.changeProjectBilling.confirm'),
     });
   }
 
@@ -36,7 +54,9 @@ export function useProjectDependents(project) {
 
   return {
     confirmChanges: async fields =>
-      (await confirmClient(fields)) && confirmStatus(fields),
+      (await confirmClient(fields)) &&
+      (await confirmBilling(fields)) &&
+      confirmStatus(fields),
     offerPause: () => archivedDependentsRef.current?.offerPause(),
   };
 }

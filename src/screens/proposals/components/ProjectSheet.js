@@ -1,11 +1,13 @@
+import {isStaged} from '@kaambahi/domain/contracts/stageShares';
 import {
   findQuotedRate,
   suggestBillingType,
   suggestProjectName,
 } from '@kaambahi/domain/documents/quotes';
+import {isHourly} from '@kaambahi/domain/projects/billingTypes';
 import {quotedProjectSchema} from '@kaambahi/domain/schemas/projects';
 import {useNavigation} from '@react-navigation/native';
-import {AppText, FormSheet, TextField} from '~components';
+import {AppText, FormSheet, Notice, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useCreateOnce} from '~hooks/forms/useCreateOnce';
@@ -51,6 +53,14 @@ export const ProjectSheet = ({quote, hasInvoice, onClose}) => {
       </AppText>
       <TextField name="name" label={t('proposals.convert.projectName')} />
       <BillingFields />
+      {isHourly(form.values) && (hasInvoice || isStaged(quote)) && (
+        <Notice
+          tone="warning"
+          message={t('proposals.convert.hourly.warning', {
+            context: isStaged(quote) ? 'staged' : undefined,
+          })}
+        />
+      )}
     </FormSheet>
   );
 };
