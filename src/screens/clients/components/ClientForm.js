@@ -30,6 +30,11 @@ export const ClientForm = ({title, client}) => {
     <FormPage form={form} title={title} submitLabel={t('clients.save')}>
       <Section title={t('clients.sections.billing')}>
         <ClientBillingFields />
+      </Section>
+      <Section title={t('clients.sections.contact')}>
+        <ClientContactFields />
+      </Section>
+      <Section title={t('clients.sections.terms')}>
         {!isForeign(form.values) && (
           <TextField
             isOptional
@@ -52,9 +57,6 @@ export const ClientForm = ({title, client}) => {
           label={t('clients.fields.poRequired')}
           hint={t('clients.hints.poRequired')}
         />
-      </Section>
-      <Section title={t('clients.sections.contact')}>
-        <ClientContactFields />
       </Section>
     </FormPage>
   );
