@@ -1,10 +1,10 @@
 import {getDefaultDeadlines} from '@kaambahi/domain/documents/form';
 import {inheritsPoNumber} from '@kaambahi/domain/documents/poNumbers';
+import {isProjectLine} from '@kaambahi/domain/expenses/lines';
 import {
   FOREIGN_STATE_CODE,
   getStateTaxLabel,
 } from '@kaambahi/domain/gst/states';
-import {isTimeLine} from '@kaambahi/domain/timeBilling/timeLines';
 import _ from 'lodash';
 import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {StateField} from '~components/forms/StateField';
@@ -28,8 +28,8 @@ export const RecipientFields = memo(({savedClientName}) => {
   const dialogs = useDialogs();
   const organisation = useOrganisation();
   const {project} = useProject(useFormSelector(form => form.values.projectId));
-  const hasTimeLines = useFormSelector(form =>
-    form.values.lines.some(isTimeLine),
+  const hasProjectLines = useFormSelector(form =>
+    form.values.lines.some(isProjectLine),
   );
   const [hasChosenPlace, setHasChosenPlace] = useState(false);
   const followsClient =
@@ -88,8 +88,8 @@ export const RecipientFields = memo(({savedClientName}) => {
     if (followsClient || placeOfSupply === FOREIGN_STATE_CODE) {
       setValue('placeOfSupply', stateCode);
     }
-    // The server decides for billed hours, which cannot leave their project.
-    if (project?.clientId && project.clientId !== id && !hasTimeLines) {
+    // The server decides for billed hours and expenses, which cannot leave their project.
+    if (project?.clientId && project.clientId !== id && !hasProjectLines) {
       clearProject();
     }
   }
