@@ -1,15 +1,9 @@
 import _ from 'lodash';
 import {runDailyJob} from '../../server/jobs/daily.js';
 import {createAdmin, signIn} from '../support/accounts.js';
-import {
-  buildLine,
-  createClient,
-  createDraft,
-  createItem,
-} from '../support/billing.js';
+import {buildLine, createDraft, createItem} from '../support/billing.js';
 import {billStage, convertQuote, createStagedQuote} from '../support/quotes.js';
 import {logApprovedTime} from '../support/timeBilling.js';
-import {createProject} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
 import {
   chooseMenuAction,
@@ -19,6 +13,11 @@ import {
   readSharedPdf,
   typeLine,
 } from './support/invoiceSteps.js';
+import {
+  createClientProject,
+  createNamedClient,
+  startBillingLastMonth,
+} from './support/toBillSteps.js';
 
 const MAX_TAP_COUNT = 6;
 
@@ -28,18 +27,6 @@ const MONTHS = [
   {workDate: '2027-02-09', billingDate: '2027-03-01'},
   {workDate: '2027-03-09', billingDate: '2027-04-01'},
 ];
-
-const createNamedClient = (api, name, fields) =>
-  createClient(api, {
-    name,
-    email: `${_.kebabCase(name)}@quarter.example`,
-    ...fields,
-  });
-
-async function createClientProject(api, clientName, fields, clientFields) {
-  const client = await createNamedClient(api, clientName, clientFields);
-  return createProject(api, {clientId: client.id, hourlyRate: 2000, ...fields});
-}
 
 async function sellInStages(app) {
   await app.openMenuEntry('Proposals');
@@ -72,14 +59,6 @@ async function repeatFee(app) {
   await app.tapText('E-mail automatically');
   await app.tapButton('Start recurring bill');
   await app.expectText('Issued and e-mailed');
-}
-
-async function startBillingLastMonth(app, draftCount) {
-  await app.getText(/ before tax$/).click();
-  await app.tapFilter('Last month');
-  await app.tapButton('Select all');
-  await app.tapButton(`Create ${draftCount} drafts`);
-  await app.tapButton(`Issue and e-mail ${draftCount} invoices`);
 }
 
 test('a quarter with a project of each kind is billed in six taps a month', async ({
@@ -163,47 +142,6 @@ test('a quarter with a project of each kind is billed in six taps a month', asyn
       server.mailbox.messages.filter(({to}) => to.endsWith('@quarter.example')),
     )
     .toHaveLength(invoices.length - 1);
-});
-
-test('one refusal in To bill stops no other, and a PO number resolves it', async ({
-  app,
-  server,
-}) => {
-  const admin = await createAdmin(server);
-  const project = await createClientProject(
-    admin,
-    'Deccan Motors',
-    {},
-    {poRequired: true, email: null},
-  );
-  await logApprovedTime({admin, project}, admin, [{date: '2026-12-15'}]);
-  await logApprovedTime({admin, project}, admin, [{date: '2027-01-05'}]);
-  await createStagedQuote(admin);
-  await app.signIn(admin);
-
-  await startBillingLastMonth(app, 2);
-  await app.fillField('HSN or SAC code', '998314');
-  await app.tapDialogButton('Add code');
-  await app.tapDialogButton('Issue and e-mail');
-
-  await app.expectText(
-    '1 invoice issued. 1 is still a draft, with the reason below.',
-  );
-  await app.expectText(
-    'Deccan Motors needs a PO number on every invoice. Add it first.',
-  );
-  await app.expectAccessible();
-  await app.tapText('Deccan Motors');
-  await chooseMenuAction(app, 'Add PO number');
-  await app.fillField('PO number', 'DM-7781');
-  await app.tapDialogButton('Save');
-  await app.expectText('DM-7781');
-  await confirmIssue(app);
-  await app.expectText('INV/26-27/0002');
-  expect(_.find(await listDocuments(admin), 'poNumber')).toMatchObject({
-    subtotal: '2000.00',
-    printedPoNumber: 'DM-7781',
-  });
 });
 
 test('a stage goes out as a proforma, and its money issues it', async ({

@@ -1,5 +1,4 @@
 import {getAgeingExportFilter} from '@kaambahi/domain/ageing';
-import {isStaged} from '@kaambahi/domain/contracts/stageShares';
 import {getDuePeriod} from '@kaambahi/domain/gst/filing';
 import {getLutYear, isLutRenewalDue} from '@kaambahi/domain/gst/supply';
 import {isAdmin} from '@kaambahi/domain/roles';
@@ -30,9 +29,9 @@ import {useToday} from '../useToday';
 const nullIfEmpty = items => (items?.length > 0 ? items : null);
 const nullIfEmptyList = list => (list.records.length > 0 ? list : null);
 
-// Reads only the cache, so a firm without stages sends no request for them.
-const selectUsesStages = createSelector(documents.selectEntities, entities =>
-  _.some(entities, document => isStaged(document) || document.stage),
+// The cache has only the latest proposals, so it cannot tell whether an older one has stages.
+const selectHasProposals = createSelector(documents.selectEntities, entities =>
+  _.some(entities, {type: 'quote'}),
 );
 
 function usePendingReturn(today) {
@@ -70,7 +69,7 @@ export function useWaitingWork() {
   const depositCounts = useBankLineCounts();
   const {summary} = useReceivables();
   const {unbilled} = useUnbilledTime();
-  const {stages} = useNextStages({isNeeded: useSelector(selectUsesStages)});
+  const {stages} = useNextStages({isNeeded: useSelector(selectHasProposals)});
 
   return {
     weekList: nullIfEmptyList(useWeekList({canApprove: true})),

@@ -1,3 +1,4 @@
+import {retryLostResponse} from '~services/http/idempotency';
 import {sendWrite} from '../cache/requests';
 import {clients} from '../slices/clientsSlice';
 import {documentActions, documents} from '../slices/documentsSlice';
@@ -18,8 +19,10 @@ export const timeBillingActions = {
     const {email: emailTo} =
       clients.selectEntities(getState())[draft.clientId] ??
       (await dispatch(clients.fetchRecord(draft.clientId)));
-    const invoice = await dispatch(
-      documentActions.issueInvoice(draft, {emailTo, checkContract: true}),
+    const invoice = await retryLostResponse(() =>
+      dispatch(
+        documentActions.issueInvoice(draft, {emailTo, checkContract: true}),
+      ),
     );
     return {invoice, emailTo};
   },

@@ -25,7 +25,7 @@ const ResultNotice = ({issuedCount, refusedCount}) => {
   );
 };
 
-/** Params: `{draftIds?, refusals?}`. `draftIds` start selected, and `refusals` are `{name, message}` of the drafts that were not made. */
+/** Params: `{draftIds?, refusals?}`. `draftIds` start selected, and `refusals` are `{id, name, route, message}` of the drafts that were not made. */
 export const ReviewDraftsScreen = ({route, navigation}) => {
   const {t} = useTranslation();
   const {draftIds = [], refusals = []} = route.params ?? {};
@@ -58,15 +58,18 @@ export const ReviewDraftsScreen = ({route, navigation}) => {
         issuedCount={invoices.length}
         refusedCount={drafts.filter(getRefusalMessage).length}
       />
-      {refusals.length > 0 && (
+      {refusals.map(refusal => (
         <Notice
+          key={refusal.id}
           tone="warning"
-          title={t('toBill.review.skipped', {count: refusals.length})}
-          message={refusals
-            .map(refusal => t('toBill.review.cause', refusal))
-            .join('\n')}
+          title={t('toBill.review.skipped', {name: refusal.name})}
+          message={refusal.message}
+          action={{
+            label: t('toBill.review.billAlone'),
+            onPress: () => navigation.navigate(...refusal.route),
+          }}
         />
-      )}
+      ))}
       {drafts.length > 0 && (
         <SelectAllBar
           hint={t('toBill.review.hint')}

@@ -1,6 +1,7 @@
 import {getMonthRange} from '@kaambahi/domain/calendar';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {isPositive} from '@kaambahi/domain/money';
+import {formatDuration} from '@kaambahi/domain/time/durations';
 import {formatReadyValue} from '@kaambahi/domain/timeBilling/readyToBill';
 import _ from 'lodash';
 import Clock from 'lucide-react-native/icons/clock';
@@ -22,7 +23,7 @@ export const ToBillScreen = ({navigation}) => {
   const {to} = getMonthRange(useToday(), -1);
   const [periodName, setPeriodName] = useState('all');
   const period = periodName === 'lastMonth' ? {to} : undefined;
-  const {items, request} = useReadyItems(period);
+  const {items, unratedProjects, request} = useReadyItems(period);
   const {drafts} = useProjectDrafts();
   // Only the user knows whether a stage has been reached.
   const batch = useBatch(items, item => !item.isStage);
@@ -33,7 +34,10 @@ export const ToBillScreen = ({navigation}) => {
     const [created, refused] = _.partition(outcomes, 'result');
     navigation.navigate('ReviewDrafts', {
       draftIds: _.map(created, 'result.id'),
-      refusals: refused.map(({item, message}) => ({name: item.name, message})),
+      refusals: refused.map(({item, message}) => ({
+        ..._.pick(item, ['id', 'name', 'route']),
+        message,
+      })),
     });
   }
 
@@ -65,6 +69,20 @@ export const ToBillScreen = ({navigation}) => {
           }}
         />
       )}
+      {unratedProjects.map(({id, name, minutes}) => (
+        <Notice
+          key={id}
+          tone="warning"
+          message={t('toBill.unrated', {
+            name,
+            duration: formatDuration(minutes),
+          })}
+          action={{
+            label: t('timeBilling.blockers.setRate'),
+            onPress: () => navigation.navigate('ProjectRates', {id}),
+          }}
+        />
+      ))}
       <View>
         <FilterChips
           value={periodName}

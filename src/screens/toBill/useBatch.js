@@ -17,8 +17,8 @@ export function useBatch(items, isSelectedByDefault) {
     try {
       return {item, result: await processItem(item)};
     } catch (error) {
-      // An error without a code is a bug, which must reach the error log.
-      if (!error.code) {
+      // Without a status it is no refusal, but a lost connection or a bug, which would fail every item.
+      if (!error.status) {
         throw error;
       }
       return {item, message: getErrorMessage(error)};

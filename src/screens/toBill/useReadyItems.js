@@ -7,11 +7,14 @@ import {
   useUnbilledTime,
 } from '~hooks/timeBilling/useTimeBilling';
 import {formatReadyQuantity} from '~screens/timeBilling/readyLabels';
+import {retryLostResponse} from '~services/http/idempotency';
 
-/**
- * Returns what is ready to bill in `period`. Each of its `items` has a `createDraft()`, whose
- * retry needs no stable id, because the first draft holds the hours or the stage.
- */
+function createWithRetry(createRecord) {
+  const id = uuidv7();
+  return retryLostResponse(() => createRecord(id));
+}
+
+/** Returns what is ready to bill in `period`. Each of its `items` has a `createDraft()`. */
 export function useReadyItems(period) {
   const {t} = useTranslation();
   const {unbilled, request} = useUnbilledTime(period);
@@ -23,7 +26,8 @@ export function useReadyItems(period) {
     ...project,
     description: formatReadyQuantity(t, project),
     route: ['BillTime', {projectId: project.id}],
-    createDraft: () => billTime(project.id, {...period, id: uuidv7()}),
+    createDraft: () =>
+      createWithRetry(id => billTime(project.id, {...period, id})),
   });
 
   const toStageItem = ({quoteId, stageIndex, ...stage}) => ({
@@ -35,7 +39,8 @@ export function useReadyItems(period) {
     currency: stage.currency,
     description: t('toBill.stage', {name: stage.name}),
     route: ['Proposal', {id: quoteId}],
-    createDraft: () => convertToInvoice(quoteId, {stageIndex, id: uuidv7()}),
+    createDraft: () =>
+      createWithRetry(id => convertToInvoice(quoteId, {stageIndex, id})),
   });
 
   return {
@@ -43,6 +48,7 @@ export function useReadyItems(period) {
       ...(unbilled?.projects ?? []).map(toProjectItem),
       ...stages.map(toStageItem),
     ],
+    unratedProjects: unbilled?.unratedProjects ?? [],
     request: combineRequests([request, stagesRequest]),
   };
 }

@@ -6,6 +6,8 @@ import {isConnectionError} from './ApiError';
 // After this long, an equal request is taken as a new action and not as a retry.
 const RETRY_WINDOW_MS = 30 * MINUTE_MS;
 
+const LOST_RESPONSE_CODES = ['unreachable', 'ledger_unconfirmed'];
+
 /**
  * Wraps `sendRequest` so that every write carries an Idempotency-Key, and the
  * retry of a write whose outcome is unknown reuses it.
@@ -37,4 +39,16 @@ export function addIdempotencyKeys(sendRequest) {
       throw error;
     }
   };
+}
+
+/** Repeats `sendWrite` once if its response is lost. It must send an equal request, to reuse the key. */
+export async function retryLostResponse(sendWrite) {
+  try {
+    return await sendWrite();
+  } catch (error) {
+    if (!LOST_RESPONSE_CODES.includes(error.code)) {
+      throw error;
+    }
+    return sendWrite();
+  }
 }
