@@ -7,16 +7,14 @@ import {useEmailForm} from '~hooks/emails/useEmails';
 export const ReplySheet = ({comment: {id, body, question}, onClose}) => {
   const {t} = useTranslation();
   const {replyToQuestion} = useClientPageActions();
+  const subject = t('clientPages.question.subject', {
+    number: question.invoiceNumber,
+  });
   const form = useEmailForm({
     schema: clientEmailSchema,
-    initialValues: {
-      to: question.email,
-      subject: t('clientPages.question.subject', {
-        number: question.invoiceNumber,
-      }),
-      message: '',
-    },
-    sendEmail: fields => replyToQuestion(id, fields),
+    defaults: {to: question.email, subject},
+    // The form omits an unchanged subject, and the server has no default for a reply.
+    sendEmail: fields => replyToQuestion(id, {...fields, subject}),
     onQueued: onClose,
   });
 
