@@ -41,6 +41,7 @@ export {AttachmentStrip} from './files/AttachmentStrip';
 export {PdfViewer} from './files/viewers';
 
 export {CityFields} from './forms/CityFields';
+export {CollapsibleFields} from './forms/CollapsibleFields';
 export {FieldRow} from './forms/FieldRow';
 export {
   AmountField,

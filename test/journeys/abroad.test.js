@@ -140,6 +140,7 @@ test('a client abroad is offered the currency of their country', async ({
   await app.getButton('New client').first().click();
 
   await app.fillField('Client name', GERMAN_CLIENT.name);
+  await app.tapText('More options');
   await app.tapFilter('Abroad');
   await app.chooseOption('Country', 'Germany');
   await app.tapButton('Save client');

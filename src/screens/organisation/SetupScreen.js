@@ -2,12 +2,17 @@ import {PAYMENT_DETAIL_FIELDS} from '@kaambahi/domain/organisation/paymentDetail
 import Landmark from 'lucide-react-native/icons/landmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import {FormPage, Section, SectionTitle, TextField} from '~components';
+import {
+  CollapsibleFields,
+  FormPage,
+  Section,
+  SectionTitle,
+  TextField,
+} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useSetupForm} from '~hooks/organisation/useSetupForm';
 import {useSignOut} from '~hooks/auth/useSignOut';
 import {BankFields} from './components/BankFields';
-import {CollapsibleFields} from './components/CollapsibleFields';
 import {CompanyFields} from './components/CompanyFields';
 import {
   LETTERHEAD_FIELD_NAMES,

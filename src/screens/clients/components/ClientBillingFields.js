@@ -3,17 +3,24 @@ import {CityFields, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useHasEInvoices} from '~hooks/eInvoices/useEInvoices';
-import {LocationFields} from './LocationFields';
+import {GstinStateFields} from './GstinStateFields';
 
 export const ClientBillingFields = () => {
   const {t} = useTranslation();
   const hasEInvoices = useHasEInvoices();
-  const isAbroad = useFormSelector(form => isOverseas(form.values));
+  const gstCategory = useFormSelector(form => form.values.gstCategory);
+  const isAbroad = isOverseas({gstCategory});
 
   return (
     <>
       <TextField name="name" label={t('clients.fields.name')} preset="name" />
-      <LocationFields />
+      {!isAbroad && (
+        <GstinStateFields
+          isGstinRequired={gstCategory === 'sez'}
+          gstinHint={t('clients.hints.gstin')}
+          stateHint={t('clients.hints.state', {context: gstCategory})}
+        />
+      )}
       <TextField
         isOptional
         name="billingAddress"

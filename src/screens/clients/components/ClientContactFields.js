@@ -19,13 +19,6 @@ export const ClientContactFields = () => {
       <EmailPhoneFields
         phoneHint={isAbroad ? t('clients.hints.phone') : undefined}
       />
-      <TextField
-        isOptional
-        name="ccEmails"
-        label={t('clients.fields.ccEmails')}
-        hint={t('clients.hints.ccEmails')}
-        preset="emailList"
-      />
     </>
   );
 };

@@ -55,7 +55,11 @@ export const ClientOverviewTab = ({client, hasFinanceAccess}) => {
         />
         <DetailRow
           label={t('clients.fields.termsDays')}
-          value={client.termsDays?.toString()}
+          value={
+            Number.isInteger(client.termsDays)
+              ? t('clients.termsDays', {count: client.termsDays})
+              : null
+          }
         />
         {client.poRequired && (
           <DetailRow

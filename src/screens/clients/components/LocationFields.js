@@ -13,7 +13,6 @@ import _ from 'lodash';
 import {SegmentedField, SelectField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
-import {GstinStateFields} from './GstinStateFields';
 
 const COUNTRY_OPTIONS = _.sortBy(
   _.map(_.omit(COUNTRY_NAMES, HOME_COUNTRY), (label, value) => ({
@@ -52,24 +51,19 @@ export const LocationFields = () => {
       <SegmentedField
         name="gstCategory"
         label={t('clients.fields.gstCategory')}
+        hint={t('clients.hints.gstCategory')}
         options={GST_CATEGORIES.map(value => ({
           value,
           label: t(`clients.categories.${value}`),
         }))}
         onChange={resetHiddenFields}
       />
-      {isOverseas({gstCategory}) ? (
+      {isOverseas({gstCategory}) && (
         <SelectField
           name="country"
           label={t('clients.fields.country')}
           options={COUNTRY_OPTIONS}
           onChange={country => setValue('currency', proposeCurrency(country))}
-        />
-      ) : (
-        <GstinStateFields
-          isGstinRequired={gstCategory === 'sez'}
-          gstinHint={t('clients.hints.gstin')}
-          stateHint={t('clients.hints.state', {context: gstCategory})}
         />
       )}
       {isZeroRatedClient({gstCategory}) && (

@@ -3,6 +3,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useClientForm} from '~hooks/clients/useClientForm';
 import {ClientBillingFields} from './ClientBillingFields';
 import {ClientContactFields} from './ClientContactFields';
+import {ClientOptionFields} from './ClientOptionFields';
 
 export const NewClientSheet = ({initialName, onSaved, onClose}) => {
   const {t} = useTranslation();
@@ -16,6 +17,7 @@ export const NewClientSheet = ({initialName, onSaved, onClose}) => {
       onClose={onClose}>
       <ClientBillingFields />
       <ClientContactFields />
+      <ClientOptionFields />
     </FormSheet>
   );
 };

@@ -2,22 +2,27 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card, Icon, IconBadge, Touchable} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {sizes, spacing} from '~theme';
+import {Touchable} from '../buttons/Touchable';
+import {AppText} from '../content/AppText';
+import {Card} from '../content/Card';
+import {Icon} from '../content/Icon';
+import {IconBadge} from '../content/IconBadge';
 
-/** A card that starts collapsed, and expands when one of `fieldNames` has an error. */
+/** A card that expands on a tap, or when one of `fieldNames` has an error. */
 export const CollapsibleFields = ({
   icon,
   title,
   subtitle,
   fieldNames,
+  startsExpanded = false,
   children,
 }) => {
   const hasError = useFormSelector(({errors}) =>
     fieldNames.some(name => errors[name]),
   );
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(startsExpanded);
 
   if (hasError && !isExpanded) {
     setIsExpanded(true);
