@@ -3,7 +3,7 @@ export const SUPPLY_REFUSALS = {
     status: 422,
     field: 'taxOption',
     message:
-      'There is no LUT for {{year}}. An admin can add it in Settings, or you can choose IGST.',
+      'There is no Letter of Undertaking (LUT) for {{year}}. An admin can add it in Settings, or you can choose IGST.',
   },
   zero_rating_unavailable: {
     status: 422,

@@ -149,7 +149,7 @@ test("saving a UPI ID keeps another admin's edit", async ({app, server}) => {
   await admin.patch('/organisation', {termsDays: 15});
 
   await app.tapButton('Save');
-  await app.saveWithChange('Days to pay15');
+  await app.saveWithChange('Payment terms, in days15');
 
   await app.expectText('Settings saved');
   expect(await admin.get('/organisation')).toMatchObject({

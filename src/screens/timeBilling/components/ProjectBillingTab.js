@@ -34,7 +34,7 @@ const UnbilledSummary = ({project, unbilled, request}) => {
   }
   return (
     <>
-      <UnbilledFigure unbilled={unbilled} variant="display" />
+      <UnbilledFigure unbilled={unbilled} />
       <Button
         variant="primary"
         label={getBillingLabel(t, unbilled)}
