@@ -19,6 +19,9 @@ import {
 } from './exchange.js';
 
 const RECEIPT_DEFAULTS = {
+  openingKind: null,
+  importId: null,
+  importKey: null,
   reference: null,
   certificateNumber: null,
   bankLineId: null,

@@ -2,13 +2,16 @@ import {createContext, runInTransaction} from '../operations/context.js';
 import {authoriseRequest, PUBLIC} from './access.js';
 import {explainWriteFailure} from './conflicts.js';
 import {pickVisibleFields} from './fields/visibility.js';
-import {runOnce} from './idempotency.js';
+import {isAuthRoute, runOnce} from './idempotency.js';
 import {readInput} from './input.js';
 import {sendJson} from './responses.js';
 
 /** By default, a signed-in write runs in one transaction and a public one opens its own. */
 export const isTransactionalRoute = ({method, roles, isTransactional}) =>
   isTransactional ?? (method !== 'get' && roles !== PUBLIC);
+
+export const acceptsIdempotencyKey = route =>
+  isTransactionalRoute(route) && !isAuthRoute(route);
 
 async function runWrite(context, {route, request, input}) {
   try {
@@ -22,10 +25,14 @@ async function runWrite(context, {route, request, input}) {
 
 /**
  * Builds the Express handler of a route: `{method, path, roles, run, params?, query?, body?,
- * bodyFormat?, status?, send?, isTransactional?, pathIdName?, getCreated?, getCurrent?, fields?,
- * prepareInput?}`. `prepareInput` does slow work before the transaction, and returns `run`'s input.
+ * bodyFormat?, bodySource?, status?, response?, send?, contentTypes?, isTransactional?,
+ * pathIdName?, getCreated?, getCurrent?, prepareInput?}`.
+ *
+ * A route has a `response` schema from routes/responses/, or a `send` and its `contentTypes`.
+ * `bodySource` is the schema of another route's response that callers copy the body from.
+ * `prepareInput` does slow work before the transaction, and returns `run`'s input.
  * `getCreated` reads the record that the route makes under its body's `id`, and `getCurrent`
- * the record that its body's `expectedVersion` refers to. `fields` comes from routes/fields/.
+ * the record that its body's `expectedVersion` refers to.
  */
 export function createHandler(parts, route) {
   const {status = 200, send = sendJson} = route;

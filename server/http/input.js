@@ -75,7 +75,7 @@ function parseQuery(
 }
 
 function parseBody({body: schema = emptySchema, fields}, body) {
-  assertKnownFields(schema, body, fields?.all);
+  assertKnownFields(schema, body, fields?.echoed);
   return parseInput(schema, body);
 }
 

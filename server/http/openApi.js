@@ -1,10 +1,10 @@
-import {REFUSALS} from '@kaambahi/domain/refusals/index';
 import {idField} from '@kaambahi/domain/schemas/fields';
 import _ from 'lodash';
 import {z} from 'zod';
 import {PUBLIC, SIGNED_IN} from './access.js';
-import {isTransactionalRoute} from './endpoint.js';
-import {isAuthRoute, MAX_KEY_LENGTH} from './idempotency.js';
+import {acceptsIdempotencyKey} from './endpoint.js';
+import {MAX_KEY_LENGTH} from './idempotency.js';
+import {buildComponentSchemas, buildResponses} from './openApiResponses.js';
 
 const PATH_PARAMETER = /:(\w+)/g;
 
@@ -20,16 +20,6 @@ const IDEMPOTENCY_KEY_PARAMETER = {
   description: 'A repeat of a successful request gets the first response.',
   schema: {type: 'string', maxLength: MAX_KEY_LENGTH},
 };
-
-const problemSchema = z.object({
-  type: z.string(),
-  title: z.string(),
-  status: z.int().min(400).max(599),
-  code: z.enum(Object.keys(REFUSALS)),
-  detail: z.string(),
-  params: z.record(z.string(), z.unknown()),
-  fields: z.record(z.string(), z.string()).optional(),
-});
 
 const toJsonSchema = schema =>
   _.omit(z.toJSONSchema(schema, {io: 'input'}), '$schema');
@@ -54,11 +44,6 @@ function describeQueryParameters({query = z.object({})}) {
   }));
 }
 
-const describeHeaders = route =>
-  isTransactionalRoute(route) && !isAuthRoute(route)
-    ? [IDEMPOTENCY_KEY_PARAMETER]
-    : [];
-
 function describeBody({body, bodyFormat = 'json'}) {
   const schema = toJsonSchema(
     bodyFormat === 'multipart'
@@ -68,17 +53,6 @@ function describeBody({body, bodyFormat = 'json'}) {
   return {
     required: !_.isEmpty(schema.required),
     content: {[MEDIA_TYPES[bodyFormat]]: {schema}},
-  };
-}
-
-function describeSuccess({method, status = 200, send}) {
-  if (send) {
-    return {[status]: {description: 'See Content-Type.', content: {'*/*': {}}}};
-  }
-  const canBeEmpty = method !== 'get' && status === 200;
-  return {
-    [status]: {description: 'The result.', content: {[MEDIA_TYPES.json]: {}}},
-    ...(canBeEmpty && {204: {description: 'Success without a result.'}}),
   };
 }
 
@@ -99,13 +73,10 @@ const describeOperation = route => ({
   parameters: [
     ...describePathParameters(route),
     ...describeQueryParameters(route),
-    ...describeHeaders(route),
+    ...(acceptsIdempotencyKey(route) ? [IDEMPOTENCY_KEY_PARAMETER] : []),
   ],
   ...((route.body || route.bodyFormat) && {requestBody: describeBody(route)}),
-  responses: {
-    ...describeSuccess(route),
-    default: {$ref: '#/components/responses/Problem'},
-  },
+  responses: buildResponses(route),
 });
 
 const describePaths = routes =>
@@ -120,14 +91,7 @@ const buildDocument = _.memoize(routes => ({
   paths: describePaths(routes),
   components: {
     securitySchemes: {accessToken: {type: 'http', scheme: 'bearer'}},
-    responses: {
-      Problem: {
-        description: 'An RFC 9457 problem.',
-        content: {
-          'application/problem+json': {schema: toJsonSchema(problemSchema)},
-        },
-      },
-    },
+    schemas: buildComponentSchemas(),
   },
 }));
 

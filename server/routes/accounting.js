@@ -26,6 +26,13 @@ import {
 } from '../operations/accounting/tallySettings.js';
 import {downloadPack, sendStreamOrPage} from '../pages/pack.js';
 import {createPageRoute} from './pageRoute.js';
+import {
+  checklistResponse,
+  closingResponse,
+  packLinkResponse,
+  tallySettingsResponse,
+} from './responses/accounting.js';
+import {definePage} from './responses/values.js';
 
 export const accountingRoutes = [
   {
@@ -34,6 +41,7 @@ export const accountingRoutes = [
     roles: FINANCE_ROLES,
     query: monthSchema,
     run: getChecklist,
+    response: checklistResponse,
   },
   {
     method: 'post',
@@ -41,6 +49,7 @@ export const accountingRoutes = [
     roles: FINANCE_ROLES,
     body: monthSchema,
     run: closeMonth,
+    response: closingResponse,
   },
   {
     method: 'post',
@@ -48,6 +57,7 @@ export const accountingRoutes = [
     roles: ADMIN_ROLES,
     body: reopeningSchema,
     run: reopenMonth,
+    response: closingResponse,
   },
   {
     method: 'get',
@@ -56,6 +66,7 @@ export const accountingRoutes = [
     query: monthSchema,
     run: exportTallyVouchers,
     send: sendFile,
+    contentTypes: ['application/xml'],
   },
   {
     method: 'get',
@@ -64,12 +75,14 @@ export const accountingRoutes = [
     query: monthSchema,
     run: exportTallyLedgers,
     send: sendFile,
+    contentTypes: ['application/xml'],
   },
   {
     method: 'get',
     path: '/accounting/tally/settings',
     roles: FINANCE_ROLES,
     run: getTallySettings,
+    response: tallySettingsResponse,
   },
   {
     method: 'patch',
@@ -77,6 +90,7 @@ export const accountingRoutes = [
     roles: FINANCE_ROLES,
     body: ledgerNameChangesSchema,
     run: updateTallySettings,
+    response: tallySettingsResponse,
     getCurrent: getTallySettings,
   },
   {
@@ -86,12 +100,14 @@ export const accountingRoutes = [
     query: monthSchema,
     run: exportPack,
     send: sendStream,
+    contentTypes: ['application/zip'],
   },
   {
     method: 'get',
     path: '/accounting/pack-links',
     roles: FINANCE_ROLES,
     run: listPackLinks,
+    response: definePage(packLinkResponse),
   },
   {
     method: 'post',
@@ -99,6 +115,7 @@ export const accountingRoutes = [
     roles: FINANCE_ROLES,
     body: packLinkSchema,
     run: mailPackLink,
+    response: packLinkResponse,
     getCreated: getPackLink,
     status: 201,
   },
@@ -107,9 +124,11 @@ export const accountingRoutes = [
     path: '/accounting/pack-links/:id/revoke',
     roles: FINANCE_ROLES,
     run: revokePackLink,
+    response: packLinkResponse,
   },
   {
     ...createPageRoute('/pay/pack/:token', downloadPack),
     send: sendStreamOrPage,
+    contentTypes: ['application/zip'],
   },
 ];

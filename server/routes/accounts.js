@@ -12,6 +12,8 @@ import {
   refreshSession,
   signOut,
 } from '../operations/accounts/sessions.js';
+import {sessionResponse, signInResponse} from './responses/members.js';
+import {noContent} from './responses/values.js';
 
 export const accountRoutes = [
   {
@@ -20,6 +22,7 @@ export const accountRoutes = [
     roles: PUBLIC,
     body: codeRequestSchema,
     run: requestCode,
+    response: noContent,
   },
   {
     method: 'post',
@@ -27,6 +30,7 @@ export const accountRoutes = [
     roles: PUBLIC,
     body: setPasswordSchema,
     run: setPassword,
+    response: signInResponse,
   },
   {
     method: 'post',
@@ -34,6 +38,7 @@ export const accountRoutes = [
     roles: PUBLIC,
     body: signInSchema,
     run: signIn,
+    response: signInResponse,
   },
   {
     method: 'post',
@@ -41,7 +46,20 @@ export const accountRoutes = [
     roles: PUBLIC,
     body: refreshSchema,
     run: refreshSession,
+    response: signInResponse,
   },
-  {method: 'post', path: '/auth/logout', roles: SIGNED_IN, run: signOut},
-  {method: 'get', path: '/auth/session', roles: SIGNED_IN, run: getSession},
+  {
+    method: 'post',
+    path: '/auth/logout',
+    roles: SIGNED_IN,
+    run: signOut,
+    response: noContent,
+  },
+  {
+    method: 'get',
+    path: '/auth/session',
+    roles: SIGNED_IN,
+    run: getSession,
+    response: sessionResponse,
+  },
 ];

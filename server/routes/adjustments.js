@@ -16,6 +16,8 @@ import {
 } from '../operations/ledger/adjustments.js';
 import {getAdjustment, listAdjustments} from '../operations/ledger/reading.js';
 import {createListQuery} from './listQuery.js';
+import {allocationResponse} from './responses/ledger.js';
+import {definePage} from './responses/values.js';
 
 const adjustmentQuery = createListQuery({
   invoiceId: idField,
@@ -32,6 +34,7 @@ export const adjustmentRoutes = [
     roles: FINANCE_ROLES,
     query: adjustmentQuery,
     run: listAdjustments,
+    response: definePage(allocationResponse),
   },
   {
     method: 'post',
@@ -40,6 +43,7 @@ export const adjustmentRoutes = [
     roles: FINANCE_ROLES,
     body: creditApplicationSchema,
     run: applyCredit,
+    response: allocationResponse,
     getCreated: getAdjustment,
     status: 201,
   },
@@ -50,6 +54,7 @@ export const adjustmentRoutes = [
     roles: FINANCE_ROLES,
     body: refundSchema,
     run: refundCredit,
+    response: allocationResponse,
     getCreated: getAdjustment,
     status: 201,
   },
@@ -60,6 +65,7 @@ export const adjustmentRoutes = [
     roles: ADMIN_ROLES,
     body: writeOffSchema,
     run: writeOffBalance,
+    response: allocationResponse,
     getCreated: getAdjustment,
     status: 201,
   },
@@ -70,6 +76,7 @@ export const adjustmentRoutes = [
     roles: FINANCE_ROLES,
     body: adjustmentSchema,
     run: recordTds,
+    response: allocationResponse,
     getCreated: getAdjustment,
     status: 201,
   },
@@ -79,5 +86,6 @@ export const adjustmentRoutes = [
     roles: FINANCE_ROLES,
     body: voidSchema,
     run: voidAdjustment,
+    response: allocationResponse,
   },
 ];

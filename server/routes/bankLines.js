@@ -19,6 +19,13 @@ import {getReceipt} from '../operations/ledger/reading.js';
 import {spreadsheetQuery} from '../spreadsheets/query.js';
 import {createImportRoute} from './importRoute.js';
 import {createListQuery} from './listQuery.js';
+import {
+  bankLineCountsResponse,
+  bankLineResponse,
+  suggestionResponse,
+} from './responses/bankLines.js';
+import {statementReportResponse} from './responses/imports.js';
+import {definePage} from './responses/values.js';
 
 export const bankLineRoutes = [
   createImportRoute({
@@ -27,6 +34,7 @@ export const bankLineRoutes = [
       overdraft: z.stringbool('Use true or false.').optional(),
     }),
     definition: statementImport,
+    response: statementReportResponse,
   }),
   {
     method: 'get',
@@ -34,18 +42,21 @@ export const bankLineRoutes = [
     roles: FINANCE_ROLES,
     query: createListQuery({status: z.enum(BANK_LINE_STATUSES)}),
     run: listBankLines,
+    response: definePage(bankLineResponse),
   },
   {
     method: 'get',
     path: '/bank-lines/counts',
     roles: FINANCE_ROLES,
     run: countBankLines,
+    response: bankLineCountsResponse,
   },
   {
     method: 'get',
     path: '/bank-lines/:id',
     roles: FINANCE_ROLES,
     run: getBankLine,
+    response: bankLineResponse,
   },
   {
     method: 'post',
@@ -53,7 +64,9 @@ export const bankLineRoutes = [
     pathIdName: 'lineId',
     roles: FINANCE_ROLES,
     body: confirmationSchema,
+    bodySource: suggestionResponse,
     run: confirmBankLine,
+    response: bankLineResponse,
     getCreated: getReceipt,
   },
   {
@@ -61,11 +74,13 @@ export const bankLineRoutes = [
     path: '/bank-lines/:id/ignore',
     roles: FINANCE_ROLES,
     run: ignoreBankLine,
+    response: bankLineResponse,
   },
   {
     method: 'post',
     path: '/bank-lines/:id/restore',
     roles: FINANCE_ROLES,
     run: restoreBankLine,
+    response: bankLineResponse,
   },
 ];

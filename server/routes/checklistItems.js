@@ -9,6 +9,8 @@ import {
   getChecklistItem,
   updateChecklistItem,
 } from '../operations/projects/checklistItems.js';
+import {checklistItemResponse} from './responses/projects.js';
+import {noContent} from './responses/values.js';
 
 // There is no list route, because every task carries its `checklist`.
 export const checklistItemRoutes = [
@@ -18,6 +20,7 @@ export const checklistItemRoutes = [
     roles: ALL_ROLES,
     body: checklistItemSchema,
     run: createChecklistItem,
+    response: checklistItemResponse,
     getCreated: getChecklistItem,
     status: 201,
   },
@@ -26,6 +29,7 @@ export const checklistItemRoutes = [
     path: '/checklist-items/:id',
     roles: ALL_ROLES,
     run: getChecklistItem,
+    response: checklistItemResponse,
   },
   {
     method: 'patch',
@@ -33,11 +37,13 @@ export const checklistItemRoutes = [
     roles: ALL_ROLES,
     body: checklistItemChangesSchema,
     run: updateChecklistItem,
+    response: checklistItemResponse,
   },
   {
     method: 'delete',
     path: '/checklist-items/:id',
     roles: ALL_ROLES,
     run: deleteChecklistItem,
+    response: noContent,
   },
 ];

@@ -11,6 +11,10 @@ import {
 } from '../operations/clientAccounts/questions.js';
 import {getComment} from '../operations/comments.js';
 import {accountPageRoutes} from './accountPages.js';
+import {accountLinkResponse} from './responses/clients.js';
+import {linkResponse} from './responses/common.js';
+import {commentResponse} from './responses/messages.js';
+import {noContent} from './responses/values.js';
 
 export const clientAccountRoutes = [
   {
@@ -18,18 +22,21 @@ export const clientAccountRoutes = [
     path: '/clients/:id/account-link',
     roles: FINANCE_ROLES,
     run: getAccountLink,
+    response: accountLinkResponse,
   },
   {
     method: 'post',
     path: '/clients/:id/account-link',
     roles: FINANCE_ROLES,
     run: getOrCreateAccountLink,
+    response: linkResponse,
   },
   {
     method: 'delete',
     path: '/clients/:id/account-link',
     roles: FINANCE_ROLES,
     run: revokeAccountLink,
+    response: noContent,
   },
   {
     method: 'post',
@@ -38,6 +45,7 @@ export const clientAccountRoutes = [
     roles: FINANCE_ROLES,
     body: clientEmailSchema,
     run: replyToQuestion,
+    response: commentResponse,
     getCreated: getComment,
     status: 201,
   },
@@ -46,6 +54,7 @@ export const clientAccountRoutes = [
     path: '/comments/:id/resolve',
     roles: FINANCE_ROLES,
     run: resolveQuestion,
+    response: commentResponse,
   },
   ...accountPageRoutes,
 ];

@@ -14,6 +14,12 @@ import {
   updateClient,
 } from '../operations/clients.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {
+  clientCountsResponse,
+  clientResponse,
+  duplicateClientResponse,
+} from './responses/clients.js';
+import {definePage} from './responses/values.js';
 
 const clientQuery = createListQuery({archived: booleanParameter});
 const duplicateQuery = z.object({name: nameField, gstin: gstinField}).partial();
@@ -25,6 +31,7 @@ export const clientRoutes = [
     roles: ALL_ROLES,
     query: clientQuery,
     run: listClients,
+    response: definePage(clientResponse),
   },
   {
     method: 'post',
@@ -32,6 +39,7 @@ export const clientRoutes = [
     roles: FINANCE_ROLES,
     body: clientSchema,
     run: createClient,
+    response: clientResponse,
     getCreated: getClient,
     status: 201,
   },
@@ -40,6 +48,7 @@ export const clientRoutes = [
     path: '/clients/counts',
     roles: ALL_ROLES,
     run: countClients,
+    response: clientCountsResponse,
   },
   {
     method: 'get',
@@ -47,14 +56,22 @@ export const clientRoutes = [
     roles: FINANCE_ROLES,
     query: duplicateQuery,
     run: listDuplicateClients,
+    response: definePage(duplicateClientResponse),
   },
-  {method: 'get', path: '/clients/:id', roles: ALL_ROLES, run: getClient},
+  {
+    method: 'get',
+    path: '/clients/:id',
+    roles: ALL_ROLES,
+    run: getClient,
+    response: clientResponse,
+  },
   {
     method: 'patch',
     path: '/clients/:id',
     roles: FINANCE_ROLES,
     body: clientChangesSchema,
     run: updateClient,
+    response: clientResponse,
     getCurrent: getClient,
   },
 ];

@@ -13,6 +13,8 @@ import {
   updateComment,
 } from '../operations/comments.js';
 import {createListQuery} from './listQuery.js';
+import {commentResponse} from './responses/messages.js';
+import {definePage, noContent} from './responses/values.js';
 
 const commentQuery = createListQuery({
   parentType: commentSchema.shape.parentType,
@@ -30,6 +32,7 @@ export const commentRoutes = [
     roles: ALL_ROLES,
     query: commentQuery,
     run: listComments,
+    response: definePage(commentResponse),
   },
   {
     method: 'post',
@@ -37,21 +40,30 @@ export const commentRoutes = [
     roles: ALL_ROLES,
     body: commentSchema,
     run: createComment,
+    response: commentResponse,
     getCreated: getComment,
     status: 201,
   },
-  {method: 'get', path: '/comments/:id', roles: ALL_ROLES, run: getComment},
+  {
+    method: 'get',
+    path: '/comments/:id',
+    roles: ALL_ROLES,
+    run: getComment,
+    response: commentResponse,
+  },
   {
     method: 'patch',
     path: '/comments/:id',
     roles: ALL_ROLES,
     body: commentChangesSchema,
     run: updateComment,
+    response: commentResponse,
   },
   {
     method: 'delete',
     path: '/comments/:id',
     roles: ALL_ROLES,
     run: deleteComment,
+    response: noContent,
   },
 ];

@@ -6,6 +6,7 @@ import {
   cancelCreditNote,
   issueCreditNote,
 } from '../operations/ledger/creditNotes.js';
+import {documentResponse} from './responses/documents.js';
 
 export const creditNoteRoutes = [
   {
@@ -15,6 +16,7 @@ export const creditNoteRoutes = [
     roles: FINANCE_ROLES,
     body: creditNoteSchema,
     run: issueCreditNote,
+    response: documentResponse,
     getCreated: getDocument,
     status: 201,
   },
@@ -24,5 +26,6 @@ export const creditNoteRoutes = [
     roles: FINANCE_ROLES,
     body: cancellationSchema,
     run: cancelCreditNote,
+    response: documentResponse,
   },
 ];

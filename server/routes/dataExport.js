@@ -10,6 +10,7 @@ export const dataExportRoutes = [
     roles: ADMIN_ROLES,
     run: exportRecords,
     send: sendStream,
+    contentTypes: ['application/zip'],
   },
   {
     method: 'get',
@@ -17,5 +18,6 @@ export const dataExportRoutes = [
     roles: ADMIN_ROLES,
     run: exportAttachments,
     send: sendStream,
+    contentTypes: ['application/zip'],
   },
 ];

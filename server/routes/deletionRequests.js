@@ -11,6 +11,8 @@ import {
   withdrawDeletionRequest,
 } from '../operations/deletion/requests.js';
 import {createListQuery} from './listQuery.js';
+import {deletionRequestResponse} from './responses/members.js';
+import {definePage, noContent} from './responses/values.js';
 
 const deletionRequestQuery = createListQuery({
   status: z.enum(DELETION_STATUSES, 'Use pending or done.'),
@@ -24,6 +26,7 @@ export const deletionRequestRoutes = [
     roles: ADMIN_ROLES,
     query: deletionRequestQuery,
     run: listDeletionRequests,
+    response: definePage(deletionRequestResponse),
   },
   {
     method: 'post',
@@ -31,6 +34,7 @@ export const deletionRequestRoutes = [
     roles: ALL_ROLES,
     body: deletionRequestSchema,
     run: requestDeletion,
+    response: deletionRequestResponse,
     getCreated: getOwnDeletionRequest,
     status: 201,
   },
@@ -39,11 +43,13 @@ export const deletionRequestRoutes = [
     path: '/deletion-requests/:id',
     roles: ADMIN_ROLES,
     run: getDeletionRequest,
+    response: deletionRequestResponse,
   },
   {
     method: 'delete',
     path: '/deletion-requests/:id',
     roles: ADMIN_ROLES,
     run: withdrawDeletionRequest,
+    response: noContent,
   },
 ];

@@ -27,6 +27,14 @@ import {
   listLatestRates,
 } from '../operations/documents/reading.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {historyEntryResponse} from './responses/common.js';
+import {
+  documentCountsResponse,
+  documentResponse,
+  exchangeRateResponse,
+  listedDocumentResponse,
+} from './responses/documents.js';
+import {definePage, noContent} from './responses/values.js';
 
 const countQuery = z.object({type: z.enum(DOCUMENT_TYPES)});
 
@@ -59,6 +67,7 @@ export const documentRoutes = [
     roles: FINANCE_ROLES,
     query: documentQuery,
     run: listDocuments,
+    response: definePage(listedDocumentResponse),
   },
   {
     method: 'post',
@@ -66,6 +75,7 @@ export const documentRoutes = [
     roles: FINANCE_ROLES,
     body: documentSchema,
     run: createRequestedDraft,
+    response: documentResponse,
     getCreated: getDocument,
     status: 201,
   },
@@ -75,12 +85,14 @@ export const documentRoutes = [
     roles: FINANCE_ROLES,
     query: countQuery,
     run: countDocuments,
+    response: documentCountsResponse,
   },
   {
     method: 'get',
     path: '/documents/:id',
     roles: FINANCE_ROLES,
     run: getDocument,
+    response: documentResponse,
   },
   {
     method: 'patch',
@@ -88,6 +100,7 @@ export const documentRoutes = [
     roles: FINANCE_ROLES,
     body: documentChangesSchema,
     run: updateDocument,
+    response: documentResponse,
     getCurrent: getDocument,
   },
   {
@@ -95,6 +108,7 @@ export const documentRoutes = [
     path: '/documents/:id',
     roles: FINANCE_ROLES,
     run: deleteDraft,
+    response: noContent,
   },
   {
     method: 'post',
@@ -103,6 +117,7 @@ export const documentRoutes = [
     roles: FINANCE_ROLES,
     body: duplicationSchema,
     run: duplicateDocument,
+    response: documentResponse,
     getCreated: getDocument,
     status: 201,
   },
@@ -111,6 +126,7 @@ export const documentRoutes = [
     path: '/documents/:id/history',
     roles: FINANCE_ROLES,
     run: listDocumentHistory,
+    response: definePage(historyEntryResponse),
   },
   {
     method: 'get',
@@ -119,11 +135,13 @@ export const documentRoutes = [
     query: z.object({proforma: booleanParameter.optional()}),
     run: getDocumentPdf,
     send: sendFile,
+    contentTypes: ['application/pdf'],
   },
   {
     method: 'get',
     path: '/exchange-rates',
     roles: FINANCE_ROLES,
     run: listLatestRates,
+    response: definePage(exchangeRateResponse),
   },
 ];

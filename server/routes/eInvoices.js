@@ -9,6 +9,11 @@ import {
   parseResultUpload,
   recordResults,
 } from '../operations/eInvoices/results.js';
+import {
+  eInvoiceCountsResponse,
+  eInvoiceResultsResponse,
+  pendingEInvoicesResponse,
+} from './responses/gst.js';
 
 export const eInvoiceRoutes = [
   {
@@ -17,18 +22,21 @@ export const eInvoiceRoutes = [
     roles: FINANCE_ROLES,
     run: exportEInvoices,
     send: sendFile,
+    contentTypes: ['application/json'],
   },
   {
     method: 'get',
     path: '/gst/e-invoices/pending',
     roles: FINANCE_ROLES,
     run: listPendingDocuments,
+    response: pendingEInvoicesResponse,
   },
   {
     method: 'get',
     path: '/gst/e-invoices/counts',
     roles: FINANCE_ROLES,
     run: countPendingDocuments,
+    response: eInvoiceCountsResponse,
   },
   {
     method: 'post',
@@ -37,5 +45,6 @@ export const eInvoiceRoutes = [
     bodyFormat: 'multipart',
     prepareInput: parseResultUpload,
     run: recordResults,
+    response: eInvoiceResultsResponse,
   },
 ];

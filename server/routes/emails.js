@@ -25,6 +25,14 @@ import {
   withdrawMail,
 } from '../operations/mail/undelivered.js';
 import {createListQuery} from './listQuery.js';
+import {countResponse} from './responses/common.js';
+import {documentResponse} from './responses/documents.js';
+import {
+  commentResponse,
+  mailResponse,
+  mailStatusResponse,
+} from './responses/messages.js';
+import {definePage} from './responses/values.js';
 
 export const emailRoutes = [
   {
@@ -34,6 +42,7 @@ export const emailRoutes = [
     roles: FINANCE_ROLES,
     body: documentEmailRequestSchema,
     run: emailDocument,
+    response: commentResponse,
     getCreated: getComment,
     status: 201,
   },
@@ -43,6 +52,7 @@ export const emailRoutes = [
     roles: FINANCE_ROLES,
     body: sendStatusSchema,
     run: updateSendStatus,
+    response: documentResponse,
   },
   {
     method: 'post',
@@ -51,6 +61,7 @@ export const emailRoutes = [
     roles: FINANCE_ROLES,
     body: receiptEmailSchema,
     run: emailReceipt,
+    response: commentResponse,
     getCreated: getComment,
     status: 201,
   },
@@ -61,6 +72,7 @@ export const emailRoutes = [
     roles: FINANCE_ROLES,
     body: clientEmailSchema,
     run: emailClient,
+    response: commentResponse,
     getCreated: getComment,
     status: 201,
   },
@@ -70,6 +82,7 @@ export const emailRoutes = [
     roles: FINANCE_ROLES,
     body: emailRetrySchema,
     run: retryEmail,
+    response: commentResponse,
   },
   {
     method: 'get',
@@ -77,6 +90,7 @@ export const emailRoutes = [
     roles: FINANCE_ROLES,
     query: createListQuery({recipient: emailField}).omit({q: true}),
     run: listUndeliveredMails,
+    response: definePage(mailResponse),
   },
   {
     method: 'post',
@@ -84,6 +98,7 @@ export const emailRoutes = [
     roles: ADMIN_ROLES,
     body: testMailSchema,
     run: sendTestMail,
+    response: mailStatusResponse,
     getCreated: getMail,
     status: 201,
   },
@@ -92,19 +107,28 @@ export const emailRoutes = [
     path: '/mails/retry',
     roles: ADMIN_ROLES,
     run: retryDelayedMails,
+    response: countResponse,
   },
-  {method: 'get', path: '/mails/:id', roles: FINANCE_ROLES, run: getMail},
+  {
+    method: 'get',
+    path: '/mails/:id',
+    roles: FINANCE_ROLES,
+    run: getMail,
+    response: mailResponse,
+  },
   {
     method: 'post',
     path: '/mails/:id/retry',
     roles: FINANCE_ROLES,
     body: emailRetrySchema,
     run: retryMail,
+    response: mailStatusResponse,
   },
   {
     method: 'post',
     path: '/mails/:id/withdraw',
     roles: FINANCE_ROLES,
     run: withdrawMail,
+    response: mailStatusResponse,
   },
 ];

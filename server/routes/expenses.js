@@ -19,6 +19,8 @@ import {
   updateExpense,
 } from '../operations/expenses/writing.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {expenseResponse} from './responses/projects.js';
+import {definePage, noContent} from './responses/values.js';
 
 const expenseQuery = createListQuery({
   projectId: idField,
@@ -37,6 +39,7 @@ export const expenseRoutes = [
     roles: ALL_ROLES,
     query: expenseQuery,
     run: listExpenses,
+    response: definePage(expenseResponse),
   },
   {
     method: 'post',
@@ -44,16 +47,24 @@ export const expenseRoutes = [
     roles: ALL_ROLES,
     body: expenseSchema,
     run: createExpense,
+    response: expenseResponse,
     getCreated: getExpense,
     status: 201,
   },
-  {method: 'get', path: '/expenses/:id', roles: ALL_ROLES, run: getExpense},
+  {
+    method: 'get',
+    path: '/expenses/:id',
+    roles: ALL_ROLES,
+    run: getExpense,
+    response: expenseResponse,
+  },
   {
     method: 'patch',
     path: '/expenses/:id',
     roles: ALL_ROLES,
     body: expenseChangesSchema,
     run: updateExpense,
+    response: expenseResponse,
     getCurrent: getExpense,
   },
   {
@@ -61,6 +72,7 @@ export const expenseRoutes = [
     path: '/expenses/:id',
     roles: ALL_ROLES,
     run: deleteExpense,
+    response: noContent,
   },
   {
     method: 'post',
@@ -68,6 +80,7 @@ export const expenseRoutes = [
     roles: FINANCE_ROLES,
     body: expenseApprovalSchema,
     run: approveExpense,
+    response: expenseResponse,
     getCurrent: getExpense,
   },
   {
@@ -76,5 +89,6 @@ export const expenseRoutes = [
     roles: FINANCE_ROLES,
     body: expenseRejectionSchema,
     run: rejectExpense,
+    response: expenseResponse,
   },
 ];

@@ -18,6 +18,13 @@ import {
   markPeriodFiled,
   unlockPeriod,
 } from '../operations/gstReturns/periods.js';
+import {
+  filedMonthsResponse,
+  filingResponse,
+  gstr1SummaryResponse,
+  gstr3bResponse,
+  suppliedCodesResponse,
+} from './responses/gst.js';
 
 export const gstReturnRoutes = [
   {
@@ -27,6 +34,7 @@ export const gstReturnRoutes = [
     query: periodSchema,
     run: exportUploadJson,
     send: sendFile,
+    contentTypes: ['application/json'],
   },
   {
     method: 'get',
@@ -35,6 +43,7 @@ export const gstReturnRoutes = [
     query: periodSchema,
     run: exportCsvArchive,
     send: sendFile,
+    contentTypes: ['application/zip'],
   },
   {
     method: 'get',
@@ -42,6 +51,7 @@ export const gstReturnRoutes = [
     roles: FINANCE_ROLES,
     query: periodSchema,
     run: getGstr1Summary,
+    response: gstr1SummaryResponse,
   },
   {
     method: 'post',
@@ -49,6 +59,7 @@ export const gstReturnRoutes = [
     roles: FINANCE_ROLES,
     body: suppliedCodesSchema,
     run: supplyCodes,
+    response: suppliedCodesResponse,
   },
   {
     method: 'post',
@@ -56,6 +67,7 @@ export const gstReturnRoutes = [
     roles: FINANCE_ROLES,
     body: filingSchema,
     run: markPeriodFiled,
+    response: filingResponse,
   },
   {
     method: 'post',
@@ -63,6 +75,7 @@ export const gstReturnRoutes = [
     roles: ADMIN_ROLES,
     body: unlockingSchema,
     run: unlockPeriod,
+    response: filingResponse,
   },
   {
     method: 'get',
@@ -70,11 +83,13 @@ export const gstReturnRoutes = [
     roles: FINANCE_ROLES,
     query: periodSchema,
     run: getGstr3b,
+    response: gstr3bResponse,
   },
   {
     method: 'get',
     path: '/gst/filed-months',
     roles: FINANCE_ROLES,
     run: listFiledMonths,
+    response: filedMonthsResponse,
   },
 ];

@@ -2,7 +2,7 @@ import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {parseUpload, runImport} from '../operations/imports/index.js';
 
 /** Builds the route that imports a spreadsheet. `definition` is as for runImport. */
-export const createImportRoute = ({path, query, definition}) => ({
+export const createImportRoute = ({path, query, definition, response}) => ({
   method: 'post',
   path,
   roles: FINANCE_ROLES,
@@ -10,4 +10,5 @@ export const createImportRoute = ({path, query, definition}) => ({
   query,
   prepareInput: (context, input) => parseUpload(context, definition, input),
   run: (context, input) => runImport(context, definition, input),
+  response,
 });

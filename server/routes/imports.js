@@ -17,6 +17,14 @@ import {listLastUsedNumbers} from '../operations/imports/usedNumbers.js';
 import {createJsonParameter, spreadsheetQuery} from '../spreadsheets/query.js';
 import {createImportRoute} from './importRoute.js';
 import {createListQuery} from './listQuery.js';
+import {
+  importReportResponse,
+  importResponse,
+  importSummaryResponse,
+  invoiceReportResponse,
+  lastNumbersResponse,
+} from './responses/imports.js';
+import {definePage} from './responses/values.js';
 
 const stateQuery = spreadsheetQuery.extend({
   defaultStateCode: stateCodeField.optional(),
@@ -43,6 +51,7 @@ export const importRoutes = [
     roles: FINANCE_ROLES,
     query: z.object({prefix: organisationSchema.shape.invoicePrefix}),
     run: listLastUsedNumbers,
+    response: lastNumbersResponse,
   },
   {
     method: 'get',
@@ -50,27 +59,38 @@ export const importRoutes = [
     roles: ADMIN_ROLES,
     query: createListQuery({}),
     run: listImports,
+    response: definePage(importSummaryResponse),
   },
-  {method: 'get', path: '/imports/:id', roles: ADMIN_ROLES, run: getImport},
+  {
+    method: 'get',
+    path: '/imports/:id',
+    roles: ADMIN_ROLES,
+    run: getImport,
+    response: importResponse,
+  },
   {
     method: 'post',
     path: '/imports/:id/undo',
     roles: ADMIN_ROLES,
     run: undoImport,
+    response: importResponse,
   },
   createImportRoute({
     path: '/imports/clients',
     query: stateQuery,
     definition: clientImport,
+    response: importReportResponse,
   }),
   createImportRoute({
     path: '/imports/items',
     query: spreadsheetQuery.extend({defaultGstRate: percentField.optional()}),
     definition: itemImport,
+    response: importReportResponse,
   }),
   createImportRoute({
     path: '/imports/invoices',
     query: invoiceQuery,
     definition: invoiceImport,
+    response: invoiceReportResponse,
   }),
 ];

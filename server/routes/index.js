@@ -1,3 +1,4 @@
+import {attachFields} from '../http/fields/visibility.js';
 import {accountingRoutes} from './accounting.js';
 import {accountRoutes} from './accounts.js';
 import {adjustmentRoutes} from './adjustments.js';
@@ -14,7 +15,6 @@ import {documentRoutes} from './documents.js';
 import {eInvoiceRoutes} from './eInvoices.js';
 import {emailRoutes} from './emails.js';
 import {expenseRoutes} from './expenses.js';
-import {attachFields} from './fields/index.js';
 import {gstReturnRoutes} from './gstReturns.js';
 import {importRoutes} from './imports.js';
 import {invoiceRoutes} from './invoices.js';

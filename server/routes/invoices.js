@@ -10,6 +10,7 @@ import {
 } from '../operations/documents/invoices.js';
 import {issueWithFollowUp} from '../operations/documents/issuing.js';
 import {getDocument} from '../operations/documents/reading.js';
+import {documentResponse} from './responses/documents.js';
 
 export const invoiceRoutes = [
   {
@@ -18,6 +19,7 @@ export const invoiceRoutes = [
     roles: FINANCE_ROLES,
     body: invoiceIssueSchema,
     run: issueWithFollowUp,
+    response: documentResponse,
     getCurrent: getDocument,
   },
   {
@@ -26,6 +28,7 @@ export const invoiceRoutes = [
     roles: FINANCE_ROLES,
     body: cancellationSchema,
     run: cancelInvoice,
+    response: documentResponse,
   },
   {
     method: 'post',
@@ -34,6 +37,7 @@ export const invoiceRoutes = [
     roles: FINANCE_ROLES,
     body: revisionSchema,
     run: reviseInvoice,
+    response: documentResponse,
     getCreated: getDocument,
     status: 201,
   },

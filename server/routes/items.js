@@ -8,6 +8,8 @@ import {
   updateItem,
 } from '../operations/items.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {itemCountsResponse, itemResponse} from './responses/documents.js';
+import {definePage} from './responses/values.js';
 
 const itemQuery = createListQuery({
   active: booleanParameter,
@@ -21,6 +23,7 @@ export const itemRoutes = [
     roles: FINANCE_ROLES,
     query: itemQuery,
     run: listItems,
+    response: definePage(itemResponse),
   },
   {
     method: 'post',
@@ -28,17 +31,31 @@ export const itemRoutes = [
     roles: FINANCE_ROLES,
     body: itemSchema,
     run: createItem,
+    response: itemResponse,
     getCreated: getItem,
     status: 201,
   },
-  {method: 'get', path: '/items/counts', roles: FINANCE_ROLES, run: countItems},
-  {method: 'get', path: '/items/:id', roles: FINANCE_ROLES, run: getItem},
+  {
+    method: 'get',
+    path: '/items/counts',
+    roles: FINANCE_ROLES,
+    run: countItems,
+    response: itemCountsResponse,
+  },
+  {
+    method: 'get',
+    path: '/items/:id',
+    roles: FINANCE_ROLES,
+    run: getItem,
+    response: itemResponse,
+  },
   {
     method: 'patch',
     path: '/items/:id',
     roles: FINANCE_ROLES,
     body: itemChangesSchema,
     run: updateItem,
+    response: itemResponse,
     getCurrent: getItem,
   },
 ];

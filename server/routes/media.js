@@ -2,8 +2,11 @@ import {ADMIN_ROLES, ALL_ROLES} from '@kaambahi/domain/roles';
 import {noteField} from '@kaambahi/domain/schemas/fields';
 import {z} from 'zod';
 import {sendFile} from '../http/responses.js';
+import {MEDIA_TYPES} from '../operations/media.js';
 import {getMedia, getThumbnail} from '../operations/mediaAccess.js';
 import {getStorageUsage, uploadMedia} from '../operations/uploads.js';
+import {attachmentResponse} from './responses/common.js';
+import {storageUsageResponse} from './responses/organisation.js';
 
 export const mediaRoutes = [
   {
@@ -13,6 +16,7 @@ export const mediaRoutes = [
     query: z.object({name: noteField.optional()}),
     bodyFormat: 'multipart',
     run: uploadMedia,
+    response: attachmentResponse,
     status: 201,
   },
   {
@@ -21,6 +25,7 @@ export const mediaRoutes = [
     roles: ALL_ROLES,
     run: getMedia,
     send: sendFile,
+    contentTypes: MEDIA_TYPES,
   },
   {
     method: 'get',
@@ -28,11 +33,13 @@ export const mediaRoutes = [
     roles: ALL_ROLES,
     run: getThumbnail,
     send: sendFile,
+    contentTypes: ['image/jpeg'],
   },
   {
     method: 'get',
     path: '/organisation/storage',
     roles: ADMIN_ROLES,
     run: getStorageUsage,
+    response: storageUsageResponse,
   },
 ];

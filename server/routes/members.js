@@ -16,6 +16,9 @@ import {
   reassignOpenTasks,
 } from '../operations/taskReassignment.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {countResponse} from './responses/common.js';
+import {memberResponse} from './responses/members.js';
+import {definePage} from './responses/values.js';
 
 const memberQuery = createListQuery({
   active: booleanParameter,
@@ -29,6 +32,7 @@ export const memberRoutes = [
     roles: ALL_ROLES,
     query: memberQuery,
     run: listMembers,
+    response: definePage(memberResponse),
   },
   {
     method: 'post',
@@ -36,16 +40,24 @@ export const memberRoutes = [
     roles: ADMIN_ROLES,
     body: memberSchema,
     run: inviteMember,
+    response: memberResponse,
     getCreated: getMember,
     status: 201,
   },
-  {method: 'get', path: '/members/:id', roles: ALL_ROLES, run: getMember},
+  {
+    method: 'get',
+    path: '/members/:id',
+    roles: ALL_ROLES,
+    run: getMember,
+    response: memberResponse,
+  },
   {
     method: 'patch',
     path: '/members/:id',
     roles: ADMIN_ROLES,
     body: memberChangesSchema,
     run: updateMember,
+    response: memberResponse,
     getCurrent: getMember,
   },
   {
@@ -53,12 +65,14 @@ export const memberRoutes = [
     path: '/members/:id/invitation',
     roles: ADMIN_ROLES,
     run: resendInvitation,
+    response: memberResponse,
   },
   {
     method: 'get',
     path: '/members/:id/open-tasks',
     roles: ADMIN_ROLES,
     run: countOpenTasks,
+    response: countResponse,
   },
   {
     method: 'patch',
@@ -66,5 +80,6 @@ export const memberRoutes = [
     roles: ADMIN_ROLES,
     body: taskReassignmentSchema,
     run: reassignOpenTasks,
+    response: countResponse,
   },
 ];

@@ -11,6 +11,9 @@ import {
   updateOrganisation,
 } from '../operations/organisation.js';
 import {listOrganisationHistory} from '../operations/paymentDetails.js';
+import {historyEntryResponse} from './responses/common.js';
+import {organisationResponse} from './responses/organisation.js';
+import {definePage} from './responses/values.js';
 
 export const organisationRoutes = [
   {
@@ -19,6 +22,7 @@ export const organisationRoutes = [
     roles: SIGNED_IN,
     body: organisationSetupSchema,
     run: createOrganisation,
+    response: organisationResponse,
     getCreated: getOwnOrganisation,
     status: 201,
   },
@@ -27,6 +31,7 @@ export const organisationRoutes = [
     path: '/organisation',
     roles: ALL_ROLES,
     run: getOrganisation,
+    response: organisationResponse,
   },
   {
     method: 'patch',
@@ -34,6 +39,7 @@ export const organisationRoutes = [
     roles: ADMIN_ROLES,
     body: organisationChangesSchema,
     run: updateOrganisation,
+    response: organisationResponse,
     getCurrent: getOrganisation,
   },
   {
@@ -41,5 +47,6 @@ export const organisationRoutes = [
     path: '/organisation/history',
     roles: ADMIN_ROLES,
     run: listOrganisationHistory,
+    response: definePage(historyEntryResponse),
   },
 ];

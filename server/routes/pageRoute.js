@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {PUBLIC} from '../http/access.js';
 import {sendFile} from '../http/responses.js';
+import {IMAGE_TYPES} from '../operations/media.js';
 import {withErrorPages} from '../pages/errorPages.js';
 import {sendFileOrPage, sendPage} from '../pages/layout.js';
 
@@ -39,6 +40,13 @@ export const createPageRoute = (path, showPage, query) => ({
   query,
   run: withErrorPages(showPage),
   send: sendFileOrPage,
+  contentTypes: ['text/html'],
+  errorContentTypes: ['text/html'],
+});
+
+export const createPdfRoute = (path, getPdf, query) => ({
+  ...createPageRoute(path, getPdf, query),
+  contentTypes: ['application/pdf'],
 });
 
 export const createFormRoute = (path, submitForm, body) => ({
@@ -53,4 +61,6 @@ export const createImageRoute = (path, getImage) => ({
   ...createPageRoute(path, getImage),
   run: getImage,
   send: sendFile,
+  contentTypes: IMAGE_TYPES,
+  errorContentTypes: [],
 });

@@ -19,6 +19,12 @@ import {
 } from '../operations/paymentLinks/settlement.js';
 import {createListQuery} from './listQuery.js';
 import {paymentPageRoutes} from './paymentPage.js';
+import {
+  allocationResponse,
+  paymentLinkResponse,
+  paymentReportResponse,
+} from './responses/ledger.js';
+import {definePage} from './responses/values.js';
 
 const reportQuery = createListQuery({
   status: z.enum(PAYMENT_REPORT_STATUSES),
@@ -31,6 +37,7 @@ export const paymentLinkRoutes = [
     path: '/invoices/:id/payment-link',
     roles: FINANCE_ROLES,
     run: getOrCreatePaymentLink,
+    response: paymentLinkResponse,
   },
   {
     method: 'post',
@@ -38,6 +45,7 @@ export const paymentLinkRoutes = [
     roles: FINANCE_ROLES,
     body: linkSettlementSchema,
     run: settlePaymentLink,
+    response: allocationResponse,
     getCreated: getPayment,
     status: 201,
   },
@@ -47,12 +55,14 @@ export const paymentLinkRoutes = [
     roles: FINANCE_ROLES,
     query: reportQuery,
     run: listPaymentReports,
+    response: definePage(paymentReportResponse),
   },
   {
     method: 'get',
     path: '/payment-reports/:id',
     roles: FINANCE_ROLES,
     run: getPaymentReport,
+    response: paymentReportResponse,
   },
   {
     method: 'post',
@@ -61,6 +71,7 @@ export const paymentLinkRoutes = [
     roles: FINANCE_ROLES,
     body: reportConfirmationSchema,
     run: confirmPaymentReport,
+    response: paymentReportResponse,
     getCreated: getReceipt,
   },
   {
@@ -68,6 +79,7 @@ export const paymentLinkRoutes = [
     path: '/payment-reports/:id/dismiss',
     roles: FINANCE_ROLES,
     run: dismissPaymentReport,
+    response: paymentReportResponse,
   },
   ...paymentPageRoutes,
 ];

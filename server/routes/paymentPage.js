@@ -9,13 +9,14 @@ import {
   createFormRoute,
   createImageRoute,
   createPageRoute,
+  createPdfRoute,
   typedReport,
 } from './pageRoute.js';
 
 export const paymentPageRoutes = [
   createPageRoute('/pay/:token', showPaymentPage),
   createFormRoute('/pay/:token', submitPaymentForm, typedReport),
-  createPageRoute('/pay/:token/pdf', getLinkPdf),
+  createPdfRoute('/pay/:token/pdf', getLinkPdf),
   createImageRoute('/pay/:token/logo', getLinkLogo),
   {
     method: 'get',
@@ -24,6 +25,7 @@ export const paymentPageRoutes = [
     params: z.object({name: z.enum(ASSET_NAMES)}),
     run: readAsset,
     send: sendAsset,
+    contentTypes: ['text/css', 'font/ttf'],
   },
   {
     method: 'get',
@@ -32,5 +34,6 @@ export const paymentPageRoutes = [
     params: z.object({color: colorField}),
     run: renderBrandStylesheet,
     send: sendAsset,
+    contentTypes: ['text/css'],
   },
 ];

@@ -9,6 +9,8 @@ import {recordPayment} from '../operations/ledger/payments.js';
 import {getPayment, listPayments} from '../operations/ledger/reading.js';
 import {unapplyPayment, voidPayment} from '../operations/ledger/voids.js';
 import {createListQuery} from './listQuery.js';
+import {allocationResponse} from './responses/ledger.js';
+import {definePage} from './responses/values.js';
 
 const paymentQuery = createListQuery({
   invoiceId: idField,
@@ -25,6 +27,7 @@ export const paymentRoutes = [
     roles: FINANCE_ROLES,
     query: paymentQuery,
     run: listPayments,
+    response: definePage(allocationResponse),
   },
   {
     method: 'post',
@@ -32,16 +35,24 @@ export const paymentRoutes = [
     roles: FINANCE_ROLES,
     body: paymentSchema,
     run: recordPayment,
+    response: allocationResponse,
     getCreated: getPayment,
     status: 201,
   },
-  {method: 'get', path: '/payments/:id', roles: FINANCE_ROLES, run: getPayment},
+  {
+    method: 'get',
+    path: '/payments/:id',
+    roles: FINANCE_ROLES,
+    run: getPayment,
+    response: allocationResponse,
+  },
   {
     method: 'post',
     path: '/payments/:id/void',
     roles: FINANCE_ROLES,
     body: voidSchema,
     run: voidPayment,
+    response: allocationResponse,
   },
   {
     method: 'post',
@@ -49,5 +60,6 @@ export const paymentRoutes = [
     roles: FINANCE_ROLES,
     body: unapplySchema,
     run: unapplyPayment,
+    response: allocationResponse,
   },
 ];

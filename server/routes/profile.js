@@ -15,6 +15,9 @@ import {
   updateNotificationSettings,
 } from '../operations/profile/notificationSettings.js';
 import {changePassword} from '../operations/profile/password.js';
+import {deviceResponse, memberResponse} from './responses/members.js';
+import {notificationSettingsResponse} from './responses/messages.js';
+import {definePage, noContent} from './responses/values.js';
 
 export const profileRoutes = [
   {
@@ -23,6 +26,7 @@ export const profileRoutes = [
     roles: ALL_ROLES,
     body: profileSchema,
     run: updateProfile,
+    response: memberResponse,
     getCurrent: getProfile,
   },
   {
@@ -30,6 +34,7 @@ export const profileRoutes = [
     path: '/profile/notifications',
     roles: ALL_ROLES,
     run: getNotificationSettings,
+    response: notificationSettingsResponse,
   },
   {
     method: 'patch',
@@ -37,6 +42,7 @@ export const profileRoutes = [
     roles: ALL_ROLES,
     body: notificationSettingsSchema,
     run: updateNotificationSettings,
+    response: notificationSettingsResponse,
   },
   {
     method: 'patch',
@@ -44,19 +50,28 @@ export const profileRoutes = [
     roles: ALL_ROLES,
     body: passwordChangeSchema,
     run: changePassword,
+    response: noContent,
     isTransactional: false,
   },
-  {method: 'get', path: '/auth/devices', roles: ALL_ROLES, run: listDevices},
+  {
+    method: 'get',
+    path: '/auth/devices',
+    roles: ALL_ROLES,
+    run: listDevices,
+    response: definePage(deviceResponse),
+  },
   {
     method: 'delete',
     path: '/auth/devices',
     roles: ALL_ROLES,
     run: signOutOtherDevices,
+    response: noContent,
   },
   {
     method: 'delete',
     path: '/auth/devices/:id',
     roles: ALL_ROLES,
     run: signOutDevice,
+    response: noContent,
   },
 ];

@@ -11,6 +11,8 @@ import {
 } from '../operations/projects/reading.js';
 import {createProject, updateProject} from '../operations/projects/writing.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {projectCountsResponse, projectResponse} from './responses/projects.js';
+import {definePage} from './responses/values.js';
 
 const projectQuery = createListQuery({
   status: projectChangesSchema.shape.status,
@@ -26,6 +28,7 @@ export const projectRoutes = [
     roles: ALL_ROLES,
     query: projectQuery,
     run: listProjects,
+    response: definePage(projectResponse),
   },
   {
     method: 'post',
@@ -33,6 +36,7 @@ export const projectRoutes = [
     roles: FINANCE_ROLES,
     body: newProjectSchema,
     run: createProject,
+    response: projectResponse,
     getCreated: getProject,
     status: 201,
   },
@@ -41,14 +45,22 @@ export const projectRoutes = [
     path: '/projects/counts',
     roles: ALL_ROLES,
     run: countProjects,
+    response: projectCountsResponse,
   },
-  {method: 'get', path: '/projects/:id', roles: ALL_ROLES, run: getProject},
+  {
+    method: 'get',
+    path: '/projects/:id',
+    roles: ALL_ROLES,
+    run: getProject,
+    response: projectResponse,
+  },
   {
     method: 'patch',
     path: '/projects/:id',
     roles: FINANCE_ROLES,
     body: projectChangesSchema,
     run: updateProject,
+    response: projectResponse,
     getCurrent: getProject,
   },
 ];

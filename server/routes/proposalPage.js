@@ -8,6 +8,7 @@ import {
   createFormRoute,
   createImageRoute,
   createPageRoute,
+  createPdfRoute,
   optionalText,
   typedText,
 } from './pageRoute.js';
@@ -24,6 +25,6 @@ const typedDecision = z.object({
 export const proposalPageRoutes = [
   createPageRoute(ROOT, showProposal),
   createFormRoute(ROOT, submitDecision, typedDecision),
-  createPageRoute(`${ROOT}/pdf`, getQuoteLinkPdf),
+  createPdfRoute(`${ROOT}/pdf`, getQuoteLinkPdf),
   createImageRoute(`${ROOT}/logo`, getQuoteLinkLogo),
 ];

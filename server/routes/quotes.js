@@ -19,6 +19,10 @@ import {
 } from '../operations/documents/quotes.js';
 import {getDocument} from '../operations/documents/reading.js';
 import {proposalPageRoutes} from './proposalPage.js';
+import {contractResponse, unbilledStageResponse} from './responses/billing.js';
+import {linkResponse} from './responses/common.js';
+import {conversionResponse, documentResponse} from './responses/documents.js';
+import {definePage} from './responses/values.js';
 
 export const quoteRoutes = [
   {
@@ -27,6 +31,7 @@ export const quoteRoutes = [
     roles: FINANCE_ROLES,
     body: issueSchema,
     run: sendQuote,
+    response: documentResponse,
     getCurrent: getDocument,
   },
   {
@@ -34,12 +39,14 @@ export const quoteRoutes = [
     path: '/quotes/:id/accept',
     roles: FINANCE_ROLES,
     run: acceptQuote,
+    response: documentResponse,
   },
   {
     method: 'post',
     path: '/quotes/:id/decline',
     roles: FINANCE_ROLES,
     run: declineQuote,
+    response: documentResponse,
   },
   {
     method: 'post',
@@ -48,6 +55,7 @@ export const quoteRoutes = [
     roles: FINANCE_ROLES,
     body: conversionSchema,
     run: convertQuote,
+    response: conversionResponse,
     getCreated: getConvertedRecord,
   },
   {
@@ -55,18 +63,21 @@ export const quoteRoutes = [
     path: '/quotes/:id/contract',
     roles: FINANCE_ROLES,
     run: getContract,
+    response: contractResponse,
   },
   {
     method: 'get',
     path: '/unbilled-stages',
     roles: FINANCE_ROLES,
     run: listNextStages,
+    response: definePage(unbilledStageResponse),
   },
   {
     method: 'post',
     path: '/quotes/:id/link',
     roles: FINANCE_ROLES,
     run: getOrCreateQuoteLink,
+    response: linkResponse,
   },
   ...proposalPageRoutes,
 ];

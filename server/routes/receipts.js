@@ -31,6 +31,15 @@ import {recordReceipt} from '../operations/ledger/receipts.js';
 import {getRecordedTransfer} from '../operations/ledger/references.js';
 import {voidReceipt} from '../operations/ledger/voids.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {historyEntryResponse} from './responses/common.js';
+import {documentResponse} from './responses/documents.js';
+import {
+  allocationResponse,
+  receiptResponse,
+  receiptSummaryResponse,
+  transferResponse,
+} from './responses/ledger.js';
+import {definePage} from './responses/values.js';
 
 const receiptQuery = createListQuery({
   clientId: idField,
@@ -47,6 +56,7 @@ export const receiptRoutes = [
     roles: FINANCE_ROLES,
     query: receiptQuery,
     run: listReceipts,
+    response: definePage(receiptSummaryResponse),
   },
   {
     method: 'post',
@@ -54,15 +64,23 @@ export const receiptRoutes = [
     roles: FINANCE_ROLES,
     body: receiptSchema,
     run: recordReceipt,
+    response: receiptResponse,
     getCreated: getReceipt,
     status: 201,
   },
-  {method: 'get', path: '/receipts/:id', roles: FINANCE_ROLES, run: getReceipt},
+  {
+    method: 'get',
+    path: '/receipts/:id',
+    roles: FINANCE_ROLES,
+    run: getReceipt,
+    response: receiptResponse,
+  },
   {
     method: 'get',
     path: '/receipts/:id/history',
     roles: FINANCE_ROLES,
     run: listReceiptHistory,
+    response: definePage(historyEntryResponse),
   },
   {
     method: 'get',
@@ -71,6 +89,7 @@ export const receiptRoutes = [
     query: z.object({refundId: idField.optional()}),
     run: getReceiptPdf,
     send: sendFile,
+    contentTypes: ['application/pdf'],
   },
   {
     method: 'post',
@@ -78,6 +97,7 @@ export const receiptRoutes = [
     roles: FINANCE_ROLES,
     body: voidSchema,
     run: voidReceipt,
+    response: receiptResponse,
   },
   {
     method: 'post',
@@ -85,6 +105,7 @@ export const receiptRoutes = [
     roles: FINANCE_ROLES,
     body: certificateSchema,
     run: saveCertificate,
+    response: receiptResponse,
   },
   {
     method: 'post',
@@ -93,6 +114,7 @@ export const receiptRoutes = [
     roles: FINANCE_ROLES,
     body: applicationSchema,
     run: applyReceipt,
+    response: allocationResponse,
     getCreated: getPayment,
     status: 201,
   },
@@ -103,6 +125,7 @@ export const receiptRoutes = [
     roles: FINANCE_ROLES,
     body: refundSchema,
     run: refundReceipt,
+    response: allocationResponse,
     getCreated: getAdjustment,
     status: 201,
   },
@@ -111,6 +134,7 @@ export const receiptRoutes = [
     path: '/invoices/:id/apply-account',
     roles: FINANCE_ROLES,
     run: applyAccountCredit,
+    response: documentResponse,
   },
   {
     method: 'get',
@@ -118,5 +142,6 @@ export const receiptRoutes = [
     roles: FINANCE_ROLES,
     query: z.object({reference: shortTextField}),
     run: getRecordedTransfer,
+    response: transferResponse,
   },
 ];

@@ -7,6 +7,12 @@ import {
   listOpenInvoices,
 } from '../operations/receivables.js';
 import {createListQuery} from './listQuery.js';
+import {
+  clientBalanceResponse,
+  openInvoicesResponse,
+  receivablesResponse,
+} from './responses/receivables.js';
+import {definePage} from './responses/values.js';
 
 export const receivableRoutes = [
   {
@@ -14,6 +20,7 @@ export const receivableRoutes = [
     path: '/receivables',
     roles: FINANCE_ROLES,
     run: getReceivables,
+    response: receivablesResponse,
   },
   {
     method: 'get',
@@ -21,6 +28,7 @@ export const receivableRoutes = [
     roles: FINANCE_ROLES,
     query: createListQuery({}),
     run: listClientBalances,
+    response: definePage(clientBalanceResponse),
   },
   {
     method: 'get',
@@ -28,5 +36,6 @@ export const receivableRoutes = [
     roles: FINANCE_ROLES,
     query: z.object({replacesId: idField.optional()}),
     run: listOpenInvoices,
+    response: openInvoicesResponse,
   },
 ];

@@ -15,6 +15,12 @@ import {
   updateRule,
 } from '../operations/recurring/rules.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {
+  ruleBodySource,
+  ruleCountsResponse,
+  ruleResponse,
+} from './responses/billing.js';
+import {definePage} from './responses/values.js';
 
 const ruleQuery = createListQuery({
   status: z.enum(RULE_STATUSES),
@@ -30,13 +36,16 @@ export const recurringRuleRoutes = [
     roles: FINANCE_ROLES,
     query: ruleQuery,
     run: listRules,
+    response: definePage(ruleResponse),
   },
   {
     method: 'post',
     path: '/recurring-rules',
     roles: FINANCE_ROLES,
     body: ruleSchema,
+    bodySource: ruleBodySource,
     run: createRule,
+    response: ruleResponse,
     getCreated: getRule,
     status: 201,
   },
@@ -45,19 +54,23 @@ export const recurringRuleRoutes = [
     path: '/recurring-rules/counts',
     roles: FINANCE_ROLES,
     run: countRules,
+    response: ruleCountsResponse,
   },
   {
     method: 'get',
     path: '/recurring-rules/:id',
     roles: FINANCE_ROLES,
     run: getRule,
+    response: ruleResponse,
   },
   {
     method: 'patch',
     path: '/recurring-rules/:id',
     roles: FINANCE_ROLES,
     body: ruleChangesSchema,
+    bodySource: ruleBodySource,
     run: updateRule,
+    response: ruleResponse,
     getCurrent: getRule,
   },
   {
@@ -65,5 +78,6 @@ export const recurringRuleRoutes = [
     path: '/recurring-rules/:id/end',
     roles: FINANCE_ROLES,
     run: endRule,
+    response: ruleResponse,
   },
 ];

@@ -20,6 +20,16 @@ import {
   updateSchedule,
 } from '../operations/reminders/settings.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {commentResponse} from './responses/messages.js';
+import {
+  exclusionResponse,
+  recipientCountsResponse,
+  recipientResponse,
+  reminderPreviewResponse,
+  reminderScheduleResponse,
+  reminderTextResponse,
+} from './responses/receivables.js';
+import {definePage} from './responses/values.js';
 
 export const reminderRoutes = [
   {
@@ -28,6 +38,7 @@ export const reminderRoutes = [
     roles: FINANCE_ROLES,
     query: reminderQuerySchema,
     run: previewReminder,
+    response: reminderPreviewResponse,
   },
   {
     method: 'post',
@@ -37,6 +48,7 @@ export const reminderRoutes = [
     body: reminderSchema,
     prepareInput: prepareReminder,
     run: remindClient,
+    response: commentResponse,
     getCreated: getComment,
     status: 201,
   },
@@ -47,12 +59,14 @@ export const reminderRoutes = [
     body: reminderQuerySchema,
     prepareInput: prepareReminder,
     run: createReminderText,
+    response: reminderTextResponse,
   },
   {
     method: 'get',
     path: '/reminder-schedule',
     roles: ADMIN_ROLES,
     run: getSchedule,
+    response: reminderScheduleResponse,
   },
   {
     method: 'patch',
@@ -60,6 +74,7 @@ export const reminderRoutes = [
     roles: ADMIN_ROLES,
     body: reminderScheduleChangesSchema,
     run: updateSchedule,
+    response: reminderScheduleResponse,
     getCurrent: getSchedule,
   },
   {
@@ -68,12 +83,14 @@ export const reminderRoutes = [
     roles: ADMIN_ROLES,
     query: createListQuery({isDue: booleanParameter}),
     run: listRecipients,
+    response: definePage(recipientResponse),
   },
   {
     method: 'get',
     path: '/reminder-schedule/clients/counts',
     roles: ADMIN_ROLES,
     run: countRecipients,
+    response: recipientCountsResponse,
   },
   {
     method: 'patch',
@@ -81,5 +98,6 @@ export const reminderRoutes = [
     roles: ADMIN_ROLES,
     body: reminderExclusionSchema,
     run: updateExclusion,
+    response: exclusionResponse,
   },
 ];

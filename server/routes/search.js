@@ -4,6 +4,7 @@ import {createIntegerField} from '@kaambahi/domain/schemas/numberFields';
 import {normaliseSearchText} from '@kaambahi/domain/search';
 import {z} from 'zod';
 import {searchRecords} from '../http/reads/search.js';
+import {searchResponse} from './responses/reads.js';
 
 const DEFAULT_LIMIT = 5;
 const MAX_LIMIT = 25;
@@ -18,5 +19,6 @@ export const searchRoutes = [
       limit: createIntegerField(1, MAX_LIMIT).default(DEFAULT_LIMIT),
     }),
     run: searchRecords,
+    response: searchResponse,
   },
 ];

@@ -2,6 +2,7 @@ import {FINANCE_ROLES} from '@kaambahi/domain/roles';
 import {dateRangeSchema} from '@kaambahi/domain/schemas/dateRange';
 import {sendFile} from '../http/responses.js';
 import {getStatement, getStatementPdf} from '../operations/statements.js';
+import {statementResponse} from './responses/receivables.js';
 
 export const statementRoutes = [
   {
@@ -10,6 +11,7 @@ export const statementRoutes = [
     roles: FINANCE_ROLES,
     query: dateRangeSchema,
     run: getStatement,
+    response: statementResponse,
   },
   {
     method: 'get',
@@ -18,5 +20,6 @@ export const statementRoutes = [
     query: dateRangeSchema,
     run: getStatementPdf,
     send: sendFile,
+    contentTypes: ['application/pdf'],
   },
 ];

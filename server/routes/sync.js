@@ -13,6 +13,7 @@ import {z} from 'zod';
 import {SIGNED_IN} from '../http/access.js';
 import {runBatch} from '../http/reads/batch.js';
 import {diffWorkingSet} from '../http/reads/workingSet.js';
+import {batchResponse, workingSetResponse} from './responses/reads.js';
 
 const MAX_FILTER_COUNT = 10;
 const MAX_LIST_LENGTH = 1000;
@@ -63,6 +64,7 @@ export const syncRoutes = [
     roles: SIGNED_IN,
     body: z.object({reads: createBoundedList(readSchema, MAX_BATCH_SIZE)}),
     run: runBatch,
+    response: batchResponse,
     isTransactional: false,
   },
   {
@@ -72,5 +74,6 @@ export const syncRoutes = [
     params: z.object({resource: z.string()}),
     query: workingSetQuery,
     run: diffWorkingSet,
+    response: workingSetResponse,
   },
 ];

@@ -3,14 +3,22 @@ import {getOpenApiDocument} from '../http/openApi.js';
 import {checkHealth} from '../operations/health.js';
 import {sendPage} from '../pages/layout.js';
 import {showPrivacyPage} from '../pages/privacy.js';
+import {healthResponse, openApiResponse} from './responses/common.js';
 
 export const systemRoutes = [
-  {method: 'get', path: '/health', roles: PUBLIC, run: checkHealth},
+  {
+    method: 'get',
+    path: '/health',
+    roles: PUBLIC,
+    run: checkHealth,
+    response: healthResponse,
+  },
   {
     method: 'get',
     path: '/openapi.json',
     roles: PUBLIC,
     run: getOpenApiDocument,
+    response: openApiResponse,
   },
   {
     method: 'get',
@@ -18,5 +26,6 @@ export const systemRoutes = [
     roles: PUBLIC,
     run: showPrivacyPage,
     send: sendPage,
+    contentTypes: ['text/html'],
   },
 ];

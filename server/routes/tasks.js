@@ -9,6 +9,8 @@ import {
   updateTask,
 } from '../operations/projects/tasks.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {deletedTaskResponse, taskResponse} from './responses/projects.js';
+import {definePage} from './responses/values.js';
 
 const taskQuery = createListQuery({
   projectId: idField,
@@ -25,6 +27,7 @@ export const taskRoutes = [
     roles: ALL_ROLES,
     query: taskQuery,
     run: listTasks,
+    response: definePage(taskResponse),
   },
   {
     method: 'post',
@@ -32,16 +35,30 @@ export const taskRoutes = [
     roles: ALL_ROLES,
     body: taskSchema,
     run: createTask,
+    response: taskResponse,
     getCreated: getTask,
     status: 201,
   },
-  {method: 'get', path: '/tasks/:id', roles: ALL_ROLES, run: getTask},
+  {
+    method: 'get',
+    path: '/tasks/:id',
+    roles: ALL_ROLES,
+    run: getTask,
+    response: taskResponse,
+  },
   {
     method: 'patch',
     path: '/tasks/:id',
     roles: ALL_ROLES,
     body: taskChangesSchema,
     run: updateTask,
+    response: taskResponse,
   },
-  {method: 'delete', path: '/tasks/:id', roles: FINANCE_ROLES, run: deleteTask},
+  {
+    method: 'delete',
+    path: '/tasks/:id',
+    roles: FINANCE_ROLES,
+    run: deleteTask,
+    response: deletedTaskResponse,
+  },
 ];

@@ -11,6 +11,14 @@ import {
   getProjectUnbilledTime,
   getUnbilledTime,
 } from '../operations/timeBilling/unbilled.js';
+import {
+  projectUnbilledResponse,
+  timesheetRowResponse,
+  unbilledTimeResponse,
+} from './responses/billing.js';
+import {documentResponse} from './responses/documents.js';
+import {projectMarginResponse} from './responses/reports.js';
+import {definePage} from './responses/values.js';
 
 export const timeBillingRoutes = [
   {
@@ -19,6 +27,7 @@ export const timeBillingRoutes = [
     roles: FINANCE_ROLES,
     query: billingPeriodSchema,
     run: getUnbilledTime,
+    response: unbilledTimeResponse,
   },
   {
     method: 'get',
@@ -26,6 +35,7 @@ export const timeBillingRoutes = [
     roles: FINANCE_ROLES,
     query: billingPeriodSchema,
     run: getProjectUnbilledTime,
+    response: projectUnbilledResponse,
   },
   {
     method: 'post',
@@ -34,6 +44,7 @@ export const timeBillingRoutes = [
     roles: FINANCE_ROLES,
     body: billTimeSchema,
     run: billProjectTime,
+    response: documentResponse,
     getCreated: getDocument,
     status: 201,
   },
@@ -42,11 +53,13 @@ export const timeBillingRoutes = [
     path: '/projects/:id/margin',
     roles: ADMIN_ROLES,
     run: getProjectMargin,
+    response: projectMarginResponse,
   },
   {
     method: 'get',
     path: '/documents/:id/timesheet',
     roles: FINANCE_ROLES,
     run: getDocumentTimesheet,
+    response: definePage(timesheetRowResponse),
   },
 ];

@@ -17,6 +17,13 @@ import {
 } from '../operations/time/entries.js';
 import {stopTimer} from '../operations/time/timer.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {
+  createdEntryResponse,
+  stoppedTimerResponse,
+  timeEntryResponse,
+  timeSummaryResponse,
+} from './responses/time.js';
+import {definePage, noContent} from './responses/values.js';
 
 const entryQuery = createListQuery({
   memberId: idField,
@@ -41,6 +48,7 @@ export const timeEntryRoutes = [
     roles: ALL_ROLES,
     query: entryQuery,
     run: listTimeEntries,
+    response: definePage(timeEntryResponse),
   },
   {
     method: 'post',
@@ -48,6 +56,7 @@ export const timeEntryRoutes = [
     roles: ALL_ROLES,
     body: timeEntrySchema,
     run: createTimeEntry,
+    response: createdEntryResponse,
     getCreated: getTimeEntry,
     status: 201,
   },
@@ -57,12 +66,14 @@ export const timeEntryRoutes = [
     roles: ALL_ROLES,
     query: summaryQuery,
     run: getTimeSummary,
+    response: timeSummaryResponse,
   },
   {
     method: 'get',
     path: '/time-entries/:id',
     roles: ALL_ROLES,
     run: getTimeEntry,
+    response: timeEntryResponse,
   },
   {
     method: 'patch',
@@ -70,6 +81,7 @@ export const timeEntryRoutes = [
     roles: ALL_ROLES,
     body: timeEntryChangesSchema,
     run: updateTimeEntry,
+    response: timeEntryResponse,
   },
   {
     method: 'delete',
@@ -77,6 +89,7 @@ export const timeEntryRoutes = [
     roles: ALL_ROLES,
     query: removalQuery,
     run: deleteTimeEntry,
+    response: noContent,
   },
   {
     method: 'post',
@@ -84,5 +97,6 @@ export const timeEntryRoutes = [
     roles: ALL_ROLES,
     body: timerStopSchema,
     run: stopTimer,
+    response: stoppedTimerResponse,
   },
 ];

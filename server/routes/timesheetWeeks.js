@@ -20,6 +20,12 @@ import {
   listWeeks,
 } from '../operations/time/weeks.js';
 import {booleanParameter, createListQuery} from './listQuery.js';
+import {
+  remindedMembersResponse,
+  unsubmittedWeekResponse,
+  weekResponse,
+} from './responses/time.js';
+import {definePage} from './responses/values.js';
 
 const params = z.object({id: weekIdField});
 
@@ -38,6 +44,7 @@ export const timesheetWeekRoutes = [
     roles: ALL_ROLES,
     query: weekQuery,
     run: listWeeks,
+    response: definePage(weekResponse),
   },
   {
     method: 'get',
@@ -45,6 +52,7 @@ export const timesheetWeekRoutes = [
     roles: FINANCE_ROLES,
     query: z.object({date: dateField.optional()}),
     run: listUnsubmittedWeeks,
+    response: definePage(unsubmittedWeekResponse),
   },
   {
     method: 'post',
@@ -52,6 +60,7 @@ export const timesheetWeekRoutes = [
     roles: FINANCE_ROLES,
     body: z.object({date: dateField, memberIds: memberIdsField.optional()}),
     run: remindUnsubmitted,
+    response: remindedMembersResponse,
   },
   {
     method: 'get',
@@ -59,6 +68,7 @@ export const timesheetWeekRoutes = [
     roles: ALL_ROLES,
     params,
     run: getWeek,
+    response: weekResponse,
   },
   {
     method: 'post',
@@ -66,6 +76,7 @@ export const timesheetWeekRoutes = [
     roles: ALL_ROLES,
     params,
     run: submitWeek,
+    response: weekResponse,
   },
   {
     method: 'post',
@@ -73,6 +84,7 @@ export const timesheetWeekRoutes = [
     roles: FINANCE_ROLES,
     params,
     run: approveWeek,
+    response: weekResponse,
   },
   {
     method: 'post',
@@ -81,6 +93,7 @@ export const timesheetWeekRoutes = [
     params,
     body: weekReasonSchema,
     run: rejectWeek,
+    response: weekResponse,
   },
   {
     method: 'post',
@@ -89,5 +102,6 @@ export const timesheetWeekRoutes = [
     params,
     body: weekReasonSchema,
     run: reopenWeek,
+    response: weekResponse,
   },
 ];

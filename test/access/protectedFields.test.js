@@ -95,7 +95,7 @@ describeApi('protected fields', server => {
       // The others are refused as unknown.
       const forgedFields = _.pick(
         getForgedFields(route),
-        _.keys(route.fields?.all),
+        _.keys(route.fields.echoed),
       );
       const sample = await route.createSample(company);
 

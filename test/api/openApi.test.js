@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import {it} from 'node:test';
+import {describe, it} from 'node:test';
 import {Validator} from '@seriousme/openapi-schema-validator';
 import _ from 'lodash';
+import {getOpenApiDocument} from '../../server/http/openApi.js';
 import {ROUTES} from '../../server/routes/index.js';
+import {assertDocumentedResponse} from '../support/openApi.js';
 import {describeApi} from '../support/suites.js';
 
 describeApi('GET /openapi.json', server => {
@@ -72,4 +74,79 @@ describeApi('GET /openapi.json', server => {
     assert.deepEqual(paths['/payments'].get.security, [{accessToken: []}]);
     assert.deepEqual(paths['/health'].get.security, []);
   });
+
+  it("is the document that the tests' responses are checked against", async () =>
+    assert.deepEqual(
+      await fetchDocument(),
+      getOpenApiDocument({routes: ROUTES}),
+    ));
+
+  it('has a response schema or content types for each route', () => {
+    const undescribed = ROUTES.filter(route =>
+      route.send ? !route.contentTypes : !route.response,
+    );
+
+    assert.deepEqual(_.map(undescribed, 'path'), []);
+  });
+
+  it('refers to a shared record by name', async () => {
+    const {responses} = await fetchOperation('post', '/clients');
+
+    assert.deepEqual(responses[201].content, {
+      'application/json': {schema: {$ref: '#/components/schemas/Client'}},
+    });
+  });
+
+  it('gives the format and the nullability of a field', async () => {
+    const {Task} = (await fetchDocument()).components.schemas;
+
+    assert.deepEqual(Task.properties.dueDate, {
+      anyOf: [{type: 'string', format: 'date'}, {type: 'null'}],
+    });
+  });
+
+  it('names the roles that receive a restricted field', async () => {
+    const {Member} = (await fetchDocument()).components.schemas;
+
+    assert.deepEqual(Member.properties.hourlyCost['x-roles'], ['admin']);
+  });
+
+  it('gives the content type of a download', async () => {
+    const {responses} = await fetchOperation('get', '/documents/{id}/pdf');
+
+    assert.deepEqual(responses[200].content, {'application/pdf': {}});
+  });
+});
+
+describe('assertDocumentedResponse', () => {
+  const COUNTS = {count: 1, oldestDate: '2027-01-07'};
+
+  const MISMATCHES = {
+    'an undocumented field': {body: {...COUNTS, newColumn: 1}},
+    'a missing field': {body: {count: 1}},
+    'another type': {body: {...COUNTS, count: '1'}},
+    'another format': {body: {...COUNTS, oldestDate: '07/01/2027'}},
+    'an undocumented null': {body: {...COUNTS, count: null}},
+    'another status': {status: 201},
+    'another content type': {contentType: 'text/html'},
+  };
+
+  const checkCounts = ({
+    status = 200,
+    contentType = 'application/json',
+    body = COUNTS,
+  }) =>
+    assertDocumentedResponse('GET', 'http://127.0.0.1/gst/e-invoices/counts', {
+      status,
+      headers: new Headers({'Content-Type': contentType}),
+      body,
+    });
+
+  it('accepts a documented response', () =>
+    assert.doesNotThrow(() => checkCounts({})));
+
+  for (const [name, response] of Object.entries(MISMATCHES)) {
+    it(`fails for ${name}`, () =>
+      assert.throws(() => checkCounts(response), assert.AssertionError));
+  }
 });

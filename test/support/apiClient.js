@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import _ from 'lodash';
+import {assertDocumentedResponse} from './openApi.js';
 
 async function readResponse(response) {
   const isJson = response.headers.get('Content-Type')?.includes('json');
@@ -13,11 +14,13 @@ async function readResponse(response) {
  * An HTTP client for `session`. `send` resolves with any response. `get`,
  * `post`, `patch` and `delete` resolve with the body, and reject with an error
  * that carries the problem's fields, for `assert.rejects(call, {status, code})`.
+ * Each of them rejects with an AssertionError if OpenAPI does not describe the response.
  */
 export function createApiClient(baseUrl, session = {}) {
   async function send(method, path, body, headers = {}) {
     const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${baseUrl}${path}`, {
+    const url = `${baseUrl}${path}`;
+    const response = await fetch(url, {
       method,
       body: isJson ? JSON.stringify(body) : body,
       headers: {
@@ -28,7 +31,9 @@ export function createApiClient(baseUrl, session = {}) {
         ...headers,
       },
     });
-    return readResponse(response);
+    const result = await readResponse(response);
+    assertDocumentedResponse(method, url, result);
+    return result;
   }
 
   const createMethod = method => async (path, body, headers) => {

@@ -1,3 +1,4 @@
+import {assertDocumentedResponse} from './openApi.js';
 import {TODAY} from './server.js';
 
 export const PAYMENT_DETAILS = {
@@ -21,8 +22,15 @@ export const settleLink = (api, link, fields = {}) =>
 /** Requests a page as a browser without a session does, following redirects. */
 export async function fetchPage(url, options) {
   const response = await fetch(url, options);
-  const html = (await response.text()).replace(/\s+/g, ' ');
-  return {status: response.status, headers: response.headers, html};
+  const {status, headers, redirected} = response;
+  const text = await response.text();
+  const isJson = headers.get('Content-Type')?.includes('json');
+  assertDocumentedResponse(
+    redirected ? 'GET' : (options?.method ?? 'GET'),
+    response.url,
+    {status, headers, body: isJson ? JSON.parse(text) : text},
+  );
+  return {status, headers, html: text.replace(/\s+/g, ' ')};
 }
 
 export const submitReport = (link, fields = {}) =>

@@ -1,17 +1,36 @@
 import _ from 'lodash';
+import {z} from 'zod';
 
-/** As a path's last name, stands for everything below. */
-export const WILDCARD = '*';
+function mergeTrees(schemas, isIncluded) {
+  const trees = _.compact(
+    schemas.map(schema => buildFieldTree(schema, isIncluded)),
+  );
+  return trees.length > 0 ? _.merge({}, ...trees) : undefined;
+}
 
-/** Parses dotted paths, as in `id lines.qty`, to `{id: {}, lines: {qty: {}}}`. A path skips array indexes. */
-export function parseFieldTree(text) {
-  const paths = text.match(/\S+/g) ?? [];
-  return _.merge({}, ...paths.map(path => _.set({}, path, {})));
+/**
+ * Returns the names of the fields of a zod `schema` that pass `isIncluded`, as in
+ * `{id: undefined, lines: {qty: undefined}}`. A value without fixed fields has no tree.
+ */
+export function buildFieldTree(schema, isIncluded = _.stubTrue) {
+  if (schema instanceof z.ZodObject) {
+    return _.mapValues(_.pickBy(schema.shape, isIncluded), field =>
+      buildFieldTree(field, isIncluded),
+    );
+  }
+  if (schema instanceof z.ZodPipe) {
+    return mergeTrees([schema.in, schema.out], isIncluded);
+  }
+  if (schema instanceof z.ZodUnion) {
+    return mergeTrees(schema.options, isIncluded);
+  }
+  // An array, or an optional, nullable or defaulted value.
+  return schema?.unwrap && buildFieldTree(schema.unwrap(), isIncluded);
 }
 
 /** Returns `value` with only the fields that `tree` has, at every depth. */
 export function pickFields(value, tree) {
-  if (!_.isObject(value) || tree[WILDCARD]) {
+  if (!tree || !_.isObject(value)) {
     return value;
   }
   if (Array.isArray(value)) {
@@ -25,11 +44,3 @@ export function pickFields(value, tree) {
   }
   return picked;
 }
-
-const isPage = result => _.has(result, 'items') && _.has(result, 'next');
-
-/** As `pickFields`, for a record or a page of records. */
-export const pickResultFields = (result, tree) =>
-  isPage(result)
-    ? {items: pickFields(result.items, tree), next: result.next}
-    : pickFields(result, tree);

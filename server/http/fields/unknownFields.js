@@ -1,32 +1,12 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
-import {z} from 'zod';
+import {buildFieldTree} from './fieldTree.js';
 
 // These keep a refusal small, whatever the request holds.
 const MAX_REPORTED_COUNT = 20;
 const MAX_REPORTED_LENGTH = 60;
 
-function mergeTrees(schemas) {
-  const trees = _.compact(schemas.map(buildSchemaTree));
-  return trees.length > 0 ? _.merge({}, ...trees) : undefined;
-}
-
-/** Returns the tree of a zod schema's field names, or undefined if it has no fixed ones. */
-function buildSchemaTree(schema) {
-  if (schema instanceof z.ZodObject) {
-    return _.mapValues(schema.shape, buildSchemaTree);
-  }
-  if (schema instanceof z.ZodPipe) {
-    return mergeTrees([schema.in, schema.out]);
-  }
-  if (schema instanceof z.ZodUnion) {
-    return mergeTrees(schema.options);
-  }
-  // An array, or an optional, nullable or defaulted value.
-  return schema.unwrap && buildSchemaTree(schema.unwrap());
-}
-
-const getSchemaTree = _.memoize(buildSchemaTree);
+const getSchemaTree = _.memoize(buildFieldTree);
 
 const normaliseName = name => name.replace(/[^a-z\d]/gi, '').toLowerCase();
 

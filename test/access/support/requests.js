@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {buildUpload} from '../../support/apiClient.js';
+import {assertDocumentedResponse} from '../../support/openApi.js';
 
 export const buildPath = (pattern, params) =>
   pattern.replace(/:(\w+)/g, (match, name) => params[name]);
@@ -22,8 +23,9 @@ function encodeBody({bodyFormat}, {body, file}) {
 export async function sendSample(server, route, caller, sample) {
   const {params, query, headers, rawBody} = sample;
   const url = `${server.url}${buildPath(route.path, params)}?${new URLSearchParams(query)}`;
+  const method = route.method.toUpperCase();
   const response = await fetch(url, {
-    method: route.method.toUpperCase(),
+    method,
     body: rawBody ?? encodeBody(route, sample),
     headers: {
       ...(caller.accessToken && {
@@ -34,9 +36,11 @@ export async function sendSample(server, route, caller, sample) {
   });
   const bytes = Buffer.from(await response.arrayBuffer());
   const isJson = response.headers.get('Content-Type')?.includes('json');
-  return {
+  const result = {
     ..._.pick(response, ['ok', 'status', 'headers']),
     bytes,
     body: isJson ? JSON.parse(bytes) : undefined,
   };
+  assertDocumentedResponse(method, url, result);
+  return result;
 }

@@ -7,6 +7,13 @@ import {createApiClient} from '../../support/apiClient.js';
 const MAX_ATTEMPT_COUNT = 200;
 const RETRY_DELAY_MS = 50;
 
+function ignoreNetworkError(error) {
+  if (error instanceof assert.AssertionError) {
+    throw error;
+  }
+  return null;
+}
+
 /** A client of `servers`, an array whose entries may be replaced while requests run. */
 export function createDuplicatingClient(servers, session) {
   const counts = {acknowledged: 0, unavailable: 0, disconnected: 0};
@@ -18,7 +25,7 @@ export function createDuplicatingClient(servers, session) {
       const {url} = servers[(firstIndex + attempt) % servers.length];
       const response = await createApiClient(url, session)
         .send('POST', path, body, headers)
-        .catch(() => null);
+        .catch(ignoreNetworkError);
       if (response && response.status !== 503) {
         assert.ok(
           response.status < 300,
