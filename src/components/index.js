@@ -12,6 +12,7 @@ export {Deferred} from './content/Deferred';
 export {DetailRow} from './content/DetailRow';
 export {Divider} from './content/Divider';
 export {EmptyState} from './content/EmptyState';
+export {Footnote} from './content/Footnote';
 export {FigureTile} from './content/FigureTile';
 export {Icon} from './content/Icon';
 export {IconBadge} from './content/IconBadge';

@@ -3,6 +3,7 @@ import {authScreens} from '~screens/auth';
 import {bankLineScreens} from '~screens/bankLines';
 import {clientScreens} from '~screens/clients';
 import {creditNoteScreens} from '~screens/creditNotes';
+import {documentEditorScreens} from '~screens/documentEditor';
 import {documentScreens} from '~screens/documents';
 import {eInvoiceScreens} from '~screens/eInvoices';
 import {emailScreens} from '~screens/emails';
@@ -10,6 +11,7 @@ import {expenseScreens} from '~screens/expenses';
 import {gstReturnScreens} from '~screens/gstReturns';
 import {homeScreens} from '~screens/home';
 import {importScreens} from '~screens/imports';
+import {invoiceScreens} from '~screens/invoices';
 import {itemScreens} from '~screens/items';
 import {memberScreens} from '~screens/members';
 import {monthEndScreens} from '~screens/monthEnd';
@@ -40,6 +42,8 @@ const MEMBER_SCREENS = [
   ...projectScreens,
   ...approvalScreens,
   ...proposalScreens,
+  ...invoiceScreens,
+  ...documentEditorScreens,
   ...documentScreens,
   ...recurringScreens,
   ...creditNoteScreens,

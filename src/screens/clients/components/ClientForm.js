@@ -3,8 +3,8 @@ import {FormPage, Section} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useClientForm} from '~hooks/clients/useClientForm';
-import {ClientBillingFields} from './ClientBillingFields';
-import {ClientContactFields} from './ClientContactFields';
+import {ClientBillingFields} from '~screens/fields/client/ClientBillingFields';
+import {ClientContactFields} from '~screens/fields/client/ClientContactFields';
 import {ClientOptionFields} from './ClientOptionFields';
 
 export const ClientForm = ({title, client}) => {

@@ -6,13 +6,13 @@ import {
   estimateAmountWidth,
   FieldError,
   FieldRow,
+  Footnote,
   OptionRow,
   TextField,
 } from '~components';
 import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {LinesSection} from '~screens/documents/components/LinesSection';
-import {Footnote} from '~screens/reports/components/Footnote';
 import {spacing} from '~theme';
 
 const MIN_FIELD_WIDTH = 110;

@@ -3,10 +3,9 @@ import {formatState} from '@kaambahi/domain/gst/states';
 import {formatRupees, isZero} from '@kaambahi/domain/money';
 import _ from 'lodash';
 import {useState} from 'react';
-import {BottomSheet, ListRow, Section} from '~components';
+import {BottomSheet, Footnote, ListRow, Section} from '~components';
 import {TaxRows} from '~components/content/TaxRows';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from '~screens/reports/components/Footnote';
 
 /** Tables 3.1 and 3.2. A row of 3.1 opens its tax by head. */
 export const Gstr3bSections = ({

@@ -1,12 +1,11 @@
 import {lineCodesFormSchema} from '@kaambahi/domain/schemas/gstReturns';
 import _ from 'lodash';
-import {FormSheet, TextField} from '~components';
+import {Footnote, FormSheet, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {useForm} from '~hooks/forms/useForm';
 import {useGstReturnActions} from '~hooks/gstReturns/useGstReturns';
-import {Footnote} from '~screens/reports/components/Footnote';
 
 /** Takes a code for each listed line. `entry` is one of a problem's documents. */
 export const LineCodesSheet = ({entry, footnote, onClose}) => {

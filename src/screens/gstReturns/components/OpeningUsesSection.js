@@ -1,8 +1,7 @@
 import {preventNumberBreaks} from '@kaambahi/domain/documents/numbering';
 import {useNavigation} from '@react-navigation/native';
-import {ListRow, Section} from '~components';
+import {Footnote, ListRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from '~screens/reports/components/Footnote';
 
 /** Uses of imported advances and credit notes, whose tax is in the other software's returns. */
 export const OpeningUsesSection = ({uses}) => {

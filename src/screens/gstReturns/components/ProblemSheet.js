@@ -9,11 +9,11 @@ import {
   BottomSheet,
   Button,
   Card,
+  Footnote,
   IconButton,
   ListRow,
 } from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from '~screens/reports/components/Footnote';
 import {useCompanySettingsAction} from '~hooks/gstReturns/useCompanySettingsAction';
 import {useProblemText} from '~hooks/gstReturns/useProblemText';
 import {SharedCodeButton} from './SharedCodeButton';

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatRupees} from '@kaambahi/domain/money';
-import {ListRow, Section} from '~components';
+import {Footnote, ListRow, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from '../../reports/components/Footnote';
 
 /** Advances that were refunded or voided after the period in which their tax was due. */
 export const ReclaimableSection = ({events}) => {

@@ -1,9 +1,8 @@
 import {formatRupees, isZero} from '@kaambahi/domain/money';
 import {useState} from 'react';
-import {BottomSheet, ListRow, Section} from '~components';
+import {BottomSheet, Footnote, ListRow, Section} from '~components';
 import {TaxRows} from '~components/content/TaxRows';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from '~screens/reports/components/Footnote';
 
 /** Lists each section's taxable value and tax. A row opens the tax by head, as the portal shows it. */
 export const SectionTotals = ({title, sections}) => {

@@ -14,8 +14,8 @@ import {
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useItemForm} from '~hooks/items/useItemForm';
+import {GstRateField} from '~screens/fields/GstRateField';
 import {sizes} from '~theme';
-import {GstRateField} from './GstRateField';
 
 export const ItemForm = ({title, item}) => {
   const {t} = useTranslation();

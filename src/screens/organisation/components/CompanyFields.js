@@ -1,6 +1,6 @@
 import {TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {GstinStateFields} from '~screens/clients/components/GstinStateFields';
+import {GstinStateFields} from '~screens/fields/GstinStateFields';
 
 export const CompanyFields = () => {
   const {t} = useTranslation();

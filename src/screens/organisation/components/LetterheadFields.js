@@ -1,6 +1,6 @@
 import {TextField} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {EmailPhoneFields} from '~screens/clients/components/EmailPhoneFields';
+import {EmailPhoneFields} from '~screens/fields/EmailPhoneFields';
 
 export const LETTERHEAD_FIELD_NAMES = [
   'email',

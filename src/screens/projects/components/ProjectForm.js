@@ -14,7 +14,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers} from '~hooks/members/useMembers';
 import {useProjectForm} from '~hooks/projects/useProjectForm';
-import {ClientField} from '~screens/clients/components/ClientField';
+import {ClientField} from '~screens/fields/client/ClientField';
 import {BillableFromField} from './BillableFromField';
 import {BillingFields} from './BillingFields';
 import {TemplateField} from './TemplateField';

@@ -5,7 +5,7 @@ import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useActiveMembers} from '~hooks/members/useMembers';
 import {useProject, useProjectList} from '~hooks/projects/useProjects';
-import {toProjectOption} from './ProjectField';
+import {toProjectOption} from '~screens/fields/ProjectField';
 
 /** Picks the earlier project that a new one starts from. A company's first project does not see it. */
 export const TemplateField = () => {

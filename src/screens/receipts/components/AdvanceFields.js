@@ -22,7 +22,7 @@ import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useOrganisation} from '~hooks/useSession';
 import {useHasReverseCharge} from '~hooks/useSupplyKinds';
-import {GstRateField} from '../../items/components/GstRateField';
+import {GstRateField} from '~screens/fields/GstRateField';
 import {FiledMonthNotice} from '../../payments/components/FiledMonthNotice';
 import {AdvanceTaxRows} from './VoucherSection';
 

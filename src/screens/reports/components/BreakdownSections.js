@@ -2,14 +2,13 @@ import {hasFinanceRole} from '@kaambahi/domain/roles';
 import _ from 'lodash';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Section, TextButton} from '~components';
+import {AppText, Footnote, Section, TextButton} from '~components';
 import {Legend} from '~components/charts/Legend';
 import {StackedBar} from '~components/charts/StackedBar';
 import {useRateColors} from '~components/charts/useRateColors';
 import {useTranslation} from '~context/TranslationContext';
 import {useCurrentMember} from '~hooks/useSession';
 import {isTextLarge, spacing} from '~theme';
-import {Footnote} from './Footnote';
 
 const INITIAL_ROW_COUNT = 8;
 const PAGE_SIZE = 25;

@@ -2,9 +2,8 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import {EmptyState, FigureTile, ListRow, TileGrid} from '~components';
+import {EmptyState, FigureTile, Footnote, ListRow, TileGrid} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from './Footnote';
 import {PagedSection} from './PagedSection';
 
 export const ClientsReport = ({report: {totals, clients}}) => {

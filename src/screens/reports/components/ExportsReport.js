@@ -10,6 +10,7 @@ import {
   DetailRow,
   EmptyState,
   FigureTile,
+  Footnote,
   ListRow,
   TextButton,
   TileGrid,
@@ -17,7 +18,6 @@ import {
 import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
 import {buildGainRow, formatGain} from '~screens/payments/components/gainRow';
-import {Footnote} from './Footnote';
 
 const PAGE_SIZE = 20;
 

@@ -4,9 +4,15 @@ import {formatDuration} from '@kaambahi/domain/time/durations';
 import {useNavigation} from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {EmptyState, FigureTile, ListRow, Notice, TileGrid} from '~components';
+import {
+  EmptyState,
+  FigureTile,
+  Footnote,
+  ListRow,
+  Notice,
+  TileGrid,
+} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from './Footnote';
 import {PagedSection} from './PagedSection';
 
 const isLoss = ({margin}) => isGreater(ZERO, margin);

@@ -1,12 +1,11 @@
 import {formatRate} from '@kaambahi/domain/figureFormats';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Section} from '~components';
+import {AppText, Footnote, Section} from '~components';
 import {LegendEntry} from '~components/charts/Legend';
 import {RingChart} from '~components/charts/RingChart';
 import {useRateColors} from '~components/charts/useRateColors';
 import {useTranslation} from '~context/TranslationContext';
 import {spacing} from '~theme';
-import {Footnote} from './Footnote';
 
 /** `figures` are the `{label, value}` of the rate's numerator and of the remainder. */
 export const RateSection = ({title, rate, figures, definition}) => {

@@ -9,13 +9,13 @@ import {
   Card,
   EmptyState,
   FigureTile,
+  Footnote,
   ListRow,
   Section,
   TileGrid,
 } from '~components';
 import {ColumnChart} from '~components/charts/ColumnChart';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from './Footnote';
 
 const hasActivity = row => row.invoiceCount > 0 || !isZero(row.revenue);
 

@@ -8,6 +8,7 @@ import {
   Divider,
   EmptyState,
   FigureTile,
+  Footnote,
   Section,
   SectionTitle,
   TileGrid,
@@ -17,7 +18,6 @@ import {Legend} from '~components/charts/Legend';
 import {useTheme} from '~context/ThemeContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useHasZeroRatedSupplies} from '~hooks/useSupplyKinds';
-import {Footnote} from './Footnote';
 
 const TAX_FIELDS = ['cgst', 'sgst', 'igst'];
 

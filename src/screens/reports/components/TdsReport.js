@@ -2,9 +2,8 @@ import {formatRupees} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {EmptyState, FigureTile, ListRow, TileGrid} from '~components';
+import {EmptyState, FigureTile, Footnote, ListRow, TileGrid} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {Footnote} from './Footnote';
 import {PagedSection} from './PagedSection';
 
 const ClientsSection = ({title, clients, total, range}) => {

@@ -1,5 +1,5 @@
 import {useFormGetter} from '~context/FormContext';
-import {ProjectField} from '~screens/projects/components/ProjectField';
+import {ProjectField} from '~screens/fields/ProjectField';
 
 /** Picks a new task's project. */
 export const TaskProjectField = ({selectedLabel}) => {

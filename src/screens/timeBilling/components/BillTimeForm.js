@@ -16,7 +16,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useBillTimeForm} from '~hooks/timeBilling/useBillTimeForm';
 import {useOrganisation} from '~hooks/useSession';
-import {GstRateField} from '~screens/items/components/GstRateField';
+import {GstRateField} from '~screens/fields/GstRateField';
 import {getBillingLabel} from '../readyLabels';
 import {ChargesPreview} from './ChargesPreview';
 

@@ -8,8 +8,8 @@ import {DateField, SwitchField, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useToday} from '~hooks/useToday';
-import {ProjectField} from '~screens/projects/components/ProjectField';
-import {TaskField} from '~screens/tasks/components/TaskField';
+import {ProjectField} from '~screens/fields/ProjectField';
+import {TaskField} from '~screens/fields/TaskField';
 import {DurationField} from './DurationField';
 import {RecentActivityChips} from './RecentActivityChips';
 

@@ -14,7 +14,7 @@ import {
 } from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
-import {GstRateField} from '~screens/items/components/GstRateField';
+import {GstRateField} from '~screens/fields/GstRateField';
 import {sizes, spacing} from '~theme';
 import {MonthChips} from './MonthChips';
 

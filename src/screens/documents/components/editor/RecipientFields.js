@@ -13,7 +13,7 @@ import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useProject} from '~hooks/projects/useProjects';
 import {useOrganisation} from '~hooks/useSession';
-import {ClientField} from '~screens/clients/components/ClientField';
+import {ClientField} from '~screens/fields/client/ClientField';
 
 /** The place of supply and the due date follow the client until the user sets them, and another client's project is cleared. */
 export const RecipientFields = memo(({savedClientName}) => {

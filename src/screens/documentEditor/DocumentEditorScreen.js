@@ -4,8 +4,8 @@ import {useTranslation} from '~context/TranslationContext';
 import {useClient} from '~hooks/clients/useClients';
 import {combineRequests} from '~hooks/data/combineRequests';
 import {useDocument} from '~hooks/documents/useDocuments';
+import {InvoiceForm} from '~screens/invoices/components/InvoiceForm';
 import {ProposalForm} from '~screens/proposals/components/ProposalForm';
-import {InvoiceForm} from './components/editor/InvoiceForm';
 
 const FORMS_BY_TYPE = {invoice: InvoiceForm, quote: ProposalForm};
 

@@ -1,4 +1,4 @@
-import {AppText} from '~components';
+import {AppText} from './AppText';
 
 export const Footnote = ({children}) => (
   <AppText variant="caption" color="textSecondary">

@@ -7,7 +7,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useHasEInvoices} from '~hooks/eInvoices/useEInvoices';
 import {useImportMenuAction} from '~hooks/imports/useImportMenuAction';
-import {DocumentList} from './components/DocumentList';
+import {DocumentList} from '~screens/documents/components/DocumentList';
 
 const STATUS_FILTERS = {
   all: {},

@@ -3,7 +3,7 @@ import {CityFields, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useHasEInvoices} from '~hooks/eInvoices/useEInvoices';
-import {GstinStateFields} from './GstinStateFields';
+import {GstinStateFields} from '../GstinStateFields';
 
 export const ClientBillingFields = () => {
   const {t} = useTranslation();

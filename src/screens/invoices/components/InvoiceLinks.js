@@ -4,11 +4,11 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import FileText from 'lucide-react-native/icons/file-text';
 import {Card} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useRecurringRuleList} from '~hooks/recurring/useRecurringRules';
 import {useDocument} from '~hooks/documents/useDocuments';
+import {useRecurringRuleList} from '~hooks/recurring/useRecurringRules';
+import {LinkRow} from '~screens/documents/components/detail/LinkRow';
+import {ProjectLinkRow} from '~screens/documents/components/detail/ProjectLinkRow';
 import {RuleLinkRow} from '~screens/recurring/components/RuleLinkRow';
-import {LinkRow} from './LinkRow';
-import {ProjectLinkRow} from './ProjectLinkRow';
 
 /** The invoice's proposal, project and rules, and the invoices before and after it by Cancel and edit. */
 export const InvoiceLinks = ({

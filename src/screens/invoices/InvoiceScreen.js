@@ -5,37 +5,37 @@ import {Button, ButtonRow, Deferred} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
+import {useInvoiceMenu} from '~hooks/documents/useInvoiceMenu';
+import {useIssueStep} from '~hooks/documents/useIssueStep';
 import {QuestionNotice} from '~screens/clientPages/components/QuestionNotice';
 import {
   InvoiceAdjustments,
   InvoiceCreditNotes,
 } from '~screens/creditNotes/components/InvoiceCredits';
+import {WriteOffSheet} from '~screens/creditNotes/components/WriteOffSheet';
+import {DocumentDetails} from '~screens/documents/components/detail/DocumentDetails';
+import {DocumentHistory} from '~screens/documents/components/detail/DocumentHistory';
+import {DocumentLines} from '~screens/documents/components/detail/DocumentLines';
+import {DocumentPage} from '~screens/documents/components/detail/DocumentPage';
+import {DocumentTerms} from '~screens/documents/components/detail/DocumentTerms';
+import {DraftButtons} from '~screens/documents/components/detail/DraftButtons';
+import {StatusCard} from '~screens/documents/components/detail/StatusCard';
 import {
   IrnSection,
   PendingIrnNotice,
 } from '~screens/eInvoices/components/IrnStatus';
 import {BilledExpensesSection} from '~screens/expenses/components/BilledExpensesSection';
-import {WriteOffSheet} from '~screens/creditNotes/components/WriteOffSheet';
 import {ReturnWarnings} from '~screens/gstReturns/components/ReturnWarnings';
 import {WaitingReportsSection} from '~screens/paymentLinks/components/WaitingReportsSection';
+import {AccountCreditNotice} from '~screens/payments/components/AccountCreditNotice';
 import {InvoicePayments} from '~screens/payments/components/InvoicePayments';
 import {PaymentSheet} from '~screens/payments/components/PaymentSheet';
 import {RecordPaymentButton} from '~screens/payments/components/RecordPaymentButton';
+import {TdsSheet} from '~screens/payments/components/TdsSheet';
 import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 import {BilledTimeSection} from '~screens/timeBilling/components/BilledTimeSection';
-import {DocumentDetails} from './components/detail/DocumentDetails';
-import {DocumentHistory} from './components/detail/DocumentHistory';
-import {DocumentLines} from './components/detail/DocumentLines';
-import {DocumentPage} from './components/detail/DocumentPage';
-import {DocumentTerms} from './components/detail/DocumentTerms';
-import {DraftButtons} from './components/detail/DraftButtons';
-import {InvoiceLinks} from './components/detail/InvoiceLinks';
-import {StatusCard} from './components/detail/StatusCard';
-import {useInvoiceMenu} from '~hooks/documents/useInvoiceMenu';
-import {useIssueStep} from '~hooks/documents/useIssueStep';
-import {AccountCreditNotice} from '../payments/components/AccountCreditNotice';
-import {TdsSheet} from '../payments/components/TdsSheet';
-import {SupplyNotices} from './components/detail/SupplyNotices';
+import {InvoiceLinks} from './components/InvoiceLinks';
+import {SupplyNotices} from './components/SupplyNotices';
 
 export const InvoiceScreen = ({route}) => {
   const {t} = useTranslation();

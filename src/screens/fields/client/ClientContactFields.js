@@ -2,7 +2,7 @@ import {isOverseas} from '@kaambahi/domain/clients';
 import {TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
-import {EmailPhoneFields} from './EmailPhoneFields';
+import {EmailPhoneFields} from '../EmailPhoneFields';
 
 export const ClientContactFields = () => {
   const {t} = useTranslation();

@@ -2,12 +2,12 @@ import {inheritsPoNumber} from '@kaambahi/domain/documents/poNumbers';
 import {PoNumberField} from '~components/forms/PoNumberField';
 import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
-import {useProject} from '~hooks/projects/useProjects';
-import {FormReturnWarnings} from '~screens/gstReturns/components/FormReturnWarnings';
-import {ProjectField} from '~screens/projects/components/ProjectField';
-import {TimesheetSwitch} from '~screens/timeBilling/components/TimesheetSwitch';
 import {useIssueStep} from '~hooks/documents/useIssueStep';
-import {DocumentForm} from './DocumentForm';
+import {useProject} from '~hooks/projects/useProjects';
+import {DocumentForm} from '~screens/documents/components/editor/DocumentForm';
+import {ProjectField} from '~screens/fields/ProjectField';
+import {FormReturnWarnings} from '~screens/gstReturns/components/FormReturnWarnings';
+import {TimesheetSwitch} from '~screens/timeBilling/components/TimesheetSwitch';
 
 /** The PO number follows the project until the user types another. */
 const OrderFields = () => {
