@@ -22,7 +22,12 @@ async function runBatch(files) {
   return exitCode === 0;
 }
 
-const pendingBatches = _.chunk(process.argv.slice(2), BATCH_SIZE);
+const testFiles = process.argv.slice(2);
+const batchCount = Math.ceil(testFiles.length / BATCH_SIZE);
+// Round-robin, because the slowest files are neighbours.
+const pendingBatches = _.times(batchCount, batchIndex =>
+  testFiles.filter((file, index) => index % batchCount === batchIndex),
+);
 const failedBatches = [];
 
 await Promise.all(
