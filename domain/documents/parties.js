@@ -47,3 +47,6 @@ export function snapshotParties(organisation, client) {
     buyer: _.pick(client, BUYER_FIELDS, extraFields),
   };
 }
+
+/** Release 1.0.0 froze a `seller` without the `pan` key. Its documents keep that release's layout. */
+export const hasLegacyLayout = ({seller}) => !('pan' in seller);

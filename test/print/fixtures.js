@@ -7,11 +7,12 @@ import {createFontLibrary} from '@kaambahi/domain/print/fonts';
 export const readFont = fileName =>
   readFile(new URL(`../../assets/fonts/${fileName}`, import.meta.url));
 
-const fonts = createFontLibrary(readFont);
+export const fonts = createFontLibrary(readFont);
 
 const SELLER = {
   name: 'Saral Works Private Limited',
   gstin: '29AABCS1234A1ZX',
+  pan: null,
   stateCode: '29',
   address: '14, 2nd Floor, 100 Feet Road, Indiranagar\nBengaluru 560038',
   email: 'accounts@saral.example',

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {buildLine} from './fixtures.js';
+import {renderDocumentPdf} from '@kaambahi/domain/print/document';
+import _ from 'lodash';
+import {readPdf} from '../support/pdf.js';
+import {buildDocument, buildLine, fonts} from './fixtures.js';
 import {assertIncludes, printDocument} from './helpers.js';
 
 test('a tax invoice prints the Rule 46 fields', async () => {
@@ -143,6 +146,30 @@ test('a timesheet is the final page', async () => {
     '14 Dec 2026 Priya Wireframes 1 h 35 min',
     'Total 3 h 10 min',
   );
+});
+
+test('an invoice of release 1.0.0 prints its time as it did', async () => {
+  const invoice = buildDocument({
+    lines: [buildLine({qty: '3.167', minutes: 190})],
+    timesheet: ['Priya', 'Ravi'].map(name => ({
+      date: '2026-12-14',
+      memberId: name,
+      memberName: name,
+      taskTitle: 'Wireframes',
+      minutes: 95,
+    })),
+  });
+  const document = {...invoice, seller: _.omit(invoice.seller, 'pan')};
+
+  const {text} = await readPdf(await renderDocumentPdf({document, fonts}));
+
+  assertIncludes(
+    text,
+    '3:10 hours',
+    'Task Hours',
+    'Wireframes 1:35 Total 3:10',
+  );
+  assert.doesNotMatch(text, /Total by person/);
 });
 
 test('a cancelled invoice does not ask for payment', async () => {

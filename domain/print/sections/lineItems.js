@@ -2,8 +2,9 @@ import _ from 'lodash';
 import {calculateLineAmount} from '../../documents/totals.js';
 import {isUnderLut, isZeroRated} from '../../gst/supply.js';
 import {isPositive, subtractMoney} from '../../money.js';
-import {formatPercent, formatQuantity} from '../formats.js';
+import {formatPercent} from '../formats.js';
 import {layoutTable} from '../layout/table.js';
+import {getTimeLayout} from '../timeLayout.js';
 import {isTaxed} from '../titles.js';
 import {createAmountColumn} from './amountColumn.js';
 
@@ -25,6 +26,7 @@ function formatGstRate(line, document) {
 
 export function layoutLineItems(pdf, document) {
   const {currency} = document;
+  const {formatQuantity} = getTimeLayout(document);
   const columns = _.compact([
     {title: '#', getCell: (line, index) => String(index + 1)},
     {title: 'Description', minWidth: 130, getCell: line => line.description},

@@ -6,6 +6,7 @@ import {joinSections, keepWithNext, stackBlocks} from '../layout/blocks.js';
 import {layoutTable} from '../layout/table.js';
 import {layoutText} from '../layout/text.js';
 import {CONTENT_WIDTH, TEXT} from '../theme.js';
+import {getTimeLayout} from '../timeLayout.js';
 
 function layoutPersonTotals(pdf, timesheet) {
   const groups = Object.values(_.groupBy(timesheet, 'memberId'));
@@ -31,7 +32,8 @@ function layoutPersonTotals(pdf, timesheet) {
 }
 
 /** Lays out the billed time entries, starting on a new page. */
-export function layoutTimesheet(pdf, {timesheet, buyer}) {
+export function layoutTimesheet(pdf, document) {
+  const {timesheet, buyer} = document;
   if (_.isEmpty(timesheet)) {
     return [];
   }
@@ -44,20 +46,21 @@ export function layoutTimesheet(pdf, {timesheet, buyer}) {
       TEXT.secondary,
     ),
   ]);
+  const timeLayout = getTimeLayout(document);
   const columns = [
     {title: 'Date', getCell: entry => formatDate(entry.date), total: 'Total'},
     {title: 'Person', maxWidth: 150, getCell: entry => entry.memberName},
     {title: 'Task', minWidth: 150, getCell: entry => entry.taskTitle},
     {
-      title: 'Time',
+      title: timeLayout.columnTitle,
       align: 'right',
-      getCell: entry => formatHours(entry.minutes),
-      total: formatHours(sumMinutes(timesheet)),
+      getCell: entry => timeLayout.formatHours(entry.minutes),
+      total: timeLayout.formatHours(sumMinutes(timesheet)),
     },
   ];
   return joinSections([
     [{...keepWithNext(heading), startsPage: true}],
     layoutTable(pdf, {columns, records: timesheet}),
-    layoutPersonTotals(pdf, timesheet),
+    timeLayout.hasPersonTotals ? layoutPersonTotals(pdf, timesheet) : [],
   ]);
 }
