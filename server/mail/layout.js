@@ -4,6 +4,9 @@ import _ from 'lodash';
 // The logo travels in the mail, because readers block remote images.
 export const LOGO_CONTENT_ID = 'logo@letterhead';
 
+// Fits a document's number or an amount. A longer value, such as a title, must wrap.
+const MAX_UNBROKEN_LENGTH = 18;
+
 const COLORS = {
   background: '#F7F9FC',
   card: '#FFFFFF',
@@ -79,8 +82,11 @@ function renderTextBlock(block) {
   return block.highlight ?? block.footer ?? `${block.label}: ${block.url}`;
 }
 
+const getWhiteSpace = value =>
+  value.length > MAX_UNBROKEN_LENGTH ? 'normal' : 'nowrap';
+
 const renderFactRow = ([label, value]) =>
-  `<tr><td style="padding:3px 0;color:${COLORS.textSecondary}">${_.escape(label)}</td><td style="padding:3px 0;font-weight:600;text-align:right;white-space:nowrap">${_.escape(value)}</td></tr>`;
+  `<tr style="vertical-align:top"><td style="padding:3px 8px 3px 0;color:${COLORS.textSecondary};overflow-wrap:normal">${_.escape(label)}</td><td style="padding:3px 0;font-weight:600;text-align:right;white-space:${getWhiteSpace(String(value))}">${_.escape(value)}</td></tr>`;
 
 const renderRowLink = ({label, url}, palette) =>
   `<a href="${_.escape(url)}" style="display:inline-block;margin-top:4px;padding:8px 12px;border-radius:8px;background:${palette.highlight};color:${palette.onHighlight};font-size:13px;text-decoration:none">${_.escape(label)}</a>`;

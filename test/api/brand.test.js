@@ -138,6 +138,16 @@ describeApi("the firm's own documents and mail", server => {
     assert.doesNotMatch(html, /kaambahi/i);
   });
 
+  it("wraps a proposal's long title in its mail", async () => {
+    const title = 'Brand identity, packaging and launch website';
+    const {id} = await createAcceptedQuote(admin, {clientId: client.id, title});
+    await admin.post(`/documents/${id}/email`, {to: client.email});
+
+    const [{html}] = await listReceivedMails(server, admin, client);
+
+    assert.ok(html.includes(`white-space:normal">${title}`), html);
+  });
+
   for (const [isMicroOrSmall, gstin, isStated] of [
     [true, '29AAKFK5678B1Z2', true],
     [true, null, false],
