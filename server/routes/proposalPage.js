@@ -9,7 +9,6 @@ import {
   createImageRoute,
   createPageRoute,
   createPdfRoute,
-  optionalText,
   typedText,
 } from './pageRoute.js';
 
@@ -19,7 +18,7 @@ const typedDecision = z.object({
   decision: typedText,
   name: typedText,
   poNumber: typedText,
-  reason: optionalText,
+  reason: typedText,
 });
 
 export const proposalPageRoutes = [

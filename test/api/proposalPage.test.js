@@ -125,6 +125,12 @@ describeApi('the proposal page', server => {
     assert.match(html, /<details open>.*value="Ravi Menon".*Give a reason/);
   });
 
+  it('refuses a decline without a reason', async () => {
+    const {status} = await postForm(link.url, _.omit(REFUSAL, 'reason'));
+
+    assert.equal(status, 422);
+  });
+
   it('keeps the visitor’s name as text', async () => {
     const {html} = await postForm(link.url, {
       ...ACCEPTANCE,
