@@ -120,3 +120,10 @@ export function fitReportedAllocations(report, openInvoices) {
 
 export const listReportedInvoiceIds = ({allocations}) =>
   _.map(allocations, 'invoiceId');
+
+/** Returns `report` as if it paid only its share of `invoiceId`. */
+export function narrowReport(report, invoiceId) {
+  const allocations = _.filter(report.allocations, {invoiceId});
+  const [{amount, tds}] = allocations;
+  return {...report, amount, tds, allocations};
+}

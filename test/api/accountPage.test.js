@@ -5,12 +5,14 @@ import {createExportInvoice, LUT_SETTINGS} from '../support/abroad.js';
 import {createAdmin} from '../support/accounts.js';
 import {recordExcess} from '../support/advances.js';
 import {
+  buildLine,
   createClient,
   createInvoice,
   recordPayment,
 } from '../support/billing.js';
 import {
   createAccountLink,
+  postForm,
   submitTransfer,
   TRANSFER,
 } from '../support/clientPages.js';
@@ -99,10 +101,17 @@ describeApi('the account page', server => {
     assert.match(await fetchHtml('/transfer'), /am=4000\.00/);
   });
 
+  it('explains the TDS only beside an amount', async () => {
+    await admin.patch(`/clients/${client.id}`, {tdsRate: 10});
+    await addInvoice({lines: [buildLine({unitPrice: 100000})]});
+
+    assert.equal((await fetchHtml('/transfer')).match(/usual TDS/g).length, 1);
+  });
+
   it('opens a statement with what was owed before its period', async () => {
     assert.match(
       await fetchHtml(`/statement?from=2027-01-01&to=${TODAY}`),
-      /₹4,720\.00.*Opening balance.*?<strong>₹2,360\.00/,
+      /₹4,720\.00.*Opening.*?<strong>₹2,360\.00/,
     );
   });
 
@@ -204,6 +213,17 @@ describeApi('the account page', server => {
         ),
         [true, false, false],
       );
+    });
+
+    it('names only that share when an invoice’s own link repeats its reference', async () => {
+      await createReport();
+
+      const {html} = await postForm((await createLink(admin, second)).url, {
+        ...TRANSFER,
+        amount: '1',
+      });
+
+      assert.match(html, /already reported, for ₹2,160\.00/);
     });
 
     it('follows an invoice to its replacement', async () => {

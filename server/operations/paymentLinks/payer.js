@@ -1,3 +1,4 @@
+import {narrowReport} from '@kaambahi/domain/ledger/reportedTransfers';
 import {sumMoneyBy} from '@kaambahi/domain/money';
 import {assertReportFits} from '@kaambahi/domain/paymentLinks';
 import _ from 'lodash';
@@ -12,6 +13,12 @@ import {listWaitingReports} from './reports.js';
 
 const resolveToken = createTokenResolver('paymentLinks');
 
+/** An invoice's link must not disclose what a transfer paid on other invoices. */
+async function listReportedShares(context, invoiceId) {
+  const reports = await listWaitingReports(context, invoiceId);
+  return reports.map(report => narrowReport(report, invoiceId));
+}
+
 /** Loads what a client's pages show of the invoice `id`. */
 export async function loadInvoiceDetails(context, id) {
   const {store, orgId, today} = context;
@@ -25,7 +32,7 @@ export async function loadInvoiceDetails(context, id) {
     invoice: {...invoice, creditedTaxable: sumMoneyBy(creditNotes, 'subtotal')},
     creditNotes,
     payments: await listStandingPayments(context, id),
-    waitingReports: await listWaitingReports(context, id),
+    waitingReports: await listReportedShares(context, id),
   };
 }
 
@@ -69,7 +76,7 @@ export async function savePaymentReport(
   await saveReport(
     context,
     {...fields, linkId, clientId: invoice.clientId, allocations},
-    {invoice, waitingReports: await listWaitingReports(context, invoiceId)},
+    {invoice, waitingReports: await listReportedShares(context, invoiceId)},
   );
 }
 

@@ -6,7 +6,7 @@ import {renderColumns} from '../clientLayout.js';
 import {renderField, renderFields, renderRefusal} from '../forms.js';
 import {html} from '../html.js';
 import {renderInvoice, renderPayments} from '../payment/invoice.js';
-import {renderInvoiceReports, renderSummary} from '../payment/summary.js';
+import {renderSummary, renderWaitingReports} from '../payment/summary.js';
 import {renderCreditNoteList} from './documentLists.js';
 import {renderAccountLayout} from './layout.js';
 
@@ -83,7 +83,7 @@ export function renderInvoicePage(context, view) {
       renderColumns(
         [
           renderSummary(invoice, `${linkPath}/documents/${invoice.id}/pdf`),
-          renderInvoiceReports(view),
+          renderWaitingReports(view),
           renderInvoice(view),
         ],
         [

@@ -41,7 +41,7 @@ async function renderUpi(payment, {hasQrCode, hasButton}) {
     <h2>Pay by UPI</h2>
     ${hasButton && html`<a class="button main" href="${upiLink}">Pay ${formatRupees(amount)}</a>`}
     ${hasQrCode ? await renderQrCode(upiLink) : html`<p>Most banks allow at most ₹1 lakh a day by UPI.</p>`}
-    ${renderFacts(facts, 'copyable')} ${renderTdsNote(payment)}
+    ${renderFacts(facts, 'copyable')} ${hasQrCode && renderTdsNote(payment)}
   </section>`;
 }
 

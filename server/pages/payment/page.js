@@ -9,7 +9,7 @@ import {html} from '../html.js';
 import {renderInvoice, renderPayments} from './invoice.js';
 import {renderPaymentMethods} from './methods.js';
 import {renderReportForm, renderUnsavedReport} from './reportForm.js';
-import {renderInvoiceReports, renderSummary} from './summary.js';
+import {renderSummary, renderWaitingReports} from './summary.js';
 
 async function renderSteps(view, invoice) {
   const {organisation, tdsRate, today, linkPath, refusedForm} = view;
@@ -60,7 +60,7 @@ export async function renderPaymentPage(context, view) {
     content: renderColumns(
       [
         renderSummary(invoice, `${linkPath}/pdf`),
-        renderInvoiceReports(view),
+        renderWaitingReports(view),
         methods,
       ],
       [form, renderPayments(view), renderInvoice(view)],

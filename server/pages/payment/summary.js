@@ -81,7 +81,7 @@ function renderWaitingReport({
     `on ${formatDate(date)}`,
     `reference ${reference}`,
     isPositive(tds) && `with TDS of ${formatMoney(tds, currency)}`,
-    allocations && `for ${formatInvoiceNumbers(allocations)}`,
+    `for ${formatInvoiceNumbers(allocations)}`,
   ]);
   return html`<li>
     <strong>${formatMoney(amount, currency)}</strong> ${details.join(', ')}
@@ -100,13 +100,3 @@ export const renderWaitingReports = ({waitingReports, organisation}) =>
       ${organisation.name} sees the money arrive.
     </p>
   </section>`;
-
-/** Shows only the invoice's own share of a transfer that pays several. */
-export const renderInvoiceReports = ({invoice, waitingReports, organisation}) =>
-  renderWaitingReports({
-    organisation,
-    waitingReports: waitingReports.map(({allocations, ...report}) => ({
-      ...report,
-      ..._.find(allocations, {invoiceId: invoice.id}),
-    })),
-  });
