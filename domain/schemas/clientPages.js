@@ -27,7 +27,7 @@ export const quoteDecisionSchema = z.discriminatedUnion(
     z.object({
       decision: z.literal('decline'),
       name: visitorNameField,
-      reason: reasonField,
+      reason: reasonField.optional(),
     }),
   ],
   'Choose to accept or to decline.',

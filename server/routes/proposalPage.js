@@ -9,6 +9,7 @@ import {
   createImageRoute,
   createPageRoute,
   createPdfRoute,
+  optionalText,
   typedText,
 } from './pageRoute.js';
 
@@ -18,7 +19,7 @@ const typedDecision = z.object({
   decision: typedText,
   name: typedText,
   poNumber: typedText,
-  reason: typedText,
+  reason: optionalText,
 });
 
 export const proposalPageRoutes = [
