@@ -78,4 +78,9 @@ export const RECEIPT_REFUSALS = {
     message:
       'TDS cannot be more than the taxable value. Up to {{maxTds}} fits.',
   },
+  certificate_changed: {
+    status: 409,
+    message:
+      'Someone else has changed this certificate number. Check it and try again.',
+  },
 };

@@ -79,4 +79,6 @@ export const applicationSchema = allocationSchema.extend({
 /** A blank number removes the stored one. */
 export const certificateSchema = z.object({
   certificateNumber: remittanceShape.certificateNumber.unwrap(),
+  // The number that the user saw, or null if they saw none.
+  expectedNumber: shortTextField.nullish(),
 });

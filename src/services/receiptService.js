@@ -13,7 +13,7 @@ export const createReceiptService = http => ({
   create: fields => http.postToLedger('/receipts', fields),
   apply: (id, fields) => http.postToLedger(`/receipts/${id}/apply`, fields),
   refund: (id, fields) => http.postToLedger(`/receipts/${id}/refund`, fields),
-  saveCertificate: (id, certificateNumber) =>
-    http.post(`/receipts/${id}/certificate`, {certificateNumber}),
+  saveCertificate: (id, fields) =>
+    http.post(`/receipts/${id}/certificate`, fields),
   void: (id, reason) => http.post(`/receipts/${id}/void`, {reason}),
 });

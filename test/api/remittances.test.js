@@ -263,6 +263,35 @@ describeApi('money from abroad', server => {
     });
   });
 
+  describe('a certificate number', () => {
+    let path;
+
+    beforeEach(async () => {
+      const {receiptId} = await recordPayment(admin, invoice, REMITTANCE);
+      path = `/receipts/${receiptId}/certificate`;
+      await admin.post(path, {
+        certificateNumber: 'FIRA-7',
+        expectedNumber: null,
+      });
+    });
+
+    it('replaces the one that the user saw', async () => {
+      const receipt = await admin.post(path, {
+        certificateNumber: 'FIRA-8',
+        expectedNumber: 'FIRA-7',
+      });
+
+      assert.equal(receipt.certificateNumber, 'FIRA-8');
+    });
+
+    it('does not replace one that the user has not seen', async () => {
+      await assert.rejects(
+        admin.post(path, {certificateNumber: 'FIRA-8', expectedNumber: null}),
+        {code: 'certificate_changed'},
+      );
+    });
+  });
+
   describe('the Exports report', () => {
     it('lists an invoice with its receipt, a later certificate and the gain', async () => {
       const {receiptId} = await recordPayment(admin, invoice, REMITTANCE);

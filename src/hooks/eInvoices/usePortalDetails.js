@@ -8,6 +8,7 @@ import {STATE_NAMES} from '@kaambahi/domain/gst/states';
 import {resolveSupply} from '@kaambahi/domain/gst/supply';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import _ from 'lodash';
+import {useRef} from 'react';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useClientActions} from '../clients/useClients';
@@ -30,6 +31,8 @@ export function usePortalDetails() {
   const organisation = useOrganisation();
   const today = useToday();
   const {fetchClient, updateClient} = useClientActions();
+  // Answers whose save failed, by client id and field.
+  const unsavedAnswersRef = useRef({});
 
   /** Resolves to the client if their document needs an IRN, or else to null. A recurring bill has no `date`. */
   async function findEInvoiceClient({
@@ -71,7 +74,9 @@ export function usePortalDetails() {
       label: t(`eInvoices.fields.${field}`),
       preset: KEYBOARD_PRESETS_BY_FIELD[field],
       initialValue:
-        client[field] ?? guessLocation(client.billingAddress)[field],
+        unsavedAnswersRef.current[client.id]?.[field] ??
+        client[field] ??
+        guessLocation(client.billingAddress)[field],
       getError: text => getFieldError(client, field, text),
       confirmLabel: t('eInvoices.details.confirm'),
     });
@@ -84,10 +89,12 @@ export function usePortalDetails() {
       if (text === null) {
         return false;
       }
+      unsavedAnswersRef.current = {[client.id]: {[field]: text}};
       client = await updateClient(client.id, {
         [field]: text,
         expectedVersion: client.version,
       });
+      unsavedAnswersRef.current = {};
     }
     return true;
   }

@@ -8,19 +8,19 @@ import {useDialogs} from '~context/DialogContext';
  */
 export function useReasonPrompt() {
   const dialogs = useDialogs();
-  const unsentReasonRef = useRef('');
+  const unsentReasonRef = useRef(null);
 
   return async function promptForReason(options, submitReason) {
     const reason = await dialogs.prompt({
       maxLength: MAX_NOTE_LENGTH,
-      initialValue: unsentReasonRef.current,
       isDestructive: true,
       ...options,
+      initialValue: unsentReasonRef.current ?? options.initialValue ?? '',
     });
     if (reason !== null) {
       unsentReasonRef.current = reason;
       await submitReason(reason);
-      unsentReasonRef.current = '';
+      unsentReasonRef.current = null;
     }
   };
 }

@@ -30,8 +30,8 @@ export const receiptActions = {
     sendLedgerWrite(service => service.apply(id, fields)),
   refundReceipt: (id, fields) =>
     sendLedgerWrite(service => service.refund(id, fields)),
-  saveCertificate: (id, number) =>
-    sendLedgerWrite(service => service.saveCertificate(id, number)),
+  saveCertificate: (id, fields) =>
+    sendLedgerWrite(service => service.saveCertificate(id, fields)),
   voidReceipt: (id, reason) =>
     sendLedgerWrite(service => service.void(id, reason)),
 };

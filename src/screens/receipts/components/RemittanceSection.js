@@ -28,7 +28,10 @@ export const RemittanceSection = ({receipt}) => {
   }
 
   async function submitNumber(number) {
-    await saveCertificate(id, number);
+    await saveCertificate(id, {
+      certificateNumber: number,
+      expectedNumber: certificateNumber,
+    });
     dialogs.showToast({message: t('remittances.certificate.saved')});
   }
 
@@ -43,7 +46,7 @@ export const RemittanceSection = ({receipt}) => {
           confirmLabel: t('common.save'),
           maxLength: MAX_NAME_LENGTH,
           isDestructive: false,
-          ...(certificateNumber && {initialValue: certificateNumber}),
+          initialValue: certificateNumber,
         },
         submitNumber,
       ),
