@@ -1,4 +1,9 @@
 export {isTextLarge} from './largeText';
 export {opacities, radii, sizes, spacing} from './metrics';
 export {darkTheme, lightTheme} from './palettes';
-export {estimateTextWidth, textAlignments, textVariants} from './typography';
+export {
+  estimateMinTextWidth,
+  estimateTextWidth,
+  textAlignments,
+  textVariants,
+} from './typography';

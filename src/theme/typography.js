@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {StyleSheet} from 'react-native';
+import {PixelRatio, StyleSheet} from 'react-native';
 import {RFValue} from 'react-native-responsive-fontsize';
 
 const REFERENCE_SCREEN_HEIGHT = 844;
@@ -57,3 +57,10 @@ export function estimateTextWidth(text, fontSize) {
     (narrowCount * NARROW_WIDTH_EM + regularCount * REGULAR_WIDTH_EM) * fontSize
   );
 }
+
+/** Returns the width below which a word of `text` would break, at the system's text size. */
+export const estimateMinTextWidth = (text, fontSize) =>
+  estimateTextWidth(
+    _.maxBy(_.split(text, /\s/), 'length'),
+    fontSize * PixelRatio.getFontScale(),
+  );

@@ -1,20 +1,32 @@
 import {isValidElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {isTextLarge, sizes, spacing} from '~theme';
+import {
+  estimateMinTextWidth,
+  isTextLarge,
+  sizes,
+  spacing,
+  textVariants,
+} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from './AppText';
 
 // Long enough for the largest amount, which must never wrap.
 const MAX_SHORT_VALUE_LENGTH = 20;
 
-function getLayoutStyles(value) {
+function getLayoutStyles(label, value) {
   if (isTextLarge()) {
     return {row: styles.column};
   }
   const isShort =
     !isValidElement(value) && String(value).length <= MAX_SHORT_VALUE_LENGTH;
   if (isShort) {
-    return {label: styles.fill};
+    // The value moves below its label before a word of the label breaks.
+    const flexBasis = estimateMinTextWidth(label, textVariants.body.fontSize);
+    return {
+      row: styles.wrapping,
+      label: {flexBasis, flexGrow: 1},
+      value: styles.unbroken,
+    };
   }
   // A bank reference or an e-mail address moves below its label rather than break.
   const isSingleWord = typeof value === 'string' && !/\s/.test(value);
@@ -28,7 +40,7 @@ export const DetailRow = ({label, value, isStrong, tone, onPress}) => {
   if ((value ?? '') === '') {
     return null;
   }
-  const layout = getLayoutStyles(value);
+  const layout = getLayoutStyles(label, value);
 
   return (
     <Touchable

@@ -1,9 +1,8 @@
-import _ from 'lodash';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
 import {
-  estimateTextWidth,
+  estimateMinTextWidth,
   isTextLarge,
   sizes,
   spacing,
@@ -30,8 +29,7 @@ function getTitleBasis(title) {
   if (isTextLarge()) {
     return '100%';
   }
-  const longestWord = _.maxBy(_.split(title, /\s/), 'length');
-  return estimateTextWidth(longestWord, textVariants.bodyMedium.fontSize);
+  return estimateMinTextWidth(title, textVariants.bodyMedium.fontSize);
 }
 
 const getMaxLineCount = () => (isTextLarge() ? 4 : 2);
