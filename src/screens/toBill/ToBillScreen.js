@@ -27,7 +27,8 @@ export const ToBillScreen = ({navigation}) => {
   const {drafts} = useProjectDrafts();
   // Only the user knows whether a stage has been reached.
   const batch = useBatch(items, item => !item.isStage);
-  const count = batch.selectedItems.length;
+  // Without `hasData`, only a part of the items is cached, and no row is shown.
+  const count = request.hasData ? batch.selectedItems.length : 0;
 
   async function createDrafts() {
     const outcomes = await batch.runBatch(item => item.createDraft());
@@ -110,9 +111,13 @@ export const ToBillScreen = ({navigation}) => {
   return (
     <ListPage
       title={t('toBill.title')}
-      subtitle={t('timeBilling.ready.value', {
-        value: formatReadyValue(batch.selectedItems),
-      })}
+      subtitle={
+        count > 0
+          ? t('timeBilling.ready.value', {
+              value: formatReadyValue(batch.selectedItems),
+            })
+          : undefined
+      }
       header={header}
       list={{records: items, request, loadMore: _.noop}}
       renderRow={renderRow}
@@ -121,7 +126,7 @@ export const ToBillScreen = ({navigation}) => {
         <Button
           variant="main"
           label={t('toBill.create', {count})}
-          isDisabled={count === 0 || !request.hasData}
+          isDisabled={count === 0}
           onPress={createDrafts}
         />
       }

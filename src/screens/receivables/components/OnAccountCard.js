@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import {Card, ListRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 
@@ -11,7 +10,7 @@ export const OnAccountCard = ({summary}) => {
     <Card isList>
       <ListRow
         showsChevron
-        icon={PiggyBank}
+
         title={t('receipts.onAccount')}
         subtitle={t('receivables.receiptCount', {
           count: summary.counts.unapplied,
