@@ -54,6 +54,7 @@ export const LEDGER_ACTIONS = {
       ]),
     },
   },
+  'POST /accounting/pack-links/:id/revoke': {table: 'pack_links'},
   'POST /bank-lines/:id/ignore': {
     table: 'bank_lines',
     references: explainReferences('Only the remainder is ignored.', [
