@@ -93,7 +93,7 @@ export function createDocumentStores(getTable) {
 
   const listDocuments = match =>
     documents.list(match).map(document => ({
-      ...document,
+      ..._.omit(document, 'importId'),
       ...getReplacementFields(document),
       clientName:
         document.buyer?.name ??
