@@ -1,5 +1,6 @@
 import {isForeign} from '@kaambahi/domain/currencies';
 import {calculateExchangeRate} from '@kaambahi/domain/exchangeRates';
+import {formatMoney} from '@kaambahi/domain/money';
 import {refundSchema} from '@kaambahi/domain/schemas/creditNotes';
 import {AmountField, FormSheet, Notice} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -33,7 +34,11 @@ export const RefundSheet = ({source, onClose}) => {
   });
 
   return (
-    <FormSheet {...sheetProps} subtitle={source.summary}>
+    <FormSheet
+      {...sheetProps}
+      subtitle={t('payments.adjustments.refund.limit', {
+        amount: formatMoney(source.refundable, source.currency),
+      })}>
       <AmountAndDateFields
         maximumAmount={source.refundable}
         currency={source.currency}
