@@ -105,9 +105,11 @@ function buildCreditPosting(credit, {note}) {
     date: credit.date,
     originalInvoiceId: credit.invoiceId,
   });
-  return buildPosting(credit, listUseLines(credit, credit.creditNoteNumber), {
-    parentId: isPartOfNote ? note.id : null,
-  });
+  return buildPosting(
+    credit,
+    listUseLines(credit, credit.creditNoteNumber),
+    isPartOfNote && {parentId: note.id, amount: ZERO},
+  );
 }
 
 const createDeductionBuilder = (account, amountField) => allocation =>

@@ -79,6 +79,16 @@ describePostgres('Tally files', server => {
     );
   });
 
+  it("narrate a foreign credit note's own amount", async () => {
+    const invoice = await createExportInvoice(admin, {date: DATE});
+    await issueCreditNote(admin, invoice, {unitPrice: 500});
+
+    assert.equal(
+      _.find(await fetchVouchers(), {type: 'Credit Note'}).narration,
+      'Credit note CN/26-27/0001; USD 500.00; Against INV/26-27/0001',
+    );
+  });
+
   it('post bank charges and the exchange gain to their own ledgers', async () => {
     const invoice = await createExportInvoice(admin, {date: DATE});
     await recordPayment(admin, invoice, {date: DATE, ...REMITTANCE});

@@ -43,6 +43,7 @@ export const readVouchers = bytes =>
     return {
       id: element.attribs.REMOTEID,
       type: element.attribs.VCHTYPE,
+      narration: readText(element, 'NARRATION'),
       entries,
     };
   });
