@@ -134,13 +134,13 @@ const POSTING_BUILDERS = {
   opening: createDeductionBuilder('opening', 'amountInr'),
 };
 
-/** `receipts` include those of all `allocations`, and `documents` are the period's uncancelled ones. */
+/** `receipts` include those of all `allocations`, and `documents` are the period's. */
 export function listAllocationPostings(allocations, {receipts, documents}) {
   const receiptsById = _.keyBy(receipts, 'id');
   const documentsById = _.keyBy(documents, 'id');
   // What was paid before an import stays standing when its invoice is cancelled.
   const isOrphaned = ({kind, invoiceId}) =>
-    kind === 'opening' && !documentsById[invoiceId];
+    kind === 'opening' && documentsById[invoiceId]?.status === 'cancelled';
   return _.reject(allocations, isOrphaned).flatMap(allocation =>
     POSTING_BUILDERS[allocation.kind](allocation, {
       receipt: receiptsById[allocation.receiptId],

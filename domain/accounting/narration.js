@@ -4,7 +4,7 @@ import {formatDate} from '../dateFormats.js';
 import {formatAmount, isZero} from '../money.js';
 import {listSettledBills} from './lines.js';
 
-export const KIND_LABELS = {
+const KIND_LABELS = {
   invoice: 'Invoice',
   credit_note: 'Credit note',
   receipt: 'Receipt',

@@ -31,7 +31,7 @@ function listSaleLines(document) {
 
 /** `document` is an invoice or a credit note, with its lines in rupees. */
 export function buildDocumentPosting(document) {
-  const {type, number, totalInr, isImported} = document;
+  const {type, status, date, number, totalInr, isImported} = document;
   const lines = [
     createDebit('client', totalInr, {bill: number}),
     ...(isImported ? [] : listSaleLines(document)),
@@ -45,6 +45,7 @@ export function buildDocumentPosting(document) {
   return {
     ..._.pick(document, ['id', 'clientId', 'date', 'number', 'currency']),
     kind: isImported ? 'opening' : type,
+    voidDate: status === 'cancelled' ? date : null,
     amount: document.currencyTotal,
     document,
     lines: isCreditNote(document) ? lines.map(negateLine) : lines,

@@ -59,32 +59,44 @@ function listPostings({
   allocations,
   advances,
 }) {
-  const standing = _.reject(documents, {status: 'cancelled'});
-  const [imported, issuedHere] = _.partition(standing, 'isImported');
+  const [imported, issuedHere] = _.partition(documents, 'isImported');
   return [
     ...[...imported, ...applyReportedLines(issuedHere, codes)].map(
       buildDocumentPosting,
     ),
     ...receipts.map(buildReceiptPosting),
-    ...listAllocationPostings(allocations, {receipts, documents: standing}),
+    ...listAllocationPostings(allocations, {receipts, documents}),
     ...listPeriodEvents(advances, period).map(buildAdvanceTaxPosting),
   ];
 }
 
-/** Turns the records of `books.period` into its vouchers, in date order. A reversal has a `reversedDate`. */
-export function listVouchers(books) {
-  const {from, to} = books.period;
-  const postings = _.reject(listPostings(books), isErased);
-  const periodPostings = [
-    ...postings,
-    ..._.filter(postings, 'voidDate').map(reversePosting),
-  ].filter(({date}) => matchesRange(date, from, to));
-  const vouchers = _.map(
-    _.groupBy(periodPostings, ({id, parentId}) => parentId ?? id),
-    mergePostings,
+function groupIntoVouchers(postings, {from, to}) {
+  const postingsByVoucher = _.groupBy(
+    postings.filter(({date}) => matchesRange(date, from, to)),
+    ({id, parentId}) => parentId ?? id,
   );
   return _.sortBy(
-    vouchers.filter(({lines, document}) => document || lines.length > 0),
+    _.map(postingsByVoucher, mergePostings).filter(
+      ({lines, document}) => document || lines.length > 0,
+    ),
     ['date', ({kind}) => KIND_ORDER.indexOf(kind), 'number', 'id'],
   );
+}
+
+/**
+ * Turns the records of `books.period` into its `vouchers`, in date order. A reversal has a `reversedDate`.
+ * `erasedVouchers` are those that the period had until a cancellation or a void removed them.
+ */
+export function buildVouchers(books) {
+  const [erased, postings] = _.partition(listPostings(books), isErased);
+  const reversals = _.filter(postings, 'voidDate').map(reversePosting);
+  const vouchers = groupIntoVouchers([...postings, ...reversals], books.period);
+  return {
+    vouchers,
+    erasedVouchers: _.differenceBy(
+      groupIntoVouchers(erased, books.period),
+      vouchers,
+      'id',
+    ),
+  };
 }

@@ -86,7 +86,7 @@ const formatTallySteps = voucherCount =>
     '1. Back up the company. Set Sales and Credit Note vouchers to manual numbering, and keep clients’ ledgers bill by bill.',
     '2. Every ledger must exist under the name in the file. Ledgers.xml (Import, Masters) creates them, but overwrites the group and GST details of any that you have. The sender can change the names in Kaambahi.',
     `3. Import Vouchers.xml (Import, Transactions). Tally should count ${voucherCount}, with no exceptions.`,
-    'A second import updates the same vouchers. Delete by hand any from an earlier pack that Cancelled.csv lists.',
+    'A second import updates the same vouchers. Delete by hand any from an earlier pack that Cancelled.csv lists. One that concerns an advance also has a GST journal of the same date to delete.',
   ].join('\n');
 
 const layoutSummary = (pdf, summary) =>

@@ -6,13 +6,13 @@ import {
   renderVouchersXml,
   selectExportedVouchers,
 } from '@kaambahi/domain/accounting/tally/vouchers';
-import {listVouchers} from '@kaambahi/domain/accounting/vouchers';
+import {buildVouchers} from '@kaambahi/domain/accounting/vouchers';
 import {buildReturnFiles} from '../operations/accounting/returnFiles.js';
 import {buildCsvFile} from '../operations/csv.js';
 
 const addVouchers = books => ({
   ...books,
-  vouchers: listVouchers(books),
+  ...buildVouchers(books),
   ledgerNames: resolveLedgerNames(books.chosenNames, books.clients),
 });
 

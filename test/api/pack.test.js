@@ -5,19 +5,28 @@ import {unzipSync} from 'fflate';
 import _ from 'lodash';
 import {LUT_SETTINGS} from '../support/abroad.js';
 import {
+  closeMonth,
   fetchTallyFile,
   mailPackLink,
   readPackUrl,
   recordVariedMonth,
 } from '../support/accounting.js';
 import {createAdmin, generateEmail} from '../support/accounts.js';
-import {recordExcess} from '../support/advances.js';
-import {createClient} from '../support/billing.js';
+import {
+  applyReceipt,
+  issueFeeInvoice,
+  recordAdvance,
+  recordExcess,
+  unapplyPayment,
+} from '../support/advances.js';
+import {createClient, recordPayment} from '../support/billing.js';
+import {cancelCreditNote} from '../support/creditNotes.js';
 import {parseArchive} from '../support/dataExport.js';
 import {
   BUYERS,
   DATE,
   getUpload,
+  issueCreditNote,
   issueInvoiceTo,
   markFiled,
   MONTH,
@@ -35,6 +44,9 @@ const fetchPack = (api, month = MONTH) =>
 
 const listFileNames = (zip, directory) =>
   Object.keys(unzipSync(zip)).filter(name => name.startsWith(`${directory}/`));
+
+const fetchCancelledRows = async api =>
+  parseArchive(await fetchPack(api))['Registers/Cancelled.csv'] ?? [];
 
 const readSummary = zip => readPdf(unzipSync(zip)['Summary.pdf']);
 
@@ -176,11 +188,56 @@ describePostgres("the accountant's pack", server => {
     const {id, number} = await issueInvoiceTo(admin, BUYERS.registered);
     await admin.post(`/invoices/${id}/cancel`);
 
-    const rows = parseArchive(await fetchPack(admin))[
-      'Registers/Cancelled.csv'
-    ];
+    assert.deepEqual(_.map(await fetchCancelledRows(admin), 'Number'), [
+      number,
+    ]);
+  });
 
-    assert.deepEqual(_.map(rows, 'Number'), [number]);
+  it('lists a cancelled credit note without its own credit', async () => {
+    const admin = await createAdmin(server);
+    const note = await issueCreditNote(
+      admin,
+      await issueInvoiceTo(admin, BUYERS.registered),
+    );
+    await cancelCreditNote(admin, note);
+
+    assert.deepEqual(_.map(await fetchCancelledRows(admin), 'Number'), [
+      note.number,
+    ]);
+  });
+
+  it("lists the undone use of a closed month's advance as cancelled", async () => {
+    const admin = await createAdmin(server);
+    const client = await createClient(admin);
+    const payment = await applyReceipt(
+      admin,
+      await recordAdvance(admin, client),
+      await issueFeeInvoice(admin, client, 30_000, DATE),
+      35_400,
+    );
+    await closeMonth(admin, '2026-11');
+    await unapplyPayment(admin, payment);
+
+    assert.deepEqual(await fetchCancelledRows(admin), [
+      {
+        Date: DATE,
+        Number: '',
+        Client: client.name,
+        Narration: 'Money applied; Against RV/26-27/0001, INV/26-27/0001',
+        'Amount (INR)': '35400.00',
+      },
+    ]);
+  });
+
+  it('does not list a receipt as cancelled when its payment is unapplied', async () => {
+    const admin = await createAdmin(server);
+    const invoice = await issueInvoiceTo(admin, BUYERS.registered);
+    await unapplyPayment(
+      admin,
+      await recordPayment(admin, invoice, {date: DATE}),
+    );
+
+    assert.deepEqual(await fetchCancelledRows(admin), []);
   });
 
   it('keeps both receipts of one client and day', async () => {

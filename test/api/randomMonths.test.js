@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {before, describe, it} from 'node:test';
 import {reconcileBalances} from '@kaambahi/domain/accounting/reconciliation';
-import {listVouchers} from '@kaambahi/domain/accounting/vouchers';
+import {buildVouchers} from '@kaambahi/domain/accounting/vouchers';
 import {addDays, getMonthRange} from '@kaambahi/domain/calendar';
 import fc from 'fast-check';
 import _ from 'lodash';
@@ -167,7 +167,7 @@ describeApi('random books with closed months', server => {
         for (const month of MONTHS) {
           const {from, to} = getMonthRange(`${month}-01`);
           const {opening, movements, closing} = reconcileBalances({
-            vouchers: listVouchers(await loadBooks({store, orgId}, month)),
+            ...buildVouchers(await loadBooks({store, orgId}, month)),
             openingBalances: await store.ledger.sumBalances(
               orgId,
               addDays(from, -1),

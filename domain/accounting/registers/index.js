@@ -1,9 +1,6 @@
 import _ from 'lodash';
-import {getSettledAmount, isErased} from '../../ledger/allocations.js';
-import {isOpeningMoney} from '../../ledger/openingMoney.js';
-import {matchesRange} from '../../listings/listing.js';
-import {isZero, sumMoney} from '../../money.js';
-import {KIND_LABELS} from '../narration.js';
+import {isPositive, isZero, sumMoney} from '../../money.js';
+import {formatNarration} from '../narration.js';
 import {buildAdvanceRegister} from './advances.js';
 import {listMoneyRegisters} from './money.js';
 import {listSalesRegisters} from './sales.js';
@@ -28,47 +25,21 @@ const buildBalanceRegister = ({closingBalances, clientsById, ledgerNames}) => ({
   ),
 });
 
+const calculateVoucherAmount = ({document, lines}) =>
+  document?.totalInr ?? sumMoney(_.map(lines, 'amount').filter(isPositive));
+
 /** An earlier pack may have had these, and a later import does not remove them from Tally. */
-const buildCancellationRegister = ({
-  period,
-  documents,
-  receipts,
-  allocations,
-  clientsById,
-}) => ({
+const buildCancellationRegister = ({erasedVouchers, clientsById}) => ({
   name: 'Cancelled',
   isOptional: true,
   textColumns: {
     Date: row => row.date,
-    Type: row => KIND_LABELS[row.kind] ?? KIND_LABELS.application,
-    Number: row => row.number ?? row.voucherNumber ?? row.invoiceNumber,
+    Number: row => row.number,
     Client: row => clientsById[row.clientId].name,
-    Reference: row => row.reference,
-    Currency: row => row.currency,
-    'Amount in currency': row => row.amount,
+    Narration: formatNarration,
+    'Amount (INR)': calculateVoucherAmount,
   },
-  rows: _.sortBy(
-    [
-      ..._.filter(documents, {status: 'cancelled', isImported: false}).map(
-        document => ({
-          ...document,
-          kind: document.type,
-          amount: document.currencyTotal,
-        }),
-      ),
-      ..._.reject(receipts.filter(isErased), isOpeningMoney).map(receipt => ({
-        ...receipt,
-        kind: 'receipt',
-      })),
-      ..._.reject(allocations.filter(isErased), {voidKind: 'source'}).map(
-        allocation => ({
-          ...allocation,
-          amount: getSettledAmount(allocation),
-        }),
-      ),
-    ].filter(({date}) => matchesRange(date, period.from, period.to)),
-    'date',
-  ),
+  rows: _.reject(erasedVouchers, {kind: 'opening'}),
 });
 
 function toSheet({name, textColumns, amountColumns, rows}) {

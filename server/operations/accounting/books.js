@@ -12,7 +12,7 @@ export const readSnapshot = (context, loadRecords) =>
     return loadRecords(snapshot);
   });
 
-/** Loads the input of listVouchers, with what names its ledgers. */
+/** Loads the input of buildVouchers, with what names its ledgers. */
 export async function loadBooks(context, month) {
   const {store, orgId} = context;
   const organisation = await loadFiler(context);
