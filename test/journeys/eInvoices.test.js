@@ -7,6 +7,8 @@ import {
   E_INVOICE_SETTINGS,
 } from '../support/eInvoices.js';
 import {buildXlsx} from '../support/spreadsheets.js';
+import {logApprovedTime} from '../support/timeBilling.js';
+import {createProject} from '../support/work.js';
 import {expect, test} from './support/fixtures.js';
 import {
   chooseMenuAction,
@@ -94,4 +96,29 @@ test('an invoice gets its IRN through the portal’s files, and is then mailed',
   await app.expectText('Too late to cancel');
   await app.page.getByRole('button', {name: /^Issue credit note/}).click();
   await app.expectText('New credit note');
+});
+
+test('To bill first asks for what the portal needs', async ({app, server}) => {
+  const admin = await createAdmin(server, E_INVOICE_SETTINGS);
+  const client = await createClient(admin, {...BUSINESS_CLIENT, city: null});
+  const project = await createProject(admin, {
+    clientId: client.id,
+    hourlyRate: 2000,
+  });
+  await logApprovedTime({admin, project}, admin, [{date: '2026-12-15'}]);
+  await app.signIn(admin);
+  await app.getText(/ before tax$/).click();
+  await app.tapButton('Create 1 draft');
+
+  await app.tapButton('Issue and e-mail 1 invoice');
+  await app.fillField('City', 'Mysuru');
+  await app.tapDialogButton('Save');
+  await app.fillField('HSN or SAC code', '9983');
+  await app.tapDialogButton('Add code');
+  await app.expectText('An e-invoice needs a code of 6 or 8 digits.');
+  await app.fillField('HSN or SAC code', '998314');
+  await app.tapDialogButton('Add code');
+  await app.tapDialogButton('Issue and e-mail');
+
+  await app.expectText('1 invoice issued.');
 });

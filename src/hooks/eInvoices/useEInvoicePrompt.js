@@ -7,6 +7,13 @@ import {usePortalDetails} from './usePortalDetails';
 
 const getLineName = line => line?.description.split('\n')[0];
 
+/** Options for the prompt for a missing code, which an e-invoice cannot skip or shorten. */
+export const getFullCodeOptions = t => ({
+  getError: text =>
+    isFullCode(parseReportableCode(text)) ? null : t('eInvoices.codes.invalid'),
+  skipLabel: null,
+});
+
 /**
  * Returns a function that asks for what a draft needs to get its IRN. It resolves to null if the
  * draft cannot be issued, or else to the options that the prompt for a missing code must take.
@@ -41,11 +48,7 @@ export function useEInvoicePrompt() {
         count: uncodedLines.length,
         name: getLineName(uncodedLines[0]),
       }),
-      getError: text =>
-        isFullCode(parseReportableCode(text))
-          ? null
-          : t('eInvoices.codes.invalid'),
-      skipLabel: null,
+      ...getFullCodeOptions(t),
     };
   };
 }

@@ -9,6 +9,8 @@ import {useTranslation} from '~context/TranslationContext';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 import {useDocumentActions} from '~hooks/documents/useDocuments';
 import {useConfirmRate} from '~hooks/documents/useExchangeRates';
+import {getFullCodeOptions} from '~hooks/eInvoices/useEInvoicePrompt';
+import {usePortalDetails} from '~hooks/eInvoices/usePortalDetails';
 import {useCodeDialog} from '~hooks/gstReturns/useCodePrompt';
 import {useTimeBillingActions} from '~hooks/timeBilling/useTimeBilling';
 import {useOrganisation} from '~hooks/useSession';
@@ -28,6 +30,7 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
   const assertConnected = useLedgerConnection();
   const openCodeDialog = useCodeDialog();
   const confirmRate = useConfirmRate();
+  const {findEInvoiceClient, requestClientDetails} = usePortalDetails();
   const {updateDocument} = useDocumentActions();
   const {issueAndEmail} = useTimeBillingActions();
 
@@ -40,8 +43,17 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
     return true;
   }
 
+  async function requestPortalDetails(clients) {
+    for (const client of _.uniqBy(_.compact(clients), 'id')) {
+      if (!(await requestClientDetails(client))) {
+        return false;
+      }
+    }
+    return true;
+  }
+
   /** Resolves to the typed code, to '' if none is needed or given, or to null on cancel. */
-  function requestMissingCode() {
+  function requestMissingCode({needsFullCode}) {
     const count = gstin ? drafts.filter(lacksCode).length : 0;
     return count === 0
       ? ''
@@ -49,6 +61,7 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
           title: t('gstReturns.codePrompt.title'),
           message: t('toBill.review.missingCode', {count}),
           skipLabel: t('gstReturns.codePrompt.skip'),
+          ...(needsFullCode && getFullCodeOptions(t)),
         });
   }
 
@@ -65,7 +78,15 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
     if (!(await confirmRates())) {
       return;
     }
-    const codeText = await requestMissingCode();
+    const eInvoiceClients = await Promise.all(drafts.map(findEInvoiceClient));
+    if (!(await requestPortalDetails(eInvoiceClients))) {
+      return;
+    }
+    const codeText = await requestMissingCode({
+      needsFullCode: drafts.some(
+        (draft, index) => eInvoiceClients[index] && lacksCode(draft),
+      ),
+    });
     const isConfirmed =
       codeText !== null &&
       (await dialogs.confirm({
