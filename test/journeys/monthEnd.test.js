@@ -117,3 +117,23 @@ test('an invoice of a closed month cannot be cancelled', async ({
 
   await app.expectText('December 2026 is closed');
 });
+
+test("a proforma's payment date says that its month is closed", async ({
+  app,
+  page,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await closeMonth(admin);
+  await openInvoice(app, admin, await createDraft(admin));
+  await app.tapButton('Proforma');
+  await app.tapText('Money received');
+
+  await page.getByRole('button', {name: 'Received on:'}).click();
+  await app.fillField('Month', '2026-12');
+  await app.tapButton('20 December 2026');
+  await app.tapDialogButton('Done');
+
+  await app.expectText(/^December 2026 is closed/);
+  await expect(app.getText(/^The invoice takes the next number/)).toBeHidden();
+});

@@ -14,6 +14,7 @@ import {useIssueWithinContract} from '~hooks/documents/useIssueWithinContract';
 import {useForm} from '~hooks/forms/useForm';
 import {useCodePrompt} from '~hooks/gstReturns/useCodePrompt';
 import {useIsDateFiled} from '~hooks/gstReturns/useGstReturns';
+import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
 import {useProposedValues} from '~hooks/receipts/useProposedValues';
 import {useTdsBasis} from '~hooks/receipts/useTdsBasis';
 import {useTransferQuestions} from '~hooks/receipts/useTransferQuestions';
@@ -40,6 +41,7 @@ export const ProformaPaymentSheet = ({draft, onClose}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const today = useToday();
+  const {isClosed} = useClosedMonths();
   const addMissingCode = useCodedDraft(useCodePrompt());
   const issueInvoice = useIssueWithinContract();
   const confirmRate = useConfirmRate();
@@ -98,7 +100,9 @@ export const ProformaPaymentSheet = ({draft, onClose}) => {
         <RemittanceFields invoices={[tdsBasis.invoice]} />
       )}
       <ReceivedDateField />
-      <IssueDateNotice date={form.values.date} />
+      {!isClosed(form.values.date) && (
+        <IssueDateNotice date={form.values.date} />
+      )}
       <MethodField />
       <ReferenceField onLeave={onClose} />
     </FormSheet>

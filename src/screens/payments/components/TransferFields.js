@@ -1,16 +1,34 @@
 import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
+import {formatMonth} from '@kaambahi/domain/dateFormats';
 import {PAYMENT_METHODS} from '@kaambahi/domain/schemas/payments';
-import {DateField, SegmentedField, TextButton, TextField} from '~components';
+import {
+  DateField,
+  Notice,
+  SegmentedField,
+  TextButton,
+  TextField,
+} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
 import {useToday} from '~hooks/useToday';
 
 export const ReceivedDateField = () => {
   const {t} = useTranslation();
   const today = useToday();
+  const {isClosed} = useClosedMonths();
+  const date = useFormSelector(form => form.values.date);
   return (
-    <DateField name="date" label={t('payments.date')} maximumDate={today} />
+    <>
+      <DateField name="date" label={t('payments.date')} maximumDate={today} />
+      {isClosed(date) && (
+        <Notice
+          tone="warning"
+          message={t('refusals.month_closed', {month: formatMonth(date)})}
+        />
+      )}
+    </>
   );
 };
 

@@ -20,6 +20,7 @@ import {StateField} from '~components/forms/StateField';
 import {TaxOptionField} from '~components/forms/TaxOptionField';
 import {useFormContext} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
 import {useOrganisation} from '~hooks/useSession';
 import {useHasReverseCharge} from '~hooks/useSupplyKinds';
 import {GstRateField} from '~screens/fields/GstRateField';
@@ -30,6 +31,7 @@ import {AdvanceTaxRows} from './VoucherSection';
 export const AdvanceFields = ({cash, client}) => {
   const {t} = useTranslation();
   const organisation = useOrganisation();
+  const {isClosed} = useClosedMonths();
   const {values, setValue} = useFormContext();
   const offersReverseCharge = useHasReverseCharge(client);
   const {onAccount} = values;
@@ -101,7 +103,9 @@ export const AdvanceFields = ({cash, client}) => {
           )}
           <Divider />
           <AdvanceTaxRows advance={advance} />
-          {isAdvanceTaxed(terms) && <FiledMonthNotice date={values.date} />}
+          {isAdvanceTaxed(terms) && !isClosed(values.date) && (
+            <FiledMonthNotice date={values.date} />
+          )}
         </>
       )}
     </>
