@@ -27,6 +27,8 @@ const FINANCE_RESOURCES = [
   'gstReturns',
   'unbilledTime',
   'mails',
+  'accounting',
+  'expenses',
 ];
 const WORK_RESOURCES = [
   ...STAFF_RESOURCES,
@@ -38,7 +40,8 @@ const WORK_RESOURCES = [
 const VISIBLE_RESOURCES = {
   foreignAdmin: [],
   otherMember: STAFF_RESOURCES,
-  projectMember: [...WORK_RESOURCES, ...TIME_RESOURCES],
+  // A member is told of their own expenses.
+  projectMember: [...WORK_RESOURCES, ...TIME_RESOURCES, 'expenses'],
   // Every manager sees each project's hours and whether they are billed.
   otherManager: [...WORK_RESOURCES, ...FINANCE_RESOURCES, 'timeEntries'],
   projectManager: [...WORK_RESOURCES, ...FINANCE_RESOURCES, ...TIME_RESOURCES],

@@ -1,7 +1,7 @@
 import {canRemind} from '@kaambahi/domain/time/approval';
 import {assertWeekStarted} from '@kaambahi/domain/time/entries';
 import _ from 'lodash';
-import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {announceChange} from '../changes.js';
 import {recordHistory} from '../history.js';
 import {queueMail} from '../mail/queue.js';
 import {notifyMembers, resolveNotifications} from '../notifications.js';
@@ -27,6 +27,16 @@ async function sendReminder(context, {id, memberId, startDate}) {
   });
 }
 
+/** Lists the admins, and the managers who share a project with one of `memberIds`. */
+async function listApproverIds({store, orgId}, memberIds) {
+  const projects = (await store.projects.list(orgId, {})).filter(
+    project =>
+      project.status !== 'archived' &&
+      _.intersection(project.memberIds, memberIds).length > 0,
+  );
+  return store.timesheetWeeks.listApproverIds(orgId, _.map(projects, 'id'));
+}
+
 /** Reminds those whom the caller sees as unsubmitted in the week of `date`, or only `memberIds`. */
 export async function remindUnsubmitted(context, {date, memberIds}) {
   const {store, orgId, member, today} = context;
@@ -43,6 +53,9 @@ export async function remindUnsubmitted(context, {date, memberIds}) {
   for (const week of dueWeeks) {
     await sendReminder(context, week);
   }
-  announceChange(context, 'timesheetWeeks', FINANCE_TEAM);
-  return {memberIds: _.map(dueWeeks, 'memberId')};
+  const remindedIds = _.map(dueWeeks, 'memberId');
+  announceChange(context, 'timesheetWeeks', {
+    memberIds: await listApproverIds(context, remindedIds),
+  });
+  return {memberIds: remindedIds};
 }
