@@ -60,9 +60,9 @@ describe('the documented backup and restore', () => {
     const admin = await setUpOrganisation(original, originalServer);
     dumpedSession = await signIn(originalServer);
     logoUrl = await uploadFile(admin, PNG_BYTES);
-    logoBytes = await admin.get(logoUrl);
     pdfUrl = await uploadFile(admin, PDF_BYTES);
     await admin.patch('/organisation', {logoUrl});
+    logoBytes = await admin.get(logoUrl);
     const {id} = await createInvoice(admin, {date: PAST_DATE});
     await recordPayment(admin, {id}, {amount: 1000, date: PAST_DATE});
     invoice = await admin.get(`/documents/${id}`);
