@@ -65,7 +65,7 @@ describeApi('GSTR-1 CSV files', server => {
       ],
       'exemp.csv': [
         'Description,Nil Rated Supplies,Exempted(other than nil rated/non GST supply),Non-GST Supplies',
-        'Intra-State supplies to unregistered persons,2000.00,0,0',
+        'Intra-State supplies to unregistered persons,2000.00,0.00,0.00',
       ],
       'hsn(b2b).csv': [
         HSN_HEADER,

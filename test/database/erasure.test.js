@@ -14,6 +14,7 @@ import {runSql} from '../support/database.js';
 import {requestDeletion, runErasure} from '../support/deletion.js';
 import {TODAY} from '../support/server.js';
 import {describePostgres} from '../support/suites.js';
+import {waitUntil} from '../support/waitUntil.js';
 import {createTask} from '../support/work.js';
 
 // The app sends a key with every write, so every response is stored.
@@ -123,6 +124,15 @@ describePostgres('erasure', server => {
           'SELECT member_id, project_id, sum(minutes) FROM time_entries GROUP BY 1, 2 ORDER BY 1, 2',
         ),
       ]);
+    // Delivering the manager's mail marks the invoice as sent.
+    await waitUntil(async () =>
+      _.isEmpty(
+        await runSql(
+          server,
+          "SELECT id FROM documents WHERE send_status = 'not_sent'",
+        ),
+      ),
+    );
     const expected = await readLedger();
 
     await eraseByDailyJob(manager);
