@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {sizes, spacing, textVariants} from '~theme';
 import {AppText} from './AppText';
 import {Card} from './Card';
+import {Footnote} from './Footnote';
 import {IconBadge} from './IconBadge';
 import {TILE_PADDING} from './tileLayout';
 
@@ -18,6 +19,7 @@ export const FigureTile = ({
   tone,
   caption,
   captionTone,
+  footnote,
   onPress,
 }) => {
   const {fontSize, showsIcons} = useContext(TileLayoutContext);
@@ -47,6 +49,7 @@ export const FigureTile = ({
           {caption}
         </AppText>
       ) : null}
+      {footnote ? <Footnote>{footnote}</Footnote> : null}
     </Card>
   );
 };

@@ -1,7 +1,6 @@
 import {getMonthRange} from '@kaambahi/domain/calendar';
 import {formatRupees, isPositive} from '@kaambahi/domain/money';
 import {useNavigation} from '@react-navigation/native';
-import _ from 'lodash';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import {FigureTile, TileGrid} from '~components';
@@ -31,14 +30,13 @@ function describeOutstanding(t, {summary, request}) {
   }
   return {
     value: formatRupees(summary.outstanding),
-    caption: _.compact([
-      t('home.money.overdueCount', {count: summary.counts.overdue}),
+    caption: t('home.money.overdueCount', {count: summary.counts.overdue}),
+    footnote:
       isPositive(summary.unapplied) &&
-        summary.counts.applicable === 0 &&
-        t('receipts.onAccountAmount', {
-          amount: formatRupees(summary.unapplied),
-        }),
-    ]).join('\n'),
+      summary.counts.applicable === 0 &&
+      t('receipts.onAccountAmount', {
+        amount: formatRupees(summary.unapplied),
+      }),
     captionTone: isPositive(summary.overdue) ? 'danger' : undefined,
   };
 }
