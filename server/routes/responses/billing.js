@@ -84,7 +84,7 @@ export const projectUnbilledResponse = defineResponse('ProjectUnbilledTime', {
   ),
   defaults: z.object({
     hsnSac: text.nullable(),
-    gstRate: decimal,
+    gstRate: decimal.nullable(),
     timesheet: flag,
   }),
 });
