@@ -7,7 +7,6 @@ import {selectPage} from './table.js';
 
 const STATE_FIELDS = ['status', 'unmatchedAmount', 'clientId', 'payerKey'];
 const MATCHED_TABLES = [
-  'documents',
   'receipts',
   'allocations',
   'paymentReports',
@@ -60,9 +59,12 @@ export function createBankLineStores(getTable) {
 
       getMatchingVersion: orgId =>
         calculateHash(
-          JSON.stringify(
-            MATCHED_TABLES.map(name => getTable(name).list({orgId})),
-          ),
+          JSON.stringify([
+            documents
+              .list({orgId})
+              .map(document => _.at(document, ['id', 'status', 'balance'])),
+            ...MATCHED_TABLES.map(name => getTable(name).list({orgId})),
+          ]),
         ),
       listClients: orgId => clients.list({orgId}),
       listUnpaidInvoices: orgId =>

@@ -5,16 +5,17 @@ export const createBankMatchingQueries = db => ({
   /**
    * Returns a value that changes whenever a record that matching reads does. PostgreSQL gives
    * each version of a row its own xmin and ctid, so no writer has to update a shared counter.
+   * A document counts by its status and balance, because sending it also changes its row.
    */
   async getMatchingVersion(orgId) {
     const {version} = await db.queryRow(
-      `SELECT sum(hashtextextended(xmin::text || ctid::text, 0)) AS version FROM (
-         SELECT xmin, ctid FROM documents WHERE org_id = $1 AND number IS NOT NULL
-         UNION ALL SELECT xmin, ctid FROM receipts WHERE org_id = $1
-         UNION ALL SELECT xmin, ctid FROM allocations WHERE org_id = $1
-         UNION ALL SELECT xmin, ctid FROM payment_reports WHERE org_id = $1
-         UNION ALL SELECT xmin, ctid FROM bank_lines WHERE org_id = $1
-         UNION ALL SELECT xmin, ctid FROM clients WHERE org_id = $1
+      `SELECT sum(hashtextextended(state, 0)) AS version FROM (
+         SELECT id || status || balance AS state FROM documents WHERE org_id = $1 AND number IS NOT NULL
+         UNION ALL SELECT xmin::text || ctid FROM receipts WHERE org_id = $1
+         UNION ALL SELECT xmin::text || ctid FROM allocations WHERE org_id = $1
+         UNION ALL SELECT xmin::text || ctid FROM payment_reports WHERE org_id = $1
+         UNION ALL SELECT xmin::text || ctid FROM bank_lines WHERE org_id = $1
+         UNION ALL SELECT xmin::text || ctid FROM clients WHERE org_id = $1
        ) row_versions`,
       [orgId],
     );
