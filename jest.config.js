@@ -24,6 +24,7 @@ const createProject = platform => ({
 
 module.exports = {
   projects: ['android', 'ios'].map(createProject),
+  maxWorkers: '100%',
   // The first render compiles React Native's lazily loaded modules.
   testTimeout: 60_000,
 };

@@ -8,6 +8,8 @@ import {text} from 'node:stream/consumers';
 import _ from 'lodash';
 
 const BATCH_SIZE = 10;
+// Each has a server with its own pool, and PostgreSQL allows 100 connections by default.
+const PROCESS_COUNT = Math.min(availableParallelism(), 6);
 const IMPORT_SCRIPT = path.join(import.meta.dirname, 'importTestFiles.js');
 
 async function runBatch(files) {
@@ -31,7 +33,7 @@ const pendingBatches = _.times(batchCount, batchIndex =>
 const failedBatches = [];
 
 await Promise.all(
-  _.times(availableParallelism(), async () => {
+  _.times(PROCESS_COUNT, async () => {
     while (pendingBatches.length > 0) {
       const files = pendingBatches.shift();
       if (!(await runBatch(files))) {

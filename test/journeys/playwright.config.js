@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {findChromium} from '../support/chromium.js';
 
@@ -5,6 +6,8 @@ export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: '../../build/journeys',
   reporter: 'list',
+  // Each has a server with its own pool, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(availableParallelism(), 6),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 15_000},
