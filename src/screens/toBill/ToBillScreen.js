@@ -123,12 +123,14 @@ export const ToBillScreen = ({navigation}) => {
       renderRow={renderRow}
       empty={{icon: Clock, message: t('toBill.empty')}}
       footer={
-        <Button
-          variant="main"
-          label={t('toBill.create', {count})}
-          isDisabled={count === 0}
-          onPress={createDrafts}
-        />
+        request.hasData && (
+          <Button
+            variant="main"
+            label={t('toBill.create', {count})}
+            isDisabled={count === 0}
+            onPress={createDrafts}
+          />
+        )
       }
     />
   );
