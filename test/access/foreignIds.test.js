@@ -14,7 +14,7 @@ import {createCompany} from './support/company.js';
 import {sendSample} from './support/requests.js';
 import {listFieldPaths, POLICY_ROUTES} from './support/routes.js';
 
-const REFERENCE_FIELD = /((?<!upi)Id|Ids|Url|[mM]emberRates)$/;
+const REFERENCE_FIELD = /((?<!upi|corporate)Id|Ids|Url|[mM]emberRates)$/;
 // Only a draft's lines can bill time or an expense. Elsewhere the field is dropped.
 const DROPPED_REFERENCE =
   /(credit-notes|recurring-rules).*(timeLineId|expenseId)$/;
@@ -62,6 +62,7 @@ async function createReferences(company) {
       await createRule(admin, {templateDocId: invoice.id, startDate: TODAY})
     ).id,
     logoUrl: await uploadFile(admin, PNG_BYTES),
+    signatureUrl: await uploadFile(admin, PNG_BYTES),
     pdfUrl: await uploadFile(admin, PDF_BYTES),
   };
 }

@@ -26,6 +26,7 @@ async function openProject(app, account) {
 test('bills a period by person, starting from Home', async ({app}) => {
   await app.signIn(team.manager);
   await app.tapText('₹2,750.00 before tax');
+  await app.tapText(team.project.name);
   await app.tapFilter('By person');
   await chooseDate(app, 'Hours up to', '5 January 2027');
   await app.expectText('1h 20m in all.');

@@ -120,6 +120,7 @@ export const listScreenParams = ({
   EInvoices: WITHOUT_PARAMS,
   EInvoiceSettings: WITHOUT_PARAMS,
   BankSettings: WITHOUT_PARAMS,
+  BrandSettings: WITHOUT_PARAMS,
   ExportSettings: WITHOUT_PARAMS,
   TermsSettings: WITHOUT_PARAMS,
   Numbering: WITHOUT_PARAMS,
