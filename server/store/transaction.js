@@ -7,6 +7,8 @@ const LOCK_TIMEOUT_SQLSTATE = '55P03';
 const LOCK_TIMEOUT_MS = 100;
 // Of the pool's 10 connections.
 const BLOCKING_SLOT_COUNT = 4;
+// Each takes a quarter of the statement timeout. Together they outlast the largest import.
+const BLOCKING_ATTEMPT_COUNT = 16;
 const MAX_RETRY_DELAY_MS = 4000;
 // Keeps a loop of writes from running far ahead of the database.
 const MAX_PENDING_REPLIES = 16;
@@ -90,6 +92,19 @@ export async function runTransaction(pool, work, lockTimeoutMs = 0) {
 const getRetryDelayMs = retryCount =>
   _.random(Math.min(LOCK_TIMEOUT_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS));
 
+async function runBlockingTransaction(pool, work) {
+  const lockTimeoutMs = pool.options.statement_timeout / 4;
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await runTransaction(pool, work, lockTimeoutMs);
+    } catch (error) {
+      if (!isLockTimeout(error) || attemptCount === BLOCKING_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
+  }
+}
+
 /**
  * Returns a `runTransaction(work)` under which waiting for locks cannot exhaust `pool`.
  * Only a transaction with a slot may block. Any other rolls back at its lock timeout,
@@ -101,7 +116,7 @@ export function createTransactionRunner(pool) {
   async function runInSlot(work) {
     freeSlotCount -= 1;
     try {
-      return await runTransaction(pool, work);
+      return await runBlockingTransaction(pool, work);
     } finally {
       freeSlotCount += 1;
     }

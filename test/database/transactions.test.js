@@ -4,7 +4,11 @@ import _ from 'lodash';
 import pino from 'pino';
 import {createTemporaryDatabase} from '../../dev/databases.js';
 import {createPool} from '../../server/store/pool.js';
-import {runTransaction} from '../../server/store/transaction.js';
+import {
+  createTransactionRunner,
+  runTransaction,
+} from '../../server/store/transaction.js';
+import {holdLock} from '../support/locks.js';
 
 const INSERT_ROW = 'INSERT INTO samples (id) VALUES ($1)';
 
@@ -102,5 +106,28 @@ describe('statements sent in a transaction', () => {
     await assert.rejects(selectAfterSending([1, 1]));
 
     assert.deepEqual(await selectAfterSending([1, 2]), {maxId: 2});
+  });
+});
+
+describe('a transaction that waits for a lock', () => {
+  const TAKE_LOCK = 'SELECT pg_advisory_xact_lock(1)';
+
+  it('succeeds after a wait longer than the statement timeout', async t => {
+    const database = await createTemporaryDatabase();
+    const pool = createPool(database.url, pino({level: 'error'}), 2);
+    t.after(() => pool.end().then(database.drop));
+    const releaseLock = await holdLock({databaseUrl: database.url}, TAKE_LOCK);
+    let attemptCount = 0;
+
+    const rowCount = await createTransactionRunner(pool)(async db => {
+      attemptCount += 1;
+      // Four attempts take one statement timeout.
+      if (attemptCount === 6) {
+        await releaseLock();
+      }
+      return db.execute(TAKE_LOCK);
+    });
+
+    assert.equal(rowCount, 1);
   });
 });
