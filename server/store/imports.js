@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {mapItems} from '../batches.js';
 import {CLIENT_COLUMNS} from './clients.js';
 import {toRow} from './database.js';
 
@@ -52,13 +53,13 @@ export function createImportStore(db) {
         [orgId, numbers],
       ),
 
-    saveClients: clients =>
+    saveClients: async clients =>
       executeInBatches(
         `INSERT INTO clients (${CLIENT_COLUMNS})
          SELECT ${CLIENT_COLUMNS} FROM jsonb_populate_recordset(NULL::clients, $1)
          ON CONFLICT (id) DO UPDATE
          SET (${CLIENT_COLUMNS}) = (SELECT ${CLIENT_COLUMNS} FROM (SELECT excluded.*) c)`,
-        clients.map(toRow),
+        await mapItems(clients, toRow),
       ),
 
     saveItems: items =>

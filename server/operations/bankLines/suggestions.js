@@ -1,6 +1,7 @@
 import {getReceiptFilter} from '@kaambahi/domain/bank/lines';
 import _ from 'lodash';
 import {lru} from 'tiny-lru';
+import {mapItems} from '../../batches.js';
 import {calculateHash} from '../secrets.js';
 
 // How many open deposits are explained together.
@@ -24,7 +25,10 @@ async function listBankedReceipts({store, orgId}, lines) {
     orgId,
     getReceiptFilter(lines),
   );
-  return receipts.map(receipt => ({...receipt, amount: receipt.receivedInr}));
+  return mapItems(receipts, receipt => ({
+    ...receipt,
+    amount: receipt.receivedInr,
+  }));
 }
 
 const loadMatchInput = async ({store, orgId}, lines) => ({
