@@ -5,7 +5,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useClientForm} from '~hooks/clients/useClientForm';
 import {ClientBillingFields} from '~screens/fields/client/ClientBillingFields';
 import {ClientContactFields} from '~screens/fields/client/ClientContactFields';
-import {ClientOptionFields} from './ClientOptionFields';
+import {ClientOptionFields} from '~screens/fields/client/ClientOptionFields';
 
 export const ClientForm = ({title, client}) => {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {FormSheet} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useClientForm} from '~hooks/clients/useClientForm';
-import {ClientOptionFields} from '~screens/clients/components/ClientOptionFields';
 import {ClientBillingFields} from './ClientBillingFields';
 import {ClientContactFields} from './ClientContactFields';
+import {ClientOptionFields} from './ClientOptionFields';
 
 export const NewClientSheet = ({initialName, onSaved, onClose}) => {
   const {t} = useTranslation();

@@ -5,7 +5,7 @@ import {CollapsibleFields, SwitchField, TextField} from '~components';
 import {useFormSelector} from '~context/FormContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useOrganisation} from '~hooks/useSession';
-import {LocationFields} from '~screens/fields/client/LocationFields';
+import {LocationFields} from './LocationFields';
 
 const LOCATION_FIELD_NAMES = ['gstCategory', 'country', 'currency'];
 const TERMS_FIELD_NAMES = ['tdsRate', 'termsDays', 'poRequired', 'ccEmails'];
