@@ -81,7 +81,7 @@ test('every field of a create is known to its update, or is listed as create-onl
     return _.difference(
       listFieldPaths(route.body),
       listFieldPaths(body),
-      Object.keys(fields.all),
+      Object.keys(fields.echoed),
     );
   });
 
