@@ -10,7 +10,7 @@ const EDIT_TESTS = {
           name => !_.isEqual(row[name], previous[name]),
         )
       : !row.number && (!row.pdfUrl || row.pdfUrl === previous.pdfUrl),
-  expenses: (previous, row) => row.status === 'submitted',
+  expenses: (previous, row) => row.invoiceId === previous.invoiceId,
   items: _.stubTrue,
   members: _.stubTrue,
   organisations: _.stubTrue,

@@ -42,6 +42,11 @@ export const GST_RETURN_REFUSALS = {
     message:
       'GSTR-1 for {{month}} is filed, so its codes cannot change until an admin unlocks it.',
   },
+  return_code_changed: {
+    status: 409,
+    message:
+      'Someone else has given line {{lineNumber}} of {{number}} the code {{hsnSac}}. Check it and try again.',
+  },
   document_not_in_return: {
     status: 422,
     field: 'codes',

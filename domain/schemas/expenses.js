@@ -30,4 +30,6 @@ export const expenseChangesSchema = createChangesSchema(expenseSchema, [
 
 export const expenseApprovalSchema = z.object(expectedVersionShape);
 
-export const expenseRejectionSchema = z.object({reason: reasonField});
+export const expenseRejectionSchema = expenseApprovalSchema.extend({
+  reason: reasonField,
+});

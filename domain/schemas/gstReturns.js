@@ -59,6 +59,8 @@ export const suppliedCodesSchema = z.object({
       documentId: idField,
       lineNumbers: createCodeListField(z.int('Number the lines from 1.')),
       hsnSac: reportableCodeField,
+      // The codes that the caller saw, in the order of `lineNumbers`.
+      expectedCodes: createCodeListField(allowBlank(hsnSacField)).nullish(),
     }),
   ),
 });

@@ -90,5 +90,6 @@ export const expenseRoutes = [
     body: expenseRejectionSchema,
     run: rejectExpense,
     response: expenseResponse,
+    getCurrent: getExpense,
   },
 ];

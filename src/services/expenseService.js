@@ -4,5 +4,6 @@ export const createExpenseService = http => ({
   ...createResourceService(http, '/expenses'),
   approve: ({id, version}) =>
     http.post(`/expenses/${id}/approve`, {expectedVersion: version}),
-  reject: (id, reason) => http.post(`/expenses/${id}/reject`, {reason}),
+  reject: ({id, version}, reason) =>
+    http.post(`/expenses/${id}/reject`, {reason, expectedVersion: version}),
 });

@@ -57,6 +57,7 @@ const UNLABELLED_FIELDS = [
   'nextInvoiceSeq',
   'nextQuoteSeq',
   'pdfUrl',
+  'reason',
   'signatureUrl',
   'taxRates',
   'template',
@@ -119,7 +120,8 @@ describeApi('a write with expectedVersion', server => {
     const sendVersion = (expectedVersion, fields = body) =>
       sendSample(server, route, getAllowedCaller(company, route), {
         ...sample,
-        body: {...fields, expectedVersion},
+        // A rejection needs its `reason`, which the record has as null.
+        body: {...fields, ..._.pick(body, 'reason'), expectedVersion},
       });
     const refusal = await sendVersion(UNSEEN_VERSION);
     return {refusal, record: refusal.body.params?.record, sendVersion};
@@ -140,7 +142,8 @@ describeApi('a write with expectedVersion', server => {
 
       const {body: saved} = await sendVersion(record.version);
 
-      const increment = route.method === 'patch' ? 1 : 0;
+      // Numbering a document is not an edit.
+      const increment = saved.number === record.number ? 1 : 0;
       assert.equal(saved.version, record.version + increment);
     });
 

@@ -65,6 +65,24 @@ describeApi('expenses', server => {
     );
   });
 
+  const rejectFirstVersion = () =>
+    team.manager.post(`${path}/reject`, {
+      reason: 'No bill',
+      expectedVersion: 1,
+    });
+
+  it('refuses the rejection of an edit that the manager has not seen', async () => {
+    await team.member.patch(path, {amount: 120});
+
+    await assert.rejects(rejectFirstVersion(), {code: 'record_changed'});
+  });
+
+  it('refuses to reverse an approval that the manager has not seen', async () => {
+    await team.admin.post(`${path}/approve`);
+
+    await assert.rejects(rejectFirstVersion(), {code: 'record_changed'});
+  });
+
   it('counts only approved expenses as cost', async () => {
     await createApprovedExpense(team, {amount: 500, billable: false});
 

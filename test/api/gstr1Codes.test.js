@@ -56,6 +56,25 @@ describeApi('GSTR-1 with a missing HSN or SAC', server => {
     });
   });
 
+  it('refuses to replace a supplied code that the caller has not seen', async () => {
+    const invoice = await issueUncoded();
+    await supplyCode(admin, invoice, '998314', [null]);
+
+    await assert.rejects(supplyCode(admin, invoice, '998311', [null]), {
+      status: 409,
+      detail: /line 1 of INV\/26-27\/0001 the code 998314/,
+    });
+  });
+
+  it('replaces a supplied code that the caller has seen', async () => {
+    const invoice = await issueUncoded();
+    await supplyCode(admin, invoice, '998314');
+
+    await supplyCode(admin, invoice, '998311', ['998314']);
+
+    assert.deepEqual(await listHsnRows('hsn_b2b'), [['998311', 2000]]);
+  });
+
   it('exports the JSON once a credit note leaves nothing uncoded', async () => {
     await creditRemainder(admin, await issueUncoded(), {date: DATE});
 

@@ -39,9 +39,9 @@ export const getSummary = (api, month = MONTH) =>
   api.get(`/gst/gstr1/summary?month=${month}`);
 
 /** Supplies `hsnSac` for the first line of `document`. */
-export const supplyCode = (api, document, hsnSac = '998314') =>
+export const supplyCode = (api, document, hsnSac = '998314', expectedCodes) =>
   api.post('/gst/gstr1/codes', {
-    codes: [{documentId: document.id, lineNumbers: [1], hsnSac}],
+    codes: [{documentId: document.id, lineNumbers: [1], hsnSac, expectedCodes}],
   });
 
 export const markFiled = (api, fields = {month: MONTH}) =>

@@ -45,7 +45,8 @@ export async function approveExpense(context, {id, expectedVersion}) {
 }
 
 /** Also takes back an approval, until the expense is billed. */
-export async function rejectExpense(context, {id, reason}) {
+export async function rejectExpense(context, {id, reason, expectedVersion}) {
   const expense = await lockDecidableExpense(context, id);
+  assertVersion(expense, expectedVersion);
   return saveDecision(context, expense, {status: 'rejected', reason});
 }

@@ -24,19 +24,51 @@ function assertCodeAccepted(document, lineNumbers, filer) {
   }
 }
 
+/** Refuses to replace one of the document's `savedCodes` that the caller has not seen. Without `expectedCodes`, the last write wins. */
+function assertCodesSeen(
+  {number},
+  {lineNumbers, hsnSac, expectedCodes},
+  savedCodes,
+) {
+  if (!expectedCodes) {
+    return;
+  }
+  lineNumbers.forEach((lineNumber, index) => {
+    const saved = _.find(savedCodes, {lineNumber});
+    if (saved && ![hsnSac, expectedCodes[index]].includes(saved.hsnSac)) {
+      throw new Refusal('return_code_changed', {
+        number,
+        lineNumber,
+        hsnSac: saved.hsnSac,
+      });
+    }
+  });
+}
+
 /** Stores codes for the return beside their documents, which stay as they were issued. */
 export async function supplyCodes(context, {codes}) {
   const {store, orgId} = context;
   // Keeps a month from being filed, and a document from being cancelled, until the commit.
   await store.organisations.lock(orgId);
   const filer = await loadFiler(context);
+  const documentIds = _.map(codes, 'documentId');
   const documentsById = _.keyBy(
-    await store.documents.listByIds(orgId, _.map(codes, 'documentId')),
+    await store.documents.listByIds(orgId, documentIds),
     'id',
   );
-  for (const {documentId, hsnSac, ...code} of codes) {
+  const savedCodesById = _.groupBy(
+    await store.gstReturns.listCodes(orgId, documentIds),
+    'documentId',
+  );
+  for (const code of codes) {
+    const {documentId, hsnSac} = code;
     const lineNumbers = _.uniq(code.lineNumbers);
     assertCodeAccepted(documentsById[documentId], lineNumbers, filer);
+    assertCodesSeen(
+      documentsById[documentId],
+      code,
+      savedCodesById[documentId],
+    );
     await store.gstReturns.saveCode(orgId, {documentId, lineNumbers, hsnSac});
     await recordHistory(context, documentId, 'code_supplied', {
       hsnSac,
@@ -44,5 +76,5 @@ export async function supplyCodes(context, {codes}) {
     });
   }
   announceChange(context, 'documents', FINANCE_TEAM);
-  return {codes};
+  return {codes: codes.map(code => _.omit(code, 'expectedCodes'))};
 }

@@ -15,7 +15,7 @@ export const expenseActions = {
     expenses.saveRecord(service => service.update(id, changes)),
   approveExpense: expense =>
     expenses.saveRecord(service => service.approve(expense)),
-  rejectExpense: (id, reason) =>
-    expenses.saveRecord(service => service.reject(id, reason)),
+  rejectExpense: (expense, reason) =>
+    expenses.saveRecord(service => service.reject(expense, reason)),
   deleteExpense: expenses.deleteRecord,
 };

@@ -28,10 +28,7 @@ export const DecisionButtons = ({expense}) => {
         isRequired: true,
       },
       reason =>
-        finishDecision(
-          rejectExpense(expense.id, reason),
-          'expenses.reject.done',
-        ),
+        finishDecision(rejectExpense(expense, reason), 'expenses.reject.done'),
     );
 
   return (

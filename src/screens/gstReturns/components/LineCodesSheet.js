@@ -1,5 +1,6 @@
 import {lineCodesFormSchema} from '@kaambahi/domain/schemas/gstReturns';
 import _ from 'lodash';
+import {useState} from 'react';
 import {Footnote, FormSheet, TextField} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
@@ -12,7 +13,11 @@ export const LineCodesSheet = ({entry, footnote, onClose}) => {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const {supplyCodes} = useGstReturnActions();
-  const {id, number, buyerName, lineNumbers} = entry;
+  // Kept as the sheet opened, so that a live update cannot move a typed code to another line.
+  const [{id, number, buyerName, lineNumbers}] = useState(entry);
+  const [seenCodes, setSeenCodes] = useState(() =>
+    _.zipObject(lineNumbers, entry.lineCodes),
+  );
   const {document} = useDocument(id);
   const form = useForm({
     schema: lineCodesFormSchema,
@@ -20,20 +25,37 @@ export const LineCodesSheet = ({entry, footnote, onClose}) => {
     onSubmit: submitCodes,
   });
 
+  async function saveCodes(codes) {
+    try {
+      await supplyCodes(codes);
+    } catch (error) {
+      // The error shows the other person's code, so the next save may replace it.
+      if (error.code === 'return_code_changed') {
+        const {lineNumber, hsnSac} = error.params;
+        setSeenCodes({...seenCodes, [lineNumber]: hsnSac});
+      }
+      throw error;
+    }
+  }
+
   async function submitCodes({lineCodes}) {
-    const changedIndexes = _.range(lineCodes.length).filter(
-      index => lineCodes[index] && lineCodes[index] !== entry.lineCodes[index],
+    const typedCodes = _.zipObject(lineNumbers, lineCodes);
+    const changedNumbers = lineNumbers.filter(
+      lineNumber =>
+        typedCodes[lineNumber] &&
+        typedCodes[lineNumber] !== seenCodes[lineNumber],
     );
     const codes = _.map(
-      _.groupBy(changedIndexes, index => lineCodes[index]),
-      (indexes, hsnSac) => ({
+      _.groupBy(changedNumbers, lineNumber => typedCodes[lineNumber]),
+      (numbers, hsnSac) => ({
         documentId: id,
-        lineNumbers: _.at(lineNumbers, indexes),
+        lineNumbers: numbers,
         hsnSac,
+        expectedCodes: _.at(seenCodes, numbers),
       }),
     );
     if (codes.length > 0) {
-      await supplyCodes(codes);
+      await saveCodes(codes);
       dialogs.showToast({message: t('gstReturns.codes.saved')});
     }
     onClose();

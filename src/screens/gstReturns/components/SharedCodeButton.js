@@ -1,5 +1,6 @@
 import {parseReportableCode} from '@kaambahi/domain/gst/hsnCodes';
 import _ from 'lodash';
+import {useRef} from 'react';
 import {Button} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
@@ -12,22 +13,27 @@ export const SharedCodeButton = ({documents}) => {
   const dialogs = useDialogs();
   const openCodeDialog = useCodeDialog();
   const {supplyCodes} = useGstReturnActions();
+  const unsentTextRef = useRef('');
   const count = _.sumBy(documents, 'lineNumbers.length');
 
   async function promptAndSupply() {
     const text = await openCodeDialog({
       title: t('gstReturns.codes.shared', {count}),
       message: t('gstReturns.codes.scope'),
+      initialValue: unsentTextRef.current,
     });
     if (text) {
+      unsentTextRef.current = text;
       const hsnSac = parseReportableCode(text);
       await supplyCodes(
-        documents.map(({id, lineNumbers}) => ({
+        documents.map(({id, lineNumbers, lineCodes}) => ({
           documentId: id,
           lineNumbers,
           hsnSac,
+          expectedCodes: lineCodes,
         })),
       );
+      unsentTextRef.current = '';
       dialogs.showToast({message: t('gstReturns.codes.saved')});
     }
   }
