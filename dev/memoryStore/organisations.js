@@ -15,10 +15,13 @@ export function createOrganisationStores(getTable) {
       lockShared: findOrganisation,
       findByGstin: gstin => organisations.find({gstin}),
       listAll: () => organisations.list(),
-      saveClosedThrough: (id, closedThrough) =>
-        organisations.update({id}, {closedThrough}),
+      saveClosing: (id, closing) => organisations.update({id}, closing),
       insert: organisation =>
-        organisations.insert({...organisation, closedThrough: null}),
+        organisations.insert({
+          ...organisation,
+          closedThrough: null,
+          closings: [],
+        }),
       update: organisation =>
         organisations.update({id: organisation.id}, organisation),
     },

@@ -1,7 +1,8 @@
 import _ from 'lodash';
 import {getMonth, getReturnPeriod, isIff} from './periods.js';
 
-// A `filer` is `{filingFrequency, filings}`, with a `{month, form}` for each filed month.
+// A `filer` is `{filingFrequency, filings, closings}`. It has a `{month, form}` for each filed month,
+// and a `{closedThrough, filingFrequency}` for each run of closed months, oldest first.
 
 const DUE_DAYS = {monthly: 11, quarterly: 13};
 
@@ -10,12 +11,32 @@ export const FILING_FREQUENCIES = Object.keys(DUE_DAYS);
 const listFilings = ({months}, {filings}) =>
   filings.filter(({month}) => months.includes(month));
 
-/** A quarter keeps the frequency under which any of its months was filed. */
+const findClosedFrequency = (date, {closings}) =>
+  _.find(closings, ({closedThrough}) => date <= closedThrough)?.filingFrequency;
+
+/** A quarter keeps the frequency under which any of its months was filed or closed. */
 function isFiledQuarterly(quarter, filer) {
   const filings = listFilings(quarter, filer);
+  const frequency =
+    findClosedFrequency(quarter.from, filer) ?? filer.filingFrequency;
   return filings.length > 0
     ? !_.every(filings, {form: 'monthly'})
-    : filer.filingFrequency === 'quarterly';
+    : frequency === 'quarterly';
+}
+
+/** Returns the filer's `closings` once a closing or a reopening has moved `closedThrough`. */
+export function planClosings(filer, closedThrough) {
+  const quarter = getReturnPeriod('quarter', closedThrough);
+  const filingFrequency =
+    findClosedFrequency(closedThrough, filer) ??
+    (isFiledQuarterly(quarter, filer) ? 'quarterly' : 'monthly');
+  const earlierClosings = filer.closings.filter(
+    closing => closing.closedThrough < closedThrough,
+  );
+  return [
+    ..._.dropRightWhile(earlierClosings, {filingFrequency}),
+    {closedThrough, filingFrequency},
+  ];
 }
 
 /** Adds `isQuarterly` to a period that a quarterly return covers. */

@@ -44,7 +44,10 @@ async function attachImages(context, fields) {
 
 export async function getOrganisation(context) {
   const organisation = await context.store.organisations.find(context.orgId);
-  return {...organisation, ...(await getNumbering(context))};
+  return {
+    ..._.omit(organisation, 'closings'),
+    ...(await getNumbering(context)),
+  };
 }
 
 export function getOwnOrganisation(context, {id}) {

@@ -25,11 +25,11 @@ export const createOrganisationStore = db => ({
   lockShared: id =>
     db.queryRow('SELECT * FROM organisations WHERE id = $1 FOR SHARE', [id]),
 
-  saveClosedThrough: (id, closedThrough) =>
-    db.send('UPDATE organisations SET closed_through = $2 WHERE id = $1', [
-      id,
-      closedThrough,
-    ]),
+  saveClosing: (id, {closedThrough, closings}) =>
+    db.send(
+      'UPDATE organisations SET closed_through = $2, closings = $3 WHERE id = $1',
+      [id, closedThrough, JSON.stringify(closings)],
+    ),
 
   insert: organisation =>
     db.execute(

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {beforeEach, it} from 'node:test';
+import {beforeEach, describe, it} from 'node:test';
 import _ from 'lodash';
 import {
   createExportInvoice,
@@ -8,7 +8,11 @@ import {
   REMITTANCE,
   SEZ_CLIENT,
 } from '../support/abroad.js';
-import {closeMonth, fetchTallyFile} from '../support/accounting.js';
+import {
+  closeMonth,
+  fetchTallyFile,
+  reopenMonth,
+} from '../support/accounting.js';
 import {createAdmin} from '../support/accounts.js';
 import {
   applyReceipt,
@@ -140,6 +144,28 @@ describePostgres('Tally files', server => {
       Bank: -1_180_000,
       'GST Refundable': 180_000,
       'GST on Advances': -180_000,
+    });
+  });
+
+  describe('after a switch to quarterly filing', () => {
+    const fetchRefundableGst = async () =>
+      (await fetchLedgers())['GST Refundable'];
+
+    beforeEach(async () => {
+      const advance = await recordAdvance(admin, await createClient(admin));
+      await refundReceipt(admin, advance, 11_800, DATE);
+      await closeMonth(admin);
+      await admin.patch('/organisation', {filingFrequency: 'quarterly'});
+    });
+
+    it("leave the tax on a closed month's refund where it was", async () => {
+      assert.equal(await fetchRefundableGst(), 180_000);
+    });
+
+    it('net that tax once the whole quarter is reopened', async () => {
+      await reopenMonth(admin, '2026-10');
+
+      assert.equal(await fetchRefundableGst(), undefined);
     });
   });
 

@@ -1,6 +1,8 @@
 import {planClosing, planReopening} from '@kaambahi/domain/accounting/closing';
+import {planClosings} from '@kaambahi/domain/gst/filing';
 import {getMonthPeriod} from '@kaambahi/domain/gst/periods';
 import {announceChange, FINANCE_TEAM} from '../changes.js';
+import {loadFiler} from '../gstReturns/records.js';
 import {recordHistory} from '../history.js';
 
 const HISTORY_RECORD_ID = 'closing';
@@ -22,7 +24,10 @@ const createOperation = (action, planChange) => async (context, details) => {
     today,
   );
 
-  await store.organisations.saveClosedThrough(orgId, closedThrough);
+  await store.organisations.saveClosing(orgId, {
+    closedThrough,
+    closings: planClosings(await loadFiler(context), closedThrough),
+  });
   await recordMonthHistory(context, action, details);
   announceChange(context, 'organisation', FINANCE_TEAM);
   return {closedThrough};

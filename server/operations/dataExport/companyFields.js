@@ -32,6 +32,7 @@ export const COMPANY_FIELDS = {
     'brandColor',
     'filingFrequency',
     'closedThrough',
+    'closings',
     'city',
     'pinCode',
     'eInvoiceFrom',
