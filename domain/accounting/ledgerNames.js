@@ -28,11 +28,15 @@ export const cleanText = text =>
 
 const getNameKey = name => cleanText(name).toLowerCase();
 
-/** Tally knows a ledger only by its name, so a client whose name is taken gets the end of its id. */
+/**
+ * Tally knows a ledger only by its name. So a client keeps its `exportedName`, and another
+ * whose name is taken gets the end of its id.
+ */
 function getDefaultClientNames(clients, accountNames) {
-  const takenKeys = new Set(_.map(accountNames, getNameKey));
-  const namesById = {};
-  for (const {id, name} of _.sortBy(clients, 'id')) {
+  const [exported, others] = _.partition(clients, 'exportedName');
+  const namesById = _.mapValues(_.keyBy(exported, 'id'), 'exportedName');
+  const takenKeys = new Set(_.map({...accountNames, ...namesById}, getNameKey));
+  for (const {id, name} of _.sortBy(others, 'id')) {
     const key = getNameKey(name);
     namesById[id] = takenKeys.has(key)
       ? `${name} (${id.slice(-ID_SUFFIX_LENGTH)})`
@@ -53,4 +57,15 @@ export function resolveLedgerNames(chosenNames, clients) {
     ...getDefaultClientNames(clients, accountNames),
     ...chosenNames,
   };
+}
+
+/** Lists `{clientId, name}` for each client that `vouchers` send to Tally under its default name for the first time. */
+export function listNewLedgers(vouchers, {clients, chosenNames, ledgerNames}) {
+  const clientIds = new Set(_.map(vouchers, 'clientId'));
+  return clients
+    .filter(
+      ({id, exportedName}) =>
+        clientIds.has(id) && !exportedName && !chosenNames[id],
+    )
+    .map(({id}) => ({clientId: id, name: ledgerNames[id]}));
 }

@@ -5,8 +5,19 @@ export const createAccountingStore = db => ({
 
   listClients: orgId =>
     db.queryRows(
-      'SELECT id, name, gstin, state_code, country, currency FROM clients WHERE org_id = $1',
+      `SELECT c.id, c.name, c.gstin, c.state_code, c.country, c.currency, l.name AS exported_name
+       FROM clients c LEFT JOIN exported_ledgers l ON l.org_id = $1 AND l.client_id = c.id
+       WHERE c.org_id = $1`,
       [orgId],
+    ),
+
+  /** Inserts in id order, so that simultaneous exports cannot deadlock. The first one's name stays. */
+  insertExportedLedgers: (orgId, ledgers) =>
+    db.send(
+      `INSERT INTO exported_ledgers (org_id, client_id, name)
+       SELECT $1, "clientId", name FROM json_to_recordset($2) AS l("clientId" uuid, name text)
+       ORDER BY "clientId" ON CONFLICT DO NOTHING`,
+      [orgId, JSON.stringify(ledgers)],
     ),
 
   findTallySettings: orgId =>

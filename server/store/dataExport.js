@@ -47,6 +47,8 @@ const QUERIES = {
     'SELECT * FROM recurring_rules WHERE org_id = $1 ORDER BY created_at, id',
   pack_links: 'SELECT * FROM pack_links WHERE org_id = $1 ORDER BY id',
   tally_settings: 'SELECT * FROM tally_settings WHERE org_id = $1',
+  exported_ledgers:
+    'SELECT * FROM exported_ledgers WHERE org_id = $1 ORDER BY client_id',
   filed_months: 'SELECT * FROM filed_months WHERE org_id = $1 ORDER BY month',
   exported_months:
     'SELECT * FROM exported_months WHERE org_id = $1 ORDER BY month',

@@ -1,4 +1,7 @@
-import {resolveLedgerNames} from '@kaambahi/domain/accounting/ledgerNames';
+import {
+  listNewLedgers,
+  resolveLedgerNames,
+} from '@kaambahi/domain/accounting/ledgerNames';
 import {reconcileBalances} from '@kaambahi/domain/accounting/reconciliation';
 import {listRegisters} from '@kaambahi/domain/accounting/registers/index';
 import {renderLedgersXml} from '@kaambahi/domain/accounting/tally/ledgers';
@@ -19,18 +22,27 @@ const addVouchers = books => ({
 // Tally has been seen to turn Indian scripts into `?` in any other encoding.
 const encodeForTally = xml => Buffer.from(`\uFEFF${xml}`, 'utf16le');
 
-export const buildTallyVouchers = books => ({
-  bytes: encodeForTally(renderVouchersXml(addVouchers(books))),
-});
+const findNewLedgers = books =>
+  listNewLedgers(selectExportedVouchers(books.vouchers), books);
 
-export const buildTallyLedgers = books => ({
-  bytes: encodeForTally(renderLedgersXml(addVouchers(books))),
-});
+function buildTallyFile(records, renderXml) {
+  const books = addVouchers(records);
+  return {
+    bytes: encodeForTally(renderXml(books)),
+    newLedgers: findNewLedgers(books),
+  };
+}
+
+export const buildTallyVouchers = records =>
+  buildTallyFile(records, renderVouchersXml);
+
+export const buildTallyLedgers = records =>
+  buildTallyFile(records, renderLedgersXml);
 
 const addDirectory = (directory, files) =>
   files.map(({name, bytes}) => ({name: `${directory}/${name}`, bytes}));
 
-/** Returns the `files` of a month's pack other than its PDFs, and the figures of its `summary`. */
+/** Returns the `files` of a month's pack other than its PDFs, their `newLedgers`, and the figures of its `summary`. */
 export function buildPackFiles({returnFields, returnDocuments, ...records}) {
   const books = addVouchers(records);
   const gst =
@@ -45,6 +57,7 @@ export function buildPackFiles({returnFields, returnDocuments, ...records}) {
         {name: 'Ledgers.xml', bytes: encodeForTally(renderLedgersXml(books))},
       ]),
     ],
+    newLedgers: findNewLedgers(books),
     summary: {
       ...gst?.fields,
       balances: reconcileBalances(books),

@@ -213,6 +213,60 @@ describePostgres('Tally files', server => {
     );
   });
 
+  describe('of a client who is renamed', () => {
+    let clientId;
+
+    const renameClient = () =>
+      admin.patch(`/clients/${clientId}`, {name: 'Kaveri Foods'});
+    const fetchClientLedgers = async () =>
+      Object.keys(await fetchLedgers()).filter(name =>
+        name.startsWith('Kaveri'),
+      );
+
+    beforeEach(async () => {
+      ({clientId} = await issueInvoiceTo(admin, BUYERS.registered));
+    });
+
+    for (const path of ['tally', 'tally/ledgers', 'pack']) {
+      it(`keep the name that /accounting/${path} exported`, async () => {
+        await admin.get(`/accounting/${path}?month=${MONTH}`);
+
+        await renameClient();
+
+        assert.deepEqual(await fetchClientLedgers(), ['Kaveri Organics']);
+      });
+    }
+
+    it('take the new name if no export had the old one', async () => {
+      await fetchTallyFile(admin, '2026-11');
+
+      await renameClient();
+
+      assert.deepEqual(await fetchClientLedgers(), ['Kaveri Foods']);
+    });
+
+    it('give that ledger to no new client of the old name', async () => {
+      await fetchTallyFile(admin);
+      await renameClient();
+
+      const invoice = await issueInvoiceTo(admin, BUYERS.unregistered);
+
+      assert.deepEqual(await fetchClientLedgers(), [
+        'Kaveri Organics',
+        `Kaveri Organics (${invoice.clientId.slice(-6)})`,
+      ]);
+    });
+
+    it('show the kept name in their settings', async () => {
+      await fetchTallyFile(admin);
+      await renameClient();
+
+      const {exportedNames} = await admin.get('/accounting/tally/settings');
+
+      assert.deepEqual(exportedNames, {[clientId]: 'Kaveri Organics'});
+    });
+  });
+
   it("use the accountant's names, and list exactly those ledgers as masters", async () => {
     const {clientId} = await issueInvoiceTo(admin, BUYERS.registeredInterState);
     await renameLedgers({sales: 'Design Fees', [clientId]: 'Kaveri (Pune)'});

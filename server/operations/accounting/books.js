@@ -3,7 +3,7 @@ import {getMonthPeriod} from '@kaambahi/domain/gst/periods';
 import _ from 'lodash';
 import {runInTransaction} from '../context.js';
 import {loadFiler, loadSupplies} from '../gstReturns/records.js';
-import {getTallySettings} from './tallySettings.js';
+import {loadTallySettings} from './tallySettings.js';
 
 /** Runs `loadRecords` on one snapshot, so that no file has half of a write. */
 export const readSnapshot = (context, loadRecords) =>
@@ -25,6 +25,6 @@ export async function loadBooks(context, month) {
     allocations,
     receipts: await store.receipts.listActive(orgId, period, receiptIds),
     clients: await store.accounting.listClients(orgId),
-    chosenNames: (await getTallySettings(context)).ledgerNames,
+    chosenNames: (await loadTallySettings(context)).ledgerNames,
   };
 }

@@ -10,6 +10,7 @@ import {loadSupplies} from '../gstReturns/records.js';
 import {renderPdfFile} from '../pdfFiles.js';
 import {loadBooks, readSnapshot} from './books.js';
 import {generatePdfFiles} from './packPdfs.js';
+import {recordExportedLedgers} from './tallySettings.js';
 
 const SLICE_BYTES = 64 * 1024;
 
@@ -79,7 +80,7 @@ export async function exportPack(context, {month}) {
   const {returnRecords, ...books} = await readSnapshot(context, snapshot =>
     loadPackRecords(snapshot, month),
   );
-  const {files, summary} = await context.workers.accounting.runTask(
+  const {files, newLedgers, summary} = await context.workers.accounting.runTask(
     'buildPackFiles',
     {
       ...books,
@@ -89,6 +90,7 @@ export async function exportPack(context, {month}) {
     },
   );
   const summaryFile = await renderSummary(context, books, summary);
+  await recordExportedLedgers(context, newLedgers);
   if (returnRecords) {
     await recordExport(context, returnRecords);
   }

@@ -1,4 +1,5 @@
 import {loadBooks, readSnapshot} from './books.js';
+import {recordExportedLedgers} from './tallySettings.js';
 
 const createExporter =
   (taskName, fileStem) =>
@@ -6,7 +7,11 @@ const createExporter =
     const books = await readSnapshot(context, snapshot =>
       loadBooks(snapshot, month),
     );
-    const {bytes} = await context.workers.accounting.runTask(taskName, books);
+    const {bytes, newLedgers} = await context.workers.accounting.runTask(
+      taskName,
+      books,
+    );
+    await recordExportedLedgers(context, newLedgers);
     return {
       name: `${fileStem}-${month}.xml`,
       contentType: 'application/xml; charset=utf-16',

@@ -131,6 +131,7 @@ export const BILLING_FIELDS = {
   ],
   pack_links: ['id', 'month', 'recipient', 'expiresAt', 'revokedAt'],
   tally_settings: ['ledgerNames'],
+  exported_ledgers: ['clientId', 'name'],
   filed_months: ['month', 'form'],
   exported_months: ['month', 'gstin', 'revision', 'exportedAt'],
   return_codes: ['documentId', 'lineNumber', 'hsnSac', 'revision'],

@@ -37,6 +37,7 @@ export const closingResponse = defineResponse('Closing', {
 export const tallySettingsResponse = defineResponse('TallySettings', {
   version: integer,
   ledgerNames: z.record(text, text),
+  exportedNames: z.record(id, text),
 });
 
 export const packLinkResponse = defineResponse('PackLink', {

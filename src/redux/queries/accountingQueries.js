@@ -24,6 +24,6 @@ export const packLinks = createQuery({
 
 export const tallySettings = createQuery({
   name: 'tallySettings',
-  dependsOn: ['accounting'],
+  dependsOn: ['accounting', 'clients'],
   request: services => services.accounting.getTallySettings(),
 });

@@ -56,7 +56,11 @@ export const TallyLedgersScreen = () => {
   const {settings, request} = useTallySettings();
   const [editedLedger, setEditedLedger] = useState(null);
   const [isPickingClient, setIsPickingClient] = useState(false);
-  const names = {...DEFAULT_LEDGER_NAMES, ...settings?.ledgerNames};
+  const names = {
+    ...DEFAULT_LEDGER_NAMES,
+    ...settings?.exportedNames,
+    ...settings?.ledgerNames,
+  };
   const accountLedgers = _.map(DEFAULT_LEDGER_NAMES, (defaultName, key) => ({
     key,
     label: t(`monthEnd.tally.accounts.${key}`),

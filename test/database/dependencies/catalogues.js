@@ -42,6 +42,7 @@ export const CATALOGUE_ACTIONS = {
       ...listAsHistory(
         'allocations.client_id',
         'comments.client_id',
+        'exported_ledgers.client_id',
         'reminders.client_id',
       ),
     },

@@ -5,13 +5,11 @@ import {useRecordForm} from '~hooks/forms/useRecordForm';
 import {useAccountingActions} from '~hooks/monthEnd/useAccounting';
 
 /** `ledger.key` is an account or a client's id. */
-export const LedgerNameSheet = ({
-  settings,
-  ledger: {key, label, defaultName},
-  onClose,
-}) => {
+export const LedgerNameSheet = ({settings, ledger, onClose}) => {
   const {t} = useTranslation();
   const {updateTallySettings} = useAccountingActions();
+  const {key, label} = ledger;
+  const defaultName = settings.exportedNames[key] ?? ledger.defaultName;
   const form = useRecordForm({
     record: settings,
     schema: ledgerNameFormSchema,
