@@ -1,8 +1,14 @@
 import _ from 'lodash';
-import {ZERO} from '../money.js';
+import {isDraft} from '../documents/status.js';
+import {calculateLineAmount} from '../documents/totals.js';
+import {minMoney, sumMoney, ZERO} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 import {calculateContractFigures} from './figures.js';
-import {buildStageLines, listBilledShares} from './stageLines.js';
+import {
+  buildStageLines,
+  listBilledShares,
+  replaceShares,
+} from './stageLines.js';
 import {calculateStageShares} from './stageShares.js';
 
 function assertStageUnbilled({number, stages}, stageIndex, stageInvoices) {
@@ -21,6 +27,13 @@ function assertStageUnbilled({number, stages}, stageIndex, stageInvoices) {
   }
 }
 
+const calculateShares = (quote, stageIndex, otherInvoices) =>
+  calculateStageShares(
+    quote,
+    stageIndex,
+    otherInvoices.map(invoice => listBilledShares(quote, invoice)),
+  );
+
 /** Returns the fields by which a stage's draft differs from one of the whole quote. `invoices` are the contract's. */
 export function buildStageFields(quote, stageIndex, invoices) {
   const stageInvoices = _.filter(invoices, 'stage');
@@ -28,11 +41,8 @@ export function buildStageFields(quote, stageIndex, invoices) {
   const {value, billed} = calculateContractFigures(quote, invoices);
   const stage = {
     ...quote.stages[stageIndex],
-    shares: calculateStageShares(
-      quote,
-      stageIndex,
-      stageInvoices.map(invoice => listBilledShares(quote, invoice)),
-    ),
+    shares: calculateShares(quote, stageIndex, stageInvoices),
+    takesRemainder: stageInvoices.length === quote.stages.length - 1,
     stageCount: quote.stages.length,
     quoteNumber: quote.number,
     contractValue: value,
@@ -45,6 +55,36 @@ export function buildStageFields(quote, stageIndex, invoices) {
     discount: ZERO,
     discountPercent: null,
   };
+}
+
+/** Returns the draft that makes up for an edit of the stage `edited`. There is none while a stage is unbilled, because that one will. */
+export function findRemainderDraft(quote, edited, invoices) {
+  const stageInvoices = _.sortBy(_.filter(invoices, 'stage'), 'stageIndex');
+  return stageInvoices.length === quote.stages.length
+    ? _.findLast(
+        stageInvoices,
+        invoice =>
+          isDraft(invoice) &&
+          invoice.stage.takesRemainder &&
+          invoice.stageIndex !== edited.stageIndex,
+      )
+    : undefined;
+}
+
+/** Returns `draft` billing what the contract's other `invoices` now leave. Its totals need recalculating. */
+export function applyRemainder(quote, draft, invoices) {
+  const {stageIndex} = draft;
+  const otherInvoices = _.reject(_.filter(invoices, 'stage'), {stageIndex});
+  const {stage, lines} = replaceShares(
+    quote,
+    draft,
+    calculateShares(quote, stageIndex, otherInvoices),
+  );
+  const discount = minMoney(
+    draft.discount,
+    sumMoney(lines.map(calculateLineAmount)),
+  );
+  return {...draft, stage, lines, discount};
 }
 
 /** A stage's amounts are in its quote's currency. */

@@ -7,7 +7,7 @@ import {applyDiscountPercent} from '../documents/percentDiscount.js';
 import {calculateTotals} from '../documents/totals.js';
 import {fromPaise, sumMoneyBy, ZERO} from '../money.js';
 import {lineSchema} from '../schemas/documents.js';
-import {buildStageFields} from './stageInvoices.js';
+import {applyRemainder, buildStageFields} from './stageInvoices.js';
 
 const GOODS_CODE = '4911';
 const SERVICE_CODE = '998311';
@@ -141,6 +141,76 @@ test('a discount on one stage changes no other', () => {
     billAfterEdit(() => ({discount: '5000.00'})).subtotal,
     '70000.00',
   );
+});
+
+const keepLines = lines => ({lines});
+
+/** Drafts both stages, edits the last and then the first, and returns the last. */
+function editAfterBilling(getFirstChanges, getLastChanges = keepLines) {
+  const [first, last] = billStages(MIXED_QUOTE, [0, 1]);
+  return addTotals(
+    applyRemainder(MIXED_QUOTE, {...last, ...getLastChanges(last.lines)}, [
+      {...first, ...getFirstChanges(first.lines)},
+    ]),
+  );
+}
+
+const billWholeKiosk = ([design, kiosk]) => ({
+  lines: [design, {...kiosk, qty: '1'}],
+});
+
+for (const [edit, getChanges] of Object.entries({
+  'an edited price': lowerDesignPrice,
+  'a removed line': ([design]) => ({lines: [design]}),
+  'a line billed in full': billWholeKiosk,
+})) {
+  test(`a drafted last stage follows ${edit} as an undrafted one does`, () => {
+    assert.deepEqual(
+      editAfterBilling(getChanges).lines,
+      billAfterEdit(getChanges).lines,
+    );
+  });
+}
+
+test('a drafted last stage gets back a line that is no longer billed in full', () => {
+  const [first, last] = billStages(MIXED_QUOTE, [0, 1]);
+
+  const restored = applyRemainder(
+    MIXED_QUOTE,
+    editAfterBilling(billWholeKiosk),
+    [first],
+  );
+
+  assert.deepEqual(addTotals(restored).lines, last.lines);
+});
+
+test('a drafted last stage keeps its own wording and added lines', () => {
+  const {lines} = editAfterBilling(lowerDesignPrice, ([design, kiosk]) => ({
+    lines: [
+      {...design, description: 'Final design'},
+      {...design, description: 'Extra page', unitPrice: '500.00'},
+      {...kiosk, description: 'Kiosk'},
+    ],
+  }));
+
+  assert.deepEqual(_.map(lines, 'description'), [
+    'Final design',
+    'Extra page',
+    'Kiosk',
+  ]);
+  assert.deepEqual(listAmounts({lines}), ['9000.00', '500.00', '63000.00']);
+});
+
+test('a drafted last stage keeps a price that the user set', () => {
+  const last = editAfterBilling(lowerDesignPrice, lowerDesignPrice);
+
+  assert.deepEqual(listAmounts(last), ['1000.00', '63000.00']);
+});
+
+test('a drafted last stage lowers a discount that its lines no longer cover', () => {
+  const last = editAfterBilling(billWholeKiosk, () => ({discount: '20000.00'}));
+
+  assert.equal(last.discount, '7000.00');
 });
 
 const lineArbitrary = fc.record({

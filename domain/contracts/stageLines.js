@@ -12,7 +12,9 @@ import {
   sumMoney,
   toPaise,
 } from '../money.js';
+import {pickChanges} from '../schemas/parsing.js';
 
+const AMOUNT_FIELDS = ['qty', 'unitPrice', 'taxable', 'tax'];
 const ONE_PAISA = '0.01';
 const MAX_ROUNDING_DIFFERENCE = '0.50';
 
@@ -78,8 +80,8 @@ function planStageLines({lines, currency}, {name, percent, shares}) {
 export const buildStageLines = (quote, stage) =>
   _.map(planStageLines(quote, stage), 'line');
 
-/** Returns what a stage's `invoice` bills of each quote line after any edit, ignoring its own discount and added lines. */
-export function listBilledShares(quote, {stage, lines}) {
+/** Returns, for each quote line, the `lines` of a stage's invoice that bill it after any edit. */
+function groupBilledLines(quote, {stage, lines}) {
   const plans = planStageLines(quote, stage);
   const linesByPlanIndex = identifyLines(_.map(plans, 'line'), lines);
   const billedLines = quote.lines.map(() => []);
@@ -88,7 +90,13 @@ export function listBilledShares(quote, {stage, lines}) {
       billedLines[quoteLineIndex].push(linesByPlanIndex.get(planIndex));
     }
   });
-  return stage.shares.map((share, index) => ({
+  return billedLines;
+}
+
+/** Returns what a stage's `invoice` bills of each quote line, ignoring its own discount and added lines. */
+export function listBilledShares(quote, invoice) {
+  const billedLines = groupBilledLines(quote, invoice);
+  return invoice.stage.shares.map((share, index) => ({
     taxable: sumMoney(billedLines[index].map(calculateLineAmount)),
     qty: billsQuantity(quote.lines[index], share)
       ? billedLines[index]
@@ -96,4 +104,51 @@ export function listBilledShares(quote, {stage, lines}) {
           .toFixed()
       : share.qty,
   }));
+}
+
+/**
+ * Returns the `{stage, lines}` with which a stage's `draft` bills `newShares`. It keeps the
+ * user's edits, so a quote line whose amount they changed keeps its share.
+ */
+export function replaceShares(quote, draft, newShares) {
+  const billedLines = groupBilledLines(quote, draft);
+  const billedShares = listBilledShares(quote, draft);
+  const oldShares = draft.stage.shares;
+  const isUnedited = index =>
+    billedShares[index].taxable === oldShares[index].taxable;
+  const stage = {
+    ...draft.stage,
+    shares: oldShares.map((share, index) =>
+      isUnedited(index) ? newShares[index] : share,
+    ),
+  };
+
+  const oldPlans = planStageLines(quote, draft.stage);
+  const replacements = planStageLines(quote, stage)
+    .filter(({quoteLineIndex}) => isUnedited(quoteLineIndex))
+    .map(({quoteLineIndex, line}) => {
+      const [oldLine] = billedLines[quoteLineIndex];
+      const edits =
+        oldLine &&
+        pickChanges(_.find(oldPlans, {quoteLineIndex}).line, oldLine);
+      return {oldLine, line: {...line, ..._.omit(edits, AMOUNT_FIELDS)}};
+    });
+  const replacedLines = billedLines
+    .filter((lines, index) => isUnedited(index))
+    .flat();
+  const listReplacements = line =>
+    _.map(
+      replacements.filter(({oldLine}) => oldLine === line),
+      'line',
+    );
+
+  return {
+    stage,
+    lines: [
+      ...draft.lines.flatMap(line =>
+        replacedLines.includes(line) ? listReplacements(line) : line,
+      ),
+      ..._.map(_.reject(replacements, 'oldLine'), 'line'),
+    ],
+  };
 }

@@ -313,6 +313,36 @@ describeApi('stages', server => {
     assertFields(await findNextStage(quote), {amount: '35000.01'});
   });
 
+  const savePrice = ({id, lines: [line]}, unitPrice) =>
+    admin.patch(`/documents/${id}`, {lines: [{...line, unitPrice}]});
+  const listAmounts = async quote =>
+    _.map((await getContract(quote)).stages, 'amount');
+
+  it('updates the drafted last stage after simultaneous edits of the others', async () => {
+    const quote = await createStagedQuote(admin);
+    const first = await billStage(admin, quote, 0);
+    const second = await billStage(admin, quote, 1);
+    const {id} = await billStage(admin, quote, 2);
+
+    await Promise.all([savePrice(first, 25000), savePrice(second, 42000)]);
+
+    assertFields(await admin.get(`/documents/${id}`), {subtotal: '33000.01'});
+  });
+
+  it('changes no other stage after an edit of the last', async () => {
+    const quote = await createStagedQuote(admin);
+    await billStage(admin, quote, 0);
+    await billStage(admin, quote, 1);
+
+    await savePrice(await billStage(admin, quote, 2), 20000);
+
+    assert.deepEqual(await listAmounts(quote), [
+      '30000.00',
+      '40000.00',
+      '20000.00',
+    ]);
+  });
+
   it('lists no stage of an archived project', async () => {
     const quote = await createStagedQuote(admin);
     const {id} = await convertQuote(admin, quote, 'project');

@@ -5,7 +5,13 @@ import {
   calculateExpectedValue,
   isContract,
 } from '@kaambahi/domain/contracts/figures';
+import {
+  applyRemainder,
+  findRemainderDraft,
+} from '@kaambahi/domain/contracts/stageInvoices';
 import {listStages} from '@kaambahi/domain/contracts/stageShares';
+import {recalculateDraft} from '@kaambahi/domain/documents/draft';
+import {isDraft} from '@kaambahi/domain/documents/status';
 import {isProjectLine} from '@kaambahi/domain/expenses/lines';
 import {sumMoney} from '@kaambahi/domain/money';
 import {isFixedPrice} from '@kaambahi/domain/projects/billingTypes';
@@ -106,3 +112,32 @@ export const refreshContractFigures = async (context, draft) =>
         await getContract(context, {id: draft.sourceQuoteId}),
       )
     : draft;
+
+/** After an edit of the lines of the stage `edited`, updates the draft that takes its contract's remainder. */
+export async function updateRemainderDraft(context, edited) {
+  const {store, orgId} = context;
+  const quote = await store.documents.find(orgId, edited.sourceQuoteId);
+  const found = findRemainderDraft(
+    quote,
+    edited,
+    await listInvoices(context, quote, null),
+  );
+  const current = found && (await store.documents.lock(orgId, found.id));
+  if (!current || !isDraft(current)) {
+    return;
+  }
+  // Read again under the lock, to count a simultaneous edit of another stage.
+  const draft = applyRemainder(
+    quote,
+    current,
+    await listInvoices(context, quote, null),
+  );
+  if (!_.isEqual(draft.stage, current.stage)) {
+    await store.documents.updateDraft(
+      recalculateDraft(draft, {
+        organisation: await store.organisations.find(orgId),
+        client: await store.clients.find(orgId, draft.clientId),
+      }),
+    );
+  }
+}

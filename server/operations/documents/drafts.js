@@ -31,6 +31,7 @@ import {attachMedia, PDF_TYPE} from '../media.js';
 import {resolveFailedRun} from '../notifications.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {releaseRemovedLines} from '../timeBilling/reservations.js';
+import {updateRemainderDraft} from './contracts.js';
 import {sanitizeIntro} from './intro.js';
 import {saveLateChanges} from './lateChanges.js';
 import {getDocument, lockDocument, presentDocument} from './reading.js';
@@ -143,6 +144,9 @@ async function editDraft(context, current, changes) {
   await releaseRemovedLines(context, current, lines);
   await releaseExpenses(context, current, lines);
   await context.store.documents.updateDraft(draft);
+  if (draft.stage && changes.lines) {
+    await updateRemainderDraft(context, draft);
+  }
   announceChange(context, 'documents', FINANCE_TEAM);
   return draft;
 }

@@ -36,6 +36,8 @@ async function createInvoiceDraft(context, quote, fields) {
 }
 
 async function billStage(context, quote, {id, stageIndex}) {
+  // Waits for an edit of another stage, which changes the remainder.
+  await context.store.documents.lockInvoicesOfQuote(context.orgId, quote.id);
   const invoices = await listContractInvoices(context, quote);
   const fields = buildStageFields(quote, stageIndex, invoices);
   await recordHistory(context, quote.id, 'stage_billed', {

@@ -129,6 +129,7 @@ export const documentResponse = defineResponse('Document', {
     .object({
       ...STAGE_SHAPE,
       shares: z.array(z.object({taxable: money, qty: decimal})),
+      takesRemainder: flag,
       stageCount: integer,
       quoteNumber: text,
       contractValue: money,
