@@ -33,8 +33,13 @@ function indexByKey(storedDeposits) {
 /**
  * Returns the Set of `deposits` that are already stored. Each stored deposit
  * accounts for one of them, so equal deposits on one day keep their count.
+ * `firstLines` maps a wrapped deposit to its first line alone, which is all that release 1.0.0 stored.
  */
-export function findDuplicates(deposits, storedDeposits) {
+export function findDuplicates(
+  deposits,
+  storedDeposits,
+  firstLines = new Map(),
+) {
   const storedByKey = indexByKey(storedDeposits);
   const unpaired = new Set(storedDeposits);
   const duplicates = new Set();
@@ -49,7 +54,11 @@ export function findDuplicates(deposits, storedDeposits) {
     return false;
   }
 
-  const keyLists = deposits.map(deposit => buildKeys(deposit).lookupKeys);
+  const keyLists = deposits.map(deposit =>
+    _.compact([deposit, firstLines.get(deposit)]).flatMap(
+      reading => buildKeys(reading).lookupKeys,
+    ),
+  );
   for (const keys of _.unzip(keyLists)) {
     deposits.forEach((deposit, index) => {
       if (!duplicates.has(deposit) && pairWithStored(keys[index])) {

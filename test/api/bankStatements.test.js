@@ -64,6 +64,19 @@ describeApi('bank statements', server => {
     }
   }
 
+  it('knows a wrapped deposit of which only the first line was stored', async () => {
+    const lines = [
+      'Date,Narration,Deposit',
+      '02/09/2026,NEFT CR-KAVERI ORGANICS-,5000',
+    ];
+    await importStatement(admin, lines);
+
+    assertFields(await importStatement(admin, [...lines, `,${UTR},`]), {
+      created: 0,
+      unchanged: 1,
+    });
+  });
+
   it('reads another bank after its columns are mapped', async () => {
     const file = ['Booked,Memo,Money in', '05/09/2026,KAVERI,"₹1,000"'];
     await assert.rejects(sendStatement(admin, file), {code: 'columns_missing'});

@@ -295,3 +295,44 @@ describe('a statement with one deposit of 5,000', () => {
     });
   }
 });
+
+describe('a wrapped narration', () => {
+  const listNarrations = (...lines) =>
+    _.map(listDeposits([HEADER, ROWS[0], ...lines]), 'narration');
+
+  it('is joined between words', () => {
+    const narrations = listNarrations(
+      '02/09/2026,NEFT FROM KAVERI,,5000,5700',
+      ',ORGANICS BALANCE OF,,,',
+      ',INV/26-27/0041,,,',
+    );
+
+    assert.deepEqual(narrations, [
+      'NEFT FROM KAVERI ORGANICS BALANCE OF INV/26-27/0041',
+    ]);
+  });
+
+  it('is joined within a word where the bank cuts at a fixed width', () => {
+    const narrations = listNarrations(
+      '02/09/2026,NEFT CR-KAVERI ORGAN,,5000,5700',
+      ',ICS LIMITED-HDFCN270,,,',
+      ',07123456,,,',
+    );
+
+    assert.deepEqual(narrations, [
+      'NEFT CR-KAVERI ORGANICS LIMITED-HDFCN27007123456',
+    ]);
+  });
+
+  for (const [name, lines] of Object.entries({
+    'a page footer': [',Page 1 of 2,,,'],
+    'a closing balance': [',Closing Balance: 5700,,,'],
+    'a note after an empty row': [',,,,', ',Thank you for banking with us,,,'],
+    'a note in another column': ['Thank you for banking with us,,,,'],
+    'the next withdrawal’s second line': [ROWS[2], ',BILL FOR AUGUST,,,'],
+  })) {
+    it(`does not include ${name}`, () => {
+      assert.deepEqual(listNarrations(ROWS[1], ...lines), ['KAVERI']);
+    });
+  }
+});

@@ -24,6 +24,7 @@ import {
   readDeposit,
   skipIfUnsettled,
 } from './statementRow.js';
+import {joinWrappedRows} from './wrappedRows.js';
 
 /** Returns null where `readValue` throws RowError, which the row's outcome reports later. */
 function readOrNull(readValue) {
@@ -45,7 +46,11 @@ const buildEntry = ({row, cells, problem}, {parseDate, readMovement}) => ({
   ...(problem ? null : readOrNull(() => readMovement(cells))),
 });
 
-function planTransaction(cells, {amount, direction}, options) {
+function planTransaction(
+  {cells, firstLineCells},
+  {amount, direction},
+  options,
+) {
   if (amount && isZero(amount)) {
     return skipRow('Its amount is zero.');
   }
@@ -64,7 +69,13 @@ function planTransaction(cells, {amount, direction}, options) {
         : 'Neither this row nor the running balance says whether this is a deposit. Write Cr or Dr after the amount.',
     );
   }
-  return {action: 'created', record: readDeposit(cells, amount, options)};
+  return {
+    action: 'created',
+    record: readDeposit(cells, amount, options),
+    ...(firstLineCells && {
+      firstLineRecord: readDeposit(firstLineCells, amount, options),
+    }),
+  };
 }
 
 function getPeriod(entries, today) {
@@ -83,7 +94,7 @@ export function readStatement(input, today) {
     correctStatementMapping,
   );
   const [transactionRows, otherRows] = _.partition(
-    rows.map(skipIfUnsettled),
+    joinWrappedRows(rows.map(skipIfUnsettled), layout.mapping),
     isTransactionRow,
   );
   const notes = [
@@ -108,7 +119,7 @@ export function readStatement(input, today) {
       if (!balanceCheck) {
         assertBalanceReadable(cells);
       }
-      return planTransaction(cells, movement, {parseDate, today});
+      return planTransaction(row, movement, {parseDate, today});
     }),
   );
   const noteOutcomes = otherRows.map(({row, skipReason}) => ({

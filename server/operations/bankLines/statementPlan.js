@@ -24,6 +24,12 @@ export function planStatement(
   const duplicates = findDuplicates(
     deposits,
     storedLines.filter(line => mayBeInAccount(line, accountSuffix)),
+    new Map(
+      _.filter(outcomes, 'firstLineRecord').map(({record, firstLineRecord}) => [
+        record,
+        firstLineRecord,
+      ]),
+    ),
   );
   const newDeposits = deposits.filter(deposit => !duplicates.has(deposit));
 

@@ -1,5 +1,6 @@
 import {findUtr} from '@kaambahi/domain/bank/narration';
 import {MAX_NAME_LENGTH} from '@kaambahi/domain/limits';
+import _ from 'lodash';
 import {findAmount, quoteText, RowError} from '../../spreadsheets/cells.js';
 
 const MAX_NARRATION_LENGTH = 1000;
@@ -15,6 +16,8 @@ const SUMMARY_LABEL =
   /^(totals?\W*(of )?(credit|debit|deposit|withdrawal|amount|transaction)|[a-z ]{0,30}\b(balance|summary|limit|lien|count)\b)/i;
 const FOOTER_TEXT =
   /\b(page (no\W*)?\d|generated|printed|downloaded|helpline|end of statement)/i;
+const NOTE_TEXT =
+  /^\W*((opening|closing) bal|total (credit|debit|deposit|withdrawal)|legends?\b|notes? ?:|disclaimer)|\b(statement|summary)\b/i;
 const UNSETTLED_STATUS =
   /^\s*(failed|failure|declined|rejected|cancell?ed|expired|pending)\s*$/i;
 
@@ -53,6 +56,24 @@ export function isTransactionRow({cells, texts, problem, skipReason}) {
     /\p{L}/u.test(narration) &&
     !SUMMARY_LABEL.test(label) &&
     !FOOTER_TEXT.test(label)
+  );
+}
+
+/** True for a row with only a narration or a reference, which may be the rest of those above it. */
+export function isContinuationRow({cells, texts, problem, skipReason}) {
+  const {date, narration, reference} = cells;
+  const ownTexts = _.compact([narration, reference]);
+  return (
+    !date &&
+    !problem &&
+    !skipReason &&
+    texts.filter(text => text.trim()).length === ownTexts.length &&
+    !ownTexts.some(
+      text =>
+        NOTE_TEXT.test(text) ||
+        BALANCE_LABEL.test(text) ||
+        FOOTER_TEXT.test(text),
+    )
   );
 }
 
