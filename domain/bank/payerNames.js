@@ -21,10 +21,14 @@ const STOCK_WORDS = toWordSet(
 );
 const MIN_NAME_LENGTH = 4;
 
+// ICICI omits an empty field, so a single one may be either.
+const NAME_OR_REMARK_FIELD =
+  /\bMMT\/IMPS\/\d+\/(?:([^/]*)\/(?=[A-Z]{4}0|.*\bBANK))?/;
+
 // Each captures the field in which some bank writes the payer's name.
 const NAME_FIELDS = [
   /\bMMT\/IMPS\/\d+\/[^/]*\/([^/]*)\/./,
-  /\bMMT\/IMPS\/\d+\/(?:([^/]*)\/(?=[A-Z]{4}0|.*\bBANK))?/,
+  NAME_OR_REMARK_FIELD,
   /\bINFT\/\w+\/[^/]*\/([^/]*)/,
   /\b(?:UPI|IMPS)\/(?:P2[AMP]|CR)\/\d+\/([^/]*)/,
   /\b(?:UPI|UPIAB)\/\d+\/CR\/([^/]*)/,
@@ -59,12 +63,24 @@ function findRemitterField(narration) {
   return '';
 }
 
+const findNamePattern = narration =>
+  NAME_FIELDS.find(pattern => pattern.test(narration));
+
 /** Returns the text in the name field of an upper-case `narration`. It is empty for an unknown shape. */
 export function findNameField(narration) {
-  const pattern = NAME_FIELDS.find(candidate => candidate.test(narration));
+  const pattern = findNamePattern(narration);
   return pattern
     ? (pattern.exec(narration)[1] ?? '').trim()
     : findRemitterField(narration);
+}
+
+/** True if the shape of an upper-case `narration` cannot tell its name field from a remark, as in `NEFT-<UTR>-<text>`. */
+export function mayHoldRemark(narration) {
+  const pattern = findNamePattern(narration);
+  const namesBank =
+    narration.split(/[-/*:]/).some(isBankName) ||
+    narration.split(/\W+/).some(word => BANK_CODE.test(word));
+  return pattern ? pattern === NAME_OR_REMARK_FIELD : !namesBank;
 }
 
 /** False for a remark, a bank, a payment gateway or a stock phrase, which many payers share. */

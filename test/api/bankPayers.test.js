@@ -72,6 +72,32 @@ describeApi('payers of deposits', server => {
     assertFields(suggestion, {clientId: kaveri.id, isCertain: true});
   });
 
+  it('recognises another person’s name that was confirmed before', async () => {
+    await confirmForKaveri({narration: 'NEFT/N1/ASHA RAO/AXIS BANK'});
+
+    const suggestion = await getFirstSuggestion({
+      narration: 'NEFT/N2/ASHA RAO/AXIS BANK',
+    });
+
+    assertFields(suggestion, {clientId: kaveri.id, isCertain: true});
+  });
+
+  for (const shape of [
+    'NEFT-UTR-Logo design',
+    'MMT/IMPS/UTR/Logo design/HDFC0000240',
+  ]) {
+    it(`only guesses for text that may be a remark in ${shape}`, async () => {
+      await createDebtor('Deccan Motors');
+      await confirmForKaveri({narration: shape.replace('UTR', '700600000001')});
+
+      const suggestion = await getFirstSuggestion({
+        narration: shape.replace('UTR', '700600000002'),
+      });
+
+      assertFields(suggestion, {clientId: kaveri.id, isCertain: false});
+    });
+  }
+
   it('recognises an account number that was confirmed before', async () => {
     await confirmForKaveri(buildSbiDeposit('30187654321 ASHA RAO'));
 

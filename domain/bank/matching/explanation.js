@@ -23,6 +23,8 @@ const CLUE_REASONS = {
   confirmedBefore: 'You have confirmed this payer for this client before.',
   sharedPayer: 'This payer has paid for more than one client.',
   samePayer: 'Another deposit from this payer points to this client.',
+  sameWords:
+    'You have confirmed a deposit with the same words for this client.',
   name: 'The statement names this client.',
   inexactName: 'The statement has a name like this client’s, but not the same.',
   similarName: 'The statement has only part of this client’s name.',

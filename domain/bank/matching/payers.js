@@ -4,6 +4,7 @@ import {listReportedInvoiceIds} from '../../ledger/reportedTransfers.js';
 import {isReportedNear} from '../lines.js';
 import {listInvoiceSerials, sharesReference} from '../narration.js';
 import {getNameSearchText, isNameKey, listNameFields} from '../payerKeys.js';
+import {mayHoldRemark} from '../payerNames.js';
 import {lookUpAll} from './ledger.js';
 import {spellsName} from './names.js';
 import {IDENTIFIED_SCORE, PAYER_SCORES} from './scores.js';
@@ -45,6 +46,7 @@ function listInvoiceClues(deposit, ledger, referencedReports) {
 /**
  * A remembered payer identifies a client only if nothing points to another. A name that
  * was cut short, such as KAVERI, may also be that of any client whose name it begins.
+ * Text that may be a remark, which any payer can write, gives only a guess.
  */
 function listRememberedClues(deposit, ledger, nameClues) {
   const key = deposit.payerKeys.find(
@@ -58,10 +60,19 @@ function listRememberedClues(deposit, ledger, nameClues) {
     clue => isDistinctiveName(clue) || isNameKey(key),
   );
   const isShared = _.union(clientIds, _.map(rivalClues, 'clientId')).length > 1;
-  return clientIds.map(clientId => ({
-    kind: isShared ? 'sharedPayer' : 'confirmedBefore',
-    clientId,
-  }));
+  if (isShared) {
+    return clientIds.map(clientId => ({kind: 'sharedPayer', clientId}));
+  }
+  const mayBeRemark =
+    isNameKey(key) &&
+    nameClues.length === 0 &&
+    mayHoldRemark(deposit.narration.toUpperCase());
+  return [
+    {
+      kind: mayBeRemark ? 'sameWords' : 'confirmedBefore',
+      clientId: clientIds[0],
+    },
+  ];
 }
 
 function listNameClues(deposit, ledger) {

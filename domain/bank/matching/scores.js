@@ -7,6 +7,7 @@ export const PAYER_SCORES = {
   name: 40,
   inexactName: 40,
   samePayer: 30,
+  sameWords: 30,
   reportedAmount: 22,
   similarName: 20,
   sharedPayer: 20,
