@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {readPdf} from '../support/pdf.js';
+import {readPdf} from './readPdf.js';
 import {renderDocument} from './fixtures.js';
 
 /** Renders a document and reads it back. */

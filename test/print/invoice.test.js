@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {renderDocumentPdf} from '@kaambahi/domain/print/document';
 import _ from 'lodash';
-import {readPdf} from '../support/pdf.js';
+import {readPdf} from './readPdf.js';
 import {buildDocument, buildLine, fonts} from './fixtures.js';
 import {assertIncludes, printDocument} from './helpers.js';
 

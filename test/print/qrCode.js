@@ -1,5 +1,5 @@
 import decodeQrCode from 'jsqr';
-import {openPdf} from '../support/pdf.js';
+import {openPdf} from './readPdf.js';
 
 /** Rasterises the first page and returns the text of its QR code, or null. */
 export async function readQrCode(bytes) {

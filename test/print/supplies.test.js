@@ -6,7 +6,7 @@ import {
   US_CLIENT,
   USD_RATE,
 } from '../support/abroad.js';
-import {readPdf} from '../support/pdf.js';
+import {readPdf} from './readPdf.js';
 import {buildLine, renderDocument} from './fixtures.js';
 
 const EXPORT = {
