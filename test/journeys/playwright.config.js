@@ -6,6 +6,8 @@ export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: '../../build/journeys',
   reporter: 'list',
+  // Node runs the server's code as it is, and compiling it slows each worker's start.
+  build: {external: ['**/{dev,domain,server}/**']},
   // Each has a server with its own pool, and PostgreSQL allows 100 connections by default.
   workers: Math.min(availableParallelism(), 6),
   forbidOnly: Boolean(process.env.CI),

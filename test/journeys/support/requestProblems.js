@@ -14,12 +14,16 @@ const SWITCH_FIELDS = [
   'status',
 ];
 
+const MATCHABLE_ROUTES = ROUTES.map(route => ({
+  ...route,
+  matchPath: match(`/api${route.path}`),
+}));
+
 function findRoute(request) {
   const {pathname} = new URL(request.url());
-  return ROUTES.find(
-    ({method, path}) =>
-      method === request.method().toLowerCase() &&
-      match(`/api${path}`)(pathname),
+  return MATCHABLE_ROUTES.find(
+    ({method, matchPath}) =>
+      method === request.method().toLowerCase() && matchPath(pathname),
   );
 }
 
@@ -57,7 +61,7 @@ export function collectRequestProblems(page) {
     if (response.status() === 422 || response.url().endsWith('/batch')) {
       // The body is gone once the page has navigated.
       const text = await response.text().catch(() => '');
-      problems.push(...(text.match(/\S+ is not a field/g) ?? []));
+      problems.push(...(text.match(/\\"[^"]+" is not a field/g) ?? []));
     }
   });
   return problems;
