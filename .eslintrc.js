@@ -99,6 +99,12 @@ module.exports = {
   },
   overrides: [
     {
+      // The preset's Babel parser is slower, and needed only for Flow.
+      files: ['*.js'],
+      parser: 'espree',
+      parserOptions: {ecmaVersion: 'latest'},
+    },
+    {
       files: ['src/**', 'domain/**'],
       excludedFiles: ['*.test.js'],
       rules: hermesRules,

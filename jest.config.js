@@ -5,8 +5,10 @@ const createProject = platform => ({
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   // Jest applies the library mocks in test/phone/__mocks__ to every test.
   roots: ['<rootDir>/test/phone'],
-  // What that slow test checks is the same on both platforms.
-  testPathIgnorePatterns: platform === 'ios' ? ['uncachedScreens'] : [],
+  // Each of these two slow files opens every screen, so each platform runs one.
+  testPathIgnorePatterns: [
+    platform === 'ios' ? '/uncachedScreens.test.js' : '/screens.test.js',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: {
     '/src/services/.+\\.js$': [
