@@ -57,21 +57,22 @@ export function buildStageFields(quote, stageIndex, invoices) {
   };
 }
 
-/** Returns the draft that makes up for an edit of the stage `edited`. There is none while a stage is unbilled, because that one will. */
-export function findRemainderDraft(quote, edited, invoices) {
-  const stageInvoices = _.sortBy(_.filter(invoices, 'stage'), 'stageIndex');
-  return stageInvoices.length === quote.stages.length
-    ? _.findLast(
-        stageInvoices,
-        invoice =>
-          isDraft(invoice) &&
-          invoice.stage.takesRemainder &&
-          invoice.stageIndex !== edited.stageIndex,
-      )
-    : undefined;
-}
+/** Returns the draft that makes up for a change to the stage's invoice `changed`, if there is one. */
+export const findRemainderDraft = (changed, invoices) =>
+  _.maxBy(
+    invoices.filter(
+      invoice =>
+        isDraft(invoice) &&
+        invoice.stage?.takesRemainder &&
+        invoice.id !== changed.id,
+    ),
+    'stageIndex',
+  );
 
-/** Returns `draft` billing what the contract's other `invoices` now leave. Its totals need recalculating. */
+/**
+ * Returns `draft` billing what the contract's other `invoices` now leave, or its percentage while
+ * another stage is unbilled. Its totals need recalculating.
+ */
 export function applyRemainder(quote, draft, invoices) {
   const {stageIndex} = draft;
   const otherInvoices = _.reject(_.filter(invoices, 'stage'), {stageIndex});

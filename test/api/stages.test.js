@@ -329,6 +329,21 @@ describeApi('stages', server => {
     assertFields(await admin.get(`/documents/${id}`), {subtotal: '33000.01'});
   });
 
+  it('restores the drafted last stage when an edited draft is deleted', async () => {
+    const quote = await createStagedQuote(admin);
+    const first = await savePrice(await billStage(admin, quote, 0), 20000);
+    await billStage(admin, quote, 1);
+    await billStage(admin, quote, 2);
+
+    await admin.delete(`/documents/${first.id}`);
+
+    assert.deepEqual(await listAmounts(quote), [
+      '30000.01',
+      '40000.00',
+      '30000.00',
+    ]);
+  });
+
   it('changes no other stage after an edit of the last', async () => {
     const quote = await createStagedQuote(admin);
     await billStage(admin, quote, 0);

@@ -113,13 +113,12 @@ export const refreshContractFigures = async (context, draft) =>
       )
     : draft;
 
-/** After an edit of the lines of the stage `edited`, updates the draft that takes its contract's remainder. */
-export async function updateRemainderDraft(context, edited) {
+/** After the stage's draft `changed` was edited or deleted, updates the draft that takes its contract's remainder. */
+export async function updateRemainderDraft(context, changed) {
   const {store, orgId} = context;
-  const quote = await store.documents.find(orgId, edited.sourceQuoteId);
+  const quote = await store.documents.find(orgId, changed.sourceQuoteId);
   const found = findRemainderDraft(
-    quote,
-    edited,
+    changed,
     await listInvoices(context, quote, null),
   );
   const current = found && (await store.documents.lock(orgId, found.id));

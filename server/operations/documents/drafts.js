@@ -192,6 +192,9 @@ export async function deleteDraft(context, {id}) {
   await releaseRemovedLines(context, draft, []);
   await releaseExpenses(context, draft);
   await context.store.documents.remove(context.orgId, id);
+  if (draft.stage) {
+    await updateRemainderDraft(context, draft);
+  }
   await resolveFailedRun(context, draft);
   announceChange(context, 'documents', FINANCE_TEAM);
 }
