@@ -3,6 +3,7 @@ import {addDays, countDaysBetween} from '../calendar.js';
 import {getTermsDays} from '../clients.js';
 import {isForeign} from '../currencies.js';
 import {FIRST_VERSION} from '../edits/versions.js';
+import {isProjectLine} from '../expenses/lines.js';
 import {assertSupplyChoices, resolveSupply} from '../gst/supply.js';
 import {MAX_AMOUNT} from '../limits.js';
 import {isGreater, ZERO} from '../money.js';
@@ -89,9 +90,13 @@ export function assertDraftChoices(fields, parties) {
   assertRateApplies(fields.exchangeRate, parties.client);
 }
 
-/** Stops a catalogue price from following a draft to a client with another currency. */
+/** True if a price came from the catalogue, a project or a quote, and so is known to be in the draft's currency. */
+export const hasDerivedPrices = ({stage, lines}) =>
+  Boolean(stage) || lines.some(line => line.itemId || isProjectLine(line));
+
+/** Stops a derived price from following a draft to a client with another currency. */
 export function assertPricesKeepCurrency(previous, draft) {
-  if (draft.currency !== previous.currency && _.some(draft.lines, 'itemId')) {
+  if (draft.currency !== previous.currency && hasDerivedPrices(draft)) {
     throw new Refusal('catalogue_price_in_other_currency', {
       name: draft.clientName,
       currency: draft.currency,

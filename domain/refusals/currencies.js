@@ -17,6 +17,17 @@ export const CURRENCY_REFUSALS = {
     message:
       'The rates of their project {{name}} are in {{currency}}. Clear those rates first.',
   },
+  client_draft_in_other_currency: {
+    status: 409,
+    field: 'currency',
+    message:
+      'Their draft of {{date}} is priced in {{currency}}. Delete that draft first.',
+  },
+  client_rule_in_other_currency: {
+    status: 409,
+    field: 'currency',
+    message: 'Their recurring invoice is priced in {{currency}}. End it first.',
+  },
   project_rates_in_other_currency: {
     status: 422,
     field: 'clientId',

@@ -1,5 +1,8 @@
+import {formatDate} from '@kaambahi/domain/dateFormats';
+import {hasDerivedPrices} from '@kaambahi/domain/documents/draft';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {clientListing} from '@kaambahi/domain/listings/clients';
+import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import {applyChanges} from '@kaambahi/domain/schemas/parsing';
@@ -52,6 +55,21 @@ async function assertCurrencyUnused({store, orgId}, client) {
   }
 }
 
+async function assertNoPricesWaiting({store, orgId}, {id: clientId, currency}) {
+  const drafts = _.filter(await store.documents.lockDrafts(orgId), {clientId});
+  const draft = drafts.find(hasDerivedPrices);
+  if (draft) {
+    throw new Refusal('client_draft_in_other_currency', {
+      date: formatDate(draft.date),
+      currency,
+    });
+  }
+  const rules = await store.recurringRules.list(orgId, {clientId});
+  if (rules.some(rule => getRuleStatus(rule) !== 'ended')) {
+    throw new Refusal('client_rule_in_other_currency', {currency});
+  }
+}
+
 export async function updateClient(context, {id, expectedVersion, ...changes}) {
   const {store, orgId} = context;
   if (changes.currency) {
@@ -64,6 +82,7 @@ export async function updateClient(context, {id, expectedVersion, ...changes}) {
   const client = applyChanges(clientSchema, current, changes);
   if (client.currency !== current.currency) {
     await assertCurrencyUnused(context, current);
+    await assertNoPricesWaiting(context, current);
   }
   await store.clients.update(client);
   await recalculateClientDrafts(context, client, current);

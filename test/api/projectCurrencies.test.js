@@ -45,6 +45,28 @@ describeApi('a project for a client abroad', server => {
     await assert.rejects(team.billTime(), {code: 'project_rate_missing'});
   });
 
+  it('keeps its client from changing currency while a draft bills its hours', async () => {
+    const {clientId} = await team.billTime();
+    await team.updateProject({hourlyRate: null});
+
+    await assert.rejects(
+      team.admin.patch(`/clients/${clientId}`, {currency: 'INR'}),
+      {
+        code: 'client_draft_in_other_currency',
+      },
+    );
+  });
+
+  it('does not carry billed hours to a client in another currency', async () => {
+    const {id} = await team.billTime();
+    const {id: clientId} = await createClient(team.admin);
+    await team.updateProject({clientId, hourlyRate: 4000});
+
+    await assert.rejects(team.admin.patch(`/documents/${id}`, {clientId}), {
+      code: 'catalogue_price_in_other_currency',
+    });
+  });
+
   it('keeps its client from changing currency while it has rates', async () => {
     const {clientId} = await team.admin.get(`/projects/${team.project.id}`);
 

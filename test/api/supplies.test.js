@@ -85,6 +85,14 @@ describeApi('kinds of supply', server => {
       });
     });
 
+    it('keeps its currency while it has a recurring rule', async () => {
+      const {clientId} = await createRule(admin);
+
+      await assert.rejects(admin.patch(`/clients/${clientId}`, US_CLIENT), {
+        code: 'client_rule_in_other_currency',
+      });
+    });
+
     it('takes its drafts along when it moves abroad', async () => {
       const draft = await createDraft(admin, {placeOfSupply: '27'});
 
