@@ -22,6 +22,24 @@ export const buildExpenseLine = (project, expense, exchangeRate) => ({
   expenseId: expense.id,
 });
 
+/** Converts `expenses` again after a draft's rate has changed. A price that the user set stays. */
+export function repriceExpenseLines(
+  lines,
+  expenses,
+  {previousRate, exchangeRate},
+) {
+  return lines.map(line => {
+    const expense = line.expenseId && _.find(expenses, {id: line.expenseId});
+    const isConverted =
+      expense &&
+      line.unitPrice ===
+        convertFromRupees(expense.amount, {exchangeRate: previousRate});
+    return isConverted
+      ? {...line, unitPrice: convertFromRupees(expense.amount, {exchangeRate})}
+      : line;
+  });
+}
+
 /** As `verifyTimeLines`. It also throws if a line claims an expense that `savedLines` lack, or that an earlier line has claimed. */
 export function verifyProjectLines(lines, savedLines) {
   const unclaimedIds = new Set(listExpenseIds(savedLines));

@@ -31,6 +31,31 @@ describeApi('a project for a client abroad', server => {
     assertFields(await team.billTime({exchangeRate: 80}), {total: '115.00'});
   });
 
+  it('converts an expense again when the rate is corrected', async () => {
+    await createApprovedExpense(team, {amount: 1200});
+    const {id} = await team.billTime({exchangeRate: 8});
+
+    const draft = await team.admin.patch(`/documents/${id}`, {
+      exchangeRate: 80,
+    });
+
+    assertFields(draft, {total: '115.00'});
+  });
+
+  it('keeps an expense’s edited price when the rate is corrected', async () => {
+    await createApprovedExpense(team, {amount: 1200});
+    const {id, lines} = await team.billTime({exchangeRate: 8});
+    await team.admin.patch(`/documents/${id}`, {
+      lines: [{...lines[1], unitPrice: 20}],
+    });
+
+    const draft = await team.admin.patch(`/documents/${id}`, {
+      exchangeRate: 80,
+    });
+
+    assertFields(draft, {total: '20.00'});
+  });
+
   it('does not bill an expense without a rate', async () => {
     await createApprovedExpense(team);
 

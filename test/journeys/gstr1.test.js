@@ -9,6 +9,7 @@ import {
   issueInvoiceTo,
   markFiled,
   MISTYPED_GSTIN,
+  supplyCode,
 } from '../support/gstReturns.js';
 import {expect, test} from './support/fixtures.js';
 import {
@@ -104,13 +105,22 @@ test("a quarterly filer exports the quarter's first month as an IFF", async ({
   expect(name).toBe('IFF-2026-10.json');
 });
 
-test('a missing HSN is supplied for the return', async ({app, server}) => {
-  await openBilledReturn(app, server, BUYERS.registered, [{hsnSac: null}]);
+test('a missing HSN is supplied for the return, once a colleague’s is shown', async ({
+  app,
+  server,
+}) => {
+  const admin = await openBilledReturn(app, server, BUYERS.registered, [
+    {hsnSac: null},
+  ]);
+  const {items} = await admin.get('/documents');
 
   await app.tapText('HSN or SAC is missing');
   await app.tapText('INV/26-27/0001 · line 1');
   await app.fillField('Code for line 1', '998314');
   await app.expectAccessible();
+  await supplyCode(admin, items[0], '998311');
+  await app.tapDialogButton('Save');
+  await expect(getPartialText(app, 'the code 998311')).toBeVisible();
   await app.tapDialogButton('Save');
   await app.expectText('Ready to export');
 

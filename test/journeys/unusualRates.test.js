@@ -5,6 +5,7 @@ import {
 } from '../support/abroad.js';
 import {recordPayment} from '../support/billing.js';
 import {creditAmount} from '../support/creditNotes.js';
+import {createApprovedExpense} from '../support/expenses.js';
 import {createHourlyProject, logApprovedTime} from '../support/timeBilling.js';
 import {expect, test} from './support/fixtures.js';
 import {listDocuments} from './support/invoiceSteps.js';
@@ -57,6 +58,22 @@ test('Review drafts queries an unusual rate', async ({app}) => {
   await rejectRate(app);
 
   await expectDraftKept(draft);
+});
+
+test('correcting a rate in the editor converts its expenses again', async ({
+  app,
+}) => {
+  await createApprovedExpense(team, {amount: 1326});
+  const draft = await team.billTime({exchangeRate: MISTYPED_RATE});
+  await app.signIn(team.admin);
+  await app.tapText(draft.clientName);
+  await app.tapButton('Edit');
+  const rateField = app.page.getByRole('textbox', {name: 'Exchange rate'});
+
+  await rateField.clear();
+  await rateField.pressSequentially('88.4', {delay: 50});
+
+  await app.expectText('$115.00');
 });
 
 test('a paid proforma queries its unusual rate', async ({app}) => {

@@ -15,6 +15,7 @@ import {assertDraft} from '@kaambahi/domain/documents/status';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {
   isProjectLine,
+  repriceExpenseLines,
   verifyProjectLines,
 } from '@kaambahi/domain/expenses/lines';
 import {CLIENT_SUPPLY_FIELDS, resolveSupply} from '@kaambahi/domain/gst/supply';
@@ -122,10 +123,22 @@ async function assertTimeRecipient(
   }
 }
 
+/** Returns the lines of `draft`, with its expenses at any new `exchangeRate`. */
+async function repriceLines({store, orgId}, draft, {exchangeRate}) {
+  if (!exchangeRate || !draft.exchangeRate) {
+    return draft.lines;
+  }
+  const expenses = await store.expenses.list(orgId, {invoiceId: draft.id});
+  return repriceExpenseLines(draft.lines, expenses, {
+    previousRate: draft.exchangeRate,
+    exchangeRate,
+  });
+}
+
 async function editDraft(context, current, changes) {
   const base = await resetInheritedPlaceOfSupply(context, current, changes);
   const lines = verifyProjectLines(
-    changes.lines ?? current.lines,
+    changes.lines ?? (await repriceLines(context, current, changes)),
     current.lines,
   );
   const draft = await prepareDraft(

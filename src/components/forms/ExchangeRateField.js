@@ -5,7 +5,7 @@ import {useLatestRate} from '~hooks/documents/useExchangeRates';
 import {TextField} from './fields';
 
 /** Binds `exchangeRate`, and shows the last one used. */
-export const ExchangeRateField = ({currency, isOptional}) => {
+export const ExchangeRateField = ({currency, isOptional, onChange}) => {
   const {t} = useTranslation();
   const latest = useLatestRate(currency);
 
@@ -24,6 +24,7 @@ export const ExchangeRateField = ({currency, isOptional}) => {
             })
           : t('supplies.rate.hint')
       }
+      onChange={onChange}
     />
   );
 };

@@ -35,7 +35,7 @@ const EditorPage = ({
       <Card>
         <RecipientFields savedClientName={draft?.clientName} />
         <DocumentDateFields type={type} />
-        <SupplyFields type={type} />
+        <SupplyFields type={type} draft={draft} />
         {afterDates}
       </Card>
       {beforeLines}

@@ -1,10 +1,12 @@
 import {isForeign} from '@kaambahi/domain/currencies';
+import _ from 'lodash';
 import {memo} from 'react';
 import {ExchangeRateField} from '~components/forms/ExchangeRateField';
 import {TaxOptionField} from '~components/forms/TaxOptionField';
 import {useFormSelector} from '~context/FormContext';
+import {ExpenseRateField} from './ExpenseRateField';
 
-export const SupplyFields = memo(({type}) => {
+export const SupplyFields = memo(({type, draft}) => {
   const supplyType = useFormSelector(form => form.totals.supplyType);
   const taxOption = useFormSelector(form => form.totals.taxOption);
   const currency = useFormSelector(form => form.totals.currency);
@@ -20,9 +22,15 @@ export const SupplyFields = memo(({type}) => {
           date={date}
         />
       )}
-      {isForeign({currency}) && (
-        <ExchangeRateField currency={currency} isOptional={type === 'quote'} />
-      )}
+      {isForeign({currency}) &&
+        (_.some(draft?.lines, 'expenseId') ? (
+          <ExpenseRateField draft={draft} currency={currency} />
+        ) : (
+          <ExchangeRateField
+            currency={currency}
+            isOptional={type === 'quote'}
+          />
+        ))}
     </>
   );
 });
