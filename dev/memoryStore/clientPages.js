@@ -30,6 +30,11 @@ export function createClientPageStores(getTable) {
         })),
       listUnanswered: orgId => questions.list({orgId, answerDate: null}),
       insert: questions.insert,
+      moveUnanswered: (orgId, invoiceId, newInvoiceId) =>
+        questions.update(
+          {orgId, invoiceId, answerDate: null},
+          {invoiceId: newInvoiceId},
+        ),
       saveAnswerDate: (orgId, id, answerDate) =>
         questions.update({orgId, id}, {answerDate}),
     },

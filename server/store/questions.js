@@ -21,6 +21,13 @@ export const createQuestionStore = db => ({
       [toRow(question)],
     ),
 
+  moveUnanswered: (orgId, invoiceId, newInvoiceId) =>
+    db.execute(
+      `UPDATE questions SET invoice_id = $3
+       WHERE org_id = $1 AND invoice_id = $2 AND answer_date IS NULL`,
+      [orgId, invoiceId, newInvoiceId],
+    ),
+
   saveAnswerDate: (orgId, id, answerDate) =>
     db.execute(
       'UPDATE questions SET answer_date = $3 WHERE org_id = $1 AND id = $2',

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {beforeEach, describe, it} from 'node:test';
 import _ from 'lodash';
 import {addMember, generateEmail} from '../support/accounts.js';
+import {createClient} from '../support/billing.js';
 import {
   createAccountLink,
   createQuestion,
@@ -51,6 +52,30 @@ describeApi('a client with an account page', server => {
         [_.map(unreadBefore, 'kind'), await listUnreadNotifications(admin)],
         [['question_asked'], []],
       );
+    });
+
+    async function replaceInvoice(changes) {
+      const {id} = await admin.post(`/invoices/${invoice.id}/revise`);
+      await admin.patch(`/documents/${id}`, changes);
+      return admin.post(`/invoices/${id}/issue`);
+    }
+    const listQuestionedIds = async () =>
+      _.map(await listQuestions(admin), 'question.invoiceId');
+
+    it('moves to the invoice that replaces its own', async () => {
+      await askQuestion();
+
+      const {id} = await replaceInvoice({discount: 100});
+
+      assert.deepEqual(await listQuestionedIds(), [id]);
+    });
+
+    it('does not move to a replacement for another client', async () => {
+      await askQuestion();
+
+      await replaceInvoice({clientId: (await createClient(admin)).id});
+
+      assert.deepEqual(await listQuestionedIds(), [invoice.id]);
     });
 
     it('is hidden from a member on the client’s project', async () => {

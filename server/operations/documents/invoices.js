@@ -23,6 +23,19 @@ import {freezeContractFigures} from './contracts.js';
 import {freezeDraft, numberDraft} from './freezing.js';
 import {lockDocument, presentDocument} from './reading.js';
 
+/** Gives `invoice` the link, waiting reports and unanswered questions of the one that it replaces. */
+async function inheritClientRecords(context, invoice) {
+  const {store, orgId} = context;
+  const replaced = await store.documents.findSummary(orgId, invoice.replacesId);
+  // They would show one client another's records.
+  if (replaced.clientId !== invoice.clientId) {
+    return;
+  }
+  await inheritPaymentLink(context, invoice, replaced);
+  await store.questions.moveUnanswered(orgId, replaced.id, invoice.id);
+  announceChange(context, 'comments', FINANCE_TEAM);
+}
+
 export async function issueInvoice(
   context,
   {id, updateRecurring, checkContract, ...expectations},
@@ -48,7 +61,7 @@ export async function issueInvoice(
   });
   await resolveFailedRun(context, invoice);
   if (invoice.replacesId) {
-    await inheritPaymentLink(context, invoice);
+    await inheritClientRecords(context, invoice);
   }
   announceChange(context, 'documents', FINANCE_TEAM);
   return presentDocument(invoice, context.today);

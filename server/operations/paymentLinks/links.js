@@ -41,14 +41,9 @@ export async function getOrCreatePaymentLink(context, {id}) {
   return {linkId: link.id, url: getLinkUrl(context, link)};
 }
 
-/** Hands the link and waiting reports of the invoice that `invoice` replaces over to it. */
-export async function inheritPaymentLink(context, invoice) {
+/** Moves the link and waiting reports of `replaced` to `invoice`, which must be the same client's. */
+export async function inheritPaymentLink(context, invoice, replaced) {
   const {store, orgId} = context;
-  const replaced = await store.documents.findSummary(orgId, invoice.replacesId);
-  // The link would show one client another's invoice.
-  if (replaced.clientId !== invoice.clientId) {
-    return;
-  }
   await store.paymentLinks.move(orgId, replaced.id, invoice.id);
   await store.paymentReports.moveWaiting(orgId, replaced.id, invoice.id);
   await resolveNotifications(context, {

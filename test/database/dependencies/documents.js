@@ -67,10 +67,13 @@ const INVOICE_REFERENCES = {
     'documents.source_quote_id',
     'quote_links.quote_id',
   ]),
+  ...explainReferences(
+    'It can still be answered, and moves to a replacement at Issue.',
+    ['questions.invoice_id'],
+  ),
   ...listAsHistory(
     'document_taxes.document_id',
     'documents.replaces_id',
-    'questions.invoice_id',
     'return_codes.document_id',
   ),
 };
