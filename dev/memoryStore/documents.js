@@ -92,8 +92,8 @@ export function createDocumentStores(getTable) {
   }
 
   const listDocuments = match =>
-    documents.list(match).map(document => ({
-      ..._.omit(document, 'importId'),
+    documents.list(match).map(({importId, ...document}) => ({
+      ...document,
       ...getReplacementFields(document),
       clientName:
         document.buyer?.name ??

@@ -40,60 +40,63 @@ import {createTimeBillingStores} from './timeBilling.js';
 import {createTimeEntryStores} from './timeEntries.js';
 import {createTimesheetWeekStores} from './timesheetWeeks.js';
 
-function createSubjectStores(snapshot) {
-  const getTable = name => createTable(snapshot, name);
-  return {
-    ...createAccountingStores(getTable),
-    ...createAccountStores(getTable),
-    ...createAllocationStores(getTable),
-    ...createBankLineStores(getTable),
-    ...createChecklistItemStores(getTable),
-    ...createClientDuplicateStores(getTable),
-    ...createClientPageStores(getTable),
-    ...createClientStores(getTable),
-    ...createCommentStores(getTable),
-    ...createContractStores(getTable),
-    ...createCostStores(getTable),
-    ...createDataExportStores(getTable),
-    ...createDeletionRequestStores(getTable),
-    ...createDocumentStores(getTable),
-    ...createEInvoiceStores(getTable),
-    ...createExpenseStores(getTable),
-    ...createGstReturnStores(getTable),
-    ...createImportStores(getTable),
-    ...createItemStores(getTable),
-    ...createLedgerStores(getTable),
-    ...createMailStores(getTable),
-    ...createMediaStores(getTable),
-    ...createNotificationStores(getTable),
-    ...createNotificationSettingsStores(getTable),
-    ...createOrganisationStores(getTable),
-    ...createPackLinkStores(getTable),
-    ...createPaymentLinkStores(getTable),
-    ...createPaymentReportStores(getTable),
-    ...createProjectStores(getTable),
-    ...createReceiptStores(getTable),
-    ...createReceivableStores(getTable),
-    ...createRecurringRuleStores(getTable),
-    ...createReminderStores(getTable),
-    ...createReportStores(getTable),
-    ...createSsoStores(getTable),
-    ...createTaskStores(getTable),
-    ...createTimeBillingStores(getTable),
-    ...createTimeEntryStores(getTable),
-    ...createTimesheetWeekStores(getTable),
-  };
-}
+const STORE_FACTORIES = [
+  createAccountingStores,
+  createAccountStores,
+  createAllocationStores,
+  createBankLineStores,
+  createChecklistItemStores,
+  createClientDuplicateStores,
+  createClientPageStores,
+  createClientStores,
+  createCommentStores,
+  createContractStores,
+  createCostStores,
+  createDataExportStores,
+  createDeletionRequestStores,
+  createDocumentStores,
+  createEInvoiceStores,
+  createExpenseStores,
+  createGstReturnStores,
+  createImportStores,
+  createItemStores,
+  createLedgerStores,
+  createMailStores,
+  createMediaStores,
+  createNotificationStores,
+  createNotificationSettingsStores,
+  createOrganisationStores,
+  createPackLinkStores,
+  createPaymentLinkStores,
+  createPaymentReportStores,
+  createProjectStores,
+  createReceiptStores,
+  createReceivableStores,
+  createRecurringRuleStores,
+  createReminderStores,
+  createReportStores,
+  createSsoStores,
+  createTaskStores,
+  createTimeBillingStores,
+  createTimeEntryStores,
+  createTimesheetWeekStores,
+];
+
+const createAllStores = getTable =>
+  Object.assign(
+    {},
+    ...STORE_FACTORIES.map(createStores => createStores(getTable)),
+  );
 
 /** A stand-in for server/store. A transaction is a snapshot under one lock. */
 export function createMemoryStore() {
   let committed = {};
   let lastTransaction = Promise.resolve();
 
-  function runTransaction(work) {
+  function runOnSnapshot(work) {
     const transaction = lastTransaction.then(async () => {
       const snapshot = {...committed};
-      const result = await work(createSubjectStores(snapshot));
+      const result = await work(name => createTable(snapshot, name));
       committed = snapshot;
       return result;
     });
@@ -102,20 +105,24 @@ export function createMemoryStore() {
   }
 
   // Outside a transaction each call commits by itself, as in PostgreSQL.
-  const autoCommitStores = _.mapValues(
-    createSubjectStores({}),
-    (methods, subject) =>
-      _.mapValues(
-        methods,
-        (method, name) =>
-          (...args) =>
-            runTransaction(store => store[subject][name](...args)),
-      ),
-  );
+  const createAutoCommitStores = createStores =>
+    _.mapValues(
+      createStores(name => createTable({}, name)),
+      (methods, subject) =>
+        _.mapValues(
+          methods,
+          (method, name) =>
+            (...args) =>
+              runOnSnapshot(getTable =>
+                createStores(getTable)[subject][name](...args),
+              ),
+        ),
+    );
 
   return {
-    ...autoCommitStores,
-    runTransaction,
+    ...Object.assign({}, ...STORE_FACTORIES.map(createAutoCommitStores)),
+    runTransaction: work =>
+      runOnSnapshot(getTable => work(createAllStores(getTable))),
     checkConnection: _.noop,
     close: _.noop,
   };
