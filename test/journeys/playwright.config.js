@@ -14,7 +14,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: {timeout: 15_000},
   use: {
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {
+      executablePath: findChromium(),
+      // A journey's page closes before V8's mid-tier compiler repays its cost.
+      args: ['--js-flags=--no-maglev'],
+    },
     contextOptions: {reducedMotion: 'reduce'},
     viewport: {width: 390, height: 844},
     hasTouch: true,
