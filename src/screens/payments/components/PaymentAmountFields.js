@@ -79,6 +79,12 @@ export const PaymentAmountFields = ({invoice, tdsRate, isAmountKnown}) => {
     }
   }
 
+  // Emptied, because typing would otherwise append to "0.00".
+  function openTdsField() {
+    setValue('tds', '');
+    setIsTdsTyped(true);
+  }
+
   if (isForeign(invoice)) {
     return (
       <AmountField
@@ -121,7 +127,7 @@ export const PaymentAmountFields = ({invoice, tdsRate, isAmountKnown}) => {
         <TextButton
           icon={Plus}
           label={t('payments.tds.add')}
-          onPress={() => setIsTdsTyped(true)}
+          onPress={openTdsField}
           style={styles.addButton}
         />
       )}
