@@ -8,7 +8,7 @@ import {useIssueWarning} from '~hooks/gstReturns/useIssueWarning';
 import {useClosedMonths} from '~hooks/monthEnd/useClosedMonths';
 
 /** Shows what GSTR-1 would list for a draft invoice, while it can still be edited. */
-export const ReturnWarnings = ({draft}) => {
+export const ReturnWarnings = ({draft, hidesDateWarning}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   // Loads the client into the cache that getIssueWarning reads.
@@ -24,7 +24,7 @@ export const ReturnWarnings = ({draft}) => {
 
   return (
     <>
-      {(isDateClosed || isDateFiled) && (
+      {(isDateClosed || isDateFiled) && !hidesDateWarning && (
         <Notice
           tone="warning"
           message={t(

@@ -19,10 +19,14 @@ export const ReceivedDateField = () => {
   const today = useToday();
   const {isClosed} = useClosedMonths();
   const date = useFormSelector(form => form.values.date);
+  // FormError then shows the same message.
+  const isRefused = useFormSelector(
+    form => form.submitError?.code === 'month_closed',
+  );
   return (
     <>
       <DateField name="date" label={t('payments.date')} maximumDate={today} />
-      {isClosed(date) && (
+      {isClosed(date) && !isRefused && (
         <Notice
           tone="warning"
           message={t('refusals.month_closed', {month: formatMonth(date)})}
