@@ -11,9 +11,6 @@ import {ProblemSection} from './ProblemSection';
 import {ReclaimableSection} from './ReclaimableSection';
 import {SectionTotals} from './SectionTotals';
 
-const isUnusedAdvanceSection = ({count}, name) =>
-  count === 0 && ['at', 'txpd'].includes(name);
-
 export const ReturnFigures = ({summary}) => {
   const {t} = useTranslation();
   const {
@@ -57,18 +54,12 @@ export const ReturnFigures = ({summary}) => {
           </Section>
           <SectionTotals
             title={t('gstReturns.sections.title')}
-            sections={
-              isIff(period)
-                ? pickIffSections(sections)
-                : _.omitBy(sections, isUnusedAdvanceSection)
-            }
+            sections={isIff(period) ? pickIffSections(sections) : sections}
           />
-          {!_.isEmpty(summary.includedSupplies) && (
-            <SectionTotals
-              title={t('gstReturns.sections.includedTitle')}
-              sections={summary.includedSupplies}
-            />
-          )}
+          <SectionTotals
+            title={t('gstReturns.sections.includedTitle')}
+            sections={summary.includedSupplies}
+          />
           {!isIff(period) && (
             <SectionTotals
               title={t('gstReturns.sections.hsnTitle')}
