@@ -19,7 +19,7 @@ export const composeDeletionAlertMail = ({organisation, eraseAfter}) =>
     subject: `A data deletion was requested at ${organisation.name}`,
     blocks: [
       `A member's account is closed, and their personal data will be deleted after ${formatInstant(eraseAfter)}.`,
-      'To see who it is, hand over their open tasks or withdraw the request, open Settings in the Kaambahi app, then Organisation, then Deletion requests.',
+      'To see who it is, hand over their open tasks or withdraw the request, open Settings in the Kaambahi app, then Team, then Deletion requests.',
     ],
   });
 

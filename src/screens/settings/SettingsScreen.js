@@ -7,13 +7,13 @@ import {useSession} from '~hooks/useSession';
 import {DevicesTab} from './components/DevicesTab';
 import {OrganisationTab} from './components/OrganisationTab';
 import {ProfileTab} from './components/ProfileTab';
-import {TeamSection} from './components/TeamSection';
+import {TeamTab} from './components/TeamTab';
 
 const TABS = [
   {key: 'profile', Content: ProfileTab, roles: ALL_ROLES},
   {key: 'devices', Content: DevicesTab, roles: ALL_ROLES},
   {key: 'organisation', Content: OrganisationTab, roles: ADMIN_ROLES},
-  {key: 'team', Content: TeamSection, roles: ADMIN_ROLES},
+  {key: 'team', Content: TeamTab, roles: ADMIN_ROLES},
 ];
 
 export const SettingsScreen = () => {

@@ -23,7 +23,6 @@ import {ExportSettingsLink} from './ExportSettingsLink';
 import {ImageCard} from './ImageCard';
 import {ReminderSettingsLink} from './ReminderSettingsLink';
 import {SettingsLink} from './SettingsLink';
-import {TeamSection} from './TeamSection';
 
 const [INVOICE_SERIES] = NUMBER_SERIES;
 
@@ -96,7 +95,6 @@ export const OrganisationTab = () => {
           subtitle={t('emails.settings.subtitle')}
         />
       </Card>
-      <TeamSection />
       <ExportSection />
     </>
   );

@@ -1,19 +1,19 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
-import {Section} from '~components';
+import {Card} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {usePendingDeletionRequests} from '~hooks/members/useDeletionRequests';
 import {useActiveMembers} from '~hooks/members/useMembers';
 import {SettingsLink} from './SettingsLink';
 
-export const TeamSection = () => {
+export const TeamTab = () => {
   const {t} = useTranslation();
   const activeMembers = useActiveMembers();
   const {deletionRequests, request} = usePendingDeletionRequests();
   const pendingCount = deletionRequests.length;
 
   return (
-    <Section isList title={t('settings.team.title')}>
+    <Card isList>
       <SettingsLink
         screen="Members"
         icon={Users}
@@ -30,6 +30,6 @@ export const TeamSection = () => {
           t('settings.team.pendingCount', {count: pendingCount})
         }
       />
-    </Section>
+    </Card>
   );
 };
