@@ -75,7 +75,7 @@ const SECTIONS = {
     buildRow: week => ({
       title: formatWeek(week.startDate),
       caption: isWeekReturned(week)
-        ? `Sent back: ${week.reason}`
+        ? `Rejected: ${week.reason}`
         : 'Not submitted',
       value: formatDuration(week.minutes),
     }),

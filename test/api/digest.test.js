@@ -137,7 +137,7 @@ describeApi('the morning digest', server => {
       reason: 'Tuesday is missing',
     });
 
-    assert.match(await readDigest(member), /Sent back: Tuesday is missing/);
+    assert.match(await readDigest(member), /Rejected: Tuesday is missing/);
   });
 
   it('lists the weeks that a manager can approve', async () => {

@@ -89,7 +89,7 @@ test('lists a week that waits for another approver under Approved', async ({
   await app.expectText('Waiting for others');
 });
 
-test('shows why a resubmitted week was sent back', async ({app}) => {
+test('shows why a resubmitted week was rejected', async ({app}) => {
   await manager.post(`${getWeekPath(member)}/reject`, {
     reason: 'Monday is missing',
   });
