@@ -40,6 +40,22 @@ test('saving keeps a member whom an admin added meanwhile', async ({
   ]);
 });
 
+test('a PO number is offered only for a client who needs one', async ({
+  app,
+}) => {
+  await createClient(team.admin, {name: 'Asha Trust'});
+  await createClient(team.admin, {name: 'Deccan Motors', poRequired: true});
+  await app.tapTab('Overview');
+  await app.tapButton('Edit project');
+
+  await app.chooseOption('Client', 'Deccan Motors');
+  await expect(app.getButton('Add PO number')).toBeVisible();
+
+  await app.chooseOption('Client', 'Asha Trust');
+  await expect(app.getButton('Client: Asha Trust')).toBeVisible();
+  await expect(app.getText('Add PO number')).toBeHidden();
+});
+
 test('saving rates keeps a rate that was set meanwhile', async ({app}) => {
   const managerId = team.manager.member.id;
   await app.tapTab('Billing');

@@ -7,8 +7,8 @@ import {spacing} from '~theme';
 import {TextButton} from '../buttons/TextButton';
 import {TextField} from './fields';
 
-/** The form's `poNumber`. It stays behind a button until it has a value or `isRequired`. */
-export const PoNumberField = ({isRequired, hint}) => {
+/** The form's `poNumber`. Until it has a value or `isRequired`, it is a button, or nothing without `isOffered`. */
+export const PoNumberField = ({isOffered, isRequired, hint}) => {
   const {t} = useTranslation();
   const hasValueOrError = useFormSelector(({values, errors}) =>
     Boolean(values.poNumber || errors.poNumber),
@@ -27,12 +27,14 @@ export const PoNumberField = ({isRequired, hint}) => {
       onChange={openField}
     />
   ) : (
-    <TextButton
-      icon={Plus}
-      label={t('contracts.po.add')}
-      onPress={openField}
-      style={styles.button}
-    />
+    isOffered && (
+      <TextButton
+        icon={Plus}
+        label={t('contracts.po.add')}
+        onPress={openField}
+        style={styles.button}
+      />
+    )
   );
 };
 

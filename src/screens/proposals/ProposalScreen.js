@@ -1,6 +1,7 @@
 import {isStaged} from '@kaambahi/domain/contracts/stageShares';
 import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import Copy from 'lucide-react-native/icons/copy';
+import Milestone from 'lucide-react-native/icons/milestone';
 import {useState} from 'react';
 import {Button, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -21,6 +22,7 @@ import {ProjectSheet} from './components/ProjectSheet';
 import {ProposalLinks} from './components/ProposalLinks';
 import {ProposalStages} from './components/ProposalStages';
 import {RichTextView} from './components/RichTextView';
+import {StagesSheet} from './components/StagesSheet';
 import {useSendStep} from '~hooks/proposals/useSendStep';
 
 export const ProposalScreen = ({route}) => {
@@ -32,8 +34,16 @@ export const ProposalScreen = ({route}) => {
   const sendStep = useSendStep();
   const editCopy = useEditCopy();
   const [isConverting, setIsConverting] = useState(false);
+  const [isEditingStages, setIsEditingStages] = useState(false);
   const hasStages = Boolean(quote) && isStaged(quote);
   const canInvoice = !invoice && !hasStages;
+  const canEditStages = quote?.status === 'accepted' && !invoice;
+  const editStages = () => setIsEditingStages(true);
+  const stagesAction = {
+    label: t('contracts.stages.start'),
+    icon: Milestone,
+    onPress: editStages,
+  };
 
   function renderFooter() {
     switch (getQuoteStatus(quote, today)) {
@@ -66,9 +76,12 @@ export const ProposalScreen = ({route}) => {
       typeName={t('documents.types.quote.name')}
       document={quote}
       request={request}
+      menuActions={[canEditStages && !hasStages && stagesAction]}
       footer={quote && renderFooter()}>
       <StatusCard document={quote} />
-      <ProposalStages quote={quote} hasInvoice={Boolean(invoice)} />
+      {hasStages && (
+        <ProposalStages quote={quote} onEdit={canEditStages && editStages} />
+      )}
       <ProposalLinks
         invoice={!hasStages && invoice}
         projectId={quote?.projectId}
@@ -85,6 +98,9 @@ export const ProposalScreen = ({route}) => {
       <DocumentLines document={quote} />
       <DocumentTerms document={quote} />
       <DocumentHistory documentId={id} currency={quote?.currency} />
+      {isEditingStages && (
+        <StagesSheet quote={quote} onClose={() => setIsEditingStages(false)} />
+      )}
       {isConverting && (
         <ProjectSheet
           quote={quote}

@@ -32,7 +32,7 @@ const OrderFields = () => {
         label={t('documents.links.project')}
         onChange={followProject}
       />
-      <PoNumberField isRequired={isPoRequired} />
+      <PoNumberField isOffered isRequired={isPoRequired} />
     </>
   );
 };

@@ -12,6 +12,7 @@ import {
 import {PoNumberField} from '~components/forms/PoNumberField';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useClient} from '~hooks/clients/useClients';
 import {useActiveMembers} from '~hooks/members/useMembers';
 import {useProjectForm} from '~hooks/projects/useProjectForm';
 import {ClientField} from '~screens/fields/client/ClientField';
@@ -35,6 +36,7 @@ export const ProjectForm = ({title, project}) => {
       }
     },
   });
+  const {client} = useClient(form.values.clientId);
 
   return (
     <FormPage form={form} title={title} submitLabel={t('projects.save')}>
@@ -89,7 +91,10 @@ export const ProjectForm = ({title, project}) => {
         <BillingFields isSaved={Boolean(project)} />
         {project && <BillableFromField project={project} />}
         {form.values.clientId && (
-          <PoNumberField hint={t('contracts.po.hints.project')} />
+          <PoNumberField
+            isOffered={client?.poRequired}
+            hint={t('contracts.po.hints.project')}
+          />
         )}
       </Section>
     </FormPage>

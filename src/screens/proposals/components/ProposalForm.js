@@ -35,6 +35,15 @@ const StagesSection = () => {
   );
 };
 
+const QuotePoNumberField = () => {
+  const {t} = useTranslation();
+  const isOffered = useFormSelector(form => form.client?.poRequired);
+
+  return (
+    <PoNumberField isOffered={isOffered} hint={t('contracts.po.hints.quote')} />
+  );
+};
+
 export const ProposalForm = props => {
   const {t} = useTranslation();
   const sendStep = useSendStep();
@@ -52,7 +61,7 @@ export const ProposalForm = props => {
             label={t('proposals.titleField.label')}
             hint={t('proposals.titleField.hint')}
           />
-          <PoNumberField hint={t('contracts.po.hints.quote')} />
+          <QuotePoNumberField />
         </>
       }
       beforeLines={<IntroField />}

@@ -20,7 +20,7 @@ export const TemplateForm = ({title, rule, onSaved}) => {
       <ChargeSections
         afterTotals={
           <Card>
-            <PoNumberField />
+            <PoNumberField isOffered />
           </Card>
         }
       />
