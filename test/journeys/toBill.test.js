@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {US_CLIENT} from '../support/abroad.js';
+import {LUT_SETTINGS, US_CLIENT, USD_RATE} from '../support/abroad.js';
 import {createAdmin} from '../support/accounts.js';
 import {createItem} from '../support/billing.js';
 import {createApprovedExpense} from '../support/expenses.js';
@@ -136,4 +136,35 @@ test('a refused project in To bill opens the form that resolves it', async ({
   await app.tapButton('Bill it by itself');
 
   await expect(app.getField(/^Exchange rate/)).toBeVisible();
+});
+
+test('To bill asks once for the exchange rate of two drafts', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server, LUT_SETTINGS);
+  await createItem(admin);
+  for (const date of ['2026-12-08', '2026-12-15']) {
+    const project = await createClientProject(
+      admin,
+      US_CLIENT.name,
+      {},
+      US_CLIENT,
+    );
+    await logApprovedTime({admin, project}, admin, [{date}]);
+  }
+  await app.signIn(admin);
+
+  await app.getText(/ before tax$/).click();
+  await app.tapButton('Create 2 drafts');
+  await app.tapButton('Issue and e-mail 2 invoices');
+  await app.fillField('Rupees for 1 USD', USD_RATE);
+  await app.tapDialogButton('Add rate');
+  await app.tapDialogButton('Issue and e-mail');
+
+  await app.expectText('2 invoices issued.');
+  expect(_.map(await listDocuments(admin), 'exchangeRate')).toEqual([
+    USD_RATE,
+    USD_RATE,
+  ]);
 });

@@ -1,7 +1,6 @@
-import {formatDate} from '@kaambahi/domain/dateFormats';
 import {formatExchangeRate} from '@kaambahi/domain/exchangeRates';
 import {useTranslation} from '~context/TranslationContext';
-import {useLatestRate} from '~hooks/documents/useExchangeRates';
+import {formatRateHint, useLatestRate} from '~hooks/documents/useExchangeRates';
 import {TextField} from './fields';
 
 /** Binds `exchangeRate`, and shows the last one used. */
@@ -16,14 +15,7 @@ export const ExchangeRateField = ({currency, isOptional, onChange}) => {
       preset="decimal"
       prefix={formatExchangeRate({currency, exchangeRate: ''})}
       label={t('supplies.rate.name')}
-      hint={
-        latest
-          ? t('supplies.rate.latest', {
-              rate: latest.exchangeRate,
-              date: formatDate(latest.date),
-            })
-          : t('supplies.rate.hint')
-      }
+      hint={formatRateHint(t, latest)}
       onChange={onChange}
     />
   );

@@ -3,6 +3,7 @@ import {
   formatExchangeRate,
   isUnusualRate,
 } from '@kaambahi/domain/exchangeRates';
+import {exchangeRateField} from '@kaambahi/domain/schemas/numberFields';
 import _ from 'lodash';
 import {useDispatch} from 'react-redux';
 import {useDialogs} from '~context/DialogContext';
@@ -13,6 +14,35 @@ import {useQuery} from '../data/useQuery';
 /** Returns `{exchangeRate, date}` of the latest invoice in `currency`, or undefined. */
 export const useLatestRate = currency =>
   _.find(useQuery(latestRates).data?.items, {currency});
+
+export const formatRateHint = (t, latest) =>
+  latest
+    ? t('supplies.rate.latest', {
+        rate: latest.exchangeRate,
+        date: formatDate(latest.date),
+      })
+    : t('supplies.rate.hint');
+
+/** Returns a function that asks for the exchange rate of a `{currency, date}`. It resolves to the rate, or to null on cancel. */
+export function useRatePrompt() {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const dispatch = useDispatch();
+
+  return async function promptForRate({currency, date}) {
+    const {items} = await dispatch(latestRates.fetchData());
+    const text = await dialogs.prompt({
+      title: t('supplies.rate.promptTitle', {date: formatDate(date)}),
+      label: t('supplies.rate.promptLabel', {currency}),
+      hint: formatRateHint(t, _.find(items, {currency})),
+      preset: 'decimal',
+      getError: value =>
+        exchangeRateField.safeParse(value).error?.issues[0].message,
+      confirmLabel: t('supplies.rate.promptConfirm'),
+    });
+    return text && exchangeRateField.parse(text);
+  };
+}
 
 /** Returns a function that resolves to whether a `{currency, exchangeRate}` may be used. It asks about one that is far from the last. */
 export function useConfirmRate() {

@@ -1,3 +1,4 @@
+import {lacksExchangeRate} from '@kaambahi/domain/documents/status';
 import {
   fillMissingCodes,
   parseReportableCode,
@@ -8,7 +9,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
 import {useDocumentActions} from '~hooks/documents/useDocuments';
-import {useConfirmRate} from '~hooks/documents/useExchangeRates';
+import {useConfirmRate, useRatePrompt} from '~hooks/documents/useExchangeRates';
 import {getFullCodeOptions} from '~hooks/eInvoices/useEInvoicePrompt';
 import {usePortalDetails} from '~hooks/eInvoices/usePortalDetails';
 import {useCodeDialog} from '~hooks/gstReturns/useCodePrompt';
@@ -16,6 +17,8 @@ import {useTimeBillingActions} from '~hooks/timeBilling/useTimeBilling';
 import {useOrganisation} from '~hooks/useSession';
 
 const lacksCode = ({lines}) => !_.every(lines, 'hsnSac');
+
+const getRateKey = ({currency, date}) => `${currency} ${date}`;
 
 export const formatTotal = drafts =>
   formatReadyValue(
@@ -29,10 +32,27 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
   const {gstin} = useOrganisation();
   const assertConnected = useLedgerConnection();
   const openCodeDialog = useCodeDialog();
+  const promptForRate = useRatePrompt();
   const confirmRate = useConfirmRate();
   const {findEInvoiceClient, requestClientDetails} = usePortalDetails();
   const {updateDocument} = useDocumentActions();
   const {issueAndEmail} = useTimeBillingActions();
+
+  /** Asks once for each currency and date. Resolves to the rates by `getRateKey`, or to null on cancel. */
+  async function requestMissingRates() {
+    const rates = {};
+    for (const draft of _.uniqBy(
+      drafts.filter(lacksExchangeRate),
+      getRateKey,
+    )) {
+      const exchangeRate = await promptForRate(draft);
+      if (!exchangeRate || !(await confirmRate({...draft, exchangeRate}))) {
+        return null;
+      }
+      rates[getRateKey(draft)] = exchangeRate;
+    }
+    return rates;
+  }
 
   async function confirmRates() {
     for (const draft of drafts) {
@@ -65,17 +85,21 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
         });
   }
 
-  const addCode = (draft, hsnSac) =>
-    hsnSac && lacksCode(draft)
-      ? updateDocument(draft.id, {
-          lines: fillMissingCodes(draft.lines, hsnSac),
-          expectedVersion: draft.version,
-        })
-      : draft;
+  function completeDraft(draft, {hsnSac, rates}) {
+    const changes = _.pickBy({
+      lines:
+        hsnSac && lacksCode(draft) && fillMissingCodes(draft.lines, hsnSac),
+      exchangeRate: lacksExchangeRate(draft) && rates[getRateKey(draft)],
+    });
+    return _.isEmpty(changes)
+      ? draft
+      : updateDocument(draft.id, {...changes, expectedVersion: draft.version});
+  }
 
   return async function issueDrafts() {
     assertConnected();
-    if (!(await confirmRates())) {
+    const rates = await requestMissingRates();
+    if (!rates || !(await confirmRates())) {
       return;
     }
     const eInvoiceClients = await Promise.all(drafts.map(findEInvoiceClient));
@@ -101,7 +125,7 @@ export function useIssueDrafts({selectedItems: drafts, runBatch}) {
     if (isConfirmed) {
       const hsnSac = parseReportableCode(codeText);
       await runBatch(async draft =>
-        issueAndEmail(await addCode(draft, hsnSac)),
+        issueAndEmail(await completeDraft(draft, {hsnSac, rates})),
       );
     }
   };
