@@ -1,22 +1,23 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {isTextLarge, sizes, spacing} from '~theme';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from './AppText';
 import {Divider} from './Divider';
 import {Icon} from './Icon';
+import {TabScroller} from './TabScroller';
 
 export const Tabs = ({options, value, onChange}) => {
   const {colors} = useTheme();
+  const [xByValue, setXByValue] = useState({});
+
+  const saveTabX = (option, {x}) =>
+    setXByValue(current => ({...current, [option.value]: x}));
 
   return (
     <View>
-      <ScrollView
-        horizontal
-        role="tablist"
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tabs}>
+      <TabScroller selectedX={xByValue[value]}>
         {options.map(option => {
           const isSelected = option.value === value;
           const color = isSelected ? 'primary' : 'textSecondary';
@@ -26,6 +27,7 @@ export const Tabs = ({options, value, onChange}) => {
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={({nativeEvent}) => saveTabX(option, nativeEvent.layout)}
               style={[
                 styles.tab,
                 option.icon && styles.iconTab,
@@ -45,14 +47,13 @@ export const Tabs = ({options, value, onChange}) => {
             </Touchable>
           );
         })}
-      </ScrollView>
+      </TabScroller>
       <Divider />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  tabs: {flexGrow: 1},
   tab: {
     flexGrow: 1,
     alignItems: 'center',
