@@ -88,7 +88,7 @@ test('an unfinished note survives a change of tab and an attempt to leave', asyn
 }) => {
   const {admin, client} = await createProjectTeam(server);
   await openMessages(app, admin, client);
-  await app.fillField('Add a team note', 'Half a thought');
+  await app.fillField('Team note', 'Half a thought');
 
   await app.tapTab('Proposals');
   await app.expectText('No proposals for this client yet.');
@@ -96,7 +96,7 @@ test('an unfinished note survives a change of tab and an attempt to leave', asyn
   await app.tapButton('Keep editing');
   await app.tapTab('Messages');
 
-  await expect(app.getField('Add a team note')).toHaveValue('Half a thought');
+  await expect(app.getField('Team note')).toHaveValue('Half a thought');
 });
 
 test('scrolling a long thread loads its older notes', async ({app, server}) => {

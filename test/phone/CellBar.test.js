@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {DeviceEventEmitter, Platform} from 'react-native';
+import {DeviceEventEmitter, PixelRatio, Platform} from 'react-native';
 import {CellBar} from '~screens/timesheet/gridEditor/CellBar';
 import {renderScreen} from './kit/renderScreen';
 
@@ -33,6 +33,15 @@ test('the number pad has a return key on Android only, which does not blur', () 
   const {enterKeyHint, submitBehavior} = getInput().props;
   expect(enterKeyHint).toBe(Platform.select({android: 'next'}));
   expect(submitBehavior).toBe('submit');
+});
+
+test.each([
+  [1, 1],
+  [1.5, 0],
+])('at font scale %d, %d hint shares the input', (scale, hintCount) => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(scale);
+  fireEvent.press(screen.getByLabelText('Next cell'));
+  expect(screen.queryAllByText('Day 0:00').length).toBe(hintCount);
 });
 
 test('closing the keyboard saves the cell', () => {

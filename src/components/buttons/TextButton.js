@@ -31,7 +31,12 @@ export const TextButton = ({
       {icon && (
         <Icon icon={icon} size={sizes.iconSmall} color="primary" tone={tone} />
       )}
-      <AppText variant="strong" color="primary" tone={tone}>
+      <AppText
+        variant="strong"
+        color="primary"
+        tone={tone}
+        align="center"
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -45,7 +50,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },
+  label: {flexShrink: 1},
   disabled: {opacity: opacities.disabled},
 });

@@ -8,7 +8,7 @@ import {
 import {AppText, Icon, Touchable} from '~components';
 import {useTheme} from '~context/ThemeContext';
 import {useAsyncPress} from '~hooks/useAsyncPress';
-import {radii, spacing} from '~theme';
+import {estimateMinTextWidth, radii, spacing, textVariants} from '~theme';
 
 // Four tiles fit a card on a 320-point screen, and wrap with larger system text.
 const MIN_TILE_WIDTH = 56;
@@ -27,6 +27,10 @@ const ActionTile = ({icon, label, onPress}) => {
         styles.tile,
         {
           flexBasis: MIN_TILE_WIDTH * fontScale,
+          minWidth: estimateMinTextWidth(
+            label,
+            textVariants.captionMedium.fontSize,
+          ),
           backgroundColor: colors.pressed,
         },
       ]}>

@@ -9,7 +9,7 @@ export const StatusPill = ({label, tone = 'neutral'}) => {
   return (
     <View style={styles.container}>
       <View style={[styles.pill, colorStyles.toneFills[tone]]}>
-        <AppText variant="captionMedium" tone={tone} numberOfLines={1}>
+        <AppText variant="captionMedium" tone={tone}>
           {label}
         </AppText>
       </View>
@@ -19,10 +19,11 @@ export const StatusPill = ({label, tone = 'neutral'}) => {
 
 const styles = StyleSheet.create({
   // Keeps the pill at its text's width inside a column.
-  container: {flexDirection: 'row', alignItems: 'center'},
+  container: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
   pill: {
+    flexShrink: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
-    borderRadius: radii.round,
+    borderRadius: radii.header,
   },
 });

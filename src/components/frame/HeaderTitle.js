@@ -4,6 +4,8 @@ import {AppText} from '../content/AppText';
 
 // The header does not scroll, so larger text would leave no room for content.
 const MAX_HEADER_FONT_SCALE = 1.3;
+// A longer word, such as a file name, would shrink until it is unreadable.
+const MAX_SHRINKABLE_LENGTH = 20;
 
 /** Uses a smaller size when `title` would not fit beside `buttonCount` buttons. */
 export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
@@ -26,7 +28,9 @@ export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
           }
           color="onHeader"
           numberOfLines={isSingleWord ? 1 : 2}
-          adjustsFontSizeToFit={isSingleWord}
+          adjustsFontSizeToFit={
+            isSingleWord && title.length <= MAX_SHRINKABLE_LENGTH
+          }
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {useToast} from '~context/ToastContext';
-import {radii, sizes, spacing} from '~theme';
+import {isTextLarge, radii, sizes, spacing} from '~theme';
 import {TextButton} from '../buttons/TextButton';
 import {AppText} from '../content/AppText';
 import {Icon, TONE_ICONS} from '../content/Icon';
@@ -24,7 +24,7 @@ const Toast = ({message, tone = 'success', action}) => {
           styles.toast,
           {backgroundColor: tones[tone].tint, borderColor: tones[tone].text},
         ]}>
-        <Icon icon={TONE_ICONS[tone]} tone={tone} />
+        {!isTextLarge() && <Icon icon={TONE_ICONS[tone]} tone={tone} />}
         <AppText
           variant="bodyMedium"
           numberOfLines={action && MAX_PREVIEW_LINE_COUNT}

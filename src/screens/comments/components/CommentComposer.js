@@ -79,5 +79,9 @@ export const CommentComposer = ({parentType, parentId, action, onSaved}) => {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   box: {flex: 1},
-  input: {minHeight: sizes.touchTarget, maxHeight: sizes.multilineInput},
+  input: {
+    minHeight: sizes.touchTarget,
+    maxHeight: sizes.multilineInput,
+    paddingRight: 0,
+  },
 });

@@ -6,7 +6,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useCreateOnce} from '~hooks/forms/useCreateOnce';
 import {useQuoteActions} from '~hooks/proposals/useQuotes';
-import {spacing} from '~theme';
+import {isTextLarge, spacing} from '~theme';
 
 /** A stage of an accepted proposal. It opens its invoice, or offers to make one. */
 export const StageRow = ({quoteId, stage, currency}) => {
@@ -41,7 +41,9 @@ export const StageRow = ({quoteId, stage, currency}) => {
       subtitle={subtitle}
       trailing={
         <TextButton
-          label={t('contracts.stages.bill')}
+          label={t('contracts.stages.bill', {
+            context: isTextLarge() ? 'short' : undefined,
+          })}
           aria-label={t('contracts.stages.billNamed', {name})}
           onPress={billStage}
           style={styles.button}

@@ -6,7 +6,7 @@ import {useEffect, useRef} from 'react';
 import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {AppText, Button, IconButton, TextBox, TextButton} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {sizes, spacing} from '~theme';
+import {isTextLarge, sizes, spacing} from '~theme';
 
 const MAX_TEXT_LENGTH = 10;
 
@@ -83,9 +83,11 @@ export const CellBar = ({editor, onOpenEntry}) => {
             placeholder={formatCompactDuration(minutes)}
             leading={<AppText variant="strong">{formatWeekday(date)}</AppText>}
             trailing={
-              <AppText variant="caption" color="textSecondary">
-                {hint}
-              </AppText>
+              !isTextLarge() && (
+                <AppText variant="caption" color="textSecondary">
+                  {hint}
+                </AppText>
+              )
             }
             value={text}
             onChange={setText}
