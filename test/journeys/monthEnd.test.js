@@ -51,7 +51,9 @@ test('a varied month is checked, filed, packed and closed', async ({
   const {base64} = await app.readLastShared();
   await confirmAction(app, 'Close month');
 
-  await app.expectText('No client’s balance up to 31 Dec 2026 can change.');
+  await app.expectText(
+    'No client’s balance up to 31 Dec 2026 can change until an admin reopens the month.',
+  );
   const files = unzipSync(Buffer.from(base64, 'base64'));
   expect(replayVouchers([files['Tally/Vouchers.xml']]).ledgers).toMatchObject({
     'Output IGST': -36_000,

@@ -1,11 +1,13 @@
 import {formatMonth} from '@kaambahi/domain/dateFormats';
 import {getReturnPeriod} from '@kaambahi/domain/gst/periods';
+import {isAdmin} from '@kaambahi/domain/roles';
 import _ from 'lodash';
 import Lock from 'lucide-react-native/icons/lock';
 import {Fragment, useState} from 'react';
-import {Button, Page, RequestState, SelectControl} from '~components';
+import {Button, Footnote, Page, RequestState, SelectControl} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useMonthChecklist} from '~hooks/monthEnd/useAccounting';
+import {useCurrentMember} from '~hooks/useSession';
 import {useToday} from '~hooks/useToday';
 import {FilingHistory} from '~screens/gstReturns/components/FilingHistory';
 import {ChecksSection} from './components/ChecksSection';
@@ -18,6 +20,7 @@ const LISTED_MONTH_COUNT = 37;
 
 export const MonthEndScreen = () => {
   const {t} = useTranslation();
+  const member = useCurrentMember();
   const today = useToday();
   const months = _.times(
     LISTED_MONTH_COUNT,
@@ -56,6 +59,9 @@ export const MonthEndScreen = () => {
             onReopen={() => confirmReopening(checklist)}
           />
           <ChecksSection checklist={checklist} />
+          {!isAdmin(member) && (
+            <Footnote>{t('monthEnd.checks.managerScope')}</Footnote>
+          )}
           {checklist.gstr1 && <ReturnSection checklist={checklist} />}
           <PackSection month={month} />
           <FilingHistory entries={checklist.history} />

@@ -73,3 +73,12 @@ describe.each(Object.entries(SESSIONS))('%s', (accountName, session) => {
     consoleSpies.forEach(spy => expect(spy).not.toHaveBeenCalled());
   });
 });
+
+test('Month end tells a manager that it checks only their projects', async () => {
+  const app = await launchApp(server.url);
+  await app.signIn(server.accounts.manager);
+  await app.openScreen('MonthEnd');
+  const noteCount = screen.queryAllByText(/only on your projects/).length;
+  await app.close();
+  expect(noteCount).toBe(1);
+});
