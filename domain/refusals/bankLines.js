@@ -11,18 +11,18 @@ export const BANK_LINE_REFUSALS = {
   amount_exceeds_deposit: {
     status: 422,
     field: 'amount',
-    message: 'The deposit has only {{amount}} to allocate.',
+    message: 'The deposit has only {{amount}} to apply.',
   },
   deposit_not_converted: {
     status: 422,
     field: 'allocations',
     message:
-      'The deposit has {{amount}} to allocate, which cannot be the value of {{foreignAmount}}.',
+      'The deposit has {{amount}} to apply, which cannot be the value of {{foreignAmount}}.',
   },
   deposit_not_allocated: {
     status: 422,
     field: 'allocations',
     message:
-      'These amounts add up to {{total}}, but the deposit has {{amount}} to allocate.',
+      'These amounts add up to {{total}}, but the deposit has {{amount}} to apply.',
   },
 };

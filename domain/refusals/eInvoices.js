@@ -63,7 +63,7 @@ export const E_INVOICE_REFUSALS = {
   irn_not_needed: {
     status: 422,
     message:
-      'This is not waiting for an IRN. Check the date from which e-invoices are on, in Settings.',
+      'This is not waiting for an IRN. An admin can check the start date of e-invoices in Settings.',
   },
   irn_mismatch: {
     status: 422,

@@ -36,12 +36,12 @@ export const GENERAL_REFUSALS = {
   unsupported_media: {
     status: 422,
     field: 'file',
-    message: 'Choose a PNG or JPEG picture, or a PDF.',
+    message: 'Choose a PNG, JPEG or PDF file.',
   },
   unreadable_image: {
     status: 422,
     field: 'file',
-    message: 'This picture is damaged or has too many pixels. Choose another.',
+    message: 'This file is damaged or has too many pixels. Choose another.',
   },
   unknown_attachment: {
     status: 422,

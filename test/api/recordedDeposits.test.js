@@ -144,7 +144,7 @@ describeApi('deposits of money that the ledger knows', server => {
     await assert.rejects(
       recordExcess(admin, client, {replacesId: receipts[0].id}),
       {
-        fields: {amount: 'The deposit has only ₹2,360.00 to allocate.'},
+        fields: {amount: 'The deposit has only ₹2,360.00 to apply.'},
       },
     );
   });

@@ -55,7 +55,7 @@ test('a refused file is named, and the text stays', async ({app}) => {
   await attachFile(app, 'Choose a PDF', {...PDF, buffer: Buffer.from('text')});
 
   await app.expectText(
-    'Brief 2.pdf was not attached. Choose a PNG or JPEG picture, or a PDF.',
+    'Brief 2.pdf was not attached. Choose a PNG, JPEG or PDF file.',
   );
   await expect(app.getField('Write a comment')).toHaveValue('The brief');
 });

@@ -95,7 +95,7 @@ test('an unmatched deposit is allocated by hand', async ({app, page}) => {
   await openDeposits(app);
   await app.tapText('No match');
 
-  await app.tapText('Allocate by hand');
+  await app.tapText('Apply by hand');
   await page.getByRole('radio', {name: client.name}).click();
   await app.expectText(invoice.number);
   await app.expectAccessible();
@@ -117,7 +117,7 @@ test('an ignored deposit is restored', async ({app}) => {
 
   await app.tapButton('Restore');
 
-  await app.expectText('Allocate by hand');
+  await app.expectText('Apply by hand');
   expect(await listLines(admin)).toMatchObject([{status: 'open'}]);
 });
 

@@ -115,7 +115,7 @@ test('a transfer’s shares can be adjusted', async ({app, server}) => {
   await app.tapText(invoices[0].number);
   await app.fillField('Amount received', '54,000');
   await app.tapDialogButton('Done');
-  await app.expectText('₹54,000.00 is not set against an invoice yet.');
+  await app.expectText('₹54,000.00 is not applied to an invoice yet.');
   await app.tapButton('Choose');
   await app.page.getByRole('checkbox', {name: invoices[2].number}).click();
   await app.tapDialogButton('Done');

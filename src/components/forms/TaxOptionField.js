@@ -54,6 +54,7 @@ export const TaxOptionField = ({name, supplyType, taxOption, date}) => {
     <>
       <SelectControl
         label={t('supplies.gst')}
+        hint={t(`supplies.options.${taxOption}.description`)}
         value={taxOption}
         options={ZERO_RATED_OPTIONS.map(value => ({
           value,

@@ -11,20 +11,21 @@ export const RegistrationFields = () => {
   const showsSize = useFormSelector(({values}) =>
     Boolean(values.udyamNumber || values.isMicroOrSmall),
   );
-  const renderField = name => (
+  const renderField = (name, hint) => (
     <TextField
       isOptional
       name={name}
       preset="uppercase"
       label={t(`organisation.fields.${name}`)}
+      hint={hint}
     />
   );
 
   return (
     <>
       {showsPan && renderField('pan')}
-      {renderField('corporateId')}
-      {renderField('udyamNumber')}
+      {renderField('corporateId', t('organisation.hints.corporateId'))}
+      {renderField('udyamNumber', t('organisation.hints.udyamNumber'))}
       {showsSize && (
         <SwitchField
           name="isMicroOrSmall"
