@@ -14,6 +14,8 @@ import {Refusal} from '../refusals/index.js';
 
 // Clients round their deduction to a whole rupee.
 const ROUNDING_TOLERANCE = '1.00';
+// The rate for a payee without a PAN.
+const HIGHEST_TDS_RATE = 20;
 
 /** `creditedTaxable` is the taxable value of the invoice's credit notes. */
 export const getTdsBase = ({subtotal, creditedTaxable = ZERO}) =>
@@ -51,6 +53,15 @@ export function proposeTdsForAmount(invoice, tdsRate, amount) {
     : roundMoney(Big(fullPayment.tds).times(amount).div(fullPayment.amount));
 }
 
+function canBalanceBeTds(invoice) {
+  const highestTds = calculatePercentage(getTdsBase(invoice), HIGHEST_TDS_RATE);
+  const excess = subtractMoney(
+    invoice.balance,
+    subtractMoney(highestTds, invoice.amountTds),
+  );
+  return isGreater(ROUNDING_TOLERANCE, excess);
+}
+
 /** Returns the TDS to add to `invoice` on its own: what is due at `tdsRate`, or else what a payment left. Null if neither is known. */
 export function proposeLateTds(invoice, tdsRate) {
   const tds = proposeTds(invoice, tdsRate);
@@ -61,7 +72,9 @@ export function proposeLateTds(invoice, tdsRate) {
   if (isPositive(tds) && leavesRupees) {
     return tds;
   }
-  return isPositive(invoice.amountPaid) ? invoice.balance : null;
+  return isPositive(invoice.amountPaid) && canBalanceBeTds(invoice)
+    ? invoice.balance
+    : null;
 }
 
 /** `record` is an invoice or a voucher. */

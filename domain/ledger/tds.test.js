@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
-import {proposeFullPayment, proposeTds, proposeTdsForAmount} from './tds.js';
+import {
+  proposeFullPayment,
+  proposeLateTds,
+  proposeTds,
+  proposeTdsForAmount,
+} from './tds.js';
 
 const INVOICE = {
   subtotal: '100000.00',
@@ -68,4 +73,31 @@ describe('proposeTdsForAmount', () => {
 
     assert.equal(proposeTdsForAmount(invoice, '10', '1085.00'), '101.00');
   });
+});
+
+describe('proposeLateTds', () => {
+  const PART_PAID = {amountPaid: '59000.00', balance: '59000.00'};
+  const SHORT_PAID = {amountPaid: '108000.00', balance: '10000.00'};
+  const CASES = [
+    ['proposes what is due at the client’s rate', PART_PAID, 10, '10000.00'],
+    ['proposes what a payment left', SHORT_PAID, null, '10000.00'],
+    ['takes no unpaid instalment for TDS', PART_PAID, null, null],
+    [
+      'counts the TDS that is already recorded',
+      {...SHORT_PAID, amountPaid: '88000.00', amountTds: '20000.00'},
+      null,
+      null,
+    ],
+    [
+      'proposes nothing without a rate or a payment',
+      {amountPaid: '0.00'},
+      null,
+      null,
+    ],
+  ];
+  for (const [title, fields, tdsRate, expected] of CASES) {
+    it(title, () => {
+      assert.equal(proposeLateTds({...INVOICE, ...fields}, tdsRate), expected);
+    });
+  }
 });
