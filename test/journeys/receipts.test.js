@@ -85,7 +85,7 @@ test('TDS added for a client without a rate lowers the amount', async ({
 
   await app.tapButton('Record payment');
   await app.tapButton('Add TDS');
-  await app.fillField('TDS deducted', '2,000');
+  await app.getField('TDS deducted').pressSequentially('2,000');
 
   await expect(app.getField('Amount received')).toHaveValue('1,16,000.00');
 });
