@@ -11,7 +11,11 @@ import {createDraft} from '../support/billing.js';
 import {BUYERS, DATE, issueInvoiceTo} from '../support/gstReturns.js';
 import {replayVouchers} from '../support/tallyReader.js';
 import {expect, test} from './support/fixtures.js';
-import {chooseMenuAction, openInvoice} from './support/invoiceSteps.js';
+import {
+  chooseMenuAction,
+  expectAlert,
+  openInvoice,
+} from './support/invoiceSteps.js';
 
 async function openMonthEnd(app, account) {
   await app.signIn(account);
@@ -81,7 +85,7 @@ test("a client's ledger gets the accountant's name", async ({app, server}) => {
   const admin = await createAdmin(server);
   await issueInvoiceTo(admin, BUYERS.registered);
   await openMonthEnd(app, admin);
-  await app.tapButton('Tally names');
+  await chooseMenuAction(app, 'Tally names');
 
   await app.tapText('Name a client’s ledger');
   await app.tapText('Kaveri Organics');
@@ -120,7 +124,7 @@ test('an invoice of a closed month cannot be cancelled', async ({
   await app.expectText('December 2026 is closed');
 });
 
-test("a proforma's payment date says that its month is closed", async ({
+test("a proforma's payment date says once that its month is closed", async ({
   app,
   page,
   server,
@@ -138,4 +142,8 @@ test("a proforma's payment date says that its month is closed", async ({
 
   await app.expectText(/^December 2026 is closed/);
   await expect(app.getText(/^The invoice takes the next number/)).toBeHidden();
+
+  await app.tapDialogButton('Issue and record payment');
+  await expectAlert(app, 'December 2026 is closed');
+  await expect(app.getText(/^December 2026 is closed/)).toHaveCount(1);
 });

@@ -2,9 +2,12 @@ import {formatMonth} from '@kaambahi/domain/dateFormats';
 import {getReturnPeriod} from '@kaambahi/domain/gst/periods';
 import {isAdmin} from '@kaambahi/domain/roles';
 import _ from 'lodash';
+import BookText from 'lucide-react-native/icons/book-text';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Lock from 'lucide-react-native/icons/lock';
 import {Fragment, useState} from 'react';
 import {Button, Footnote, Page, RequestState, SelectControl} from '~components';
+import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useMonthChecklist} from '~hooks/monthEnd/useAccounting';
 import {useCurrentMember} from '~hooks/useSession';
@@ -18,8 +21,9 @@ import {useClosingSteps} from './useClosingSteps';
 
 const LISTED_MONTH_COUNT = 37;
 
-export const MonthEndScreen = () => {
+export const MonthEndScreen = ({navigation}) => {
   const {t} = useTranslation();
+  const dialogs = useDialogs();
   const member = useCurrentMember();
   const today = useToday();
   const months = _.times(
@@ -29,11 +33,23 @@ export const MonthEndScreen = () => {
   const [month, setMonth] = useState(months[1]);
   const {checklist, request} = useMonthChecklist(month);
   const {confirmClosing, confirmReopening} = useClosingSteps();
+  const title = t('monthEnd.title');
+  const tallyAction = {
+    icon: BookText,
+    label: t('monthEnd.tally.title'),
+    onPress: () => navigation.navigate('TallyLedgers'),
+  };
+  const menuAction = {
+    icon: EllipsisVertical,
+    label: t('common.moreActions'),
+    onPress: () => dialogs.chooseAction({title, actions: [tallyAction]}),
+  };
 
   return (
     <Page
-      title={t('monthEnd.title')}
+      title={title}
       subtitle={t('monthEnd.subtitle')}
+      actions={[menuAction]}
       // The month stays selectable while its checklist loads or has failed.
       request={checklist ? request : {hasData: true, reload: request.reload}}
       footer={

@@ -1,8 +1,6 @@
 import {formatFileSize} from '@kaambahi/domain/media';
 import {getPackFileName} from '@kaambahi/domain/accounting/pack';
-import {useNavigation} from '@react-navigation/native';
 import _ from 'lodash';
-import BookText from 'lucide-react-native/icons/book-text';
 import Mail from 'lucide-react-native/icons/mail';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
@@ -19,7 +17,6 @@ import {PackMailSheet} from './PackMailSheet';
 
 export const PackSection = ({month}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const links = usePackLinks();
   const {downloadPack} = useAccountingActions();
   const {byteCount, shareArchive} = useShareArchive();
@@ -39,11 +36,6 @@ export const PackSection = ({month}) => {
       icon: Mail,
       label: t('monthEnd.pack.mail'),
       onPress: () => setIsMailing(true),
-    },
-    {
-      icon: BookText,
-      label: t('monthEnd.tally.title'),
-      onPress: () => navigation.navigate('TallyLedgers'),
     },
   ];
 
