@@ -24,19 +24,31 @@ export const matchesRange = (date, from, to) =>
 const toSortValue = value =>
   typeof value === 'string' ? value.toLowerCase() : value;
 
-export function compareRecords({sortFields, sortOrder}, left, right) {
-  for (const field of sortFields) {
-    const leftValue = toSortValue(left[field]);
-    const rightValue = toSortValue(right[field]);
-    if (leftValue !== rightValue) {
-      const ascending = leftValue < rightValue ? -1 : 1;
+const listSortValues = ({sortFields}, record) =>
+  sortFields.map(field => toSortValue(record[field]));
+
+function compareSortValues({sortOrder}, leftValues, rightValues) {
+  for (let index = 0; index < leftValues.length; index += 1) {
+    if (leftValues[index] !== rightValues[index]) {
+      const ascending = leftValues[index] < rightValues[index] ? -1 : 1;
       return sortOrder === 'asc' ? ascending : -ascending;
     }
   }
   return 0;
 }
 
-export const filterAndSort = (listing, records, filter) =>
-  _.filter(records, record => listing.matchesFilter(record, filter)).sort(
-    (left, right) => compareRecords(listing, left, right),
+export const compareRecords = (listing, left, right) =>
+  compareSortValues(
+    listing,
+    listSortValues(listing, left),
+    listSortValues(listing, right),
   );
+
+/** Converts each record's sort values once, not at every comparison. */
+export const filterAndSort = (listing, records, filter) =>
+  _.filter(records, record => listing.matchesFilter(record, filter))
+    .map(record => ({record, values: listSortValues(listing, record)}))
+    .sort((left, right) =>
+      compareSortValues(listing, left.values, right.values),
+    )
+    .map(({record}) => record);

@@ -9,4 +9,5 @@ export const splitSearchWords = searchText =>
 
 /** True when each word of `searchText` is in one of `texts`. */
 export const matchesSearchWords = (texts, searchText) =>
+  !searchText ||
   splitSearchWords(searchText).every(word => matchesSearch(texts, word));
