@@ -1,8 +1,8 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {hasFinanceRole, isAdmin} from '@kaambahi/domain/roles';
 import Search from 'lucide-react-native/icons/search';
-import {memo, useCallback, useMemo, useState} from 'react';
-import {Page} from '~components';
+import {memo, useCallback, useState} from 'react';
+import {Deferred, Page} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useHomeRefresh} from '~hooks/home/useHomeRefresh';
 import {useSession} from '~hooks/useSession';
@@ -15,35 +15,30 @@ import {SetupSection} from './components/SetupSection';
 import {TodayHoursSection} from './components/TodayHoursSection';
 import {WaitingSection} from './components/WaitingSection';
 
-// Memoised, because the menu's state renders the screen on the way to every other one.
 const HomeSections = memo(({isFinanceRole, isAdminRole}) => (
   <>
     {isFinanceRole && <MoneyTiles />}
     {isFinanceRole && <WaitingSection />}
     {isAdminRole && <SetupSection />}
     <TodayHoursSection />
-    <MyTasksSection />
-    {isFinanceRole && <OverdueInvoicesSection />}
+    <Deferred isEnabled={isFinanceRole}>
+      <MyTasksSection />
+      {isFinanceRole && <OverdueInvoicesSection />}
+    </Deferred>
   </>
 ));
 
-export const HomeScreen = ({navigation}) => {
+// Memoised, because the menu's state changes on the way to every other screen.
+const HomePage = memo(({navigation, onMenu}) => {
   const {t} = useTranslation();
   const {member, organisation} = useSession();
   const today = useToday();
   const request = useHomeRefresh();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const openMenu = useCallback(() => setIsMenuOpen(true), []);
-  const actions = useMemo(
-    () => [
-      {
-        icon: Search,
-        label: t('search.open'),
-        onPress: () => navigation.navigate('Search'),
-      },
-    ],
-    [navigation, t],
-  );
+  const searchAction = {
+    icon: Search,
+    label: t('search.open'),
+    onPress: () => navigation.navigate('Search'),
+  };
 
   return (
     <Page
@@ -51,13 +46,24 @@ export const HomeScreen = ({navigation}) => {
       request={request}
       title={t('home.greeting', {name: member.name})}
       subtitle={`${formatDate(today)} · ${organisation.name}`}
-      actions={actions}
-      onMenu={openMenu}>
+      actions={[searchAction]}
+      onMenu={onMenu}>
       <HomeSections
         isFinanceRole={hasFinanceRole(member)}
         isAdminRole={isAdmin(member)}
       />
-      {isMenuOpen && <MainMenu onClose={() => setIsMenuOpen(false)} />}
     </Page>
+  );
+});
+
+export const HomeScreen = ({navigation}) => {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setIsMenuOpen(true), []);
+
+  return (
+    <>
+      <HomePage navigation={navigation} onMenu={openMenu} />
+      {isMenuOpen && <MainMenu onClose={() => setIsMenuOpen(false)} />}
+    </>
   );
 };
