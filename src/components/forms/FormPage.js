@@ -1,9 +1,10 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
 import {useFormGetter, useFormSelector} from '~context/FormContext';
 import {useConfirmDiscard} from '~hooks/forms/useConfirmDiscard';
-import {useScrollToError} from '~hooks/forms/useScrollToError';
 import {useScrollToFocusedInput} from '~hooks/forms/useScrollToFocusedInput';
 import {Page} from '../frame/Page';
+import {ErrorScroller} from './ErrorScroller';
 import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';
 import {FormProvider} from './FormProvider';
@@ -20,7 +21,8 @@ export const FormPageFrame = ({
   const confirmDiscard = useConfirmDiscard();
   const getForm = useFormGetter();
   const isDirty = useFormSelector(form => form.isDirty);
-  const {scrollRef, contentRef} = useScrollToError();
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
   useScrollToFocusedInput(scrollRef, contentRef);
 
   usePreventRemove(confirmsDiscard && isDirty, async ({data}) => {
@@ -31,13 +33,16 @@ export const FormPageFrame = ({
   });
 
   return (
-    <Page
-      isCompact
-      {...pageProps}
-      scrollRef={scrollRef}
-      footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
-      <FieldColumn ref={contentRef}>{children}</FieldColumn>
-    </Page>
+    <>
+      <Page
+        isCompact
+        {...pageProps}
+        scrollRef={scrollRef}
+        footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
+        <FieldColumn ref={contentRef}>{children}</FieldColumn>
+      </Page>
+      <ErrorScroller scrollRef={scrollRef} contentRef={contentRef} />
+    </>
   );
 };
 

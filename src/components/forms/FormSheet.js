@@ -1,8 +1,9 @@
+import {useRef} from 'react';
 import {useFormGetter} from '~context/FormContext';
 import {useConfirmDiscard} from '~hooks/forms/useConfirmDiscard';
-import {useScrollToError} from '~hooks/forms/useScrollToError';
 import {useScrollToFocusedInput} from '~hooks/forms/useScrollToFocusedInput';
 import {BottomSheet} from '../overlays/BottomSheet';
+import {ErrorScroller} from './ErrorScroller';
 import {FieldColumn} from './Form';
 import {FormFooter} from './FormFooter';
 import {FormProvider} from './FormProvider';
@@ -17,7 +18,8 @@ export const FormSheetFrame = ({
 }) => {
   const confirmDiscard = useConfirmDiscard();
   const getForm = useFormGetter();
-  const {scrollRef, contentRef} = useScrollToError();
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
   useScrollToFocusedInput(scrollRef, contentRef);
 
   async function requestClose() {
@@ -27,13 +29,16 @@ export const FormSheetFrame = ({
   }
 
   return (
-    <BottomSheet
-      {...sheetProps}
-      scrollRef={scrollRef}
-      onClose={requestClose}
-      footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
-      <FieldColumn ref={contentRef}>{children}</FieldColumn>
-    </BottomSheet>
+    <>
+      <BottomSheet
+        {...sheetProps}
+        scrollRef={scrollRef}
+        onClose={requestClose}
+        footer={<FormFooter submitLabel={submitLabel}>{footer}</FormFooter>}>
+        <FieldColumn ref={contentRef}>{children}</FieldColumn>
+      </BottomSheet>
+      <ErrorScroller scrollRef={scrollRef} contentRef={contentRef} />
+    </>
   );
 };
 

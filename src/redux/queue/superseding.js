@@ -43,6 +43,9 @@ function supersedeChange(refused, later) {
  * later operation sets, so that no retry reverses a later edit.
  */
 export function dropSupersededChanges(operations) {
+  if (!operations.some(isRefusedChange)) {
+    return operations;
+  }
   const result = [...operations];
   const refusedIndexes = new Map();
 

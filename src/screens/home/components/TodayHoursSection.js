@@ -78,7 +78,8 @@ const HoursCard = memo(({onOpenEntry}) => {
       {isEditable && recentActivities.length > 0 && (
         <RepeatChips
           entries={recentActivities}
-          onRepeat={fields => onOpenEntry({...fields, date: today})}
+          date={today}
+          onRepeat={onOpenEntry}
         />
       )}
       {isEditable && (

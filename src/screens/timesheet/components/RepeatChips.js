@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActionChips} from '~components';
 import {useTranslation} from '~context/TranslationContext';
@@ -17,8 +18,7 @@ const REPEATED_FIELDS = [
 // Short enough to show that more chips follow.
 const MAX_TITLE_LENGTH = 24;
 
-/** Offers each of `entries` again. `onRepeat` receives the first values of a new entry. */
-export const RepeatChips = ({entries, onRepeat}) => {
+const EntryChips = memo(({entries, date, onRepeat}) => {
   const {t} = useTranslation();
   const shortEntries = entries.map(entry => ({
     ...entry,
@@ -40,11 +40,19 @@ export const RepeatChips = ({entries, onRepeat}) => {
           accessibilityLabel: t('time.repeat', {
             name: getChipLabel(entry, entries),
           }),
-          onPress: () => onRepeat(_.pick(entry, REPEATED_FIELDS)),
+          onPress: () => onRepeat({..._.pick(entry, REPEATED_FIELDS), date}),
         }))}
       />
     </View>
   );
+});
+
+/** Offers each of `entries` again on `date`. `onRepeat` receives the first values of a new entry. */
+export const RepeatChips = ({entries, date, onRepeat}) => {
+  // Deferred, because every save reorders them behind its sheet.
+  const shownEntries = useDeferredValue(entries);
+
+  return <EntryChips entries={shownEntries} date={date} onRepeat={onRepeat} />;
 };
 
 const styles = StyleSheet.create({

@@ -9,15 +9,14 @@ const measureTop = (view, ancestor) =>
 
 /**
  * Scrolls to the topmost invalid field after each submit of the enclosing form.
- * Returns refs for the ScrollView and for the view that wraps its content.
+ * It takes refs of the ScrollView and of the view that wraps its content. As a
+ * hook, it would render the whole page or sheet at each step of a submit.
  */
-export function useScrollToError() {
+export const ErrorScroller = ({scrollRef, contentRef}) => {
   const errors = useFormSelector(form => form.errors);
   const fieldRefs = useFormSelector(form => form.fieldRefs);
   const isSubmitting = useFormSelector(form => form.isSubmitting);
   const submitCount = useFormSelector(form => form.submitCount);
-  const scrollRef = useRef(null);
-  const contentRef = useRef(null);
   const handledCountRef = useRef(submitCount);
 
   useEffect(() => {
@@ -36,7 +35,7 @@ export function useScrollToError() {
         }),
       );
     }
-  }, [errors, fieldRefs, isSubmitting, submitCount]);
+  }, [contentRef, errors, fieldRefs, isSubmitting, scrollRef, submitCount]);
 
-  return {scrollRef, contentRef};
-}
+  return null;
+};
