@@ -20,6 +20,7 @@ export const ListPage = ({
   renderRow,
   getKey,
   header,
+  initialRowCount = header ? ROW_COUNT_BELOW_HEADER : undefined,
   search,
   filter,
   extraFilter,
@@ -69,7 +70,7 @@ export const ListPage = ({
         renderRow={renderRow}
         getKey={getKey}
         emptyState={emptyState}
-        initialRowCount={header ? ROW_COUNT_BELOW_HEADER : undefined}
+        initialRowCount={initialRowCount}
         header={
           (header || filters) && (
             <>

@@ -31,7 +31,7 @@ export function useEditForm({
   const dialogs = useDialogs();
   const [saver] = useState(() => createRecordSaver(record, toFields));
   const [initialValues] = useState(() =>
-    record ? toValues(toFields(record)) : newValues,
+    record ? toValues(saver.getBaseFields()) : newValues,
   );
   const form = useForm({
     schema,

@@ -14,6 +14,8 @@ import {DocumentRow} from './DocumentRow';
 
 // These have a chip only once there is such a document.
 const RARE_STATUSES = ['notSent', 'credited', 'written_off'];
+// The rows that fit the first frame, below both rows of chips.
+const ROW_COUNT_BELOW_CHIPS = 8;
 
 /**
  * `statusFilters` maps each chip's key to its API filter. A list narrowed by
@@ -104,6 +106,7 @@ export const DocumentList = ({
       createLabel={createAction.label}
       onCreate={createAction.onPress}
       list={list}
+      initialRowCount={filter ? undefined : ROW_COUNT_BELOW_CHIPS}
       renderRow={renderRow}
       search={{
         value: query,

@@ -44,7 +44,7 @@ export const LinesSection = ({lines, renderLine, isPinned, children}) => {
     <View style={styles.section}>
       <SectionTitle title={t('documents.lines.title')} />
       {rows.length > 0 && <Card isList>{rows.slice(0, rowLimit)}</Card>}
-      {children}
+      {rows.length <= rowLimit && children}
     </View>
   );
 };
