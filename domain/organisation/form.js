@@ -29,11 +29,14 @@ export const NUMBER_SERIES = [
   },
 ];
 
-const FIELD_NAMES = Object.keys(organisationSchema.shape);
 const INTEGER_TEXT_FIELDS = [
   'termsDays',
   ..._.map(NUMBER_SERIES, 'sequenceName'),
 ];
+
+// The app loads this module at start. Reading the schema at the top level would load zod with it.
+const pickSchemaFields = values =>
+  _.pick(values, Object.keys(organisationSchema.shape));
 
 export const getYearLabel = ({today, fyStartMonth}) =>
   getFinancialYear(today, fyStartMonth).label;
@@ -52,7 +55,7 @@ export function toOrganisationFields(organisation, today) {
     getNextSequence(organisation, series, financialYear),
   ]);
   return {
-    ..._.pick(organisation, FIELD_NAMES),
+    ...pickSchemaFields(organisation),
     ...Object.fromEntries(sequences),
     today,
   };
@@ -104,7 +107,7 @@ export const getNumberingFormSchema = stored =>
 
 /** Returns the PATCH body that takes `organisation` to the form's parsed `fields`. */
 export function toOrganisationChanges(organisation, fields) {
-  const changes = pickChanges(organisation, _.pick(fields, FIELD_NAMES));
+  const changes = pickChanges(organisation, pickSchemaFields(fields));
   for (const series of NUMBER_SERIES.filter(
     ({sequenceName}) => sequenceName in fields,
   )) {
