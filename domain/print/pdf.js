@@ -9,6 +9,14 @@ class BrandedPdf extends PDFDocument {
     super(options);
     this.palette = palette;
   }
+
+  /**
+   * `text` measures what it draws without the trailing space, which would shape the last
+   * word a second time. Its option `measuredWidth` gives the width instead.
+   */
+  widthOfString(text, options) {
+    return options?.measuredWidth ?? super.widthOfString(text, options);
+  }
 }
 
 /**

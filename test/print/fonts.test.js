@@ -131,3 +131,31 @@ test('a failed font read is retried by the next render', async () => {
   await assert.rejects(renderWithFonts(fonts), /EIO/);
   await assert.doesNotReject(renderWithFonts(fonts));
 });
+
+/** Returns how many times, on average, each Bengali character of `terms` is shaped. */
+async function countShapingPasses(terms) {
+  const fonts = createFontLibrary(readFont);
+  const {font} = _.find(await fonts.loadFontsForText(terms), {
+    name: 'NotoSansBengali-Regular',
+  });
+  const layout = mock.method(font, 'layout');
+  await renderWithFonts(fonts, {terms});
+  return _.sumBy(layout.mock.calls, 'arguments[0].length') / terms.length;
+}
+
+const BENGALI_WORDS = _.range(1000, 1100).map(number =>
+  String(number)
+    .repeat(4)
+    .replace(/\d/g, digit => 'কখগঘচছজঝটঠ'[digit]),
+);
+
+test('the last word of a line is shaped once', async () => {
+  assert.equal(
+    _.round(await countShapingPasses(BENGALI_WORDS.join(' ')), 1),
+    1,
+  );
+});
+
+test('a word wider than a line is shaped once', async () => {
+  assert.equal(_.round(await countShapingPasses(BENGALI_WORDS.join('')), 1), 1);
+});

@@ -1,3 +1,4 @@
+import _ from 'lodash';
 import {normaliseCharacters} from './characters.js';
 import {measureRun, measureVisibleWidth, sumWidths} from './runs.js';
 import {splitScriptRuns} from './scripts.js';
@@ -10,9 +11,10 @@ const TOKEN = /[^ \n]{1,200} ?| |\n/gu;
 const CLUSTER =
   /.(?:(?:\u094D|\u09CD|\u0A4D|\u0ACD|\u0B4D|\u0C4D|\u0CCD|\u0D4D)\u200D?\p{L}|\p{M}|\u200C|\u200D){0,6} ?/gu;
 const WIDTH_TOLERANCE = 0.01;
+const LONG_WORD_LENGTH = 24;
 
-/** Returns line breaks and words. A word is a list of runs and may cross spans. */
-function splitWords(pdf, spans) {
+/** Returns line breaks and words. A word is a list of unmeasured runs and may cross spans. */
+function splitWords(spans) {
   const words = [];
   let isInsideWord = false;
   for (const {text, style} of spans) {
@@ -23,7 +25,7 @@ function splitWords(pdf, spans) {
       } else if (isInsideWord || token !== ' ') {
         const word = isInsideWord ? words.pop() : [];
         for (const run of splitScriptRuns(token)) {
-          word.push(measureRun(pdf, {style, ...run}));
+          word.push({style, ...run});
         }
         words.push(word);
         isInsideWord = !token.endsWith(' ');
@@ -38,6 +40,22 @@ const splitClusters = (pdf, word) =>
     run.text.match(CLUSTER).map(text => [measureRun(pdf, {...run, text})]),
   );
 
+const isWiderThan = (pdf, runs, width) =>
+  measureVisibleWidth(pdf, runs) > width + WIDTH_TOLERANCE;
+
+/** Returns `word` as measured segments: itself, or its clusters if it is wider than `width`. */
+function measureWord(pdf, word, width) {
+  // Clusters repeat and are cached, so a long word is found too wide without being shaped.
+  if (_.sumBy(word, run => run.text.length) > LONG_WORD_LENGTH) {
+    const clusters = splitClusters(pdf, word);
+    if (isWiderThan(pdf, clusters.flat(), width)) {
+      return clusters;
+    }
+  }
+  const runs = word.map(run => measureRun(pdf, run));
+  return isWiderThan(pdf, runs, width) ? splitClusters(pdf, word) : [runs];
+}
+
 /**
  * Wraps `{text, style}` spans to `width` and returns each line's runs. A word
  * wider than a line breaks between clusters.
@@ -46,29 +64,24 @@ export function breakLines(pdf, spans, width) {
   const lines = [[]];
   let usedWidth = 0;
 
-  const isWiderThan = (word, limit) =>
-    measureVisibleWidth(pdf, word) > limit + WIDTH_TOLERANCE;
-
   function startLine() {
     lines.push([]);
     usedWidth = 0;
   }
 
-  function appendWord(word) {
-    if (usedWidth > 0 && isWiderThan(word, width - usedWidth)) {
+  function appendSegment(runs) {
+    if (usedWidth > 0 && isWiderThan(pdf, runs, width - usedWidth)) {
       startLine();
     }
-    lines[lines.length - 1].push(...word);
-    usedWidth += sumWidths(word);
+    lines[lines.length - 1].push(...runs);
+    usedWidth += sumWidths(runs);
   }
 
-  for (const word of splitWords(pdf, spans)) {
+  for (const word of splitWords(spans)) {
     if (word === LINE_BREAK) {
       startLine();
-    } else if (isWiderThan(word, width)) {
-      splitClusters(pdf, word).forEach(appendWord);
     } else {
-      appendWord(word);
+      measureWord(pdf, word, width).forEach(appendSegment);
     }
   }
   // Consecutive blank lines count as one, so that they cannot fill pages.

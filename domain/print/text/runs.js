@@ -67,6 +67,7 @@ function drawGlyphs(pdf, run, x, baseline) {
     .fillColor(resolveColor(pdf, color))
     .text(run.text, x, baseline, {
       lineBreak: false,
+      measuredWidth: run.width,
       baseline: 'alphabetic',
       oblique: isItalic && ITALIC_DEGREES,
       link,
