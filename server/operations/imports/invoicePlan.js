@@ -121,7 +121,8 @@ function planInvoice(context, invoice, party, lookups) {
     action: 'created',
     ...summary,
     ...addition,
-    record: {...invoice, client},
+    client,
+    record: {clientId: client.id, ...invoice},
   };
 }
 
@@ -143,8 +144,8 @@ function planDocument(context, row, lookups) {
 }
 
 /**
- * Plans the `content` that readInvoiceFile returned. Besides the invoices' `records`, the plan has the
- * receipt fields of its new `openingMoney`, and the `numbers` to remember.
+ * Plans the `content` that readInvoiceFile returned. Besides the invoices' `records`, the plan has
+ * their `clients`, the receipt fields of its new `openingMoney`, and the `numbers` to remember.
  */
 export function planInvoices(context, content, stored) {
   const {groups, usedNumbers, numbers, questions} = content;
@@ -167,6 +168,7 @@ export function planInvoices(context, content, stored) {
   const {openings, ...seriesSummary} = planSeries(usedNumbers, lookups);
   return {
     records: listRecords(outcomes),
+    clients: _.uniq(_.compact(_.map(outcomes, 'client'))),
     newClients,
     openingMoney,
     numbers: numbers.map(number => ({number, ...splitSeriesNumber(number)})),

@@ -35,11 +35,12 @@ const IMPORTED_STATE = {
 
 export const buildInvoice = (context, organisation, {client, ...invoice}) =>
   openBalance({
+    // Not a spread first: Node 20 would create a hidden class for each later field of each invoice.
+    clientId: client.id,
     ...resolveSupply({}, {organisation, client}),
     ...IMPORTED_STATE,
     ...buildRecord(context, invoice),
     ...snapshotParties(organisation, client),
-    clientId: client.id,
     subtotal: invoice.total,
     subtotalInr: convertToRupees(invoice.total, invoice),
     totalInr: convertToRupees(invoice.total, invoice),

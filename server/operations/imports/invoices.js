@@ -7,7 +7,7 @@ import {buildRecord} from '../records.js';
 import {recordBatchHistory} from './history.js';
 import {buildInvoice} from './invoiceRecord.js';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 /** What an invoice import, or its undo, can change. */
 export const INVOICE_IMPORT_RESOURCES = [
@@ -67,10 +67,15 @@ async function saveOpeningMoney(context, records, importId) {
 async function saveInvoices(context, plan, importId) {
   const {store, orgId} = context;
   await store.imports.saveClients(plan.newClients);
+  const clientsById = new Map(plan.clients.map(client => [client.id, client]));
   // Built in batches, because a whole document is many times larger than its row.
   for (const records of _.chunk(plan.records, BATCH_SIZE)) {
     const invoices = records.map(record =>
-      buildInvoice(context, plan.organisation, {...record, importId}),
+      buildInvoice(context, plan.organisation, {
+        importId,
+        client: clientsById.get(record.clientId),
+        ...record,
+      }),
     );
     await store.imports.insertInvoices(invoices);
     await postOpeningPayments(context, invoices);
