@@ -3,7 +3,7 @@ import _ from 'lodash';
 import pg from 'pg';
 import {mapBatches} from '../batches.js';
 
-const ROW_BATCH_SIZE = 2000;
+const ROW_BATCH_SIZE = 1000;
 const UNIQUE_VIOLATION = '23505';
 const REFUSAL_CODES_BY_CONSTRAINT = {
   documents_number_is_unique: 'number_taken',
@@ -35,11 +35,23 @@ export function throwTranslated(error) {
   throw error;
 }
 
-async function toRecords({fields, rows}) {
+/** Each record is a copy of one object, because V8 makes a slow dictionary of one that is built key by key. */
+function createRowMapper(fields) {
   const fieldNames = fields.map(field => toFieldName(field.name));
+  const emptyRecord = Object.fromEntries(fieldNames.map(name => [name, null]));
+  return row => {
+    const record = {...emptyRecord};
+    fieldNames.forEach((name, index) => {
+      record[name] = row[index];
+    });
+    return record;
+  };
+}
+
+async function toRecords({fields, rows}) {
   // pg's query object outlives minor garbage collections, so the rows are moved out of it.
   const batches = _.chunk(rows.splice(0), ROW_BATCH_SIZE);
-  const toRecord = row => _.zipObject(fieldNames, row);
+  const toRecord = createRowMapper(fields);
   return _.flatten(await mapBatches(batches, batch => batch.map(toRecord)));
 }
 

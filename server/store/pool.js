@@ -4,6 +4,8 @@ export const CONNECTION_TIMEOUT_MS = 10_000;
 const DEFAULT_TIMEOUT_SECONDS = 30;
 const RESPONSE_MARGIN_MS = 2000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+// PostgreSQL's send buffer. Over TLS, each of its writes arrives as one chunk.
+const LARGE_CHUNK_BYTES = 8 * 1024;
 const {DATE, INT8, TIMESTAMPTZ} = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
@@ -12,6 +14,16 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, text => text);
 types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
+
+/** Lets other requests run within a large result. Node would read 2 MB of rows in one turn of the event loop. */
+function pauseAfterLargeChunks(socket) {
+  socket.on('data', chunk => {
+    if (chunk.length >= LARGE_CHUNK_BYTES) {
+      socket.pause();
+      setImmediate(() => socket.resume());
+    }
+  });
+}
 
 export function createPool(
   databaseUrl,
@@ -39,6 +51,9 @@ export function createPool(
   const logError = error =>
     logger.warn(`Database connection lost: ${error.message}`);
   pool.on('error', logError);
-  pool.on('connect', client => client.on('error', logError));
+  pool.on('connect', client => {
+    client.on('error', logError);
+    pauseAfterLargeChunks(client.connection.stream);
+  });
   return pool;
 }
