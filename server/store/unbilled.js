@@ -98,8 +98,10 @@ export const createUnbilledMethods = db => ({
            ${selectArrayIf('EXISTS (SELECT FROM expenses WHERE org_id = $1)', PROJECT_EXPENSES)} AS expenses
          FROM projects p
          WHERE p.org_id = $1 AND p.client_id IS NOT NULL AND p.status <> 'archived')
-       SELECT u.*, c.name AS client_name, c.currency
-       FROM unbilled u JOIN clients c ON c.id = u.client_id
+       -- A join would read every client.
+       SELECT u.*, (SELECT name FROM clients WHERE id = u.client_id) AS client_name,
+         (SELECT currency FROM clients WHERE id = u.client_id)
+       FROM unbilled u
        WHERE work::text <> '[]' OR months::text <> '[]' OR expenses::text <> '[]'`,
       [orgId, from, to],
     ),

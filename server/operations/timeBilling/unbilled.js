@@ -105,8 +105,13 @@ export async function listReadyProjects({store, orgId, today}, {from, to}) {
     .filter(({ready}) => !_.every(ready, _.isEmpty));
 }
 
-const pickProjectNames = project =>
-  _.pick(project, ['id', 'name', 'clientName', 'currency']);
+const buildProjectRow = ({id, name, clientName, currency}, figures) => ({
+  id,
+  name,
+  clientName,
+  currency,
+  ...figures,
+});
 
 /**
  * Totals what is ready to bill on every project, by currency and then the most valuable first.
@@ -119,17 +124,15 @@ export async function getUnbilledTime(context, period) {
     ({project, ready}) => isPriced(project, ready),
   );
   const projects = ratedRows
-    .map(({project, ready}) => ({
-      ...pickProjectNames(project),
-      ...summariseReady(project, ready),
-    }))
+    .map(({project, ready}) =>
+      buildProjectRow(project, summariseReady(project, ready)),
+    )
     .filter(({value, expenseCount}) => isPositive(value) || expenseCount > 0);
   const unratedProjects = unratedRows
     .filter(({project}) => canManageProject(context.member, project))
-    .map(({project, ready}) => ({
-      ...pickProjectNames(project),
-      minutes: sumReadyMinutes(ready),
-    }));
+    .map(({project, ready}) =>
+      buildProjectRow(project, {minutes: sumReadyMinutes(ready)}),
+    );
   return {
     minutes: sumMinutes(projects),
     expenseCount: _.sumBy(projects, 'expenseCount'),
