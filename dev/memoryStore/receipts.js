@@ -6,6 +6,16 @@ import _ from 'lodash';
 import {selectPage} from './table.js';
 
 const SHARE_FIELDS = ['id', 'invoiceId', 'amount', 'tds'];
+const SUGGESTION_FIELDS = [
+  'id',
+  'clientId',
+  'date',
+  'reference',
+  'bankReference',
+  'bankLineId',
+  'isWhole',
+  'shares',
+];
 const STATE_FIELDS = [
   'amount',
   'receivedInr',
@@ -50,6 +60,13 @@ export function createReceiptStores(getTable) {
   const listStanding = match =>
     _.reject(listSummaries({...match, voidedAt: null}), isOpeningMoney);
 
+  const listCandidates = (match, {from, to, referenceDigits}) =>
+    _.sortBy(listStanding(match), 'date').filter(
+      receipt =>
+        (!receipt.bankLineId && matchesRange(receipt.date, from, to)) ||
+        _.intersection(referenceDigits, listDigits(receipt)).length > 0,
+    );
+
   return {
     receipts: {
       find: (orgId, id) => listReceipts({orgId, id})[0] ?? null,
@@ -61,12 +78,13 @@ export function createReceiptStores(getTable) {
         ),
       listStandingByBankLines: (orgId, bankLineIds) =>
         bankLineIds.flatMap(bankLineId => listStanding({orgId, bankLineId})),
-      listForMatching: (orgId, {clientId, from, to, referenceDigits}) =>
-        _.sortBy(listStanding(_.pickBy({orgId, clientId})), 'date').filter(
-          receipt =>
-            (!receipt.bankLineId && matchesRange(receipt.date, from, to)) ||
-            _.intersection(referenceDigits, listDigits(receipt)).length > 0,
-        ),
+      listForMatching: (orgId, {clientId, ...filter}) =>
+        listCandidates({orgId, clientId}, filter),
+      listForSuggestions: (orgId, filter) =>
+        listCandidates({orgId}, filter).map(receipt => ({
+          ..._.pick(receipt, SUGGESTION_FIELDS),
+          amount: receipt.receivedInr,
+        })),
       // Returns more than the range needs, which its callers allow.
       listAdvances: orgId => _.filter(receipts.list({orgId}), 'returnDate'),
       listActive: orgId => _.sortBy(receipts.list({orgId}), ['date', 'id']),

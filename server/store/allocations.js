@@ -1,6 +1,6 @@
-import {findClientIdArray} from './clients.js';
+import {findClientIdArray, matchSearchCandidate} from './clients.js';
 import {toRow} from './database.js';
-import {matchAnyWord, toWordPatterns} from './searchWords.js';
+import {toWordPatterns} from './searchWords.js';
 
 const VOID_COLUMNS =
   'voided_at, void_reason, void_kind, void_date, void_return_date, void_charges_inr';
@@ -29,7 +29,7 @@ const buildListQuery = q => `${SELECT_ALLOCATIONS}
     AND ($7::date IS NULL OR date >= $7)
     AND ($8::date IS NULL OR date <= $8)
     AND ($9::text[] IS NULL OR client_id = ANY($10)
-      OR ${matchAnyWord(q, '$9', word => `search_text LIKE lower(${word})`)} AND ${HAS_EVERY_WORD})
+      OR ${matchSearchCandidate(q, '$9')} AND ${HAS_EVERY_WORD})
     AND ($11::date IS NULL OR (date, id) < ($11, $12))
   ORDER BY date DESC, id DESC LIMIT $13`;
 

@@ -1,7 +1,7 @@
 import {parseSearchAmount} from '@kaambahi/domain/listings/searchAmount';
-import {findClientIdArray} from './clients.js';
+import {findClientIdArray, matchSearchCandidate} from './clients.js';
 import {toRow} from './database.js';
-import {matchAnyWord, toWordPatterns} from './searchWords.js';
+import {toWordPatterns} from './searchWords.js';
 
 const STATE_COLUMNS = `amount, received_inr, charges_inr, unapplied, bank_line_id, bank_reference,
   voided_at, void_reason, void_date, void_return_date, unapplied_inr, certificate_number`;
@@ -11,24 +11,25 @@ const SUMMARY_COLUMNS = `id, org_id, client_id, date, method, reference, currenc
 const COLUMNS = `${SUMMARY_COLUMNS}, voucher`;
 
 // `shares` are a receipt's standing payments.
-const DERIVED_COLUMNS = `
-  (SELECT name FROM clients WHERE id = r.client_id) AS client_name,
+const SHARES = `
   (SELECT coalesce(json_agg(json_build_object('id', a.id, 'invoiceId', a.invoice_id,
      'invoiceNumber', (SELECT number FROM documents WHERE id = a.invoice_id),
      'amount', a.amount::text, 'tds', a.tds::text) ORDER BY a.id), '[]')
    FROM allocations a
    WHERE a.receipt_id = r.id AND a.kind = 'payment' AND a.voided_at IS NULL) AS shares`;
+const DERIVED_COLUMNS = `(SELECT name FROM clients WHERE id = r.client_id) AS client_name, ${SHARES}`;
 
-const SELECT_SUMMARIES = `SELECT ${SUMMARY_COLUMNS}, ${DERIVED_COLUMNS} FROM receipts r WHERE org_id = $1`;
 // Opening money is not a transfer, so no reference or deposit matches it.
-const SELECT_STANDING = `${SELECT_SUMMARIES} AND voided_at IS NULL AND method <> 'opening'`;
+const FROM_STANDING = `FROM receipts r WHERE org_id = $1 AND voided_at IS NULL AND method <> 'opening'`;
+const SELECT_STANDING = `SELECT ${SUMMARY_COLUMNS}, ${DERIVED_COLUMNS} ${FROM_STANDING}`;
 // The expressions are those of the indexes receipts_by_reference and receipts_by_bank_reference.
 const matchDigits =
   digits => `(regexp_replace(reference, '[^0-9]', '', 'g') = ${digits}
   OR regexp_replace(bank_reference, '[^0-9]', '', 'g') = ${digits})`;
+const IS_MATCH_CANDIDATE = `(bank_line_id IS NULL AND date BETWEEN $2 AND $3 OR ${matchDigits('ANY($4)')})`;
 
 const selectPage = condition => `(
-  SELECT ${SUMMARY_COLUMNS} FROM receipts
+  SELECT id FROM receipts
   WHERE org_id = $1 AND (${condition})
     AND ($2::uuid IS NULL OR client_id = $2)
     AND ($3::boolean IS NULL OR (unapplied > 0) = $3)
@@ -47,20 +48,17 @@ const HAS_EVERY_WORD = `(cardinality($7::text[]) = 1 OR concat_ws(' ', search_te
 
 // A union, because no index serves an OR that spans two tables.
 function selectMatches(q) {
-  const hasAnyWord = matchAnyWord(
-    q,
-    '$7',
-    word => `search_text LIKE lower(${word})`,
-  );
+  const isCandidate = matchSearchCandidate(q, '$7');
   const matchesOwnText = `$7::text[] IS NULL OR client_id = ANY($8) OR amount = $12
-    OR ${hasAnyWord} AND ${HAS_EVERY_WORD}`;
+    OR ${isCandidate} AND ${HAS_EVERY_WORD}`;
   const matchesPaymentText = `$7 IS NOT NULL AND ${HAS_EVERY_WORD}
-    AND id IN (SELECT receipt_id FROM ${STANDING_PAYMENTS} AND ${hasAnyWord})`;
-  return `${selectPage(matchesOwnText)} UNION ${selectPage(matchesPaymentText)}`;
+    AND id IN (SELECT receipt_id FROM ${STANDING_PAYMENTS} AND ${isCandidate})`;
+  return `${selectPage(matchesOwnText)} UNION ALL ${selectPage(matchesPaymentText)}`;
 }
 
 const buildListQuery = q => `
-  SELECT r.*, ${DERIVED_COLUMNS} FROM (${selectMatches(q)}) r
+  SELECT ${SUMMARY_COLUMNS}, ${DERIVED_COLUMNS} FROM receipts r
+  WHERE id = ANY(ARRAY(${selectMatches(q)}))
   ORDER BY date DESC, id DESC LIMIT $11`;
 
 export const createReceiptStore = db => ({
@@ -99,14 +97,20 @@ export const createReceiptStore = db => ({
       bankLineIds,
     ]),
 
-  /** Lists those in the range that have no bank line, and any with one of `referenceDigits`. */
+  /** Lists a client's in the range that have no bank line, and any with one of `referenceDigits`. */
   listForMatching: (orgId, {clientId, from, to, referenceDigits}) =>
     db.queryRows(
-      `${SELECT_STANDING}
-         AND ($2::uuid IS NULL OR client_id = $2)
-         AND (bank_line_id IS NULL AND date BETWEEN $3 AND $4 OR ${matchDigits('ANY($5)')})
-       ORDER BY date, id`,
-      [orgId, clientId, from, to, referenceDigits],
+      `${SELECT_STANDING} AND client_id = $5 AND ${IS_MATCH_CANDIDATE} ORDER BY date, id`,
+      [orgId, from, to, referenceDigits, clientId],
+    ),
+
+  /** Like listForMatching, for every client and with few fields. `amount` is the rupees that reached the bank. */
+  listForSuggestions: (orgId, {from, to, referenceDigits}) =>
+    db.queryRows(
+      `SELECT id, client_id, date, reference, bank_reference, bank_line_id, is_whole,
+         received_inr AS amount, ${SHARES}
+       ${FROM_STANDING} AND ${IS_MATCH_CANDIDATE} ORDER BY date, id`,
+      [orgId, from, to, referenceDigits],
     ),
 
   /** Lists the advances that were received, used, unapplied or voided in the range's returns. */

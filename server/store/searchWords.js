@@ -1,9 +1,10 @@
 import {splitSearchWords} from '@kaambahi/domain/listings/searchWords';
+import _ from 'lodash';
 import {toContainsPattern} from './database.js';
 
-/** Returns a LIKE pattern for each word of `q`, or null without a word. */
+/** Returns a LIKE pattern for each word of `q`, longest first, or null without a word. */
 export function toWordPatterns(q) {
-  const words = splitSearchWords(q);
+  const words = _.orderBy(splitSearchWords(q), 'length', 'desc');
   return words.length > 0 ? words.map(toContainsPattern) : null;
 }
 

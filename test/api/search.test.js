@@ -72,6 +72,17 @@ describeApi('search', server => {
     assert.deepEqual(await listIds('/payments?q=lotus'), [id]);
   });
 
+  for (const resource of ['payments', 'receipts']) {
+    it(`finds ${resource} by a word of the client and a shorter one of the reference`, async () => {
+      await createPayment(admin, {clientName: 'Lotus', reference: 'CHQ-X'});
+      await createPayment(admin, {clientName: 'Orion', reference: 'CHQ-Y'});
+
+      const {items} = await admin.get(`/${resource}?q=chq+lotus`);
+
+      assert.deepEqual(_.map(items, 'reference'), ['CHQ-X']);
+    });
+  }
+
   for (const resource of ['clients', 'documents', 'payments']) {
     it(`finds no ${resource} of another organisation`, async () => {
       await createPayment(await createAdmin(server), {

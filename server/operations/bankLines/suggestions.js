@@ -1,7 +1,6 @@
 import {getReceiptFilter} from '@kaambahi/domain/bank/lines';
 import _ from 'lodash';
 import {lru} from 'tiny-lru';
-import {mapItems} from '../../batches.js';
 import {calculateHash} from '../secrets.js';
 
 // How many open deposits are explained together.
@@ -19,22 +18,13 @@ export const listOpenLines = ({store, orgId}, after) =>
 const getVersionKey = async ({store, orgId}) =>
   `${orgId}:${await store.bankLines.getMatchingVersion(orgId)}`;
 
-/** A statement shows only the rupees that reached the bank. */
-async function listBankedReceipts({store, orgId}, lines) {
-  const receipts = await store.receipts.listForMatching(
-    orgId,
-    getReceiptFilter(lines),
-  );
-  return mapItems(receipts, receipt => ({
-    ...receipt,
-    amount: receipt.receivedInr,
-  }));
-}
-
 const loadMatchInput = async ({store, orgId}, lines) => ({
   deposits: lines.map(line => ({...line, amount: line.unmatchedAmount})),
   invoices: await store.bankLines.listUnpaidInvoices(orgId),
-  receipts: await listBankedReceipts({store, orgId}, lines),
+  receipts: await store.receipts.listForSuggestions(
+    orgId,
+    getReceiptFilter(lines),
+  ),
   reports: await store.paymentReports.list(orgId, {status: 'waiting'}),
   payers: await store.bankLines.listPayers(orgId),
   // Read last, so that it has the client of every record above.
