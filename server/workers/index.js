@@ -34,6 +34,13 @@ const POOL_OPTIONS = {
     heapMb: 384,
     idleSeconds: 60,
   },
+  returns: {
+    moduleUrl: getModuleUrl('returnTasks.js'),
+    maxWaitingCount: 16,
+    timeoutSeconds: 120,
+    heapMb: 384,
+    idleSeconds: 30,
+  },
   accounting: {
     moduleUrl: getModuleUrl('accountingTasks.js'),
     maxWaitingCount: 4,

@@ -1,20 +1,16 @@
 import {getMonthStatus} from '@kaambahi/domain/accounting/closing';
 import {resolveReturnPeriod} from '@kaambahi/domain/gst/filing';
-import {splitReturnDocuments} from '@kaambahi/domain/gst/gstr1/index';
-import {listProblems} from '@kaambahi/domain/gst/gstr1/summary';
 import {getMonthPeriod, getPeriodStatus} from '@kaambahi/domain/gst/periods';
-import {isCodeNotice} from '@kaambahi/domain/gst/problems';
 import _ from 'lodash';
 import {loadFiler, loadPeriodRecords} from '../gstReturns/records.js';
+import {runReturnTask} from '../gstReturns/tasks.js';
 import {CHECKS} from './checks.js';
 import {listMonthHistory} from './closing.js';
 
-async function listReturnProblems(context, filer, period) {
+async function countReturnProblems(context, filer, period) {
   const records = await loadPeriodRecords(context, filer, period);
-  return _.reject(
-    listProblems({...records, ...splitReturnDocuments(records)}),
-    isCodeNotice,
-  );
+  const {problemCount} = await runReturnTask(context, 'countProblems', records);
+  return problemCount;
 }
 
 /** A filed return's problems can no longer be fixed here. */
@@ -28,10 +24,10 @@ async function loadReturnState(context, filer, monthPeriod) {
   return {
     period,
     status,
-    problems:
+    problemCount:
       status === 'filed'
-        ? []
-        : await listReturnProblems(context, filer, period),
+        ? 0
+        : await countReturnProblems(context, filer, period),
   };
 }
 
@@ -48,7 +44,7 @@ export async function getChecklist(context, {month}) {
     status: getMonthStatus(filer, period, context.today),
     closedThrough: filer.closedThrough,
     checks,
-    gstr1: gstr1 && _.omit(gstr1, 'problems'),
+    gstr1: gstr1 && _.omit(gstr1, 'problemCount'),
     history: _.filter(await listMonthHistory(context), {details: {month}}),
   };
 }

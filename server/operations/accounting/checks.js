@@ -111,7 +111,5 @@ export const CHECKS = {
       ? _.pick(await store.eInvoices.countPending(orgId, period.to), 'count')
       : {count: 0},
 
-  returnProblems: (context, {gstr1}) => ({
-    count: _.sumBy(gstr1?.problems, 'count'),
-  }),
+  returnProblems: (context, {gstr1}) => ({count: gstr1?.problemCount ?? 0}),
 };
