@@ -5,7 +5,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useFirstFrameLimit} from '~hooks/useFirstFrameLimit';
 import {spacing} from '~theme';
 
-const FIRST_FRAME_ROW_COUNT = 3;
+const FIRST_FRAME_ROW_COUNT = 2;
 const INITIAL_HEAD_COUNT = 10;
 const TAIL_COUNT = 10;
 const REVEAL_COUNT = 50;
