@@ -92,6 +92,15 @@ describeApi('a project for a client abroad', server => {
     });
   });
 
+  it('is named when its hours go to another client, whatever their currency', async () => {
+    const {id} = await team.billTime();
+    const {id: clientId} = await createClient(team.admin);
+
+    await assert.rejects(team.admin.patch(`/documents/${id}`, {clientId}), {
+      code: 'time_line_client_changed',
+    });
+  });
+
   it('keeps its client from changing currency while it has rates', async () => {
     const {clientId} = await team.admin.get(`/projects/${team.project.id}`);
 

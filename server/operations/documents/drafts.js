@@ -147,12 +147,12 @@ async function editDraft(context, current, changes) {
     changes,
     current,
   );
+  if (lines.some(isProjectLine)) {
+    await assertTimeRecipient(context, current, draft);
+  }
   assertStageKeepsCurrency(current, draft);
   if (!changes.lines) {
     assertPricesKeepCurrency(current, draft);
-  }
-  if (lines.some(isProjectLine)) {
-    await assertTimeRecipient(context, current, draft);
   }
   await releaseRemovedLines(context, current, lines);
   await releaseExpenses(context, current, lines);
