@@ -1,5 +1,6 @@
 import _ from 'lodash';
 import {formatDate} from '../dateFormats.js';
+import {lacksExchangeRate} from '../documents/status.js';
 import {convertFromRupees} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 import {isTimeLine, verifyTimeLines} from '../timeBilling/timeLines.js';
@@ -38,6 +39,14 @@ export function repriceExpenseLines(
       ? {...line, unitPrice: convertFromRupees(expense.amount, {exchangeRate})}
       : line;
   });
+}
+
+/** Without the rate of their prices, a draft's expenses could not follow the next one. */
+export function assertExpensesKeepRate(previous, draft) {
+  const isRateCleared = previous.exchangeRate && lacksExchangeRate(draft);
+  if (isRateCleared && _.some(draft.lines, 'expenseId')) {
+    throw new Refusal('exchange_rate_required', {currency: draft.currency});
+  }
 }
 
 /** As `verifyTimeLines`. It also throws if a line claims an expense that `savedLines` lack, or that an earlier line has claimed. */

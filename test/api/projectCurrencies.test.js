@@ -42,6 +42,28 @@ describeApi('a project for a client abroad', server => {
     assertFields(draft, {total: '115.00'});
   });
 
+  it('converts an expense again when its lines are sent with the new rate', async () => {
+    await createApprovedExpense(team, {amount: 1200});
+    const {id, lines} = await team.billTime({exchangeRate: 8});
+
+    const draft = await team.admin.patch(`/documents/${id}`, {
+      lines,
+      exchangeRate: 80,
+    });
+
+    assertFields(draft, {total: '115.00'});
+  });
+
+  it('refuses to clear the rate of a draft that bills an expense', async () => {
+    await createApprovedExpense(team, {amount: 1200});
+    const {id} = await team.billTime({exchangeRate: 8});
+
+    await assert.rejects(
+      team.admin.patch(`/documents/${id}`, {exchangeRate: null}),
+      {code: 'exchange_rate_required'},
+    );
+  });
+
   it('keeps an expense’s edited price when the rate is corrected', async () => {
     await createApprovedExpense(team, {amount: 1200});
     const {id, lines} = await team.billTime({exchangeRate: 8});

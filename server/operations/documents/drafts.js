@@ -14,6 +14,7 @@ import {resolvePoNumber} from '@kaambahi/domain/documents/poNumbers';
 import {assertDraft} from '@kaambahi/domain/documents/status';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {
+  assertExpensesKeepRate,
   isProjectLine,
   repriceExpenseLines,
   verifyProjectLines,
@@ -123,13 +124,14 @@ async function assertTimeRecipient(
   }
 }
 
-/** Returns the lines of `draft`, with its expenses at any new `exchangeRate`. */
-async function repriceLines({store, orgId}, draft, {exchangeRate}) {
+/** Returns the lines of `draft` after `changes`, with its expenses at any new `exchangeRate`. */
+async function repriceLines({store, orgId}, draft, changes) {
+  const {lines = draft.lines, exchangeRate} = changes;
   if (!exchangeRate || !draft.exchangeRate) {
-    return draft.lines;
+    return lines;
   }
   const expenses = await store.expenses.list(orgId, {invoiceId: draft.id});
-  return repriceExpenseLines(draft.lines, expenses, {
+  return repriceExpenseLines(lines, expenses, {
     previousRate: draft.exchangeRate,
     exchangeRate,
   });
@@ -138,7 +140,7 @@ async function repriceLines({store, orgId}, draft, {exchangeRate}) {
 async function editDraft(context, current, changes) {
   const base = await resetInheritedPlaceOfSupply(context, current, changes);
   const lines = verifyProjectLines(
-    changes.lines ?? (await repriceLines(context, current, changes)),
+    await repriceLines(context, current, changes),
     current.lines,
   );
   const draft = await prepareDraft(
@@ -154,6 +156,7 @@ async function editDraft(context, current, changes) {
   if (!changes.lines) {
     assertPricesKeepCurrency(current, draft);
   }
+  assertExpensesKeepRate(current, draft);
   await releaseRemovedLines(context, current, lines);
   await releaseExpenses(context, current, lines);
   await context.store.documents.updateDraft(draft);
