@@ -26,7 +26,7 @@ export const CURRENCY_REFUSALS = {
   client_rule_in_other_currency: {
     status: 409,
     field: 'currency',
-    message: 'Their recurring invoice is priced in {{currency}}. End it first.',
+    message: 'Their recurring bill is priced in {{currency}}. End it first.',
   },
   project_rates_in_other_currency: {
     status: 422,

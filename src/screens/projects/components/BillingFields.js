@@ -1,3 +1,4 @@
+import {isForeign} from '@kaambahi/domain/currencies';
 import {
   BILLING_TYPES,
   billsHours,
@@ -17,6 +18,8 @@ export const BillingFields = ({isSaved = false}) => {
   const [hadRate] = useState(isSaved && values.hourlyRate !== '');
   const {client} = useClient(values.clientId);
   const context = values.billingType;
+  const hintContext =
+    client && isForeign(client) && !isRetainer(values) ? 'foreign' : context;
 
   return (
     <>
@@ -44,7 +47,7 @@ export const BillingFields = ({isSaved = false}) => {
           name="hourlyRate"
           currency={client?.currency}
           label={t('projects.fields.hourlyRate', {context})}
-          hint={t('projects.hints.hourlyRate', {context})}
+          hint={t('projects.hints.hourlyRate', {context: hintContext})}
         />
       )}
     </>
