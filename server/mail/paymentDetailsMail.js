@@ -26,6 +26,6 @@ export const composePaymentDetailsMail = ({
     blocks: [
       `${author.name} changed where clients pay you, on ${formatInstant(changedAt)}. Every open payment link now shows the new details, and new invoices will print them.`,
       changes.map(formatChange).join('\n'),
-      'If you did not expect this, open Settings in the Kaambahi app, then Organisation, then Bank and UPI, and change them back. Then deactivate that account, or change its password if it is yours.',
+      'If you did not expect this, open Settings in the Kaambahi app, then Company, then Bank and UPI, and change them back. Then deactivate that account, or change its password if it is yours.',
     ],
   });

@@ -12,7 +12,7 @@ test('an admin shares the export, also after the access token has expired', asyn
 }) => {
   const admin = await createAdmin(server);
   const {number} = await createInvoice(admin);
-  await openSettings(app, admin, 'Organisation');
+  await openSettings(app, admin, 'Company');
   await app.expectText('Automatic reminders are off');
   await app.setTime(addMinutes(START_TIME, 20));
 

@@ -89,7 +89,7 @@ test("a quarterly filer exports the quarter's first month as an IFF", async ({
   await issueInvoiceTo(admin, BUYERS.registered, [{}], {date: '2026-10-15'});
   await app.signIn(admin);
   await app.openMenuEntry('Settings');
-  await app.tapTab('Organisation');
+  await app.tapTab('Company');
   await app.tapText('Company details');
   await app.tapFilter('Quarterly');
   await app.tapButton('Save');

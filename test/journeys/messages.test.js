@@ -208,7 +208,7 @@ test('a refused test mail gives its reason, and goes once the cause is fixed', a
   const {sendMail} = server.mailbox;
   await app.signIn(await createAdmin(server));
   await app.openMenuEntry('Settings');
-  await app.tapTab('Organisation');
+  await app.tapTab('Company');
   await app.tapText('E-mail delivery');
   server.mailbox.sendMail = () =>
     Promise.reject(buildSmtpError('554 Relay access denied'));

@@ -24,7 +24,7 @@ async function openRecord(app, menuEntry) {
 }
 
 async function openReminderSettings(app) {
-  await openSettings(app, admin, 'Organisation');
+  await openSettings(app, admin, 'Company');
   await app.tapText('Reminders');
 }
 

@@ -18,7 +18,7 @@ async function pickImage(app, buttonLabel) {
   });
 }
 
-test('a member has no Organisation tab', async ({app, page, server}) => {
+test('a member has no Company tab', async ({app, page, server}) => {
   const member = await addMember(server, await createAdmin(server), 'member');
 
   await openSettings(app, member, 'Profile');
@@ -76,7 +76,7 @@ test('another device can be signed out', async ({app, server}) => {
 
 test('a picked logo is saved and shown', async ({app, page, server}) => {
   const admin = await createAdmin(server);
-  await openSettings(app, admin, 'Organisation');
+  await openSettings(app, admin, 'Company');
 
   await pickImage(app, 'Add logo');
 
@@ -115,7 +115,7 @@ test('a failed upload keeps the old logo', async ({app, page, server}) => {
   const admin = await createAdmin(server);
   const logoUrl = await uploadFile(admin, PNG_BYTES);
   await admin.patch('/organisation', {logoUrl});
-  await openSettings(app, admin, 'Organisation');
+  await openSettings(app, admin, 'Company');
   await page.route('**/api/media', route => route.abort());
 
   await pickImage(app, 'Change');

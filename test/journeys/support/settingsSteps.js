@@ -7,10 +7,10 @@ export async function openSettings(app, api, tabName) {
   await app.tapTab(tabName);
 }
 
-/** Opens `title` under Organisation as a new admin, and returns their API client. */
+/** Opens `title` under Company as a new admin, and returns their API client. */
 export async function openOrganisationSetting(app, server, title) {
   const admin = await createAdmin(server);
-  await openSettings(app, admin, 'Organisation');
+  await openSettings(app, admin, 'Company');
   await app.tapText(title);
   return admin;
 }
