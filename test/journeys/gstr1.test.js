@@ -192,7 +192,7 @@ test('the editor warns of a missing HSN until it is typed', async ({
   await expect(app.getText('The GST portal would refuse this')).toHaveCount(0);
 });
 
-test('a draft dated in a filed month says so', async ({app, server}) => {
+test('a draft of a filed month cannot be issued', async ({app, server}) => {
   const admin = await createAdmin(server);
   await markFiled(admin);
 
@@ -201,6 +201,7 @@ test('a draft dated in a filed month says so', async ({app, server}) => {
   await expect(
     getPartialText(app, 'GSTR-1 for December 2026 is filed.'),
   ).toBeVisible();
+  await expect(app.getButton('Issue')).toBeDisabled();
 });
 
 test('a month with invoices and credit notes is filed from Home', async ({

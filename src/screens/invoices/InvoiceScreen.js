@@ -6,7 +6,6 @@ import {useTranslation} from '~context/TranslationContext';
 import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {useInvoiceMenu} from '~hooks/documents/useInvoiceMenu';
-import {useIssueStep} from '~hooks/documents/useIssueStep';
 import {QuestionNotice} from '~screens/clientPages/components/QuestionNotice';
 import {
   InvoiceAdjustments,
@@ -18,7 +17,6 @@ import {DocumentHistory} from '~screens/documents/components/detail/DocumentHist
 import {DocumentLines} from '~screens/documents/components/detail/DocumentLines';
 import {DocumentPage} from '~screens/documents/components/detail/DocumentPage';
 import {DocumentTerms} from '~screens/documents/components/detail/DocumentTerms';
-import {DraftButtons} from '~screens/documents/components/detail/DraftButtons';
 import {StatusCard} from '~screens/documents/components/detail/StatusCard';
 import {
   IrnSection,
@@ -34,6 +32,7 @@ import {RecordPaymentButton} from '~screens/payments/components/RecordPaymentBut
 import {TdsSheet} from '~screens/payments/components/TdsSheet';
 import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 import {BilledTimeSection} from '~screens/timeBilling/components/BilledTimeSection';
+import {InvoiceDraftButtons} from './components/InvoiceDraftButtons';
 import {InvoiceLinks} from './components/InvoiceLinks';
 import {SupplyNotices} from './components/SupplyNotices';
 
@@ -41,7 +40,6 @@ export const InvoiceScreen = ({route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const {document: invoice, request} = useDocument(id);
-  const issueStep = useIssueStep();
   const {notes} = useInvoiceCreditNotes(id);
   const [sheetName, setSheetName] = useState(null);
   const menuActions = useInvoiceMenu(invoice, notes, setSheetName);
@@ -49,7 +47,7 @@ export const InvoiceScreen = ({route}) => {
 
   function renderFooter() {
     if (isDraft(invoice)) {
-      return <DraftButtons draft={invoice} issueStep={issueStep} />;
+      return <InvoiceDraftButtons draft={invoice} />;
     }
     return (
       isPositive(invoice.balance) && (

@@ -4,7 +4,7 @@ import {Button, ButtonRow} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useIssueSavedDraft} from '~hooks/documents/useIssueSavedDraft';
 
-export const DraftButtons = ({draft, issueStep}) => {
+export const DraftButtons = ({draft, issueStep, isIssueDisabled}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const issueSavedDraft = useIssueSavedDraft(issueStep);
@@ -21,6 +21,7 @@ export const DraftButtons = ({draft, issueStep}) => {
       <Button
         variant="main"
         label={issueStep.label}
+        isDisabled={isIssueDisabled}
         onPress={() => issueSavedDraft(draft)}
       />
     </ButtonRow>
