@@ -79,6 +79,8 @@ export const CreditLineFields = ({invoice}) => {
     <>
       <LinesSection
         lines={values.lines}
+        // These mount within the viewport, above other fields.
+        firstFrameRowCount={Infinity}
         renderLine={renderLine}
         isPinned={line => line.isSelected}>
         <FieldError name="lines" />

@@ -12,12 +12,19 @@ const REVEAL_COUNT = 50;
 
 /**
  * A document's lines, above `children`. A long list mounts only its first and
- * last lines, and any that `isPinned`, until the user asks for more.
+ * last lines, and any that `isPinned`, until the user asks for more. The section
+ * grows after its first `firstFrameRowCount` rows, so what follows it needs `Deferred`.
  */
-export const LinesSection = ({lines, renderLine, isPinned, children}) => {
+export const LinesSection = ({
+  lines,
+  renderLine,
+  isPinned,
+  firstFrameRowCount = FIRST_FRAME_ROW_COUNT,
+  children,
+}) => {
   const {t} = useTranslation();
   const [headCount, setHeadCount] = useState(INITIAL_HEAD_COUNT);
-  const rowLimit = useFirstFrameLimit(FIRST_FRAME_ROW_COUNT);
+  const rowLimit = useFirstFrameLimit(firstFrameRowCount);
 
   const rows = lines.flatMap((line, index) =>
     index < headCount || index >= lines.length - TAIL_COUNT || isPinned?.(line)
