@@ -2,7 +2,7 @@ import {useState} from 'react';
 import _ from 'lodash';
 import {formatMoney, isPositive} from '@kaambahi/domain/money';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import {AppText, Card, Section} from '~components';
+import {AppText, Card, Deferred, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {
   useActiveAdjustments,
@@ -106,7 +106,9 @@ export const CreditNoteScreen = ({route}) => {
       <DocumentDetails document={note} />
       <IrnSection document={note} />
       <DocumentLines document={note} />
-      <DocumentHistory documentId={id} currency={note?.currency} />
+      <Deferred>
+        <DocumentHistory documentId={id} currency={note?.currency} />
+      </Deferred>
       <SourceSheets
         source={source}
         sheetName={sheetName}

@@ -3,7 +3,7 @@ import {getQuoteStatus} from '@kaambahi/domain/documents/quotes';
 import Copy from 'lucide-react-native/icons/copy';
 import Milestone from 'lucide-react-native/icons/milestone';
 import {useState} from 'react';
-import {Button, Section} from '~components';
+import {Button, Deferred, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {useInvoiceOfQuote} from '~hooks/proposals/useQuotes';
 import {useDocument} from '~hooks/documents/useDocuments';
@@ -96,8 +96,10 @@ export const ProposalScreen = ({route}) => {
       )}
       <DocumentDetails document={quote} />
       <DocumentLines document={quote} />
-      <DocumentTerms document={quote} />
-      <DocumentHistory documentId={id} currency={quote?.currency} />
+      <Deferred>
+        <DocumentTerms document={quote} />
+        <DocumentHistory documentId={id} currency={quote?.currency} />
+      </Deferred>
       {isEditingStages && (
         <StagesSheet quote={quote} onClose={() => setIsEditingStages(false)} />
       )}

@@ -1,4 +1,5 @@
 import {expandMonths} from '@kaambahi/domain/recurring/monthTokens';
+import {Deferred} from '~components';
 import {useRuleTotals} from '~hooks/recurring/useRecurringRules';
 import {DocumentLines} from '~screens/documents/components/detail/DocumentLines';
 import {DocumentTerms} from '~screens/documents/components/detail/DocumentTerms';
@@ -11,7 +12,9 @@ export const RuleCharges = ({rule}) => {
   return (
     <>
       <DocumentLines document={{...totals, lines}} />
-      <DocumentTerms document={rule.template} />
+      <Deferred>
+        <DocumentTerms document={rule.template} />
+      </Deferred>
     </>
   );
 };
