@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import argon2 from '@node-rs/argon2';
 import {createApp} from './app.js';
 import {createHttpServer} from './http/httpServer.js';
 import {createLiveUpdates} from './http/liveUpdates.js';
@@ -14,6 +15,7 @@ import {createWorkerPools} from './workers/index.js';
  */
 export async function createRuntime(handedInParts, routes = ROUTES) {
   const parts = {
+    passwordHasher: argon2,
     workers: createWorkerPools(handedInParts.logger),
     ...handedInParts,
     routes,

@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import {beforeEach, it} from 'node:test';
 import {addMinutes} from '@kaambahi/domain/calendar';
 import _ from 'lodash';
+import pino from 'pino';
+import {createMemoryParts} from '../../dev/memoryParts.js';
+import {createRuntime} from '../../server/runtime.js';
 import {
   activateAccount,
   generateEmail,
@@ -163,4 +166,18 @@ describeApi('codes and passwords', server => {
 
     await assert.rejects(otherDevice.get('/auth/session'), {status: 401});
   });
+});
+
+it('hashes passwords with Argon2id and 19 MiB unless a hasher is handed in', async () => {
+  const logger = pino({level: 'error'});
+  const {parts} = await createRuntime({
+    ...createMemoryParts(logger),
+    logger,
+    settings: {},
+  });
+
+  assert.match(
+    await parts.passwordHasher.hash(PASSWORD),
+    /^\$argon2id\$v=19\$m=19456,t=2,/,
+  );
 });

@@ -1,3 +1,4 @@
+import argon2 from '@node-rs/argon2';
 import pino from 'pino';
 import {createMailbox} from '../../dev/mailbox.js';
 import {createMemoryParts} from '../../dev/memoryParts.js';
@@ -12,6 +13,12 @@ export const START_TIME = `${TODAY}T06:30:00.000Z`;
 
 // Shared, so that a test file starts each worker thread at most once.
 const workers = createWorkerPools(pino({level: 'error'}));
+
+// At its default cost, hashing the new accounts' passwords takes a tenth of the tests' time.
+const passwordHasher = {
+  hash: password => argon2.hash(password, {memoryCost: 8, timeCost: 1}),
+  verify: argon2.verify,
+};
 
 function createSettableClock() {
   let time = START_TIME;
@@ -39,6 +46,7 @@ export async function startTestServer({
     clock: createSettableClock(),
     logger,
     workers,
+    passwordHasher,
     settings: {
       ownerEmails: [],
       mailFrom: 'accounts@firm.example',

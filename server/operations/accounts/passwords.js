@@ -1,5 +1,4 @@
 import {Refusal} from '@kaambahi/domain/refusals/index';
-import argon2 from '@node-rs/argon2';
 import _ from 'lodash';
 import {runInTransaction} from '../context.js';
 import {generateSecret} from '../secrets.js';
@@ -13,7 +12,9 @@ import {redeemCode} from './codes.js';
 import {revokeUserSessions, startSession} from './sessions.js';
 
 // Verified in place of a missing hash, so that response time does not reveal the account.
-const getDummyHash = _.once(() => argon2.hash(generateSecret()));
+const getDummyHash = _.once(({passwordHasher}) =>
+  passwordHasher.hash(generateSecret()),
+);
 
 export async function signIn(
   context,
@@ -22,8 +23,8 @@ export async function signIn(
   const requester = await identifyRequester(context, {email, deviceToken});
   await consumeAllowance(context, 'passwordAttempts', requester);
   const user = await context.store.users.findByEmail(email);
-  const passwordHash = user?.passwordHash ?? (await getDummyHash());
-  if (!(await argon2.verify(passwordHash, password))) {
+  const passwordHash = user?.passwordHash ?? (await getDummyHash(context));
+  if (!(await context.passwordHasher.verify(passwordHash, password))) {
     throw new Refusal('invalid_credentials');
   }
   await refundPasswordAttempt(context, requester);
@@ -35,7 +36,7 @@ export async function setPassword(
   {email, code, password, deviceName, deviceToken},
 ) {
   const user = await redeemCode(context, {email, code, deviceToken});
-  const passwordHash = await argon2.hash(password);
+  const passwordHash = await context.passwordHasher.hash(password);
   const requester = await identifyRequester(context, {email, deviceToken});
   await resetPasswordAttempts(context, requester);
   return runInTransaction(context, async transaction => {
