@@ -28,5 +28,5 @@ module.exports = {
   projects: ['android', 'ios'].map(createProject),
   maxWorkers: '100%',
   // The first render compiles React Native's lazily loaded modules.
-  testTimeout: 60_000,
+  testTimeout: 240_000,
 };

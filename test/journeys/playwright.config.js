@@ -2,6 +2,8 @@ import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {findChromium} from '../support/chromium.js';
 
+const LONG_TEST_FILES = ['accessibility.test.js', 'mobileNetwork.test.js'];
+
 export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: '../../build/journeys',
@@ -10,14 +12,19 @@ export default defineConfig({
   build: {external: ['**/{dev,domain,server}/**']},
   // Each has a server with its own pool, and PostgreSQL allows 100 connections by default.
   workers: Math.min(availableParallelism(), 6),
+  // Projects start in order. These files take minutes, and would otherwise run last and alone.
+  projects: [
+    {name: 'long', testMatch: LONG_TEST_FILES},
+    {name: 'short', testIgnore: LONG_TEST_FILES},
+  ],
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 15_000},
   use: {
     launchOptions: {
       executablePath: findChromium(),
-      // A journey's page closes before V8's mid-tier compiler repays its cost.
-      args: ['--js-flags=--no-maglev'],
+      // A journey's page closes before V8's optimising compilers repay their cost.
+      args: ['--js-flags=--no-maglev --no-turbofan'],
     },
     contextOptions: {reducedMotion: 'reduce'},
     viewport: {width: 390, height: 844},
