@@ -4,11 +4,13 @@ import {createDatabase, throwTranslated, throwUnavailable} from './database.js';
 
 const CONSTRAINT_SQLSTATE = /^23/;
 const LOCK_TIMEOUT_SQLSTATE = '55P03';
-const LOCK_TIMEOUT_MS = 100;
+// Short, because a burst of blocked writes holds the free connections for this long.
+const LOCK_TIMEOUT_MS = 20;
 // Of the pool's 10 connections.
 const BLOCKING_SLOT_COUNT = 4;
 // Each takes a quarter of the statement timeout. Together they outlast the largest import.
 const BLOCKING_ATTEMPT_COUNT = 16;
+const FIRST_RETRY_DELAY_MS = 200;
 const MAX_RETRY_DELAY_MS = 4000;
 // Keeps a loop of writes from running far ahead of the database.
 const MAX_PENDING_REPLIES = 16;
@@ -90,7 +92,9 @@ export async function runTransaction(pool, work, lockTimeoutMs = 0) {
 }
 
 const getRetryDelayMs = retryCount =>
-  _.random(Math.min(LOCK_TIMEOUT_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS));
+  _.random(
+    Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS),
+  );
 
 async function runBlockingTransaction(pool, work) {
   const lockTimeoutMs = pool.options.statement_timeout / 4;
