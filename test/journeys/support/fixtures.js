@@ -2,6 +2,7 @@ import {test as base, expect} from '@playwright/test';
 import {servePreviewBuild} from '../../../dev/preview/server.js';
 import {START_TIME, startTestServer} from '../../support/server.js';
 import {createAppDriver} from './appDriver.js';
+import {watchForHang} from './hangReport.js';
 import {collectPageProblems} from './pageProblems.js';
 import {collectRequestProblems} from './requestProblems.js';
 
@@ -30,12 +31,16 @@ export const test = base.extend({
     {auto: true},
   ],
 
-  app: async ({page, server}, provide) => {
+  app: async ({page, server}, provide, testInfo) => {
     const pageProblems = await collectPageProblems(page);
     const requestProblems = collectRequestProblems(page);
+    const assertResponsive = await watchForHang(page);
     const app = createAppDriver(page, server);
     await app.setTime(START_TIME);
     await provide(app);
+    if (testInfo.errors.length > 0) {
+      await assertResponsive();
+    }
     expect([...pageProblems, ...requestProblems]).toEqual([]);
   },
 });
