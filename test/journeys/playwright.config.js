@@ -4,6 +4,8 @@ import {findChromium} from '../support/chromium.js';
 
 const LONG_TEST_FILES = ['accessibility.test.js', 'mobileNetwork.test.js'];
 
+const launchOptions = {executablePath: findChromium()};
+
 export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: '../../build/journeys',
@@ -14,18 +16,24 @@ export default defineConfig({
   workers: Math.min(availableParallelism(), 6),
   // Projects start in order. These files take minutes, and would otherwise run last and alone.
   projects: [
-    {name: 'long', testMatch: LONG_TEST_FILES},
-    {name: 'short', testIgnore: LONG_TEST_FILES},
+    {name: 'long', testMatch: LONG_TEST_FILES, timeout: 600_000},
+    {
+      name: 'short',
+      testIgnore: LONG_TEST_FILES,
+      use: {
+        launchOptions: {
+          ...launchOptions,
+          // These pages close before V8's optimising compilers repay their cost.
+          args: ['--js-flags=--no-maglev --no-turbofan'],
+        },
+      },
+    },
   ],
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 15_000},
   use: {
-    launchOptions: {
-      executablePath: findChromium(),
-      // A journey's page closes before V8's optimising compilers repay their cost.
-      args: ['--js-flags=--no-maglev --no-turbofan'],
-    },
+    launchOptions,
     contextOptions: {reducedMotion: 'reduce'},
     viewport: {width: 390, height: 844},
     hasTouch: true,
