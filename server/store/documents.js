@@ -6,7 +6,7 @@ import {
   SUMMARY_COLUMNS,
 } from './documentLists.js';
 
-const SELECT_DOCUMENT = `
+export const SELECT_DOCUMENT = `
   SELECT ${SUMMARY_COLUMNS}, d.place_of_supply, d.tax_treatment, d.discount, d.cgst, d.sgst,
     d.igst, d.round_off, d.pdf_url, d.terms, d.tax_summary, d.lines, d.seller, d.buyer,
     d.intro_html, d.reason, d.timesheet_names, d.discount_percent, d.tax_option, d.unbilled_tax,
