@@ -1,8 +1,9 @@
 import _ from 'lodash';
-import {addCreditedTaxable} from './documents.js';
+import {addCreditedTaxable, createDocumentStores} from './documents.js';
 
 export function createContractStores(getTable) {
   const documents = getTable('documents');
+  const {find: findDocument} = createDocumentStores(getTable).documents;
   const listUncancelled = match =>
     _.reject(documents.list({...match, type: 'invoice'}), {
       status: 'cancelled',
@@ -13,6 +14,12 @@ export function createContractStores(getTable) {
 
   return {
     contracts: {
+      lockDocumentOrQuote(orgId, id) {
+        const document = findDocument(orgId, id);
+        return document?.stage
+          ? findDocument(orgId, document.sourceQuoteId)
+          : document;
+      },
       listInvoices: (orgId, {quoteId, projectId}) =>
         [
           ...listUncancelled({orgId, sourceQuoteId: quoteId}),

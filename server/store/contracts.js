@@ -1,6 +1,16 @@
 import {CREDITED_TAXABLE, SUMMARY_COLUMNS} from './documentLists.js';
+import {SELECT_DOCUMENT} from './documents.js';
 
 export const createContractStore = db => ({
+  /** Locks and returns the document `id`, or its quote instead if it bills a stage. */
+  lockDocumentOrQuote: (orgId, id) =>
+    db.queryRow(
+      `${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = coalesce(
+         (SELECT source_quote_id FROM documents WHERE id = $2 AND stage_index IS NOT NULL), $2)
+       FOR NO KEY UPDATE`,
+      [orgId, id],
+    ),
+
   /** Lists the uncancelled invoices of the quote, and those of `projectId`, which may be null, that come from no quote. */
   listInvoices: (orgId, {quoteId, projectId}) =>
     db.queryRows(

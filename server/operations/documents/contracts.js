@@ -11,12 +11,28 @@ import {
 } from '@kaambahi/domain/contracts/stageInvoices';
 import {listStages} from '@kaambahi/domain/contracts/stageShares';
 import {recalculateDraft} from '@kaambahi/domain/documents/draft';
-import {isDraft} from '@kaambahi/domain/documents/status';
 import {isProjectLine} from '@kaambahi/domain/expenses/lines';
 import {sumMoney} from '@kaambahi/domain/money';
 import {isFixedPrice} from '@kaambahi/domain/projects/billingTypes';
 import _ from 'lodash';
 import {requireRecord} from '../records.js';
+import {lockDocument} from './reading.js';
+
+/**
+ * Locks and returns the document `id`. One that bills a stage is locked with its contract:
+ * the quote first, so that no stage is added meanwhile, then every invoice in id order.
+ */
+export async function lockWithContract(context, id) {
+  const {store, orgId} = context;
+  const locked = requireRecord(
+    await store.contracts.lockDocumentOrQuote(orgId, id),
+  );
+  if (locked.id === id) {
+    return locked;
+  }
+  await store.documents.lockInvoicesOfQuote(orgId, locked.id);
+  return lockDocument(context, id);
+}
 
 const findProject = ({store, orgId}, {projectId}) =>
   projectId && store.projects.find(orgId, projectId);
@@ -113,24 +129,20 @@ export const refreshContractFigures = async (context, draft) =>
       )
     : draft;
 
-/** After the stage's draft `changed` was edited or deleted, updates the draft that takes its contract's remainder. */
+/**
+ * After the stage's draft `changed` was edited or deleted, updates the draft that takes its
+ * contract's remainder. The caller has called `lockWithContract`.
+ */
 export async function updateRemainderDraft(context, changed) {
   const {store, orgId} = context;
   const quote = await store.documents.find(orgId, changed.sourceQuoteId);
-  const found = findRemainderDraft(
-    changed,
-    await listInvoices(context, quote, null),
-  );
-  const current = found && (await store.documents.lock(orgId, found.id));
-  if (!current || !isDraft(current)) {
+  const invoices = await listInvoices(context, quote, null);
+  const summary = findRemainderDraft(changed, invoices);
+  if (!summary) {
     return;
   }
-  // Read again under the lock, to count a simultaneous edit of another stage.
-  const draft = applyRemainder(
-    quote,
-    current,
-    await listInvoices(context, quote, null),
-  );
+  const current = await store.documents.find(orgId, summary.id);
+  const draft = applyRemainder(quote, current, invoices);
   if (!_.isEqual(draft.stage, current.stage)) {
     await store.documents.updateDraft(
       recalculateDraft(draft, {

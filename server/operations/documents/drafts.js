@@ -33,10 +33,10 @@ import {attachMedia, PDF_TYPE} from '../media.js';
 import {resolveFailedRun} from '../notifications.js';
 import {buildRecord, requireRecord} from '../records.js';
 import {releaseRemovedLines} from '../timeBilling/reservations.js';
-import {updateRemainderDraft} from './contracts.js';
+import {lockWithContract, updateRemainderDraft} from './contracts.js';
 import {sanitizeIntro} from './intro.js';
 import {saveLateChanges} from './lateChanges.js';
-import {getDocument, lockDocument, presentDocument} from './reading.js';
+import {getDocument, presentDocument} from './reading.js';
 
 /**
  * Checks the draft's references and its `requestedFields`, and returns it with its defaults
@@ -181,7 +181,7 @@ export async function updateDocument(
   context,
   {id, expectedVersion, pdfUrl, ...changes},
 ) {
-  const current = await lockDocument(context, id);
+  const current = await lockWithContract(context, id);
   const isLateChange = acceptsLateChange(current, Object.keys(changes));
   const isEdit = !isLateChange && !_.isEmpty(changes);
   // Before the version, because no merge can help an edit of a numbered document.
@@ -203,7 +203,7 @@ export async function updateDocument(
 }
 
 export async function deleteDraft(context, {id}) {
-  const draft = await lockDocument(context, id);
+  const draft = await lockWithContract(context, id);
   assertDraft(draft);
   await releaseRemovedLines(context, draft, []);
   await releaseExpenses(context, draft);

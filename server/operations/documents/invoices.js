@@ -19,9 +19,9 @@ import {
 } from '../recurring/following.js';
 import {createRevisedDraft} from '../timeBilling/billing.js';
 import {releaseBilledTime} from '../timeBilling/reservations.js';
-import {freezeContractFigures} from './contracts.js';
+import {freezeContractFigures, lockWithContract} from './contracts.js';
 import {freezeDraft, numberDraft} from './freezing.js';
-import {lockDocument, presentDocument} from './reading.js';
+import {presentDocument} from './reading.js';
 
 /** Gives `invoice` the link, waiting reports and unanswered questions of the one that it replaces. */
 async function inheritClientRecords(context, invoice) {
@@ -72,7 +72,7 @@ export async function cancelInvoice(context, {id, reason, isIrnCancelled}) {
   const organisation = await lockDocumentLedger(context, id, 'invoice');
   const current = await withdrawEInvoice(
     context,
-    await lockDocument(context, id, 'invoice'),
+    await lockWithContract(context, id),
     {isIrnCancelled},
   );
   assertDateOpen(organisation, current.date);
