@@ -3,10 +3,9 @@ import {addDays, countDaysBetween} from '../calendar.js';
 import {getTermsDays} from '../clients.js';
 import {isForeign} from '../currencies.js';
 import {FIRST_VERSION} from '../edits/versions.js';
-import {isProjectLine} from '../expenses/lines.js';
 import {assertSupplyChoices, resolveSupply} from '../gst/supply.js';
 import {MAX_AMOUNT} from '../limits.js';
-import {isGreater, ZERO} from '../money.js';
+import {isGreater, isPositive, ZERO} from '../money.js';
 import {Refusal} from '../refusals/index.js';
 import {listCopiedLines} from '../timeBilling/timeLines.js';
 import {applyDiscountPercent} from './percentDiscount.js';
@@ -90,13 +89,13 @@ export function assertDraftChoices(fields, parties) {
   assertRateApplies(fields.exchangeRate, parties.client);
 }
 
-/** True if a price came from the catalogue, a project or a quote, and so is known to be in the draft's currency. */
-export const hasDerivedPrices = ({stage, lines}) =>
-  Boolean(stage) || lines.some(line => line.itemId || isProjectLine(line));
+/** True if the draft has an amount that another currency would reinterpret. */
+export const hasPrices = ({stage, lines}) =>
+  Boolean(stage) || lines.some(line => isPositive(line.unitPrice));
 
-/** Stops a derived price from following a draft to a client with another currency. */
+/** Stops a price from following a draft to a client with another currency. */
 export function assertPricesKeepCurrency(previous, draft) {
-  if (draft.currency !== previous.currency && hasDerivedPrices(draft)) {
+  if (draft.currency !== previous.currency && hasPrices(draft)) {
     throw new Refusal('catalogue_price_in_other_currency', {
       name: draft.clientName,
       currency: draft.currency,

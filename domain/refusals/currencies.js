@@ -21,7 +21,7 @@ export const CURRENCY_REFUSALS = {
     status: 409,
     field: 'currency',
     message:
-      'Their draft of {{date}} is priced in {{currency}}. Delete that draft first.',
+      'Their draft {{typeName}} of {{date}} is priced in {{currency}}. First set its prices to 0, or delete it.',
   },
   client_rule_in_other_currency: {
     status: 409,

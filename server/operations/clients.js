@@ -1,5 +1,5 @@
 import {formatDate} from '@kaambahi/domain/dateFormats';
-import {hasDerivedPrices} from '@kaambahi/domain/documents/draft';
+import {hasPrices} from '@kaambahi/domain/documents/draft';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {clientListing} from '@kaambahi/domain/listings/clients';
 import {getRuleStatus} from '@kaambahi/domain/recurring/rules';
@@ -57,9 +57,10 @@ async function assertCurrencyUnused({store, orgId}, client) {
 
 async function assertNoPricesWaiting({store, orgId}, {id: clientId, currency}) {
   const drafts = _.filter(await store.documents.lockDrafts(orgId), {clientId});
-  const draft = drafts.find(hasDerivedPrices);
+  const draft = drafts.find(hasPrices);
   if (draft) {
     throw new Refusal('client_draft_in_other_currency', {
+      typeName: draft.type === 'quote' ? 'proposal' : 'invoice',
       date: formatDate(draft.date),
       currency,
     });

@@ -132,6 +132,19 @@ describeApi('a project for a client abroad', server => {
     );
   });
 
+  it('keeps its client from changing currency while it is archived with a member’s rate', async () => {
+    const {clientId} = await team.updateProject({
+      status: 'archived',
+      hourlyRate: null,
+      memberRates: {[team.memberId]: 60},
+    });
+
+    await assert.rejects(
+      team.admin.patch(`/clients/${clientId}`, {currency: 'EUR'}),
+      {code: 'client_rates_in_other_currency'},
+    );
+  });
+
   it('does not take its rates to a client with another currency', () =>
     assert.rejects(team.updateProject({clientId: team.client.id}), {
       code: 'project_rates_in_other_currency',

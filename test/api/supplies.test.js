@@ -21,6 +21,7 @@ import {
 } from '../support/billing.js';
 import {fetchDocument} from '../support/creditNotes.js';
 import {BUYERS} from '../support/gstReturns.js';
+import {createQuoteDraft} from '../support/quotes.js';
 import {createRule, listRuns, runDailyJobOn} from '../support/recurring.js';
 import {TODAY} from '../support/server.js';
 import {describeApi} from '../support/suites.js';
@@ -93,15 +94,47 @@ describeApi('kinds of supply', server => {
       });
     });
 
-    it('takes its drafts along when it moves abroad', async () => {
-      const draft = await createDraft(admin, {placeOfSupply: '27'});
+    it('keeps its currency while a draft invoice has a typed price', async () => {
+      const {clientId} = await createDraft(admin);
+
+      await assert.rejects(admin.patch(`/clients/${clientId}`, US_CLIENT), {
+        code: 'client_draft_in_other_currency',
+        detail: /draft invoice of 7 Jan 2027 is priced in INR/,
+      });
+    });
+
+    it('keeps its currency while a draft proposal has a typed price', async () => {
+      const {clientId} = await createQuoteDraft(admin);
+
+      await assert.rejects(admin.patch(`/clients/${clientId}`, US_CLIENT), {
+        code: 'client_draft_in_other_currency',
+        detail: /draft proposal of 7 Jan 2027/,
+      });
+    });
+
+    it('gives its new currency to a draft whose prices are 0', async () => {
+      const {id: itemId} = await createItem(admin);
+      const draft = await createDraft(admin, {
+        lines: [buildLine({itemId, unitPrice: 0})],
+      });
 
       await admin.patch(`/clients/${draft.clientId}`, US_CLIENT);
+
+      assertFields(await fetchDocument(admin, draft), {currency: 'USD'});
+    });
+
+    it('takes its drafts along when it moves abroad in rupees', async () => {
+      const draft = await createDraft(admin, {placeOfSupply: '27'});
+
+      await admin.patch(`/clients/${draft.clientId}`, {
+        ...US_CLIENT,
+        currency: 'INR',
+      });
 
       assertFields(await fetchDocument(admin, draft), {
         supplyType: 'export',
         placeOfSupply: '96',
-        currency: 'USD',
+        currency: 'INR',
         total: '2000.00',
       });
     });
@@ -219,8 +252,21 @@ describeApi('kinds of supply', server => {
       const client = await createClient(admin, GERMAN_CLIENT);
 
       assertFields(
-        await admin.patch(`/documents/${id}`, {clientId: client.id}),
+        await admin.patch(`/documents/${id}`, {
+          clientId: client.id,
+          lines: [buildLine({unitPrice: 900})],
+        }),
         {currency: 'EUR', exchangeRate: null, totalInr: null},
+      );
+    });
+
+    it('does not carry a typed price into another currency', async () => {
+      const {id} = await createDraft(admin);
+      const client = await createClient(admin, US_CLIENT);
+
+      await assert.rejects(
+        admin.patch(`/documents/${id}`, {clientId: client.id}),
+        {code: 'catalogue_price_in_other_currency'},
       );
     });
 
