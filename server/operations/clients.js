@@ -56,6 +56,10 @@ async function assertCurrencyUnused({store, orgId}, client) {
 }
 
 async function assertNoPricesWaiting({store, orgId}, {id: clientId, currency}) {
+  const rules = await store.recurringRules.list(orgId, {clientId});
+  if (rules.some(rule => getRuleStatus(rule) !== 'ended')) {
+    throw new Refusal('client_rule_in_other_currency', {currency});
+  }
   const drafts = _.filter(await store.documents.lockDrafts(orgId), {clientId});
   const draft = drafts.find(hasPrices);
   if (draft) {
@@ -64,10 +68,6 @@ async function assertNoPricesWaiting({store, orgId}, {id: clientId, currency}) {
       date: formatDate(draft.date),
       currency,
     });
-  }
-  const rules = await store.recurringRules.list(orgId, {clientId});
-  if (rules.some(rule => getRuleStatus(rule) !== 'ended')) {
-    throw new Refusal('client_rule_in_other_currency', {currency});
   }
 }
 
