@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {before, it} from 'node:test';
 import _ from 'lodash';
-import {US_CLIENT} from '../support/abroad.js';
+import {createExportInvoice, US_CLIENT} from '../support/abroad.js';
 import {createAdmin} from '../support/accounts.js';
 import {assertFields} from '../support/apiClient.js';
 import {
@@ -246,6 +246,23 @@ describeApi('stages', server => {
     assertFields(await admin.get(`/projects/${id}/margin`), {
       revenue: '30000.00',
       uninvoiced: '70000.01',
+    });
+  });
+
+  it('expects nothing of a contract whose project moved to another currency', async () => {
+    const {id} = await convertQuote(
+      admin,
+      await createStagedQuote(admin),
+      'project',
+    );
+    const {clientId} = await createExportInvoice(admin, {
+      taxOption: 'igst_borne',
+    });
+
+    await admin.patch(`/projects/${id}`, {clientId});
+
+    assertFields(await admin.get(`/projects/${id}/margin`), {
+      uninvoiced: '0.00',
     });
   });
 

@@ -58,11 +58,13 @@ export async function getContract(context, {id}) {
   };
 }
 
-/** Sums what the project's contracts have yet to bill. */
+/** Sums what the project's contracts have yet to bill, without a previous client's in another currency. */
 export async function sumRemainingValue(context, project) {
   const {store, orgId, today} = context;
   const filter = {type: 'quote', status: 'accepted', projectId: project.id};
-  const quotes = await store.documents.list(orgId, filter, today);
+  const quotes = _.filter(await store.documents.list(orgId, filter, today), {
+    currency: project.currency,
+  });
   const amounts = [];
   for (const {id} of quotes.filter(item => isContract(item, project))) {
     const quote = await store.documents.find(orgId, id);
