@@ -64,6 +64,7 @@ export {SubmitButton} from './forms/SubmitButton';
 
 export {Banner} from './frame/Banner';
 export {KeyboardSafeView} from './frame/KeyboardSafeView';
+export {LoadingBoundary} from './frame/LoadingBoundary';
 export {Page} from './frame/Page';
 export {RefreshNotice, RequestState} from './frame/RequestState';
 export {ScrollArea} from './frame/ScrollArea';

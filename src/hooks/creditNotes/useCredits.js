@@ -16,9 +16,9 @@ export function useInvoiceCreditNotes(originalInvoiceId) {
 }
 
 /** `filter` is `{invoiceId}` or `{creditNoteId}`. Voided adjustments are left to the document's history. */
-export function useActiveAdjustments(filter) {
-  const {data} = useQuery(documentAdjustments, filter);
-  return data?.filter(adjustment => !adjustment.voidedAt) ?? [];
+export function useActiveAdjustments(filter, options) {
+  const {data = [], request} = useQuery(documentAdjustments, filter, options);
+  return {adjustments: data.filter(({voidedAt}) => !voidedAt), request};
 }
 
 export const useCreditActions = () => useActions(creditActions);

@@ -3,6 +3,6 @@ import {useActions} from '../data/useActions';
 import {useRecordList} from '../data/useRecordList';
 
 export const useInvoicePayments = invoiceId =>
-  useRecordList(payments, {invoiceId}, {loadsAllPages: true}).records;
+  useRecordList(payments, {invoiceId}, {loadsAllPages: true});
 
 export const usePaymentActions = () => useActions(paymentActions);

@@ -6,8 +6,8 @@ import {useDocumentList} from '../documents/useDocuments';
 
 export const useQuoteActions = () => useActions(quoteActions);
 
-export function useContract(quoteId) {
-  const {data, request} = useQuery(quoteContract, quoteId);
+export function useContract(quoteId, options) {
+  const {data, request} = useQuery(quoteContract, quoteId, options);
   return {contract: data, request};
 }
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import _ from 'lodash';
-import {formatMoney, isPositive} from '@kaambahi/domain/money';
+import {formatMoney, isGreater, isPositive} from '@kaambahi/domain/money';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import {AppText, Card, Deferred, Section} from '~components';
+import {AppText, Card, Deferred, LoadingBoundary, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
 import {
   useActiveAdjustments,
@@ -83,10 +83,14 @@ export const CreditNoteScreen = ({route}) => {
   const {t} = useTranslation();
   const {id} = route.params;
   const {document: note, request} = useDocument(id);
-  const adjustments = useActiveAdjustments({creditNoteId: id});
+  const {adjustments, request: adjustmentsRequest} = useActiveAdjustments({
+    creditNoteId: id,
+  });
   const cancelAction = useCancelNoteAction(note, adjustments);
   const source = useCreditSource(note);
   const [sheetName, setSheetName] = useState(null);
+  const hasUsedCredit =
+    note?.status === 'issued' && isGreater(note.total, note.unusedCredit);
 
   return (
     <DocumentPage
@@ -102,13 +106,15 @@ export const CreditNoteScreen = ({route}) => {
       }>
       <StatusCard document={note} />
       <PendingIrnNotice document={note} />
-      <NoteSections note={note} adjustments={adjustments} />
-      <DocumentDetails document={note} />
-      <IrnSection document={note} />
-      <DocumentLines document={note} />
-      <Deferred>
-        <DocumentHistory documentId={id} currency={note?.currency} />
-      </Deferred>
+      <LoadingBoundary requests={[hasUsedCredit && adjustmentsRequest]}>
+        <NoteSections note={note} adjustments={adjustments} />
+        <DocumentDetails document={note} />
+        <IrnSection document={note} />
+        <DocumentLines document={note} />
+        <Deferred>
+          <DocumentHistory documentId={id} currency={note?.currency} />
+        </Deferred>
+      </LoadingBoundary>
       <SourceSheets
         source={source}
         sheetName={sheetName}

@@ -7,10 +7,6 @@ import {useInvoiceCreditNotes} from '~hooks/creditNotes/useCredits';
 import {useDocument} from '~hooks/documents/useDocuments';
 import {useInvoiceMenu} from '~hooks/documents/useInvoiceMenu';
 import {QuestionNotice} from '~screens/clientPages/components/QuestionNotice';
-import {
-  InvoiceAdjustments,
-  InvoiceCreditNotes,
-} from '~screens/creditNotes/components/InvoiceCredits';
 import {WriteOffSheet} from '~screens/creditNotes/components/WriteOffSheet';
 import {DocumentDetails} from '~screens/documents/components/detail/DocumentDetails';
 import {DocumentHistory} from '~screens/documents/components/detail/DocumentHistory';
@@ -26,7 +22,6 @@ import {BilledExpensesSection} from '~screens/expenses/components/BilledExpenses
 import {ReturnWarnings} from '~screens/gstReturns/components/ReturnWarnings';
 import {WaitingReportsSection} from '~screens/paymentLinks/components/WaitingReportsSection';
 import {AccountCreditNotice} from '~screens/payments/components/AccountCreditNotice';
-import {InvoicePayments} from '~screens/payments/components/InvoicePayments';
 import {PaymentSheet} from '~screens/payments/components/PaymentSheet';
 import {RecordPaymentButton} from '~screens/payments/components/RecordPaymentButton';
 import {TdsSheet} from '~screens/payments/components/TdsSheet';
@@ -34,6 +29,7 @@ import {ReminderSheet} from '~screens/reminders/components/ReminderSheet';
 import {BilledTimeSection} from '~screens/timeBilling/components/BilledTimeSection';
 import {InvoiceDraftButtons} from './components/InvoiceDraftButtons';
 import {InvoiceLinks} from './components/InvoiceLinks';
+import {InvoiceSettlements} from './components/InvoiceSettlements';
 import {SupplyNotices} from './components/SupplyNotices';
 
 export const InvoiceScreen = ({route}) => {
@@ -84,22 +80,18 @@ export const InvoiceScreen = ({route}) => {
         <AccountCreditNotice invoice={invoice} />
       )}
       <QuestionNotice invoiceId={id} />
-      <InvoicePayments invoiceId={id} />
-      <InvoiceCreditNotes notes={notes} />
-      {invoice &&
-        [invoice.amountAdjusted, invoice.amountTds].some(isPositive) && (
-          <InvoiceAdjustments invoiceId={id} />
-        )}
-      <InvoiceLinks invoice={invoice} />
-      <DocumentDetails document={invoice} />
-      <IrnSection document={invoice} />
-      {!invoice?.isImported && <DocumentLines document={invoice} />}
-      <Deferred>
-        <BilledTimeSection invoice={invoice} />
-        <BilledExpensesSection invoice={invoice} />
-        <DocumentTerms document={invoice} />
-        <DocumentHistory documentId={id} currency={invoice?.currency} />
-      </Deferred>
+      <InvoiceSettlements invoice={invoice} notes={notes}>
+        <InvoiceLinks invoice={invoice} />
+        <DocumentDetails document={invoice} />
+        <IrnSection document={invoice} />
+        {!invoice?.isImported && <DocumentLines document={invoice} />}
+        <Deferred>
+          <BilledTimeSection invoice={invoice} />
+          <BilledExpensesSection invoice={invoice} />
+          <DocumentTerms document={invoice} />
+          <DocumentHistory documentId={id} currency={invoice?.currency} />
+        </Deferred>
+      </InvoiceSettlements>
       {sheetName === 'payment' && (
         <PaymentSheet invoice={invoice} onClose={closeSheet} />
       )}

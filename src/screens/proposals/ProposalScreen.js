@@ -79,27 +79,27 @@ export const ProposalScreen = ({route}) => {
       menuActions={[canEditStages && !hasStages && stagesAction]}
       footer={quote && renderFooter()}>
       <StatusCard document={quote} />
-      {hasStages && (
-        <ProposalStages quote={quote} onEdit={canEditStages && editStages} />
-      )}
-      <ProposalLinks
-        invoice={!hasStages && invoice}
-        projectId={quote?.projectId}
-      />
-      {quote?.introHtml && (
-        <Section title={t('proposals.intro.title')}>
-          <RichTextView
-            html={quote.introHtml}
-            label={t('proposals.intro.title')}
-          />
-        </Section>
-      )}
-      <DocumentDetails document={quote} />
-      <DocumentLines document={quote} />
-      <Deferred>
-        <DocumentTerms document={quote} />
-        <DocumentHistory documentId={id} currency={quote?.currency} />
-      </Deferred>
+      <ProposalStages quote={quote} onEdit={canEditStages && editStages}>
+        <ProposalLinks
+          invoice={!hasStages && invoice}
+          projectId={quote?.projectId}
+        />
+        <DocumentDetails document={quote} />
+        <DocumentLines document={quote} />
+        <Deferred>
+          {/* The web view reports its height late, so no control is below it. */}
+          {quote?.introHtml && (
+            <Section title={t('proposals.intro.title')}>
+              <RichTextView
+                html={quote.introHtml}
+                label={t('proposals.intro.title')}
+              />
+            </Section>
+          )}
+          <DocumentTerms document={quote} />
+          <DocumentHistory documentId={id} currency={quote?.currency} />
+        </Deferred>
+      </ProposalStages>
       {isEditingStages && (
         <StagesSheet quote={quote} onClose={() => setIsEditingStages(false)} />
       )}

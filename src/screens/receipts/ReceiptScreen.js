@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {isDateClosed} from '@kaambahi/domain/accounting/closing';
 import {isInLockedReturn} from '@kaambahi/domain/gst/advanceEvents';
 import {isPositive} from '@kaambahi/domain/money';
-import {HistorySection, Page} from '~components';
+import {HistorySection, LoadingBoundary, Page} from '~components';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useLedgerConnection} from '~hooks/data/useLedgerConnection';
@@ -74,6 +74,7 @@ export const ReceiptScreen = ({route}) => {
   const source = useReceiptSource(receipt);
   const menuAction = useReceiptMenu(receipt);
   const [sheetName, setSheetName] = useState(null);
+  const detailsRequest = {...request, hasData: Boolean(receipt?.items)};
 
   if (!receipt) {
     return <Page isCompact title={t('receipts.name')} request={request} />;
@@ -92,11 +93,13 @@ export const ReceiptScreen = ({route}) => {
         )
       }>
       <ReceiptSummary receipt={receipt} />
-      <ReceiptUses receipt={receipt} />
-      {receipt.voucher && <VoucherSection voucher={receipt.voucher} />}
-      <RemittanceSection receipt={receipt} />
-      <ReceiptDetails receipt={receipt} />
-      <HistorySection entries={history} currency={receipt.currency} />
+      <LoadingBoundary requests={[detailsRequest]}>
+        <ReceiptUses receipt={receipt} />
+        {receipt.voucher && <VoucherSection voucher={receipt.voucher} />}
+        <RemittanceSection receipt={receipt} />
+        <ReceiptDetails receipt={receipt} />
+        <HistorySection entries={history} currency={receipt.currency} />
+      </LoadingBoundary>
       {source && (
         <SourceSheets
           source={source}

@@ -2,7 +2,6 @@ import {formatMoney, isGreater, negateMoney} from '@kaambahi/domain/money';
 import {StyleSheet, View} from 'react-native';
 import {DetailRow, ProgressBar, RequestState, Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useContract} from '~hooks/proposals/useQuotes';
 import {spacing} from '~theme';
 import {StageRow} from './StageRow';
 
@@ -40,9 +39,8 @@ const ContractFigures = ({contract: {value, billed, remaining, currency}}) => {
 };
 
 /** How much of an accepted proposal is billed, and its stages. */
-export const ContractSection = ({quoteId, action}) => {
+export const ContractSection = ({quoteId, contract, request, action}) => {
   const {t} = useTranslation();
-  const {contract, request} = useContract(quoteId);
 
   return (
     <Section isList title={t('contracts.title')} action={action}>

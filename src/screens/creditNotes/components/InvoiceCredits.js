@@ -2,7 +2,6 @@ import {isOriginalInvoiceCredit} from '@kaambahi/domain/creditNotes/credit';
 import _ from 'lodash';
 import {Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useActiveAdjustments} from '~hooks/creditNotes/useCredits';
 import {DocumentRow} from '~screens/documents/components/DocumentRow';
 import {AdjustmentRow} from './AdjustmentRow';
 
@@ -19,16 +18,13 @@ export const InvoiceCreditNotes = ({notes}) => {
 };
 
 /** Write-offs, TDS on its own, and credit from the notes of other invoices. */
-export const InvoiceAdjustments = ({invoiceId}) => {
+export const InvoiceAdjustments = ({adjustments}) => {
   const {t} = useTranslation();
-  const adjustments = _.reject(
-    useActiveAdjustments({invoiceId}),
-    isOriginalInvoiceCredit,
-  );
+  const listedAdjustments = _.reject(adjustments, isOriginalInvoiceCredit);
 
-  return adjustments.length > 0 ? (
+  return listedAdjustments.length > 0 ? (
     <Section isList title={t('creditNotes.adjustments')}>
-      {adjustments.map(adjustment => (
+      {listedAdjustments.map(adjustment => (
         <AdjustmentRow
           key={adjustment.id}
           adjustment={adjustment}

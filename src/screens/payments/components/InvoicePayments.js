@@ -3,13 +3,11 @@ import _ from 'lodash';
 import {formatDate} from '@kaambahi/domain/dateFormats';
 import {Section} from '~components';
 import {useTranslation} from '~context/TranslationContext';
-import {useInvoicePayments} from '~hooks/payments/usePayments';
 import {PaymentRow} from './PaymentRow';
 
-export const InvoicePayments = ({invoiceId}) => {
+export const InvoicePayments = ({payments}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const payments = useInvoicePayments(invoiceId);
 
   return payments.length > 0 ? (
     <Section isList title={t('payments.title')}>

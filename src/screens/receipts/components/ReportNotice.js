@@ -20,7 +20,7 @@ export const ReportNotice = ({report}) => {
     allocations,
   } = report;
   // Its reference may be mistyped, in which case nothing else connects the two.
-  const similarPayment = useInvoicePayments(invoiceId).find(
+  const similarPayment = useInvoicePayments(invoiceId).records.find(
     payment =>
       isStanding(payment) &&
       _.some(allocations, {invoiceId, amount: payment.amount}) &&
