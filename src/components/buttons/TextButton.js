@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useAsyncPress} from '~hooks/useAsyncPress';
 import {opacities, sizes, spacing} from '~theme';
-import {AppText} from '../content/AppText';
+import {AppText, MAX_FONT_SCALE} from '../content/AppText';
 import {Icon} from '../content/Icon';
 import {Touchable} from './Touchable';
 
@@ -11,6 +11,7 @@ export const TextButton = ({
   icon,
   tone,
   isDisabled,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   onPress,
   style,
   ...props
@@ -36,6 +37,7 @@ export const TextButton = ({
         color="primary"
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </AppText>

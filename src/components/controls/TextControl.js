@@ -5,6 +5,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {IconButton} from '../buttons/IconButton';
 import {AppText} from '../content/AppText';
 import {ControlFrame} from './ControlFrame';
+import {isPlaceholderTooWide} from './isPlaceholderTooWide';
 import {KEYBOARD_PRESETS} from './keyboardPresets';
 import {TextBox} from './TextBox';
 
@@ -15,10 +16,12 @@ const renderAffix = text =>
     </AppText>
   );
 
+/** A `placeholder` that would be clipped is shown as the hint instead, unless there is a `hint`. */
 export const TextControl = memo(
   ({
     label,
     isOptional,
+    placeholder,
     hint,
     error,
     containerRef,
@@ -31,6 +34,9 @@ export const TextControl = memo(
     const [isRevealed, setIsRevealed] = useState(false);
     const {secureTextEntry: isSecret, ...keyboardProps} =
       KEYBOARD_PRESETS[preset];
+    const hidesPlaceholder =
+      Boolean(placeholder) && isPlaceholderTooWide(placeholder);
+    const shownHint = hidesPlaceholder && !hint ? placeholder : hint;
 
     const revealButton = isSecret && (
       <IconButton
@@ -47,12 +53,13 @@ export const TextControl = memo(
       <ControlFrame
         label={label}
         isOptional={isOptional}
-        hint={hint}
+        hint={shownHint}
         error={error}
         containerRef={containerRef}>
         <TextBox
           aria-label={label}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={error ?? shownHint}
+          placeholder={hidesPlaceholder ? undefined : placeholder}
           isInvalid={Boolean(error)}
           secureTextEntry={isSecret && !isRevealed}
           leading={renderAffix(prefix)}

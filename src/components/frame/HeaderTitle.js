@@ -1,4 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
 import {estimateTextWidth, sizes, spacing, textVariants} from '~theme';
 import {AppText} from '../content/AppText';
 
@@ -6,10 +7,14 @@ import {AppText} from '../content/AppText';
 const MAX_HEADER_FONT_SCALE = 1.3;
 // A longer word, such as a file name, would shrink until it is unreadable.
 const MAX_SHRINKABLE_LENGTH = 20;
+// Wrapping at spaces leaves part of a title's two lines empty.
+const USABLE_TITLE_LINE_COUNT = 1.6;
+const MIN_WIDTH_FOR_ONE_LINE_SUBTITLE = 360;
 
 /** Uses a smaller size when `title` would not fit beside `buttonCount` buttons. */
 export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
   const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_ONE_LINE_SUBTITLE);
   const availableWidth = width - buttonCount * sizes.touchTarget - spacing.xl;
   const titleWidth = estimateTextWidth(
     title ?? '',
@@ -17,6 +22,13 @@ export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
   );
   // A single word, such as a document number, shrinks instead of breaking.
   const isSingleWord = !title?.includes(' ');
+  const canEnlargeTitle =
+    estimateTextWidth(
+      title ?? '',
+      textVariants.section.fontSize *
+        Math.min(fontScale, MAX_HEADER_FONT_SCALE),
+    ) <=
+    availableWidth * USABLE_TITLE_LINE_COUNT;
 
   return (
     <View style={styles.titles}>
@@ -31,7 +43,7 @@ export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
           adjustsFontSizeToFit={
             isSingleWord && title.length <= MAX_SHRINKABLE_LENGTH
           }
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          maxFontSizeMultiplier={canEnlargeTitle ? MAX_HEADER_FONT_SCALE : 1}>
           {title}
         </AppText>
       ) : null}
@@ -39,7 +51,7 @@ export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
         <AppText
           variant="caption"
           color="onHeaderSecondary"
-          numberOfLines={1}
+          numberOfLines={isNarrow ? 2 : 1}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {subtitle}
         </AppText>

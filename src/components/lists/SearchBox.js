@@ -5,6 +5,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useLocalValue} from '~hooks/forms/useLocalValue';
 import {IconButton} from '../buttons/IconButton';
 import {Icon} from '../content/Icon';
+import {isPlaceholderTooWide} from '../controls/isPlaceholderTooWide';
 import {TextBox} from '../controls/TextBox';
 
 const DEBOUNCE_MS = 250;
@@ -36,7 +37,7 @@ export const SearchBox = ({
       isQuiet
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={isPlaceholderTooWide(label) ? t('common.search') : label}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}

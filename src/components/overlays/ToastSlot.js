@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '~context/ThemeContext';
 import {useToast} from '~context/ToastContext';
+import {useIsNarrowerThan} from '~hooks/useIsNarrowerThan';
 import {isTextLarge, radii, sizes, spacing} from '~theme';
 import {TextButton} from '../buttons/TextButton';
 import {AppText} from '../content/AppText';
@@ -8,11 +9,16 @@ import {Icon, TONE_ICONS} from '../content/Icon';
 import {useIsScreenFocused} from './useIsScreenFocused';
 
 // A toast with an action may quote a long title.
-const MAX_PREVIEW_LINE_COUNT = 3;
+const MAX_PREVIEW_LINE_COUNT = 4;
+// A toast does not scroll, so larger text would push a long message off a small screen.
+const MAX_TOAST_FONT_SCALE = 1.5;
+// On a narrower screen, the action moves below a message that needs the whole width.
+const MIN_WIDTH_FOR_ONE_ROW = 320;
 
 const Toast = ({message, tone = 'success', action}) => {
   const {tones} = useTheme();
   const isFocused = useIsScreenFocused();
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_ONE_ROW);
 
   if (!isFocused) {
     return null;
@@ -25,13 +31,22 @@ const Toast = ({message, tone = 'success', action}) => {
           {backgroundColor: tones[tone].tint, borderColor: tones[tone].text},
         ]}>
         {!isTextLarge() && <Icon icon={TONE_ICONS[tone]} tone={tone} />}
-        <AppText
-          variant="bodyMedium"
-          numberOfLines={action && MAX_PREVIEW_LINE_COUNT}
-          style={styles.message}>
-          {message}
-        </AppText>
-        {action && <TextButton tone={tone} {...action} />}
+        <View style={[styles.content, isNarrow && styles.wrapping]}>
+          <AppText
+            variant="bodyMedium"
+            numberOfLines={action && MAX_PREVIEW_LINE_COUNT}
+            maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+            style={[styles.message, !isNarrow && styles.besideAction]}>
+            {message}
+          </AppText>
+          {action && (
+            <TextButton
+              tone={tone}
+              maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+              {...action}
+            />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -63,5 +78,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: sizes.border,
   },
-  message: {flex: 1, marginVertical: spacing.sm},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  wrapping: {flexWrap: 'wrap'},
+  besideAction: {flexBasis: 0},
+  message: {flexGrow: 1, maxWidth: '100%', marginVertical: spacing.sm},
 });

@@ -12,7 +12,7 @@ import {useTranslation} from '~context/TranslationContext';
 import {useAttachmentEditor} from '~hooks/attachments/useAttachmentEditor';
 import {useCommentActions} from '~hooks/comments/useComments';
 import {useConfirmDiscard} from '~hooks/forms/useConfirmDiscard';
-import {sizes, spacing} from '~theme';
+import {isTextLarge, sizes, spacing} from '~theme';
 
 export const CommentComposer = ({parentType, parentId, action, onSaved}) => {
   const {t} = useTranslation();
@@ -50,7 +50,9 @@ export const CommentComposer = ({parentType, parentId, action, onSaved}) => {
           <TextBox
             multiline
             aria-label={placeholder}
-            placeholder={placeholder}
+            placeholder={
+              isTextLarge() ? t(`comments.${parentType}.label`) : placeholder
+            }
             value={body}
             onChange={setBody}
             style={styles.input}
