@@ -7,6 +7,7 @@ import {
   writeOffBalance,
 } from '../support/creditNotes.js';
 import {expect, test} from './support/fixtures.js';
+import {trackHeadingOffsets} from './support/headingOffsets.js';
 import {
   chooseMenuAction,
   expectAlert,
@@ -121,8 +122,10 @@ test('credit owed is refunded', async ({app, server}) => {
 test('cancelling a note restores the balance', async ({app, server}) => {
   const admin = await createAdmin(server);
   const invoice = await createInvoice(admin);
+  const listOffsets = await trackHeadingOffsets(app.page, 'Details');
   await openCreditNote(app, admin, await creditAmount(admin, invoice, 500));
   await app.expectText('Where the credit went');
+  expect(await listOffsets()).toHaveLength(1);
 
   await chooseMenuAction(app, 'Cancel credit note');
   await app.tapButton('Cancel note');
@@ -148,7 +151,10 @@ test('undoing a write-off reopens the invoice', async ({app, server}) => {
   const admin = await createAdmin(server);
   const invoice = await createInvoice(admin);
   await writeOffBalance(admin, invoice, invoice.total);
+  const listOffsets = await trackHeadingOffsets(app.page, 'Details');
   await openInvoice(app, admin, invoice);
+  await app.expectText('Adjustments');
+  expect(await listOffsets()).toHaveLength(1);
 
   await app.tapButton('Undo the write-off of ₹2,360.00');
   await app.fillField('Reason', 'They will pay after all');
