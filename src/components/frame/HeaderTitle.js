@@ -29,6 +29,7 @@ export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
         Math.min(fontScale, MAX_HEADER_FONT_SCALE),
     ) <=
     availableWidth * USABLE_TITLE_LINE_COUNT;
+  const titleLineCount = isNarrow && !canEnlargeTitle ? 3 : 2;
 
   return (
     <View style={styles.titles}>
@@ -39,7 +40,7 @@ export const HeaderTitle = ({title, subtitle, buttonCount, isCompact}) => {
             isCompact || titleWidth > availableWidth ? 'section' : 'title'
           }
           color="onHeader"
-          numberOfLines={isSingleWord ? 1 : 2}
+          numberOfLines={isSingleWord ? 1 : titleLineCount}
           adjustsFontSizeToFit={
             isSingleWord && title.length <= MAX_SHRINKABLE_LENGTH
           }

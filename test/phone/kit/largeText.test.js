@@ -7,6 +7,7 @@ import {renderScreen} from './renderScreen';
 
 const SEARCH_LABEL = 'Search by client or number';
 const PLACEHOLDER = 'UTR or cheque number';
+const LONG_TITLE = 'Clinic brand identity and reception signage';
 
 function renderAtFontScale(fontScale, element) {
   const window = {width: 360, height: 780, scale: 2, fontScale};
@@ -70,7 +71,7 @@ describe('a header', () => {
 
   test.each([
     ['Clinic brand identity', 1.3],
-    ['Clinic brand identity and reception signage', 1],
+    [LONG_TITLE, 1],
   ])('enlarges the title "%s" at most %d times', async (title, multiplier) => {
     await renderAtFontScale(2, <Page title={title} />);
 
@@ -78,6 +79,12 @@ describe('a header', () => {
       'maxFontSizeMultiplier',
       multiplier,
     );
+  });
+
+  test('gives a long title a third line at font scale 2', async () => {
+    await renderAtFontScale(2, <Page title={LONG_TITLE} />);
+
+    expect(screen.getByText(LONG_TITLE)).toHaveProp('numberOfLines', 3);
   });
 });
 
