@@ -1,4 +1,5 @@
 import _ from 'lodash';
+import {getMonthRange, splitDate} from '../calendar.js';
 import {getMonth, getReturnPeriod, isIff} from './periods.js';
 
 // A `filer` is `{filingFrequency, filings, closings}`. It has a `{month, form}` for each filed month,
@@ -72,12 +73,14 @@ export function isSummaryFiled(date, filer) {
   return _.some(filer.filings, {month: getMonth(lastDate)});
 }
 
-/** Returns the period to file for last month, with its `dueDate`, or null once that date has passed. */
-export function getDuePeriod(today, filingFrequency) {
-  const dueDate = `${getMonth(today)}-${DUE_DAYS[filingFrequency]}`;
-  const period = resolveReturnPeriod(getReturnPeriod('month', today, -1), {
-    filingFrequency,
-    filings: [],
-  });
-  return today <= dueDate ? {...period, dueDate} : null;
+/** `period` is a result of `resolveReturnPeriod`. */
+export function getReturnDueDate({to, isQuarterly}) {
+  const dueDay = isQuarterly ? DUE_DAYS.quarterly : DUE_DAYS.monthly;
+  return `${getMonth(getMonthRange(to, 1).from)}-${dueDay}`;
 }
+
+/** Returns last month's period, or null once its due date has passed under every frequency. */
+export const getDueMonth = today =>
+  splitDate(today).day <= _.max(Object.values(DUE_DAYS))
+    ? getReturnPeriod('month', today, -1)
+    : null;

@@ -18,11 +18,13 @@ import {
   markPeriodFiled,
   unlockPeriod,
 } from '../operations/gstReturns/periods.js';
+import {getReturnStatus} from '../operations/gstReturns/status.js';
 import {
   filedMonthsResponse,
   filingResponse,
   gstr1SummaryResponse,
   gstr3bResponse,
+  returnStatusResponse,
   suppliedCodesResponse,
 } from './responses/gst.js';
 
@@ -52,6 +54,14 @@ export const gstReturnRoutes = [
     query: periodSchema,
     run: getGstr1Summary,
     response: gstr1SummaryResponse,
+  },
+  {
+    method: 'get',
+    path: '/gst/gstr1/status',
+    roles: FINANCE_ROLES,
+    query: periodSchema,
+    run: getReturnStatus,
+    response: returnStatusResponse,
   },
   {
     method: 'post',

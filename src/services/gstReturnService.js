@@ -8,6 +8,8 @@ const DOWNLOADS = {
 export const createGstReturnService = http => ({
   getSummary: period => http.get('/gst/gstr1/summary', toPeriodParams(period)),
 
+  getStatus: period => http.get('/gst/gstr1/status', toPeriodParams(period)),
+
   listFiledMonths: () => http.get('/gst/filed-months'),
 
   download: async (period, format) => ({

@@ -62,6 +62,13 @@ export const filingResponse = defineResponse('Filing', {
   history: z.array(historyEntryResponse),
 });
 
+export const returnStatusResponse = defineResponse('ReturnStatus', {
+  period: periodResponse,
+  dueDate: date,
+  status: periodStatus,
+  invoiceCount: integer,
+});
+
 export const filedMonthsResponse = defineResponse('FiledMonths', {
   months: z.array(month),
 });

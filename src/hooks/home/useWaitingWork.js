@@ -1,5 +1,5 @@
 import {getAgeingExportFilter} from '@kaambahi/domain/ageing';
-import {getDuePeriod} from '@kaambahi/domain/gst/filing';
+import {getDueMonth} from '@kaambahi/domain/gst/filing';
 import {getLutYear, isLutRenewalDue} from '@kaambahi/domain/gst/supply';
 import {isAdmin} from '@kaambahi/domain/roles';
 import {createSelector} from '@reduxjs/toolkit';
@@ -8,7 +8,7 @@ import {useSelector} from 'react-redux';
 import {
   abandonedWeeks,
   ageingExports,
-  pendingReturnCheck,
+  returnStatus,
 } from '~redux/queries/homeQueries';
 import {documents} from '~redux/slices/documentsSlice';
 import {selectInactiveMemberIds} from '~redux/slices/membersSlice';
@@ -34,11 +34,13 @@ const selectHasProposals = createSelector(documents.selectEntities, entities =>
   _.some(entities, {type: 'quote'}),
 );
 
+// The server resolves the period, because a quarter may keep an earlier filing frequency.
 function usePendingReturn(today) {
-  const {gstin, filingFrequency} = useOrganisation();
-  const period =
-    gstin && filingFrequency ? getDuePeriod(today, filingFrequency) : null;
-  return useQuery(pendingReturnCheck, period).data ? period : null;
+  const {gstin} = useOrganisation();
+  const {data} = useQuery(returnStatus, gstin ? getDueMonth(today) : null);
+  const isPending =
+    data?.status === 'open' && data.invoiceCount > 0 && today <= data.dueDate;
+  return isPending ? {...data.period, dueDate: data.dueDate} : null;
 }
 
 // Only an admin can submit a deactivated member's week.

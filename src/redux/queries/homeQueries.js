@@ -3,20 +3,12 @@ import {hasUnsubmittedTime} from '@kaambahi/domain/time/weeks';
 import _ from 'lodash';
 import {createQuery} from '../cache/queries';
 
-/** Whether `period`, which may be null, has invoices and is not marked filed. */
-export const pendingReturnCheck = createQuery({
-  name: 'pendingReturnCheck',
-  dependsOn: ['gstReturns', 'documents'],
-  async request(services, period) {
-    if (!period) {
-      return false;
-    }
-    const [{months}, {totals}] = await Promise.all([
-      services.gstReturns.listFiledMonths(),
-      services.reports.get('revenue', _.pick(period, ['from', 'to'])),
-    ]);
-    return !months.includes(_.last(period.months)) && totals.invoiceCount > 0;
-  },
+/** The status of the return that covers `period`, or null without one. */
+export const returnStatus = createQuery({
+  name: 'returnStatus',
+  dependsOn: ['gstReturns', 'documents', 'organisation'],
+  request: (services, period) =>
+    period && services.gstReturns.getStatus(period),
 });
 
 /** The weeks that `memberIds` left unsubmitted, among the organisation's latest. */

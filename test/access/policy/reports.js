@@ -45,6 +45,7 @@ export const REPORT_POLICY = {
   // The other organisation has no invoices to export.
   'GET /gst/gstr1/csv': [{...FINANCE, foreignAdmin: 409}, withCurrentMonth],
   'GET /gst/gstr1/summary': [FINANCE, withCurrentMonth],
+  'GET /gst/gstr1/status': [FINANCE, withCurrentMonth],
   'GET /gst/gstr3b': [FINANCE, withCurrentMonth],
   'GET /gst/filed-months': [FINANCE, withNoInput],
   'POST /gst/gstr1/codes': [{...FINANCE, foreignAdmin: 422}, createCodesSample],
