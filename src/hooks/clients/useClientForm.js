@@ -3,8 +3,6 @@ import {HOME_CURRENCY} from '@kaambahi/domain/currencies';
 import {formatPhone} from '@kaambahi/domain/phone';
 import {clientSchema} from '@kaambahi/domain/schemas/clients';
 import {formatEmailList} from '@kaambahi/domain/schemas/emailList';
-import {useDialogs} from '~context/DialogContext';
-import {useTranslation} from '~context/TranslationContext';
 import {useClientActions} from './useClients';
 import {useConfirmDuplicate} from './useConfirmDuplicate';
 import {useConfirmGstin} from './useConfirmGstin';
@@ -17,20 +15,9 @@ export function useClientForm({
   onSaved,
   onExistingChosen = onSaved,
 }) {
-  const {t} = useTranslation();
-  const dialogs = useDialogs();
   const {createClient, updateClient} = useClientActions();
   const confirmGstin = useConfirmGstin(client?.gstin);
   const confirmDuplicate = useConfirmDuplicate({client, onExistingChosen});
-
-  const confirmCurrency = ({currency}) =>
-    !client ||
-    currency === client.currency ||
-    dialogs.confirm({
-      title: t('clients.newCurrency.title', {currency}),
-      message: t('clients.newCurrency.message', {currency}),
-      confirmLabel: t('clients.newCurrency.confirm'),
-    });
 
   return useRecordForm({
     record: client,
@@ -62,9 +49,7 @@ export function useClientForm({
     createRecord: createClient,
     updateRecord: updateClient,
     confirmSave: async (fields, id) =>
-      (await confirmGstin(fields.gstin)) &&
-      (await confirmCurrency(fields)) &&
-      confirmDuplicate(id, fields),
+      (await confirmGstin(fields.gstin)) && confirmDuplicate(id, fields),
     onSaved,
   });
 }

@@ -35,35 +35,38 @@ export const RecipientFields = memo(({savedClientName}) => {
   const followsClient =
     !hasChosenPlace && (!client || client.stateCode === placeOfSupply);
 
-  // The client's state can be corrected while this form is open.
+  const handleCurrencyChange = useCallback(
+    (previousCurrency, currency) => {
+      if (currency === previousCurrency) {
+        return;
+      }
+      setValue('exchangeRate', null);
+      if (_.some(getForm().values.lines, 'unitPrice')) {
+        dialogs.alert({
+          title: t('supplies.newCurrency.title', {currency}),
+          message: t('supplies.newCurrency.message', {previousCurrency}),
+        });
+      }
+    },
+    [dialogs, getForm, setValue, t],
+  );
+
+  // The client's state and currency can be corrected while this form is open.
   const previousClientRef = useRef(client);
   useEffect(() => {
     const previous = previousClientRef.current;
     previousClientRef.current = client;
-    const hasMoved =
-      client?.id === previous?.id && client?.stateCode !== previous?.stateCode;
+    if (!client || client.id !== previous?.id) {
+      return;
+    }
+    const hasMoved = client.stateCode !== previous.stateCode;
     if (hasMoved && !hasChosenPlace && placeOfSupply === previous.stateCode) {
       setValue('placeOfSupply', client.stateCode);
     }
-  }, [client, hasChosenPlace, placeOfSupply, setValue]);
+    handleCurrencyChange(previous.currency, client.currency);
+  }, [client, handleCurrencyChange, hasChosenPlace, placeOfSupply, setValue]);
 
   const markPlaceChosen = useCallback(() => setHasChosenPlace(true), []);
-
-  function changeCurrency(currency) {
-    const {values, totals} = getForm();
-    if (currency === totals.currency) {
-      return;
-    }
-    setValue('exchangeRate', null);
-    if (_.some(values.lines, 'unitPrice')) {
-      dialogs.alert({
-        title: t('supplies.newCurrency.title', {currency}),
-        message: t('supplies.newCurrency.message', {
-          previousCurrency: totals.currency,
-        }),
-      });
-    }
-  }
 
   function changeDueDate(nextClient) {
     const {values} = getForm();
@@ -83,7 +86,7 @@ export const RecipientFields = memo(({savedClientName}) => {
 
   function followClient(id, nextClient) {
     const {stateCode, currency} = nextClient;
-    changeCurrency(currency);
+    handleCurrencyChange(getForm().totals.currency, currency);
     changeDueDate(nextClient);
     if (followsClient || placeOfSupply === FOREIGN_STATE_CODE) {
       setValue('placeOfSupply', stateCode);
