@@ -10,6 +10,7 @@ import {
   duplicationSchema,
 } from '@kaambahi/domain/schemas/documents';
 import {dateField, idField} from '@kaambahi/domain/schemas/fields';
+import {expectedVersionQuery} from '@kaambahi/domain/schemas/versions';
 import {z} from 'zod';
 import {sendFile} from '../http/responses.js';
 import {
@@ -107,8 +108,10 @@ export const documentRoutes = [
     method: 'delete',
     path: '/documents/:id',
     roles: FINANCE_ROLES,
+    query: expectedVersionQuery,
     run: deleteDraft,
     response: noContent,
+    getCurrent: getDocument,
   },
   {
     method: 'post',

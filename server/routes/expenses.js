@@ -7,6 +7,7 @@ import {
   expenseSchema,
 } from '@kaambahi/domain/schemas/expenses';
 import {dateField, idField} from '@kaambahi/domain/schemas/fields';
+import {expectedVersionQuery} from '@kaambahi/domain/schemas/versions';
 import {z} from 'zod';
 import {
   approveExpense,
@@ -71,8 +72,10 @@ export const expenseRoutes = [
     method: 'delete',
     path: '/expenses/:id',
     roles: ALL_ROLES,
+    query: expectedVersionQuery,
     run: deleteExpense,
     response: noContent,
+    getCurrent: getExpense,
   },
   {
     method: 'post',

@@ -13,10 +13,12 @@ import {
 
 const UNSEEN_VERSION = 1000000;
 
-const VERSIONED_ROUTES = _.filter(POLICY_ROUTES, 'getCurrent');
+const [DELETE_ROUTES, SAVE_ROUTES] = _.partition(
+  _.filter(POLICY_ROUTES, 'getCurrent'),
+  {method: 'delete'},
+);
 
-const findUpdateRoute = ({path}) =>
-  _.find(VERSIONED_ROUTES, {path: `${path}/:id`});
+const findUpdateRoute = ({path}) => _.find(SAVE_ROUTES, {path: `${path}/:id`});
 
 const CREATE_ROUTES = _.filter(POLICY_ROUTES, 'getCreated').filter(
   findUpdateRoute,
@@ -76,6 +78,16 @@ test('every PATCH route takes expectedVersion, or is listed as exempt', () => {
   );
 });
 
+test('every DELETE of a versioned record takes expectedVersion', () => {
+  const expectedRoutes = _.intersectionBy(
+    _.filter(POLICY_ROUTES, {method: 'delete'}),
+    SAVE_ROUTES,
+    'path',
+  );
+
+  assert.deepEqual(_.map(DELETE_ROUTES, 'path'), _.map(expectedRoutes, 'path'));
+});
+
 test('every field of a create is known to its update, or is listed as create-only', () => {
   const fieldNames = CREATE_ROUTES.flatMap(route => {
     const {body, fields} = findUpdateRoute(route);
@@ -95,9 +107,7 @@ test('changes.json names every field that someone else can change', async () => 
     import.meta.url,
   );
   const {fields: labels} = JSON.parse(await readFile(file));
-  const fieldNames = VERSIONED_ROUTES.flatMap(route =>
-    listFieldPaths(route.body),
-  )
+  const fieldNames = SAVE_ROUTES.flatMap(route => listFieldPaths(route.body))
     .filter(path => !path.includes('.0') && path.split('.')[0] !== 'payment')
     .map(path => _.last(path.split('.')));
 
@@ -127,7 +137,7 @@ describeApi('a write with expectedVersion', server => {
     return {refusal, record: refusal.body.params?.record, sendVersion};
   }
 
-  for (const route of VERSIONED_ROUTES) {
+  for (const route of SAVE_ROUTES) {
     it(`${route.name} refuses another version, and answers with the record`, async () => {
       const {refusal, record} = await prepareWrite(route);
 
@@ -164,6 +174,35 @@ describeApi('a write with expectedVersion', server => {
       ]);
 
       assert.deepEqual(_.map(responses, 'status').sort(), [200, 409]);
+    });
+  }
+
+  /** Returns the saved `record` that a sample of `route` deletes, and a function that sends that sample. */
+  async function prepareDelete(route) {
+    const sample = await route.createSample(company);
+    const sendVersion = expectedVersion =>
+      sendSample(server, route, getAllowedCaller(company, route), {
+        ...sample,
+        query: {expectedVersion},
+      });
+    const refusal = await sendVersion(UNSEEN_VERSION);
+    return {refusal, record: refusal.body?.params.record, sendVersion};
+  }
+
+  for (const route of DELETE_ROUTES) {
+    it(`${route.name} refuses another version, and answers with the record`, async () => {
+      const {refusal, record} = await prepareDelete(route);
+
+      assert.deepEqual(
+        [refusal.status, refusal.body?.code, typeof record?.version],
+        [409, 'record_changed', 'number'],
+      );
+    });
+
+    it(`${route.name} accepts the current version`, async () => {
+      const {record, sendVersion} = await prepareDelete(route);
+
+      assert.equal((await sendVersion(record.version)).status, 204);
     });
   }
 

@@ -202,9 +202,10 @@ export async function updateDocument(
   return getDocument(context, {id});
 }
 
-export async function deleteDraft(context, {id}) {
+export async function deleteDraft(context, {id, expectedVersion}) {
   const draft = await lockWithContract(context, id);
   assertDraft(draft);
+  assertVersion(draft, expectedVersion);
   await releaseRemovedLines(context, draft, []);
   await releaseExpenses(context, draft);
   await context.store.documents.remove(context.orgId, id);

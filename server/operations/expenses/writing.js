@@ -85,8 +85,9 @@ export async function updateExpense(
   return getExpense(context, expense);
 }
 
-export async function deleteExpense(context, {id}) {
+export async function deleteExpense(context, {id, expectedVersion}) {
   const expense = await lockEditableExpense(context, id);
+  assertVersion(expense, expectedVersion);
   await context.store.expenses.remove(context.orgId, id);
   await recordHistory(context, id, 'expense_deleted', {amount: expense.amount});
   await resolveDecisionNotifications(context, expense);

@@ -1,19 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
 import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
+import {useDeleteShownRecord} from '../useDeleteShownRecord';
 import {useDependents} from '../useDependents';
 import {useDocumentActions} from './useDocuments';
 
-/** Returns a function that asks, then closes the screen and deletes the draft. */
+/** Returns a function that asks, then deletes the draft and closes its screen. */
 export function useDeleteDraft() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const dialogs = useDialogs();
   const loadDependents = useDependents();
   const {deleteDraft} = useDocumentActions();
+  const deleteShownDraft = useDeleteShownRecord(deleteDraft);
 
-  return async function confirmAndDelete(id) {
-    const dependents = await loadDependents('deleteDraft', id);
+  return async function confirmAndDelete(draft) {
+    const dependents = await loadDependents('deleteDraft', draft.id);
     const isConfirmed = await dialogs.confirm({
       title: t('documents.actions.deleteTitle'),
       message: t('documents.actions.deleteMessage'),
@@ -21,10 +21,7 @@ export function useDeleteDraft() {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      // Leaves first, so that the screen does not refetch a deleted draft.
-      navigation.goBack();
-      await deleteDraft(id);
+    if (isConfirmed && (await deleteShownDraft(draft))) {
       dialogs.showToast({message: t('documents.actions.deleted')});
       await dependents.offerPause();
     }

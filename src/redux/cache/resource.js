@@ -100,6 +100,22 @@ export function createResource({
     return findSyncedPage() ?? dispatch(fetchListedPage(filter));
   };
 
+  const sendRecordWrite =
+    (request, otherNames = []) =>
+    async dispatch => {
+      try {
+        return await dispatch(
+          sendWrite([name, ...otherNames], services => request(services[name])),
+        );
+      } catch (error) {
+        // The screen shows the other person's change at once.
+        if (error.code === 'record_changed') {
+          dispatch(actions.recordReceived(error.params.record));
+        }
+        throw error;
+      }
+    };
+
   return {
     name,
     listing,
@@ -143,28 +159,19 @@ export function createResource({
     },
 
     /** `request(service)` is a write that responds with the record, and also changes the resources `otherNames`. */
-    saveRecord:
-      (request, otherNames = []) =>
-      async dispatch => {
-        try {
-          const record = await dispatch(
-            sendWrite([name, ...otherNames], services =>
-              request(services[name]),
-            ),
-          );
-          dispatch(actions.recordReceived(record));
-          return record;
-        } catch (error) {
-          // The screen shows the other person's change at once.
-          if (error.code === 'record_changed') {
-            dispatch(actions.recordReceived(error.params.record));
-          }
-          throw error;
-        }
-      },
+    saveRecord: (request, otherNames) => async dispatch => {
+      const record = await dispatch(sendRecordWrite(request, otherNames));
+      dispatch(actions.recordReceived(record));
+      return record;
+    },
 
-    deleteRecord: id => async dispatch => {
-      await dispatch(sendWrite([name], services => services[name].remove(id)));
+    /** Pass the `expectedVersion` of a record that has versions. */
+    deleteRecord: (id, expectedVersion) => async dispatch => {
+      await dispatch(
+        sendRecordWrite(service =>
+          service.remove(id, {params: {expectedVersion}}),
+        ),
+      );
       dispatch(actions.recordRemoved(id));
     },
   };

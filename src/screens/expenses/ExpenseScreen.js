@@ -5,6 +5,7 @@ import {useDialogs} from '~context/DialogContext';
 import {useTranslation} from '~context/TranslationContext';
 import {useExpense, useExpenseActions} from '~hooks/expenses/useExpenses';
 import {useMarkRecordRead} from '~hooks/notifications/useMarkRecordRead';
+import {useDeleteShownRecord} from '~hooks/useDeleteShownRecord';
 import {DecisionButtons} from './components/DecisionButtons';
 import {ExpenseDetails} from './components/ExpenseDetails';
 
@@ -15,6 +16,7 @@ export const ExpenseScreen = ({navigation, route}) => {
   const {id} = route.params;
   const {expense, request} = useExpense(id);
   const {deleteExpense} = useExpenseActions();
+  const deleteShownExpense = useDeleteShownRecord(deleteExpense);
   useMarkRecordRead(id);
 
   const openEditor = () =>
@@ -27,10 +29,8 @@ export const ExpenseScreen = ({navigation, route}) => {
       confirmLabel: t('expenses.deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await deleteExpense(id);
+    if (isConfirmed && (await deleteShownExpense(expense))) {
       dialogs.showToast({message: t('expenses.deletion.done')});
-      navigation.goBack();
     }
   }
 

@@ -27,9 +27,13 @@ function findRoute(request) {
   );
 }
 
-function findMissingField({path, getCreated, getCurrent}, request) {
+function findMissingField({method, path, getCreated, getCurrent}, request) {
   if (!getCreated && !getCurrent) {
     return null;
+  }
+  if (method === 'delete') {
+    const {searchParams} = new URL(request.url());
+    return searchParams.has('expectedVersion') ? null : 'expectedVersion';
   }
   const body = request.postDataJSON() ?? {};
   if (getCreated) {
@@ -46,7 +50,7 @@ function findMissingField({path, getCreated, getCurrent}, request) {
     : 'expectedVersion';
 }
 
-/** Returns an array that collects the page's creates without `id`, edits without `expectedVersion`, and unknown fields. */
+/** Returns an array that collects the page's creates without `id`, edits and deletes without `expectedVersion`, and unknown fields. */
 export function collectRequestProblems(page) {
   const problems = [];
   page.on('request', request => {

@@ -49,7 +49,7 @@ export const DocumentPage = ({
       label: t('documents.actions.deleteDraft'),
       icon: Trash,
       isDestructive: true,
-      onPress: () => confirmAndDelete(id),
+      onPress: () => confirmAndDelete(document),
     },
   ];
   const menuAction = {
