@@ -1,3 +1,4 @@
+import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 
 export function createAccountStores(getTable) {
@@ -74,12 +75,11 @@ export function createAccountStores(getTable) {
     },
 
     idempotencyKeys: {
-      claim(row) {
-        const isNew = !keys.find(_.pick(row, ['userId', 'key']));
-        if (isNew) {
-          keys.insert(row);
+      insert(row) {
+        if (keys.find(_.pick(row, ['userId', 'key']))) {
+          throw new Refusal('idempotency_key_reused');
         }
-        return isNew;
+        keys.insert(row);
       },
       find: (userId, key) => keys.find({userId, key}),
       saveResponse: (userId, key, response) =>

@@ -1,4 +1,4 @@
-import {createContext, runInTransaction} from '../operations/context.js';
+import {createContext} from '../operations/context.js';
 import {authoriseRequest, PUBLIC} from './access.js';
 import {explainWriteFailure} from './conflicts.js';
 import {pickVisibleFields} from './fields/visibility.js';
@@ -15,9 +15,7 @@ export const acceptsIdempotencyKey = route =>
 
 async function runWrite(context, {route, request, input}) {
   try {
-    return await runInTransaction(context, transaction =>
-      runOnce(transaction, {route, request, input}),
-    );
+    return await runOnce(context, {route, request, input});
   } catch (error) {
     throw await explainWriteFailure(context, {route, input, error});
   }

@@ -1,5 +1,6 @@
 import {addMinutes} from '@kaambahi/domain/calendar';
 import {Refusal} from '@kaambahi/domain/refusals/index';
+import {runInTransaction} from '../operations/context.js';
 import {calculateHash} from '../operations/secrets.js';
 
 export const MAX_KEY_LENGTH = 200;
@@ -14,40 +15,51 @@ const hashRequest = ({method, path}, {file, ...fields}) =>
     JSON.stringify([method, path, fields, file && calculateHash(file.bytes)]),
   );
 
+const runWithKey = (context, keyRecord, runOperation) =>
+  runInTransaction(context, async transaction => {
+    const {idempotencyKeys} = transaction.store;
+    await idempotencyKeys.insert(keyRecord);
+    const result = await runOperation(transaction);
+    await idempotencyKeys.saveResponse(keyRecord.userId, keyRecord.key, result);
+    return result;
+  });
+
+async function getStoredResponse({store}, {userId, key, requestHash}) {
+  const stored = await store.idempotencyKeys.find(userId, key);
+  if (stored.requestHash !== requestHash) {
+    throw new Refusal('idempotency_key_reused');
+  }
+  return stored.response;
+}
+
 /**
- * Runs the route's operation at most once for each Idempotency-Key. The key is
- * stored in the operation's transaction, so a refusal leaves it unused.
+ * Runs the route's operation in a transaction, at most once for each Idempotency-Key.
+ * The key is stored in that transaction, so a refusal leaves it unused.
  */
 export async function runOnce(context, {route, request, input}) {
+  const runOperation = transaction => route.run(transaction, input);
   const key = request.get('Idempotency-Key');
   if (!key || isAuthRoute(route)) {
-    return route.run(context, input);
+    return runInTransaction(context, runOperation);
   }
   if (key.length > MAX_KEY_LENGTH) {
     throw new Refusal('invalid_idempotency_key', {maxLength: MAX_KEY_LENGTH});
   }
 
-  const {idempotencyKeys} = context.store;
-  const {userId} = context.session;
-  const requestHash = hashRequest(request, input);
-  if (
-    await idempotencyKeys.claim({
-      userId,
-      key,
-      requestHash,
-      createdAt: context.now,
-    })
-  ) {
-    const result = await route.run(context, input);
-    await idempotencyKeys.saveResponse(userId, key, result);
-    return result;
+  const keyRecord = {
+    userId: context.session.userId,
+    key,
+    requestHash: hashRequest(request, input),
+    createdAt: context.now,
+  };
+  try {
+    return await runWithKey(context, keyRecord, runOperation);
+  } catch (error) {
+    if (error.code !== 'idempotency_key_reused') {
+      throw error;
+    }
+    return getStoredResponse(context, keyRecord);
   }
-
-  const stored = await idempotencyKeys.find(userId, key);
-  if (stored.requestHash !== requestHash) {
-    throw new Refusal('idempotency_key_reused');
-  }
-  return stored.response;
 }
 
 export const removeExpiredKeys = ({store, now}) =>

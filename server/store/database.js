@@ -7,6 +7,7 @@ const ROW_BATCH_SIZE = 1000;
 const UNIQUE_VIOLATION = '23505';
 const REFUSAL_CODES_BY_CONSTRAINT = {
   documents_number_is_unique: 'number_taken',
+  idempotency_keys_pkey: 'idempotency_key_reused',
   organisations_gstin_key: 'gstin_taken',
 };
 // Connection, read-only standby, idle timeout, deadlock, resource, lock,
@@ -14,7 +15,6 @@ const REFUSAL_CODES_BY_CONSTRAINT = {
 const TRANSIENT_SQLSTATE = /^(08|25006|25P03|40|53|55|57|58)/;
 
 const getStatementName = _.memoize(() => _.uniqueId('statement_'));
-const toFieldName = _.memoize(_.camelCase);
 const toColumnName = _.memoize(_.snakeCase);
 
 export function throwUnavailable(error) {
@@ -36,8 +36,8 @@ export function throwTranslated(error) {
 }
 
 /** Each record is a copy of one object, because V8 makes a slow dictionary of one that is built key by key. */
-function createRowMapper(fields) {
-  const fieldNames = fields.map(field => toFieldName(field.name));
+function createRowMapper(columnNames) {
+  const fieldNames = columnNames.map(_.camelCase);
   const emptyRecord = Object.fromEntries(fieldNames.map(name => [name, null]));
   return row => {
     const record = {...emptyRecord};
@@ -48,10 +48,17 @@ function createRowMapper(fields) {
   };
 }
 
+const getRowMapper = _.memoize(createRowMapper, columnNames =>
+  columnNames.join(),
+);
+
+const toFirstRecord = ({fields, rows: [row]}) =>
+  row ? getRowMapper(_.map(fields, 'name'))(row) : null;
+
 async function toRecords({fields, rows}) {
   // pg's query object outlives minor garbage collections, so the rows are moved out of it.
   const batches = _.chunk(rows.splice(0), ROW_BATCH_SIZE);
-  const toRecord = createRowMapper(fields);
+  const toRecord = getRowMapper(_.map(fields, 'name'));
   return _.flatten(await mapBatches(batches, batch => batch.map(toRecord)));
 }
 
@@ -72,13 +79,17 @@ export function createDatabase(connection, deferReply = _.identity) {
     queryRows: async (text, values) =>
       toRecords(await runQuery({text, values})),
 
+    /** As `queryRows`, for a statement that selects only ids. */
+    queryIds: async (text, values) =>
+      (await runQuery({text, values})).rows.flat(),
+
     /** For a statement whose best plan is the same for all values. */
     queryPreparedRows: async (text, values) =>
       toRecords(await runPrepared(text, values)),
 
     /** Returns the first row, or null. */
     queryRow: async (text, values) =>
-      (await toRecords(await runPrepared(text, values)))[0] ?? null,
+      toFirstRecord(await runPrepared(text, values)),
 
     /** Returns the number of rows affected. */
     execute: async (text, values) => (await runPrepared(text, values)).rowCount,
@@ -92,6 +103,10 @@ export function createDatabase(connection, deferReply = _.identity) {
     },
   };
 }
+
+/** Returns SQL that compares with an array of ids. The subquery hides their number, so a prepared statement keeps one plan. */
+export const matchAnyId = parameter =>
+  `ANY((SELECT ${parameter}::uuid[])::uuid[])`;
 
 /** Builds a LIKE pattern that finds `text` literally, or null without text. */
 export const toContainsPattern = text =>

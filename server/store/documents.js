@@ -1,5 +1,5 @@
 import _ from 'lodash';
-import {toRow} from './database.js';
+import {matchAnyId, toRow} from './database.js';
 import {
   createDocumentListQueries,
   CREDITED_TAXABLE,
@@ -70,7 +70,7 @@ export const createDocumentStore = db => ({
   lockSummaries: (orgId, ids) =>
     db.queryPreparedRows(
       `SELECT ${SUMMARY_COLUMNS}, ${CREDITED_TAXABLE} FROM documents d
-       WHERE d.org_id = $1 AND d.id = ANY($2) ORDER BY d.id FOR NO KEY UPDATE`,
+       WHERE d.org_id = $1 AND d.id = ${matchAnyId('$2')} ORDER BY d.id FOR NO KEY UPDATE`,
       [orgId, ids],
     ),
 

@@ -1,13 +1,11 @@
 export const createIdempotencyKeyStore = db => ({
-  /** Returns false if the key exists. Waits for a concurrent claim to finish. */
-  async claim({userId, key, requestHash, createdAt}) {
-    const rowCount = await db.execute(
+  /** An existing key fails the transaction with `idempotency_key_reused`, once its own transaction has committed. */
+  insert: ({userId, key, requestHash, createdAt}) =>
+    db.send(
       `INSERT INTO idempotency_keys (user_id, key, request_hash, created_at)
-       VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING`,
+       VALUES ($1, $2, $3, $4)`,
       [userId, key, requestHash, createdAt],
-    );
-    return rowCount === 1;
-  },
+    ),
 
   find: (userId, key) =>
     db.queryRow(

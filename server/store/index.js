@@ -1,3 +1,4 @@
+import _ from 'lodash';
 import {createAccountingStore} from './accounting.js';
 import {createAccountLinkStore} from './accountLinks.js';
 import {createAllocationStore} from './allocations.js';
@@ -52,70 +53,79 @@ import {createTimesheetWeekStore} from './timesheetWeeks.js';
 import {createTransactionRunner} from './transaction.js';
 import {createUserStore} from './users.js';
 
-const createSubjectStores = db => ({
-  // Lets the job queue insert within the caller's transaction.
-  connection: db.connection,
-  accounting: createAccountingStore(db),
-  accountLinks: createAccountLinkStore(db),
-  allocations: createAllocationStore(db),
-  bankLines: createBankLineStore(db),
-  checklistItems: createChecklistItemStore(db),
-  clientDuplicates: createClientDuplicateStore(db),
-  clients: createClientStore(db),
-  comments: createCommentStore(db),
-  contracts: createContractStore(db),
-  costs: createCostStore(db),
-  counters: createCounterStore(db),
-  dataExport: createDataExportStore(db),
-  deletionRequests: createDeletionRequestStore(db),
-  documents: createDocumentStore(db),
-  eInvoices: createEInvoiceStore(db),
-  expenses: createExpenseStore(db),
-  gstReturns: createGstReturnStore(db),
-  history: createHistoryStore(db),
-  idempotencyKeys: createIdempotencyKeyStore(db),
-  importedFiles: createImportedFileStore(db),
-  importedNumbers: createImportedNumberStore(db),
-  importedRecords: createImportedRecordStore(db),
-  imports: createImportStore(db),
-  items: createItemStore(db),
-  knownDevices: createKnownDeviceStore(db),
-  ledger: createLedgerStore(db),
-  mails: createMailStore(db),
-  media: createMediaStore(db),
-  members: createMemberStore(db),
-  notifications: createNotificationStore(db),
-  notificationSettings: createNotificationSettingsStore(db),
-  organisations: createOrganisationStore(db),
-  packLinks: createPackLinkStore(db),
-  paymentLinks: createPaymentLinkStore(db),
-  paymentReports: createPaymentReportStore(db),
-  projects: createProjectStore(db),
-  questions: createQuestionStore(db),
-  quoteLinks: createQuoteLinkStore(db),
-  receipts: createReceiptStore(db),
-  receivables: createReceivableStore(db),
-  recurringRules: createRecurringRuleStore(db),
-  reminders: createReminderStore(db),
-  reports: createReportStore(db),
-  sessions: createSessionStore(db),
-  signInCodes: createSignInCodeStore(db),
-  sso: createSsoStore(db),
-  tasks: createTaskStore(db),
-  timeBilling: createTimeBillingStore(db),
-  timeEntries: createTimeEntryStore(db),
-  timesheetWeeks: createTimesheetWeekStore(db),
-  users: createUserStore(db),
-});
+const STORE_FACTORIES = {
+  accounting: createAccountingStore,
+  accountLinks: createAccountLinkStore,
+  allocations: createAllocationStore,
+  bankLines: createBankLineStore,
+  checklistItems: createChecklistItemStore,
+  clientDuplicates: createClientDuplicateStore,
+  clients: createClientStore,
+  comments: createCommentStore,
+  contracts: createContractStore,
+  costs: createCostStore,
+  counters: createCounterStore,
+  dataExport: createDataExportStore,
+  deletionRequests: createDeletionRequestStore,
+  documents: createDocumentStore,
+  eInvoices: createEInvoiceStore,
+  expenses: createExpenseStore,
+  gstReturns: createGstReturnStore,
+  history: createHistoryStore,
+  idempotencyKeys: createIdempotencyKeyStore,
+  importedFiles: createImportedFileStore,
+  importedNumbers: createImportedNumberStore,
+  importedRecords: createImportedRecordStore,
+  imports: createImportStore,
+  items: createItemStore,
+  knownDevices: createKnownDeviceStore,
+  ledger: createLedgerStore,
+  mails: createMailStore,
+  media: createMediaStore,
+  members: createMemberStore,
+  notifications: createNotificationStore,
+  notificationSettings: createNotificationSettingsStore,
+  organisations: createOrganisationStore,
+  packLinks: createPackLinkStore,
+  paymentLinks: createPaymentLinkStore,
+  paymentReports: createPaymentReportStore,
+  projects: createProjectStore,
+  questions: createQuestionStore,
+  quoteLinks: createQuoteLinkStore,
+  receipts: createReceiptStore,
+  receivables: createReceivableStore,
+  recurringRules: createRecurringRuleStore,
+  reminders: createReminderStore,
+  reports: createReportStore,
+  sessions: createSessionStore,
+  signInCodes: createSignInCodeStore,
+  sso: createSsoStore,
+  tasks: createTaskStore,
+  timeBilling: createTimeBillingStore,
+  timeEntries: createTimeEntryStore,
+  timesheetWeeks: createTimesheetWeekStore,
+  users: createUserStore,
+};
+
+/**
+ * Creates each subject's store on first use, because a transaction needs few of them.
+ * `connection` lets the job queue insert within the transaction.
+ */
+const createTransactionStore = db =>
+  new Proxy(
+    {connection: db.connection},
+    {get: (stores, name) => (stores[name] ??= STORE_FACTORIES[name]?.(db))},
+  );
 
 export function createPostgresStore(pool) {
   const db = createDatabase(pool);
   const runTransaction = createTransactionRunner(pool);
   return {
-    ...createSubjectStores(db),
+    ..._.mapValues(STORE_FACTORIES, createStore => createStore(db)),
+    connection: db.connection,
     checkConnection: () => db.execute('SELECT 1'),
     close: () => pool.end(),
     runTransaction: work =>
-      runTransaction(transaction => work(createSubjectStores(transaction))),
+      runTransaction(transaction => work(createTransactionStore(transaction))),
   };
 }

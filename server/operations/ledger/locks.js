@@ -21,10 +21,14 @@ export const lockInvoice = async (context, invoiceId) =>
   requireRecord((await lockInvoices(context, [{invoiceId}]))[invoiceId]);
 
 /** As `lockLedger`, for the client of a document. With `type`, another type counts as not found. */
-export async function lockDocumentLedger(context, id, type) {
-  const document = await context.store.documents.findSummary(context.orgId, id);
+export async function lockDocumentLedger({store, orgId}, id, type) {
+  const [organisation, document] = await Promise.all([
+    store.organisations.lockShared(orgId),
+    store.documents.findSummary(orgId, id),
+  ]);
   requireRecord(!type || document?.type === type ? document : null);
-  return lockLedger(context, document.clientId);
+  await store.ledger.lockByClient(document.clientId);
+  return organisation;
 }
 
 /** Locks the ledger that a receipt, allocation or report is in, then reads that record again. */
