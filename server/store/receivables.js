@@ -29,23 +29,26 @@ export const createReceivableStore = db => ({
 
   listClientBalances: (orgId, {q, after, limit}, today) =>
     db.queryRows(
-      `SELECT c.id, c.name, c.archived, c.currency, b.balance_due, b.balance_due_inr, b.invoice_count,
-         (SELECT coalesce(sum(balance) FILTER (WHERE due_date < $2), 0.00) FROM documents
-          WHERE org_id = $1 AND client_id = c.id AND balance > 0) AS overdue,
+      `SELECT b.client_id AS id, b.balance_due_inr, c.*, d.*,
          (SELECT coalesce(sum(unapplied), 0.00) FROM receipts
-          WHERE org_id = $1 AND client_id = c.id AND unapplied > 0) AS unapplied_amount
+          WHERE org_id = $1 AND client_id = b.client_id AND unapplied > 0) AS unapplied_amount
        FROM (
-         SELECT client_id, sum(balance) AS balance_due, sum(balance_inr) AS balance_due_inr,
-           count(*) AS invoice_count
-         FROM documents
+         -- Only the sort key is summed for every client.
+         SELECT client_id, sum(balance_inr) AS balance_due_inr FROM documents
          WHERE org_id = $1 AND balance > 0
            AND ($3::text IS NULL OR client_id IN (${selectClientIdsByName('$3')}))
          GROUP BY client_id
          HAVING $4::numeric IS NULL OR (sum(balance_inr), client_id) < ($4, $5)
          ORDER BY balance_due_inr DESC, client_id DESC LIMIT $6
-       ) b
-       JOIN clients c ON c.id = b.client_id
-       ORDER BY b.balance_due_inr DESC, c.id DESC`,
+       ) b,
+       -- Without LIMIT, the planner would read every client for a hash join.
+       LATERAL (SELECT name, archived, currency FROM clients WHERE id = b.client_id LIMIT 1) c,
+       LATERAL (
+         SELECT sum(balance) AS balance_due, count(*) AS invoice_count,
+           coalesce(sum(balance) FILTER (WHERE due_date < $2), 0.00) AS overdue
+         FROM documents WHERE org_id = $1 AND client_id = b.client_id AND balance > 0
+       ) d
+       ORDER BY b.balance_due_inr DESC, b.client_id DESC`,
       [
         orgId,
         today,
