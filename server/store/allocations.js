@@ -1,6 +1,5 @@
-import {findClientIdArray, matchSearchCandidate} from './clients.js';
-import {toRow} from './database.js';
-import {toWordPatterns} from './searchWords.js';
+import {matchAnyId, toRow} from './database.js';
+import {loadSearchValues, matchSearchCandidate} from './ledgerSearch.js';
 
 const VOID_COLUMNS =
   'voided_at, void_reason, void_kind, void_date, void_return_date, void_charges_inr';
@@ -17,29 +16,31 @@ const SELECT_ALLOCATIONS = `
   FROM allocations a WHERE org_id = $1`;
 
 // The index finds an allocation by any one word. Its other words may be in its client's name.
-const HAS_EVERY_WORD = `(cardinality($9::text[]) = 1
-  OR concat_ws(' ', search_text, (SELECT name FROM clients WHERE id = a.client_id)) ILIKE ALL($9))`;
+const HAS_EVERY_WORD = `(cardinality($2) = 1
+  OR concat_ws(' ', search_text, (SELECT name FROM clients WHERE id = a.client_id)) ILIKE ALL($2))`;
 
-const buildListQuery = q => `${SELECT_ALLOCATIONS}
-    AND ($2::text[] IS NULL OR kind = ANY($2))
-    AND ($3::uuid IS NULL OR invoice_id = $3)
-    AND ($4::uuid IS NULL OR client_id = $4)
-    AND ($5::uuid IS NULL OR receipt_id = $5)
-    AND ($6::uuid IS NULL OR credit_note_id = $6)
-    AND ($7::date IS NULL OR date >= $7)
-    AND ($8::date IS NULL OR date <= $8)
-    AND ($9::text[] IS NULL OR client_id = ANY($10)
-      OR ${matchSearchCandidate(q, '$9')} AND ${HAS_EVERY_WORD})
-    AND ($11::date IS NULL OR (date, id) < ($11, $12))
-  ORDER BY date DESC, id DESC LIMIT $13`;
+const buildIdQuery = q => `
+  SELECT id FROM allocations a
+  WHERE org_id = $1
+    AND ($2::text[] IS NULL OR client_id = ANY($3) OR ${matchSearchCandidate(q)} AND ${HAS_EVERY_WORD})
+    AND ($5::text[] IS NULL OR kind = ANY($5))
+    AND ($6::uuid IS NULL OR invoice_id = $6)
+    AND ($7::uuid IS NULL OR client_id = $7)
+    AND ($8::uuid IS NULL OR receipt_id = $8)
+    AND ($9::uuid IS NULL OR credit_note_id = $9)
+    AND ($10::date IS NULL OR date >= $10)
+    AND ($11::date IS NULL OR date <= $11)
+    AND ($12::date IS NULL OR (date, id) < ($12, $13))
+  ORDER BY date DESC, id DESC LIMIT $14`;
 
 export const createAllocationStore = db => ({
   find: (orgId, id) =>
     db.queryRow(`${SELECT_ALLOCATIONS} AND id = $2`, [orgId, id]),
 
-  list: async (orgId, filter) =>
-    db.queryRows(buildListQuery(filter.q), [
-      orgId,
+  /** Only the choice of ids is planned for each call. */
+  async list(orgId, filter) {
+    const ids = await db.queryIds(buildIdQuery(filter.q), [
+      ...(await loadSearchValues(db, orgId, filter.q)),
       filter.kinds,
       filter.invoiceId,
       filter.clientId,
@@ -47,12 +48,15 @@ export const createAllocationStore = db => ({
       filter.creditNoteId,
       filter.from,
       filter.to,
-      toWordPatterns(filter.q),
-      await findClientIdArray(db, orgId, filter.q),
       filter.after?.date,
       filter.after?.id,
       filter.limit,
-    ]),
+    ]);
+    return db.queryPreparedRows(
+      `${SELECT_ALLOCATIONS} AND id = ${matchAnyId('$2')} ORDER BY date DESC, id DESC`,
+      [orgId, ids],
+    );
+  },
 
   listByReceipts: (orgId, receiptIds) =>
     db.queryRows(`${SELECT_ALLOCATIONS} AND receipt_id = ANY($2) ORDER BY id`, [

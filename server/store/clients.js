@@ -1,7 +1,7 @@
 import {compactPhoneSearch} from '@kaambahi/domain/listings/clients';
 import {CLIENT_FIELDS} from '@kaambahi/domain/schemas/clients';
 import {toColumnList, toContainsPattern, toRow} from './database.js';
-import {matchAnyWord, matchEveryWord, toWordPatterns} from './searchWords.js';
+import {matchEveryWord, toWordPatterns} from './searchWords.js';
 
 export const CLIENT_COLUMNS = toColumnList(['orgId', ...CLIENT_FIELDS]);
 
@@ -40,38 +40,13 @@ const buildSearchQuery = q => `
     WHERE ${matchEveryWord(q, '$2', word => `search_text LIKE (SELECT lower(${word}))`)})
   ${SELECT_PAGE}`;
 
-const matchName = pattern =>
+export const matchClientName = pattern =>
   `search_text LIKE (SELECT lower(${pattern})) AND name ILIKE ${pattern}`;
 
 /** Returns SQL for the ids of organisation $1's clients whose names match the LIKE `parameter`. */
 export const selectClientIdsByName = parameter => `
   SELECT id FROM clients
-  WHERE org_id = $1 AND ${matchName(parameter)}`;
-
-/**
- * Returns SQL that cheaply selects the receipts or allocations that may match `q`: their `search_text`
- * has one of its words, and the longest word is there or in the client's name.
- */
-export function matchSearchCandidate(q, parameter) {
-  const matchText = pattern => `search_text LIKE lower(${pattern})`;
-  const longestWord = `(${parameter}::text[])[1]`;
-  return `${matchAnyWord(q, parameter, matchText)}
-    AND (cardinality(${parameter}) = 1 OR ${matchText(longestWord)}
-      OR client_id IN (${selectClientIdsByName(longestWord)}))`;
-}
-
-/** Returns an array literal, or null without `q`. As a subquery, the ids would be compared one by one for every row. */
-export async function findClientIdArray(db, orgId, q) {
-  if (!q) {
-    return null;
-  }
-  const {ids} = await db.queryRow(
-    `SELECT ARRAY(
-       SELECT id FROM clients WHERE org_id = $1 AND ${matchEveryWord(q, '$2', matchName)})::text AS ids`,
-    [orgId, toWordPatterns(q)],
-  );
-  return ids;
-}
+  WHERE org_id = $1 AND ${matchClientName(parameter)}`;
 
 export const createClientStore = db => ({
   find: (orgId, id) =>

@@ -2,9 +2,9 @@ import {parseSearchAmount} from '@kaambahi/domain/listings/searchAmount';
 import {selectClientIdsByName} from './clients.js';
 import {matchEveryWord, toWordPatterns} from './searchWords.js';
 
+const CURRENT_CLIENT_NAME = '(SELECT name FROM clients WHERE id = d.client_id)';
 // A numbered document keeps the name that it was printed with.
-const CLIENT_NAME =
-  "coalesce(d.buyer ->> 'name', (SELECT name FROM clients WHERE id = d.client_id))";
+const CLIENT_NAME = `coalesce(d.buyer ->> 'name', ${CURRENT_CLIENT_NAME})`;
 
 export const SUMMARY_COLUMNS = `d.id, d.org_id, d.type, d.status, d.outcome, d.number, d.client_id, d.date,
   d.due_date, d.subtotal, d.total, d.amount_paid, d.amount_tds, d.amount_adjusted,
@@ -21,12 +21,14 @@ const IS_NOT_SENT = "d.send_status = 'not_sent' AND d.status <> 'cancelled'";
 
 const NEWEST_FIRST = 'ORDER BY d.date DESC, d.id DESC';
 
-const matchText = pattern => `d.buyer_search_text LIKE lower(${pattern})
-  -- The C collation folds only the case of ASCII letters, and is several times faster.
-  OR d.number COLLATE "C" ILIKE ${pattern}
-  OR d.po_number ILIKE ${pattern} OR d.title ILIKE ${pattern}
+const matchText = pattern => `d.search_text LIKE lower(${pattern})`;
+
+// A draft has no buyer yet, so some words may be in its client's name. $12[1] is the longest.
+const DRAFT_HAS_EVERY_WORD = `d.status = 'draft'
   -- With IN, the planner would expect half of the drafts to match, and use no search index.
-  OR (d.status = 'draft' AND d.client_id = ANY(ARRAY(${selectClientIdsByName(pattern)})))`;
+  AND (d.client_id = ANY(ARRAY(${selectClientIdsByName('$12[1]')}))
+    OR cardinality($12) > 1 AND ${matchText('$12[1]')})
+  AND (cardinality($12) = 1 OR concat_ws(' ', d.search_text, ${CURRENT_CLIENT_NAME}) ILIKE ALL($12))`;
 
 const buildPageClauses = q => `
   FROM documents d
@@ -41,7 +43,7 @@ const buildPageClauses = q => `
     AND ($9::date IS NULL OR d.date <= $9)
     AND ($10::date IS NULL OR d.due_date >= $10)
     AND ($11::date IS NULL OR d.due_date <= $11)
-    AND (${matchEveryWord(q, '$12', matchText)}
+    AND (${matchEveryWord(q, '$12', matchText)} OR ${DRAFT_HAS_EVERY_WORD}
       OR d.total = $23 OR (d.status = 'partially_paid' AND d.balance = $23))
     AND ($13::date IS NULL OR (d.date, d.id) < ($13, $14))
     AND ($15::uuid IS NULL OR d.project_id = $15)

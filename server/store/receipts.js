@@ -1,7 +1,6 @@
 import {parseSearchAmount} from '@kaambahi/domain/listings/searchAmount';
-import {findClientIdArray, matchSearchCandidate} from './clients.js';
-import {toRow} from './database.js';
-import {toWordPatterns} from './searchWords.js';
+import {matchAnyId, toRow} from './database.js';
+import {loadSearchValues, matchSearchCandidate} from './ledgerSearch.js';
 
 const STATE_COLUMNS = `amount, received_inr, charges_inr, unapplied, bank_line_id, bank_reference,
   voided_at, void_reason, void_date, void_return_date, unapplied_inr, certificate_number`;
@@ -31,35 +30,30 @@ const IS_MATCH_CANDIDATE = `(bank_line_id IS NULL AND date BETWEEN $2 AND $3 OR 
 const selectPage = condition => `(
   SELECT id FROM receipts
   WHERE org_id = $1 AND (${condition})
-    AND ($2::uuid IS NULL OR client_id = $2)
-    AND ($3::boolean IS NULL OR (unapplied > 0) = $3)
-    AND ($4::boolean IS NULL OR (voucher_number IS NOT NULL) = $4)
-    AND ($5::date IS NULL OR date >= $5)
-    AND ($6::date IS NULL OR date <= $6)
-    AND ($9::date IS NULL OR (date, id) < ($9, $10))
-  ORDER BY date DESC, id DESC LIMIT $11)`;
+    AND ($5::uuid IS NULL OR client_id = $5)
+    AND ($6::boolean IS NULL OR (unapplied > 0) = $6)
+    AND ($7::boolean IS NULL OR (voucher_number IS NOT NULL) = $7)
+    AND ($8::date IS NULL OR date >= $8)
+    AND ($9::date IS NULL OR date <= $9)
+    AND ($10::date IS NULL OR (date, id) < ($10, $11))
+  ORDER BY date DESC, id DESC LIMIT $12)`;
 
 const STANDING_PAYMENTS = `allocations WHERE kind = 'payment' AND voided_at IS NULL`;
 
 // The indexes find a receipt by any one word. Its other words may be in other fields.
-const HAS_EVERY_WORD = `(cardinality($7::text[]) = 1 OR concat_ws(' ', search_text,
+const HAS_EVERY_WORD = `(cardinality($2::text[]) = 1 OR concat_ws(' ', search_text,
   (SELECT name FROM clients WHERE id = receipts.client_id),
-  (SELECT string_agg(search_text, ' ') FROM ${STANDING_PAYMENTS} AND receipt_id = receipts.id)) ILIKE ALL($7))`;
+  (SELECT string_agg(search_text, ' ') FROM ${STANDING_PAYMENTS} AND receipt_id = receipts.id)) ILIKE ALL($2))`;
 
 // A union, because no index serves an OR that spans two tables.
 function selectMatches(q) {
-  const isCandidate = matchSearchCandidate(q, '$7');
-  const matchesOwnText = `$7::text[] IS NULL OR client_id = ANY($8) OR amount = $12
+  const isCandidate = matchSearchCandidate(q);
+  const matchesOwnText = `$2::text[] IS NULL OR client_id = ANY($3) OR amount = $13
     OR ${isCandidate} AND ${HAS_EVERY_WORD}`;
-  const matchesPaymentText = `$7 IS NOT NULL AND ${HAS_EVERY_WORD}
+  const matchesPaymentText = `$2 IS NOT NULL AND ${HAS_EVERY_WORD}
     AND id IN (SELECT receipt_id FROM ${STANDING_PAYMENTS} AND ${isCandidate})`;
   return `${selectPage(matchesOwnText)} UNION ALL ${selectPage(matchesPaymentText)}`;
 }
-
-const buildListQuery = q => `
-  SELECT ${SUMMARY_COLUMNS}, ${DERIVED_COLUMNS} FROM receipts r
-  WHERE id = ANY(ARRAY(${selectMatches(q)}))
-  ORDER BY date DESC, id DESC LIMIT $11`;
 
 export const createReceiptStore = db => ({
   find: (orgId, id) =>
@@ -69,21 +63,25 @@ export const createReceiptStore = db => ({
     ),
 
   /** This and the other lists leave out `voucher`. */
-  list: async (orgId, filter) =>
-    db.queryRows(buildListQuery(filter.q), [
-      orgId,
+  async list(orgId, filter) {
+    const ids = await db.queryIds(selectMatches(filter.q), [
+      ...(await loadSearchValues(db, orgId, filter.q)),
       filter.clientId,
       filter.unapplied,
       filter.advance,
       filter.from,
       filter.to,
-      toWordPatterns(filter.q),
-      await findClientIdArray(db, orgId, filter.q),
       filter.after?.date,
       filter.after?.id,
       filter.limit,
       parseSearchAmount(filter.q),
-    ]),
+    ]);
+    return db.queryPreparedRows(
+      `SELECT ${SUMMARY_COLUMNS}, ${DERIVED_COLUMNS} FROM receipts r
+       WHERE id = ${matchAnyId('$1')} ORDER BY date DESC, id DESC LIMIT $2`,
+      [ids, filter.limit],
+    );
+  },
 
   listStandingByDigits: (orgId, clientId, referenceDigits) =>
     db.queryPreparedRows(

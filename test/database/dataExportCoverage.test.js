@@ -52,7 +52,7 @@ const OMISSIONS = {
     'comments.task_id',
     'document_taxes.report_sign',
     'document_taxes.tax_option',
-    'documents.buyer_search_text',
+    'documents.search_text',
     'documents.lines',
     'documents.tax_summary',
     'documents.tax_summary_inr',
