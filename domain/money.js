@@ -18,7 +18,7 @@ export const addMoney = (left, right) => roundMoney(Big(left).plus(right));
 export const subtractMoney = (left, right) =>
   roundMoney(Big(left).minus(right));
 
-export const negateMoney = amount => subtractMoney(ZERO, amount);
+export const negateMoney = amount => roundMoney(Big(amount).neg());
 
 export const calculatePercentage = (amount, percent) =>
   roundMoney(Big(amount).times(percent).times('0.01'));

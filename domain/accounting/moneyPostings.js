@@ -22,9 +22,9 @@ const ACCOUNTS_BY_METHOD = {cash: 'cash', opening: 'opening'};
 const getMoneyAccount = ({method}) => ACCOUNTS_BY_METHOD[method] ?? 'bank';
 
 const buildPosting = (record, lines, fields) => ({
-  ..._.pick(record, SOURCE_FIELDS),
   number: record.voucherNumber,
   lines,
+  ..._.pick(record, SOURCE_FIELDS),
   ...fields,
 });
 

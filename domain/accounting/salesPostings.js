@@ -43,12 +43,12 @@ export function buildDocumentPosting(document) {
     ),
   );
   return {
-    ..._.pick(document, ['id', 'clientId', 'date', 'number', 'currency']),
     kind: isImported ? 'opening' : type,
     voidDate: status === 'cancelled' ? date : null,
     amount: document.currencyTotal,
     document,
     lines: isCreditNote(document) ? lines.map(negateLine) : lines,
+    ..._.pick(document, ['id', 'clientId', 'date', 'number', 'currency']),
   };
 }
 

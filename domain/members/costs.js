@@ -34,8 +34,8 @@ export const listCostChangeDates = members =>
 export function addHourlyCosts(members, work) {
   const membersById = _.keyBy(members, 'id');
   return work.map(item => ({
-    ...item,
     hourlyCost: getHourlyCost(membersById[item.memberId], item.date),
+    ...item,
   }));
 }
 

@@ -3,14 +3,16 @@ const matchFilter = dateColumn => `($2::uuid IS NULL OR project_id = $2)
   AND ($3::date IS NULL OR ${dateColumn} >= $3) AND ($4::date IS NULL OR ${dateColumn} <= $4)`;
 
 export const createCostStore = db => ({
-  /** Sums by project and member, and starts a new row at each of the sorted `splitDates`. */
+  /** Sums by project, member and the period between two of the sorted `splitDates`. `date` is that period's first day. */
   sumMinutes: (orgId, {projectId, from, to}, splitDates) =>
     db.queryRows(
       `SELECT m.id AS member_id, e.*
        FROM members m, LATERAL (
-         SELECT project_id, min(date) AS date, sum(minutes) AS minutes FROM time_entries
+         SELECT project_id, sum(minutes) AS minutes,
+           coalesce(($5::date[])[width_bucket(date, $5)], '0001-01-01') AS date
+         FROM time_entries
          WHERE member_id = m.id AND minutes IS NOT NULL AND ${matchFilter('date')}
-         GROUP BY project_id, width_bucket(date, $5::date[])) e
+         GROUP BY project_id, width_bucket(date, $5)) e
        WHERE m.org_id = $1`,
       [orgId, projectId, from, to, splitDates],
     ),

@@ -56,8 +56,9 @@ const PROJECT_EXPENSES = `
     AND ($2::date IS NULL OR x.date >= $2) AND x.date <= $3
   ORDER BY x.date, x.id`;
 
+/** The array is null if it would be empty. */
 const selectArrayIf = (condition, query) =>
-  `coalesce(CASE WHEN ${condition} THEN (SELECT json_agg(s) FROM (${query}) s) END, '[]')`;
+  `CASE WHEN ${condition} THEN (SELECT json_agg(s) FROM (${query}) s) END`;
 
 export const createUnbilledMethods = db => ({
   /** Also locks the entries' weeks, so that none is reopened and edited before commit. */
@@ -90,19 +91,20 @@ export const createUnbilledMethods = db => ({
   /** Lists the unarchived client projects that have unbilled `work`, `months` or `expenses`, each with all three. */
   listUnbilledProjects: (orgId, {from, to}) =>
     db.queryPreparedRows(
-      `WITH unbilled AS MATERIALIZED (
-         SELECT p.id, p.name, to_json(p.member_ids) AS member_ids, p.billing_type, p.included_hours,
-           p.hourly_rate, p.member_rates, p.client_id,
-           ${selectArrayIf("p.billing_type = 'hourly'", PROJECT_WORK)} AS work,
+      `SELECT p.id, p.name, to_json(p.member_ids) AS member_ids, p.billing_type, p.included_hours,
+         p.hourly_rate, p.member_rates, p.client_id, c.name AS client_name, c.currency,
+         coalesce(u.work, '[]') AS work, coalesce(u.months, '[]') AS months,
+         coalesce(u.expenses, '[]') AS expenses
+       FROM projects p,
+       -- Without each LIMIT, the planner would build the arrays twice and read every client.
+       LATERAL (
+         SELECT ${selectArrayIf("p.billing_type = 'hourly'", PROJECT_WORK)} AS work,
            ${selectArrayIf("p.billing_type = 'retainer'", PROJECT_MONTHS)} AS months,
            ${selectArrayIf('EXISTS (SELECT FROM expenses WHERE org_id = $1)', PROJECT_EXPENSES)} AS expenses
-         FROM projects p
-         WHERE p.org_id = $1 AND p.client_id IS NOT NULL AND p.status <> 'archived')
-       -- A join would read every client.
-       SELECT u.*, (SELECT name FROM clients WHERE id = u.client_id) AS client_name,
-         (SELECT currency FROM clients WHERE id = u.client_id)
-       FROM unbilled u
-       WHERE work::text <> '[]' OR months::text <> '[]' OR expenses::text <> '[]'`,
+         LIMIT 1) u,
+       LATERAL (SELECT name, currency FROM clients WHERE id = p.client_id LIMIT 1) c
+       WHERE p.org_id = $1 AND p.client_id IS NOT NULL AND p.status <> 'archived'
+         AND coalesce(u.work, u.months, u.expenses) IS NOT NULL`,
       [orgId, from, to],
     ),
 });

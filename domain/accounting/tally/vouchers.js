@@ -70,6 +70,19 @@ function renderBill(line, voucher) {
 const getZeroRatedNature = document =>
   `${isExport(document) ? 'Exports' : 'Sales to SEZ'} - ${isUnderLut(document) ? 'LUT/Bond' : 'Taxable'}`;
 
+// Memoised, because these are a third of a file and a company uses few rates.
+const renderRateDetails = _.memoize(gstRate =>
+  _.map(DUTY_HEADS, (name, head) =>
+    renderElement('RATEDETAILS.LIST', [
+      renderFields({
+        GSTRATEDUTYHEAD: name,
+        GSTRATEVALUATIONTYPE: 'Based on Value',
+        GSTRATE: String(head === 'igst' ? gstRate : gstRate / 2),
+      }),
+    ]),
+  ),
+);
+
 const renderItemTax = (item, document) => [
   renderFields({
     GSTHSNNAME: item.hsnSac,
@@ -80,15 +93,7 @@ const renderItemTax = (item, document) => [
       item.hsnSac && (getUqc(item) === SERVICE_UQC ? 'Services' : 'Goods'),
     GSTOVRDNNATURE: isZeroRated(document) && getZeroRatedNature(document),
   }),
-  ..._.map(DUTY_HEADS, (name, head) =>
-    renderElement('RATEDETAILS.LIST', [
-      renderFields({
-        GSTRATEDUTYHEAD: name,
-        GSTRATEVALUATIONTYPE: 'Based on Value',
-        GSTRATE: String(head === 'igst' ? item.gstRate : item.gstRate / 2),
-      }),
-    ]),
-  ),
+  ...renderRateDetails(item.gstRate),
 ];
 
 // In Tally a debit is negative.

@@ -7,22 +7,23 @@ import {loadCosts} from '../costs.js';
 const NO_PROJECT = {id: null, name: null, clientName: null};
 
 const presentMargin = ({current, ...figures}) => ({
-  ..._.omit(figures, ['uninvoiced', 'expected']),
   margin: current.amount,
   marginPercent: current.percent,
+  ..._.omit(figures, ['uninvoiced', 'expected']),
 });
 
 export const marginReport = {
   async getFigures(context, range) {
     const {store, orgId} = context;
-    const sources = {
-      ...(await loadCosts(context, range)),
-      invoices: await store.reports.sumRevenueByProject(orgId, range),
-    };
-    const groupedSources = _.mapValues(sources, rows =>
+    const [costs, invoices, projects] = await Promise.all([
+      loadCosts(context, range),
+      store.reports.sumRevenueByProject(orgId, range),
+      store.projects.list(orgId, {}),
+    ]);
+    const groupedSources = _.mapValues({invoices, ...costs}, rows =>
       _.groupBy(rows, 'projectId'),
     );
-    const margins = [...(await store.projects.list(orgId, {})), NO_PROJECT]
+    const margins = [...projects, NO_PROJECT]
       .map(project => ({
         project,
         records: _.mapValues(
@@ -31,8 +32,10 @@ export const marginReport = {
         ),
       }))
       .filter(({records}) => !_.every(records, _.isEmpty))
-      .map(({project, records}) => ({
-        ..._.pick(project, Object.keys(NO_PROJECT)),
+      .map(({project: {id, name, clientName}, records}) => ({
+        id,
+        name,
+        clientName,
         ...calculateMargin({
           ...records,
           revenue: sumMoneyBy(records.invoices, 'revenue'),
