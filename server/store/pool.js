@@ -4,8 +4,8 @@ export const CONNECTION_TIMEOUT_MS = 10_000;
 const DEFAULT_TIMEOUT_SECONDS = 30;
 const RESPONSE_MARGIN_MS = 2000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
-// PostgreSQL's send buffer. Over TLS, each of its writes arrives as one chunk.
-const LARGE_CHUNK_BYTES = 8 * 1024;
+// More than a page of 50 records.
+const MAX_UNPAUSED_BYTES = 64 * 1024;
 const {DATE, INT8, TIMESTAMPTZ} = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
@@ -16,9 +16,12 @@ types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
 
 /** Lets other requests run within a large result. Node would read 2 MB of rows in one turn of the event loop. */
-function pauseAfterLargeChunks(socket) {
+function pauseBetweenChunks(socket) {
+  let unpausedBytes = 0;
   socket.on('data', chunk => {
-    if (chunk.length >= LARGE_CHUNK_BYTES) {
+    unpausedBytes += chunk.length;
+    if (unpausedBytes >= MAX_UNPAUSED_BYTES) {
+      unpausedBytes = 0;
       socket.pause();
       setImmediate(() => socket.resume());
     }
@@ -53,7 +56,7 @@ export function createPool(
   pool.on('error', logError);
   pool.on('connect', client => {
     client.on('error', logError);
-    pauseAfterLargeChunks(client.connection.stream);
+    pauseBetweenChunks(client.connection.stream);
   });
   return pool;
 }

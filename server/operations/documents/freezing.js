@@ -22,8 +22,10 @@ export async function freezeDraft(
 ) {
   const {store, orgId, today} = context;
   // The organisation is locked first, in the same order as updateOrganisation, to avoid a deadlock.
-  const organisation = await store.organisations.lockShared(orgId);
-  const stored = await lockDocument(context, id, type);
+  const [organisation, stored] = await Promise.all([
+    store.organisations.lockShared(orgId),
+    lockDocument(context, id, type),
+  ]);
   assertDraft(stored);
   assertVersion(stored, expectedVersion);
   const client = await store.clients.find(orgId, stored.clientId);
