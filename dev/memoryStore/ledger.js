@@ -150,6 +150,7 @@ export function createLedgerStores(getTable) {
   return {
     ledger: {
       lockByClient: _.noop,
+      lockByDocument: (orgId, id) => documents.find({orgId, id}),
       listByClient,
       listAccountCredits: (orgId, clientIds) =>
         [...receipts.list({orgId}), ...documents.list({orgId})]

@@ -34,20 +34,30 @@ const COLUMNS = `org_id, id, type, number, client_id, date, due_date, place_of_s
   printed_po_number, printed_stages, stage_index, stage, ${LATE_COLUMNS}, ${SEND_COLUMNS},
   irn_status, source_quote_number, ${STATE_COLUMNS}`;
 
-// Left out of a change of state, which would otherwise send them for nothing.
-const CONTENT_FIELDS = ['lines', 'introHtml', 'terms', 'seller', 'buyer'];
+const INSERT_DOCUMENT = `INSERT INTO documents (${COLUMNS})
+  SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::documents, $1)`;
 
-const updateColumns = (db, columns, document) =>
-  db.send(
-    `UPDATE documents
-     SET (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(NULL::documents, $3))
-     WHERE org_id = $1 AND id = $2`,
-    [document.orgId, document.id, toRow(document)],
-  );
+/** Returns a function that saves only `columns` of a document, and sends no others. */
+function createUpdater(columns) {
+  const fieldNames = columns.split(',').map(_.camelCase);
+  const text = `UPDATE documents
+    SET (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(NULL::documents, $3))
+    WHERE org_id = $1 AND id = $2`;
+  return (db, document) =>
+    db.send(text, [
+      document.orgId,
+      document.id,
+      toRow(_.pick(document, fieldNames)),
+    ]);
+}
+
+const updateDraft = createUpdater(COLUMNS);
+const updateState = createUpdater(STATE_COLUMNS);
+const updateLateFields = createUpdater(LATE_COLUMNS);
+const updateSendStatus = createUpdater(SEND_COLUMNS);
+const updateBalance = createUpdater(BALANCE_COLUMNS);
 
 export const createDocumentStore = db => ({
-  ...createDocumentListQueries(db),
-
   find: (orgId, id) =>
     db.queryRow(`${SELECT_DOCUMENT} WHERE d.org_id = $1 AND d.id = $2`, [
       orgId,
@@ -112,29 +122,22 @@ export const createDocumentStore = db => ({
       [orgId, ids],
     ),
 
-  insert: document =>
-    db.send(
-      `INSERT INTO documents (${COLUMNS})
-       SELECT ${COLUMNS} FROM jsonb_populate_record(NULL::documents, $1)`,
-      [toRow(document)],
-    ),
+  insert: document => db.send(INSERT_DOCUMENT, [toRow(document)]),
 
   /** A trigger rejects this once the stored row has a number. */
-  updateDraft: document => updateColumns(db, COLUMNS, document),
+  updateDraft: document => updateDraft(db, document),
 
   /** Saves the fields that may still change after numbering. */
-  updateState: document =>
-    updateColumns(db, STATE_COLUMNS, _.omit(document, CONTENT_FIELDS)),
+  updateState: document => updateState(db, document),
 
-  updateLateFields: document =>
-    updateColumns(db, LATE_COLUMNS, _.omit(document, CONTENT_FIELDS)),
+  updateLateFields: document => updateLateFields(db, document),
 
-  updateSendStatus: document =>
-    updateColumns(db, SEND_COLUMNS, _.omit(document, CONTENT_FIELDS)),
+  updateSendStatus: document => updateSendStatus(db, document),
 
-  updateBalance: document =>
-    updateColumns(db, BALANCE_COLUMNS, _.omit(document, CONTENT_FIELDS)),
+  updateBalance: document => updateBalance(db, document),
 
   remove: (orgId, id) =>
     db.send('DELETE FROM documents WHERE org_id = $1 AND id = $2', [orgId, id]),
+
+  ...createDocumentListQueries(db),
 });

@@ -11,7 +11,7 @@ import {
 } from '@kaambahi/domain/documents/status';
 import {assertVersion} from '@kaambahi/domain/edits/versions';
 import {prepareEInvoice} from '../eInvoices/issuing.js';
-import {assertPeriodOpen} from '../gstReturns/periods.js';
+import {assertNotFiled, isDateFiled} from '../gstReturns/periods.js';
 import {takeDocumentNumber} from '../numbering.js';
 import {lockDocument} from './reading.js';
 
@@ -28,17 +28,18 @@ export async function freezeDraft(
   ]);
   assertDraft(stored);
   assertVersion(stored, expectedVersion);
-  const client = await store.clients.find(orgId, stored.clientId);
-  const draft = recalculateDraft(date ? redateDraft(stored, date) : stored, {
-    organisation,
-    client,
-  });
+  const dated = date ? redateDraft(stored, date) : stored;
+  const [client, isFiled] = await Promise.all([
+    store.clients.find(orgId, dated.clientId),
+    isDateFiled(context, dated.date),
+  ]);
+  const draft = recalculateDraft(dated, {organisation, client});
   assertReadyToNumber(draft, {expectedTotal, today});
   if (type === 'invoice') {
     assertReadyToIssue(draft, organisation);
     assertPoNumberGiven(draft, client);
     assertDateOpen(organisation, draft.date);
-    await assertPeriodOpen(context, draft.date);
+    assertNotFiled(draft.date, isFiled);
   }
   const frozen = {
     ...draft,

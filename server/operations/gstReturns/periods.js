@@ -31,15 +31,18 @@ export const loadPeriodLocks = async ({store, orgId}) => ({
   filedMonths: await store.gstReturns.listFiledMonths(orgId),
 });
 
+export function assertNotFiled(date, isFiled) {
+  if (isFiled) {
+    throw new Refusal('period_filed', {month: formatMonth(date)});
+  }
+}
+
 /**
  * Rejects a `date` in a filed month. The caller holds `organisations.lockShared`,
  * so the month cannot be filed between this check and the commit.
  */
-export async function assertPeriodOpen(context, date) {
-  if (await isDateFiled(context, date)) {
-    throw new Refusal('period_filed', {month: formatMonth(date)});
-  }
-}
+export const assertPeriodOpen = async (context, date) =>
+  assertNotFiled(date, await isDateFiled(context, date));
 
 export const listFiledMonths = async ({store, orgId}) => ({
   months: await store.gstReturns.listFiledMonths(orgId),

@@ -24,10 +24,9 @@ export const lockInvoice = async (context, invoiceId) =>
 export async function lockDocumentLedger({store, orgId}, id, type) {
   const [organisation, document] = await Promise.all([
     store.organisations.lockShared(orgId),
-    store.documents.findSummary(orgId, id),
+    store.ledger.lockByDocument(orgId, id),
   ]);
   requireRecord(!type || document?.type === type ? document : null);
-  await store.ledger.lockByClient(document.clientId);
   return organisation;
 }
 

@@ -4,9 +4,13 @@ import {lockDocumentLedger, lockInvoice} from './locks.js';
 import {postTransfer} from './receipts.js';
 import {assertTransferUnrecorded} from './references.js';
 
-/** Records a transfer, or a part of one, for a single invoice. The caller holds the ledger's lock. */
-export async function postPayment(context, organisation, fields) {
-  const invoice = await lockInvoice(context, fields.invoiceId);
+/** Records a transfer, or a part of one, for a single invoice. */
+export async function recordPayment(context, fields) {
+  // One connection runs statements in the order of their calls, so the ledger is locked first.
+  const [organisation, invoice] = await Promise.all([
+    lockDocumentLedger(context, fields.invoiceId),
+    lockInvoice(context, fields.invoiceId),
+  ]);
   const transfer = {
     ...fields,
     clientId: invoice.clientId,
@@ -23,15 +27,10 @@ export async function postPayment(context, organisation, fields) {
     invoicesById: {[invoice.id]: invoice},
   });
   return {
-    ...payments[0],
     invoiceNumber: invoice.number,
     creditNoteNumber: null,
     originalInvoiceId: null,
     clientName: invoice.clientName,
+    ...payments[0],
   };
-}
-
-export async function recordPayment(context, fields) {
-  const organisation = await lockDocumentLedger(context, fields.invoiceId);
-  return postPayment(context, organisation, fields);
 }

@@ -10,7 +10,7 @@ import {assertReferenceUnused} from '@kaambahi/domain/paymentLinks';
 import {Refusal} from '@kaambahi/domain/refusals/index';
 import _ from 'lodash';
 import {lockDocumentLedger, lockLedgerRecord} from '../ledger/locks.js';
-import {postPayment} from '../ledger/payments.js';
+import {recordPayment} from '../ledger/payments.js';
 import {listStandingPayments} from '../ledger/reading.js';
 import {allocateTransfer} from '../ledger/receipts.js';
 import {assertTransferUnrecorded} from '../ledger/references.js';
@@ -26,13 +26,13 @@ async function lockWaitingReport(context, id) {
   return report;
 }
 
-async function postLinkPayment(context, organisation, {link, ...fields}) {
+async function postLinkPayment(context, {link, ...fields}) {
   const {invoiceId} = link;
   assertReferenceUnused(
     await listStandingPayments(context, invoiceId),
     fields.reference,
   );
-  return postPayment(context, organisation, {
+  return recordPayment(context, {
     ...fields,
     invoiceId,
     method: 'link',
@@ -44,8 +44,8 @@ export async function settlePaymentLink(context, {linkId, ...fields}) {
   const link = requireRecord(
     await context.store.paymentLinks.find(context.orgId, linkId),
   );
-  const organisation = await lockDocumentLedger(context, link.invoiceId);
-  return postLinkPayment(context, organisation, {...fields, link});
+  await lockDocumentLedger(context, link.invoiceId);
+  return postLinkPayment(context, {...fields, link});
 }
 
 /** Gives the report's own invoice as much as it can take beside `tds`. */
@@ -68,14 +68,13 @@ function listOwnAllocations(report, fields) {
 
 /** Returns the id of the receipt. */
 async function postReportedTransfer(context, report, corrections) {
-  const organisation = await context.store.organisations.find(context.orgId);
   const fields = {
     ..._.pick(report, ['clientId', 'amount', 'tds', 'date', 'reference']),
     ...corrections,
     link: {id: report.linkId, invoiceId: report.invoiceId},
   };
   if (!fields.allocations && isForSingleInvoice({...report, ...fields})) {
-    return (await postLinkPayment(context, organisation, fields)).receiptId;
+    return (await postLinkPayment(context, fields)).receiptId;
   }
 
   const allocations = fields.allocations ?? listOwnAllocations(report, fields);
@@ -87,6 +86,7 @@ async function postReportedTransfer(context, report, corrections) {
   };
   await assertReportUnpaid(context, {...report, reference: transfer.reference});
   await assertTransferUnrecorded(context, transfer);
+  const organisation = await context.store.organisations.find(context.orgId);
   return (await allocateTransfer(context, organisation, transfer)).receipt.id;
 }
 
