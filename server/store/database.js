@@ -5,6 +5,7 @@ import {mapBatches} from '../batches.js';
 
 const ROW_BATCH_SIZE = 1000;
 const UNIQUE_VIOLATION = '23505';
+const IN_FAILED_TRANSACTION = '25P02';
 const REFUSAL_CODES_BY_CONSTRAINT = {
   documents_number_is_unique: 'number_taken',
   idempotency_keys_pkey: 'idempotency_key_reused',
@@ -67,8 +68,16 @@ async function toRecords({fields, rows}) {
  * A transaction passes `deferReply`, which receives the promise of each `send`.
  */
 export function createDatabase(connection, deferReply = _.identity) {
+  let firstError;
+
+  // Under Promise.all, an aborted statement may reject before the one that aborted it.
+  function throwStatementError(error) {
+    firstError ??= error;
+    throwTranslated(error.code === IN_FAILED_TRANSACTION ? firstError : error);
+  }
+
   const runQuery = config =>
-    connection.query({rowMode: 'array', ...config}).catch(throwTranslated);
+    connection.query({rowMode: 'array', ...config}).catch(throwStatementError);
   const runPrepared = (text, values) =>
     runQuery({name: getStatementName(text), text, values});
 

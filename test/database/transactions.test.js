@@ -97,6 +97,21 @@ describe('statements sent in a transaction', () => {
     await assert.rejects(transaction, {code: 'duplicate_record'});
   });
 
+  it('report their own error when an aborted query beside them rejects first', async () => {
+    await pool.query(INSERT_ROW, [1]);
+
+    const transaction = runTransaction(pool, db => {
+      const insertion = db.execute(INSERT_ROW, [1]);
+      const abortedQuery = db.queryRow('SELECT 1');
+      return Promise.all([
+        insertion.finally(() => abortedQuery.catch(_.noop)),
+        abortedQuery,
+      ]);
+    });
+
+    await assert.rejects(transaction, {code: 'duplicate_record'});
+  });
+
   it('leave a statement usable that was first prepared after their failure', async () => {
     const selectAfterSending = ids =>
       runTransaction(pool, async db => {
