@@ -1,9 +1,10 @@
 import _ from 'lodash';
 import {useEffect, useState} from 'react';
+import {useIsOnline} from '~hooks/data/useIsOnline';
 import {LoadingState} from './RequestState';
 
 // On a slow connection, cached content matters more than a stable layout.
-const TIMEOUT_MS = 2000;
+const TIMEOUT_MS = 1000;
 
 /**
  * Shows a spinner instead of `children` while one of `requests` is loading without data, so
@@ -11,7 +12,10 @@ const TIMEOUT_MS = 2000;
  * Once shown, `children` stay mounted.
  */
 export const LoadingBoundary = ({requests, children}) => {
-  const isLoading = _.some(requests, {isLoading: true, hasData: false});
+  // Offline, a request fails only after a connection check, which can take seconds.
+  const isOnline = useIsOnline();
+  const isLoading =
+    isOnline && _.some(requests, {isLoading: true, hasData: false});
   const [isWaiting, setIsWaiting] = useState(isLoading);
 
   if (isWaiting && !isLoading) {

@@ -1,7 +1,10 @@
+import {configureStore} from '@reduxjs/toolkit';
 import {act, render, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
+import {Provider} from 'react-redux';
 import {LoadingBoundary} from '~components';
 import {TranslationProvider} from '~providers/TranslationProvider';
+import {connectivityChanged, syncSlice} from '~redux/slices/syncSlice';
 
 const LOADING = {isLoading: true, hasData: false};
 const LOADED = {isLoading: false, hasData: true};
@@ -13,8 +16,16 @@ const buildBoundary = requests => (
   </LoadingBoundary>
 );
 
-const renderBoundary = requests =>
-  render(buildBoundary(requests), {wrapper: TranslationProvider});
+function renderBoundary(requests, {isOnline = true} = {}) {
+  const store = configureStore({reducer: {sync: syncSlice.reducer}});
+  store.dispatch(connectivityChanged(isOnline));
+  const wrapper = ({children}) => (
+    <Provider store={store}>
+      <TranslationProvider>{children}</TranslationProvider>
+    </Provider>
+  );
+  render(buildBoundary(requests), {wrapper});
+}
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -30,6 +41,12 @@ test('shows its children at once while cached data is refreshed', () => {
   expect(screen.getByText('Details')).toBeVisible();
 });
 
+test('shows its children at once while offline', () => {
+  renderBoundary([LOADING], {isOnline: false});
+
+  expect(screen.getByText('Details')).toBeVisible();
+});
+
 test.each([
   ['succeeds', LOADED],
   ['fails', FAILED],
@@ -40,9 +57,9 @@ test.each([
   expect(screen.getByText('Details')).toBeVisible();
 });
 
-test('shows its children after a timeout of 2 seconds', () => {
+test('shows its children after a timeout of 1 second', () => {
   renderBoundary([LOADING]);
-  act(() => jest.advanceTimersByTime(2000));
+  act(() => jest.advanceTimersByTime(1000));
 
   expect(screen.getByText('Details')).toBeVisible();
 });
