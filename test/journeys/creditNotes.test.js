@@ -6,8 +6,8 @@ import {
   fetchDocument,
   writeOffBalance,
 } from '../support/creditNotes.js';
+import {watchFirstRender} from './support/firstRender.js';
 import {expect, test} from './support/fixtures.js';
-import {trackHeadingOffsets} from './support/headingOffsets.js';
 import {
   chooseMenuAction,
   expectAlert,
@@ -122,10 +122,10 @@ test('credit owed is refunded', async ({app, server}) => {
 test('cancelling a note restores the balance', async ({app, server}) => {
   const admin = await createAdmin(server);
   const invoice = await createInvoice(admin);
-  const listOffsets = await trackHeadingOffsets(app.page, 'Details');
+  const expectShownTogether = await watchFirstRender(app.page, 'Preview');
   await openCreditNote(app, admin, await creditAmount(admin, invoice, 500));
   await app.expectText('Where the credit went');
-  expect(await listOffsets()).toHaveLength(1);
+  await expectShownTogether(['Where the credit went', 'Details']);
 
   await chooseMenuAction(app, 'Cancel credit note');
   await app.tapButton('Cancel note');
@@ -151,10 +151,10 @@ test('undoing a write-off reopens the invoice', async ({app, server}) => {
   const admin = await createAdmin(server);
   const invoice = await createInvoice(admin);
   await writeOffBalance(admin, invoice, invoice.total);
-  const listOffsets = await trackHeadingOffsets(app.page, 'Details');
+  const expectShownTogether = await watchFirstRender(app.page, 'Preview');
   await openInvoice(app, admin, invoice);
   await app.expectText('Adjustments');
-  expect(await listOffsets()).toHaveLength(1);
+  await expectShownTogether(['Adjustments', 'Details']);
 
   await app.tapButton('Undo the write-off of ₹2,360.00');
   await app.fillField('Reason', 'They will pay after all');

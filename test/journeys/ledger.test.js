@@ -9,8 +9,8 @@ import {createFeeInvoices, importDeposit, UTR} from '../support/bank.js';
 import {createClient, recordPayment} from '../support/billing.js';
 import {markFiled} from '../support/gstReturns.js';
 import {getBalance, PAYMENT_DETAILS} from '../support/paymentLinks.js';
+import {watchFirstRender} from './support/firstRender.js';
 import {expect, test} from './support/fixtures.js';
-import {trackHeadingOffsets} from './support/headingOffsets.js';
 import {
   chooseDate,
   chooseMenuAction,
@@ -90,12 +90,12 @@ test('an advance is applied, unapplied and refunded', async ({app}) => {
   await recordAdvance(admin, client);
   await issueFeeInvoice(admin, client, 30_000, '2026-11-20');
   await markFiled(admin, {month: '2026-11'});
-  const listOffsets = await trackHeadingOffsets(app.page, 'Details');
+  const expectShownTogether = await watchFirstRender(app.page, 'Left to apply');
   await app.signIn(admin);
   await app.tapText('1 receipt to apply');
   await app.tapText('Advance: ₹1,18,000.00 left');
   await app.expectText('Receipt voucher');
-  expect(await listOffsets()).toHaveLength(1);
+  await expectShownTogether(['Receipt voucher', 'Details']);
 
   await app.tapButton('Apply');
   await app.expectText(

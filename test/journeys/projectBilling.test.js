@@ -3,8 +3,8 @@ import {PNG_BYTES} from '../support/media.js';
 import {createAcceptedQuote, createStagedQuote} from '../support/quotes.js';
 import {createBillableProject} from '../support/timeBilling.js';
 import {attachFile} from './support/attachmentSteps.js';
+import {watchFirstRender} from './support/firstRender.js';
 import {expect, test} from './support/fixtures.js';
-import {trackHeadingOffsets} from './support/headingOffsets.js';
 
 const PHOTO = {name: 'Taxi.png', mimeType: 'image/png', buffer: PNG_BYTES};
 
@@ -90,12 +90,12 @@ test('converting a staged proposal to an hourly project warns of billing twice',
   app,
 }) => {
   await createStagedQuote(team.admin, {clientId: team.client.id});
-  const listOffsets = await trackHeadingOffsets(app.page, 'Details');
+  const expectShownTogether = await watchFirstRender(app.page, 'Preview');
   await app.signIn(team.manager);
   await app.openMenuEntry('Proposals');
   await app.tapText(team.client.name);
   await app.expectText('Remaining');
-  expect(await listOffsets()).toHaveLength(1);
+  await expectShownTogether(['Remaining', 'Details']);
   await app.tapButton('Convert to project');
 
   await app.chooseOption('Billed as', 'Hourly');
