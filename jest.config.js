@@ -5,11 +5,10 @@ const createProject = platform => ({
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   // Jest applies the library mocks in test/phone/__mocks__ to every test.
   roots: ['<rootDir>/test/phone'],
-  // These slow files start a server and the whole app, so each runs on one platform.
-  testPathIgnorePatterns:
-    platform === 'ios'
-      ? ['/uncachedScreens.test.js', '/colleagueChanges.test.js']
-      : ['/screens.test.js'],
+  // Each of these two slow files opens every screen, so each platform runs one.
+  testPathIgnorePatterns: [
+    platform === 'ios' ? '/uncachedScreens.test.js' : '/screens.test.js',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: {
     '/src/services/.+\\.js$': [

@@ -1,11 +1,16 @@
 import _ from 'lodash';
 import {createAdmin} from '../support/accounts.js';
 import {buildLine, createClient, createDraft} from '../support/billing.js';
+import {createExpense} from '../support/expenses.js';
+import {createBillableProject} from '../support/timeBilling.js';
 import {expect, test} from './support/fixtures.js';
 import {
+  chooseMenuAction,
   confirmIssue,
   listDocuments,
   openInvoice,
+  startInvoice,
+  typeLine,
 } from './support/invoiceSteps.js';
 
 test.describe('a draft that someone else changes', () => {
@@ -77,4 +82,63 @@ test.describe('a draft that someone else changes', () => {
       {status: 'issued', total: '2360.00'},
     ]);
   });
+});
+
+test('a draft that changed unseen is deleted only on the second attempt', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const draft = await createDraft(admin);
+  await openInvoice(app, admin, draft);
+  await chooseMenuAction(app, 'Delete draft');
+  await app.getButton('Delete').waitFor();
+  await admin.patch(`/documents/${draft.id}`, {
+    lines: [buildLine({description: 'Hosting'})],
+  });
+
+  await app.tapDialogButton('Delete');
+  await app.expectText('Not deleted');
+  await app.tapDialogButton('OK');
+  await app.expectText('Hosting');
+  await chooseMenuAction(app, 'Delete draft');
+  await app.tapDialogButton('Delete');
+
+  await expect.poll(() => listDocuments(admin)).toEqual([]);
+});
+
+test('an expense that changed unseen is not deleted', async ({app, server}) => {
+  const {admin, member, project} = await createBillableProject(server);
+  const {id} = await createExpense(member, project);
+  await app.signIn(admin);
+  await app.tapText('1 expense to approve');
+  await app.tapText('Taxi to the site');
+  await app.tapButton('Delete expense');
+  await app.getButton('Delete').waitFor();
+  await member.patch(`/expenses/${id}`, {description: 'Flight to Pune'});
+
+  await app.tapDialogButton('Delete');
+
+  await app.expectText('Not deleted');
+  await app.tapDialogButton('OK');
+  await app.expectText('Flight to Pune');
+});
+
+test("the editor warns when its client's currency changes under unsaved prices", async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const client = await admin.post('/clients', {
+    name: 'Harbour Analytics',
+    gstCategory: 'overseas',
+    country: 'US',
+    currency: 'INR',
+  });
+  await startInvoice(app, admin, client);
+  await typeLine(app);
+
+  await admin.patch(`/clients/${client.id}`, {currency: 'USD'});
+
+  await app.expectText('These prices are now in USD');
 });

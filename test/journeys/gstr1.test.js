@@ -105,6 +105,20 @@ test("a quarterly filer exports the quarter's first month as an IFF", async ({
   expect(name).toBe('IFF-2026-10.json');
 });
 
+test('Home keeps a quarter monthly after a change to quarterly filing', async ({
+  app,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  await issueInvoiceTo(admin, BUYERS.registered);
+  await markFiled(admin, {month: '2026-10'});
+  await admin.patch('/organisation', {filingFrequency: 'quarterly'});
+
+  await app.signIn(admin);
+
+  await app.expectText('GSTR-1 for December 2026');
+});
+
 test('a missing HSN is supplied for the return, once a colleague’s is shown', async ({
   app,
   server,

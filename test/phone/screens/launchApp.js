@@ -83,12 +83,6 @@ export async function launchApp(apiUrl) {
       expect(getScreenProps().route).toMatchObject({name, params});
     },
 
-    /** Unlike `openScreen`, this leaves a screen to go back to. */
-    async pushScreen(name, params) {
-      getScreenProps().navigation.push(name, params);
-      await waitUntilIdle();
-    },
-
     async close() {
       await waitUntilIdle();
       screen.unmount();
