@@ -65,17 +65,18 @@ const SUM_BALANCES = `
   ) parts (client_id, sign, amount, amount_inr)
   GROUP BY client_id`;
 
-const lockLedger = clientId =>
+const buildLockCall = clientId =>
   `pg_advisory_xact_lock(hashtextextended('ledger:' || ${clientId}::uuid, 0))`;
 
 export const createLedgerStore = db => ({
   /** Serialises the writes to one client's ledger. Take it before any invoice lock. */
-  lockByClient: clientId => db.send(`SELECT ${lockLedger('$1')}`, [clientId]),
+  lockByClient: clientId =>
+    db.send(`SELECT ${buildLockCall('$1')}`, [clientId]),
 
   /** As `lockByClient`, for a document's client. Returns the document's `{type}`, or null. */
   lockByDocument: (orgId, id) =>
     db.queryRow(
-      `SELECT type, ${lockLedger('client_id')} FROM documents WHERE org_id = $1 AND id = $2`,
+      `SELECT type, ${buildLockCall('client_id')} FROM documents WHERE org_id = $1 AND id = $2`,
       [orgId, id],
     ),
 

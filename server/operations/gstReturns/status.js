@@ -6,7 +6,7 @@ import {getPeriodStatus} from '@kaambahi/domain/gst/periods';
 import _ from 'lodash';
 import {loadFiler} from './records.js';
 
-/** Says which return covers `period`, and whether it is filed, without building that return. */
+/** Returns the period, due date and filing status of the return that covers `fields.period`, without building it. */
 export async function getReturnStatus(context, fields) {
   const {store, orgId, today} = context;
   const filer = await loadFiler(context);
