@@ -2,9 +2,10 @@ import {toRow} from './database.js';
 
 /** Builds the select-list item `checklist`, for the task whose id is in `taskIdColumn`. */
 export const selectChecklist = taskIdColumn => `
-  (SELECT coalesce(json_agg(json_build_object('id', i.id, 'title', i.title, 'done', i.done,
-     'order', i.sort_order) ORDER BY i.sort_order, i.id), '[]')
-   FROM checklist_items i WHERE i.task_id = ${taskIdColumn}) AS checklist`;
+  to_json(ARRAY(
+    SELECT i FROM (
+      SELECT id, title, done, sort_order AS "order" FROM checklist_items WHERE task_id = ${taskIdColumn}
+    ) i ORDER BY i."order", i.id)) AS checklist`;
 
 export const createChecklistItemStore = db => ({
   find: (orgId, id) =>
