@@ -31,13 +31,14 @@ const buildListQuery = q => `
         SELECT client_id FROM projects WHERE org_id = $1 AND $8 = ANY(member_ids))))
   ${SELECT_PAGE}`;
 
-// Materialised to use the trigram index. The planner would otherwise read clients in name order,
+// OFFSET makes the planner use the trigram index. It would otherwise read clients in name order,
 // expecting matches early, although names that share a word sort together.
 // The subquery hides the pattern from the planner, which then keeps one plan.
 const buildSearchQuery = q => `
-  WITH matches AS MATERIALIZED (
+  WITH matches AS (
     SELECT * FROM clients
-    WHERE ${matchEveryWord(q, '$2', word => `search_text LIKE (SELECT lower(${word}))`)})
+    WHERE ${matchEveryWord(q, '$2', word => `search_text LIKE (SELECT lower(${word}))`)}
+    OFFSET 0)
   ${SELECT_PAGE}`;
 
 export const matchClientName = pattern =>
